@@ -1,0 +1,17 @@
+const onNode = (displayName, rootDir, more) => ({
+  displayName,
+  rootDir,
+  testMatch: ['**/__tests__/**/*.test.ts'],
+  extensionsToTreatAsEsm: ['.ts'],
+  transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  ...more,
+})
+
+export default {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    onNode('packages', 'packages'),
+    onNode('backend', 'backend', { globalSetup: '<rootDir>/__tests__/support/globalSetup.js' }),
+  ],
+}
