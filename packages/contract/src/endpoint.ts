@@ -1,0 +1,49 @@
+import type * as z from 'zod'
+
+/** `anyone` reads a token if one is sent; `staff` is an agent or a fleet manager. */
+export type Access = 'public' | 'anyone' | 'signedIn' | 'staff' | 'fleet'
+
+export interface Endpoint {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete'
+  path: string
+  summary: string
+  /** Signed-in when left out. */
+  access?: Access
+  query?: z.ZodObject
+  body?: z.ZodType
+  /** Takes one photo as the multipart field `file`. */
+  upload?: true
+  /** Takes an `Idempotency-Key` header, which makes it safe to send again. */
+  idempotency?: 'required' | 'optional'
+  /** 200 when left out, or 204 when nothing is answered. */
+  status?: 201 | 202
+  reply?: z.ZodType
+  /** The media type of an answer that is not JSON. */
+  file?: string
+  /** A second outcome, answered with 202. */
+  accepted?: z.ZodType
+  /** Codes beyond those that any route can give. */
+  refusals?: Partial<Record<401 | 402 | 403 | 409 | 503, readonly string[]>>
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E) => definition
+
+export const successStatus = ({ status, reply, file }: Endpoint) => status ?? (reply || file ? 200 : 204)
+
+type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
+  ? Name | ParamNames<Rest>
+  : Path extends `${string}:${infer Name}` ? Name : never
+
+export type Params<E extends Endpoint> = Record<ParamNames<E['path']>, string>
+
+// A schema's input side is what travels as JSON. Its output side is what the server works with.
+export type OnWire<E extends Endpoint, Part extends keyof Endpoint> = E extends Record<Part, infer Schema> ? z.input<Schema> : never
+export type OnServer<E extends Endpoint, Part extends keyof Endpoint> = E extends Record<Part, infer Schema> ? z.output<Schema> : never
+
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
+
+/** On every answer: business time, so that a wrong phone clock changes nothing. */
+export const SERVER_TIME_HEADER = 'X-Server-Time'
+
+export const pathTo = <E extends Endpoint>({ path }: E, params: Params<E>) =>
+  path.replace(/:(\w+)/g, (_match, name: keyof Params<E>) => encodeURIComponent(params[name]))

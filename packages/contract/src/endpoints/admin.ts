@@ -1,0 +1,80 @@
+import * as z from 'zod'
+import { endpoint } from '../endpoint'
+import { calendarDate, id, instant, latitude, line, longitude, oneOf, pageOf, pageQuery, price, wholeNumber } from '../fields'
+import { car, CAR_STATUSES, extra, EXTRA_KINDS, FUELS, protectionPlan, station, TRANSMISSIONS } from './catalog'
+
+export const stationForm = z.object({
+  name: line(80),
+  address: line(200),
+  lat: latitude,
+  lng: longitude,
+  returnRadiusM: wholeNumber(10, 5000).optional(),
+  active: z.boolean().optional(),
+})
+
+export const carForm = z.object({
+  stationId: id,
+  plate: line(20).toUpperCase(),
+  model: line(80),
+  seats: wholeNumber(1, 30),
+  transmission: oneOf(TRANSMISSIONS),
+  fuel: oneOf(FUELS),
+  photoKey: id.nullish(),
+  hourlyRate: price,
+  dailyRate: price,
+  kmPerDayIncluded: wholeNumber(0, 100_000),
+  extraKmRate: wholeNumber(0, 10_000),
+  deviceId: line(64),
+  /** Only `maintenance` is set by hand. Any other status puts the car back in service. */
+  status: oneOf(CAR_STATUSES).optional(),
+})
+
+export const protectionPlanForm = z.object({
+  name: line(80),
+  deductible: price,
+  pricePerDay: price,
+  /** Left out or null, it follows the deductible. */
+  deposit: price.nullish(),
+  active: z.boolean().optional(),
+})
+
+export const extraForm = z.object({
+  kind: oneOf(EXTRA_KINDS),
+  label: line(80),
+  unitPrice: wholeNumber(0, 500_000),
+  perDay: z.boolean(),
+  maxQty: wholeNumber(1, 100),
+  kmPerUnit: wholeNumber(1, 10_000).nullish(),
+})
+
+export const holidayForm = z.object({ date: calendarDate, name: line(80) })
+
+const fleetCar = car.extend({
+  deviceId: z.string(),
+  lastLat: z.number().nullable(),
+  lastLng: z.number().nullable(),
+  reportedAt: instant.nullable(),
+})
+
+const fleetPlan = protectionPlan.extend({ depositFollowsDeductible: z.boolean() })
+
+export type FleetCar = z.input<typeof fleetCar>
+
+const resource = <const Name extends string, Shape extends z.ZodRawShape, Item extends z.ZodType>(name: Name, form: z.ZodObject<Shape>, item: Item) => {
+  const path = `/admin/${name}` as const
+  const refusals = { 409: ['duplicate', 'in_use'] }
+  return {
+    list: endpoint({ method: 'get', path, access: 'fleet', summary: `List ${name}`, query: pageQuery, reply: pageOf(item) }),
+    create: endpoint({ method: 'post', path, access: 'fleet', summary: `Add to ${name}`, body: form, status: 201, reply: item, refusals }),
+    edit: endpoint({ method: 'patch', path: `${path}/:id`, access: 'fleet', summary: 'Change the fields given', body: form.partial(), reply: item, refusals }),
+    remove: endpoint({ method: 'delete', path: `${path}/:id`, access: 'fleet', summary: 'Remove. A record that bookings use is archived', refusals }),
+  }
+}
+
+export const adminApi = {
+  stations: resource('stations', stationForm, station),
+  cars: resource('cars', carForm, fleetCar),
+  protectionPlans: resource('protection-plans', protectionPlanForm, fleetPlan),
+  extras: resource('extras', extraForm, extra),
+  holidays: resource('holidays', holidayForm, holidayForm),
+}

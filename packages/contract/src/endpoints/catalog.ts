@@ -1,0 +1,67 @@
+import * as z from 'zod'
+import { endpoint } from '../endpoint'
+import { amount, id, instant, pageOf, pageQuery } from '../fields'
+
+export const TRANSMISSIONS = ['manual', 'auto'] as const
+export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric'] as const
+export const CAR_STATUSES = ['available', 'reserved', 'in_use', 'maintenance'] as const
+export const EXTRA_KINDS = ['baby_seat', 'km_pack'] as const
+
+export const station = z.object({
+  id,
+  name: z.string(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  returnRadiusM: z.int(),
+  active: z.boolean(),
+})
+
+export const rates = z.object({ hourlyRate: amount, dailyRate: amount, kmPerDayIncluded: z.int(), extraKmRate: amount })
+
+export const carLooks = z.object({
+  plate: z.string(),
+  model: z.string(),
+  seats: z.int(),
+  transmission: z.enum(TRANSMISSIONS),
+  fuel: z.enum(FUELS),
+  photoKey: id.nullable(),
+})
+
+/** As a renter sees it: without its position or device. */
+export const car = z.object({ id, stationId: id, ...carLooks.shape, ...rates.shape, status: z.enum(CAR_STATUSES) })
+
+/** `nextFreeAt` is the first start at which the car is free for the length asked, when that is known. */
+const takenCar = car.extend({ nextFreeAt: instant.nullable() })
+
+export const protectionPlan = z.object({ id, name: z.string(), deductible: amount, pricePerDay: amount, deposit: amount, active: z.boolean() })
+
+export const extra = z.object({
+  id,
+  kind: z.enum(EXTRA_KINDS),
+  label: z.string(),
+  unitPrice: amount,
+  perDay: z.boolean(),
+  maxQty: z.int(),
+  kmPerUnit: z.int().nullable(),
+})
+
+const stationPin = station.extend({ availableCars: z.int() })
+
+export type Station = z.input<typeof station>
+export type StationPin = z.input<typeof stationPin>
+export type Car = z.input<typeof car>
+export type TakenCar = z.input<typeof takenCar>
+export type ProtectionPlan = z.input<typeof protectionPlan>
+export type Extra = z.input<typeof extra>
+
+/** With no times: the earliest possible hour. */
+const periodQuery = pageQuery.extend({ startAt: instant.optional(), endAt: instant.optional() })
+
+export const catalogApi = {
+  stations: endpoint({ method: 'get', path: '/stations', summary: 'Stations, with the cars that can be booked for the earliest hour', query: pageQuery, reply: pageOf(stationPin) }),
+  freeCars: endpoint({ method: 'get', path: '/stations/:id/cars', summary: 'The cars that are free for a time', query: periodQuery, reply: pageOf(car) }),
+  takenCars: endpoint({ method: 'get', path: '/stations/:id/taken-cars', summary: 'The cars that are taken for a time, and when each is next free', query: periodQuery, reply: pageOf(takenCar) }),
+  protectionPlans: endpoint({ method: 'get', path: '/protection-plans', summary: 'Protection plans on sale', query: pageQuery, reply: pageOf(protectionPlan) }),
+  extras: endpoint({ method: 'get', path: '/extras', summary: 'Extras on sale', query: pageQuery, reply: pageOf(extra) }),
+}

@@ -1,0 +1,18 @@
+import * as z from 'zod'
+import { endpoint } from '../endpoint'
+
+const operator = z.object({
+  name: z.string(),
+  supportPhone: z.string(),
+  /** Where the key is in an unlocked car, in the operator's words. */
+  keyHint: z.string(),
+  /** How long banks keep a hold. */
+  holdDays: z.int(),
+})
+
+export type Operator = z.input<typeof operator>
+
+export const serviceApi = {
+  health: endpoint({ method: 'get', path: '/health', access: 'public', summary: 'Answers once the server is ready', reply: z.object({ ready: z.literal(true) }) }),
+  operator: endpoint({ method: 'get', path: '/operator', summary: "The operator's name, support number and settings that renters see", reply: operator }),
+}

@@ -1,0 +1,28 @@
+import type { Endpoint } from './endpoint'
+import { accountsApi } from './endpoints/accounts'
+import { adminApi } from './endpoints/admin'
+import { bookingsApi } from './endpoints/bookings'
+import { catalogApi } from './endpoints/catalog'
+import { mediaApi } from './endpoints/media'
+import { officeApi } from './endpoints/office'
+import { paymentsApi } from './endpoints/payments'
+import { rentalsApi } from './endpoints/rentals'
+import { reviewsApi } from './endpoints/reviews'
+import { serviceApi } from './endpoints/service'
+
+export * from './endpoint'
+export * from './endpoints/accounts'
+export * from './endpoints/admin'
+export * from './endpoints/bookings'
+export * from './endpoints/catalog'
+export * from './endpoints/media'
+export * from './endpoints/office'
+export * from './endpoints/payments'
+export * from './endpoints/rentals'
+export * from './endpoints/reviews'
+export * from './endpoints/service'
+export * from './fields'
+
+export const api = { ...serviceApi, ...accountsApi, ...mediaApi, ...reviewsApi, ...catalogApi, ...bookingsApi, ...paymentsApi, ...rentalsApi, ...officeApi }
+
+export const allEndpoints: Endpoint[] = [...Object.values(api), ...Object.values(adminApi).flatMap((resource) => Object.values(resource))]

@@ -1,0 +1,35 @@
+import moment from 'moment'
+
+/** A Date on the server; ISO 8601 text on the wire and in the phone's cache. */
+export type Instant = Date | string
+
+/** `YYYY-MM-DD` in Guyana. Such dates compare correctly as text. */
+export type CalendarDate = string
+
+export interface Period {
+  startAt: Instant
+  endAt: Instant
+}
+
+const GUYANA_OFFSET_MINUTES = -240
+
+export const millis = (instant: Instant) => new Date(instant).getTime()
+
+export const addMs = (instant: Instant, ms: number) => new Date(millis(instant) + ms)
+
+export const msBetween = (from: Instant, to: Instant) => millis(to) - millis(from)
+
+export const isBefore = (instant: Instant, other: Instant) => millis(instant) < millis(other)
+
+export const inGuyana = (instant: Instant) => moment.utc(millis(instant)).utcOffset(GUYANA_OFFSET_MINUTES)
+
+export const guyanaDate = (instant: Instant): CalendarDate => inGuyana(instant).format('YYYY-MM-DD')
+
+/** The instant at which clocks in Guyana show `time` (`HH:mm`) on `date`. */
+export const guyanaInstant = (date: CalendarDate, time = '00:00') => new Date(`${date}T${time}:00-04:00`)
+
+export const formatTime = (instant: Instant) => inGuyana(instant).format('h:mm A')
+
+export const formatInstant = (instant: Instant) => inGuyana(instant).format('ddd D MMM, h:mm A')
+
+export const formatDate = (date: CalendarDate) => moment.utc(date, 'YYYY-MM-DD').format('D MMM YYYY')
