@@ -1,0 +1,16 @@
+/** What the app needs to know. Each entry point fills it in its own way. */
+export interface Settings {
+  /** Signs tokens. */
+  secret: string
+  /** Where phones reach this server, with no trailing slash. */
+  publicUrl: string
+  operator: { name: string, address: string, vatNumber: string, supportPhone: string, keyHint: string }
+  holdDays: number
+  bcryptCost: number
+  /** How many proxies of ours stand in front. With 0, forwarding headers are ignored. */
+  trustedProxies: number
+  /** For each address, or null for no limit. */
+  requestsPerMinute: number | null
+  /** Sites other than this server from which a browser may call it. */
+  webOrigins: string[]
+}

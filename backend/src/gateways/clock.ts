@@ -1,0 +1,8 @@
+export interface Clock {
+  /** Business time, which drives every rule. */
+  now(): Date
+  /** For leases and retries. The demo can freeze business time or set it back; this time only moves on. */
+  steady(): Date
+}
+
+export const systemClock: Clock = { now: () => new Date(), steady: () => new Date() }

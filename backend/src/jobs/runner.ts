@@ -1,0 +1,61 @@
+import { sum } from '@rental/rules'
+import { setTimeout as sleep } from 'node:timers/promises'
+import pLimit from 'p-limit'
+import type { Dependencies } from '../services/dependencies'
+import { describeError } from '../utils/log'
+import { accountJobs } from './accounts'
+import type { Job } from './job'
+import { paymentJobs } from './payments'
+import { rentalJobs } from './rentals'
+
+/** Causes before effects: a failed unlock excuses a no-show, a no-show refunds, and a refund is mailed. */
+export const JOBS: Job[] = [...rentalJobs, ...paymentJobs, ...accountJobs]
+
+const MAX_ROUNDS = 50
+
+export const createJobRunner = (deps: Dependencies) => {
+  const stopping = new AbortController()
+  let loops: Promise<void>[] = []
+
+  const jobs = JOBS.map((job) => {
+    const oneAtATime = pLimit(1)
+    const run = () => oneAtATime(() => job.run(deps)).catch((error: unknown) => {
+      deps.log.error('A job failed', { job: job.name, ...describeError(error) })
+      return 0
+    })
+    return { everyMs: job.everyMs, run }
+  })
+
+  return {
+    /** Each job has a loop of its own, so a slow mail server delays no refund. */
+    start() {
+      loops = jobs.map(async ({ everyMs, run }) => {
+        while (!stopping.signal.aborted) {
+          if (await run() === 0) {
+            await sleep(everyMs, undefined, { signal: stopping.signal }).catch(() => undefined)
+          }
+        }
+      })
+    },
+
+    /** Runs every job, and again while one gives another work. */
+    async runDue() {
+      for (let round = 0; round < MAX_ROUNDS; round += 1) {
+        const handled: number[] = []
+        for (const { run } of jobs) {
+          handled.push(await run())
+        }
+        if (sum(handled) === 0) {
+          return
+        }
+      }
+    },
+
+    async stop() {
+      stopping.abort()
+      await Promise.all(loops)
+    },
+  }
+}
+
+export type JobRunner = ReturnType<typeof createJobRunner>

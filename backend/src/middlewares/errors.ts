@@ -1,0 +1,31 @@
+import type { ErrorRequestHandler } from 'express'
+import { t } from '../lang/i18n'
+import { describeError, type Log } from '../utils/log'
+import { invalid, Refusal, refuse } from '../utils/refusal'
+import { MAX_BODY_KB } from './input'
+
+// Express and its body parser mark what the client got wrong with a status. Their messages quote the body, so none is passed on.
+const asRefusal = (error: unknown) => {
+  if (error instanceof Refusal) {
+    return error
+  }
+  const status = error instanceof Error && 'status' in error && !('isAxiosError' in error) ? Number(error.status) : 500
+  if (status === 413) {
+    return refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
+  }
+  return status >= 400 && status < 500 ? invalid({ body: t('common.badRequest') }) : null
+}
+
+/** The one place where an error becomes a response. */
+export const answerErrors = (log: Log): ErrorRequestHandler => (error: unknown, request, response, _next) => {
+  const refusal = asRefusal(error)
+  if (!refusal) {
+    log.error('A request failed', { method: request.method, route: request.route?.path, requestId: response.locals.requestId, ...describeError(error) })
+  }
+  if (response.headersSent) {
+    response.destroy()
+    return
+  }
+  const { status, body } = refusal ?? refuse(500, 'server_error')
+  response.status(status).type('json').json(body)
+}

@@ -1,0 +1,12 @@
+import { bigint, text, timestamp } from 'drizzle-orm/pg-core'
+
+export const id = () => text().primaryKey()
+
+/** Always written from the clock that is passed in, so no column defaults to the database's own time. */
+export const instant = () => timestamp({ withTimezone: true, precision: 3 })
+
+/** Whole GYD. */
+export const money = () => bigint({ mode: 'number' })
+
+/** Order of arrival, which instants cannot give when two are equal. */
+export const sequence = () => bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity()

@@ -1,0 +1,26 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm'
+import { t } from '../lang/i18n'
+import { alerts } from '../models/alerts'
+import { users } from '../models/users'
+import { newId } from '../utils/ids'
+import type { Context, Transaction } from './dependencies'
+import { queuePush } from './outbox'
+
+type Alert = Pick<typeof alerts.$inferInsert, 'kind' | 'subject' | 'message' | 'bookingId'>
+
+/** Lists the event under Needs attention and pushes it to staff, once for each kind and subject. */
+export const alertStaff = async (tx: Transaction, alert: Alert) => {
+  const raised = await tx.db.insert(alerts).values({ ...alert, id: newId(), createdAt: tx.clock.now() }).onConflictDoNothing().returning({ id: alerts.id })
+  if (raised.length === 0) {
+    return
+  }
+  const staff = await tx.db.select({ id: users.id }).from(users).where(inArray(users.role, ['agent', 'fleet']))
+  for (const { id } of staff) {
+    await queuePush(tx, id, { title: t('common.staffAlert'), body: alert.message })
+  }
+}
+
+/** For an event that has mended itself. */
+export const withdrawAlert = async ({ db, clock }: Context, { kind, subject }: Pick<Alert, 'kind' | 'subject'>) => {
+  await db.update(alerts).set({ dismissedAt: clock.now() }).where(and(eq(alerts.kind, kind), eq(alerts.subject, subject), isNull(alerts.dismissedAt)))
+}

@@ -1,0 +1,31 @@
+import { addMs, OVERDUE_BLOCK_MS, periodProblem, type Instant, type Period } from '@rental/rules'
+import { sql } from 'drizzle-orm'
+import { t } from '../lang/i18n'
+import { bookings, slots } from '../models/bookings'
+import { cars } from '../models/catalog'
+import { invalid } from '../utils/refusal'
+
+const { placeholder } = sql
+
+export const requireBookablePeriod = (period: Period, now: Instant) => {
+  const problem = periodProblem(period, now)
+  if (problem) {
+    throw invalid({ [problem.field]: t(`common.period.${problem.code}`) })
+  }
+}
+
+/** The values that the conditions below take. */
+export const availabilityValues = ({ startAt, endAt }: Period, now: Date) =>
+  ({ startAt, endAt, now, startsSoon: new Date(startAt) < addMs(now, OVERDUE_BLOCK_MS) })
+
+export const carInService = sql`not ${cars.archived} and not ${cars.inMaintenance}`
+
+/** Nobody knows when an overdue car will be back, so it is kept from starts in the next 24 hours. */
+export const carBlockedAsOverdue = sql<boolean>`(${placeholder('startsSoon')}::boolean and ${cars}.id in (
+  select late.car_id from ${bookings} late where late.status = 'active' and late.end_at < ${placeholder('now')} and late.actual_end_at is null
+))`
+
+export const carFree = sql<boolean>`not ${carBlockedAsOverdue} and (
+  select taken.end_at from ${slots} taken
+  where taken.car_id = ${cars}.id and taken.end_at > ${placeholder('startAt')} and taken.start_at < ${placeholder('endAt')} limit 1
+) is null`

@@ -1,0 +1,34 @@
+import { canBecome, type BookingStatus } from '@rental/rules'
+import { and, eq, sql } from 'drizzle-orm'
+import { prepared } from '../gateways/database'
+import { bookings, type BookingRow } from '../models/bookings'
+import { lockCommands } from '../models/rentals'
+import { conflict, found } from '../utils/refusal'
+import type { Context, Transaction } from './dependencies'
+
+const lockedBooking = prepared('lock_booking', (db) => db.select().from(bookings).where(eq(bookings.id, sql.placeholder('id'))).for('no key update'))
+
+/** Every change to a booking starts here, so that two changes never interleave. */
+export const lockBooking = async (tx: Transaction, id: string) => found(await lockedBooking(tx, { id }))
+
+type Changes = Partial<Omit<BookingRow, 'id' | 'status'>>
+
+const write = async (tx: Transaction, id: string, changes: Partial<BookingRow>) =>
+  found(await tx.db.update(bookings).set(changes).where(eq(bookings.id, id)).returning())
+
+export const changeBooking = (tx: Transaction, booking: BookingRow, changes: Changes) => write(tx, booking.id, changes)
+
+export const changeStatus = (tx: Transaction, booking: BookingRow, status: BookingStatus, changes: Changes = {}) => {
+  if (!canBecome(booking.status, status)) {
+    throw conflict('wrong_state')
+  }
+  return write(tx, booking.id, { ...changes, status })
+}
+
+const commandInFlight = prepared('command_in_flight', (db) => db
+  .select({ id: lockCommands.id })
+  .from(lockCommands)
+  .where(and(eq(lockCommands.bookingId, sql.placeholder('bookingId')), eq(lockCommands.state, 'sent'))))
+
+/** A booking is not closed or moved while its car may be opening. */
+export const hasCommandInFlight = async (context: Context, bookingId: string) => (await commandInFlight(context, { bookingId })).length > 0

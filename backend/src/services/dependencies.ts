@@ -1,0 +1,42 @@
+import type { Settings } from '../config/settings'
+import type { CarGateway } from '../gateways/cars'
+import type { Clock } from '../gateways/clock'
+import type { Database, Db } from '../gateways/database'
+import type { Mailer } from '../gateways/mail'
+import type { PhotoStore } from '../gateways/photoStore'
+import type { Pusher } from '../gateways/push'
+import type { CardProcessor } from '../payment/processor'
+import type { Log } from '../utils/log'
+
+/** What is at hand both inside and outside a transaction. */
+export interface Context {
+  db: Db
+  clock: Clock
+  settings: Settings
+  log: Log
+}
+
+/** Has no gateways, so nothing outside is called while rows are locked. Lock in this order: user, car, booking. */
+export interface Transaction extends Context {
+  open: true
+}
+
+export interface Gateways {
+  processor: CardProcessor
+  mailer: Mailer
+  pusher: Pusher
+  cars: CarGateway
+  photos: PhotoStore
+}
+
+export interface Dependencies extends Context, Gateways {
+  /** Inside, query through `tx` only: the embedded database has one connection, so any other query would wait for ever. */
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
+}
+
+export const gatherDependencies = (database: Database, gateways: Gateways, basics: Omit<Context, 'db'>): Dependencies => ({
+  ...basics,
+  ...gateways,
+  db: database.db,
+  transaction: (work) => database.transaction((db) => work({ ...basics, db, open: true })),
+})
