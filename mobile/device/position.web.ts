@@ -1,0 +1,30 @@
+import type { Locator } from './position.types'
+
+// expo-location's web watch mixes up its own ids with the browser's, which can end it unheard.
+
+let refused = false
+
+export const locator: Locator = {
+  // A browser asks when it is first used, and a dismissed question leaves the permission at "prompt".
+  ask: () => new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, (error) => {
+    refused = error.code === error.PERMISSION_DENIED
+    resolve(undefined)
+  }, { maximumAge: Infinity })),
+
+  async access() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' })
+    if (state === 'granted') {
+      return 'precise'
+    }
+    return state === 'denied' || refused ? 'denied' : 'undecided'
+  },
+
+  async watch(onFix) {
+    const id = navigator.geolocation.watchPosition(
+      ({ coords }) => onFix({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy }),
+      null,
+      { enableHighAccuracy: true, maximumAge: 0 },
+    )
+    return () => navigator.geolocation.clearWatch(id)
+  },
+}
