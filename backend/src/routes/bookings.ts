@@ -1,3 +1,8 @@
-import type { Route } from './bind'
+import { api } from '@rental/contract'
+import { listBookings, showBooking } from '../controllers/bookings'
+import { bind } from './bind'
 
-export const bookingRoutes: Route[] = []
+export const bookingRoutes = [
+  bind(api.bookings, listBookings),
+  bind(api.booking, showBooking),
+]

@@ -1,4 +1,4 @@
-import { addMs, OVERDUE_BLOCK_MS, periodProblem, type Instant, type Period } from '@rental/rules'
+import { addMs, lengthProblem, OVERDUE_BLOCK_MS, periodProblem, type Instant, type Period } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings, slots } from '../models/bookings'
@@ -7,18 +7,21 @@ import { invalid } from '../utils/refusal'
 
 const { placeholder } = sql
 
-export const requireBookablePeriod = (period: Period, now: Instant) => {
-  const problem = periodProblem(period, now)
+const refuseProblem = (problem: ReturnType<typeof periodProblem>) => {
   if (problem) {
     throw invalid({ [problem.field]: t(`common.period.${problem.code}`) })
   }
 }
 
+export const requireBookablePeriod = (period: Period, now: Instant) => refuseProblem(periodProblem(period, now))
+
+export const requireRentalLength = (period: Period) => refuseProblem(lengthProblem(period))
+
 /** The values that the conditions below take. */
 export const availabilityValues = ({ startAt, endAt }: Period, now: Date) =>
   ({ startAt, endAt, now, startsSoon: new Date(startAt) < addMs(now, OVERDUE_BLOCK_MS) })
 
-export const carInService = sql`not ${cars.archived} and not ${cars.inMaintenance}`
+export const carInService = sql`not ${cars}.archived and not ${cars}.in_maintenance`
 
 /** Nobody knows when an overdue car will be back, so it is kept from starts in the next 24 hours. */
 export const carBlockedAsOverdue = sql<boolean>`(${placeholder('startsSoon')}::boolean and ${cars}.id in (

@@ -1,18 +1,21 @@
+import { id, instant } from '@rental/contract'
 import { isOpen, priceRental } from '@rental/rules'
-import { eq, sql } from 'drizzle-orm'
+import { desc, eq, sql } from 'drizzle-orm'
+import * as z from 'zod'
 import { prepared, type Db } from '../gateways/database'
 import { bookings } from '../models/bookings'
 import { cars, stations } from '../models/catalog'
+import { readCursor } from '../utils/paging'
 import { found, notFound } from '../utils/refusal'
+import { carLooksColumns, stationColumns } from './catalogViews'
 import type { Context } from './dependencies'
 
-const { plate, model, seats, transmission, fuel, photoKey, lastLat, lastLng, odometer, fuelPercent, locked } = cars
-const { id, name, address, lat, lng, returnRadiusM, active } = stations
+const { lastLat, lastLng, odometer, fuelPercent, locked } = cars
 
 export const bookingViewColumns = {
   booking: bookings,
-  car: { plate, model, seats, transmission, fuel, photoKey, lastLat, lastLng, odometer, fuelPercent, locked },
-  station: { id, name, address, lat, lng, returnRadiusM, active },
+  car: { ...carLooksColumns, lastLat, lastLng, odometer, fuelPercent, locked },
+  station: stationColumns,
   carBack: sql<boolean>`${bookings.status} <> 'confirmed'
     or (select other.id from ${bookings} other where other.car_id = ${bookings.carId} and other.status = 'active') is null`,
 }
@@ -47,3 +50,17 @@ export const ownedBy = <Booking extends { userId: string | null }>(caller: { id:
   }
   return booking
 }
+
+export const latestFirst = [desc(bookings.startAt), desc(bookings.id)]
+
+export const bookingKey = ({ booking }: BookingViewRow) => [booking.startAt, booking.id]
+
+const cursorKey = z.tuple([instant, id])
+
+/** Where a page of `latestFirst` bookings begins. */
+export const readBookingCursor = (cursor: string | undefined) => {
+  const [beforeStart, beforeId] = readCursor(cursor, cursorKey) ?? [new Date('9999-01-01'), '']
+  return { beforeStart, beforeId }
+}
+
+export const beforeCursor = sql`(${bookings.startAt}, ${bookings.id}) < (${sql.placeholder('beforeStart')}, ${sql.placeholder('beforeId')})`

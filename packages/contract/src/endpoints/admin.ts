@@ -67,7 +67,7 @@ const resource = <const Name extends string, Shape extends z.ZodRawShape, Item e
     list: endpoint({ method: 'get', path, access: 'fleet', summary: `List ${name}`, query: pageQuery, reply: pageOf(item) }),
     create: endpoint({ method: 'post', path, access: 'fleet', summary: `Add to ${name}`, body: form, status: 201, reply: item, refusals }),
     edit: endpoint({ method: 'patch', path: `${path}/:id`, access: 'fleet', summary: 'Change the fields given', body: form.partial(), reply: item, refusals }),
-    remove: endpoint({ method: 'delete', path: `${path}/:id`, access: 'fleet', summary: 'Remove. A record that bookings use is archived', refusals }),
+    remove: endpoint({ method: 'delete', path: `${path}/:id`, access: 'fleet', summary: 'Remove from every list. Bookings that use the record keep it', refusals }),
   }
 }
 
@@ -76,5 +76,5 @@ export const adminApi = {
   cars: resource('cars', carForm, fleetCar),
   protectionPlans: resource('protection-plans', protectionPlanForm, fleetPlan),
   extras: resource('extras', extraForm, extra),
-  holidays: resource('holidays', holidayForm, holidayForm),
+  holidays: resource('holidays', holidayForm, holidayForm.extend({ id })),
 }

@@ -1,0 +1,23 @@
+import type { adminApi } from '@rental/contract'
+import { sql } from 'drizzle-orm'
+import { protectionPlans as plans } from '../../models/catalog'
+import { pageBySequence, planColumns } from '../../services/catalogViews'
+import { newId } from '../../utils/ids'
+import { found } from '../../utils/refusal'
+import type { Controller } from '../controller'
+import { archive, liveRecord, liveRecordsAfter } from './records'
+
+type Api = typeof adminApi.protectionPlans
+
+const columns = { ...planColumns, depositFollowsDeductible: sql<boolean>`${plans.deposit} is null` }
+
+export const list: Controller<Api['list']> = ({ db }, _caller, { query }) => pageBySequence(query, ({ after, take }) =>
+  db.select({ ...columns, seq: plans.seq }).from(plans).where(liveRecordsAfter(plans, after)).orderBy(plans.seq).limit(take))
+
+export const create: Controller<Api['create']> = async ({ db }, _caller, { body }) =>
+  found(await db.insert(plans).values({ ...body, id: newId() }).returning(columns))
+
+export const edit: Controller<Api['edit']> = async ({ db }, _caller, { params: { id }, body }) =>
+  found(await db.update(plans).set({ ...body, id }).where(liveRecord(plans, id)).returning(columns))
+
+export const remove: Controller<Api['remove']> = (deps, _caller, { params }) => archive(deps, plans, params.id)

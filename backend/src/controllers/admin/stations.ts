@@ -1,0 +1,27 @@
+import type { adminApi } from '@rental/contract'
+import { and, eq, not } from 'drizzle-orm'
+import { cars, stations } from '../../models/catalog'
+import { pageBySequence, stationColumns } from '../../services/catalogViews'
+import { newId } from '../../utils/ids'
+import { conflict, found } from '../../utils/refusal'
+import type { Controller } from '../controller'
+import { archive, liveRecord, liveRecordsAfter } from './records'
+
+type Api = typeof adminApi.stations
+
+export const list: Controller<Api['list']> = ({ db }, _caller, { query }) => pageBySequence(query, ({ after, take }) =>
+  db.select({ ...stationColumns, seq: stations.seq }).from(stations).where(liveRecordsAfter(stations, after)).orderBy(stations.seq).limit(take))
+
+export const create: Controller<Api['create']> = async ({ db }, _caller, { body }) =>
+  found(await db.insert(stations).values({ ...body, id: newId() }).returning(stationColumns))
+
+export const edit: Controller<Api['edit']> = async ({ db }, _caller, { params: { id }, body }) =>
+  found(await db.update(stations).set({ ...body, id }).where(liveRecord(stations, id)).returning(stationColumns))
+
+export const remove: Controller<Api['remove']> = (deps, _caller, { params: { id } }) => deps.transaction(async (tx) => {
+  await archive(tx, stations, id)
+  const count = await tx.db.$count(cars, and(eq(cars.stationId, id), not(cars.archived)))
+  if (count > 0) {
+    throw conflict('in_use', { values: { count } })
+  }
+})
