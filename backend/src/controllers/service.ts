@@ -1,5 +1,6 @@
 import type { api } from '@rental/contract'
 import { sql } from 'drizzle-orm'
+import { FileReply } from '../utils/replies'
 import type { Controller } from './controller'
 
 export const showHealth: Controller<typeof api.health> = async ({ db }) => {
@@ -9,3 +10,6 @@ export const showHealth: Controller<typeof api.health> = async ({ db }) => {
 
 export const showOperator: Controller<typeof api.operator> = async ({ settings: { operator, holdDays } }) =>
   ({ name: operator.name, supportPhone: operator.supportPhone, keyHint: operator.keyHint, holdDays })
+
+// Loaded on first use, as most servers are never asked for it.
+export const showOpenApi: Controller<typeof api.openApi> = async () => new FileReply((await import('../services/openApi')).openApiDocument)

@@ -56,7 +56,7 @@ export const instant = z.codec(
   z.string(t('instant')).overwrite((value) => value.trim().replace(/ (?=\d\d:\d\d$)/, '+')).pipe(isoText).refine(inThisEra, t('instant')),
   z.date(),
   { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
-).meta({ type: 'string', format: 'date-time' })
+).meta({ format: 'date-time' })
 
 export const pageQuery = z.object({
   cursor: z.string().max(400).optional(),
