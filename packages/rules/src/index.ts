@@ -1,5 +1,6 @@
 export * from './atTheCar'
 export * from './bookingState'
+export * from './carParts'
 export * from './deposit'
 export * from './distance'
 export * from './eligibility'
