@@ -1,0 +1,12 @@
+import type { adminApi } from '@rental/contract'
+
+export type ResourceName = keyof typeof adminApi
+
+export type OfficeRoutes = {
+  OfficeHome: undefined
+  AdminList: { resource: ResourceName }
+  AdminForm: { resource: ResourceName, id?: string }
+  StaffBookings: undefined
+  BookingFile: { bookingId: string }
+  Ledger: undefined
+}

@@ -1,0 +1,1 @@
+export type RentalRoutes = Record<'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport', { bookingId: string }>

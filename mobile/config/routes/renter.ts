@@ -1,0 +1,5 @@
+export type RenterRoutes = {
+  MyRentals: undefined
+  Profile: undefined
+  Receipt: { bookingId: string }
+}

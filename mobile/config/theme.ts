@@ -1,0 +1,110 @@
+import { StyleSheet, useColorScheme, type TextStyle } from 'react-native'
+
+const fixed = {
+  brand: '#f37022',
+  onBar: '#ffffff',
+  /** Over a camera view or a photo, in either scheme. */
+  mediaGround: '#000000',
+  mediaInk: '#ffffff',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  shadow: 'rgba(0, 0, 0, 0.2)',
+}
+
+const light = {
+  dark: false,
+  colors: {
+    ...fixed,
+    primary: '#b84a08',
+    onPrimary: '#ffffff',
+    bar: '#b84a08',
+    wash: '#feeee4',
+    page: '#f5f5f5',
+    card: '#ffffff',
+    hairline: '#d9d8d9',
+    outline: '#8c8c8c',
+    muted: '#e8e8e8',
+    text: '#212121',
+    soft: '#676767',
+    error: '#d32f2f',
+    money: '#1b6b3f',
+    moneyFill: '#e5efe5',
+    position: '#125ea6',
+    mapLand: '#eef0e6',
+    mapWater: '#c5dff0',
+    mapRoad: '#ffffff',
+  },
+  tones: {
+    warning: { ink: '#9a4200', fill: '#fbdcc2' },
+    info: { ink: '#125ea6', fill: '#d9e7f4' },
+    live: { ink: '#ffffff', fill: '#1b6b3f' },
+    success: { ink: '#1b6b3f', fill: '#cdecda' },
+    danger: { ink: '#b3211e', fill: '#fbdfde' },
+    neutral: { ink: '#4a565e', fill: '#d9d9d9' },
+  },
+}
+
+export type Theme = typeof light
+export type ColorName = keyof Theme['colors']
+export type Tone = keyof Theme['tones']
+
+const dark: Theme = {
+  dark: true,
+  colors: {
+    ...fixed,
+    primary: '#ff9552',
+    onPrimary: '#2a1200',
+    bar: '#3d1c08',
+    wash: '#38220f',
+    page: '#121212',
+    card: '#1e1e1e',
+    hairline: '#3a3a3a',
+    outline: '#7a7a7a',
+    muted: '#2e2e2e',
+    text: '#f2f2f2',
+    soft: '#b0b0b0',
+    error: '#ff8a80',
+    money: '#8fdcae',
+    moneyFill: '#16301f',
+    position: '#7db8f2',
+    mapLand: '#22261f',
+    mapWater: '#14293a',
+    mapRoad: '#3d423a',
+  },
+  tones: {
+    warning: { ink: '#ffc08f', fill: '#43270f' },
+    info: { ink: '#a6cff7', fill: '#15304a' },
+    live: { ink: '#06210f', fill: '#8fdcae' },
+    success: { ink: '#8fdcae', fill: '#16301f' },
+    danger: { ink: '#ffb0aa', fill: '#4a1917' },
+    neutral: { ink: '#cfd6da', fill: '#33393d' },
+  },
+}
+
+export const themes = { light, dark }
+
+export const sizes = { column: 480, bar: 52, control: 55, touch: 44, gutter: 15, controlRadius: 10, cardRadius: 5 }
+
+export const typeScale = {
+  title: { fontSize: 27, lineHeight: 33, fontWeight: '700', letterSpacing: -0.3 },
+  price: { fontSize: 22, lineHeight: 28, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  heading: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
+  button: { fontSize: 17, lineHeight: 22, fontWeight: '600', textTransform: 'uppercase', letterSpacing: 0.3 },
+  strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 22 },
+  label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
+  small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 16 },
+} satisfies Record<string, TextStyle>
+
+/** The centred column that all content sits in. */
+export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const
+
+export const useTheme = () => useColorScheme() === 'dark' ? dark : light
+
+/** Builds a style sheet once for each scheme, and gives the hook that picks between them. */
+export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>) => {
+  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) }
+  return function useStyles(): Styles {
+    return sheets[useTheme().dark ? 'dark' : 'light']
+  }
+}

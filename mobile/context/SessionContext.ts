@@ -1,0 +1,13 @@
+import type { Me } from '@rental/contract'
+import { createContext, use } from 'react'
+
+export const SessionContext = createContext<Me | null>(null)
+
+/** For the screens of someone who is signed in. */
+export const useMe = () => {
+  const me = use(SessionContext)
+  if (!me) {
+    throw new Error('useMe needs a signed-in user')
+  }
+  return me
+}

@@ -1,0 +1,9 @@
+import { createTranslator } from '@rental/i18n'
+import { account } from './en/account'
+import { booking } from './en/booking'
+import { common } from './en/common'
+import { office } from './en/office'
+import { rental } from './en/rental'
+import { renter } from './en/renter'
+
+export const t = createTranslator({ common, account, booking, rental, renter, office })

@@ -1,0 +1,3 @@
+import type { ScreenEntry } from './screen'
+
+export const accountScreens: ScreenEntry[] = []

@@ -1,0 +1,26 @@
+import { api, type Me } from '@rental/contract'
+import { queryOptions } from '@tanstack/react-query'
+import { call } from '@/services/api'
+import { queryClient } from '@/services/queryClient'
+import { beginSession, endSession } from '@/services/session'
+
+export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => call(api.me) })
+
+queryClient.setQueryDefaults(meQuery.queryKey, { meta: { persist: true } })
+
+export const storeMe = (me: Me) => {
+  // A read that began before this write would bring the older answer back.
+  void queryClient.cancelQueries(meQuery)
+  queryClient.setQueryData(meQuery.queryKey, me)
+}
+
+export const refreshMe = () => queryClient.invalidateQueries(meQuery)
+
+/** Takes the answer to a sign-up, a sign-in or a password reset. */
+export const startSession = ({ token, user }: { token: string, user: Me }) => beginSession({ token, userId: user.id }, () => storeMe(user))
+
+export const signOut = () => {
+  // The phone forgets the account even when the server cannot be told.
+  call(api.signOut).catch(() => undefined)
+  return endSession()
+}

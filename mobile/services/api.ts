@@ -1,0 +1,95 @@
+import { api, IDEMPOTENCY_HEADER, pathTo, refusal, SERVER_TIME_HEADER, type Endpoint, type OnWire, type Params } from '@rental/contract'
+import { SECOND_MS } from '@rental/rules'
+import axios, { isAxiosError, isCancel, type AxiosError } from 'axios'
+import axiosRetry, { exponentialDelay } from 'axios-retry'
+import { API_URL } from '@/config/env'
+import { t } from '@/lang/i18n'
+import { toast } from '@/utils/toast'
+import { ApiError } from './apiError'
+import { recheckConnection } from './connection'
+import { noteServerTime } from './serverTime'
+import { credentials, endSession } from './session'
+
+const TIMEOUT_MS = 20 * SECOND_MS
+const RETRIES = 2
+const GATEWAY_FAILURES = [502, 504]
+
+interface Transport {
+  /** Makes a write safe to send again, so it is retried like a read. */
+  idempotencyKey?: string
+  retries?: number
+  timeoutMs?: number
+  signal?: AbortSignal
+  /** The share of the body that has been sent, from 0 to 1. */
+  onProgress?: (share: number) => void
+}
+
+type Input<E extends Endpoint> = Transport
+  & ([keyof Params<E>] extends [never] ? unknown : { params: Params<E> })
+  & (E extends { query: object } ? { query?: OnWire<E, 'query'> } : unknown)
+  & (E extends { body: object } ? { body: OnWire<E, 'body'> } : unknown)
+  & (E extends { upload: true } ? { body: FormData } : unknown)
+  & (E extends { idempotency: 'required' } ? { idempotencyKey: string } : unknown)
+
+type Arguments<E extends Endpoint> = Transport extends Input<E> ? [input?: Input<E>] : [input: Input<E>]
+
+export type Reply<E extends Endpoint> = E extends { reply: object } ? OnWire<E, 'reply'> | OnWire<E, 'accepted'> : E extends { file: string } ? string : undefined
+
+const http = axios.create({ baseURL: API_URL })
+
+axiosRetry(http, {
+  retryDelay: exponentialDelay,
+  shouldResetTimeout: true,
+  retryCondition: (error) => !isCancel(error) && (!error.response || GATEWAY_FAILURES.includes(error.response.status)),
+})
+
+const bearer = (token: string | undefined): Record<string, string> => token ? { Authorization: `Bearer ${token}` } : {}
+
+const isCurrent = (token: string | undefined) => token === credentials.get()?.token
+
+const explain = ({ response }: AxiosError, token: string | undefined) => {
+  noteServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
+  const body = refusal.safeParse(response?.data).data
+  // An answer that is not ours comes from a proxy or a captive portal, and says nothing about the request.
+  if (!response || !body) {
+    recheckConnection()
+    return new ApiError(null, { code: 'unreachable', message: t('common.unreachable') })
+  }
+  if (response.status === 401 && token && isCurrent(token)) {
+    void endSession()
+    toast(t('common.signedOut'), 'info')
+  }
+  return new ApiError(response.status, body)
+}
+
+export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Arguments<E>): Promise<Reply<E>> => {
+  const { params, query, body, idempotencyKey, retries, timeoutMs, signal, onProgress } = (input ?? {}) as Transport & { params: Params<E>, query?: object, body?: unknown }
+  const token = endpoint.access === 'public' ? undefined : credentials.get()?.token
+  const response = await http.request<Reply<E>>({
+    method: endpoint.method,
+    url: pathTo(endpoint, params),
+    params: query,
+    data: body,
+    headers: { ...bearer(token), [IDEMPOTENCY_HEADER]: idempotencyKey, ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }) },
+    timeout: timeoutMs ?? TIMEOUT_MS,
+    signal,
+    onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
+    'axios-retry': { retries: retries ?? (endpoint.method === 'get' || idempotencyKey ? RETRIES : 0) },
+  }).catch((error: unknown) => {
+    throw isAxiosError(error) && !isCancel(error) ? explain(error, token) : error
+  })
+  noteServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
+  // An answer that outlived its session must not reach the next account's cache.
+  if (token && !isCurrent(token)) {
+    throw new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })
+  }
+  return response.data
+}
+
+export type PhotoSize = 'full' | 'thumb'
+
+/** Car photos are public, and load without the token so that they can be cached. */
+export const photoSource = (imageKey: string, size: PhotoSize, isPrivate = false) => ({
+  uri: `${API_URL}${pathTo(api.photo, { imageKey })}?size=${size}`,
+  headers: isPrivate ? bearer(credentials.get()?.token) : undefined,
+})

@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo'
+import { api, SERVER_TIME_HEADER } from '@rental/contract'
+import { SECOND_MS } from '@rental/rules'
+import { focusManager, onlineManager } from '@tanstack/react-query'
+import { AppState } from 'react-native'
+import { API_URL } from '@/config/env'
+import { noteServerTime } from './serverTime'
+
+/** Online means that our own server answers. */
+export const watchConnection = () => {
+  NetInfo.configure({
+    useNativeReachability: false,
+    reachabilityUrl: API_URL + api.health.path,
+    reachabilityShortTimeout: 2 * SECOND_MS,
+    reachabilityTest: async (response) => {
+      noteServerTime(response.headers.get(SERVER_TIME_HEADER))
+      return response.ok
+    },
+  })
+  onlineManager.setEventListener((setOnline) => NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    setOnline(isConnected !== false && isInternetReachable !== false)
+  }))
+  AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active')
+    if (state === 'active') {
+      recheckConnection()
+    }
+  })
+}
+
+export const recheckConnection = () => void NetInfo.refresh()

@@ -1,0 +1,22 @@
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native'
+import type { RouteName, Routes } from '@/config/routes'
+
+export const navigationRef = createNavigationContainerRef<Routes>()
+
+let waiting: { name: RouteName, params?: object } | null = null
+
+/** Opens what was asked for before the navigator was ready. A screen that this user may not see is dropped. */
+export const openWaitingScreen = () => {
+  if (waiting && navigationRef.isReady()) {
+    if (navigationRef.getRootState()?.routeNames.includes(waiting.name)) {
+      navigationRef.dispatch(CommonActions.navigate(waiting.name, waiting.params, { pop: true }))
+    }
+    waiting = null
+  }
+}
+
+/** For a tap on a notification, which may be what started the app. */
+export const openScreen = <Name extends RouteName>(name: Name, params?: Routes[Name]) => {
+  waiting = { name, params }
+  openWaitingScreen()
+}

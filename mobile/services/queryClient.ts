@@ -1,0 +1,59 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { QueryClient, type Query } from '@tanstack/react-query'
+import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistedClient } from '@tanstack/react-query-persist-client'
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `persist` keeps a query on the phone, to be shown offline and after a restart. */
+    queryMeta: { persist?: boolean }
+  }
+}
+
+// The HTTP client does the retrying. A write fails at once when offline: queued, it could open a car hours later.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { retry: false, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+})
+
+// Raise it when a saved answer changes shape, so that an updated app does not read the old one.
+const CACHE_VERSION = 1
+
+const withoutFailures = ({ clientState, ...rest }: PersistedClient): PersistedClient => ({
+  ...rest,
+  clientState: {
+    ...clientState,
+    queries: clientState.queries.map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } })),
+  },
+})
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'saved-queries',
+  throttleTime: 250,
+  serialize: (client) => JSON.stringify(withoutFailures(client)),
+})
+
+const dehydrateOptions = {
+  // The library's own test is "succeeded last time", which would drop a booking after one failed refetch.
+  shouldDehydrateQuery: (query: Query) => query.meta?.persist === true && query.state.data !== undefined,
+  shouldDehydrateMutation: () => false,
+}
+
+let stopSaving: (() => void) | undefined
+
+export const openCache = async (userId: string) => {
+  const saving = { queryClient, persister, buster: `${CACHE_VERSION}:${userId}` }
+  // A copy that cannot be read is removed by the library, and fetched afresh.
+  await persistQueryClientRestore({ ...saving, maxAge: Infinity }).catch(() => undefined)
+  stopSaving = persistQueryClientSubscribe({ ...saving, dehydrateOptions })
+}
+
+export const wipeCache = async () => {
+  // Cleared while still saving, so that a throttled write that is yet to run holds nothing.
+  queryClient.clear()
+  stopSaving?.()
+  await persister.removeClient()
+}
