@@ -1,0 +1,50 @@
+import { test as base, expect } from '@playwright/test'
+import { cp, rm } from 'node:fs/promises'
+import { inProject } from '../../scripts/steps.js'
+import { scratchFolder, SEEDED_FOLDER, spawnDemo } from './demoProcess'
+import { watchPages } from './phone'
+import { shortcutsFor } from './shortcuts'
+
+export { expect }
+export { openApp, positionNear, standAt } from './phone'
+export { CARD, minutesOn, NOW, PASSWORD } from './shortcuts'
+
+export const test = base.extend({
+  /** What went wrong behind the screens. Anything left in it fails the test. */
+  faults: async ({ browserName: _ }, use) => {
+    const faults = []
+    await use(faults)
+    expect(faults).toEqual([])
+  },
+
+  /** A copy of the seeded data, so that no test sees what another did. */
+  dataFolder: async ({ browserName: _ }, use) => {
+    const folder = scratchFolder()
+    await cp(inProject(SEEDED_FOLDER), folder, { recursive: true })
+    await use(folder)
+    await rm(folder, { recursive: true, maxRetries: 3 })
+  },
+
+  demo: async ({ dataFolder, faults }, use) => {
+    const server = spawnDemo({ DATA_DIR: dataFolder })
+    await use(shortcutsFor(await server.ready))
+    await server.stop('SIGKILL')
+    faults.push(...server.printed.stdout.split('\n').filter((line) => line.includes('"level":"error"')))
+  },
+
+  // The built-in `baseURL` would start a demo for tests that open no page.
+  context: async ({ newPhone }, use) => use((await newPhone()).context()),
+  page: async ({ context }, use) => use(context.pages()[0]),
+
+  /** Makes a further phone with storage of its own, and answers its page. */
+  newPhone: async ({ browser, demo, faults }, use) => {
+    const contexts = []
+    await use(async (options = {}) => {
+      const context = await browser.newContext({ baseURL: demo.url, ...options })
+      contexts.push(context)
+      await watchPages(context, demo.url, faults)
+      return context.newPage()
+    })
+    await Promise.all(contexts.map((context) => context.close()))
+  },
+})

@@ -1,0 +1,4 @@
+import { installAndBuild } from './ready.js'
+import { runScript } from './steps.js'
+
+await runScript(installAndBuild)

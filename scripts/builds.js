@@ -1,0 +1,70 @@
+import { build as bundle } from 'esbuild'
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, constants, gzip } from 'node:zlib'
+import { inProject, makeIfStale, runNode } from './steps.js'
+
+const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
+
+/** @param {string} outdir */
+const buildServer = (outdir) => bundle({
+  entryPoints: { demo: inProject('backend/demo/index.ts') },
+  outdir,
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  // These load native code or WebAssembly from their own folders.
+  external: ['@electric-sql/pglite', 'bcrypt', 'pg-native', 'sharp'],
+  banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
+  logLevel: 'error',
+})
+
+/**
+ * Exports the app for one platform. Only with `demo` do the `.demo` twins resolve.
+ * @param {{ platform: string, folder: string, demo?: boolean, flags?: string[] }} target
+ */
+export const exportApp = ({ platform, folder, demo = false, flags = [] }) => {
+  // Without these settings, the web app talks to the server that it came from.
+  const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'))
+  return runNode([inProject('node_modules/expo/bin/cli'), 'export', '--platform', platform, '--output-dir', folder, ...flags], {
+    cwd: inProject('mobile'),
+    env: { ...Object.fromEntries(inherited), NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', DEMO_BUILD: demo ? '1' : '' },
+  })
+}
+
+/** @param {string} folder */
+const precompress = async (folder) => {
+  const names = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|css|html|json|svg|ttf|ico)$/.test(name))
+  await Promise.all(names.map(async (name) => {
+    const file = join(folder, name)
+    const bytes = await readFile(file)
+    await Promise.all([
+      promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }).then((packed) => writeFile(`${file}.br`, packed)),
+      promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
+    ])
+  }))
+}
+
+/** @param {string} folder */
+const buildWebApp = async (folder) => {
+  await exportApp({ platform: 'web', folder, demo: true })
+  await precompress(folder)
+}
+
+const BUILDS = [
+  { title: 'Building the server', inputs: ['backend/src', 'backend/demo'], output: 'backend/dist/server', make: buildServer },
+  { title: 'Building the app for the web', inputs: ['mobile'], output: 'backend/dist/web', make: buildWebApp },
+]
+
+export const buildAll = async () => {
+  for (const { inputs, make, ...step } of BUILDS) {
+    await makeIfStale({
+      ...step,
+      inputs: [...SHARED_INPUTS, ...inputs],
+      make: (folder) => rm(folder, { recursive: true, force: true }).then(() => make(folder)),
+    })
+  }
+}
