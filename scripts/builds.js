@@ -64,7 +64,10 @@ export const buildAll = async () => {
     await makeIfStale({
       ...step,
       inputs: [...SHARED_INPUTS, ...inputs],
-      make: (folder) => rm(folder, { recursive: true, force: true }).then(() => make(folder)),
+      async make(folder) {
+        await rm(folder, { recursive: true, force: true })
+        await make(folder)
+      },
     })
   }
 }
