@@ -18,6 +18,8 @@ const buildServer = (outdir) => bundle({
   target: 'node20',
   // These load native code or WebAssembly from their own folders.
   external: ['@electric-sql/pglite', 'bcrypt', 'pg-native', 'sharp'],
+  // Bundled CommonJS libraries expect these two.
+  define: { __filename: 'import.meta.filename' },
   banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
   logLevel: 'error',
 })
