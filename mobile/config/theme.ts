@@ -4,10 +4,10 @@ const fixed = {
   brand: '#f37022',
   onBar: '#ffffff',
   /** Over a camera view or a photo, in either scheme. */
-  mediaGround: '#000000',
-  mediaInk: '#ffffff',
+  night: '#000000',
+  onNight: '#ffffff',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  shadow: 'rgba(0, 0, 0, 0.2)',
+  shadow: 'rgba(0, 0, 0, 0.25)',
 }
 
 const light = {
@@ -28,10 +28,12 @@ const light = {
     error: '#d32f2f',
     money: '#1b6b3f',
     moneyFill: '#e5efe5',
-    position: '#125ea6',
-    mapLand: '#eef0e6',
-    mapWater: '#c5dff0',
-    mapRoad: '#ffffff',
+    position: '#1a66d2',
+    mapWater: '#aad3ea',
+    mapLand: '#f3f0e7',
+    mapAbroad: '#e4e3df',
+    mapLine: '#d9d4c4',
+    mapLabel: '#55524a',
   },
   tones: {
     warning: { ink: '#9a4200', fill: '#fbdcc2' },
@@ -65,10 +67,12 @@ const dark: Theme = {
     error: '#ff8a80',
     money: '#8fdcae',
     moneyFill: '#16301f',
-    position: '#7db8f2',
-    mapLand: '#22261f',
-    mapWater: '#14293a',
-    mapRoad: '#3d423a',
+    position: '#6aa9ff',
+    mapWater: '#14283a',
+    mapLand: '#2a2d2b',
+    mapAbroad: '#202221',
+    mapLine: '#3c403d',
+    mapLabel: '#c4c7c2',
   },
   tones: {
     warning: { ink: '#ffc08f', fill: '#43270f' },
@@ -81,6 +85,12 @@ const dark: Theme = {
 }
 
 export const themes = { light, dark }
+
+/** The picture on Welcome, the same in both schemes. */
+export const dusk = {
+  zenith: '#1d1a3f', sky: '#6b2d5c', horizon: '#f37022', glow: '#ffd08a', far: '#7a2f4b',
+  near: '#2b1533', road: '#17111f', paint: '#ffffff', shade: '#d9d3e2', glass: '#2c2550',
+}
 
 export const sizes = { column: 480, bar: 52, control: 55, touch: 44, gutter: 15, controlRadius: 10, cardRadius: 5 }
 

@@ -12,6 +12,7 @@ export const common = {
   openSettings: 'Open settings',
   browserSettings: 'Allow it in the site settings beside the address bar, then try again.',
   callSupport: 'Call support',
+  dialYourself: 'This device cannot make calls. The number is %{phone}.',
   signOut: 'Sign out',
   signedOut: 'You were signed out. Sign in again to carry on.',
   offline: 'You are offline. Showing what was saved.',

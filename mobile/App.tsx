@@ -1,0 +1,36 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { useEffect, useState } from 'react'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import Toasts from '@/components/Toasts'
+import { KeyboardProvider } from '@/device/keyboard'
+import Root from '@/navigation/Root'
+import { watchConnection } from '@/services/connection'
+import { returnToPlace } from '@/services/lastPlace'
+import { queryClient } from '@/services/queryClient'
+import { restoreServerTime } from '@/services/serverTime'
+import { restoreSession } from '@/services/session'
+
+watchConnection()
+
+const App = () => {
+  const [restored, setRestored] = useState(false)
+
+  useEffect(() => {
+    void Promise.allSettled([restoreServerTime(), restoreSession(), returnToPlace()]).then(() => setRestored(true))
+  }, [])
+
+  return (
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="light" />
+          {restored && <Root />}
+          <Toasts />
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  )
+}
+
+export default App

@@ -1,0 +1,16 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://api.example.test'
+
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map()
+  return {
+    getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
+  }
+})

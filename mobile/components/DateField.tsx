@@ -1,0 +1,24 @@
+import { formatDate } from '@rental/rules'
+import { useState } from 'react'
+import { t } from '@/lang/i18n'
+import { readTypedDate, withDateSlashes, writeTypedDate } from '@/utils/typedDate'
+import TextField, { type TextFieldProps } from './TextField'
+
+const valueOf = (typed: string) => readTypedDate(typed) ?? typed
+
+/** Typed day first and repeated in words. Its value is `YYYY-MM-DD`, or the text itself while that is no date. */
+const DateField = ({ value = '', onChangeText, hint = t('common.dateOrder'), ...field }: TextFieldProps) => {
+  const [typed, setTyped] = useState('')
+  const date = readTypedDate(value)
+  const shown = valueOf(typed) === value ? typed : date ? writeTypedDate(date) : value
+
+  const change = (text: string) => {
+    const next = withDateSlashes(text)
+    setTyped(next)
+    onChangeText?.(valueOf(next))
+  }
+
+  return <TextField value={shown} onChangeText={change} hint={date ? formatDate(date) : hint} placeholder={t('common.datePattern')} inputMode="numeric" {...field} />
+}
+
+export default DateField

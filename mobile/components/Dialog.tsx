@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
+import { Modal as PaperModal } from 'react-native-paper'
+import { column, sizes, themed, useTheme } from '@/config/theme'
+import { KeyboardAvoidingView } from '@/device/keyboard'
+import { t } from '@/lang/i18n'
+import Button, { type ButtonProps } from './Button'
+import Text from './Text'
+
+interface DialogProps {
+  visible?: boolean
+  title: string
+  message?: string
+  confirm?: ButtonProps
+  dismissLabel?: string
+  onDismiss: () => void
+  children?: ReactNode
+}
+
+// The platform's modal stands in for Paper's portal: it holds focus, and keeps the screen's contexts for what is inside.
+const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(confirm ? 'common.cancel' : 'common.close'), onDismiss, children }: DialogProps) => {
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const dismiss = () => confirm?.busy ? undefined : onDismiss()
+  if (!visible) {
+    return null
+  }
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={styles.room}>
+          <PaperModal visible dismissable={!children} onDismiss={dismiss} theme={{ colors: { backdrop: colors.scrim } }} style={styles.margin} contentContainerStyle={styles.sheet}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text variant="heading">{title}</Text>
+              {message ? <Text>{message}</Text> : null}
+              {children}
+              <View style={styles.actions}>
+                {confirm && <Button {...confirm} />}
+                <Button variant="link" label={dismissLabel} onPress={dismiss} />
+              </View>
+            </ScrollView>
+          </PaperModal>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  room: { flex: 1 },
+  margin: { padding: sizes.gutter },
+  sheet: { ...column, maxWidth: 420, maxHeight: '100%', borderRadius: sizes.controlRadius, backgroundColor: colors.card },
+  content: { gap: 15, padding: 20, paddingBottom: 10 },
+  actions: { gap: 5, marginTop: 5 },
+}))
+
+export default Dialog

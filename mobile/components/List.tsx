@@ -1,0 +1,46 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { column, sizes } from '@/config/theme'
+import PullToRefresh from './PullToRefresh'
+
+export interface ListProps<Item> {
+  items: Item[]
+  keyOf: (item: Item) => string
+  renderItem: (item: Item) => ReactNode
+  header?: ReactNode
+  footer?: ReactNode
+  empty: ReactElement
+  onRefresh?: () => unknown
+  onEndReached?: () => void
+}
+
+/** Draws only the rows in view, in the centred column. */
+const List = <Item extends object>({ items, keyOf, renderItem, header, footer, empty, onRefresh, onEndReached }: ListProps<Item>) => {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      ListHeaderComponent={header ? <View style={[styles.row, styles.block]}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={[styles.row, styles.block]}>{footer}</View> : null}
+      ListEmptyComponent={empty}
+      refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      // A row added at the top, such as a new booking, must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingTop: sizes.gutter, paddingBottom: bottom + 5 }}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { ...column, paddingHorizontal: sizes.gutter, paddingBottom: 10 },
+  block: { gap: 15, paddingBottom: 15 },
+})
+
+export default List

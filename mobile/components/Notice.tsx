@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native'
+import { sizes, useTheme } from '@/config/theme'
+import Icon, { type IconName } from './Icon'
+import Text from './Text'
+import Touchable from './Touchable'
+
+const ICONS = { info: 'info-outline', success: 'check-circle', warning: 'warning-amber', danger: 'error-outline', neutral: 'info-outline' } as const
+
+interface NoticeProps {
+  tone?: keyof typeof ICONS
+  icon?: IconName
+  title?: string
+  /** Nothing is drawn without one. */
+  message: string | false | null | undefined
+  action?: { label: string, onPress: () => unknown }
+}
+
+const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: NoticeProps) => {
+  const { ink, fill } = useTheme().tones[tone]
+  const inked = { color: ink }
+  if (!message) {
+    return null
+  }
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: fill }]}>
+      <Icon name={icon} style={inked} />
+      <View style={styles.words}>
+        {title ? <Text variant="strong" style={inked}>{title}</Text> : null}
+        <Text style={inked}>{message}</Text>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="strong" style={[inked, styles.actionLabel]}>{action.label}</Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: 15, borderRadius: sizes.cardRadius },
+  words: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -10 },
+  actionLabel: { textDecorationLine: 'underline' },
+})
+
+export default Notice

@@ -1,0 +1,52 @@
+import { Image, type ImageContentFit } from 'expo-image'
+import { useMemo, useState } from 'react'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { t } from '@/lang/i18n'
+import { photoSource, type PhotoSize } from '@/services/api'
+import Icon, { type IconName } from './Icon'
+
+interface PhotoProps {
+  imageKey: string | null | undefined
+  label: string
+  size?: PhotoSize
+  /** A document or an inspection photo: fetched with the token, and never written to the phone's disk. */
+  isPrivate?: boolean
+  fit?: ImageContentFit
+  placeholder?: IconName
+  /** Must give the photo its size. */
+  style: StyleProp<ViewStyle>
+}
+
+const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = 'directions-car', style }: PhotoProps) => {
+  const [failedKey, setFailedKey] = useState<string>()
+  // On the web, a new source object would fetch a private photo again.
+  const source = useMemo(() => imageKey ? photoSource(imageKey, size, isPrivate) : null, [imageKey, size, isPrivate])
+
+  return (
+    <View style={[styles.frame, style]}>
+      {imageKey && failedKey !== imageKey
+        ? (
+            <Image
+              source={source}
+              accessibilityLabel={label}
+              contentFit={fit}
+              cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+              recyclingKey={imageKey}
+              onError={() => setFailedKey(imageKey)}
+              style={StyleSheet.absoluteFill}
+            />
+          )
+        : (
+            <View role="img" aria-label={t(imageKey ? 'common.photoFailed' : 'common.noPhoto')}>
+              <Icon name={isPrivate ? 'broken-image' : placeholder} size={40} color="outline" />
+            </View>
+          )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+})
+
+export default Photo

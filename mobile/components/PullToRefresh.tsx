@@ -1,0 +1,22 @@
+import { useState } from 'react'
+import { RefreshControl, type RefreshControlProps } from 'react-native'
+import { useTheme } from '@/config/theme'
+
+interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> {
+  onRefresh: () => unknown
+}
+
+/** Spins for a pull alone, and not for a refetch in the background. */
+const PullToRefresh = ({ onRefresh, ...rest }: PullToRefreshProps) => {
+  const { colors } = useTheme()
+  const [refreshing, setRefreshing] = useState(false)
+
+  const refresh = () => {
+    setRefreshing(true)
+    void Promise.allSettled([onRefresh()]).then(() => setRefreshing(false))
+  }
+
+  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.brand} colors={[colors.brand]} {...rest} />
+}
+
+export default PullToRefresh

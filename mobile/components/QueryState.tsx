@@ -1,0 +1,33 @@
+import { t } from '@/lang/i18n'
+import { messageOf } from '@/services/apiError'
+import EmptyState from './EmptyState'
+import Loading from './Loading'
+
+export interface QueryProgress {
+  data: unknown
+  error: unknown
+  fetchStatus: 'fetching' | 'paused' | 'idle'
+  refetch: () => unknown
+}
+
+interface QueryStateProps {
+  /** Everything that the screen needs. The first one without data is explained. */
+  query: QueryProgress | QueryProgress[]
+}
+
+/** Stands in for content that has not arrived: loading, offline, or failed with a way to retry. */
+const QueryState = ({ query }: QueryStateProps) => {
+  const missing = [query].flat().filter(({ data }) => data === undefined)
+  const failed = missing.find(({ error, fetchStatus }) => error && fetchStatus === 'idle')
+
+  if (missing.some(({ fetchStatus }) => fetchStatus === 'paused')) {
+    return <EmptyState icon="cloud-off" tone="neutral" title={t('common.offlineTitle')} message={t('common.offlineAdvice')} />
+  }
+  if (failed) {
+    const retry = { label: t('common.retry'), onPress: () => missing.forEach(({ refetch }) => refetch()) }
+    return <EmptyState icon="error-outline" tone="danger" title={t('common.failedTitle')} message={messageOf(failed.error)} action={retry} />
+  }
+  return <Loading />
+}
+
+export default QueryState

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Icon, { type IconName } from './Icon'
+import IconBadge from './IconBadge'
+import Text from './Text'
+import Touchable from './Touchable'
+
+interface RowProps {
+  icon?: IconName
+  title: string
+  detail?: string | null
+  /** At the right: a pill, a price, a stepper. */
+  end?: ReactNode
+  onPress?: () => void
+}
+
+const Row = ({ icon, title, detail, end, onPress }: RowProps) => {
+  const content = (
+    <>
+      {icon && <IconBadge name={icon} />}
+      <View style={styles.words}>
+        <Text variant="strong">{title}</Text>
+        {detail ? <Text variant="small" color="soft">{detail}</Text> : null}
+      </View>
+      {end}
+      {onPress && <Icon name="chevron-right" size={24} />}
+    </>
+  )
+  return onPress ? <Touchable onPress={() => onPress()} style={styles.row}>{content}</Touchable> : <View style={styles.row}>{content}</View>
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1 },
+})
+
+export default Row

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { column, sizes, themed } from '@/config/theme'
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/device/keyboard'
+import PullToRefresh from './PullToRefresh'
+
+interface ScreenProps {
+  /** The main action. It stays under the thumb, and above the keyboard. */
+  footer?: ReactNode
+  onRefresh?: () => unknown
+  /** Off for a map, a camera or a list, which then fills the screen edge to edge. */
+  scroll?: boolean
+  children: ReactNode
+}
+
+const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => {
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+
+  return (
+    <View style={styles.screen}>
+      {scroll
+        ? (
+            <KeyboardAwareScrollView
+              bottomOffset={(footer ? footerHeight : 0) + 40}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+              tabIndex={0}
+              contentContainerStyle={[styles.content, !footer && { paddingBottom: sizes.gutter + bottom }]}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          )
+        : <View style={styles.fill}>{children}</View>}
+      {footer
+        ? (
+            <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
+              <View style={styles.actions} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</View>
+            </KeyboardStickyView>
+          )
+        : null}
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: { ...column, flexGrow: 1, gap: 15, padding: sizes.gutter },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
+  actions: { ...column, gap: 10, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
+}))
+
+export default Screen

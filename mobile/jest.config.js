@@ -1,0 +1,12 @@
+const onPlatform = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // Many native libraries ship untranspiled source.
+  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|i18n-js|make-plural|react-error-boundary))'],
+  setupFiles: ['<rootDir>/__tests__/support/nativeMocks.js'],
+})
+
+module.exports = { projects: ['ios', 'android'].map(onPlatform) }

@@ -1,0 +1,70 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import type { ReactNode } from 'react'
+import IconButton from '@/components/IconButton'
+import type { Routes } from '@/config/routes'
+import { useTheme } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import { rememberPlace } from '@/services/lastPlace'
+import { navigationRef, openScreen, openWaitingScreen } from '@/services/navigationRef'
+import { accountScreens } from './account'
+import { FIRST_SCREEN, type Audience } from './audience'
+import { bookingScreens } from './booking'
+import Header from './Header'
+import { officeScreens } from './office'
+import { rentalScreens } from './rental'
+import { renterScreens } from './renter'
+import ScreenFrame from './ScreenFrame'
+import TabBar, { isTab } from './TabBar'
+
+const Stack = createNativeStackNavigator<Routes>()
+
+const SCREENS = [...accountScreens, ...bookingScreens, ...rentalScreens, ...renterScreens, ...officeScreens]
+
+const profileButton = () => <IconButton icon="account-circle" label={t('common.tabs.Profile')} color="onBar" onPress={() => openScreen('Profile')} />
+
+interface NavigatorProps {
+  audience: Audience
+  children?: ReactNode
+}
+
+// There is no `linking`: on the web, screens' paths would collide with the API's.
+const Navigator = ({ audience, children }: NavigatorProps) => {
+  const { dark, colors } = useTheme()
+  const base = dark ? DarkTheme : DefaultTheme
+  const hasTabs = audience === 'approved'
+  const first = FIRST_SCREEN[audience]
+
+  const placeOptions = (name: string): NativeStackNavigationOptions => {
+    if (hasTabs) {
+      return isTab(name) ? { animation: 'none', headerBackVisible: false } : {}
+    }
+    return name === first && audience !== 'signedOut' ? { headerRight: profileButton } : {}
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      onReady={openWaitingScreen}
+      onStateChange={rememberPlace}
+    >
+      <Stack.Navigator
+        initialRouteName={first}
+        screenOptions={({ route }) => ({ header: (props) => <Header {...props} />, ...placeOptions(route.name) })}
+        screenLayout={({ route, options, children: content }) => (
+          <ScreenFrame hasHeader={options.headerShown !== false} tabBar={hasTabs && isTab(route.name) && <TabBar current={route.name} />}>
+            {content}
+          </ScreenFrame>
+        )}
+      >
+        {SCREENS.filter(({ audiences }) => audiences.includes(audience)).map(({ name, component, options }) => (
+          <Stack.Screen key={name} name={name} component={component} options={options} />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  )
+}
+
+export default Navigator
