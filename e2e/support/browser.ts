@@ -1,4 +1,4 @@
-import { systemChromium } from '../../scripts/chromium.js'
+import { systemChromium } from '../../scripts/browser.js'
 
 export const launchOptions = {
   executablePath: systemChromium(),
