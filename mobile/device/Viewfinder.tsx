@@ -1,0 +1,60 @@
+import { CameraView, useCameraPermissions, type CameraType } from 'expo-camera'
+import { useEffect, useImperativeHandle, useRef, type Ref } from 'react'
+import { AppState, StyleSheet } from 'react-native'
+
+export interface Shutter {
+  /** The address of an upright picture in temporary storage. */
+  capture: () => Promise<string>
+}
+
+export interface ViewfinderProps {
+  facing: CameraType
+  torch: boolean
+  onReady: () => void
+  onFailed: () => void
+  ref: Ref<Shutter>
+}
+
+const FIRST_FRAME_TRIES = 30
+const FIRST_FRAME_PAUSE_MS = 100
+
+/** Asks when first used, and looks again whenever the user comes back, as from the phone's settings. */
+export const useCameraAccess = () => {
+  const [permission, ask, lookAgain] = useCameraPermissions({ request: true })
+  const answered = permission !== null
+
+  useEffect(() => {
+    if (answered) {
+      const subscription = AppState.addEventListener('change', (state) => state === 'active' && lookAgain())
+      return () => subscription.remove()
+    }
+  }, [answered, lookAgain])
+
+  const access: 'asking' | 'granted' | 'denied' = answered ? (permission.granted ? 'granted' : 'denied') : 'asking'
+  return { access, ask: () => void ask() }
+}
+
+// A browser calls its camera ready a moment before the first frame.
+const takePicture = async (camera: CameraView, triesLeft: number): Promise<string> => {
+  try {
+    return (await camera.takePictureAsync({ quality: 0.9, imageType: 'jpg' })).uri
+  } catch (error) {
+    if (triesLeft === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') {
+      throw error
+    }
+    await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_PAUSE_MS))
+    return takePicture(camera, triesLeft - 1)
+  }
+}
+
+const Viewfinder = ({ facing, torch, onReady, onFailed, ref }: ViewfinderProps) => {
+  const camera = useRef<CameraView>(null)
+
+  useImperativeHandle(ref, () => ({
+    capture: () => camera.current ? takePicture(camera.current, FIRST_FRAME_TRIES) : Promise.reject(new Error('The camera is closed')),
+  }), [])
+
+  return <CameraView ref={camera} style={StyleSheet.absoluteFill} facing={facing} enableTorch={torch} onCameraReady={onReady} onMountError={onFailed} />
+}
+
+export default Viewfinder

@@ -1,0 +1,35 @@
+import * as Notifications from 'expo-notifications'
+import { t } from '@/lang/i18n'
+
+export interface PushListeners {
+  onArrive: () => void
+  onTap: (bookingId?: string) => void
+}
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+})
+
+/** Null without permission, which is asked for only if `ask`. With no signal it may never answer. */
+export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | null> => {
+  // Android shows its prompt only once a channel exists. On iOS this does nothing.
+  await Notifications.setNotificationChannelAsync('default', { name: t('account.pushChannel'), importance: Notifications.AndroidImportance.HIGH })
+  const held = await Notifications.getPermissionsAsync()
+  // Android 13 says "denied" before it has ever asked, so the status cannot decide this.
+  const { granted } = ask && !held.granted && held.canAskAgain ? await Notifications.requestPermissionsAsync() : held
+  return granted ? (await Notifications.getExpoPushTokenAsync()).data : null
+}
+
+/** Also hears of the tap that started the app. Answers a function that stops listening. */
+export const listenForPushes = ({ onArrive, onTap }: PushListeners) => {
+  const open = (response: Notifications.NotificationResponse | null) => {
+    if (response) {
+      Notifications.clearLastNotificationResponse()
+      const bookingId = response.notification.request.content.data?.bookingId
+      onTap(typeof bookingId === 'string' ? bookingId : undefined)
+    }
+  }
+  open(Notifications.getLastNotificationResponse())
+  const subscriptions = [Notifications.addNotificationReceivedListener(onArrive), Notifications.addNotificationResponseReceivedListener(open)]
+  return () => subscriptions.forEach((subscription) => subscription.remove())
+}

@@ -1,0 +1,176 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { PhotoAdvice } from '@rental/contract'
+import { onlineManager } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { photoFiles } from '@/device/photoFiles'
+import { uploadPhoto } from './photoUpload'
+import { wipeAtSignOut } from './session'
+
+export interface QueuedPhoto {
+  /** Names the file, and is the upload's idempotency key: sent twice, it is stored once. */
+  id: string
+  state: 'waiting' | 'uploading' | 'uploaded' | 'failed'
+  /** From 0 to 1. */
+  progress: number
+  failures: number
+  /** The copy on the phone, until it is up. */
+  uri?: string
+  imageKey?: string
+  advice?: PhotoAdvice | null
+}
+
+export type QueuedPhotos = Partial<Record<string, QueuedPhoto>>
+
+interface SavedList {
+  owner: string
+  photos: Record<string, QueuedPhoto>
+}
+
+const LIST_KEY = 'photoQueue'
+const RETRY_PAUSES_MS = [1000, 2000, 4000]
+const UNREACHABLE_PAUSE_MS = 5000
+
+const pause = (ms: number, signal: AbortSignal) => new Promise<void>((resolve) => {
+  const timer = setTimeout(resolve, signal.aborted ? 0 : ms)
+  signal.addEventListener('abort', () => {
+    clearTimeout(timer)
+    resolve()
+  })
+})
+
+const afterRestart = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto => {
+  if (photo.state === 'uploaded') {
+    return photo
+  }
+  return { ...photo, uri, progress: 0, state: uri && photo.state !== 'failed' ? 'waiting' : 'failed' }
+}
+
+/** One account's photos, by slot. They go up one at a time, so that a weak signal finishes something. */
+export class PhotoQueue {
+  private owner: string | null = null
+  private photos: Record<string, QueuedPhoto> = {}
+  private sending: { id: string, stop: AbortController } | null = null
+  private lastChange: Promise<unknown> = Promise.resolve()
+  private stopWatchingSignal?: () => void
+  private readonly listeners = new Set<() => void>()
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener)
+    return () => void this.listeners.delete(listener)
+  }
+
+  snapshot = (): QueuedPhotos => this.photos
+
+  /** Carries on with what this account left. What another account left is destroyed. */
+  open = (owner: string) => this.inTurn(async () => {
+    if (owner === this.owner) {
+      return
+    }
+    const saved = JSON.parse(await AsyncStorage.getItem(LIST_KEY) ?? 'null') as SavedList | null
+    const files = await photoFiles.list()
+    const own = saved?.owner === owner ? Object.entries(saved.photos) : []
+    this.owner = owner
+    this.stopWatchingSignal ??= onlineManager.subscribe((online) => online ? this.sendNext() : this.sending?.stop.abort())
+    await this.commit(Object.fromEntries(own.map(([slot, photo]) => [slot, afterRestart(photo, files[photo.id])])), Object.keys(files))
+  })
+
+  /** Takes over a temporary picture, in place of whatever the slot held. Once this answers, it survives a restart. */
+  add = (slot: string, temporaryUri: string) => this.inTurn(async () => {
+    if (this.owner === null) {
+      photoFiles.discard(temporaryUri)
+      return
+    }
+    const id = randomUUID()
+    const uri = await photoFiles.keep(temporaryUri, id)
+    await this.commit({ ...this.photos, [slot]: { id, uri, state: 'waiting', progress: 0, failures: 0 } })
+  })
+
+  forget = (slots: readonly string[]) =>
+    this.inTurn(() => this.commit(Object.fromEntries(Object.entries(this.photos).filter(([slot]) => !slots.includes(slot)))))
+
+  /** Gives a failed photo its tries again. */
+  retry = (slot: string) => this.amend(this.photos[slot]?.id, { state: 'waiting', failures: 0 })
+
+  /** The user has seen the advice, and stands by the photo. */
+  keep = (slot: string) => this.amend(this.photos[slot]?.id, { advice: null })
+
+  wipe = () => {
+    this.stopWatchingSignal?.()
+    this.stopWatchingSignal = undefined
+    this.owner = null
+    this.show({})
+    return this.inTurn(async () => {
+      this.owner = null
+      await this.commit({}, Object.keys(await photoFiles.list()))
+    })
+  }
+
+  private inTurn(change: () => Promise<void>) {
+    const done = this.lastChange.then(change)
+    this.lastChange = done.catch(() => {})
+    return done
+  }
+
+  private show(photos: Record<string, QueuedPhoto>) {
+    this.photos = photos
+    if (!Object.values(photos).some(({ id }) => id === this.sending?.id)) {
+      this.sending?.stop.abort()
+    }
+    this.listeners.forEach((listener) => listener())
+  }
+
+  // The list is written before a file goes, so being killed in between leaves only a spare file for `open` to remove.
+  private async commit(photos: Record<string, QueuedPhoto>, onDisk = Object.values(this.photos).map(({ id }) => id)) {
+    const { owner } = this
+    this.show(owner === null ? {} : photos)
+    try {
+      await (owner === null ? AsyncStorage.removeItem(LIST_KEY) : AsyncStorage.setItem(LIST_KEY, JSON.stringify({ owner, photos } satisfies SavedList)))
+      const needed = Object.values(this.photos).filter(({ uri }) => uri).map(({ id }) => id)
+      await Promise.all(onDisk.filter((id) => !needed.includes(id)).map((id) => photoFiles.remove(id)))
+    } finally {
+      this.sendNext()
+    }
+  }
+
+  private amended(id: string | undefined, changes: Partial<QueuedPhoto>) {
+    return Object.fromEntries(Object.entries(this.photos).map(([slot, photo]) => [slot, photo.id === id ? { ...photo, ...changes } : photo]))
+  }
+
+  // On a full disk the list goes unwritten, which costs at most a repeated upload after a restart.
+  private amend(id: string | undefined, changes: Partial<QueuedPhoto>) {
+    return this.inTurn(() => this.commit(this.amended(id, changes))).catch(() => {})
+  }
+
+  private sendNext() {
+    const photo = Object.values(this.photos).find(({ state }) => state === 'waiting')
+    if (!photo || this.sending || !onlineManager.isOnline()) {
+      return
+    }
+    this.sending = { id: photo.id, stop: new AbortController() }
+    void this.send(photo, this.sending.stop.signal).finally(() => {
+      this.sending = null
+      this.sendNext()
+    })
+  }
+
+  private async send({ id, failures }: QueuedPhoto, signal: AbortSignal) {
+    const onProgress = (progress: number) => this.show(this.amended(id, { state: 'uploading', progress }))
+    onProgress(0)
+    const result = await uploadPhoto(id, signal, onProgress)
+
+    if (result.outcome === 'stored') {
+      return this.amend(id, { state: 'uploaded', progress: 1, uri: undefined, imageKey: result.imageKey, advice: result.advice })
+    }
+    if (result.outcome === 'unreachable') {
+      await this.amend(id, { state: 'waiting', progress: 0 })
+      return pause(UNREACHABLE_PAUSE_MS, signal)
+    }
+    const retryIn = result.outcome === 'failed' ? RETRY_PAUSES_MS[failures] : undefined
+    await this.amend(id, { state: retryIn ? 'waiting' : 'failed', progress: 0, failures: failures + 1 })
+    return pause(retryIn ?? 0, signal)
+  }
+}
+
+export const photoQueue = new PhotoQueue()
+
+wipeAtSignOut(photoQueue.wipe)

@@ -1,0 +1,52 @@
+import { api, type PhotoAdvice } from '@rental/contract'
+import { MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { photoFiles } from '@/device/photoFiles'
+import { call } from './api'
+import { ApiError } from './apiError'
+
+/** `refused` would be refused again; `failed` may work next time; `unreachable` says nothing about this photo. */
+type UploadResult = { outcome: 'stored', imageKey: string, advice: PhotoAdvice | null } | { outcome: 'refused' | 'failed' | 'unreachable' }
+
+const STALL_MS = MINUTE_MS
+const PROBE_MS = 10 * SECOND_MS
+const REFUSALS = [400, 413]
+
+// The phone reports a lost signal late, so the server is asked before a photo is blamed.
+const serverAnswers = (signal: AbortSignal) => call(api.health, { retries: 0, timeoutMs: PROBE_MS, signal }).then((reply) => reply.ready === true, () => false)
+
+/** One try. A slow upload may take as long as it needs; only one that stops moving is given up. */
+export const uploadPhoto = async (id: string, signal: AbortSignal, onProgress: (share: number) => void): Promise<UploadResult> => {
+  const request = new AbortController()
+  const giveUp = () => request.abort()
+  let stall = setTimeout(giveUp, STALL_MS)
+  signal.addEventListener('abort', giveUp)
+  try {
+    const body = new FormData()
+    body.append('file', await photoFiles.formPart(id))
+    const reply = await call(api.uploadPhoto, {
+      body,
+      idempotencyKey: id,
+      retries: 0,
+      timeoutMs: 0,
+      signal: request.signal,
+      onProgress: (share) => {
+        if (!request.signal.aborted) {
+          clearTimeout(stall)
+          stall = setTimeout(giveUp, STALL_MS)
+          onProgress(share)
+        }
+      },
+    })
+    // A captive portal answers 200 too.
+    return { outcome: 'stored', ...api.uploadPhoto.reply.parse(reply) }
+  } catch (error) {
+    if (error instanceof ApiError && error.status !== null) {
+      return { outcome: REFUSALS.includes(error.status) ? 'refused' : 'failed' }
+    }
+    return { outcome: await serverAnswers(signal) ? 'failed' : 'unreachable' }
+  } finally {
+    clearTimeout(stall)
+    // axios throttles its reports of progress, and may make one more after the answer.
+    giveUp()
+  }
+}
