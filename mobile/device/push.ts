@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications'
 import { t } from '@/lang/i18n'
 
 export interface PushListeners {
-  onArrive: () => void
+  onArrive: (bookingId?: string) => void
   onTap: (bookingId?: string) => void
 }
 
@@ -20,16 +20,23 @@ export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | nul
   return granted ? (await Notifications.getExpoPushTokenAsync()).data : null
 }
 
+const bookingOf = ({ request }: Notifications.Notification) => {
+  const bookingId = request.content.data?.bookingId
+  return typeof bookingId === 'string' ? bookingId : undefined
+}
+
 /** Also hears of the tap that started the app. Answers a function that stops listening. */
 export const listenForPushes = ({ onArrive, onTap }: PushListeners) => {
   const open = (response: Notifications.NotificationResponse | null) => {
     if (response) {
       Notifications.clearLastNotificationResponse()
-      const bookingId = response.notification.request.content.data?.bookingId
-      onTap(typeof bookingId === 'string' ? bookingId : undefined)
+      onTap(bookingOf(response.notification))
     }
   }
   open(Notifications.getLastNotificationResponse())
-  const subscriptions = [Notifications.addNotificationReceivedListener(onArrive), Notifications.addNotificationResponseReceivedListener(open)]
+  const subscriptions = [
+    Notifications.addNotificationReceivedListener((notification) => onArrive(bookingOf(notification))),
+    Notifications.addNotificationResponseReceivedListener(open),
+  ]
   return () => subscriptions.forEach((subscription) => subscription.remove())
 }

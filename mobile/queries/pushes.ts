@@ -1,0 +1,50 @@
+import { api, type Me } from '@rental/contract'
+import { useEffect, useRef } from 'react'
+import { listenForPushes, pushToken } from '@/device/push'
+import { useOnline } from '@/hooks/useOnline'
+import { call } from '@/services/api'
+import { openScreen } from '@/services/navigationRef'
+import { refreshBooking } from './bookings'
+import { refreshMe } from './me'
+
+const refresh = (bookingId?: string) => void (bookingId ? refreshBooking(bookingId) : refreshMe())
+
+/** Registers this phone beside the screens, which never wait for it, and acts on the pushes that come. */
+export const usePushes = ({ id, status }: Me) => {
+  const online = useOnline()
+  const registeredFor = useRef<string>(null)
+  const asked = useRef(false)
+  // The question makes sense once there is a decision to hear of, and stays out of the camera's way until then.
+  const mayAsk = status !== 'draft'
+
+  useEffect(() => {
+    if (!online || registeredFor.current === id) {
+      return
+    }
+    let signedIn = true
+    const register = async () => {
+      const ask = mayAsk && !asked.current
+      asked.current ||= ask
+      const token = await pushToken({ ask })
+      if (token && signedIn) {
+        await call(api.addPushToken, { body: { token }, retries: 2 })
+        registeredFor.current = id
+      }
+    }
+    // It is tried again with the next signal or start, and every decision also comes by email.
+    register().catch(() => {})
+    return () => {
+      signedIn = false
+    }
+  }, [id, mayAsk, online])
+
+  useEffect(() => listenForPushes({
+    onArrive: refresh,
+    onTap: (bookingId) => {
+      refresh(bookingId)
+      if (bookingId) {
+        openScreen('BookingDetail', { bookingId })
+      }
+    },
+  }), [])
+}

@@ -1,0 +1,63 @@
+import { api, type Review } from '@rental/contract'
+import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
+import { call } from '@/services/api'
+import { isRefusal } from '@/services/apiError'
+import { queryClient } from '@/services/queryClient'
+import { pagedQuery } from './paging'
+
+const queueQuery = pagedQuery(['reviews', 'queue'], (query) => call(api.reviewQueue, { query }))
+
+const reviewQuery = (userId: string) => queryOptions({
+  queryKey: ['reviews', 'one', userId],
+  queryFn: () => call(api.review, { params: { userId } }),
+})
+
+export const useReviewQueue = () => useInfiniteQuery(queueQuery)
+
+export const useReview = (userId: string) => useQuery(reviewQuery(userId))
+
+export const fetchReview = (userId: string) => queryClient.fetchQuery(reviewQuery(userId))
+
+/** Who follows in the queue, so that one who was skipped comes up again only after the last. Never the agent. */
+export const nextToReview = (userId: string, agentId: string) => {
+  const ids = queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items.map(({ id }) => id)) ?? []
+  const place = ids.indexOf(userId)
+  return [...ids.slice(place + 1), ...ids].find((id) => id !== userId && id !== agentId)
+}
+
+const takeOffQueue = (userId: string) => {
+  queryClient.setQueryData(queueQuery.queryKey, (queue) => queue && {
+    ...queue,
+    pages: queue.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => id !== userId) })),
+  })
+  void queryClient.invalidateQueries(queueQuery)
+}
+
+/** Approves, or rejects when given a reason. The decision holds only for the documents that were shown. */
+export const decide = async ({ id: userId, submissionId }: Review, reason?: string) => {
+  const params = { userId }
+  const seen = { submissionId: submissionId ?? undefined }
+  try {
+    await (reason === undefined ? call(api.approve, { params, body: seen }) : call(api.reject, { params, body: { ...seen, reason } }))
+    takeOffQueue(userId)
+    void queryClient.invalidateQueries({ ...reviewQuery(userId), refetchType: 'none' })
+  } catch (error) {
+    if (isRefusal(error, 'already_decided')) {
+      takeOffQueue(userId)
+    }
+    void queryClient.invalidateQueries(reviewQuery(userId))
+    throw error
+  }
+}
+
+const undeliveredQuery = pagedQuery(['undelivered'], (query) => call(api.undelivered, { query }))
+
+const DELIVERY_POLL_MS = 5000
+
+/** Polled, as a message that was sent again leaves the list only once it is delivered. */
+export const useUndelivered = () => useInfiniteQuery({ ...undeliveredQuery, refetchInterval: DELIVERY_POLL_MS })
+
+export const useResend = () => useMutation({
+  mutationFn: (id: string) => call(api.resend, { params: { id } }),
+  onSettled: () => queryClient.invalidateQueries(undeliveredQuery),
+})
