@@ -1,0 +1,112 @@
+import { Image } from 'expo-image'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { sizes, themed } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import { photoQueue, type QueuedPhoto } from '@/services/photoQueue'
+import Button from './Button'
+import Card from './Card'
+import Icon from './Icon'
+import IconBadge from './IconBadge'
+import IconButton from './IconButton'
+import Notice from './Notice'
+import Photo from './Photo'
+import PhotoViewer from './PhotoViewer'
+import Text from './Text'
+import Touchable from './Touchable'
+
+interface PhotoSlotProps {
+  slot: string
+  photo: QueuedPhoto | undefined
+  label: string
+  /** Under the label, until there is a photo. */
+  detail?: string
+  /** A sketch of what to photograph, which fills the thumbnail until there is a photo. */
+  placeholder?: ReactNode
+  online: boolean
+  onTake: () => void
+}
+
+const statusOf = ({ state, progress }: QueuedPhoto, online: boolean) => ({
+  waiting: { icon: online ? 'schedule' : 'cloud-off', color: 'soft', text: t(online ? 'account.camera.slot.waiting' : 'account.camera.slot.offline') },
+  uploading: { icon: 'cloud-upload', color: 'soft', text: t('account.camera.slot.uploading', { percent: Math.round(progress * 100) }) },
+  uploaded: { icon: 'check-circle', color: 'money', text: t('account.camera.slot.uploaded') },
+  failed: { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') },
+} as const)[state]
+
+const Picture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhoto, label: string, whole?: boolean }) => {
+  const fit = whole ? 'contain' : 'cover'
+  return uri
+    ? <Image source={uri} accessibilityLabel={label} contentFit={fit} cachePolicy="none" style={StyleSheet.absoluteFill} />
+    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate style={StyleSheet.absoluteFill} />
+}
+
+/** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
+const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: PhotoSlotProps) => {
+  const styles = useStyles()
+  const [viewing, setViewing] = useState(false)
+
+  if (!photo) {
+    return (
+      <Card onPress={onTake} label={t('account.camera.slot.take', { label })} style={[styles.card, styles.row]}>
+        <View style={styles.thumb}>{placeholder ?? <Icon name="image" size={28} color="primary" />}</View>
+        <View style={styles.words}>
+          <Text variant="strong">{label}</Text>
+          {detail ? <Text variant="small" color="soft">{detail}</Text> : null}
+        </View>
+        <IconBadge name="photo-camera" size={sizes.touch} />
+      </Card>
+    )
+  }
+
+  const status = statusOf(photo, online)
+  const failed = photo.state === 'failed'
+  const trouble = failed ? t('account.camera.slot.failed') : photo.advice && t(`account.camera.advice.${photo.advice}`)
+
+  return (
+    <View role="group" aria-label={label}>
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <Touchable aria-label={t('account.camera.slot.view', { label })} onPress={() => setViewing(true)} style={styles.thumb}>
+            <Picture key={String(online)} photo={photo} label={label} />
+          </Touchable>
+          <View style={styles.words}>
+            <Text variant="strong">{label}</Text>
+            <View style={styles.status}>
+              <Icon name={status.icon} size={16} color={status.color} style={styles.statusIcon} />
+              <Text variant="small" color={status.color} style={styles.words}>{status.text}</Text>
+            </View>
+            {photo.state === 'uploading' && (
+              <View role="progressbar" aria-label={label} aria-valuenow={Math.round(photo.progress * 100)} style={styles.track}>
+                <View style={[styles.sent, { width: `${photo.progress * 100}%` }]} />
+              </View>
+            )}
+          </View>
+          {!trouble && <IconButton icon="flip-camera-ios" label={t('account.camera.slot.retake', { label })} onPress={onTake} />}
+        </View>
+        <Notice tone={failed ? 'danger' : 'warning'} message={trouble} />
+        {trouble && (
+          <View style={styles.row}>
+            <Button small label={t('account.camera.retake')} onPress={onTake} style={styles.words} />
+            {failed && photo.uri && <Button small variant="secondary" label={t('account.camera.slot.sendAgain')} onPress={() => photoQueue.retry(slot)} style={styles.words} />}
+            {!failed && <Button small variant="secondary" label={t('account.camera.slot.keep')} onPress={() => photoQueue.keep(slot)} style={styles.words} />}
+          </View>
+        )}
+      </Card>
+      {viewing && <PhotoViewer title={label} onClose={() => setViewing(false)}><Picture photo={photo} label={label} whole /></PhotoViewer>}
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  card: { padding: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  thumb: { width: 80, height: 60, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: sizes.cardRadius, backgroundColor: colors.wash },
+  words: { flex: 1 },
+  status: { flexDirection: 'row', gap: 5 },
+  statusIcon: { marginTop: 2 },
+  track: { height: 4, marginTop: 5, overflow: 'hidden', borderRadius: 2, backgroundColor: colors.muted },
+  sent: { height: '100%', backgroundColor: colors.brand },
+}))
+
+export default PhotoSlot
