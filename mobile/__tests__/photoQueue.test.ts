@@ -235,6 +235,14 @@ describe('the photo queue', () => {
     expect(keptFiles()).toEqual(['rear'])
   })
 
+  test('a change asked for before the list is read does not lose the list', async () => {
+    await take('front')
+    await new PhotoQueue().forget(['rear'])
+    await killAndRestart()
+
+    expect(queue.snapshot().front.imageKey).toBe('image-1')
+  })
+
   test('belongs to one account: what another left behind is neither shown nor sent', async () => {
     onlineManager.setOnline(false)
     await take('selfie')

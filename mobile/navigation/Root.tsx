@@ -8,6 +8,7 @@ import { t } from '@/lang/i18n'
 import { meQuery, signOut } from '@/queries/me'
 import { useOperator } from '@/queries/operator'
 import { credentials } from '@/services/session'
+import AccountEffects from './AccountEffects'
 import { audienceOf } from './audience'
 import Navigator from './Navigator'
 
@@ -22,6 +23,7 @@ const SignedIn = () => {
   const audience = audienceOf(query.data)
   return (
     <SessionContext value={query.data}>
+      <AccountEffects user={query.data} />
       <Navigator key={audience} audience={audience} />
     </SessionContext>
   )

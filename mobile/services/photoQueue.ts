@@ -101,6 +101,7 @@ export class PhotoQueue {
     this.show({})
     return this.inTurn(async () => {
       this.owner = null
+      await AsyncStorage.removeItem(LIST_KEY)
       await this.commit({}, Object.keys(await photoFiles.list()))
     })
   }
@@ -124,7 +125,9 @@ export class PhotoQueue {
     const { owner } = this
     this.show(owner === null ? {} : photos)
     try {
-      await (owner === null ? AsyncStorage.removeItem(LIST_KEY) : AsyncStorage.setItem(LIST_KEY, JSON.stringify({ owner, photos } satisfies SavedList)))
+      if (owner !== null) {
+        await AsyncStorage.setItem(LIST_KEY, JSON.stringify({ owner, photos } satisfies SavedList))
+      }
       const needed = Object.values(this.photos).filter(({ uri }) => uri).map(({ id }) => id)
       await Promise.all(onDisk.filter((id) => !needed.includes(id)).map((id) => photoFiles.remove(id)))
     } finally {
