@@ -124,11 +124,23 @@ CREATE TABLE "stations" (
 CREATE TABLE "identity_documents" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
+	"submission_id" text NOT NULL,
 	"kind" text NOT NULL,
 	"image_key" text NOT NULL,
 	"license_number" text,
 	"license_expiry" date,
 	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "submissions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" text NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"approved" boolean,
+	"reason" text,
+	"decided_by" text,
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "outbox" (
@@ -137,7 +149,18 @@ CREATE TABLE "outbox" (
 	"user_id" text NOT NULL,
 	"letter" jsonb,
 	"push" jsonb,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"push_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone DEFAULT 'epoch',
+	"leased_until" timestamp (3) with time zone DEFAULT 'epoch' NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"last_error" text
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "inspections" (
@@ -160,17 +183,43 @@ CREATE TABLE "lock_commands" (
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "stray_photos" (
+	"image_key" text PRIMARY KEY NOT NULL,
+	"remove_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"image_key" text PRIMARY KEY NOT NULL,
 	"owner_id" text,
 	"used_as" text,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"advice" text,
+	"fingerprint" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "uploads_fingerprint_unique" UNIQUE("fingerprint")
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "push_tokens_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"session_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"digest" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tallies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"lapses" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -186,6 +235,7 @@ CREATE TABLE "users" (
 	"reject_reason" text,
 	"submitted_at" timestamp (3) with time zone,
 	"reviewed_at" timestamp (3) with time zone,
+	"renewing" boolean DEFAULT false NOT NULL,
 	"license_expiry" date,
 	"validated_name" text,
 	"payment_customer_id" text,
@@ -205,11 +255,18 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_car_id_cars_id_fk" FOREIGN KEY ("car_i
 ALTER TABLE "slots" ADD CONSTRAINT "slots_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cars" ADD CONSTRAINT "cars_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identity_documents" ADD CONSTRAINT "identity_documents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_documents" ADD CONSTRAINT "identity_documents_submission_id_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."submissions"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_push_tokens_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_open" ON "alerts" USING btree ("seq") WHERE "alerts"."dismissed_at" is null;--> statement-breakpoint
 CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
@@ -225,12 +282,29 @@ CREATE INDEX "cars_station_id_seq_index" ON "cars" USING btree ("station_id","se
 CREATE UNIQUE INDEX "cars_plate" ON "cars" USING btree (regexp_replace("plate", '[ -]', '', 'g')) WHERE not "cars"."archived";--> statement-breakpoint
 CREATE UNIQUE INDEX "cars_deviceId" ON "cars" USING btree ("device_id") WHERE not "cars"."archived";--> statement-breakpoint
 CREATE INDEX "identity_documents_user_id_index" ON "identity_documents" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identity_documents_submission_id_index" ON "identity_documents" USING btree ("submission_id");--> statement-breakpoint
+CREATE INDEX "identity_documents_license" ON "identity_documents" USING btree (upper(translate("license_number", ' -./_#', '')));--> statement-breakpoint
+CREATE INDEX "submissions_user_id_seq_index" ON "submissions" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "submissions_decided_by_index" ON "submissions" USING btree ("decided_by");--> statement-breakpoint
+CREATE INDEX "submissions_queue" ON "submissions" USING btree ("submitted_at","seq") WHERE "submissions"."approved" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "submissions_one_waiting" ON "submissions" USING btree ("user_id") WHERE "submissions"."approved" is null;--> statement-breakpoint
 CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "outbox_push_token_index" ON "outbox" USING btree ("push_token") WHERE "outbox"."push_token" is not null;--> statement-breakpoint
+CREATE INDEX "outbox_mail_due" ON "outbox" USING btree ("due_at","seq") WHERE "outbox"."letter" is not null;--> statement-breakpoint
+CREATE INDEX "outbox_push_due" ON "outbox" USING btree ("due_at","seq") WHERE "outbox"."push" is not null;--> statement-breakpoint
+CREATE INDEX "outbox_failed" ON "outbox" USING btree ("seq") WHERE "outbox"."last_error" is not null;--> statement-breakpoint
+CREATE INDEX "outbox_given_up" ON "outbox" USING btree ("created_at") WHERE "outbox"."due_at" is null;--> statement-breakpoint
+CREATE INDEX "push_tickets_due_at_index" ON "push_tickets" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");--> statement-breakpoint
 CREATE INDEX "inspections_booking_id_index" ON "inspections" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "lock_commands_booking_id_index" ON "lock_commands" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "lock_commands_one_in_flight" ON "lock_commands" USING btree ("car_id") WHERE "lock_commands"."state" = 'sent';--> statement-breakpoint
-CREATE INDEX "uploads_owner_id_index" ON "uploads" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "stray_photos_remove_at_index" ON "stray_photos" USING btree ("remove_at");--> statement-breakpoint
+CREATE INDEX "uploads_owner_id_used_as_index" ON "uploads" USING btree ("owner_id","used_as");--> statement-breakpoint
+CREATE INDEX "uploads_unattached" ON "uploads" USING btree ("created_at") WHERE "uploads"."used_as" is null;--> statement-breakpoint
+CREATE INDEX "push_tokens_session_id_index" ON "push_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tallies_expires_at_index" ON "tallies" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 -- Written by hand from here on: Drizzle cannot express these.
 CREATE EXTENSION IF NOT EXISTS btree_gist;--> statement-breakpoint

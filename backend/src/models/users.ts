@@ -1,7 +1,7 @@
 import type { SavedCard } from '@rental/contract'
 import { USER_ROLES, USER_STATUSES } from '@rental/rules'
-import { date, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
-import { id, instant } from './columns'
+import { boolean, date, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
+import { id, instant, sequence } from './columns'
 
 export const users = pgTable('users', {
   id: id(),
@@ -16,7 +16,9 @@ export const users = pgTable('users', {
   rejectReason: text(),
   submittedAt: instant(),
   reviewedAt: instant(),
-  /** Of the licence that was last approved. */
+  /** A renewed licence waits for review, while the account stays approved on the old one. */
+  renewing: boolean().notNull().default(false),
+  /** On an approved account, of the licence that was approved. Before that, of the one that was sent. */
   licenseExpiry: date(),
   /** The name that was compared with the ID. */
   validatedName: text(),
@@ -31,5 +33,26 @@ export const sessions = pgTable('sessions', {
   userId: text().notNull().references(() => users.id, { onDelete: 'cascade' }),
   createdAt: instant().notNull(),
 }, (table) => [index().on(table.userId)])
+
+/** A phone's address for pushes. It ends with the session that last registered it. */
+export const pushTokens = pgTable('push_tokens', {
+  token: text().primaryKey(),
+  seq: sequence(),
+  sessionId: text().notNull().references(() => sessions.id, { onDelete: 'cascade' }),
+}, (table) => [index().on(table.sessionId)])
+
+export const resetCodes = pgTable('reset_codes', {
+  userId: text().primaryKey().references(() => users.id, { onDelete: 'cascade' }),
+  digest: text().notNull(),
+  expiresAt: instant().notNull(),
+})
+
+/** Recent tries of one kind on one email address, which `id` names by a keyed digest. */
+export const tallies = pgTable('tallies', {
+  id: id(),
+  /** For each try, the millisecond at which it stops counting. */
+  lapses: jsonb().$type<number[]>().notNull(),
+  expiresAt: instant().notNull(),
+}, (table) => [index().on(table.expiresAt)])
 
 export type UserRow = typeof users.$inferSelect

@@ -1,3 +1,8 @@
-import type { Route } from './bind'
+import { api } from '@rental/contract'
+import { showPhoto, uploadPhoto } from '../controllers/media'
+import { bind } from './bind'
 
-export const mediaRoutes: Route[] = []
+export const mediaRoutes = [
+  bind(api.photo, showPhoto),
+  bind(api.uploadPhoto, uploadPhoto),
+]

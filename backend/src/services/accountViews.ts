@@ -1,31 +1,59 @@
-import { reviewTarget } from '@rental/rules'
-import { eq } from 'drizzle-orm'
+import { reviewTarget, type CalendarDate } from '@rental/rules'
+import { eq, sql } from 'drizzle-orm'
+import { prepared } from '../gateways/database'
 import { holidays } from '../models/catalog'
-import { users } from '../models/users'
+import { users, type UserRow } from '../models/users'
 import { found } from '../utils/refusal'
-import type { Context } from './dependencies'
-import { accountColumns, type Account } from './sessions'
+import type { Context, Transaction } from './dependencies'
+import { accountColumns, startSession, type Account } from './sessions'
 
-export const holidayDates = async ({ db }: Context) => new Set((await db.select().from(holidays)).map((holiday) => holiday.date))
+type Profile = Omit<UserRow, 'passwordHash'>
 
-export const toMe = async (context: Context, account: Account) => ({
-  id: account.id,
-  email: account.email,
-  firstName: account.firstName,
-  lastName: account.lastName,
-  phone: account.phone,
-  birthDate: account.birthDate,
-  role: account.role,
-  status: account.status,
-  rejectReason: account.rejectReason,
-  submittedAt: account.submittedAt,
-  reviewedAt: account.reviewedAt,
-  createdAt: account.createdAt,
-  reviewBy: account.status === 'pending' && account.submittedAt ? reviewTarget(account.submittedAt, await holidayDates(context)) : null,
-  licenseExpiry: account.licenseExpiry,
-  card: account.card,
-  balanceDue: account.balanceDue,
+const allHolidays = prepared('all_holidays', (db) => db.select({ date: holidays.date }).from(holidays))
+
+export const holidayDates = async (context: Context) => new Set((await allHolidays(context)).map((holiday) => holiday.date))
+
+export const fullName = ({ firstName, lastName }: Pick<UserRow, 'firstName' | 'lastName'>) => `${firstName} ${lastName}`
+
+export const awaitsReview = ({ status, renewing }: Profile) => status === 'pending' || (status === 'approved' && renewing)
+
+export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({
+  id: user.id,
+  email: user.email,
+  firstName: user.firstName,
+  lastName: user.lastName,
+  phone: user.phone,
+  birthDate: user.birthDate,
+  role: user.role,
+  status: user.status,
+  rejectReason: user.rejectReason,
+  submittedAt: user.submittedAt,
+  reviewedAt: user.reviewedAt,
+  createdAt: user.createdAt,
+  reviewBy: awaitsReview(user) && user.submittedAt ? reviewTarget(user.submittedAt, daysOff) : null,
+  licenseExpiry: user.licenseExpiry,
 })
 
-export const readMe = async (context: Context, userId: string) =>
-  toMe(context, found(await context.db.select(accountColumns).from(users).where(eq(users.id, userId))))
+/** Reads the holidays only for someone who waits for review. */
+export const describeUser = async (context: Context, user: Profile) => toUser(user, awaitsReview(user) ? await holidayDates(context) : new Set())
+
+export const toMe = async (context: Context, account: Account) =>
+  ({ ...await describeUser(context, account), card: account.card, balanceDue: account.balanceDue })
+
+const accountById = prepared('account_by_id', (db) => db.select(accountColumns).from(users).where(eq(users.id, sql.placeholder('id'))))
+
+export const readAccount = async (context: Context, id: string) => found(await accountById(context, { id }))
+
+export const readMe = async (context: Context, userId: string) => toMe(context, await readAccount(context, userId))
+
+const lockedUser = prepared('locked_user_row', (db) => db.select().from(users).where(eq(users.id, sql.placeholder('id'))).for('no key update'))
+
+/** Every change to an account starts here, so that two changes never interleave. */
+export const lockUser = async (tx: Transaction, id: string) => found(await lockedUser(tx, { id }))
+
+export const changeUser = async ({ db }: Context, id: string, changes: Partial<UserRow>) =>
+  found(await db.update(users).set(changes).where(eq(users.id, id)).returning(accountColumns))
+
+/** What a phone is given when it signs in. */
+export const openSession = async (context: Context, userId: string) =>
+  ({ token: await startSession(context, userId), user: await readMe(context, userId) })

@@ -1,26 +1,38 @@
-import { sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { outbox, type Letter, type PushNote } from '../models/outbox'
+import { pushTokens, sessions, users } from '../models/users'
 import { newId } from '../utils/ids'
 import type { Transaction } from './dependencies'
 
 const { placeholder } = sql
 
-const insertMessage = prepared('insert_message', (db) => db.insert(outbox).values({
-  id: placeholder('id'),
-  userId: placeholder('userId'),
-  letter: sql`${placeholder('letter')}`,
-  push: sql`${placeholder('push')}`,
-  createdAt: placeholder('createdAt'),
-}))
+// The lock makes the lookup skip an account that is being deleted, where a plain insert would fail the whole transaction.
+const insertMail = prepared('insert_mail', (db) => {
+  const queued = db.$with('queued', { id: outbox.id }).as(sql`
+    insert into ${outbox} (id, user_id, letter, created_at)
+    select ${placeholder('id')}, id, ${placeholder('letter')}, ${placeholder('createdAt')} from ${users} where id = ${placeholder('userId')} for key share
+    returning id`)
+  return db.with(queued).select({ id: sql`queued.id` }).from(queued)
+})
 
-const queue = async (tx: Transaction, userId: string | null, letter: Letter | null, push: PushNote | null) => {
-  if (userId !== null) {
-    await insertMessage(tx, { id: newId(), userId, letter, push, createdAt: tx.clock.now() })
-  }
-}
+const phonesOf = prepared('phones_of_user', (db) => db
+  .select({ pushToken: pushTokens.token })
+  .from(pushTokens)
+  .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
+  .innerJoin(users, eq(users.id, sessions.userId))
+  .where(eq(users.id, placeholder('userId')))
+  .for('key share', { of: [users, pushTokens] }))
 
 /** Written in the transaction of its cause, so that neither exists without the other. A deleted account gets nothing. */
-export const queueMail = (tx: Transaction, userId: string | null, letter: Letter) => queue(tx, userId, letter, null)
+export const queueMail = async (tx: Transaction, userId: string | null, letter: Letter) => {
+  await insertMail(tx, { id: newId(), userId, letter: JSON.stringify(letter), createdAt: tx.clock.now().toISOString() })
+}
 
-export const queuePush = (tx: Transaction, userId: string | null, push: PushNote) => queue(tx, userId, null, push)
+/** Goes to every phone on which the user is signed in. */
+export const queuePush = async (tx: Transaction, userId: string | null, push: PushNote) => {
+  const phones = await phonesOf(tx, { userId })
+  if (userId !== null && phones.length > 0) {
+    await tx.db.insert(outbox).values(phones.map(({ pushToken }) => ({ id: newId(), userId, push, pushToken, createdAt: tx.clock.now() })))
+  }
+}

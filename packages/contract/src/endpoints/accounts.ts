@@ -23,6 +23,9 @@ export const phone = line(40).transform((typed, context) => {
   return z.NEVER
 })
 
+/** A stored number, spaced for reading. */
+export const formatPhone = (number: string) => parsePhoneNumberFromString(number, 'GY')?.formatInternational() ?? number
+
 export const profileForm = z.object({ firstName: line(80), lastName: line(80), phone })
 
 /** The age limit needs the clock, so the server and the form add `isOldEnough`. */

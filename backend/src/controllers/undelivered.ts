@@ -1,0 +1,31 @@
+import type { api } from '@rental/contract'
+import { and, asc, eq, gt, isNotNull } from 'drizzle-orm'
+import * as z from 'zod'
+import { t } from '../lang/i18n'
+import { outbox } from '../models/outbox'
+import { users } from '../models/users'
+import { readCursor, toPage } from '../utils/paging'
+import { found } from '../utils/refusal'
+import type { Controller } from './controller'
+
+export const listUndelivered: Controller<typeof api.undelivered> = async ({ db }, _caller, { query: { cursor, limit } }) => {
+  const rows = await db.select({ message: outbox, email: users.email }).from(outbox)
+    .innerJoin(users, eq(users.id, outbox.userId))
+    .where(and(isNotNull(outbox.lastError), gt(outbox.seq, readCursor(cursor, z.int()) ?? 0)))
+    .orderBy(asc(outbox.seq))
+    .limit(limit + 1)
+  return toPage(rows, limit, ({ message }) => message.seq, ({ message: { id, letter, push, attempts, lastError, createdAt }, email }) => ({
+    id,
+    channel: letter ? 'mail' as const : 'push' as const,
+    to: letter ? email : t('accounts.phoneOf', { email }),
+    subject: letter?.subject ?? push?.title ?? '',
+    attempts,
+    lastError: lastError ?? '',
+    createdAt,
+  }))
+}
+
+/** The message leaves the list, and comes back if it fails again. */
+export const resend: Controller<typeof api.resend> = async ({ db, clock }, _caller, { params }) => {
+  found(await db.update(outbox).set({ dueAt: clock.steady(), attempts: 0, lastError: null }).where(eq(outbox.id, params.id)).returning({ id: outbox.id }))
+}

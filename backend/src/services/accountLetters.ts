@@ -1,0 +1,53 @@
+import { formatDate, type CalendarDate } from '@rental/rules'
+import { t } from '../lang/i18n'
+import type { Letter, PushNote } from '../models/outbox'
+
+interface Notice {
+  letter: Letter
+  push: PushNote
+}
+
+export const approvalNotice = (renewal: boolean, email: string, licenseExpiry: CalendarDate): Notice => {
+  const kind = renewal ? 'renewed' : 'approved'
+  const heading = t(`accounts.${kind}.heading`)
+  const date = formatDate(licenseExpiry)
+  return {
+    letter: {
+      subject: t(`accounts.${kind}.subject`),
+      heading,
+      tone: 'good',
+      paragraphs: [t(`accounts.${kind}.lead`)],
+      rows: [{ label: t('accounts.approved.account'), value: email }, { label: t('accounts.approved.licenseUntil'), value: date }],
+      steps: renewal ? [] : [t('accounts.approved.choose'), t('accounts.approved.pay'), t('accounts.approved.unlock')],
+      afterword: [t('accounts.approved.bring')],
+    },
+    push: { title: heading, body: t(`accounts.${kind}.push`, { date }) },
+  }
+}
+
+/** The reason stays out of the push, which anyone can read on a locked phone. */
+export const rejectionNotice = (renewal: boolean, reason: string): Notice => {
+  const kind = renewal ? 'renewalRejected' : 'rejected'
+  const heading = t('accounts.rejected.heading')
+  return {
+    letter: {
+      subject: t(`accounts.${kind}.subject`),
+      heading,
+      tone: 'warning',
+      paragraphs: [t('accounts.rejected.lead')],
+      callout: { label: t('accounts.rejected.reason'), text: reason },
+      steps: [t(`accounts.${kind}.open`), t('accounts.rejected.retake'), t('accounts.rejected.send')],
+      afterword: renewal ? [t('accounts.renewalRejected.stillApproved')] : [],
+    },
+    push: { title: heading, body: t('accounts.rejected.push') },
+  }
+}
+
+/** The code stays out of the subject, which staff see when mail is held up. */
+export const resetCodeLetter = (code: string, minutes: number): Letter => ({
+  subject: t('accounts.resetCode.subject'),
+  heading: t('accounts.resetCode.heading'),
+  paragraphs: [t('accounts.resetCode.lead', { minutes })],
+  callout: { label: t('accounts.resetCode.label'), text: code, large: true },
+  afterword: [t('accounts.resetCode.notYou')],
+})
