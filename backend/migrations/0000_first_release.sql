@@ -10,6 +10,20 @@ CREATE TABLE "alerts" (
 	CONSTRAINT "alerts_kind_subject_unique" UNIQUE("kind","subject")
 );
 --> statement-breakpoint
+CREATE TABLE "attempts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"state" text NOT NULL,
+	"intent" jsonb,
+	"steps" jsonb NOT NULL,
+	"card" jsonb,
+	"refusal" jsonb,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "attempts_userId_key_unique" UNIQUE("user_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "booking_extras" (
 	"booking_id" text NOT NULL,
 	"extra_id" text NOT NULL,
@@ -143,6 +157,36 @@ CREATE TABLE "submissions" (
 	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "ledger" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"purpose" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"booking_id" text NOT NULL,
+	"attempt_id" text,
+	"parent_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_outcomes" (
+	"movement_id" text PRIMARY KEY NOT NULL,
+	"succeeded" boolean NOT NULL,
+	"message" text,
+	"settled_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unsettled" (
+	"id" text PRIMARY KEY NOT NULL,
+	"booking_id" text NOT NULL,
+	"attempt_id" text,
+	"instruction" jsonb NOT NULL,
+	"turn" integer NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"challenge_page" text
+);
+--> statement-breakpoint
 CREATE TABLE "outbox" (
 	"id" text PRIMARY KEY NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "outbox_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -161,6 +205,25 @@ CREATE TABLE "push_tickets" (
 	"id" text PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"booking_id" text PRIMARY KEY NOT NULL,
+	"number" integer NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"operator" jsonb NOT NULL,
+	"renter_name" text,
+	"lines" jsonb NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"refunds" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "receipts_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "serials" (
+	"name" text PRIMARY KEY NOT NULL,
+	"last" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "inspections" (
@@ -245,6 +308,7 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attempts" ADD CONSTRAINT "attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_extras" ADD CONSTRAINT "booking_extras_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_extras" ADD CONSTRAINT "booking_extras_extra_id_extras_id_fk" FOREIGN KEY ("extra_id") REFERENCES "public"."extras"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -258,9 +322,12 @@ ALTER TABLE "identity_documents" ADD CONSTRAINT "identity_documents_user_id_user
 ALTER TABLE "identity_documents" ADD CONSTRAINT "identity_documents_submission_id_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."submissions"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_decided_by_users_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_outcomes" ADD CONSTRAINT "ledger_outcomes_movement_id_ledger_id_fk" FOREIGN KEY ("movement_id") REFERENCES "public"."ledger"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unsettled" ADD CONSTRAINT "unsettled_id_ledger_id_fk" FOREIGN KEY ("id") REFERENCES "public"."ledger"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_push_tokens_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -269,6 +336,7 @@ ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk"
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_open" ON "alerts" USING btree ("seq") WHERE "alerts"."dismissed_at" is null;--> statement-breakpoint
+CREATE INDEX "attempts_open" ON "attempts" USING btree ("user_id") WHERE state in ('running', 'challenge');--> statement-breakpoint
 CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_car_id_start_at_id_index" ON "bookings" USING btree ("car_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_start_at_id_index" ON "bookings" USING btree ("start_at","id");--> statement-breakpoint
@@ -288,6 +356,10 @@ CREATE INDEX "submissions_user_id_seq_index" ON "submissions" USING btree ("user
 CREATE INDEX "submissions_decided_by_index" ON "submissions" USING btree ("decided_by");--> statement-breakpoint
 CREATE INDEX "submissions_queue" ON "submissions" USING btree ("submitted_at","seq") WHERE "submissions"."approved" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "submissions_one_waiting" ON "submissions" USING btree ("user_id") WHERE "submissions"."approved" is null;--> statement-breakpoint
+CREATE INDEX "ledger_booking_id_index" ON "ledger" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "ledger_created_at_seq_index" ON "ledger" USING btree ("created_at","seq");--> statement-breakpoint
+CREATE INDEX "unsettled_booking_id_index" ON "unsettled" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "unsettled_due_at_index" ON "unsettled" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outbox_push_token_index" ON "outbox" USING btree ("push_token") WHERE "outbox"."push_token" is not null;--> statement-breakpoint
 CREATE INDEX "outbox_mail_due" ON "outbox" USING btree ("due_at","seq") WHERE "outbox"."letter" is not null;--> statement-breakpoint
@@ -308,4 +380,10 @@ CREATE INDEX "tallies_expires_at_index" ON "tallies" USING btree ("expires_at");
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 -- Written by hand from here on: Drizzle cannot express these.
 CREATE EXTENSION IF NOT EXISTS btree_gist;--> statement-breakpoint
-ALTER TABLE "slots" ADD CONSTRAINT "slots_no_overlap" EXCLUDE USING gist ("car_id" WITH =, tstzrange("start_at", "end_at") WITH &&);
+ALTER TABLE "slots" ADD CONSTRAINT "slots_no_overlap" EXCLUDE USING gist ("car_id" WITH =, tstzrange("start_at", "end_at") WITH &&);--> statement-breakpoint
+CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;
+END $$;--> statement-breakpoint
+CREATE TRIGGER "ledger_append_only" BEFORE UPDATE OR DELETE ON "ledger" FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();--> statement-breakpoint
+CREATE TRIGGER "ledger_outcomes_append_only" BEFORE UPDATE OR DELETE ON "ledger_outcomes" FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();

@@ -1,0 +1,41 @@
+import { sum } from '@rental/rules'
+import { eq } from 'drizzle-orm'
+import { bookings } from '../../src/models/bookings'
+import { changeBooking, lockBooking } from '../../src/services/bookingChanges'
+import { closeBooking } from '../../src/services/closing'
+import { settleBooking } from '../../src/services/money/settling'
+import { newId } from '../../src/utils/ids'
+import { CARD } from './fixtures'
+
+const cardOf = (number) => ({ ...CARD, number })
+
+export const CARDS = {
+  declines: cardOf('4000 0000 0000 0002'),
+  challenges: cardOf('4000 0000 0000 3220'),
+  holdsOnly: cardOf('4000 0000 0000 0341'),
+  bookingOnly: cardOf('4000 0000 0000 9995'),
+}
+
+export const keyed = (key = newId()) => ({ 'Idempotency-Key': key })
+
+/** What the processor really did, as `'hold 50000'` and so on. */
+export const moved = async (world) => (await world.get('/demo/payments')).body.items.map(({ kind, amount }) => `${kind} ${amount}`)
+
+/** What the renter is out of pocket, and what is still held, by the processor's own records. */
+export const standing = (world) => {
+  const total = (kind) => sum(world.sandbox.statement().filter((item) => item.kind === kind).map((item) => item.amount))
+  return { paid: total('charge') - total('refund'), held: total('hold') - total('release') }
+}
+
+export const bookingRow = async (world, { id }) => (await world.db.select().from(bookings).where(eq(bookings.id, id)))[0]
+
+/** Skips the steps at the car, which have tests of their own. */
+export const driveOff = (world, { id }) => world.db.update(bookings).set({ status: 'active', kmStart: 1000, unlockedAt: world.clock.now() }).where(eq(bookings.id, id))
+
+export const handBack = async (world, { id }, { at, km }) => {
+  await world.deps.transaction(async (tx) => {
+    const returned = await changeBooking(tx, await lockBooking(tx, id), { actualEndAt: new Date(at), kmEnd: 1000 + km })
+    await closeBooking(tx, returned, { status: 'completed' })
+  })
+  await settleBooking(world.deps, id)
+}

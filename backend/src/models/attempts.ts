@@ -1,0 +1,53 @@
+import type { RefusalBody, SavedCard } from '@rental/contract'
+import type { Terms } from '@rental/rules'
+import { sql } from 'drizzle-orm'
+import { index, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core'
+import { id, instant } from './columns'
+import { users } from './users'
+
+export interface BookingIntent {
+  purpose: 'booking'
+  bookingId: string
+  carId: string
+  protectionPlanId: string
+  startAt: string
+  endAt: string
+  terms: Terms
+}
+
+/** What the renter gets once every step has succeeded. */
+export type Intent = BookingIntent
+  | { purpose: 'extension', bookingId: string, endAt: string }
+  | { purpose: 'deposit' | 'balance', bookingId: string }
+
+export interface Step {
+  /** The id that its ledger row will have. */
+  id: string
+  kind: 'hold' | 'charge'
+  amount: number
+  bookingId: string
+}
+
+export const attemptIsOpen = sql`state in ('running', 'challenge')`
+
+/** One request to pay, under its Idempotency-Key. If it claims a slot, the slot has the same id. */
+export const attempts = pgTable('attempts', {
+  id: id(),
+  userId: text().notNull().references(() => users.id, { onDelete: 'cascade' }),
+  key: text().notNull(),
+  /** A digest of what was asked for, without the card. */
+  fingerprint: text().notNull(),
+  state: text({ enum: ['running', 'challenge', 'succeeded', 'refused'] }).notNull(),
+  /** Null if it was refused from the start. */
+  intent: jsonb().$type<Intent>(),
+  steps: jsonb().$type<Step[]>().notNull(),
+  /** A new card, which is saved if the attempt succeeds. */
+  card: jsonb().$type<SavedCard>(),
+  refusal: jsonb().$type<{ status: number, body: RefusalBody }>(),
+  lapsesAt: instant().notNull(),
+}, (table) => [
+  unique().on(table.userId, table.key),
+  index('attempts_open').on(table.userId).where(attemptIsOpen),
+])
+
+export type AttemptRow = typeof attempts.$inferSelect

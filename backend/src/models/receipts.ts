@@ -1,0 +1,27 @@
+import type { Receipt } from '@rental/contract'
+import { integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
+import { bookings } from './bookings'
+import { instant, money } from './columns'
+
+export const receipts = pgTable('receipts', {
+  bookingId: text().primaryKey().references(() => bookings.id),
+  number: integer().notNull().unique(),
+  issuedAt: instant().notNull(),
+  operator: jsonb().$type<Receipt['operator']>().notNull(),
+  /** As it was then. Null once the account is deleted. */
+  renterName: text(),
+  lines: jsonb().$type<Receipt['lines']>().notNull(),
+  subtotal: money().notNull(),
+  tax: money().notNull(),
+  total: money().notNull(),
+  /** The refunds that staff made, each with its Idempotency-Key. */
+  refunds: jsonb().$type<{ key: string, amount: number }[]>().notNull().default([]),
+})
+
+/** A sequence would leave a gap wherever a transaction rolls back. This row rolls back with it. */
+export const serials = pgTable('serials', {
+  name: text().primaryKey(),
+  last: integer().notNull(),
+})
+
+export type ReceiptRow = typeof receipts.$inferSelect

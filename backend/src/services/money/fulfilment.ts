@@ -1,0 +1,120 @@
+import { addMs, DEFERRED_HOLD_LEAD_MS, holdRenewalAt, isOpen, priceRental, type Quote } from '@rental/rules'
+import { eq, sql } from 'drizzle-orm'
+import { prepared, type Db } from '../../gateways/database'
+import { t } from '../../lang/i18n'
+import { attempts, type BookingIntent, type Intent, type Step } from '../../models/attempts'
+import { bookingExtras, bookings, slots } from '../../models/bookings'
+import { conflict } from '../../utils/refusal'
+import { lockBooking } from '../bookingChanges'
+import type { Transaction } from '../dependencies'
+import { queueMail } from '../outbox'
+import { bookingIdsOf, setState, type LockedAttempt } from './attempts'
+import { adoptHold, reconcile } from './bookingMoney'
+import { confirmationLetter, extensionLetter } from './letters'
+import { readOffer } from './offers'
+import { placeholders } from './statements'
+import type { Movement } from './turns'
+
+const { placeholder } = sql
+
+/** The claim becomes the booking's slot, so the car is never free in between. */
+const keepClaim = (db: Db) => db.update(slots).set(placeholders('bookingId')).where(eq(slots.id, placeholder('attemptId')))
+
+const writeExtras = (db: Db) => db.insert(bookingExtras)
+  .select(sql`select ${placeholder('bookingId')}::text, * from json_to_recordset(${placeholder('lines')}::json) as line("extraId" text, qty integer, "lineTotal" bigint)`)
+  .onConflictDoUpdate({ target: [bookingExtras.bookingId, bookingExtras.extraId], set: { lineTotal: sql`excluded.line_total` } })
+
+const sale = (db: Db) => [
+  db.$with('kept').as(keepClaim(db)),
+  db.$with('lines').as(writeExtras(db)),
+  db.$with('succeeded').as(db.update(attempts).set({ state: 'succeeded' }).where(eq(attempts.id, placeholder('attemptId')))),
+]
+
+const saleValues = (attempt: LockedAttempt, bookingId: string, quote: Quote) =>
+  ({ attemptId: attempt.id, bookingId, lines: JSON.stringify(quote.extras), quotedTotal: quote.total })
+
+const insertBooking = prepared('insert_booking', (db) => db.with(...sale(db)).insert(bookings).values({
+  id: placeholder('bookingId'),
+  status: 'confirmed',
+  ...placeholders('userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt'),
+  ...placeholders('quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt'),
+}))
+
+const lengthenBooking = prepared('lengthen_booking', (db) => db.with(...sale(db)).update(bookings)
+  .set(placeholders('endAt', 'quotedTotal'))
+  .where(eq(bookings.id, placeholder('bookingId'))))
+
+const stepId = (attempt: LockedAttempt, kind: Step['kind']) => attempt.steps.find((step) => step.kind === kind)?.id ?? null
+
+const depositOf = (tx: Transaction, { terms, startAt }: BookingIntent, depositHoldId: string | null) => {
+  if (depositHoldId) {
+    return { depositHoldId, depositState: 'held', depositDueAt: holdRenewalAt(tx.clock.now(), tx.settings.holdDays) } as const
+  }
+  return terms.plan.deposit > 0
+    ? { depositHoldId, depositState: 'scheduled', depositDueAt: addMs(startAt, -DEFERRED_HOLD_LEAD_MS) } as const
+    : { depositHoldId, depositState: 'none', depositDueAt: null } as const
+}
+
+const confirm = async (tx: Transaction, attempt: LockedAttempt, intent: BookingIntent) => {
+  if (attempt.userStatus !== 'approved') {
+    throw conflict('not_approved')
+  }
+  // The price stands as it was claimed, but the car may have been taken off the road since.
+  const offer = await readOffer(tx, { ...intent, extras: intent.terms.extras })
+  const quote = priceRental(intent.terms, intent)
+  const booking = {
+    ...intent,
+    ...depositOf(tx, intent, stepId(attempt, 'hold')),
+    userId: attempt.userId,
+    stationId: offer.station.id,
+    paymentId: stepId(attempt, 'charge'),
+    createdAt: tx.clock.now(),
+  }
+  await insertBooking(tx, { ...booking, ...saleValues(attempt, intent.bookingId, quote) })
+  await queueMail(tx, attempt.userId, confirmationLetter(booking, offer, quote))
+  return []
+}
+
+const extend = async (tx: Transaction, attempt: LockedAttempt, bookingId: string, endAt: string) => {
+  const booking = await lockBooking(tx, bookingId)
+  if (booking.status !== 'active' || booking.actualEndAt) {
+    throw conflict('wrong_state', { message: t('payments.cannotExtend') })
+  }
+  const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
+  await lengthenBooking(tx, { ...saleValues(attempt, bookingId, quote), endAt })
+  await queueMail(tx, attempt.userId, extensionLetter(endAt, quote.total - booking.quotedTotal))
+  return []
+}
+
+const approveDeposit = async (tx: Transaction, attempt: LockedAttempt, bookingId: string) => {
+  const booking = await lockBooking(tx, bookingId)
+  const holdId = stepId(attempt, 'hold')
+  if (!holdId || !isOpen(booking.status)) {
+    throw conflict('wrong_state', { message: t('payments.noDepositToApprove') })
+  }
+  await setState(tx, attempt, 'succeeded')
+  return (await reconcile(tx, await adoptHold(tx, booking, holdId))).written
+}
+
+const clearBalances = async (tx: Transaction, attempt: LockedAttempt) => {
+  await setState(tx, attempt, 'succeeded')
+  const written: Movement[] = []
+  for (const bookingId of bookingIdsOf(attempt)) {
+    written.push(...(await reconcile(tx, await lockBooking(tx, bookingId))).written)
+  }
+  return written
+}
+
+/** Gives the renter what they paid for, and marks the attempt as succeeded. If that can no longer be, it refuses before it writes anything. */
+export const fulfil = (tx: Transaction, attempt: LockedAttempt, intent: Intent): Promise<Movement[]> => {
+  switch (intent.purpose) {
+    case 'booking':
+      return confirm(tx, attempt, intent)
+    case 'extension':
+      return extend(tx, attempt, intent.bookingId, intent.endAt)
+    case 'deposit':
+      return approveDeposit(tx, attempt, intent.bookingId)
+    case 'balance':
+      return clearBalances(tx, attempt)
+  }
+}

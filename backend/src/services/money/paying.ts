@@ -1,0 +1,155 @@
+import { addMs, CLAIM_MS, isBefore, type Period } from '@rental/rules'
+import { eq, sql } from 'drizzle-orm'
+import { createHash, randomUUID } from 'node:crypto'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { prepared } from '../../gateways/database'
+import { t } from '../../lang/i18n'
+import { attempts, type AttemptRow, type Intent, type Step } from '../../models/attempts'
+import { slots } from '../../models/bookings'
+import { users } from '../../models/users'
+import type { CardDetails } from '../../payment/processor'
+import { newId } from '../../utils/ids'
+import { conflict, found, invalid, Refusal } from '../../utils/refusal'
+import { Accepted } from '../../utils/replies'
+import type { Dependencies, Transaction } from '../dependencies'
+import type { Caller } from '../sessions'
+import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, lapseAttempt, lockAttempt, refuseAttempt } from './attempts'
+import { summariseCard, tokenise } from './cards'
+import { writeOutcome } from './ledger'
+import { carry, carryOn, settleBooking } from './settling'
+import { placeholders } from './statements'
+import { takeStep } from './steps'
+import { takeWithToken, type Movement } from './turns'
+
+const POLL_MS = 100
+const POLLS = 60
+
+export interface Proposal {
+  intent: Intent
+  /** Those with no amount are left out. */
+  steps: Omit<Step, 'id'>[]
+  claim?: Period & { carId: string }
+}
+
+interface PaymentRequest {
+  key: string
+  /** Whatever makes this request differ from another. */
+  subject: unknown[]
+  card?: CardDetails
+  validUntil?: Date
+  /** Checks and prices the request, with the user locked. It writes nothing. */
+  propose(tx: Transaction): Promise<Proposal>
+}
+
+const lockPayer = prepared('lock_payer', (db) => db
+  .select({ status: users.status, token: users.paymentCustomerId })
+  .from(users)
+  .where(eq(users.id, sql.placeholder('userId')))
+  .for('no key update'))
+
+// Plain inserts that overlap can deadlock on the exclusion constraint. With this clause the loser simply gets no row.
+const insertClaim = prepared('insert_claim', (db) => db.insert(slots).values(placeholders('id', 'carId', 'startAt', 'endAt')).onConflictDoNothing().returning({ id: slots.id }))
+
+const insertAttempt = prepared('insert_attempt', (db) => db.insert(attempts)
+  .values({ ...placeholders('id', 'userId', 'key', 'fingerprint', 'state', 'intent', 'card', 'refusal', 'lapsesAt'), steps: sql.placeholder('steps') }))
+
+const paysForTheSame = ({ state, intent }: AttemptRow, other: Intent) =>
+  state === 'running' && intent?.purpose === other.purpose && intent.bookingId === other.bookingId
+
+/** Everything that must be so before a card is touched. */
+const admit = async (tx: Transaction, id: string, request: PaymentRequest, hasSavedCard: boolean, underWay: AttemptRow[]) => {
+  if (request.validUntil && isBefore(request.validUntil, tx.clock.now())) {
+    throw conflict('request_expired')
+  }
+  const card = request.card ? summariseCard(tx, request.card) : null
+  const { intent, claim, ...proposal } = await request.propose(tx)
+  const steps = proposal.steps.filter((step) => step.amount > 0).map((step) => ({ ...step, id: randomUUID() }))
+  if (steps.length > 0 && !card && !hasSavedCard) {
+    throw invalid({ card: t('payments.cardMissing') })
+  }
+  if (underWay.some((other) => paysForTheSame(other, intent))) {
+    throw conflict('in_progress')
+  }
+  for (const abandoned of underWay.filter((other) => other.state === 'challenge')) {
+    await lapseAttempt(tx, abandoned)
+  }
+  if (claim && (await insertClaim(tx, { id, ...claim })).length === 0) {
+    throw conflict('car_unavailable')
+  }
+  return { state: 'running', intent, steps, card, refusal: null } as const
+}
+
+/** A rule's refusal is the key's outcome for good. Bad input, or being asked to wait, leaves the key unused. */
+const asOutcome = (error: unknown) => {
+  if (!(error instanceof Refusal) || error.status !== 409 || error.body.code === 'in_progress') {
+    throw error
+  }
+  return { state: 'refused' as const, intent: null, steps: [], card: null, refusal: { status: error.status, body: error.body } }
+}
+
+const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): Promise<{ id: string, written: Movement[] }> => {
+  const { key } = request
+  const fingerprint = createHash('sha256').update(JSON.stringify(request.subject)).digest('base64url')
+  const payer = found(await lockPayer(tx, { userId: caller.id }))
+  const others = await findAttempts(tx, caller.id, key)
+  const first = others.find((other) => other.key === key)
+  if (first) {
+    if (first.fingerprint !== fingerprint) {
+      throw conflict('key_reused')
+    }
+    return { id: first.id, written: [] }
+  }
+
+  const id = newId()
+  const admitted = await admit(tx, id, request, payer.token !== null, others).catch(asOutcome)
+  const attempt = { id, userId: caller.id, key, fingerprint, lapsesAt: addMs(tx.clock.now(), CLAIM_MS), ...admitted }
+  await insertAttempt(tx, attempt)
+  const token = request.card ? undefined : payer.token ?? undefined
+  const cardholder = { email: caller.email, phone: caller.phone, returnUrl: challengeUrlOf(tx, id) }
+  return { id, written: attempt.intent ? await takeStep(tx, { ...attempt, userStatus: payer.status }, attempt.intent, 0, { token, cardholder }) : [] }
+}
+
+/** A new card goes to the processor only once the slot is claimed. The first step cannot be sent until it has the token. */
+const startWithCard = async (deps: Dependencies, attemptId: string, first: Movement, card: CardDetails) => {
+  const token = await tokenise(deps, card).catch((refusal: Refusal) => refusal)
+  if (token instanceof Refusal) {
+    await deps.transaction(async (tx) => {
+      const attempt = await lockAttempt(tx, attemptId)
+      if (await writeOutcome(tx, first.id, { ...ABANDONED, message: token.body.message }) && attempt?.state === 'running') {
+        await refuseAttempt(tx, attempt, token)
+      }
+    })
+    return
+  }
+  for (const movement of await takeWithToken(deps, first.id, token)) {
+    await carry(deps, movement, { cvv: card.cvv })
+  }
+}
+
+/** Waits some seconds for an attempt to stop running, and meanwhile does whatever of its work is due. */
+export const awaitAttempt = async (deps: Dependencies, id: string) => {
+  for (let poll = 0; ; poll += 1) {
+    const attempt = await findAttempt(deps, id)
+    if (attempt?.state !== 'running' || poll === POLLS) {
+      return attempt
+    }
+    await sleep(POLL_MS)
+    await Promise.all(bookingIdsOf(attempt).map((bookingId) => settleBooking(deps, bookingId)))
+  }
+}
+
+/** Pays for something once for each key. `reply` is given the id of the booking that it was for. */
+export const pay = async <Reply>(deps: Dependencies, caller: Caller, request: PaymentRequest, reply: (bookingId: string) => Promise<Reply>) => {
+  const { id, written } = await deps.transaction((tx) => open(tx, caller, request))
+  const [first] = written
+  await (first && request.card ? startWithCard(deps, id, first, request.card) : carryOn(deps, written))
+
+  const attempt = await awaitAttempt(deps, id)
+  if (attempt?.state === 'succeeded' && attempt.intent) {
+    return reply(attempt.intent.bookingId)
+  }
+  if (attempt?.state === 'challenge') {
+    return new Accepted({ challengeUrl: challengeUrlOf(deps, id) })
+  }
+  throw attempt?.refusal ? new Refusal(attempt.refusal.status, attempt.refusal.body) : conflict('in_progress')
+}

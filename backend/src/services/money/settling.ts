@@ -1,0 +1,95 @@
+import { addMs, isBefore } from '@rental/rules'
+import type { Fleeting, Instruction } from '../../payment/processor'
+import { describeError } from '../../utils/log'
+import type { Dependencies } from '../dependencies'
+import { ABANDONED, findAttempt, hasLapsed } from './attempts'
+import { recordAnswer, reportStuck } from './outcomes'
+import { FIRST_TURN, markSentAgain, retryAfterRefusal, retryAt, retryLater, takeDue, UNTAKEN, type Movement } from './turns'
+
+const TURNS_BEFORE_ALERT = 8
+
+const givesBack = ({ kind }: Instruction) => kind === 'refund' || kind === 'release'
+
+/** A step is sent again only while its renter is still waiting for it, and only if their card reached the processor. */
+const isStillWanted = async (deps: Dependencies, { attemptId, instruction }: Movement) => {
+  if (!attemptId || givesBack(instruction)) {
+    return true
+  }
+  const attempt = await findAttempt(deps, attemptId)
+  return attempt?.state === 'running' && !hasLapsed(deps, attempt) && instruction.token !== undefined
+}
+
+/** For a movement that may have been sent before. Null when there is nothing to record yet. */
+const recover = async (deps: Dependencies, movement: Movement) => {
+  const { instruction, sentAt } = movement
+  // Read before the look-up: only a look-up made after this instant proves that the last call will never take effect.
+  const certainAt = sentAt && addMs(sentAt, deps.processor.inFlightMs)
+  const mayYetArrive = certainAt && isBefore(deps.clock.steady(), certainAt)
+  const known = await deps.processor.lookUp(instruction)
+  if (known) {
+    return known
+  }
+  const wanted = await isStillWanted(deps, movement)
+  const refusedIfRepeated = !instruction.original && !instruction.challengeReference
+  if (mayYetArrive && !(wanted && refusedIfRepeated)) {
+    await retryAt(deps, movement, certainAt)
+    return null
+  }
+  if (!wanted) {
+    return ABANDONED
+  }
+  return await markSentAgain(deps, movement) ? deps.processor.send(instruction) : null
+}
+
+const hear = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting) => {
+  try {
+    return await (fleeting ? deps.processor.send(movement.instruction, fleeting) : recover(deps, movement))
+  } catch (error) {
+    deps.log.warn('The outcome of a movement is not known yet', { id: movement.id, ...describeError(error) })
+    if (await retryLater(deps, movement) && movement.turn >= TURNS_BEFORE_ALERT) {
+      await deps.transaction((tx) => reportStuck(tx, movement))
+    }
+    return null
+  }
+}
+
+/**
+ * The one way in which money moves, for requests and jobs alike: ask the processor, record its answer together with
+ * what follows from it, and go on with that. Wherever this stops, the movement falls due again and is looked up.
+ * `fleeting` is given by a caller who knows that the instruction, as it now reads, has never been sent.
+ */
+export const carry = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting): Promise<void> => {
+  const answer = await hear(deps, movement, fleeting)
+  if (!answer) {
+    return
+  }
+  if (answer.result === 'declined' && givesBack(movement.instruction)) {
+    // Money that is the renter's is never given up on.
+    if (await retryAfterRefusal(deps, movement)) {
+      await deps.transaction((tx) => reportStuck(tx, movement))
+    }
+    return
+  }
+  await carryOn(deps, await deps.transaction((tx) => recordAnswer(tx, movement, answer)), { cvv: fleeting?.cvv })
+}
+
+/** Sees to movements that the caller has just written and committed. */
+export const carryOn = async (deps: Dependencies, written: Movement[], fleeting: Fleeting = {}) => {
+  for (const movement of written) {
+    await (movement.turn === UNTAKEN ? settleBooking(deps, movement.bookingId) : carry(deps, movement, fleeting))
+  }
+}
+
+/** Carries out the movements that are due, of one booking or of any, and answers how many there were. */
+export const settleDue = async (deps: Dependencies, bookingId?: string) => {
+  const taken = await takeDue(deps, bookingId)
+  await Promise.all(taken.map((movement) => carry(deps, movement, movement.turn === FIRST_TURN ? {} : undefined).catch((error: unknown) => {
+    deps.log.error('A movement could not be settled', { id: movement.id, ...describeError(error) })
+  })))
+  return taken.length
+}
+
+/** Call it after the commit that closed or refunded a booking. It only saves waiting for the job that does the same. */
+export const settleBooking = async (deps: Dependencies, bookingId: string) => {
+  await settleDue(deps, bookingId)
+}
