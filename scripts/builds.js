@@ -1,5 +1,5 @@
 import { build as bundle } from 'esbuild'
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises'
+import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
@@ -56,9 +56,19 @@ const buildWebApp = async (folder) => {
   await precompress(folder)
 }
 
+/** @param {string} outdir */
+const buildDesk = async (outdir) => {
+  const page = inProject('backend/demo/desk/page')
+  const entryPoints = ['main.tsx', 'styles/desk.css'].map((source) => ({ in: join(page, source), out: 'desk' }))
+  await bundle({ entryPoints, outdir, bundle: true, format: 'esm', minify: true, logLevel: 'error' })
+  await cp(join(page, 'public'), outdir, { recursive: true })
+  await precompress(outdir)
+}
+
 const BUILDS = [
   { title: 'Building the server', inputs: ['backend/src', 'backend/demo'], output: 'backend/dist/server', make: buildServer },
   { title: 'Building the app for the web', inputs: ['mobile'], output: 'backend/dist/web', make: buildWebApp },
+  { title: 'Building the desk', inputs: ['backend/demo', 'mobile/device'], output: 'backend/dist/desk', make: buildDesk },
 ]
 
 export const buildAll = async () => {

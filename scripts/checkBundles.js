@@ -29,7 +29,7 @@ const serverSources = async (entry) => {
 /** @type {(name: string, sources: string[], expected: boolean) => void} */
 const checkDemoCode = (name, sources, expected) => {
   const found = new Set(sources.filter((source) => DEMO_CODE.test(source)))
-  if (sources.length === 0 || found.size > 0 !== expected) {
+  if (sources.length === 0 || (found.size > 0) !== expected) {
     throw new Error(`${name} should hold ${expected ? 'some' : 'no'} demo code. Of its ${sources.length} sources, these are: ${[...found].join(', ') || 'none'}`)
   }
 }
