@@ -13,11 +13,12 @@ interface PhotoProps {
   isPrivate?: boolean
   fit?: ImageContentFit
   placeholder?: IconName
+  onLoad?: () => void
   /** Must give the photo its size. */
   style: StyleProp<ViewStyle>
 }
 
-const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = 'directions-car', style }: PhotoProps) => {
+const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = 'directions-car', onLoad, style }: PhotoProps) => {
   const [failedKey, setFailedKey] = useState<string>()
   // On the web, a new source object would fetch a private photo again.
   const source = useMemo(() => imageKey ? photoSource(imageKey, size, isPrivate) : null, [imageKey, size, isPrivate])
@@ -32,6 +33,7 @@ const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'cont
               contentFit={fit}
               cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
               recyclingKey={imageKey}
+              onLoad={onLoad}
               onError={() => setFailedKey(imageKey)}
               style={StyleSheet.absoluteFill}
             />
