@@ -25,10 +25,10 @@
 .readings dt { color: var(--soft); font-size: 13px; }
 .readings dd, time { font-weight: 700; font-variant-numeric: tabular-nums; }
 
-.messages { max-height: 230px; margin: 0 -15px -15px; overflow-y: auto; }
-.messages:empty { display: none; }
-.messages li { border-top: 1px solid var(--hairline); }
-.messages li > * { display: grid; width: 100%; padding: 8px 15px; border: 0; border-radius: 0; font-weight: 400; text-align: left; overflow-wrap: anywhere; outline-offset: -2px; }
+.feed { max-height: 230px; margin: 0 -15px -15px; overflow-y: auto; }
+.feed li { border-top: 1px solid var(--hairline); }
+.feed li > * { display: grid; width: 100%; padding: 8px 15px; border: 0; border-radius: 0; font-weight: 400; text-align: left; overflow-wrap: anywhere; outline-offset: -2px; }
+.feed .movement { grid-template-columns: 1fr auto; }
 
 .listing { display: grid; gap: 5px; }
 .listing li { display: grid; grid-template-columns: 230px 1fr; align-items: center; gap: 10px; }

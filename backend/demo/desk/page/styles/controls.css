@@ -2,6 +2,7 @@ button, input, select {
   min-width: 0; min-height: 44px; padding: 0 12px; border: 1px solid var(--outline); border-radius: 10px;
   background: var(--card); color: inherit; font: inherit;
 }
+::placeholder { color: var(--soft); }
 button { font-weight: 600; cursor: pointer; }
 button:hover { background: var(--wash); }
 button:active { opacity: .7; }
