@@ -7,7 +7,7 @@ interface Notice {
   push: PushNote
 }
 
-export const approvalNotice = (renewal: boolean, email: string, licenseExpiry: CalendarDate): Notice => {
+export const approvalNotice = (renewal: boolean, name: string, licenseExpiry: CalendarDate): Notice => {
   const kind = renewal ? 'renewed' : 'approved'
   const heading = t(`accounts.${kind}.heading`)
   const date = formatDate(licenseExpiry)
@@ -17,7 +17,7 @@ export const approvalNotice = (renewal: boolean, email: string, licenseExpiry: C
       heading,
       tone: 'good',
       paragraphs: [t(`accounts.${kind}.lead`)],
-      rows: [{ label: t('accounts.approved.account'), value: email }, { label: t('accounts.approved.licenseUntil'), value: date }],
+      rows: [{ label: t('accounts.approved.name'), value: name }, { label: t('accounts.approved.licenseUntil'), value: date }],
       steps: renewal ? [] : [t('accounts.approved.choose'), t('accounts.approved.pay'), t('accounts.approved.unlock')],
       afterword: [t('accounts.approved.bring')],
     },

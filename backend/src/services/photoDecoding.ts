@@ -36,7 +36,7 @@ const develop = async (file: Buffer) => {
     .catch(unreadable)
   const thumb = await sharp(full).resize(fitting(THUMB_PIXELS)).jpeg({ quality: 72 }).toBuffer()
   const { data, info } = await sharp(thumb).greyscale().raw().toBuffer({ resolveWithObject: true })
-  return { full, thumb, advice: adviseOn({ pixels: data, width: info.width }) }
+  return { full, thumb, advice: adviseOn({ pixels: data, width: info.width, height: info.height }) }
 }
 
 /** An upright JPEG with no metadata, its thumbnail and advice on it. Too many pixels are refused from the header alone. */

@@ -87,7 +87,7 @@ export const decideOnPapers = async (tx: Transaction, { userId, agentId, submiss
   await tx.db.update(submissions).set({ approved, reason, decidedBy: agentId, decidedAt: reviewedAt }).where(eq(submissions.id, license.submissionId))
 
   const renewal = user.status === 'approved'
-  const { letter, push } = approved ? approvalNotice(renewal, user.email, licenseExpiry) : rejectionNotice(renewal, reason)
+  const { letter, push } = approved ? approvalNotice(renewal, fullName(user), licenseExpiry) : rejectionNotice(renewal, reason)
   await queueMail(tx, userId, letter)
   await queuePush(tx, userId, push)
 
