@@ -176,7 +176,7 @@ describe('the photo queue', () => {
     expect(uploads()).toMatchObject([{ aborted: false }])
   })
 
-  test.each([400, 413])('asks for a retake at once on a %i, and goes on to the next photo', async (status) => {
+  test.each([400, 413, 429])('asks for a retake at once on a %i, and goes on to the next photo', async (status) => {
     serverUploads((request) => uploads().length === 1 ? respond(request, status, { code: 'invalid', message: 'Not a photo.' }) : accept(request))
     await take('front')
     await take('rear')

@@ -1,7 +1,9 @@
 import type { Me } from '@rental/contract'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
+import { t } from '@/lang/i18n'
 import { usePushes } from '@/queries/pushes'
 import { photoQueue } from '@/services/photoQueue'
+import { toast } from '@/utils/toast'
 
 interface AccountEffectsProps {
   user: Me
@@ -14,6 +16,15 @@ const AccountEffects = ({ user }: AccountEffectsProps) => {
   useEffect(() => {
     void photoQueue.open(user.id)
   }, [user.id])
+
+  const lastStatus = useRef(user.status)
+
+  useEffect(() => {
+    if (lastStatus.current === 'pending' && user.status === 'approved') {
+      toast(t('account.pending.approved'))
+    }
+    lastStatus.current = user.status
+  }, [user.status])
 
   return null
 }

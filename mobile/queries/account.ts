@@ -23,9 +23,10 @@ export const requestResetCode = (body: Body<'requestResetCode'>) => call(api.req
 
 export const resetPassword = async (body: Body<'resetPassword'>) => startSession(await call(api.resetPassword, { body }))
 
+/** The server takes the same documents twice without harm, so they are retried. */
 export const submitDocuments = async (body: Body<'submitDocuments'>) => {
   try {
-    storeMe(await call(api.submitDocuments, { body }))
+    storeMe(await call(api.submitDocuments, { body, retries: 2 }))
   } catch (error) {
     // The documents may be in although the answer is not, and the account says which.
     void refreshMe()

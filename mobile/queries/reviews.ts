@@ -16,14 +16,11 @@ export const useReviewQueue = () => useInfiniteQuery(queueQuery)
 
 export const useReview = (userId: string) => useQuery(reviewQuery(userId))
 
-export const fetchReview = (userId: string) => queryClient.fetchQuery(reviewQuery(userId))
+export const prefetchReview = (userId: string) => queryClient.prefetchQuery(reviewQuery(userId))
 
-/** Who follows in the queue, so that one who was skipped comes up again only after the last. Never the agent. */
-export const nextToReview = (userId: string, agentId: string) => {
-  const ids = queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items.map(({ id }) => id)) ?? []
-  const place = ids.indexOf(userId)
-  return [...ids.slice(place + 1), ...ids].find((id) => id !== userId && id !== agentId)
-}
+/** Whoever else has waited longest, and is not the agent. */
+export const nextToReview = (userId: string, agentId: string) =>
+  queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items).find(({ id }) => id !== userId && id !== agentId)?.id
 
 const takeOffQueue = (userId: string) => {
   queryClient.setQueryData(queueQuery.queryKey, (queue) => queue && {

@@ -1,8 +1,8 @@
 export type AccountRoutes = {
   Welcome: undefined
   SignUp: undefined
-  SignIn: undefined
-  ResetPassword: undefined
+  SignIn: { email: string } | undefined
+  ResetPassword: { email: string }
   Documents: undefined
   Pending: undefined
   Rejected: undefined

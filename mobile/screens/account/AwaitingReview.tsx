@@ -1,0 +1,76 @@
+import { formatInstant, isBefore, MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Divider from '@/components/Divider'
+import Notice from '@/components/Notice'
+import Screen from '@/components/Screen'
+import StatusPill from '@/components/StatusPill'
+import Text from '@/components/Text'
+import { useMe } from '@/context/SessionContext'
+import { useNow } from '@/hooks/useNow'
+import { useOfflineReason } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import { meQuery } from '@/queries/me'
+import { messageOf } from '@/services/apiError'
+import { toast } from '@/utils/toast'
+import CallSupport from '../shared/CallSupport'
+import Milestone from './Milestone'
+
+interface AwaitingReviewProps {
+  /** What stands above the promise. */
+  children: ReactNode
+}
+
+// For a phone that gets no pushes.
+const POLL_MS = 10 * SECOND_MS
+
+const AwaitingReview = ({ children }: AwaitingReviewProps) => {
+  const { email, submittedAt, reviewBy } = useMe()
+  const { refetch } = useQuery({ ...meQuery, refetchInterval: POLL_MS, refetchOnMount: false })
+  const now = useNow(MINUTE_MS)
+  const offlineReason = useOfflineReason()
+  const overdue = reviewBy !== null && isBefore(reviewBy, now)
+
+  const check = useMutation({
+    mutationFn: () => refetch({ throwOnError: true }),
+    onSuccess: ({ data }) => data?.reviewBy && toast(t('account.pending.noNews'), 'info'),
+    onError: (error) => toast(messageOf(error), 'danger'),
+  })
+
+  return (
+    <Screen
+      onRefresh={offlineReason ? undefined : refetch}
+      footer={<Button variant="secondary" icon="refresh" label={t('account.pending.check')} busy={check.isPending && !offlineReason} disabledReason={offlineReason} onPress={check.mutate} />}
+    >
+      {children}
+      <Card>
+        <View style={styles.top}>
+          <Text color="soft">{t('account.pending.expect')}</Text>
+          <StatusPill status="pending" />
+        </View>
+        <View>
+          <Text variant="price">{reviewBy && t('account.pending.by', { time: formatInstant(reviewBy) })}</Text>
+          <Text variant="small" color="soft">{t('account.pending.zone')}</Text>
+        </View>
+        <Notice tone="warning" message={overdue && t('account.pending.overdue')} />
+        {overdue && <CallSupport small />}
+        <Divider />
+        <View style={styles.milestones}>
+          <Milestone state="done" title={t('account.pending.received')} detail={submittedAt && formatInstant(submittedAt)} />
+          <Milestone state="now" title={t('account.pending.checking')} detail={t('account.pending.checkingDetail')} />
+          <Milestone state="last" title={t('account.pending.answer')} detail={t('account.pending.answerDetail', { email })} />
+        </View>
+      </Card>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginBottom: -10 },
+  milestones: { marginTop: 5 },
+})
+
+export default AwaitingReview

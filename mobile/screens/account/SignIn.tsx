@@ -1,0 +1,29 @@
+import { signInForm } from '@rental/contract'
+import Button from '@/components/Button'
+import FormField from '@/components/FormField'
+import Screen from '@/components/Screen'
+import type { ScreenProps } from '@/config/routes'
+import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useFormDraft } from '@/hooks/useDraft'
+import { t } from '@/lang/i18n'
+import { signIn } from '@/queries/account'
+import { EMAIL, leadsTo, PASSWORD, sends } from './fieldProps'
+import FormFooter from './FormFooter'
+import Intro from './Intro'
+
+const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
+  const { form, control, submit, busy, refusal } = useCheckedForm(signInForm, { email: route.params?.email ?? '', password: '' })
+  useFormDraft('sign-in', form, ['email'])
+  const send = submit(signIn)
+
+  return (
+    <Screen footer={<FormFooter label={t('account.signIn.title')} busy={busy} refusal={refusal} onPress={send} />}>
+      <Intro heading={t('account.signIn.heading')} lead={t('account.signIn.lead')} />
+      <FormField control={control} {...EMAIL} {...leadsTo(form, 'password')} />
+      <FormField control={control} {...PASSWORD} {...sends(send)} />
+      <Button variant="link" label={t('account.signIn.forgot')} onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })} />
+    </Screen>
+  )
+}
+
+export default SignIn

@@ -1,0 +1,65 @@
+import { calendarDate, signUpForm } from '@rental/contract'
+import { isOldEnough, MIN_AGE } from '@rental/rules'
+import { useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import Button from '@/components/Button'
+import DateField from '@/components/DateField'
+import FormField from '@/components/FormField'
+import Screen from '@/components/Screen'
+import type { ScreenProps } from '@/config/routes'
+import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useFormDraft } from '@/hooks/useDraft'
+import { t } from '@/lang/i18n'
+import { signUp } from '@/queries/account'
+import { isRefusal } from '@/services/apiError'
+import { dropDraft } from '@/services/drafts'
+import { serverNow } from '@/services/serverTime'
+import { EMAIL, leadsTo, NEW_PASSWORD, sends } from './fieldProps'
+import FormFooter from './FormFooter'
+import Intro from './Intro'
+import JoinSteps from './JoinSteps'
+
+const DRAFT = 'sign-up'
+
+const schema = signUpForm.extend({
+  birthDate: calendarDate.refine((date) => isOldEnough(date, serverNow()), t('account.fields.tooYoung', { age: MIN_AGE })),
+})
+
+const NAME = { autoCapitalize: 'words', autoCorrect: false } as const
+
+const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
+  const { form, control, submit, busy, refusal } = useCheckedForm(schema, { firstName: '', lastName: '', birthDate: '', phone: '', email: '', password: '' })
+  useFormDraft(DRAFT, form, ['firstName', 'lastName', 'birthDate', 'phone', 'email'])
+  const email = useWatch({ control, name: 'email' })
+  const [takenEmail, setTakenEmail] = useState<string>()
+
+  const send = submit(async (values) => {
+    try {
+      await signUp(values)
+      await dropDraft(DRAFT)
+    } catch (error) {
+      if (!isRefusal(error, 'email_taken')) {
+        throw error
+      }
+      setTakenEmail(email)
+      form.setError('email', { message: error.message }, { shouldFocus: true })
+    }
+  })
+
+  return (
+    <Screen footer={<FormFooter label={t('account.signUp.submit')} busy={busy} refusal={refusal} onPress={send} />}>
+      <JoinSteps current="details" />
+      <Intro heading={t('account.signUp.heading')} lead={t('account.signUp.lead')} />
+      <FormField control={control} name="firstName" label={t('account.fields.firstName')} autoComplete="given-name" {...NAME} {...leadsTo(form, 'lastName')} />
+      <FormField control={control} name="lastName" label={t('account.fields.lastName')} autoComplete="family-name" {...NAME} {...leadsTo(form, 'birthDate')} />
+      {/* No autofill: a phone set to American English would put the month first. */}
+      <FormField control={control} name="birthDate" as={DateField} label={t('account.fields.birthDate')} autoComplete="off" {...leadsTo(form, 'phone')} />
+      <FormField control={control} name="phone" label={t('account.fields.phone')} hint={t('account.fields.phoneHint')} inputMode="tel" autoComplete="tel" {...leadsTo(form, 'email')} />
+      <FormField control={control} {...EMAIL} {...leadsTo(form, 'password')} />
+      {takenEmail === email && <Button small variant="secondary" label={t('account.signUp.signInInstead')} onPress={() => navigation.replace('SignIn', { email })} />}
+      <FormField control={control} {...NEW_PASSWORD} {...sends(send)} />
+    </Screen>
+  )
+}
+
+export default SignUp

@@ -1,0 +1,65 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Button from '@/components/Button'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import type { ScreenProps } from '@/config/routes'
+import { column, dusk, themed } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import DuskScene from './art/DuskScene'
+
+const PROMISES = [['event-available', 'book'], ['receipt-long', 'prices'], ['lock-open', 'unlock']] as const
+
+const SHORT_SCREEN = 700
+
+const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
+  const styles = useStyles()
+  const { top, bottom } = useSafeAreaInsets()
+  const { height } = useWindowDimensions()
+
+  return (
+    <View style={styles.page}>
+      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.grow}>
+        <View style={[styles.picture, { paddingTop: top + 20 }]}>
+          <DuskScene />
+          <View style={styles.name}>
+            <Text variant="heading" aria-level={1} color="onNight">{t('common.appName')}</Text>
+            <Text variant="label" style={styles.hours}>{t('account.welcome.hours')}</Text>
+          </View>
+        </View>
+        <View style={styles.sheet}>
+          <View style={styles.words}>
+            <Text variant="title">{t('account.welcome.headline')}</Text>
+            <Text color="soft" style={styles.valueLine}>{t('account.welcome.valueLine')}</Text>
+            {height >= SHORT_SCREEN && PROMISES.map(([icon, promise]) => (
+              <View key={promise} style={styles.promise}>
+                <Icon name={icon} color="primary" />
+                <Text style={styles.promiseText}>{t(`account.welcome.${promise}`)}</Text>
+              </View>
+            ))}
+          </View>
+        </View>
+      </ScrollView>
+      <View style={[styles.actions, { paddingBottom: bottom + 20 }]}>
+        <Button label={t('account.signUp.title')} onPress={() => navigation.navigate('SignUp')} />
+        <Button variant="secondary" label={t('account.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.card },
+  grow: { flexGrow: 1 },
+  picture: { flexGrow: 1, minHeight: 260, overflow: 'hidden', backgroundColor: dusk.zenith },
+  name: { ...column, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 20 },
+  hours: { paddingHorizontal: 8, overflow: 'hidden', borderRadius: 10, color: dusk.zenith, backgroundColor: dusk.glow },
+  sheet: { marginTop: -15, borderTopLeftRadius: 15, borderTopRightRadius: 15, backgroundColor: colors.card },
+  words: { ...column, gap: 10, paddingHorizontal: 20, paddingTop: 25 },
+  valueLine: { marginTop: -5, marginBottom: 5 },
+  promise: { flexDirection: 'row', gap: 10 },
+  promiseText: { flex: 1 },
+  actions: { ...column, gap: 10, padding: 20 },
+}))
+
+export default Welcome

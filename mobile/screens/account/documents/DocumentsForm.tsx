@@ -1,0 +1,93 @@
+import { calendarDate, DOCUMENT_KINDS } from '@rental/contract'
+import { licenseExpired } from '@rental/rules'
+import { useState, type ReactNode } from 'react'
+import { useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import Camera, { type Shot } from '@/components/Camera'
+import DateField from '@/components/DateField'
+import FormField from '@/components/FormField'
+import Notice from '@/components/Notice'
+import PhotoSlot from '@/components/PhotoSlot'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import { t } from '@/lang/i18n'
+import { photoQueue } from '@/services/photoQueue'
+import { serverNow } from '@/services/serverTime'
+import DocumentSketch from '../art/DocumentSketch'
+import { CardGuide, FaceGuide } from '../art/guides'
+import { leadsTo } from '../fieldProps'
+import type { DocumentKind } from './kinds'
+import SubmitFooter from './SubmitFooter'
+import { useSubmission } from './useSubmission'
+
+interface DocumentsFormProps {
+  /** What stands above the slots. */
+  children: ReactNode
+}
+
+const shotOf = (kind: DocumentKind): Shot => ({
+  title: t(`account.documents.${kind}.label`),
+  hint: t(`account.documents.${kind}.hint`),
+  step: t('account.documents.step', { step: DOCUMENT_KINDS.indexOf(kind) + 1, steps: DOCUMENT_KINDS.length }),
+  ...kind === 'selfie' ? { facing: 'front', guide: <FaceGuide /> } : { facing: 'back', guide: <CardGuide />, aspect: 4 / 3 },
+})
+
+const DocumentsForm = ({ children }: DocumentsFormProps) => {
+  const submission = useSubmission()
+  const { form, control, slotOf, photoOf, online, wished, withdraw } = submission
+  const [shooting, setShooting] = useState<DocumentKind>()
+  const expiry = calendarDate.safeParse(useWatch({ control, name: 'licenseExpiry' })).data
+
+  const open = (kind: DocumentKind) => {
+    withdraw()
+    setShooting(kind)
+  }
+
+  // The camera stays open for whichever slot is still empty.
+  const accept = async (uri: string) => {
+    if (shooting) {
+      await photoQueue.add(slotOf(shooting), uri)
+      setShooting((current) => current && DOCUMENT_KINDS.find((kind) => kind !== current && !photoOf(kind)))
+    }
+  }
+
+  return (
+    <Screen footer={<SubmitFooter submission={submission} />}>
+      {children}
+      <View style={styles.slots}>
+        {DOCUMENT_KINDS.map((kind) => (
+          <PhotoSlot
+            key={kind}
+            slot={slotOf(kind)}
+            photo={photoOf(kind)}
+            label={t(`account.documents.${kind}.label`)}
+            detail={t(`account.documents.${kind}.detail`)}
+            placeholder={<DocumentSketch kind={kind} />}
+            online={online}
+            onTake={() => open(kind)}
+          />
+        ))}
+      </View>
+      <Text variant="strong">{t('account.documents.licenseHeading')}</Text>
+      <FormField
+        control={control}
+        name="licenseNumber"
+        label={t('account.fields.licenseNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoComplete="off"
+        readOnly={wished}
+        {...leadsTo(form, 'licenseExpiry')}
+      />
+      <FormField control={control} name="licenseExpiry" as={DateField} label={t('account.fields.licenseExpiry')} autoComplete="off" returnKeyType="done" readOnly={wished} />
+      <Notice tone="warning" message={expiry && licenseExpired(expiry, serverNow()) && t('account.fields.licenseExpired')} />
+      <Camera shot={shooting ? shotOf(shooting) : null} why={t('account.documents.why')} onPhoto={accept} onClose={() => setShooting(undefined)} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  slots: { gap: 10 },
+})
+
+export default DocumentsForm

@@ -1,0 +1,40 @@
+import { DOCUMENT_KINDS } from '@rental/contract'
+import { useWatch } from 'react-hook-form'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import { t } from '@/lang/i18n'
+import type { Submission } from './useSubmission'
+
+interface SubmitFooterProps {
+  submission: Submission
+}
+
+const SubmitFooter = ({ submission: { control, photoOf, online, wished, sending, refusal, wish, withdraw } }: SubmitFooterProps) => {
+  const license = useWatch({ control, name: ['licenseNumber', 'licenseExpiry'] })
+  const photos = DOCUMENT_KINDS.map(photoOf)
+  const missing = photos.filter((photo) => !photo).length
+
+  const obstacle = (missing > 0 && t('account.documents.photosMissing', { count: missing }))
+    || (photos.some((photo) => photo?.state === 'failed') && t('account.documents.photoFailed'))
+    || (license.some((typed) => !typed.trim()) && t('account.documents.licenseMissing'))
+
+  if (wished && !sending) {
+    const needsUser = obstacle || (photos.some((photo) => photo?.advice) && t('account.documents.checkAdvice'))
+    return (
+      <Notice
+        tone={needsUser ? 'warning' : 'info'}
+        icon={needsUser ? undefined : 'schedule'}
+        message={needsUser || t(online ? 'account.documents.waitingForUploads' : 'account.documents.waitingForSignal')}
+        action={{ label: t('account.documents.stopWaiting'), onPress: withdraw }}
+      />
+    )
+  }
+  return (
+    <>
+      <Notice tone="danger" message={refusal} />
+      <Button label={t('account.documents.submit')} busy={sending} disabledReason={obstacle} onPress={wish} />
+    </>
+  )
+}
+
+export default SubmitFooter

@@ -1,0 +1,70 @@
+import { DOCUMENT_KINDS, licenseForm } from '@rental/contract'
+import { onlineManager } from '@tanstack/react-query'
+import { useEffect, useEffectEvent } from 'react'
+import { useMe } from '@/context/SessionContext'
+import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useDraft, useFormDraft } from '@/hooks/useDraft'
+import { useOnline } from '@/hooks/useOnline'
+import { usePhotos } from '@/hooks/usePhotos'
+import { t } from '@/lang/i18n'
+import { submitDocuments } from '@/queries/account'
+import { isRefusal } from '@/services/apiError'
+import { dropDraft } from '@/services/drafts'
+import { photoQueue } from '@/services/photoQueue'
+import { toast } from '@/utils/toast'
+import { KEY_FIELDS, type DocumentKind } from './kinds'
+
+/** One round of documents. Submit is a standing wish: they go in once the photos are up, after a restart if need be. */
+export const useSubmission = () => {
+  // Named after the last submission, so that a resubmission or a renewal starts with empty slots.
+  const round = `documents:${useMe().submittedAt ?? 'first'}`
+  const wishDraft = `${round}:submit`
+  const slotOf = (kind: DocumentKind) => `${round}:${kind}`
+  const slots = DOCUMENT_KINDS.map(slotOf)
+
+  const online = useOnline()
+  const queued = usePhotos()
+  const { form, control, submit, busy, refusal } = useCheckedForm(licenseForm, { licenseNumber: '', licenseExpiry: '' })
+  const restored = useFormDraft(round, form, ['licenseNumber', 'licenseExpiry'])
+  const [wished = false, setWished] = useDraft<boolean>(wishDraft, false)
+
+  const photoOf = (kind: DocumentKind) => queued[slotOf(kind)]
+  const keyOf = (kind: DocumentKind) => photoOf(kind)?.imageKey ?? ''
+
+  const send = useEffectEvent(submit(async (license) => {
+    try {
+      await submitDocuments({ ...license, idCardKey: keyOf('id_card'), licenseKey: keyOf('license'), selfieKey: keyOf('selfie') })
+    } catch (error) {
+      if (onlineManager.isOnline()) {
+        setWished(false)
+      }
+      // The server drops an upload that has gone unused for a week.
+      const fields = isRefusal(error, 'invalid') ? error.fields : {}
+      const lapsed = DOCUMENT_KINDS.filter((kind) => KEY_FIELDS[kind] in fields)
+      if (lapsed.length === 0) {
+        throw error
+      }
+      toast(t('account.documents.photosLapsed'), 'danger')
+      return photoQueue.forget(lapsed.map(slotOf))
+    }
+    await Promise.all([photoQueue.forget(slots), dropDraft(round), dropDraft(wishDraft)])
+  }))
+
+  const due = wished && restored && online && DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
+
+  useEffect(() => {
+    if (due) {
+      void send()
+    }
+  }, [due])
+
+  // Advice that was on show when Submit was pressed has had its answer. Advice that comes later is waited for.
+  const wish = submit(async () => {
+    await Promise.all(slots.map((slot) => photoQueue.keep(slot)))
+    setWished(true)
+  })
+
+  return { form, control, slotOf, photoOf, online, wished, sending: busy || due, refusal, wish, withdraw: () => setWished(false) }
+}
+
+export type Submission = ReturnType<typeof useSubmission>

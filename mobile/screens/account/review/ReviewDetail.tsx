@@ -1,0 +1,114 @@
+import type { Review } from '@rental/contract'
+import { useMutation } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Button from '@/components/Button'
+import Notice from '@/components/Notice'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import type { ScreenProps } from '@/config/routes'
+import { useMe } from '@/context/SessionContext'
+import { useOfflineReason } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import { decide, nextToReview, prefetchReview, useReview } from '@/queries/reviews'
+import { isRefusal, messageOf } from '@/services/apiError'
+import { toast } from '@/utils/toast'
+import RejectDialog from './RejectDialog'
+import ReviewFile from './ReviewFile'
+
+interface DecisionProps {
+  review: Review
+  onRefresh: () => unknown
+  onNext: () => void
+}
+
+// A double tap on Approve must not reach the next person.
+const FIRST_LOOK_MS = 700
+
+const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
+  const me = useMe()
+  const offlineReason = useOfflineReason()
+  const [rejecting, setRejecting] = useState(false)
+  const [shown, setShown] = useState<string[]>([])
+  const [looked, setLooked] = useState(false)
+  const [reloads, setReloads] = useState(0)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setLooked(true), FIRST_LOOK_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  const decision = useMutation({
+    mutationFn: (reason?: string) => decide(review, reason),
+    onSuccess: (_nothing, reason) => {
+      toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: `${review.firstName} ${review.lastName}` }))
+      onNext()
+    },
+    onError: (error) => isRefusal(error, 'already_decided', 'documents_replaced') && setRejecting(false),
+  })
+
+  const reload = () => {
+    setReloads(reloads + 1)
+    return onRefresh()
+  }
+
+  const barred = (review.id === me.id && t('account.review.ownAccount')) || offlineReason
+  const unseen = review.documents.some(({ imageKey }) => !shown.includes(imageKey)) && t('account.review.photosLoading')
+  const approving = decision.isPending && !rejecting
+
+  const choices = (
+    <>
+      <View style={styles.choices}>
+        <Button variant="danger" label={t('account.review.reject')} disabled={Boolean(barred) || approving} onPress={() => setRejecting(true)} style={styles.choice} />
+        <Button label={t('account.review.approve')} disabled={Boolean(barred || unseen) || !looked} busy={approving} onPress={() => decision.mutate(undefined)} style={styles.choice} />
+      </View>
+      {(barred || unseen) && <Text variant="small" color="soft" center>{barred || unseen}</Text>}
+    </>
+  )
+
+  const footer = (
+    <>
+      <Notice tone="danger" message={decision.error && !rejecting && messageOf(decision.error)} />
+      <Notice tone="neutral" message={!review.reviewBy && !decision.error && t('account.review.notWaiting')} />
+      {review.reviewBy ? choices : <Button label={t('account.review.next')} onPress={onNext} />}
+    </>
+  )
+
+  return (
+    <Screen footer={footer} onRefresh={reload}>
+      <ReviewFile key={`${reloads}:${offlineReason}`} review={review} onPhotoShown={(imageKey) => setShown((keys) => [...keys, imageKey])} />
+      <RejectDialog visible={rejecting} onReject={decision.mutateAsync} onDismiss={() => setRejecting(false)} />
+    </Screen>
+  )
+}
+
+const ReviewDetail = ({ navigation, route: { params: { userId } } }: ScreenProps<'ReviewDetail'>) => {
+  const query = useReview(userId)
+  const agentId = useMe().id
+
+  useEffect(() => {
+    const next = nextToReview(userId, agentId)
+    if (next) {
+      void prefetchReview(next)
+    }
+  }, [userId, agentId])
+
+  const openNext = () => {
+    const next = nextToReview(userId, agentId)
+    if (navigation.isFocused()) {
+      return next ? navigation.setParams({ userId: next }) : navigation.goBack()
+    }
+  }
+
+  return query.data
+    ? <Decision key={userId} review={query.data} onRefresh={query.refetch} onNext={openNext} />
+    : <Screen><QueryState query={query} /></Screen>
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', gap: 10 },
+  choice: { flex: 1 },
+})
+
+export default ReviewDetail
