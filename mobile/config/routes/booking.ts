@@ -1,8 +1,11 @@
+type CarAndTimes = { stationId: string, carId: string, startAt: string, endAt: string }
+
 export type BookingRoutes = {
   Home: undefined
   Station: { stationId: string }
-  Configure: undefined
-  Pay: undefined
+  Configure: CarAndTimes
+  /** `quantities` goes from an extra's id to how many. */
+  Pay: CarAndTimes & { protectionPlanId: string, quantities: Record<string, number> }
   BookingDetail: { bookingId: string }
   Extend: { bookingId: string }
   ApproveDeposit: { bookingId: string }

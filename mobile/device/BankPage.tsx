@@ -1,0 +1,13 @@
+import { WebView } from 'react-native-webview'
+
+export interface BankPageProps {
+  url: string
+  title: string
+}
+
+/** The bank's 3-D Secure page. Nothing it says is believed: the server is asked for the outcome. */
+const BankPage = ({ url, title }: BankPageProps) => (
+  <WebView source={{ uri: url }} accessibilityLabel={title} cacheEnabled={false} saveFormDataDisabled startInLoadingState />
+)
+
+export default BankPage

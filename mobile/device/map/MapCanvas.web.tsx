@@ -1,0 +1,80 @@
+import type { Point } from '@rental/rules'
+import { Pressable, Text, View } from 'react-native'
+import { sizes, themed, typeScale, useTheme } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import { metresPerPixel, project, unproject } from '@/utils/mercator'
+import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
+import Ground from './Ground'
+import ScaleBar from './ScaleBar'
+import { usePanZoom } from './usePanZoom'
+
+const ZOOM_STEPS = [{ factor: 2, sign: '+', label: 'booking.map.zoomIn' }, { factor: 0.5, sign: '−', label: 'booking.map.zoomOut' }] as const
+
+/** A map that needs no key and no network, drawn from bundled outlines. */
+const MapCanvas = (props: MapCanvasProps) => {
+  const { label, markers, line, circle, still } = props
+  const { colors } = useTheme()
+  const styles = useStyles()
+  const { surface, size, view, measure, zoomBy } = usePanZoom(props)
+
+  const place = (point: Point) => {
+    const { x, y } = project(point)
+    return { x: view.applyX(x), y: view.applyY(y) }
+  }
+  const middle = size && unproject({ x: view.invertX(size.width / 2), y: view.invertY(size.height / 2) })
+  const pixelM = middle ? metresPerPixel(middle.lat, view.k) : 0
+  const path = line && `M${line.map(place).map(({ x, y }) => `${x} ${y}`).join('L')}`
+  const ring = circle && { ...place(circle.centre), radius: circle.radiusM / pixelM }
+
+  return (
+    <View style={styles.map} role="group" aria-label={label} onLayout={measure}>
+      <div ref={surface} style={{ position: 'absolute', inset: 0, overflow: 'clip', cursor: still ? undefined : 'grab', touchAction: still ? undefined : 'none' }}>
+        {size && (
+          <svg width={size.width} height={size.height} aria-hidden>
+            <Ground view={view} pixelM={pixelM} covered={markers.map(({ point }) => place(point))} />
+            {ring && <circle cx={ring.x} cy={ring.y} r={ring.radius} fill={colors.brand} fillOpacity={0.12} stroke={colors.brand} />}
+            {path && <path d={path} stroke={colors.card} strokeWidth={8} strokeLinecap="round" />}
+            {path && <path d={path} stroke={colors.position} strokeWidth={4} strokeLinecap="round" />}
+          </svg>
+        )}
+        {size && markers.map((marker) => {
+          const { x, y } = place(marker.point)
+          const transform = `translate(${Math.round(x)}px, ${Math.round(y)}px) translate(-50%, ${-100 * ANCHOR_Y[marker.anchor]}%)`
+          return (
+            <div key={marker.id} style={{ position: 'absolute', top: 0, left: 0, transform, pointerEvents: 'none' }}>
+              {marker.onPress
+                ? <Pressable role="button" aria-label={marker.label} onPress={marker.onPress} style={({ pressed }) => [styles.pin, pressed && styles.pressed]}>{marker.view}</Pressable>
+                : <View role={marker.label ? 'img' : undefined} aria-label={marker.label} aria-hidden={!marker.label}>{marker.view}</View>}
+            </div>
+          )
+        })}
+      </div>
+      {size && <ScaleBar pixelM={pixelM} />}
+      <Text style={styles.credit}>{t('booking.map.credit')}</Text>
+      {!still && (
+        <View style={styles.zoom}>
+          {ZOOM_STEPS.map(({ factor, sign, label: key }) => (
+            <Pressable key={key} role="button" aria-label={t(key)} onPress={() => zoomBy(factor)} style={({ pressed }) => [styles.step, pressed && styles.pressed]}>
+              <Text style={styles.sign}>{sign}</Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapWater },
+  pin: { pointerEvents: 'auto' },
+  pressed: { opacity: 0.7 },
+  credit: { ...typeScale.caption, position: 'absolute', right: 5, bottom: 3, color: colors.mapLabel, pointerEvents: 'none' },
+  zoom: {
+    position: 'absolute', top: 10, right: 10, gap: 1, overflow: 'hidden',
+    borderRadius: sizes.controlRadius, backgroundColor: colors.hairline, boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+  step: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },
+  sign: { ...typeScale.price, fontWeight: '400', color: colors.text },
+}))
+
+export default MapCanvas

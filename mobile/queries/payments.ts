@@ -1,0 +1,58 @@
+import { api, type Booking, type CardForm, type Me, type Order } from '@rental/contract'
+import { useQuery } from '@tanstack/react-query'
+import { useEffect, useSyncExternalStore } from 'react'
+import { call } from '@/services/api'
+import { paymentState, resumePayment, startPayment, type PaymentOutcome } from '@/services/payment'
+import { queryClient } from '@/services/queryClient'
+import { storeBooking } from './bookings'
+import { storeMe } from './me'
+
+// Nothing here is a mutation hook: a mutation's variables stay in the query client, and these hold a card.
+
+/** A payment changes much, and a refusal shows that something on screen is out of date. */
+const refreshAfter = (outcome: PaymentOutcome | null) => {
+  if (outcome) {
+    void queryClient.invalidateQueries()
+  }
+  return outcome
+}
+
+const kept = (answer: Booking | Me | { challengeUrl: string }) => {
+  if ('challengeUrl' in answer) {
+    return answer
+  }
+  if ('carId' in answer) {
+    storeBooking(answer)
+    return { bookingId: answer.id }
+  }
+  storeMe(answer)
+  return { bookingId: null }
+}
+
+/** In each of these, the saved card pays when `card` is left out. */
+export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) => startPayment('booking', ({ key, validUntil }) =>
+  call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+
+export const payForExtension = (id: string, endAt: string, expectedTotal: number, card?: CardForm) => startPayment('extension', ({ key, validUntil }) =>
+  call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+
+export const approveDeposit = (id: string, card?: CardForm) => startPayment('deposit', ({ key, validUntil }) =>
+  call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+
+export const payBalance = (expectedTotal: number, card?: CardForm) => startPayment('balance', ({ key, validUntil }) =>
+  call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+
+/** The one payment that is under way or just ended, which may have begun before the app last closed. */
+export const usePaymentState = () => {
+  useEffect(() => void resumePayment().then(refreshAfter), [])
+  return useSyncExternalStore(paymentState.subscribe, paymentState.get)
+}
+
+export const replaceCard = (card: CardForm) => call(api.replaceCard, { body: { card } }).then(storeMe)
+
+export const removeCard = () => call(api.removeCard).then(storeMe)
+
+export const cancelBooking = (id: string, expectedRefund: number) => call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)
+
+export const useExtensionLimit = (id: string) =>
+  useQuery({ queryKey: ['extensionLimit', id], queryFn: ({ signal }) => call(api.extensionLimit, { params: { id }, signal }), gcTime: 0 })

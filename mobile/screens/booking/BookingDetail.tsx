@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native'
+import { formatMoney, isOpen, renterCanCancel, SECOND_MS } from '@rental/rules'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Fact from '@/components/Fact'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import StatusPill from '@/components/StatusPill'
+import Text from '@/components/Text'
+import type { ScreenProps } from '@/config/routes'
+import { sizes, themed } from '@/config/theme'
+import { useNow } from '@/hooks/useNow'
+import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
+import { t } from '@/lang/i18n'
+import { useBooking } from '@/queries/bookings'
+import NextStep from '../rental/NextStep'
+import CallSupport from '../shared/CallSupport'
+import Breakdown from './Breakdown'
+import CarHeading from './CarHeading'
+import DepositRow from './DepositRow'
+import CancelBooking from './detail/CancelBooking'
+import { countdown } from './detail/countdown'
+import WayToCar from './detail/WayToCar'
+import BalanceNotice from './payment/BalanceNotice'
+import TripTimes from './TripTimes'
+
+const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenProps<'BookingDetail'>) => {
+  const styles = useStyles()
+  const now = useNow(5 * SECOND_MS)
+  const query = useBooking(bookingId, { refetchInterval: useIsFocused() && 20 * SECOND_MS })
+  useRefetchOnReturn(query.refetch)
+
+  const booking = query.data
+  if (!booking) {
+    return <QueryState query={query} />
+  }
+
+  const { car, terms, finalTotal, quotedTotal } = booking
+  const open = isOpen(booking.status)
+  const footer = open ? <NextStep booking={booking} /> : <Button label={t('booking.detail.receipt')} onPress={() => navigation.navigate('Receipt', { bookingId })} />
+
+  return (
+    <Screen footer={footer} onRefresh={query.refetch}>
+      {booking.balanceDue > 0 && <BalanceNotice />}
+      <Card>
+        <View style={styles.status}>
+          <StatusPill status={booking.status} />
+          {open && <Text variant="strong" color="primary" role="timer" style={styles.countdown}>{countdown(booking, now)}</Text>}
+        </View>
+        <CarHeading car={car}>
+          <Text variant="strong" color="onNight" accessibilityLabel={t('booking.car.plate', car)} style={styles.plate}>{car.plate}</Text>
+          {!open && <Text variant="small" color="soft">{booking.station.name}</Text>}
+        </CarHeading>
+        <TripTimes times={booking} />
+      </Card>
+      {open && <WayToCar booking={booking} />}
+      {finalTotal !== null && (
+        <Card>
+          {finalTotal < quotedTotal && <Fact label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />}
+          <Fact label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
+        </Card>
+      )}
+      <Card><DepositRow amount={terms.plan.deposit} state={booking.depositState} dueAt={booking.depositDueAt} /></Card>
+      <Card title={t(open ? 'booking.price.title' : 'booking.detail.booked')}>
+        <Breakdown terms={terms} times={booking} totalLabel={open ? t('booking.price.paid') : undefined} />
+      </Card>
+      {renterCanCancel(booking, now) && <CancelBooking booking={booking} now={now} />}
+      <CallSupport />
+    </Screen>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 5 },
+  countdown: { flexShrink: 1 },
+  // Guyana's plates are white on black.
+  plate: { paddingHorizontal: 10, paddingVertical: 3, overflow: 'hidden', letterSpacing: 1.5, borderWidth: 1, borderColor: colors.outline, borderRadius: sizes.cardRadius, backgroundColor: colors.night },
+}))
+
+export default BookingDetail

@@ -1,0 +1,23 @@
+import { msBetween, priceRental, type Terms } from '@rental/rules'
+import PriceLines from '@/components/PriceLines'
+import { t } from '@/lang/i18n'
+import { formatDuration } from '@/utils/duration'
+import type { Times } from '@/utils/rentalTimes'
+
+interface BreakdownProps {
+  terms: Terms
+  times: Times
+  totalLabel?: string
+}
+
+const Breakdown = ({ terms, times, totalLabel }: BreakdownProps) => {
+  const quote = priceRental(terms, times)
+  const lines = [
+    { label: t('booking.price.base', { duration: formatDuration(msBetween(times.startAt, times.endAt)) }), amount: quote.base },
+    { label: t('booking.price.protection', { plan: terms.plan.name }), amount: quote.protection },
+    ...terms.extras.map(({ label, qty }, index) => ({ label: t('booking.price.extra', { label, qty }), amount: quote.extras[index]?.lineTotal ?? 0 })),
+  ]
+  return <PriceLines lines={lines} totals={quote} totalLabel={totalLabel} />
+}
+
+export default Breakdown

@@ -1,0 +1,28 @@
+import type { Car } from '@rental/contract'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Photo from '@/components/Photo'
+import Text from '@/components/Text'
+
+interface CarHeadingProps {
+  car: Pick<Car, 'model' | 'photoKey'>
+  children: ReactNode
+}
+
+const CarHeading = ({ car, children }: CarHeadingProps) => (
+  <View style={styles.row}>
+    <View style={styles.words}>
+      <Text variant="heading">{car.model}</Text>
+      {children}
+    </View>
+    <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
+  </View>
+)
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1, gap: 3, alignItems: 'flex-start' },
+  photo: { width: '36%', height: 66 },
+})
+
+export default CarHeading

@@ -1,0 +1,77 @@
+import type { Booking } from '@rental/contract'
+import { addMs, DAY_MS, formatInstant, formatMoney, formatNumber, HOUR_MS, isBefore, msBetween, priceRental } from '@rental/rules'
+import { useState } from 'react'
+import Card from '@/components/Card'
+import Choices from '@/components/Choices'
+import DateTimeField from '@/components/DateTimeField'
+import EmptyState from '@/components/EmptyState'
+import Fact from '@/components/Fact'
+import QueryState from '@/components/QueryState'
+import type { ScreenProps } from '@/config/routes'
+import { t } from '@/lang/i18n'
+import { useBooking } from '@/queries/bookings'
+import { payForExtension, useExtensionLimit } from '@/queries/payments'
+import { formatDuration } from '@/utils/duration'
+import Breakdown from './Breakdown'
+import PaymentScreen from './payment/PaymentScreen'
+
+const STEPS_MS = [HOUR_MS, 3 * HOUR_MS, DAY_MS]
+
+interface ExtensionProps {
+  booking: Booking
+  latestEndAt: string
+}
+
+const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
+  const roomMs = msBetween(booking.endAt, latestEndAt)
+  // An instant, not a length: a try that is repeated after the first went through must not extend again.
+  const [endAt, setEndAt] = useState(() => addMs(booking.endAt, Math.min(HOUR_MS, roomMs)).toISOString())
+  const possible = isBefore(booking.endAt, endAt) && !isBefore(latestEndAt, endAt)
+  const times = { startAt: booking.startAt, endAt }
+  const { total, kmAllowed } = priceRental(booking.terms, times)
+  const toPay = possible ? total - booking.quotedTotal : 0
+
+  const quickEnds = [
+    ...STEPS_MS.filter((ms) => ms < roomMs).map((ms) => ({ value: addMs(booking.endAt, ms).toISOString(), label: t('booking.extend.more', { duration: formatDuration(ms) }) })),
+    { value: latestEndAt, label: t('booking.extend.asLateAsPossible') },
+  ]
+  const range = { from: formatInstant(booking.endAt), to: formatInstant(latestEndAt) }
+
+  const summary = (
+    <>
+      <Card>
+        <Fact label={t('booking.extend.dueBack')} value={range.from} />
+        <Fact label={t('booking.extend.latest')} value={range.to} />
+        <Choices label={t('booking.station.quick')} options={quickEnds} value={endAt} onChange={setEndAt} />
+        <DateTimeField
+          label={t('booking.extend.newEnd')} value={endAt} min={booking.endAt} max={latestEndAt}
+          error={possible ? undefined : t('booking.extend.outOfRange', range)} onChange={(end) => setEndAt(end.toISOString())}
+        />
+      </Card>
+      {possible && (
+        <Card title={t('booking.price.title')}>
+          <Breakdown terms={booking.terms} times={times} totalLabel={t('booking.extend.newTotal')} />
+          <Fact label={t('booking.extend.alreadyPaid')} value={formatMoney(-booking.quotedTotal)} />
+          <Fact label={t('booking.extend.toPay')} value={formatMoney(toPay)} />
+          <Fact label={t('booking.extend.km')} value={t('booking.extend.kmValue', { km: formatNumber(kmAllowed) })} />
+        </Card>
+      )}
+    </>
+  )
+
+  const label = toPay > 0 ? t('booking.extend.confirm', { amount: formatMoney(toPay) }) : t(possible ? 'booking.extend.confirmFree' : 'booking.extend.title')
+  return <PaymentScreen label={label} disabled={!possible} summary={summary} pay={(card) => payForExtension(booking.id, endAt, total, card)} />
+}
+
+const Extend = ({ route: { params: { bookingId } } }: ScreenProps<'Extend'>) => {
+  const booking = useBooking(bookingId)
+  const limit = useExtensionLimit(bookingId)
+  if (!booking.data || !limit.data) {
+    return <QueryState query={[booking, limit]} />
+  }
+  return limit.data.latestEndAt
+    ? <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} />
+    : <EmptyState icon="event-busy" title={t('booking.extend.closedTitle')} message={t('booking.extend.closedAdvice', { time: formatInstant(booking.data.endAt) })} />
+}
+
+export default Extend

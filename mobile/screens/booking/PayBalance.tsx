@@ -1,0 +1,26 @@
+import { formatMoney } from '@rental/rules'
+import Card from '@/components/Card'
+import EmptyState from '@/components/EmptyState'
+import Text from '@/components/Text'
+import { useMe } from '@/context/SessionContext'
+import { t } from '@/lang/i18n'
+import { payBalance } from '@/queries/payments'
+import PaymentScreen from './payment/PaymentScreen'
+
+const PayBalance = () => {
+  const { balanceDue } = useMe()
+  if (balanceDue === 0) {
+    return <EmptyState icon="check" tone="success" title={t('booking.balance.noneTitle')} />
+  }
+
+  const amount = formatMoney(balanceDue)
+  const summary = (
+    <Card title={t('booking.balance.due')}>
+      <Text variant="price" color="money">{amount}</Text>
+      <Text color="soft">{t('booking.balance.why')}</Text>
+    </Card>
+  )
+  return <PaymentScreen label={t('booking.balance.confirm', { amount })} summary={summary} pay={(card) => payBalance(balanceDue, card)} />
+}
+
+export default PayBalance

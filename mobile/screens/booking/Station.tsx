@@ -1,0 +1,101 @@
+import type { Car, TakenCar } from '@rental/contract'
+import { distanceM, formatDistance, MINUTE_MS, periodProblem } from '@rental/rules'
+import { useIsFocused } from '@react-navigation/native'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import EmptyState from '@/components/EmptyState'
+import List from '@/components/List'
+import Notice from '@/components/Notice'
+import Pill from '@/components/Pill'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import type { ScreenProps } from '@/config/routes'
+import { useNow } from '@/hooks/useNow'
+import { useOfflineReason } from '@/hooks/useOnline'
+import { usePosition } from '@/hooks/usePosition'
+import { t } from '@/lang/i18n'
+import { useRentalOptions, useStationCars, useStations } from '@/queries/catalog'
+import { FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
+import CarCard from './station/CarCard'
+import TakenCarCard from './station/TakenCarCard'
+import TimePicker from './station/TimePicker'
+
+const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'Station'>) => {
+  const now = useNow(MINUTE_MS / 4)
+  const offlineReason = useOfflineReason()
+  const { position } = usePosition()
+  const [choice, setChoice] = useState(FIRST_CHOICE)
+  const times = timesOf(choice, now)
+  const problem = periodProblem(times, now)
+
+  const stations = useStations()
+  const options = useRentalOptions()
+  // Coming back into focus fetches the list again.
+  const cars = useStationCars(stationId, choice, useIsFocused() && !problem)
+
+  const station = stations.data?.find(({ id }) => id === stationId)
+  if (!stations.data) {
+    return <QueryState query={stations} />
+  }
+  if (!station) {
+    return <EmptyState icon="location-off" title={t('booking.station.goneTitle')} message={t('booking.station.goneAdvice')} />
+  }
+
+  const shown = !problem && options.data && cars.data
+  const listed: (Car | TakenCar)[] = shown ? [...shown.free, ...shown.taken] : []
+  const cheapestPlan = options.data?.plans[0]
+
+  const header = (
+    <>
+      <View style={styles.place}>
+        <Text variant="title">{station.name}</Text>
+        <Text color="soft">{station.address}</Text>
+        <View style={styles.facts}>
+          <Pill tone="success" label={t('booking.station.open')} />
+          {position && <Text variant="label" color="soft">{t('booking.home.away', { distance: formatDistance(distanceM(position, station)) })}</Text>}
+        </View>
+      </View>
+      <TimePicker choice={choice} now={now} onChange={setChoice} />
+      <Notice tone="warning" message={shown && shown.free.length === 0 && shown.taken.length > 0 && t('booking.station.noneFree')} />
+    </>
+  )
+
+  const whyEmpty = () => {
+    if (problem) {
+      return <EmptyState icon="schedule" title={t('booking.station.fixTimesTitle')} message={t('booking.station.fixTimesAdvice')} />
+    }
+    return shown ? <EmptyState icon="no-crash" title={t('booking.station.emptyTitle')} message={t('booking.station.emptyAdvice')} /> : <QueryState query={[cars, options]} />
+  }
+
+  return (
+    <Screen scroll={false}>
+      <List
+        items={listed}
+        keyOf={({ id }) => id}
+        header={header}
+        empty={whyEmpty()}
+        onRefresh={problem ? undefined : cars.refetch}
+        renderItem={(car) => 'nextFreeAt' in car
+          ? <TakenCarCard car={car} onMoveTo={(startAt) => setChoice({ ...choice, startAt })} />
+          : (
+              <CarCard
+                car={car}
+                plan={cheapestPlan}
+                times={times}
+                checking={cars.isPlaceholderData && !offlineReason}
+                disabledReason={offlineReason}
+                onChoose={() => navigation.navigate('Configure', { stationId, carId: car.id, ...times })}
+              />
+            )}
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  place: { gap: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 5 },
+})
+
+export default Station

@@ -1,0 +1,76 @@
+import type { Booking } from '@rental/contract'
+import { distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
+import { useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Row from '@/components/Row'
+import Text from '@/components/Text'
+import MapCanvas from '@/device/map/MapCanvas'
+import { openSettings } from '@/device/settings'
+import { usePosition } from '@/hooks/usePosition'
+import { t } from '@/lang/i18n'
+import { formatDuration } from '@/utils/duration'
+import { squareAround } from '@/utils/mercator'
+import { Pin, positionMarkers } from '../MapMarks'
+
+const BESIDE_M = 15
+const LONGEST_WALK_M = 3000
+const LONGEST_LINE_M = 300_000
+const WALKED_M_A_MINUTE = 75
+
+const describeDistance = (metres: number) => {
+  if (metres <= BESIDE_M) {
+    return t('booking.detail.beside')
+  }
+  const words = { distance: formatDistance(metres), duration: formatDuration(metres / WALKED_M_A_MINUTE * MINUTE_MS) }
+  return t(metres <= LONGEST_WALK_M ? 'booking.detail.walk' : 'booking.detail.straightLine', words)
+}
+
+const WayToCar = ({ booking: { station, carState, carBack } }: { booking: Booking }) => {
+  const { position, access } = usePosition()
+  const { lat, lng } = carState?.position ?? station
+  const car = useMemo(() => ({ lat, lng }), [lat, lng])
+  const metres = position && isAccurate(position) ? distanceM(position, car) : null
+  const from = metres !== null && metres <= LONGEST_LINE_M ? position : null
+  const frame = useMemo(() => from ? [from, car] : squareAround(car, REACH_M), [from, car])
+  const refused = access === 'denied' || access === 'off'
+
+  const whyNoDistance = refused ? 'booking.detail.noLocation' : position ? 'booking.detail.rough' : 'booking.detail.finding'
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.map}>
+        <MapCanvas
+          still
+          label={t('booking.detail.mapLabel')}
+          frame={frame}
+          line={from ? [from, car] : undefined}
+          circle={{ centre: car, radiusM: REACH_M }}
+          markers={[
+            ...positionMarkers(from),
+            { id: 'car', point: car, anchor: 'bottom', label: carState ? t('booking.detail.carHere') : station.name, view: <Pin icon={carState ? 'directions-car' : 'local-parking'} /> },
+          ]}
+        />
+      </View>
+      <View style={styles.words}>
+        <Row icon="place" title={station.name} detail={station.address} />
+        <Row
+          icon={metres === null ? 'location-searching' : 'directions-walk'}
+          title={metres === null ? t(whyNoDistance) : describeDistance(metres)}
+          detail={t('booking.detail.circle', { distance: formatDistance(REACH_M) })}
+        />
+        {!carBack && <Text variant="small" color="soft">{t('booking.detail.carOut')}</Text>}
+        {refused && <Button small variant="secondary" label={t('common.openSettings')} onPress={openSettings} />}
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0, overflow: 'hidden' },
+  map: { height: 220 },
+  words: { gap: 10, padding: 15 },
+})
+
+export default WayToCar

@@ -1,0 +1,79 @@
+import type { StationPin } from '@rental/contract'
+import { sum, type Point } from '@rental/rules'
+import { useState } from 'react'
+import { View } from 'react-native'
+import IconButton from '@/components/IconButton'
+import { sizes, themed } from '@/config/theme'
+import type { MapMarker } from '@/device/map/canvasProps'
+import MapCanvas from '@/device/map/MapCanvas'
+import { usePosition } from '@/hooks/usePosition'
+import { t } from '@/lang/i18n'
+import { CLOSEST_FIT, scaleAtZoom } from '@/utils/mercator'
+import { groupPins, openingFrame } from '@/utils/stationPins'
+import { Pin, PinName, positionMarkers } from '../MapMarks'
+
+const TOWN_SCALE = scaleAtZoom(12)
+
+interface StationMapProps {
+  stations: StationPin[]
+  onOpen: (stationId: string) => void
+  /** A pin was tapped whose stations are too close for any zoom to part. */
+  onInseparable: () => void
+}
+
+const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
+  const styles = useStyles()
+  const { position } = usePosition()
+  const [scale, setScale] = useState(TOWN_SCALE)
+  const [view, setView] = useState(() => ({ frame: openingFrame(stations, position), settled: position !== null }))
+
+  const show = (frame: Point[]) => setView({ frame, settled: true })
+
+  // The map never waits for a position. The first one moves it, unless the renter already has.
+  if (position && !view.settled) {
+    show(openingFrame(stations, position))
+  }
+
+  const spread = (crowd: StationPin[]) => groupPins(crowd, CLOSEST_FIT).length > 1 ? show(crowd) : onInseparable()
+
+  const pins = groupPins(stations, scale).map(({ point, places, roomForName }) => {
+    const only = places.length === 1 ? places[0] : undefined
+    const count = sum(places.map(({ availableCars }) => availableCars))
+    const cars = t('booking.home.cars', { count })
+    const id = places.map((place) => place.id).join()
+    const pin: MapMarker = {
+      id,
+      point,
+      anchor: 'bottom',
+      view: <Pin icon={only ? 'directions-car' : 'zoom-in'} text={count} muted={count === 0} />,
+      label: only ? t('booking.home.pin', { name: only.name, cars }) : t('booking.home.crowd', { count: places.length, cars }),
+      onPress: () => only ? onOpen(only.id) : spread(places),
+    }
+    const name: MapMarker = { id: `${id}-name`, point, anchor: 'top', view: <PinName name={only?.name ?? t('booking.home.stations', { count: places.length })} /> }
+    return { pin, names: roomForName ? [name] : [] }
+  })
+
+  return (
+    <View style={styles.fill}>
+      <MapCanvas
+        label={t('booking.home.mapLabel')}
+        frame={view.frame}
+        markers={[...positionMarkers(position), ...pins.flatMap(({ names }) => names), ...pins.map(({ pin }) => pin)]}
+        onScale={setScale}
+        onMovedByHand={() => show(view.frame)}
+      />
+      <View style={styles.tools}>
+        <IconButton icon="zoom-out-map" label={t('booking.home.showAll')} color="text" onPress={() => show([...stations])} style={styles.tool} />
+        {position && <IconButton icon="my-location" label={t('booking.home.showMe')} color="position" onPress={() => show(openingFrame(stations, position))} style={styles.tool} />}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  fill: { flex: 1 },
+  tools: { position: 'absolute', right: 10, bottom: 25, gap: 10 },
+  tool: { borderRadius: sizes.controlRadius, backgroundColor: colors.card, boxShadow: `0 1px 4px ${colors.shadow}` },
+}))
+
+export default StationMap

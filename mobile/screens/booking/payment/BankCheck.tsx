@@ -1,0 +1,41 @@
+import { Modal, View } from 'react-native'
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
+import Icon from '@/components/Icon'
+import IconButton from '@/components/IconButton'
+import Text from '@/components/Text'
+import { sizes, themed } from '@/config/theme'
+import BankPage from '@/device/BankPage'
+import { t } from '@/lang/i18n'
+
+interface BankCheckProps {
+  url: string
+  onClose: () => void
+}
+
+/** 3-D Secure, over the screen that pays, so that the form is still there after a refusal. */
+const BankCheck = ({ url, onClose }: BankCheckProps) => {
+  const styles = useStyles()
+  const title = t('booking.payment.bankTitle')
+  return (
+    <Modal aria-label={title} onRequestClose={onClose}>
+      <SafeAreaProvider>
+        <SafeAreaView style={styles.sheet}>
+          <View style={styles.bar}>
+            <Icon name="verified-user" color="money" />
+            <Text variant="strong" role="heading" style={styles.title}>{title}</Text>
+            <IconButton icon="close" label={t('common.close')} color="text" onPress={onClose} />
+          </View>
+          <BankPage url={url} title={title} />
+        </SafeAreaView>
+      </SafeAreaProvider>
+    </Modal>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  sheet: { flex: 1, backgroundColor: colors.card },
+  bar: { minHeight: sizes.bar, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: sizes.gutter, paddingRight: 5, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  title: { flex: 1 },
+}))
+
+export default BankCheck

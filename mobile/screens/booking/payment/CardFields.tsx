@@ -1,0 +1,49 @@
+import { cardForm } from '@rental/contract'
+import { useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import FormField from '@/components/FormField'
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import { useMe } from '@/context/SessionContext'
+import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { t } from '@/lang/i18n'
+import { serverNow } from '@/services/serverTime'
+import { brandOf, cardExpired, slashedExpiry, spacedNumber } from '@/utils/cardTyping'
+
+const usableCard = cardForm.extend({ expiry: cardForm.shape.expiry.refine((expiry) => !cardExpired(expiry, serverNow()), t('booking.card.expired')) })
+
+/** The form is the only place on the phone that holds a card, and it goes with its screen. */
+export const useCardForm = () => {
+  const { firstName, lastName } = useMe()
+  return useCheckedForm(usableCard, { number: '', expiry: '', cvv: '', name: `${firstName} ${lastName}` })
+}
+
+const DIGITS = { keyboardType: 'number-pad', autoCorrect: false } as const
+
+const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>) => {
+  const brand = brandOf(useWatch({ control, name: 'number' }))
+  return (
+    <>
+      <FormField
+        {...DIGITS} control={control} name="number" label={t('booking.card.number')} autoComplete="cc-number" format={spacedNumber}
+        hint={brand?.niceType} end={<Icon name="credit-card" color={brand ? 'primary' : 'soft'} />}
+      />
+      <View style={styles.pair}>
+        <FormField
+          {...DIGITS} control={control} name="expiry" label={t('booking.card.expiry')} autoComplete="cc-exp" format={slashedExpiry}
+          placeholder={t('booking.card.expiryPattern')} maxLength={9} style={styles.half}
+        />
+        <FormField {...DIGITS} control={control} name="cvv" label={t('booking.card.cvv')} autoComplete="cc-csc" format={(typed) => typed.trim().slice(0, 4)} style={styles.half} />
+      </View>
+      <FormField control={control} name="name" label={t('booking.card.name')} autoComplete="cc-name" autoCapitalize="words" autoCorrect={false} />
+      <Text variant="small" color="soft">{t('booking.card.kept')}</Text>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  half: { flexGrow: 1, flexBasis: 115 },
+})
+
+export default CardFields

@@ -1,0 +1,90 @@
+import type { CardForm } from '@rental/contract'
+import { useEffect, useState, type ReactNode } from 'react'
+import { Keyboard } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import DiscardGuard from '@/components/DiscardGuard'
+import Notice from '@/components/Notice'
+import Screen from '@/components/Screen'
+import { useMe } from '@/context/SessionContext'
+import { feelFailure, feelSuccess } from '@/device/haptics'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useOfflineReason } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import { usePaymentState } from '@/queries/payments'
+import { blocksPaying, forgetOutcome, type PaymentOutcome } from '@/services/payment'
+import { serverNow } from '@/services/serverTime'
+import { cardExpired } from '@/utils/cardTyping'
+import { toast } from '@/utils/toast'
+import CardFields, { useCardForm } from './CardFields'
+import PaymentStatus, { type RefusalAdvice } from './PaymentStatus'
+import SavedCardRow from './SavedCardRow'
+
+interface PaymentScreenProps {
+  label: string
+  /** Given no card, the saved one pays. */
+  pay: (card?: CardForm) => Promise<PaymentOutcome | null>
+  /** Goes back when left out. */
+  onPaid?: (bookingId: string | null) => void
+  advice?: RefusalAdvice
+  /** A change that the renter must accept first. Its button stands in for the one that pays. */
+  consent?: { message: string, label: string, onPress: () => void }
+  disabled?: boolean
+  /** Above the card. The children go below it. */
+  summary: ReactNode
+  children?: ReactNode
+}
+
+/** The frame of every screen that takes money: the choice of card, the one button, and how the payment stands. */
+const PaymentScreen = ({ label, pay, onPaid, advice, consent, disabled, summary, children }: PaymentScreenProps) => {
+  const navigation = useAppNavigation()
+  const { card: saved } = useMe()
+  const offlineReason = useOfflineReason()
+  const payment = usePaymentState()
+  const { form, control, submit } = useCardForm()
+  const [typing, setTyping] = useState(() => !saved || cardExpired(saved.expiry, serverNow()))
+  const paying = blocksPaying(payment)
+  const savedPays = saved && !typing
+
+  // An outcome that was read here is not repeated on the next screen.
+  useEffect(() => forgetOutcome, [])
+
+  const payWith = async (card?: CardForm) => {
+    Keyboard.dismiss()
+    const outcome = await pay(card)
+    if (outcome?.step === 'refused') {
+      feelFailure()
+    }
+    if (outcome?.step === 'paid' && navigation.isFocused()) {
+      feelSuccess()
+      toast(t(`booking.payment.paid.${outcome.payment.purpose}`))
+      const leave = onPaid ?? (() => navigation.goBack())
+      leave(outcome.bookingId)
+      forgetOutcome()
+    }
+  }
+
+  const asking = !paying && consent
+  const footer = (
+    <>
+      {asking ? <Notice tone="warning" icon="schedule" message={asking.message} /> : <PaymentStatus advice={advice} />}
+      {asking
+        ? <Button variant="secondary" label={asking.label} onPress={asking.onPress} />
+        : <Button label={label} busy={paying} disabled={disabled} disabledReason={offlineReason} onPress={savedPays ? () => payWith() : submit(payWith)} />}
+    </>
+  )
+
+  return (
+    <Screen footer={footer}>
+      <DiscardGuard when={!savedPays && form.formState.isDirty && payment === null} />
+      {summary}
+      <Card title={t('booking.card.title')}>
+        {savedPays ? <SavedCardRow card={saved} /> : <CardFields control={control} />}
+        {saved && <Button variant="link" label={typing ? t('booking.card.useSaved', saved) : t('booking.card.another')} disabled={paying} onPress={() => setTyping(!typing)} />}
+      </Card>
+      {children}
+    </Screen>
+  )
+}
+
+export default PaymentScreen

@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native'
+import Notice from '@/components/Notice'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useOnline } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import { usePaymentState } from '@/queries/payments'
+import { forgetOutcome, showChallenge } from '@/services/payment'
+import BankCheck from './BankCheck'
+
+/** By refusal code: better words than the server's, or a way forward. */
+export type RefusalAdvice = Record<string, { message?: string, action?: { label: string, onPress: () => void } }>
+
+interface PaymentStatusProps {
+  advice?: RefusalAdvice
+  /** Shown away from the screen that paid, where no button is busy and no new try clears it. */
+  recovered?: boolean
+}
+
+const PaymentStatus = ({ advice, recovered }: PaymentStatusProps) => {
+  const navigation = useAppNavigation()
+  const online = useOnline()
+  const focused = useIsFocused()
+  const state = usePaymentState()
+  if (!state || !focused || (state.step === 'sending' && !recovered)) {
+    return null
+  }
+
+  const close = { label: t('common.close'), onPress: forgetOutcome }
+  const viewBooking = (bookingId: string) => ({
+    label: t('booking.payment.viewBooking'),
+    onPress: () => {
+      forgetOutcome()
+      navigation.navigate('BookingDetail', { bookingId })
+    },
+  })
+
+  switch (state.step) {
+    case 'challenge':
+      return state.open
+        ? <BankCheck url={state.url} onClose={() => showChallenge(false)} />
+        : <Notice tone="warning" message={t('booking.payment.bankWaiting')} action={{ label: t('booking.payment.bankReopen'), onPress: () => showChallenge(true) }} />
+    case 'paid':
+      return <Notice tone="success" message={t(`booking.payment.paid.${state.payment.purpose}`)} action={state.bookingId ? viewBooking(state.bookingId) : close} />
+    case 'refused': {
+      const { code, message, fields } = state.refusal
+      const title = t(`booking.payment.refused.${state.payment.purpose}`)
+      return <Notice tone="danger" title={title} message={Object.values(fields ?? {}).join(' ') || message} action={recovered ? close : undefined} {...advice?.[code]} />
+    }
+    default:
+      return <Notice icon="hourglass-top" title={t('booking.payment.checkingTitle')} message={t(online ? 'booking.payment.checking' : 'booking.payment.checkingOffline')} />
+  }
+}
+
+export default PaymentStatus

@@ -1,0 +1,11 @@
+import type { SavedCard } from '@rental/contract'
+import Row from '@/components/Row'
+import { t } from '@/lang/i18n'
+import { serverNow } from '@/services/serverTime'
+import { cardExpired } from '@/utils/cardTyping'
+
+const SavedCardRow = ({ card }: { card: SavedCard }) => (
+  <Row icon="credit-card" title={t('booking.card.saved', card)} detail={t(cardExpired(card.expiry, serverNow()) ? 'booking.card.expired' : 'booking.card.expires', card)} />
+)
+
+export default SavedCardRow

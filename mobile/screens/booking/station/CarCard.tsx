@@ -1,0 +1,84 @@
+import type { Car, ProtectionPlan } from '@rental/contract'
+import { formatMoney, formatNumber, msBetween, priceRental, termsOf, withVat } from '@rental/rules'
+import { View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Icon, { type IconName } from '@/components/Icon'
+import Photo from '@/components/Photo'
+import Text from '@/components/Text'
+import { sizes, themed } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import { formatDuration } from '@/utils/duration'
+import type { Times } from '@/utils/rentalTimes'
+
+const NO_PLAN = { name: '', pricePerDay: 0, deductible: 0, deposit: 0 }
+
+interface CarCardProps {
+  car: Car
+  /** A plan is required, so the total counts the cheapest: it is a figure that can really be paid. */
+  plan: ProtectionPlan | undefined
+  times: Times
+  /** The list on screen is still that of the time chosen before. */
+  checking: boolean
+  disabledReason: string | undefined
+  onChoose: () => void
+}
+
+const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCardProps) => {
+  const styles = useStyles()
+  const quote = priceRental(termsOf(car, plan ?? NO_PLAN, []), times)
+  const features: [IconName, string][] = [
+    ['person', t('booking.car.seats', { count: car.seats })],
+    ['account-tree', t(`common.transmission.${car.transmission}`)],
+    [car.fuel === 'electric' ? 'ev-station' : 'local-gas-station', t(`common.fuel.${car.fuel}`)],
+  ]
+  const inclusions = [t('booking.car.kmIncluded', { km: formatNumber(quote.kmAllowed) }), ...plan ? [t('booking.price.protection', { plan: plan.name })] : []]
+
+  return (
+    <Card>
+      <Text variant="heading">{car.model}</Text>
+      <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
+      <View style={styles.row}>
+        {features.map(([icon, label]) => (
+          <View key={icon} style={styles.feature}>
+            <Icon name={icon} size={16} />
+            <Text variant="small">{label}</Text>
+          </View>
+        ))}
+      </View>
+      <View style={[styles.row, styles.inclusions]}>
+        {inclusions.map((label) => (
+          <View key={label} style={styles.inclusion}>
+            <Icon name="check" size={18} color="money" />
+            <Text variant="small" style={styles.shrink}>{label}</Text>
+          </View>
+        ))}
+      </View>
+      <View style={[styles.row, styles.prices]}>
+        <View>
+          <Text variant="small" color="soft">{t('booking.car.perHour', { amount: formatMoney(withVat(car.hourlyRate)) })}</Text>
+          <Text variant="small" color="soft">{t('booking.car.perDay', { amount: formatMoney(withVat(car.dailyRate)) })}</Text>
+        </View>
+        <View style={styles.total}>
+          <Text variant="price">{formatMoney(quote.total)}</Text>
+          <Text variant="small" color="soft">{t('booking.car.total', { duration: formatDuration(msBetween(times.startAt, times.endAt)) })}</Text>
+        </View>
+      </View>
+      <Button label={t('booking.car.choose', { model: car.model })} busy={checking} disabledReason={disabledReason} onPress={onChoose} />
+      <Text variant="caption" color="soft" center>{t('booking.car.includesVat')}</Text>
+    </Card>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  photo: { height: 130 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 6, paddingVertical: 3, borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.cardRadius },
+  inclusions: { columnGap: 15 },
+  inclusion: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  shrink: { flexShrink: 1 },
+  prices: { alignItems: 'flex-end', paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  total: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
+}))
+
+export default CarCard

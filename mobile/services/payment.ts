@@ -1,0 +1,140 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { api, type RefusalBody } from '@rental/contract'
+import { addMs, isBefore, SECOND_MS } from '@rental/rules'
+import { randomUUID } from 'expo-crypto'
+import { t } from '@/lang/i18n'
+import { signal } from '@/utils/signal'
+import { call } from './api'
+import { ApiError } from './apiError'
+import { serverNow } from './serverTime'
+import { wipeAtSignOut } from './session'
+
+const STORAGE_KEY = 'payment-under-way'
+const VALID_MS = 45 * SECOND_MS
+/** A request that arrived at the last moment needs this long to be on record. */
+const RECORDING_MS = 5 * SECOND_MS
+const POLL_MS = SECOND_MS
+const SET_ASIDE_POLL_MS = 4 * SECOND_MS
+
+export type PaymentPurpose = 'booking' | 'extension' | 'deposit' | 'balance'
+
+/** All that is kept on the phone. The card is not part of it, so a request can be asked after but never sent later. */
+interface Payment {
+  purpose: PaymentPurpose
+  key: string
+  validUntil: string
+}
+
+export type PaymentOutcome = { step: 'paid', payment: Payment, bookingId: string | null } | { step: 'refused', payment: Payment, refusal: RefusalBody }
+
+export type PaymentState = PaymentOutcome
+  | { step: 'sending' | 'checking', payment: Payment }
+  | { step: 'challenge', payment: Payment, url: string, open: boolean }
+
+/** Makes the request, and gives the bank's page or the booking that was paid for. */
+export type SendPayment = (payment: Payment) => Promise<{ challengeUrl: string } | { bookingId: string | null }>
+
+export const paymentState = signal<PaymentState | null>(null)
+
+/** While the outcome is unknown, a second payment could pay twice. A challenge that was set aside may be replaced. */
+export const blocksPaying = (state: PaymentState | null) =>
+  state?.step === 'sending' || state?.step === 'checking' || (state?.step === 'challenge' && state.open)
+
+const isCurrent = ({ key }: Payment) => paymentState.get()?.payment.key === key
+
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms))
+
+const lookUp = async (payment: Payment): Promise<PaymentState | null> => {
+  try {
+    const { state, challengeUrl, bookingId, refusal } = await call(api.paymentAttempt, { params: { key: payment.key }, retries: 0 })
+    if (state === 'succeeded') {
+      return { step: 'paid', payment, bookingId }
+    }
+    if (state === 'refused' && refusal) {
+      return { step: 'refused', payment, refusal }
+    }
+    return state === 'challenge' && challengeUrl ? { step: 'challenge', payment, url: challengeUrl, open: true } : { step: 'checking', payment }
+  } catch (error) {
+    const neverArrived = error instanceof ApiError && error.status === 404 && isBefore(addMs(payment.validUntil, RECORDING_MS), serverNow())
+    return neverArrived ? { step: 'refused', payment, refusal: { code: 'request_expired', message: t('booking.payment.neverArrived') } } : null
+  }
+}
+
+const isOutcome = (state: PaymentState): state is PaymentOutcome => state.step === 'paid' || state.step === 'refused'
+
+const sameChallenge = (shown: PaymentState | null, found: PaymentState) => shown?.step === 'challenge' && found.step === 'challenge' && shown.url === found.url
+
+/** Asks the server until it knows. Gives null when another payment, or a sign-out, has taken this one's place. */
+const follow = async (first: PaymentState): Promise<PaymentOutcome | null> => {
+  const { payment } = first
+  let found: PaymentState | null = first
+  for (let asked = false; isCurrent(payment); asked = true) {
+    if (found && !sameChallenge(paymentState.get(), found)) {
+      paymentState.set(found)
+    }
+    if (found && isOutcome(found)) {
+      // Left behind, the record only makes the next start ask again.
+      await AsyncStorage.removeItem(STORAGE_KEY).catch(() => undefined)
+      return found
+    }
+    if (asked) {
+      await pause(blocksPaying(paymentState.get()) ? POLL_MS : SET_ASIDE_POLL_MS)
+    }
+    found = await lookUp(payment)
+  }
+  return null
+}
+
+const sendOnce = async (payment: Payment, send: SendPayment): Promise<PaymentState> => {
+  try {
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(payment))
+  } catch {
+    return { step: 'refused', payment, refusal: { code: 'not_stored', message: t('booking.payment.notStored') } }
+  }
+  try {
+    const answer = await send(payment)
+    return 'challengeUrl' in answer ? { step: 'challenge', payment, url: answer.challengeUrl, open: true } : { step: 'paid', payment, ...answer }
+  } catch (error) {
+    const final = error instanceof ApiError && error.status !== null && error.status < 500 && error.code !== 'in_progress'
+    return final ? { step: 'refused', payment, refusal: error.body } : { step: 'checking', payment }
+  }
+}
+
+export const startPayment = async (purpose: PaymentPurpose, send: SendPayment) => {
+  if (blocksPaying(paymentState.get())) {
+    return null
+  }
+  const payment = { purpose, key: randomUUID(), validUntil: addMs(serverNow(), VALID_MS).toISOString() }
+  paymentState.set({ step: 'sending', payment })
+  return follow(await sendOnce(payment, send))
+}
+
+/** Finds out what became of a payment that the app did not live to see. */
+export const resumePayment = async () => {
+  const stored = await AsyncStorage.getItem(STORAGE_KEY)
+  if (!stored || paymentState.get()) {
+    return null
+  }
+  const checking = { step: 'checking', payment: JSON.parse(stored) as Payment } as const
+  paymentState.set(checking)
+  return follow(checking)
+}
+
+export const showChallenge = (open: boolean) => {
+  const state = paymentState.get()
+  if (state?.step === 'challenge') {
+    paymentState.set({ ...state, open })
+  }
+}
+
+export const forgetOutcome = () => {
+  const state = paymentState.get()
+  if (state && isOutcome(state)) {
+    paymentState.set(null)
+  }
+}
+
+wipeAtSignOut(() => {
+  paymentState.set(null)
+  return AsyncStorage.removeItem(STORAGE_KEY)
+})

@@ -1,0 +1,48 @@
+import { distanceM, GEORGETOWN, type Point } from '@rental/rules'
+import { midpoint, project, squareAround, type Size } from './mercator'
+
+const PIN: Size = { width: 62, height: 46 }
+const PIN_WITH_NAME: Size = { width: 110, height: 80 }
+const TOWN_RADIUS_M = 10_000
+const LEAST_VIEW_RADIUS_M = 1500
+const ABROAD_M = 600_000
+
+export interface PinGroup<Place> {
+  point: Point
+  places: Place[]
+}
+
+const overlap = (one: Point, other: Point, scale: number, box: Size) => {
+  const [a, b] = [project(one), project(other)]
+  return Math.abs(a.x - b.x) * scale < box.width && Math.abs(a.y - b.y) * scale < box.height
+}
+
+/** Merges places until no two pins overlap at this scale. */
+export const groupPins = <Place extends Point>(places: Place[], scale: number) => {
+  const settle = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
+    const point = midpoint(members)
+    const hit = groups.find((group) => overlap(group.point, point, scale, PIN))
+    return hit ? settle(groups.filter((group) => group !== hit), [...hit.places, ...members]) : [...groups, { point, places: members }]
+  }
+  const groups = places.reduce<PinGroup<Place>[]>((settled, place) => settle(settled, [place]), [])
+
+  return groups.map((group) => ({
+    ...group,
+    roomForName: !groups.some((other) => other.point.lat <= group.point.lat && other !== group && overlap(group.point, other.point, scale, PIN_WITH_NAME)),
+  }))
+}
+
+/** Nearest first. Without a position there are no distances, and Georgetown's stations lead. */
+export const byDistance = <Place extends Point>(places: Place[], position: Point | null) => places
+  .map((place) => ({ place, metres: distanceM(position ?? GEORGETOWN, place) }))
+  .sort((one, other) => one.metres - other.metres)
+  .map(({ place, metres }) => ({ place, metres: position ? metres : null }))
+
+/** What the map opens on: the renter with the stations around them, or else Georgetown. */
+export const openingFrame = (places: Point[], position: Point | null): Point[] => {
+  const here = position && distanceM(position, GEORGETOWN) < ABROAD_M ? position : null
+  const origin = here ?? GEORGETOWN
+  const inTown = places.filter((place) => distanceM(origin, place) <= TOWN_RADIUS_M)
+  const nearest = here ? byDistance(places, here).slice(0, 1).map(({ place }) => place) : []
+  return [...squareAround(origin, LEAST_VIEW_RADIUS_M), ...inTown, ...nearest]
+}
