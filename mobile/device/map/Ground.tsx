@@ -42,8 +42,19 @@ const Ground = ({ view, pixelM, covered }: GroundProps) => {
       <path d={country} fill={`url(#${gridId})`} opacity={0.7} />
       {towns.map(({ name, rank, x, y }) => (
         <text
-          key={name} x={x} y={y} dy="0.35em" textAnchor="middle" fontFamily="system-ui, sans-serif" fontSize={rank === 1 ? 16 : 13} fontWeight={rank < 3 ? 600 : 400}
-          fill={colors.mapLabel} stroke={colors.mapLand} strokeWidth={3} strokeLinejoin="round" paintOrder="stroke"
+          key={name}
+          x={x}
+          y={y}
+          dy="0.35em"
+          textAnchor="middle"
+          fontFamily="system-ui, sans-serif"
+          fontSize={rank === 1 ? 16 : 13}
+          fontWeight={rank < 3 ? 600 : 400}
+          fill={colors.mapLabel}
+          stroke={colors.mapLand}
+          strokeWidth={3}
+          strokeLinejoin="round"
+          paintOrder="stroke"
         >
           {name}
         </text>

@@ -183,6 +183,7 @@ export const booking = {
     circle: 'Check in within %{distance} of the car.',
     carOut: 'The line leads to the station until the car is back.',
     receipt: 'View receipt',
+    condition: 'Condition report',
     finalTotal: 'Final total',
     refunded: 'Refund',
     booked: 'Price as booked',

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native'
-import { formatMoney, isOpen, renterCanCancel, SECOND_MS } from '@rental/rules'
+import { formatMoney, isOpen, SECOND_MS } from '@rental/rules'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Fact from '@/components/Fact'
 import QueryState from '@/components/QueryState'
+import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import StatusPill from '@/components/StatusPill'
 import Text from '@/components/Text'
@@ -17,9 +18,9 @@ import { useBooking } from '@/queries/bookings'
 import NextStep from '../rental/NextStep'
 import CallSupport from '../shared/CallSupport'
 import Breakdown from './Breakdown'
+import CancelBooking from './CancelBooking'
 import CarHeading from './CarHeading'
 import DepositRow from './DepositRow'
-import CancelBooking from './detail/CancelBooking'
 import { countdown } from './detail/countdown'
 import WayToCar from './detail/WayToCar'
 import BalanceNotice from './payment/BalanceNotice'
@@ -49,7 +50,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenP
           {open && <Text variant="strong" color="primary" role="timer" style={styles.countdown}>{countdown(booking, now)}</Text>}
         </View>
         <CarHeading car={car}>
-          <Text variant="strong" color="onNight" accessibilityLabel={t('booking.car.plate', car)} style={styles.plate}>{car.plate}</Text>
+          <Text variant="strong" color="onNight" accessibilityLabel={t('booking.car.plate', { plate: car.plate })} style={styles.plate}>{car.plate}</Text>
           {!open && <Text variant="small" color="soft">{booking.station.name}</Text>}
         </CarHeading>
         <TripTimes times={booking} />
@@ -65,7 +66,8 @@ const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenP
       <Card title={t(open ? 'booking.price.title' : 'booking.detail.booked')}>
         <Breakdown terms={terms} times={booking} totalLabel={open ? t('booking.price.paid') : undefined} />
       </Card>
-      {renterCanCancel(booking, now) && <CancelBooking booking={booking} now={now} />}
+      {booking.checkedInAt && <Card><Row icon="fact-check" title={t('booking.detail.condition')} onPress={() => navigation.navigate('ConditionReport', { bookingId })} /></Card>}
+      <CancelBooking booking={booking} />
       <CallSupport />
     </Screen>
   )

@@ -44,8 +44,12 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
         <Fact label={t('booking.extend.latest')} value={range.to} />
         <Choices label={t('booking.station.quick')} options={quickEnds} value={endAt} onChange={setEndAt} />
         <DateTimeField
-          label={t('booking.extend.newEnd')} value={endAt} min={booking.endAt} max={latestEndAt}
-          error={possible ? undefined : t('booking.extend.outOfRange', range)} onChange={(end) => setEndAt(end.toISOString())}
+          label={t('booking.extend.newEnd')}
+          value={endAt}
+          min={booking.endAt}
+          max={latestEndAt}
+          error={possible ? undefined : t('booking.extend.outOfRange', range)}
+          onChange={(end) => setEndAt(end.toISOString())}
         />
       </Card>
       {possible && (

@@ -25,13 +25,26 @@ const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>
   return (
     <>
       <FormField
-        {...DIGITS} control={control} name="number" label={t('booking.card.number')} autoComplete="cc-number" format={spacedNumber}
-        hint={brand?.niceType} end={<Icon name="credit-card" color={brand ? 'primary' : 'soft'} />}
+        {...DIGITS}
+        control={control}
+        name="number"
+        label={t('booking.card.number')}
+        autoComplete="cc-number"
+        format={spacedNumber}
+        hint={brand?.niceType}
+        end={<Icon name="credit-card" color={brand ? 'primary' : 'soft'} />}
       />
       <View style={styles.pair}>
         <FormField
-          {...DIGITS} control={control} name="expiry" label={t('booking.card.expiry')} autoComplete="cc-exp" format={slashedExpiry}
-          placeholder={t('booking.card.expiryPattern')} maxLength={9} style={styles.half}
+          {...DIGITS}
+          control={control}
+          name="expiry"
+          label={t('booking.card.expiry')}
+          autoComplete="cc-exp"
+          format={slashedExpiry}
+          placeholder={t('booking.card.expiryPattern')}
+          maxLength={9}
+          style={styles.half}
         />
         <FormField {...DIGITS} control={control} name="cvv" label={t('booking.card.cvv')} autoComplete="cc-csc" format={(typed) => typed.trim().slice(0, 4)} style={styles.half} />
       </View>

@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { cancellationOutcome, formatInstant, formatMoney, freeCancellationUntil } from '@rental/rules'
+import { cancellationOutcome, formatInstant, formatMoney, freeCancellationUntil, renterCanCancel } from '@rental/rules'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import Button from '@/components/Button'
@@ -8,6 +8,7 @@ import Divider from '@/components/Divider'
 import Fact from '@/components/Fact'
 import Notice from '@/components/Notice'
 import Text from '@/components/Text'
+import { useNow } from '@/hooks/useNow'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { refreshBooking } from '@/queries/bookings'
@@ -16,12 +17,9 @@ import { messageOf } from '@/services/apiError'
 import { serverNow } from '@/services/serverTime'
 import { toast } from '@/utils/toast'
 
-interface CancelBookingProps {
-  booking: Booking
-  now: Date
-}
-
-const CancelBooking = ({ booking, now }: CancelBookingProps) => {
+/** The button and its question. Nothing is drawn for a booking that its renter cannot cancel. */
+const CancelBooking = ({ booking }: { booking: Booking }) => {
+  const now = useNow()
   const offlineReason = useOfflineReason()
   // The refund is worked out for the moment of asking. If it has shrunk since, the server refuses and it is shown anew.
   const [askedAt, setAskedAt] = useState<Date | null>(null)
@@ -42,6 +40,10 @@ const CancelBooking = ({ booking, now }: CancelBookingProps) => {
   const ask = () => {
     cancel.reset()
     setAskedAt(serverNow())
+  }
+
+  if (!renterCanCancel(booking, now)) {
+    return null
   }
 
   return (
