@@ -1,0 +1,54 @@
+import { CARD } from '../support/shortcuts'
+
+export const button = (page, name) => page.getByRole('button', { name })
+
+export const openStation = async (page, name = 'Stabroek Market') => {
+  await page.getByRole('button', { name: 'List', exact: true }).click()
+  await button(page, name).click()
+}
+
+/** `start` and `end` are Guyana's wall clock, such as 2027-01-12T11:00. `quick` is a quick choice's label. */
+export const chooseCar = async (page, { model = 'Toyota Axio', quick, start, end } = {}) => {
+  if (quick) {
+    await page.getByRole('checkbox', { name: quick }).click()
+  }
+  for (const [label, time] of [['Start', start], ['End', end]].filter(([, given]) => given)) {
+    await page.getByLabel(label, { exact: true }).fill(time)
+  }
+  await button(page, `Choose ${model}`).click()
+}
+
+export const pickOptions = async (page, { plan = 'Standard', extras = [] } = {}) => {
+  await page.getByRole('radio', { name: plan }).click()
+  for (const extra of extras) {
+    await button(page, `More: ${extra}`).click()
+  }
+}
+
+export const configure = async (page, options) => {
+  await pickOptions(page, options)
+  await button(page, 'Continue').click()
+}
+
+export const typeCard = async (page, number = CARD.number) => {
+  await page.getByLabel('Card number').fill(number)
+  await page.getByLabel('Expiry').fill(CARD.expiry)
+  await page.getByLabel('Security code').fill(CARD.cvv)
+}
+
+export const confirmButton = (page) => button(page, 'Confirm and pay')
+
+/** Pays with a new card. */
+export const pay = async (page, number) => {
+  await typeCard(page, number)
+  await confirmButton(page).click()
+}
+
+/** From Home to Pay, for the Axio at Stabroek Market. */
+export const reachPay = async (page, { plan, extras, ...car } = {}) => {
+  await openStation(page)
+  await chooseCar(page, car)
+  await configure(page, { plan, extras })
+}
+
+export const answerBank = (page, answer) => page.getByTitle('Confirm with your bank').contentFrame().getByRole('button', { name: answer }).click()
