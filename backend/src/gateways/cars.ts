@@ -1,1 +1,43 @@
-export type CarGateway = object
+import type { LockAction } from '@rental/contract'
+import type { Point } from '@rental/rules'
+import type { RequestHandler } from 'express'
+
+/** What is left out keeps its last value. Null says that the car has no such figure. */
+export interface CarReport {
+  deviceId: string
+  at: Date
+  position?: Point
+  /** The dashboard's own figure, in km. */
+  odometer?: number | null
+  fuelPercent?: number | null
+}
+
+/** A car's answer to a command. It does not say which command. */
+export interface CarReply {
+  deviceId: string
+  /** The same each time this reply is heard. */
+  id: string
+  at: Date
+  text: string
+  /** The actions whose success is worded this way: none for a refusal, both if the tracker words them alike. */
+  fits: LockAction[]
+}
+
+export interface CarListener {
+  reports(reports: CarReport[]): Promise<void>
+  reply(reply: CarReply): Promise<void>
+}
+
+export type Delivery
+  = | { outcome: 'sent' }
+  /** `unknown` may still reach the car. `queued` will, at a time that nobody chose. */
+    | { outcome: 'not_sent' | 'unknown' | 'queued', why: string }
+
+export interface CarGateway {
+  /** Answers the routes, if any, at which cars report over HTTP. */
+  listen(listener: CarListener): RequestHandler
+  /** Gives up after `withinMs`, and never throws. A car that cannot be reached now must never get the command. */
+  send(deviceId: string, action: LockAction, withinMs: number): Promise<Delivery>
+  /** Oldest first. Finds the replies that were lost on their way to the listener. */
+  repliesSince(deviceId: string, since: Date): Promise<CarReply[]>
+}

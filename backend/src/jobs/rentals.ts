@@ -1,3 +1,55 @@
-import type { Job } from './job'
+import { addMs, CHECK_IN_OPENS_MS, lapse, SECOND_MS } from '@rental/rules'
+import { and, eq, lte, sql } from 'drizzle-orm'
+import { t } from '../lang/i18n'
+import { bookings } from '../models/bookings'
+import { alertStaff, withdrawAlert } from '../services/alerts'
+import { catchUp } from '../services/arrivals'
+import { lockScene } from '../services/carScene'
+import type { Transaction } from '../services/dependencies'
+import { completeRental } from '../services/returns'
+import { settleBooking } from '../services/settlement'
+import { failTimedOutCommands, fetchMissedReplies, lockOpenCars } from './commands'
+import { sweep, type Job } from './job'
+import { reminderJobs } from './reminders'
 
-export const rentalJobs: Job[] = []
+const catchUpWithStarts: Job = {
+  name: 'excuse renters and close no-shows',
+  everyMs: SECOND_MS / 2,
+  async run(deps) {
+    const now = deps.clock.now()
+    const { id, carId, status, startAt, endAt, checkInStartedAt, excused } = bookings
+    const carBack = sql<boolean>`not exists (select from ${bookings} other where other.car_id = ${bookings}.car_id and other.status = 'active')`
+    const started = await deps.db.select({ id, carId, status, startAt, endAt, checkInStartedAt, excused, carBack }).from(bookings)
+      .where(and(eq(status, 'confirmed'), lte(startAt, now)))
+    return sweep(deps, started.filter((booking) => lapse(booking, now) || !(booking.carBack || booking.excused)), (booking) => catchUp(deps, booking))
+  },
+}
+
+const waiveDoubtfulKm = async (tx: Transaction, seen: { id: string, carId: string }) => {
+  const { car, booking, inFlight } = await lockScene(tx, seen)
+  if (booking.status !== 'active' || !booking.odometerInDoubt || inFlight) {
+    return false
+  }
+  await completeRental(tx, booking, booking.kmStart)
+  await withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
+  await alertStaff(tx, { kind: 'odometer_waived', subject: booking.id, message: t('rentals.alerts.odometerWaived', { plate: car.plate }), bookingId: booking.id })
+  return true
+}
+
+/** A figure that staff have not confirmed is never charged, and must not keep a returned car from its next renter either. */
+const freeCarsHeldByDoubt: Job = {
+  name: 'free cars held by a doubtful odometer',
+  everyMs: SECOND_MS,
+  async run(deps) {
+    const due = await deps.db.select({ id: bookings.id, carId: bookings.carId }).from(bookings).where(and(
+      eq(bookings.status, 'active'),
+      eq(bookings.odometerInDoubt, true),
+      sql`${bookings.carId} in (
+        select next.car_id from ${bookings} next where next.status = 'confirmed' and next.start_at <= ${addMs(deps.clock.now(), CHECK_IN_OPENS_MS).toISOString()}
+      )`,
+    ))
+    return sweep(deps, due, async (booking) => await deps.transaction((tx) => waiveDoubtfulKm(tx, booking)) && settleBooking(deps, booking.id))
+  },
+}
+
+export const rentalJobs: Job[] = [fetchMissedReplies, failTimedOutCommands, freeCarsHeldByDoubt, catchUpWithStarts, lockOpenCars, ...reminderJobs]

@@ -1,7 +1,7 @@
-import { checkInOpensAt, type BookingStatus } from './bookingState'
-import { reachProblem, type Point, type Position } from './distance'
-import { CORRECTION_MS } from './limits'
-import { addMs, isBefore, type Instant, type Period } from './time'
+import { checkInOpensAt, lapse, type Progress } from './bookingState'
+import { distanceM, isAccurate, reachProblem, type Point, type Position } from './distance'
+import { CAR_SILENT_MS, CORRECTION_MS } from './limits'
+import { addMs, isBefore, msBetween, type Instant } from './time'
 
 export const INSPECTION_PHASES = ['check_in', 'check_out'] as const
 export const INSPECTION_SHOTS = ['front', 'right', 'rear', 'left', 'dashboard'] as const
@@ -9,24 +9,69 @@ export const INSPECTION_SHOTS = ['front', 'right', 'rear', 'left', 'dashboard'] 
 export type InspectionPhase = typeof INSPECTION_PHASES[number]
 export type InspectionShot = typeof INSPECTION_SHOTS[number]
 
-interface Arrival extends Period {
-  status: BookingStatus
+interface Arrival extends Progress {
   /** False while another booking of the car is active. */
   carBack: boolean
 }
 
+interface Rental extends Arrival {
+  checkedInAt: Instant | null
+  depositState: string
+  odometerInDoubt: boolean
+}
+
+const WRONG_STATE = { code: 'wrong_state' } as const
+
 /** What stands in the way of check-in wherever the renter is. */
 export const checkInClosed = (booking: Arrival, now: Instant) => {
   if (booking.status !== 'confirmed' || !isBefore(now, booking.endAt)) {
-    return { code: 'wrong_state' } as const
+    return WRONG_STATE
   }
   if (isBefore(now, checkInOpensAt(booking.startAt))) {
     return { code: 'too_early' } as const
   }
-  return booking.carBack ? null : { code: 'car_not_back' } as const
+  if (!booking.carBack) {
+    return { code: 'car_not_back' } as const
+  }
+  return lapse(booking, now) ? WRONG_STATE : null
 }
 
 export const checkInProblem = (booking: Arrival, now: Instant, position: Position, car: Point) =>
   checkInClosed(booking, now) ?? reachProblem(position, car)
 
+/** A booking whose odometer is in doubt is still active, but its car has been handed back. */
+export const hasTheCar = (booking: Pick<Rental, 'status' | 'odometerInDoubt'>) => booking.status === 'active' && !booking.odometerInDoubt
+
+const readinessProblem = ({ checkedInAt, depositState }: Rental) => {
+  if (!checkedInAt) {
+    return { code: 'check_in_incomplete' } as const
+  }
+  return depositState === 'held' || depositState === 'none' ? null : { code: 'deposit_needed' } as const
+}
+
+/** What stands in the way of a renter's command wherever they are. */
+export const commandClosed = (booking: Rental, action: 'lock' | 'unlock', now: Instant) => {
+  if (hasTheCar(booking)) {
+    return null
+  }
+  return action === 'unlock' ? checkInClosed(booking, now) ?? readinessProblem(booking) : WRONG_STATE
+}
+
 export const correctionsCloseAt = (unlockedAt: Instant) => addMs(unlockedAt, CORRECTION_MS)
+
+export const isSilent = (reportedAt: Instant | null, now: Instant) => reportedAt === null || msBetween(reportedAt, now) >= CAR_SILENT_MS
+
+/** How far outside the place for returns a point is, measured from the station; null when it is inside. */
+export const outsideStationM = (station: Point & { returnRadiusM: number }, points: Point[]) => {
+  const farthest = Math.max(...points.map((point) => distanceM(point, station)))
+  return farthest > station.returnRadiusM ? farthest : null
+}
+
+/** `car` is null when the car is silent, and the phone alone is judged. */
+export const returnProblem = (station: Point & { returnRadiusM: number }, phone: Position, car: Point | null) => {
+  if (!isAccurate(phone)) {
+    return { code: 'poor_accuracy' } as const
+  }
+  const metres = outsideStationM(station, car ? [phone, car] : [phone])
+  return metres === null ? null : { code: 'outside_station', distanceM: metres } as const
+}

@@ -41,6 +41,14 @@ export const conditionReport = z.object({
 
 export const lockCommand = z.object({ id, bookingId: id.nullable(), carId: id, action: z.enum(LOCK_ACTIONS), state: z.enum(COMMAND_STATES), sentAt: instant })
 
+/** `outcome` is the car's reply, or why the command did not reach it. */
+export const auditedCommand = lockCommand.extend({
+  sentBy: z.string().nullable(),
+  position: position.nullable(),
+  answeredAt: instant.nullable(),
+  outcome: z.string().nullable(),
+})
+
 export type Damage = z.input<typeof damage>
 export type Inspection = z.input<typeof inspection>
 export type ConditionReport = z.input<typeof conditionReport>

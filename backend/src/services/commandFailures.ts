@@ -1,0 +1,54 @@
+import { and, desc, eq } from 'drizzle-orm'
+import { t } from '../lang/i18n'
+import type { CarRow } from '../models/catalog'
+import { lockCommands, owedLocks, type CommandRow } from '../models/rentals'
+import { alertStaff, withdrawAlert } from './alerts'
+import { changeBooking, lockBooking } from './bookingChanges'
+import type { Context, Transaction } from './dependencies'
+
+const FAILURES_BEFORE_ALERT = 2
+const ALERT_KIND = 'unlock_failed'
+
+/** The first of the booking's commands to fail since the car last answered, once enough have failed to tell staff. */
+const firstOfRepeatedFailures = async ({ db }: Context, { carId, bookingId }: CommandRow) => {
+  const newestFirst = bookingId === null
+    ? []
+    : await db.select({ id: lockCommands.id, state: lockCommands.state }).from(lockCommands)
+        .where(and(eq(lockCommands.bookingId, bookingId), eq(lockCommands.carId, carId))).orderBy(desc(lockCommands.seq))
+  const lastAck = newestFirst.findIndex(({ state }) => state === 'acked')
+  const failures = newestFirst.slice(0, lastAck < 0 ? undefined : lastAck).filter(({ state }) => state === 'failed')
+  return failures.length >= FAILURES_BEFORE_ALERT ? failures.at(-1) : undefined
+}
+
+const excuseFirstUnlock = async (tx: Transaction, { bookingId, carId, mayArrive }: CommandRow) => {
+  const booking = bookingId === null ? null : await lockBooking(tx, bookingId)
+  if (booking?.status !== 'confirmed') {
+    return
+  }
+  await changeBooking(tx, booking, { excused: true })
+  if (mayArrive) {
+    // The doors may have opened with only the reply lost.
+    await tx.db.insert(owedLocks).values({ carId, bookingId, precaution: true, dueAt: tx.clock.steady() }).onConflictDoNothing()
+  }
+}
+
+/** For a command of a locked car whose time is up. */
+export const failCommand = async (tx: Transaction, car: CarRow, command: CommandRow) => {
+  await tx.db.update(lockCommands).set({ state: 'failed' }).where(eq(lockCommands.id, command.id))
+  if (command.action === 'unlock') {
+    await excuseFirstUnlock(tx, command)
+  }
+  const first = await firstOfRepeatedFailures(tx, command)
+  if (first) {
+    const message = t(`rentals.alerts.failed.${command.action}`, { plate: car.plate, why: command.outcome ?? t('rentals.alerts.noReply') })
+    await alertStaff(tx, { kind: ALERT_KIND, subject: first.id, message, bookingId: command.bookingId })
+  }
+}
+
+/** Call before the command is marked as answered. */
+export const withdrawFailureAlert = async (tx: Transaction, command: CommandRow) => {
+  const first = await firstOfRepeatedFailures(tx, command)
+  if (first) {
+    await withdrawAlert(tx, { kind: ALERT_KIND, subject: first.id })
+  }
+}

@@ -1,0 +1,63 @@
+import { addMs, CHECK_IN_OPENS_MS, formatNumber, hasTheCar, isBefore, odometerDoubt } from '@rental/rules'
+import { and, eq, lte } from 'drizzle-orm'
+import { t } from '../lang/i18n'
+import { bookings, type BookingRow } from '../models/bookings'
+import type { CarRow } from '../models/catalog'
+import { inspections } from '../models/rentals'
+import { alertStaff, withdrawAlert } from './alerts'
+import { changeBooking } from './bookingChanges'
+import { closeBooking } from './closing'
+import type { Transaction } from './dependencies'
+import { standingInspections } from './inspections'
+import { queuePush } from './outbox'
+
+/** Names one End rental, so that another after it was voided is told of afresh. */
+export const returnSubject = ({ id, actualEndAt }: Pick<BookingRow, 'id' | 'actualEndAt'>) => `${id}:${actualEndAt?.toISOString()}`
+
+export const voidReturn = async (tx: Transaction, booking: BookingRow) => {
+  if (!hasTheCar(booking)) {
+    return
+  }
+  await tx.db.update(inspections).set({ voided: true }).where(and(eq(inspections.bookingId, booking.id), eq(inspections.phase, 'check_out')))
+  await changeBooking(tx, booking, { actualEndAt: null, checkedOutAt: null, kmEnd: null })
+  await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
+  await queuePush(tx, booking.userId, { title: t('rentals.push.voided.title'), body: t('rentals.push.voided.body'), bookingId: booking.id })
+}
+
+/** Those whose check-in is open have been waiting for this car. Any whose start has passed were let down. */
+const tellNextRenters = async (tx: Transaction, carId: string) => {
+  const now = tx.clock.now()
+  const waiting = await tx.db.select().from(bookings)
+    .where(and(eq(bookings.carId, carId), eq(bookings.status, 'confirmed'), lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS))))
+    .for('no key update')
+  for (const next of waiting) {
+    await changeBooking(tx, next, { excused: next.excused || isBefore(next.startAt, now) })
+    await queuePush(tx, next.userId, { title: t('rentals.push.carBack.title'), body: t('rentals.push.carBack.body'), bookingId: next.id })
+  }
+}
+
+export const completeRental = async (tx: Transaction, booking: BookingRow, kmEnd: number | null) => {
+  await closeBooking(tx, await changeBooking(tx, booking, { kmEnd, odometerInDoubt: false }), { status: 'completed' })
+  await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
+  await tellNextRenters(tx, booking.carId)
+}
+
+/** For a car that has just locked. Answers whether its booking is now completed. */
+export const finishReturn = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
+  if (!hasTheCar(booking) || !booking.checkedOutAt) {
+    return false
+  }
+  const { checkIn, checkOut } = await standingInspections(tx, booking)
+  const kmEnd = car.odometer ?? checkOut?.odometer ?? null
+  const doubt = kmEnd === null ? null : odometerDoubt(booking, kmEnd, tx.clock.now())
+  const measured = car.odometer !== null && checkIn?.carReported !== false
+  if (kmEnd === null || !doubt || (doubt === 'too_high' && measured)) {
+    await completeRental(tx, booking, kmEnd)
+    return true
+  }
+  await changeBooking(tx, booking, { kmEnd, odometerInDoubt: true })
+  await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
+  const message = t('rentals.alerts.odometer', { plate: car.plate, start: formatNumber(booking.kmStart ?? 0), end: formatNumber(kmEnd) })
+  await alertStaff(tx, { kind: 'odometer_in_doubt', subject: booking.id, message, bookingId: booking.id })
+  return false
+}
