@@ -1,5 +1,6 @@
 import { checkInClosed, isBefore, lapse } from '@rental/rules'
 import { t } from '../lang/i18n'
+import type { BookingRow } from '../models/bookings'
 import { changeBooking } from './bookingChanges'
 import { isCarBack, lockScene, type Scene } from './carScene'
 import { closeBooking } from './closing'
@@ -32,7 +33,7 @@ const excuseIfLetDown = async (tx: Transaction, scene: Scene, arriving: boolean)
 }
 
 /** Applies to a confirmed booking what the passing of time has done to it, and answers the booking as it then is. */
-export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = false } = {}) => {
+export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = false } = {}): Promise<BookingRow> => {
   if (scene.booking.status !== 'confirmed') {
     return scene.booking
   }

@@ -16,6 +16,15 @@ export const texts = {
   automatic: 'Automatic',
   tooLateToSend: 'The server was too slow to send the command in time.',
   unexpectedReply: 'The car answered: %{text}',
+  notFromTraccar: 'This is not as Traccar forwards it. Set forward.type and event.forward.type to json.',
+  traccar: {
+    unreachable: 'Traccar gave no usable answer in time.',
+    offline: 'The tracker is not connected to Traccar.',
+    refused: "Traccar answered %{status}. Check its token, which expires, and its user's rights.",
+    queued: 'Traccar queued the command.',
+    tooOld: 'Traccar %{version} would queue the command. Version 6.7 or later is needed.',
+    unknownDevice: "Traccar does not know the car's device id, or its user is not linked to that device.",
+  },
   stage: {
     confirmed: 'Your rental has not started. Check in and unlock the car first.',
     active: 'Your rental is already under way.',
