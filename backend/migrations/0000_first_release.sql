@@ -226,24 +226,66 @@ CREATE TABLE "serials" (
 	"last" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "car_replies" (
+	"car_id" text NOT NULL,
+	"reply_id" text NOT NULL,
+	"text" text NOT NULL,
+	"moved" boolean NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "car_replies_car_id_reply_id_pk" PRIMARY KEY("car_id","reply_id")
+);
+--> statement-breakpoint
+CREATE TABLE "command_senders" (
+	"command_id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"position" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "inspections" (
 	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "inspections_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"booking_id" text NOT NULL,
+	"car_id" text NOT NULL,
 	"phase" text NOT NULL,
 	"photo_keys" text[] NOT NULL,
 	"fuel_percent" integer NOT NULL,
 	"odometer" integer NOT NULL,
 	"damages" jsonb NOT NULL,
+	"corrections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"car_reported" boolean DEFAULT false NOT NULL,
+	"voided" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "lock_commands" (
 	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "lock_commands_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"booking_id" text,
 	"car_id" text NOT NULL,
 	"action" text NOT NULL,
 	"state" text NOT NULL,
-	"sent_at" timestamp (3) with time zone NOT NULL
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"automatic" boolean DEFAULT false NOT NULL,
+	"may_arrive" boolean DEFAULT true NOT NULL,
+	"outcome" text,
+	"answered_at" timestamp (3) with time zone,
+	"ask_at" timestamp (3) with time zone,
+	"times_asked" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "owed_locks" (
+	"car_id" text PRIMARY KEY NOT NULL,
+	"booking_id" text,
+	"precaution" boolean NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"booking_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"about" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reminders_booking_id_kind_about_pk" PRIMARY KEY("booking_id","kind","about")
 );
 --> statement-breakpoint
 CREATE TABLE "stray_photos" (
@@ -328,9 +370,16 @@ ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_push_token_push_tokens_token_fk" FOREIGN KEY ("push_token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_token_push_tokens_token_fk" FOREIGN KEY ("token") REFERENCES "public"."push_tokens"("token") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "car_replies" ADD CONSTRAINT "car_replies_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "command_senders" ADD CONSTRAINT "command_senders_command_id_lock_commands_id_fk" FOREIGN KEY ("command_id") REFERENCES "public"."lock_commands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "command_senders" ADD CONSTRAINT "command_senders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspections" ADD CONSTRAINT "inspections_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inspections" ADD CONSTRAINT "inspections_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "owed_locks" ADD CONSTRAINT "owed_locks_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "owed_locks" ADD CONSTRAINT "owed_locks_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -368,9 +417,14 @@ CREATE INDEX "outbox_failed" ON "outbox" USING btree ("seq") WHERE "outbox"."las
 CREATE INDEX "outbox_given_up" ON "outbox" USING btree ("created_at") WHERE "outbox"."due_at" is null;--> statement-breakpoint
 CREATE INDEX "push_tickets_due_at_index" ON "push_tickets" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "push_tickets_token_index" ON "push_tickets" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "car_replies_car_id_at_index" ON "car_replies" USING btree ("car_id","at");--> statement-breakpoint
+CREATE INDEX "command_senders_user_id_index" ON "command_senders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "inspections_booking_id_index" ON "inspections" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "inspections_with_damage" ON "inspections" USING btree ("car_id","seq") WHERE "inspections"."damages" <> '[]' or "inspections"."corrections" <> '[]';--> statement-breakpoint
 CREATE INDEX "lock_commands_booking_id_index" ON "lock_commands" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "lock_commands_car_id_seq_index" ON "lock_commands" USING btree ("car_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "lock_commands_one_in_flight" ON "lock_commands" USING btree ("car_id") WHERE "lock_commands"."state" = 'sent';--> statement-breakpoint
+CREATE INDEX "lock_commands_to_ask" ON "lock_commands" USING btree ("ask_at") WHERE "lock_commands"."ask_at" is not null;--> statement-breakpoint
 CREATE INDEX "stray_photos_remove_at_index" ON "stray_photos" USING btree ("remove_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_used_as_index" ON "uploads" USING btree ("owner_id","used_as");--> statement-breakpoint
 CREATE INDEX "uploads_unattached" ON "uploads" USING btree ("created_at") WHERE "uploads"."used_as" is null;--> statement-breakpoint

@@ -85,7 +85,7 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
     .get('/devices', ({ query }, response) => response.json(trackers.has(query.uniqueId) ? [toDevice(trackers.get(query.uniqueId))] : []))
     .get('/reports/events', ({ query, headers }, response) => headers.accept === 'application/json'
       ? response.json(events.filter(({ deviceId, type, eventTime }) => deviceId === Number(query.deviceId) && type === query.type
-          && new Date(eventTime) >= new Date(query.from) && new Date(eventTime) <= new Date(query.to)))
+        && new Date(eventTime) >= new Date(query.from) && new Date(eventTime) <= new Date(query.to)))
       : response.type('xlsx').send('PK'))
     .post('/commands/send', express.json(), ({ body }, response) => {
       const tracker = byId(body.deviceId)

@@ -4,10 +4,8 @@ import { alerts } from '../../src/models/alerts'
 import { lockCommands } from '../../src/models/rentals'
 import { uploads } from '../../src/models/uploads'
 import { newId } from '../../src/utils/ids'
+import { mailTo, pushesTo } from './accounts'
 import { addFleet, addUser, book, positionNear } from './fixtures'
-
-// One grey pixel.
-const PHOTO = Buffer.from('iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGNoAAAAggCBd81ytgAAAABJRU5ErkJggg==', 'base64')
 
 export const eventually = async (check) => {
   for (let tries = 1; ; tries += 1) {
@@ -46,10 +44,6 @@ export const addRental = async (world, { fleet, card, ...changes } = {}) => {
     expect({ status: response.status, body: response.body }).toMatchObject({ status })
     return response.body
   }
-  const delivered = async (url) => {
-    await world.jobs.runDue()
-    return (await world.get(url)).body.items
-  }
 
   const rental = {
     fleet,
@@ -63,8 +57,8 @@ export const addRental = async (world, { fleet, card, ...changes } = {}) => {
 
     read: () => ok(world.get(path, renter), 200),
     condition: () => ok(world.get(`${path}/condition`, renter), 200),
-    pushes: async () => (await delivered(`/demo/push?token=${encodeURIComponent(pushToken)}`)).map((push) => push.title),
-    mail: () => delivered(`/demo/mail?to=${renter.email}`),
+    pushes: async () => (await pushesTo(world, pushToken)).map((push) => push.title),
+    mail: () => mailTo(world, renter),
     simulated: () => ok(world.get(`/demo/cars/${car.id}`), 200),
     setCar: (state) => ok(world.patch(`/demo/cars/${car.id}`, null, state), 200),
     moveCar: (metres) => rental.setCar(positionNear(station, metres)),
@@ -76,6 +70,7 @@ export const addRental = async (world, { fleet, card, ...changes } = {}) => {
     atEnd: (minutes = 0) => world.setClock(rental.fromEnd(minutes)),
     wait: (seconds) => world.setClock(new Date(world.clock.now().getTime() + seconds * 1000)),
 
+    /** Records without files, as decoding photos is most of a test's time. */
     async photos(owner = renter) {
       const rows = Array.from({ length: 5 }, () => ({ imageKey: newId(), ownerId: owner.id, createdAt: world.clock.now() }))
       await world.db.insert(uploads).values(rows)

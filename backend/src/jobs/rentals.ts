@@ -6,8 +6,8 @@ import { alertStaff, withdrawAlert } from '../services/alerts'
 import { catchUp } from '../services/arrivals'
 import { lockScene } from '../services/carScene'
 import type { Transaction } from '../services/dependencies'
+import { settleBooking } from '../services/money/settling'
 import { completeRental } from '../services/returns'
-import { settleBooking } from '../services/settlement'
 import { failTimedOutCommands, fetchMissedReplies, lockOpenCars } from './commands'
 import { sweep, type Job } from './job'
 import { reminderJobs } from './reminders'
@@ -30,9 +30,9 @@ const waiveDoubtfulKm = async (tx: Transaction, seen: { id: string, carId: strin
   if (booking.status !== 'active' || !booking.odometerInDoubt || inFlight) {
     return false
   }
-  await completeRental(tx, booking, booking.kmStart)
   await withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
   await alertStaff(tx, { kind: 'odometer_waived', subject: booking.id, message: t('rentals.alerts.odometerWaived', { plate: car.plate }), bookingId: booking.id })
+  await completeRental(tx, booking, booking.kmStart)
   return true
 }
 

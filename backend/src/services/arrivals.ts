@@ -1,12 +1,11 @@
 import { checkInClosed, isBefore, lapse } from '@rental/rules'
 import { t } from '../lang/i18n'
-import type { BookingRow } from '../models/bookings'
 import { changeBooking } from './bookingChanges'
 import { isCarBack, lockScene, type Scene } from './carScene'
 import { closeBooking } from './closing'
 import type { Dependencies, Transaction } from './dependencies'
+import { settleBooking } from './money/settling'
 import { queuePush } from './outbox'
-import { settleBooking } from './settlement'
 
 const hasStarted = ({ booking }: Scene, now: Date) => !isBefore(now, booking.startAt)
 
@@ -33,7 +32,7 @@ const excuseIfLetDown = async (tx: Transaction, scene: Scene, arriving: boolean)
 }
 
 /** Applies to a confirmed booking what the passing of time has done to it, and answers the booking as it then is. */
-export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = false } = {}): Promise<BookingRow> => {
+export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = false } = {}) => {
   if (scene.booking.status !== 'confirmed') {
     return scene.booking
   }
@@ -43,8 +42,7 @@ export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = fals
   if (!status || scene.inFlight?.bookingId === booking.id) {
     return booking
   }
-  await closeBooking(tx, booking, status === 'no_show' ? { status } : { status, fee: false, why: t('rentals.neverStarted') })
-  return { ...booking, status }
+  return closeBooking(tx, booking, status === 'no_show' ? { status } : { status, fee: false, why: t('rentals.neverStarted') })
 }
 
 /** In a transaction of its own, so that it stands when the request that follows is refused. Answers whether anything changed. */

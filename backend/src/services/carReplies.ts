@@ -12,10 +12,10 @@ import { carIsTracked, lockCar, type CarScene } from './carScene'
 import { withdrawFailureAlert } from './commandFailures'
 import type { Dependencies, Transaction } from './dependencies'
 import { markCarReported } from './inspections'
+import { settleBooking } from './money/settling'
 import { queuePush } from './outbox'
 import { forgetOwedLock, oweLock, recentCommands, sendOwedLock } from './owedLocks'
 import { finishReturn } from './returns'
-import { settleBooking } from './settlement'
 
 /** What is left to do after the commit. */
 interface Sequel {
@@ -59,7 +59,7 @@ const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> =>
   await setLocked(tx, car, false)
   await (lockAgain ? oweLock(tx, car.id, bookingId) : forgetOwedLock(tx, car.id))
 
-  if (ownRental && !awaited && (lockAgain || car.locked)) {
+  if (ownRental && !awaited && (lockAgain || car.locked || !holder)) {
     const note = lockAgain ? 'lockedAgain' : 'openedLate'
     await queuePush(tx, booking.userId, { title: t(`rentals.push.${note}.title`), body: t(`rentals.push.${note}.body`), bookingId: booking.id })
   } else if (!ownRental && lockAgain) {

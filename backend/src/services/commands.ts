@@ -1,6 +1,6 @@
 import type { LockAction } from '@rental/contract'
 import { addMs, COMMAND_MS, msBetween, SECOND_MS, type Position } from '@rental/rules'
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 import type { Delivery } from '../gateways/cars'
 import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
@@ -9,6 +9,7 @@ import { commandSenders, lockCommands, type CommandRow } from '../models/rentals
 import { users } from '../models/users'
 import { newId } from '../utils/ids'
 import { conflict, found } from '../utils/refusal'
+import { fullName } from './accountViews'
 import { alertStaff } from './alerts'
 import { isCarBack, lockScene, type Scene } from './carScene'
 import type { Context, Dependencies, Transaction } from './dependencies'
@@ -88,15 +89,15 @@ export const toLockCommand = ({ id, bookingId, carId, action, state, sentAt }: C
 /** The audit of a booking, oldest first. Sender and position are null once the account is deleted. */
 export const readCommands = async ({ db }: Context, bookingId: string) => {
   const rows = await db
-    .select({ command: lockCommands, position: commandSenders.position, name: sql<string | null>`${users.firstName} || ' ' || ${users.lastName}` })
+    .select({ command: lockCommands, position: commandSenders.position, sender: { firstName: users.firstName, lastName: users.lastName } })
     .from(lockCommands)
     .leftJoin(commandSenders, eq(commandSenders.commandId, lockCommands.id))
     .leftJoin(users, eq(users.id, commandSenders.userId))
     .where(eq(lockCommands.bookingId, bookingId))
     .orderBy(lockCommands.seq)
-  return rows.map(({ command, position, name }) => ({
+  return rows.map(({ command, position, sender }) => ({
     ...toLockCommand(command),
-    sentBy: command.automatic ? t('rentals.automatic') : name,
+    sentBy: command.automatic ? t('rentals.automatic') : sender && fullName(sender),
     position,
     answeredAt: command.answeredAt,
     outcome: command.outcome,

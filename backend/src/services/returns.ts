@@ -37,9 +37,9 @@ const tellNextRenters = async (tx: Transaction, carId: string) => {
 }
 
 export const completeRental = async (tx: Transaction, booking: BookingRow, kmEnd: number | null) => {
-  await closeBooking(tx, await changeBooking(tx, booking, { kmEnd, odometerInDoubt: false }), { status: 'completed' })
   await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
   await tellNextRenters(tx, booking.carId)
+  await closeBooking(tx, await changeBooking(tx, booking, { kmEnd, odometerInDoubt: false }), { status: 'completed' })
 }
 
 /** For a car that has just locked. Answers whether its booking is now completed. */

@@ -1,0 +1,191 @@
+import { CARD, positionNear } from './support/fixtures'
+import { addRental, alertKinds, payments, refusedAs } from './support/rentals'
+import { useWorld } from './support/world'
+
+const world = useWorld()
+
+const onTheRoad = async (car = {}, changes = {}) => {
+  const rental = await addRental(world, changes)
+  await rental.setCar(car)
+  await rental.begin()
+  return rental
+}
+
+describe('the final charge', () => {
+  test('48 hours, 480 km and 61 minutes late come to 40,926 on the booking, the receipt and at the processor', async () => {
+    const rental = await onTheRoad()
+    await rental.atEnd(61)
+    await rental.setCar({ odometer: 20_480 })
+    expect(await rental.finish({ odometer: 20_480 })).toMatchObject({ status: 'completed', kmEnd: 20_480, finalTotal: 40_926, balanceDue: 0, depositState: 'released' })
+    expect((await world.get(`${rental.path}/receipt`, rental.renter)).body.total).toBe(40_926)
+    expect((await payments(world)).toSorted()).toEqual(['charge 33630', 'charge 7296', 'hold 50000', 'release 50000'])
+    expect((await rental.simulated()).locked).toBe(true)
+  })
+
+  test('declined, it still completes the rental', async () => {
+    const rental = await onTheRoad({}, { card: { ...CARD, number: '4000 0000 0000 9995' } })
+    await rental.atEnd(1)
+    expect(await rental.finish()).toMatchObject({ status: 'completed', balanceDue: 2622 })
+  })
+
+  test("the car's own odometer is billed, whatever is typed", async () => {
+    const rental = await onTheRoad()
+    await rental.setCar({ odometer: 23_450 })
+    expect(await rental.finish({ odometer: 20_100 })).toMatchObject({ status: 'completed', kmEnd: 23_450, finalTotal: 33_630 + 205_200 })
+  })
+
+  test('a car that reports no odometer is billed as typed', async () => {
+    const rental = await onTheRoad({ odometer: null })
+    expect(await rental.finish({ odometer: 20_460 })).toMatchObject({ status: 'completed', kmStart: 20_000, kmEnd: 20_460, finalTotal: 33_630 + 684 })
+  })
+})
+
+describe('End rental', () => {
+  test('is refused with the greater distance while the car or the phone is outside the station', async () => {
+    const rental = await onTheRoad()
+    await rental.moveCar(340)
+    expect(await rental.end()).toMatchObject(refusedAs('outside_station', { distanceM: 340, message: expect.stringContaining('340 m') }))
+    expect(await rental.end(positionNear(rental.station, 500))).toMatchObject(refusedAs('outside_station', { distanceM: 500 }))
+    await rental.moveCar(100)
+    expect(await rental.end(positionNear(rental.station, 101))).toMatchObject(refusedAs('outside_station', { distanceM: 101 }))
+    expect(await rental.end({ ...rental.position, accuracyM: 150 })).toMatchObject(refusedAs('poor_accuracy'))
+    expect((await rental.end(positionNear(rental.station, 100))).status).toBe(200)
+    expect(await alertKinds(world)).toEqual([])
+  })
+
+  test('needs an active rental', async () => {
+    expect(await (await addRental(world)).end()).toMatchObject(refusedAs('wrong_state'))
+  })
+
+  test('on time, it stops the late clock though the photos take 20 minutes and it is sent again', async () => {
+    const rental = await onTheRoad()
+    await rental.atEnd()
+    await rental.end()
+    await rental.atEnd(20)
+    expect(await rental.finish()).toMatchObject({ status: 'completed', actualEndAt: rental.booking.endAt, finalTotal: 33_630 })
+    expect(await rental.pushes()).not.toContain('Your rental is overdue')
+  })
+
+  test('is void, with its inspection, when the car is driven off, and the clock runs again', async () => {
+    const rental = await onTheRoad()
+    await rental.atEnd(-5)
+    await rental.end()
+    const { photoKeys } = (await rental.inspect('check_out')).body
+    await rental.moveCar(101)
+    expect(await rental.read()).toMatchObject({ status: 'active', actualEndAt: null, checkedOutAt: null, kmEnd: null })
+    expect((await rental.condition()).checkOut).toBeNull()
+    expect(await rental.pushes()).toContain('Your rental is running again')
+    await rental.operate('lock')
+    expect((await rental.read()).status).toBe('active')
+
+    await rental.atEnd(30)
+    await rental.moveCar(0)
+    await rental.end()
+    expect((await rental.inspect('check_out', { photoKeys })).status).toBe(400)
+    expect((await rental.finish()).finalTotal).toBe(33_630 + 2622)
+  })
+
+  test('a car silent for 10 minutes is judged by the phone alone, and staff are told', async () => {
+    const rental = await onTheRoad()
+    await rental.moveCar(3000)
+    await rental.setCar({ responding: false })
+    await rental.wait(599)
+    expect(await rental.end()).toMatchObject(refusedAs('outside_station', { distanceM: 3000 }))
+    await rental.wait(1)
+    expect(await rental.end(positionNear(rental.station, 200))).toMatchObject(refusedAs('outside_station', { distanceM: 200 }))
+    expect((await rental.end()).status).toBe(200)
+    expect(await alertKinds(world)).toEqual(['silent_return'])
+    await rental.setCar({ responding: true })
+    expect((await rental.read()).actualEndAt).toBeNull()
+  })
+})
+
+describe('completion', () => {
+  test('needs a lock after the inspection; one before it does not count', async () => {
+    const rental = await onTheRoad()
+    await rental.end()
+    await rental.operate('lock')
+    await rental.inspect('check_out')
+    await rental.operate('unlock')
+    await rental.wait(60)
+    expect((await rental.read()).status).toBe('active')
+    await rental.operate('lock')
+    expect((await rental.read()).status).toBe('completed')
+  })
+
+  test('staff and the renter are told of a return unfinished after 30 minutes, and it costs the renter nothing', async () => {
+    const rental = await onTheRoad()
+    await rental.atEnd()
+    await rental.end()
+    await rental.atEnd(29)
+    expect(await alertKinds(world)).toEqual([])
+    await rental.atEnd(30)
+    expect([await alertKinds(world), await rental.pushes()]).toEqual([['unfinished_return'], expect.arrayContaining(['Finish your check-out'])])
+    await rental.atEnd(200)
+    expect((await rental.finish()).finalTotal).toBe(33_630)
+    expect(await alertKinds(world)).toEqual([])
+  })
+})
+
+describe('a doubtful odometer', () => {
+  const askedAgain = (words) => ({ status: 400, body: { fields: { odometer: expect.stringContaining(words) } } })
+
+  test.each([[19_999, 'below the 20,000 km'], [204_800, '184,800 km since']])('%i is asked again, then waits for staff with nothing charged', async (odometer, words) => {
+    const rental = await onTheRoad({ odometer: null })
+    await rental.atEnd()
+    await rental.end()
+    const photoKeys = await rental.photos()
+    expect(await rental.inspect('check_out', { photoKeys, odometer })).toMatchObject(askedAgain(words))
+    expect(await rental.finish({ photoKeys, odometer, odometerConfirmed: true })).toMatchObject({ status: 'active', odometerInDoubt: true, kmEnd: odometer, finalTotal: null })
+
+    await rental.moveCar(900)
+    await rental.atEnd(600)
+    expect(await rental.send('unlock')).toMatchObject(refusedAs('wrong_state', { message: 'This rental has ended.' }))
+    expect((await rental.read()).actualEndAt).toBe(rental.booking.endAt)
+    expect([await alertKinds(world), await payments(world)]).toEqual([['odometer_in_doubt'], ['hold 50000', 'charge 33630']])
+  })
+
+  test("on a car that reports its own, a figure below check-in's is asked again, but staff are not needed", async () => {
+    const rental = await onTheRoad()
+    await rental.end()
+    expect(await rental.inspect('check_out', { odometer: 2000 })).toMatchObject(askedAgain('below'))
+    expect(await rental.finish({ odometer: 2000, odometerConfirmed: true })).toMatchObject({ status: 'completed', kmEnd: 20_000 })
+  })
+
+  test("a slip at check-in is not billed against the car's figure at check-out", async () => {
+    const rental = await addRental(world)
+    await rental.setCar({ odometer: null })
+    await rental.begin({ odometer: 2000 })
+    await rental.setCar({ odometer: 20_050 })
+    expect(await rental.finish({ odometer: 20_050 })).toMatchObject({ status: 'active', odometerInDoubt: true })
+  })
+
+  test('does not keep the car from its next renter: it is waived when their check-in opens', async () => {
+    const rental = await onTheRoad({ odometer: null })
+    const next = await addRental(world, { fleet: rental.fleet, startAt: rental.fromEnd(120), endAt: rental.fromEnd(240) })
+    await rental.finish({ odometer: 204_800, odometerConfirmed: true })
+    await next.atStart(-16)
+    expect((await rental.read()).status).toBe('active')
+    await next.atStart(-15)
+    expect(await rental.read()).toMatchObject({ status: 'completed', finalTotal: 33_630, odometerInDoubt: false })
+    expect([(await next.startCheckIn()).status, await alertKinds(world)]).toEqual([200, ['odometer_waived']])
+  })
+})
+
+test('the renter is reminded 30 minutes before the end, again after extending, and when late', async () => {
+  const rental = await onTheRoad()
+  const reminded = async () => (await rental.pushes()).filter((title) => /ends soon|overdue/.test(title))
+  await rental.atEnd(-31)
+  expect(await reminded()).toEqual([])
+  await rental.atEnd(-30)
+  await rental.atEnd(-20)
+  expect(await reminded()).toEqual(['Your rental ends soon'])
+
+  const endAt = rental.fromEnd(120)
+  const { total } = (await world.post(`${rental.path}/extension-quote`, rental.renter, { endAt })).body
+  expect((await world.post(`${rental.path}/extend`, rental.renter, { endAt, expectedTotal: total }, { 'Idempotency-Key': 'longer' })).status).toBe(200)
+  for (const minutes of [10, 90, 121, 180]) {
+    await rental.atEnd(minutes)
+  }
+  expect(await reminded()).toEqual(['Your rental ends soon', 'Your rental ends soon', 'Your rental is overdue'])
+})
