@@ -9,8 +9,8 @@ import { test as base, expect, minutesOn } from './support/test'
 const test = base.extend({
   start: async ({ dataFolder }, use) => {
     const started = []
-    await use((settings = {}) => {
-      started.push(spawnDemo({ DATA_DIR: dataFolder, ...settings }))
+    await use((settings, command) => {
+      started.push(spawnDemo({ DATA_DIR: dataFolder, ...settings }, command))
       return started.at(-1)
     })
     await Promise.all(started.map((server) => server.stop('SIGKILL')))
@@ -90,6 +90,15 @@ test('it prints its address and accounts, and Ctrl-C stops it cleanly', async ({
   for (const text of [`${url}/demo`, 'renter@demo.test', 'agent@demo.test', 'fleet@demo.test', 'demo-password', 'The demo has stopped.']) {
     expect(server.printed.stdout).toContain(text)
   }
+})
+
+test('a second `npm start` builds nothing again, and the demo stops when npm is told to', async ({ start }) => {
+  const server = start({}, ['npm', 'start'])
+  await server.ready
+  expect(server.printed.stdout).not.toMatch(/Installing|Building|Adding/)
+
+  await server.stop('SIGTERM')
+  expect(server.printed.stdout).toContain('The demo has stopped.')
 })
 
 test('the app is served compressed, and only files named by their hash are cached for good', async ({ demo }) => {

@@ -3,16 +3,19 @@ import { once } from 'node:events'
 import { mkdtempSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
+import { inProject } from '../../scripts/steps.js'
 
 const BUNDLE = new URL('../../backend/dist/server/demo.js', import.meta.url).href
+const BUNDLE_ALONE = [process.execPath, '--input-type=module', '--eval', `(await import(${JSON.stringify(BUNDLE)})).runDemo()`]
 
 export const SEEDED_FOLDER = 'node_modules/.cache/seeded-demo'
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'rental-demo-'))
 
 /** Runs the built demo on a free port. `ready` gives its address, and `exited` its exit code. */
-export const spawnDemo = (settings) => {
-  const child = spawn(process.execPath, ['--input-type=module', '--eval', `(await import(${JSON.stringify(BUNDLE)})).runDemo()`], {
+export const spawnDemo = (settings, [program, ...args] = BUNDLE_ALONE) => {
+  const child = spawn(program, args, {
+    cwd: inProject('.'),
     env: { ...process.env, PORT: '0', DATABASE_URL: '', ...settings },
   })
   const printed = { stdout: '', stderr: '' }
