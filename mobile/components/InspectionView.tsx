@@ -1,0 +1,58 @@
+import type { Damage, Inspection } from '@rental/contract'
+import { formatInstant, formatNumber, formatTime, sum } from '@rental/rules'
+import { Fragment } from 'react'
+import { t } from '@/lang/i18n'
+import Card from './Card'
+import DamageList from './DamageList'
+import DamageOutline from './DamageOutline'
+import Divider from './Divider'
+import Fact from './Fact'
+import InspectionPhotos from './InspectionPhotos'
+import Text from './Text'
+
+interface InspectionViewProps {
+  inspection: Inspection
+  earlierDamages?: Damage[]
+}
+
+const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null, odometer: number | null }) => (
+  <>
+    {fuelPercent !== null && <Fact label={t('rental.readings.fuel')} value={t('rental.percent', { percent: fuelPercent })} />}
+    {odometer !== null && <Fact label={t('rental.readings.odometer')} value={t('rental.km', { km: formatNumber(odometer) })} />}
+  </>
+)
+
+/** An inspection as it was recorded, and under it each correction. */
+const InspectionView = ({ inspection, earlierDamages = [] }: InspectionViewProps) => {
+  const entries = [inspection, ...inspection.corrections]
+  const marks = entries.flatMap(({ damages }) => damages)
+
+  return (
+    <Card title={t(`rental.report.${inspection.phase}`)}>
+      <Text variant="small" color="soft">{formatInstant(inspection.createdAt)}</Text>
+      <InspectionPhotos photoKeys={inspection.photoKeys} />
+      <Readings {...inspection} />
+      <Divider />
+      {marks.length + earlierDamages.length > 0 && <DamageOutline damages={marks} earlier={earlierDamages} />}
+      {marks.length === 0 && <Text color="soft">{t('rental.damage.nothingNew')}</Text>}
+      <DamageList damages={inspection.damages} />
+      {inspection.corrections.map((correction, index) => (
+        <Fragment key={index}>
+          <Divider />
+          <Text variant="label" color="soft">{t('rental.report.added', { time: formatTime(correction.createdAt) })}</Text>
+          <Readings {...correction} />
+          <DamageList damages={correction.damages} after={sum(entries.slice(0, index + 1).map(({ damages }) => damages.length))} />
+        </Fragment>
+      ))}
+      {earlierDamages.length > 0 && (
+        <>
+          <Divider />
+          <Text variant="label" color="soft">{t('rental.damage.earlier')}</Text>
+          <DamageList earlier damages={earlierDamages} />
+        </>
+      )}
+    </Card>
+  )
+}
+
+export default InspectionView

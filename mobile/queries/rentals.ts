@@ -1,0 +1,34 @@
+import { api, type Booking, type Inspection, type OnWire } from '@rental/contract'
+import type { Position } from '@rental/rules'
+import { queryOptions, useQuery } from '@tanstack/react-query'
+import { call } from '@/services/api'
+import { queryClient } from '@/services/queryClient'
+import { storeBooking } from './bookings'
+
+const conditionQuery = (id: string) => queryOptions({
+  queryKey: ['condition', id],
+  queryFn: ({ signal }) => call(api.conditionReport, { params: { id }, signal }),
+  meta: { persist: true },
+})
+
+export const useCondition = (bookingId: string, enabled = true) => useQuery({ ...conditionQuery(bookingId), enabled })
+
+const storeInspection = (inspection: Inspection) => {
+  const query = conditionQuery(inspection.bookingId)
+  queryClient.setQueryData(query.queryKey, (report) => report && { ...report, [inspection.phase === 'check_in' ? 'checkIn' : 'checkOut']: inspection })
+  void queryClient.invalidateQueries(query)
+}
+
+export const startCheckIn = async (id: string, position: Position) => storeBooking(await call(api.startCheckIn, { params: { id }, body: { position } }))
+
+export const endRental = async (id: string, position: Position) => storeBooking(await call(api.endRental, { params: { id }, body: { position } }))
+
+export const sendInspection = async (booking: Booking, body: OnWire<typeof api.inspect, 'body'>) => {
+  const inspection = await call(api.inspect, { params: { id: booking.id }, body })
+  storeInspection(inspection)
+  // The next screen need not wait for the booking to be read again.
+  storeBooking({ ...booking, [body.phase === 'check_in' ? 'checkedInAt' : 'checkedOutAt']: inspection.createdAt })
+}
+
+export const sendCorrection = async (id: string, body: OnWire<typeof api.correctInspection, 'body'>) =>
+  storeInspection(await call(api.correctInspection, { params: { id }, body }))

@@ -1,0 +1,47 @@
+import { api, type LockAction, type LockCommand } from '@rental/contract'
+import { addMs, COMMAND_MS, SECOND_MS, type Position } from '@rental/rules'
+import { call } from './api'
+import { ApiError } from './apiError'
+import { serverNow } from './serverTime'
+
+/** The server refuses a request that takes longer than this to reach it. */
+export const DELIVERY_MS = 10 * SECOND_MS
+
+// Short polls, so that a connection that has died unnoticed costs seconds and not the whole wait.
+const POLL_MS = 5 * SECOND_MS
+const ANSWER_MS = 3 * SECOND_MS
+const PAUSE_MS = 250
+
+/** `silent`: the server says that the car has not answered. `unheard`: we lost the server, and the car may have acted. */
+export type CommandOutcome = 'acked' | 'silent' | 'unheard'
+
+const isRefused = (error: unknown) => error instanceof ApiError && error.status !== null && error.status < 500
+
+const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
+  const deadline = Date.now() + COMMAND_MS
+  let command: LockCommand | null = sent
+  while ((!command || command.state === 'sent') && Date.now() < deadline) {
+    const waitMs = Math.max(0, Math.min(POLL_MS, deadline - Date.now()))
+    command = await call(api.command, { params: { id: sent.id }, query: { waitMs }, retries: 0, timeoutMs: waitMs + ANSWER_MS }).catch(() => null)
+    if (!command) {
+      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS))
+    }
+  }
+  if (!command) {
+    return 'unheard'
+  }
+  return command.state === 'acked' ? 'acked' : 'silent'
+}
+
+/** Sends the command once, never again by itself, and follows it to its end. Throws only a refusal, when nothing was sent to the car. */
+export const commandCar = async (request: { bookingId: string, action: LockAction, position: Position }): Promise<CommandOutcome> => {
+  const validUntil = addMs(serverNow(), DELIVERY_MS).toISOString()
+  try {
+    return await follow(await call(api.sendCommand, { body: { ...request, validUntil }, timeoutMs: COMMAND_MS }))
+  } catch (error) {
+    if (isRefused(error)) {
+      throw error
+    }
+    return 'unheard'
+  }
+}
