@@ -1,10 +1,10 @@
 import { INSPECTION_SHOTS } from '@rental/rules'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import Dialog from './Dialog'
 import Photo from './Photo'
+import PhotoViewer from './PhotoViewer'
 import Text from './Text'
 import Touchable from './Touchable'
 
@@ -22,9 +22,9 @@ const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => {
         </Touchable>
       ))}
       {enlarged && (
-        <Dialog title={enlarged.label} onDismiss={() => setEnlarged(undefined)}>
-          <Photo {...enlarged} isPrivate size="full" style={styles.full} />
-        </Dialog>
+        <PhotoViewer title={enlarged.label} onClose={() => setEnlarged(undefined)}>
+          <Photo {...enlarged} isPrivate size="full" style={StyleSheet.absoluteFill} />
+        </PhotoViewer>
       )}
     </View>
   )
@@ -34,7 +34,6 @@ const useStyles = themed(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, columnGap: '2%' },
   tile: { width: '31.9%', gap: 2 },
   thumb: { aspectRatio: 4 / 3, borderRadius: sizes.cardRadius, backgroundColor: colors.muted },
-  full: { aspectRatio: 3 / 4, backgroundColor: colors.night },
 }))
 
 export default InspectionPhotos

@@ -1,8 +1,8 @@
 import { api, type LockAction, type LockCommand } from '@rental/contract'
 import { addMs, COMMAND_MS, SECOND_MS, type Position } from '@rental/rules'
 import { call } from './api'
-import { ApiError } from './apiError'
 import { serverNow } from './serverTime'
+import { wasRefused } from './wasRefused'
 
 /** The server refuses a request that takes longer than this to reach it. */
 export const DELIVERY_MS = 10 * SECOND_MS
@@ -14,8 +14,6 @@ const PAUSE_MS = 250
 
 /** `silent`: the server says that the car has not answered. `unheard`: we lost the server, and the car may have acted. */
 export type CommandOutcome = 'acked' | 'silent' | 'unheard'
-
-const isRefused = (error: unknown) => error instanceof ApiError && error.status !== null && error.status < 500
 
 const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
   const deadline = Date.now() + COMMAND_MS
@@ -39,7 +37,7 @@ export const commandCar = async (request: { bookingId: string, action: LockActio
   try {
     return await follow(await call(api.sendCommand, { body: { ...request, validUntil }, timeoutMs: COMMAND_MS }))
   } catch (error) {
-    if (isRefused(error)) {
+    if (wasRefused(error)) {
       throw error
     }
     return 'unheard'

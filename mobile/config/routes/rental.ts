@@ -1,1 +1,1 @@
-export type RentalRoutes = Record<'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport', { bookingId: string }>
+export type RentalRoutes = Record<'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport' | 'CorrectReport', { bookingId: string }>

@@ -1,0 +1,28 @@
+import type { Booking } from '@rental/contract'
+import { formatMoney } from '@rental/rules'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import Screen from '@/components/Screen'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { t } from '@/lang/i18n'
+import CallSupport from '../shared/CallSupport'
+
+/** A booking that was cancelled or lapsed while the renter was on one of its screens. */
+const ClosedBooking = ({ booking }: { booking: Booking }) => {
+  const navigation = useAppNavigation()
+  const refund = booking.quotedTotal - (booking.finalTotal ?? booking.quotedTotal)
+  return (
+    <Screen footer={<Button label={t('rental.checkOut.receipt')} onPress={() => navigation.replace('Receipt', { bookingId: booking.id })} />}>
+      <EmptyState
+        icon="event-busy"
+        tone="neutral"
+        title={t(booking.status === 'no_show' ? 'rental.closed.no_show' : 'rental.closed.cancelled')}
+        message={refund > 0 ? t('rental.closed.refunded', { amount: formatMoney(refund) }) : undefined}
+      >
+        <CallSupport variant="link" />
+      </EmptyState>
+    </Screen>
+  )
+}
+
+export default ClosedBooking

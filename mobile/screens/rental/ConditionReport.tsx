@@ -1,0 +1,36 @@
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import InspectionView from '@/components/InspectionView'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import type { ScreenProps } from '@/config/routes'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+import { useBooking } from '@/queries/bookings'
+import { useCondition } from '@/queries/rentals'
+import { correctableUntil } from './CorrectionLink'
+
+const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'ConditionReport'>) => {
+  const query = useCondition(params.bookingId)
+  const booking = useBooking(params.bookingId).data
+  const now = useNow()
+  const report = query.data
+
+  if (!report) {
+    return <Screen><QueryState query={query} /></Screen>
+  }
+  if (!report.checkIn) {
+    return <Screen><EmptyState icon="fact-check" title={t('rental.report.noneTitle')} message={t('rental.report.none')} /></Screen>
+  }
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      footer={booking && correctableUntil(booking, now) && <Button icon="edit-note" label={t('rental.report.correct')} onPress={() => navigation.navigate('CorrectReport', params)} />}
+    >
+      <InspectionView inspection={report.checkIn} earlierDamages={report.earlierDamages} />
+      {report.checkOut && <InspectionView inspection={report.checkOut} />}
+    </Screen>
+  )
+}
+
+export default ConditionReport

@@ -1,0 +1,30 @@
+import type { Booking } from '@rental/contract'
+import { correctionsCloseAt, formatTime, hasTheCar, isBefore, type Instant } from '@rental/rules'
+import Card from '@/components/Card'
+import Row from '@/components/Row'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+
+/** Until when the check-in record can be added to, or null when it cannot. */
+export const correctableUntil = (booking: Booking, now: Instant) => {
+  const until = hasTheCar(booking) && !booking.actualEndAt && booking.unlockedAt && correctionsCloseAt(booking.unlockedAt)
+  return until && !isBefore(until, now) ? until : null
+}
+
+const CorrectionLink = ({ booking }: { booking: Booking }) => {
+  const navigation = useAppNavigation()
+  const until = correctableUntil(booking, useNow())
+  return until && (
+    <Card>
+      <Row
+        icon="edit-note"
+        title={t('rental.unlock.correct')}
+        detail={t('rental.unlock.correctUntil', { time: formatTime(until) })}
+        onPress={() => navigation.navigate('CorrectReport', { bookingId: booking.id })}
+      />
+    </Card>
+  )
+}
+
+export default CorrectionLink

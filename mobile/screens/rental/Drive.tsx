@@ -1,0 +1,40 @@
+import { isBefore } from '@rental/rules'
+import Card from '@/components/Card'
+import Row from '@/components/Row'
+import Screen from '@/components/Screen'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+import { refreshBooking } from '@/queries/bookings'
+import CallSupport from '../shared/CallSupport'
+import CarSummary from './CarSummary'
+import CorrectionLink from './CorrectionLink'
+import EndRental from './EndRental'
+import LockControls from './LockControls'
+import { rentalScreen, type RentalScreenProps } from './rentalScreen'
+import TripFigures from './TripFigures'
+
+const Links = ({ booking: { id: bookingId, endAt, actualEndAt, station } }: RentalScreenProps) => {
+  const navigation = useAppNavigation()
+  const extendable = isBefore(useNow(), endAt) && !actualEndAt
+  return (
+    <Card>
+      {extendable && <Row icon="more-time" title={t('rental.drive.extend')} detail={t('rental.drive.extendHint')} onPress={() => navigation.navigate('Extend', { bookingId })} />}
+      <Row icon="place" title={t('rental.drive.returnTo', { station: station.name })} detail={station.address} />
+      <Row icon="fact-check" title={t('rental.titles.report')} onPress={() => navigation.navigate('ConditionReport', { bookingId })} />
+    </Card>
+  )
+}
+
+const Drive = ({ booking }: RentalScreenProps) => (
+  <Screen footer={<EndRental booking={booking} />} onRefresh={() => refreshBooking(booking.id)}>
+    <CarSummary car={booking.car} />
+    <LockControls booking={booking} />
+    <TripFigures booking={booking} />
+    <CorrectionLink booking={booking} />
+    <Links booking={booking} />
+    <CallSupport variant="link" />
+  </Screen>
+)
+
+export default rentalScreen(Drive)

@@ -1,0 +1,26 @@
+import { View } from 'react-native'
+import { themed } from '@/config/theme'
+
+interface MeterProps {
+  label: string
+  /** From 0 to 1. Beyond that the bar is full, and red. */
+  share: number
+}
+
+const Meter = ({ label, share }: MeterProps) => {
+  const styles = useStyles()
+  const percent = Math.round(100 * Math.min(1, Math.max(0, share)))
+  return (
+    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+      <View style={[styles.fill, share > 1 && styles.over, { width: `${percent}%` }]} />
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  track: { height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.muted },
+  fill: { height: '100%', borderRadius: 4, backgroundColor: colors.brand },
+  over: { backgroundColor: colors.error },
+}))
+
+export default Meter

@@ -1,0 +1,40 @@
+import type { Booking } from '@rental/contract'
+import { formatMoney, returnCharge } from '@rental/rules'
+import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
+import Fact from '@/components/Fact'
+import Screen from '@/components/Screen'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { t } from '@/lang/i18n'
+import BalanceNotice from '../booking/payment/BalanceNotice'
+import CallSupport from '../shared/CallSupport'
+import ReturnChargeLines from './ReturnChargeLines'
+
+/** The car is handed back: the final charge, or the wait for staff to settle the odometer. */
+const Returned = ({ booking }: { booking: Booking }) => {
+  const navigation = useAppNavigation()
+  const { id, actualEndAt, endAt, kmStart, kmEnd, finalTotal, balanceDue } = booking
+
+  if (finalTotal === null) {
+    return (
+      <Screen footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}>
+        <EmptyState icon="hourglass-top" tone="info" title={t('rental.checkOut.doubtTitle')} message={t('rental.checkOut.doubt')}>
+          <CallSupport variant="link" />
+        </EmptyState>
+      </Screen>
+    )
+  }
+
+  const kmDriven = kmEnd === null || kmStart === null ? 0 : kmEnd - kmStart
+  return (
+    <Screen footer={<Button icon="receipt-long" label={t('rental.checkOut.receipt')} onPress={() => navigation.replace('Receipt', { bookingId: id })} />}>
+      <EmptyState icon="check" tone="success" title={t('rental.checkOut.doneTitle')} message={t('rental.checkOut.done')} />
+      {balanceDue > 0 && <BalanceNotice />}
+      <ReturnChargeLines title={t('rental.checkOut.finalCharge')} charge={returnCharge(booking, actualEndAt ?? endAt, kmDriven)}>
+        <Fact label={t('rental.checkOut.wholeRental')} value={formatMoney(finalTotal)} />
+      </ReturnChargeLines>
+    </Screen>
+  )
+}
+
+export default Returned

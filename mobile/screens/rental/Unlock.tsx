@@ -1,0 +1,84 @@
+import { commandClosed } from '@rental/rules'
+import { StyleSheet, View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import IconBadge from '@/components/IconBadge'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useNow } from '@/hooks/useNow'
+import { useOnline } from '@/hooks/useOnline'
+import { usePosition } from '@/hooks/usePosition'
+import { t } from '@/lang/i18n'
+import { useOperator } from '@/queries/operator'
+import CancelBooking from '../booking/CancelBooking'
+import CallSupport from '../shared/CallSupport'
+import CarSummary from './CarSummary'
+import CommandDial from './CommandDial'
+import CommandTrouble from './CommandTrouble'
+import CorrectionLink from './CorrectionLink'
+import { bookingObstacle, reachObstacle, signalObstacle } from './obstacles'
+import Remedy from './Remedy'
+import { rentalScreen, type RentalScreenProps } from './rentalScreen'
+import { useCarCommand } from './useCarCommand'
+
+const Unlocked = ({ booking }: RentalScreenProps) => {
+  const navigation = useAppNavigation()
+  const keyHint = useOperator().data?.keyHint
+  return (
+    <Screen footer={<Button icon="directions-car" label={t('rental.unlock.drive')} onPress={() => navigation.replace('Drive', { bookingId: booking.id })} />}>
+      <CarSummary car={booking.car} />
+      <View role="alert" style={styles.stage}>
+        <IconBadge name="lock-open" tone="live" size={130} />
+        <Text variant="title" center>{t('rental.unlock.open')}</Text>
+      </View>
+      {keyHint ? <Card title={t('rental.unlock.key')}><Text>{keyHint}</Text></Card> : null}
+      <CorrectionLink booking={booking} />
+      <CallSupport variant="link" />
+    </Screen>
+  )
+}
+
+const Unlock = ({ booking }: RentalScreenProps) => {
+  const now = useNow()
+  const online = useOnline()
+  const whereabouts = usePosition()
+  const { attempt, send, failed } = useCarCommand(booking)
+
+  if (booking.status === 'active' || attempt?.state === 'acked') {
+    return <Unlocked booking={booking} />
+  }
+
+  const { position } = whereabouts
+  const obstacle = bookingObstacle(commandClosed(booking, 'unlock', now), booking, now) ?? signalObstacle(online) ?? reachObstacle(whereabouts, booking)
+  const waiting = attempt?.state === 'waiting'
+
+  return (
+    <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
+      {failed ? <CommandTrouble attempt={attempt} /> : <CarSummary car={booking.car} />}
+      <View style={styles.stage}>
+        {!failed && (
+          <View style={styles.words}>
+            <Text variant="heading" center>{t('rental.unlock.ready')}</Text>
+            <Text color="soft" center>{t('rental.unlock.readyHint')}</Text>
+          </View>
+        )}
+        <CommandDial action="unlock" attempt={attempt} disabledReason={obstacle?.message} onPress={() => position && void send('unlock', position)} />
+      </View>
+      <Remedy obstacle={obstacle} bookingId={booking.id} />
+      {booking.excused && !waiting && (
+        <View style={styles.words}>
+          <Text color="soft" center>{t('rental.unlock.ourFault')}</Text>
+          <CancelBooking booking={booking} />
+        </View>
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
+  words: { gap: 5 },
+})
+
+export default rentalScreen(Unlock)

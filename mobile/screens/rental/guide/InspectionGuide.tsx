@@ -1,0 +1,29 @@
+import type { Booking } from '@rental/contract'
+import type { InspectionPhase } from '@rental/rules'
+import type { ReactNode } from 'react'
+import Loading from '@/components/Loading'
+import ConfirmStep from './ConfirmStep'
+import DamageStep from './DamageStep'
+import PhotosStep from './PhotosStep'
+import ReadingsStep from './ReadingsStep'
+import { useGuide } from './useGuide'
+
+const STEP_SCREENS = { photos: PhotosStep, readings: ReadingsStep, damage: DamageStep, confirm: ConfirmStep }
+
+interface InspectionGuideProps {
+  booking: Booking
+  phase: InspectionPhase
+  notice?: ReactNode
+}
+
+/** Every change is saved as it is made, so the guide opens again wherever it was left. */
+const InspectionGuide = ({ booking, phase, notice }: InspectionGuideProps) => {
+  const guide = useGuide(booking, phase)
+  if (!guide) {
+    return <Loading />
+  }
+  const Step = STEP_SCREENS[guide.draft.step]
+  return <Step guide={guide} notice={notice} />
+}
+
+export default InspectionGuide

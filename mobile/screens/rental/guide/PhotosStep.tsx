@@ -1,0 +1,64 @@
+import type { InspectionShot } from '@rental/rules'
+import { StyleSheet, View } from 'react-native'
+import Camera from '@/components/Camera'
+import PhotoSlot from '@/components/PhotoSlot'
+import { useOnline } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import { photoQueue } from '@/services/photoQueue'
+import ShotSketch from './ShotSketch'
+import StepFrame, { type StepProps } from './StepFrame'
+
+const PhotosStep = ({ guide, notice }: StepProps) => {
+  const { shots, draft, change } = guide
+  const online = useOnline()
+  const missing = shots.filter(({ photo }) => !photo).map(({ shot }) => shot)
+  const current = shots.find(({ shot }) => shot === draft.shooting)
+  const shoot = (shot: InspectionShot | undefined) => change({ shooting: shot ?? null, refusal: null })
+
+  const take = missing.length === shots.length ? t('rental.photos.take') : t('rental.photos.takeRest', { count: missing.length })
+  const action = missing.length > 0
+    ? { label: take, icon: 'photo-camera', onPress: () => shoot(missing[0]) } as const
+    : { label: t('common.continue'), onPress: guide.next }
+
+  return (
+    <StepFrame guide={guide} notice={notice} title={t('rental.photos.title')} intro={t(`rental.photos.${guide.phase}`)} action={action}>
+      <View style={styles.slots}>
+        {shots.map(({ shot, slot, photo }) => (
+          <PhotoSlot
+            key={shot}
+            slot={slot}
+            photo={photo}
+            label={t(`rental.shots.${shot}.name`)}
+            placeholder={<ShotSketch shot={shot} />}
+            online={online}
+            onTake={() => shoot(shot)}
+          />
+        ))}
+      </View>
+      {current && (
+        <Camera
+          why={t('rental.photos.why')}
+          shot={{
+            title: t(`rental.shots.${current.shot}.name`),
+            hint: t(`rental.shots.${current.shot}.hint`),
+            step: t('rental.photos.position', { number: shots.indexOf(current) + 1, count: shots.length }),
+            facing: 'back',
+            aspect: 4 / 3,
+            guide: <ShotSketch overCamera shot={current.shot} />,
+          }}
+          onPhoto={async (uri) => {
+            await photoQueue.add(current.slot, uri)
+            shoot(missing.find((shot) => shot !== current.shot))
+          }}
+          onClose={() => shoot(undefined)}
+        />
+      )}
+    </StepFrame>
+  )
+}
+
+const styles = StyleSheet.create({
+  slots: { gap: 10 },
+})
+
+export default PhotosStep

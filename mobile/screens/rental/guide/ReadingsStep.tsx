@@ -1,0 +1,59 @@
+import { formatNumber, odometerDoubt } from '@rental/rules'
+import { useState } from 'react'
+import Dialog from '@/components/Dialog'
+import Text from '@/components/Text'
+import { t } from '@/lang/i18n'
+import { serverNow } from '@/services/serverTime'
+import { checkReadings } from './readings'
+import ReadingsFields from './ReadingsFields'
+import StepFrame, { type StepProps } from './StepFrame'
+
+const ReadingsStep = ({ guide, notice }: StepProps) => {
+  const { booking, phase, draft, typedReadings: typed } = guide
+  const [tried, setTried] = useState(false)
+  const [doubted, setDoubted] = useState<{ km: number, question: string }>()
+  const { readings, errors } = checkReadings(typed)
+  const reported = booking.carState?.odometer ?? null
+
+  const questionAbout = (km: number) => {
+    if (phase === 'check_in' || km === reported || km === draft.vouchedKm) {
+      return null
+    }
+    const doubt = odometerDoubt(booking, km, booking.actualEndAt ?? serverNow())
+    const start = booking.kmStart ?? 0
+    return doubt ? t(`rental.readings.${doubt}`, { km: formatNumber(km), start: formatNumber(start), driven: formatNumber(km - start) }) : draft.refusal
+  }
+
+  const proceed = () => {
+    setTried(true)
+    if (readings) {
+      const question = questionAbout(readings.odometer)
+      return question ? setDoubted({ km: readings.odometer, question }) : guide.next({ readings: typed })
+    }
+  }
+
+  return (
+    <StepFrame
+      guide={guide}
+      notice={notice}
+      title={t('rental.readings.title')}
+      intro={t(reported === null ? `rental.readings.${phase}` : 'rental.readings.fromCar')}
+      action={{ label: t('common.continue'), onPress: proceed }}
+    >
+      <ReadingsFields typed={typed} errors={tried ? errors : {}} electric={booking.car.fuel === 'electric'} onChange={(next) => guide.change({ readings: next, refusal: null })} />
+      {doubted && (
+        <Dialog
+          title={t('rental.readings.askAgain')}
+          message={doubted.question}
+          confirm={{ label: t('rental.readings.standBy'), variant: 'secondary', onPress: () => guide.next({ readings: typed, vouchedKm: doubted.km }) }}
+          dismissLabel={t('rental.readings.change')}
+          onDismiss={() => setDoubted(undefined)}
+        >
+          {reported === null && <Text color="soft">{t('rental.readings.staffCheck')}</Text>}
+        </Dialog>
+      )}
+    </StepFrame>
+  )
+}
+
+export default ReadingsStep

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Button, { type ButtonProps } from '@/components/Button'
+import IconButton from '@/components/IconButton'
+import Notice from '@/components/Notice'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import { sizes } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import StepIndicator from './StepIndicator'
+import type { Guide } from './useGuide'
+
+export interface StepProps {
+  guide: Guide
+  /** What the screen around the guide has to say, on every step. */
+  notice?: ReactNode
+}
+
+interface StepFrameProps extends StepProps {
+  title: string
+  intro: string
+  action: ButtonProps
+  /** Above the action. */
+  status?: ReactNode
+  children: ReactNode
+}
+
+const StepFrame = ({ guide: { steps, draft, goTo }, notice, title, intro, action, status, children }: StepFrameProps) => {
+  const previous = steps[steps.indexOf(draft.step) - 1]
+  const footer = (
+    <>
+      {status}
+      <View style={styles.actions}>
+        {previous && <IconButton icon="arrow-back" label={t('rental.guide.previous')} onPress={() => goTo(previous)} style={styles.previous} />}
+        <Button {...action} style={styles.action} />
+      </View>
+    </>
+  )
+
+  return (
+    <Screen footer={footer}>
+      <StepIndicator steps={steps} current={draft.step} onReturn={(step) => goTo(step)} />
+      {notice}
+      <Notice tone="danger" message={draft.refusal} />
+      <View style={styles.words}>
+        <Text variant="heading" aria-live="polite">{title}</Text>
+        <Text color="soft">{intro}</Text>
+      </View>
+      {children}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  words: { gap: 5 },
+  actions: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  previous: { height: sizes.control },
+  action: { flex: 1 },
+})
+
+export default StepFrame
