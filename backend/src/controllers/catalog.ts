@@ -4,15 +4,13 @@ import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { slots } from '../models/bookings'
 import { cars, extras, protectionPlans, stations } from '../models/catalog'
-import { availabilityValues, carBlockedAsOverdue, carFree, carInService, requireRentalLength } from '../services/availability'
+import { availabilityValues, carBlockedAsOverdue, carFree, carInService, requireRentalLength, stationOpen } from '../services/availability'
 import { carColumns, extraColumns, pageBySequence, planColumns, stationColumns } from '../services/catalogViews'
 import type { Context } from '../services/dependencies'
 import { found } from '../utils/refusal'
 import type { Controller, Input } from './controller'
 
 const { placeholder } = sql
-
-const stationOpen = sql`${stations.active} and not ${stations.archived}`
 
 const earliestHour = (now: Date, startAt = addMs(now, MIN_LEAD_MS), endAt = addMs(startAt, HOUR_MS)) => ({ startAt, endAt })
 

@@ -2,7 +2,7 @@ import { addMs, lengthProblem, OVERDUE_BLOCK_MS, periodProblem, type Instant, ty
 import { sql } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings, slots } from '../models/bookings'
-import { cars } from '../models/catalog'
+import { cars, stations } from '../models/catalog'
 import { invalid } from '../utils/refusal'
 
 const { placeholder } = sql
@@ -20,6 +20,8 @@ export const requireRentalLength = (period: Period) => refuseProblem(lengthProbl
 /** The values that the conditions below take. */
 export const availabilityValues = ({ startAt, endAt }: Period, now: Date) =>
   ({ startAt, endAt, now, startsSoon: new Date(startAt) < addMs(now, OVERDUE_BLOCK_MS) })
+
+export const stationOpen = sql`${stations}.active and not ${stations}.archived`
 
 export const carInService = sql`not ${cars}.archived and not ${cars}.in_maintenance`
 

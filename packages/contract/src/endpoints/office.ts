@@ -1,10 +1,10 @@
 import { BOOKING_STATUSES, USER_STATUSES } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { amount, calendarDate, id, instant, oneOf, pageOf, pageQuery, paragraph, position, reason, wholeNumber } from '../fields'
+import { amount, calendarDate, id, instant, oneOf, pageOf, pageQuery, paragraph, reason, wholeNumber } from '../fields'
 import { booking } from './bookings'
 import { receipt } from './payments'
-import { conditionReport, LOCK_ACTIONS, lockCommand, odometer } from './rentals'
+import { auditedCommand, conditionReport, LOCK_ACTIONS, odometer } from './rentals'
 
 export const MOVEMENT_KINDS = ['hold', 'release', 'charge', 'capture', 'refund'] as const
 export const STAFF_ACTIONS = ['lock', 'unlock', 'move', 'cancel', 'complete', 'refund', 'suspend', 'reinstate'] as const
@@ -23,7 +23,7 @@ const ledgerEntry = z.object({
 const bookingFile = staffBooking.extend({
   renter: z.object({ id, email: z.string(), phone: z.string(), status: z.enum(USER_STATUSES), validatedName: z.string().nullable() }).nullable(),
   condition: conditionReport,
-  commands: z.array(lockCommand.extend({ sentBy: z.string().nullable(), position: position.nullable() })),
+  commands: z.array(auditedCommand),
   ledger: z.array(ledgerEntry),
   receipt: receipt.nullable(),
   actions: z.array(z.object({ action: z.enum(STAFF_ACTIONS), reason: z.string(), by: z.string().nullable(), createdAt: instant })),
@@ -65,7 +65,7 @@ export const officeApi = {
   moveBooking: rescue('move', 'Move a confirmed booking to another car, at the price that it was sold for', { carId: id }, ['car_unavailable']),
   staffCancel: rescue('cancel', 'Cancel with a full refund', {}),
   staffComplete: rescue('complete', 'Complete an active rental. `kmEnd` confirms or replaces the odometer figure', { kmEnd: odometer.optional() }),
-  refundPart: { ...rescue('refund', 'Refund part of a closed booking, VAT included', { amount: wholeNumber(1, 2_000_000_000) }), idempotency: 'required' } as const,
+  refundPart: { ...rescue('refund', 'Refund part of a closed booking, VAT included', { amount: wholeNumber(1, 2_000_000_000) }, ['key_reused']), idempotency: 'required' } as const,
   suspendUser: endpoint({
     method: 'post', path: '/admin/users/:id/suspend', access: 'fleet', summary: 'Suspend a renter, and cancel and refund their confirmed bookings',
     body: reasonForm, refusals: { 409: ['wrong_state', 'command_in_flight'] },
