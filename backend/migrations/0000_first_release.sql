@@ -288,6 +288,18 @@ CREATE TABLE "reminders" (
 	CONSTRAINT "reminders_booking_id_kind_about_pk" PRIMARY KEY("booking_id","kind","about")
 );
 --> statement-breakpoint
+CREATE TABLE "staff_actions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"action" text NOT NULL,
+	"reason" text NOT NULL,
+	"staff_id" text,
+	"booking_id" text,
+	"user_id" text,
+	"status_before" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "stray_photos" (
 	"image_key" text PRIMARY KEY NOT NULL,
 	"remove_at" timestamp (3) with time zone NOT NULL
@@ -380,6 +392,9 @@ ALTER TABLE "lock_commands" ADD CONSTRAINT "lock_commands_car_id_cars_id_fk" FOR
 ALTER TABLE "owed_locks" ADD CONSTRAINT "owed_locks_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owed_locks" ADD CONSTRAINT "owed_locks_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reminders" ADD CONSTRAINT "reminders_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reset_codes" ADD CONSTRAINT "reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -425,6 +440,9 @@ CREATE INDEX "lock_commands_booking_id_index" ON "lock_commands" USING btree ("b
 CREATE INDEX "lock_commands_car_id_seq_index" ON "lock_commands" USING btree ("car_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "lock_commands_one_in_flight" ON "lock_commands" USING btree ("car_id") WHERE "lock_commands"."state" = 'sent';--> statement-breakpoint
 CREATE INDEX "lock_commands_to_ask" ON "lock_commands" USING btree ("ask_at") WHERE "lock_commands"."ask_at" is not null;--> statement-breakpoint
+CREATE INDEX "staff_actions_booking_id_index" ON "staff_actions" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "staff_actions_user_id_index" ON "staff_actions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "staff_actions_staff_id_index" ON "staff_actions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "stray_photos_remove_at_index" ON "stray_photos" USING btree ("remove_at");--> statement-breakpoint
 CREATE INDEX "uploads_owner_id_used_as_index" ON "uploads" USING btree ("owner_id","used_as");--> statement-breakpoint
 CREATE INDEX "uploads_unattached" ON "uploads" USING btree ("created_at") WHERE "uploads"."used_as" is null;--> statement-breakpoint
@@ -440,4 +458,6 @@ BEGIN
   RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;
 END $$;--> statement-breakpoint
 CREATE TRIGGER "ledger_append_only" BEFORE UPDATE OR DELETE ON "ledger" FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();--> statement-breakpoint
-CREATE TRIGGER "ledger_outcomes_append_only" BEFORE UPDATE OR DELETE ON "ledger_outcomes" FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+CREATE TRIGGER "ledger_outcomes_append_only" BEFORE UPDATE OR DELETE ON "ledger_outcomes" FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin (("first_name" || ' ' || "last_name" || ' ' || "email" || ' ' || "phone") gin_trgm_ops);

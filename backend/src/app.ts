@@ -6,6 +6,7 @@ import express, { type RequestHandler } from 'express'
 import { rateLimit } from 'express-rate-limit'
 import helmet from 'helmet'
 import { answerErrors } from './middlewares/errors'
+import { logRequests } from './middlewares/requestLog'
 import { createDoorkeeper } from './middlewares/session'
 import { routes } from './routes'
 import { carReports } from './routes/carReports'
@@ -18,7 +19,7 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
   const { settings } = deps
   const app = express().set('etag', false).set('trust proxy', settings.trustedProxies)
 
-  app.use(helmet(), compression())
+  app.use(logRequests(deps.log), helmet(), compression())
   if (settings.webOrigins.length > 0) {
     app.use(cors({ origin: settings.webOrigins, exposedHeaders: [SERVER_TIME_HEADER] }))
   }
