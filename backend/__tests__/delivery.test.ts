@@ -85,6 +85,21 @@ describe('mail', () => {
     await stuck
   })
 
+  test('that is slow to send stays with its process, which renews the lease', async () => {
+    await mail(renter)
+    const timers = jest.spyOn(globalThis, 'setInterval')
+    const send = async (message) => {
+      world.clock.set(new Date(minutesOn(1)), false)
+      const [renew] = timers.mock.calls.at(-1)
+      await renew()
+      expect(await mailDelivery.run(world.deps)).toBe(0)
+      await world.deps.mailer.send(message)
+    }
+    await mailDelivery.run({ ...world.deps, mailer: { send } })
+    timers.mockRestore()
+    expect([await mailTo(world, renter), await undelivered()]).toMatchObject([[{ copies: 1 }], []])
+  })
+
   test('to an unknown mailbox is not tried again until staff resend it, and the address stays out of the log', async () => {
     world.inboxes.mail.faults.unknownAddresses.add(renter.email)
     await mail(renter)

@@ -63,9 +63,12 @@ const deliveryJob = (name: string, channel: Channel): Job => {
   const run = async (deps: Dependencies) => {
     const leaseEnd = () => addMs(deps.clock.steady(), LEASE_MS)
     const batch = await claim(deps, { now: deps.clock.steady().toISOString(), leasedUntil: leaseEnd().toISOString() })
+    if (batch.length === 0) {
+      return 0
+    }
     const stillHeld = and(inArray(outbox.id, batch.map(({ id }) => id)), gt(outbox.leasedUntil, new Date(0)))
     const logFailure = (error: unknown) => deps.log.error('The outbox could not be updated', describeError(error))
-    const renewal = setInterval(() => void deps.db.update(outbox).set({ leasedUntil: leaseEnd() }).where(stillHeld).catch(logFailure), LEASE_MS / 3)
+    const renewal = setInterval(() => deps.db.update(outbox).set({ leasedUntil: leaseEnd() }).where(stillHeld).catch(logFailure), LEASE_MS / 3)
 
     // Different people's messages go side by side, and one person's in the order written.
     const lastOfUser = new Map<string, Promise<unknown>>()

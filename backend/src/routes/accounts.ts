@@ -1,5 +1,6 @@
 import { api } from '@rental/contract'
 import { signIn, signOut, signUp } from '../controllers/auth'
+import { deleteAccount } from '../controllers/deletion'
 import { requestResetCode, resetPassword } from '../controllers/passwordReset'
 import { addPushToken, editProfile, showMe } from '../controllers/profile'
 import { submitDocuments } from '../controllers/reviews'
@@ -13,6 +14,7 @@ export const accountRoutes = [
   bind(api.requestResetCode, requestResetCode),
   bind(api.resetPassword, resetPassword),
   bind(api.editProfile, editProfile),
+  bind(api.deleteAccount, deleteAccount),
   bind(api.submitDocuments, submitDocuments),
   bind(api.addPushToken, addPushToken),
 ]

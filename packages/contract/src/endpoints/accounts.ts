@@ -15,8 +15,9 @@ export const newPassword = z.string(t('required'))
 
 /** Takes a number as people type it, and gives E.164. */
 export const phone = line(40).transform((typed, context) => {
-  const number = parsePhoneNumberFromString(typed.replace(/^00/, '+'), 'GY')
-  if (number?.isValid()) {
+  // The library knows Guyana's own prefix for calls abroad, 001. Visitors write 00 or 011.
+  const number = [typed.replace(/^(00|011)/, '+'), typed].map((text) => parsePhoneNumberFromString(text, 'GY')).find((reading) => reading?.isValid())
+  if (number) {
     return number.number as string
   }
   context.addIssue(t('phone'))

@@ -1,0 +1,37 @@
+import type { api } from '@rental/contract'
+import { isOpen } from '@rental/rules'
+import { and, asc, eq, isNull, or } from 'drizzle-orm'
+import { bookings } from '../models/bookings'
+import { uploads } from '../models/uploads'
+import { users } from '../models/users'
+import { lockUser } from '../services/accountViews'
+import { forgetPayer } from '../services/money/attempts'
+import { discardUploads, removeStrayPhotos } from '../services/photoFiles'
+import { clearTallies } from '../services/tallies'
+import { conflict } from '../utils/refusal'
+import type { Controller } from './controller'
+
+/** Whatever else is personal refers to the user's row, and goes with it. Bookings, receipts and inspections stay, with no name. */
+export const deleteAccount: Controller<typeof api.deleteAccount> = async (deps, { id }) => {
+  const imageKeys = await deps.transaction(async (tx) => {
+    // A payment starts and ends under this lock, so a booking is either seen here, seen as running, or never made.
+    const { email } = await lockUser(tx, id)
+    const theirs = await tx.db.select({ status: bookings.status, balanceDue: bookings.balanceDue }).from(bookings)
+      .where(eq(bookings.userId, id))
+      .orderBy(asc(bookings.id))
+      .for('no key update')
+    if (theirs.some(({ status }) => isOpen(status))) {
+      throw conflict('open_bookings')
+    }
+    if (theirs.some(({ balanceDue }) => balanceDue > 0)) {
+      throw conflict('balance_due')
+    }
+    await forgetPayer(tx, id)
+
+    const discarded = await discardUploads(tx, and(eq(uploads.ownerId, id), or(isNull(uploads.usedAs), eq(uploads.usedAs, 'document'))))
+    await clearTallies(tx, email)
+    await tx.db.delete(users).where(eq(users.id, id))
+    return discarded
+  })
+  await removeStrayPhotos(deps, imageKeys)
+}
