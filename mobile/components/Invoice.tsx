@@ -1,0 +1,34 @@
+import type { Receipt } from '@rental/contract'
+import { formatDate, guyanaDate } from '@rental/rules'
+import { View } from 'react-native'
+import { t } from '@/lang/i18n'
+import Card from './Card'
+import Divider from './Divider'
+import Fact from './Fact'
+import PriceLines from './PriceLines'
+import Text from './Text'
+
+interface InvoiceProps {
+  receipt: Receipt
+}
+
+const Invoice = ({ receipt }: InvoiceProps) => (
+  <Card title={receipt.title}>
+    <View>
+      <Text>{receipt.operator.name}</Text>
+      <Text variant="small" color="soft">{receipt.operator.address}</Text>
+      <Text variant="small" color="soft">{t('renter.receipt.vatNumber', { number: receipt.operator.vatNumber })}</Text>
+    </View>
+    <Divider />
+    <Fact label={t('renter.receipt.number')} value={String(receipt.number)} />
+    <Fact label={t('renter.receipt.date')} value={formatDate(guyanaDate(receipt.issuedAt))} />
+    <Fact label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
+    <Divider />
+    <PriceLines
+      lines={receipt.lines.map(({ label, qty, amount }) => ({ label: qty === 1 ? label : t('renter.receipt.times', { label, qty }), amount }))}
+      totals={receipt}
+    />
+  </Card>
+)
+
+export default Invoice

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react'
+
+const PAUSE_MS = 300
+
+/** The text as it was at the last pause in typing. */
+export const useSettled = (text: string) => {
+  const [settled, setSettled] = useState(text)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), PAUSE_MS)
+    return () => clearTimeout(timer)
+  }, [text])
+
+  return settled
+}

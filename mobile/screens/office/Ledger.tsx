@@ -1,0 +1,45 @@
+import { calendarDate } from '@rental/contract'
+import { guyanaDate, inGuyana } from '@rental/rules'
+import * as z from 'zod'
+import Button from '@/components/Button'
+import DateField from '@/components/DateField'
+import FormField from '@/components/FormField'
+import Notice from '@/components/Notice'
+import Screen from '@/components/Screen'
+import Text from '@/components/Text'
+import { shareCsv } from '@/device/shareCsv'
+import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useOfflineReason } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import { fetchLedgerCsv } from '@/queries/office'
+import { serverNow } from '@/services/serverTime'
+
+// Excel reads the file as UTF-8 only with this mark, and the HTTP client drops the server's.
+const BYTE_ORDER_MARK = '\uFEFF'
+
+const dateOrNone = z.string().transform((typed) => typed.trim() || undefined).pipe(calendarDate.optional())
+
+const periodForm = z.object({ from: dateOrNone, to: dateOrNone })
+  .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], message: t('office.ledger.backwards') })
+
+const thisMonth = () => ({ from: guyanaDate(inGuyana(serverNow()).startOf('month').toDate()), to: guyanaDate(serverNow()) })
+
+const Ledger = () => {
+  const { control, submit, busy, refusal } = useCheckedForm(periodForm, thisMonth())
+
+  const exportCsv = submit(async (period) => {
+    const name = ['ledger', period.from, period.to].filter(Boolean).join('_')
+    await shareCsv(`${name}.csv`, BYTE_ORDER_MARK + await fetchLedgerCsv(period))
+  })
+
+  return (
+    <Screen footer={<Button icon="download" label={t('office.ledger.export')} onPress={exportCsv} busy={busy} disabledReason={useOfflineReason()} />}>
+      <Text>{t('office.ledger.about')}</Text>
+      <FormField as={DateField} control={control} name="from" label={t('office.ledger.from')} />
+      <FormField as={DateField} control={control} name="to" label={t('office.ledger.to')} />
+      <Notice tone="danger" message={refusal} />
+    </Screen>
+  )
+}
+
+export default Ledger

@@ -1,0 +1,50 @@
+import { useState } from 'react'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import EmptyState from '@/components/EmptyState'
+import List from '@/components/List'
+import Pill from '@/components/Pill'
+import QueryState from '@/components/QueryState'
+import Row from '@/components/Row'
+import Screen from '@/components/Screen'
+import TextField from '@/components/TextField'
+import type { ScreenProps } from '@/config/routes'
+import { useTitle } from '@/hooks/useTitle'
+import { t } from '@/lang/i18n'
+import { useRecords } from '@/queries/admin'
+import { matches } from '@/utils/matches'
+import { resourceNamed } from './resources'
+
+const FILTER_FROM = 10
+
+const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<'AdminList'>) => {
+  const { icon, summary } = resourceNamed(resource)
+  const records = useRecords(resource)
+  const [filter, setFilter] = useState('')
+  useTitle(t(`office.resources.${resource}.title`))
+
+  if (!records.data) {
+    return <QueryState query={records} />
+  }
+  const rows = records.data.map((record) => ({ id: record.id, ...summary(record) }))
+
+  return (
+    <Screen scroll={false} footer={<Button icon="add" label={t(`office.resources.${resource}.add`)} onPress={() => navigation.navigate('AdminForm', { resource })} />}>
+      <List
+        items={rows.filter(({ title, detail, pill }) => matches(`${title} ${detail} ${pill ? pill.label : ''}`, filter))}
+        keyOf={({ id }) => id}
+        onRefresh={records.refetch}
+        header={(rows.length >= FILTER_FROM || filter !== '') && <TextField label={t('office.list.filter')} value={filter} onChangeText={setFilter} inputMode="search" />}
+        empty={<EmptyState icon={icon} title={t('office.list.emptyTitle')} message={t(filter ? 'office.list.noMatch' : 'office.list.emptyAdvice')} />}
+        renderItem={({ id, title, detail, pill }) => (
+          <Card onPress={() => navigation.navigate('AdminForm', { resource, id })}>
+            <Row icon={icon} title={title} detail={detail} />
+            {pill && <Pill {...pill} />}
+          </Card>
+        )}
+      />
+    </Screen>
+  )
+}
+
+export default AdminList

@@ -1,0 +1,62 @@
+import { formatMoney, withVat } from '@rental/rules'
+import { useController, type Control } from 'react-hook-form'
+import DateField from '@/components/DateField'
+import FormChoices from '@/components/FormChoices'
+import FormField from '@/components/FormField'
+import QueryState from '@/components/QueryState'
+import { t } from '@/lang/i18n'
+import { useRecords } from '@/queries/admin'
+import { readWholeNumber } from '@/utils/typedNumber'
+import CarPhoto from './CarPhoto'
+import type { Field, Typed } from './fields'
+
+interface Bound {
+  control: Control<Typed, unknown, Record<string, unknown>>
+  name: string
+  label: string
+}
+
+const YES_NO = [{ value: 'true', label: t('office.form.yes') }, { value: 'false', label: t('office.form.no') }]
+
+const StationChoices = (bound: Bound) => {
+  const stations = useRecords('stations')
+  if (!stations.data) {
+    return <QueryState query={stations} />
+  }
+  const options = stations.data.map(({ id, name }) => ({ value: id, label: name }))
+  return <FormChoices {...bound} options={options} hint={options.length === 0 ? t('office.form.noStations') : undefined} />
+}
+
+const priceHint = (price: number) => Number.isNaN(price) ? t('office.form.beforeVat') : t('office.form.withVat', { amount: formatMoney(withVat(price)) })
+
+interface FieldInputProps extends Pick<Bound, 'control'> {
+  field: Field
+  onUploading: (uploading: boolean) => void
+}
+
+const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, onUploading }: FieldInputProps) => {
+  const bound = { control, name, label: t(`office.fields.${name}`) }
+  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name })
+
+  switch (kind) {
+    case 'photo':
+      return <CarPhoto label={bound.label} imageKey={value} error={error?.message} onChange={onChange} onUploading={onUploading} />
+    case 'station':
+      return <StationChoices {...bound} />
+    case 'choice':
+    case 'yesNo':
+      return <FormChoices {...bound} options={options} />
+    case 'date':
+      return <FormField {...bound} as={DateField} />
+    case 'price':
+      return <FormField {...bound} inputMode="numeric" hint={priceHint(readWholeNumber(value))} />
+    case 'whole':
+      return <FormField {...bound} inputMode="numeric" hint={hint} />
+    // Degrees get the full keyboard, as iOS's number pads have no minus sign.
+    case 'degrees':
+    case 'text':
+      return <FormField {...bound} autoCorrect={false} hint={hint} />
+  }
+}
+
+export default FieldInput

@@ -1,0 +1,104 @@
+import { EXTRA_KINDS, FUELS, TRANSMISSIONS } from '@rental/contract'
+import { formatDate, formatMoney } from '@rental/rules'
+import type { IconName } from '@/components/Icon'
+import type { ResourceName } from '@/config/routes/office'
+import type { Tone } from '@/config/theme'
+import { t } from '@/lang/i18n'
+import type { AdminRecord } from '@/queries/admin'
+import type { Field } from './fields'
+
+interface Resource<Item> {
+  icon: IconName
+  fields: Field[]
+  summary(record: Item): { title: string, detail: string, pill?: false | { label: string, tone: Tone } }
+  /** The record as its form shows it, where that differs. */
+  editable?(record: Item): object
+}
+
+const offered: Field = { name: 'active', kind: 'yesNo', initial: 'true' }
+
+const hiddenPill = (active: boolean) => !active && { label: t('office.list.hidden'), tone: 'neutral' } as const
+
+const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
+  stations: {
+    icon: 'place',
+    summary: ({ name, address, active }) => ({ title: name, detail: address, pill: hiddenPill(active) }),
+    fields: [
+      { name: 'name', kind: 'text' },
+      { name: 'address', kind: 'text' },
+      { name: 'lat', kind: 'degrees', hint: t('office.form.latHint') },
+      { name: 'lng', kind: 'degrees', hint: t('office.form.lngHint') },
+      { name: 'returnRadiusM', kind: 'whole', initial: '100' },
+      offered,
+    ],
+  },
+  cars: {
+    icon: 'directions-car',
+    summary: ({ plate, model, hourlyRate, dailyRate, status }) => ({
+      title: `${plate} · ${model}`,
+      detail: t('office.list.carDetail', { hourly: formatMoney(hourlyRate), daily: formatMoney(dailyRate) }),
+      pill: status !== 'available' && { label: t(`office.list.${status}`), tone: status === 'maintenance' ? 'warning' : 'info' },
+    }),
+    editable: (car) => ({ ...car, status: car.status === 'maintenance' ? car.status : 'available' }),
+    fields: [
+      { name: 'photoKey', kind: 'photo', optional: true },
+      { name: 'model', kind: 'text' },
+      { name: 'plate', kind: 'text' },
+      { name: 'stationId', kind: 'station' },
+      {
+        name: 'status',
+        kind: 'choice',
+        initial: 'available',
+        options: [{ value: 'available', label: t('office.form.inService') }, { value: 'maintenance', label: t('office.list.maintenance') }],
+      },
+      { name: 'seats', kind: 'whole', initial: '5' },
+      { name: 'transmission', kind: 'choice', initial: 'auto', options: TRANSMISSIONS.map((value) => ({ value, label: t(`common.transmission.${value}`) })) },
+      { name: 'fuel', kind: 'choice', initial: 'petrol', options: FUELS.map((value) => ({ value, label: t(`common.fuel.${value}`) })) },
+      { name: 'hourlyRate', kind: 'price' },
+      { name: 'dailyRate', kind: 'price' },
+      { name: 'kmPerDayIncluded', kind: 'whole' },
+      { name: 'extraKmRate', kind: 'price' },
+      { name: 'deviceId', kind: 'text' },
+    ],
+  },
+  protectionPlans: {
+    icon: 'shield',
+    summary: ({ name, pricePerDay, deductible, active }) => ({
+      title: name,
+      detail: t('office.list.planDetail', { price: formatMoney(pricePerDay), deductible: formatMoney(deductible) }),
+      pill: hiddenPill(active),
+    }),
+    editable: (plan) => ({ ...plan, deposit: plan.depositFollowsDeductible ? null : plan.deposit }),
+    fields: [
+      { name: 'name', kind: 'text' },
+      { name: 'pricePerDay', kind: 'price' },
+      { name: 'deductible', kind: 'whole' },
+      { name: 'deposit', kind: 'whole', optional: true, hint: t('office.form.depositHint') },
+      offered,
+    ],
+  },
+  extras: {
+    icon: 'child-friendly',
+    summary: ({ label, unitPrice, perDay, maxQty }) => ({
+      title: label,
+      detail: t(perDay ? 'office.list.dailyExtra' : 'office.list.onceExtra', { price: formatMoney(unitPrice), max: maxQty }),
+    }),
+    fields: [
+      { name: 'kind', kind: 'choice', initial: 'baby_seat', options: EXTRA_KINDS.map((value) => ({ value, label: t(`office.form.${value}`) })) },
+      { name: 'label', kind: 'text' },
+      { name: 'kmPerUnit', kind: 'whole', shownWhen: ({ kind }) => kind === 'km_pack' },
+      { name: 'unitPrice', kind: 'price' },
+      { name: 'perDay', kind: 'yesNo', initial: 'false' },
+      { name: 'maxQty', kind: 'whole', initial: '2' },
+    ],
+  },
+  holidays: {
+    icon: 'event',
+    summary: ({ name, date }) => ({ title: name, detail: formatDate(date) }),
+    fields: [{ name: 'name', kind: 'text' }, { name: 'date', kind: 'date' }],
+  },
+}
+
+export const RESOURCE_NAMES = Object.keys(RESOURCES) as ResourceName[]
+
+export const resourceNamed = (name: ResourceName): Resource<AdminRecord> => RESOURCES[name]

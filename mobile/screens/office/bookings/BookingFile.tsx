@@ -1,0 +1,49 @@
+import { formatInstant, formatMoney, formatNumber } from '@rental/rules'
+import BookingCard from '@/components/BookingCard'
+import Card from '@/components/Card'
+import Fact from '@/components/Fact'
+import Invoice from '@/components/Invoice'
+import Notice from '@/components/Notice'
+import QueryState from '@/components/QueryState'
+import Row from '@/components/Row'
+import Screen from '@/components/Screen'
+import StatusPill from '@/components/StatusPill'
+import type { ScreenProps } from '@/config/routes'
+import { t } from '@/lang/i18n'
+import { useBookingFile } from '@/queries/office'
+import History from './History'
+import Inspections from './Inspections'
+import RescueActions from './RescueActions'
+
+const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
+  const query = useBookingFile(route.params.bookingId)
+  const file = query.data
+  if (!file) {
+    return <QueryState query={query} />
+  }
+  const { renter } = file
+
+  return (
+    <Screen onRefresh={query.refetch}>
+      <Notice tone="warning" message={file.odometerInDoubt && t('office.file.odometerInDoubt')} />
+      <BookingCard booking={file} />
+      <Card>
+        <Row icon="person" title={file.renterName ?? t('renter.receipt.noName')} end={renter && <StatusPill status={renter.status} />} />
+        {renter?.validatedName && renter.validatedName !== file.renterName && <Fact label={t('office.file.validatedName')} value={renter.validatedName} />}
+        {renter && <Fact label={t('office.file.email')} value={renter.email} />}
+        {renter && <Fact label={t('office.file.phone')} value={renter.phone} />}
+        <Fact label={t('office.file.plan')} value={file.terms.plan.name} />
+        <Fact label={t('office.file.km')} value={formatNumber(file.kmAllowed)} />
+        {file.actualEndAt && <Fact label={t('office.file.ended')} value={formatInstant(file.actualEndAt)} />}
+        {file.balanceDue > 0 && <Fact label={t('office.file.balanceDue')} value={formatMoney(file.balanceDue)} />}
+        <Fact label={t('office.file.id')} value={file.id} />
+      </Card>
+      <RescueActions file={file} />
+      <Inspections condition={file.condition} />
+      <History file={file} />
+      {file.receipt && <Invoice receipt={file.receipt} />}
+    </Screen>
+  )
+}
+
+export default BookingFile

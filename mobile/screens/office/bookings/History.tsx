@@ -1,0 +1,47 @@
+import type { BookingFile } from '@rental/contract'
+import { formatInstant, formatMoney } from '@rental/rules'
+import Card from '@/components/Card'
+import Pill from '@/components/Pill'
+import Row from '@/components/Row'
+import Text from '@/components/Text'
+import { t } from '@/lang/i18n'
+
+const TONES = { sent: 'warning', pending: 'warning', acked: 'success', succeeded: 'success', failed: 'danger' } as const
+
+const byWhom = (at: string, name: string | null) => name ? t('office.file.byWhom', { time: formatInstant(at), name }) : formatInstant(at)
+
+interface HistoryProps {
+  file: BookingFile
+}
+
+const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
+  const none = <Text color="soft">{t('office.file.notYet')}</Text>
+  return (
+    <>
+      <Card title={t('office.file.commands')}>
+        {commands.length === 0 && none}
+        {commands.map(({ id, action, state, sentAt, sentBy }) => (
+          <Row key={id} title={t(`office.rescue.${action}.label`)} detail={byWhom(sentAt, sentBy)} end={<Pill label={t(`office.file.commandState.${state}`)} tone={TONES[state]} />} />
+        ))}
+      </Card>
+      <Card title={t('office.file.ledger')}>
+        {ledger.length === 0 && none}
+        {ledger.map(({ id, kind, amount, state, message, createdAt }) => (
+          <Row
+            key={id}
+            title={t(`office.file.movement.${kind}`, { amount: formatMoney(amount) })}
+            detail={[formatInstant(createdAt), message].filter(Boolean).join('\n')}
+            end={<Pill label={t(`office.file.movementState.${state}`)} tone={TONES[state]} />}
+          />
+        ))}
+      </Card>
+      {actions.length > 0 && (
+        <Card title={t('office.file.history')}>
+          {actions.map(({ action, reason, by, createdAt }, index) => <Row key={index} title={t(`office.rescue.${action}.label`)} detail={`${byWhom(createdAt, by)}\n${reason}`} />)}
+        </Card>
+      )}
+    </>
+  )
+}
+
+export default History

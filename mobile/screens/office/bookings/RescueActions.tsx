@@ -1,0 +1,48 @@
+import { STAFF_ACTIONS, type BookingFile } from '@rental/contract'
+import { isOpen } from '@rental/rules'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Card from '@/components/Card'
+import Chip from '@/components/Chip'
+import Text from '@/components/Text'
+import { useOnline } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import type { StaffAction } from '@/queries/rescue'
+import RescueDialog from './RescueDialog'
+
+const applicable = ({ status, renter, finalTotal }: BookingFile): Record<StaffAction, boolean> => ({
+  lock: isOpen(status),
+  unlock: isOpen(status),
+  move: status === 'confirmed',
+  cancel: isOpen(status),
+  complete: status === 'active',
+  refund: Boolean(finalTotal),
+  suspend: renter?.status === 'approved',
+  reinstate: renter?.status === 'suspended',
+})
+
+interface RescueActionsProps {
+  file: BookingFile
+}
+
+const RescueActions = ({ file }: RescueActionsProps) => {
+  const [chosen, setChosen] = useState<StaffAction | null>(null)
+  const online = useOnline()
+  const actions = STAFF_ACTIONS.filter((action) => applicable(file)[action])
+
+  return actions.length > 0 && (
+    <Card title={t('office.rescue.title')}>
+      <View style={styles.actions}>
+        {actions.map((action) => <Chip key={action} label={t(`office.rescue.${action}.label`)} disabled={!online} onPress={() => setChosen(action)} />)}
+      </View>
+      {!online && <Text variant="small" color="soft">{t('common.needsConnection')}</Text>}
+      {chosen && <RescueDialog action={chosen} file={file} onClose={() => setChosen(null)} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+})
+
+export default RescueActions

@@ -1,0 +1,35 @@
+import { formatDate, formatInstant, licenseExpired, MINUTE_MS } from '@rental/rules'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Fact from '@/components/Fact'
+import Notice from '@/components/Notice'
+import Row from '@/components/Row'
+import StatusPill from '@/components/StatusPill'
+import { useMe } from '@/context/SessionContext'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { useNow } from '@/hooks/useNow'
+import { t } from '@/lang/i18n'
+
+const DocumentsCard = () => {
+  const { status, licenseExpiry, reviewBy, rejectReason } = useMe()
+  const navigation = useAppNavigation()
+  const now = useNow(MINUTE_MS)
+
+  return (
+    <Card>
+      <Row icon="badge" title={t('renter.profile.documents')} end={<StatusPill status={status} />} />
+      {licenseExpiry && <Fact label={t('renter.profile.licenseExpiry')} value={formatDate(licenseExpiry)} />}
+      {status === 'approved' && (reviewBy
+        ? <Notice message={t('renter.profile.renewalWaits', { time: formatInstant(reviewBy) })} />
+        : (
+            <>
+              <Notice tone="warning" title={t('renter.profile.renewalRejected')} message={rejectReason} />
+              <Notice tone="warning" message={licenseExpiry && licenseExpired(licenseExpiry, now) && t('renter.profile.expired')} />
+              <Button small variant="secondary" label={t('renter.profile.renew')} onPress={() => navigation.navigate('RenewLicense')} />
+            </>
+          ))}
+    </Card>
+  )
+}
+
+export default DocumentsCard

@@ -1,0 +1,54 @@
+import { isStaff } from '@rental/rules'
+import { useEffect } from 'react'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Row from '@/components/Row'
+import Screen from '@/components/Screen'
+import type { ScreenProps } from '@/config/routes'
+import { useMe } from '@/context/SessionContext'
+import { t } from '@/lang/i18n'
+import { refreshMe, signOut } from '@/queries/me'
+import { deleteAccount } from '@/queries/profile'
+import { toast } from '@/utils/toast'
+import CallSupport from '../shared/CallSupport'
+import ConfirmedAction from '../shared/ConfirmedAction'
+import AccountNotices from './AccountNotices'
+import DetailsForm from './DetailsForm'
+import DocumentsCard from './DocumentsCard'
+
+const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
+  const me = useMe()
+  const { card } = me
+  const isRenter = !isStaff(me)
+  useEffect(() => void refreshMe(), [])
+
+  return (
+    <Screen onRefresh={refreshMe}>
+      <Card><Row icon="person" title={`${me.firstName} ${me.lastName}`} detail={me.email} /></Card>
+      <AccountNotices />
+      <DetailsForm />
+      {isRenter && <DocumentsCard />}
+      {navigation.getState().routeNames.includes('SavedCard') && (
+        <Card>
+          <Row
+            icon="credit-card"
+            title={card ? t('renter.profile.card', card) : t('renter.profile.noCard')}
+            detail={card ? t('renter.profile.cardExpiry', card) : t('renter.profile.noCardAdvice')}
+            onPress={() => navigation.navigate('SavedCard')}
+          />
+        </Card>
+      )}
+      {isRenter && <CallSupport />}
+      <Button variant="secondary" icon="logout" label={t('common.signOut')} onPress={signOut} />
+      <ConfirmedAction
+        label={t('renter.profile.delete')}
+        title={t('renter.profile.deleteTitle')}
+        message={t('renter.profile.deleteMessage')}
+        confirmLabel={t('renter.profile.deleteConfirm')}
+        action={() => deleteAccount().then(() => toast(t('renter.profile.deleted')))}
+      />
+    </Screen>
+  )
+}
+
+export default Profile

@@ -1,0 +1,38 @@
+import BookingCard from '@/components/BookingCard'
+import Card from '@/components/Card'
+import Divider from '@/components/Divider'
+import Invoice from '@/components/Invoice'
+import QueryState from '@/components/QueryState'
+import Row from '@/components/Row'
+import Screen from '@/components/Screen'
+import type { ScreenProps } from '@/config/routes'
+import { t } from '@/lang/i18n'
+import { useBooking } from '@/queries/bookings'
+import { useReceipt } from '@/queries/profile'
+import AccountNotices from './AccountNotices'
+
+const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
+  const receipt = useReceipt(params.bookingId)
+  const booking = useBooking(params.bookingId).data
+
+  return (
+    <Screen onRefresh={receipt.refetch}>
+      {Boolean(booking?.balanceDue) && <AccountNotices />}
+      {booking && <BookingCard booking={booking} />}
+      {receipt.data ? <Invoice receipt={receipt.data} /> : <QueryState query={receipt} />}
+      {booking && (
+        <Card>
+          <Row icon="event-note" title={t('renter.receipt.booking')} onPress={() => navigation.navigate('BookingDetail', params, { pop: true })} />
+          {booking.checkedInAt && (
+            <>
+              <Divider />
+              <Row icon="photo-library" title={t('renter.receipt.condition')} onPress={() => navigation.navigate('ConditionReport', params)} />
+            </>
+          )}
+        </Card>
+      )}
+    </Screen>
+  )
+}
+
+export default Receipt
