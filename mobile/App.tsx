@@ -2,7 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, useState } from 'react'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import CrashBoundary from '@/components/CrashBoundary'
 import Toasts from '@/components/Toasts'
+import { startCrashReports } from '@/device/crashReports'
 import { KeyboardProvider } from '@/device/keyboard'
 import Root from '@/navigation/Root'
 import { watchConnection } from '@/services/connection'
@@ -11,6 +13,7 @@ import { queryClient } from '@/services/queryClient'
 import { restoreServerTime } from '@/services/serverTime'
 import { restoreSession } from '@/services/session'
 
+startCrashReports()
 watchConnection()
 
 const App = () => {
@@ -25,7 +28,7 @@ const App = () => {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          {restored && <Root />}
+          <CrashBoundary>{restored && <Root />}</CrashBoundary>
           <Toasts />
         </QueryClientProvider>
       </KeyboardProvider>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
+import CrashBoundary from '@/components/CrashBoundary'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
 import { themed } from '@/config/theme'
@@ -29,7 +30,9 @@ const ScreenFrame = ({ hasHeader, tabBar, children }: ScreenFrameProps) => {
         </View>
       )}
       <View style={styles.fill}>
-        <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+        <SafeAreaInsetsContext value={remaining}>
+          <CrashBoundary>{children}</CrashBoundary>
+        </SafeAreaInsetsContext>
       </View>
       {tabBar}
     </View>

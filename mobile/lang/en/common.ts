@@ -22,6 +22,8 @@ export const common = {
   failedTitle: 'This did not load',
   unreachable: 'We could not reach the server. Check your connection and try again.',
   unexpected: 'Something went wrong. Please try again.',
+  crashedTitle: 'This screen stopped working',
+  crashedAdvice: 'Your bookings and photos are safe. Try it again.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   datePattern: 'DD/MM/YYYY',

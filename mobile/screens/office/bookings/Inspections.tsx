@@ -1,0 +1,59 @@
+import type { ConditionReport } from '@rental/contract'
+import { INSPECTION_SHOTS } from '@rental/rules'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Card from '@/components/Card'
+import Choices from '@/components/Choices'
+import InspectionView from '@/components/InspectionView'
+import Photo from '@/components/Photo'
+import PhotoViewer from '@/components/PhotoViewer'
+import Text from '@/components/Text'
+import Touchable from '@/components/Touchable'
+import { t } from '@/lang/i18n'
+
+const SHOTS = INSPECTION_SHOTS.map((shot, value) => ({ value, label: t(`rental.shots.${shot}.name`) }))
+
+interface InspectionsProps {
+  condition: ConditionReport
+}
+
+const Inspections = ({ condition: { checkIn, checkOut, earlierDamages } }: InspectionsProps) => {
+  const [shot, setShot] = useState(0)
+  const [enlarged, setEnlarged] = useState<{ label: string, imageKey: string | undefined }>()
+
+  return (
+    <>
+      {checkIn && checkOut && (
+        <Card title={t('office.file.compare')}>
+          <Choices label={t('office.file.compare')} options={SHOTS} value={shot} onChange={setShot} />
+          <View style={styles.pair}>
+            {[checkIn, checkOut].map(({ id, phase, photoKeys }) => {
+              const photo = { label: t(`office.file.${phase}`, { shot: SHOTS[shot]?.label ?? '' }), imageKey: photoKeys[shot] }
+              return (
+                <Touchable key={id} aria-label={photo.label} onPress={() => setEnlarged(photo)} style={styles.side}>
+                  <Photo {...photo} isPrivate style={styles.photo} />
+                  <Text variant="small" color="soft" center>{photo.label}</Text>
+                </Touchable>
+              )
+            })}
+          </View>
+        </Card>
+      )}
+      {checkIn && <InspectionView inspection={checkIn} earlierDamages={earlierDamages} />}
+      {checkOut && <InspectionView inspection={checkOut} />}
+      {enlarged && (
+        <PhotoViewer title={enlarged.label} onClose={() => setEnlarged(undefined)}>
+          <Photo {...enlarged} isPrivate size="full" style={StyleSheet.absoluteFill} />
+        </PhotoViewer>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: 10 },
+  side: { flex: 1, gap: 5 },
+  photo: { aspectRatio: 1 },
+})
+
+export default Inspections
