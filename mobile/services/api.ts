@@ -47,13 +47,17 @@ const bearer = (token: string | undefined): Record<string, string> => token ? { 
 
 const isCurrent = (token: string | undefined) => token === credentials.get()?.token
 
+// Also for an answer that is not ours: a proxy's or a Wi-Fi login's page says nothing about the request.
+const unreachable = () => {
+  recheckConnection()
+  return new ApiError(null, { code: 'unreachable', message: t('common.unreachable') })
+}
+
 const explain = ({ response }: AxiosError, token: string | undefined) => {
   noteServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
   const body = refusal.safeParse(response?.data).data
-  // An answer that is not ours comes from a proxy or a captive portal, and says nothing about the request.
   if (!response || !body) {
-    recheckConnection()
-    return new ApiError(null, { code: 'unreachable', message: t('common.unreachable') })
+    return unreachable()
   }
   if (response.status === 401 && token && isCurrent(token)) {
     void endSession()
@@ -79,6 +83,9 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     throw isAxiosError(error) && !isCancel(error) ? explain(error, token) : error
   })
   noteServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
+  if (endpoint.reply && typeof response.data !== 'object') {
+    throw unreachable()
+  }
   // An answer that outlived its session must not reach the next account's cache.
   if (token && !isCurrent(token)) {
     throw new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })

@@ -6,15 +6,16 @@ import { AppState } from 'react-native'
 import { API_URL } from '@/config/env'
 import { noteServerTime } from './serverTime'
 
-/** Online means that our own server answers. */
+/** Online means that our own server answers. A Wi-Fi login page answers too, but without the time. */
 export const watchConnection = () => {
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: API_URL + api.health.path,
     reachabilityShortTimeout: 2 * SECOND_MS,
     reachabilityTest: async (response) => {
-      noteServerTime(response.headers.get(SERVER_TIME_HEADER))
-      return response.ok
+      const time = response.headers.get(SERVER_TIME_HEADER)
+      noteServerTime(time)
+      return response.ok && Boolean(time)
     },
   })
   onlineManager.setEventListener((setOnline) => NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {

@@ -1,0 +1,158 @@
+import { button, field, signIn } from './screens/account'
+import { confirmDialog, entry, fillFields, openBookingFile, openTab, shown } from './screens/office'
+import { CARD, expect, minutesOn, openApp, test } from './support/test'
+
+const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }))
+
+const askToDelete = async (page) => {
+  await openTab(page, 'Profile')
+  await button(page, 'Delete account').click()
+  await confirmDialog(page, 'Delete for good')
+}
+
+test('acceptance 12: a user with a completed booking deletes their account, is signed out, and the receipt stays in Admin without a name', async ({ page, demo, newPhone }) => {
+  const renter = await demo.addRenter({ firstName: 'Leaving', lastName: 'Person' })
+  await demo.finishRental(renter, await demo.startRental(renter, { withExtras: true }))
+  await openApp(page, renter)
+
+  await askToDelete(page)
+
+  await expect(button(page, 'Sign up')).toBeVisible()
+  await expect.poll(() => stored(page)).not.toMatch(/Leaving|token|PAD 4172/)
+  await expect(demo.get('/me', renter)).rejects.toThrow('401')
+
+  const office = await newPhone()
+  await openApp(office, await demo.signIn('fleet'))
+  await openBookingFile(office)
+  await expect(office.getByRole('heading', { name: 'Tax Invoice' })).toBeVisible()
+  await expect(office.locator('body')).toContainText(/Billed toDeleted account.*TotalGY\$33,630/)
+  await expect(office.locator('body')).not.toContainText('Leaving')
+})
+
+test('deletion is refused while a booking is confirmed', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await demo.book(renter)
+  await openApp(page, renter)
+
+  await askToDelete(page)
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/booking/i)
+  expect((await demo.get('/me', renter)).status).toBe('approved')
+})
+
+test('a declined final charge shows as a balance due, which blocks deletion', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  const booking = await demo.startRental(renter, { card: { ...CARD, number: '4000 0000 0000 9995' } })
+  await demo.setClock(minutesOn(30, booking.endAt))
+  await demo.finishRental(renter, booking)
+  await expect.poll(async () => (await demo.get('/me', renter)).balanceDue).toBe(2622)
+  await openApp(page, renter)
+
+  await askToDelete(page)
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/balance|owe/i)
+  await confirmDialog(page, 'Cancel')
+  await expect(shown(page, 'GY$2,622')).toBeVisible()
+})
+
+test('name and phone are checked, saved as typed by people, and not lost by going away', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await openApp(page, renter)
+  await openTab(page, 'Profile')
+  await expect(shown(page, '1 Jan 2035')).toBeVisible()
+
+  await fillFields(page, { 'First name': '  Zoë ', Phone: '12' })
+  await button(page, 'Save').click()
+  await expect(page.getByRole('alert')).toContainText('Enter a phone number')
+
+  await openTab(page, 'My rentals')
+  await confirmDialog(page, 'Keep editing')
+  await field(page, 'Phone').fill('+592-611 2233')
+  await button(page, 'Save').click()
+
+  await expect(shown(page, 'Zoë Renter')).toBeVisible()
+  expect(await demo.get('/me', renter)).toMatchObject({ firstName: 'Zoë', phone: '+5926112233' })
+})
+
+test('My rentals sorts bookings into active, upcoming and past, and a past one opens its receipt', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await openApp(page, renter)
+  await openTab(page, 'My rentals')
+  await expect(shown(page, 'No rentals yet')).toBeVisible()
+  await button(page, 'Find a car').click()
+
+  await demo.finishRental(renter, await demo.startRental(renter, { withExtras: true }))
+  await demo.book(renter, { startAt: minutesOn(5 * 24 * 60) })
+  await demo.startRental(renter, { startAt: minutesOn(240) })
+  await openTab(page, 'My rentals')
+
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Active', 'Upcoming', 'Past'])
+  await expect(entry(page, 'Toyota')).toHaveText([/Tue 12 Jan, 1:00 PM.*Active/, /Sun 17 Jan, 9:00 AM.*Confirmed/, /Completed.*GY\$33,630/])
+  await entry(page, 'Toyota').last().click()
+  await expect(page.locator('body')).toContainText(/Billed toTest Renter.*SubtotalGY\$29,500VAT 14%GY\$4,130TotalGY\$33,630/)
+})
+
+test('saved rentals outlive a failed refetch, a restart with no server, and going offline', async ({ page, context, demo }) => {
+  const renter = await demo.addRenter()
+  await demo.book(renter)
+  await openApp(page, renter)
+  await openTab(page, 'My rentals')
+  await expect.poll(() => stored(page)).toContain('PAD 4172')
+
+  await page.route(/\/(me|bookings|stations|operator)\b/, (route) => route.fulfill({ status: 500, json: { code: 'failed', message: 'The server is unwell.' } }))
+  for (const _restart of [1, 2]) {
+    await page.reload()
+    await openTab(page, 'My rentals')
+    await expect(shown(page, 'The server is unwell.')).toBeVisible()
+    await expect(entry(page, 'Toyota')).toBeVisible()
+  }
+
+  await context.setOffline(true)
+  await openTab(page, 'Profile')
+  await expect(shown(page, 'You are offline')).toBeVisible()
+  await expect(button(page, 'Delete account')).toBeDisabled()
+  await context.setOffline(false)
+  await expect(button(page, 'Delete account')).toBeEnabled()
+})
+
+test('signing out revokes the token, and the next account sees nothing of the last', async ({ page, demo }) => {
+  const [first, second] = [await demo.addRenter(), await demo.addRenter()]
+  await demo.book(first)
+  await openApp(page, first)
+  await openTab(page, 'My rentals')
+  await expect(entry(page, 'Toyota')).toBeVisible()
+
+  await openTab(page, 'Profile')
+  await button(page, 'Sign out').click()
+  await signIn(page, second.email)
+  await openTab(page, 'My rentals')
+
+  await expect(shown(page, 'No rentals yet')).toBeVisible()
+  expect(await stored(page)).not.toContain(first.id)
+  await expect(demo.get('/me', first)).rejects.toThrow('401')
+})
+
+test('a token revoked elsewhere signs the app out and wipes what it saved', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await openApp(page, renter)
+  await expect.poll(() => stored(page)).toContain(renter.email)
+
+  await demo.post('/me/signout', renter)
+  await page.reload()
+
+  await expect(shown(page, 'You were signed out')).toBeVisible()
+  await expect(button(page, 'Sign up')).toBeVisible()
+  await expect.poll(() => stored(page)).not.toContain(renter.id)
+})
+
+test('a suspended renter cannot reach the map, and can still reach the active rental', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await demo.startRental(renter)
+  await demo.post(`/admin/users/${renter.id}/suspend`, await demo.signIn('fleet'), { reason: 'Unpaid damage' })
+  await openApp(page, renter)
+
+  await expect(shown(page, 'Your account is suspended')).toBeVisible()
+  await expect(page.getByRole('tab')).toHaveCount(0)
+  await entry(page, 'Toyota').click()
+  await expect(button(page, 'End rental')).toBeVisible()
+})

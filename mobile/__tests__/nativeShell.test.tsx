@@ -1,0 +1,113 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { getApps } from '@react-native-firebase/app'
+import { recordError } from '@react-native-firebase/crashlytics'
+import { fireEvent, render, screen } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { Linking, Platform, Text } from 'react-native'
+import CrashBoundary from '@/components/CrashBoundary'
+import DateTimeField from '@/components/DateTimeField'
+import { themes } from '@/config/theme'
+import { startCrashReports } from '@/device/crashReports'
+import { openSettings } from '@/device/settings'
+import { shareCsv } from '@/device/shareCsv'
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: (props) => require('react').createElement('Picker', { testID: 'picker', ...props }),
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+jest.mock('expo-file-system', () => ({ Paths: { cache: 'file:///cache' }, File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })) }))
+jest.mock('@/components/Icon', () => () => null)
+
+afterEach(() => {
+  jest.restoreAllMocks()
+  globalThis.__DEV__ = true
+})
+
+test("a date and time are picked in Guyana's zone, and taken only once confirmed", () => {
+  const [day, picked] = [new Date('2027-01-10T18:30:00Z'), new Date('2027-01-10T20:00:00Z')]
+  const onChange = jest.fn()
+  render(<DateTimeField label="Start" value="2027-01-09T18:30:00Z" onChange={onChange} />)
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start', value: { text: 'Sat 9 Jan, 2:30 PM' } }))
+  if (Platform.OS === 'android') {
+    const opened = () => DateTimePickerAndroid.open.mock.calls.at(-1)[0]
+    expect(opened()).toMatchObject({ mode: 'date', timeZoneName: 'America/Guyana' })
+    opened().onValueChange({}, day)
+    expect(opened()).toMatchObject({ mode: 'time', timeZoneName: 'America/Guyana', value: day })
+    opened().onValueChange({}, picked)
+  } else {
+    expect(screen.getByTestId('picker').props.timeZoneName).toBe('America/Guyana')
+    fireEvent(screen.getByTestId('picker'), 'valueChange', {}, picked)
+    fireEvent.press(screen.getByRole('button', { name: 'Done' }))
+  }
+
+  expect(onChange.mock.calls).toEqual([[picked]])
+})
+
+describe('in a release build with Firebase', () => {
+  const personal = 'Cannot read someone@example.test\n    at 4242 4242 4242 4242'
+  const sent = (error) => `${error.message} ${error.stack}`
+
+  beforeEach(() => {
+    getApps.mockReturnValue([{}])
+    globalThis.__DEV__ = false
+  })
+
+  test('a screen that crashes is reported without its words, and can be tried again', () => {
+    jest.spyOn(console, 'error').mockImplementation()
+    let broken = true
+    const Fragile = () => {
+      if (broken) {
+        throw new TypeError(personal)
+      }
+      return <Text>Mended</Text>
+    }
+    render(<CrashBoundary><Fragile /></CrashBoundary>)
+
+    const [, report] = recordError.mock.calls[0]
+    expect(sent(report)).toMatch(/TypeError[^]*Fragile/)
+    expect(sent(report)).not.toMatch(/someone|4242 4242/)
+    broken = false
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }))
+    expect(screen.getByText('Mended')).toBeTruthy()
+  })
+
+  test('so is an uncaught error', () => {
+    const crashlyticsHandler = jest.fn()
+    jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(crashlyticsHandler)
+    const install = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation()
+    startCrashReports()
+
+    install.mock.calls[0][0](new RangeError(personal), true)
+
+    const [report, isFatal] = crashlyticsHandler.mock.calls[0]
+    expect([report.message, isFatal]).toEqual(['RangeError', true])
+    expect(sent(report)).not.toMatch(/someone|4242 4242/)
+  })
+})
+
+test('the ledger is written to a file and handed to the share sheet', async () => {
+  await shareCsv('ledger.csv', 'a,b')
+
+  expect(File.mock.results[0].value.write).toHaveBeenCalledWith('a,b')
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/ledger.csv', expect.objectContaining({ mimeType: 'text/csv' }))
+})
+
+test("the settings link opens the app's own settings", async () => {
+  await openSettings()
+
+  expect(Linking.openSettings).toHaveBeenCalled()
+})
+
+test.each(Object.entries(themes))('all text has 4.5:1 contrast in the %s scheme', (_name, { colors, tones }) => {
+  const luminance = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255)
+    .reduce((total, part, index) => total + [0.2126, 0.7152, 0.0722][index] * (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4), 0.05)
+  const contrast = (pair) => Math.max(...pair.map(luminance)) / Math.min(...pair.map(luminance))
+  const grounds = { text: ['page', 'card', 'wash'], soft: ['page', 'card', 'wash', 'muted'], primary: ['page', 'card', 'wash'], error: ['page', 'card'], money: ['card', 'moneyFill'], onPrimary: ['primary'], onBar: ['bar'] }
+  const pairs = [...Object.entries(grounds).flatMap(([ink, names]) => names.map((ground) => [colors[ink], colors[ground]])), ...Object.values(tones).map(Object.values)]
+
+  expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([])
+})

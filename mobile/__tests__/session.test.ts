@@ -1,0 +1,174 @@
+import { dropConnection, network, respond } from './support/nativeNetwork'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import NetInfo from '@react-native-community/netinfo'
+import { api } from '@rental/contract'
+import { MutationObserver, onlineManager } from '@tanstack/react-query'
+import { waitFor } from '@testing-library/react-native'
+import * as SecureStore from 'expo-secure-store'
+import { meQuery, startSession } from '@/queries/me'
+import { call, photoSource } from '@/services/api'
+import { watchConnection } from '@/services/connection'
+import { openCache, queryClient } from '@/services/queryClient'
+import { clockOffset, noteServerTime, restoreServerTime, serverNow } from '@/services/serverTime'
+import { credentials, endSession, restoreSession, wipeAtSignOut } from '@/services/session'
+
+const signIn = (id) => startSession({ token: `token-${id}`, user: { id, email: `${id}@example.test` } })
+const saved = async () => await AsyncStorage.getItem('saved-queries') ?? ''
+const eventually = (check) => waitFor(check, { timeout: 10_000 })
+
+const answerWith = (status, body) => {
+  network.answer = (request) => respond(request, status, body)
+}
+
+beforeEach(async () => {
+  await endSession()
+  await signIn('one')
+  network.requests.length = 0
+  onlineManager.setOnline(true)
+})
+
+afterAll(endSession)
+
+describe('a call', () => {
+  test('goes to the configured address with the token, which only the keychain holds', async () => {
+    answerWith(200, { id: 'a/b' })
+
+    expect(await call(api.booking, { params: { id: 'a/b' } })).toEqual({ id: 'a/b' })
+    expect(network.requests).toMatchObject([{ url: 'https://api.example.test/bookings/a%2Fb', headers: { authorization: 'Bearer token-one' } }])
+    expect(await SecureStore.getItemAsync('session')).toContain('token-one')
+    await eventually(async () => expect(await saved()).toContain('one@example.test'))
+    expect(await saved()).not.toContain('token-one')
+  })
+
+  test('carries the token for a private photo alone', () => {
+    expect(photoSource('key', 'thumb', true).headers).toEqual({ Authorization: 'Bearer token-one' })
+    expect(photoSource('key', 'thumb')).toEqual({ uri: 'https://api.example.test/media/key?size=thumb' })
+  })
+
+  test.each([
+    ['a read', api.me, {}, 3],
+    ['a write with a key', api.book, { body: {}, idempotencyKey: 'key' }, 3],
+    ['a write with no key', api.sendCommand, { body: {} }, 1],
+  ])('with no answer: %s', async (_name, endpoint, input, tries) => {
+    network.answer = dropConnection
+
+    await expect(call(endpoint, input)).rejects.toMatchObject({ status: null, code: 'unreachable' })
+    expect(network.requests).toHaveLength(tries)
+  })
+
+  test('gives a refusal as the server worded it, and does not repeat it', async () => {
+    answerWith(400, { code: 'invalid', message: 'Check it.', fields: { endAt: 'Too late.' } })
+
+    await expect(call(api.me)).rejects.toMatchObject({ status: 400, message: 'Check it.', fields: { endAt: 'Too late.' } })
+    expect(network.requests).toHaveLength(1)
+  })
+
+  test.each([200, 401])("takes a Wi-Fi login page with status %d for no answer, and keeps the session", async (status) => {
+    answerWith(status, '<html>Log in</html>')
+
+    await expect(call(api.me)).rejects.toMatchObject({ code: 'unreachable' })
+    expect(credentials.get()).not.toBeNull()
+  })
+
+  test('fails at once when offline, and is not kept for later', async () => {
+    onlineManager.setOnline(false)
+    network.answer = dropConnection
+
+    await expect(new MutationObserver(queryClient, { mutationFn: () => call(api.sendCommand, { body: {} }) }).mutate()).rejects.toThrow()
+  })
+})
+
+describe('a 401', () => {
+  const refusal = { code: 'unauthorized', message: 'No.' }
+
+  test('to a call with the token signs out and wipes everything, even past a wipe that fails', async () => {
+    const wipes = [jest.fn().mockImplementationOnce(() => Promise.reject(new Error('Disk'))), jest.fn()]
+    wipes.forEach(wipeAtSignOut)
+    await eventually(async () => expect(await saved()).toContain('one@example.test'))
+    answerWith(401, refusal)
+
+    await expect(call(api.me)).rejects.toThrow()
+
+    expect(credentials.get()).toBeNull()
+    expect(wipes[1]).toHaveBeenCalled()
+    expect(await SecureStore.getItemAsync('session')).toBeNull()
+    await eventually(async () => expect(await saved()).not.toContain('one@example.test'))
+  })
+
+  test('to a wrong password changes nothing', async () => {
+    answerWith(401, refusal)
+
+    await expect(call(api.signIn, { body: {} })).rejects.toThrow('No.')
+    expect(credentials.get()?.userId).toBe('one')
+  })
+
+  test.each([[401, refusal], [200, { id: 'one' }]])('or any late answer (%d) for the last account leaves the next one alone', async (status, body) => {
+    network.answer = () => {}
+    const late = call(api.me)
+    await eventually(() => expect(network.requests).toHaveLength(1))
+    await endSession()
+    await signIn('two')
+
+    respond(network.requests[0], status, body)
+
+    await expect(late).rejects.toThrow()
+    expect(credentials.get()?.userId).toBe('two')
+  })
+})
+
+describe('the saved cache', () => {
+  const restartWith = async (copy, restore) => {
+    const secret = await SecureStore.getItemAsync('session')
+    await endSession()
+    await Promise.all([SecureStore.setItemAsync('session', secret), AsyncStorage.setItem('saved-queries', copy)])
+    await restore()
+  }
+
+  test('holds listed queries alone, and keeps them through a failed refetch and a restart', async () => {
+    answerWith(500, { code: 'failed', message: 'Down.' })
+    await queryClient.fetchQuery({ queryKey: ['unlisted'], queryFn: async () => 'private' })
+    await expect(queryClient.fetchQuery(meQuery)).rejects.toThrow('Down.')
+    await eventually(async () => expect(await saved()).toContain('"errorUpdateCount":1'))
+    expect(await saved()).not.toContain('private')
+
+    await restartWith(await saved(), restoreSession)
+
+    expect(queryClient.getQueryState(['me'])).toMatchObject({ status: 'success', data: { id: 'one' } })
+  })
+
+  test('is not opened for another account, and a damaged one does not stop the app', async () => {
+    await eventually(async () => expect(await saved()).toContain('one@example.test'))
+    await restartWith(await saved(), () => openCache('two'))
+    expect(queryClient.getQueryData(['me'])).toBeUndefined()
+
+    await signIn('one')
+    const quiet = [jest.spyOn(console, 'error').mockImplementation(), jest.spyOn(console, 'warn').mockImplementation()]
+    await restartWith('{"cut', restoreSession)
+    quiet.forEach((spy) => spy.mockRestore())
+    expect(credentials.get()?.userId).toBe('one')
+  })
+})
+
+test("time is the server's, also after a restart offline and an answer with no time", async () => {
+  noteServerTime('2031-03-04T12:00:00.000Z')
+  noteServerTime(undefined)
+  clockOffset.set(0)
+
+  await restoreServerTime()
+
+  expect(serverNow().toISOString()).toMatch(/^2031-03-04T12:0/)
+})
+
+test('online means that our own server answers, and not a Wi-Fi login page', async () => {
+  watchConnection()
+  const [[settings]] = NetInfo.configure.mock.calls
+  const [report] = NetInfo.addEventListener.mock.calls.at(-1)
+
+  expect(settings).toMatchObject({ useNativeReachability: false, reachabilityUrl: 'https://api.example.test/health' })
+  expect(await settings.reachabilityTest({ ok: true, headers: new Map([['X-Server-Time', '2031-03-04T12:00:00.000Z']]) })).toBe(true)
+  expect(await settings.reachabilityTest({ ok: true, headers: new Map() })).toBe(false)
+  report({ isConnected: true, isInternetReachable: false })
+  expect(onlineManager.isOnline()).toBe(false)
+  report({ isConnected: true, isInternetReachable: null })
+  expect(onlineManager.isOnline()).toBe(true)
+})
