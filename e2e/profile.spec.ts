@@ -100,7 +100,7 @@ test('saved rentals outlive a failed refetch, a restart with no server, and goin
   await expect.poll(() => stored(page)).toContain('PAD 4172')
 
   await page.route(/\/(me|bookings|stations|operator)\b/, (route) => route.fulfill({ status: 500, json: { code: 'failed', message: 'The server is unwell.' } }))
-  for (const _restart of [1, 2]) {
+  for (let restarts = 0; restarts < 2; restarts++) {
     await page.reload()
     await openTab(page, 'My rentals')
     await expect(shown(page, 'The server is unwell.')).toBeVisible()

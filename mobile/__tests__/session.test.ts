@@ -63,7 +63,7 @@ describe('a call', () => {
     expect(network.requests).toHaveLength(1)
   })
 
-  test.each([200, 401])("takes a Wi-Fi login page with status %d for no answer, and keeps the session", async (status) => {
+  test.each([200, 401])('takes a Wi-Fi login page with status %d for no answer, and keeps the session', async (status) => {
     answerWith(status, '<html>Log in</html>')
 
     await expect(call(api.me)).rejects.toMatchObject({ code: 'unreachable' })

@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query'
 import { Image, type ImageContentFit } from 'expo-image'
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { t } from '@/lang/i18n'
 import { photoSource, type PhotoSize } from '@/services/api'
@@ -18,10 +19,11 @@ interface PhotoProps {
   style: StyleProp<ViewStyle>
 }
 
-const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = 'directions-car', onLoad, style }: PhotoProps) => {
+const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = isPrivate ? 'broken-image' : 'directions-car', onLoad, style }: PhotoProps) => {
   const [failedKey, setFailedKey] = useState<string>()
   // On the web, a new source object would fetch a private photo again.
   const source = useMemo(() => imageKey ? photoSource(imageKey, size, isPrivate) : null, [imageKey, size, isPrivate])
+  useEffect(() => onlineManager.subscribe((online) => online && setFailedKey(undefined)), [])
 
   return (
     <View style={[styles.frame, style]}>
@@ -40,7 +42,7 @@ const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'cont
           )
         : (
             <View role="img" aria-label={t(imageKey ? 'common.photoFailed' : 'common.noPhoto')}>
-              <Icon name={isPrivate ? 'broken-image' : placeholder} size={40} color="outline" />
+              <Icon name={placeholder} size={40} color="outline" />
             </View>
           )}
     </View>

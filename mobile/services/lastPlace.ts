@@ -5,7 +5,7 @@ import { wipeAtSignOut } from './session'
 const STORAGE_KEY = 'last-place'
 
 // The camera makes a small phone close apps, and a renter at the car should not have to find the way back.
-const AT_THE_CAR = ['CheckIn', 'Unlock', 'Drive', 'CheckOut']
+const AT_THE_CAR = ['CheckIn', 'Unlock', 'Drive', 'CorrectReport', 'CheckOut']
 
 const forgetPlace = () => AsyncStorage.removeItem(STORAGE_KEY)
 

@@ -127,10 +127,10 @@ export const office = {
   rescue: {
     title: 'Actions',
     reason: 'Reason',
-    reasonHint: 'Kept with your name',
+    reasonHint: 'Kept for good, so leave out the names of people',
     amount: 'Amount in GY$, with VAT',
     kmEnd: 'Odometer at return',
-    kmEndHint: 'Leave it empty to use the recorded figure',
+    kmEndHint: 'Needed when the recorded figure is in doubt',
     findCar: 'Plate or model',
     findCarHint: 'Type to find a car that is not shown below',
     car: 'New car',

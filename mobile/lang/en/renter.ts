@@ -9,11 +9,6 @@ export const renter = {
     suspendedTitle: 'Your account is suspended',
     suspended: 'You can finish an active rental, but you cannot book another. Call support to talk about it.',
   },
-  balance: {
-    title: 'Balance due: %{amount}',
-    message: 'Pay it to book again or to delete your account.',
-    pay: 'Pay the balance',
-  },
   receipt: {
     title: 'Receipt',
     number: 'Number',
@@ -35,7 +30,7 @@ export const renter = {
     expired: 'Your licence has expired. Send the renewed one to book again.',
     renewalWaits: 'Your renewed licence will be reviewed by %{time}.',
     renewalRejected: 'Your renewed licence was not accepted',
-    renew: 'Send a renewed licence',
+    renew: 'Renew your licence',
     card: '%{brand} ending in %{last4}',
     cardExpiry: 'Expires %{expiry}. Replace or remove it.',
     noCard: 'No saved card',

@@ -11,8 +11,9 @@ import type { StaffAction } from '@/queries/rescue'
 import RescueDialog from './RescueDialog'
 
 const applicable = ({ status, renter, finalTotal }: BookingFile): Record<StaffAction, boolean> => ({
-  lock: isOpen(status),
-  unlock: isOpen(status),
+  // A closed booking's car is opened for something left behind.
+  lock: true,
+  unlock: true,
   move: status === 'confirmed',
   cancel: isOpen(status),
   complete: status === 'active',
@@ -30,7 +31,7 @@ const RescueActions = ({ file }: RescueActionsProps) => {
   const online = useOnline()
   const actions = STAFF_ACTIONS.filter((action) => applicable(file)[action])
 
-  return actions.length > 0 && (
+  return (
     <Card title={t('office.rescue.title')}>
       <View style={styles.actions}>
         {actions.map((action) => <Chip key={action} label={t(`office.rescue.${action}.label`)} disabled={!online} onPress={() => setChosen(action)} />)}
