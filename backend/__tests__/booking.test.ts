@@ -3,43 +3,35 @@ import { eq, sql } from 'drizzle-orm'
 import { bookingExtras, bookings, slots } from '../src/models/bookings'
 import { cars, protectionPlans } from '../src/models/catalog'
 import { ledger, ledgerOutcomes } from '../src/models/ledger'
-import { addFleet, addUser, book, CARD, tryToBook } from './support/fixtures'
-import { CARDS, keyed, moved } from './support/money'
+import { addUser, book, CARD, tryToBook } from './support/fixtures'
+import { CARDS, keyed, moved, useShop } from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
-
-let fleet, renter
-
-beforeEach(async () => {
-  fleet = await addFleet(world)
-  renter = await addUser(world)
-})
-
-const confirm = (changes = {}, headers = keyed(), who = renter) =>
-  world.post('/bookings', who, { ...fleet.order(), expectedTotal: 33_630, card: CARD, ...changes }, headers)
+const shop = useShop(world)
+const { confirm } = shop
 
 const PAID = ['hold 50000', 'charge 33630']
 
 test('a quote gives the worked figures', async () => {
-  expect((await world.post('/quotes', renter, fleet.order())).body).toEqual({
+  expect((await world.post('/quotes', shop.renter, shop.order())).body).toEqual({
     hours: 48, days: 2, base: 24_000, protection: 2000, subtotal: 29_500, tax: 4130, total: 33_630, deposit: 50_000, kmAllowed: 450,
-    extras: [{ extraId: fleet.babySeat.id, qty: 1, lineTotal: 1000 }, { extraId: fleet.kmPack.id, qty: 1, lineTotal: 2500 }],
+    extras: [{ extraId: shop.babySeat.id, qty: 1, lineTotal: 1000 }, { extraId: shop.kmPack.id, qty: 1, lineTotal: 2500 }],
   })
 })
 
 test('Confirm holds the deposit, charges the total, books and saves the card', async () => {
   const { status, body } = await confirm()
   expect(status).toBe(201)
-  expect(body).toMatchObject({ status: 'confirmed', quotedTotal: 33_630, depositState: 'held', stationId: fleet.station.id, userId: renter.id })
+  expect(body).toMatchObject({ status: 'confirmed', quotedTotal: 33_630, depositState: 'held', stationId: shop.station.id, userId: shop.renter.id })
   expect(await moved(world)).toEqual(PAID)
   expect((await world.db.select().from(ledger).orderBy(ledger.seq)).map((row) => row.id)).toEqual([body.depositHoldId, body.paymentId])
   expect(await world.db.select().from(bookingExtras)).toEqual(expect.arrayContaining(body.extras.map((line) => ({ ...line, bookingId: body.id }))))
-  expect((await world.get('/me', renter)).body.card).toEqual({ brand: 'Visa', last4: '4242', expiry: '12/35' })
+  expect((await world.get('/me', shop.renter)).body.card).toEqual({ brand: 'Visa', last4: '4242', expiry: '12/35' })
 })
 
 test('the saved card pays when none is sent, and a booking may start as another ends', async () => {
-  const first = await book(world, renter, fleet.order())
+  const first = await book(world, shop.renter, shop.order())
   const next = await confirm({ card: undefined, startAt: first.endAt, endAt: minutesOn(120 + 96 * 60) })
   expect(next.status).toBe(201)
 })
@@ -63,7 +55,7 @@ describe('an Idempotency-Key', () => {
     const key = keyed()
     const answers = await Promise.all([confirm({}, key), confirm({}, key), confirm({}, key)])
     await world.setClock(minutesOn(115))
-    answers.push(await confirm({ extras: fleet.order().extras.toReversed() }, key))
+    answers.push(await confirm({ extras: shop.order().extras.toReversed() }, key))
 
     expect(answers.map(({ status }) => status)).toEqual([201, 201, 201, 201])
     expect(new Set(answers.map(({ body }) => body.id)).size).toBe(1)
@@ -72,7 +64,7 @@ describe('an Idempotency-Key', () => {
 
   test("repeats a refusal, even once the refusal's cause has gone", async () => {
     const rival = await addUser(world)
-    const taken = await book(world, rival, fleet.order())
+    const taken = await book(world, rival, shop.order())
     const key = keyed()
     expect((await confirm({}, key)).body.code).toBe('car_unavailable')
     await world.post(`/bookings/${taken.id}/cancel`, rival)
@@ -87,7 +79,7 @@ describe('an Idempotency-Key', () => {
     const other = await addUser(world)
     expect((await world.get('/me/payment-attempts/one', other)).status).toBe(404)
     expect((await confirm({}, keyed('one'), other)).body.code).toBe('car_unavailable')
-    expect((await world.get('/me/payment-attempts/one', renter)).body).toEqual({ state: 'succeeded', bookingId: booking.id, challengeUrl: null, refusal: null })
+    expect((await world.get('/me/payment-attempts/one', shop.renter)).body).toEqual({ state: 'succeeded', bookingId: booking.id, challengeUrl: null, refusal: null })
   })
 })
 
@@ -95,7 +87,7 @@ test("a declined card gives the processor's message, no booking and no saved car
   expect(await confirm({ card: CARDS.declines })).toMatchObject({ status: 402, body: { code: 'card_declined', message: 'Your card was declined.' } })
   expect(await world.db.$count(bookings)).toBe(0)
   expect(await moved(world)).toEqual([])
-  expect((await world.get('/me', renter)).body.card).toBeNull()
+  expect((await world.get('/me', shop.renter)).body.card).toBeNull()
   expect((await confirm()).status).toBe(201)
 })
 
@@ -103,7 +95,7 @@ test('the hold succeeds and the charge is declined: the hold is released and the
   expect((await confirm({ card: CARDS.holdsOnly })).status).toBe(402)
   expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
   expect([await world.db.$count(bookings), await world.db.$count(slots)]).toEqual([0, 0])
-  expect((await tryToBook(world, await addUser(world), fleet.order())).status).toBe(201)
+  expect((await tryToBook(world, await addUser(world), shop.order())).status).toBe(201)
 })
 
 test('a rate edited before Confirm gives the new breakdown and charges nothing', async () => {
@@ -119,9 +111,9 @@ test('a Confirm that arrives an hour late books nothing', async () => {
 })
 
 test.each([
-  ['3 baby seats', () => ({ extras: [{ extraId: fleet.babySeat.id, qty: 3 }] }), 'extras.0.qty', 'Baby seat: you can add at most 2.'],
-  ['a negative extra', () => ({ extras: [{ extraId: fleet.babySeat.id, qty: -1 }] }), 'extras.0.qty', 'whole number'],
-  ['a repeated extra', () => ({ extras: [1, 1].map((qty) => ({ extraId: fleet.babySeat.id, qty })) }), 'extras', 'only once'],
+  ['3 baby seats', () => ({ extras: [{ extraId: shop.babySeat.id, qty: 3 }] }), 'extras.0.qty', 'Baby seat: you can add at most 2.'],
+  ['a negative extra', () => ({ extras: [{ extraId: shop.babySeat.id, qty: -1 }] }), 'extras.0.qty', 'whole number'],
+  ['a repeated extra', () => ({ extras: [1, 1].map((qty) => ({ extraId: shop.babySeat.id, qty })) }), 'extras', 'only once'],
   ['an unknown extra', () => ({ extras: [{ extraId: 'roof-box', qty: 1 }] }), 'extras.0.extraId', 'not on sale'],
   ['an unknown car', () => ({ carId: 'none' }), 'carId', 'this car'],
   ['an inactive plan', () => world.db.update(protectionPlans).set({ active: false }).then(() => ({})), 'protectionPlanId', 'not on sale'],
@@ -130,23 +122,23 @@ test.each([
 ])('%s is refused by name, on a quote and on Confirm', async (_name, arrange, field, words) => {
   const changes = await arrange()
   const refusal = { status: 400, body: { fields: { [field]: expect.stringContaining(words) } } }
-  expect(await world.post('/quotes', renter, fleet.order(changes))).toMatchObject(refusal)
+  expect(await world.post('/quotes', shop.renter, shop.order(changes))).toMatchObject(refusal)
   expect(await confirm(changes)).toMatchObject(refusal)
   expect(await moved(world)).toEqual([])
 })
 
 test('a car in maintenance is refused', async () => {
   await world.db.update(cars).set({ inMaintenance: true })
-  expect((await world.post('/quotes', renter, fleet.order())).body.code).toBe('car_unavailable')
+  expect((await world.post('/quotes', shop.renter, shop.order())).body.code).toBe('car_unavailable')
   expect((await confirm()).body.code).toBe('car_unavailable')
 })
 
 test('an overdue car cannot be booked for the next 24 hours', async () => {
-  const late = await book(world, await addUser(world), fleet.order({ startAt: minutesOn(15), endAt: minutesOn(30) }))
+  const late = await book(world, await addUser(world), shop.order({ startAt: minutesOn(15), endAt: minutesOn(30) }))
   await world.db.update(bookings).set({ status: 'active' }).where(eq(bookings.id, late.id))
   await world.setClock(minutesOn(31))
   expect((await confirm()).body.code).toBe('car_unavailable')
-  expect((await tryToBook(world, renter, fleet.order({ startAt: minutesOn(31 + 24 * 60) }))).status).toBe(201)
+  expect((await tryToBook(world, shop.renter, shop.order({ startAt: minutesOn(31 + 24 * 60) }))).status).toBe(201)
 })
 
 test.each([

@@ -1,13 +1,14 @@
 import { sum } from '@rental/rules'
-import { eq } from 'drizzle-orm'
+import { eq, isNull } from 'drizzle-orm'
+import { alerts } from '../../src/models/alerts'
 import { bookings } from '../../src/models/bookings'
 import { changeBooking, lockBooking } from '../../src/services/bookingChanges'
 import { closeBooking } from '../../src/services/closing'
 import { settleBooking } from '../../src/services/money/settling'
 import { newId } from '../../src/utils/ids'
-import { CARD } from './fixtures'
+import { addFleet, addUser, CARD } from './fixtures'
 
-const cardOf = (number) => ({ ...CARD, number })
+export const cardOf = (number) => ({ ...CARD, number })
 
 export const CARDS = {
   declines: cardOf('4000 0000 0000 0002'),
@@ -22,8 +23,8 @@ export const keyed = (key = newId()) => ({ 'Idempotency-Key': key })
 export const moved = async (world) => (await world.get('/demo/payments')).body.items.map(({ kind, amount }) => `${kind} ${amount}`)
 
 /** What the renter is out of pocket, and what is still held, by the processor's own records. */
-export const standing = (world) => {
-  const total = (kind) => sum(world.sandbox.statement().filter((item) => item.kind === kind).map((item) => item.amount))
+export const standing = (world, processor = world.sandbox) => {
+  const total = (kind) => sum(processor.statement().filter((item) => item.kind === kind).map((item) => item.amount))
   return { paid: total('charge') - total('refund'), held: total('hold') - total('release') }
 }
 
@@ -39,3 +40,20 @@ export const handBack = async (world, { id }, { at, km }) => {
   })
   await settleBooking(world.deps, id)
 }
+
+/** Gives each test the worked catalogue and a renter. `confirm` books its 48 hours. */
+export const useShop = (world) => {
+  const shop = {
+    confirm: (changes = {}, headers = keyed(), who = shop.renter) =>
+      world.post('/bookings', who, { ...shop.order(), expectedTotal: 33_630, card: CARD, ...changes }, headers),
+  }
+  beforeEach(async () => {
+    Object.assign(shop, await addFleet(world), { renter: await addUser(world) })
+  })
+  return shop
+}
+
+/** Moves business and steady time on, and runs the jobs. */
+export const letPass = (world, seconds) => world.setClock(new Date(world.clock.now().getTime() + seconds * 1000))
+
+export const openAlerts = async (world) => (await world.db.select().from(alerts).where(isNull(alerts.dismissedAt))).map((alert) => alert.kind)

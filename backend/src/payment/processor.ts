@@ -18,7 +18,7 @@ export interface Instruction {
   /** The card to hold or charge. */
   token?: string
   /** Given when the renter is at hand, so that the bank may challenge them. Their browser then posts to `returnUrl`. */
-  cardholder?: { email: string, phone: string, returnUrl: string }
+  cardholder?: { name: string, email: string, phone: string, returnUrl: string }
   /** Given once the browser is back from a challenge: sending the instruction now completes it. */
   challengeReference?: string
   /** The hold or charge that a release, capture or refund acts on. */
@@ -39,6 +39,8 @@ export interface Declined {
 
 export type Outcome = { result: 'approved' } | Declined
 
+export const APPROVED: Outcome = { result: 'approved' }
+
 /** No money moves until the renter has been through `page` and the instruction is sent again with `reference`. */
 export interface Challenge {
   result: 'challenge'
@@ -53,6 +55,6 @@ export interface CardProcessor {
   saveCard(card: CardDetails): Promise<{ result: 'saved', token: string } | Declined>
   /** Acts at most once on the id of a hold or a charge. */
   send(instruction: Instruction, fleeting?: Fleeting): Promise<Outcome | Challenge>
-  /** Null if the instruction has not been acted on. */
-  lookUp(instruction: Instruction): Promise<Outcome | null>
+  /** `absent`: it has not been acted on. `stranded`: it waits for a challenge whose reference never reached us. */
+  lookUp(instruction: Instruction): Promise<Outcome | 'absent' | 'stranded'>
 }

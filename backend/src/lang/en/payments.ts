@@ -26,6 +26,7 @@ export const texts = {
   nothingOwed: 'You have no balance due.',
   refundTooLarge: 'At most %{amount} can be refunded.',
   abandoned: 'Not completed.',
+  partlyApproved: 'Your bank approved only part of the amount, so nothing was taken. Try another card.',
   vat: 'VAT %{percent}%',
   fields: {
     car: 'Car',
@@ -36,8 +37,6 @@ export const texts = {
     subtotal: 'Before VAT',
     total: 'Total',
     paid: 'Paid',
-    kept: 'Fee, with VAT',
-    refunded: 'Refund',
   },
   car: '%{model}, %{plate}',
   station: '%{name}, %{address}',

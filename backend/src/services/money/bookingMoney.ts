@@ -19,7 +19,7 @@ const savedToken = async (tx: Transaction, { userId }: BookingRow) => (await tok
 
 const tellRenter = async (tx: Transaction, booking: BookingRow, title: string, body: string) => {
   await queuePush(tx, booking.userId, { title, body, bookingId: booking.id })
-  await queueMail(tx, booking.userId, { subject: title, heading: title, paragraphs: [body] })
+  await queueMail(tx, booking.userId, { subject: title, heading: title, tone: 'warning', paragraphs: [body] })
 }
 
 /** Writes whatever movements a locked booking now calls for, and brings its balance and its deposit's state up to date. */

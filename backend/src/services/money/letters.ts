@@ -27,6 +27,7 @@ export const confirmationLetter = (booking: Confirmed, { car, station }: Offer, 
   return {
     subject: t('payments.confirmed.subject', { model: car.model, start }),
     heading: t('payments.confirmed.heading'),
+    tone: 'good',
     paragraphs: [t('payments.confirmed.intro')],
     rows: [
       { label: t('payments.fields.car'), value: t('payments.car', car) },

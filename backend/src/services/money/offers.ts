@@ -5,6 +5,7 @@ import { t } from '../../lang/i18n'
 import { cars, extras, protectionPlans as plans, stations, type ExtraRow } from '../../models/catalog'
 import { conflict, invalid } from '../../utils/refusal'
 import { availabilityValues, carBlockedAsOverdue, carInService } from '../availability'
+import { planColumns } from '../catalogViews'
 import type { Context } from '../dependencies'
 import type { Account } from '../sessions'
 
@@ -15,7 +16,7 @@ const selectOffer = prepared('offer', (db) => db
   .select({
     car: { model, plate, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate },
     station: { id: stations.id, name: stations.name, address: stations.address },
-    plan: { name: plans.name, pricePerDay: plans.pricePerDay, deductible: plans.deductible, deposit: plans.deposit },
+    plan: { name: plans.name, pricePerDay: plans.pricePerDay, deductible: plans.deductible, deposit: planColumns.deposit },
     extras: sql<Omit<ExtraRow, 'seq' | 'archived' | 'kind'>[] | null>`(
       select json_agg(json_build_object('id', e.id, 'label', e.label, 'unitPrice', e.unit_price, 'perDay', e.per_day, 'maxQty', e.max_qty, 'kmPerUnit', e.km_per_unit))
       from ${extras} e where e.id = any(${placeholder('extraIds')}::text[]) and not e.archived
@@ -59,7 +60,7 @@ export const readOffer = async (context: Context, order: Order) => {
   if (!offer.inService) {
     throw conflict('car_unavailable')
   }
-  return { car, station, overdue, terms: termsOf(car, { ...plan, deposit: plan.deposit ?? plan.deductible }, chosen) }
+  return { car, station, overdue, terms: termsOf(car, plan, chosen) }
 }
 
 export type Offer = Awaited<ReturnType<typeof readOffer>>

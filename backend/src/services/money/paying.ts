@@ -1,16 +1,16 @@
 import { addMs, CLAIM_MS, isBefore, type Period } from '@rental/rules'
-import { eq, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import { createHash, randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { prepared } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { attempts, type AttemptRow, type Intent, type Step } from '../../models/attempts'
 import { slots } from '../../models/bookings'
-import { users } from '../../models/users'
 import type { CardDetails } from '../../payment/processor'
 import { newId } from '../../utils/ids'
-import { conflict, found, invalid, Refusal } from '../../utils/refusal'
+import { conflict, invalid, Refusal } from '../../utils/refusal'
 import { Accepted } from '../../utils/replies'
+import { fullName, lockUser } from '../accountViews'
 import type { Dependencies, Transaction } from '../dependencies'
 import type { Caller } from '../sessions'
 import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, lapseAttempt, lockAttempt, refuseAttempt } from './attempts'
@@ -40,12 +40,6 @@ interface PaymentRequest {
   /** Checks and prices the request, with the user locked. It writes nothing. */
   propose(tx: Transaction): Promise<Proposal>
 }
-
-const lockPayer = prepared('lock_payer', (db) => db
-  .select({ status: users.status, token: users.paymentCustomerId })
-  .from(users)
-  .where(eq(users.id, sql.placeholder('userId')))
-  .for('no key update'))
 
 // Plain inserts that overlap can deadlock on the exclusion constraint. With this clause the loser simply gets no row.
 const insertClaim = prepared('insert_claim', (db) => db.insert(slots).values(placeholders('id', 'carId', 'startAt', 'endAt')).onConflictDoNothing().returning({ id: slots.id }))
@@ -90,7 +84,7 @@ const asOutcome = (error: unknown) => {
 const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): Promise<{ id: string, written: Movement[] }> => {
   const { key } = request
   const fingerprint = createHash('sha256').update(JSON.stringify(request.subject)).digest('base64url')
-  const payer = found(await lockPayer(tx, { userId: caller.id }))
+  const payer = await lockUser(tx, caller.id)
   const others = await findAttempts(tx, caller.id, key)
   const first = others.find((other) => other.key === key)
   if (first) {
@@ -101,11 +95,11 @@ const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): P
   }
 
   const id = newId()
-  const admitted = await admit(tx, id, request, payer.token !== null, others).catch(asOutcome)
+  const admitted = await admit(tx, id, request, payer.paymentCustomerId !== null, others).catch(asOutcome)
   const attempt = { id, userId: caller.id, key, fingerprint, lapsesAt: addMs(tx.clock.now(), CLAIM_MS), ...admitted }
   await insertAttempt(tx, attempt)
-  const token = request.card ? undefined : payer.token ?? undefined
-  const cardholder = { email: caller.email, phone: caller.phone, returnUrl: challengeUrlOf(tx, id) }
+  const token = request.card ? undefined : payer.paymentCustomerId ?? undefined
+  const cardholder = { name: request.card?.name ?? fullName(caller), email: caller.email, phone: caller.phone, returnUrl: challengeUrlOf(tx, id) }
   return { id, written: attempt.intent ? await takeStep(tx, { ...attempt, userStatus: payer.status }, attempt.intent, 0, { token, cardholder }) : [] }
 }
 

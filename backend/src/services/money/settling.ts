@@ -1,4 +1,4 @@
-import { addMs, isBefore } from '@rental/rules'
+import { addMs, isBefore, SECOND_MS } from '@rental/rules'
 import type { Fleeting, Instruction } from '../../payment/processor'
 import { describeError } from '../../utils/log'
 import type { Dependencies } from '../dependencies'
@@ -7,38 +7,45 @@ import { recordAnswer, reportStuck } from './outcomes'
 import { FIRST_TURN, markSentAgain, retryAfterRefusal, retryAt, retryLater, takeDue, UNTAKEN, type Movement } from './turns'
 
 const TURNS_BEFORE_ALERT = 8
+const SAVE_CARD_MS = 8 * SECOND_MS
 
 const givesBack = ({ kind }: Instruction) => kind === 'refund' || kind === 'release'
 
-/** A step is sent again only while its renter is still waiting for it, and only if their card reached the processor. */
+/** A step is sent again only while its renter is still waiting for it. */
 const isStillWanted = async (deps: Dependencies, { attemptId, instruction }: Movement) => {
   if (!attemptId || givesBack(instruction)) {
     return true
   }
   const attempt = await findAttempt(deps, attemptId)
-  return attempt?.state === 'running' && !hasLapsed(deps, attempt) && instruction.token !== undefined
+  return attempt?.state === 'running' && !hasLapsed(deps, attempt)
 }
+
+/** When `ms` will have passed since the movement was last sent, or null if they have. */
+const waitsUntil = ({ clock }: Dependencies, { sentAt }: Movement, ms: number) =>
+  sentAt && isBefore(clock.steady(), addMs(sentAt, ms)) ? addMs(sentAt, ms) : null
 
 /** For a movement that may have been sent before. Null when there is nothing to record yet. */
 const recover = async (deps: Dependencies, movement: Movement) => {
-  const { instruction, sentAt } = movement
-  // Read before the look-up: only a look-up made after this instant proves that the last call will never take effect.
-  const certainAt = sentAt && addMs(sentAt, deps.processor.inFlightMs)
-  const mayYetArrive = certainAt && isBefore(deps.clock.steady(), certainAt)
-  const known = await deps.processor.lookUp(instruction)
-  if (known) {
-    return known
+  const { processor } = deps
+  const { instruction } = movement
+  // Its new card never became a token, so it was never sent and only the request that held the card could send it.
+  const lacksCard = !instruction.token && !instruction.original
+  // Asked before the look-up, as only a look-up made after this wait proves that the last call will never take effect.
+  const doubtUntil = waitsUntil(deps, movement, lacksCard ? Math.min(SAVE_CARD_MS, processor.inFlightMs) : processor.inFlightMs)
+  const known = lacksCard ? 'absent' : await processor.lookUp(instruction)
+  if (known !== 'absent') {
+    return known === 'stranded' ? ABANDONED : known
   }
-  const wanted = await isStillWanted(deps, movement)
-  const refusedIfRepeated = !instruction.original && !instruction.challengeReference
-  if (mayYetArrive && !(wanted && refusedIfRepeated)) {
-    await retryAt(deps, movement, certainAt)
+  const wanted = !lacksCard && await isStillWanted(deps, movement)
+  const actsOnlyOnce = !instruction.original && !instruction.challengeReference
+  if (doubtUntil && !(wanted && actsOnlyOnce)) {
+    await retryAt(deps, movement, doubtUntil)
     return null
   }
   if (!wanted) {
     return ABANDONED
   }
-  return await markSentAgain(deps, movement) ? deps.processor.send(instruction) : null
+  return await markSentAgain(deps, movement) ? processor.send(instruction) : null
 }
 
 const hear = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting) => {
