@@ -1,0 +1,191 @@
+import { button, chooseCar, configure, confirmButton, openStation, pay, pickOptions, reachPay, seen, typeCard } from './screens/booking'
+import { CARD, expect, minutesOn, openApp, test } from './support/test'
+
+const TWO_DAYS = { start: '2027-01-12T11:00', end: '2027-01-14T11:00' }
+const BOTH_EXTRAS = ['Baby seat', '50 km pack']
+
+test('a returning renter books in six taps, and pays the figure shown', async ({ page, demo }) => {
+  const renter = await demo.signIn('renter')
+  await demo.put('/me/card', renter, { card: CARD })
+  await openApp(page, renter)
+
+  const taps = [
+    button(page, 'Stabroek Market, 5 cars free'),
+    page.getByRole('checkbox', { name: '1 day' }),
+    button(page, 'Choose Toyota Axio'),
+    page.getByRole('radio', { name: 'Standard' }),
+    button(page, 'Continue'),
+    button(page, 'Confirm and pay GY$14,820'),
+  ]
+  for (const control of taps) {
+    await control.tap()
+  }
+
+  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  expect(await demo.payments()).toMatchObject([{ kind: 'hold', amount: 50_000 }, { kind: 'charge', amount: 14_820 }])
+
+  await button(page, 'Back').click()
+  await button(page, 'Starts in 20 min').tap()
+  await expect(seen(page, 'PAD 4172')).toBeVisible()
+})
+
+test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack follow the formula, with 14% VAT', async ({ page, demo }) => {
+  await openApp(page, await demo.signIn('renter'))
+  await openStation(page)
+  await chooseCar(page, TWO_DAYS)
+  await page.getByRole('radio', { name: 'Standard' }).waitFor()
+  // No tap needs the server.
+  await page.context().setOffline(true)
+  await pickOptions(page, { plan: 'Standard', extras: BOTH_EXTRAS })
+
+  const lines = { 'Car, 2 days': '24,000', 'Standard protection': '2,000', 'Baby seat × 1': '1,000', '50 km pack × 1': '2,500', Subtotal: '29,500', 'VAT 14%': '4,130', Total: '33,630' }
+  for (const [label, amount] of Object.entries(lines)) {
+    await expect(seen(page, `${label}GY$${amount}`)).toBeVisible()
+  }
+  await expect(seen(page, /450 km included/)).toBeVisible()
+
+  await page.context().setOffline(false)
+  await button(page, 'Continue').click()
+  await pay(page)
+  await expect(seen(page, 'PaidGY$33,630')).toBeVisible()
+  expect(await demo.payments()).toContainEqual(expect.objectContaining({ kind: 'charge', amount: 33_630 }))
+})
+
+test('acceptance check 7: the second renter to confirm one car and slot gets "car no longer available"', async ({ page, demo, newPhone }) => {
+  const [second, secondPage] = [await demo.addRenter(), await newPhone()]
+  await openApp(page, await demo.signIn('renter'))
+  await openApp(secondPage, second)
+  await reachPay(page, TWO_DAYS)
+  await reachPay(secondPage, TWO_DAYS)
+
+  await pay(page)
+  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await pay(secondPage)
+
+  await expect(secondPage.getByRole('alert')).toContainText(/car no longer available/i)
+  expect(await demo.list('/bookings', second)).toEqual([])
+  expect(await demo.payments()).toHaveLength(2)
+
+  await button(secondPage, 'Choose another car').click()
+  await button(secondPage, 'Start Thu 14 Jan, 11:00 AM').click()
+  await expect(button(secondPage, 'Choose Toyota Axio')).toBeEnabled()
+})
+
+test('acceptance check 8: a declined card shows the error, keeps the form and books nothing', async ({ page, demo }) => {
+  const renter = await demo.signIn('renter')
+  await openApp(page, renter)
+  await reachPay(page)
+  const answer = page.waitForResponse((response) => response.status() === 402)
+  await pay(page, '4000000000000002')
+
+  await expect(page.getByRole('alert')).toContainText((await (await answer).json()).message)
+  await expect(page.getByLabel('Card number')).toHaveValue('4000 0000 0000 0002')
+  await expect(page.getByLabel('Security code')).toHaveValue(CARD.cvv)
+  expect(await demo.list('/bookings', renter)).toEqual([])
+
+  await pay(page)
+  await expect(seen(page, 'Confirmed')).toBeVisible()
+})
+
+test('prices on cars, plans and extras include VAT, and Pay lists every later charge', async ({ page, demo }) => {
+  const expectAll = async (texts) => {
+    for (const text of texts) {
+      await expect(seen(page, text).first()).toBeVisible()
+    }
+  }
+  await openApp(page, await demo.signIn('renter'))
+  await openStation(page)
+  await expectAll(['GY$1,710 an hour', 'GY$9,690 a day', 'GY$3,990', 'Prices include VAT.'])
+
+  await chooseCar(page, TWO_DAYS)
+  await expectAll(['GY$1,140 a day', 'GY$570 a day each', 'GY$2,850 each'])
+
+  await configure(page)
+  await expectAll([
+    'Deposit: GY$50,000', /when you confirm, not charged/, 'Free until Tue 12 Jan, 10:00 AM, then GY$2,280.', /^GY\$2,280 if you have not checked in/,
+    /^GY\$2,622 for each started hour. Returning early is not refunded/, /GY\$68 for each km past 400 km/, /deductible of GY\$50,000/,
+  ])
+})
+
+test('Pay says when the deposit of a far start will be held', async ({ page, demo }) => {
+  await openApp(page, await demo.signIn('renter'))
+  await reachPay(page, { start: '2027-01-22T10:00' })
+  await expect(seen(page, /Held on your card on Thu 21 Jan, 10:00 AM/)).toBeVisible()
+})
+
+test('a soonest start that goes stale while the card is typed moves forward with consent', async ({ page, demo }) => {
+  const renter = await demo.signIn('renter')
+  await openApp(page, renter)
+  await reachPay(page)
+  await typeCard(page)
+  // The app learns of the new time only from the server's answers, so this Confirm may well be sent.
+  await page.route('**/bookings', async (route) => {
+    await demo.setClock(minutesOn(10))
+    await route.continue()
+  })
+  await confirmButton(page).click()
+
+  await expect(seen(page, /Your 9:20 AM start is now too soon/)).toBeVisible()
+  expect(await demo.payments()).toEqual([])
+  await button(page, 'Move start to 9:30 AM').click()
+  await button(page, 'Confirm and pay GY$5,700').click()
+
+  await expect(seen(page, 'Confirmed')).toBeVisible()
+  expect(await demo.list('/bookings', renter)).toMatchObject([{ startAt: minutesOn(30), endAt: minutesOn(150), quotedTotal: 5700 }])
+})
+
+test('a rate edited between Configure and Confirm shows the new breakdown and charges nothing', async ({ page, demo }) => {
+  const renter = await demo.signIn('renter')
+  await openApp(page, renter)
+  await reachPay(page, { ...TWO_DAYS, extras: BOTH_EXTRAS })
+  await demo.patch(`/admin/cars/${(await demo.order(renter)).carId}`, await demo.signIn('fleet'), { dailyRate: 13_000 })
+  await pay(page)
+
+  await expect(page.getByRole('alert')).toContainText('from GY$33,630 to GY$35,910')
+  await expect(seen(page, 'Car, 2 daysGY$26,000')).toBeVisible()
+  expect(await demo.payments()).toEqual([])
+
+  await button(page, 'Confirm and pay GY$35,910').click()
+  await expect(seen(page, 'PaidGY$35,910')).toBeVisible()
+})
+
+test('a start in 14 minutes, a third baby seat and a mistyped card are each refused by name', async ({ page, demo }) => {
+  await openApp(page, await demo.signIn('renter'))
+  await openStation(page)
+  await page.getByLabel('Start', { exact: true }).fill('2027-01-12T09:14')
+  await expect(page.getByRole('alert')).toHaveText('Start at least 15 minutes from now.')
+  await expect(button(page, /^Choose/)).toHaveCount(0)
+
+  await chooseCar(page, { quick: 'Weekend' })
+  await pickOptions(page, { extras: ['Baby seat', 'Baby seat'] })
+  await expect(button(page, 'More: Baby seat')).toBeDisabled()
+  await button(page, 'Continue').click()
+
+  await typeCard(page, '4242 4242 4242 4241')
+  await page.getByLabel('Expiry').fill('1226')
+  await confirmButton(page).click()
+  await expect(page.getByRole('alert')).toHaveText(['Check the card number.', 'This card has expired.'])
+})
+
+test('a plan withdrawn while the renter pays takes no money, and leads back to the other plans', async ({ page, demo }) => {
+  const renter = await demo.signIn('renter')
+  await openApp(page, renter)
+  await reachPay(page)
+  await demo.patch(`/admin/protection-plans/${(await demo.order(renter)).protectionPlanId}`, await demo.signIn('fleet'), { active: false })
+  await pay(page)
+
+  await expect(seen(page, 'That protection plan is no longer offered')).toBeVisible()
+  expect(await demo.payments()).toEqual([])
+  await button(page, 'Back').click()
+  await expect(page.getByRole('radio')).toHaveCount(2)
+})
+
+test('a licence that ends during the rental stops the booking before the card is asked for', async ({ page, demo }) => {
+  await openApp(page, await demo.addRenter({ licenseExpiry: '2027-01-13' }))
+  await openStation(page)
+  await chooseCar(page, TWO_DAYS)
+
+  await expect(seen(page, /licence runs out on 13 Jan 2027/)).toBeVisible()
+  await expect(button(page, 'Continue')).toBeDisabled()
+})

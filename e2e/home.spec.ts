@@ -1,0 +1,96 @@
+import { button, openStation, seen } from './screens/booking'
+import { expect, openApp, standAt, test } from './support/test'
+
+const STABROEK_PIN = 'Stabroek Market, 5 cars free'
+const LINDEN = { lat: 6.00815, lng: -58.30724 }
+
+const isApiCall = (request) => ['xhr', 'fetch'].includes(request.resourceType())
+
+test('the map pans, zooms, and parts stations that crowd together', async ({ page, demo }) => {
+  await openApp(page, await demo.signIn('renter'))
+  await expect(page.getByRole('img', { name: 'Your position' })).toBeInViewport()
+  const pin = button(page, STABROEK_PIN)
+  const before = await pin.boundingBox()
+
+  await page.mouse.move(200, 600)
+  await page.mouse.down()
+  await page.mouse.move(240, 630, { steps: 3 })
+  await page.mouse.up()
+  await expect.poll(() => pin.boundingBox()).toMatchObject({ x: before.x + 40, y: before.y + 30 })
+
+  await page.mouse.wheel(0, 1500)
+  await expect(pin).toHaveCount(0)
+  await button(page, /^4 stations, 14 cars free/).click()
+  await expect(pin).toBeInViewport()
+
+  await button(page, 'Zoom out').click()
+  await expect(button(page, /^2 stations, 6 cars free/)).toBeInViewport()
+})
+
+test('the list is sorted by distance', async ({ page, demo }) => {
+  await standAt(page, LINDEN, 400)
+  await openApp(page, await demo.signIn('renter'))
+  await expect(button(page, 'Linden, 2 cars free')).toBeInViewport()
+  await page.getByRole('button', { name: 'List', exact: true }).click()
+
+  await expect(button(page, / away/).first()).toContainText(/Linden.*400 m away/)
+  await expect(button(page, / away/).nth(1)).toContainText('Cheddi Jagan Airport')
+})
+
+test('with location denied, the map shows Georgetown and the list has no distances', async ({ demo, newPhone }) => {
+  const page = await newPhone({ permissions: [] })
+  await openApp(page, await demo.signIn('renter'))
+  await expect(button(page, STABROEK_PIN)).toBeInViewport()
+
+  await page.getByRole('button', { name: 'List', exact: true }).click()
+  await expect(button(page, 'Open settings')).toBeVisible()
+  await expect(button(page, 'Stabroek Market')).not.toContainText('away')
+})
+
+test('the map does not wait for a location request that never answers', async ({ page, demo }) => {
+  await page.addInitScript(() => {
+    navigator.geolocation.getCurrentPosition = navigator.geolocation.watchPosition = () => 0
+    navigator.permissions.query = () => new Promise(() => {})
+  })
+  await openApp(page, await demo.signIn('renter'))
+
+  await button(page, STABROEK_PIN).click()
+  await expect(button(page, 'Choose Toyota Axio')).toBeEnabled()
+})
+
+test('being online is tested against our own /health', async ({ page, demo }) => {
+  // Any request to another site fails the test by itself.
+  const probe = page.waitForResponse((response) => response.url() === `${demo.url}/health` && isApiCall(response.request()))
+  await openApp(page, await demo.signIn('renter'))
+  await probe
+  await openStation(page)
+
+  await expect(button(page, 'Choose Toyota Axio')).toBeEnabled()
+  await expect(seen(page, /You are offline/)).toHaveCount(0)
+})
+
+test('after a failed refetch and a restart offline, stations and bookings are still there, read-only', async ({ page, demo }) => {
+  const renter = await demo.signIn('renter')
+  await demo.book(renter)
+  await openApp(page, renter)
+  await button(page, 'Ogle Airport, 3 cars free').click()
+  await button(page, 'Choose Toyota RAV4').waitFor()
+  await page.waitForFunction(() => localStorage.getItem('saved-queries')?.includes('RAV4'))
+
+  // The app's own files still load, as they would on a phone.
+  await page.route('**/*', (route) => isApiCall(route.request()) ? route.abort() : route.fallback())
+  const refetch = page.waitForEvent('requestfailed', (request) => request.url().includes('/bookings'))
+  await button(page, 'Back').click()
+  await refetch
+  await expect(seen(page, /You are offline/)).toBeVisible()
+  await page.reload()
+
+  await expect(seen(page, /You are offline/)).toBeVisible()
+  await button(page, /Starts in.*Toyota Axio/).click()
+  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(button(page, 'Cancel booking')).toBeDisabled()
+
+  await button(page, 'Back').click()
+  await button(page, 'Ogle Airport, 3 cars free').click()
+  await expect(button(page, 'Choose Toyota RAV4')).toBeDisabled()
+})
