@@ -133,6 +133,17 @@ atPay('an abandoned challenge books nothing, and its renter can try again at onc
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
 
+atPay('the car of an abandoned challenge is still offered to its renter', async ({ page }) => {
+  await pay(page, CHALLENGED)
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click()
+  await button(page, 'Back').click()
+  const listed = page.waitForResponse(/\/cars\?/)
+  await button(page, 'Back').click()
+
+  expect((await (await listed).json()).items).toContainEqual(expect.objectContaining({ model: 'Toyota Axio' }))
+  await expect(button(page, 'Choose Toyota Axio')).toBeEnabled()
+})
+
 atPay('a challenge outlives a restart of the app', async ({ page }) => {
   await pay(page, CHALLENGED)
   await page.getByRole('dialog').waitFor()

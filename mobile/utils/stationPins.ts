@@ -2,12 +2,12 @@ import { distanceM, GEORGETOWN, type Point } from '@rental/rules'
 import { midpoint, project, squareAround, type Size } from './mercator'
 
 const PIN: Size = { width: 62, height: 46 }
-const PIN_WITH_NAME: Size = { width: 110, height: 80 }
+const PIN_WITH_NAME: Size = { width: 125, height: 68 }
 const TOWN_RADIUS_M = 10_000
 const LEAST_VIEW_RADIUS_M = 1500
 const ABROAD_M = 600_000
 
-export interface PinGroup<Place> {
+interface PinGroup<Place> {
   point: Point
   places: Place[]
 }
@@ -17,7 +17,7 @@ const overlap = (one: Point, other: Point, scale: number, box: Size) => {
   return Math.abs(a.x - b.x) * scale < box.width && Math.abs(a.y - b.y) * scale < box.height
 }
 
-/** Merges places until no two pins overlap at this scale. */
+/** Merges places until no two pins overlap at this scale, and says on which side of each, if either, its name fits. */
 export const groupPins = <Place extends Point>(places: Place[], scale: number) => {
   const settle = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
     const point = midpoint(members)
@@ -26,10 +26,12 @@ export const groupPins = <Place extends Point>(places: Place[], scale: number) =
   }
   const groups = places.reduce<PinGroup<Place>[]>((settled, place) => settle(settled, [place]), [])
 
-  return groups.map((group) => ({
-    ...group,
-    roomForName: !groups.some((other) => other.point.lat <= group.point.lat && other !== group && overlap(group.point, other.point, scale, PIN_WITH_NAME)),
-  }))
+  return groups.map((group) => {
+    const near = groups.filter((other) => other !== group && overlap(group.point, other.point, scale, PIN_WITH_NAME))
+    const roomBelow = near.every((other) => other.point.lat > group.point.lat)
+    const roomAbove = near.every((other) => other.point.lat < group.point.lat)
+    return { ...group, nameSide: roomBelow ? 'below' as const : roomAbove && 'above' as const }
+  })
 }
 
 /** Nearest first. Without a position there are no distances, and Georgetown's stations lead. */

@@ -8,6 +8,7 @@ export const booking = {
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     credit: 'Natural Earth · GeoNames',
+    ocean: 'Atlantic Ocean',
     you: 'Your position',
   },
   home: {
@@ -86,7 +87,7 @@ export const booking = {
     extras: 'Extras',
     each: '%{amount} each',
     eachPerDay: '%{amount} a day each',
-    allowance: '%{km} km included, then %{rate} a km. Prices include VAT.',
+    allowance: '%{km} km included, then %{rate} a km. All prices here include VAT.',
     total: 'Total with VAT',
     goneTitle: 'This is no longer on offer',
     goneAdvice: 'Go back and choose again.',
@@ -101,6 +102,7 @@ export const booking = {
   pay: {
     title: 'Pay',
     confirm: 'Confirm and pay %{amount}',
+    plusDeposit: 'A deposit of %{amount} is also held, not charged.',
     stale: 'Your %{old} start is now too soon. The same length from %{time} costs the same.',
     moveStart: 'Move start to %{time}',
     priceChanged: 'The price changed from %{old} to %{amount}. Nothing was charged. Check the new breakdown, then confirm.',
@@ -141,6 +143,7 @@ export const booking = {
     another: 'Use another card',
     useSaved: 'Use %{brand} ending %{last4}',
     number: 'Card number',
+    anyBrand: 'Credit or debit',
     expiry: 'Expiry',
     expiryPattern: 'MM/YY',
     cvv: 'Security code',

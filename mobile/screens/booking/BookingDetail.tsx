@@ -15,6 +15,7 @@ import { useNow } from '@/hooks/useNow'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
+import NextStep from '../rental/NextStep'
 import CallSupport from '../shared/CallSupport'
 import Breakdown from './Breakdown'
 import CancelBooking from './CancelBooking'
@@ -38,7 +39,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenP
 
   const { car, terms, finalTotal, quotedTotal } = booking
   const open = isOpen(booking.status)
-  const footer = !open && <Button label={t('booking.detail.receipt')} onPress={() => navigation.navigate('Receipt', { bookingId })} />
+  const footer = open ? <NextStep booking={booking} /> : <Button label={t('booking.detail.receipt')} onPress={() => navigation.navigate('Receipt', { bookingId })} />
 
   return (
     <Screen footer={footer} onRefresh={query.refetch}>

@@ -15,7 +15,7 @@ import { t } from '@/lang/i18n'
 import Breakdown from './Breakdown'
 import PlanCard from './offer/PlanCard'
 import TripCard from './offer/TripCard'
-import WithOffer, { type Offer } from './offer/WithOffer'
+import { useOffer } from './offer/useOffer'
 import BalanceNotice from './payment/BalanceNotice'
 
 const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) => {
@@ -24,61 +24,61 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
   const [protectionPlanId, setProtectionPlanId] = useState<string>()
   const [quantities, setQuantities] = useState<Record<string, number>>({})
   const problem = renterProblem(me, params.endAt)
-
-  const draw = (offer: Offer) => {
-    const { car, plans, extras, plan, terms } = offer
-    const quote = priceRental(terms, params)
-    const footer = (
-      <>
-        <BalanceNotice />
-        <Notice
-          tone="warning"
-          message={problem === 'license_expires' && me.licenseExpiry && t('booking.blocked.license', { date: formatDate(me.licenseExpiry) })}
-          action={{ label: t('booking.blocked.renewLicense'), onPress: () => navigation.navigate('RenewLicense') }}
-        />
-        <View style={styles.bar}>
-          <View>
-            <Text variant="price" color="money">{formatMoney(quote.total)}</Text>
-            <Text variant="caption" color="soft">{t('booking.configure.total')}</Text>
-          </View>
-          <Button
-            label={t('common.continue')}
-            disabled={problem !== null}
-            disabledReason={offlineReason}
-            onPress={() => navigation.navigate('Pay', { ...params, protectionPlanId: plan.id, quantities })}
-            style={styles.next}
-          />
-        </View>
-      </>
-    )
-
-    return (
-      <Screen footer={footer}>
-        <TripCard offer={offer} times={params} />
-        <View>
-          <Text variant="heading">{t('booking.configure.protection')}</Text>
-          <Text variant="small" color="soft">{t('booking.configure.deductibleMeans')}</Text>
-        </View>
-        <View role="radiogroup" aria-label={t('booking.configure.protection')} style={styles.plans}>
-          {plans.map((each) => <PlanCard key={each.id} plan={each} selected={each.id === plan.id} onPress={() => setProtectionPlanId(each.id)} />)}
-        </View>
-        <Card title={t('booking.configure.extras')}>
-          {extras.map(({ id, label, unitPrice, perDay, maxQty }) => (
-            <Row
-              key={id}
-              title={label}
-              detail={t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', { amount: formatMoney(withVat(unitPrice)) })}
-              end={<Stepper label={label} value={Math.min(quantities[id] ?? 0, maxQty)} max={maxQty} onChange={(qty) => setQuantities({ ...quantities, [id]: qty })} />}
-            />
-          ))}
-          <Text variant="small" color="soft">{t('booking.configure.allowance', { km: formatNumber(quote.kmAllowed), rate: formatMoney(withVat(car.extraKmRate)) })}</Text>
-        </Card>
-        <Card title={t('booking.price.title')}><Breakdown terms={terms} times={params} /></Card>
-      </Screen>
-    )
+  const { offer, whyNone } = useOffer({ ...params, protectionPlanId, quantities })
+  if (!offer) {
+    return whyNone
   }
 
-  return <WithOffer {...params} protectionPlanId={protectionPlanId} quantities={quantities}>{draw}</WithOffer>
+  const { car, plans, extras, plan, terms } = offer
+  const quote = priceRental(terms, params)
+  const footer = (
+    <>
+      <BalanceNotice />
+      <Notice
+        tone="warning"
+        message={problem === 'license_expires' && me.licenseExpiry && t('booking.blocked.license', { date: formatDate(me.licenseExpiry) })}
+        action={{ label: t('booking.blocked.renewLicense'), onPress: () => navigation.navigate('RenewLicense') }}
+      />
+      <View style={styles.bar}>
+        <View>
+          <Text variant="price" color="money">{formatMoney(quote.total)}</Text>
+          <Text variant="caption" color="soft">{t('booking.configure.total')}</Text>
+        </View>
+        <Button
+          label={t('common.continue')}
+          disabled={problem !== null}
+          disabledReason={offlineReason}
+          onPress={() => navigation.navigate('Pay', { ...params, protectionPlanId: plan.id, quantities })}
+          style={styles.next}
+        />
+      </View>
+    </>
+  )
+
+  return (
+    <Screen footer={footer}>
+      <TripCard offer={offer} times={params} />
+      <View>
+        <Text variant="heading">{t('booking.configure.protection')}</Text>
+        <Text variant="small" color="soft">{t('booking.configure.deductibleMeans')}</Text>
+      </View>
+      <View role="radiogroup" aria-label={t('booking.configure.protection')} style={styles.plans}>
+        {plans.map((each) => <PlanCard key={each.id} plan={each} selected={each.id === plan.id} onPress={() => setProtectionPlanId(each.id)} />)}
+      </View>
+      <Card title={t('booking.configure.extras')}>
+        {extras.map(({ id, label, unitPrice, perDay, qty, maxQty }) => (
+          <Row
+            key={id}
+            title={label}
+            detail={t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', { amount: formatMoney(withVat(unitPrice)) })}
+            end={<Stepper label={label} value={qty} max={maxQty} onChange={(wanted) => setQuantities({ ...quantities, [id]: wanted })} />}
+          />
+        ))}
+        <Text variant="small" color="soft">{t('booking.configure.allowance', { km: formatNumber(quote.kmAllowed), rate: formatMoney(withVat(car.extraKmRate)) })}</Text>
+      </Card>
+      <Card title={t('booking.price.title')}><Breakdown terms={terms} times={params} /></Card>
+    </Screen>
+  )
 }
 
 const styles = StyleSheet.create({

@@ -14,7 +14,7 @@ import Breakdown from './Breakdown'
 import DepositRow from './DepositRow'
 import LaterCharges from './offer/LaterCharges'
 import TripCard from './offer/TripCard'
-import WithOffer, { type Offer } from './offer/WithOffer'
+import { useOffer, type Offer } from './offer/useOffer'
 import PaymentScreen from './payment/PaymentScreen'
 import type { RefusalAdvice } from './payment/PaymentStatus'
 
@@ -27,7 +27,6 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
   const navigation = useAppNavigation()
   const now = useNow()
   const holdDays = useOperator().data?.holdDays
-  // Held still: only a refusal that says so may change the figure under the renter's thumb.
   const [terms, setTerms] = useState(offer.terms)
   const [oldTotal, setOldTotal] = useState(0)
   const [times, setTimes] = useState<Times>({ startAt: params.startAt, endAt: params.endAt })
@@ -35,7 +34,7 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
 
   const pay = async (card?: CardForm) => {
     const extras = terms.extras.map(({ extraId, qty }) => ({ extraId, qty }))
-    const outcome = await payForBooking({ carId: params.carId, protectionPlanId: params.protectionPlanId, extras, ...times }, total, card)
+    const outcome = await payForBooking({ carId: params.carId, protectionPlanId: offer.plan.id, extras, ...times }, total, card)
     const newTerms = outcome?.step === 'refused' && termsSchema.safeParse(outcome.refusal.terms).data
     if (newTerms) {
       setOldTotal(total)
@@ -68,6 +67,7 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
   return (
     <PaymentScreen
       label={t('booking.pay.confirm', { amount: formatMoney(total) })}
+      note={terms.plan.deposit > 0 && t('booking.pay.plusDeposit', { amount: formatMoney(terms.plan.deposit) })}
       pay={pay}
       onPaid={showBooking}
       advice={advice}
@@ -81,6 +81,14 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
   )
 }
 
-const Pay = ({ route: { params } }: ScreenProps<'Pay'>) => <WithOffer {...params}>{(offer) => <Checkout params={params} offer={offer} />}</WithOffer>
+const Pay = ({ route: { params } }: ScreenProps<'Pay'>) => {
+  const { offer, whyNone } = useOffer(params)
+  // Held still: only a refusal that says so may change the figure under the renter's thumb.
+  const [held, setHeld] = useState(offer)
+  if (offer && !held) {
+    setHeld(offer)
+  }
+  return held ? <Checkout params={params} offer={held} /> : whyNone
+}
 
 export default Pay

@@ -1,7 +1,7 @@
 import type { Car, TakenCar } from '@rental/contract'
 import { distanceM, formatDistance, MINUTE_MS, periodProblem } from '@rental/rules'
 import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
+import { useLayoutEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
@@ -35,6 +35,9 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   const cars = useStationCars(stationId, choice, useIsFocused() && !problem)
 
   const station = stations.data?.find(({ id }) => id === stationId)
+  const title = station?.name
+  useLayoutEffect(() => title ? navigation.setOptions({ title }) : undefined, [navigation, title])
+
   if (!stations.data) {
     return <QueryState query={stations} />
   }
@@ -49,8 +52,7 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   const header = (
     <>
       <View style={styles.place}>
-        <Text variant="title">{station.name}</Text>
-        <Text color="soft">{station.address}</Text>
+        <Text variant="strong">{station.address}</Text>
         <View style={styles.facts}>
           <Pill tone="success" label={t('booking.station.open')} />
           {position && <Text variant="label" color="soft">{t('booking.home.away', { distance: formatDistance(distanceM(position, station)) })}</Text>}

@@ -10,7 +10,7 @@ import { usePosition } from '@/hooks/usePosition'
 import { t } from '@/lang/i18n'
 import { CLOSEST_FIT, scaleAtZoom } from '@/utils/mercator'
 import { groupPins, openingFrame } from '@/utils/stationPins'
-import { Pin, PinName, positionMarkers } from '../MapMarks'
+import { nameMarker, Pin, positionMarkers } from '../MapMarks'
 
 const TOWN_SCALE = scaleAtZoom(12)
 
@@ -36,7 +36,7 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
 
   const spread = (crowd: StationPin[]) => groupPins(crowd, CLOSEST_FIT).length > 1 ? show(crowd) : onInseparable()
 
-  const pins = groupPins(stations, scale).map(({ point, places, roomForName }) => {
+  const pins = groupPins(stations, scale).map(({ point, places, nameSide }) => {
     const only = places.length === 1 ? places[0] : undefined
     const count = sum(places.map(({ availableCars }) => availableCars))
     const cars = t('booking.home.cars', { count })
@@ -49,8 +49,8 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
       label: only ? t('booking.home.pin', { name: only.name, cars }) : t('booking.home.crowd', { count: places.length, cars }),
       onPress: () => only ? onOpen(only.id) : spread(places),
     }
-    const name: MapMarker = { id: `${id}-name`, point, anchor: 'top', view: <PinName name={only?.name ?? t('booking.home.stations', { count: places.length })} /> }
-    return { pin, names: roomForName ? [name] : [] }
+    const name = only?.name ?? t('booking.home.stations', { count: places.length })
+    return { pin, names: nameSide ? [nameMarker(pin, name, nameSide)] : [] }
   })
 
   return (
@@ -58,7 +58,7 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
       <MapCanvas
         label={t('booking.home.mapLabel')}
         frame={view.frame}
-        markers={[...positionMarkers(position), ...pins.flatMap(({ names }) => names), ...pins.map(({ pin }) => pin)]}
+        markers={[...pins.flatMap(({ names }) => names), ...positionMarkers(position), ...pins.map(({ pin }) => pin)]}
         onScale={setScale}
         onMovedByHand={() => show(view.frame)}
       />

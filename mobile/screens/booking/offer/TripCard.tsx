@@ -3,7 +3,7 @@ import Text from '@/components/Text'
 import type { Times } from '@/utils/rentalTimes'
 import CarHeading from '../CarHeading'
 import TripTimes from '../TripTimes'
-import type { Offer } from './WithOffer'
+import type { Offer } from './useOffer'
 
 interface TripCardProps {
   offer: Offer

@@ -31,7 +31,7 @@ const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>
         label={t('booking.card.number')}
         autoComplete="cc-number"
         format={spacedNumber}
-        hint={brand?.niceType}
+        hint={brand?.niceType ?? t('booking.card.anyBrand')}
         end={<Icon name="credit-card" color={brand ? 'primary' : 'soft'} />}
       />
       <View style={styles.pair}>

@@ -6,6 +6,7 @@ import Card from '@/components/Card'
 import DiscardGuard from '@/components/DiscardGuard'
 import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
+import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
 import { feelFailure, feelSuccess } from '@/device/haptics'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -22,6 +23,8 @@ import SavedCardRow from './SavedCardRow'
 
 interface PaymentScreenProps {
   label: string
+  /** What must be read before paying, even by someone who does not scroll. */
+  note?: string | false
   /** Given no card, the saved one pays. */
   pay: (card?: CardForm) => Promise<PaymentOutcome | null>
   /** Goes back when left out. */
@@ -36,7 +39,7 @@ interface PaymentScreenProps {
 }
 
 /** The frame of every screen that takes money: the choice of card, the one button, and how the payment stands. */
-const PaymentScreen = ({ label, pay, onPaid, advice, consent, disabled, summary, children }: PaymentScreenProps) => {
+const PaymentScreen = ({ label, note, pay, onPaid, advice, consent, disabled, summary, children }: PaymentScreenProps) => {
   const navigation = useAppNavigation()
   const { card: saved } = useMe()
   const offlineReason = useOfflineReason()
@@ -64,13 +67,17 @@ const PaymentScreen = ({ label, pay, onPaid, advice, consent, disabled, summary,
     }
   }
 
+  // The form only checks the card. It must not stay busy while a challenge that was set aside is still watched.
+  const payWithTyped = submit(async (card) => void payWith(card))
+
   const asking = !paying && consent
   const footer = (
     <>
       {asking ? <Notice tone="warning" icon="schedule" message={asking.message} /> : <PaymentStatus advice={advice} />}
       {asking
         ? <Button variant="secondary" label={asking.label} onPress={asking.onPress} />
-        : <Button label={label} busy={paying} disabled={disabled} disabledReason={offlineReason} onPress={savedPays ? () => payWith() : submit(payWith)} />}
+        : <Button label={label} busy={paying} disabled={disabled} disabledReason={offlineReason} onPress={savedPays ? () => payWith() : payWithTyped} />}
+      {note && !payment && !asking && !offlineReason ? <Text variant="caption" color="soft" center>{note}</Text> : null}
     </>
   )
 

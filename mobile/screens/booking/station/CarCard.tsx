@@ -58,6 +58,7 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
         <View>
           <Text variant="small" color="soft">{t('booking.car.perHour', { amount: formatMoney(withVat(car.hourlyRate)) })}</Text>
           <Text variant="small" color="soft">{t('booking.car.perDay', { amount: formatMoney(withVat(car.dailyRate)) })}</Text>
+          <Text variant="caption" color="soft">{t('booking.car.includesVat')}</Text>
         </View>
         <View style={styles.total}>
           <Text variant="price">{formatMoney(quote.total)}</Text>
@@ -65,19 +66,18 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
         </View>
       </View>
       <Button label={t('booking.car.choose', { model: car.model })} busy={checking} disabledReason={disabledReason} onPress={onChoose} />
-      <Text variant="caption" color="soft" center>{t('booking.car.includesVat')}</Text>
     </Card>
   )
 }
 
 const useStyles = themed(({ colors }) => ({
-  photo: { height: 130 },
+  photo: { height: 120 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 6, paddingVertical: 3, borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.cardRadius },
   inclusions: { columnGap: 15 },
   inclusion: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   shrink: { flexShrink: 1 },
-  prices: { alignItems: 'flex-end', paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  prices: { alignItems: 'center', paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
   total: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
 }))
 

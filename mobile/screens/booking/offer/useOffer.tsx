@@ -1,6 +1,6 @@
 import type { Car, Extra, ProtectionPlan } from '@rental/contract'
 import { termsOf, type Terms } from '@rental/rules'
-import type { ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
 import { t } from '@/lang/i18n'
@@ -10,36 +10,33 @@ export interface Offer {
   car: Car
   stationName: string
   plans: ProtectionPlan[]
-  extras: Extra[]
+  extras: (Extra & { qty: number })[]
   plan: ProtectionPlan
   terms: Terms
 }
 
-interface WithOfferProps {
+interface Wanted {
   stationId: string
   carId: string
-  /** The cheapest plan when left out. */
+  /** The cheapest plan stands in when this is left out, or is no longer sold. */
   protectionPlanId?: string
   quantities: Record<string, number>
-  children: (offer: Offer) => ReactNode
 }
 
 /** Turns the ids that Configure and Pay are given into records and terms, from what Station already fetched. */
-const WithOffer = ({ stationId, carId, protectionPlanId, quantities, children }: WithOfferProps) => {
+export const useOffer = ({ stationId, carId, protectionPlanId, quantities }: Wanted): { offer?: Offer, whyNone?: ReactElement } => {
   const car = useCar(stationId, carId)
   const options = useRentalOptions()
   const station = useStations().data?.find(({ id }) => id === stationId)
   if (car.data === undefined || !options.data) {
-    return <QueryState query={[car, options]} />
+    return { whyNone: <QueryState query={[car, options]} /> }
   }
 
   const { plans, extras } = options.data
-  const plan = protectionPlanId ? plans.find(({ id }) => id === protectionPlanId) : plans[0]
+  const plan = plans.find(({ id }) => id === protectionPlanId) ?? plans[0]
   if (!car.data || !plan || !station) {
-    return <EmptyState icon="car-rental" title={t('booking.configure.goneTitle')} message={t('booking.configure.goneAdvice')} />
+    return { whyNone: <EmptyState icon="car-rental" title={t('booking.configure.goneTitle')} message={t('booking.configure.goneAdvice')} /> }
   }
-  const terms = termsOf(car.data, plan, extras.map((extra) => ({ ...extra, qty: Math.min(quantities[extra.id] ?? 0, extra.maxQty) })))
-  return children({ car: car.data, stationName: station.name, plans, extras, plan, terms })
+  const chosen = extras.map((extra) => ({ ...extra, qty: Math.min(quantities[extra.id] ?? 0, extra.maxQty) }))
+  return { offer: { car: car.data, stationName: station.name, plans, extras: chosen, plan, terms: termsOf(car.data, plan, chosen) } }
 }
-
-export default WithOffer
