@@ -92,6 +92,11 @@ describe('an upload', () => {
     expect((await fetch(`${world.url}/media`, { method: 'POST', headers: { Authorization: `Bearer ${renter.token}` }, body: form })).status).toBe(413)
   })
 
+  test('whose multipart header has no boundary is told how to send it', async () => {
+    const { body } = await world.post('/media', renter, photo, { 'Content-Type': 'multipart/form-data' })
+    expect(body.fields).toEqual({ file: expect.stringContaining('multipart field') })
+  })
+
   test('sent again with its key, even at the same moment, is stored once', async () => {
     const send = async (who, file = photo) => (await tryToUpload(world, who, file, { 'Idempotency-Key': 'slot-1' })).body.imageKey
     const keys = [...await Promise.all([send(renter), send(renter), send(renter)]), await send(renter)]
