@@ -1,7 +1,6 @@
 import { jest } from '@jest/globals'
 import { sql } from 'drizzle-orm'
 import { slots } from '../src/models/bookings'
-import { receipts } from '../src/models/receipts'
 import { attachPhotos } from '../src/services/attachments'
 import { addApplicant, mailTo, signUp, submitPapers, upload } from './support/accounts'
 import { addFleet, addUser, book, PASSWORD, tryToBook } from './support/fixtures'
@@ -52,7 +51,7 @@ test('after a completed rental, deletion ends every token and leaves the receipt
   const booking = await rentAndReturn(renter)
   const otherPhone = (await world.post('/auth/signin', null, { email: renter.email, password: PASSWORD })).body
   expect([(await remove(renter)).status, await statusOf(renter), await statusOf(otherPhone)]).toEqual([204, 401, 401])
-  expect(await world.db.select().from(receipts)).toMatchObject([{ bookingId: booking.id, renterName: null }])
+  expect((await world.get(`/admin/bookings/${booking.id}/receipt`, await addUser(world, { role: 'fleet' }))).body).toMatchObject({ renterName: null, total: 33_630 })
   expect((await world.post('/auth/signin', null, { email: renter.email, password: PASSWORD })).status).toBe(401)
 })
 

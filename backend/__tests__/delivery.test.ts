@@ -33,14 +33,14 @@ const undelivered = async () => (await world.get('/staff/undelivered', agent)).b
 describe('mail', () => {
   test('held up by SMTP arrives once after a restart, and the approval does not wait for it', async () => {
     const applicant = await addApplicant(world)
-    world.inboxes.mail.faults.down = true
+    await world.patch('/demo/mail', null, { down: true })
     expect((await world.post(`/reviews/${applicant.id}/approve`, agent)).body.status).toBe('approved')
     expect(await mailTo(world, applicant)).toEqual([])
     const [failed] = await undelivered()
     expect(failed).toMatchObject({ channel: 'mail', to: applicant.email, lastError: expect.stringContaining('421') })
 
     await world.jobs.stop()
-    world.inboxes.mail.faults.down = false
+    await world.patch('/demo/mail', null, { down: false })
     world.clock.set(new Date(minutesOn(1)), false)
     await createJobRunner(world.deps).runDue()
     expect(await mailTo(world, applicant)).toMatchObject([{ copies: 1, messageId: `<${failed.id}@127.0.0.1>` }])
@@ -178,7 +178,7 @@ describe('a push', () => {
   })
 
   test('is given up on after eleven tries, and staff see it', async () => {
-    world.inboxes.push.faults.down = true
+    await world.patch('/demo/push', null, { down: true })
     await push(renter)
     for (let round = 0; round < 13; round += 1) {
       await world.setClock(minutesOn(11 * round))

@@ -88,6 +88,14 @@ describe('the queue', () => {
     expect(answers.map(({ status }) => status)).toEqual([403, 403, 403, 403])
   })
 
+  test('leaves out a suspended applicant, whom no decision can reinstate', async () => {
+    const [applicant, manager] = [await addApplicant(world), await addUser(world, { role: 'fleet' })]
+    await world.post(`/admin/users/${applicant.id}/suspend`, manager, { reason: 'A forged card' })
+    expect([(await queue()).items, (await approve(applicant)).status]).toEqual([[], 409])
+    await world.post(`/admin/users/${applicant.id}/reinstate`, manager, { reason: 'It was real' })
+    expect([(await queue()).items.length, (await approve(applicant)).status]).toEqual([1, 200])
+  })
+
   test('shows the three documents, and no flag on a clean account', async () => {
     const renter = await addApplicant(world, {}, { licenseNumber: 'DL 1', licenseExpiry: '2027-01-12' })
     expect(await review(renter)).toMatchObject({

@@ -16,5 +16,7 @@ export const drawCard = ({ table = '#6b4f3a', card = '#e8eef2', ink = '#1c2833',
     </g>
   </svg>`)).removeAlpha()
 
+let drawn
+
 /** Small, for tests that need any photo at all. */
-export const anyPhoto = () => drawCard({ width: 320 }).jpeg().toBuffer()
+export const anyPhoto = () => drawn ??= drawCard({ width: 320 }).jpeg().toBuffer()
