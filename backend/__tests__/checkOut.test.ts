@@ -1,5 +1,6 @@
-import { CARD, positionNear } from './support/fixtures'
-import { addRental, alertKinds, payments, refusedAs } from './support/rentals'
+import { positionNear } from './support/fixtures'
+import { CARDS, keyed, moved } from './support/money'
+import { addRental, alertKinds, refusedAs } from './support/rentals'
 import { useWorld } from './support/world'
 
 const world = useWorld()
@@ -18,12 +19,12 @@ describe('the final charge', () => {
     await rental.setCar({ odometer: 20_480 })
     expect(await rental.finish({ odometer: 20_480 })).toMatchObject({ status: 'completed', kmEnd: 20_480, finalTotal: 40_926, balanceDue: 0, depositState: 'released' })
     expect((await world.get(`${rental.path}/receipt`, rental.renter)).body.total).toBe(40_926)
-    expect((await payments(world)).toSorted()).toEqual(['charge 33630', 'charge 7296', 'hold 50000', 'release 50000'])
+    expect((await moved(world)).toSorted()).toEqual(['charge 33630', 'charge 7296', 'hold 50000', 'release 50000'])
     expect((await rental.simulated()).locked).toBe(true)
   })
 
   test('declined, it still completes the rental', async () => {
-    const rental = await onTheRoad({}, { card: { ...CARD, number: '4000 0000 0000 9995' } })
+    const rental = await onTheRoad({}, { card: CARDS.bookingOnly })
     await rental.atEnd(1)
     expect(await rental.finish()).toMatchObject({ status: 'completed', balanceDue: 2622 })
   })
@@ -142,7 +143,7 @@ describe('a doubtful odometer', () => {
     await rental.atEnd(600)
     expect(await rental.send('unlock')).toMatchObject(refusedAs('wrong_state', { message: 'This rental has ended.' }))
     expect((await rental.read()).actualEndAt).toBe(rental.booking.endAt)
-    expect([await alertKinds(world), await payments(world)]).toEqual([['odometer_in_doubt'], ['hold 50000', 'charge 33630']])
+    expect([await alertKinds(world), await moved(world)]).toEqual([['odometer_in_doubt'], ['hold 50000', 'charge 33630']])
   })
 
   test("on a car that reports its own, a figure below check-in's is asked again, but staff are not needed", async () => {
@@ -183,7 +184,7 @@ test('the renter is reminded 30 minutes before the end, again after extending, a
 
   const endAt = rental.fromEnd(120)
   const { total } = (await world.post(`${rental.path}/extension-quote`, rental.renter, { endAt })).body
-  expect((await world.post(`${rental.path}/extend`, rental.renter, { endAt, expectedTotal: total }, { 'Idempotency-Key': 'longer' })).status).toBe(200)
+  expect((await world.post(`${rental.path}/extend`, rental.renter, { endAt, expectedTotal: total }, keyed())).status).toBe(200)
   for (const minutes of [10, 90, 121, 180]) {
     await rental.atEnd(minutes)
   }

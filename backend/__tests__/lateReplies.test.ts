@@ -1,4 +1,5 @@
 import { hearReply } from '../src/services/carReplies'
+import { handBack } from './support/money'
 import { addRental, alertKinds, openAlerts } from './support/rentals'
 import { useTraccar } from './support/traccarBackend'
 import { useWorld } from './support/world'
@@ -86,6 +87,16 @@ test('a car that opened without a word is locked when its booking closes, and no
   await rental.atEnd()
   await link.fake.settled()
   expect([await rental.read(), tracker.locked]).toMatchObject([{ status: 'cancelled', finalTotal: 0 }, true])
+})
+
+test('a car left open by a rental that was closed from the office is locked', async () => {
+  const { rental, tracker } = await atTheCar()
+  await rental.operate('unlock')
+  await rental.wait(600)
+  await handBack(world, rental.booking, { at: world.clock.now(), km: 19_000 })
+  await rental.wait(1)
+  await link.fake.settled()
+  expect(moves(tracker)).toEqual(['unlock', 'lock'])
 })
 
 test('a reply whose webhook was lost is fetched within the 20 s', async () => {

@@ -1,5 +1,6 @@
 import { createJobRunner } from '../src/jobs/runner'
-import { addRental, alertKinds, payments, refusedAs } from './support/rentals'
+import { moved } from './support/money'
+import { addRental, alertKinds, refusedAs } from './support/rentals'
 import { useWorld } from './support/world'
 
 const world = useWorld()
@@ -11,7 +12,7 @@ describe('no-shows', () => {
     expect((await rental.read()).status).toBe('confirmed')
     await rental.atStart(30)
     expect(await rental.read()).toMatchObject({ status: 'no_show', finalTotal: 2280 })
-    expect(await payments(world)).toEqual(expect.arrayContaining(['refund 31350', 'release 50000']))
+    expect(await moved(world)).toEqual(expect.arrayContaining(['refund 31350', 'release 50000']))
     await addRental(world, { fleet: rental.fleet, startAt: rental.fromStart(60) })
   })
 
@@ -94,7 +95,7 @@ describe('no-shows', () => {
     world.clock.set(rental.fromStart(30), false)
     await runEverywhere()
     expect((await rental.pushes()).filter((title) => title === 'Check-in is open')).toHaveLength(1)
-    expect((await payments(world)).filter((payment) => payment.startsWith('refund'))).toEqual(['refund 31350'])
+    expect((await moved(world)).filter((payment) => payment.startsWith('refund'))).toEqual(['refund 31350'])
   })
 })
 
@@ -168,5 +169,15 @@ describe('the previous renter still has the car', () => {
     expect((await next.pushes()).filter((title) => title === 'Your car is running late')).toHaveLength(1)
     expect((await next.mail()).filter(({ subject }) => subject === 'Your Toyota Axio is running late')).toHaveLength(1)
     expect(await alertKinds(world)).toEqual(['next_renter_at_risk'])
+    await first.finish()
+    expect([await next.pushes(), await alertKinds(world)]).toEqual([expect.arrayContaining(['Your car is back']), []])
+  })
+
+  test('staff are told of a renter kept waiting by a return that is not finished', async () => {
+    const { first, next } = await twoInARow(0)
+    await first.atEnd(-1)
+    await first.end()
+    await next.atStart()
+    expect([await next.pushes(), await alertKinds(world)]).toEqual([['Your car is not back'], ['next_renter_at_risk']])
   })
 })

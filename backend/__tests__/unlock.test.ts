@@ -4,7 +4,8 @@ import { bookings } from '../src/models/bookings'
 import { users } from '../src/models/users'
 import { dispatchCommand, openCommand, readCommands } from '../src/services/commands'
 import { addUser, positionNear } from './support/fixtures'
-import { addRental, alertKinds, eventually, payments, refusedAs } from './support/rentals'
+import { moved } from './support/money'
+import { addRental, alertKinds, refusedAs } from './support/rentals'
 import { useWorld } from './support/world'
 
 const world = useWorld()
@@ -168,7 +169,7 @@ describe('a car that does not answer', () => {
     await failOnce(rental)
     await rental.atStart(300)
     expect((await rental.cancel()).body).toMatchObject({ status: 'cancelled', finalTotal: 0 })
-    expect(await payments(world)).toEqual(expect.arrayContaining(['refund 33630', 'release 50000']))
+    expect(await moved(world)).toEqual(expect.arrayContaining(['refund 33630', 'release 50000']))
   })
 
   test('the renter walks away, and is refunded in full at the end', async () => {
@@ -178,7 +179,7 @@ describe('a car that does not answer', () => {
     expect((await rental.read()).status).toBe('confirmed')
     await rental.atEnd()
     expect(await rental.read()).toMatchObject({ status: 'cancelled', finalTotal: 0 })
-    expect(await payments(world)).toEqual(expect.arrayContaining(['refund 33630', 'release 50000']))
+    expect(await moved(world)).toEqual(expect.arrayContaining(['refund 33630', 'release 50000']))
   })
 
   test('staff are told once of repeated failures, until the car answers, and again if it fails anew', async () => {
@@ -242,10 +243,10 @@ describe('commands from the office', () => {
     await rental.wait(20)
     await rental.setCar({ responding: true })
     await sendFromOffice(rental, 'unlock')
-    await eventually(async () => expect(await readCommands(world.deps, rental.booking.id)).toMatchObject([
+    expect(await readCommands(world.deps, rental.booking.id)).toMatchObject([
       { action: 'unlock', state: 'failed', sentBy: 'Test Renter', position: rental.position, outcome: 'The car is not responding.', answeredAt: null },
       { action: 'unlock', state: 'acked', sentBy: 'Test Manager', position: null, outcome: 'unlock done', answeredAt: world.clock.now() },
-    ]))
+    ])
     await world.db.delete(users).where(eq(users.id, rental.renter.id))
     expect((await readCommands(world.deps, rental.booking.id))[0]).toMatchObject({ state: 'failed', sentBy: null, position: null })
   })

@@ -276,7 +276,7 @@ CREATE TABLE "lock_commands" (
 CREATE TABLE "owed_locks" (
 	"car_id" text PRIMARY KEY NOT NULL,
 	"booking_id" text,
-	"precaution" boolean NOT NULL,
+	"on_closing" boolean NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
 	"tries" integer DEFAULT 0 NOT NULL
 );

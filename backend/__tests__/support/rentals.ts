@@ -24,9 +24,6 @@ export const openAlerts = async (world) => (await world.db.select().from(alerts)
 
 export const alertKinds = async (world) => (await openAlerts(world)).map((alert) => alert.kind)
 
-/** What the processor really did, as `kind amount`. */
-export const payments = async (world) => (await world.get('/demo/payments')).body.items.map(({ kind, amount }) => `${kind} ${amount}`)
-
 export const refusedAs = (code, more = {}) => ({ status: 409, body: { code, ...more } })
 
 /** A renter with a booking (the manual's 48 hours unless told otherwise), and everything that they can do at its car. */

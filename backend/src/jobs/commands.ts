@@ -1,13 +1,13 @@
 import { addMs, COMMAND_MS, MINUTE_MS, SECOND_MS } from '@rental/rules'
-import { and, eq, gte, lte, not, or, sql } from 'drizzle-orm'
+import { and, eq, gte, lte, or, sql } from 'drizzle-orm'
 import pLimit from 'p-limit'
-import { bookings } from '../models/bookings'
 import { cars } from '../models/catalog'
-import { lockCommands, owedLocks } from '../models/rentals'
+import { lockCommands } from '../models/rentals'
+import { sendOwedLock } from '../services/automaticLocks'
 import { hearReply } from '../services/carReplies'
 import { lockCar } from '../services/carScene'
 import { FIRST_ASK_MS } from '../services/commands'
-import { sendOwedLock } from '../services/owedLocks'
+import { locksDue } from '../services/owedLocks'
 import { describeError } from '../utils/log'
 import { sweep, type Job } from './job'
 
@@ -62,12 +62,5 @@ export const fetchMissedReplies: Job = {
 export const lockOpenCars: Job = {
   name: 'lock open cars',
   everyMs: SECOND_MS / 2,
-  async run(deps) {
-    const couldStillBegin = sql`exists (
-      select from ${bookings} waiting where waiting.id = ${owedLocks}.booking_id and waiting.car_id = ${owedLocks}.car_id and waiting.status = 'confirmed'
-    )`
-    const due = await deps.db.select({ id: owedLocks.carId }).from(owedLocks)
-      .where(and(lte(owedLocks.dueAt, deps.clock.steady()), or(not(owedLocks.precaution), not(couldStillBegin))))
-    return sweep(deps, due, (car) => sendOwedLock(deps, car.id))
-  },
+  run: async (deps) => sweep(deps, (await locksDue(deps)).map(({ carId }) => ({ id: carId })), (car) => sendOwedLock(deps, car.id)),
 }

@@ -2,11 +2,10 @@ import { addMs, CHECK_IN_OPENS_MS, lapse, SECOND_MS } from '@rental/rules'
 import { and, eq, lte, sql } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings } from '../models/bookings'
-import { alertStaff, withdrawAlert } from '../services/alerts'
+import { alertStaff } from '../services/alerts'
 import { catchUp } from '../services/arrivals'
 import { lockScene } from '../services/carScene'
 import type { Transaction } from '../services/dependencies'
-import { settleBooking } from '../services/money/settling'
 import { completeRental } from '../services/returns'
 import { failTimedOutCommands, fetchMissedReplies, lockOpenCars } from './commands'
 import { sweep, type Job } from './job'
@@ -30,7 +29,6 @@ const waiveDoubtfulKm = async (tx: Transaction, seen: { id: string, carId: strin
   if (booking.status !== 'active' || !booking.odometerInDoubt || inFlight) {
     return false
   }
-  await withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
   await alertStaff(tx, { kind: 'odometer_waived', subject: booking.id, message: t('rentals.alerts.odometerWaived', { plate: car.plate }), bookingId: booking.id })
   await completeRental(tx, booking, booking.kmStart)
   return true
@@ -48,7 +46,7 @@ const freeCarsHeldByDoubt: Job = {
         select next.car_id from ${bookings} next where next.status = 'confirmed' and next.start_at <= ${addMs(deps.clock.now(), CHECK_IN_OPENS_MS).toISOString()}
       )`,
     ))
-    return sweep(deps, due, async (booking) => await deps.transaction((tx) => waiveDoubtfulKm(tx, booking)) && settleBooking(deps, booking.id))
+    return sweep(deps, due, (booking) => deps.transaction((tx) => waiveDoubtfulKm(tx, booking)))
   },
 }
 

@@ -72,12 +72,12 @@ export const carReplies = pgTable('car_replies', {
   at: instant().notNull(),
 }, (table) => [primaryKey({ columns: [table.carId, table.replyId] }), index().on(table.carId, table.at)])
 
-/** A car that is open, or may be, when nobody wants it so. The row goes when the car is locked. */
+/** A car that is open, or may be. The row goes when the car is locked. */
 export const owedLocks = pgTable('owed_locks', {
   carId: text().primaryKey().references(() => cars.id),
   bookingId: text().references(() => bookings.id),
-  /** The booking's first unlock went unanswered. Nothing is sent while that booking could still begin. */
-  precaution: boolean().notNull(),
+  /** The booking's renter asked for it open, so nothing is sent until the booking closes or moves to another car. */
+  onClosing: boolean().notNull(),
   /** In steady time. */
   dueAt: instant().notNull(),
   tries: integer().notNull().default(0),

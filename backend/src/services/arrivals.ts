@@ -1,10 +1,10 @@
 import { checkInClosed, isBefore, lapse } from '@rental/rules'
 import { t } from '../lang/i18n'
+import { alertStaff } from './alerts'
 import { changeBooking } from './bookingChanges'
 import { isCarBack, lockScene, type Scene } from './carScene'
 import { closeBooking } from './closing'
 import type { Dependencies, Transaction } from './dependencies'
-import { settleBooking } from './money/settling'
 import { queuePush } from './outbox'
 
 const hasStarted = ({ booking }: Scene, now: Date) => !isBefore(now, booking.startAt)
@@ -26,6 +26,7 @@ const excuseIfLetDown = async (tx: Transaction, scene: Scene, arriving: boolean)
   }
   if (!isCarBack(scene) && hasStarted(scene, now)) {
     await queuePush(tx, booking.userId, { title: t('rentals.push.notBack.title'), body: t('rentals.push.notBack.body'), bookingId: booking.id })
+    await alertStaff(tx, { kind: 'next_renter_at_risk', subject: booking.id, message: t('rentals.alerts.renterWaiting', { plate: scene.car.plate }), bookingId: booking.id })
     return changeBooking(tx, booking, { excused: true })
   }
   return arriving && isTurnedAway(scene, now) ? changeBooking(tx, booking, { excused: true }) : booking
@@ -45,14 +46,11 @@ export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = fals
   return closeBooking(tx, booking, status === 'no_show' ? { status } : { status, fee: false, why: t('rentals.neverStarted') })
 }
 
-/** In a transaction of its own, so that it stands when the request that follows is refused. Answers whether anything changed. */
-export const catchUp = async (deps: Dependencies, seen: { id: string, carId: string }, options?: { arriving: boolean }) => {
-  const { before, after } = await deps.transaction(async (tx) => {
-    const scene = await lockScene(tx, seen)
-    return { before: scene.booking, after: await catchUpIn(tx, scene, options) }
-  })
-  if (after.status !== before.status) {
-    await settleBooking(deps, seen.id)
-  }
-  return after !== before
-}
+/**
+ * In a transaction of its own, so that it stands when the request that follows is refused. Answers whether anything
+ * changed. Any refund is left to its job, so a slow processor holds up neither a renter nor the next no-show.
+ */
+export const catchUp = (deps: Dependencies, seen: { id: string, carId: string }, options?: { arriving: boolean }) => deps.transaction(async (tx) => {
+  const scene = await lockScene(tx, seen)
+  return await catchUpIn(tx, scene, options) !== scene.booking
+})

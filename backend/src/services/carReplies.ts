@@ -1,5 +1,5 @@
 import { commandAnswered, isBefore, openedUnwanted } from '@rental/rules'
-import { and, eq, gt, lte } from 'drizzle-orm'
+import { and, desc, eq, gt, lte } from 'drizzle-orm'
 import type { CarReply } from '../gateways/cars'
 import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
@@ -7,6 +7,7 @@ import { cars, type CarRow } from '../models/catalog'
 import { carReplies, lockCommands, type CommandRow } from '../models/rentals'
 import { alertStaff } from './alerts'
 import { catchUpIn } from './arrivals'
+import { sendOwedLock } from './automaticLocks'
 import { changeStatus, lockBooking } from './bookingChanges'
 import { carIsTracked, lockCar, type CarScene } from './carScene'
 import { withdrawFailureAlert } from './commandFailures'
@@ -14,12 +15,14 @@ import type { Dependencies, Transaction } from './dependencies'
 import { markCarReported } from './inspections'
 import { settleBooking } from './money/settling'
 import { queuePush } from './outbox'
-import { forgetOwedLock, oweLock, recentCommands, sendOwedLock } from './owedLocks'
+import { forgetOwedLock, oweLock } from './owedLocks'
 import { finishReturn } from './returns'
+
+const COMMANDS_REMEMBERED = 20
 
 /** What is left to do after the commit. */
 interface Sequel {
-  closedBookingId?: string
+  completedId?: string
   lockAgain?: boolean
 }
 
@@ -48,16 +51,19 @@ const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> =>
   const awaited = command?.state === 'sent'
   const caughtUp = answer.booking && await catchUpIn(tx, { ...answer, booking: answer.booking })
   const booking = caughtUp?.status === 'confirmed' && !holder ? await startRental(tx, car, caughtUp) : caughtUp
-  const closedBookingId = caughtUp?.status === answer.booking?.status ? undefined : caughtUp?.id
   if (answer.overtaken) {
-    return { closedBookingId }
+    return {}
   }
 
   const ownRental = booking?.status === 'active'
-  const lockAgain = openedUnwanted({ lastAsked: answer.lastAsked?.action, rented: ownRental || holder !== null, awaited })
+  const rental = ownRental ? booking : holder
+  const lockAgain = openedUnwanted({ lastAsked: answer.lastAsked?.action, rented: rental !== null, awaited })
   const bookingId = command?.bookingId ?? null
   await setLocked(tx, car, false)
-  await (lockAgain ? oweLock(tx, car.id, bookingId) : forgetOwedLock(tx, car.id))
+  // With neither, staff opened an idle car and are left to lock it.
+  await (lockAgain || rental
+    ? oweLock(tx, { carId: car.id, bookingId: lockAgain ? bookingId : rental?.id, onClosing: !lockAgain })
+    : forgetOwedLock(tx, car.id))
 
   if (ownRental && !awaited && (lockAgain || car.locked || !holder)) {
     const note = lockAgain ? 'lockedAgain' : 'openedLate'
@@ -65,7 +71,7 @@ const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> =>
   } else if (!ownRental && lockAgain) {
     await alertStaff(tx, { kind: 'opened_late', subject: `${car.id}:${reply.id}`, message: t('rentals.alerts.openedLate', { plate: car.plate }), bookingId })
   }
-  return { closedBookingId, lockAgain }
+  return { lockAgain }
 }
 
 const followLock = async (tx: Transaction, { car, booking, lastAsked, overtaken }: Answer): Promise<Sequel> => {
@@ -76,7 +82,7 @@ const followLock = async (tx: Transaction, { car, booking, lastAsked, overtaken 
   await forgetOwedLock(tx, car.id)
   // A renter who has since asked for an unlock may have gone back for something.
   const completed = booking && lastAsked?.action === 'lock' && await finishReturn(tx, car, booking)
-  return completed ? { closedBookingId: booking.id } : {}
+  return completed ? { completedId: booking.id } : {}
 }
 
 const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promise<Sequel> => {
@@ -89,19 +95,20 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
     return {}
   }
   if (!moved) {
-    // It may answer something else altogether, so the command keeps its 20 seconds.
-    await tx.db.update(lockCommands).set({ outcome: t('rentals.unexpectedReply', { text: reply.text }) }).where(eq(lockCommands.id, scene.inFlight?.id ?? ''))
+    // It may answer something else altogether, so a command in flight keeps its 20 seconds.
+    await tx.db.update(lockCommands).set({ outcome: t('rentals.unexpectedReply', { text: reply.text }) })
+      .where(and(eq(lockCommands.carId, carId), eq(lockCommands.state, 'sent')))
     return {}
   }
 
-  const recent = await recentCommands(tx, carId)
+  const recent = await tx.db.select().from(lockCommands).where(eq(lockCommands.carId, carId)).orderBy(desc(lockCommands.seq)).limit(COMMANDS_REMEMBERED)
   const command = commandAnswered(recent, reply, now)
   const booking = command?.bookingId ? await lockBooking(tx, command.bookingId) : null
   if (command) {
     await withdrawFailureAlert(tx, command)
     await tx.db.update(lockCommands).set({ state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }).where(eq(lockCommands.id, command.id))
   }
-  const overtaken = await tx.db.$count(carReplies, and(eq(carReplies.carId, carId), carReplies.moved.getSQL(), gt(carReplies.at, reply.at), lte(carReplies.at, now))) > 0
+  const overtaken = await tx.db.$count(carReplies, and(eq(carReplies.carId, carId), eq(carReplies.moved, true), gt(carReplies.at, reply.at), lte(carReplies.at, now))) > 0
   const answer = { ...scene, reply, command, lastAsked: recent[0], booking: booking?.carId === carId ? booking : null, overtaken }
   if (command?.action === 'lock') {
     return followLock(tx, answer)
@@ -115,11 +122,11 @@ export const hearReply = async (deps: Dependencies, reply: CarReply) => {
   if (!car) {
     return
   }
-  const { closedBookingId, lockAgain } = await deps.transaction((tx) => takeReply(tx, car.id, reply))
+  const { completedId, lockAgain } = await deps.transaction((tx) => takeReply(tx, car.id, reply))
   if (lockAgain) {
     await sendOwedLock(deps, car.id)
   }
-  if (closedBookingId) {
-    await settleBooking(deps, closedBookingId)
+  if (completedId) {
+    await settleBooking(deps, completedId)
   }
 }

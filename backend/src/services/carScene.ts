@@ -60,7 +60,9 @@ export const isCarBack = ({ holder, booking }: Scene) => !holder || holder.id ==
 
 export const lastPosition = ({ lastLat, lastLng }: CarRow) => lastLat === null || lastLng === null ? null : { lat: lastLat, lng: lastLng }
 
-export const stationOf = async ({ db }: Context, { stationId }: BookingRow) => found(await db.select().from(stations).where(eq(stations.id, stationId)))
+const stationById = prepared('station_of_booking', (db) => db.select().from(stations).where(eq(stations.id, placeholder('stationId'))))
+
+export const stationOf = async (context: Context, { stationId }: BookingRow) => found(await stationById(context, { stationId }))
 
 /** Where the car last reported, or its station if it never has. */
 export const whereCarIs = async (context: Context, { car, booking }: Scene) => lastPosition(car) ?? stationOf(context, booking)

@@ -1,10 +1,11 @@
 import { and, desc, eq } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import type { CarRow } from '../models/catalog'
-import { lockCommands, owedLocks, type CommandRow } from '../models/rentals'
+import { lockCommands, type CommandRow } from '../models/rentals'
 import { alertStaff, withdrawAlert } from './alerts'
 import { changeBooking, lockBooking } from './bookingChanges'
 import type { Context, Transaction } from './dependencies'
+import { oweLock, oweLockUnlessOwed } from './owedLocks'
 
 const FAILURES_BEFORE_ALERT = 2
 const ALERT_KIND = 'unlock_failed'
@@ -20,15 +21,14 @@ const firstOfRepeatedFailures = async ({ db }: Context, { carId, bookingId }: Co
   return failures.length >= FAILURES_BEFORE_ALERT ? failures.at(-1) : undefined
 }
 
-const excuseFirstUnlock = async (tx: Transaction, { bookingId, carId, mayArrive }: CommandRow) => {
+const followFailedUnlock = async (tx: Transaction, car: CarRow, { bookingId, mayArrive }: CommandRow) => {
   const booking = bookingId === null ? null : await lockBooking(tx, bookingId)
-  if (booking?.status !== 'confirmed') {
-    return
+  if (booking?.status === 'confirmed') {
+    await changeBooking(tx, booking, { excused: true })
   }
-  await changeBooking(tx, booking, { excused: true })
-  if (mayArrive) {
-    // The doors may have opened with only the reply lost.
-    await tx.db.insert(owedLocks).values({ carId, bookingId, precaution: true, dueAt: tx.clock.steady() }).onConflictDoNothing()
+  // The doors may have opened with only the reply lost. Only a renter who has the car can call off a lock that is owed already.
+  if (mayArrive || !car.locked) {
+    await (booking?.status === 'active' ? oweLock : oweLockUnlessOwed)(tx, { carId: car.id, bookingId, onClosing: true })
   }
 }
 
@@ -36,7 +36,7 @@ const excuseFirstUnlock = async (tx: Transaction, { bookingId, carId, mayArrive 
 export const failCommand = async (tx: Transaction, car: CarRow, command: CommandRow) => {
   await tx.db.update(lockCommands).set({ state: 'failed' }).where(eq(lockCommands.id, command.id))
   if (command.action === 'unlock') {
-    await excuseFirstUnlock(tx, command)
+    await followFailedUnlock(tx, car, command)
   }
   const first = await firstOfRepeatedFailures(tx, command)
   if (first) {

@@ -1,7 +1,8 @@
 import type { LockAction } from '@rental/contract'
 import { addMs, COMMAND_MS, msBetween, SECOND_MS, type Position } from '@rental/rules'
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, eq, isNull, sql } from 'drizzle-orm'
 import type { Delivery } from '../gateways/cars'
+import { prepared } from '../gateways/database'
 import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
 import type { CarRow } from '../models/catalog'
@@ -32,10 +33,26 @@ interface Request {
   position: Position | null
 }
 
+const { placeholder } = sql
+
+const insertCommand = prepared('insert_command', (db) => db.insert(lockCommands).values({
+  id: placeholder('id'),
+  bookingId: placeholder('bookingId'),
+  carId: placeholder('carId'),
+  action: placeholder('action'),
+  automatic: placeholder('automatic'),
+  sentAt: placeholder('sentAt'),
+  askAt: placeholder('askAt'),
+  state: 'sent',
+}).returning())
+
+const insertSender = prepared('insert_command_sender', (db) => db.insert(commandSenders)
+  .values({ commandId: placeholder('commandId'), userId: placeholder('userId'), position: sql`${placeholder('position')}` }))
+
 /** The car must be locked, with nothing in flight. */
 export const recordCommand = async (tx: Transaction, car: CarRow, command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'>): Promise<OpenCommand> => {
   const timing = { sentAt: tx.clock.now(), askAt: addMs(tx.clock.steady(), FIRST_ASK_MS) }
-  const row = found(await tx.db.insert(lockCommands).values({ ...command, ...timing, id: newId(), carId: car.id, state: 'sent' }).returning())
+  const row = found(await insertCommand(tx, { ...command, ...timing, id: newId(), carId: car.id }))
   return { ...row, car, repeated: false }
 }
 
@@ -51,7 +68,7 @@ export const openCommandIn = async (tx: Transaction, scene: Scene, { action, sen
     throw conflict('command_in_flight')
   }
   const command = await recordCommand(tx, car, { bookingId: booking.id, action, automatic: false })
-  await tx.db.insert(commandSenders).values({ commandId: command.id, userId: sentBy, position })
+  await insertSender(tx, { commandId: command.id, userId: sentBy, position })
   return command
 }
 

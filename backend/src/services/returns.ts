@@ -1,9 +1,9 @@
 import { addMs, CHECK_IN_OPENS_MS, formatNumber, hasTheCar, isBefore, odometerDoubt } from '@rental/rules'
-import { and, eq, lte } from 'drizzle-orm'
+import { and, eq, exists, lte, or } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings, type BookingRow } from '../models/bookings'
 import type { CarRow } from '../models/catalog'
-import { inspections } from '../models/rentals'
+import { inspections, reminders } from '../models/rentals'
 import { alertStaff, withdrawAlert } from './alerts'
 import { changeBooking } from './bookingChanges'
 import { closeBooking } from './closing'
@@ -24,20 +24,24 @@ export const voidReturn = async (tx: Transaction, booking: BookingRow) => {
   await queuePush(tx, booking.userId, { title: t('rentals.push.voided.title'), body: t('rentals.push.voided.body'), bookingId: booking.id })
 }
 
-/** Those whose check-in is open have been waiting for this car. Any whose start has passed were let down. */
+/** Tells those who were warned that the car was overdue, or whose check-in is open. Any whose start has passed were let down. */
 const tellNextRenters = async (tx: Transaction, carId: string) => {
   const now = tx.clock.now()
+  const warned = tx.db.select({ kind: reminders.kind }).from(reminders).where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
   const waiting = await tx.db.select().from(bookings)
-    .where(and(eq(bookings.carId, carId), eq(bookings.status, 'confirmed'), lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS))))
+    .where(and(eq(bookings.carId, carId), eq(bookings.status, 'confirmed'), or(lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS)), exists(warned))))
     .for('no key update')
   for (const next of waiting) {
     await changeBooking(tx, next, { excused: next.excused || isBefore(next.startAt, now) })
+    await withdrawAlert(tx, { kind: 'next_renter_at_risk', subject: next.id })
     await queuePush(tx, next.userId, { title: t('rentals.push.carBack.title'), body: t('rentals.push.carBack.body'), bookingId: next.id })
   }
 }
 
+/** The car and the booking must be locked. The booking is closed last, as that takes the receipt counter. */
 export const completeRental = async (tx: Transaction, booking: BookingRow, kmEnd: number | null) => {
   await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
+  await withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
   await tellNextRenters(tx, booking.carId)
   await closeBooking(tx, await changeBooking(tx, booking, { kmEnd, odometerInDoubt: false }), { status: 'completed' })
 }

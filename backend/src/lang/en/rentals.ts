@@ -48,7 +48,7 @@ export const texts = {
     checkInOpen: { title: 'Check-in is open', body: 'Your %{model}, %{plate}, is ready. Start check-in at the car before %{time}.' },
     notBack: { title: 'Your car is not back', body: 'We are sorry. You can wait for it, or cancel at any time for a full refund.' },
     carOverdue: { title: 'Your car is running late', body: 'The %{model} for %{time} is overdue. If it is not back by then, you can cancel for a full refund.' },
-    carBack: { title: 'Your car is back', body: 'It is at the station, and you can check in now.' },
+    carBack: { title: 'Your car is back', body: 'The previous renter has returned it, so your booking can go ahead.' },
     openedLate: { title: 'The car is unlocked', body: 'It answered late, and is open now. If you have walked away, go back and lock it, or call support.' },
     lockedAgain: { title: 'We are locking the car again', body: 'An earlier unlock reached it after it was asked to lock.' },
     ending: { title: 'Your rental ends soon', body: 'Bring the car back by %{time}, or extend your rental in the app.' },
@@ -71,6 +71,7 @@ export const texts = {
     openedLate: '%{plate} opened when no renter was entitled to it. It is being locked again; check the car.',
     silentReturn: "%{plate} is silent, so its return was judged by the renter's phone alone. Check that it is at its station.",
     nextRenter: '%{plate} is overdue, and is booked again for %{time}. Consider moving that booking to another car.',
+    renterWaiting: '%{plate} is not back, and its next booking has started. Consider moving that booking to another car.',
     odometer: '%{plate} went from %{start} km to %{end} km, which is hard to believe. Check the dashboard photos and complete the booking.',
     odometerWaived: '%{plate} was needed by its next renter before its odometer was confirmed, so no extra km were charged.',
     unfinished: {
