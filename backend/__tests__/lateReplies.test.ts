@@ -47,6 +47,13 @@ test('an unlock acked after 25 s starts the rental, and the renter is told', asy
   expect(await rental.pushes()).toContain('The car is unlocked')
 })
 
+test('one reply heard five times at once starts the rental once', async () => {
+  const { rental } = await atTheCar({ stalled: true })
+  await timeOut(rental, 'unlock')
+  await Promise.all([1, 2, 3, 4, 5].map(() => hear(rental, 'unlock', 'the one reply')))
+  expect([(await rental.read()).status, (await rental.pushes()).filter((title) => title === 'The car is unlocked').length]).toEqual(['active', 1])
+})
+
 test('acked after the booking was cancelled, the car is locked again and staff are told', async () => {
   const { rental, tracker } = await atTheCar({ stalled: true })
   await timeOut(rental, 'unlock')

@@ -68,7 +68,7 @@ describe('reports', () => {
     const time = world.clock.now()
     const body = {
       device: { id: tracker.id, uniqueId: tracker.uniqueId },
-      position: { deviceTime: time, valid: true, latitude: 1, longitude: 1, attributes: {} },
+      position: { fixTime: time, valid: true, latitude: 1, longitude: 1, attributes: {} },
       event: { id: 1, type: 'commandResult', eventTime: time, attributes: { result: 'DOUT2:ON' } },
     }
     const post = async (path, token) => (await request(link.url).post(`/car-reports/${path}`).set(token ? { Authorization: `Bearer ${token}` } : {}).send(body)).status
@@ -118,6 +118,14 @@ describe('reports', () => {
     const { rental, tracker, stored } = await tracked()
     await link.fake.report(tracker, { at: rental.fromEnd(0) })
     expect((await stored()).reportedAt).toEqual(world.clock.now())
+  })
+
+  test('the old fix that comes with a reply is not taken for news', async () => {
+    const { rental, tracker } = await tracked()
+    await rental.begin()
+    await link.fake.report(Object.assign(tracker, positionNear(rental.station, 2000)))
+    await rental.atStart(60)
+    expect((await rental.finish()).status).toBe('completed')
   })
 
   test('the journey back to the station, sent after End rental, does not void it', async () => {

@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 const TOKEN = 'a traccar token'
-const REPORT_SECRET = 'a secret shared with traccar'
+const REPORT_SECRET = 'a long secret that is shared with traccar'
 
 /** Relays on the tracker's two outputs, whose replies tell a lock from an unlock. */
 const RELAYS = {
@@ -50,14 +50,13 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
     return backend && fetch(`${backend}/car-reports/${path}`, { method: 'POST', headers, body: JSON.stringify(body) }).then(({ status }) => status, () => null)
   }
 
-  const toPosition = (tracker, attributes, changes) => {
-    const time = javaDate(changes.at ?? now())
-    const fix = { latitude: tracker.lat, longitude: tracker.lng, valid: changes.valid ?? true, outdated: changes.outdated ?? false }
-    return { id: 0, deviceId: tracker.id, protocol: 'teltonika', serverTime: javaDate(now()), deviceTime: time, fixTime: time, speed: 0, ...fix, attributes }
+  const toPosition = (tracker, attributes, deviceTime) => {
+    const fix = tracker.lastFix ?? { latitude: 0, longitude: 0, valid: false, fixTime: '1980-01-06T00:00:00.000+00:00' }
+    return { id: 0, deviceId: tracker.id, protocol: 'teltonika', serverTime: javaDate(now()), deviceTime, speed: 0, ...fix, attributes }
   }
 
   const reply = async (tracker, result) => {
-    const position = toPosition(tracker, { type: 6, result }, { outdated: true })
+    const position = toPosition(tracker, { type: 6, result }, javaDate(now()))
     const event = { id: events.length + 1, type: 'commandResult', eventTime: position.deviceTime, deviceId: tracker.id, attributes: { result } }
     events.push(event)
     await forward('positions', { position, device: toDevice(tracker) })
@@ -130,7 +129,8 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
     /** A record of where the tracker is. Without a model, Traccar leaves the car's own figures undecoded. */
     report(tracker, changes = {}) {
       const figures = tracker.model ? { obdOdometer: tracker.odometerM, fuelLevel: tracker.fuelPercent } : { io87: tracker.odometerM, io89: tracker.fuelPercent }
-      const position = toPosition(tracker, { odometer: 1_234_000, totalDistance: 999_000, ...changes.attributes ?? figures }, changes)
+      tracker.lastFix = { latitude: tracker.lat, longitude: tracker.lng, valid: changes.valid ?? true, fixTime: javaDate(changes.at ?? now()) }
+      const position = toPosition(tracker, { odometer: 1_234_000, totalDistance: 999_000, ...changes.attributes ?? figures }, tracker.lastFix.fixTime)
       return forward('positions', { position, device: toDevice(tracker) })
     },
 

@@ -14,16 +14,15 @@ export const device = z.object({ id: z.int(), uniqueId: z.string() })
 const percent = z.number().min(0).max(100).transform(Math.round).optional().catch(undefined)
 
 const position = z.object({
-  deviceTime: instant,
+  fixTime: instant,
   valid: z.boolean(),
-  outdated: z.boolean().default(false),
   latitude,
   longitude,
   attributes: z.object({
     // The dashboard's figure, in metres; 0 is no reading. The plain `odometer` is the tracker's own counter, which no renter can check.
     obdOdometer: z.number().positive().transform((metres) => Math.floor(metres / 1000)).pipe(odometer).optional().catch(undefined),
     fuelLevel: percent,
-    // Its name in Traccar 6.7.
+    // Its name before Traccar 6.11.
     fuelLevelPercentage: percent,
   }),
 })
@@ -33,16 +32,14 @@ export const event = z.object({ id: z.int(), type: z.string(), eventTime: instan
 export const forwardedPosition = z.object({ position, device })
 export const forwardedEvent = z.object({ event, device })
 
-/** A reply comes as an `outdated` position too, which only repeats the last fix. */
-export const toReports = ({ position, device }: z.output<typeof forwardedPosition>): CarReport[] => position.outdated
-  ? []
-  : [{
-      deviceId: device.uniqueId,
-      at: position.deviceTime,
-      position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
-      odometer: position.attributes.obdOdometer,
-      fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
-    }]
+/** A reply is forwarded as a position too: a copy of the last fix, with a new `deviceTime`. Only `fixTime` shows its age. */
+export const toReport = ({ position, device }: z.output<typeof forwardedPosition>): CarReport => ({
+  deviceId: device.uniqueId,
+  at: position.fixTime,
+  position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
+  odometer: position.attributes.obdOdometer,
+  fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
+})
 
 const LONGEST_REPLY = 300
 
