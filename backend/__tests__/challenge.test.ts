@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm'
 import request from 'supertest'
 import { bookings, slots } from '../src/models/bookings'
-import { cars } from '../src/models/catalog'
+import { cars, protectionPlans } from '../src/models/catalog'
 import { users } from '../src/models/users'
 import { powerTranz } from '../src/payment/powerTranz'
-import { addUser } from './support/fixtures'
+import { addStation, addUser } from './support/fixtures'
 import { cardOf, CARDS, keyed, letPass, moved, standing, useShop } from './support/money'
 import { GATEWAY_CARDS } from './support/powerTranzBooks'
 import { MERCHANT, startPowerTranzFake, submit, visitBank } from './support/powerTranzFake'
@@ -80,6 +80,7 @@ test('finished after its claim lapsed, it takes no money, even if no job has run
 test.each([
   ['the renter is suspended', () => world.db.update(users).set({ status: 'suspended' }).where(eq(users.id, shop.renter.id)), 'not_approved'],
   ['the car goes into maintenance', () => world.db.update(cars).set({ inMaintenance: true }), 'car_unavailable'],
+  ['the car moves to another station', async () => world.db.update(cars).set({ stationId: (await addStation(world)).id }), 'car_unavailable'],
 ])('if meanwhile %s, everything is given back', async (_event, happen, code) => {
   const url = await challenge()
   await happen()
@@ -88,9 +89,10 @@ test.each([
   expect([standing(world), await world.db.$count(bookings)]).toEqual([{ paid: 0, held: 0 }, 0])
 })
 
-test('a rate edited meanwhile does not change what was agreed', async () => {
+test('a rate edited or a plan withdrawn meanwhile does not change what was agreed', async () => {
   const url = await challenge()
   await world.db.update(cars).set({ dailyRate: 99_000 })
+  await world.db.update(protectionPlans).set({ archived: true })
   await answer(url, true)
   expect((await repeat()).body).toMatchObject({ quotedTotal: 33_630, terms: { rates: { dailyRate: 12_000 } } })
 })

@@ -30,7 +30,7 @@ export const book: Controller<typeof api.book> = (deps, caller, { body, idempote
       const now = tx.clock.now()
       requireBookablePeriod(body, now)
       requireEligible(caller, endAt)
-      const { terms, overdue } = await readOffer(tx, body)
+      const { terms, stationId, overdue } = await readOffer(tx, body)
       if (overdue) {
         throw conflict('car_unavailable')
       }
@@ -39,7 +39,7 @@ export const book: Controller<typeof api.book> = (deps, caller, { body, idempote
       const bookingId = newId()
       const deposit = deferredHoldAt(startAt, now, tx.settings.holdDays) ? 0 : quote.deposit
       return {
-        intent: { purpose: 'booking', bookingId, carId, protectionPlanId, startAt: startAt.toISOString(), endAt: endAt.toISOString(), terms },
+        intent: { purpose: 'booking', bookingId, carId, stationId, protectionPlanId, startAt: startAt.toISOString(), endAt: endAt.toISOString(), terms },
         steps: [{ kind: 'hold', amount: deposit, bookingId }, { kind: 'charge', amount: quote.total, bookingId }],
         claim: { carId, startAt, endAt },
       }

@@ -9,6 +9,7 @@ export interface BookingIntent {
   purpose: 'booking'
   bookingId: string
   carId: string
+  stationId: string
   protectionPlanId: string
   startAt: string
   endAt: string

@@ -11,7 +11,7 @@ import { queueMail } from '../outbox'
 import { bookingIdsOf, setState, type LockedAttempt } from './attempts'
 import { adoptHold, reconcile } from './bookingMoney'
 import { confirmationLetter, extensionLetter } from './letters'
-import { readOffer } from './offers'
+import { requirePickUp } from './offers'
 import { placeholders } from './statements'
 import type { Movement } from './turns'
 
@@ -59,19 +59,17 @@ const confirm = async (tx: Transaction, attempt: LockedAttempt, intent: BookingI
   if (attempt.userStatus !== 'approved') {
     throw conflict('not_approved')
   }
-  // The price stands as it was claimed, but the car may have been taken off the road since.
-  const offer = await readOffer(tx, { ...intent, extras: intent.terms.extras })
+  const pickUp = await requirePickUp(tx, intent)
   const quote = priceRental(intent.terms, intent)
   const booking = {
     ...intent,
     ...depositOf(tx, intent, stepId(attempt, 'hold')),
     userId: attempt.userId,
-    stationId: offer.station.id,
     paymentId: stepId(attempt, 'charge'),
     createdAt: tx.clock.now(),
   }
   await insertBooking(tx, { ...booking, ...saleValues(attempt, intent.bookingId, quote) })
-  await queueMail(tx, attempt.userId, confirmationLetter(booking, offer, quote))
+  await queueMail(tx, attempt.userId, confirmationLetter(booking, pickUp, quote))
   return []
 }
 

@@ -6,7 +6,7 @@ import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import type { Letter } from '../../models/outbox'
 import type { ReceiptRow } from '../../models/receipts'
-import type { Offer } from './offers'
+import type { PickUp } from './offers'
 
 const vatLabel = t('payments.vat', { percent: VAT_PERCENT })
 
@@ -20,7 +20,7 @@ const depositWords = ({ terms, depositState, depositDueAt }: Confirmed) => {
   return depositState === 'held' ? [t('payments.confirmed.depositHeld', { amount })] : []
 }
 
-export const confirmationLetter = (booking: Confirmed, { car, station }: Offer, quote: Quote): Letter => {
+export const confirmationLetter = (booking: Confirmed, { car, station }: PickUp, quote: Quote): Letter => {
   const start = formatInstant(booking.startAt)
   const freeUntil = freeCancellationUntil(booking.startAt)
   const fee = formatMoney(oneHourFee(booking.terms.rates).total)

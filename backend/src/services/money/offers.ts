@@ -4,24 +4,25 @@ import { prepared } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { cars, extras, protectionPlans as plans, stations, type ExtraRow } from '../../models/catalog'
 import { conflict, invalid } from '../../utils/refusal'
-import { availabilityValues, carBlockedAsOverdue, carInService } from '../availability'
+import { availabilityValues, carBlockedAsOverdue, carInService, stationOpen } from '../availability'
 import { planColumns } from '../catalogViews'
 import type { Context } from '../dependencies'
 import type { Account } from '../sessions'
 
 const { placeholder } = sql
-const { model, plate, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate } = cars
+const { model, plate, stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate } = cars
+
+const onTheRoad = sql<boolean>`${carInService} and ${stationOpen}`
 
 const selectOffer = prepared('offer', (db) => db
   .select({
-    car: { model, plate, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate },
-    station: { id: stations.id, name: stations.name, address: stations.address },
+    car: { stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate },
     plan: { name: plans.name, pricePerDay: plans.pricePerDay, deductible: plans.deductible, deposit: planColumns.deposit },
     extras: sql<Omit<ExtraRow, 'seq' | 'archived' | 'kind'>[] | null>`(
       select json_agg(json_build_object('id', e.id, 'label', e.label, 'unitPrice', e.unit_price, 'perDay', e.per_day, 'maxQty', e.max_qty, 'kmPerUnit', e.km_per_unit))
       from ${extras} e where e.id = any(${placeholder('extraIds')}::text[]) and not e.archived
     )`,
-    inService: sql<boolean>`${carInService} and ${stations.active} and not ${stations.archived}`,
+    onTheRoad,
     overdue: carBlockedAsOverdue,
   })
   .from(cars)
@@ -43,7 +44,7 @@ export const readOffer = async (context: Context, order: Order) => {
   if (!offer) {
     throw invalid({ carId: t('payments.order.unknownCar') })
   }
-  const { car, station, plan, overdue } = offer
+  const { car, plan, overdue } = offer
   if (!plan) {
     throw invalid({ protectionPlanId: t('payments.order.planNotOnSale') })
   }
@@ -57,13 +58,28 @@ export const readOffer = async (context: Context, order: Order) => {
     }
     return { ...extra, qty }
   })
-  if (!offer.inService) {
+  if (!offer.onTheRoad) {
     throw conflict('car_unavailable')
   }
-  return { car, station, overdue, terms: termsOf(car, plan, chosen) }
+  return { stationId: car.stationId, overdue, terms: termsOf(car, plan, chosen) }
 }
 
-export type Offer = Awaited<ReturnType<typeof readOffer>>
+const selectPickUp = prepared('pick_up', (db) => db
+  .select({ car: { model, plate }, station: { name: stations.name, address: stations.address } })
+  .from(cars)
+  .innerJoin(stations, eq(stations.id, stationId))
+  .where(and(eq(cars.id, placeholder('carId')), eq(stationId, placeholder('stationId')), onTheRoad)))
+
+/** A claim keeps its price, but its car may have been moved or taken off the road while the renter paid. */
+export const requirePickUp = async (context: Context, claim: { carId: string, stationId: string }) => {
+  const [pickUp] = await selectPickUp(context, claim)
+  if (!pickUp) {
+    throw conflict('car_unavailable')
+  }
+  return pickUp
+}
+
+export type PickUp = Awaited<ReturnType<typeof requirePickUp>>
 
 export const requireEligible = (renter: Account, endAt: Instant) => {
   const problem = renterProblem(renter, endAt)

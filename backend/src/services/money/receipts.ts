@@ -7,6 +7,7 @@ import { receipts, serials, type ReceiptRow } from '../../models/receipts'
 import { users } from '../../models/users'
 import { found } from '../../utils/refusal'
 import type { Context, Transaction } from '../dependencies'
+import { nameOfUser } from '../staffActions'
 import { placeholders } from './statements'
 
 const { placeholder } = sql
@@ -20,7 +21,7 @@ const insertReceipt = prepared('insert_receipt', (db) => db
     ...placeholders('bookingId', 'issuedAt', 'operator', 'subtotal', 'tax', 'total'),
     lines: placeholder('lines'),
     number: sql`(select last from serial)`,
-    renterName: sql`(select first_name || ' ' || last_name from ${users} where id = ${placeholder('userId')})`,
+    renterName: sql`(select ${nameOfUser} from ${users} where id = ${placeholder('userId')})`,
   })
   .returning())
 
