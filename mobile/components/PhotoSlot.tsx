@@ -8,7 +8,6 @@ import Button from './Button'
 import Card from './Card'
 import Icon from './Icon'
 import IconBadge from './IconBadge'
-import IconButton from './IconButton'
 import Notice from './Notice'
 import Photo from './Photo'
 import PhotoViewer from './PhotoViewer'
@@ -38,7 +37,7 @@ const Picture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhot
   const fit = whole ? 'contain' : 'cover'
   return uri
     ? <Image source={uri} accessibilityLabel={label} contentFit={fit} cachePolicy="none" style={StyleSheet.absoluteFill} />
-    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate style={StyleSheet.absoluteFill} />
+    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate placeholder="cloud-done" style={StyleSheet.absoluteFill} />
 }
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
@@ -68,7 +67,7 @@ const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: 
       <Card style={styles.card}>
         <View style={styles.row}>
           <Touchable aria-label={t('account.camera.slot.view', { label })} onPress={() => setViewing(true)} style={styles.thumb}>
-            <Picture key={String(online)} photo={photo} label={label} />
+            <Picture photo={photo} label={label} />
           </Touchable>
           <View style={styles.words}>
             <Text variant="strong">{label}</Text>
@@ -82,7 +81,11 @@ const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: 
               </View>
             )}
           </View>
-          {!trouble && <IconButton icon="flip-camera-ios" label={t('account.camera.slot.retake', { label })} onPress={onTake} />}
+          {!trouble && (
+            <Touchable aria-label={t('account.camera.slot.retake', { label })} onPress={onTake} style={styles.retake}>
+              <Text variant="label" color="primary">{t('account.camera.retake')}</Text>
+            </Touchable>
+          )}
         </View>
         <Notice tone={failed ? 'danger' : 'warning'} message={trouble} />
         {trouble && (
@@ -103,6 +106,7 @@ const useStyles = themed(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   thumb: { width: 80, height: 60, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: sizes.cardRadius, backgroundColor: colors.wash },
   words: { flex: 1 },
+  retake: { justifyContent: 'center', paddingHorizontal: 5 },
   status: { flexDirection: 'row', gap: 5 },
   statusIcon: { marginTop: 2 },
   track: { height: 4, marginTop: 5, overflow: 'hidden', borderRadius: 2, backgroundColor: colors.muted },

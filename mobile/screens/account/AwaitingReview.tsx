@@ -69,7 +69,7 @@ const AwaitingReview = ({ children }: AwaitingReviewProps) => {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginBottom: -10 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginBottom: -5 },
   milestones: { marginTop: 5 },
 })
 

@@ -11,6 +11,8 @@ import DuskScene from './art/DuskScene'
 const PROMISES = [['event-available', 'book'], ['receipt-long', 'prices'], ['lock-open', 'unlock']] as const
 
 const SHORT_SCREEN = 700
+// Of the screen's height. Any wider, and the picture would be cut down to its wheels.
+const WIDEST_PICTURE = 0.8
 
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const styles = useStyles()
@@ -20,7 +22,7 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   return (
     <View style={styles.page}>
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.grow}>
-        <View style={[styles.picture, { paddingTop: top + 20 }]}>
+        <View style={[styles.picture, { paddingTop: top + 20, maxWidth: height * WIDEST_PICTURE }]}>
           <DuskScene />
           <View style={styles.name}>
             <Text variant="heading" aria-level={1} color="onNight">{t('common.appName')}</Text>
@@ -51,7 +53,7 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
 const useStyles = themed(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.card },
   grow: { flexGrow: 1 },
-  picture: { flexGrow: 1, minHeight: 260, overflow: 'hidden', backgroundColor: dusk.zenith },
+  picture: { flexGrow: 1, width: '100%', minHeight: 260, alignSelf: 'center', overflow: 'hidden', backgroundColor: dusk.zenith },
   name: { ...column, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 20 },
   hours: { paddingHorizontal: 8, overflow: 'hidden', borderRadius: 10, color: dusk.zenith, backgroundColor: dusk.glow },
   sheet: { marginTop: -15, borderTopLeftRadius: 15, borderTopRightRadius: 15, backgroundColor: colors.card },

@@ -3,7 +3,7 @@ import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 
 import { dusk } from '@/config/theme'
 import Skyline from './Skyline'
 
-const STARS = [[46, 96], [96, 122], [150, 100], [188, 134], [262, 108], [306, 132], [424, 146], [452, 84], [24, 150]] as const
+const STARS = [[46, 96], [96, 122], [150, 100], [188, 134], [262, 108], [306, 132], [424, 146], [452, 84], [24, 150], [70, 30], [214, 52], [290, -10], [330, 56], [410, -40], [136, -24]] as const
 
 const Wheel = ({ x }: { x: number }) => (
   <G transform={`translate(${x} 350)`}>
@@ -48,7 +48,7 @@ const OpenPadlock = () => (
 
 /** A car unlocking in Georgetown after dark. It fills its parent, and loses sky or edges to fit. */
 const DuskScene = () => (
-  <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 0 480 400" preserveAspectRatio="xMidYMax slice" aria-hidden>
+  <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 -160 480 560" preserveAspectRatio="xMidYMax slice" aria-hidden>
     <Defs>
       <LinearGradient id="sky" x1={0} y1={0} x2={0} y2={1}>
         <Stop offset={0.2} stopColor={dusk.zenith} />
@@ -62,7 +62,7 @@ const DuskScene = () => (
     </Defs>
     <Rect width={480} height={332} fill="url(#sky)" />
     {STARS.map(([x, y], index) => <Circle key={x} cx={x} cy={y} r={index % 3 === 0 ? 1.4 : 0.9} fill={dusk.paint} opacity={0.75} />)}
-    <Path d="M384 84a17 17 0 1 0 14 24a14 14 0 0 1-14-24Z" fill={dusk.glow} />
+    <Path d="M376 64a17 17 0 1 0 14 24a14 14 0 0 1-14-24Z" fill={dusk.glow} />
     <Skyline />
     <Rect y={330} width={480} height={70} fill={dusk.road} />
     <Car />

@@ -77,7 +77,7 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
 
   return (
     <Screen footer={footer} onRefresh={reload}>
-      <ReviewFile key={`${reloads}:${offlineReason}`} review={review} onPhotoShown={(imageKey) => setShown((keys) => [...keys, imageKey])} />
+      <ReviewFile key={reloads} review={review} onPhotoShown={(imageKey) => setShown((keys) => [...keys, imageKey])} />
       <RejectDialog visible={rejecting} onReject={decision.mutateAsync} onDismiss={() => setRejecting(false)} />
     </Screen>
   )
