@@ -65,7 +65,7 @@ export const account = {
     photoFailed: 'Retake the photo that did not upload.',
     licenseMissing: 'Enter your licence number and expiry date.',
     waitingForUploads: 'Your documents will be submitted as soon as the photos are up.',
-    waitingForSignal: 'All saved. We will submit it as soon as this app is online.',
+    waitingForSignal: 'All saved. This screen submits it as soon as you are back online.',
     checkAdvice: 'One photo may be hard to read. Retake it, or keep it to submit.',
     stopWaiting: 'Make changes',
     photosLapsed: 'A photo was no longer usable. Please take it again.',
