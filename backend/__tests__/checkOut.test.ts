@@ -1,6 +1,6 @@
 import { positionNear } from './support/fixtures'
 import { CARDS, keyed, moved } from './support/money'
-import { addRental, alertKinds, refusedAs } from './support/rentals'
+import { addRental, alertKinds, openAlerts, refusedAs } from './support/rentals'
 import { useWorld } from './support/world'
 
 const world = useWorld()
@@ -95,7 +95,8 @@ describe('End rental', () => {
     await rental.wait(1)
     expect(await rental.end(positionNear(rental.station, 200))).toMatchObject(refusedAs('outside_station', { distanceM: 200 }))
     expect((await rental.end()).status).toBe(200)
-    expect(await alertKinds(world)).toEqual(['silent_return'])
+    expect(await openAlerts(world)).toMatchObject([{ kind: 'silent_return', message: expect.stringContaining('3.0 km') }])
+    expect((await rental.read()).carState.position.lat).toBe(rental.station.lat)
     await rental.setCar({ responding: true })
     expect((await rental.read()).actualEndAt).toBeNull()
   })

@@ -120,12 +120,13 @@ describe('reports', () => {
     expect((await stored()).reportedAt).toEqual(world.clock.now())
   })
 
-  test('the old fix that comes with a reply is not taken for news', async () => {
-    const { rental, tracker } = await tracked()
+  test('a car that lost its fix on the road is returned and locked at the station, though its reply repeats that fix', async () => {
+    const { rental, tracker, stored } = await tracked()
     await rental.begin()
     await link.fake.report(Object.assign(tracker, positionNear(rental.station, 2000)))
     await rental.atStart(60)
     expect((await rental.finish()).status).toBe('completed')
+    expect((await stored()).lastLat).toBeNull()
   })
 
   test('the journey back to the station, sent after End rental, does not void it', async () => {

@@ -4,7 +4,7 @@ import type * as z from 'zod'
 import { t } from '../../lang/i18n'
 import { invalid, refuse } from '../../utils/refusal'
 import type { CarListener } from '../cars'
-import { forwardedEvent, forwardedPosition, toReplies, toReport, type DoorCommands } from './wire'
+import { forwardedEvent, forwardedPosition, toReplies, toReports, type DoorCommands } from './wire'
 
 const digest = (text: string) => createHash('sha256').update(text).digest()
 
@@ -22,7 +22,7 @@ export const webhooks = (secret: string, commands: DoorCommands, listener: CarLi
     next(timingSafeEqual(digest(request.headers.authorization ?? ''), digest(`Bearer ${secret}`)) ? undefined : refuse(401, 'signed_out')))
   .use(express.json())
   .post('/positions', async (request, response) => {
-    await listener.reports([toReport(read(forwardedPosition, request.body))])
+    await listener.reports(toReports(read(forwardedPosition, request.body)))
     response.status(204).end()
   })
   .post('/events', async (request, response) => {

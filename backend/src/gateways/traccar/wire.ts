@@ -24,6 +24,7 @@ const position = z.object({
     fuelLevel: percent,
     // Its name before Traccar 6.11.
     fuelLevelPercentage: percent,
+    result: z.string().optional(),
   }),
 })
 
@@ -32,14 +33,16 @@ export const event = z.object({ id: z.int(), type: z.string(), eventTime: instan
 export const forwardedPosition = z.object({ position, device })
 export const forwardedEvent = z.object({ event, device })
 
-/** A reply is forwarded as a position too: a copy of the last fix, with a new `deviceTime`. Only `fixTime` shows its age. */
-export const toReport = ({ position, device }: z.output<typeof forwardedPosition>): CarReport => ({
-  deviceId: device.uniqueId,
-  at: position.fixTime,
-  position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
-  odometer: position.attributes.obdOdometer,
-  fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
-})
+/** A reply is forwarded as a position too. That only copies the last fix, and from Traccar 6.10 nothing but its `result` says so. */
+export const toReports = ({ position, device }: z.output<typeof forwardedPosition>): CarReport[] => position.attributes.result === undefined
+  ? [{
+      deviceId: device.uniqueId,
+      at: position.fixTime,
+      position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
+      odometer: position.attributes.obdOdometer,
+      fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
+    }]
+  : []
 
 const LONGEST_REPLY = 300
 

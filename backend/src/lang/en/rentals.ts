@@ -70,6 +70,7 @@ export const texts = {
     queued: 'The tracking server queued a command to %{action} %{plate}, and may send it at any time. Remove it there.',
     openedLate: '%{plate} opened when no renter was entitled to it. It is being locked again; check the car.',
     silentReturn: "%{plate} is silent, so its return was judged by the renter's phone alone. Check that it is at its station.",
+    lastHeard: 'It was last heard %{distance} from there.',
     nextRenter: '%{plate} is overdue, and is booked again for %{time}. Consider moving that booking to another car.',
     renterWaiting: '%{plate} is not back, and its next booking has started. Consider moving that booking to another car.',
     odometer: '%{plate} went from %{start} km to %{end} km, which is hard to believe. Check the dashboard photos and complete the booking.',
