@@ -1,15 +1,21 @@
 import type { ZoomTransform } from 'd3-zoom'
 import { useId } from 'react'
 import { useTheme } from '@/config/theme'
+import { t } from '@/lang/i18n'
 import { project, roundLength, scaleAtZoom } from '@/utils/mercator'
 import geometry from './guyana.json'
 import { SCALE_BAR_PX } from './ScaleBar'
+
+interface Pixel {
+  x: number
+  y: number
+}
 
 interface GroundProps {
   view: ZoomTransform
   pixelM: number
   /** Where markers are, which a town's name gives way to. */
-  covered: { x: number, y: number }[]
+  covered: Pixel[]
 }
 
 const toRings = (rings: number[][]) => rings.map((flat) =>
@@ -18,6 +24,10 @@ const toRings = (rings: number[][]) => rings.map((flat) =>
 const COUNTRY = toRings(geometry.country)
 const CONTINENT = toRings(geometry.continent)
 const TOWNS = geometry.towns.map((town) => ({ ...town, ...project(town), from: scaleAtZoom([0, 6.5, 8.5, 10][town.rank - 1] ?? 0) }))
+const OCEAN_NAMES = [{ lat: 6.865, lng: -58.145, zoom: 11 }, { lat: 7.1, lng: -57.85, zoom: 8 }, { lat: 8.6, lng: -57.3, zoom: 0 }]
+  .map((spot) => ({ ...project(spot), from: scaleAtZoom(spot.zoom) }))
+const SHALLOWS_PX = [36, 14]
+const CLOSE_PIXEL_M = 50
 
 /** Land, sea and town names. The grid's squares are as long as the scale bar, so distances can be read where there is no coast. */
 const Ground = ({ view, pixelM, covered }: GroundProps) => {
@@ -28,37 +38,26 @@ const Ground = ({ view, pixelM, covered }: GroundProps) => {
   const square = roundLength(SCALE_BAR_PX * pixelM) / pixelM
   const origin = TOWNS[0] ?? { x: 0, y: 0 }
 
+  const isClear = ({ x, y }: Pixel) => !covered.some((marker) => Math.abs(marker.x - x) < 80 && marker.y - y < 50 && y - marker.y < 35)
+  // Seen from close by, a town is wide enough for its name to step aside.
+  const drops = pixelM < CLOSE_PIXEL_M ? [0, 40] : [0]
   const towns = TOWNS.filter(({ from }) => view.k >= from)
-    .map((town) => ({ ...town, x: view.applyX(town.x), y: view.applyY(town.y) }))
-    .filter(({ x, y }) => !covered.some((marker) => Math.abs(marker.x - x) < 75 && marker.y - y < 45 && y - marker.y < 35))
+    .flatMap((town) => drops.map((drop) => ({ ...town, x: view.applyX(town.x), y: view.applyY(town.y) + drop })).find(isClear) ?? [])
+  const ocean = OCEAN_NAMES.find(({ from }) => view.k >= from)
 
   return (
     <>
       <pattern id={gridId} patternUnits="userSpaceOnUse" width={square} height={square} x={view.applyX(origin.x) % square} y={view.applyY(origin.y) % square}>
         <path d={`M0 0.5H${square}M0.5 0V${square}`} stroke={colors.mapLine} />
       </pattern>
+      {SHALLOWS_PX.map((width) => <path key={width} d={country} fill="none" stroke={colors.mapLand} strokeOpacity={0.18} strokeWidth={width} strokeLinejoin="round" />)}
       <path d={outline(CONTINENT)} fill={colors.mapAbroad} />
       <path d={country} fill={colors.mapLand} stroke={colors.outline} strokeOpacity={0.45} strokeLinejoin="round" />
       <path d={country} fill={`url(#${gridId})`} opacity={0.7} />
-      {towns.map(({ name, rank, x, y }) => (
-        <text
-          key={name}
-          x={x}
-          y={y}
-          dy="0.35em"
-          textAnchor="middle"
-          fontFamily="system-ui, sans-serif"
-          fontSize={rank === 1 ? 16 : 13}
-          fontWeight={rank < 3 ? 600 : 400}
-          fill={colors.mapLabel}
-          stroke={colors.mapLand}
-          strokeWidth={3}
-          strokeLinejoin="round"
-          paintOrder="stroke"
-        >
-          {name}
-        </text>
-      ))}
+      <g textAnchor="middle" dominantBaseline="middle" fontFamily="-apple-system, 'Segoe UI', Roboto, sans-serif" fill={colors.mapLabel} strokeWidth={3} strokeLinejoin="round" paintOrder="stroke">
+        {ocean && <text x={view.applyX(ocean.x)} y={view.applyY(ocean.y)} fontSize={14} fontStyle="italic" letterSpacing={2}>{t('booking.map.ocean')}</text>}
+        {towns.map(({ name, rank, x, y }) => <text key={name} x={x} y={y} fontSize={rank === 1 ? 17 : 13} fontWeight={rank < 3 ? 600 : 400} stroke={colors.mapLand}>{name}</text>)}
+      </g>
     </>
   )
 }
