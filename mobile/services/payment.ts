@@ -8,6 +8,7 @@ import { call } from './api'
 import { ApiError } from './apiError'
 import { serverNow } from './serverTime'
 import { wipeAtSignOut } from './session'
+import { wasRefused } from './wasRefused'
 
 const STORAGE_KEY = 'payment-under-way'
 const VALID_MS = 45 * SECOND_MS
@@ -95,8 +96,7 @@ const sendOnce = async (payment: Payment, send: SendPayment): Promise<PaymentSta
     const answer = await send(payment)
     return 'challengeUrl' in answer ? { step: 'challenge', payment, url: answer.challengeUrl, open: true } : { step: 'paid', payment, ...answer }
   } catch (error) {
-    const final = error instanceof ApiError && error.status !== null && error.status < 500 && error.code !== 'in_progress'
-    return final ? { step: 'refused', payment, refusal: error.body } : { step: 'checking', payment }
+    return wasRefused(error) && error.code !== 'in_progress' ? { step: 'refused', payment, refusal: error.body } : { step: 'checking', payment }
   }
 }
 

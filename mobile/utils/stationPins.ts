@@ -3,8 +3,9 @@ import { midpoint, project, squareAround, type Size } from './mercator'
 
 const PIN: Size = { width: 62, height: 46 }
 const PIN_WITH_NAME: Size = { width: 125, height: 68 }
+const NAME_AND_DOT: Size = { width: 70, height: 32 }
 const TOWN_RADIUS_M = 10_000
-const LEAST_VIEW_RADIUS_M = 1500
+const LEAST_VIEW_RADIUS_M = 600
 const ABROAD_M = 600_000
 
 interface PinGroup<Place> {
@@ -18,7 +19,7 @@ const overlap = (one: Point, other: Point, scale: number, box: Size) => {
 }
 
 /** Merges places until no two pins overlap at this scale, and says on which side of each, if either, its name fits. */
-export const groupPins = <Place extends Point>(places: Place[], scale: number) => {
+export const groupPins = <Place extends Point>(places: Place[], scale: number, position: Point | null = null) => {
   const settle = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
     const point = midpoint(members)
     const hit = groups.find((group) => overlap(group.point, point, scale, PIN))
@@ -28,7 +29,8 @@ export const groupPins = <Place extends Point>(places: Place[], scale: number) =
 
   return groups.map((group) => {
     const near = groups.filter((other) => other !== group && overlap(group.point, other.point, scale, PIN_WITH_NAME))
-    const roomBelow = near.every((other) => other.point.lat > group.point.lat)
+    const dotBelow = position && overlap(group.point, position, scale, NAME_AND_DOT)
+    const roomBelow = !dotBelow && near.every((other) => other.point.lat > group.point.lat)
     const roomAbove = near.every((other) => other.point.lat < group.point.lat)
     return { ...group, nameSide: roomBelow ? 'below' as const : roomAbove && 'above' as const }
   })

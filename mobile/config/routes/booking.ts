@@ -6,7 +6,7 @@ export type BookingRoutes = {
   Configure: CarAndTimes
   /** `quantities` goes from an extra's id to how many. */
   Pay: CarAndTimes & { protectionPlanId: string, quantities: Record<string, number> }
-  BookingDetail: { bookingId: string }
+  BookingDetail: { bookingId: string, justPaid?: boolean }
   Extend: { bookingId: string }
   ApproveDeposit: { bookingId: string }
   PayBalance: undefined

@@ -74,7 +74,6 @@ export const booking = {
     taken: 'Taken for this time',
     nextFree: 'Next free %{time}',
     moveTo: 'Start %{time}',
-    plate: 'Plate %{plate}',
   },
   trip: { pickUp: 'Pick-up', dropOff: 'Return' },
   configure: {

@@ -1,16 +1,17 @@
 import { useIsFocused } from '@react-navigation/native'
 import { formatMoney, isOpen, SECOND_MS } from '@rental/rules'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Fact from '@/components/Fact'
+import Notice from '@/components/Notice'
+import NumberPlate from '@/components/NumberPlate'
 import QueryState from '@/components/QueryState'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import StatusPill from '@/components/StatusPill'
 import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
-import { sizes, themed } from '@/config/theme'
 import { useNow } from '@/hooks/useNow'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
@@ -26,8 +27,7 @@ import WayToCar from './detail/WayToCar'
 import BalanceNotice from './payment/BalanceNotice'
 import TripTimes from './TripTimes'
 
-const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenProps<'BookingDetail'>) => {
-  const styles = useStyles()
+const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } }: ScreenProps<'BookingDetail'>) => {
   const now = useNow(5 * SECOND_MS)
   const query = useBooking(bookingId, { refetchInterval: useIsFocused() && 20 * SECOND_MS })
   useRefetchOnReturn(query.refetch)
@@ -43,6 +43,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenP
 
   return (
     <Screen footer={footer} onRefresh={query.refetch}>
+      <Notice tone="success" message={justPaid && booking.status === 'confirmed' && t('booking.payment.paid.booking')} />
       {booking.balanceDue > 0 && <BalanceNotice />}
       <Card>
         <View style={styles.status}>
@@ -50,7 +51,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenP
           {open && <Text variant="strong" color="primary" role="timer" style={styles.countdown}>{countdown(booking, now)}</Text>}
         </View>
         <CarHeading car={car}>
-          <Text variant="strong" color="onNight" accessibilityLabel={t('booking.car.plate', { plate: car.plate })} style={styles.plate}>{car.plate}</Text>
+          <NumberPlate plate={car.plate} />
           {!open && <Text variant="small" color="soft">{booking.station.name}</Text>}
         </CarHeading>
         <TripTimes times={booking} />
@@ -73,11 +74,9 @@ const BookingDetail = ({ navigation, route: { params: { bookingId } } }: ScreenP
   )
 }
 
-const useStyles = themed(({ colors }) => ({
+const styles = StyleSheet.create({
   status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 5 },
   countdown: { flexShrink: 1 },
-  // Guyana's plates are white on black.
-  plate: { paddingHorizontal: 10, paddingVertical: 3, overflow: 'hidden', letterSpacing: 1.5, borderWidth: 1, borderColor: colors.outline, borderRadius: sizes.cardRadius, backgroundColor: colors.night },
-}))
+})
 
 export default BookingDetail

@@ -60,7 +60,7 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
   }
 
   const showBooking = (bookingId: string | null) =>
-    navigation.reset({ routes: [{ name: 'Home' }, ...bookingId ? [{ name: 'BookingDetail', params: { bookingId } } as const] : []] })
+    navigation.reset({ routes: [{ name: 'Home' }, ...bookingId ? [{ name: 'BookingDetail', params: { bookingId, justPaid: true } } as const] : []] })
 
   const holdAt = holdDays === undefined ? null : deferredHoldAt(times.startAt, now, holdDays)
 

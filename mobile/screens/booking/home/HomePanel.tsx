@@ -30,7 +30,7 @@ const NextRental = ({ booking }: { booking: Booking }) => {
     <Row
       icon={active ? 'vpn-key' : 'event-available'}
       title={countdown(booking, now)}
-      detail={[booking.car.model, booking.station.name, formatInstant(active ? booking.endAt : booking.startAt)].join(' · ')}
+      detail={`${booking.car.model} · ${booking.station.name}\n${formatInstant(active ? booking.endAt : booking.startAt)}`}
       onPress={() => navigation.navigate(active && !booking.actualEndAt ? 'Drive' : 'BookingDetail', { bookingId: booking.id })}
     />
   )

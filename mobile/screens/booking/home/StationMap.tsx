@@ -36,7 +36,7 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
 
   const spread = (crowd: StationPin[]) => groupPins(crowd, CLOSEST_FIT).length > 1 ? show(crowd) : onInseparable()
 
-  const pins = groupPins(stations, scale).map(({ point, places, nameSide }) => {
+  const pins = groupPins(stations, scale, position).map(({ point, places, nameSide }) => {
     const only = places.length === 1 ? places[0] : undefined
     const count = sum(places.map(({ availableCars }) => availableCars))
     const cars = t('booking.home.cars', { count })

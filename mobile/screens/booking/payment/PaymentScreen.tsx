@@ -27,7 +27,7 @@ interface PaymentScreenProps {
   note?: string | false
   /** Given no card, the saved one pays. */
   pay: (card?: CardForm) => Promise<PaymentOutcome | null>
-  /** Goes back when left out. */
+  /** Says so and goes back when left out. */
   onPaid?: (bookingId: string | null) => void
   advice?: RefusalAdvice
   /** A change that the renter must accept first. Its button stands in for the one that pays. */
@@ -60,9 +60,12 @@ const PaymentScreen = ({ label, note, pay, onPaid, advice, consent, disabled, su
     }
     if (outcome?.step === 'paid' && navigation.isFocused()) {
       feelSuccess()
-      toast(t(`booking.payment.paid.${outcome.payment.purpose}`))
-      const leave = onPaid ?? (() => navigation.goBack())
-      leave(outcome.bookingId)
+      if (onPaid) {
+        onPaid(outcome.bookingId)
+      } else {
+        toast(t(`booking.payment.paid.${outcome.payment.purpose}`))
+        navigation.goBack()
+      }
       forgetOutcome()
     }
   }
