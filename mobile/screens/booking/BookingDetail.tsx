@@ -44,6 +44,11 @@ const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } 
   return (
     <Screen footer={footer} onRefresh={query.refetch}>
       <Notice tone="success" message={justPaid && booking.status === 'confirmed' && t('booking.payment.paid.booking')} />
+      <Notice
+        tone="warning"
+        message={booking.depositState === 'needs_approval' && t('booking.detail.approveDeposit')}
+        action={{ label: t('booking.approveDeposit.title'), onPress: () => navigation.navigate('ApproveDeposit', { bookingId }) }}
+      />
       {booking.balanceDue > 0 && <BalanceNotice />}
       <Card>
         <View style={styles.status}>
