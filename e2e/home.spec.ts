@@ -27,6 +27,17 @@ test('the map pans, zooms, and parts stations that crowd together', async ({ pag
   await expect(button(page, /^2 stations, 6 cars free/)).toBeInViewport()
 })
 
+test('two fingers zoom the map', async ({ page, demo }) => {
+  await openApp(page, await demo.signIn('renter'))
+  await button(page, STABROEK_PIN).waitFor()
+
+  const touch = await page.context().newCDPSession(page)
+  for (const [type, reach] of [['touchStart', 120], ['touchMove', 60], ['touchMove', 15]]) {
+    await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ id: 1, x: 180 - reach, y: 400 }, { id: 2, x: 180 + reach, y: 400 }] })
+  }
+  await expect(button(page, /^4 stations/)).toBeInViewport()
+})
+
 test('the list is sorted by distance', async ({ page, demo }) => {
   await standAt(page, LINDEN, 400)
   await openApp(page, await demo.signIn('renter'))
