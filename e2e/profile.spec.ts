@@ -18,7 +18,7 @@ test('acceptance 12: a user with a completed booking deletes their account, is s
   await askToDelete(page)
 
   await expect(button(page, 'Sign up')).toBeVisible()
-  await expect.poll(() => stored(page)).not.toMatch(/Leaving|token|PAD 4172/)
+  await expect.poll(() => stored(page)).not.toMatch(new RegExp(`Leaving|PAD 4172|${renter.id}`))
   await expect(demo.get('/me', renter)).rejects.toThrow('401')
 
   const office = await newPhone()

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
 import Card from './Card'
 import Divider from './Divider'
+import Fact from './Fact'
 import Photo from './Photo'
 import StatusPill from './StatusPill'
 import Text from './Text'
@@ -20,12 +21,16 @@ const BookingCard = ({ booking: { car, station, startAt, endAt, status, finalTot
     <View style={styles.row}>
       <View style={styles.words}>
         <Text variant="strong">{car.model}</Text>
-        <Text variant="small" color="soft">{[car.plate, station.name].join(' · ')}</Text>
+        <Text variant="small" color="soft">{car.plate}</Text>
+        <Text variant="small" color="soft">{station.name}</Text>
         {renterName !== undefined && <Text variant="label">{renterName ?? t('renter.receipt.noName')}</Text>}
       </View>
       <View aria-hidden><Photo imageKey={car.photoKey} label={car.model} style={styles.photo} /></View>
     </View>
-    <Text variant="small">{t('renter.rentals.period', { start: formatInstant(startAt), end: formatInstant(endAt) })}</Text>
+    <View>
+      <Fact label={t('renter.rentals.from')} value={formatInstant(startAt)} />
+      <Fact label={t('renter.rentals.until')} value={formatInstant(endAt)} />
+    </View>
     <Divider />
     <View style={[styles.row, styles.foot]}>
       <StatusPill status={status} />
@@ -38,7 +43,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   foot: { flexWrap: 'wrap', justifyContent: 'space-between' },
   words: { flex: 1 },
-  photo: { width: 90, height: 55 },
+  photo: { width: 100, height: 60 },
 })
 
 export default BookingCard

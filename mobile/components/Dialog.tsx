@@ -49,7 +49,7 @@ const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(conf
 const useStyles = themed(({ colors }) => ({
   room: { flex: 1 },
   margin: { padding: sizes.gutter },
-  sheet: { ...column, maxWidth: 420, maxHeight: '100%', borderRadius: sizes.controlRadius, backgroundColor: colors.card },
+  sheet: { ...column, maxWidth: 420, maxHeight: '100%', borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.controlRadius, backgroundColor: colors.card },
   content: { gap: 15, padding: 20, paddingBottom: 10 },
   actions: { gap: 5, marginTop: 5 },
 }))

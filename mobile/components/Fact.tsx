@@ -16,7 +16,7 @@ const Fact = ({ label, value }: FactProps) => (
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 15 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 75 },
   value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right', fontVariant: ['tabular-nums'] },
 })
 

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query'
 import { Image, type ImageContentFit } from 'expo-image'
 import { useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { photoSource, type PhotoSize } from '@/services/api'
 import Icon, { type IconName } from './Icon'
@@ -20,13 +21,14 @@ interface PhotoProps {
 }
 
 const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = isPrivate ? 'broken-image' : 'directions-car', onLoad, style }: PhotoProps) => {
+  const styles = useStyles()
   const [failedKey, setFailedKey] = useState<string>()
   // On the web, a new source object would fetch a private photo again.
   const source = useMemo(() => imageKey ? photoSource(imageKey, size, isPrivate) : null, [imageKey, size, isPrivate])
   useEffect(() => onlineManager.subscribe((online) => online && setFailedKey(undefined)), [])
 
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, Boolean(imageKey) && !isPrivate && styles.car, style]}>
       {imageKey && failedKey !== imageKey
         ? (
             <Image
@@ -49,8 +51,9 @@ const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'cont
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = themed(({ colors }) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-})
+  car: { borderRadius: sizes.cardRadius, backgroundColor: colors.studio },
+}))
 
 export default Photo

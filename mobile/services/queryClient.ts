@@ -29,8 +29,15 @@ const withoutFailures = ({ clientState, ...rest }: PersistedClient): PersistedCl
   },
 })
 
+let stopSaving: (() => void) | undefined
+
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
+  storage: {
+    getItem: (key) => AsyncStorage.getItem(key),
+    // A throttled write can come due after sign-out.
+    setItem: (key, value) => stopSaving && AsyncStorage.setItem(key, value),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+  },
   key: 'saved-queries',
   throttleTime: 250,
   serialize: (client) => JSON.stringify(withoutFailures(client)),
@@ -42,8 +49,6 @@ const dehydrateOptions = {
   shouldDehydrateMutation: () => false,
 }
 
-let stopSaving: (() => void) | undefined
-
 export const openCache = async (userId: string) => {
   const saving = { queryClient, persister, buster: `${CACHE_VERSION}:${userId}` }
   // A copy that cannot be read is removed by the library, and fetched afresh.
@@ -52,8 +57,8 @@ export const openCache = async (userId: string) => {
 }
 
 export const wipeCache = async () => {
-  // Cleared while still saving, so that a throttled write that is yet to run holds nothing.
   queryClient.clear()
   stopSaving?.()
+  stopSaving = undefined
   await persister.removeClient()
 }

@@ -38,8 +38,8 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
           />
         </Card>
       )}
-      {isRenter && <CallSupport />}
-      <Button variant="secondary" icon="logout" label={t('common.signOut')} onPress={signOut} />
+      {isRenter && <CallSupport small />}
+      <Button small variant="secondary" icon="logout" label={t('common.signOut')} onPress={signOut} />
       <ConfirmedAction
         label={t('renter.profile.delete')}
         title={t('renter.profile.deleteTitle')}

@@ -26,7 +26,7 @@ const ConfirmedAction = ({ label, title, message, confirmLabel, action }: Confir
 
   return (
     <>
-      <Button variant="danger" label={label} onPress={ask} disabledReason={useOfflineReason()} />
+      <Button small variant="danger" label={label} onPress={ask} disabledReason={useOfflineReason()} />
       <Dialog visible={asking} title={title} message={message} onDismiss={() => setAsking(false)} confirm={{ label: confirmLabel, variant: 'danger', busy: isPending, onPress: mutate }}>
         <Notice tone="danger" message={error && messageOf(error)} />
       </Dialog>

@@ -53,7 +53,7 @@ const Inspections = ({ condition: { checkIn, checkOut, earlierDamages } }: Inspe
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 10 },
   side: { flex: 1, gap: 5 },
-  photo: { aspectRatio: 1 },
+  photo: { aspectRatio: 4 / 3 },
 })
 
 export default Inspections

@@ -1,4 +1,4 @@
-import { api, reasonForm, type BookingFile } from '@rental/contract'
+import { api, reasonForm, wholeNumber, type BookingFile } from '@rental/contract'
 import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import * as z from 'zod'
@@ -13,7 +13,11 @@ import { readWholeNumber } from '@/utils/typedNumber'
 import type { Typed } from '../admin/fields'
 import CarChoices from './CarChoices'
 
-const BODIES: Partial<Record<StaffAction, z.ZodType<Answers>>> = { move: api.moveBooking.body, complete: api.staffComplete.body, refund: api.refundPart.body }
+const bodiesFor = ({ finalTotal }: BookingFile): Partial<Record<StaffAction, z.ZodType<Answers>>> => ({
+  move: api.moveBooking.body,
+  complete: api.staffComplete.body,
+  refund: reasonForm.extend({ amount: wholeNumber(1, finalTotal ?? 1) }),
+})
 
 const readAnswers = ({ reason, carId, kmEnd = '', amount = '' }: Typed): unknown =>
   ({ reason, carId: carId || undefined, kmEnd: kmEnd.trim() ? readWholeNumber(kmEnd) : undefined, amount: readWholeNumber(amount) })
@@ -25,7 +29,7 @@ interface RescueDialogProps {
 }
 
 const RescueDialog = ({ action, file, onClose }: RescueDialogProps) => {
-  const schema = z.custom<Typed>().transform(readAnswers).pipe<z.ZodType<Answers>>(BODIES[action] ?? reasonForm)
+  const schema = z.custom<Typed>().transform(readAnswers).pipe<z.ZodType<Answers>>(bodiesFor(file)[action] ?? reasonForm)
   const { control, submit, busy, refusal } = useCheckedForm(schema, { reason: '', carId: '', kmEnd: '', amount: '' })
   // One key for the dialog: pressing again after a lost answer cannot refund twice.
   const [key] = useState(randomUUID)
