@@ -170,5 +170,7 @@ test('online means that our own server answers, and not a Wi-Fi login page', asy
   report({ isConnected: true, isInternetReachable: false })
   expect(onlineManager.isOnline()).toBe(false)
   report({ isConnected: true, isInternetReachable: null })
+  expect(onlineManager.isOnline()).toBe(false)
+  report({ isConnected: true, isInternetReachable: true })
   expect(onlineManager.isOnline()).toBe(true)
 })

@@ -19,7 +19,8 @@ export const watchConnection = () => {
     },
   })
   onlineManager.setEventListener((setOnline) => NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    setOnline(isConnected !== false && isInternetReachable !== false)
+    // Reachability is null during each new check, and the last verdict stands meanwhile.
+    setOnline(isConnected !== false && (isInternetReachable ?? onlineManager.isOnline()))
   }))
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active')
