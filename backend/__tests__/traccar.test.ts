@@ -129,6 +129,14 @@ describe('reports', () => {
     expect((await stored()).lastLat).toBeNull()
   })
 
+  test('km that a silent car drove before a rental are not billed to it', async () => {
+    const { rental, tracker } = await tracked()
+    await link.fake.report(tracker)
+    await rental.begin({ odometer: 20_700 })
+    await link.fake.report(Object.assign(tracker, { odometerM: 20_750_000 }))
+    expect(await rental.finish({ odometer: 20_750 })).toMatchObject({ kmStart: 20_700, kmEnd: 20_750, finalTotal: 33_630 })
+  })
+
   test('the journey back to the station, sent after End rental, does not void it', async () => {
     const { rental, tracker } = await tracked()
     await rental.begin()

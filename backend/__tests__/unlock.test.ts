@@ -2,7 +2,8 @@ import { jest } from '@jest/globals'
 import { eq } from 'drizzle-orm'
 import { bookings } from '../src/models/bookings'
 import { users } from '../src/models/users'
-import { dispatchCommand, openCommand, readCommands } from '../src/services/commands'
+import { lockScene } from '../src/services/carScene'
+import { dispatchCommand, openCommandIn, readCommands } from '../src/services/commands'
 import { addUser, positionNear } from './support/fixtures'
 import { moved } from './support/money'
 import { addRental, alertKinds, refusedAs } from './support/rentals'
@@ -201,7 +202,7 @@ describe('a car that does not answer', () => {
 describe('commands from the office', () => {
   const openFromOffice = async (rental, action) => {
     const manager = await addUser(world, { role: 'fleet', lastName: 'Manager' })
-    return world.deps.transaction((tx) => openCommand(tx, { booking: rental.booking, action, sentBy: manager.id, position: null }))
+    return world.deps.transaction(async (tx) => openCommandIn(tx, await lockScene(tx, rental.booking), { action, sentBy: manager.id, position: null }))
   }
 
   const sendFromOffice = async (rental, action) => {

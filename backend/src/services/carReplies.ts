@@ -9,7 +9,7 @@ import { alertStaff } from './alerts'
 import { catchUpIn } from './arrivals'
 import { sendOwedLock } from './automaticLocks'
 import { changeStatus, lockBooking } from './bookingChanges'
-import { carIsTracked, lockCar, type CarScene } from './carScene'
+import { carIsTracked, lockCar, reportedOdometer, type CarScene } from './carScene'
 import { withdrawFailureAlert } from './commandFailures'
 import type { Dependencies, Transaction } from './dependencies'
 import { markCarReported } from './inspections'
@@ -40,10 +40,11 @@ interface Answer extends CarScene {
 const setLocked = (tx: Transaction, car: CarRow, locked: boolean) => tx.db.update(cars).set({ locked }).where(eq(cars.id, car.id))
 
 const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
-  if (car.odometer !== null) {
+  const reported = reportedOdometer(car, tx.clock.now())
+  if (reported !== null) {
     await markCarReported(tx, booking)
   }
-  return changeStatus(tx, booking, 'active', { unlockedAt: tx.clock.now(), kmStart: car.odometer ?? booking.kmStart })
+  return changeStatus(tx, booking, 'active', { unlockedAt: tx.clock.now(), kmStart: reported ?? booking.kmStart })
 }
 
 const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> => {

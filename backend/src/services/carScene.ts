@@ -1,4 +1,4 @@
-import { hasTimedOut } from '@rental/rules'
+import { hasTimedOut, isSilent } from '@rental/rules'
 import { and, eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { bookings, slots, type BookingRow } from '../models/bookings'
@@ -59,6 +59,9 @@ export const lockScene = async (tx: Transaction, seen: { id: string, carId: stri
 export const isCarBack = ({ holder, booking }: Scene) => !holder || holder.id === booking.id
 
 export const lastPosition = ({ lastLat, lastLng }: CarRow) => lastLat === null || lastLng === null ? null : { lat: lastLat, lng: lastLng }
+
+/** A silent car may have been driven since it gave its figure. */
+export const reportedOdometer = (car: CarRow, now: Date) => isSilent(car.reportedAt, now) ? null : car.odometer
 
 const stationById = prepared('station_of_booking', (db) => db.select().from(stations).where(eq(stations.id, placeholder('stationId'))))
 

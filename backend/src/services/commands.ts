@@ -4,7 +4,6 @@ import { and, eq, isNull, sql } from 'drizzle-orm'
 import type { Delivery } from '../gateways/cars'
 import { prepared } from '../gateways/database'
 import { t } from '../lang/i18n'
-import type { BookingRow } from '../models/bookings'
 import type { CarRow } from '../models/catalog'
 import { commandSenders, lockCommands, type CommandRow } from '../models/rentals'
 import { users } from '../models/users'
@@ -12,7 +11,7 @@ import { newId } from '../utils/ids'
 import { conflict, found } from '../utils/refusal'
 import { fullName } from './accountViews'
 import { alertStaff } from './alerts'
-import { isCarBack, lockScene, type Scene } from './carScene'
+import { isCarBack, type Scene } from './carScene'
 import type { Context, Dependencies, Transaction } from './dependencies'
 
 export const FIRST_ASK_MS = 2 * SECOND_MS
@@ -20,7 +19,7 @@ export const FIRST_ASK_MS = 2 * SECOND_MS
 // The last seconds are left to the car, so that a command is not handed over as its time runs out.
 const HAND_OVER_MS = COMMAND_MS / 2
 
-export interface OpenCommand extends CommandRow {
+interface OpenCommand extends CommandRow {
   car: CarRow
   /** It was in flight already, so it is not sent again. */
   repeated: boolean
@@ -71,10 +70,6 @@ export const openCommandIn = async (tx: Transaction, scene: Scene, { action, sen
   await insertSender(tx, { commandId: command.id, userId: sentBy, position })
   return command
 }
-
-/** Takes the locks of the car and the booking itself, in that order, so call it before locking the booking. */
-export const openCommand = async (tx: Transaction, { booking, ...request }: Request & { booking: Pick<BookingRow, 'id' | 'carId'> }) =>
-  openCommandIn(tx, await lockScene(tx, booking), request)
 
 const recordTrouble = (deps: Dependencies, command: OpenCommand, { outcome, why }: Extract<Delivery, { why: string }>) => deps.transaction(async (tx) => {
   await tx.db.update(lockCommands)

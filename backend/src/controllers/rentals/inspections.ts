@@ -1,5 +1,5 @@
 import type { api, OnServer } from '@rental/contract'
-import { checkInClosed, correctedReadings, correctionsCloseAt, formatNumber, hasTheCar, isBefore, isSilent, odometerDoubt } from '@rental/rules'
+import { checkInClosed, correctedReadings, correctionsCloseAt, formatNumber, hasTheCar, isBefore, odometerDoubt } from '@rental/rules'
 import { eq } from 'drizzle-orm'
 import { isDeepStrictEqual } from 'node:util'
 import { t } from '../../lang/i18n'
@@ -8,7 +8,7 @@ import { inspections, type InspectionRow } from '../../models/rentals'
 import { attachPhotos } from '../../services/attachments'
 import { changeBooking } from '../../services/bookingChanges'
 import { ownedBy, readBooking } from '../../services/bookingViews'
-import type { Scene } from '../../services/carScene'
+import { reportedOdometer, type Scene } from '../../services/carScene'
 import { mailConditionReport } from '../../services/conditionLetter'
 import type { Transaction } from '../../services/dependencies'
 import { readCondition, standingInspections, toInspection } from '../../services/inspections'
@@ -26,13 +26,10 @@ const notNow = (why: 'startCheckIn' | 'checkedIn' | 'endRental' | 'checkedOut' |
 
 const stillCorrectable = ({ unlockedAt }: BookingRow, now: Date) => !unlockedAt || !isBefore(correctionsCloseAt(unlockedAt), now)
 
-/** A silent car may have been driven since it gave its figure. */
-const reportedOdometer = ({ car }: Scene, now: Date) => isSilent(car.reportedAt, now) ? null : car.odometer
-
 const record = async (tx: Transaction, scene: Scene, renterId: string, { odometerConfirmed: _confirmed, ...form }: Form) => {
   const createdAt = tx.clock.now()
   await attachPhotos(tx, renterId, 'inspection', form.photoKeys.map((imageKey, index) => [`photoKeys.${index}`, imageKey]))
-  const carReported = reportedOdometer(scene, createdAt) !== null
+  const carReported = reportedOdometer(scene.car, createdAt) !== null
   return found(await tx.db.insert(inspections).values({ ...form, id: newId(), bookingId: scene.booking.id, carId: scene.car.id, carReported, createdAt }).returning())
 }
 
@@ -48,14 +45,14 @@ const checkIn = async (tx: Transaction, scene: Scene, renterId: string, form: Fo
     throw wrongStage(booking, now)
   }
   const inspection = await record(tx, scene, renterId, form)
-  await changeBooking(tx, booking, { checkedInAt: now, kmStart: (booking.unlockedAt && booking.kmStart) ?? reportedOdometer(scene, now) ?? form.odometer })
+  await changeBooking(tx, booking, { checkedInAt: now, kmStart: (booking.unlockedAt && booking.kmStart) ?? reportedOdometer(scene.car, now) ?? form.odometer })
   await mailConditionReport(tx, scene, inspection)
   return inspection
 }
 
 /** The typed figure is held against the renter's own at check-in. One that the car itself gives is never questioned. */
 const askAboutOdometer = (scene: Scene, first: InspectionRow | undefined, typed: number, now: Date) => {
-  const reported = reportedOdometer(scene, now)
+  const reported = reportedOdometer(scene.car, now)
   const kmStart = first && reported !== null ? correctedReadings(first).odometer : scene.booking.kmStart
   const doubt = typed === reported ? null : odometerDoubt({ ...scene.booking, kmStart }, typed, now)
   if (doubt === 'below_start' || (doubt && reported === null)) {
@@ -76,7 +73,7 @@ const checkOut = async (tx: Transaction, scene: Scene, renterId: string, form: F
     askAboutOdometer(scene, first, form.odometer, now)
   }
   const inspection = await record(tx, scene, renterId, form)
-  await changeBooking(tx, booking, { checkedOutAt: now, kmEnd: reportedOdometer(scene, now) ?? form.odometer })
+  await changeBooking(tx, booking, { checkedOutAt: now, kmEnd: reportedOdometer(scene.car, now) ?? form.odometer })
   return inspection
 }
 

@@ -1,3 +1,5 @@
+import { carPartNames } from '@rental/contract'
+
 export const refusals = {
   too_early: 'Check-in opens at %{time}.',
   car_not_back: 'The previous renter has not brought the car back. You can wait for it, or cancel now for a full refund.',
@@ -100,27 +102,5 @@ export const texts = {
     afterword: 'Until 15 minutes after you first unlock the car, you can correct the fuel and odometer and add damage in the app.',
   },
   shots: { front: 'Front', right: 'Right side', rear: 'Rear', left: 'Left side', dashboard: 'Dashboard' },
-  parts: {
-    frontBumper: 'Front bumper',
-    rearBumper: 'Rear bumper',
-    leftFrontWheel: 'Left front wheel',
-    rightFrontWheel: 'Right front wheel',
-    leftRearWheel: 'Left rear wheel',
-    rightRearWheel: 'Right rear wheel',
-    leftMirror: 'Left mirror',
-    rightMirror: 'Right mirror',
-    leftFrontWing: 'Left front wing',
-    rightFrontWing: 'Right front wing',
-    leftFrontDoor: 'Left front door',
-    rightFrontDoor: 'Right front door',
-    leftRearDoor: 'Left rear door',
-    rightRearDoor: 'Right rear door',
-    leftRearWing: 'Left rear wing',
-    rightRearWing: 'Right rear wing',
-    bonnet: 'Bonnet',
-    windscreen: 'Windscreen',
-    roof: 'Roof',
-    rearWindow: 'Rear window',
-    boot: 'Boot',
-  },
+  parts: carPartNames,
 }

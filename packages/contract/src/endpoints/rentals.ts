@@ -5,6 +5,8 @@ import { allDifferent, id, instant, oneOf, paragraph, position, queryNumber, who
 import { t } from '../lang/i18n'
 import { booking } from './bookings'
 
+export { carPartNames } from '../lang/carParts'
+
 export const LOCK_ACTIONS = ['lock', 'unlock'] as const
 export const COMMAND_STATES = ['sent', 'acked', 'failed'] as const
 
