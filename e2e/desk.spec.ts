@@ -1,5 +1,5 @@
-import { signUp, submitDocuments } from './screens/account'
-import { pay, reachPay } from './screens/booking'
+import { signIn, signUp, submitDocuments } from './screens/account'
+import { answerBank, pay, reachPay } from './screens/booking'
 import { button, checkIn, checkOut, press, unlock } from './screens/rental'
 import { DESKTOP, openDesk } from './support/desk'
 import { expect, minutesOn, openApp, test } from './support/test'
@@ -71,6 +71,21 @@ test('the stand-in position is off until it is switched on, and stays in its tab
   await openApp(otherTab)
   await press(otherTab, 'List')
   await expect(otherTab.getByText('Allow location to see how far')).toBeVisible()
+})
+
+test('the second phone has a sign-in of its own, and can pass 3-D Secure', async ({ page, context, demo }) => {
+  await openApp(page, await demo.addRenter({ status: 'pending' }))
+  const { step } = await openDesk(page)
+  await page.getByRole('link', { name: 'Open a second phone' }).click({ noWaitAfter: true })
+  await expect.poll(() => context.pages()).toHaveLength(2)
+
+  const second = context.pages()[1]
+  await signIn(second, 'renter@demo.test')
+  await reachPay(second, { start: '2027-01-12T11:00', end: '2027-01-12T13:00' })
+  await pay(second, '4000 0000 0000 3220')
+  await answerBank(second, 'Pass')
+  await expect.poll(demo.payments).toContainEqual(expect.objectContaining({ kind: 'hold' }))
+  await expect(step).toContainText('Approve Test Renter')
 })
 
 test("a rejection needs a reason, and a stranger's words stay text on the desk", async ({ page, demo }) => {

@@ -30,8 +30,9 @@ test('the pictures of the README, taken along one rental at the desk', async ({ 
   await press(step, 'Use the stand-in camera')
   await takeDocuments(app)
   await uploadsFinished(app)
-  await savePhone('documents')
   await enterLicense(app, 'DEMO-123456', '31/12/2040')
+  await app.getByLabel('Licence expiry date').blur()
+  await savePhone('documents')
   await press(app, 'Submit')
 
   await press(step, 'Approve Demo Renter')

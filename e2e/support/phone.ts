@@ -29,7 +29,7 @@ export const openApp = async (page, who = null) => {
 
 /** Notes in `faults` each uncaught error, and each request for something beyond `url`. */
 export const watchPages = async (context, url, faults) => {
-  const isOutside = (address) => /^(http|ws)/.test(address.protocol) && address.origin !== url
+  const isOutside = (address) => /^(http|ws)/.test(address.protocol) && address.origin.replace('//localhost:', '//127.0.0.1:') !== url
   context.on('weberror', (thrown) => faults.push(`A page threw ${thrown.error().stack ?? thrown.error()}`))
   context.on('request', (request) => isOutside(new URL(request.url())) && faults.push(`A page asked for ${request.url()}`))
   // What the server's policy blocks never becomes a request. Zod's probe for `eval` asks for nothing.
