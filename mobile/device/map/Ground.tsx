@@ -24,7 +24,7 @@ const toRings = (rings: number[][]) => rings.map((flat) =>
 const COUNTRY = toRings(geometry.country)
 const CONTINENT = toRings(geometry.continent)
 const TOWNS = geometry.towns.map((town) => ({ ...town, ...project(town), from: scaleAtZoom([0, 6.5, 8.5, 10][town.rank - 1] ?? 0) }))
-const OCEAN_NAMES = [{ lat: 6.865, lng: -58.145, zoom: 11 }, { lat: 7.1, lng: -57.85, zoom: 8 }, { lat: 8.6, lng: -57.3, zoom: 0 }]
+const OCEAN_NAMES = [{ lat: 6.85, lng: -58.145, zoom: 11 }, { lat: 7.1, lng: -57.85, zoom: 8 }, { lat: 8.6, lng: -57.3, zoom: 0 }]
   .map((spot) => ({ ...project(spot), from: scaleAtZoom(spot.zoom) }))
 const SHALLOWS_PX = [36, 14]
 const CLOSE_PIXEL_M = 50

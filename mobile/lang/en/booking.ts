@@ -72,7 +72,7 @@ export const booking = {
     includesVat: 'Prices include VAT.',
     choose: 'Choose %{model}',
     taken: 'Taken for this time',
-    nextFree: 'Next free %{time}',
+    nextFree: 'Taken. Next free:',
     moveTo: 'Start %{time}',
   },
   trip: { pickUp: 'Pick-up', dropOff: 'Return' },

@@ -16,8 +16,8 @@ const TakenCarCard = ({ car, onMoveTo }: TakenCarCardProps) => {
   return (
     <Card>
       <CarHeading car={car}>
-        <Text variant="small" color="soft">{t('booking.car.taken')}</Text>
-        {nextFreeAt && <Text variant="label">{t('booking.car.nextFree', { time: formatInstant(nextFreeAt) })}</Text>}
+        <Text variant="small" color="soft">{t(nextFreeAt ? 'booking.car.nextFree' : 'booking.car.taken')}</Text>
+        {nextFreeAt && <Text variant="label">{formatInstant(nextFreeAt)}</Text>}
       </CarHeading>
       {nextFreeAt && <Button small variant="secondary" label={t('booking.car.moveTo', { time: formatInstant(nextFreeAt) })} onPress={() => onMoveTo(nextFreeAt)} />}
     </Card>
