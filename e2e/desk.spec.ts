@@ -1,3 +1,4 @@
+import axe from 'axe-core'
 import { signIn, signUp, submitDocuments } from './screens/account'
 import { answerBank, pay, reachPay } from './screens/booking'
 import { button, checkIn, checkOut, press, unlock } from './screens/rental'
@@ -120,4 +121,20 @@ test('the desk sets the clock in Guyana time, and mutes the chosen car', async (
   const [carId] = await card('Cars').getByRole('combobox').selectOption({ label: 'Nissan Leaf, PAG 615 (locked)' })
   await page.getByRole('switch', { name: 'Muted' }).click()
   await expect.poll(async () => (await demo.list('/demo/cars')).filter((car) => !car.responding)).toMatchObject([{ carId }])
+})
+
+test('the desk fits narrow windows, and axe finds nothing serious on it', async ({ page, demo }) => {
+  await openApp(page, await demo.addRenter({ status: 'pending' }))
+  const { step, card } = await openDesk(page)
+  await expect(button(step, 'Reject')).toBeVisible()
+  await expect(card('Cars').getByRole('status')).toBeVisible()
+  await page.evaluate(axe.source)
+
+  for (const [width, colorScheme] of [[1400, 'light'], [1000, 'dark'], [360, 'light']]) {
+    await page.setViewportSize({ width, height: 720 })
+    await page.emulateMedia({ colorScheme })
+    const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }))
+    expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([])
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width)
+  }
 })
