@@ -3,7 +3,7 @@ import { messageOf } from '@/services/apiError'
 import EmptyState from './EmptyState'
 import Loading from './Loading'
 
-export interface QueryProgress {
+interface QueryProgress {
   data: unknown
   error: unknown
   fetchStatus: 'fetching' | 'paused' | 'idle'

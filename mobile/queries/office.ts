@@ -14,7 +14,7 @@ export const useDismissAlert = () => useMutation({
   onSettled: () => queryClient.invalidateQueries({ queryKey: ATTENTION }),
 })
 
-export type BookingSearch = Pick<OnWire<typeof api.searchBookings, 'query'>, 'q' | 'carId' | 'status'>
+type BookingSearch = Pick<OnWire<typeof api.searchBookings, 'query'>, 'q' | 'carId' | 'status'>
 
 export const useBookingSearch = (search: BookingSearch) => useInfiniteQuery({
   ...pagedQuery(['office', 'search', search], (page) => call(api.searchBookings, { query: { ...search, ...page } })),

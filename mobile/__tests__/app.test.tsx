@@ -1,0 +1,54 @@
+import { network, respond } from './support/nativeNetwork'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import * as SecureStore from 'expo-secure-store'
+import App from '../App'
+import { endSession } from '@/services/session'
+
+jest.mock('react-native-maps', () => {
+  const { View } = require('react-native')
+  return { __esModule: true, default: View, Marker: View, Polyline: View }
+})
+jest.mock('react-native-webview', () => ({ WebView: () => null }))
+jest.mock('@react-native-community/datetimepicker', () => () => null)
+jest.mock('@/components/Icon', () => () => null)
+jest.mock('@/navigation/AccountEffects', () => () => null)
+
+const SLOW = { timeout: 30_000 }
+
+const someone = { id: 'one', firstName: 'Test', lastName: 'Person', email: 'one@example.test', phone: '+5926001234', role: 'renter', status: 'approved', balanceDue: 0, card: null }
+
+const openAs = async (changes) => {
+  const answers = { '/me': { ...someone, ...changes }, '/operator': { supportPhone: '+592 600 0000' } }
+  network.answer = (request) => respond(request, 200, answers[new URL(request.url).pathname] ?? { items: [], next: null })
+  await SecureStore.setItemAsync('session', JSON.stringify({ token: 'token', userId: 'one' }))
+  render(<App />)
+}
+
+jest.setTimeout(120_000)
+
+afterEach(() => act(endSession))
+
+test('a new phone opens on Welcome', async () => {
+  render(<App />)
+
+  expect(await screen.findByRole('button', { name: 'Sign up' }, SLOW)).toBeTruthy()
+})
+
+test('a suspended renter lands on My rentals, and reaches Profile', async () => {
+  await openAs({ status: 'suspended' })
+  await screen.findByText('Your account is suspended', {}, SLOW)
+
+  fireEvent.press(screen.getByRole('button', { name: 'Profile' }))
+
+  expect(await screen.findByDisplayValue('+5926001234', {}, SLOW)).toBeTruthy()
+})
+
+test('a fleet manager lands on Office, and reaches an Admin form', async () => {
+  await openAs({ role: 'fleet' })
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Stations' }, SLOW))
+  fireEvent.press(await screen.findByRole('button', { name: 'Add station' }, SLOW))
+  fireEvent.press(await screen.findByRole('button', { name: 'Save' }, SLOW))
+
+  expect(await screen.findAllByText('This is required.', {}, SLOW)).toHaveLength(2)
+})
