@@ -68,7 +68,7 @@ test.describe('with location denied', () => {
   test('check-in links to settings, and recovers once location is allowed', async ({ page, demo }) => {
     await openBooking(page, (await arrive(page, demo)).renter)
     await expectInactive(page, /Allow location.* you are at the car/)
-    await expect(button(page, 'Open settings')).toBeVisible()
+    await expect(button(page, 'Open settings').last()).toBeVisible()
 
     await page.context().grantPermissions(['geolocation'])
     await press(page, 'Start check-in')
@@ -161,6 +161,30 @@ test('a check-in begun at 29 minutes and finished at 40 unlocks the car, though 
   expect((await read()).status).toBe('active')
 })
 
+test('a photo that the server will not take is asked for again, and the rest are kept', async ({ page, demo }) => {
+  const { renter } = await arrive(page, demo)
+  await openBooking(page, renter)
+  await press(page, 'Start check-in')
+  await takeCarPhotos(page)
+  await page.route('**/inspections', (route) => {
+    const body = route.request().postDataJSON()
+    return route.continue({ postData: { ...body, photoKeys: body.photoKeys.with(2, 'expired') } })
+  }, { times: 1 })
+  const finish = async () => {
+    await press(page, 'Continue')
+    await press(page, 'No new damage')
+    await press(page, 'Confirm')
+  }
+  await finish()
+
+  await expect(button(page, 'Take the last photo')).toBeVisible()
+  await press(page, 'Take photo: Rear')
+  await shoot(page)
+  await press(page, 'Continue')
+  await finish()
+  await expect(button(page, 'Unlock')).toBeVisible()
+})
+
 test('four photos and fuel 101 go no further, and marks are placed, moved and removed beside earlier damage', async ({ page, demo }) => {
   const previous = await demo.addRenter()
   const earlier = await demo.book(previous, { startAt: minutesOn(15), endAt: minutesOn(75) })
@@ -207,7 +231,7 @@ test('four photos and fuel 101 go no further, and marks are placed, moved and re
   expect((await condition()).checkIn).toMatchObject({ fuelPercent: 75, damages: [{ x: expect.closeTo(0.8, 1), y: expect.closeTo(0.65, 1), note: 'Scratch' }] })
 })
 
-test('for 15 minutes the report can be added to, and nothing in it is overwritten', async ({ page, demo }) => {
+test('for 15 minutes the report can be added to, once even if the answer is lost, and nothing in it is overwritten', async ({ page, demo }) => {
   const { renter, booking, condition } = await underWay(page, demo)
   await openBooking(page, renter)
   await press(page, 'Condition report')
@@ -215,6 +239,7 @@ test('for 15 minutes the report can be added to, and nothing in it is overwritte
   await expect(button(page, 'Add to the report')).toBeDisabled()
   await field(page, 'Fuel').fill('60')
   await markDamage(page, 'Windscreen', 'Crack')
+  await page.route('**/corrections', (route) => route.fetch().then(() => route.abort()), { times: 1 })
   await press(page, 'Add to the report')
 
   await expect(page.getByText('Added at 11:00 AM')).toBeVisible()

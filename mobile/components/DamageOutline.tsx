@@ -1,7 +1,7 @@
 import type { Damage } from '@rental/contract'
 import { partAt, type Spot } from '@rental/rules'
 import { useState } from 'react'
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native'
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native'
 import { sizes } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { CAR_DRAWING } from '@/utils/carDrawing'
@@ -23,6 +23,8 @@ const placed = ({ x, y }: Spot) => [styles.mark, { left: `${x * 100}%`, top: `${
 const shareOf = (offset: number, length: number) => Math.round(1000 * offset / length) / 1000
 
 const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps) => {
+  // Small phones get a smaller car, so that all of it can be seen at once.
+  const tall = useWindowDimensions().height > 700
   const [size, setSize] = useState({ width: 0, height: 0 })
 
   // A press event has no location on the web, and a responder's has one everywhere. A scroll takes the responder away.
@@ -42,7 +44,7 @@ const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps)
       {side('front')}
       <View style={styles.across}>
         {side('left')}
-        <View style={[styles.car, !onPick && styles.small]}>
+        <View style={[styles.car, !(onPick && tall) && styles.small]}>
           <View
             accessible
             role="img"
@@ -71,10 +73,10 @@ const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps)
 }
 
 const styles = StyleSheet.create({
-  across: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  across: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', marginVertical: 5 },
   side: { minWidth: 32 },
   car: { flex: 1, maxWidth: 230, aspectRatio: CAR_DRAWING.width / CAR_DRAWING.height },
-  small: { maxWidth: 150 },
+  small: { maxWidth: 165 },
   drawing: { flex: 1, pointerEvents: 'none' },
   mark: { position: 'absolute', width: sizes.touch, height: sizes.touch, marginLeft: -sizes.touch / 2, marginTop: -sizes.touch / 2, alignItems: 'center', justifyContent: 'center' },
   passive: { pointerEvents: 'none' },

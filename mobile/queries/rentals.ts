@@ -30,5 +30,14 @@ export const sendInspection = async (booking: Booking, body: OnWire<typeof api.i
   storeBooking({ ...booking, [body.phase === 'check_in' ? 'checkedInAt' : 'checkedOutAt']: inspection.createdAt })
 }
 
-export const sendCorrection = async (id: string, body: OnWire<typeof api.correctInspection, 'body'>) =>
-  storeInspection(await call(api.correctInspection, { params: { id }, body }))
+/** After a failure the report is read again, so that a correction whose answer was lost is not added twice. */
+export const sendCorrection = async ({ bookingId: id, corrections }: Inspection, body: OnWire<typeof api.correctInspection, 'body'>) => {
+  const corrected = await call(api.correctInspection, { params: { id }, body }).catch(async (error: unknown) => {
+    const { checkIn } = await call(api.conditionReport, { params: { id } })
+    if (!checkIn || checkIn.corrections.length === corrections.length) {
+      throw error
+    }
+    return checkIn
+  })
+  storeInspection(corrected)
+}

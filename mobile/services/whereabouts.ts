@@ -16,7 +16,6 @@ const REWATCH_MS = 20 * SECOND_MS
 const STALE_MS = 45 * SECOND_MS
 // Keeps the fix from one screen to the next.
 const LINGER_MS = 5 * SECOND_MS
-const JITTER_M = 2
 
 const listeners = new Set<() => void>()
 let current: Whereabouts = { access: 'undecided', position: null }
@@ -37,7 +36,7 @@ const publish = (change: Partial<Whereabouts>) => {
 const onFix = (position: Position) => {
   fixedAt = Date.now()
   const last = current.position
-  if (watch && (!last || distanceM(last, position) >= JITTER_M || isAccurate(last) !== isAccurate(position))) {
+  if (watch && (!last || distanceM(last, position) > 0 || isAccurate(last) !== isAccurate(position))) {
     publish({ position })
   }
 }

@@ -38,7 +38,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
   const name = `correction:${booking.id}:${inspection.corrections.length}`
   const [draft, save] = useDraft(name, { typed: asTyped(recorded), damages: [] as Damage[] })
   const correct = useMutation({
-    mutationFn: (body: Parameters<typeof sendCorrection>[1]) => sendCorrection(booking.id, body).then(() => dropDraft(name)),
+    mutationFn: (body: Parameters<typeof sendCorrection>[1]) => sendCorrection(inspection, body).then(() => dropDraft(name)),
   })
   if (!draft) {
     return <Loading />

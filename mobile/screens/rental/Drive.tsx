@@ -10,6 +10,7 @@ import CallSupport from '../shared/CallSupport'
 import CarSummary from './CarSummary'
 import CorrectionLink from './CorrectionLink'
 import EndRental from './EndRental'
+import KeyHint from './KeyHint'
 import LockControls from './LockControls'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 import TripFigures from './TripFigures'
@@ -31,6 +32,7 @@ const Drive = ({ booking }: RentalScreenProps) => (
     <CarSummary car={booking.car} />
     <LockControls booking={booking} />
     <TripFigures booking={booking} />
+    <KeyHint />
     <CorrectionLink booking={booking} />
     <Links booking={booking} />
     <CallSupport variant="link" />

@@ -18,11 +18,12 @@ const LockControls = ({ booking }: { booking: Booking }) => {
   const obstacle = signalObstacle(useOnline()) ?? fixObstacle(whereabouts)
   const { attempt, send, failed } = useCarCommand(booking)
   const waitingFor = attempt?.state === 'waiting' && attempt.action
+  const locked = attempt?.state === 'acked' ? attempt.action === 'lock' : booking.carState?.locked
   const command = (action: LockAction) => whereabouts.position && send(action, whereabouts.position)
 
   return (
     <Card>
-      <Text variant="strong" aria-live="polite">{t(booking.carState?.locked ? 'rental.drive.locked' : 'rental.unlock.open')}</Text>
+      <Text variant="strong" aria-live="polite">{t(locked ? 'rental.drive.locked' : 'rental.unlock.open')}</Text>
       <View style={styles.pair}>
         {LOCK_ACTIONS.map((action) => (
           <Button

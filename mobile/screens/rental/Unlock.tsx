@@ -1,7 +1,6 @@
-import { commandClosed } from '@rental/rules'
+import { commandClosed, formatInstant } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
-import Card from '@/components/Card'
 import IconBadge from '@/components/IconBadge'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
@@ -10,13 +9,13 @@ import { useNow } from '@/hooks/useNow'
 import { useOnline } from '@/hooks/useOnline'
 import { usePosition } from '@/hooks/usePosition'
 import { t } from '@/lang/i18n'
-import { useOperator } from '@/queries/operator'
 import CancelBooking from '../booking/CancelBooking'
 import CallSupport from '../shared/CallSupport'
 import CarSummary from './CarSummary'
 import CommandDial from './CommandDial'
 import CommandTrouble from './CommandTrouble'
 import CorrectionLink from './CorrectionLink'
+import KeyHint from './KeyHint'
 import { bookingObstacle, reachObstacle, signalObstacle } from './obstacles'
 import Remedy from './Remedy'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
@@ -24,15 +23,16 @@ import { useCarCommand } from './useCarCommand'
 
 const Unlocked = ({ booking }: RentalScreenProps) => {
   const navigation = useAppNavigation()
-  const keyHint = useOperator().data?.keyHint
   return (
     <Screen footer={<Button icon="directions-car" label={t('rental.unlock.drive')} onPress={() => navigation.replace('Drive', { bookingId: booking.id })} />}>
-      <CarSummary car={booking.car} />
       <View role="alert" style={styles.stage}>
         <IconBadge name="lock-open" tone="live" size={130} />
-        <Text variant="title" center>{t('rental.unlock.open')}</Text>
+        <View style={styles.words}>
+          <Text variant="title" center>{t('rental.unlock.open')}</Text>
+          <Text color="soft" center>{t('rental.drive.returnBy', { time: formatInstant(booking.endAt) })}</Text>
+        </View>
       </View>
-      {keyHint ? <Card title={t('rental.unlock.key')}><Text>{keyHint}</Text></Card> : null}
+      <KeyHint />
       <CorrectionLink booking={booking} />
       <CallSupport variant="link" />
     </Screen>
@@ -55,12 +55,13 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 
   return (
     <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
-      {failed ? <CommandTrouble attempt={attempt} /> : <CarSummary car={booking.car} />}
+      {!failed && <CarSummary car={booking.car} />}
       <View style={styles.stage}>
+        {failed && <View style={styles.wide}><CommandTrouble attempt={attempt} /></View>}
         {!failed && (
           <View style={styles.words}>
-            <Text variant="heading" center>{t('rental.unlock.ready')}</Text>
-            <Text color="soft" center>{t('rental.unlock.readyHint')}</Text>
+            <Text variant="heading" center>{t(waiting ? 'rental.unlock.opening' : 'rental.unlock.ready')}</Text>
+            <Text color="soft" center>{t(waiting ? 'rental.unlock.openingHint' : 'rental.unlock.readyHint')}</Text>
           </View>
         )}
         <CommandDial action="unlock" attempt={attempt} disabledReason={obstacle?.message} onPress={() => position && void send('unlock', position)} />
@@ -79,6 +80,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
   words: { gap: 5 },
+  wide: { alignSelf: 'stretch' },
 })
 
 export default rentalScreen(Unlock)

@@ -1,5 +1,5 @@
 import { inspection, type Damage } from '@rental/contract'
-import { CAR_PARTS, spotOf, type Spot } from '@rental/rules'
+import { CAR_PARTS, partAt, spotOf, type CarPart, type Spot } from '@rental/rules'
 import { useState } from 'react'
 import { View } from 'react-native'
 import Button from '@/components/Button'
@@ -13,9 +13,9 @@ import Text from '@/components/Text'
 import { feelTick } from '@/device/haptics'
 import { t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
-import MarkDialog from './MarkDialog'
+import MarkForm from './MarkForm'
 
-const partName = (part: typeof CAR_PARTS[number]) => t(`rental.parts.${part}`)
+const partName = (part: CarPart) => t(`rental.parts.${part}`)
 
 const LISTED_PARTS = [...CAR_PARTS].sort((one, other) => partName(one).localeCompare(partName(other)))
 
@@ -30,7 +30,12 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
   const [open, setOpen] = useState<number | null>(null)
   const [moving, setMoving] = useState<number | null>(null)
   const [listing, setListing] = useState(false)
-  const opened = open === null ? undefined : damages[open]
+  const opened = damages.map((damage, index) => ({ damage, index })).find(({ index }) => index === open)
+
+  const close = () => {
+    setOpen(null)
+    setListing(false)
+  }
 
   const amend = (index: number, changes: Partial<Damage>) => onChange(damages.map((damage, at) => at === index ? { ...damage, ...changes } : damage))
 
@@ -68,27 +73,31 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
           <DamageList earlier damages={earlier} />
         </Card>
       )}
-      {listing && (
-        <Dialog title={t('rental.damage.whichPart')} onDismiss={() => setListing(false)}>
-          <View>{LISTED_PARTS.map((part) => <Row key={part} title={partName(part)} onPress={() => pick(spotOf(part))} />)}</View>
-        </Dialog>
-      )}
-      {open !== null && opened && (
-        <MarkDialog
-          damage={opened}
-          number={open + 1}
-          onNote={(note) => amend(open, { note })}
-          onMove={() => {
-            setMoving(open)
-            setOpen(null)
-          }}
-          onRemove={() => {
-            onChange(damages.filter((damage) => damage !== opened))
-            setOpen(null)
-          }}
-          onClose={() => setOpen(null)}
-        />
-      )}
+      {/* One dialog for both, as iOS cannot open one while another is closing. */}
+      <Dialog
+        visible={listing || opened !== undefined}
+        title={opened ? t('rental.damage.mark', { number: opened.index + 1, part: partName(partAt(opened.damage)) }) : t('rental.damage.whichPart')}
+        dismissLabel={t(opened ? 'common.done' : 'common.cancel')}
+        onDismiss={close}
+      >
+        {opened
+          ? (
+              <MarkForm
+                damage={opened.damage}
+                onNote={(note) => amend(opened.index, { note })}
+                onMove={() => {
+                  setMoving(opened.index)
+                  close()
+                }}
+                onRemove={() => {
+                  onChange(damages.filter((damage) => damage !== opened.damage))
+                  close()
+                }}
+                onClose={close}
+              />
+            )
+          : listing && <View>{LISTED_PARTS.map((part) => <Row key={part} title={partName(part)} onPress={() => pick(spotOf(part))} />)}</View>}
+      </Dialog>
     </>
   )
 }

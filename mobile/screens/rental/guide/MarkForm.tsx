@@ -1,17 +1,14 @@
 import { damage as damageSchema, type Damage } from '@rental/contract'
-import { partAt } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Choices from '@/components/Choices'
-import Dialog from '@/components/Dialog'
 import TextField from '@/components/TextField'
 import { t } from '@/lang/i18n'
 
 const KINDS = (['scratch', 'dent', 'chip', 'crack'] as const).map((kind) => t(`rental.damage.kinds.${kind}`)).map((label) => ({ label, value: label }))
 
-interface MarkDialogProps {
+interface MarkFormProps {
   damage: Damage
-  number: number
   onNote: (note: string) => void
   onMove: () => void
   onRemove: () => void
@@ -19,12 +16,12 @@ interface MarkDialogProps {
 }
 
 /** Each change is kept as it is made, so there is nothing to cancel. */
-const MarkDialog = ({ damage, number, onNote, onMove, onRemove, onClose }: MarkDialogProps) => {
+const MarkForm = ({ damage, onNote, onMove, onRemove, onClose }: MarkFormProps) => {
   const kind = KINDS.find(({ value }) => damage.note.startsWith(value))?.value
   const chooseKind = (chosen: string) => onNote(kind ? chosen + damage.note.slice(kind.length) : `${chosen} ${damage.note}`.trim())
 
   return (
-    <Dialog title={t('rental.damage.mark', { number, part: t(`rental.parts.${partAt(damage)}`) })} dismissLabel={t('common.done')} onDismiss={onClose}>
+    <>
       <Choices label={t('rental.damage.kind')} options={KINDS} value={kind} onChange={chooseKind} />
       <TextField
         label={t('rental.damage.note')}
@@ -38,7 +35,7 @@ const MarkDialog = ({ damage, number, onNote, onMove, onRemove, onClose }: MarkD
         <Button small variant="secondary" icon="open-with" label={t('rental.damage.move')} onPress={onMove} style={styles.action} />
         <Button small variant="danger" icon="delete-outline" label={t('rental.damage.remove')} onPress={onRemove} style={styles.action} />
       </View>
-    </Dialog>
+    </>
   )
 }
 
@@ -47,4 +44,4 @@ const styles = StyleSheet.create({
   action: { flexGrow: 1 },
 })
 
-export default MarkDialog
+export default MarkForm

@@ -1,0 +1,71 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
+import { notificationAsync } from 'expo-haptics'
+import DamageOutline from '@/components/DamageOutline'
+import { useCarCommand } from '@/screens/rental/useCarCommand'
+import { call } from '@/services/api'
+import { commandCar } from '@/services/carCommand'
+import { queryClient } from '@/services/queryClient'
+
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }))
+jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
+jest.mock('@/services/carCommand', () => ({ DELIVERY_MS: 10_000, commandCar: jest.fn() }))
+jest.mock('expo-haptics', () => ({ NotificationFeedbackType: { Success: 'success', Error: 'error' }, notificationAsync: jest.fn(async () => {}) }))
+
+const HERE = { lat: 6.8, lng: -58.16, accuracyM: 8 }
+const WAITING = { id: 'booking', status: 'confirmed', carState: { locked: true } }
+const OPEN = { ...WAITING, status: 'active', carState: { locked: false } }
+
+const atTheDoor = async (booking, action, outcome) => {
+  commandCar.mockResolvedValue(outcome)
+  const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  const hook = renderHook(useCarCommand, { initialProps: booking, wrapper })
+  await act(() => hook.result.current.send(action, HERE))
+  return hook
+}
+
+const felt = () => notificationAsync.mock.calls.flat()
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  jest.clearAllMocks()
+})
+
+afterEach(() => queryClient.clear())
+
+test('an ack is felt', async () => {
+  await atTheDoor(WAITING, 'unlock', 'acked')
+  expect(felt()).toEqual(['success'])
+})
+
+test('a time-out is felt, and so is the late ack that the booking then shows', async () => {
+  const { result, rerender } = await atTheDoor(WAITING, 'unlock', 'silent')
+  expect(result.current.failed).toBe(true)
+
+  rerender(OPEN)
+  expect(result.current.failed).toBe(false)
+  expect(felt()).toEqual(['error', 'success'])
+})
+
+test('a car that was already locked does not pass for having answered the last lock', async () => {
+  const { result } = await atTheDoor({ ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z', carState: { locked: true } }, 'lock', 'silent')
+  expect(result.current.attempt.state).toBe('silent')
+})
+
+test('an ack that did not complete the rental gives the button back', async () => {
+  const returning = { ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z' }
+  call.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 100, returning)))
+  const { result } = await atTheDoor(returning, 'lock', 'acked')
+  await act(() => jest.advanceTimersByTimeAsync(500))
+  expect(result.current.attempt).toBeUndefined()
+})
+
+test('a touch on the outline becomes a spot, and one that ends off it is ignored', () => {
+  const onPick = jest.fn()
+  render(<DamageOutline damages={[]} earlier={[]} onPick={onPick} />)
+  const car = screen.getByRole('img')
+  fireEvent(car, 'layout', { nativeEvent: { layout: { width: 200, height: 400 } } })
+  fireEvent(car, 'responderRelease', { nativeEvent: { locationX: 50, locationY: 300 } })
+  fireEvent(car, 'responderRelease', { nativeEvent: { locationX: 230, locationY: 300 } })
+  expect(onPick.mock.calls).toEqual([[{ x: 0.25, y: 0.75 }]])
+})
