@@ -1,3 +1,5 @@
+import { carPartNames } from '@rental/contract'
+
 export const rental = {
   titles: { checkIn: 'Check-in', unlock: 'Unlock', drive: 'Your rental', checkOut: 'Check-out', report: 'Condition report', correct: 'Correct the report' },
   km: '%{km} km',
@@ -98,29 +100,7 @@ export const rental = {
     nothingNew: 'No new damage',
     marks: { one: '1 mark', other: '%{count} marks' },
   },
-  parts: {
-    frontBumper: 'Front bumper',
-    rearBumper: 'Rear bumper',
-    leftFrontWheel: 'Left front wheel',
-    rightFrontWheel: 'Right front wheel',
-    leftRearWheel: 'Left rear wheel',
-    rightRearWheel: 'Right rear wheel',
-    leftMirror: 'Left mirror',
-    rightMirror: 'Right mirror',
-    leftFrontWing: 'Left front wing',
-    rightFrontWing: 'Right front wing',
-    leftFrontDoor: 'Left front door',
-    rightFrontDoor: 'Right front door',
-    leftRearDoor: 'Left rear door',
-    rightRearDoor: 'Right rear door',
-    leftRearWing: 'Left rear wing',
-    rightRearWing: 'Right rear wing',
-    bonnet: 'Bonnet',
-    windscreen: 'Windscreen',
-    roof: 'Roof',
-    rearWindow: 'Rear window',
-    boot: 'Boot',
-  },
+  parts: carPartNames,
   confirm: {
     title: 'Does this look right?',
     check_in: 'This becomes the condition report, and we email you a copy. You can add to it for 15 minutes after you unlock.',
