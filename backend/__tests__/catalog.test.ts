@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm'
 import { bookings, slots } from '../src/models/bookings'
 import { protectionPlans } from '../src/models/catalog'
 import { newId } from '../src/utils/ids'
-import { addCar, addFleet, addStation, addUser, book } from './support/fixtures'
+import { addCar, addFleet, addStation, addUser, book, tryToBook } from './support/fixtures'
+import { CARDS } from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
@@ -43,6 +44,14 @@ test('a taken car tells the first start at which it is free for that long', asyn
   expect(await carsFor(130, 190, 'taken-cars')).toMatchObject([{ nextFreeAt: minutesOn(180) }])
   expect(await carsFor(130, 191, 'taken-cars')).toMatchObject([{ nextFreeAt: minutesOn(300) }])
   expect(await carsFor(300, 360, 'taken-cars')).toEqual([])
+})
+
+test("a claim left at the bank's challenge takes the car from everyone but its own renter", async () => {
+  const other = await addUser(world)
+  expect((await tryToBook(world, renter, fleet.order(between(30, 90)), { card: CARDS.challenges })).status).toBe(202)
+  expect(await items('/stations')).toMatchObject([{ availableCars: 1 }])
+  expect(await carsFor(30, 90)).toHaveLength(1)
+  expect(await items('/stations', other)).toMatchObject([{ availableCars: 0 }])
 })
 
 test('an overdue car is not offered for the next 24 hours', async () => {

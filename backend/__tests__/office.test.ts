@@ -1,4 +1,4 @@
-import { holidays } from '../src/models/catalog'
+import { cars, holidays } from '../src/models/catalog'
 import { addApplicant } from './support/accounts'
 import { addCar, addFleet, addStation, addUser, book, tryToBook } from './support/fixtures'
 import { CARDS, keyed, standing } from './support/money'
@@ -154,6 +154,16 @@ describe('rescues', () => {
     expect((await rescue(rental, 'complete', { kmEnd: 19_999 })).body.fields).toHaveProperty('kmEnd')
     expect((await rescue(rental, 'complete', { kmEnd: 20_480 })).body).toMatchObject({ status: 'completed', finalTotal: 40_926 })
     expect(standing(world)).toEqual({ paid: 40_926, held: 0 })
+  })
+
+  test('kilometres that only the renter gave are neither dropped nor charged unseen', async () => {
+    const rental = await addRental(world)
+    await rental.begin()
+    await rental.atEnd()
+    await rental.end()
+    await rental.inspect('check_out', { odometer: 20_480 })
+    await world.db.update(cars).set({ odometer: null })
+    expect((await rescue(rental, 'complete')).body.fields).toHaveProperty('kmEnd')
   })
 
   test('a part is refunded once for each key, and never more than was paid', async () => {

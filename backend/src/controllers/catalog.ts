@@ -25,9 +25,9 @@ const stationPins = prepared('station_pins', (db) => db
   .orderBy(stations.seq)
   .limit(placeholder('take')))
 
-export const listStations: Controller<typeof api.stations> = (deps, _caller, { query }) => {
+export const listStations: Controller<typeof api.stations> = (deps, caller, { query }) => {
   const now = deps.clock.now()
-  return pageBySequence(query, (range) => stationPins(deps, { ...range, ...availabilityValues(earliestHour(now), now) }))
+  return pageBySequence(query, (range) => stationPins(deps, { ...range, ...availabilityValues(earliestHour(now), now), userId: caller.id }))
 }
 
 const openStation = prepared('open_station', (db) => db.select({ id: stations.id }).from(stations).where(and(eq(stations.id, placeholder('stationId')), stationOpen)))
@@ -65,22 +65,23 @@ const takenCars = prepared('taken_cars', (db) => db
 
 const pageCars = async <Row extends { seq: number }>(
   context: Context,
+  userId: string,
   read: (context: Context, values: Record<string, unknown>) => Promise<Row[]>,
   { params, query }: Input<typeof api.freeCars>,
 ) => {
   const now = context.clock.now()
   const period = earliestHour(now, query.startAt, query.endAt)
   requireRentalLength(period)
-  const page = await pageBySequence(query, (range) => read(context, { ...range, ...availabilityValues(period, now), stationId: params.id }))
+  const page = await pageBySequence(query, (range) => read(context, { ...range, ...availabilityValues(period, now), stationId: params.id, userId }))
   if (page.items.length === 0) {
     found(await openStation(context, { stationId: params.id }))
   }
   return page
 }
 
-export const listFreeCars: Controller<typeof api.freeCars> = (deps, _caller, input) => pageCars(deps, freeCars, input)
+export const listFreeCars: Controller<typeof api.freeCars> = (deps, caller, input) => pageCars(deps, caller.id, freeCars, input)
 
-export const listTakenCars: Controller<typeof api.takenCars> = (deps, _caller, input) => pageCars(deps, takenCars, input)
+export const listTakenCars: Controller<typeof api.takenCars> = (deps, caller, input) => pageCars(deps, caller.id, takenCars, input)
 
 const plansOnSale = prepared('plans_on_sale', (db) => db
   .select({ ...planColumns, seq: protectionPlans.seq })

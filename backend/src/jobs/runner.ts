@@ -1,4 +1,5 @@
 import { sum } from '@rental/rules'
+import { setMaxListeners } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import pLimit from 'p-limit'
 import type { Dependencies } from '../services/dependencies'
@@ -15,6 +16,7 @@ const MAX_ROUNDS = 50
 
 export const createJobRunner = (deps: Dependencies) => {
   const stopping = new AbortController()
+  setMaxListeners(JOBS.length, stopping.signal)
   let loops: Promise<void>[] = []
 
   const jobs = JOBS.map((job) => {

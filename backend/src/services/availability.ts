@@ -1,6 +1,7 @@
 import { addMs, lengthProblem, OVERDUE_BLOCK_MS, periodProblem, type Instant, type Period } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { t } from '../lang/i18n'
+import { attempts } from '../models/attempts'
 import { bookings, slots } from '../models/bookings'
 import { cars, stations } from '../models/catalog'
 import { invalid } from '../utils/refusal'
@@ -30,7 +31,12 @@ export const carBlockedAsOverdue = sql<boolean>`(${placeholder('startsSoon')}::b
   select late.car_id from ${bookings} late where late.status = 'active' and late.end_at < ${placeholder('now')} and late.actual_end_at is null
 ))`
 
+/** For the renter `userId`, whose new attempt would replace a claim that they left at their bank's challenge. */
 export const carFree = sql<boolean>`not ${carBlockedAsOverdue} and (
   select taken.end_at from ${slots} taken
-  where taken.car_id = ${cars}.id and taken.end_at > ${placeholder('startAt')} and taken.start_at < ${placeholder('endAt')} limit 1
+  where taken.car_id = ${cars}.id and taken.end_at > ${placeholder('startAt')} and taken.start_at < ${placeholder('endAt')}
+    and (taken.booking_id is not null or taken.id not in (
+      select own.id from ${attempts} own where own.user_id = ${placeholder('userId')} and own.state = 'challenge'
+    ))
+  limit 1
 ) is null`

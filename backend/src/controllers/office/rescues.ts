@@ -2,7 +2,6 @@ import type { api, STAFF_ACTIONS } from '@rental/contract'
 import { checkInClosed, formatNumber } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
-import { withdrawAlert } from '../../services/alerts'
 import { changeBooking, lockBooking } from '../../services/bookingChanges'
 import { readBooking } from '../../services/bookingViews'
 import { isCarBack, lockScene, type Scene } from '../../services/carScene'
@@ -85,9 +84,9 @@ export const cancelBooking: Controller<typeof api.staffCancel> = async (deps, ca
   return settledFile(deps, input)
 }
 
-/** A figure in doubt is charged only when staff type it. */
+/** A figure that is in doubt, or that only the renter gave, is charged once staff type it. */
 const kmToBill = ({ booking, car }: Scene, typed: number | undefined) => {
-  if (typed === undefined && booking.odometerInDoubt) {
+  if (typed === undefined && (booking.odometerInDoubt || (car.odometer === null && booking.checkedOutAt))) {
     throw invalid({ kmEnd: t('office.confirmOdometer') })
   }
   if (typed !== undefined && typed < (booking.kmStart ?? 0)) {
@@ -105,7 +104,6 @@ export const completeBooking: Controller<typeof api.staffComplete> = async (deps
     }
     const ended = await changeBooking(tx, booking, { actualEndAt: booking.actualEndAt ?? tx.clock.now() })
     await completeRental(tx, ended, kmToBill(scene, input.body.kmEnd))
-    await withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
   })
   return settledFile(deps, input)
 }

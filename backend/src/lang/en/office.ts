@@ -19,7 +19,7 @@ export const texts = {
   chooseAnotherCar: 'Choose another car from the list.',
   onlyConfirmedMoves: 'Only a booking that has not begun can be moved.',
   onlyActiveCompletes: 'Only a rental that is under way can be completed. Cancel one that has not begun.',
-  confirmOdometer: 'The odometer figure is in doubt. Enter the right one from the dashboard photo.',
+  confirmOdometer: 'The car has not confirmed its odometer. Enter the figure in the dashboard photo.',
   odometerBelowStart: 'The odometer read %{start} km at check-in, so it cannot be lower now.',
   unlockOutsideBooking: 'The car can be unlocked from 15 minutes before the booking starts.',
   unlockNeedsDeposit: 'No deposit is held. Ask the renter to approve the hold in the app first.',
