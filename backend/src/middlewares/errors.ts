@@ -2,7 +2,7 @@ import type { ErrorRequestHandler } from 'express'
 import { t } from '../lang/i18n'
 import { describeError, type Log } from '../utils/log'
 import { invalid, Refusal, refuse } from '../utils/refusal'
-import { MAX_BODY_KB } from './input'
+import { bodyTooLarge } from './input'
 
 // Express and its body parser mark what the client got wrong with a status. Their messages quote the body, so none is passed on.
 const asRefusal = (error: unknown) => {
@@ -11,7 +11,7 @@ const asRefusal = (error: unknown) => {
   }
   const status = error instanceof Error && 'status' in error && !('isAxiosError' in error) ? Number(error.status) : 500
   if (status === 413) {
-    return refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
+    return bodyTooLarge()
   }
   return status >= 400 && status < 500 ? invalid({ body: t('common.badRequest') }) : null
 }

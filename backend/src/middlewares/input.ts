@@ -4,16 +4,26 @@ import express, { type Request, type RequestHandler, type Response } from 'expre
 import multer, { MulterError } from 'multer'
 import type * as z from 'zod'
 import { t } from '../lang/i18n'
-import { invalid, notFound, refuse } from '../utils/refusal'
+import { invalid, notFound, Refusal, refuse } from '../utils/refusal'
 
-export const MAX_BODY_KB = 64
+const MAX_BODY_KB = 64
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 const json = express.json({ limit: MAX_BODY_KB * 1024, type: () => true })
 const multipart = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1024 } }).single('file')
 
-const run = (middleware: RequestHandler, request: Request, response: Response) => new Promise<void>((resolve, reject) => {
-  void middleware(request, response, (error?: unknown) => error ? reject(error) : resolve())
+/** Both parsers read all of an oversized body before they fail, so its length is watched here, declared or not. */
+const readUpTo = (maxBytes: number, tooLarge: () => Refusal, parser: RequestHandler, request: Request, response: Response) => new Promise<void>((resolve, reject) => {
+  if (Number(request.headers['content-length']) > maxBytes) {
+    throw tooLarge()
+  }
+  void parser(request, response, (error?: unknown) => error ? reject(error) : resolve())
+  let received = 0
+  request.on('data', (chunk: Buffer) => {
+    if (received <= maxBytes && (received += chunk.length) > maxBytes) {
+      reject(tooLarge())
+    }
+  })
 })
 
 export const parse = <Schema extends z.ZodType>(schema: Schema, value: unknown) => {
@@ -28,28 +38,21 @@ export const parse = <Schema extends z.ZodType>(schema: Schema, value: unknown) 
   throw invalid(fields)
 }
 
-const declaredBytes = (request: Request) => Number(request.headers['content-length'] ?? 0)
+export const bodyTooLarge = () => refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
+const photoTooLarge = () => refuse(413, 'too_large', { message: t('common.photoTooLarge', { megabytes: MAX_PHOTO_BYTES / 2 ** 20 }) })
+const photoMissing = () => invalid({ file: t('common.photoMissing') })
 
 const readBody = async (schema: z.ZodType, request: Request, response: Response) => {
-  // The parser would read all of an oversized body before it let us answer.
-  if (declaredBytes(request) > MAX_BODY_KB * 1024) {
-    throw refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
-  }
-  await run(json, request, response)
+  await readUpTo(MAX_BODY_KB * 1024, bodyTooLarge, json, request, response)
   return parse(schema, request.body ?? {})
 }
 
 const readPhoto = async (request: Request, response: Response) => {
-  const tooLarge = () => refuse(413, 'too_large', { message: t('common.photoTooLarge', { megabytes: MAX_PHOTO_BYTES / 2 ** 20 }) })
-  const missing = () => invalid({ file: t('common.photoMissing') })
-  if (declaredBytes(request) > MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES) {
-    throw tooLarge()
-  }
-  await run(multipart, request, response).catch((error: unknown) => {
-    throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE' ? tooLarge() : missing()
+  await readUpTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge, multipart, request, response).catch((error: unknown) => {
+    throw error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') ? photoTooLarge() : photoMissing()
   })
   if (!request.file) {
-    throw missing()
+    throw photoMissing()
   }
   return request.file.buffer
 }
