@@ -9,7 +9,7 @@ const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
 
 /** @param {string} outdir */
 const buildServer = (outdir) => bundle({
-  entryPoints: { demo: inProject('backend/demo/index.ts') },
+  entryPoints: { cli: inProject('backend/cli.ts'), demo: inProject('backend/demo/index.ts') },
   outdir,
   bundle: true,
   splitting: true,
@@ -66,7 +66,7 @@ const buildDesk = async (outdir) => {
 }
 
 const BUILDS = [
-  { title: 'Building the server', inputs: ['backend/src', 'backend/demo'], output: 'backend/dist/server', make: buildServer },
+  { title: 'Building the server', inputs: ['package.json', 'backend/cli.ts', 'backend/src', 'backend/demo'], output: 'backend/dist/server', make: buildServer },
   { title: 'Building the app for the web', inputs: ['mobile'], output: 'backend/dist/web', make: buildWebApp },
   { title: 'Building the desk', inputs: ['backend/demo', 'mobile/device'], output: 'backend/dist/desk', make: buildDesk },
 ]

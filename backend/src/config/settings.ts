@@ -14,3 +14,5 @@ export interface Settings {
   /** Sites other than this server from which a browser may call it. */
   webOrigins: string[]
 }
+
+export const BCRYPT_COST = 11

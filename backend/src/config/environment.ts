@@ -1,0 +1,123 @@
+import { email, phone } from '@rental/contract'
+import * as z from 'zod'
+
+const NOT_SET = 'is not set'
+
+const text = z.string(NOT_SET)
+
+const whole = (min: number, max: number) => {
+  const message = `must be a whole number from ${min} to ${max}`
+  return z.coerce.number(message).int(message).min(min, message).max(max, message)
+}
+
+const oneOf = <const Choices extends readonly string[]>(...choices: Choices) => text.toLowerCase().pipe(z.enum(choices, `must be one of: ${choices.join(', ')}`))
+
+const address = (protocol: RegExp, example: string) => text.pipe(z.url({ protocol, error: `must be an address such as ${example}` }))
+
+const webAddress = address(/^https?$/, 'https://example.com').transform((url) => url.replace(/\/+$/, ''))
+
+/** Card numbers and tokens travel to these, so plain HTTP is for this machine only. */
+const secureAddress = webAddress.refine((url) => /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i.test(url), 'must start with https://')
+
+const secret = text.min(32, 'must have at least 32 characters. Make one with: openssl rand -hex 32')
+
+const pattern = text.transform((source, context) => {
+  try {
+    return new RegExp(source)
+  } catch {
+    context.addIssue('must be a regular expression')
+    return z.NEVER
+  }
+})
+
+const as = <Schema extends z.ZodType<unknown, string>>(schema: Schema, message: string) =>
+  text.refine((value) => schema.safeParse(value).success, message).pipe(schema)
+
+export const databaseEnvironment = z.object({
+  DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@localhost/rental'),
+})
+
+const variables = databaseEnvironment.extend({
+  SECRET: secret,
+  PUBLIC_URL: secureAddress,
+  HOST: text.default('127.0.0.1'),
+  PORT: whole(0, 65_535).default(4000),
+  TRUSTED_PROXIES: whole(0, 5).default(0),
+  // Many renters share one address of their carrier.
+  REQUESTS_PER_MINUTE: whole(600, 1_000_000_000).default(3000),
+  WEB_ORIGINS: text.transform((list) => list.split(/[\s,]+/).filter(Boolean)).pipe(z.array(secureAddress)).default([]),
+  LOG_LEVEL: oneOf('error', 'warn', 'info', 'http').default('info'),
+
+  OPERATOR_NAME: text,
+  OPERATOR_ADDRESS: text,
+  OPERATOR_VAT_NUMBER: text,
+  SUPPORT_PHONE: as(phone, 'must be a phone number such as 600 1234'),
+  KEY_HINT: text,
+
+  PHOTO_KEY: text.regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits. Make one with: openssl rand -hex 32'),
+  PHOTO_DIR: text.optional(),
+  S3_ENDPOINT: webAddress.optional(),
+  S3_BUCKET: text.optional(),
+  S3_REGION: text.default('us-east-1'),
+  S3_ACCESS_KEY_ID: text.optional(),
+  S3_SECRET_ACCESS_KEY: text.optional(),
+
+  SMTP_HOST: text,
+  SMTP_PORT: whole(1, 65_535).default(587),
+  SMTP_SECURITY: oneOf('starttls', 'tls', 'none').default('starttls'),
+  SMTP_USER: text.optional(),
+  SMTP_PASSWORD: text.optional(),
+  MAIL_FROM: as(email, 'must be an email address, with no name before it'),
+  EXPO_ACCESS_TOKEN: text.optional(),
+
+  POWERTRANZ_URL: secureAddress,
+  POWERTRANZ_ID: text,
+  POWERTRANZ_PASSWORD: text,
+  POWERTRANZ_GATEWAY_KEY: text.optional(),
+  POWERTRANZ_3DS: oneOf('on', 'off').default('on'),
+  POWERTRANZ_TIMEOUT_SECONDS: whole(1, 120).optional(),
+  HOLD_DAYS: whole(3, 60).default(7),
+
+  TRACCAR_URL: webAddress,
+  TRACCAR_TOKEN: text,
+  TRACCAR_REPORT_SECRET: secret,
+  UNLOCK_COMMAND: text,
+  UNLOCK_REPLY: pattern,
+  LOCK_COMMAND: text,
+  LOCK_REPLY: pattern,
+})
+
+type Name = keyof typeof variables.shape
+
+export const SETTING_NAMES = Object.keys(variables.shape)
+
+const GO_TOGETHER: Name[][] = [['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'], ['SMTP_USER', 'SMTP_PASSWORD']]
+
+// Runs beside the checks of single settings, so that one start lists everything.
+export const serverEnvironment = variables.superRefine((given, context) => {
+  const complain = (name: Name, message: string) => context.addIssue({ code: 'custom', path: [name], message })
+  for (const group of GO_TOGETHER) {
+    const present = group.find((name) => given[name] !== undefined)
+    group.filter((name) => present && given[name] === undefined).forEach((name) => complain(name, `${NOT_SET}, and ${present} needs it`))
+  }
+  if ((given.PHOTO_DIR === undefined) === (given.S3_ENDPOINT === undefined)) {
+    complain('PHOTO_DIR', 'or S3_ENDPOINT must be set, and not both')
+  }
+  if (given.LOCK_COMMAND !== undefined && given.LOCK_COMMAND === given.UNLOCK_COMMAND) {
+    complain('LOCK_COMMAND', 'must differ from UNLOCK_COMMAND')
+  }
+}, { when: () => true })
+
+export type Environment = z.output<typeof serverEnvironment>
+
+/** Something that the operator can mend. It is shown without a stack trace. */
+export class SetupError extends Error {}
+
+/** Refuses with every problem at once, and never quotes a value. A blank setting counts as not set. */
+export const readEnvironment = <Schema extends z.ZodType>(schema: Schema, environment: NodeJS.ProcessEnv): z.output<Schema> => {
+  const result = schema.safeParse(Object.fromEntries(Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])))
+  if (!result.success) {
+    throw new SetupError(['These settings need mending:', ...result.error.issues.map(({ path, message }) => `  ${String(path[0])} ${message}`)].join('\n'))
+  }
+  return result.data
+}

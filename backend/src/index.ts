@@ -1,0 +1,67 @@
+import { MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { once } from 'node:events'
+import { createServer, type Server } from 'node:http'
+import type { AddressInfo } from 'node:net'
+import { buildApp } from './app'
+import { readEnvironment, serverEnvironment, SetupError, type Environment } from './config/environment'
+import { BCRYPT_COST, type Settings } from './config/settings'
+import { systemClock } from './gateways/clock'
+import { createJobRunner } from './jobs/runner'
+import { gatherDependencies } from './services/dependencies'
+import { openMigratedDatabase } from './setup/database'
+import { realGateways } from './setup/gateways'
+import { createLog, describeError } from './utils/log'
+
+const STOP_WITHIN_MS = 30 * SECOND_MS
+
+// Longer than a proxy keeps an idle connection, so that the proxy is always the one to close it.
+const KEEP_ALIVE_MS = 2 * MINUTE_MS
+
+const settingsOf = (env: Environment): Settings => ({
+  secret: env.SECRET,
+  publicUrl: env.PUBLIC_URL,
+  operator: { name: env.OPERATOR_NAME, address: env.OPERATOR_ADDRESS, vatNumber: env.OPERATOR_VAT_NUMBER, supportPhone: env.SUPPORT_PHONE, keyHint: env.KEY_HINT },
+  holdDays: env.HOLD_DAYS,
+  bcryptCost: BCRYPT_COST,
+  trustedProxies: env.TRUSTED_PROXIES,
+  requestsPerMinute: env.REQUESTS_PER_MINUTE,
+  webOrigins: env.WEB_ORIGINS,
+})
+
+/** Takes no new connection, and lets each request under way be answered. */
+const drain = async (server: Server) => {
+  const closingIdle = setInterval(() => server.closeIdleConnections(), 50)
+  await once(server.close(), 'close')
+  clearInterval(closingIdle)
+}
+
+/** The production server. It runs until it is told to stop, and never falls back to a stand-in. */
+export const serve = async (environment: NodeJS.ProcessEnv) => {
+  const env = readEnvironment(serverEnvironment, environment)
+  const log = createLog(env.LOG_LEVEL)
+  const database = await openMigratedDatabase(env.DATABASE_URL, log)
+  const deps = gatherDependencies(database, await realGateways(env), { clock: systemClock, settings: settingsOf(env), log })
+
+  // Node's own report would print the whole error, with any request or query values that it holds.
+  process.on('uncaughtException', (error) => {
+    log.error('The server failed', describeError(error))
+    process.exit(1)
+  })
+  const toldToStop = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, buildApp(deps))
+  await once(server.listen(env.PORT, env.HOST), 'listening').catch((error: Error) => {
+    throw new SetupError(`The server cannot listen at HOST and PORT. ${error.message}`)
+  })
+  const jobs = createJobRunner(deps)
+  jobs.start()
+  log.info('Listening', { host: env.HOST, port: (server.address() as AddressInfo).port })
+
+  await toldToStop
+  log.info('Stopping')
+  // Whatever is cut short here is picked up by the jobs of the next process.
+  setTimeout(() => process.exit(1), STOP_WITHIN_MS)
+  await Promise.all([drain(server), jobs.stop()])
+  await database.close()
+  log.info('Stopped')
+}
