@@ -1,4 +1,4 @@
-const onNode = (displayName, rootDir, more) => ({
+export const onNode = (displayName, rootDir, more) => ({
   displayName,
   rootDir,
   testMatch: ['**/__tests__/**/*.test.ts'],

@@ -1,0 +1,47 @@
+# Copy backend/.env.example to deploy/.env, fill it in, and add POSTGRES_PASSWORD (letters and digits).
+name: car-rental
+
+x-server: &server
+  build: ..
+  env_file: .env
+  environment:
+    DATABASE_URL: postgres://rental:${POSTGRES_PASSWORD:?}@database/rental
+    PHOTO_DIR: /var/lib/car-rental/photos
+
+services:
+  database:
+    image: postgres:17
+    restart: unless-stopped
+    environment:
+      POSTGRES_USER: rental
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?}
+    volumes:
+      - database:/var/lib/postgresql/data
+    healthcheck:
+      test: pg_isready --host 127.0.0.1 --username rental
+      interval: 2s
+      retries: 30
+
+  migrate:
+    <<: *server
+    command: migrate
+    depends_on:
+      database:
+        condition: service_healthy
+
+  server:
+    <<: *server
+    restart: unless-stopped
+    stop_grace_period: 35s
+    mem_limit: 1g
+    ports:
+      - 127.0.0.1:4000:4000
+    volumes:
+      - photos:/var/lib/car-rental/photos
+    depends_on:
+      migrate:
+        condition: service_completed_successfully
+
+volumes:
+  database:
+  photos:

@@ -1,0 +1,144 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { request } from 'node:http'
+import { join } from 'node:path'
+import { crc32 } from 'node:zlib'
+import sharp from 'sharp'
+import { signUp, tryToUpload } from '../../backend/__tests__/support/accounts'
+import { PASSWORD, tryToBook } from '../../backend/__tests__/support/fixtures'
+import { eventually } from '../../backend/__tests__/support/rentals'
+import { addCarAndRenter, addStaff, openForBusiness, rentACar, RENTER, RENTER_CARD } from './support/firstDay'
+import { BUILT_COMMAND, makeStorage, query, runToEnd, startOutside } from './support/production'
+
+let storage, outside, settings, site
+
+beforeEach(async () => {
+  [storage, outside] = await Promise.all([makeStorage(), startOutside()])
+  settings = { ...outside.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }
+})
+
+afterEach(async () => {
+  await site?.stop('SIGKILL')
+  await outside.stop()
+  await storage.remove()
+})
+
+const command = (...args) => [...BUILT_COMMAND, ...args]
+
+test('with no settings it lists what is missing and does not start', async () => {
+  const { code, output } = await runToEnd(command('serve'), {})
+  expect(code).toBe(1)
+  expect(output).toMatch(/DATABASE_URL is not set[^]*SECRET[^]*SMTP_HOST[^]*POWERTRANZ_URL[^]*TRACCAR_URL/)
+})
+
+test('it says what to do about a database or a photo folder that it cannot use', async () => {
+  const refusal = async (changes) => (await runToEnd(command('serve'), { ...settings, ...changes })).output
+  expect(await refusal()).toBe('The database is not up to date. Run: car-rental migrate')
+  expect(await refusal({ DATABASE_URL: `${settings.DATABASE_URL}_missing` })).toMatch(/^The database at DATABASE_URL cannot be used.*does not exist$/)
+
+  const file = join(storage.folder, 'settings.env')
+  writeFileSync(file, `DATABASE_URL=${settings.DATABASE_URL}\r\n`)
+  const migrations = await Promise.all([1, 2, 3].map(() => runToEnd(command('--settings', file, 'migrate'), {})))
+  expect(migrations).toMatchObject([{ code: 0 }, { code: 0 }, { code: 0 }])
+  expect(await refusal({ PHOTO_DIR: join(file, 'photos') })).toMatch(/^Photos cannot be stored at PHOTO_DIR/)
+
+  await query(settings.DATABASE_URL, "insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9999999999999)")
+  expect(await refusal()).toMatch(/later version/)
+})
+
+test('a car is rented through the real adapters, and the log and the photo folder give nobody away', async () => {
+  site = await openForBusiness({ ...settings, LOG_LEVEL: 'http' })
+  const { tracker, renter, position } = await rentACar(site, outside)
+  expect(tracker.locked).toBe(false)
+  expect(outside.bank.statement()).toMatchObject([{ kind: 'hold', amount: 50_000 }, { kind: 'charge', amount: 3420 }])
+  await eventually(() => expect(outside.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(3))
+
+  const { headers } = await site.get(`/admin/bookings?q=${RENTER.lastName}`, site.manager)
+  await eventually(() => expect(site.lines.map((line) => JSON.parse(line)).at(-1)).toMatchObject({ requestId: headers['x-request-id'], route: '/admin/bookings' }))
+  const secrets = [...Object.values(RENTER), RENTER_CARD.number, renter.token, renter.papers.licenseNumber, String(position.lng), PASSWORD]
+  expect(secrets.filter((secret) => site.lines.join().includes(secret))).toEqual([])
+
+  const stored = readdirSync(settings.PHOTO_DIR).map((name) => readFileSync(join(settings.PHOTO_DIR, name)))
+  expect(stored.length).toBeGreaterThanOrEqual(8)
+  await Promise.all(stored.map((bytes) => expect(sharp(bytes).metadata()).rejects.toThrow('unsupported image format')))
+})
+
+test("it has none of the demo's routes or accounts", async () => {
+  site = await openForBusiness(settings)
+  expect((await site.put('/demo/clock', null, { now: '2030-01-01T00:00:00Z' })).status).toBe(404)
+  expect((await site.post('/auth/signin', null, { email: 'fleet@demo.test', password: 'demo-password' })).status).toBe(401)
+})
+
+test('a role given to an existing account shuts out whoever held it', async () => {
+  site = await openForBusiness(settings)
+  const squatter = await signUp(site, { email: 'agent@example.test' })
+  const credentials = await addStaff(settings, ' Agent@Example.test', 'agent')
+  expect((await site.get('/reviews', squatter)).status).toBe(401)
+  expect((await site.post('/auth/signin', null, { email: squatter.email, password: PASSWORD })).status).toBe(401)
+  expect((await site.post('/auth/signin', null, credentials)).body.user).toMatchObject({ id: squatter.id, role: 'agent' })
+  expect((await runToEnd(command('add-staff', '--role', 'boss'), settings)).output).toMatch(/--first-name: .*[^]*--role: Choose one of/)
+})
+
+test('told to stop in the middle of a payment, it finishes the payment first', async () => {
+  site = await openForBusiness(settings)
+  const { renter, order } = await addCarAndRenter(site, outside)
+  outside.bank.switches.delayMs = 500
+  const paying = tryToBook(site, renter, order(), { card: RENTER_CARD })
+  await eventually(() => expect(outside.bank.statement()).not.toEqual([]))
+  expect(await site.stop()).toBe(0)
+  expect((await paying).status).toBe(201)
+})
+
+test('forwarding headers are believed only when a proxy is configured', async () => {
+  const refusedOf601 = async () => {
+    const statuses = []
+    for (let sent = 0; sent < 601; sent += 1) {
+      statuses.push((await fetch(`${site.url}/me`, { headers: { 'X-Forwarded-For': `203.0.113.${sent % 2}` } })).status)
+    }
+    return statuses.includes(429)
+  }
+  site = await openForBusiness({ ...settings, REQUESTS_PER_MINUTE: '600' })
+  expect(await refusedOf601()).toBe(true)
+  await site.stop()
+  site = await openForBusiness({ ...settings, REQUESTS_PER_MINUTE: '600', TRUSTED_PROXIES: '1' })
+  expect(await refusedOf601()).toBe(false)
+})
+
+describe('under a memory cap of 1 GB', () => {
+  const MEGABYTE = Buffer.alloc(2 ** 20, ' ')
+
+  /** Sends up to 100 MB, and answers the status and how many megabytes had gone when it came. */
+  const flood = (path, headers, opening = '') => new Promise((resolve, reject) => {
+    let sent = 0
+    const upload = request(site.url + path, { method: 'POST', headers: { Authorization: `Bearer ${site.manager.token}`, ...headers } }, ({ statusCode }) => {
+      resolve({ status: statusCode, early: sent < 50 })
+      upload.destroy()
+    })
+    const more = () => (sent += 1) < 100 ? upload.write(MEGABYTE, (error) => error || setImmediate(more)) : upload.end(MEGABYTE)
+    upload.on('error', reject).write(opening)
+    more()
+  })
+
+  beforeEach(async () => {
+    site = await openForBusiness(settings, ['prlimit', `--data=${2 ** 30}`, ...BUILT_COMMAND])
+  })
+
+  test.each([['declared', { 'Content-Length': 101 * 2 ** 20 }], ['not declared', {}]])('a 100 MB body whose length is %s is refused before it has arrived', async (_how, length) => {
+    const photo = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
+    expect(await flood('/auth/signin', { ...length, 'Content-Type': 'application/json' })).toEqual({ status: 413, early: true })
+    expect(await flood('/media', { ...length, 'Content-Type': 'multipart/form-data; boundary=edge' }, photo)).toEqual({ status: 413, early: true })
+    expect((await site.get('/health')).status).toBe(200)
+  })
+
+  test('a tiny image of a gigapixel is refused, and ten of the largest allowed at once are stored', async () => {
+    const blank = (side) => sharp({ create: { width: side, height: side, channels: 3, background: '#888' } })
+    const bomb = await blank(8).png().toBuffer()
+    bomb.writeUInt32BE(32_000, 16)
+    bomb.writeUInt32BE(32_000, 20)
+    bomb.writeUInt32BE(crc32(bomb.subarray(12, 29)), 29)
+    expect((await tryToUpload(site, site.manager, bomb)).status).toBe(413)
+
+    const largest = await Promise.all([blank(8000).jpeg({ progressive: true }).toBuffer(), blank(8000).png({ progressive: true }).toBuffer()])
+    const answers = await Promise.all(Array.from({ length: 10 }, (_none, index) => tryToUpload(site, site.manager, largest[index % 2])))
+    expect(answers.map((answer) => answer.status)).toEqual(Array(10).fill(201))
+  })
+})

@@ -1,0 +1,3 @@
+import { onNode } from '../jest.config.js'
+
+export default { ...onNode('operations', '.'), testTimeout: 120_000 }
