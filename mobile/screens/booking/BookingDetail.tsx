@@ -61,7 +61,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } 
         </CarHeading>
         <TripTimes times={booking} />
       </Card>
-      {open && <WayToCar booking={booking} />}
+      {open && <WayToCar booking={booking} now={now} />}
       {finalTotal !== null && (
         <Card>
           {finalTotal < quotedTotal && <Fact label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />}

@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
+import { checkInClosed, distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -27,7 +27,13 @@ const describeDistance = (metres: number) => {
   return t(metres <= LONGEST_WALK_M ? 'booking.detail.walk' : 'booking.detail.straightLine', words)
 }
 
-const WayToCar = ({ booking: { station, carState, carBack } }: { booking: Booking }) => {
+interface WayToCarProps {
+  booking: Booking
+  now: Date
+}
+
+const WayToCar = ({ booking, now }: WayToCarProps) => {
+  const { station, carState, carBack } = booking
   const { position, access } = usePosition()
   const { lat, lng } = carState?.position ?? station
   const car = useMemo(() => ({ lat, lng }), [lat, lng])
@@ -35,6 +41,8 @@ const WayToCar = ({ booking: { station, carState, carBack } }: { booking: Bookin
   const from = metres !== null && metres <= LONGEST_LINE_M ? position : null
   const frame = useMemo(() => from ? [from, car] : squareAround(car, REACH_M), [from, car])
   const refused = access === 'denied' || access === 'off'
+  // While check-in waits to be started, the screen's main action offers Settings itself.
+  const offerSettings = refused && (checkInClosed(booking, now) !== null || booking.checkInStartedAt !== null)
 
   const whyNoDistance = refused ? 'booking.detail.noLocation' : position ? 'booking.detail.rough' : 'booking.detail.finding'
 
@@ -61,7 +69,7 @@ const WayToCar = ({ booking: { station, carState, carBack } }: { booking: Bookin
           detail={t('booking.detail.circle', { distance: formatDistance(REACH_M) })}
         />
         {!carBack && <Text variant="small" color="soft">{t('booking.detail.carOut')}</Text>}
-        {refused && <Button small variant="secondary" label={t('common.openSettings')} onPress={openSettings} />}
+        {offerSettings && <Button small variant="secondary" label={t('common.openSettings')} onPress={openSettings} />}
       </View>
     </Card>
   )
