@@ -36,8 +36,8 @@ const killedAt = async (instant, work) => {
 const instants = (count) => Array.from({ length: count }, (_none, index) => index)
 
 describe('the server is killed', () => {
-  // Three transactions and three calls to the processor.
-  const CONFIRM_INSTANTS = 12
+  // Two transactions and three calls to the processor, between which are only single statements.
+  const CONFIRM_INSTANTS = 10
   const BEFORE_THE_TOKEN_IS_KEPT = 4
 
   test('and every instant of Confirm is among those tried', async () => {
@@ -63,7 +63,7 @@ describe('the server is killed', () => {
     expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
   })
 
-  test.each(instants(16).slice(4))('at instant %i of a Confirm whose charge is declined: the hold is released', async (instant) => {
+  test.each(instants(14).slice(4))('at instant %i of a Confirm whose charge is declined: the hold is released', async (instant) => {
     expect(await killedAt(instant, () => shop.confirm({ card: CARDS.holdsOnly }))).toBe(true)
     await letPass(world, 4)
     expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
@@ -154,6 +154,16 @@ describe('the processor', () => {
     })
     expect((await shop.confirm()).body.code).toBe('claim_lapsed')
     expect(await openAlerts(world)).toEqual(['movement_contradicted'])
+  })
+
+  test('approves the hold only after the claim has lapsed: the charge is never sent', async () => {
+    const real = world.deps.processor.send
+    jest.spyOn(world.deps.processor, 'send').mockImplementationOnce((instruction) => {
+      world.clock.set(new Date(minutesOn(10)), false)
+      return real(instruction)
+    })
+    expect((await shop.confirm()).body.code).toBe('claim_lapsed')
+    expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
   })
 
   test('is so slow that a job takes the turn: still one booking and one charge', async () => {

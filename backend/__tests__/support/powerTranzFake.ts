@@ -11,7 +11,7 @@ ${Object.entries(fields).map(([name, value]) => `<input name="${name}" value="${
 </form>${submitsItself ? '<script>for (const field of document.forms[0]) field.value = decodeURIComponent(field.value); document.forms[0].submit()</script>' : ''}`
 
 /** The form on one of the fake's pages. */
-export const formOf = (page) => ({
+const formOf = (page) => ({
   action: page.match(/action="([^"]+)"/)[1],
   fields: Object.fromEntries([...page.matchAll(/name="(\w+)" value="([^"]*)"/g)].map(([, name, value]) => [name, decodeURIComponent(value)])),
 })

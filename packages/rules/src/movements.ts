@@ -16,7 +16,7 @@ export interface LedgerEntry {
   state: 'pending' | 'succeeded' | 'failed'
 }
 
-export interface SettlementTarget {
+interface SettlementTarget {
   /** What the renter should have paid in the end. */
   total: number
   /** The one hold that stays. */

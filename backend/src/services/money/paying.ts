@@ -24,7 +24,7 @@ import { takeWithToken, type Movement } from './turns'
 const POLL_MS = 100
 const POLLS = 60
 
-export interface Proposal {
+interface Proposal {
   intent: Intent
   /** Those with no amount are left out. */
   steps: Omit<Step, 'id'>[]
@@ -116,7 +116,7 @@ const startWithCard = async (deps: Dependencies, attemptId: string, first: Movem
     return
   }
   for (const movement of await takeWithToken(deps, first.id, token)) {
-    await carry(deps, movement, { cvv: card.cvv })
+    await carry(deps, { ...movement, nextStep: first.nextStep }, { cvv: card.cvv })
   }
 }
 

@@ -3,6 +3,7 @@ import type { Fleeting, Instruction } from '../../payment/processor'
 import { describeError } from '../../utils/log'
 import type { Dependencies } from '../dependencies'
 import { ABANDONED, findAttempt, hasLapsed } from './attempts'
+import { handOver } from './handOver'
 import { recordAnswer, reportStuck } from './outcomes'
 import { FIRST_TURN, markSentAgain, retryAfterRefusal, retryAt, retryLater, takeDue, UNTAKEN, type Movement } from './turns'
 
@@ -77,7 +78,8 @@ export const carry = async (deps: Dependencies, movement: Movement, fleeting?: F
     }
     return
   }
-  await carryOn(deps, await deps.transaction((tx) => recordAnswer(tx, movement, answer)), { cvv: fleeting?.cvv })
+  const handedOver = answer.result === 'approved' ? await handOver(deps, movement) : null
+  await carryOn(deps, handedOver ?? await deps.transaction((tx) => recordAnswer(tx, movement, answer)), { cvv: fleeting?.cvv })
 }
 
 /** Sees to movements that the caller has just written and committed. */

@@ -11,12 +11,11 @@ import type { Movement } from './turns'
 type Payer = Pick<Instruction, 'token' | 'cardholder'>
 
 /** Writes the step at `index` for the caller to send or, after the last step, fulfils the attempt. */
-export const takeStep = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, index: number, payer: Payer) => {
-  const step = attempt.steps[index]
+export const takeStep = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, index: number, payer: Payer): Promise<Movement[]> => {
+  const [step, nextStep] = attempt.steps.slice(index).map((each) => ({ ...each, purpose: each.kind === 'hold' ? 'deposit' : intent.purpose } as const))
   if (step) {
     const { bookingId, ...movement } = step
-    const purpose = step.kind === 'hold' ? 'deposit' : intent.purpose
-    return [await writeMovement(tx, { ...movement, purpose, ...payer }, { bookingId, attemptId: attempt.id, mine: true })]
+    return [{ ...await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true }), nextStep }]
   }
   try {
     const written = await fulfil(tx, attempt, intent)

@@ -8,6 +8,8 @@ import type { Context, Transaction } from '../dependencies'
 /** A movement that has no outcome yet, as it stood when it was written or taken. */
 export interface Movement extends Omit<typeof unsettled.$inferSelect, 'instruction' | 'challengePage'> {
   instruction: Instruction
+  /** The attempt's step after this one, when whoever holds the movement knows it. */
+  nextStep?: Pick<Instruction, 'id' | 'kind' | 'purpose' | 'amount'> & { bookingId: string }
 }
 
 export const UNTAKEN = 0
