@@ -22,6 +22,8 @@ const watchUploads = (page) => {
 /** The app's own files still load, as they would on a phone, but the server is out of reach. */
 const loseSignal = (page) => page.route(/\/(health|me|media|operator)\b/, (route) => route.abort())
 
+const stored = (page) => page.evaluate(() => Object.entries(localStorage).join())
+
 const keptSizes = (page) => page.evaluate(() => new Promise((resolve) => {
   const opening = indexedDB.open('photos')
   opening.onsuccess = () => {
@@ -181,13 +183,13 @@ test("renter A signs out offline and renter B signs in: nothing of A's is shown 
   const uploads = watchUploads(page)
   await page.context().setOffline(false)
   await signIn(page, other.email)
-  await expect(button(page, 'Take photo: ID card')).toBeVisible()
+  await expect.poll(() => stored(page)).toContain(`"id":"${other.id}"`)
   await loseSignal(page)
   await page.reload()
 
   await expect(page.getByRole('button', { name: /^Take photo: / })).toHaveCount(3)
   await expect(field(page, 'Licence number')).toHaveValue('')
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(new RegExp(`Earlier|GY-OF-A|${first.id}|${first.email}`))
+  expect(await stored(page)).not.toMatch(new RegExp(`Earlier|GY-OF-A|${first.id}|${first.email}`))
   expect(await keptSizes(page)).toEqual([])
   expect(uploads).toEqual([])
 })

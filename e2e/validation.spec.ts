@@ -170,7 +170,7 @@ test.describe('the review', () => {
     await demo.setClock(minutesOn(9 * 60))
     await demo.addRenter({ status: 'pending', firstName: 'Second' })
     await openQueue(page, demo)
-    await expect(page.getByRole('button', { name: /(First|Second) Renter/ })).toHaveText([/First Renter.*Overdue by (1 h|59 min)/, /Second Renter.*2[23] h.* left/])
+    await expect(page.getByRole('button', { name: /(First|Second) Renter/ })).toHaveText([/First Renter.*Overdue by 1 hour/, /Second Renter.*23 hours.* left/])
 
     await page.getByRole('button', { name: /First Renter/ }).click()
     await expect(page.getByText('This licence has expired.')).toBeVisible()
@@ -229,9 +229,11 @@ test.describe('the review', () => {
     await page.getByRole('button', { name: /Undelivered mail/ }).click()
     await expect(page.getByText(`Email to ${renter.email}`)).toBeVisible()
 
-    await demo.patch('/demo/mail', null, { down: false })
+    const resent = page.waitForResponse('**/resend')
     await button(page, 'Resend').click()
-    await expect(page.getByText('Everything was delivered')).toBeVisible()
+    expect((await resent).ok()).toBe(true)
+    await demo.patch('/demo/mail', null, { down: false })
+    await expect(page.getByText('Everything was delivered')).toBeVisible({ timeout: 60_000 })
     expect(await demo.mail(renter.email)).toHaveLength(1)
   })
 })

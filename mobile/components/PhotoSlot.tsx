@@ -37,7 +37,7 @@ const Picture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhot
   const fit = whole ? 'contain' : 'cover'
   return uri
     ? <Image source={uri} accessibilityLabel={label} contentFit={fit} cachePolicy="none" style={StyleSheet.absoluteFill} />
-    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate placeholder="cloud-done" style={StyleSheet.absoluteFill} />
+    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate placeholder={imageKey ? 'cloud-done' : undefined} style={StyleSheet.absoluteFill} />
 }
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */

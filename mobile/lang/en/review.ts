@@ -6,7 +6,6 @@ export const review = {
   renewal: 'Renewed licence',
   timeLeft: '%{span} left',
   overdue: 'Overdue by %{span}',
-  span: { days: '%{amount} d', hours: '%{amount} h', minutes: '%{amount} min' },
   title: 'Review',
   enlarge: 'Enlarge: %{label}',
   expires: 'Expires',

@@ -18,7 +18,6 @@ import { KEY_FIELDS, type DocumentKind } from './kinds'
 export const useSubmission = () => {
   // Named after the last submission, so that a resubmission or a renewal starts with empty slots.
   const round = `documents:${useMe().submittedAt ?? 'first'}`
-  const wishDraft = `${round}:submit`
   const slotOf = (kind: DocumentKind) => `${round}:${kind}`
   const slots = DOCUMENT_KINDS.map(slotOf)
 
@@ -26,18 +25,15 @@ export const useSubmission = () => {
   const queued = usePhotos()
   const { form, control, submit, busy, refusal } = useCheckedForm(licenseForm, { licenseNumber: '', licenseExpiry: '' })
   const restored = useFormDraft(round, form, ['licenseNumber', 'licenseExpiry'])
-  const [wished = false, setWished] = useDraft<boolean>(wishDraft, false)
+  const [wished = false, setWished] = useDraft<boolean>(`${round}:submit`, false)
 
   const photoOf = (kind: DocumentKind) => queued[slotOf(kind)]
   const keyOf = (kind: DocumentKind) => photoOf(kind)?.imageKey ?? ''
 
-  const send = useEffectEvent(submit(async (license) => {
+  const send = submit(async (license) => {
     try {
       await submitDocuments({ ...license, idCardKey: keyOf('id_card'), licenseKey: keyOf('license'), selfieKey: keyOf('selfie') })
     } catch (error) {
-      if (onlineManager.isOnline()) {
-        setWished(false)
-      }
       // The server drops an upload that has gone unused for a week.
       const fields = isRefusal(error, 'invalid') ? error.fields : {}
       const lapsed = DOCUMENT_KINDS.filter((kind) => KEY_FIELDS[kind] in fields)
@@ -47,22 +43,27 @@ export const useSubmission = () => {
       toast(t('account.documents.photosLapsed'), 'danger')
       return photoQueue.forget(lapsed.map(slotOf))
     }
-    await Promise.all([photoQueue.forget(slots), dropDraft(round), dropDraft(wishDraft)])
-  }))
+    await Promise.all([photoQueue.forget(slots), dropDraft(round)])
+  })
+
+  // The wish outlives only a try that lost its signal.
+  const fulfil = useEffectEvent(() => send().finally(() => onlineManager.isOnline() && setWished(false)))
 
   const due = wished && restored && online && DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
 
   useEffect(() => {
     if (due) {
-      void send()
+      void fulfil()
     }
   }, [due])
 
   // Advice that was on show when Submit was pressed has had its answer. Advice that comes later is waited for.
-  const wish = submit(async () => {
-    await Promise.all(slots.map((slot) => photoQueue.keep(slot)))
-    setWished(true)
-  })
+  const wish = async () => {
+    if (await form.trigger(undefined, { shouldFocus: true })) {
+      await Promise.all(slots.map((slot) => photoQueue.keep(slot)))
+      setWished(true)
+    }
+  }
 
   return { form, control, slotOf, photoOf, online, wished, sending: busy || due, refusal, wish, withdraw: () => setWished(false) }
 }

@@ -1,7 +1,7 @@
-import { HOUR_MS, MINUTE_MS, msBetween } from '@rental/rules'
+import { HOUR_MS, msBetween } from '@rental/rules'
 import Pill from '@/components/Pill'
 import { t } from '@/lang/i18n'
-import { formatSpan } from '@/utils/timeSpan'
+import { formatDuration } from '@/utils/duration'
 
 interface DeadlineProps {
   reviewBy: string
@@ -11,7 +11,7 @@ interface DeadlineProps {
 /** Time left against the target that the renter was promised. */
 const Deadline = ({ reviewBy, now }: DeadlineProps) => {
   const left = msBetween(now, reviewBy)
-  const span = formatSpan(Math.max(Math.abs(left), MINUTE_MS))
+  const span = formatDuration(Math.abs(left))
   return left < 0
     ? <Pill tone="danger" label={t('account.review.overdue', { span })} />
     : <Pill tone={left < HOUR_MS ? 'warning' : 'neutral'} label={t('account.review.timeLeft', { span })} />

@@ -54,7 +54,7 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   }
 
   const barred = (review.id === me.id && t('account.review.ownAccount')) || offlineReason
-  const unseen = review.documents.some(({ imageKey }) => !shown.includes(imageKey)) && t('account.review.photosLoading')
+  const unseen = looked && review.documents.some(({ imageKey }) => !shown.includes(imageKey)) && t('account.review.photosLoading')
   const approving = decision.isPending && !rejecting
 
   const choices = (

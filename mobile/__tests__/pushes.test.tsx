@@ -1,0 +1,116 @@
+import { network, respond } from './support/nativeNetwork'
+import { onlineManager } from '@tanstack/react-query'
+import { act, renderHook, waitFor } from '@testing-library/react-native'
+import * as Notifications from 'expo-notifications'
+import { usePushes } from '@/queries/pushes'
+import { openScreen } from '@/services/navigationRef'
+import { credentials } from '@/services/session'
+
+jest.mock('@/services/navigationRef', () => ({ openScreen: jest.fn() }))
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationReceivedListener: jest.fn(() => ({ remove: () => {} })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
+}))
+
+const GRANTED = { status: 'granted', granted: true, canAskAgain: true }
+// What Android 13 answers before it has ever asked.
+const NEVER_ASKED = { status: 'denied', granted: false, canAskAgain: true }
+const TOKEN = 'ExponentPushToken[phone]'
+
+const signedInAs = (status) => renderHook((user) => usePushes(user), { initialProps: { id: 'renter', status } })
+
+const registered = () => network.requests.filter(({ url }) => url.endsWith('/me/push-tokens')).map(({ body }) => JSON.parse(body.string).token)
+
+const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)))
+
+const tapOn = (data) => ({ notification: { request: { content: { data } } } })
+
+beforeEach(() => {
+  jest.clearAllMocks()
+  network.requests = []
+  network.answer = (request) => respond(request, 204, '')
+  onlineManager.setOnline(true)
+  credentials.set({ token: 'token', userId: 'renter' })
+  Notifications.getPermissionsAsync.mockResolvedValue(NEVER_ASKED)
+  Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED)
+  Notifications.getExpoPushTokenAsync.mockResolvedValue({ data: TOKEN })
+  Notifications.getLastNotificationResponse.mockReturnValue(null)
+})
+
+describe('push registration', () => {
+  test('asks for permission once the documents are in, and not before', async () => {
+    const { rerender } = signedInAs('draft')
+    await settle()
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
+
+    rerender({ id: 'renter', status: 'pending' })
+    await waitFor(() => expect(registered()).toEqual([TOKEN]))
+  })
+
+  test('takes no for an answer, however often the signal comes and goes', async () => {
+    Notifications.requestPermissionsAsync.mockResolvedValue(NEVER_ASKED)
+    signedInAs('approved')
+    for (const online of [false, true]) {
+      await settle()
+      act(() => onlineManager.setOnline(online))
+    }
+    await settle()
+
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1)
+    expect(registered()).toEqual([])
+  })
+
+  test('a token request that never returns holds nothing up, and is made again with the next signal', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED)
+    Notifications.getExpoPushTokenAsync.mockReturnValueOnce(new Promise(() => {}))
+    signedInAs('approved')
+    await settle()
+    expect(Notifications.addNotificationResponseReceivedListener).toHaveBeenCalled()
+    expect(registered()).toEqual([])
+
+    act(() => onlineManager.setOnline(false))
+    act(() => onlineManager.setOnline(true))
+    await waitFor(() => expect(registered()).toEqual([TOKEN]))
+  })
+
+  test('a token that comes after sign-out is not sent', async () => {
+    let answer
+    Notifications.getExpoPushTokenAsync.mockReturnValue(new Promise((resolve) => answer = resolve))
+    const { unmount } = signedInAs('approved')
+    await settle()
+    unmount()
+    answer({ data: TOKEN })
+    await settle()
+
+    expect(registered()).toEqual([])
+  })
+})
+
+describe('a tap on a push', () => {
+  test('opens its booking once, when it started the app', async () => {
+    Notifications.getLastNotificationResponse.mockReturnValue(tapOn({ bookingId: 'booking-1' }))
+    signedInAs('approved')
+    await settle()
+
+    expect(openScreen.mock.calls).toEqual([['BookingDetail', { bookingId: 'booking-1' }]])
+    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled()
+  })
+
+  test('opens its booking while the app runs, and nothing when it names none', async () => {
+    signedInAs('approved')
+    await settle()
+    const [[onResponse]] = Notifications.addNotificationResponseReceivedListener.mock.calls
+    onResponse(tapOn(undefined))
+    onResponse(tapOn({ bookingId: 'booking-2' }))
+
+    expect(openScreen.mock.calls).toEqual([['BookingDetail', { bookingId: 'booking-2' }]])
+  })
+})
