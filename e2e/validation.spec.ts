@@ -142,7 +142,7 @@ test('a renewed licence is reviewed while the account stays approved', async ({ 
   const renter = await demo.addRenter({ licenseExpiry: '2027-02-01' })
   await openApp(page, renter)
   await page.getByRole('tab', { name: 'Profile' }).click()
-  await button(page, 'Send a renewed licence').click()
+  await button(page, 'Renew your licence').click()
   await takeDocuments(page)
   await enterLicense(page, 'GY-123456', '1/2/2032')
   await uploadsFinished(page)

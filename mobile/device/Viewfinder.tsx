@@ -19,8 +19,8 @@ const FIRST_FRAME_TRIES = 30
 const FIRST_FRAME_PAUSE_MS = 100
 
 /** Asks when first used, and looks again whenever the user comes back, as from the phone's settings. */
-export const useCameraAccess = () => {
-  const [permission, ask, lookAgain] = useCameraPermissions({ request: true })
+export const useCameraAccess = ({ askAtOnce = true } = {}) => {
+  const [permission, ask, lookAgain] = useCameraPermissions({ request: askAtOnce })
   const answered = permission !== null
 
   useEffect(() => {

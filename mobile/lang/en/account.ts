@@ -89,8 +89,8 @@ export const account = {
   },
   rejected: {
     title: 'Not approved',
-    heading: 'We couldn’t approve you yet',
-    lead: 'Put this right and send new photos. It takes about two minutes.',
+    heading: 'We need new photos',
+    lead: 'We could not approve your account yet. Put this right, and submit again.',
     reason: 'What our team said',
     resubmit: 'Resubmit',
   },

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Screen from '@/components/Screen'
@@ -11,13 +12,19 @@ import Intro from './Intro'
 
 const Rejected = ({ navigation }: ScreenProps<'Rejected'>) => (
   <Screen footer={<Button label={t('account.rejected.resubmit')} onPress={() => navigation.navigate('Documents')} />}>
-    <PapersScene outcome="refused" />
-    <Intro center heading={t('account.rejected.heading')} lead={t('account.rejected.lead')} />
-    <Card title={t('account.rejected.reason')}>
-      <Text selectable>{useMe().rejectReason}</Text>
-    </Card>
-    <CallSupport variant="link" />
+    <View style={styles.middle}>
+      <PapersScene outcome="refused" />
+      <Intro center heading={t('account.rejected.heading')} lead={t('account.rejected.lead')} />
+      <Card title={t('account.rejected.reason')}>
+        <Text selectable>{useMe().rejectReason}</Text>
+      </Card>
+      <CallSupport variant="link" />
+    </View>
   </Screen>
 )
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: 15 },
+})
 
 export default Rejected

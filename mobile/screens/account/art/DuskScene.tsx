@@ -48,10 +48,10 @@ const OpenPadlock = () => (
 
 /** A car unlocking in Georgetown after dark. It fills its parent, and loses sky or edges to fit. */
 const DuskScene = () => (
-  <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 -160 480 560" preserveAspectRatio="xMidYMax slice" aria-hidden>
+  <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 -110 480 510" preserveAspectRatio="xMidYMax slice" aria-hidden>
     <Defs>
       <LinearGradient id="sky" x1={0} y1={0} x2={0} y2={1}>
-        <Stop offset={0.2} stopColor={dusk.zenith} />
+        <Stop offset={0} stopColor={dusk.zenith} />
         <Stop offset={0.56} stopColor={dusk.sky} />
         <Stop offset={0.9} stopColor={dusk.horizon} />
       </LinearGradient>

@@ -20,7 +20,7 @@ const FLAG_TONES = { license_expired: 'danger', license_on_other_account: 'dange
 
 /** What an agent decides on: the selfie beside the ID, and the licence above what was typed from it. */
 const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
-  const { firstName, lastName, birthDate, email, phone, reviewBy, validatedName, documents, flags, decisions } = review
+  const { firstName, lastName, birthDate, email, phone, submittedAt, reviewBy, validatedName, documents, flags, decisions } = review
   const now = useNow(MINUTE_MS)
   const documentOf = (kind: DocumentKind) => documents.find((document) => document.kind === kind)
   const { licenseNumber, licenseExpiry } = documentOf('license') ?? {}
@@ -33,9 +33,10 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
   return (
     <>
       <View style={styles.top}>
-        <Text variant="heading" selectable style={styles.name}>{`${firstName} ${lastName}`}</Text>
+        <Text variant="small" color="soft">{submittedAt && formatInstant(submittedAt)}</Text>
         {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
       </View>
+      <Text variant="heading" selectable style={styles.name}>{`${firstName} ${lastName}`}</Text>
       {flags.map((flag) => <Notice key={flag} tone={FLAG_TONES[flag]} icon="flag" message={t(`account.review.flags.${flag}`, { name: validatedName ?? '' })} />)}
       <View style={styles.photos}>
         <View style={styles.pair}>
@@ -67,8 +68,9 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 5 },
-  name: { flexShrink: 1 },
+  // Tall enough that the toast about the last decision does not cover this name.
+  top: { minHeight: 45, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 5 },
+  name: { marginTop: -10 },
   photos: { gap: 5 },
   pair: { flexDirection: 'row', gap: 5, aspectRatio: 25 / 12 },
   selfie: { flex: 9 },
