@@ -18,8 +18,6 @@ interface PhotoSlotProps {
   slot: string
   photo: QueuedPhoto | undefined
   label: string
-  /** Under the label, until there is a photo. */
-  detail?: string
   /** A sketch of what to photograph, which fills the thumbnail until there is a photo. */
   placeholder?: ReactNode
   online: boolean
@@ -33,7 +31,7 @@ const statusOf = ({ state, progress }: QueuedPhoto, online: boolean) => ({
   failed: { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') },
 } as const)[state]
 
-const Picture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhoto, label: string, whole?: boolean }) => {
+export const QueuedPicture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhoto, label: string, whole?: boolean }) => {
   const fit = whole ? 'contain' : 'cover'
   return uri
     ? <Image source={uri} accessibilityLabel={label} contentFit={fit} cachePolicy="none" style={StyleSheet.absoluteFill} />
@@ -41,7 +39,7 @@ const Picture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhot
 }
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
-const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: PhotoSlotProps) => {
+const PhotoSlot = ({ slot, photo, label, placeholder, online, onTake }: PhotoSlotProps) => {
   const styles = useStyles()
   const [viewing, setViewing] = useState(false)
 
@@ -49,10 +47,7 @@ const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: 
     return (
       <Card onPress={onTake} label={t('account.camera.slot.take', { label })} style={[styles.card, styles.row]}>
         <View style={styles.thumb}>{placeholder ?? <Icon name="image" size={28} color="primary" />}</View>
-        <View style={styles.words}>
-          <Text variant="strong">{label}</Text>
-          {detail ? <Text variant="small" color="soft">{detail}</Text> : null}
-        </View>
+        <Text variant="strong" style={styles.words}>{label}</Text>
         <IconBadge name="photo-camera" size={sizes.touch} />
       </Card>
     )
@@ -67,7 +62,7 @@ const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: 
       <Card style={styles.card}>
         <View style={styles.row}>
           <Touchable aria-label={t('account.camera.slot.view', { label })} onPress={() => setViewing(true)} style={styles.thumb}>
-            <Picture photo={photo} label={label} />
+            <QueuedPicture photo={photo} label={label} />
           </Touchable>
           <View style={styles.words}>
             <Text variant="strong">{label}</Text>
@@ -96,7 +91,7 @@ const PhotoSlot = ({ slot, photo, label, detail, placeholder, online, onTake }: 
           </View>
         )}
       </Card>
-      {viewing && <PhotoViewer title={label} onClose={() => setViewing(false)}><Picture photo={photo} label={label} whole /></PhotoViewer>}
+      {viewing && <PhotoViewer title={label} onClose={() => setViewing(false)}><QueuedPicture photo={photo} label={label} whole /></PhotoViewer>}
     </View>
   )
 }

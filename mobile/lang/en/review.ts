@@ -31,7 +31,7 @@ export const review = {
   rejected: '%{name} is rejected.',
   rejectTitle: 'Why is this rejected?',
   reason: 'Reason',
-  reasonHint: 'The renter reads this, word for word.',
+  reasonHint: 'The renter will read this.',
   reasons: {
     blurred: { label: 'Hard to read', text: 'We cannot read your documents. Retake the photos in good light, with all four corners showing.' },
     mismatch: { label: 'Face differs', text: 'We cannot match your selfie to the photo on your ID. Take it facing the camera, with no hat or sunglasses.' },

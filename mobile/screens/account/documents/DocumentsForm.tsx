@@ -61,7 +61,6 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
             slot={slotOf(kind)}
             photo={photoOf(kind)}
             label={t(`account.documents.${kind}.label`)}
-            detail={t(`account.documents.${kind}.detail`)}
             placeholder={<DocumentSketch kind={kind} />}
             online={online}
             onTake={() => open(kind)}

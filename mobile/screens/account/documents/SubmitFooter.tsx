@@ -13,13 +13,14 @@ const SubmitFooter = ({ submission: { control, photoOf, online, wished, sending,
   const license = useWatch({ control, name: ['licenseNumber', 'licenseExpiry'] })
   const photos = DOCUMENT_KINDS.map(photoOf)
   const missing = photos.filter((photo) => !photo).length
+  const advised = photos.some((photo) => photo?.advice)
 
   const obstacle = (missing > 0 && t('account.documents.photosMissing', { count: missing }))
     || (photos.some((photo) => photo?.state === 'failed') && t('account.documents.photoFailed'))
     || (license.some((typed) => !typed.trim()) && t('account.documents.licenseMissing'))
 
   if (wished && !sending) {
-    const needsUser = obstacle || (photos.some((photo) => photo?.advice) && t('account.documents.checkAdvice'))
+    const needsUser = obstacle || (advised && t('account.documents.checkAdvice'))
     return (
       <Notice
         tone={needsUser ? 'warning' : 'info'}
@@ -32,6 +33,8 @@ const SubmitFooter = ({ submission: { control, photoOf, online, wished, sending,
   return (
     <>
       <Notice tone="danger" message={refusal} />
+      {/* The slot may have scrolled out of sight, and Submit keeps its photo. */}
+      <Notice tone="warning" message={advised && !obstacle && t('account.documents.adviceAbove')} />
       <Button label={t('account.documents.submit')} busy={sending} disabledReason={obstacle} onPress={wish} />
     </>
   )

@@ -62,7 +62,7 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
               <Button small variant="secondary" icon="photo-camera" label={t('office.form.replacePhoto')} onPress={() => setShooting(true)} />
             </Card>
           )
-        : <PhotoSlot slot={SLOT} photo={photo} label={label} detail={t('office.form.photoAdvice')} online={online} onTake={() => setShooting(true)} />}
+        : <PhotoSlot slot={SLOT} photo={photo} label={label} online={online} onTake={() => setShooting(true)} />}
       {Boolean(photo ?? imageKey) && <Button variant="link" label={t('office.form.removePhoto')} onPress={remove} />}
       <Notice tone="danger" message={error} />
       <Camera
