@@ -53,7 +53,7 @@ const Navigator = ({ audience, children }: NavigatorProps) => {
         initialRouteName={first}
         screenOptions={({ route }) => ({ header: (props) => <Header {...props} />, ...placeOptions(route.name) })}
         screenLayout={({ route, options, children: content }) => (
-          <ScreenFrame hasHeader={options.headerShown !== false} tabBar={hasTabs && isTab(route.name) && <TabBar current={route.name} />}>
+          <ScreenFrame name={route.name} hasHeader={options.headerShown !== false} tabBar={hasTabs && isTab(route.name) && <TabBar current={route.name} />}>
             {content}
           </ScreenFrame>
         )}

@@ -9,20 +9,21 @@ import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 
 interface ScreenFrameProps {
+  name: string
   hasHeader: boolean
   tabBar: ReactNode
   children: ReactNode
 }
 
 /** What surrounds every screen: the offline banner above it, and the tab bar below. */
-const ScreenFrame = ({ hasHeader, tabBar, children }: ScreenFrameProps) => {
+const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const online = useOnline()
   const remaining = { ...insets, top: hasHeader || !online ? 0 : insets.top, bottom: tabBar ? 0 : insets.bottom }
 
   return (
-    <View style={styles.fill}>
+    <View testID={name} style={styles.fill}>
       {!online && (
         <View role="status" aria-live="polite" style={[styles.banner, !hasHeader && { paddingTop: insets.top + 8 }]}>
           <Icon name="cloud-off" size={18} style={styles.ink} />
