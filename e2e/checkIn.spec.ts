@@ -215,7 +215,8 @@ test('four photos and fuel 101 go no further, and marks are placed, moved and re
   await press(page, 'Continue')
 
   await expect(page.getByText('Old scuff')).toBeVisible()
-  await tapCar(page, 0.5, 0.58)
+  // Remove opens right under this tap, and must not be pressed by it.
+  await tapCar(page, 0.7, 0.63)
   await press(page, 'Remove')
   await tapCar(page, 0.2, 0.45)
   await page.getByRole('radio', { name: 'Scratch' }).click()

@@ -28,8 +28,11 @@ const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps)
   const [size, setSize] = useState({ width: 0, height: 0 })
 
   // A press event has no location on the web, and a responder's has one everywhere. A scroll takes the responder away.
-  const pick = ({ nativeEvent }: GestureResponderEvent) => {
-    const spot = { x: shareOf(nativeEvent.locationX, size.width), y: shareOf(nativeEvent.locationY, size.height) }
+  const pick = (event: GestureResponderEvent) => {
+    // A browser follows a touch with a click, which would land on whatever has just opened under the finger.
+    event.preventDefault()
+    const { locationX, locationY } = event.nativeEvent
+    const spot = { x: shareOf(locationX, size.width), y: shareOf(locationY, size.height) }
     if ([spot.x, spot.y].every((share) => share >= 0 && share <= 1)) {
       onPick?.(spot)
     }

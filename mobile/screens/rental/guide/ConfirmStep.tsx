@@ -9,6 +9,7 @@ import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import Meter from '../Meter'
 import ReturnChargeLines from '../ReturnChargeLines'
+import PhotoStrip from './PhotoStrip'
 import StepFrame, { type StepProps } from './StepFrame'
 import { useSending } from './useSending'
 
@@ -43,6 +44,7 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
     >
       <Card>
         <Row icon="photo-camera" title={t('rental.guide.steps.photos')} detail={t('rental.confirm.uploaded', counts)} onPress={() => goTo('photos')} />
+        <PhotoStrip shots={shots} />
         <Divider />
         <Row
           icon="speed"
