@@ -1,4 +1,4 @@
-import { addMs, CHECK_IN_OPENS_MS, formatInstant, formatMoney, formatTime, lateFee, MINUTE_MS, NO_SHOW_MS, OVERDUE_BLOCK_MS, SECOND_MS, UNFINISHED_RETURN_MS, withVat } from '@rental/rules'
+import { addMs, CHECK_IN_OPENS_MS, formatInstant, formatMoney, formatTime, lateRateWithVat, MINUTE_MS, NO_SHOW_MS, OVERDUE_BLOCK_MS, SECOND_MS, UNFINISHED_RETURN_MS } from '@rental/rules'
 import { and, eq, gt, gte, isNull, lt, lte, notExists, sql, type SQL } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings, type BookingRow } from '../models/bookings'
@@ -52,7 +52,7 @@ const REMINDERS: Reminder[] = [
     kind: 'late',
     about: 'endAt',
     due: (now) => and(onTheRoad, lt(bookings.endAt, now)),
-    send: (tx, booking) => push(tx, booking, 'late', { time: formatTime(booking.endAt), fee: formatMoney(withVat(lateFee(booking.terms.rates, 1))) }),
+    send: (tx, booking) => push(tx, booking, 'late', { time: formatTime(booking.endAt), fee: formatMoney(lateRateWithVat(booking.terms.rates)) }),
   },
   {
     kind: 'car_overdue',

@@ -1,4 +1,4 @@
-import { formatDate, formatMoney, formatNumber, priceRental, renterProblem, withVat } from '@rental/rules'
+import { formatDate, formatMoney, formatNumber, priceRental, renterProblem, rateWithVat } from '@rental/rules'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -70,11 +70,11 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
           <Row
             key={id}
             title={label}
-            detail={t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', { amount: formatMoney(withVat(unitPrice)) })}
+            detail={t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', { amount: formatMoney(rateWithVat(unitPrice)) })}
             end={<Stepper label={label} value={qty} max={maxQty} onChange={(wanted) => setQuantities({ ...quantities, [id]: wanted })} />}
           />
         ))}
-        <Text variant="small" color="soft">{t('booking.configure.allowance', { km: formatNumber(quote.kmAllowed), rate: formatMoney(withVat(car.extraKmRate)) })}</Text>
+        <Text variant="small" color="soft">{t('booking.configure.allowance', { km: formatNumber(quote.kmAllowed), rate: formatMoney(rateWithVat(car.extraKmRate)) })}</Text>
       </Card>
       <Card title={t('booking.price.title')}><Breakdown terms={terms} times={params} /></Card>
     </Screen>

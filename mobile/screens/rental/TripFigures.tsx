@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { DAY_MS, formatInstant, formatMoney, formatNumber, formatTime, msBetween, returnCharge, withVat } from '@rental/rules'
+import { DAY_MS, formatInstant, formatMoney, formatNumber, formatTime, msBetween, returnCharge, rateWithVat } from '@rental/rules'
 import moment from 'moment'
 import { StyleSheet } from 'react-native'
 import Card from '@/components/Card'
@@ -49,7 +49,7 @@ const TripFigures = ({ booking }: { booking: Booking }) => {
       {used === null
         ? <Text variant="small" color="soft">{t('rental.drive.unreported', { start: formatNumber(kmStart ?? 0) })}</Text>
         : <Meter label={t('rental.drive.distance')} share={used / Math.max(1, kmAllowed)} />}
-      <Text variant="small" color="soft">{t('rental.drive.extraRate', { rate: formatMoney(withVat(terms.rates.extraKmRate)) })}</Text>
+      <Text variant="small" color="soft">{t('rental.drive.extraRate', { rate: formatMoney(rateWithVat(terms.rates.extraKmRate)) })}</Text>
     </Card>
   )
 }

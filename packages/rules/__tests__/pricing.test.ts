@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { formatMoney, percentOf, priceRental, sum, termsOf, withVat } from '../src'
+import { formatMoney, HOUR_MS, lateRateWithVat, percentOf, priceRental, rateWithVat, returnCharge, sum, taxed, termsOf } from '../src'
 import { anyMinutes, anyTerms, lasting, TERMS } from './worked'
 
 test.each([
@@ -38,7 +38,19 @@ test('terms leave out extras with no quantity, and all but the prices of a car',
 
 describe('money', () => {
   test('a half rounds up, where binary fractions would round it down', () => {
-    expect([percentOf(1750, 115), percentOf(25, 14), percentOf(24, 14), withVat(2000)]).toEqual([2013, 4, 3, 2280])
+    expect([percentOf(1750, 115), percentOf(25, 14), percentOf(24, 14)]).toEqual([2013, 4, 3])
+  })
+
+  test('a rate with VAT is rounded up, so that no number of units bills for more than was shown', () => {
+    expect([rateWithVat(60), rateWithVat(2000), lateRateWithVat({ hourlyRate: 2000 })]).toEqual([69, 2280, 2622])
+
+    fc.assert(fc.property(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 500 }), (rate, units) => {
+      const rates = { ...TERMS.rates, hourlyRate: rate }
+      const late = returnCharge({ terms: { ...TERMS, rates }, endAt: new Date(0), kmAllowed: 0 }, new Date(units * HOUR_MS), 0)
+      expect(late.lateHours).toBe(units)
+      expect(late.total).toBeLessThanOrEqual(units * lateRateWithVat(rates))
+      expect(taxed(units * rate).total).toBeLessThanOrEqual(units * rateWithVat(rate))
+    }))
   })
 
   test('a percentage is what exact arithmetic gives', () => {

@@ -1,5 +1,5 @@
 import { FREE_CANCELLATION_MS, LATE_SURCHARGE_PERCENT } from './limits'
-import { percentOf, taxed, type Totals } from './money'
+import { percentOf, rateWithVat, taxed, type Totals } from './money'
 import { basePrice, priceRental, startedHours, type Rates, type Terms } from './pricing'
 import { addMs, isBefore, type Instant, type Period } from './time'
 
@@ -21,7 +21,9 @@ export const cancellationOutcome = (booking: Cancellable, now: Instant) => {
   return { kept, refund: booking.quotedTotal - kept }
 }
 
-export const lateFee = (rates: Rates, lateHours: number) => percentOf(rates.hourlyRate * lateHours, 100 + LATE_SURCHARGE_PERCENT)
+const lateFee = (rates: Rates, lateHours: number) => percentOf(rates.hourlyRate * lateHours, 100 + LATE_SURCHARGE_PERCENT)
+
+export const lateRateWithVat = (rates: Rates) => rateWithVat(Math.ceil(rates.hourlyRate * (100 + LATE_SURCHARGE_PERCENT) / 100))
 
 export interface ReturnCharge extends Totals {
   lateHours: number

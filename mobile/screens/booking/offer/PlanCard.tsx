@@ -1,5 +1,5 @@
 import type { ProtectionPlan } from '@rental/contract'
-import { formatMoney, withVat } from '@rental/rules'
+import { formatMoney, rateWithVat } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
@@ -18,7 +18,7 @@ const PlanCard = ({ plan: { name, deductible, deposit, pricePerDay }, selected, 
     <View style={styles.words}>
       <View style={styles.top}>
         <Text variant="strong" style={styles.name}>{name}</Text>
-        <Text variant="strong">{t('booking.car.perDay', { amount: formatMoney(withVat(pricePerDay)) })}</Text>
+        <Text variant="strong">{t('booking.car.perDay', { amount: formatMoney(rateWithVat(pricePerDay)) })}</Text>
       </View>
       <Text variant="small">{deductible > 0 ? t('booking.configure.deductible', { amount: formatMoney(deductible) }) : t('booking.configure.noDeductible')}</Text>
       <Text variant="small" color="soft">{deposit > 0 ? t('booking.configure.deposit', { amount: formatMoney(deposit) }) : t('booking.deposit.noneTitle')}</Text>

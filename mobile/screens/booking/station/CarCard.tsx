@@ -1,5 +1,5 @@
 import type { Car, ProtectionPlan } from '@rental/contract'
-import { formatMoney, formatNumber, msBetween, priceRental, termsOf, withVat } from '@rental/rules'
+import { formatMoney, formatNumber, msBetween, priceRental, termsOf, rateWithVat } from '@rental/rules'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
@@ -56,8 +56,8 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
       </View>
       <View style={[styles.row, styles.prices]}>
         <View>
-          <Text variant="small" color="soft">{t('booking.car.perHour', { amount: formatMoney(withVat(car.hourlyRate)) })}</Text>
-          <Text variant="small" color="soft">{t('booking.car.perDay', { amount: formatMoney(withVat(car.dailyRate)) })}</Text>
+          <Text variant="small" color="soft">{t('booking.car.perHour', { amount: formatMoney(rateWithVat(car.hourlyRate)) })}</Text>
+          <Text variant="small" color="soft">{t('booking.car.perDay', { amount: formatMoney(rateWithVat(car.dailyRate)) })}</Text>
           <Text variant="caption" color="soft">{t('booking.car.includesVat')}</Text>
         </View>
         <View style={styles.total}>

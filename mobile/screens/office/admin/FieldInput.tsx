@@ -1,4 +1,4 @@
-import { formatMoney, withVat } from '@rental/rules'
+import { formatMoney, rateWithVat } from '@rental/rules'
 import { useController, type Control } from 'react-hook-form'
 import DateField from '@/components/DateField'
 import FormChoices from '@/components/FormChoices'
@@ -27,7 +27,7 @@ const StationChoices = (bound: Bound) => {
   return <FormChoices {...bound} options={options} hint={options.length === 0 ? t('office.form.noStations') : undefined} />
 }
 
-const priceHint = (price: number) => Number.isNaN(price) ? t('office.form.beforeVat') : t('office.form.withVat', { amount: formatMoney(withVat(price)) })
+const priceHint = (price: number) => Number.isNaN(price) ? t('office.form.beforeVat') : t('office.form.withVat', { amount: formatMoney(rateWithVat(price)) })
 
 interface FieldInputProps extends Pick<Bound, 'control'> {
   field: Field
