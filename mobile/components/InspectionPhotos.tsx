@@ -1,39 +1,24 @@
 import { INSPECTION_SHOTS } from '@rental/rules'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import Photo from './Photo'
-import PhotoViewer from './PhotoViewer'
+import EnlargeablePhoto from './EnlargeablePhoto'
 import Text from './Text'
-import Touchable from './Touchable'
 
-const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => {
-  const styles = useStyles()
-  const photos = INSPECTION_SHOTS.map((shot, index) => ({ imageKey: photoKeys[index], label: t(`rental.shots.${shot}.name`) }))
-  const [enlarged, setEnlarged] = useState<typeof photos[number]>()
+const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => (
+  <View style={styles.grid}>
+    {INSPECTION_SHOTS.map((shot) => t(`rental.shots.${shot}.name`)).map((label, index) => (
+      <View key={label} style={styles.tile}>
+        <EnlargeablePhoto imageKey={photoKeys[index]} label={label} fit="cover" style={styles.thumb} />
+        <Text aria-hidden variant="caption" color="soft" maxFontSizeMultiplier={1.4}>{label}</Text>
+      </View>
+    ))}
+  </View>
+)
 
-  return (
-    <View style={styles.grid}>
-      {photos.map((photo) => (
-        <Touchable key={photo.label} aria-label={t('rental.report.enlarge', { name: photo.label })} onPress={() => setEnlarged(photo)} style={styles.tile}>
-          <Photo {...photo} isPrivate fit="cover" style={styles.thumb} />
-          <Text variant="caption" color="soft">{photo.label}</Text>
-        </Touchable>
-      ))}
-      {enlarged && (
-        <PhotoViewer title={enlarged.label} onClose={() => setEnlarged(undefined)}>
-          <Photo {...enlarged} isPrivate size="full" style={StyleSheet.absoluteFill} />
-        </PhotoViewer>
-      )}
-    </View>
-  )
-}
-
-const useStyles = themed(({ colors }) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, columnGap: '2%' },
   tile: { width: '31.9%', gap: 2 },
-  thumb: { aspectRatio: 4 / 3, borderRadius: sizes.cardRadius, backgroundColor: colors.muted },
-}))
+  thumb: { aspectRatio: 4 / 3 },
+})
 
 export default InspectionPhotos

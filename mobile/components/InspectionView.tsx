@@ -18,7 +18,7 @@ interface InspectionViewProps {
 const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null, odometer: number | null }) => (
   <>
     {fuelPercent !== null && <Fact label={t('rental.readings.fuel')} value={t('rental.percent', { percent: fuelPercent })} />}
-    {odometer !== null && <Fact label={t('rental.readings.odometer')} value={t('rental.km', { km: formatNumber(odometer) })} />}
+    {odometer !== null && <Fact label={t('rental.readings.odometer')} value={t('common.km', { km: formatNumber(odometer) })} />}
   </>
 )
 

@@ -25,7 +25,7 @@ const Invoice = ({ receipt }: InvoiceProps) => (
     <Fact label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
     <Divider />
     <PriceLines
-      lines={receipt.lines.map(({ label, qty, amount }) => ({ label: qty === 1 ? label : t('renter.receipt.times', { label, qty }), amount }))}
+      lines={receipt.lines.map(({ label, qty, amount }) => ({ label: qty === 1 ? label : t('booking.price.extra', { label, qty }), amount }))}
       totals={receipt}
     />
   </Card>

@@ -7,20 +7,20 @@ import { t } from '@/lang/i18n'
 import { photoSource, type PhotoSize } from '@/services/api'
 import Icon, { type IconName } from './Icon'
 
-interface PhotoProps {
+export interface PhotoProps {
   imageKey: string | null | undefined
   label: string
   size?: PhotoSize
   /** A document or an inspection photo: fetched with the token, and never written to the phone's disk. */
   isPrivate?: boolean
   fit?: ImageContentFit
-  placeholder?: IconName
+  fallbackIcon?: IconName
   onLoad?: () => void
   /** Must give the photo its size. */
   style: StyleProp<ViewStyle>
 }
 
-const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', placeholder = isPrivate ? 'broken-image' : 'directions-car', onLoad, style }: PhotoProps) => {
+const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'contain', fallbackIcon = isPrivate ? 'broken-image' : 'directions-car', onLoad, style }: PhotoProps) => {
   const styles = useStyles()
   const [failedKey, setFailedKey] = useState<string>()
   // On the web, a new source object would fetch a private photo again.
@@ -44,7 +44,7 @@ const Photo = ({ imageKey, label, size = 'thumb', isPrivate = false, fit = 'cont
           )
         : (
             <View role="img" aria-label={t(imageKey ? 'common.photoFailed' : 'common.noPhoto')}>
-              <Icon name={placeholder} size={40} color="outline" />
+              <Icon name={fallbackIcon} size={40} color="outline" />
             </View>
           )}
     </View>

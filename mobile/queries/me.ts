@@ -1,5 +1,5 @@
 import { api, type Me } from '@rental/contract'
-import { queryOptions } from '@tanstack/react-query'
+import { queryOptions, useQuery } from '@tanstack/react-query'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { beginSession, endSession } from '@/services/session'
@@ -13,6 +13,8 @@ export const storeMe = (me: Me) => {
   void queryClient.cancelQueries(meQuery)
   queryClient.setQueryData(meQuery.queryKey, me)
 }
+
+export const usePolledMe = (refetchInterval: number) => useQuery({ ...meQuery, refetchInterval, refetchOnMount: false })
 
 export const refreshMe = () => queryClient.invalidateQueries(meQuery)
 

@@ -15,5 +15,8 @@ export class ApiError extends Error {
 
 export const isRefusal = (error: unknown, ...codes: string[]): error is ApiError => error instanceof ApiError && codes.includes(error.code)
 
+/** The server heard the request and said no. After any other failure it may or may not have acted. */
+export const wasRefused = (error: unknown): error is ApiError => error instanceof ApiError && error.status !== null && error.status < 500
+
 /** A sentence that is fit to show, whatever was thrown. */
 export const messageOf = (error: unknown) => error instanceof ApiError ? error.message : t('common.unexpected')

@@ -1,8 +1,8 @@
 import { api, type LockAction, type LockCommand } from '@rental/contract'
 import { addMs, COMMAND_MS, SECOND_MS, type Position } from '@rental/rules'
 import { call } from './api'
+import { wasRefused } from './apiError'
 import { serverNow } from './serverTime'
-import { wasRefused } from './wasRefused'
 
 /** The server refuses a request that takes longer than this to reach it. */
 export const DELIVERY_MS = 10 * SECOND_MS

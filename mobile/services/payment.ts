@@ -5,10 +5,9 @@ import { randomUUID } from 'expo-crypto'
 import { t } from '@/lang/i18n'
 import { signal } from '@/utils/signal'
 import { call } from './api'
-import { ApiError } from './apiError'
+import { ApiError, wasRefused } from './apiError'
 import { serverNow } from './serverTime'
 import { wipeAtSignOut } from './session'
-import { wasRefused } from './wasRefused'
 
 const STORAGE_KEY = 'payment-under-way'
 const VALID_MS = 45 * SECOND_MS

@@ -13,7 +13,7 @@ export const account = {
     prices: 'See every charge up front',
     unlock: 'Unlock the car with your phone',
   },
-  steps: { details: 'Details', documents: 'Documents', review: 'Review', position: 'Step %{step} of %{steps}: %{name}' },
+  steps: { details: 'Details', documents: 'Documents', review: 'Review' },
   fields: {
     email: 'Email',
     password: 'Password',
@@ -58,7 +58,6 @@ export const account = {
     id_card: { label: 'ID card', hint: 'Lay your ID card or passport flat, photo side up, and fit it in the frame.' },
     license: { label: 'Driver’s licence', hint: 'Now your driver’s licence. Its number and expiry date must be easy to read.' },
     selfie: { label: 'Selfie', hint: 'Now a selfie, with no hat or sunglasses. Fill the oval with your face.' },
-    step: '%{step} of %{steps}',
     licenseHeading: 'From your licence',
     submit: 'Submit',
     photosMissing: { one: '1 photo still to take.', other: '%{count} photos still to take.' },

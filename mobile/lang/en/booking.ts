@@ -215,7 +215,6 @@ export const booking = {
     alreadyPaid: 'Already paid',
     toPay: 'To pay now',
     km: 'Distance included',
-    kmValue: '%{km} km',
     confirm: 'Extend and pay %{amount}',
     confirmFree: 'Extend at no charge',
     closedTitle: 'This rental cannot be extended',

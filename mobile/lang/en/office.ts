@@ -110,8 +110,6 @@ export const office = {
     balanceDue: 'Balance due',
     odometerInDoubt: 'The odometer figure looks wrong. Compare it with the dashboard photo, then complete the rental.',
     validatedName: 'Validated as',
-    email: 'Email',
-    phone: 'Phone',
     compare: 'Before and after',
     check_in: '%{shot}, before',
     check_out: '%{shot}, after',

@@ -2,7 +2,6 @@ import { carPartNames } from '@rental/contract'
 
 export const rental = {
   titles: { checkIn: 'Check-in', unlock: 'Unlock', drive: 'Your rental', checkOut: 'Check-out', report: 'Condition report', correct: 'Correct the report' },
-  km: '%{km} km',
   percent: '%{percent}%',
   plate: 'Number plate %{plate}',
   next: {
@@ -34,7 +33,6 @@ export const rental = {
   },
   guide: {
     steps: { photos: 'Photos', readings: 'Readings', damage: 'Damage', confirm: 'Confirm' },
-    stepName: 'Step %{number} of %{count}: %{name}',
     previous: 'Previous step',
     notStarted: 'Carry on: everything is saved on this phone. Get a signal before %{time}, or the booking counts as a no-show.',
   },
@@ -45,7 +43,6 @@ export const rental = {
     why: 'The camera is needed to record the condition of the car, which protects you from paying for damage that is not yours.',
     take: 'Take the photos',
     takeRest: { one: 'Take the last photo', other: 'Take %{count} more photos' },
-    position: '%{number} of %{count}',
   },
   shots: {
     front: { name: 'Front', hint: 'Step back until the whole front and its number plate fit.' },
@@ -185,7 +182,6 @@ export const rental = {
   report: {
     check_in: 'At check-in',
     check_out: 'At check-out',
-    enlarge: 'Enlarge: %{name}',
     added: 'Added at %{time}',
     noneTitle: 'No report yet',
     none: 'It appears here once you have checked in at the car.',

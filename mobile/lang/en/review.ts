@@ -7,7 +7,6 @@ export const review = {
   timeLeft: '%{span} left',
   overdue: 'Overdue by %{span}',
   title: 'Review',
-  enlarge: 'Enlarge: %{label}',
   expires: 'Expires',
   born: '%{date} (age %{age})',
   flags: {

@@ -1,5 +1,5 @@
 import { formatInstant, isBefore, MINUTE_MS, SECOND_MS } from '@rental/rules'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -13,7 +13,7 @@ import { useMe } from '@/context/SessionContext'
 import { useNow } from '@/hooks/useNow'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
-import { meQuery } from '@/queries/me'
+import { usePolledMe } from '@/queries/me'
 import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
 import CallSupport from '../shared/CallSupport'
@@ -29,7 +29,7 @@ const POLL_MS = 10 * SECOND_MS
 
 const AwaitingReview = ({ children }: AwaitingReviewProps) => {
   const { email, submittedAt, reviewBy } = useMe()
-  const { refetch } = useQuery({ ...meQuery, refetchInterval: POLL_MS, refetchOnMount: false })
+  const { refetch } = usePolledMe(POLL_MS)
   const now = useNow(MINUTE_MS)
   const offlineReason = useOfflineReason()
   const overdue = reviewBy !== null && isBefore(reviewBy, now)

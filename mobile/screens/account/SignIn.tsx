@@ -7,8 +7,8 @@ import { useCheckedForm } from '@/hooks/useCheckedForm'
 import { useFormDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { signIn } from '@/queries/account'
+import FormFooter from '../shared/FormFooter'
 import { EMAIL, leadsTo, PASSWORD, sends } from './fieldProps'
-import FormFooter from './FormFooter'
 import Intro from './Intro'
 
 const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {

@@ -1,8 +1,8 @@
 import type { Car } from '@rental/contract'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Photo from '@/components/Photo'
 import Text from '@/components/Text'
-import CarPhoto from './CarPhoto'
 
 interface CarHeadingProps {
   car: Pick<Car, 'model' | 'photoKey'>
@@ -15,7 +15,7 @@ const CarHeading = ({ car, children }: CarHeadingProps) => (
       <Text variant="heading">{car.model}</Text>
       {children}
     </View>
-    <CarPhoto car={car} style={styles.photo} />
+    <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
   </View>
 )
 

@@ -57,7 +57,7 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
           <Breakdown terms={booking.terms} times={times} totalLabel={t('booking.extend.newTotal')} />
           <Fact label={t('booking.extend.alreadyPaid')} value={formatMoney(-booking.quotedTotal)} />
           <Fact label={t('booking.extend.toPay')} value={formatMoney(toPay)} />
-          <Fact label={t('booking.extend.km')} value={t('booking.extend.kmValue', { km: formatNumber(kmAllowed) })} />
+          <Fact label={t('booking.extend.km')} value={t('common.km', { km: formatNumber(kmAllowed) })} />
         </Card>
       )}
     </>

@@ -1,7 +1,7 @@
 import type { Car, TakenCar } from '@rental/contract'
 import { distanceM, formatDistance, MINUTE_MS, periodProblem } from '@rental/rules'
 import { useIsFocused } from '@react-navigation/native'
-import { useLayoutEffect, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
@@ -14,6 +14,7 @@ import type { ScreenProps } from '@/config/routes'
 import { useNow } from '@/hooks/useNow'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { usePosition } from '@/hooks/usePosition'
+import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useRentalOptions, useStationCars, useStations } from '@/queries/catalog'
 import { FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
@@ -35,8 +36,7 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   const cars = useStationCars(stationId, choice, useIsFocused() && !problem)
 
   const station = stations.data?.find(({ id }) => id === stationId)
-  const title = station?.name
-  useLayoutEffect(() => title ? navigation.setOptions({ title }) : undefined, [navigation, title])
+  useTitle(station?.name ?? t('booking.station.title'))
 
   if (!stations.data) {
     return <QueryState query={stations} />

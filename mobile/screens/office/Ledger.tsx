@@ -1,18 +1,16 @@
 import { calendarDate } from '@rental/contract'
 import { guyanaDate, inGuyana } from '@rental/rules'
 import * as z from 'zod'
-import Button from '@/components/Button'
 import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
-import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { shareCsv } from '@/device/shareCsv'
 import { useCheckedForm } from '@/hooks/useCheckedForm'
-import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { fetchLedgerCsv } from '@/queries/office'
 import { serverNow } from '@/services/serverTime'
+import FormFooter from '../shared/FormFooter'
 
 // Excel reads the file as UTF-8 only with this mark, and the HTTP client drops the server's.
 const BYTE_ORDER_MARK = '\uFEFF'
@@ -33,11 +31,10 @@ const Ledger = () => {
   })
 
   return (
-    <Screen footer={<Button icon="download" label={t('office.ledger.export')} onPress={exportCsv} busy={busy} disabledReason={useOfflineReason()} />}>
+    <Screen footer={<FormFooter icon="download" label={t('office.ledger.export')} onPress={exportCsv} busy={busy} refusal={refusal} />}>
       <Text>{t('office.ledger.about')}</Text>
       <FormField as={DateField} control={control} name="from" label={t('office.ledger.from')} />
       <FormField as={DateField} control={control} name="to" label={t('office.ledger.to')} />
-      <Notice tone="danger" message={refusal} />
     </Screen>
   )
 }

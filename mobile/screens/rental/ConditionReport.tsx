@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useCondition } from '@/queries/rentals'
-import { correctableUntil } from './CorrectionLink'
+import { correctableUntil } from './correctableUntil'
 
 const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'ConditionReport'>) => {
   const query = useCondition(params.bookingId)

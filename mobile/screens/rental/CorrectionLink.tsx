@@ -1,16 +1,11 @@
 import type { Booking } from '@rental/contract'
-import { correctionsCloseAt, formatTime, hasTheCar, isBefore, type Instant } from '@rental/rules'
+import { formatTime } from '@rental/rules'
 import Card from '@/components/Card'
 import Row from '@/components/Row'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
-
-/** Until when the check-in record can be added to, or null when it cannot. */
-export const correctableUntil = (booking: Booking, now: Instant) => {
-  const until = hasTheCar(booking) && !booking.actualEndAt && booking.unlockedAt && correctionsCloseAt(booking.unlockedAt)
-  return until && !isBefore(until, now) ? until : null
-}
+import { correctableUntil } from './correctableUntil'
 
 const CorrectionLink = ({ booking }: { booking: Booking }) => {
   const navigation = useAppNavigation()

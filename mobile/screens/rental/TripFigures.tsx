@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native'
 import Card from '@/components/Card'
 import Divider from '@/components/Divider'
 import Fact from '@/components/Fact'
+import Meter from '@/components/Meter'
 import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
-import Meter from './Meter'
 
 const formatClock = (ms: number) => {
   const clock = moment.utc(ms).format('H:mm:ss')

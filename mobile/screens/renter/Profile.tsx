@@ -32,7 +32,7 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
         <Card>
           <Row
             icon="credit-card"
-            title={card ? t('renter.profile.card', card) : t('renter.profile.noCard')}
+            title={card ? t('booking.card.saved', card) : t('renter.profile.noCard')}
             detail={card ? t('renter.profile.cardExpiry', card) : t('renter.profile.noCardAdvice')}
             onPress={() => navigation.navigate('SavedCard')}
           />

@@ -7,12 +7,12 @@ import Camera, { type Shot } from '@/components/Camera'
 import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
-import PhotoSlot from '@/components/PhotoSlot'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
 import { serverNow } from '@/services/serverTime'
+import PhotoSlot from '../../shared/PhotoSlot'
 import DocumentSketch from '../art/DocumentSketch'
 import { CardGuide, FaceGuide } from '../art/guides'
 import { leadsTo } from '../fieldProps'
@@ -28,13 +28,13 @@ interface DocumentsFormProps {
 const shotOf = (kind: DocumentKind): Shot => ({
   title: t(`account.documents.${kind}.label`),
   hint: t(`account.documents.${kind}.hint`),
-  step: t('account.documents.step', { step: DOCUMENT_KINDS.indexOf(kind) + 1, steps: DOCUMENT_KINDS.length }),
+  step: t('common.oneOf', { number: DOCUMENT_KINDS.indexOf(kind) + 1, count: DOCUMENT_KINDS.length }),
   ...kind === 'selfie' ? { facing: 'front', guide: <FaceGuide /> } : { facing: 'back', guide: <CardGuide />, aspect: 4 / 3 },
 })
 
 const DocumentsForm = ({ children }: DocumentsFormProps) => {
   const submission = useSubmission()
-  const { form, control, slotOf, photoOf, online, wished, withdraw } = submission
+  const { form, control, slotOf, photoOf, wished, withdraw } = submission
   const [shooting, setShooting] = useState<DocumentKind>()
   const expiry = calendarDate.safeParse(useWatch({ control, name: 'licenseExpiry' })).data
 
@@ -62,7 +62,6 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
             photo={photoOf(kind)}
             label={t(`account.documents.${kind}.label`)}
             placeholder={<DocumentSketch kind={kind} />}
-            online={online}
             onTake={() => open(kind)}
           />
         ))}

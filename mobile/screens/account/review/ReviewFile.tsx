@@ -2,6 +2,7 @@ import { formatPhone, type Review } from '@rental/contract'
 import { formatDate, formatInstant, guyanaInstant, inGuyana, MINUTE_MS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
+import EnlargeablePhoto from '@/components/EnlargeablePhoto'
 import Fact from '@/components/Fact'
 import Notice from '@/components/Notice'
 import Text from '@/components/Text'
@@ -9,7 +10,6 @@ import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import type { DocumentKind } from '../documents/kinds'
 import Deadline from './Deadline'
-import DocumentTile from './DocumentTile'
 
 interface ReviewFileProps {
   review: Review
@@ -27,7 +27,8 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
 
   const tile = (kind: DocumentKind) => {
     const imageKey = documentOf(kind)?.imageKey
-    return <DocumentTile kind={kind} imageKey={imageKey} onLoad={() => imageKey && onPhotoShown(imageKey)} style={styles[kind]} />
+    const label = t(`account.documents.${kind}.label`)
+    return <EnlargeablePhoto imageKey={imageKey} label={label} fit={kind === 'selfie' ? 'cover' : 'contain'} onLoad={() => imageKey && onPhotoShown(imageKey)} style={styles[kind]} />
   }
 
   return (

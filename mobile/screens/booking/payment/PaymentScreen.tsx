@@ -17,9 +17,10 @@ import { blocksPaying, forgetOutcome, type PaymentOutcome } from '@/services/pay
 import { serverNow } from '@/services/serverTime'
 import { cardExpired } from '@/utils/cardTyping'
 import { toast } from '@/utils/toast'
-import CardFields, { useCardForm } from './CardFields'
+import CardFields from './CardFields'
 import PaymentStatus, { type RefusalAdvice } from './PaymentStatus'
 import SavedCardRow from './SavedCardRow'
+import { useCardForm } from './useCardForm'
 
 interface PaymentScreenProps {
   label: string

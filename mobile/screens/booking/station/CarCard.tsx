@@ -4,12 +4,12 @@ import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Icon, { type IconName } from '@/components/Icon'
+import Photo from '@/components/Photo'
 import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { formatDuration } from '@/utils/duration'
 import type { Times } from '@/utils/rentalTimes'
-import CarPhoto from '../CarPhoto'
 
 const NO_PLAN = { name: '', pricePerDay: 0, deductible: 0, deposit: 0 }
 
@@ -37,7 +37,7 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
   return (
     <Card>
       <Text variant="heading">{car.model}</Text>
-      <CarPhoto car={car} style={styles.photo} />
+      <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
       <View style={styles.row}>
         {features.map(([icon, label]) => (
           <View key={icon} style={styles.feature}>

@@ -2,18 +2,16 @@ import { adminApi } from '@rental/contract'
 import { Fragment, useEffect, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import * as z from 'zod'
-import Button from '@/components/Button'
 import DiscardGuard from '@/components/DiscardGuard'
-import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
 import { useCheckedForm } from '@/hooks/useCheckedForm'
-import { useOfflineReason } from '@/hooks/useOnline'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { listedRecord, removeRecord, saveRecord } from '@/queries/admin'
 import { toast } from '@/utils/toast'
 import ConfirmedAction from '../../shared/ConfirmedAction'
+import FormFooter from '../../shared/FormFooter'
 import AffectedBookings from './AffectedBookings'
 import FieldInput from './FieldInput'
 import { bodyFrom, changesBetween, shownFields, typedFrom, type Typed } from './fields'
@@ -50,17 +48,9 @@ const AdminForm = ({ navigation, route: { params: { resource, id } } }: ScreenPr
   })
 
   const leavesItsPlace = typed.status === 'maintenance' || typed.stationId !== initial.stationId
-  const disabledReason = useOfflineReason() ?? (uploading && t('office.form.photoWaits'))
 
   return (
-    <Screen
-      footer={(
-        <>
-          <Notice tone="danger" message={refusal} />
-          <Button label={t('common.save')} onPress={save} busy={busy} disabledReason={disabledReason} />
-        </>
-      )}
-    >
+    <Screen footer={<FormFooter label={t('common.save')} busy={busy} refusal={refusal} disabledReason={uploading && t('office.form.photoWaits')} onPress={save} />}>
       {shownFields(fields, typed).map((field) => (
         <Fragment key={field.name}>
           <FieldInput field={field} control={control} onUploading={setUploading} />

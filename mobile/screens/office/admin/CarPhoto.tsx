@@ -5,11 +5,10 @@ import Camera from '@/components/Camera'
 import Card from '@/components/Card'
 import Notice from '@/components/Notice'
 import Photo from '@/components/Photo'
-import PhotoSlot from '@/components/PhotoSlot'
-import { useOnline } from '@/hooks/useOnline'
 import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
+import PhotoSlot from '../../shared/PhotoSlot'
 
 const SLOT = 'admin:car'
 
@@ -25,7 +24,6 @@ interface CarPhotoProps {
 }
 
 const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoProps) => {
-  const online = useOnline()
   const queued = usePhotos()[SLOT]
   const [taken, setTaken] = useState(false)
   const [shooting, setShooting] = useState(false)
@@ -62,7 +60,7 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
               <Button small variant="secondary" icon="photo-camera" label={t('office.form.replacePhoto')} onPress={() => setShooting(true)} />
             </Card>
           )
-        : <PhotoSlot slot={SLOT} photo={photo} label={label} online={online} onTake={() => setShooting(true)} />}
+        : <PhotoSlot slot={SLOT} photo={photo} label={label} onTake={() => setShooting(true)} />}
       {Boolean(photo ?? imageKey) && <Button variant="link" label={t('office.form.removePhoto')} onPress={remove} />}
       <Notice tone="danger" message={error} />
       <Camera

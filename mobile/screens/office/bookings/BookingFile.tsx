@@ -1,3 +1,4 @@
+import { formatPhone } from '@rental/contract'
 import { formatInstant, formatMoney, formatNumber } from '@rental/rules'
 import BookingCard from '@/components/BookingCard'
 import Card from '@/components/Card'
@@ -30,8 +31,8 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
       <Card>
         <Row icon="person" title={file.renterName ?? t('renter.receipt.noName')} end={renter && <StatusPill status={renter.status} />} />
         {renter?.validatedName && renter.validatedName !== file.renterName && <Fact label={t('office.file.validatedName')} value={renter.validatedName} />}
-        {renter && <Fact label={t('office.file.email')} value={renter.email} />}
-        {renter && <Fact label={t('office.file.phone')} value={renter.phone} />}
+        {renter && <Fact label={t('account.fields.email')} value={renter.email} />}
+        {renter && <Fact label={t('account.fields.phone')} value={formatPhone(renter.phone)} />}
         <Fact label={t('office.file.plan')} value={file.terms.plan.name} />
         <Fact label={t('office.file.km')} value={formatNumber(file.kmAllowed)} />
         {file.actualEndAt && <Fact label={t('office.file.ended')} value={formatInstant(file.actualEndAt)} />}

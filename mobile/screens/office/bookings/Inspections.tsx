@@ -4,11 +4,9 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Choices from '@/components/Choices'
+import EnlargeablePhoto from '@/components/EnlargeablePhoto'
 import InspectionView from '@/components/InspectionView'
-import Photo from '@/components/Photo'
-import PhotoViewer from '@/components/PhotoViewer'
 import Text from '@/components/Text'
-import Touchable from '@/components/Touchable'
 import { t } from '@/lang/i18n'
 
 const SHOTS = INSPECTION_SHOTS.map((shot, value) => ({ value, label: t(`rental.shots.${shot}.name`) }))
@@ -19,7 +17,6 @@ interface InspectionsProps {
 
 const Inspections = ({ condition: { checkIn, checkOut, earlierDamages } }: InspectionsProps) => {
   const [shot, setShot] = useState(0)
-  const [enlarged, setEnlarged] = useState<{ label: string, imageKey: string | undefined }>()
 
   return (
     <>
@@ -30,10 +27,10 @@ const Inspections = ({ condition: { checkIn, checkOut, earlierDamages } }: Inspe
             {[checkIn, checkOut].map(({ id, phase, photoKeys }) => {
               const photo = { label: t(`office.file.${phase}`, { shot: SHOTS[shot]?.label ?? '' }), imageKey: photoKeys[shot] }
               return (
-                <Touchable key={id} aria-label={photo.label} onPress={() => setEnlarged(photo)} style={styles.side}>
-                  <Photo {...photo} isPrivate style={styles.photo} />
+                <View key={id} style={styles.side}>
+                  <EnlargeablePhoto {...photo} style={styles.photo} />
                   <Text variant="small" color="soft" center>{photo.label}</Text>
-                </Touchable>
+                </View>
               )
             })}
           </View>
@@ -41,11 +38,6 @@ const Inspections = ({ condition: { checkIn, checkOut, earlierDamages } }: Inspe
       )}
       {checkIn && <InspectionView inspection={checkIn} earlierDamages={earlierDamages} />}
       {checkOut && <InspectionView inspection={checkOut} />}
-      {enlarged && (
-        <PhotoViewer title={enlarged.label} onClose={() => setEnlarged(undefined)}>
-          <Photo {...enlarged} isPrivate size="full" style={StyleSheet.absoluteFill} />
-        </PhotoViewer>
-      )}
     </>
   )
 }

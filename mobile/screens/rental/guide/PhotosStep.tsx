@@ -1,16 +1,14 @@
 import type { InspectionShot } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Camera from '@/components/Camera'
-import PhotoSlot from '@/components/PhotoSlot'
-import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
+import PhotoSlot from '../../shared/PhotoSlot'
 import ShotSketch from './ShotSketch'
 import StepFrame, { type StepProps } from './StepFrame'
 
 const PhotosStep = ({ guide, notice }: StepProps) => {
   const { shots, draft, change } = guide
-  const online = useOnline()
   const missing = shots.filter(({ photo }) => !photo).map(({ shot }) => shot)
   const current = shots.find(({ shot }) => shot === draft.shooting)
   const shoot = (shot: InspectionShot | undefined) => change({ shooting: shot ?? null, refusal: null })
@@ -30,7 +28,6 @@ const PhotosStep = ({ guide, notice }: StepProps) => {
             photo={photo}
             label={t(`rental.shots.${shot}.name`)}
             placeholder={<ShotSketch shot={shot} />}
-            online={online}
             onTake={() => shoot(shot)}
           />
         ))}
@@ -41,7 +38,7 @@ const PhotosStep = ({ guide, notice }: StepProps) => {
           shot={{
             title: t(`rental.shots.${current.shot}.name`),
             hint: t(`rental.shots.${current.shot}.hint`),
-            step: t('rental.photos.position', { number: shots.indexOf(current) + 1, count: shots.length }),
+            step: t('common.oneOf', { number: shots.indexOf(current) + 1, count: shots.length }),
             facing: 'back',
             aspect: 4 / 3,
             guide: <ShotSketch overCamera shot={current.shot} />,

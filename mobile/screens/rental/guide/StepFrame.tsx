@@ -4,10 +4,10 @@ import Button, { type ButtonProps } from '@/components/Button'
 import IconButton from '@/components/IconButton'
 import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
+import Steps from '@/components/Steps'
 import Text from '@/components/Text'
 import { sizes } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import StepIndicator from './StepIndicator'
 import type { Guide } from './useGuide'
 
 export interface StepProps {
@@ -39,7 +39,7 @@ const StepFrame = ({ guide: { steps, draft, goTo }, notice, title, intro, action
 
   return (
     <Screen footer={footer}>
-      <StepIndicator steps={steps} current={draft.step} onReturn={(step) => goTo(step)} />
+      <Steps steps={steps} current={draft.step} nameOf={(step) => t(`rental.guide.steps.${step}`)} onReturn={(step) => goTo(step)} />
       {notice}
       <Notice tone="danger" message={draft.refusal} />
       <View style={styles.words}>

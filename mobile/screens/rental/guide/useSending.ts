@@ -1,6 +1,6 @@
 import { refreshBooking } from '@/queries/bookings'
 import { sendInspection } from '@/queries/rentals'
-import { wasRefused } from '@/services/wasRefused'
+import { wasRefused } from '@/services/apiError'
 import { photoQueue } from '@/services/photoQueue'
 import { useInsistent } from '../useInsistent'
 import { checkReadings } from './readings'

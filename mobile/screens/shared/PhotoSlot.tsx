@@ -1,18 +1,20 @@
 import { Image } from 'expo-image'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Button from '@/components/Button'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
+import IconBadge from '@/components/IconBadge'
+import Meter from '@/components/Meter'
+import Notice from '@/components/Notice'
+import Photo from '@/components/Photo'
+import PhotoViewer from '@/components/PhotoViewer'
+import Text from '@/components/Text'
+import Touchable from '@/components/Touchable'
 import { sizes, themed } from '@/config/theme'
+import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { photoQueue, type QueuedPhoto } from '@/services/photoQueue'
-import Button from './Button'
-import Card from './Card'
-import Icon from './Icon'
-import IconBadge from './IconBadge'
-import Notice from './Notice'
-import Photo from './Photo'
-import PhotoViewer from './PhotoViewer'
-import Text from './Text'
-import Touchable from './Touchable'
 
 interface PhotoSlotProps {
   slot: string
@@ -20,7 +22,6 @@ interface PhotoSlotProps {
   label: string
   /** A sketch of what to photograph, which fills the thumbnail until there is a photo. */
   placeholder?: ReactNode
-  online: boolean
   onTake: () => void
 }
 
@@ -35,12 +36,13 @@ export const QueuedPicture = ({ photo: { uri, imageKey }, label, whole }: { phot
   const fit = whole ? 'contain' : 'cover'
   return uri
     ? <Image source={uri} accessibilityLabel={label} contentFit={fit} cachePolicy="none" style={StyleSheet.absoluteFill} />
-    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate placeholder={imageKey ? 'cloud-done' : undefined} style={StyleSheet.absoluteFill} />
+    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate fallbackIcon={imageKey ? 'cloud-done' : undefined} style={StyleSheet.absoluteFill} />
 }
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
-const PhotoSlot = ({ slot, photo, label, placeholder, online, onTake }: PhotoSlotProps) => {
+const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) => {
   const styles = useStyles()
+  const online = useOnline()
   const [viewing, setViewing] = useState(false)
 
   if (!photo) {
@@ -70,11 +72,7 @@ const PhotoSlot = ({ slot, photo, label, placeholder, online, onTake }: PhotoSlo
               <Icon name={status.icon} size={16} color={status.color} style={styles.statusIcon} />
               <Text variant="small" color={status.color} style={styles.words}>{status.text}</Text>
             </View>
-            {photo.state === 'uploading' && (
-              <View role="progressbar" aria-label={label} aria-valuenow={Math.round(photo.progress * 100)} style={styles.track}>
-                <View style={[styles.sent, { width: `${photo.progress * 100}%` }]} />
-              </View>
-            )}
+            {photo.state === 'uploading' && <Meter label={label} share={photo.progress} />}
           </View>
           {!trouble && (
             <Touchable aria-label={t('account.camera.slot.retake', { label })} onPress={onTake} style={styles.retake}>
@@ -104,8 +102,6 @@ const useStyles = themed(({ colors }) => ({
   retake: { justifyContent: 'center', paddingHorizontal: 5 },
   status: { flexDirection: 'row', gap: 5 },
   statusIcon: { marginTop: 2 },
-  track: { height: 4, marginTop: 5, overflow: 'hidden', borderRadius: 2, backgroundColor: colors.muted },
-  sent: { height: '100%', backgroundColor: colors.brand },
 }))
 
 export default PhotoSlot

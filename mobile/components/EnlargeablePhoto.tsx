@@ -1,32 +1,27 @@
 import { useState } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import Icon from '@/components/Icon'
-import Photo from '@/components/Photo'
-import PhotoViewer from '@/components/PhotoViewer'
-import Touchable from '@/components/Touchable'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import type { DocumentKind } from '../documents/kinds'
+import Icon from './Icon'
+import Photo, { type PhotoProps } from './Photo'
+import PhotoViewer from './PhotoViewer'
+import Touchable from './Touchable'
 
-interface DocumentTileProps {
-  kind: DocumentKind
-  imageKey: string | undefined
-  onLoad: () => void
+interface EnlargeablePhotoProps extends Pick<PhotoProps, 'imageKey' | 'label' | 'fit' | 'onLoad'> {
   /** Must give the tile its size. */
   style: StyleProp<ViewStyle>
 }
 
-/** A thumbnail, which is quick on a weak signal. The full photo is fetched when it is enlarged. */
-const DocumentTile = ({ kind, imageKey, onLoad, style }: DocumentTileProps) => {
+/** A private photo's thumbnail, which is quick on a weak signal. The full photo is fetched when it is enlarged. */
+const EnlargeablePhoto = ({ imageKey, label, fit, onLoad, style }: EnlargeablePhotoProps) => {
   const styles = useStyles()
   const [enlarged, setEnlarged] = useState(false)
-  const label = t(`account.documents.${kind}.label`)
   const photo = { imageKey, label, isPrivate: true, style: StyleSheet.absoluteFill }
 
   return (
     <>
-      <Touchable aria-label={t('account.review.enlarge', { label })} onPress={() => setEnlarged(true)} style={[styles.tile, style]}>
-        <Photo {...photo} fit={kind === 'selfie' ? 'cover' : 'contain'} onLoad={onLoad} />
+      <Touchable aria-label={t('common.enlarge', { label })} onPress={() => setEnlarged(true)} style={[styles.tile, style]}>
+        <Photo {...photo} fit={fit} onLoad={onLoad} />
         <View style={styles.lens}><Icon name="zoom-in" size={18} color="onNight" /></View>
       </Touchable>
       {enlarged && (
@@ -44,4 +39,4 @@ const useStyles = themed(({ colors }) => ({
   lens: { position: 'absolute', right: 5, bottom: 5, padding: 4, borderRadius: 13, backgroundColor: colors.scrim },
 }))
 
-export default DocumentTile
+export default EnlargeablePhoto
