@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 import { column, sizes, themed } from '@/config/theme'
+import { useReducedMotion } from '@/device/motion'
 import type { ToastTone } from '@/utils/toast'
 import Notice from './Notice'
 
@@ -19,7 +20,9 @@ const bubble = (tone: ToastTone): ToastConfig[string] => ({ text1, isVisible }) 
 
 const config = { success: bubble('success'), info: bubble('info'), danger: bubble('danger') }
 
-const Toasts = () => <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + sizes.bar + 10} />
+const AT_ONCE = { type: 'timing', duration: 0 } as const
+
+const Toasts = () => <Toast config={config} swipeable={false} animationConfig={useReducedMotion() ? AT_ONCE : undefined} topOffset={useSafeAreaInsets().top + sizes.bar + 10} />
 
 const useStyles = themed(({ colors }) => ({
   margin: { ...column, paddingHorizontal: sizes.gutter, pointerEvents: 'none' },

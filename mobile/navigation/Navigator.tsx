@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import IconButton from '@/components/IconButton'
 import type { Routes } from '@/config/routes'
 import { useTheme } from '@/config/theme'
+import { useReducedMotion } from '@/device/motion'
 import { t } from '@/lang/i18n'
 import { rememberPlace } from '@/services/lastPlace'
 import { navigationRef, openScreen, openWaitingScreen } from '@/services/navigationRef'
@@ -31,6 +32,7 @@ interface NavigatorProps {
 // There is no `linking`: on the web, screens' paths would collide with the API's.
 const Navigator = ({ audience, children }: NavigatorProps) => {
   const { dark, colors } = useTheme()
+  const animation = useReducedMotion() ? 'none' : 'default'
   const base = dark ? DarkTheme : DefaultTheme
   const hasTabs = audience === 'approved'
   const first = FIRST_SCREEN[audience]
@@ -51,7 +53,7 @@ const Navigator = ({ audience, children }: NavigatorProps) => {
     >
       <Stack.Navigator
         initialRouteName={first}
-        screenOptions={({ route }) => ({ header: (props) => <Header {...props} />, ...placeOptions(route.name) })}
+        screenOptions={({ route }) => ({ header: (props) => <Header {...props} />, animation, ...placeOptions(route.name) })}
         screenLayout={({ route, options, children: content }) => (
           <ScreenFrame name={route.name} hasHeader={options.headerShown !== false} tabBar={hasTabs && isTab(route.name) && <TabBar current={route.name} />}>
             {content}

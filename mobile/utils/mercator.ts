@@ -12,7 +12,7 @@ export const zoomAtScale = (scale: number) => Math.log2(scale / 256)
 
 const EQUATOR_M = 40_075_017
 export const CLOSEST_FIT = scaleAtZoom(18)
-const FIT_MARGIN = { x: 55, y: 65 }
+const FIT_MARGIN = { x: 72, y: 70 }
 
 const radians = (degrees: number) => degrees * Math.PI / 180
 
@@ -34,7 +34,7 @@ const extent = (values: number[]) => {
   return { middle: (least + most) / 2, span: most - least }
 }
 
-/** The closest view that shows every point, with room for its pin. */
+/** The closest view that shows every point, with room for its pin and its name. */
 export const fitView = (points: Point[], { width, height }: Size) => {
   const projected = points.map(project)
   const across = extent(projected.map(({ x }) => x))

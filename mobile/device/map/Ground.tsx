@@ -2,7 +2,7 @@ import type { ZoomTransform } from 'd3-zoom'
 import { useId } from 'react'
 import { useTheme } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import { project, roundLength, scaleAtZoom } from '@/utils/mercator'
+import { project, roundLength, scaleAtZoom, type Size } from '@/utils/mercator'
 import geometry from './guyana.json'
 import { SCALE_BAR_PX } from './ScaleBar'
 
@@ -13,6 +13,7 @@ interface Pixel {
 
 interface GroundProps {
   view: ZoomTransform
+  size: Size
   pixelM: number
   /** Where markers are, which a town's name gives way to. */
   covered: Pixel[]
@@ -28,9 +29,11 @@ const OCEAN_NAMES = [{ lat: 6.85, lng: -58.145, zoom: 11 }, { lat: 7.1, lng: -57
   .map((spot) => ({ ...project(spot), from: scaleAtZoom(spot.zoom) }))
 const SHALLOWS_PX = [36, 14]
 const CLOSE_PIXEL_M = 50
+const LETTER_PX = 10
+const LINE_PX = 20
 
 /** Land, sea and town names. The grid's squares are as long as the scale bar, so distances can be read where there is no coast. */
-const Ground = ({ view, pixelM, covered }: GroundProps) => {
+const Ground = ({ view, size, pixelM, covered }: GroundProps) => {
   const { colors } = useTheme()
   const gridId = useId()
   const outline = (rings: typeof COUNTRY) => rings.map((ring) => `M${ring.map(({ x, y }) => `${view.applyX(x).toFixed(1)} ${view.applyY(y).toFixed(1)}`).join('L')}Z`).join('')
@@ -39,11 +42,13 @@ const Ground = ({ view, pixelM, covered }: GroundProps) => {
   const origin = TOWNS[0] ?? { x: 0, y: 0 }
 
   const isClear = ({ x, y }: Pixel) => !covered.some((marker) => Math.abs(marker.x - x) < 80 && marker.y - y < 50 && y - marker.y < 35)
+  const isWhole = ({ name, x, y }: Pixel & { name: string }) => Math.min(x, size.width - x) > name.length * LETTER_PX / 2 && Math.min(y, size.height - y) > LINE_PX
   // Seen from close by, a town is wide enough for its name to step aside.
   const drops = pixelM < CLOSE_PIXEL_M ? [0, 40] : [0]
   const towns = TOWNS.filter(({ from }) => view.k >= from)
     .flatMap((town) => drops.map((drop) => ({ ...town, x: view.applyX(town.x), y: view.applyY(town.y) + drop })).find(isClear) ?? [])
-  const ocean = OCEAN_NAMES.find(({ from }) => view.k >= from)
+    .filter(isWhole)
+  const ocean = OCEAN_NAMES.filter(({ from }) => view.k >= from).map(({ x, y }) => ({ name: t('booking.map.ocean'), x: view.applyX(x), y: view.applyY(y) })).find(isWhole)
 
   return (
     <>
@@ -55,7 +60,7 @@ const Ground = ({ view, pixelM, covered }: GroundProps) => {
       <path d={country} fill={colors.mapLand} stroke={colors.outline} strokeOpacity={0.45} strokeLinejoin="round" />
       <path d={country} fill={`url(#${gridId})`} opacity={0.7} />
       <g textAnchor="middle" dominantBaseline="middle" fontFamily="-apple-system, 'Segoe UI', Roboto, sans-serif" fill={colors.mapLabel} strokeWidth={3} strokeLinejoin="round" paintOrder="stroke">
-        {ocean && <text x={view.applyX(ocean.x)} y={view.applyY(ocean.y)} fontSize={14} fontStyle="italic" letterSpacing={2}>{t('booking.map.ocean')}</text>}
+        {ocean && <text x={ocean.x} y={ocean.y} fontSize={14} fontStyle="italic" letterSpacing={2}>{ocean.name}</text>}
         {towns.map(({ name, rank, x, y }) => <text key={name} x={x} y={y} fontSize={rank === 1 ? 17 : 13} fontWeight={rank < 3 ? 600 : 400} stroke={colors.mapLand}>{name}</text>)}
       </g>
     </>

@@ -31,7 +31,7 @@ const MapCanvas = (props: MapCanvasProps) => {
       <div ref={surface} style={{ position: 'absolute', inset: 0, overflow: 'clip', cursor: still ? undefined : 'grab', touchAction: still ? undefined : 'none' }}>
         {size && (
           <svg width={size.width} height={size.height} aria-hidden>
-            <Ground view={view} pixelM={pixelM} covered={markers.map(({ point }) => place(point))} />
+            <Ground view={view} size={size} pixelM={pixelM} covered={markers.map(({ point }) => place(point))} />
             {ring && <circle cx={ring.x} cy={ring.y} r={ring.radius} fill={colors.brand} fillOpacity={0.12} stroke={colors.brand} />}
             {path && <path d={path} stroke={colors.card} strokeWidth={8} strokeLinecap="round" />}
             {path && <path d={path} stroke={colors.position} strokeWidth={4} strokeLinecap="round" />}
