@@ -57,6 +57,20 @@ test('staff lock a car, complete its rental and refund a part, once even if the 
   await expect.poll(async () => (await demo.payments()).filter(({ kind }) => kind === 'refund').map(({ amount }) => amount)).toEqual([1140])
 })
 
+test('staff unlock the car for a renter whose phone cannot, which starts the rental', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  const booking = await demo.book(renter)
+  await demo.checkIn(renter, booking)
+  await openOffice(page, demo)
+  await openBookingFile(page)
+
+  await rescue(page, 'Unlock', { Reason: 'Phone died' })
+
+  await expect(shown(page, 'Answered')).toBeVisible()
+  await expect(shown(page, /^Active$/)).toBeVisible()
+  expect((await demo.car(booking.carId)).locked).toBe(false)
+})
+
 test('staff suspend a renter and lift it again', async ({ page, demo }) => {
   const renter = await demo.addRenter()
   await demo.book(renter)
@@ -77,7 +91,7 @@ test('both inspections are shown side by side', async ({ page, demo }) => {
   await openBookingFile(page)
 
   await choose(page, 'Before and after', 'Rear')
-  const [before, after] = ['Rear, before', 'Rear, after'].map((name) => button(page, name))
+  const [before, after] = ['Enlarge: Rear, before', 'Enlarge: Rear, after'].map((name) => button(page, name))
   for (const side of [before, after]) {
     await expect.poll(() => side.locator('img').last().evaluate((image) => image.naturalWidth)).toBeGreaterThan(0)
   }
@@ -92,6 +106,18 @@ test('an overdue car needs attention, and opens its booking', async ({ page, dem
   await button(page.getByRole('group', { name: /PAD 4172.*(overdue|due back)/ }), 'Open').click()
 
   await expect(shown(page, booking.id)).toBeVisible()
+})
+
+test('an alert that was dismissed stays away', async ({ page, demo }) => {
+  const booking = await demo.book(await demo.addRenter(), { startAt: minutesOn(10 * 24 * 60) })
+  await demo.patch('/demo/processor', null, { decline: ['hold'] })
+  await demo.setClock(minutesOn(-23 * 60, booking.startAt))
+  await openOffice(page, demo)
+
+  await button(page.getByRole('group', { name: /deposit/i }), 'Dismiss').click()
+  await expect(button(page, 'Dismiss')).toBeHidden()
+
+  expect(await demo.list('/staff/attention', await demo.signIn('fleet'))).not.toContainEqual(expect.objectContaining({ bookingId: booking.id }))
 })
 
 test('the ledger is exported for a period', async ({ page, demo }) => {
