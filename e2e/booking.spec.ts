@@ -104,7 +104,7 @@ test('prices on cars, plans and extras include VAT, and Pay lists every later ch
   await configure(page)
   await expectAll([
     'Deposit: GY$50,000', /when you confirm, not charged/, 'Free until Tue 12 Jan, 10:00 AM, then GY$2,280.', /^GY\$2,280 if you have not checked in/,
-    /^GY\$2,622 for each started hour. Returning early is not refunded/, /GY\$68 for each km past 400 km/, /deductible of GY\$50,000/,
+    /^GY\$2,622 for each started hour. Returning early is not refunded/, /GY\$69 for each km past 400 km/, /deductible of GY\$50,000/,
   ])
 })
 
