@@ -47,13 +47,29 @@ describe('the server is killed', () => {
   test.each(instants(CONFIRM_INSTANTS))('at instant %i of Confirm: within seconds, a booking with its money or neither', async (instant) => {
     const key = keyed()
     expect(await killedAt(instant, () => shop.confirm({}, key))).toBe(true)
-    await letPass(world, 4)
+    await letPass(world, instant < BEFORE_THE_TOKEN_IS_KEPT ? 31 : 4)
 
     const booked = instant >= BEFORE_THE_TOKEN_IS_KEPT
     expect(await moved(world)).toEqual(booked ? PAID : [])
     expect(await counts()).toEqual({ bookings: Number(booked), slots: Number(booked), unsettled: 0 })
     expect((await shop.confirm({}, key)).status).toBe(booked || instant === 0 ? 201 : 503)
     expect(await world.db.$count(bookings)).toBe(Number(booked || instant === 0))
+  })
+
+  test.each(instants(CONFIRM_INSTANTS))('at instant %i of Confirm, and the request is then sent again, twice at once: one booking, one charge', async (instant) => {
+    const key = keyed()
+    expect(await killedAt(instant, () => shop.confirm({}, key))).toBe(true)
+    await letPass(world, 20)
+    const answers = await Promise.all([shop.confirm({}, key), shop.confirm({}, key)])
+    expect(answers.map(({ status }) => status)).toEqual([201, 201])
+    expect([await moved(world), await counts()]).toEqual([PAID, { bookings: 1, slots: 1, unsettled: 0 }])
+  })
+
+  test('before it has a token, and the key comes again with another card: that card is not touched', async () => {
+    const key = keyed()
+    expect(await killedAt(BEFORE_THE_TOKEN_IS_KEPT - 2, () => shop.confirm({}, key))).toBe(true)
+    expect((await shop.confirm({ card: CARDS.bookingOnly }, key)).body.code).toBe('in_progress')
+    expect(await moved(world)).toEqual([])
   })
 
   test.each(instants(CONFIRM_INSTANTS - 1))('at instant %i of Confirm, and is down for an hour: no booking, and everything given back', async (instant) => {
@@ -95,6 +111,27 @@ describe('the processor', () => {
     const { body } = await shop.confirm()
     expect(send.mock.calls.map(([{ id }]) => id)).toEqual([body.depositHoldId, body.paymentId, body.paymentId])
     expect(await moved(world)).toEqual(PAID)
+  })
+
+  test('takes ten seconds over a new card: the booking goes through', async () => {
+    const { saveCard } = world.deps.processor
+    jest.spyOn(world.deps.processor, 'saveCard').mockImplementation((card) => letPass(world, 10).then(() => saveCard(card)))
+    expect([(await shop.confirm()).status, await moved(world)]).toEqual([201, PAID])
+  })
+
+  test('fails over a new card that a repeat of the request has meanwhile saved: the payment is not given up', async () => {
+    const key = keyed()
+    world.sandbox.switches.timeOutAfter = ['hold']
+    world.sandbox.switches.lookUpsFail = true
+    let repeat
+    jest.spyOn(world.deps.processor, 'saveCard').mockImplementationOnce(async () => {
+      repeat = await shop.confirm({}, key)
+      world.sandbox.switches.lookUpsFail = false
+      throw new Error('timed out')
+    })
+    await shop.confirm({}, key)
+    await letPass(world, 30)
+    expect([repeat.body.code, (await shop.confirm({}, key)).status, await moved(world)]).toEqual(['in_progress', 201, PAID])
   })
 
   test('cannot be reached with a new card: 503, and the slot is free', async () => {

@@ -13,13 +13,13 @@ import { Accepted } from '../../utils/replies'
 import { fullName, lockUser } from '../accountViews'
 import type { Dependencies, Transaction } from '../dependencies'
 import type { Caller } from '../sessions'
-import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, lapseAttempt, lockAttempt, refuseAttempt } from './attempts'
+import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, hasLapsed, lapseAttempt, lockAttempt, refuseAttempt } from './attempts'
 import { summariseCard, tokenise } from './cards'
 import { writeOutcome } from './ledger'
 import { carry, carryOn, settleBooking } from './settling'
 import { placeholders } from './statements'
 import { takeStep } from './steps'
-import { takeWithToken, type Movement } from './turns'
+import { findLackingCard, takeWithToken, type Movement } from './turns'
 
 const POLL_MS = 100
 const POLLS = 60
@@ -81,6 +81,9 @@ const asOutcome = (error: unknown) => {
   return { state: 'refused' as const, intent: null, steps: [], card: null, refusal: { status: error.status, body: error.body } }
 }
 
+const waitsForCard = ({ state, card }: AttemptRow, given: CardDetails | undefined) =>
+  state === 'running' && card !== null && given?.expiry === card.expiry && given.number.endsWith(card.last4)
+
 const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): Promise<{ id: string, written: Movement[] }> => {
   const { key } = request
   const fingerprint = createHash('sha256').update(JSON.stringify(request.subject)).digest('base64url')
@@ -91,7 +94,8 @@ const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): P
     if (first.fingerprint !== fingerprint) {
       throw conflict('key_reused')
     }
-    return { id: first.id, written: [] }
+    // A card is stored nowhere. If the first request died before it had a token, this one carries on in its place.
+    return { id: first.id, written: waitsForCard(first, request.card) && !hasLapsed(tx, first) ? await findLackingCard(tx, first.id) : [] }
   }
 
   const id = newId()
@@ -109,7 +113,8 @@ const startWithCard = async (deps: Dependencies, attemptId: string, first: Movem
   if (token instanceof Refusal) {
     await deps.transaction(async (tx) => {
       const attempt = await lockAttempt(tx, attemptId)
-      if (await writeOutcome(tx, first.id, { ...ABANDONED, message: token.body.message }) && attempt?.state === 'running') {
+      const stillUnsent = (await takeWithToken(tx, first.id, undefined)).length > 0
+      if (stillUnsent && await writeOutcome(tx, first.id, { ...ABANDONED, message: token.body.message }) && attempt?.state === 'running') {
         await refuseAttempt(tx, attempt, token)
       }
     })

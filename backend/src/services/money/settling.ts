@@ -8,7 +8,8 @@ import { recordAnswer, reportStuck } from './outcomes'
 import { FIRST_TURN, markSentAgain, retryAfterRefusal, retryAt, retryLater, takeDue, UNTAKEN, type Movement } from './turns'
 
 const TURNS_BEFORE_ALERT = 8
-const SAVE_CARD_MS = 8 * SECOND_MS
+// Long enough for a slow processor, or for a server to start again and be sent the request again.
+const AWAIT_CARD_MS = 30 * SECOND_MS
 
 const givesBack = ({ kind }: Instruction) => kind === 'refund' || kind === 'release'
 
@@ -29,10 +30,10 @@ const waitsUntil = ({ clock }: Dependencies, { sentAt }: Movement, ms: number) =
 const recover = async (deps: Dependencies, movement: Movement) => {
   const { processor } = deps
   const { instruction } = movement
-  // Its new card never became a token, so it was never sent and only the request that held the card could send it.
+  // Its new card never became a token, so it was never sent and only a request that brings the card can send it.
   const lacksCard = !instruction.token && !instruction.original
   // Asked before the look-up, as only a look-up made after this wait proves that the last call will never take effect.
-  const doubtUntil = waitsUntil(deps, movement, lacksCard ? Math.min(SAVE_CARD_MS, processor.inFlightMs) : processor.inFlightMs)
+  const doubtUntil = waitsUntil(deps, movement, lacksCard ? AWAIT_CARD_MS : processor.inFlightMs)
   const known = lacksCard ? 'absent' : await processor.lookUp(instruction)
   if (known !== 'absent') {
     return known === 'stranded' ? ABANDONED : known

@@ -66,11 +66,17 @@ const takeWith = (db: Db, condition: SQL | undefined) => db.update(unsettled)
 
 const parkedOf = (ofAttemptId: string | Placeholder) => and(eq(attemptId, ofAttemptId), isNull(dueAt))
 
-const takeById = prepared('take_by_id', (db) => takeWith(db, eq(id, placeholder('id'))))
+const lacksCard = sql`not ${unsettled.instruction} ?| array['token', 'original']`
+
+const takeById = prepared('take_by_id', (db) => takeWith(db, and(eq(id, placeholder('id')), lacksCard)))
 const takeParked = prepared('take_parked', (db) => takeWith(db, parkedOf(placeholder('attemptId'))))
 
-export const takeWithToken = (context: Context, movementId: string, token: string): Promise<Movement[]> =>
+/** Takes a movement that waits for its card. Of several requests that bring one, only the first gets it. */
+export const takeWithToken = (context: Context, movementId: string, token: string | undefined): Promise<Movement[]> =>
   takeById(context, { ...firstTurn(context), id: movementId, more: { token } })
+
+export const findLackingCard = ({ db }: Context, ofAttemptId: string): Promise<Movement[]> =>
+  db.select(columns).from(unsettled).where(and(eq(attemptId, ofAttemptId), lacksCard))
 
 export const takeAfterChallenge = (tx: Transaction, ofAttemptId: string): Promise<Movement[]> =>
   takeParked(tx, { ...firstTurn(tx), attemptId: ofAttemptId, more: {} })
