@@ -26,3 +26,13 @@ test('a body that is not JSON is 400, and is not quoted back', async () => {
   expect(response).toMatchObject({ status: 400, body: { code: 'invalid' } })
   expect(response.text).not.toContain('4242')
 })
+
+test.each([
+  ['/quotes', { extras: null }, 'extras', 'This is not in a form that we can read.'],
+  ['/quotes', { extras: Array.from({ length: 21 }, (_none, index) => ({ extraId: `x${index}`, qty: 1 })) }, 'extras', 'That is past the limit of 20.'],
+  ['/admin/extras', {}, 'perDay', 'This is required.'],
+  ['/admin/extras', { maxQty: 'two' }, 'maxQty', 'Enter a whole number from 1 to 100.'],
+  ['/admin/extras', [], 'body', 'This is not in a form that we can read.'],
+])('bad input to %s is answered in words fit to show (%#)', async (path, body, field, message) => {
+  expect((await world.post(path, await addUser(world, { role: 'fleet' }), body)).body.fields[field]).toBe(message)
+})

@@ -26,8 +26,16 @@ const readUpTo = (maxBytes: number, tooLarge: () => Refusal, parser: RequestHand
   })
 })
 
+/** For a field whose schema has no words of its own. The library's speak of types, and are not fit to show. */
+const inPlainWords: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === 'too_big') {
+    return t('common.tooMuch', { max: Number(issue.maximum) })
+  }
+  return t(issue.input === undefined ? 'common.missing' : 'common.unreadable')
+}
+
 export const parse = <Schema extends z.ZodType>(schema: Schema, value: unknown) => {
-  const result = schema.safeParse(value)
+  const result = schema.safeParse(value, { error: inPlainWords })
   if (result.success) {
     return result.data
   }

@@ -16,11 +16,13 @@ describe('a phone number', () => {
     ['+1 (212) 555-0123', '+12125550123'],
     ['+44 (0)7911 123456', '+447911123456'],
     ['0044 7911 123456', '+447911123456'],
+    ['+44 7700 900123', '+447700900123'],
+    ['+1 555 123 4567', '+15551234567'],
   ])('%s is stored as %s, and can be typed back as it is shown', (typed, stored) => {
     expect([phone.parse(typed), phone.parse(formatPhone(stored))]).toEqual([stored, stored])
   })
 
-  test.each(['600 123', '600 12345', '60O 1234', '212 555 0123', '600 1234 or 611 2233', '600 1234/611 2233'])('%j gets a message, not a guess', (typed) => {
+  test.each(['600 123', '600 12345', '60O 1234', '212 555 0123', '+1 212 555 012', '+44 7911', '001 592 600 123', '600 1234 or 611 2233', '600 1234/611 2233'])('%j gets a message, not a guess', (typed) => {
     expect(messageFor(phone, typed)).toContain('country code')
   })
 })

@@ -1,5 +1,5 @@
 import { MIN_PASSWORD_LENGTH, USER_ROLES, USER_STATUSES } from '@rental/rules'
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
+import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { amount, calendarDate, id, instant, line } from '../fields'
@@ -13,10 +13,14 @@ export const newPassword = z.string(t('required'))
   .min(MIN_PASSWORD_LENGTH, t('passwordShort', { min: MIN_PASSWORD_LENGTH }))
   .max(MAX_PASSWORD_LENGTH, t('tooLong', { max: MAX_PASSWORD_LENGTH }))
 
+// Countries open new ranges faster than an installed app learns of them, so a foreign number is judged by its length.
+const isPossibleAbroad = (reading: PhoneNumber | undefined) => reading?.countryCallingCode !== '592' && reading?.isPossible()
+
 /** Takes a number as people type it, and gives E.164. */
 export const phone = line(40).transform((typed, context) => {
   // The library knows Guyana's own prefix for calls abroad, 001. Visitors write 00 or 011.
-  const number = [typed.replace(/^(00|011)/, '+'), typed].map((text) => parsePhoneNumberFromString(text, 'GY')).find((reading) => reading?.isValid())
+  const readings = [typed.replace(/^(00|011)/, '+'), typed].map((text) => parsePhoneNumberFromString(text, 'GY'))
+  const number = readings.find((reading) => reading?.isValid()) ?? readings.find(isPossibleAbroad)
   if (number) {
     return number.number as string
   }
