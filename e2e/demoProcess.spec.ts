@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { existsSync, readdirSync, rmSync } from 'node:fs'
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { createServer } from 'node:net'
 import { join } from 'node:path'
 import { scratchFolder, spawnDemo } from './support/demoProcess'
@@ -56,6 +56,23 @@ test('after kill -9 it starts unaided, with all that it had acknowledged', async
   expect(await after.get('/demo/clock')).toEqual({ now: minutesOn(150), running: false })
   expect(await after.mail(renter.email)).not.toEqual([])
   expect(await after.list('/stations', renter)).toHaveLength(8)
+})
+
+test('no file in its folder names a deleted account', async ({ start }) => {
+  const DATA_DIR = scratchFolder()
+  const server = start({ DATA_DIR })
+  const demo = shortcutsFor(await server.ready)
+  const renter = await demo.addRenter({ lastName: 'Unrepeated', phone: '677 4321' })
+  const filesNamingThem = () => readdirSync(DATA_DIR, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name))
+    .filter((file) => [renter.lastName, renter.email, renter.phone, 'GY-123456'].some((text) => readFileSync(file).includes(text)))
+  expect(filesNamingThem()).not.toEqual([])
+
+  await demo.delete('/me', renter)
+  await server.stop('SIGKILL')
+  expect(filesNamingThem()).toEqual([])
+  rmSync(DATA_DIR, { recursive: true })
 })
 
 test('a first start that is killed while it makes the database leaves nothing in the way', async ({ start }) => {

@@ -34,4 +34,5 @@ export const deleteAccount: Controller<typeof api.deleteAccount> = async (deps, 
     return discarded
   })
   await removeStrayPhotos(deps, imageKeys)
+  await deps.purge?.()
 }

@@ -7,6 +7,8 @@ export interface Database {
   db: Db
   transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>
   migrate(): Promise<void>
+  /** Takes what deleted rows left behind out of the database's files. A shared server cannot be stopped for that. */
+  purge?(): Promise<void>
   close(): Promise<void>
 }
 

@@ -29,7 +29,7 @@ export interface Gateways {
   photos: PhotoStore
 }
 
-export interface Dependencies extends Context, Gateways {
+export interface Dependencies extends Context, Gateways, Pick<Database, 'purge'> {
   /** Inside, query through `tx` only: the embedded database has one connection, so any other query would wait for ever. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
 }
@@ -38,5 +38,6 @@ export const gatherDependencies = (database: Database, gateways: Gateways, basic
   ...basics,
   ...gateways,
   db: database.db,
+  purge: database.purge,
   transaction: (work) => database.transaction((db) => work({ ...basics, db, open: true })),
 })
