@@ -9,7 +9,7 @@ import { addUser } from './support/fixtures'
 import { anyPhoto, drawCard } from './support/pictures'
 import { minutesOn, NOW, useWorld } from './support/world'
 
-const world = useWorld()
+const world = useWorld({ maxUnusedPhotos: undefined })
 
 const WEEK_MINUTES = 7 * 24 * 60
 const photo = await anyPhoto()

@@ -11,6 +11,8 @@ export interface Settings {
   trustedProxies: number
   /** For each address, or null for no limit. */
   requestsPerMinute: number | null
+  /** Uploads that one user may have without attaching them. Left out, 200. */
+  maxUnusedPhotos?: number
   /** Sites other than this server from which a browser may call it. */
   webOrigins: string[]
 }

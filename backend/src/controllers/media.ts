@@ -19,12 +19,13 @@ const MAX_UNUSED_PHOTOS = 200
 const PUBLIC_HEADERS = { 'Cache-Control': 'public, max-age=31536000, immutable', 'Cross-Origin-Resource-Policy': 'cross-origin' }
 
 export const uploadPhoto: Controller<typeof api.uploadPhoto> = async (deps, caller, { file, idempotencyKey }) => {
+  const { maxUnusedPhotos = MAX_UNUSED_PHOTOS } = deps.settings
   const fingerprint = idempotencyKey && createHash('sha256').update(`${caller.id}\n${idempotencyKey}\n`).update(file).digest('hex')
 
   const findFirstTry = async ({ db }: Context) => {
     const [first] = fingerprint ? await db.select().from(uploads).where(eq(uploads.fingerprint, fingerprint)) : []
-    if (!first && await db.$count(uploads, and(eq(uploads.ownerId, caller.id), isNull(uploads.usedAs))) >= MAX_UNUSED_PHOTOS) {
-      throw refuse(429, 'too_many', { message: t('accounts.tooManyPhotos', { count: MAX_UNUSED_PHOTOS }) })
+    if (!first && await db.$count(uploads, and(eq(uploads.ownerId, caller.id), isNull(uploads.usedAs))) >= maxUnusedPhotos) {
+      throw refuse(429, 'too_many', { message: t('accounts.tooManyPhotos', { count: maxUnusedPhotos }) })
     }
     return first
   }

@@ -12,7 +12,7 @@ import type { Job } from './job'
 const BATCH = 10
 
 // Short, and renewed while a message is being sent, so that what a dead process held is soon free again.
-const LEASE_MS = 15 * SECOND_MS
+export const LEASE_MS = 15 * SECOND_MS
 const LONGEST_WAIT_MS = 10 * MINUTE_MS
 const RECEIPT_READY_MS = 15 * MINUTE_MS
 
