@@ -1,13 +1,11 @@
-import { Image } from 'expo-image'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import IconBadge from '@/components/IconBadge'
 import Meter from '@/components/Meter'
 import Notice from '@/components/Notice'
-import Photo from '@/components/Photo'
 import PhotoViewer from '@/components/PhotoViewer'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
@@ -15,6 +13,7 @@ import { sizes, themed } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { photoQueue, type QueuedPhoto } from '@/services/photoQueue'
+import QueuedPicture from './QueuedPicture'
 
 interface PhotoSlotProps {
   slot: string
@@ -31,13 +30,6 @@ const statusOf = ({ state, progress }: QueuedPhoto, online: boolean) => ({
   uploaded: { icon: 'check-circle', color: 'money', text: t('account.camera.slot.uploaded') },
   failed: { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') },
 } as const)[state]
-
-export const QueuedPicture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhoto, label: string, whole?: boolean }) => {
-  const fit = whole ? 'contain' : 'cover'
-  return uri
-    ? <Image source={uri} accessibilityLabel={label} contentFit={fit} cachePolicy="none" style={StyleSheet.absoluteFill} />
-    : <Photo imageKey={imageKey} label={label} size={whole ? 'full' : 'thumb'} fit={fit} isPrivate fallbackIcon={imageKey ? 'cloud-done' : undefined} style={StyleSheet.absoluteFill} />
-}
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
 const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) => {
