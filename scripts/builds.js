@@ -7,10 +7,14 @@ import { inProject, makeIfStale, runNode } from './steps.js'
 
 const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
 
-/** @param {string} outdir */
-const buildServer = (outdir) => bundle({
+/**
+ * @param {string} outdir
+ * @param {import('esbuild').Plugin[]} [plugins]
+ */
+export const buildServer = (outdir, plugins) => bundle({
   entryPoints: { cli: inProject('backend/cli.ts'), demo: inProject('backend/demo/index.ts') },
   outdir,
+  plugins,
   bundle: true,
   splitting: true,
   format: 'esm',

@@ -27,14 +27,15 @@ const failWith = (response, status, exception) =>
  * A Traccar server with Teltonika trackers, written from Traccar's source. It needs no test runner.
  *
  * Switches on the fake: `version`, `forwardTo` (the backend's address, or a function giving one; null loses the webhooks),
- * `queuesAnyway`, `sendStatus` (answered after the command went out). On a tracker: `online`, `delayMs`, `replies` (how many
- * times it answers; 0 for never), `stalled` (commands wait in its link until `resume`). Its own record is `locked` and `moves`.
+ * `queuesAnyway`, `sendStatus` (answered after the command went out), `onCommand` (hears each command first, and may set its
+ * tracker's switches). On a tracker: `online`, `delayMs`, `replies` (how many times it answers; 0 for never), `stalled` (commands
+ * wait in its link until `resume`). Its own record is `locked` and `moves`.
  */
 export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}) => {
   const trackers = new Map()
   const events = []
   const work = new Set()
-  const fake = { version: '6.14.5', forwardTo: null, queuesAnyway: false, sendStatus: 200, trackers, events }
+  const fake = { version: '6.14.5', forwardTo: null, queuesAnyway: false, sendStatus: 200, onCommand: null, trackers, events }
 
   const track = (promise) => {
     work.add(promise)
@@ -91,6 +92,7 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
       if (!tracker || body.id > 0 || body.textChannel || body.type !== 'custom') {
         return failWith(response, 400, 'java.lang.SecurityException: Device access denied')
       }
+      fake.onCommand?.(tracker, TRACKER_COMMANDS[body.attributes.data]?.[0])
       if (!tracker.online) {
         const knowsNoQueue = fake.version.localeCompare('6.7', 'en', { numeric: true }) >= 0 && !fake.queuesAnyway
         if (knowsNoQueue && body.attributes.noQueue === true) {

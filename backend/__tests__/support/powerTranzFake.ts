@@ -48,7 +48,11 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
   await once(server, 'listening')
   const url = `http://127.0.0.1:${server.address().port}`
 
-  const lose = (request) => switches.silent || request.socket.destroy()
+  const mishaps = { calls: 0, answers: 0, lookUps: 0, delays: 0 }
+  const lose = (request, what) => {
+    mishaps[what] += 1
+    return switches.silent || request.socket.destroy()
+  }
 
   // GUESS: 401 for wrong credentials, and 200 for every refusal.
   const signedIn = (request, response, next) =>
@@ -56,13 +60,14 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
 
   const call = (act) => async (request, response) => {
     if (switches.delayMs > 0) {
+      mishaps.delays += 1
       await sleep(switches.delayMs)
     }
     if (random() < switches.loseCalls) {
-      return lose(request)
+      return lose(request, 'calls')
     }
     const answer = act(request.body)
-    return random() < switches.loseAnswers ? lose(request) : response.json({ ...answer, ...switches.garble })
+    return random() < switches.loseAnswers ? lose(request, 'answers') : response.json({ ...answer, ...switches.garble })
   }
 
   const conductor = `${url}/api/spi/Conductor`
@@ -85,7 +90,7 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
   })
   app.get('/api/Transactions/:id', signedIn, (request, response) => {
     if (random() < switches.loseLookUps) {
-      return lose(request)
+      return lose(request, 'lookUps')
     }
     const record = books.lookUp(request.params.id)
     return record ? response.json(record) : response.sendStatus(204)
@@ -98,6 +103,8 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
   return {
     url,
     switches,
+    /** How often each switch has struck. */
+    mishaps,
     statement: () => books.statement,
     closeAll: books.closeAll,
     stop() {

@@ -40,9 +40,14 @@ export const makeStorage = async (serverUrl = process.env.TEST_DATABASE_URL) => 
 }
 
 /** The bank, Traccar, a mail server and the push relay, on loopback, with the `settings` that point a server at them. */
-export const startOutside = async () => {
+export const startOutside = async ({ now, random } = {}) => {
   const mail = []
-  const [bank, traccar, smtp, expo] = await Promise.all([startPowerTranzFake(), startFakeTraccar(), startSmtpInbox((received) => void mail.push(received)), startFakeExpo()])
+  const [bank, traccar, smtp, expo] = await Promise.all([
+    startPowerTranzFake({ random }),
+    startFakeTraccar({ now }),
+    startSmtpInbox((received) => void mail.push(received)),
+    startFakeExpo(),
+  ])
   const { url, token, reportSecret, commands: { lock, unlock } } = traccar.options
   const settings = {
     ...COMPLETE_SETTINGS,

@@ -1,0 +1,73 @@
+export const PROMISES = [
+  'no overlap',
+  'no money without a booking',
+  'no booking without money',
+  'every ledger balanced',
+  'no hold left on a closed booking',
+  'no lost email',
+  'no unlock outside a rental',
+  'no car left open',
+  'no unexplained error',
+  'nothing stuck',
+] as const
+
+export type Promised = typeof PROMISES[number]
+
+/** A run in which one of these never happened has proved nothing about it, and fails. */
+export const REQUIRED = [
+  'accounts validated',
+  'bookings',
+  'bookings refused as the car was taken',
+  'bookings with a 3-D Secure challenge',
+  'challenges failed',
+  'claims lapsed',
+  'cards declined',
+  'payments asked after',
+  'free cancellations',
+  'late cancellations',
+  'no-shows',
+  'rentals driven and returned',
+  'extensions',
+  'charges at return',
+  'deposits held later',
+  'emails received',
+  'pushes received',
+  'servers killed',
+  'database restarts',
+  'emails that met no mail server',
+  'processor calls lost before acting',
+  'processor answers lost after acting',
+  'processor calls acted on after the time-out',
+  'processor look-ups lost',
+  'acks late',
+  'acks twice',
+  'acks never, though the car obeyed',
+  'commands to an offline car',
+] as const
+
+/** Too rare for a short run to depend on. */
+const ALSO_COUNTED = [
+  'deposits approved in the app',
+  'balances paid',
+  'renters who found the car not back',
+  'renters who gave up at the car',
+  'cars that opened outside a rental and were locked again',
+  'emails received twice under one Message-ID',
+  'requests that got no answer',
+  'answers of 500 while the database was down',
+] as const
+
+export type Counted = typeof REQUIRED[number] | typeof ALSO_COUNTED[number]
+
+export const createFindings = () => {
+  const counts = Object.fromEntries([...REQUIRED, ...ALSO_COUNTED].map((name) => [name, 0])) as Record<Counted, number>
+  const violations: { promise: Promised, detail: string }[] = []
+  return {
+    counts,
+    violations,
+    count: (name: Counted, times = 1) => void (counts[name] += times),
+    violate: (promise: Promised, detail: string) => void violations.push({ promise, detail }),
+  }
+}
+
+export type Findings = ReturnType<typeof createFindings>

@@ -1,0 +1,49 @@
+interface Guard {
+  file: string
+  text: string
+  replacement: string
+}
+
+/** Guards that `--without` takes out of the run's own copy of the server, to show that the run notices. */
+export const GUARDS = {
+  overlap: {
+    file: 'backend/migrations/0000_first_release.sql',
+    text: 'EXCLUDE USING gist ("car_id" WITH =, tstzrange("start_at", "end_at") WITH &&)',
+    replacement: 'CHECK (true)',
+  },
+  // A movement whose answer was lost is sent again without asking the processor what became of it.
+  'look-up': {
+    file: 'backend/src/services/money/settling.ts',
+    text: 'await processor.lookUp(instruction)',
+    replacement: "instruction.original ? 'absent' : await processor.lookUp(instruction)",
+  },
+  // A refused payment keeps what it had already held or taken.
+  undo: {
+    file: 'backend/src/services/money/attempts.ts',
+    text: 'of bookingIdsOf(attempt)',
+    replacement: 'of []',
+  },
+  'mail-retry': {
+    file: 'backend/src/jobs/delivery.ts',
+    text: 'attempts >= maxAttempts',
+    replacement: 'true',
+  },
+  // A car that opens after its booking has closed is not locked again.
+  relock: {
+    file: 'backend/src/services/automaticLocks.ts',
+    text: '!owed || inFlight',
+    replacement: 'true',
+  },
+} satisfies Record<string, Guard>
+
+export type GuardName = keyof typeof GUARDS
+
+export const withoutGuards = (names: GuardName[], file: string, source: string) => names
+  .filter((name) => GUARDS[name].file === file)
+  .reduce((changed, name) => {
+    const { text, replacement } = GUARDS[name]
+    if (changed.split(text).length !== 2) {
+      throw new Error(`The guard ${name} is no longer in ${file} as operations/faults/guards.ts quotes it.`)
+    }
+    return changed.replace(text, replacement)
+  }, source)

@@ -1,0 +1,107 @@
+import { IDEMPOTENCY_HEADER, pathTo, type Endpoint, type OnWire, type Params, type RefusalBody } from '@rental/contract'
+import { SECOND_MS } from '@rental/rules'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { FormData, request, type Dispatcher } from 'undici'
+import type { Findings } from './findings'
+import type { Servers } from './servers'
+
+// As in mobile/services/api.ts.
+const TIMEOUT_MS = 20 * SECOND_MS
+const RETRIES = 2
+const FIRST_RETRY_MS = 200
+
+const TAP_AGAIN_MS = 500
+
+export class Refused extends Error {
+  constructor(readonly status: number, readonly body: RefusalBody) {
+    super(`${status} ${JSON.stringify(body)}`)
+  }
+}
+
+/** No answer, or a 500: the request may or may not have taken effect. */
+export class Unheard extends Error {}
+
+export const orUnheard = (error: unknown) => error instanceof Unheard ? null : Promise.reject(error)
+
+/** Taps again until there is an answer. */
+export const insist = async <Result>(tap: () => Promise<Result>): Promise<Result> => {
+  for (;;) {
+    const answered = await tap().then((result) => ({ result }), orUnheard)
+    if (answered) {
+      return answered.result
+    }
+    await sleep(TAP_AGAIN_MS)
+  }
+}
+
+/** In real time. */
+export interface ServerError {
+  route: string
+  from: number
+  to: number
+}
+
+interface Input<E extends Endpoint> {
+  params?: Params<E>
+  query?: OnWire<E, 'query'>
+  body?: E extends { upload: true } ? FormData : OnWire<E, 'body'>
+  key?: string
+}
+
+export type Reply<E extends Endpoint> = OnWire<E, 'reply'> | OnWire<E, 'accepted'>
+
+export const createNetwork = (servers: Servers, findings: Findings) => {
+  const serverErrors: ServerError[] = []
+
+  const exchange = async (path: string, options: Pick<Dispatcher.RequestOptions, 'method' | 'headers' | 'query' | 'body'>) => {
+    const from = Date.now()
+    const url = servers.nextUrl()
+    const answer = url && await request(`${url}${path}`, { ...options, headersTimeout: TIMEOUT_MS })
+      .then(async ({ statusCode, body }) => ({ status: statusCode, text: await body.text() }))
+      .catch(() => null)
+    if (!answer) {
+      findings.count('requests that got no answer')
+      throw new Unheard()
+    }
+    if (answer.status === 500) {
+      serverErrors.push({ route: `${options.method} ${path}`, from, to: Date.now() })
+      throw new Unheard()
+    }
+    if (answer.status >= 400) {
+      throw new Refused(answer.status, JSON.parse(answer.text))
+    }
+    return answer.text
+  }
+
+  /** Like the app, it sends reads and keyed writes again by itself, and nothing else. */
+  const phoneOf = (token: string) => async <E extends Endpoint>(endpoint: E, { params, query, body, key }: Input<E> = {}): Promise<Reply<E>> => {
+    const isJson = body !== undefined && !(body instanceof FormData)
+    const send = () => exchange(pathTo(endpoint, params as Params<E>), {
+      method: endpoint.method.toUpperCase(),
+      headers: { Authorization: `Bearer ${token}`, [IDEMPOTENCY_HEADER]: key, ...isJson && { 'Content-Type': 'application/json' } },
+      query: query as Record<string, unknown>,
+      body: isJson ? JSON.stringify(body) : body as FormData,
+    })
+    for (let retry = 0; ; retry += 1) {
+      const text = await (retry < RETRIES && (endpoint.method === 'get' || key) ? send().catch(orUnheard) : send())
+      if (text !== null) {
+        return text && JSON.parse(text)
+      }
+      await sleep(FIRST_RETRY_MS * 2 ** retry)
+    }
+  }
+
+  const browser = {
+    open: (url: string) => exchange(new URL(url).pathname, { method: 'GET' }),
+    post: (url: string, fields: Record<string, string>) => exchange(new URL(url).pathname, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+      body: new URLSearchParams(fields).toString(),
+    }),
+  }
+
+  return { phoneOf, browser, serverErrors }
+}
+
+export type Network = ReturnType<typeof createNetwork>
+export type Phone = ReturnType<Network['phoneOf']>

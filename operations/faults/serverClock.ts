@@ -1,0 +1,14 @@
+import { openSync, readSync } from 'node:fs'
+import type { Clock } from '../../backend/src/gateways/clock'
+
+const file = openSync(String(process.env.CLOCK_FILE), 'r')
+const aheadMs = new Float64Array(1)
+
+/** Bundled in place of the server's own clock. It reads the file each time, so that all processes leap at the same instant. */
+export const systemClock: Clock = {
+  now() {
+    readSync(file, aheadMs, 0, aheadMs.byteLength, 0)
+    return new Date(Date.now() + (aheadMs[0] ?? 0))
+  },
+  steady: () => new Date(),
+}

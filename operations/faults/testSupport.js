@@ -1,0 +1,5 @@
+// The tests' own helpers carry no types. testSupport.d.ts gives those of the parts that the run uses.
+export { CHALLENGE_PASSWORD, GATEWAY_CARDS } from '../../backend/__tests__/support/powerTranzBooks'
+export { visitBank } from '../../backend/__tests__/support/powerTranzFake'
+export { anyPhoto } from '../../backend/__tests__/support/pictures'
+export { launch, runToEnd, startOutside } from '../__tests__/support/production'
