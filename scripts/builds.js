@@ -20,8 +20,8 @@ export const buildServer = (outdir, plugins) => bundle({
   format: 'esm',
   platform: 'node',
   target: 'node20',
-  // These load native code or WebAssembly from their own folders.
-  external: ['@electric-sql/pglite', 'bcrypt', 'pg-native', 'sharp'],
+  // These load native code, WebAssembly or their package.json from their own folders.
+  external: ['@electric-sql/pglite', 'bcrypt', 'expo-server-sdk', 'pg-native', 'sharp'],
   // Bundled CommonJS libraries expect these two.
   define: { __filename: 'import.meta.filename' },
   banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },

@@ -3,7 +3,7 @@ import { request } from 'node:http'
 import { join } from 'node:path'
 import { crc32 } from 'node:zlib'
 import sharp from 'sharp'
-import { signUp, tryToUpload } from '../../backend/__tests__/support/accounts'
+import { addApplicant, signUp, tryToUpload } from '../../backend/__tests__/support/accounts'
 import { PASSWORD, tryToBook } from '../../backend/__tests__/support/fixtures'
 import { eventually } from '../../backend/__tests__/support/rentals'
 import { addCarAndRenter, addStaff, openForBusiness, rentACar, RENTER, RENTER_CARD } from './support/firstDay'
@@ -60,6 +60,14 @@ test('a car is rented through the real adapters, and the log and the photo folde
   const stored = readdirSync(settings.PHOTO_DIR).map((name) => readFileSync(join(settings.PHOTO_DIR, name)))
   expect(stored.length).toBeGreaterThanOrEqual(8)
   await Promise.all(stored.map((bytes) => expect(sharp(bytes).metadata()).rejects.toThrow('unsupported image format')))
+})
+
+test('the built server can send a push', async () => {
+  site = await openForBusiness(settings)
+  const applicant = await addApplicant(site)
+  await site.post('/me/push-tokens', applicant, { token: 'ExponentPushToken[phone]' })
+  await site.post(`/reviews/${applicant.id}/approve`, site.manager)
+  await eventually(() => expect(outside.expo.accepted).toMatchObject([{ to: 'ExponentPushToken[phone]' }]))
 })
 
 test("it has none of the demo's routes or accounts", async () => {
