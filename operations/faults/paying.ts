@@ -11,6 +11,9 @@ const VALID_MS = 45 * SECOND_MS
 const RECORDING_MS = 5 * SECOND_MS
 const POLL_MS = SECOND_MS
 
+// The clock waits this long for a payment in trouble, so some are recovered and others meet a lapsed claim.
+const PROMPT_POLLS = 5
+
 /** How a renter pays. `saved` sends no card. */
 export const HABITS = {
   saved: 20,
@@ -86,8 +89,8 @@ export const pay = async (renter: Renter, habit: Habit, send: Send): Promise<Out
   if (!progress) {
     findings.count('payments asked after')
   }
-  while (!progress || 'challengeUrl' in progress) {
-    await (progress ? goToBank(renter, habit, progress.challengeUrl) : sleep(POLL_MS))
+  for (let asked = 0; !progress || 'challengeUrl' in progress; asked += 1) {
+    await (progress ? goToBank(renter, habit, progress.challengeUrl) : asked < PROMPT_POLLS ? sleep(POLL_MS) : clock.aside(sleep(POLL_MS)))
     progress = await askAfter(renter, key, validUntil)
   }
   if (!progress.paid && progress.refusal.code === 'claim_lapsed') {

@@ -12,6 +12,7 @@ interface LogLine {
   level: string
   message: string
   timestamp: string
+  code?: string
   error?: string
 }
 
@@ -29,8 +30,8 @@ export const judgeErrors = ({ violate, count }: Findings, outages: Outage[], ser
 
   // A process that is killed may leave half a line.
   for (const line of printed.filter((each) => each.startsWith('{') && each.endsWith('}'))) {
-    const { level, message, timestamp, error = '' }: LogLine = JSON.parse(line)
-    count('emails that met no mail server', Number(message === 'A message was not delivered'))
+    const { level, message, timestamp, code, error = '' }: LogLine = JSON.parse(line)
+    count('emails that met no mail server', Number(message === 'A message was not delivered' && code === 'EPROTOCOL'))
     if (level === 'error' && !(DATABASE_AWAY.test(error) && duringOutage(Date.parse(timestamp), Date.parse(timestamp)))) {
       violate('no unexplained error', line)
     }
