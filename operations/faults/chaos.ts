@@ -16,7 +16,7 @@ export interface Outage {
 
 const CAR_ANSWERS = { prompt: 88, late: 3, twice: 5, never: 2, offline: 2 }
 const IN_ORDER_MS = 50
-const WIDEST_GAP = 3
+const WIDEST_GAP = 4
 
 const seconds = (chance: Chance, least: number, most: number) => sleep(chance.between(least * SECOND_MS, most * SECOND_MS))
 
@@ -82,7 +82,7 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
   })
 
   const healthy = { ...bank.switches }
-  const lossy = { loseCalls: 0.08, loseAnswers: 0.08, loseLookUps: 0.15 }
+  const lossy = { loseCalls: 0.08, loseAnswers: 0.08, loseLookUps: 0.5 }
   const spells = {
     cut: [lossy, 3],
     silent: [{ ...lossy, silent: true }, 3],

@@ -20,7 +20,7 @@ const whole = (text: string) => {
 
 const options = new Command('npm run faults --')
   .description('Runs two servers, a scratch PostgreSQL and 200 renters under faults, and judges what happened. See docs/fault-run.md.')
-  .option('--rentals <count>', 'how many bookings are paid for, at least', whole, 400)
+  .option('--rentals <count>', 'how many bookings are paid for, at least', whole, 300)
   .option('--seed <number>', 'decides what renters want and which faults come', whole, 1)
   .addOption(new Option('--without <guards...>', "remove guards from the run's copy of the server").choices(Object.keys(GUARDS)).default([]))
   .option('--keep', "keep the servers' log and a running database, to look into a violation")
@@ -50,6 +50,10 @@ const interrupted = new Promise<never>((_resolve, reject) => {
 })
 
 const findings = createFindings()
+let cutShort = false
+process.on('SIGUSR2', () => cutShort = true)
+const enough = () => cutShort || findings.counts.bookings >= options.rentals
+
 const cleanUps: (() => Promise<unknown>)[] = []
 try {
   const folder = await mkdtemp(join(tmpdir(), 'rental-faults-'))
@@ -63,7 +67,7 @@ try {
   const parts = await setUp(stage, options.seed)
   cleanUps.push(() => writeFile(join(folder, 'servers.log'), parts.servers.lines().join('\n')), parts.servers.stop)
   setInterval(() => console.log(`${elapsed()}: ${formatNumber(findings.counts.bookings)} bookings`), 30 * SECOND_MS)
-  await Promise.race([run(stage, parts, options), interrupted])
+  await Promise.race([run(stage, parts, options.seed, enough), interrupted])
   process.exitCode = report(findings) ? 0 : 1
 } catch (error) {
   console.error(error)

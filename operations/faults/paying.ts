@@ -16,9 +16,9 @@ const PROMPT_POLLS = 5
 
 /** How a renter pays. `saved` sends no card. */
 export const HABITS = {
-  saved: 20,
+  saved: 45,
   frictionless: 6,
-  challenged: 6,
+  challenged: 8,
   wrongPassword: 1,
   walksAway: 1,
   finishesTooLate: 1,

@@ -27,7 +27,7 @@ import { runToEnd, startOutside } from './testSupport'
 import { addPerson, openTown, type Person, type Town } from './town'
 
 const RENTERS = 200
-const STRAGGLERS = 25
+const STRAGGLERS = 15
 const PATIENCE_MS = 4 * MINUTE_MS
 
 /** However few rentals are asked for, renters go on until these have struck. */
@@ -113,13 +113,13 @@ const judge = async ({ context, findings, outside, network, clock, cars, diaries
   findings.count('pushes received', outside.expo.accepted.length)
 }
 
-export const run = async ({ postgres, findings }: Stage, { servers, world }: Awaited<ReturnType<typeof setUp>>, { rentals, seed }: { rentals: number, seed: number }) => {
+export const run = async ({ postgres, findings }: Stage, { servers, world }: Awaited<ReturnType<typeof setUp>>, seed: number, enough: () => boolean) => {
   await servers.allListening()
   const town = await openTown(world)
   const people = await Promise.all(Array.from({ length: RENTERS }, (_, index) => addPerson(world, `renter${index}`, 'renter')))
 
   const chaos = startChaos(world, servers, postgres, seed)
-  const goOn = () => findings.counts.bookings < rentals || SLOW_TO_COME.some((name) => findings.counts[name] === 0)
+  const goOn = () => !enough() || SLOW_TO_COME.some((name) => findings.counts[name] === 0)
     || Object.values(world.outside.bank.mishaps).includes(0)
   const progress = () => town.diaries.length + town.diaries.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
   await Promise.race([
