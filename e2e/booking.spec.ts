@@ -111,7 +111,7 @@ test('prices on cars, plans and extras include VAT, and Pay lists every later ch
 test('Pay says when the deposit of a far start will be held', async ({ page, demo }) => {
   await openApp(page, await demo.signIn('renter'))
   await reachPay(page, { start: '2027-01-22T10:00' })
-  await expect(seen(page, /Held on your card on Thu 21 Jan, 10:00 AM/)).toBeVisible()
+  await expect(seen(page, /Held on your card on Thu 21 Jan, 10:00\sAM/)).toBeVisible()
 })
 
 test('a soonest start that goes stale while the card is typed moves forward with consent', async ({ page, demo }) => {
@@ -126,7 +126,7 @@ test('a soonest start that goes stale while the card is typed moves forward with
   })
   await confirmButton(page).click()
 
-  await expect(seen(page, /Your 9:20 AM start is now too soon/)).toBeVisible()
+  await expect(seen(page, /Your 9:20\sAM start is now too soon/)).toBeVisible()
   expect(await demo.payments()).toEqual([])
   await button(page, 'Move start to 9:30 AM').click()
   await button(page, 'Confirm and pay GY$5,700').click()

@@ -27,6 +27,19 @@ test('the map pans, zooms, and parts stations that crowd together', async ({ pag
   await expect(button(page, /^2 stations, 6 cars free/)).toBeInViewport()
 })
 
+test('the first view cuts no name in half', async ({ page, demo }) => {
+  await openApp(page, await demo.signIn('renter'))
+  const map = page.getByRole('group', { name: 'Map of stations' })
+
+  for (const width of [320, 390, 768]) {
+    await page.setViewportSize({ width, height: 700 })
+    await expect(map.getByText('Providence Stadium')).toBeInViewport({ ratio: 1 })
+    await expect.poll(() => map.locator('text').evaluateAll((names) => names
+      .filter((name) => name.getBoundingClientRect().left < 0 || name.getBoundingClientRect().right > innerWidth)
+      .map((name) => name.textContent))).toEqual([])
+  }
+})
+
 test('two fingers zoom the map', async ({ page, demo }) => {
   await openApp(page, await demo.signIn('renter'))
   await button(page, STABROEK_PIN).waitFor()

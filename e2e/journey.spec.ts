@@ -15,7 +15,7 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await openApp(page)
     await signUp(page)
     await submitDocuments(page)
-    await expect(page.getByText(/5:00 PM/)).toBeVisible()
+    await expect(page.getByText(/5:00\sPM/)).toBeVisible()
     expect(await demo.mail(NEWCOMER.email)).toEqual([])
   })
 

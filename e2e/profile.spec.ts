@@ -87,7 +87,7 @@ test('My rentals sorts bookings into active, upcoming and past, and a past one o
   await openTab(page, 'My rentals')
 
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Active', 'Upcoming', 'Past'])
-  await expect(entry(page, 'Toyota')).toHaveText([/Tue 12 Jan, 1:00 PM.*Active/, /Sun 17 Jan, 9:00 AM.*Confirmed/, /Completed.*GY\$33,630/])
+  await expect(entry(page, 'Toyota')).toHaveText([/Tue 12 Jan, 1:00\sPM.*Active/, /Sun 17 Jan, 9:00\sAM.*Confirmed/, /Completed.*GY\$33,630/])
   await entry(page, 'Toyota').last().click()
   await expect(page.locator('body')).toContainText(/Billed toTest Renter.*SubtotalGY\$29,500VAT 14%GY\$4,130TotalGY\$33,630/)
 })

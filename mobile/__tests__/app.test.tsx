@@ -40,7 +40,7 @@ test('a suspended renter lands on My rentals, and reaches Profile', async () => 
 
   fireEvent.press(screen.getByRole('button', { name: 'Profile' }))
 
-  expect(await screen.findByDisplayValue('+5926001234', {}, SLOW)).toBeTruthy()
+  expect(await screen.findByDisplayValue('+592 600 1234', {}, SLOW)).toBeTruthy()
 })
 
 test('a fleet manager lands on Office, and reaches an Admin form', async () => {

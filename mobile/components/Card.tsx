@@ -20,7 +20,7 @@ const Card = ({ title, onPress, label, selected, style, children }: CardProps) =
   const look = [styles.card, selected && styles.selected, style]
   const content = (
     <>
-      {title ? <Text variant="heading" style={styles.title}>{title}</Text> : null}
+      {title ? <Text variant="heading" maxFontSizeMultiplier={2} style={styles.title}>{title}</Text> : null}
       {children}
     </>
   )

@@ -16,7 +16,7 @@ const Choices = <Value extends string | number | boolean>({ label, options, valu
 )
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
 })
 
 export default Choices

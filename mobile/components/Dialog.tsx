@@ -22,6 +22,7 @@ const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(conf
   const styles = useStyles()
   const { colors } = useTheme()
   const dismiss = () => confirm?.busy ? undefined : onDismiss()
+  const leave = <Button variant="link" label={dismissLabel} onPress={dismiss} />
   if (!visible) {
     return null
   }
@@ -34,11 +35,9 @@ const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(conf
               <Text variant="heading">{title}</Text>
               {message ? <Text>{message}</Text> : null}
               {children}
-              <View style={styles.actions}>
-                {confirm && <Button {...confirm} />}
-                <Button variant="link" label={dismissLabel} onPress={dismiss} />
-              </View>
+              {confirm && <View style={styles.actions}><Button {...confirm} />{leave}</View>}
             </ScrollView>
+            {!confirm && <View style={styles.pinned}>{leave}</View>}
           </PaperModal>
         </View>
       </KeyboardAvoidingView>
@@ -50,8 +49,10 @@ const useStyles = themed(({ colors }) => ({
   room: { flex: 1 },
   margin: { padding: sizes.gutter },
   sheet: { ...column, maxWidth: 420, maxHeight: '100%', borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.controlRadius, backgroundColor: colors.card },
-  content: { gap: 15, padding: 20, paddingBottom: 10 },
+  content: { gap: 15, padding: 20, paddingBottom: 15 },
   actions: { gap: 5, marginTop: 5 },
+  // The only way out stays in sight below a long list.
+  pinned: { padding: 5, borderTopWidth: 1, borderTopColor: colors.hairline },
 }))
 
 export default Dialog

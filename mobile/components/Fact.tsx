@@ -4,13 +4,15 @@ import Text from './Text'
 interface FactProps {
   label: string
   value: string
+  /** The line that matters most in its card. */
+  strong?: boolean
 }
 
 /** A label at the left and its value at the right. The value drops to its own line when the two do not fit. */
-const Fact = ({ label, value }: FactProps) => (
+const Fact = ({ label, value, strong }: FactProps) => (
   <View style={styles.line}>
-    <Text color="soft" style={styles.label}>{label}</Text>
-    <Text selectable style={styles.value}>{value}</Text>
+    <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'soft'} style={styles.label}>{label}</Text>
+    <Text variant={strong ? 'strong' : 'body'} selectable style={styles.value}>{value}</Text>
   </View>
 )
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { themed } from '@/config/theme'
+import { clamp } from '@/utils/clamp'
 
 interface MeterProps {
   label: string
@@ -9,7 +10,7 @@ interface MeterProps {
 
 const Meter = ({ label, share }: MeterProps) => {
   const styles = useStyles()
-  const percent = Math.round(100 * Math.min(1, Math.max(0, share)))
+  const percent = Math.round(100 * clamp(share, 0, 1))
   return (
     <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
       <View style={[styles.fill, share > 1 && styles.over, { width: `${percent}%` }]} />

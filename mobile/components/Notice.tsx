@@ -40,7 +40,7 @@ const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: N
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: 15, borderRadius: sizes.cardRadius },
   words: { flex: 1, gap: 2 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -10 },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', paddingVertical: 10, marginBottom: -10 },
   actionLabel: { textDecorationLine: 'underline' },
 })
 

@@ -18,11 +18,13 @@ const Row = ({ icon, title, detail, end, onPress }: RowProps) => {
   const content = (
     <>
       {icon && <IconBadge name={icon} />}
-      <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
-        {detail ? <Text variant="small" color="soft">{detail}</Text> : null}
+      <View style={styles.body}>
+        <View style={[styles.words, Boolean(detail || !end) && styles.wrapped]}>
+          <Text variant="strong">{title}</Text>
+          {detail ? <Text variant="small" color="soft">{detail}</Text> : null}
+        </View>
+        {end}
       </View>
-      {end}
       {onPress && <Icon name="chevron-right" size={24} />}
     </>
   )
@@ -31,7 +33,10 @@ const Row = ({ icon, title, detail, end, onPress }: RowProps) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  words: { flex: 1 },
+  // Under large text, `end` drops to its own line before a word would break.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 5 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  wrapped: { flexBasis: 110 },
 })
 
 export default Row

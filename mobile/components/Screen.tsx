@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { useRef, useState, type ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, sizes, themed } from '@/config/theme'
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/device/keyboard'
@@ -17,6 +17,7 @@ interface ScreenProps {
 const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  const footerScroll = useRef<ScrollView>(null)
   const [footerHeight, setFooterHeight] = useState(0)
 
   return (
@@ -37,7 +38,17 @@ const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => 
       {footer
         ? (
             <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-              <View style={styles.actions} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</View>
+              {/* Under large text, notices scroll away before they crowd out the page or the button. */}
+              <ScrollView
+                ref={footerScroll}
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                onContentSizeChange={() => footerScroll.current?.scrollToEnd({ animated: false })}
+                contentContainerStyle={styles.actions}
+              >
+                {footer}
+              </ScrollView>
             </KeyboardStickyView>
           )
         : null}
@@ -49,7 +60,7 @@ const useStyles = themed(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, gap: 15, padding: sizes.gutter },
-  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
+  footer: { maxHeight: '65%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
   actions: { ...column, gap: 10, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
 }))
 

@@ -7,15 +7,23 @@ interface TextProps extends NativeTextProps {
   center?: boolean
 }
 
-const Text = ({ variant = 'body', color = 'text', center, style, ...rest }: TextProps) => {
+// Type that is large already grows less with the phone's font size, and stays larger than the body.
+const MOST_GROWTH: Partial<Record<keyof typeof typeScale, number>> = { title: 1.5, price: 1.7, heading: 1.75, button: 1.7 }
+
+const keepTimesWhole = (text: string) => text.replace(/(:\d\d) ([AP]M)/g, '$1\u00A0$2')
+
+const Text = ({ variant = 'body', color = 'text', center, style, children, ...rest }: TextProps) => {
   const { colors } = useTheme()
   const isHeading = variant === 'title' || variant === 'heading'
   return (
     <NativeText
       {...(isHeading && { role: 'heading', 'aria-level': 2 })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       style={[typeScale[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? keepTimesWhole(children) : children}
+    </NativeText>
   )
 }
 

@@ -27,7 +27,7 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
       {!online && (
         <View role="status" aria-live="polite" style={[styles.banner, !hasHeader && { paddingTop: insets.top + 8 }]}>
           <Icon name="cloud-off" size={18} style={styles.ink} />
-          <Text variant="label" style={[styles.ink, styles.words]}>{t('common.offline')}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1.5} style={[styles.ink, styles.words]}>{t('common.offline')}</Text>
         </View>
       )}
       <View style={styles.fill}>

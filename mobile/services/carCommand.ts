@@ -1,5 +1,6 @@
 import { api, type LockAction, type LockCommand } from '@rental/contract'
 import { addMs, COMMAND_MS, SECOND_MS, type Position } from '@rental/rules'
+import { clamp } from '@/utils/clamp'
 import { call } from './api'
 import { wasRefused } from './apiError'
 import { serverNow } from './serverTime'
@@ -19,7 +20,7 @@ const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
   const deadline = Date.now() + COMMAND_MS
   let command: LockCommand | null = sent
   while ((!command || command.state === 'sent') && Date.now() < deadline) {
-    const waitMs = Math.max(0, Math.min(POLL_MS, deadline - Date.now()))
+    const waitMs = clamp(deadline - Date.now(), 0, POLL_MS)
     command = await call(api.command, { params: { id: sent.id }, query: { waitMs }, retries: 0, timeoutMs: waitMs + ANSWER_MS }).catch(() => null)
     if (!command) {
       await new Promise((resolve) => setTimeout(resolve, PAUSE_MS))

@@ -1,7 +1,7 @@
 import { distanceM, GEORGETOWN, type Point } from '@rental/rules'
 import { midpoint, project, squareAround, type Size } from './mercator'
 
-const PIN: Size = { width: 62, height: 46 }
+const PIN: Size = { width: 62, height: 44 }
 const PIN_WITH_NAME: Size = { width: 125, height: 68 }
 const NAME_AND_DOT: Size = { width: 70, height: 32 }
 const TOWN_RADIUS_M = 10_000

@@ -1,7 +1,6 @@
-export interface Spot {
-  x: number
-  y: number
-}
+import type { Spot } from '@rental/rules'
+import { clamp } from './clamp'
+import type { Size } from './mercator'
 
 /** A picture's scale, and how far its centre is from its window's. */
 export interface Zoom extends Spot {
@@ -12,14 +11,12 @@ export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 }
 
 export const MAX_SCALE = 6
 
-const within = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value))
-
 /** Scales by `factor` about the window's centre and moves by `shift`, never so far that an edge comes into the window. */
-export const zoomed = (zoom: Zoom, factor: number, shift: Spot, window: { width: number, height: number }): Zoom => {
-  const scale = within(zoom.scale * factor, 1, MAX_SCALE)
+export const zoomed = (zoom: Zoom, factor: number, shift: Spot, window: Size): Zoom => {
+  const scale = clamp(zoom.scale * factor, 1, MAX_SCALE)
   const along = (axis: keyof Spot, length: number) => {
     const slack = (scale - 1) * length / 2
-    return within(zoom[axis] * scale / zoom.scale + shift[axis], -slack, slack)
+    return clamp(zoom[axis] * scale / zoom.scale + shift[axis], -slack, slack)
   }
   return { scale, x: along('x', window.width), y: along('y', window.height) }
 }

@@ -30,7 +30,7 @@ const OCEAN_NAMES = [{ lat: 6.85, lng: -58.145, zoom: 11 }, { lat: 7.1, lng: -57
 const SHALLOWS_PX = [36, 14]
 const CLOSE_PIXEL_M = 50
 const LETTER_PX = 10
-const LINE_PX = 20
+const EDGE_PX = 30
 
 /** Land, sea and town names. The grid's squares are as long as the scale bar, so distances can be read where there is no coast. */
 const Ground = ({ view, size, pixelM, covered }: GroundProps) => {
@@ -42,7 +42,7 @@ const Ground = ({ view, size, pixelM, covered }: GroundProps) => {
   const origin = TOWNS[0] ?? { x: 0, y: 0 }
 
   const isClear = ({ x, y }: Pixel) => !covered.some((marker) => Math.abs(marker.x - x) < 80 && marker.y - y < 50 && y - marker.y < 35)
-  const isWhole = ({ name, x, y }: Pixel & { name: string }) => Math.min(x, size.width - x) > name.length * LETTER_PX / 2 && Math.min(y, size.height - y) > LINE_PX
+  const isWhole = ({ name, x, y }: Pixel & { name: string }) => Math.min(x, size.width - x) > name.length * LETTER_PX / 2 && Math.min(y, size.height - y) > EDGE_PX
   // Seen from close by, a town is wide enough for its name to step aside.
   const drops = pixelM < CLOSE_PIXEL_M ? [0, 40] : [0]
   const towns = TOWNS.filter(({ from }) => view.k >= from)

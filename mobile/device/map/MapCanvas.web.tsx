@@ -50,12 +50,12 @@ const MapCanvas = (props: MapCanvasProps) => {
         })}
       </div>
       {size && <ScaleBar pixelM={pixelM} />}
-      <Text style={styles.credit}>{t('booking.map.credit')}</Text>
+      <Text allowFontScaling={false} style={styles.credit}>{t('booking.map.credit')}</Text>
       {!still && (
         <View style={styles.zoom}>
           {ZOOM_STEPS.map(({ factor, sign, label: key }) => (
             <Pressable key={key} role="button" aria-label={t(key)} onPress={() => zoomBy(factor)} style={({ pressed }) => [styles.step, pressed && styles.pressed]}>
-              <Text style={styles.sign}>{sign}</Text>
+              <Text allowFontScaling={false} style={styles.sign}>{sign}</Text>
             </Pressable>
           ))}
         </View>
@@ -70,7 +70,7 @@ const useStyles = themed(({ colors }) => ({
   pressed: { opacity: 0.7 },
   credit: { ...typeScale.caption, position: 'absolute', right: 5, bottom: 3, color: colors.mapLabel, pointerEvents: 'none' },
   zoom: {
-    position: 'absolute', top: 10, right: 10, gap: 1, overflow: 'hidden',
+    position: 'absolute', top: 10, left: 10, gap: 1, overflow: 'hidden',
     borderRadius: sizes.controlRadius, backgroundColor: colors.hairline, boxShadow: `0 1px 4px ${colors.shadow}`,
   },
   step: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },

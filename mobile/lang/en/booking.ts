@@ -28,7 +28,7 @@ export const booking = {
     emptyAdvice: 'Cars appear here as soon as a station opens. Please look again later.',
   },
   blocked: {
-    balance: 'You owe %{amount} from an earlier rental. Pay it to book again.',
+    balance: 'You still owe %{amount} for a rental. Pay it to book again.',
     payBalance: 'Pay balance',
     license: 'Your licence runs out on %{date}, before this rental ends.',
     renewLicense: 'Add a renewed licence',
@@ -224,6 +224,7 @@ export const booking = {
     title: 'Approve deposit',
     confirm: 'Hold %{amount}',
     why: 'Your bank did not allow the hold on your saved card. Approve it here, or use another card. It is not a charge.',
+    cardTitle: 'Hold it on',
     doneTitle: 'Nothing to approve',
   },
   balance: {

@@ -3,26 +3,36 @@ import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
 import Row from '@/components/Row'
+import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { approveDeposit } from '@/queries/payments'
+import TripCard from './offer/TripCard'
 import PaymentScreen from './payment/PaymentScreen'
 
 const ApproveDeposit = ({ route: { params: { bookingId } } }: ScreenProps<'ApproveDeposit'>) => {
   const booking = useBooking(bookingId)
   if (!booking.data) {
-    return <QueryState query={booking} />
+    return <Screen><QueryState query={booking} /></Screen>
   }
   if (booking.data.depositState !== 'needs_approval') {
-    return <EmptyState icon="check" tone="success" title={t('booking.approveDeposit.doneTitle')} />
+    return <Screen><EmptyState icon="check" tone="success" title={t('booking.approveDeposit.doneTitle')} /></Screen>
   }
 
-  const amount = formatMoney(booking.data.terms.plan.deposit)
+  const { car, station, terms } = booking.data
+  const amount = formatMoney(terms.plan.deposit)
+  const summary = (
+    <>
+      <TripCard car={car} stationName={station.name} times={booking.data} />
+      <Card><Row icon="lock-clock" title={t('booking.deposit.title', { amount })} detail={t('booking.approveDeposit.why')} /></Card>
+    </>
+  )
   return (
     <PaymentScreen
       label={t('booking.approveDeposit.confirm', { amount })}
-      summary={<Card><Row icon="lock-clock" title={t('booking.deposit.title', { amount })} detail={t('booking.approveDeposit.why')} /></Card>}
+      cardTitle={t('booking.approveDeposit.cardTitle')}
+      summary={summary}
       pay={(card) => approveDeposit(bookingId, card)}
     />
   )

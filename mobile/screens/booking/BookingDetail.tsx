@@ -34,7 +34,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } 
 
   const booking = query.data
   if (!booking) {
-    return <QueryState query={query} />
+    return <Screen><QueryState query={query} /></Screen>
   }
 
   const { car, terms, finalTotal, quotedTotal } = booking
@@ -65,7 +65,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } 
       {finalTotal !== null && (
         <Card>
           {finalTotal < quotedTotal && <Fact label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />}
-          <Fact label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
+          <Fact strong label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
         </Card>
       )}
       <Card><DepositRow amount={terms.plan.deposit} state={booking.depositState} dueAt={booking.depositDueAt} /></Card>
@@ -74,7 +74,7 @@ const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } 
       </Card>
       {booking.checkedInAt && <Card><Row icon="fact-check" title={t('booking.detail.condition')} onPress={() => navigation.navigate('ConditionReport', { bookingId })} /></Card>}
       <CancelBooking booking={booking} />
-      <CallSupport />
+      <CallSupport variant="link" />
     </Screen>
   )
 }

@@ -2,6 +2,7 @@ import type { Booking } from '@rental/contract'
 import { cancellationOutcome, formatInstant, formatMoney, freeCancellationUntil, renterCanCancel } from '@rental/rules'
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Dialog from '@/components/Dialog'
 import Divider from '@/components/Divider'
@@ -47,7 +48,7 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
   }
 
   return (
-    <>
+    <View style={styles.block}>
       <Button variant="danger" label={t(booking.excused ? 'booking.cancel.excusedButton' : 'booking.cancel.button')} disabledReason={offlineReason} onPress={ask} />
       {kept === 0 && !booking.excused && (
         <Text variant="small" color="soft" center>{t('booking.cancel.freeUntil', { time: formatInstant(freeCancellationUntil(booking.startAt)) })}</Text>
@@ -62,12 +63,16 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
         <Fact label={t('booking.price.paid')} value={formatMoney(booking.quotedTotal)} />
         {kept > 0 && <Fact label={t('booking.cancel.fee')} value={formatMoney(-kept)} />}
         <Divider />
-        <Fact label={t('booking.cancel.refund')} value={amount} />
+        <Fact strong label={t('booking.cancel.refund')} value={amount} />
         {booking.depositState === 'held' && <Text variant="small" color="soft">{t('booking.cancel.depositToo')}</Text>}
         <Notice tone="danger" message={cancel.error && messageOf(cancel.error)} />
       </Dialog>
-    </>
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  block: { gap: 5 },
+})
 
 export default CancelBooking

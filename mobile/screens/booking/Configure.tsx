@@ -57,7 +57,7 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
 
   return (
     <Screen footer={footer}>
-      <TripCard offer={offer} times={params} />
+      <TripCard car={car} stationName={offer.stationName} times={params} />
       <View>
         <Text variant="heading">{t('booking.configure.protection')}</Text>
         <Text variant="small" color="soft">{t('booking.configure.deductibleMeans')}</Text>
@@ -84,7 +84,7 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
 const styles = StyleSheet.create({
   plans: { gap: 10 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 20, rowGap: 5 },
-  next: { flexGrow: 1, flexBasis: 140 },
+  next: { flexGrow: 1, maxWidth: '100%' },
 })
 
 export default Configure

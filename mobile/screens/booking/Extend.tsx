@@ -7,6 +7,7 @@ import DateTimeField from '@/components/DateTimeField'
 import EmptyState from '@/components/EmptyState'
 import Fact from '@/components/Fact'
 import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
@@ -51,13 +52,13 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
           error={possible ? undefined : t('booking.extend.outOfRange', range)}
           onChange={(end) => setEndAt(end.toISOString())}
         />
+        {possible && <Fact label={t('booking.extend.km')} value={t('common.km', { km: formatNumber(kmAllowed) })} />}
       </Card>
       {possible && (
         <Card title={t('booking.price.title')}>
           <Breakdown terms={booking.terms} times={times} totalLabel={t('booking.extend.newTotal')} />
           <Fact label={t('booking.extend.alreadyPaid')} value={formatMoney(-booking.quotedTotal)} />
-          <Fact label={t('booking.extend.toPay')} value={formatMoney(toPay)} />
-          <Fact label={t('booking.extend.km')} value={t('common.km', { km: formatNumber(kmAllowed) })} />
+          <Fact strong label={t('booking.extend.toPay')} value={formatMoney(toPay)} />
         </Card>
       )}
     </>
@@ -71,11 +72,11 @@ const Extend = ({ route: { params: { bookingId } } }: ScreenProps<'Extend'>) => 
   const booking = useBooking(bookingId)
   const limit = useExtensionLimit(bookingId)
   if (!booking.data || !limit.data) {
-    return <QueryState query={[booking, limit]} />
+    return <Screen><QueryState query={[booking, limit]} /></Screen>
   }
   return limit.data.latestEndAt
     ? <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} />
-    : <EmptyState icon="event-busy" title={t('booking.extend.closedTitle')} message={t('booking.extend.closedAdvice', { time: formatInstant(booking.data.endAt) })} />
+    : <Screen><EmptyState icon="event-busy" title={t('booking.extend.closedTitle')} message={t('booking.extend.closedAdvice', { time: formatInstant(booking.data.endAt) })} /></Screen>
 }
 
 export default Extend

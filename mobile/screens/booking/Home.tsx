@@ -27,7 +27,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>) => {
     headerRight: () => (
       <Touchable onPress={() => setAsList(!asList)} style={styles.toggle}>
         <Icon name={asList ? 'map' : 'format-list-bulleted'} color="onBar" />
-        <Text variant="strong" color="onBar">{t(asList ? 'booking.home.map' : 'booking.home.list')}</Text>
+        <Text variant="strong" color="onBar" maxFontSizeMultiplier={1.5}>{t(asList ? 'booking.home.map' : 'booking.home.list')}</Text>
       </Touchable>
     ),
   }), [navigation, asList])
@@ -36,10 +36,10 @@ const Home = ({ navigation }: ScreenProps<'Home'>) => {
 
   const content = () => {
     if (!stations.data) {
-      return <QueryState query={stations} />
+      return <Screen><QueryState query={stations} /></Screen>
     }
     if (stations.data.length === 0) {
-      return <EmptyState icon="location-off" title={t('booking.home.emptyTitle')} message={t('booking.home.emptyAdvice')} />
+      return <Screen><EmptyState icon="location-off" title={t('booking.home.emptyTitle')} message={t('booking.home.emptyAdvice')} /></Screen>
     }
     return asList
       ? <StationList stations={stations.data} onOpen={open} onRefresh={stations.refetch} />

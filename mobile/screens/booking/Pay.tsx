@@ -72,7 +72,7 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
       onPaid={showBooking}
       advice={advice}
       consent={startIsStale(times, now) ? moveStart : undefined}
-      summary={<TripCard offer={offer} times={times} />}
+      summary={<TripCard car={offer.car} stationName={offer.stationName} times={times} />}
     >
       <Card title={t('booking.price.title')}><Breakdown terms={terms} times={times} /></Card>
       <Card><DepositRow amount={terms.plan.deposit} state={holdAt ? 'scheduled' : 'now'} dueAt={holdAt} /></Card>

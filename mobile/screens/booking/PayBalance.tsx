@@ -1,6 +1,7 @@
 import { formatMoney } from '@rental/rules'
 import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
+import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
@@ -10,7 +11,7 @@ import PaymentScreen from './payment/PaymentScreen'
 const PayBalance = () => {
   const { balanceDue } = useMe()
   if (balanceDue === 0) {
-    return <EmptyState icon="check" tone="success" title={t('booking.balance.noneTitle')} />
+    return <Screen><EmptyState icon="check" tone="success" title={t('booking.balance.noneTitle')} /></Screen>
   }
 
   const amount = formatMoney(balanceDue)

@@ -39,10 +39,10 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   useTitle(station?.name ?? t('booking.station.title'))
 
   if (!stations.data) {
-    return <QueryState query={stations} />
+    return <Screen><QueryState query={stations} /></Screen>
   }
   if (!station) {
-    return <EmptyState icon="location-off" title={t('booking.station.goneTitle')} message={t('booking.station.goneAdvice')} />
+    return <Screen><EmptyState icon="location-off" title={t('booking.station.goneTitle')} message={t('booking.station.goneAdvice')} /></Screen>
   }
 
   const shown = !problem && options.data && cars.data

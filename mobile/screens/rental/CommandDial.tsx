@@ -8,6 +8,7 @@ import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
 import { themed, useTheme } from '@/config/theme'
 import { t } from '@/lang/i18n'
+import { clamp } from '@/utils/clamp'
 import type { Attempt } from './useCarCommand'
 
 const RADIUS = 47.5
@@ -19,6 +20,7 @@ interface CommandDialProps {
   attempt: Attempt | undefined
   /** Disables the dial, and is shown under it. */
   disabledReason: string | undefined
+  reasonShownAbove?: boolean
   onPress: () => void
 }
 
@@ -28,14 +30,14 @@ const useWaitedMs = (since: number | undefined) => {
     const timer = since === undefined ? undefined : setInterval(() => setNow(Date.now()), TICK_MS)
     return () => clearInterval(timer)
   }, [since])
-  return since === undefined ? 0 : Math.min(COMMAND_MS, Math.max(0, now - since))
+  return since === undefined ? 0 : clamp(now - since, 0, COMMAND_MS)
 }
 
 /** One large button. Its ring fills as the car's 20 seconds pass. */
-const CommandDial = ({ action, attempt, disabledReason, onPress }: CommandDialProps) => {
+const CommandDial = ({ action, attempt, disabledReason, reasonShownAbove, onPress }: CommandDialProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
-  const size = Math.min(230, Math.max(170, useWindowDimensions().height * 0.28))
+  const size = clamp(useWindowDimensions().height * 0.28, 170, 230)
   const waiting = attempt?.state === 'waiting' || attempt?.state === 'acked'
   const waitedMs = useWaitedMs(waiting ? attempt.startedAt : undefined)
   const inactive = !waiting && disabledReason !== undefined
@@ -82,7 +84,7 @@ const CommandDial = ({ action, attempt, disabledReason, onPress }: CommandDialPr
           <Text color="soft" center style={styles.figures}>{t('rental.command.secondsLeft', { seconds })}</Text>
         </View>
       )}
-      {!waiting && <Text color="soft" center aria-live="polite" style={styles.caption}>{disabledReason}</Text>}
+      {!waiting && <Text color="soft" center aria-live="polite" style={styles.caption}>{!reasonShownAbove && disabledReason}</Text>}
     </View>
   )
 }

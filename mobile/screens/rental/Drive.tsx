@@ -1,5 +1,6 @@
 import { isBefore } from '@rental/rules'
 import Card from '@/components/Card'
+import Divider from '@/components/Divider'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -21,7 +22,9 @@ const Links = ({ booking: { id: bookingId, endAt, actualEndAt, station } }: Rent
   return (
     <Card>
       {extendable && <Row icon="more-time" title={t('rental.drive.extend')} detail={t('rental.drive.extendHint')} onPress={() => navigation.navigate('Extend', { bookingId })} />}
+      {extendable && <Divider />}
       <Row icon="place" title={t('rental.drive.returnTo', { station: station.name })} detail={station.address} />
+      <Divider />
       <Row icon="fact-check" title={t('rental.titles.report')} onPress={() => navigation.navigate('ConditionReport', { bookingId })} />
     </Card>
   )

@@ -28,6 +28,7 @@ const LockControls = ({ booking }: { booking: Booking }) => {
         {LOCK_ACTIONS.map((action) => (
           <Button
             key={action}
+            variant={(action === 'unlock') === Boolean(locked) ? 'primary' : 'secondary'}
             icon={action === 'lock' ? 'lock' : 'lock-open'}
             label={t(`rental.command.${action}`)}
             busy={waitingFor === action}

@@ -61,10 +61,10 @@ const Unlock = ({ booking }: RentalScreenProps) => {
         {!failed && (
           <View style={styles.words}>
             <Text variant="heading" center>{t(waiting ? 'rental.unlock.opening' : 'rental.unlock.ready')}</Text>
-            <Text color="soft" center>{t(waiting ? 'rental.unlock.openingHint' : 'rental.unlock.readyHint')}</Text>
+            <Text color="soft" center aria-live="polite">{waiting ? t('rental.unlock.openingHint') : obstacle?.message ?? t('rental.unlock.readyHint')}</Text>
           </View>
         )}
-        <CommandDial action="unlock" attempt={attempt} disabledReason={obstacle?.message} onPress={() => position && void send('unlock', position)} />
+        <CommandDial action="unlock" attempt={attempt} disabledReason={obstacle?.message} reasonShownAbove={!failed} onPress={() => position && void send('unlock', position)} />
       </View>
       <Remedy obstacle={obstacle} bookingId={booking.id} />
       {booking.excused && !waiting && (

@@ -1,4 +1,4 @@
-import { profileForm, type Me } from '@rental/contract'
+import { formatPhone, profileForm, type Me } from '@rental/contract'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import DiscardGuard from '@/components/DiscardGuard'
@@ -11,7 +11,7 @@ import { t } from '@/lang/i18n'
 import { editProfile } from '@/queries/profile'
 import { toast } from '@/utils/toast'
 
-const detailsOf = ({ firstName, lastName, phone }: Me) => ({ firstName, lastName, phone })
+const detailsOf = ({ firstName, lastName, phone }: Me) => ({ firstName, lastName, phone: formatPhone(phone) })
 
 const DetailsForm = () => {
   const { form, control, submit, busy, refusal } = useCheckedForm(profileForm, detailsOf(useMe()))

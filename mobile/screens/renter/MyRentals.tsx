@@ -35,7 +35,7 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   }
 
   if (!open.data) {
-    return <QueryState query={open} />
+    return <Screen><QueryState query={open} /></Screen>
   }
   const firstRental = {
     icon: 'directions-car',

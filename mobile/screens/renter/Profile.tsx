@@ -38,7 +38,6 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
           />
         </Card>
       )}
-      {isRenter && <CallSupport small />}
       <Button small variant="secondary" icon="logout" label={t('common.signOut')} onPress={signOut} />
       <ConfirmedAction
         label={t('renter.profile.delete')}
@@ -47,6 +46,7 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
         confirmLabel={t('renter.profile.deleteConfirm')}
         action={() => deleteAccount().then(() => toast(t('renter.profile.deleted')))}
       />
+      {isRenter && <CallSupport variant="link" />}
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image'
 import { StyleSheet } from 'react-native'
 import Photo from '@/components/Photo'
-import { type QueuedPhoto } from '@/services/photoQueue'
+import type { QueuedPhoto } from '@/services/photoQueue'
 
 const QueuedPicture = ({ photo: { uri, imageKey }, label, whole }: { photo: QueuedPhoto, label: string, whole?: boolean }) => {
   const fit = whole ? 'contain' : 'cover'

@@ -39,7 +39,7 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
   const car = useMemo(() => ({ lat, lng }), [lat, lng])
   const metres = position && isAccurate(position) ? distanceM(position, car) : null
   const from = metres !== null && metres <= LONGEST_LINE_M ? position : null
-  const frame = useMemo(() => from ? [from, car] : squareAround(car, REACH_M), [from, car])
+  const frame = useMemo(() => [...squareAround(car, REACH_M), ...from ? [from] : []], [from, car])
   const refused = access === 'denied' || access === 'off'
   // While check-in waits to be started, the screen's main action offers Settings itself.
   const offerSettings = refused && (checkInClosed(booking, now) !== null || booking.checkInStartedAt !== null)

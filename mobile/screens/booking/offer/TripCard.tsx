@@ -1,18 +1,19 @@
+import type { Car } from '@rental/contract'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
 import type { Times } from '@/utils/rentalTimes'
 import CarHeading from '../CarHeading'
 import TripTimes from '../TripTimes'
-import type { Offer } from './useOffer'
 
 interface TripCardProps {
-  offer: Offer
+  car: Pick<Car, 'model' | 'photoKey'>
+  stationName: string
   times: Times
 }
 
-const TripCard = ({ offer, times }: TripCardProps) => (
+const TripCard = ({ car, stationName, times }: TripCardProps) => (
   <Card>
-    <CarHeading car={offer.car}><Text variant="small" color="soft">{offer.stationName}</Text></CarHeading>
+    <CarHeading car={car}><Text variant="small" color="soft">{stationName}</Text></CarHeading>
     <TripTimes times={times} />
   </Card>
 )

@@ -3,6 +3,7 @@ import { termsOf, type Terms } from '@rental/rules'
 import type { ReactElement } from 'react'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
 import { t } from '@/lang/i18n'
 import { useCar, useRentalOptions, useStations } from '@/queries/catalog'
 
@@ -29,13 +30,13 @@ export const useOffer = ({ stationId, carId, protectionPlanId, quantities }: Wan
   const options = useRentalOptions()
   const station = useStations().data?.find(({ id }) => id === stationId)
   if (car.data === undefined || !options.data) {
-    return { whyNone: <QueryState query={[car, options]} /> }
+    return { whyNone: <Screen><QueryState query={[car, options]} /></Screen> }
   }
 
   const { plans, extras } = options.data
   const plan = plans.find(({ id }) => id === protectionPlanId) ?? plans[0]
   if (!car.data || !plan || !station) {
-    return { whyNone: <EmptyState icon="car-rental" title={t('booking.configure.goneTitle')} message={t('booking.configure.goneAdvice')} /> }
+    return { whyNone: <Screen><EmptyState icon="car-rental" title={t('booking.configure.goneTitle')} message={t('booking.configure.goneAdvice')} /></Screen> }
   }
   const chosen = extras.map((extra) => ({ ...extra, qty: Math.min(quantities[extra.id] ?? 0, extra.maxQty) }))
   return { offer: { car: car.data, stationName: station.name, plans, extras: chosen, plan, terms: termsOf(car.data, plan, chosen) } }

@@ -24,6 +24,7 @@ import { useCardForm } from './useCardForm'
 
 interface PaymentScreenProps {
   label: string
+  cardTitle?: string
   /** What must be read before paying, even by someone who does not scroll. */
   note?: string | false
   /** Given no card, the saved one pays. */
@@ -40,7 +41,7 @@ interface PaymentScreenProps {
 }
 
 /** The frame of every screen that takes money: the choice of card, the one button, and how the payment stands. */
-const PaymentScreen = ({ label, note, pay, onPaid, advice, consent, disabled, summary, children }: PaymentScreenProps) => {
+const PaymentScreen = ({ label, cardTitle = t('booking.card.title'), note, pay, onPaid, advice, consent, disabled, summary, children }: PaymentScreenProps) => {
   const navigation = useAppNavigation()
   const { card: saved } = useMe()
   const offlineReason = useOfflineReason()
@@ -89,7 +90,7 @@ const PaymentScreen = ({ label, note, pay, onPaid, advice, consent, disabled, su
     <Screen footer={footer}>
       <DiscardGuard when={!savedPays && form.formState.isDirty && payment === null} />
       {summary}
-      <Card title={t('booking.card.title')}>
+      <Card title={cardTitle}>
         {savedPays ? <SavedCardRow card={saved} /> : <CardFields control={control} />}
         {saved && <Button variant="link" label={typing ? t('booking.card.useSaved', saved) : t('booking.card.another')} disabled={paying} onPress={() => setTyping(!typing)} />}
       </Card>

@@ -24,7 +24,7 @@ const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<
   useTitle(t(`office.resources.${resource}.title`))
 
   if (!records.data) {
-    return <QueryState query={records} />
+    return <Screen><QueryState query={records} /></Screen>
   }
   const rows = records.data.map((record) => ({ id: record.id, ...summary(record) }))
 

@@ -20,7 +20,7 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
   const query = useBookingFile(route.params.bookingId)
   const file = query.data
   if (!file) {
-    return <QueryState query={query} />
+    return <Screen><QueryState query={query} /></Screen>
   }
   const { renter } = file
 
