@@ -18,7 +18,7 @@ export const booking = async ({ page, stop, offline, openBadly }, demo) => {
   await button(page, 'Back').click()
   await entry(page, 'Stabroek Market').click()
   await stop('Station', 'cars', 'Choose Toyota Axio')
-  await chooseCar(page, { quick: '1 day' })
+  await chooseCar(page, { quick: 'Weekend' })
   await pickOptions(page, { extras: ['Baby seat'] })
   await stop('Configure', 'chosen', 'Total with VAT')
   await button(page, 'Continue').click()

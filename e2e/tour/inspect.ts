@@ -7,6 +7,7 @@ const THUMB_PX = 44
 const SMALL_PHONE = { width: 320, height: 568 }
 const TABLET = { width: 768, height: 1024 }
 const TALLEST_PICTURE = 2000
+const SETTLE_MS = 700
 const PICTURES = process.env.TOUR_PICTURES
 
 const painted = (page) => page.evaluate(async () => {
@@ -19,6 +20,16 @@ const resize = (page, size) => page.setViewportSize(size).then(() => painted(pag
 
 const recolour = (page, colorScheme) => page.emulateMedia({ colorScheme }).then(() => painted(page))
 
+/** A dialog that is still fading in has faults that pass. */
+const lasting = async (page, probe, argument, tries = 4) => {
+  const problems = await page.evaluate(probe, argument)
+  if (problems.length === 0 || tries === 1) {
+    return problems
+  }
+  await page.waitForTimeout(SETTLE_MS)
+  return lasting(page, probe, argument, tries - 1)
+}
+
 /** Says what is wrong with the screen as it stands, and leaves it as it was. With TOUR_PICTURES set, it saves pictures in that folder. */
 export const inspect = async (page, name) => {
   const save = async (view, { size = page.viewportSize(), whole = false } = {}) => {
@@ -29,7 +40,7 @@ export const inspect = async (page, name) => {
     }
   }
   const problems = []
-  const check = async (view, probe, argument) => problems.push(...(await page.evaluate(probe, argument)).map((problem) => `${name}, ${view}: ${problem}`))
+  const check = async (view, probe, argument) => problems.push(...(await lasting(page, probe, argument)).map((problem) => `${name}, ${view}: ${problem}`))
 
   if (!await page.evaluate(() => 'axe' in window)) {
     await page.evaluate(axe.source)

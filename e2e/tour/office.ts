@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { button, field } from '../screens/account'
 import { entry } from '../screens/office'
 import { openApp } from '../support/phone'
@@ -10,7 +11,9 @@ export const office = async ({ page, stop, openBadly }, demo, now) => {
   await demo.patch('/demo/mail', null, { down: true })
   await demo.addRenter({ status: 'rejected' })
   await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
-  await openBadly('OfficeHome', async () => openApp(page, await demo.signIn('fleet')))
+  const fleet = await demo.signIn('fleet')
+  await expect.poll(() => demo.list('/staff/attention', fleet), { timeout: 60_000 }).toContainEqual(expect.objectContaining({ place: 'undelivered' }))
+  await openBadly('OfficeHome', () => openApp(page, fleet))
   await stop('OfficeHome', 'fleet', button(page, 'Open'))
 
   await openBadly('ReviewQueue', () => entry(page, 'Review queue').click())

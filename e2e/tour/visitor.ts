@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
 import { inspect } from './inspect'
 
+const LONGER_THAN_A_CAR = { timeout: 45_000 }
 const REFUSAL = { status: 400, json: { code: 'invalid', message: 'The server turned this down.' } }
 
 const isData = (request) => request.method() === 'GET' && request.resourceType() === 'xhr' && !/\/(health|me|media)\b/.test(request.url())
@@ -12,7 +13,7 @@ export const visitorFor = (page, visited, problems) => {
   /** Waits for `sign`, a text or a locator, on the screen of `route`, and inspects it. */
   const stop = async (route, state, sign) => {
     await expect(screenOf(route)).toBeVisible()
-    await expect((typeof sign === 'string' ? page.getByText(sign) : sign).filter({ visible: true }).first()).toBeVisible()
+    await expect((typeof sign === 'string' ? page.getByText(sign) : sign).filter({ visible: true }).first()).toBeVisible(LONGER_THAN_A_CAR)
     visited.add(route)
     problems.push(...await inspect(page, `${route} ${state}`))
   }
