@@ -10,9 +10,10 @@ const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
 /**
  * @param {string} outdir
  * @param {import('esbuild').Plugin[]} [plugins]
+ * @param {Record<string, string>} [entryPoints]
  */
-export const buildServer = (outdir, plugins) => bundle({
-  entryPoints: { cli: inProject('backend/cli.ts'), demo: inProject('backend/demo/index.ts') },
+export const buildServer = (outdir, plugins, entryPoints = { cli: inProject('backend/cli.ts'), demo: inProject('backend/demo/index.ts') }) => bundle({
+  entryPoints,
   outdir,
   plugins,
   bundle: true,

@@ -3,15 +3,20 @@ import { BOOKING_STATUSES, isOpen } from '@rental/rules'
 import { and, eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { bookings } from '../models/bookings'
+import { cars, stations } from '../models/catalog'
 import {
-  beforeCursor, bookingKey, latestFirst, ownedBy, readBooking, readBookingCursor, selectBookingViews, toBookingView,
+  beforeCursor, bookingKey, itsCar, itsStation, latestFirst, listedBookingColumns, ownedBy, readBooking, readBookingCursor, toBookingView,
 } from '../services/bookingViews'
 import { toPage } from '../utils/paging'
 import type { Controller } from './controller'
 
 const { placeholder } = sql
 
-const bookingsOfRenter = prepared('bookings_of_renter', (db) => selectBookingViews(db)
+const bookingsOfRenter = prepared('bookings_of_renter', (db) => db
+  .select(listedBookingColumns)
+  .from(bookings)
+  .innerJoin(cars, itsCar)
+  .innerJoin(stations, itsStation)
   .where(and(eq(bookings.userId, placeholder('userId')), sql`${bookings.status} = any(${placeholder('statuses')})`, beforeCursor))
   .orderBy(...latestFirst)
   .limit(placeholder('take')))

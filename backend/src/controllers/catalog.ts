@@ -4,7 +4,7 @@ import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { slots } from '../models/bookings'
 import { cars, extras, protectionPlans, stations } from '../models/catalog'
-import { availabilityValues, carBlockedAsOverdue, carFree, carInService, requireRentalLength, stationOpen } from '../services/availability'
+import { availabilityValues, carBlockedAsOverdue, carFree, carFreeInFleet, carInService, requireRentalLength, stationOpen } from '../services/availability'
 import { carColumns, extraColumns, pageBySequence, planColumns, stationColumns } from '../services/catalogViews'
 import type { Context } from '../services/dependencies'
 import { found } from '../utils/refusal'
@@ -18,7 +18,7 @@ const stationPins = prepared('station_pins', (db) => db
   .select({
     ...stationColumns,
     seq: stations.seq,
-    availableCars: sql`(select count(*) from ${cars} where ${cars}.station_id = ${stations}.id and ${carInService} and ${carFree})`.mapWith(Number),
+    availableCars: sql`(select count(*) from ${cars} where ${cars}.station_id = ${stations}.id and ${carInService} and ${carFreeInFleet})`.mapWith(Number),
   })
   .from(stations)
   .where(and(stationOpen, gt(stations.seq, placeholder('after'))))
@@ -27,7 +27,7 @@ const stationPins = prepared('station_pins', (db) => db
 
 export const listStations: Controller<typeof api.stations> = (deps, caller, { query }) => {
   const now = deps.clock.now()
-  return pageBySequence(query, (range) => stationPins(deps, { ...range, ...availabilityValues(earliestHour(now), now), userId: caller.id }))
+  return pageBySequence(query, (range) => stationPins(deps, { userId: caller.id, ...range, ...availabilityValues(earliestHour(now), now) }))
 }
 
 const openStation = prepared('open_station', (db) => db.select({ id: stations.id }).from(stations).where(and(eq(stations.id, placeholder('stationId')), stationOpen)))
@@ -72,7 +72,7 @@ const pageCars = async <Row extends { seq: number }>(
   const now = context.clock.now()
   const period = earliestHour(now, query.startAt, query.endAt)
   requireRentalLength(period)
-  const page = await pageBySequence(query, (range) => read(context, { ...range, ...availabilityValues(period, now), stationId: params.id, userId }))
+  const page = await pageBySequence(query, (range) => read(context, { stationId: params.id, userId, ...range, ...availabilityValues(period, now) }))
   if (page.items.length === 0) {
     found(await openStation(context, { stationId: params.id }))
   }

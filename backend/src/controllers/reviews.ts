@@ -24,8 +24,10 @@ const queuePage = prepared('review_queue_page', (db) => db
   .orderBy(asc(submissions.submittedAt), asc(submissions.seq))
   .limit(placeholder('limit')))
 
+const queueKey = z.tuple([instant, z.int()])
+
 export const listReviews: Controller<typeof api.reviewQueue> = async (deps, _caller, { query: { cursor, limit } }) => {
-  const [after, seq] = readCursor(cursor, z.tuple([instant, z.int()])) ?? [null, 0]
+  const [after, seq] = readCursor(cursor, queueKey) ?? [null, 0]
   const [rows, daysOff] = await Promise.all([queuePage(deps, { submittedAt: after?.toISOString() ?? '-infinity', seq, limit: limit + 1 }), holidayDates(deps)])
   return toPage(rows, limit, (row) => [row.submittedAt, row.seq], ({ user }) => toUser(user, daysOff))
 }

@@ -1,6 +1,7 @@
 import type { api } from '@rental/contract'
-import { and, asc, eq, gt, isNotNull } from 'drizzle-orm'
+import { and, asc, eq, gt, isNotNull, sql } from 'drizzle-orm'
 import * as z from 'zod'
+import { prepared } from '../gateways/database'
 import { t } from '../lang/i18n'
 import { outbox } from '../models/outbox'
 import { users } from '../models/users'
@@ -8,12 +9,16 @@ import { readCursor, toPage } from '../utils/paging'
 import { found } from '../utils/refusal'
 import type { Controller } from './controller'
 
-export const listUndelivered: Controller<typeof api.undelivered> = async ({ db }, _caller, { query: { cursor, limit } }) => {
-  const rows = await db.select({ message: outbox, email: users.email }).from(outbox)
-    .innerJoin(users, eq(users.id, outbox.userId))
-    .where(and(isNotNull(outbox.lastError), gt(outbox.seq, readCursor(cursor, z.int()) ?? 0)))
-    .orderBy(asc(outbox.seq))
-    .limit(limit + 1)
+const sequenceKey = z.int()
+
+const failedMessages = prepared('undelivered_page', (db) => db.select({ message: outbox, email: users.email }).from(outbox)
+  .innerJoin(users, eq(users.id, outbox.userId))
+  .where(and(isNotNull(outbox.lastError), gt(outbox.seq, sql.placeholder('after'))))
+  .orderBy(asc(outbox.seq))
+  .limit(sql.placeholder('take')))
+
+export const listUndelivered: Controller<typeof api.undelivered> = async (deps, _caller, { query: { cursor, limit } }) => {
+  const rows = await failedMessages(deps, { after: readCursor(cursor, sequenceKey) ?? 0, take: limit + 1 })
   return toPage(rows, limit, ({ message }) => message.seq, ({ message: { id, letter, push, attempts, lastError, createdAt }, email }) => ({
     id,
     channel: letter ? 'mail' as const : 'push' as const,

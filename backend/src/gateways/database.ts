@@ -1,5 +1,6 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import { inBackend } from '../config/paths'
+import { withRowReader } from './rowReader'
 
 export type Db = PgDatabase<PgQueryResultHKT>
 
@@ -20,11 +21,15 @@ interface Statement<Rows> {
   execute(values?: Record<string, unknown>): Promise<Rows>
 }
 
+export interface Preparable<Rows> {
+  prepare(name: string): Statement<Rows>
+}
+
 /** Builds and plans a query once for each connection. Drizzle spends longer building most queries than running them. */
-export const prepared = <Rows>(name: string, build: (db: Db) => { prepare(name: string): Statement<Rows> }) => {
+export const prepared = <Rows>(name: string, build: (db: Db) => Preparable<Rows>) => {
   const statements = new WeakMap<Db, Statement<Rows>>()
   return ({ db }: { db: Db }, values?: Record<string, unknown>) => {
-    const statement = statements.get(db) ?? build(db).prepare(name)
+    const statement = statements.get(db) ?? withRowReader(build(db).prepare(name))
     statements.set(db, statement)
     return statement.execute(values)
   }

@@ -40,8 +40,9 @@ interface Channel {
   send(deps: Dependencies, message: Message): Promise<void>
 }
 
+const forgetMessage = prepared('forget_message', (db) => db.delete(outbox).where(eq(outbox.id, placeholder('id'))))
+
 const deliver = async (deps: Dependencies, { send, maxAttempts }: Channel, message: Message) => {
-  const thisMessage = eq(outbox.id, message.id)
   try {
     await send(deps, message)
   } catch (error) {
@@ -51,10 +52,10 @@ const deliver = async (deps: Dependencies, { send, maxAttempts }: Channel, messa
     // A mail server's words may quote the address, so they stay in the row, which goes with the account.
     const { error: words, code } = describeError(error)
     deps.log.warn('A message was not delivered', { id: message.id, attempts, givenUp, code })
-    await deps.db.update(outbox).set({ attempts, dueAt, leasedUntil: new Date(0), lastError: words.replace(/^Error: /, '').slice(0, 300) }).where(thisMessage)
+    await deps.db.update(outbox).set({ attempts, dueAt, leasedUntil: new Date(0), lastError: words.replace(/^Error: /, '').slice(0, 300) }).where(eq(outbox.id, message.id))
     return
   }
-  await deps.db.delete(outbox).where(thisMessage)
+  await forgetMessage(deps, { id: message.id })
 }
 
 const deliveryJob = (name: string, channel: Channel): Job => {

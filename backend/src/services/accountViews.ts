@@ -1,6 +1,7 @@
 import { reviewTarget, type CalendarDate } from '@rental/rules'
 import { eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
+import { preparedWrite } from '../gateways/preparedWrite'
 import { holidays } from '../models/catalog'
 import { users, type UserRow } from '../models/users'
 import { found } from '../utils/refusal'
@@ -38,7 +39,7 @@ export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({
 export const describeUser = async (context: Context, user: Profile) => toUser(user, awaitsReview(user) ? await holidayDates(context) : new Set())
 
 export const toMe = async (context: Context, account: Account) =>
-  ({ ...await describeUser(context, account), card: account.card, balanceDue: account.balanceDue })
+  ({ card: account.card, balanceDue: account.balanceDue, ...await describeUser(context, account) })
 
 const accountById = prepared('account_by_id', (db) => db.select(accountColumns).from(users).where(eq(users.id, sql.placeholder('id'))))
 
@@ -51,8 +52,9 @@ const lockedUser = prepared('locked_user_row', (db) => db.select().from(users).w
 /** Every change to an account starts here, so that two changes never interleave. */
 export const lockUser = async (tx: Transaction, id: string) => found(await lockedUser(tx, { id }))
 
-export const changeUser = async ({ db }: Context, id: string, changes: Partial<UserRow>) =>
-  found(await db.update(users).set(changes).where(eq(users.id, id)).returning(accountColumns))
+const updateUser = preparedWrite('update_user', users, (db, changes) => db.update(users).set(changes).where(eq(users.id, sql.placeholder('id'))).returning(accountColumns))
+
+export const changeUser = async (context: Context, id: string, changes: Partial<UserRow>) => found(await updateUser(context, changes, { id }))
 
 /** What a phone is given when it signs in. */
 export const openSession = async (context: Context, userId: string) =>

@@ -1,4 +1,5 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm'
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
+import { preparedWrite } from '../gateways/preparedWrite'
 import { t } from '../lang/i18n'
 import { alerts } from '../models/alerts'
 import { users } from '../models/users'
@@ -20,7 +21,10 @@ export const alertStaff = async (tx: Transaction, alert: Alert) => {
   }
 }
 
+const updateOpenAlert = preparedWrite('update_open_alert', alerts, (db, changes) => db.update(alerts).set(changes)
+  .where(and(eq(alerts.kind, sql.placeholder('kind')), eq(alerts.subject, sql.placeholder('subject')), isNull(alerts.dismissedAt))))
+
 /** For an event that has mended itself. */
-export const withdrawAlert = async ({ db, clock }: Context, { kind, subject }: Pick<Alert, 'kind' | 'subject'>) => {
-  await db.update(alerts).set({ dismissedAt: clock.now() }).where(and(eq(alerts.kind, kind), eq(alerts.subject, subject), isNull(alerts.dismissedAt)))
+export const withdrawAlert = async (context: Context, { kind, subject }: Pick<Alert, 'kind' | 'subject'>) => {
+  await updateOpenAlert(context, { dismissedAt: context.clock.now() }, { kind, subject })
 }

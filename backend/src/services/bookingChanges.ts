@@ -1,6 +1,7 @@
 import { canBecome, type BookingStatus } from '@rental/rules'
 import { and, eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
+import { preparedWrite } from '../gateways/preparedWrite'
 import { bookings, type BookingRow } from '../models/bookings'
 import { lockCommands } from '../models/rentals'
 import { conflict, found } from '../utils/refusal'
@@ -13,8 +14,9 @@ export const lockBooking = async (tx: Transaction, id: string) => found(await lo
 
 type Changes = Partial<Omit<BookingRow, 'id' | 'status'>>
 
-const write = async (tx: Transaction, id: string, changes: Partial<BookingRow>) =>
-  found(await tx.db.update(bookings).set(changes).where(eq(bookings.id, id)).returning())
+const updateBooking = preparedWrite('update_booking', bookings, (db, changes) => db.update(bookings).set(changes).where(eq(bookings.id, sql.placeholder('id'))).returning())
+
+const write = async (tx: Transaction, id: string, changes: Partial<BookingRow>) => found(await updateBooking(tx, changes, { id }))
 
 export const changeBooking = (tx: Transaction, booking: BookingRow, changes: Changes) => write(tx, booking.id, changes)
 

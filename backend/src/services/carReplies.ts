@@ -1,6 +1,8 @@
 import { commandAnswered, isBefore, openedUnwanted } from '@rental/rules'
-import { and, desc, eq, gt, lte } from 'drizzle-orm'
+import { and, desc, eq, gt, lte, sql } from 'drizzle-orm'
 import type { CarReply } from '../gateways/cars'
+import { prepared } from '../gateways/database'
+import { preparedWrite } from '../gateways/preparedWrite'
 import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
 import { cars, type CarRow } from '../models/catalog'
@@ -37,7 +39,24 @@ interface Answer extends CarScene {
   overtaken: boolean
 }
 
-const setLocked = (tx: Transaction, car: CarRow, locked: boolean) => tx.db.update(cars).set({ locked }).where(eq(cars.id, car.id))
+const { placeholder } = sql
+
+const carOfDevice = prepared('car_of_device', (db) => db.select({ id: cars.id }).from(cars)
+  .where(and(eq(cars.deviceId, placeholder('deviceId')), carIsTracked)).orderBy(cars.archived).limit(1))
+
+const insertReply = preparedWrite('insert_reply', carReplies, (db, reply) => db.insert(carReplies).values(reply).onConflictDoNothing().returning())
+
+const laterMoves = prepared('later_moves', (db) => db.select({ at: carReplies.at }).from(carReplies)
+  .where(and(eq(carReplies.carId, placeholder('carId')), eq(carReplies.moved, true), gt(carReplies.at, placeholder('at')), lte(carReplies.at, placeholder('now')))))
+
+const recentCommands = prepared('recent_commands', (db) => db.select().from(lockCommands)
+  .where(eq(lockCommands.carId, placeholder('carId'))).orderBy(desc(lockCommands.seq)).limit(COMMANDS_REMEMBERED))
+
+const updateCar = preparedWrite('update_car', cars, (db, changes) => db.update(cars).set(changes).where(eq(cars.id, placeholder('id'))))
+
+const updateCommand = preparedWrite('update_command', lockCommands, (db, changes) => db.update(lockCommands).set(changes).where(eq(lockCommands.id, placeholder('id'))))
+
+const setLocked = (tx: Transaction, { id }: CarRow, locked: boolean) => updateCar(tx, { locked }, { id })
 
 const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
   const reported = reportedOdometer(car, tx.clock.now())
@@ -91,7 +110,7 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
   const now = tx.clock.now()
   const reply = { ...heard, at: isBefore(now, heard.at) ? now : heard.at }
   const moved = reply.fits.length > 0
-  const recorded = await tx.db.insert(carReplies).values({ carId, replyId: reply.id, text: reply.text, moved, at: reply.at }).onConflictDoNothing().returning()
+  const recorded = await insertReply(tx, { carId, replyId: reply.id, text: reply.text, moved, at: reply.at })
   if (recorded.length === 0) {
     return {}
   }
@@ -102,14 +121,14 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
     return {}
   }
 
-  const recent = await tx.db.select().from(lockCommands).where(eq(lockCommands.carId, carId)).orderBy(desc(lockCommands.seq)).limit(COMMANDS_REMEMBERED)
+  const recent = await recentCommands(tx, { carId })
   const command = commandAnswered(recent, reply, now)
   const booking = command?.bookingId ? await lockBooking(tx, command.bookingId) : null
   if (command) {
     await withdrawFailureAlert(tx, command)
-    await tx.db.update(lockCommands).set({ state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }).where(eq(lockCommands.id, command.id))
+    await updateCommand(tx, { state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }, { id: command.id })
   }
-  const overtaken = await tx.db.$count(carReplies, and(eq(carReplies.carId, carId), eq(carReplies.moved, true), gt(carReplies.at, reply.at), lte(carReplies.at, now))) > 0
+  const overtaken = (await laterMoves(tx, { carId, at: reply.at, now })).length > 0
   const answer = { ...scene, reply, command, lastAsked: recent[0], booking: booking?.carId === carId ? booking : null, overtaken }
   if (command?.action === 'lock') {
     return followLock(tx, answer)
@@ -119,7 +138,7 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
 
 /** Safe to call again with the same reply, from any process. */
 export const hearReply = async (deps: Dependencies, reply: CarReply) => {
-  const [car] = await deps.db.select({ id: cars.id }).from(cars).where(and(eq(cars.deviceId, reply.deviceId), carIsTracked)).orderBy(cars.archived).limit(1)
+  const [car] = await carOfDevice(deps, { deviceId: reply.deviceId })
   if (!car) {
     return
   }

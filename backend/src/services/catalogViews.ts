@@ -24,10 +24,11 @@ export const carLooksColumns = {
   photoKey: cars.photoKey,
 }
 
+// Without the order, the planner takes the exclusion constraint's index, which is several times slower to search.
 const carStatus = sql<Car['status']>`case
   when ${cars}.in_maintenance then 'maintenance'
   when (select driven.car_id from ${bookings} driven where driven.car_id = ${cars}.id and driven.status = 'active') is not null then 'in_use'
-  when (select sold.car_id from ${slots} sold where sold.car_id = ${cars}.id and sold.booking_id is not null limit 1) is not null then 'reserved'
+  when (select sold.car_id from ${slots} sold where sold.car_id = ${cars}.id and sold.booking_id is not null order by sold.end_at limit 1) is not null then 'reserved'
   else 'available'
 end`
 

@@ -1,4 +1,5 @@
-import { and, desc, eq } from 'drizzle-orm'
+import { and, desc, eq, sql } from 'drizzle-orm'
+import { prepared } from '../gateways/database'
 import { t } from '../lang/i18n'
 import type { CarRow } from '../models/catalog'
 import { lockCommands, type CommandRow } from '../models/rentals'
@@ -10,12 +11,13 @@ import { oweLock, oweLockUnlessOwed } from './owedLocks'
 const FAILURES_BEFORE_ALERT = 2
 const ALERT_KIND = 'unlock_failed'
 
+const commandsAtCar = prepared('commands_at_car', (db) => db.select({ id: lockCommands.id, state: lockCommands.state }).from(lockCommands)
+  .where(and(eq(lockCommands.bookingId, sql.placeholder('bookingId')), eq(lockCommands.carId, sql.placeholder('carId'))))
+  .orderBy(desc(lockCommands.seq)))
+
 /** The first of the booking's commands to fail since the car last answered, once enough have failed to tell staff. */
-const firstOfRepeatedFailures = async ({ db }: Context, { carId, bookingId }: CommandRow) => {
-  const newestFirst = bookingId === null
-    ? []
-    : await db.select({ id: lockCommands.id, state: lockCommands.state }).from(lockCommands)
-        .where(and(eq(lockCommands.bookingId, bookingId), eq(lockCommands.carId, carId))).orderBy(desc(lockCommands.seq))
+const firstOfRepeatedFailures = async (context: Context, { carId, bookingId }: CommandRow) => {
+  const newestFirst = await commandsAtCar(context, { bookingId, carId })
   const lastAck = newestFirst.findIndex(({ state }) => state === 'acked')
   const failures = newestFirst.slice(0, lastAck < 0 ? undefined : lastAck).filter(({ state }) => state === 'failed')
   return failures.length >= FAILURES_BEFORE_ALERT ? failures.at(-1) : undefined

@@ -3,6 +3,7 @@ import { addMs, COMMAND_MS, msBetween, SECOND_MS, type Position } from '@rental/
 import { and, eq, isNull, sql } from 'drizzle-orm'
 import type { Delivery } from '../gateways/cars'
 import { prepared } from '../gateways/database'
+import { preparedInsert } from '../gateways/preparedWrite'
 import { t } from '../lang/i18n'
 import type { CarRow } from '../models/catalog'
 import { commandSenders, lockCommands, type CommandRow } from '../models/rentals'
@@ -32,26 +33,13 @@ interface Request {
   position: Position | null
 }
 
-const { placeholder } = sql
-
-const insertCommand = prepared('insert_command', (db) => db.insert(lockCommands).values({
-  id: placeholder('id'),
-  bookingId: placeholder('bookingId'),
-  carId: placeholder('carId'),
-  action: placeholder('action'),
-  automatic: placeholder('automatic'),
-  sentAt: placeholder('sentAt'),
-  askAt: placeholder('askAt'),
-  state: 'sent',
-}).returning())
-
-const insertSender = prepared('insert_command_sender', (db) => db.insert(commandSenders)
-  .values({ commandId: placeholder('commandId'), userId: placeholder('userId'), position: sql`${placeholder('position')}` }))
+const insertCommand = preparedInsert('insert_command', lockCommands)
+const insertSender = preparedInsert('insert_command_sender', commandSenders)
 
 /** The car must be locked, with nothing in flight. */
 export const recordCommand = async (tx: Transaction, car: CarRow, command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'>): Promise<OpenCommand> => {
   const timing = { sentAt: tx.clock.now(), askAt: addMs(tx.clock.steady(), FIRST_ASK_MS) }
-  const row = found(await insertCommand(tx, { ...command, ...timing, id: newId(), carId: car.id }))
+  const row = found(await insertCommand(tx, { ...command, ...timing, id: newId(), carId: car.id, state: 'sent' }))
   return { ...row, car, repeated: false }
 }
 
@@ -98,15 +86,17 @@ export const dispatchCommand = async (deps: Dependencies, command: OpenCommand) 
 
 export const toLockCommand = ({ id, bookingId, carId, action, state, sentAt }: CommandRow) => ({ id, bookingId, carId, action, state, sentAt })
 
+const commandsOfBooking = prepared('commands_of_booking', (db) => db
+  .select({ command: lockCommands, position: commandSenders.position, sender: { firstName: users.firstName, lastName: users.lastName } })
+  .from(lockCommands)
+  .leftJoin(commandSenders, eq(commandSenders.commandId, lockCommands.id))
+  .leftJoin(users, eq(users.id, commandSenders.userId))
+  .where(eq(lockCommands.bookingId, sql.placeholder('bookingId')))
+  .orderBy(lockCommands.seq))
+
 /** The audit of a booking, oldest first. Sender and position are null once the account is deleted. */
-export const readCommands = async ({ db }: Context, bookingId: string) => {
-  const rows = await db
-    .select({ command: lockCommands, position: commandSenders.position, sender: { firstName: users.firstName, lastName: users.lastName } })
-    .from(lockCommands)
-    .leftJoin(commandSenders, eq(commandSenders.commandId, lockCommands.id))
-    .leftJoin(users, eq(users.id, commandSenders.userId))
-    .where(eq(lockCommands.bookingId, bookingId))
-    .orderBy(lockCommands.seq)
+export const readCommands = async (context: Context, bookingId: string) => {
+  const rows = await commandsOfBooking(context, { bookingId })
   return rows.map(({ command, position, sender }) => ({
     ...toLockCommand(command),
     sentBy: command.automatic ? t('rentals.automatic') : sender && fullName(sender),

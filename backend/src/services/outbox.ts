@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
+import { preparedInsert } from '../gateways/preparedWrite'
 import { outbox, type Letter, type PushNote } from '../models/outbox'
 import { pushTokens, sessions, users } from '../models/users'
 import { newId } from '../utils/ids'
@@ -17,12 +18,14 @@ const insertMail = prepared('insert_mail', (db) => {
 })
 
 const phonesOf = prepared('phones_of_user', (db) => db
-  .select({ pushToken: pushTokens.token })
+  .select({ userId: users.id, pushToken: pushTokens.token })
   .from(pushTokens)
   .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
   .innerJoin(users, eq(users.id, sessions.userId))
   .where(eq(users.id, placeholder('userId')))
   .for('key share', { of: [users, pushTokens] }))
+
+const insertPush = preparedInsert('insert_push', outbox)
 
 /** Written in the transaction of its cause, so that neither exists without the other. A deleted account gets nothing. */
 export const queueMail = async (tx: Transaction, userId: string | null, letter: Letter) => {
@@ -31,8 +34,7 @@ export const queueMail = async (tx: Transaction, userId: string | null, letter: 
 
 /** Goes to every phone on which the user is signed in. */
 export const queuePush = async (tx: Transaction, userId: string | null, push: PushNote) => {
-  const phones = await phonesOf(tx, { userId })
-  if (userId !== null && phones.length > 0) {
-    await tx.db.insert(outbox).values(phones.map(({ pushToken }) => ({ id: newId(), userId, push, pushToken, createdAt: tx.clock.now() })))
+  for (const phone of await phonesOf(tx, { userId })) {
+    await insertPush(tx, { id: newId(), push, createdAt: tx.clock.now(), ...phone })
   }
 }

@@ -1,7 +1,8 @@
 import { addMs, CHECK_IN_OPENS_MS, formatNumber, hasTheCar, isBefore, odometerDoubt } from '@rental/rules'
-import { and, eq, exists, lte, or } from 'drizzle-orm'
+import { and, eq, exists, lte, or, sql } from 'drizzle-orm'
+import { prepared } from '../gateways/database'
 import { t } from '../lang/i18n'
-import { bookings, type BookingRow } from '../models/bookings'
+import { bookings, slots, type BookingRow } from '../models/bookings'
 import type { CarRow } from '../models/catalog'
 import { inspections, reminders } from '../models/rentals'
 import { alertStaff, withdrawAlert } from './alerts'
@@ -24,14 +25,19 @@ export const voidReturn = async (tx: Transaction, booking: BookingRow) => {
   await queuePush(tx, booking.userId, { title: t('rentals.push.voided.title'), body: t('rentals.push.voided.body'), bookingId: booking.id })
 }
 
+const lockNextBookings = prepared('lock_next_bookings', (db) => {
+  const warned = db.select({ kind: reminders.kind }).from(reminders).where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
+  // Found through the car's slots, which are few, where its bookings are its whole history.
+  const open = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, sql.placeholder('carId')))
+  return db.select().from(bookings)
+    .where(and(sql`${bookings.id} = any(array${open})`, eq(bookings.status, 'confirmed'), or(lte(bookings.startAt, sql.placeholder('soon')), exists(warned))))
+    .for('no key update')
+})
+
 /** Tells those who were warned that the car was overdue, or whose check-in is open. Any whose start has passed were let down. */
 const tellNextRenters = async (tx: Transaction, carId: string) => {
   const now = tx.clock.now()
-  const warned = tx.db.select({ kind: reminders.kind }).from(reminders).where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
-  const waiting = await tx.db.select().from(bookings)
-    .where(and(eq(bookings.carId, carId), eq(bookings.status, 'confirmed'), or(lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS)), exists(warned))))
-    .for('no key update')
-  for (const next of waiting) {
+  for (const next of await lockNextBookings(tx, { carId, soon: addMs(now, CHECK_IN_OPENS_MS) })) {
     await changeBooking(tx, next, { excused: next.excused || isBefore(next.startAt, now) })
     await withdrawAlert(tx, { kind: 'next_renter_at_risk', subject: next.id })
     await queuePush(tx, next.userId, { title: t('rentals.push.carBack.title'), body: t('rentals.push.carBack.body'), bookingId: next.id })

@@ -1,6 +1,7 @@
 import type { adminApi, carForm } from '@rental/contract'
 import { and, eq } from 'drizzle-orm'
 import type * as z from 'zod'
+import { prepared } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { slots } from '../../models/bookings'
 import { cars, stations } from '../../models/catalog'
@@ -10,7 +11,7 @@ import type { Transaction } from '../../services/dependencies'
 import { newId } from '../../utils/ids'
 import { found, invalid } from '../../utils/refusal'
 import type { Controller } from '../controller'
-import { archive, duplicate, liveRecord, liveRecordsAfter, refuseDuplicate } from './records'
+import { archive, duplicate, liveRecord, liveRecordsAfter, refuseDuplicate, take } from './records'
 
 type Api = typeof adminApi.cars
 type Changes = Partial<z.output<typeof carForm>>
@@ -43,8 +44,10 @@ const swapPhoto = async (tx: Transaction, ownerId: string, before: string | null
   }
 }
 
-export const list: Controller<Api['list']> = ({ db }, _caller, { query }) => pageBySequence(query, ({ after, take }) =>
-  db.select({ ...columns, seq: cars.seq }).from(cars).where(liveRecordsAfter(cars, after)).orderBy(cars.seq).limit(take))
+const pageOfRecords = prepared('fleet_cars', (db) =>
+  db.select({ ...columns, seq: cars.seq }).from(cars).where(liveRecordsAfter(cars)).orderBy(cars.seq).limit(take))
+
+export const list: Controller<Api['list']> = (deps, _caller, { query }) => pageBySequence(query, (range) => pageOfRecords(deps, range))
 
 export const create: Controller<Api['create']> = (deps, caller, { body }) => deps.transaction(async (tx) => {
   await checkReferences(tx, body)

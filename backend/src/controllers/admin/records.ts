@@ -1,4 +1,4 @@
-import { and, eq, gt, not } from 'drizzle-orm'
+import { and, eq, gt, not, sql } from 'drizzle-orm'
 import { brokenConstraint } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import type { cars, extras, protectionPlans, stations } from '../../models/catalog'
@@ -9,7 +9,9 @@ type CatalogTable = typeof stations | typeof cars | typeof protectionPlans | typ
 
 export const liveRecord = (table: CatalogTable, id: string) => and(eq(table.id, id), not(table.archived))
 
-export const liveRecordsAfter = (table: CatalogTable, seq: number) => and(gt(table.seq, seq), not(table.archived))
+export const liveRecordsAfter = (table: CatalogTable) => and(gt(table.seq, sql.placeholder('after')), not(table.archived))
+
+export const take = sql.placeholder('take')
 
 /** Removing always archives: a booking may be using the record, or be about to. */
 export const archive = async ({ db }: Context, table: CatalogTable, id: string) => {

@@ -1,16 +1,19 @@
 import type { adminApi } from '@rental/contract'
 import { and, eq, not } from 'drizzle-orm'
+import { prepared } from '../../gateways/database'
 import { cars, stations } from '../../models/catalog'
 import { pageBySequence, stationColumns } from '../../services/catalogViews'
 import { newId } from '../../utils/ids'
 import { conflict, found } from '../../utils/refusal'
 import type { Controller } from '../controller'
-import { archive, liveRecord, liveRecordsAfter } from './records'
+import { archive, liveRecord, liveRecordsAfter, take } from './records'
 
 type Api = typeof adminApi.stations
 
-export const list: Controller<Api['list']> = ({ db }, _caller, { query }) => pageBySequence(query, ({ after, take }) =>
-  db.select({ ...stationColumns, seq: stations.seq }).from(stations).where(liveRecordsAfter(stations, after)).orderBy(stations.seq).limit(take))
+const pageOfRecords = prepared('all_stations', (db) =>
+  db.select({ ...stationColumns, seq: stations.seq }).from(stations).where(liveRecordsAfter(stations)).orderBy(stations.seq).limit(take))
+
+export const list: Controller<Api['list']> = (deps, _caller, { query }) => pageBySequence(query, (range) => pageOfRecords(deps, range))
 
 export const create: Controller<Api['create']> = async ({ db }, _caller, { body }) =>
   found(await db.insert(stations).values({ ...body, id: newId() }).returning(stationColumns))

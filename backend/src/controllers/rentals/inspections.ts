@@ -2,6 +2,7 @@ import type { api, OnServer } from '@rental/contract'
 import { checkInClosed, correctedReadings, correctionsCloseAt, formatNumber, hasTheCar, isBefore, odometerDoubt } from '@rental/rules'
 import { eq } from 'drizzle-orm'
 import { isDeepStrictEqual } from 'node:util'
+import { preparedInsert } from '../../gateways/preparedWrite'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import { inspections, type InspectionRow } from '../../models/rentals'
@@ -26,11 +27,13 @@ const notNow = (why: 'startCheckIn' | 'checkedIn' | 'endRental' | 'checkedOut' |
 
 const stillCorrectable = ({ unlockedAt }: BookingRow, now: Date) => !unlockedAt || !isBefore(correctionsCloseAt(unlockedAt), now)
 
+const insertInspection = preparedInsert('insert_inspection', inspections)
+
 const record = async (tx: Transaction, scene: Scene, renterId: string, { odometerConfirmed: _confirmed, ...form }: Form) => {
   const createdAt = tx.clock.now()
   await attachPhotos(tx, renterId, 'inspection', form.photoKeys.map((imageKey, index) => [`photoKeys.${index}`, imageKey]))
   const carReported = reportedOdometer(scene.car, createdAt) !== null
-  return found(await tx.db.insert(inspections).values({ ...form, id: newId(), bookingId: scene.booking.id, carId: scene.car.id, carReported, createdAt }).returning())
+  return found(await insertInspection(tx, { id: newId(), bookingId: scene.booking.id, carId: scene.car.id, carReported, createdAt, ...form }))
 }
 
 const checkIn = async (tx: Transaction, scene: Scene, renterId: string, form: Form) => {
