@@ -100,7 +100,8 @@ test('a port in use, or a PORT that is none, gets one line', async ({ start }) =
 test('it prints its address and accounts, and Ctrl-C stops it cleanly', async ({ start }) => {
   const server = start()
   const url = await server.ready
-  expect((await fetch(`${url}/health`)).status).toBe(200)
+  const { status, headers } = await fetch(`${url}/health`)
+  expect([status, headers.get('keep-alive')]).toEqual([200, 'timeout=120'])
 
   expect(await server.stop('SIGINT')).toBe(0)
   expect(server.printed.stderr).toBe('')

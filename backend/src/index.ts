@@ -1,11 +1,11 @@
-import { MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { SECOND_MS } from '@rental/rules'
 import { once } from 'node:events'
 import type { Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import { setFlagsFromString } from 'node:v8'
 import { buildApp } from './app'
 import { readEnvironment, serverEnvironment, SetupError, type Environment } from './config/environment'
-import { BCRYPT_COST, type Settings } from './config/settings'
+import { BCRYPT_COST, KEEP_ALIVE_MS, type Settings } from './config/settings'
 import { systemClock } from './gateways/clock'
 import { createHttpServer } from './httpServer'
 import { createJobRunner } from './jobs/runner'
@@ -15,9 +15,6 @@ import { realGateways } from './setup/gateways'
 import { createLog, describeError } from './utils/log'
 
 const STOP_WITHIN_MS = 30 * SECOND_MS
-
-// Longer than a proxy keeps an idle connection, so that the proxy is always the one to close it.
-const KEEP_ALIVE_MS = 2 * MINUTE_MS
 
 export const settingsOf = (env: Environment): Settings => ({
   secret: env.SECRET,
