@@ -3,6 +3,7 @@ import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
+import { inlineIconFont } from './iconFont.js'
 import { inProject, makeIfStale, runNode } from './steps.js'
 
 const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
@@ -58,6 +59,7 @@ const precompress = async (folder) => {
 /** @param {string} folder */
 const buildWebApp = async (folder) => {
   await exportApp({ platform: 'web', folder, demo: true })
+  await inlineIconFont(folder)
   await precompress(folder)
 }
 
@@ -72,7 +74,7 @@ const buildDesk = async (outdir) => {
 
 const BUILDS = [
   { title: 'Building the server', inputs: ['package.json', 'backend/cli.ts', 'backend/src', 'backend/demo'], output: 'backend/dist/server', make: buildServer },
-  { title: 'Building the app for the web', inputs: ['mobile'], output: 'backend/dist/web', make: buildWebApp },
+  { title: 'Building the app for the web', inputs: ['mobile', 'scripts/iconFont.js'], output: 'backend/dist/web', make: buildWebApp },
   { title: 'Building the desk', inputs: ['backend/demo', 'mobile/device'], output: 'backend/dist/desk', make: buildDesk },
 ]
 

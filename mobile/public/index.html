@@ -14,7 +14,7 @@
     </style>
   </head>
   <body>
-    <div id="root"><div id="splash">%WEB_TITLE%</div></div>
+    <div id="root"><div id="splash" role="status">Loading…</div></div>
     <noscript>This app needs JavaScript.</noscript>
   </body>
 </html>
