@@ -6,6 +6,7 @@ import { MutationObserver, onlineManager } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
 import { meQuery, startSession } from '@/queries/me'
+import { allPages, pagedQuery } from '@/queries/paging'
 import { call, photoSource } from '@/services/api'
 import { watchConnection } from '@/services/connection'
 import { openCache, queryClient } from '@/services/queryClient'
@@ -146,6 +147,25 @@ describe('the saved cache', () => {
     await restartWith('{"cut', restoreSession)
     quiet.forEach((spy) => spy.mockRestore())
     expect(credentials.get()?.userId).toBe('one')
+  })
+})
+
+describe('a long list', () => {
+  const threePages = async ({ cursor = '1' }) => ({ items: [`row-${cursor}`], next: cursor === '3' ? null : String(Number(cursor) + 1) })
+
+  test('is saved on the phone only as far as its first page', async () => {
+    await queryClient.fetchInfiniteQuery({ ...pagedQuery(['history'], threePages), pages: 3, meta: { persist: true } })
+
+    await eventually(async () => expect(await saved()).toContain('row-1'))
+    expect(await saved()).not.toContain('row-2')
+    expect(queryClient.getQueryData(['history']).pages).toHaveLength(3)
+  })
+
+  test('that is wanted whole can show each part before the next has come', async () => {
+    const parts = []
+
+    expect(await allPages(threePages, (part) => parts.push(part))).toEqual(['row-1', 'row-2', 'row-3'])
+    expect(parts).toEqual([['row-1'], ['row-1', 'row-2']])
   })
 })
 

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactElement, ReactNode } from 'react'
+import { useCallback, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, sizes } from '@/config/theme'
@@ -8,6 +8,7 @@ import PullToRefresh from './PullToRefresh'
 export interface ListProps<Item> {
   items: Item[]
   keyOf: (item: Item) => string
+  /** A new function draws every row in view again, so a list that loads pages as it scrolls should keep one. */
   renderItem: (item: Item) => ReactNode
   header?: ReactNode
   footer?: ReactNode
@@ -19,11 +20,12 @@ export interface ListProps<Item> {
 /** Draws only the rows in view, in the centred column. */
 const List = <Item extends object>({ items, keyOf, renderItem, header, footer, empty, onRefresh, onEndReached }: ListProps<Item>) => {
   const { bottom } = useSafeAreaInsets()
+  const renderRow = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderItem(item)}</View>, [renderItem])
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      renderItem={renderRow}
       ListHeaderComponent={header ? <View style={[styles.row, styles.block]}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={[styles.row, styles.block]}>{footer}</View> : null}
       ListEmptyComponent={empty}

@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
-import { typeScale, useTheme, type ColorName } from '@/config/theme'
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
+import { themed, typeScale, type ColorName } from '@/config/theme'
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale
@@ -13,18 +13,22 @@ const MOST_GROWTH: Partial<Record<keyof typeof typeScale, number>> = { title: 1.
 const keepTimesWhole = (text: string) => text.replace(/(:\d\d) ([AP]M)/g, '$1\u00A0$2')
 
 const Text = ({ variant = 'body', color = 'text', center, style, children, ...rest }: TextProps) => {
-  const { colors } = useTheme()
+  const inks = useInks()
   const isHeading = variant === 'title' || variant === 'heading'
   return (
     <NativeText
       {...(isHeading && { role: 'heading', 'aria-level': 2 })}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
-      style={[typeScale[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[styles[variant], inks[color], center && styles.center, style]}
       {...rest}
     >
       {typeof children === 'string' ? keepTimesWhole(children) : children}
     </NativeText>
   )
 }
+
+// On the web a sheet becomes classes once, while a plain object is worked out again for every text in every row.
+const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } })
+const useInks = themed(({ colors }) => Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])))
 
 export default Text

@@ -9,7 +9,10 @@ export type AdminRecord<Name extends ResourceName = ResourceName> = OnWire<typeo
 
 const recordsQuery = <Name extends ResourceName>(name: Name) => queryOptions({
   queryKey: ['admin', name],
-  queryFn: () => allPages(async (query) => await call(adminApi[name as ResourceName].list, { query }) as Page<unknown> as Page<AdminRecord<Name>>),
+  queryFn: ({ queryKey }) => allPages(
+    async (query) => await call(adminApi[name as ResourceName].list, { query }) as Page<unknown> as Page<AdminRecord<Name>>,
+    (part) => queryClient.setQueryData(queryKey, (shown) => shown ?? part),
+  ),
 })
 
 export const useRecords = <Name extends ResourceName>(name: Name) => useQuery(recordsQuery(name))

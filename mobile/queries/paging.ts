@@ -15,8 +15,16 @@ export const pagedQuery = <Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>)
   getNextPageParam: (page) => page.next,
 })
 
-/** For a list that is only of use whole, such as the stations on the map. */
-export const allPages = async <Item>(fetchPage: FetchPage<Item>, cursor?: string): Promise<Item[]> => {
-  const { items, next } = await fetchPage({ cursor, limit: 200 })
-  return next ? [...items, ...await allPages(fetchPage, next)] : items
+const LARGEST_PAGE = 200
+
+/** For a list that is wanted whole, such as the stations on the map. With `onPart`, a long one can show before its end has come. */
+export const allPages = async <Item>(fetchPage: FetchPage<Item>, onPart?: (items: Item[]) => void) => {
+  let { items, next } = await fetchPage({ limit: LARGEST_PAGE })
+  while (next) {
+    onPart?.(items)
+    const page = await fetchPage({ cursor: next, limit: LARGEST_PAGE })
+    items = [...items, ...page.items]
+    next = page.next
+  }
+  return items
 }

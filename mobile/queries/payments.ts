@@ -55,4 +55,4 @@ export const removeCard = () => call(api.removeCard).then(storeMe)
 export const cancelBooking = (id: string, expectedRefund: number) => call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)
 
 export const useExtensionLimit = (id: string) =>
-  useQuery({ queryKey: ['extensionLimit', id], queryFn: ({ signal }) => call(api.extensionLimit, { params: { id }, signal }), gcTime: 0 })
+  useQuery({ queryKey: ['extensionLimit', id], queryFn: ({ signal }) => call(api.extensionLimit, { params: { id }, signal }) })

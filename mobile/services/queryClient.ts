@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { QueryClient, type Query } from '@tanstack/react-query'
+import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query'
 import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistedClient } from '@tanstack/react-query-persist-client'
 
 declare module '@tanstack/react-query' {
@@ -43,7 +43,11 @@ const persister = createAsyncStoragePersister({
   serialize: (client) => JSON.stringify(withoutFailures(client)),
 })
 
+const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data
+
 const dehydrateOptions = {
+  // Everything saved is written out at each change and read at each start, so a long history keeps only its first page.
+  serializeData: (data: unknown) => isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
   // The library's own test is "succeeded last time", which would drop a booking after one failed refetch.
   shouldDehydrateQuery: (query: Query) => query.meta?.persist === true && query.state.data !== undefined,
   shouldDehydrateMutation: () => false,

@@ -25,9 +25,9 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   const refresh = useCallback(() => Promise.all([refetchOpen(), refetchPast(), refreshMe()]), [refetchOpen, refetchPast])
   useRefetchOnReturn(refresh)
 
-  const card = (booking: Booking) => (
+  const card = useCallback((booking: Booking) => (
     <BookingCard key={booking.id} booking={booking} onPress={() => navigation.navigate(SCREEN_FOR[booking.status], { bookingId: booking.id })} />
-  )
+  ), [navigation])
 
   const section = (title: string, status: Booking['status']) => {
     const bookings = open.data?.filter((booking) => booking.status === status) ?? []

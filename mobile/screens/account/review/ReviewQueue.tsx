@@ -1,4 +1,6 @@
+import type { User } from '@rental/contract'
 import { formatInstant, MINUTE_MS } from '@rental/rules'
+import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
@@ -18,24 +20,26 @@ const ReviewQueue = ({ navigation }: ScreenProps<'ReviewQueue'>) => {
   const now = useNow(MINUTE_MS)
   useRefetchOnReturn(queue.refetch)
 
+  const card = useCallback(({ id, firstName, lastName, status, submittedAt, reviewBy }: User) => (
+    <Card onPress={() => navigation.navigate('ReviewDetail', { userId: id })} style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="strong">{`${firstName} ${lastName}`}</Text>
+        <Text variant="small" color="soft">{submittedAt && t('account.review.submitted', { time: formatInstant(submittedAt) })}</Text>
+        <View style={styles.pills}>
+          {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
+          {status === 'approved' && <Pill tone="info" label={t('account.review.renewal')} />}
+        </View>
+      </View>
+      <Icon name="chevron-right" size={24} />
+    </Card>
+  ), [navigation, now])
+
   return (
     <Screen scroll={false}>
       <PagedList
         query={queue}
         empty={{ icon: 'task-alt', tone: 'success', title: t('account.review.emptyTitle'), message: t('account.review.emptyAdvice') }}
-        renderItem={({ id, firstName, lastName, status, submittedAt, reviewBy }) => (
-          <Card onPress={() => navigation.navigate('ReviewDetail', { userId: id })} style={styles.row}>
-            <View style={styles.words}>
-              <Text variant="strong">{`${firstName} ${lastName}`}</Text>
-              <Text variant="small" color="soft">{submittedAt && t('account.review.submitted', { time: formatInstant(submittedAt) })}</Text>
-              <View style={styles.pills}>
-                {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
-                {status === 'approved' && <Pill tone="info" label={t('account.review.renewal')} />}
-              </View>
-            </View>
-            <Icon name="chevron-right" size={24} />
-          </Card>
-        )}
+        renderItem={card}
       />
     </Screen>
   )

@@ -1,5 +1,6 @@
+import type { StaffBooking } from '@rental/contract'
 import { BOOKING_STATUSES, type BookingStatus } from '@rental/rules'
-import { useState } from 'react'
+import { useCallback, useState } from 'react'
 import BookingCard from '@/components/BookingCard'
 import Choices from '@/components/Choices'
 import PagedList from '@/components/PagedList'
@@ -16,6 +17,10 @@ const StaffBookings = ({ navigation }: ScreenProps<'StaffBookings'>) => {
   const [status, setStatus] = useState<BookingStatus | 'all'>('all')
   const search = useBookingSearch({ q: useSettled(typed.trim()) || undefined, status: status === 'all' ? undefined : status })
 
+  const card = useCallback((booking: StaffBooking) => (
+    <BookingCard booking={booking} renterName={booking.renterName} onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })} />
+  ), [navigation])
+
   return (
     <PagedList
       query={search}
@@ -26,7 +31,7 @@ const StaffBookings = ({ navigation }: ScreenProps<'StaffBookings'>) => {
         </>
       )}
       empty={{ icon: 'search', title: t('office.bookings.emptyTitle'), message: t('office.bookings.emptyAdvice') }}
-      renderItem={(booking) => <BookingCard booking={booking} renterName={booking.renterName} onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })} />}
+      renderItem={card}
     />
   )
 }
