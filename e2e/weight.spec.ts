@@ -1,0 +1,86 @@
+import { get } from 'node:http'
+import { buffer } from 'node:stream/consumers'
+import { takeDocuments } from './screens/account'
+import { openStation } from './screens/booking'
+import { press, takeCarPhotos } from './screens/rental'
+import { arrive, openBooking } from './support/atTheCar'
+import { fitGrainyCamera } from './support/camera'
+import { kilobytes, record } from './support/figures'
+import { expect, openApp, test } from './support/test'
+import { visitorOf } from './support/visits'
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0)
+
+// `fetch` would unpack the answer.
+const bytesOnWire = async (url, encoding) => {
+  const response = await new Promise((resolve, reject) => get(url, { headers: { 'Accept-Encoding': encoding } }, resolve).on('error', reject))
+  return (await buffer(response)).length
+}
+
+const loaded = (page) => page.evaluate(() => performance.getEntriesByType('resource').map(({ name, initiatorType, transferSize }) => ({ name, initiatorType, transferSize })))
+
+const watchUploads = (page) => {
+  const sizes = []
+  page.on('requestfinished', async (request) => request.url().endsWith('/media') && sizes.push(Number(await request.headerValue('Content-Length'))))
+  return sizes
+}
+
+const expectUploads = async (photos, sizes, count, limit) => {
+  await expect.poll(() => sizes.length).toBe(count)
+  await record([{ photos, 'KB together': kilobytes(sum(sizes)), 'KB of the largest': kilobytes(Math.max(...sizes)) }])
+  expect(sum(sizes)).toBeLessThan(limit)
+  expect(Math.min(...sizes), 'a picture this small did not come from the grainy camera').toBeGreaterThan(100_000)
+}
+
+test('the first load is under 900 KB with its fonts, under Brotli and under gzip', async ({ page }) => {
+  await visitorOf(page).launch(/Your car, any hour/)
+  const urls = [page.url(), ...(await loaded(page)).map(({ name }) => name)]
+
+  for (const encoding of ['br', 'gzip']) {
+    const bytes = sum(await Promise.all(urls.map((url) => bytesOnWire(url, encoding))))
+    await record([{ encoding, 'KB of the first load': kilobytes(bytes), requests: urls.length }])
+    expect(bytes).toBeLessThan(900_000)
+  }
+})
+
+test('the page says that it is loading before the script has come', async ({ page }) => {
+  await page.route('**/*.js', () => {})
+  await page.goto('/', { waitUntil: 'commit' })
+  await expect(page.getByRole('status')).toHaveText('Loading…')
+})
+
+test('a list loads thumbnails, and a later start takes them and the script from the cache', async ({ page, demo }) => {
+  const { settle } = visitorOf(page)
+  const filesOfStation = async () => {
+    await openStation(page)
+    await expect(page.getByRole('img', { name: 'Toyota Axio' })).toBeVisible()
+    await settle()
+    return (await loaded(page)).filter(({ initiatorType }) => ['img', 'script'].includes(initiatorType))
+  }
+
+  await openApp(page, await demo.signIn('renter'))
+  const photos = (await filesOfStation()).filter(({ name }) => name.includes('/media/'))
+  expect(new Set(photos.map(({ name }) => new URL(name).search))).toEqual(new Set(['?size=thumb']))
+
+  await page.goto('/')
+  expect(new Set((await filesOfStation()).map(({ transferSize }) => transferSize))).toEqual(new Set([0]))
+})
+
+test('three document photos from a 12-megapixel camera are under 1.3 MB together', async ({ page, demo }) => {
+  test.slow()
+  const sizes = watchUploads(page)
+  await fitGrainyCamera(page)
+  await openApp(page, await demo.addRenter({ status: 'draft' }))
+  await takeDocuments(page)
+  await expectUploads('3 documents', sizes, 3, 1_300_000)
+})
+
+test('five inspection photos from a 12-megapixel camera are under 2 MB together', async ({ page, demo }) => {
+  test.slow()
+  const sizes = watchUploads(page)
+  await fitGrainyCamera(page)
+  await openBooking(page, (await arrive(page, demo)).renter)
+  await press(page, 'Start check-in')
+  await takeCarPhotos(page)
+  await expectUploads('5 of an inspection', sizes, 5, 2_000_000)
+})
