@@ -1,4 +1,5 @@
 import { createJobRunner } from '../src/jobs/runner'
+import { addUser } from './support/fixtures'
 import { moved } from './support/money'
 import { addRental, alertKinds, refusedAs } from './support/rentals'
 import { useWorld } from './support/world'
@@ -14,6 +15,15 @@ describe('no-shows', () => {
     expect(await rental.read()).toMatchObject({ status: 'no_show', finalTotal: 2280 })
     expect(await moved(world)).toEqual(expect.arrayContaining(['refund 31350', 'release 50000']))
     await addRental(world, { fleet: rental.fleet, startAt: rental.fromStart(60) })
+  })
+
+  test('a renter whose car we put into maintenance is told, and is never a no-show', async () => {
+    const rental = await addRental(world)
+    await world.patch(`/admin/cars/${rental.car.id}`, await addUser(world, { role: 'fleet' }), { status: 'maintenance' })
+    await rental.atStart()
+    expect(await rental.pushes()).toContain('Your car is in maintenance')
+    await rental.atStart(120)
+    expect((await rental.cancel()).body).toMatchObject({ status: 'cancelled', finalTotal: 0 })
   })
 
   test('check-in begun at +29 and finished at +40 unlocks the car', async () => {

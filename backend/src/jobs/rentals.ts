@@ -2,6 +2,7 @@ import { addMs, CHECK_IN_OPENS_MS, lapse, SECOND_MS } from '@rental/rules'
 import { and, eq, lte, sql } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings } from '../models/bookings'
+import { cars } from '../models/catalog'
 import { alertStaff } from '../services/alerts'
 import { catchUp } from '../services/arrivals'
 import { lockScene } from '../services/carScene'
@@ -17,10 +18,11 @@ const catchUpWithStarts: Job = {
   async run(deps) {
     const now = deps.clock.now()
     const { id, carId, status, startAt, endAt, checkInStartedAt, excused } = bookings
-    const carBack = sql<boolean>`not exists (select from ${bookings} other where other.car_id = ${bookings}.car_id and other.status = 'active')`
-    const started = await deps.db.select({ id, carId, status, startAt, endAt, checkInStartedAt, excused, carBack }).from(bookings)
+    const carReady = sql<boolean>`not exists (select from ${bookings} other where other.car_id = ${bookings}.car_id and other.status = 'active')
+      and not (select own.in_maintenance from ${cars} own where own.id = ${bookings}.car_id)`
+    const started = await deps.db.select({ id, carId, status, startAt, endAt, checkInStartedAt, excused, carReady }).from(bookings)
       .where(and(eq(status, 'confirmed'), lte(startAt, now)))
-    return sweep(deps, started.filter((booking) => lapse(booking, now) || !(booking.carBack || booking.excused)), (booking) => catchUp(deps, booking))
+    return sweep(deps, started.filter((booking) => lapse(booking, now) || !(booking.carReady || booking.excused)), (booking) => catchUp(deps, booking))
   },
 }
 

@@ -29,6 +29,10 @@ const excuseIfLetDown = async (tx: Transaction, scene: Scene, arriving: boolean)
     await alertStaff(tx, { kind: 'next_renter_at_risk', subject: booking.id, message: t('rentals.alerts.renterWaiting', { plate: scene.car.plate }), bookingId: booking.id })
     return changeBooking(tx, booking, { excused: true })
   }
+  if (scene.car.inMaintenance && hasStarted(scene, now)) {
+    await queuePush(tx, booking.userId, { title: t('rentals.push.offTheRoad.title'), body: t('rentals.push.offTheRoad.body'), bookingId: booking.id })
+    return changeBooking(tx, booking, { excused: true })
+  }
   return arriving && isTurnedAway(scene, now) ? changeBooking(tx, booking, { excused: true }) : booking
 }
 

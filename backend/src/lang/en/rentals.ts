@@ -49,6 +49,7 @@ export const texts = {
   push: {
     checkInOpen: { title: 'Check-in is open', body: 'Your %{model}, %{plate}, is ready. Start check-in at the car before %{time}.' },
     notBack: { title: 'Your car is not back', body: 'We are sorry. You can wait for it, or cancel at any time for a full refund.' },
+    offTheRoad: { title: 'Your car is in maintenance', body: 'We are sorry. Call us for another car, or cancel at any time for a full refund.' },
     carOverdue: { title: 'Your car is running late', body: 'The %{model} for %{time} is overdue. If it is not back by then, you can cancel for a full refund.' },
     carBack: { title: 'Your car is back', body: 'The previous renter has returned it, so your booking can go ahead.' },
     openedLate: { title: 'The car is unlocked', body: 'It answered late, and is open now. If you have walked away, go back and lock it, or call support.' },
