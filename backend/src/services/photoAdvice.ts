@@ -15,33 +15,44 @@ const SHARP_FROM = 0.45
 const NEAR_PIXELS = 2
 const FAR_PIXELS = 12
 
-/** The value that `share` of a region's pixels stay under. The region starts at the top left. */
-const levelAt = (share: number, columns: number, rows: number, valueAt: (x: number, y: number) => number) => {
+interface Region {
+  left: number
+  top: number
+  right: number
+  bottom: number
+}
+
+/**
+ * The brightness that `share` of a region's pixels stay under or, with a `step`, its change to the pixel that many
+ * bytes on. It runs on the thread that answers unlocks, so the loop calls nothing.
+ */
+const levelAt = (share: number, { pixels, width }: GreyPicture, { left, top, right, bottom }: Region, step = 0) => {
   const counts = new Uint32Array(256)
-  for (let y = 0; y < rows; y += 1) {
-    for (let x = 0; x < columns; x += 1) {
-      const value = valueAt(x, y)
+  for (let y = top; y < bottom; y += 1) {
+    for (let index = y * width + left; index < y * width + right; index += 1) {
+      const value = Math.abs((pixels[index] ?? 0) - (step === 0 ? 0 : pixels[index + step] ?? 0))
       counts[value] = (counts[value] ?? 0) + 1
     }
   }
-  let left = share * columns * rows
-  return counts.findIndex((count) => (left -= count) <= 0)
+  let remaining = share * (right - left) * (bottom - top)
+  return counts.findIndex((count) => (remaining -= count) <= 0)
 }
 
 /** Judges by the extremes and not the average, so that a lit card on a black table, or print on a white page, passes. */
-export const adviseOn = ({ pixels, width, height }: GreyPicture): PhotoAdvice | null => {
-  const at = (x: number, y: number) => pixels[y * width + x] ?? 0
+export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
+  const { width, height } = picture
+  const regionOf = (columns: number, rows: number, left = 0, top = 0) => ({ left, top, right: left + columns, bottom: top + rows })
 
-  if (levelAt(0.98, width, height, at) < DARK_BELOW) {
+  if (levelAt(0.98, picture, regionOf(width, height)) < DARK_BELOW) {
     return 'too_dark'
   }
   // The middle half only: a flash can wipe out the card and leave the table dark.
-  if (levelAt(0.01, width >> 1, height >> 1, (x, y) => at(x + (width >> 2), y + (height >> 2))) > BLOWN_ABOVE) {
+  if (levelAt(0.01, picture, regionOf(width >> 1, height >> 1, width >> 2, height >> 2)) > BLOWN_ABOVE) {
     return 'too_bright'
   }
 
   // The change of brightness over a step, at the strongest edges. A longer step meets an edge from more pixels.
-  const climb = (dx: number, dy: number) => levelAt(1 - (dx + dy) / 2000, width - dx, height - dy, (x, y) => Math.abs(at(x, y) - at(x + dx, y + dy)))
+  const climb = (dx: number, dy: number) => levelAt(1 - (dx + dy) / 2000, picture, regionOf(width - dx, height - dy), dy * width + dx)
   // A sharp edge does most of its climb in two pixels, whatever the light. Shake smears one direction only, so both are tried.
   const smeared = (dx: number, dy: number) => {
     const whole = climb(dx * FAR_PIXELS, dy * FAR_PIXELS)

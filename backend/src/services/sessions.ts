@@ -37,11 +37,12 @@ export type Account = Omit<Caller, 'sessionId'>
 
 /** Signatures are remembered for a while. The session, role and status are read on every call. */
 export const createCallerFinder = (context: Context) => {
-  const key = keyOf(context)
+  // Given plain bytes, jose would import them again for every token.
+  const key = crypto.subtle.importKey('raw', keyOf(context), { name: 'HMAC', hash: 'SHA-256' }, false, ['verify'])
   const verified = new LRUCache<string, { sessionId?: string, userId?: string }>({
     max: 20_000,
     ttl: 3_600_000,
-    fetchMethod: (token) => jwtVerify(token, key, { algorithms: ['HS256'] })
+    fetchMethod: async (token) => jwtVerify(token, await key, { algorithms: ['HS256'] })
       .then(({ payload }) => ({ sessionId: payload.jti, userId: payload.sub }), () => undefined),
   })
 
