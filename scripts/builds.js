@@ -22,6 +22,10 @@ export const buildServer = (outdir, plugins, entryPoints = { cli: inProject('bac
   format: 'esm',
   platform: 'node',
   target: 'node20',
+  // Node keeps the source in memory, at two bytes a character if any comment needs it. Names stay, for stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
+  legalComments: 'linked',
   // These load native code, WebAssembly or their package.json from their own folders.
   external: ['@electric-sql/pglite', 'bcrypt', 'expo-server-sdk', 'pg-native', 'sharp'],
   // Bundled CommonJS libraries expect these two.
