@@ -46,7 +46,7 @@ describe('money', () => {
 
     fc.assert(fc.property(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 500 }), (rate, units) => {
       const rates = { ...TERMS.rates, hourlyRate: rate }
-      const late = returnCharge({ terms: { ...TERMS, rates }, endAt: new Date(0), kmAllowed: 0 }, new Date(units * HOUR_MS), 0)
+      const late = returnCharge({ terms: { ...TERMS, rates }, startAt: new Date(-HOUR_MS), endAt: new Date(0) }, new Date(units * HOUR_MS), 0)
       expect(late.lateHours).toBe(units)
       expect(late.total).toBeLessThanOrEqual(units * lateRateWithVat(rates))
       expect(taxed(units * rate).total).toBeLessThanOrEqual(units * rateWithVat(rate))
