@@ -20,7 +20,7 @@ const Pill = ({ label, tone }: PillProps) => {
 }
 
 const styles = StyleSheet.create({
-  holder: { flexDirection: 'row', alignItems: 'flex-start' },
+  holder: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-start' },
   pill: { minHeight: 28, flexShrink: 1, justifyContent: 'center', paddingHorizontal: 10, borderRadius: 14 },
 })
 
