@@ -17,11 +17,12 @@ export interface Outage {
 const CAR_ANSWERS = { prompt: 88, late: 3, twice: 5, never: 2, offline: 2 }
 const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
+const BOOKINGS_BETWEEN_CRASHES = 40
 
 const seconds = (chance: Chance, least: number, most: number) => sleep(chance.between(least * SECOND_MS, most * SECOND_MS))
 
 /** Decides the fate of each command as it reaches Traccar, and keeps each car's record of what it was sent. */
-const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: () => boolean) => {
+const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: AbortSignal) => {
   const received = new Map<Tracker, DoorEvent[]>()
   const busyUntil = new Map<Tracker, number>()
   const nextAnswer = chance.deck(CAR_ANSWERS)
@@ -29,7 +30,7 @@ const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: 
 
   outside.traccar.onCommand = (tracker, action) => {
     received.set(tracker, [...received.get(tracker) ?? [], { action, at: clock.now() }])
-    const answer = calm() ? 'prompt' : nextAnswer()
+    const answer = calm.aborted ? 'prompt' : nextAnswer()
     if (answer !== 'prompt') {
       findings.count(names[answer])
     }
@@ -47,20 +48,27 @@ const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: 
 export const startChaos = (world: World, servers: Servers, postgres: ScratchPostgres, seed: number) => {
   const { findings, outside: { bank, smtp } } = world
   const outages: Outage[] = []
-  let calm = false
+  const calm = new AbortController()
 
   const repeat = async <Name extends string>(kind: string, copies: Record<Name, number>, gapSeconds: number, strike: (name: Name, chance: Chance) => Promise<void>) => {
     const chance = chanceOf(`${seed} ${kind}`)
     const next = chance.deck(copies)
     // The first come thick, so that a short run meets each kind. Later ones leave time for rentals in between.
-    for (let struck = 0; !calm; struck += 1) {
-      const gap = gapSeconds * Math.min(1 + struck / 3, WIDEST_GAP)
-      await seconds(chance, gap / 2, gap * 1.5)
+    for (let struck = 0; ; struck += 1) {
+      const gapMs = gapSeconds * SECOND_MS * Math.min(1 + struck / 3, WIDEST_GAP) * (0.5 + chance.share())
+      if (!await sleep(gapMs, true, { signal: calm.signal }).catch(() => false)) {
+        return
+      }
       await strike(next(), chance)
     }
   }
 
+  let dueAtBookings = 0
   const machines = repeat('machines', { killOne: 3, killBoth: 1, immediate: 1, fast: 1 }, 7, async (fault, chance) => {
+    // A slow machine would otherwise spend the run starting servers.
+    while (findings.counts.bookings < dueAtBookings && !calm.signal.aborted) {
+      await sleep(100)
+    }
     if (fault === 'killOne' || fault === 'killBoth') {
       await servers.kill(fault === 'killOne' ? 1 : 2)
     } else {
@@ -73,6 +81,7 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
       findings.count('database restarts')
     }
     await servers.allListening()
+    dueAtBookings = findings.counts.bookings + BOOKINGS_BETWEEN_CRASHES
   })
 
   const mail = repeat('mail', { down: 1 }, 6, async (_fault, chance) => {
@@ -98,10 +107,10 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
 
   return {
     outages,
-    commandsReceived: troubleCars(world, chanceOf(`${seed} cars`), () => calm),
+    commandsReceived: troubleCars(world, chanceOf(`${seed} cars`), calm.signal),
     /** Rejects if a fault could not be undone. */
     running: Promise.all([machines, mail, processor]),
-    calmDown: () => void (calm = true),
+    calmDown: () => calm.abort(),
   }
 }
 

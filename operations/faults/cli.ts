@@ -49,6 +49,9 @@ const interrupted = new Promise<never>((_resolve, reject) => {
   process.on('SIGINT', giveUp).on('SIGTERM', giveUp).on('uncaughtException', giveUp)
 })
 
+// Until the run is under way, an interruption waits for the step in hand.
+interrupted.catch(() => undefined)
+
 const findings = createFindings()
 let cutShort = false
 process.on('SIGUSR2', () => cutShort = true)

@@ -1,6 +1,7 @@
 import { IDEMPOTENCY_HEADER, pathTo, type Endpoint, type OnWire, type Params, type RefusalBody } from '@rental/contract'
 import { SECOND_MS } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
+import pLimit from 'p-limit'
 import { FormData, request, type Dispatcher } from 'undici'
 import type { Findings } from './findings'
 import type { Servers } from './servers'
@@ -11,6 +12,9 @@ const RETRIES = 2
 const FIRST_RETRY_MS = 200
 
 const TAP_AGAIN_MS = 500
+
+// A leap wakes half the town at once. On a slow machine, so many requests would time out in the wait for a database connection.
+const AT_ONCE = 64
 
 export class Refused extends Error {
   constructor(readonly status: number, readonly body: RefusalBody) {
@@ -53,7 +57,7 @@ export type Reply<E extends Endpoint> = OnWire<E, 'reply'> | OnWire<E, 'accepted
 export const createNetwork = (servers: Servers, findings: Findings) => {
   const serverErrors: ServerError[] = []
 
-  const exchange = async (path: string, options: Pick<Dispatcher.RequestOptions, 'method' | 'headers' | 'query' | 'body'>) => {
+  const sendNow = async (path: string, options: Pick<Dispatcher.RequestOptions, 'method' | 'headers' | 'query' | 'body'>) => {
     const from = Date.now()
     const url = servers.nextUrl()
     const answer = url && await request(`${url}${path}`, { ...options, headersTimeout: TIMEOUT_MS })
@@ -72,6 +76,9 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
     }
     return answer.text
   }
+
+  const inTurn = pLimit(AT_ONCE)
+  const exchange: typeof sendNow = (path, options) => options.query?.waitMs ? sendNow(path, options) : inTurn(sendNow, path, options)
 
   /** Like the app, it sends reads and keyed writes again by itself, and nothing else. */
   const phoneOf = (token: string) => async <E extends Endpoint>(endpoint: E, { params, query, body, key }: Input<E> = {}): Promise<Reply<E>> => {

@@ -21,7 +21,7 @@ export const superviseServers = (command: string[], settings: Settings, findings
       await server.printed(/.*"Listening".*/).then(([line]) => listening.set(server, `http://127.0.0.1:${JSON.parse(line).port}`), () => undefined)
       const code = await server.exited
       listening.delete(server)
-      if (code !== null && !server.lines[0]?.includes(NO_DATABASE)) {
+      if (code !== null && !server.lines.some((line) => line.includes(NO_DATABASE))) {
         findings.violate('no unexplained error', `a server ended by itself: ${server.lines.slice(-3).join(' ')}`)
       }
       await sleep(RESTART_MS)

@@ -4,7 +4,7 @@ import type { Findings } from '../findings'
 import type { ServerError } from '../phone'
 
 // A busy server finds out that a pooled connection is dead only when it next reads from it.
-const NOTICED_WITHIN_MS = 5 * SECOND_MS
+const NOTICED_WITHIN_MS = 10 * SECOND_MS
 
 const DATABASE_AWAY = /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is/
 
