@@ -91,7 +91,7 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
   })
 
   const healthy = { ...bank.switches }
-  const lossy = { loseCalls: 0.08, loseAnswers: 0.08, loseLookUps: 0.5 }
+  const lossy = { loseCalls: 0.2, loseAnswers: 0.2, loseLookUps: 0.7 }
   const spells = {
     cut: [lossy, 3],
     silent: [{ ...lossy, silent: true }, 3],
