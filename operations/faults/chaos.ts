@@ -90,8 +90,10 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
     smtp.faults.down = false
   })
 
-  const healthy = { ...bank.switches }
-  const lossy = { loseCalls: 0.2, loseAnswers: 0.2, loseLookUps: 0.7 }
+  // Look-ups come at any time after the trouble that calls for them, so some are lost throughout.
+  bank.switches.loseLookUps = 0.3
+  const usual = { ...bank.switches }
+  const lossy = { loseCalls: 0.2, loseAnswers: 0.2 }
   const spells = {
     cut: [lossy, 3],
     silent: [{ ...lossy, silent: true }, 3],
@@ -102,7 +104,7 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
     const [switches, length] = spells[spell]
     Object.assign(bank.switches, switches)
     await seconds(chance, length / 2, length)
-    Object.assign(bank.switches, healthy)
+    Object.assign(bank.switches, usual)
   })
 
   return {
