@@ -1,7 +1,7 @@
 import { inProject } from '../../scripts/steps.js'
 import { runToEnd } from './support/production'
 
-// It takes about two minutes. On a busy machine its clock waits, so it takes longer and does not fail.
+// On a busy machine its clock waits, so it takes longer and does not fail.
 const TIMEOUT_MS = 20 * 60_000
 
 const faultRun = (...options) => runToEnd([process.execPath, '--import', 'tsx', 'operations/faults/cli.ts', ...options], {}, { cwd: inProject('.'), timeout: TIMEOUT_MS - 10_000 })
