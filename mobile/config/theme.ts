@@ -1,4 +1,6 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native'
+import { useSyncExternalStore } from 'react'
+import { Appearance, StyleSheet, type TextStyle } from 'react-native'
+import { signal } from '@/utils/signal'
 
 const fixed = {
   brand: '#f37022',
@@ -111,7 +113,11 @@ export const typeScale = {
 /** The centred column that all content sits in. */
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const
 
-export const useTheme = () => useColorScheme() === 'dark' ? dark : light
+// One value for the whole app. With `useColorScheme` each component keeps its own, and on the web some can miss a change.
+const scheme = signal(Appearance.getColorScheme())
+Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme))
+
+export const useTheme = () => useSyncExternalStore(scheme.subscribe, scheme.get) === 'dark' ? dark : light
 
 /** Builds a style sheet once for each scheme, and gives the hook that picks between them. */
 export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>) => {
