@@ -59,5 +59,3 @@ export const createJobRunner = (deps: Dependencies) => {
     },
   }
 }
-
-export type JobRunner = ReturnType<typeof createJobRunner>

@@ -73,5 +73,4 @@ export const holidays = pgTable('holidays', {
 
 export type StationRow = typeof stations.$inferSelect
 export type CarRow = typeof cars.$inferSelect
-export type PlanRow = typeof protectionPlans.$inferSelect
 export type ExtraRow = typeof extras.$inferSelect

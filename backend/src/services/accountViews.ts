@@ -14,8 +14,6 @@ const allHolidays = prepared('all_holidays', (db) => db.select({ date: holidays.
 
 export const holidayDates = async (context: Context) => new Set((await allHolidays(context)).map((holiday) => holiday.date))
 
-export const fullName = ({ firstName, lastName }: Pick<UserRow, 'firstName' | 'lastName'>) => `${firstName} ${lastName}`
-
 export const awaitsReview = ({ status, renewing }: Profile) => status === 'pending' || (status === 'approved' && renewing)
 
 export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({

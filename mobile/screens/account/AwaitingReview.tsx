@@ -16,7 +16,7 @@ import { t } from '@/lang/i18n'
 import { usePolledMe } from '@/queries/me'
 import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
-import CallSupport from '../shared/CallSupport'
+import CallSupport from '../common/CallSupport'
 import Milestone from './Milestone'
 
 interface AwaitingReviewProps {

@@ -6,7 +6,7 @@ import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
-import CallSupport from '../shared/CallSupport'
+import CallSupport from '../common/CallSupport'
 import PapersScene from './art/PapersScene'
 import Intro from './Intro'
 

@@ -11,7 +11,7 @@ import { requestResetCode, resetPassword } from '@/queries/account'
 import { messageOf } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { toast } from '@/utils/toast'
-import FormFooter from '../shared/FormFooter'
+import FormFooter from '../common/FormFooter'
 import { EMAIL, leadsTo, NEW_PASSWORD, sends } from './fieldProps'
 import Intro from './Intro'
 

@@ -7,7 +7,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm'
 import { useFormDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { signIn } from '@/queries/account'
-import FormFooter from '../shared/FormFooter'
+import FormFooter from '../common/FormFooter'
 import { EMAIL, leadsTo, PASSWORD, sends } from './fieldProps'
 import Intro from './Intro'
 

@@ -10,7 +10,7 @@ import { useCheckedForm } from '@/hooks/useCheckedForm'
 import { t } from '@/lang/i18n'
 import { fetchLedgerCsv } from '@/queries/office'
 import { serverNow } from '@/services/serverTime'
-import FormFooter from '../shared/FormFooter'
+import FormFooter from '../common/FormFooter'
 
 // Excel reads the file as UTF-8 only with this mark, and the HTTP client drops the server's.
 const BYTE_ORDER_MARK = '\uFEFF'

@@ -5,7 +5,7 @@ import EmptyState from '@/components/EmptyState'
 import Screen from '@/components/Screen'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
-import CallSupport from '../shared/CallSupport'
+import CallSupport from '../common/CallSupport'
 
 /** A booking that was cancelled or lapsed while the renter was on one of its screens. */
 const ClosedBooking = ({ booking }: { booking: Booking }) => {

@@ -7,7 +7,7 @@ import Screen from '@/components/Screen'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
 import BalanceNotice from '../booking/payment/BalanceNotice'
-import CallSupport from '../shared/CallSupport'
+import CallSupport from '../common/CallSupport'
 import ReturnChargeLines from './ReturnChargeLines'
 
 /** The car is handed back: the final charge, or the wait for staff to settle the odometer. */

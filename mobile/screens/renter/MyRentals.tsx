@@ -11,7 +11,7 @@ import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
 import { useOpenBookings, usePastBookings } from '@/queries/bookings'
 import { refreshMe } from '@/queries/me'
-import CallSupport from '../shared/CallSupport'
+import CallSupport from '../common/CallSupport'
 import AccountNotices from './AccountNotices'
 
 const SCREEN_FOR = { active: 'Drive', confirmed: 'BookingDetail', completed: 'Receipt', cancelled: 'Receipt', no_show: 'Receipt' } as const

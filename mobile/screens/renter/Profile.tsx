@@ -1,4 +1,4 @@
-import { isStaff } from '@rental/rules'
+import { fullName, isStaff } from '@rental/rules'
 import { useEffect } from 'react'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
@@ -10,8 +10,8 @@ import { t } from '@/lang/i18n'
 import { refreshMe, signOut } from '@/queries/me'
 import { deleteAccount } from '@/queries/profile'
 import { toast } from '@/utils/toast'
-import CallSupport from '../shared/CallSupport'
-import ConfirmedAction from '../shared/ConfirmedAction'
+import CallSupport from '../common/CallSupport'
+import ConfirmedAction from '../common/ConfirmedAction'
 import AccountNotices from './AccountNotices'
 import DetailsForm from './DetailsForm'
 import DocumentsCard from './DocumentsCard'
@@ -24,7 +24,7 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
 
   return (
     <Screen onRefresh={refreshMe}>
-      <Card><Row icon="person" title={`${me.firstName} ${me.lastName}`} detail={me.email} /></Card>
+      <Card><Row icon="person" title={fullName(me)} detail={me.email} /></Card>
       <AccountNotices />
       <DetailsForm />
       {isRenter && <DocumentsCard />}

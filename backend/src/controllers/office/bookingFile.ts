@@ -1,5 +1,6 @@
 import type { api } from '@rental/contract'
-import { fullName, readAccount } from '../../services/accountViews'
+import { fullName } from '@rental/rules'
+import { readAccount } from '../../services/accountViews'
 import { readBooking } from '../../services/bookingViews'
 import { readCommands } from '../../services/commands'
 import type { Context } from '../../services/dependencies'

@@ -1,4 +1,5 @@
 import type { Review } from '@rental/contract'
+import { fullName } from '@rental/rules'
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -42,7 +43,7 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   const decision = useMutation({
     mutationFn: (reason?: string) => decide(review, reason),
     onSuccess: (_nothing, reason) => {
-      toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: `${review.firstName} ${review.lastName}` }))
+      toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: fullName(review) }))
       onNext()
     },
     onError: (error) => isRefusal(error, 'already_decided', 'documents_replaced') && setRejecting(false),

@@ -1,5 +1,5 @@
 import { formatPhone, type Review } from '@rental/contract'
-import { formatDate, formatInstant, guyanaInstant, inGuyana, MINUTE_MS } from '@rental/rules'
+import { formatDate, formatInstant, fullName, guyanaInstant, inGuyana, MINUTE_MS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import EnlargeablePhoto from '@/components/EnlargeablePhoto'
@@ -37,7 +37,7 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
         <Text variant="small" color="soft">{submittedAt && formatInstant(submittedAt)}</Text>
         {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
       </View>
-      <Text variant="heading" selectable style={styles.name}>{`${firstName} ${lastName}`}</Text>
+      <Text variant="heading" selectable style={styles.name}>{fullName({ firstName, lastName })}</Text>
       {flags.map((flag) => <Notice key={flag} tone={FLAG_TONES[flag]} icon="flag" message={t(`account.review.flags.${flag}`, { name: validatedName ?? '' })} />)}
       <View style={styles.photos}>
         <View style={styles.pair}>

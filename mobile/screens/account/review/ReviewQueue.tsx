@@ -1,5 +1,5 @@
 import type { User } from '@rental/contract'
-import { formatInstant, MINUTE_MS } from '@rental/rules'
+import { formatInstant, fullName, MINUTE_MS } from '@rental/rules'
 import { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
@@ -23,7 +23,7 @@ const ReviewQueue = ({ navigation }: ScreenProps<'ReviewQueue'>) => {
   const card = useCallback(({ id, firstName, lastName, status, submittedAt, reviewBy }: User) => (
     <Card onPress={() => navigation.navigate('ReviewDetail', { userId: id })} style={styles.row}>
       <View style={styles.words}>
-        <Text variant="strong">{`${firstName} ${lastName}`}</Text>
+        <Text variant="strong">{fullName({ firstName, lastName })}</Text>
         <Text variant="small" color="soft">{submittedAt && t('account.review.submitted', { time: formatInstant(submittedAt) })}</Text>
         <View style={styles.pills}>
           {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}

@@ -8,7 +8,7 @@ import Photo from '@/components/Photo'
 import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
-import PhotoSlot from '../../shared/PhotoSlot'
+import PhotoSlot from '../../common/PhotoSlot'
 
 const SLOT = 'admin:car'
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import QueuedPicture from '../../shared/QueuedPicture'
+import QueuedPicture from '../../common/QueuedPicture'
 import type { Guide } from './useGuide'
 
 const PhotoStrip = ({ shots }: Pick<Guide, 'shots'>) => {

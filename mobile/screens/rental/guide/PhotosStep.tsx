@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Camera from '@/components/Camera'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
-import PhotoSlot from '../../shared/PhotoSlot'
+import PhotoSlot from '../../common/PhotoSlot'
 import ShotSketch from './ShotSketch'
 import StepFrame, { type StepProps } from './StepFrame'
 

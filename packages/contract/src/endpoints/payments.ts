@@ -66,7 +66,6 @@ const attempt = z.object({
 export type CardForm = z.input<typeof cardForm>
 export type Order = z.input<typeof order>
 export type Receipt = z.input<typeof receipt>
-export type PaymentAttempt = z.input<typeof attempt>
 
 const expectedTotal = wholeNumber(0, 2_000_000_000)
 

@@ -10,8 +10,6 @@ const operator = z.object({
   holdDays: z.int(),
 })
 
-export type Operator = z.input<typeof operator>
-
 export const serviceApi = {
   health: endpoint({ method: 'get', path: '/health', access: 'public', summary: 'Answers once the server is ready', reply: z.object({ ready: z.literal(true) }) }),
   operator: endpoint({ method: 'get', path: '/operator', summary: "The operator's name, support number and settings that renters see", reply: operator }),
