@@ -41,6 +41,7 @@ test('with no camera and no location, the desk leads a newcomer through a whole 
   await expect(app.getByText('25 of 200 km')).toBeVisible()
   await expect(card('Cars')).toContainText('3.0 km from Stabroek Market')
   await press(step, 'Park at the station')
+  await expect(card('Cars')).toContainText('At Stabroek Market')
   await checkOut(app)
   await expect(lock).toHaveText('Locked')
   await expect(step).toContainText('Read your receipt')
