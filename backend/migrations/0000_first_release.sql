@@ -405,6 +405,7 @@ CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("us
 CREATE INDEX "bookings_car_id_start_at_id_index" ON "bookings" USING btree ("car_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_start_at_id_index" ON "bookings" USING btree ("start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_confirmed" ON "bookings" USING btree ("start_at") WHERE "bookings"."status" = 'confirmed';--> statement-breakpoint
+CREATE INDEX "bookings_open" ON "bookings" USING btree ("start_at","id") WHERE "bookings"."status" = 'confirmed' or "bookings"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "bookings_owing" ON "bookings" USING btree ("user_id") WHERE "bookings"."balance_due" > 0;--> statement-breakpoint
 CREATE INDEX "bookings_deposit_due" ON "bookings" USING btree ("deposit_due_at") WHERE "bookings"."deposit_due_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("car_id") WHERE "bookings"."status" = 'active';--> statement-breakpoint
