@@ -111,8 +111,8 @@ describe('mail', () => {
     expect(JSON.stringify(world.logged)).not.toContain(renter.email)
 
     const resend = async (who) => (await world.post(`/staff/undelivered/${failed.id}/resend`, who)).status
-    expect([await resend(renter), await resend(agent), await undelivered()]).toEqual([403, 204, []])
-    expect([(await mailTo(world, renter)).length, await resend(agent)]).toEqual([1, 404])
+    expect([await resend(renter), await resend(agent), await undelivered()]).toMatchObject([403, 204, [{ id: failed.id }]])
+    expect([(await mailTo(world, renter)).length, await resend(agent), await undelivered()]).toEqual([1, 404, []])
   })
 
   test('that was given up on is dropped after 30 days', async () => {

@@ -30,7 +30,7 @@ export const listUndelivered: Controller<typeof api.undelivered> = async (deps, 
   }))
 }
 
-/** The message leaves the list, and comes back if it fails again. */
+/** The message keeps its error, and so its place in the list, until it is delivered. */
 export const resend: Controller<typeof api.resend> = async ({ db, clock }, _caller, { params }) => {
-  found(await db.update(outbox).set({ dueAt: clock.steady(), attempts: 0, lastError: null }).where(eq(outbox.id, params.id)).returning({ id: outbox.id }))
+  found(await db.update(outbox).set({ dueAt: clock.steady(), attempts: 0 }).where(eq(outbox.id, params.id)).returning({ id: outbox.id }))
 }
