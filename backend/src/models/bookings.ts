@@ -43,6 +43,7 @@ export const bookings = pgTable('bookings', {
   index().on(table.startAt, table.id),
   index('bookings_confirmed').on(table.startAt).where(sql`${table.status} = 'confirmed'`),
   index('bookings_open').on(table.startAt, table.id).where(sql`${table.status} = 'confirmed' or ${table.status} = 'active'`),
+  index('bookings_closed').on(table.status, table.startAt, table.id).where(sql`${table.status} <> 'confirmed' and ${table.status} <> 'active'`),
   index('bookings_owing').on(table.userId).where(sql`${table.balanceDue} > 0`),
   index('bookings_deposit_due').on(table.depositDueAt).where(sql`${table.depositDueAt} is not null`),
   uniqueIndex('bookings_one_active').on(table.carId).where(sql`${table.status} = 'active'`),

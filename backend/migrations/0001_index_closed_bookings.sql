@@ -1,0 +1,1 @@
+CREATE INDEX "bookings_closed" ON "bookings" USING btree ("status","start_at","id") WHERE "bookings"."status" <> 'confirmed' and "bookings"."status" <> 'active';
