@@ -4,16 +4,14 @@ import { and, eq, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { bookings } from '../models/bookings'
 import { cars, stations } from '../models/catalog'
-import {
-  beforeCursor, bookingKey, itsCar, itsStation, latestFirst, listedBookingColumns, ownedBy, readBooking, readBookingCursor, toBookingView,
-} from '../services/bookingViews'
-import { toPage } from '../utils/paging'
+import { beforeCursor, latestFirst, listedBookingColumns, readBookingCursor, toBookingPage } from '../services/bookingLists'
+import { itsCar, itsStation, ownedBy, readBooking } from '../services/bookingViews'
 import type { Controller } from './controller'
 
 const { placeholder } = sql
 
 const bookingsOfRenter = prepared('bookings_of_renter', (db) => db
-  .select(listedBookingColumns)
+  .select(listedBookingColumns({}))
   .from(bookings)
   .innerJoin(cars, itsCar)
   .innerJoin(stations, itsStation)
@@ -24,7 +22,7 @@ const bookingsOfRenter = prepared('bookings_of_renter', (db) => db
 export const listBookings: Controller<typeof api.bookings> = async (deps, caller, { query: { group, cursor, limit } }) => {
   const statuses = BOOKING_STATUSES.filter((status) => !group || isOpen(status) === (group === 'open'))
   const rows = await bookingsOfRenter(deps, { userId: caller.id, statuses, ...readBookingCursor(cursor), take: limit + 1 })
-  return toPage(rows, limit, bookingKey, toBookingView)
+  return toBookingPage(rows, limit)
 }
 
 export const showBooking: Controller<typeof api.booking> = async (deps, caller, { params }) => ownedBy(caller, await readBooking(deps, params.id))

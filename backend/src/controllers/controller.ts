@@ -1,7 +1,7 @@
 import type { Endpoint, OnServer, OnWire, Params } from '@rental/contract'
 import type { Dependencies } from '../services/dependencies'
 import type { Caller } from '../services/sessions'
-import type { Accepted, FileReply } from '../utils/replies'
+import type { Accepted, FileReply, JsonReply } from '../utils/replies'
 
 type CallerOf<E> = E extends { access: 'public' } ? null : E extends { access: 'anyone' } ? Caller | null : Caller
 
@@ -15,7 +15,7 @@ export interface Input<E extends Endpoint> {
 
 type Reply<E extends Endpoint> = E extends { file: string }
   ? FileReply
-  : E extends { accepted: unknown } ? OnServer<E, 'reply'> | Accepted<OnServer<E, 'accepted'>> : OnServer<E, 'reply'> | OnWire<E, 'reply'>
+  : E extends { accepted: unknown } ? OnServer<E, 'reply'> | Accepted<OnServer<E, 'accepted'>> : OnServer<E, 'reply'> | JsonReply<OnWire<E, 'reply'>>
 
 type Answer<E extends Endpoint> = E extends { reply: unknown } | { file: string } ? Promise<Reply<E>> : Promise<void>
 

@@ -58,9 +58,11 @@ export const instant = z.codec(
   { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
 ).meta({ format: 'date-time' })
 
+export const MAX_PAGE = 200
+
 export const pageQuery = z.object({
   cursor: z.string().max(400).optional(),
-  limit: queryNumber(1, 200).default(50),
+  limit: queryNumber(1, MAX_PAGE).default(50),
 })
 
 export const pageOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item), next: z.string().nullable() })

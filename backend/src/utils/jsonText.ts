@@ -1,0 +1,13 @@
+/** JSON that is already written, with the type of what it holds. */
+export type JsonText<Value> = string & { readonly holds: Value }
+
+export const toJsonText = <Value extends object>(value: Value) => JSON.stringify(value) as JsonText<Value>
+
+export const fromJsonText = <Value>(text: JsonText<Value>) => JSON.parse(text) as Value
+
+/** One object with the fields of two. Each must have at least one, and none that the other has. */
+export const merged = <First extends object, Second extends object>(first: JsonText<First>, second: JsonText<Second>) =>
+  `${first.slice(0, -1)},${second.slice(1)}` as JsonText<First & Second>
+
+export const writtenPage = <Item>({ items, next }: { items: JsonText<Item>[], next: string | null }) =>
+  `{"items":[${items.join()}],"next":${JSON.stringify(next)}}` as JsonText<{ items: Item[], next: string | null }>
