@@ -1,5 +1,6 @@
 import { MOVEMENT_KINDS } from '@rental/contract'
-import { MOVEMENT_PURPOSES } from '@rental/rules'
+import { MOVEMENT_PURPOSES, type LedgerEntry } from '@rental/rules'
+import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, money, sequence } from './columns'
 
@@ -25,6 +26,9 @@ export const ledgerOutcomes = pgTable('ledger_outcomes', {
   message: text(),
   settledAt: instant().notNull(),
 })
+
+/** For a query of `ledger` that is left-joined to its outcomes. */
+export const movementState = sql<LedgerEntry['state']>`case ${ledgerOutcomes.succeeded} when true then 'succeeded' when false then 'failed' else 'pending' end`
 
 /** The movements that have no outcome yet, and whose turn it is to see to each. Its times are steady time. */
 export const unsettled = pgTable('unsettled', {

@@ -11,7 +11,7 @@ export interface Period {
   endAt: Instant
 }
 
-const GUYANA_OFFSET_MINUTES = -240
+export const GUYANA_OFFSET_MINUTES = -240
 
 export const millis = (instant: Instant) => new Date(instant).getTime()
 

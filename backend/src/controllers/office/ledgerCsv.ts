@@ -1,5 +1,5 @@
 import type { api } from '@rental/contract'
-import { addMs, DAY_MS, guyanaInstant, inGuyana } from '@rental/rules'
+import { addMs, DAY_MS, GUYANA_OFFSET_MINUTES, guyanaInstant } from '@rental/rules'
 import { stringify } from 'csv-stringify/sync'
 import { and, eq, lt, sql } from 'drizzle-orm'
 import { Readable } from 'node:stream'
@@ -7,7 +7,7 @@ import { prepared } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { bookings } from '../../models/bookings'
 import { cars } from '../../models/catalog'
-import { ledger, ledgerOutcomes } from '../../models/ledger'
+import { ledger, ledgerOutcomes, movementState } from '../../models/ledger'
 import { receipts } from '../../models/receipts'
 import { users } from '../../models/users'
 import type { Context } from '../../services/dependencies'
@@ -24,11 +24,13 @@ const COLUMNS = ['time', 'kind', 'purpose', 'amount', 'state', 'invoice', 'rente
 const movementsAfter = prepared('ledger_batch', (db) => db
   .select({
     seq: ledger.seq,
-    createdAt: ledger.createdAt,
+    // As text: it only marks where the next batch begins.
+    createdAt: sql<string>`${ledger.createdAt}::text`,
+    time: sql<string>`to_char(${ledger.createdAt} at time zone make_interval(mins => ${GUYANA_OFFSET_MINUTES}), 'YYYY-MM-DD HH24:MI:SS')`,
     kind: ledger.kind,
     purpose: ledger.purpose,
     amount: ledger.amount,
-    succeeded: ledgerOutcomes.succeeded,
+    state: movementState,
     invoice: receipts.number,
     renter: sql<string | null>`coalesce(${receipts.renterName}, ${nameOfUser})`,
     plate: cars.plate,
@@ -49,15 +51,10 @@ const movementsAfter = prepared('ledger_batch', (db) => db
 async function* csvChunks(context: Context, from: Date, until: Date) {
   // The byte order mark tells spreadsheets that names are in UTF-8.
   yield stringify([COLUMNS.map((column) => t(`office.csv.${column}`))], { bom: true, record_delimiter: 'windows' })
-  let last: { createdAt: Date, seq: number } | undefined = { createdAt: from, seq: 0 }
+  let last: { createdAt: Date | string, seq: number } | undefined = { createdAt: from, seq: 0 }
   while (last) {
     const rows = await movementsAfter(context, { ...last, until })
-    const records = rows.map((row) => ({
-      ...row,
-      time: inGuyana(row.createdAt).format('YYYY-MM-DD HH:mm:ss'),
-      state: row.succeeded === null ? 'pending' : row.succeeded ? 'succeeded' : 'failed',
-    }))
-    yield stringify(records, { columns: [...COLUMNS], escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' })
+    yield stringify(rows.map((row) => COLUMNS.map((column) => row[column])), { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' })
     last = rows[BATCH - 1]
   }
 }
