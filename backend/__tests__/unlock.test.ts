@@ -1,9 +1,10 @@
 import { jest } from '@jest/globals'
 import { eq } from 'drizzle-orm'
+import { readBookingFile } from '../src/controllers/office/bookingFile'
 import { bookings } from '../src/models/bookings'
 import { users } from '../src/models/users'
 import { lockScene } from '../src/services/carScene'
-import { dispatchCommand, openCommandIn, readCommands } from '../src/services/commands'
+import { dispatchCommand, openCommandIn } from '../src/services/commands'
 import { addUser, positionNear } from './support/fixtures'
 import { moved } from './support/money'
 import { addRental, alertKinds, refusedAs } from './support/rentals'
@@ -244,11 +245,11 @@ describe('commands from the office', () => {
     await rental.wait(20)
     await rental.setCar({ responding: true })
     await sendFromOffice(rental, 'unlock')
-    expect(await readCommands(world.deps, rental.booking.id)).toMatchObject([
+    expect((await readBookingFile(world.deps, rental.booking.id)).commands).toMatchObject([
       { action: 'unlock', state: 'failed', sentBy: 'Test Renter', position: rental.position, outcome: 'The car is not responding.', answeredAt: null },
       { action: 'unlock', state: 'acked', sentBy: 'Test Manager', position: null, outcome: 'unlock done', answeredAt: world.clock.now() },
     ])
     await world.db.delete(users).where(eq(users.id, rental.renter.id))
-    expect((await readCommands(world.deps, rental.booking.id))[0]).toMatchObject({ state: 'failed', sentBy: null, position: null })
+    expect((await readBookingFile(world.deps, rental.booking.id)).commands[0]).toMatchObject({ state: 'failed', sentBy: null, position: null })
   })
 })

@@ -1,18 +1,16 @@
 import type { LockAction } from '@rental/contract'
-import { addMs, COMMAND_MS, fullName, msBetween, SECOND_MS, type Position } from '@rental/rules'
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { addMs, COMMAND_MS, msBetween, SECOND_MS, type Position } from '@rental/rules'
+import { and, eq, isNull } from 'drizzle-orm'
 import type { Delivery } from '../gateways/cars'
-import { prepared } from '../gateways/database'
 import { preparedInsert } from '../gateways/preparedWrite'
 import { t } from '../lang/i18n'
 import type { CarRow } from '../models/catalog'
 import { commandSenders, lockCommands, type CommandRow } from '../models/rentals'
-import { users } from '../models/users'
 import { newId } from '../utils/ids'
 import { conflict, found } from '../utils/refusal'
 import { alertStaff } from './alerts'
 import { isCarBack, type Scene } from './carScene'
-import type { Context, Dependencies, Transaction } from './dependencies'
+import type { Dependencies, Transaction } from './dependencies'
 
 export const FIRST_ASK_MS = 2 * SECOND_MS
 
@@ -84,23 +82,3 @@ export const dispatchCommand = async (deps: Dependencies, command: OpenCommand) 
 }
 
 export const toLockCommand = ({ id, bookingId, carId, action, state, sentAt }: CommandRow) => ({ id, bookingId, carId, action, state, sentAt })
-
-const commandsOfBooking = prepared('commands_of_booking', (db) => db
-  .select({ command: lockCommands, position: commandSenders.position, sender: { firstName: users.firstName, lastName: users.lastName } })
-  .from(lockCommands)
-  .leftJoin(commandSenders, eq(commandSenders.commandId, lockCommands.id))
-  .leftJoin(users, eq(users.id, commandSenders.userId))
-  .where(eq(lockCommands.bookingId, sql.placeholder('bookingId')))
-  .orderBy(lockCommands.seq))
-
-/** The audit of a booking, oldest first. Sender and position are null once the account is deleted. */
-export const readCommands = async (context: Context, bookingId: string) => {
-  const rows = await commandsOfBooking(context, { bookingId })
-  return rows.map(({ command, position, sender }) => ({
-    ...toLockCommand(command),
-    sentBy: command.automatic ? t('rentals.automatic') : sender && fullName(sender),
-    position,
-    answeredAt: command.answeredAt,
-    outcome: command.outcome,
-  }))
-}

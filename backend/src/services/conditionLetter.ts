@@ -4,7 +4,7 @@ import { t } from '../lang/i18n'
 import type { InspectionRow } from '../models/rentals'
 import type { Scene } from './carScene'
 import type { Transaction } from './dependencies'
-import { allDamage, earlierDamage } from './inspections'
+import { allDamage, readCondition } from './inspections'
 import { queueMail } from './outbox'
 
 const damageRows = (label: string, marks: Damage[]) => marks.length === 0
@@ -25,7 +25,7 @@ export const mailConditionReport = async (tx: Transaction, { car, booking }: Sce
       { label: t('rentals.report.fuel'), value: `${fuelPercent}%` },
       { label: t('rentals.report.odometer'), value: t('rentals.report.km', { km: formatNumber(odometer) }) },
       ...damageRows(t('rentals.report.marked'), allDamage(inspection)),
-      ...damageRows(t('rentals.report.earlier'), await earlierDamage(tx, booking, inspection)),
+      ...damageRows(t('rentals.report.earlier'), (await readCondition(tx, booking)).earlierDamages),
     ],
     photos: version === 'first' ? INSPECTION_SHOTS.map((shot, index) => ({ label: t(`rentals.shots.${shot}`), imageKey: inspection.photoKeys[index] ?? '' })) : [],
     afterword: [t('rentals.report.afterword')],

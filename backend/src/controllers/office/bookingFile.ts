@@ -1,35 +1,82 @@
 import type { api } from '@rental/contract'
-import { fullName } from '@rental/rules'
-import { readAccount } from '../../services/accountViews'
-import { readBooking } from '../../services/bookingViews'
-import { readCommands } from '../../services/commands'
+import { eq, getTableColumns, or, sql } from 'drizzle-orm'
+import { prepared, type Db } from '../../gateways/database'
+import { t } from '../../lang/i18n'
+import { bookings } from '../../models/bookings'
+import { cars, stations } from '../../models/catalog'
+import { rowsOf } from '../../models/json'
+import { ledger, ledgerOutcomes, movementState } from '../../models/ledger'
+import { receipts } from '../../models/receipts'
+import { commandSenders, lockCommands } from '../../models/rentals'
+import { staffActions } from '../../models/staffActions'
+import { users } from '../../models/users'
+import { bookingViewColumns, itsCar, itsStation, readBooking, toBookingView } from '../../services/bookingViews'
 import type { Context } from '../../services/dependencies'
-import { readCondition } from '../../services/inspections'
-import { readLedger } from '../../services/money/ledger'
+import { conditionColumns, toCondition } from '../../services/inspections'
 import { readReceipt } from '../../services/money/receipts'
-import { readActions } from '../../services/staffActions'
-import { conflict } from '../../utils/refusal'
+import { nameOfUser } from '../../services/staffActions'
+import { conflict, found } from '../../utils/refusal'
 import type { Controller } from '../controller'
 
+/** Sender and position are null once the account is deleted. */
+const itsCommands = (db: Db) => {
+  const { id, bookingId, carId, action, state, sentAt, answeredAt, outcome, automatic } = lockCommands
+  return db
+    .select({ id, bookingId, carId, action, state, sentAt, answeredAt, outcome, automatic, sender: nameOfUser, position: commandSenders.position })
+    .from(lockCommands)
+    .leftJoin(commandSenders, eq(commandSenders.commandId, id))
+    .leftJoin(users, eq(users.id, commandSenders.userId))
+    .where(eq(bookingId, bookings.id))
+    .orderBy(lockCommands.seq)
+}
+
+const itsMovements = (db: Db) => db
+  .select({ id: ledger.id, kind: ledger.kind, amount: ledger.amount, state: movementState, message: ledgerOutcomes.message, createdAt: ledger.createdAt })
+  .from(ledger)
+  .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
+  .where(eq(ledger.bookingId, bookings.id))
+  .orderBy(ledger.seq)
+
+/** Those on the booking and on its renter's account. */
+const itsStaffActions = (db: Db) => db
+  .select({ action: staffActions.action, reason: staffActions.reason, by: nameOfUser, createdAt: staffActions.createdAt })
+  .from(staffActions)
+  .leftJoin(users, eq(users.id, staffActions.staffId))
+  .where(or(eq(staffActions.bookingId, bookings.id), eq(staffActions.userId, bookings.userId)))
+  .orderBy(staffActions.seq)
+
+const { refunds: _refunds, ...receiptColumns } = getTableColumns(receipts)
+
+const fileOfBooking = prepared('booking_file', (db) => db
+  .select({
+    renterName: nameOfUser,
+    renter: { id: users.id, email: users.email, phone: users.phone, status: users.status, validatedName: users.validatedName },
+    condition: conditionColumns(db),
+    commands: rowsOf(itsCommands(db)),
+    ledger: rowsOf(itsMovements(db)),
+    receipt: receiptColumns,
+    actions: rowsOf(itsStaffActions(db)),
+    ...bookingViewColumns,
+  })
+  .from(bookings)
+  .innerJoin(cars, itsCar)
+  .innerJoin(stations, itsStation)
+  .leftJoin(users, eq(users.id, bookings.userId))
+  .leftJoin(receipts, eq(receipts.bookingId, bookings.id))
+  .where(eq(bookings.id, sql.placeholder('id'))))
+
+/** One statement, so that its parts are of the same moment. */
 export const readBookingFile = async (context: Context, id: string) => {
-  const booking = await readBooking(context, id)
-  const [renter, condition, commands, ledger, receipt, actions] = await Promise.all([
-    booking.userId === null ? null : readAccount(context, booking.userId),
-    readCondition(context, booking),
-    readCommands(context, id),
-    readLedger(context, id),
-    readReceipt(context, id),
-    readActions(context, booking),
-  ])
+  const file = found(await fileOfBooking(context, { id }))
   return {
-    ...booking,
-    renterName: renter && fullName(renter),
-    renter: renter && { id: renter.id, email: renter.email, phone: renter.phone, status: renter.status, validatedName: renter.validatedName },
-    condition,
-    commands,
-    ledger,
-    receipt,
-    actions,
+    renterName: file.renterName,
+    renter: file.renter,
+    condition: toCondition(file.condition),
+    commands: file.commands.map(({ automatic, sender, ...command }) => ({ sentBy: automatic ? t('rentals.automatic') : sender, ...command })),
+    ledger: file.ledger,
+    receipt: file.receipt && { title: t('payments.invoice.title'), ...file.receipt },
+    actions: file.actions,
+    ...toBookingView(file),
   }
 }
 
