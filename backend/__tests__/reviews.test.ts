@@ -82,6 +82,16 @@ describe('the queue', () => {
     expect(rest.next).toBeNull()
   })
 
+  test('names the photos that wait, and not those sent before', async () => {
+    const applicant = await addApplicant(world)
+    await reject(applicant, 'Too dark.')
+    await submitPapers(world, applicant)
+    const { documents } = await review(applicant)
+
+    expect(documents).toHaveLength(3)
+    expect((await queue()).items.map(({ photoKeys }) => photoKeys.sort())).toEqual([documents.map(({ imageKey }) => imageKey).sort()])
+  })
+
   test('and its decisions are closed to renters', async () => {
     const [applicant, renter] = [await addApplicant(world), await addUser(world)]
     const answers = [await world.get('/reviews', renter), await world.get(`/reviews/${applicant.id}`, renter), await approve(applicant, {}, renter), await reject(applicant, 'No', renter)]

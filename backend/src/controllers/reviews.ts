@@ -16,8 +16,11 @@ const { placeholder } = sql
 export const submitDocuments: Controller<typeof api.submitDocuments> = (deps, caller, { body }) =>
   deps.transaction(async (tx) => toMe(tx, await submitPapers(tx, caller.id, body)))
 
+// As one text, which the driver reads faster than an array.
+const photoKeys = sql<string | null>`(select string_agg(${identityDocuments.imageKey}, ' ') from ${identityDocuments} where ${identityDocuments.submissionId} = ${submissions.id})`
+
 const queuePage = prepared('review_queue_page', (db) => db
-  .select({ user: users, submittedAt: submissions.submittedAt, seq: submissions.seq })
+  .select({ user: users, submittedAt: submissions.submittedAt, seq: submissions.seq, photoKeys })
   .from(submissions)
   .innerJoin(users, eq(users.id, submissions.userId))
   .where(and(inReviewQueue, sql`(${submissions.submittedAt}, ${submissions.seq}) > (${placeholder('submittedAt')}, ${placeholder('seq')})`))
@@ -29,7 +32,7 @@ const queueKey = z.tuple([instant, z.int()])
 export const listReviews: Controller<typeof api.reviewQueue> = async (deps, _caller, { query: { cursor, limit } }) => {
   const [after, seq] = readCursor(cursor, queueKey) ?? [null, 0]
   const [rows, daysOff] = await Promise.all([queuePage(deps, { submittedAt: after?.toISOString() ?? '-infinity', seq, limit: limit + 1 }), holidayDates(deps)])
-  return toPage(rows, limit, (row) => [row.submittedAt, row.seq], ({ user }) => toUser(user, daysOff))
+  return toPage(rows, limit, (row) => [row.submittedAt, row.seq], (row) => ({ ...toUser(row.user, daysOff), photoKeys: row.photoKeys?.split(' ') ?? [] }))
 }
 
 const submissionsOf = prepared('submissions_of_user', (db) => db

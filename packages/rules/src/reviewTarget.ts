@@ -1,21 +1,25 @@
 import { DAY_MS } from './limits'
-import { addMs, guyanaDate, guyanaInstant, inGuyana, isBefore, type CalendarDate, type Instant } from './time'
+import { addMs, guyanaInstant, inGuyana, isBefore, type CalendarDate, type Instant } from './time'
 
 const LAST_HOUR_FOR_SAME_DAY = 16
 const CLOSING_TIME = '17:00'
 
-const isWorkingDay = (instant: Instant, holidays: ReadonlySet<CalendarDate>) =>
-  inGuyana(instant).isoWeekday() <= 5 && !holidays.has(guyanaDate(instant))
-
-const closingOn = (instant: Instant) => guyanaInstant(guyanaDate(instant), CLOSING_TIME)
+/** Null on a weekend or a holiday. */
+const workingDayAt = (instant: Instant, holidays: ReadonlySet<CalendarDate>) => {
+  const local = inGuyana(instant)
+  const date = local.format('YYYY-MM-DD')
+  return local.isoWeekday() <= 5 && !holidays.has(date) ? { hour: local.hour(), closing: guyanaInstant(date, CLOSING_TIME) } : null
+}
 
 export const reviewTarget = (submittedAt: Instant, holidays: ReadonlySet<CalendarDate>): Date => {
   const dayLater = addMs(submittedAt, DAY_MS)
-  if (!isWorkingDay(submittedAt, holidays)) {
+  const today = workingDayAt(submittedAt, holidays)
+  if (!today) {
     return dayLater
   }
-  if (inGuyana(submittedAt).hour() < LAST_HOUR_FOR_SAME_DAY) {
-    return closingOn(submittedAt)
+  if (today.hour < LAST_HOUR_FOR_SAME_DAY) {
+    return today.closing
   }
-  return isWorkingDay(dayLater, holidays) && isBefore(closingOn(dayLater), dayLater) ? closingOn(dayLater) : dayLater
+  const tomorrow = workingDayAt(dayLater, holidays)
+  return tomorrow && isBefore(tomorrow.closing, dayLater) ? tomorrow.closing : dayLater
 }

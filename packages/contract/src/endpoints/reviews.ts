@@ -32,6 +32,11 @@ const review = user.extend({
   decisions: z.array(decision),
 })
 
+const applicant = user.extend({
+  /** The photos that wait for review, in no set order. */
+  photoKeys: z.array(id),
+})
+
 const undelivered = z.object({
   id,
   channel: z.enum(['mail', 'push']),
@@ -52,7 +57,7 @@ export const rejectForm = z.object({ reason })
 const decisionRefusals = { 403: ['own_account'], 409: ['already_decided', 'documents_replaced'] } as const
 
 export const reviewsApi = {
-  reviewQueue: endpoint({ method: 'get', path: '/reviews', access: 'staff', summary: 'Users who wait for review, oldest first', query: pageQuery, reply: pageOf(user) }),
+  reviewQueue: endpoint({ method: 'get', path: '/reviews', access: 'staff', summary: 'Users who wait for review, oldest first', query: pageQuery, reply: pageOf(applicant) }),
   review: endpoint({ method: 'get', path: '/reviews/:userId', access: 'staff', summary: 'A user with their documents, flags and earlier decisions', reply: review }),
   approve: endpoint({
     method: 'post', path: '/reviews/:userId/approve', access: 'staff', summary: 'Approve, and send the confirmation email and push',
