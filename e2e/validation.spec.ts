@@ -197,15 +197,39 @@ test.describe('the review', () => {
   test('approves nobody whose photos are not on show, even on a double tap', async ({ page, demo }) => {
     await demo.addRenter({ status: 'pending', firstName: 'First' })
     const second = await demo.addRenter({ status: 'pending', firstName: 'Second' })
+    const { documents } = await demo.get(`/reviews/${second.id}`, await demo.signIn('agent'))
+    await page.route(`**/media/${documents[0].imageKey}*`, (route) => route.abort())
     await openQueue(page, demo)
     await page.getByRole('button', { name: /First Renter/ }).click()
     await expect(button(page, 'Approve')).toBeEnabled()
-    await page.route('**/media/*', (route) => route.abort())
 
     await button(page, 'Approve').dblclick()
     await expect(page.getByRole('heading', { name: 'Second Renter' })).toBeVisible()
+    await expect(page.getByRole('img', { name: 'The photo did not load' })).toBeVisible()
     await expect(button(page, 'Approve')).toBeDisabled()
     expect((await demo.get('/me', second)).status).toBe('pending')
+  })
+
+  test("gets photos beside the file, the next person's ahead of time, and each only once", async ({ page, demo }) => {
+    const first = await demo.addRenter({ status: 'pending', firstName: 'First' })
+    await demo.addRenter({ status: 'pending', firstName: 'Second' })
+    const photos = []
+    page.on('requestfinished', (request) => request.url().includes('/media/') && photos.push(request.url()))
+    await openQueue(page, demo)
+    const heldFile = new Promise((resolve) => page.route(`**/reviews/${first.id}`, resolve, { times: 1 }))
+
+    await page.getByRole('button', { name: /First Renter/ }).click()
+    await expect.poll(() => photos.length).toBe(3)
+    await (await heldFile).continue()
+    await expect.poll(() => photos.length).toBe(6)
+    await button(page, 'Back').click()
+    await page.getByRole('button', { name: /First Renter/ }).click()
+    await button(page, 'Approve').click()
+    await expect(page.getByRole('heading', { name: 'Second Renter' })).toBeVisible()
+    await expect(button(page, 'Approve')).toBeEnabled()
+
+    expect(photos).toHaveLength(6)
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/data:image|First|Second/)
   })
 
   test('tells the second of two agents, and shows who decided', async ({ page, demo }) => {

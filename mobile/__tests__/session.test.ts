@@ -5,9 +5,10 @@ import { api } from '@rental/contract'
 import { MutationObserver, onlineManager } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
-import { meQuery, startSession } from '@/queries/me'
+import { meQuery, startSession, storeMe } from '@/queries/me'
 import { allPages, pagedQuery } from '@/queries/paging'
-import { call, photoSource } from '@/services/api'
+import { prefetchThumbnails } from '@/queries/photos'
+import { call, carThumbnail } from '@/services/api'
 import { watchConnection } from '@/services/connection'
 import { openCache, queryClient } from '@/services/queryClient'
 import { clockOffset, noteServerTime, restoreServerTime, serverNow } from '@/services/serverTime'
@@ -41,9 +42,21 @@ describe('a call', () => {
     expect(await saved()).not.toContain('token-one')
   })
 
-  test('carries the token for a private photo alone', () => {
-    expect(photoSource('key', 'thumb', true).headers).toEqual({ Authorization: 'Bearer token-one' })
-    expect(photoSource('key', 'thumb')).toEqual({ uri: 'https://api.example.test/media/key?size=thumb' })
+  test('fetches a private photo with the token, once, and holds it in memory alone until sign-out', async () => {
+    const jpeg = Buffer.from([0xff, 0xd8, 0x00, 0x80, 0xd9]).toString('base64')
+    const held = () => queryClient.getQueryData(['photo', 'key', 'thumb'])
+    network.answer = (request) => respond(request, 200, jpeg)
+
+    prefetchThumbnails(['key'])
+    await eventually(async () => expect(held()).toBe(`data:image/jpeg;base64,${jpeg}`))
+    prefetchThumbnails(['key'])
+    storeMe({ id: 'one', email: 'later@example.test' })
+    await eventually(async () => expect(await saved()).toContain('later@example.test'))
+
+    expect(network.requests).toMatchObject([{ url: carThumbnail('key'), headers: { authorization: 'Bearer token-one' } }])
+    expect(await saved()).not.toContain(jpeg)
+    await endSession()
+    expect(held()).toBeUndefined()
   })
 
   test.each([

@@ -4,6 +4,7 @@ import { call } from '@/services/api'
 import { isRefusal } from '@/services/apiError'
 import { queryClient } from '@/services/queryClient'
 import { pagedQuery } from './paging'
+import { prefetchThumbnails } from './photos'
 
 const queueQuery = pagedQuery(['reviews', 'queue'], (query) => call(api.reviewQueue, { query }))
 
@@ -16,11 +17,16 @@ export const useReviewQueue = () => useInfiniteQuery(queueQuery)
 
 export const useReview = (userId: string) => useQuery(reviewQuery(userId))
 
-export const prefetchReview = (userId: string) => queryClient.prefetchQuery(reviewQuery(userId))
+const waiting = () => queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items) ?? []
+
+/** The queue names the photos, so they travel beside the file and not after it. */
+export const prefetchReview = (userId: string) => {
+  void queryClient.prefetchQuery(reviewQuery(userId))
+  prefetchThumbnails(waiting().find(({ id }) => id === userId)?.photoKeys ?? [])
+}
 
 /** Whoever else has waited longest, and is not the agent. */
-export const nextToReview = (userId: string, agentId: string) =>
-  queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items).find(({ id }) => id !== userId && id !== agentId)?.id
+export const nextToReview = (userId: string, agentId: string) => waiting().find(({ id }) => id !== userId && id !== agentId)?.id
 
 const takeOffQueue = (userId: string) => {
   queryClient.setQueryData(queueQuery.queryKey, (queue) => queue && {

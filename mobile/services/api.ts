@@ -33,7 +33,9 @@ type Input<E extends Endpoint> = Transport
 
 type Arguments<E extends Endpoint> = Transport extends Input<E> ? [input?: Input<E>] : [input: Input<E>]
 
-export type Reply<E extends Endpoint> = E extends { reply: object } ? OnWire<E, 'reply'> | OnWire<E, 'accepted'> : E extends { file: string } ? string : undefined
+type FileBody<Type> = Type extends `image/${string}` ? ArrayBuffer : string
+
+export type Reply<E extends Endpoint> = E extends { reply: object } ? OnWire<E, 'reply'> | OnWire<E, 'accepted'> : E extends { file: infer Type } ? FileBody<Type> : undefined
 
 const http = axios.create({ baseURL: API_URL })
 
@@ -75,6 +77,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     params: query,
     data: body,
     headers: { ...bearer(token), [IDEMPOTENCY_HEADER]: idempotencyKey, ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }) },
+    responseType: endpoint.file?.startsWith('image/') ? 'arraybuffer' : undefined,
     timeout: timeoutMs ?? TIMEOUT_MS,
     signal,
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
@@ -93,10 +96,5 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
   return response.data
 }
 
-export type PhotoSize = 'full' | 'thumb'
-
 /** Car photos are public, and load without the token so that they can be cached. */
-export const photoSource = (imageKey: string, size: PhotoSize, isPrivate = false) => ({
-  uri: `${API_URL}${pathTo(api.photo, { imageKey })}?size=${size}`,
-  headers: isPrivate ? bearer(credentials.get()?.token) : undefined,
-})
+export const carThumbnail = (imageKey: string) => `${API_URL}${pathTo(api.photo, { imageKey })}?size=thumb`

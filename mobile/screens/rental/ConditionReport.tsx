@@ -1,6 +1,5 @@
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
-import InspectionView from '@/components/InspectionView'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
@@ -8,6 +7,7 @@ import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useCondition } from '@/queries/rentals'
+import InspectionView from '../common/InspectionView'
 import { correctableUntil } from './correctableUntil'
 
 const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'ConditionReport'>) => {

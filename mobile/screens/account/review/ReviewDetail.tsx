@@ -87,13 +87,17 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
 const ReviewDetail = ({ navigation, route: { params: { userId } } }: ScreenProps<'ReviewDetail'>) => {
   const query = useReview(userId)
   const agentId = useMe().id
+  const isShown = Boolean(query.data)
 
+  useEffect(() => prefetchReview(userId), [userId])
+
+  // The next person's file waits its turn, as the two share a weak signal.
   useEffect(() => {
-    const next = nextToReview(userId, agentId)
+    const next = isShown && nextToReview(userId, agentId)
     if (next) {
-      void prefetchReview(next)
+      prefetchReview(next)
     }
-  }, [userId, agentId])
+  }, [isShown, userId, agentId])
 
   const openNext = () => {
     const next = nextToReview(userId, agentId)

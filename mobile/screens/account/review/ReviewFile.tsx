@@ -2,12 +2,12 @@ import { formatPhone, type Review } from '@rental/contract'
 import { formatDate, formatInstant, fullName, guyanaInstant, inGuyana, MINUTE_MS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
-import EnlargeablePhoto from '@/components/EnlargeablePhoto'
 import Fact from '@/components/Fact'
 import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
+import EnlargeablePhoto from '../../common/EnlargeablePhoto'
 import type { DocumentKind } from '../documents/kinds'
 import Deadline from './Deadline'
 
@@ -28,7 +28,7 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
   const tile = (kind: DocumentKind) => {
     const imageKey = documentOf(kind)?.imageKey
     const label = t(`account.documents.${kind}.label`)
-    return <EnlargeablePhoto imageKey={imageKey} label={label} fit={kind === 'selfie' ? 'cover' : 'contain'} onLoad={() => imageKey && onPhotoShown(imageKey)} style={styles[kind]} />
+    return <EnlargeablePhoto imageKey={imageKey} label={label} contentFit={kind === 'selfie' ? 'cover' : 'contain'} onLoad={() => imageKey && onPhotoShown(imageKey)} style={styles[kind]} />
   }
 
   return (

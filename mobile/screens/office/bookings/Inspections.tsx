@@ -4,10 +4,10 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Choices from '@/components/Choices'
-import EnlargeablePhoto from '@/components/EnlargeablePhoto'
-import InspectionView from '@/components/InspectionView'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
+import EnlargeablePhoto from '../../common/EnlargeablePhoto'
+import InspectionView from '../../common/InspectionView'
 
 const SHOTS = INSPECTION_SHOTS.map((shot, value) => ({ value, label: t(`rental.shots.${shot}.name`) }))
 

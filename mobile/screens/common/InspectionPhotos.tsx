@@ -1,14 +1,14 @@
 import { INSPECTION_SHOTS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
+import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import EnlargeablePhoto from './EnlargeablePhoto'
-import Text from './Text'
 
 const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => (
   <View style={styles.grid}>
     {INSPECTION_SHOTS.map((shot) => t(`rental.shots.${shot}.name`)).map((label, index) => (
       <View key={label} style={styles.tile}>
-        <EnlargeablePhoto imageKey={photoKeys[index]} label={label} fit="cover" style={styles.thumb} />
+        <EnlargeablePhoto imageKey={photoKeys[index]} label={label} contentFit="cover" style={styles.thumb} />
         <Text aria-hidden variant="caption" color="soft" maxFontSizeMultiplier={1.4}>{label}</Text>
       </View>
     ))}

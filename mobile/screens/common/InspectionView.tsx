@@ -1,14 +1,14 @@
 import type { Damage, Inspection } from '@rental/contract'
 import { formatInstant, formatNumber, formatTime, sum } from '@rental/rules'
 import { Fragment } from 'react'
+import Card from '@/components/Card'
+import DamageList from '@/components/DamageList'
+import DamageOutline from '@/components/DamageOutline'
+import Divider from '@/components/Divider'
+import Fact from '@/components/Fact'
+import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
-import Card from './Card'
-import DamageList from './DamageList'
-import DamageOutline from './DamageOutline'
-import Divider from './Divider'
-import Fact from './Fact'
 import InspectionPhotos from './InspectionPhotos'
-import Text from './Text'
 
 interface InspectionViewProps {
   inspection: Inspection
