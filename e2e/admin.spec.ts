@@ -115,3 +115,19 @@ test('a plan, an extra and a holiday go through the same form', async ({ page, d
   await save(page)
   expect((await find('holidays', ({ name }) => name === 'Election Day')).date).toBe('2027-09-03')
 })
+
+test('stations are on the phone after a new start, and cars, which tell where renters are, are not', async ({ page, demo }) => {
+  const saved = () => page.evaluate(() => localStorage.getItem('saved-queries'))
+  await openApp(page, await demo.signIn('fleet'))
+  await entry(page, 'Cars').click()
+  await entry(page, 'PAD 4172').waitFor()
+  await button(page, 'Back').click()
+  await entry(page, 'Stations').click()
+  await expect.poll(saved).toContain('Stabroek Market')
+  expect(await saved()).not.toContain('PAD 4172')
+
+  await page.route('**/admin/stations*', () => {})
+  await page.reload()
+  await entry(page, 'Stations').click()
+  await expect(entry(page, 'Stabroek Market')).toBeVisible()
+})

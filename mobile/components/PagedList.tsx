@@ -1,23 +1,25 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import { t } from '@/lang/i18n'
-import { messageOf } from '@/services/apiError'
 import EmptyState, { type EmptyStateProps } from './EmptyState'
 import List, { type ListProps } from './List'
-import Loading from './Loading'
-import Notice from './Notice'
+import ListEnd from './ListEnd'
 import QueryState from './QueryState'
 
 interface PagedListProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'header' | 'footer' | 'onRefresh'> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>
+  /** Rows above the pages. One that is also on a page shows there alone. */
+  leading?: Item[]
   /** Null when the header or the footer says enough. */
   empty: EmptyStateProps | null
 }
 
-const PagedList = <Item extends { id: string }>({ query, empty, footer, ...list }: PagedListProps<Item>) => {
-  const { data, error, hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } = query
-  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data])
-  const retry = { label: t('common.retry'), onPress: isFetchNextPageError ? fetchNextPage : refetch }
+const PagedList = <Item extends { id: string }>({ query, leading, empty, footer, ...list }: PagedListProps<Item>) => {
+  const { data, hasNextPage, isFetchingNextPage, isFetchNextPageError, fetchNextPage, refetch } = query
+  const items = useMemo(() => {
+    const paged = data?.pages.flatMap((page) => page.items) ?? []
+    const pagedIds = new Set(paged.map(({ id }) => id))
+    return [...leading?.filter(({ id }) => !pagedIds.has(id)) ?? [], ...paged]
+  }, [data, leading])
 
   return (
     <List
@@ -26,8 +28,8 @@ const PagedList = <Item extends { id: string }>({ query, empty, footer, ...list 
       empty={data ? <>{empty && <EmptyState {...empty} />}</> : <QueryState query={query} />}
       footer={(
         <>
-          {isFetchingNextPage && <Loading />}
-          {data && error && !isFetching && <Notice tone="danger" message={messageOf(error)} action={retry} />}
+          {!data && items.length > 0 && <QueryState query={query} />}
+          <ListEnd query={query} growing={isFetchingNextPage} onRetry={isFetchNextPageError ? fetchNextPage : refetch} />
           {footer}
         </>
       )}

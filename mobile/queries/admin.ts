@@ -13,6 +13,8 @@ const recordsQuery = <Name extends ResourceName>(name: Name) => queryOptions({
     async (query) => await call(adminApi[name as ResourceName].list, { query }) as Page<unknown> as Page<AdminRecord<Name>>,
     (part) => queryClient.setQueryData(queryKey, (shown) => shown ?? part),
   ),
+  // A car's record tells where its renter is, and holds the id that its tracker logs in with.
+  meta: { persist: name !== 'cars' },
 })
 
 export const useRecords = <Name extends ResourceName>(name: Name) => useQuery(recordsQuery(name))

@@ -35,18 +35,24 @@ const optionsQuery = queryOptions({
 
 const carsKey = (stationId: string) => [ROOT, 'cars', stationId]
 
+/** Each part is the top of the whole list, where taken cars follow all the free ones. */
+const fetchCars = async (id: string, choice: TimeChoice, signal: AbortSignal, onPart?: (part: StationCars) => void): Promise<StationCars> => {
+  const times = timesOf(choice, serverNow())
+  const request = (page: object) => ({ params: { id }, query: { ...page, ...times }, signal })
+  const allFree = allPages((page) => call(api.freeCars, request(page)), (free) => onPart?.({ free, taken: [] }))
+  const allTaken = allPages((page) => call(api.takenCars, request(page)), async (taken) => onPart?.({ free: await allFree, taken }))
+  const [free, taken] = await Promise.all([allFree, allTaken])
+  return { free, taken }
+}
+
 const carsQuery = (stationId: string, choice: TimeChoice) => {
   const isFirstChoice = choice.startAt === FIRST_CHOICE.startAt && choice.lengthMs === FIRST_CHOICE.lengthMs
   return queryOptions({
     queryKey: [...carsKey(stationId), choice],
-    queryFn: async ({ signal }): Promise<StationCars> => {
-      const params = { id: stationId }
-      const times = timesOf(choice, serverNow())
-      const [free, taken] = await Promise.all([
-        allPages((page) => call(api.freeCars, { params, query: { ...page, ...times }, signal })),
-        allPages((page) => call(api.takenCars, { params, query: { ...page, ...times }, signal })),
-      ])
-      return { free, taken }
+    queryFn: ({ queryKey, signal }) => {
+      // A list that was here before stays until the whole of the new one has come.
+      const isFirstRead = !queryClient.getQueryData(queryKey)
+      return fetchCars(stationId, choice, signal, (part) => isFirstRead && queryClient.setQueryData(queryKey, part))
     },
     // Every time ever tried would otherwise pile up on the phone.
     ...isFirstChoice ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS },
@@ -65,8 +71,8 @@ const findCar = (cars: StationCars | undefined, carId: string) => [...cars?.free
 
 /** The car as the Station screen last showed it, with no round trip. Null once it is off the station's lists. */
 export const useCar = (stationId: string, carId: string) => useQuery({
-  ...carsQuery(stationId, FIRST_CHOICE),
   queryKey: [...carsKey(stationId), carId],
+  queryFn: ({ signal }) => fetchCars(stationId, FIRST_CHOICE, signal),
   initialData: () => queryClient.getQueryCache().findAll({ queryKey: carsKey(stationId) })
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
     .map(({ state }) => state.data as StationCars | undefined)
@@ -74,5 +80,4 @@ export const useCar = (stationId: string, carId: string) => useQuery({
   select: (cars): Car | null => findCar(cars, carId) ?? null,
   staleTime: Infinity,
   gcTime: 0,
-  meta: {},
 })

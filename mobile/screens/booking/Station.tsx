@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
+import ListEnd from '@/components/ListEnd'
 import Notice from '@/components/Notice'
 import Pill from '@/components/Pill'
 import QueryState from '@/components/QueryState'
@@ -17,6 +18,7 @@ import { usePosition } from '@/hooks/usePosition'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useRentalOptions, useStationCars, useStations } from '@/queries/catalog'
+import { mayGrow } from '@/queries/paging'
 import { FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
 import CarCard from './station/CarCard'
 import TakenCarCard from './station/TakenCarCard'
@@ -76,6 +78,7 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
         items={listed}
         keyOf={({ id }) => id}
         header={header}
+        footer={shown && <ListEnd query={cars} growing={mayGrow(cars, listed.length)} onRetry={cars.refetch} />}
         empty={whyEmpty()}
         onRefresh={problem ? undefined : cars.refetch}
         renderItem={(car) => 'nextFreeAt' in car

@@ -1,5 +1,6 @@
 import type { Booking } from '@rental/contract'
-import { useCallback } from 'react'
+import { useCallback, useMemo } from 'react'
+import { StyleSheet } from 'react-native'
 import BookingCard from '@/components/BookingCard'
 import PagedList from '@/components/PagedList'
 import QueryState from '@/components/QueryState'
@@ -16,6 +17,8 @@ import AccountNotices from './AccountNotices'
 
 const SCREEN_FOR = { active: 'Drive', confirmed: 'BookingDetail', completed: 'Receipt', cancelled: 'Receipt', no_show: 'Receipt' } as const
 
+const OPEN_SECTIONS = ['active', 'confirmed'] as const
+
 const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   const canBook = useMe().status === 'approved'
   const open = useOpenBookings()
@@ -25,14 +28,20 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   const refresh = useCallback(() => Promise.all([refetchOpen(), refetchPast(), refreshMe()]), [refetchOpen, refetchPast])
   useRefetchOnReturn(refresh)
 
-  const card = useCallback((booking: Booking) => (
-    <BookingCard key={booking.id} booking={booking} onPress={() => navigation.navigate(SCREEN_FOR[booking.status], { bookingId: booking.id })} />
-  ), [navigation])
+  const current = useMemo(() => OPEN_SECTIONS.flatMap((status) => open.data?.filter((booking) => booking.status === status) ?? []), [open.data])
+  const firstActive = current.find(({ status }) => status === 'active')?.id
+  const firstUpcoming = current.find(({ status }) => status === 'confirmed')?.id
+  const firstPast = past.data?.pages[0]?.items[0]?.id
 
-  const section = (title: string, status: Booking['status']) => {
-    const bookings = open.data?.filter((booking) => booking.status === status) ?? []
-    return bookings.length > 0 && <><Text variant="heading">{title}</Text>{bookings.map(card)}</>
-  }
+  const card = useCallback((booking: Booking) => {
+    const section = (booking.id === firstPast && 'past') || (booking.id === firstActive && 'active') || (booking.id === firstUpcoming && 'upcoming')
+    return (
+      <>
+        {section && <Text variant="heading" style={styles.heading}>{t(`renter.rentals.${section}`)}</Text>}
+        <BookingCard booking={booking} onPress={() => navigation.navigate(SCREEN_FOR[booking.status], { bookingId: booking.id })} />
+      </>
+    )
+  }, [navigation, firstActive, firstUpcoming, firstPast])
 
   if (!open.data) {
     return <Screen><QueryState query={open} /></Screen>
@@ -48,20 +57,18 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
     <Screen scroll={false} footer={!canBook && <CallSupport />}>
       <PagedList
         query={past}
+        leading={current}
         renderItem={card}
         onRefresh={refresh}
         empty={canBook && open.data.length === 0 ? firstRental : null}
-        header={(
-          <>
-            <AccountNotices />
-            {section(t('renter.rentals.active'), 'active')}
-            {section(t('renter.rentals.upcoming'), 'confirmed')}
-            {Boolean(past.data?.pages[0]?.items.length) && <Text variant="heading">{t('renter.rentals.past')}</Text>}
-          </>
-        )}
+        header={<AccountNotices />}
       />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: 10 },
+})
 
 export default MyRentals

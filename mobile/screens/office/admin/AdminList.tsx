@@ -3,6 +3,7 @@ import Button from '@/components/Button'
 import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
+import ListEnd from '@/components/ListEnd'
 import Pill from '@/components/Pill'
 import QueryState from '@/components/QueryState'
 import Row from '@/components/Row'
@@ -12,6 +13,7 @@ import type { ScreenProps } from '@/config/routes'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useRecords } from '@/queries/admin'
+import { mayGrow } from '@/queries/paging'
 import { matches } from '@/utils/matches'
 import { resourceNamed } from './resources'
 
@@ -27,6 +29,7 @@ const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<
     return <Screen><QueryState query={records} /></Screen>
   }
   const rows = records.data.map((record) => ({ id: record.id, ...summary(record) }))
+  const growing = mayGrow(records, rows.length)
 
   return (
     <Screen scroll={false} footer={<Button icon="add" label={t(`office.resources.${resource}.add`)} onPress={() => navigation.navigate('AdminForm', { resource })} />}>
@@ -35,7 +38,8 @@ const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<
         keyOf={({ id }) => id}
         onRefresh={records.refetch}
         header={(rows.length >= FILTER_FROM || filter !== '') && <TextField label={t('office.list.filter')} value={filter} onChangeText={setFilter} inputMode="search" />}
-        empty={<EmptyState icon={icon} title={t('office.list.emptyTitle')} message={t(filter ? 'office.list.noMatch' : 'office.list.emptyAdvice')} />}
+        footer={<ListEnd query={records} growing={growing} onRetry={records.refetch} />}
+        empty={growing ? undefined : <EmptyState icon={icon} title={t('office.list.emptyTitle')} message={t(filter ? 'office.list.noMatch' : 'office.list.emptyAdvice')} />}
         renderItem={({ id, title, detail, pill }) => (
           <Card onPress={() => navigation.navigate('AdminForm', { resource, id })}>
             <Row icon={icon} title={title} detail={detail} />
