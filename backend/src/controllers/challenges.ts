@@ -35,7 +35,7 @@ export const showChallenge = async (deps: Dependencies, attemptId: string) =>
 
 /** The browser's return is only a cue to ask the processor, whose own answer decides. */
 export const finishChallenge = async (deps: Dependencies, attemptId: string, posted: Record<string, unknown>) => {
-  const movements = await deps.transaction(async (tx) => {
+  const written = await deps.transaction(async (tx) => {
     const attempt = await lockAttempt(tx, attemptId)
     if (attempt?.state !== 'challenge') {
       return []
@@ -46,6 +46,6 @@ export const finishChallenge = async (deps: Dependencies, attemptId: string, pos
     await setState(tx, attempt, 'running')
     return takeAfterChallenge(tx, attemptId)
   })
-  await carryOn(deps, movements, { posted })
+  await carryOn(deps, { written }, { posted })
   return describe(await awaitAttempt(deps, attemptId))
 }

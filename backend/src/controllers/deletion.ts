@@ -1,6 +1,7 @@
 import type { api } from '@rental/contract'
 import { isOpen } from '@rental/rules'
-import { and, asc, eq, isNull, or } from 'drizzle-orm'
+import { and, asc, eq, isNull, or, sql } from 'drizzle-orm'
+import { prepared, preparedAhead, together } from '../gateways/database'
 import { bookings } from '../models/bookings'
 import { uploads } from '../models/uploads'
 import { users } from '../models/users'
@@ -11,15 +12,20 @@ import { clearTallies } from '../services/tallies'
 import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
 
+const lockBookingsOf = prepared('lock_bookings_of_user', (db) => db
+  .select({ status: bookings.status, balanceDue: bookings.balanceDue })
+  .from(bookings)
+  .where(eq(bookings.userId, sql.placeholder('id')))
+  .orderBy(asc(bookings.id))
+  .for('no key update'))
+
+const deleteUser = preparedAhead('delete_user', (db) => db.delete(users).where(eq(users.id, sql.placeholder('id'))))
+
 /** Whatever else is personal refers to the user's row, and goes with it. Bookings, receipts and inspections stay, with no name. */
 export const deleteAccount: Controller<typeof api.deleteAccount> = async (deps, { id }) => {
   const imageKeys = await deps.transaction(async (tx) => {
     // A payment starts and ends under this lock, so a booking is either seen here, seen as running, or never made.
-    const { email } = await lockUser(tx, id)
-    const theirs = await tx.db.select({ status: bookings.status, balanceDue: bookings.balanceDue }).from(bookings)
-      .where(eq(bookings.userId, id))
-      .orderBy(asc(bookings.id))
-      .for('no key update')
+    const [{ email }, theirs] = await together(lockUser(tx, id), lockBookingsOf(tx, { id }))
     if (theirs.some(({ status }) => isOpen(status))) {
       throw conflict('open_bookings')
     }
@@ -30,7 +36,7 @@ export const deleteAccount: Controller<typeof api.deleteAccount> = async (deps, 
 
     const discarded = await discardUploads(tx, and(eq(uploads.ownerId, id), or(isNull(uploads.usedAs), eq(uploads.usedAs, 'document'))))
     await clearTallies(tx, email)
-    await tx.db.delete(users).where(eq(users.id, id))
+    await deleteUser(tx, { id })
     return discarded
   })
   await removeStrayPhotos(deps, imageKeys)

@@ -80,4 +80,4 @@ export const extend: Controller<typeof api.extend> = (deps, caller, { params, bo
         claim: { carId: booking.carId, startAt: booking.endAt, endAt },
       }
     },
-  }, (bookingId) => readBooking(deps, bookingId))
+  }, ({ bookingId }) => readBooking(deps, bookingId))

@@ -44,7 +44,7 @@ export const book: Controller<typeof api.book> = (deps, caller, { body, idempote
         claim: { carId, startAt, endAt },
       }
     },
-  }, (bookingId) => readBooking(deps, bookingId))
+  }, async ({ bookingId, booking }) => booking ?? readBooking(deps, bookingId))
 }
 
 export const cancel: Controller<typeof api.cancel> = async (deps, caller, { params, body }) => {

@@ -34,7 +34,7 @@ export const approveDeposit: Controller<typeof api.approveDeposit> = (deps, call
       }
       return { intent: { purpose: 'deposit', bookingId }, steps: [{ kind: 'hold', amount: terms.plan.deposit, bookingId }] }
     },
-  }, (bookingId) => readBooking(deps, bookingId))
+  }, ({ bookingId }) => readBooking(deps, bookingId))
 
 export const payBalance: Controller<typeof api.payBalance> = (deps, caller, { body: { expectedTotal, ...payWith }, idempotencyKey }) =>
   pay(deps, caller, {

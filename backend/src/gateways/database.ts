@@ -1,12 +1,22 @@
+import { sql, type SQL } from 'drizzle-orm'
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import { inBackend } from '../config/paths'
 import { withRowReader } from './rowReader'
 
 export type Db = PgDatabase<PgQueryResultHKT>
 
+export interface OpenTransaction {
+  db: Db
+  /**
+   * For a write whose answer nobody needs. Awaiting this need not wait for the write, which then travels with the next
+   * statement. If it fails, the whole transaction fails with its error.
+   */
+  sendAhead(write: Promise<unknown>): Promise<unknown>
+}
+
 export interface Database {
   db: Db
-  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>
+  transaction<Result>(work: (open: OpenTransaction) => Promise<Result>): Promise<Result>
   migrate(): Promise<void>
   /** Takes what deleted rows left behind out of the database's files. A shared server cannot be stopped for that. */
   purge?(): Promise<void>
@@ -33,6 +43,25 @@ export const prepared = <Rows>(name: string, build: (db: Db) => Preparable<Rows>
     statements.set(db, statement)
     return statement.execute(values)
   }
+}
+
+/** One statement made of named steps in plain SQL, which Drizzle cannot otherwise prepare. It answers a row for each that the step `counted` returns. */
+export const inSteps = <Name extends string>(db: Db, steps: Record<Name, SQL>, counted: NoInfer<Name>) =>
+  db.with(...Object.entries<SQL>(steps).map(([name, step]) => db.$with(name, {}).as(step))).select({}).from(sql`${sql.identifier(counted)}`)
+
+/** `prepared`, for a write that is sent ahead. */
+export const preparedAhead = (name: string, build: (db: Db) => Preparable<unknown>) => {
+  const write = prepared(name, build)
+  return (tx: OpenTransaction, values: Record<string, unknown>) => tx.sendAhead(write(tx, values))
+}
+
+/**
+ * Starts in order, and sends in one trip, statements that do not need each other's answers. Unlike `Promise.all` it
+ * waits for every one before it throws, so that none outlives its transaction.
+ */
+export const together = async <const Work extends readonly unknown[]>(...work: Work) => {
+  await Promise.allSettled(work)
+  return Promise.all(work)
 }
 
 /** The name of the constraint that a failed query broke, if that is why it failed. */

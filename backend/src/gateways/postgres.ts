@@ -3,11 +3,14 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import { describeError, type Log } from '../utils/log'
 import { MIGRATIONS, NAMING, type Database, type Db } from './database'
+import { inTransaction, senderOn, senderOnPool, type Sender } from './pipeline'
 
 const MIGRATION_LOCK = 592
 
+const drizzleOn = (sender: Sender) => drizzle({ client: sender as pg.Pool, ...NAMING })
+
 export const connectPostgres = (connectionString: string, log: Log): Database => {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, idleTimeoutMillis: 300_000 })
+  const pool = new pg.Pool({ connectionString, pipeline: true, connectionTimeoutMillis: 10_000, idleTimeoutMillis: 300_000 })
   // With no listener, a connection that PostgreSQL drops would end the process.
   pool.on('connect', (client) => client.on('error', (error) => log.warn('A database connection was lost', describeError(error))))
   pool.on('error', () => undefined)
@@ -16,22 +19,13 @@ export const connectPostgres = (connectionString: string, log: Log): Database =>
   const instances = new WeakMap<pg.PoolClient, Db>()
 
   return {
-    db: drizzle(pool, NAMING),
+    db: drizzleOn(senderOnPool(pool)),
 
     async transaction(work) {
       const client = await pool.connect()
-      const db = instances.get(client) ?? drizzle(client, NAMING)
+      const db = instances.get(client) ?? drizzleOn(senderOn(client))
       instances.set(client, db)
-      try {
-        await client.query('begin')
-        const result = await work(db)
-        await client.query('commit')
-        client.release()
-        return result
-      } catch (error) {
-        await client.query('rollback').then(() => client.release(), () => client.release(true))
-        throw error
-      }
+      return inTransaction(client, (sendAhead) => work({ db, sendAhead }))
     },
 
     async migrate() {

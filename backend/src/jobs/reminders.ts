@@ -16,7 +16,7 @@ interface Reminder {
   kind: typeof reminders.$inferInsert['kind']
   about: 'startAt' | 'endAt' | 'actualEndAt'
   due(now: Date): SQL | undefined
-  send(tx: Transaction, booking: BookingRow, car: { model: string, plate: string }): Promise<void>
+  send(tx: Transaction, booking: BookingRow, car: { model: string, plate: string }): Promise<unknown>
 }
 
 const push = (tx: Transaction, booking: BookingRow, note: 'checkInOpen' | 'ending' | 'late' | 'carOverdue' | 'unfinished', values: Record<string, string>) =>

@@ -4,7 +4,7 @@ import { t } from '../lang/i18n'
 import { alerts } from '../models/alerts'
 import { users } from '../models/users'
 import { newId } from '../utils/ids'
-import type { Context, Transaction } from './dependencies'
+import type { Transaction } from './dependencies'
 import { queuePush } from './outbox'
 
 type Alert = Pick<typeof alerts.$inferInsert, 'kind' | 'subject' | 'message' | 'bookingId'>
@@ -25,6 +25,5 @@ const updateOpenAlert = preparedWrite('update_open_alert', alerts, (db, changes)
   .where(and(eq(alerts.kind, sql.placeholder('kind')), eq(alerts.subject, sql.placeholder('subject')), isNull(alerts.dismissedAt))))
 
 /** For an event that has mended itself. */
-export const withdrawAlert = async (context: Context, { kind, subject }: Pick<Alert, 'kind' | 'subject'>) => {
-  await updateOpenAlert(context, { dismissedAt: context.clock.now() }, { kind, subject })
-}
+export const withdrawAlert = (tx: Transaction, { kind, subject }: Pick<Alert, 'kind' | 'subject'>) =>
+  tx.sendAhead(updateOpenAlert(tx, { dismissedAt: tx.clock.now() }, { kind, subject }))

@@ -12,6 +12,16 @@ const lockedBooking = prepared('lock_booking', (db) => db.select().from(bookings
 /** Every change to a booking starts here, so that two changes never interleave. */
 export const lockBooking = async (tx: Transaction, id: string) => found(await lockedBooking(tx, { id }))
 
+const glance = prepared('glance_at_booking', (db) => db
+  .select({ id: bookings.id, carId: bookings.carId, stationId: bookings.stationId, startAt: bookings.startAt, endAt: bookings.endAt })
+  .from(bookings)
+  .where(eq(bookings.id, sql.placeholder('id'))))
+
+/** Where and when a booking is, without its lock, for a caller who must lock its car first. */
+export const glanceAtBooking = async (context: Context, id: string) => found(await glance(context, { id }))
+
+export type Glance = Awaited<ReturnType<typeof glanceAtBooking>>
+
 type Changes = Partial<Omit<BookingRow, 'id' | 'status'>>
 
 const updateBooking = preparedWrite('update_booking', bookings, (db, changes) => db.update(bookings).set(changes).where(eq(bookings.id, sql.placeholder('id'))).returning())

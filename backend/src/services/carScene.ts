@@ -1,6 +1,6 @@
 import { hasTimedOut, isSilent } from '@rental/rules'
 import { and, eq, sql } from 'drizzle-orm'
-import { prepared } from '../gateways/database'
+import { prepared, together } from '../gateways/database'
 import { bookings, slots, type BookingRow } from '../models/bookings'
 import { cars, stations, type CarRow } from '../models/catalog'
 import { lockCommands, owedLocks } from '../models/rentals'
@@ -30,9 +30,10 @@ const goingsOn = prepared('car_goings_on', (db) => db
  * is failed first, so no rule waits for a job. `holder` is the car's active booking.
  */
 export const lockCar = async (tx: Transaction, id: string) => {
-  const car = found(await lockedCar(tx, { id }))
-  // Asked apart from the lock: a statement that waited for it would see the other tables as they were before.
-  const { holder, inFlight } = found(await goingsOn(tx, { id }))
+  // Two statements, as one that waited for the lock would see the other tables as they were before.
+  const [locked, around] = await together(lockedCar(tx, { id }), goingsOn(tx, { id }))
+  const car = found(locked)
+  const { holder, inFlight } = found(around)
   if (inFlight && hasTimedOut(inFlight.sentAt, tx.clock.now())) {
     await failCommand(tx, car, inFlight)
     return { car, holder, inFlight: null }

@@ -1,6 +1,6 @@
 import { formatMoney, oneHourFee, priceRental, returnCharge, type Instant } from '@rental/rules'
 import { eq, sql } from 'drizzle-orm'
-import { prepared } from '../gateways/database'
+import { preparedAhead } from '../gateways/database'
 import { t } from '../lang/i18n'
 import { slots, type BookingRow } from '../models/bookings'
 import { conflict, invalid } from '../utils/refusal'
@@ -39,7 +39,7 @@ const billFor = (booking: BookingRow, closure: Closure, now: Instant): Bill => {
   return { lines: [{ label: t(`payments.invoice.${closure.status}`), qty: 1, amount: fee.subtotal }], parts: [fee] }
 }
 
-const freeSlots = prepared('free_slots', (db) => db.delete(slots).where(eq(slots.bookingId, sql.placeholder('bookingId'))))
+const freeSlots = preparedAhead('free_slots', (db) => db.delete(slots).where(eq(slots.bookingId, sql.placeholder('bookingId'))))
 
 /** The one way in which a locked booking ends. Its money moves after the commit: see `settleBooking`. */
 export const closeBooking = async (tx: Transaction, booking: BookingRow, closure: Closure) => {

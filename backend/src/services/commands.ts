@@ -52,7 +52,7 @@ export const openCommandIn = async (tx: Transaction, scene: Scene, { action, sen
     throw conflict('command_in_flight')
   }
   const command = await recordCommand(tx, car, { bookingId: booking.id, action, automatic: false })
-  await insertSender(tx, { commandId: command.id, userId: sentBy, position })
+  await tx.sendAhead(insertSender(tx, { commandId: command.id, userId: sentBy, position }))
   return command
 }
 

@@ -1,7 +1,7 @@
 import type { Settings } from '../config/settings'
 import type { CarGateway } from '../gateways/cars'
 import type { Clock } from '../gateways/clock'
-import type { Database, Db } from '../gateways/database'
+import type { Database, Db, OpenTransaction } from '../gateways/database'
 import type { Mailer } from '../gateways/mail'
 import type { PhotoStore } from '../gateways/photoStore'
 import type { Pusher } from '../gateways/push'
@@ -17,9 +17,7 @@ export interface Context {
 }
 
 /** Has no gateways, so nothing outside is called while rows are locked. Lock in this order: user, car, booking. */
-export interface Transaction extends Context {
-  open: true
-}
+export type Transaction = Context & OpenTransaction
 
 export interface Gateways {
   processor: CardProcessor
@@ -39,5 +37,5 @@ export const gatherDependencies = (database: Database, gateways: Gateways, basic
   ...gateways,
   db: database.db,
   purge: database.purge,
-  transaction: (work) => database.transaction((db) => work({ ...basics, db, open: true })),
+  transaction: (work) => database.transaction(({ db, sendAhead }) => work({ db, sendAhead, ...basics })),
 })

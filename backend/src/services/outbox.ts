@@ -1,6 +1,5 @@
-import { eq, sql } from 'drizzle-orm'
-import { prepared } from '../gateways/database'
-import { preparedInsert } from '../gateways/preparedWrite'
+import { sql } from 'drizzle-orm'
+import { inSteps, preparedAhead } from '../gateways/database'
 import { outbox, type Letter, type PushNote } from '../models/outbox'
 import { pushTokens, sessions, users } from '../models/users'
 import { newId } from '../utils/ids'
@@ -8,33 +7,23 @@ import type { Transaction } from './dependencies'
 
 const { placeholder } = sql
 
-// The lock makes the lookup skip an account that is being deleted, where a plain insert would fail the whole transaction.
-const insertMail = prepared('insert_mail', (db) => {
-  const queued = db.$with('queued', { id: outbox.id }).as(sql`
-    insert into ${outbox} (id, user_id, letter, created_at)
-    select ${placeholder('id')}, id, ${placeholder('letter')}, ${placeholder('createdAt')} from ${users} where id = ${placeholder('userId')} for key share
-    returning id`)
-  return db.with(queued).select({ id: sql`queued.id` }).from(queued)
-})
+// The locks make the lookups skip an account that is being deleted, where a plain insert would fail the whole transaction.
+const insertMail = preparedAhead('insert_mail', (db) => inSteps(db, { queued: sql`
+  insert into ${outbox} (id, user_id, letter, created_at)
+  select ${placeholder('id')}, id, ${placeholder('letter')}, ${placeholder('createdAt')} from ${users} where id = ${placeholder('userId')} for key share
+  returning id` }, 'queued'))
 
-const phonesOf = prepared('phones_of_user', (db) => db
-  .select({ userId: users.id, pushToken: pushTokens.token })
-  .from(pushTokens)
-  .innerJoin(sessions, eq(sessions.id, pushTokens.sessionId))
-  .innerJoin(users, eq(users.id, sessions.userId))
-  .where(eq(users.id, placeholder('userId')))
-  .for('key share', { of: [users, pushTokens] }))
-
-const insertPush = preparedInsert('insert_push', outbox)
+const insertPushes = preparedAhead('insert_pushes', (db) => inSteps(db, { queued: sql`
+  insert into ${outbox} (id, user_id, push, push_token, created_at)
+  select gen_random_uuid(), owner.id, ${placeholder('push')}, phone.token, ${placeholder('createdAt')}
+  from ${pushTokens} phone join ${sessions} signed_in on signed_in.id = phone.session_id join ${users} owner on owner.id = signed_in.user_id
+  where owner.id = ${placeholder('userId')} for key share of owner, phone
+  returning id` }, 'queued'))
 
 /** Written in the transaction of its cause, so that neither exists without the other. A deleted account gets nothing. */
-export const queueMail = async (tx: Transaction, userId: string | null, letter: Letter) => {
-  await insertMail(tx, { id: newId(), userId, letter: JSON.stringify(letter), createdAt: tx.clock.now().toISOString() })
-}
+export const queueMail = (tx: Transaction, userId: string | null, letter: Letter) =>
+  insertMail(tx, { id: newId(), userId, letter: JSON.stringify(letter), createdAt: tx.clock.now().toISOString() })
 
 /** Goes to every phone on which the user is signed in. */
-export const queuePush = async (tx: Transaction, userId: string | null, push: PushNote) => {
-  for (const phone of await phonesOf(tx, { userId })) {
-    await insertPush(tx, { id: newId(), push, createdAt: tx.clock.now(), ...phone })
-  }
-}
+export const queuePush = (tx: Transaction, userId: string | null, push: PushNote) =>
+  insertPushes(tx, { userId, push: JSON.stringify(push), createdAt: tx.clock.now().toISOString() })

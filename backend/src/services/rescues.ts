@@ -6,7 +6,7 @@ import { slots, type BookingRow } from '../models/bookings'
 import { cars, stations } from '../models/catalog'
 import { conflict, invalid } from '../utils/refusal'
 import { availabilityValues, carBlockedAsOverdue, carInService, stationOpen } from './availability'
-import { changeBooking } from './bookingChanges'
+import { changeBooking, type Glance } from './bookingChanges'
 import { lockCar, lockScene, type Scene } from './carScene'
 import { closeBooking } from './closing'
 import type { Transaction } from './dependencies'
@@ -47,7 +47,7 @@ const replacement = prepared('replacement_car', (db) => db
   .where(and(eq(cars.id, sql.placeholder('carId')), eq(cars.archived, false))))
 
 /** The renter did not choose the new car, so they check in at it afresh and may cancel for nothing. */
-export const moveToCar = async (tx: Transaction, seen: BookingRow, carId: string) => {
+export const moveToCar = async (tx: Transaction, seen: Glance, carId: string) => {
   const [car] = await replacement(tx, { ...availabilityValues(seen, tx.clock.now()), carId })
   if (!car || (carId === seen.carId && car.station.id === seen.stationId)) {
     throw invalid({ carId: t('office.chooseAnotherCar') })

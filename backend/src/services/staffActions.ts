@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { preparedInsert } from '../gateways/preparedWrite'
+import { preparedWrite } from '../gateways/preparedWrite'
 import { staffActions } from '../models/staffActions'
 import { users } from '../models/users'
 import { newId } from '../utils/ids'
@@ -7,8 +7,7 @@ import type { Transaction } from './dependencies'
 
 export const nameOfUser = sql<string | null>`${users}.first_name || ' ' || ${users}.last_name`
 
-const insertAction = preparedInsert('insert_staff_action', staffActions)
+const insertAction = preparedWrite('insert_staff_action', staffActions, (db, given) => db.insert(staffActions).values(given))
 
-export const recordAction = async (tx: Transaction, action: Omit<typeof staffActions.$inferInsert, 'id' | 'createdAt'>) => {
-  await insertAction(tx, { ...action, id: newId(), createdAt: tx.clock.now() })
-}
+export const recordAction = (tx: Transaction, action: Omit<typeof staffActions.$inferInsert, 'id' | 'createdAt'>) =>
+  tx.sendAhead(insertAction(tx, { id: newId(), createdAt: tx.clock.now(), ...action }))

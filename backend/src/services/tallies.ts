@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@rental/rules'
-import { eq, inArray } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
+import { preparedAhead } from '../gateways/database'
 import { t } from '../lang/i18n'
 import { tallies } from '../models/users'
 import { refuse } from '../utils/refusal'
@@ -48,6 +49,6 @@ export const lockTally = async (tx: Transaction, kind: Kind, email: string) => {
   }
 }
 
-export const clearTallies = async (tx: Transaction, email: string) => {
-  await tx.db.delete(tallies).where(inArray(tallies.id, Object.keys(LIMITS).map((kind) => idOf(tx, kind, email))))
-}
+const deleteTallies = preparedAhead('delete_tallies', (db) => db.delete(tallies).where(sql`${tallies.id} = any(${sql.placeholder('ids')})`))
+
+export const clearTallies = (tx: Transaction, email: string) => deleteTallies(tx, { ids: Object.keys(LIMITS).map((kind) => idOf(tx, kind, email)) })

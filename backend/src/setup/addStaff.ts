@@ -28,7 +28,7 @@ export const addStaff = async (environment: NodeJS.ProcessEnv, options: unknown)
   const account = { ...form.data, passwordHash: await hashPassword({ settings: { bcryptCost: BCRYPT_COST } }, password) }
 
   const database = await openMigratedDatabase(readEnvironment(databaseEnvironment, environment).DATABASE_URL, createLog('warn'))
-  await database.transaction(async (db) => {
+  await database.transaction(async ({ db }) => {
     const { id } = found(await db.insert(users)
       .values({ ...account, id: newId(), status: account.role === 'renter' ? 'draft' : 'approved', createdAt: systemClock.now() })
       .onConflictDoUpdate({ target: users.email, set: { role: account.role, passwordHash: account.passwordHash } })

@@ -1,9 +1,7 @@
 import type { api, STAFF_ACTIONS } from '@rental/contract'
 import { checkInClosed, formatNumber } from '@rental/rules'
 import { t } from '../../lang/i18n'
-import type { BookingRow } from '../../models/bookings'
-import { changeBooking, lockBooking } from '../../services/bookingChanges'
-import { readBooking } from '../../services/bookingViews'
+import { changeBooking, glanceAtBooking, lockBooking, type Glance } from '../../services/bookingChanges'
 import { isCarBack, lockScene, type Scene } from '../../services/carScene'
 import { refundPart } from '../../services/closing'
 import { dispatchCommand, openCommandIn } from '../../services/commands'
@@ -28,9 +26,9 @@ const recorded = async <Result>(
   caller: Caller,
   { params, body }: Request,
   action: typeof STAFF_ACTIONS[number],
-  work: (tx: Transaction, seen: BookingRow) => Promise<Result>,
+  work: (tx: Transaction, seen: Glance) => Promise<Result>,
 ) => {
-  const seen = await readBooking(deps, params.id)
+  const seen = await glanceAtBooking(deps, params.id)
   return deps.transaction(async (tx) => {
     const result = await work(tx, seen)
     if (result !== false) {

@@ -1,6 +1,6 @@
 import { isBefore, planMovements } from '@rental/rules'
 import { and, eq, inArray, or, sql } from 'drizzle-orm'
-import { prepared } from '../../gateways/database'
+import { prepared, preparedAhead, type Db } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { attemptIsOpen, attempts, type AttemptRow } from '../../models/attempts'
 import { bookings, slots } from '../../models/bookings'
@@ -8,7 +8,7 @@ import { unsettled } from '../../models/ledger'
 import { receipts } from '../../models/receipts'
 import { users } from '../../models/users'
 import type { Declined } from '../../payment/processor'
-import { conflict, type Refusal } from '../../utils/refusal'
+import { conflict, found, type Refusal } from '../../utils/refusal'
 import type { Context, Transaction } from '../dependencies'
 import { readEntries, writeOutcome, writePlanned } from './ledger'
 import { findParked, type Movement } from './turns'
@@ -38,6 +38,15 @@ const attemptsOfUser = prepared('attempts_of_user', (db) => db.select().from(att
 /** A user's attempts that are under way, and the one with this key. */
 export const findAttempts = (context: Context, userId: string, key: string | null) => attemptsOfUser(context, { userId, key })
 
+const lockedPayer = prepared('lock_payer', (db) => db
+  .select({ status: users.status, token: users.paymentCustomerId })
+  .from(users)
+  .where(eq(users.id, placeholder('id')))
+  .for('no key update'))
+
+/** The lock of `lockUser`, with only what a payment needs to know. */
+export const lockPayer = async (tx: Transaction, id: string) => found(await lockedPayer(tx, { id }))
+
 const lockedAttempt = prepared('lock_attempt', (db) => db
   .select({ attempt: attempts, userStatus: users.status })
   .from(users)
@@ -53,7 +62,7 @@ export const lockAttempt = async (tx: Transaction, id: string) => {
 
 export type LockedAttempt = NonNullable<Awaited<ReturnType<typeof lockAttempt>>>
 
-const updateState = prepared('set_attempt_state', (db) => db.update(attempts).set({ state: sql`${placeholder('state')}` }).where(eq(attempts.id, placeholder('id'))))
+const updateState = preparedAhead('set_attempt_state', (db) => db.update(attempts).set({ state: sql`${placeholder('state')}` }).where(eq(attempts.id, placeholder('id'))))
 
 export const setState = (tx: Transaction, { id }: AttemptRow, state: AttemptRow['state']) => updateState(tx, { id, state })
 
@@ -81,6 +90,18 @@ export const refuseAttempt = async (tx: Transaction, attempt: AttemptRow, { stat
 
 export const lapseAttempt = (tx: Transaction, attempt: AttemptRow) => refuseAttempt(tx, attempt, conflict('claim_lapsed'))
 
+const theirBookings = (db: Db) => db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, placeholder('userId')))
+
+const beingCollected = prepared('being_collected', (db) => db.select({ id: unsettled.id }).from(unsettled).where(and(
+  or(
+    inArray(unsettled.bookingId, theirBookings(db)),
+    inArray(unsettled.attemptId, db.select({ id: attempts.id }).from(attempts).where(eq(attempts.userId, placeholder('userId')))),
+  ),
+  sql`${unsettled.instruction} ->> 'kind' not in ('refund', 'release')`,
+)))
+
+const unnameReceipts = preparedAhead('unname_receipts', (db) => db.update(receipts).set({ renterName: null }).where(inArray(receipts.bookingId, theirBookings(db))))
+
 /** For an account that is being deleted, with its user locked. Its attempts go with its row; refunds and releases carry on. */
 export const forgetPayer = async (tx: Transaction, userId: string) => {
   for (const attempt of await findAttempts(tx, userId, null)) {
@@ -89,14 +110,8 @@ export const forgetPayer = async (tx: Transaction, userId: string) => {
     }
     await lapseAttempt(tx, attempt)
   }
-  const theirBookings = tx.db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId))
-  const theirAttempts = tx.db.select({ id: attempts.id }).from(attempts).where(eq(attempts.userId, userId))
-  const collecting = await tx.db.select({ id: unsettled.id }).from(unsettled).where(and(
-    or(inArray(unsettled.bookingId, theirBookings), inArray(unsettled.attemptId, theirAttempts)),
-    sql`${unsettled.instruction} ->> 'kind' not in ('refund', 'release')`,
-  ))
-  if (collecting.length > 0) {
+  if ((await beingCollected(tx, { userId })).length > 0) {
     throw conflict('in_progress')
   }
-  await tx.db.update(receipts).set({ renterName: null }).where(inArray(receipts.bookingId, theirBookings))
+  await unnameReceipts(tx, { userId })
 }

@@ -1,48 +1,53 @@
 import { addMs, DEFERRED_HOLD_LEAD_MS, holdRenewalAt, isOpen, priceRental, type Quote } from '@rental/rules'
-import { eq, sql } from 'drizzle-orm'
-import { prepared, type Db } from '../../gateways/database'
+import { sql, type SQL } from 'drizzle-orm'
+import { inSteps, prepared, together } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { attempts, type BookingIntent, type Intent, type Step } from '../../models/attempts'
 import { bookingExtras, bookings, slots } from '../../models/bookings'
+import { cars, stations } from '../../models/catalog'
 import { conflict } from '../../utils/refusal'
 import { lockBooking } from '../bookingChanges'
+import { readBooking } from '../bookingViews'
 import type { Transaction } from '../dependencies'
 import { queueMail } from '../outbox'
 import { bookingIdsOf, setState, type LockedAttempt } from './attempts'
 import { adoptHold, reconcile } from './bookingMoney'
 import { confirmationLetter, extensionLetter } from './letters'
-import { requirePickUp } from './offers'
+import { onTheRoad } from './offers'
 import { placeholders } from './statements'
 import type { Movement } from './turns'
 
-const { placeholder } = sql
+const given = placeholders('attemptId', 'bookingId', 'userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt', 'lines',
+  'quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt')
 
-/** The claim becomes the booking's slot, so the car is never free in between. */
-const keepClaim = (db: Db) => db.update(slots).set(placeholders('bookingId')).where(eq(slots.id, placeholder('attemptId')))
-
-const writeExtras = (db: Db) => db.insert(bookingExtras)
-  .select(sql`select ${placeholder('bookingId')}::text, * from json_to_recordset(${placeholder('lines')}::json) as line("extraId" text, qty integer, "lineTotal" bigint)`)
-  .onConflictDoUpdate({ target: [bookingExtras.bookingId, bookingExtras.extraId], set: { lineTotal: sql`excluded.line_total` } })
-
-const sale = (db: Db) => [
-  db.$with('kept').as(keepClaim(db)),
-  db.$with('lines').as(writeExtras(db)),
-  db.$with('succeeded').as(db.update(attempts).set({ state: 'succeeded' }).where(eq(attempts.id, placeholder('attemptId')))),
-]
+/** If `writeBooking` finds a booking to write, its extras are priced and the attempt succeeds. The claim becomes its slot, so the car is never free in between. */
+const sale = (name: string, writeBooking: SQL) => prepared(name, (db) => inSteps(db, {
+  sold: sql`${writeBooking} returning id`,
+  kept: sql`update ${slots} set booking_id = sold.id from sold where slots.id = ${given.attemptId}`,
+  priced: sql`insert into ${bookingExtras} select sold.id, line.* from sold, json_to_recordset(${given.lines}::json) as line("extraId" text, qty integer, "lineTotal" bigint)
+    on conflict (booking_id, extra_id) do update set line_total = excluded.line_total`,
+  succeeded: sql`update ${attempts} set state = 'succeeded' from sold where attempts.id = ${given.attemptId}`,
+}, 'sold'))
 
 const saleValues = (attempt: LockedAttempt, bookingId: string, quote: Quote) =>
   ({ attemptId: attempt.id, bookingId, lines: JSON.stringify(quote.extras), quotedTotal: quote.total })
 
-const insertBooking = prepared('insert_booking', (db) => db.with(...sale(db)).insert(bookings).values({
-  id: placeholder('bookingId'),
-  status: 'confirmed',
-  ...placeholders('userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt'),
-  ...placeholders('quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt'),
-}))
+// A claim keeps its price, but its car may have been moved or taken off the road while the renter paid.
+const insertBooking = sale('insert_booking', sql`
+  insert into ${bookings} (id, status, user_id, car_id, station_id, protection_plan_id, start_at, end_at, terms, created_at,
+    quoted_total, payment_id, deposit_hold_id, deposit_state, deposit_due_at)
+  select ${given.bookingId}, 'confirmed', ${given.userId}, cars.id, stations.id, ${given.protectionPlanId}, ${given.startAt}, ${given.endAt}, ${given.terms}, ${given.createdAt},
+    ${given.quotedTotal}, ${given.paymentId}, ${given.depositHoldId}, ${given.depositState}, ${given.depositDueAt}
+  from ${cars} join ${stations} on stations.id = cars.station_id
+  where cars.id = ${given.carId} and stations.id = ${given.stationId} and ${onTheRoad}`)
 
-const lengthenBooking = prepared('lengthen_booking', (db) => db.with(...sale(db)).update(bookings)
-  .set(placeholders('endAt', 'quotedTotal'))
-  .where(eq(bookings.id, placeholder('bookingId'))))
+const lengthenBooking = sale('lengthen_booking', sql`update ${bookings} set end_at = ${given.endAt}, quoted_total = ${given.quotedTotal} where id = ${given.bookingId}`)
+
+const requireSold = (sold: unknown[]) => {
+  if (sold.length === 0) {
+    throw conflict('car_unavailable')
+  }
+}
 
 const stepId = (attempt: LockedAttempt, kind: Step['kind']) => attempt.steps.find((step) => step.kind === kind)?.id ?? null
 
@@ -59,18 +64,18 @@ const confirm = async (tx: Transaction, attempt: LockedAttempt, intent: BookingI
   if (attempt.userStatus !== 'approved') {
     throw conflict('not_approved')
   }
-  const pickUp = await requirePickUp(tx, intent)
   const quote = priceRental(intent.terms, intent)
-  const booking = {
-    ...intent,
-    ...depositOf(tx, intent, stepId(attempt, 'hold')),
+  const values = {
     userId: attempt.userId,
     paymentId: stepId(attempt, 'charge'),
     createdAt: tx.clock.now(),
+    ...intent,
+    ...depositOf(tx, intent, stepId(attempt, 'hold')),
+    ...saleValues(attempt, intent.bookingId, quote),
   }
-  await insertBooking(tx, { ...booking, ...saleValues(attempt, intent.bookingId, quote) })
-  await queueMail(tx, attempt.userId, confirmationLetter(booking, pickUp, quote))
-  return []
+  const [, booking] = await together(insertBooking(tx, values).then(requireSold), readBooking(tx, intent.bookingId))
+  await queueMail(tx, attempt.userId, confirmationLetter(booking, quote))
+  return { written: [], booking }
 }
 
 const extend = async (tx: Transaction, attempt: LockedAttempt, bookingId: string, endAt: string) => {
@@ -79,9 +84,9 @@ const extend = async (tx: Transaction, attempt: LockedAttempt, bookingId: string
     throw conflict('wrong_state', { message: t('payments.cannotExtend') })
   }
   const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
-  await lengthenBooking(tx, { ...saleValues(attempt, bookingId, quote), endAt })
+  await tx.sendAhead(lengthenBooking(tx, { endAt, ...saleValues(attempt, bookingId, quote) }))
   await queueMail(tx, attempt.userId, extensionLetter(endAt, quote.total - booking.quotedTotal))
-  return []
+  return { written: [] }
 }
 
 const approveDeposit = async (tx: Transaction, attempt: LockedAttempt, bookingId: string) => {
@@ -91,7 +96,7 @@ const approveDeposit = async (tx: Transaction, attempt: LockedAttempt, bookingId
     throw conflict('wrong_state', { message: t('payments.noDepositToApprove') })
   }
   await setState(tx, attempt, 'succeeded')
-  return (await reconcile(tx, await adoptHold(tx, booking, holdId))).written
+  return { written: (await reconcile(tx, await adoptHold(tx, booking, holdId))).written }
 }
 
 const clearBalances = async (tx: Transaction, attempt: LockedAttempt) => {
@@ -100,11 +105,17 @@ const clearBalances = async (tx: Transaction, attempt: LockedAttempt) => {
   for (const bookingId of bookingIdsOf(attempt)) {
     written.push(...(await reconcile(tx, await lockBooking(tx, bookingId))).written)
   }
-  return written
+  return { written }
+}
+
+export interface Fulfilled {
+  written: Movement[]
+  /** A new booking as the API gives it, which spares Confirm a trip to the database for its answer. */
+  booking?: Awaited<ReturnType<typeof readBooking>>
 }
 
 /** Gives the renter what they paid for, and marks the attempt as succeeded. If that can no longer be, it refuses before it writes anything. */
-export const fulfil = (tx: Transaction, attempt: LockedAttempt, intent: Intent): Promise<Movement[]> => {
+export const fulfil = (tx: Transaction, attempt: LockedAttempt, intent: Intent): Promise<Fulfilled> => {
   switch (intent.purpose) {
     case 'booking':
       return confirm(tx, attempt, intent)

@@ -1,7 +1,7 @@
 import type { LedgerEntry, planMovements } from '@rental/rules'
 import { and, asc, eq, sql } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
-import { prepared } from '../../gateways/database'
+import { prepared, preparedAhead } from '../../gateways/database'
 import { attempts } from '../../models/attempts'
 import { ledger, ledgerOutcomes, unsettled } from '../../models/ledger'
 import type { Instruction, Outcome } from '../../payment/processor'
@@ -11,7 +11,7 @@ import { firstTurn, UNTAKEN, type Movement } from './turns'
 
 const { placeholder } = sql
 
-const insertMovement = prepared('insert_movement', (db) => db
+const insertMovement = preparedAhead('insert_movement', (db) => db
   .with(db.$with('written').as(db.insert(ledger).values(placeholders('id', 'kind', 'purpose', 'amount', 'bookingId', 'attemptId', 'parentId', 'createdAt'))))
   .insert(unsettled)
   .values(placeholders('id', 'bookingId', 'attemptId', 'instruction', 'turn', 'dueAt', 'sentAt')))

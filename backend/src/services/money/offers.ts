@@ -10,9 +10,9 @@ import type { Context } from '../dependencies'
 import type { Account } from '../sessions'
 
 const { placeholder } = sql
-const { model, plate, stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate } = cars
+const { stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate } = cars
 
-const onTheRoad = sql<boolean>`${carInService} and ${stationOpen}`
+export const onTheRoad = sql<boolean>`${carInService} and ${stationOpen}`
 
 const selectOffer = prepared('offer', (db) => db
   .select({
@@ -63,23 +63,6 @@ export const readOffer = async (context: Context, order: Order) => {
   }
   return { stationId: car.stationId, overdue, terms: termsOf(car, plan, chosen) }
 }
-
-const selectPickUp = prepared('pick_up', (db) => db
-  .select({ car: { model, plate }, station: { name: stations.name, address: stations.address } })
-  .from(cars)
-  .innerJoin(stations, eq(stations.id, stationId))
-  .where(and(eq(cars.id, placeholder('carId')), eq(stationId, placeholder('stationId')), onTheRoad)))
-
-/** A claim keeps its price, but its car may have been moved or taken off the road while the renter paid. */
-export const requirePickUp = async (context: Context, claim: { carId: string, stationId: string }) => {
-  const [pickUp] = await selectPickUp(context, claim)
-  if (!pickUp) {
-    throw conflict('car_unavailable')
-  }
-  return pickUp
-}
-
-export type PickUp = Awaited<ReturnType<typeof requirePickUp>>
 
 export const requireEligible = (renter: Account, endAt: Instant) => {
   const problem = renterProblem(renter, endAt)

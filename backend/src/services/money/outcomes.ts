@@ -1,4 +1,5 @@
 import { formatMoney } from '@rental/rules'
+import { together } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import type { Challenge, Outcome } from '../../payment/processor'
 import { alertStaff, withdrawAlert } from '../alerts'
@@ -7,7 +8,7 @@ import type { Transaction } from '../dependencies'
 import { ABANDONED, lockAttempt, setState } from './attempts'
 import { advanceBooking } from './bookingMoney'
 import { readEntries, writeOutcome } from './ledger'
-import { advanceAttempt } from './steps'
+import { advanceAttempt, type Progress } from './steps'
 import { FIRST_TURN, park, type Movement } from './turns'
 
 const alertAbout = (trouble: 'stuck' | 'contradicted', { id, instruction, attemptId, bookingId }: Movement) => ({
@@ -35,19 +36,30 @@ const settle = async (tx: Transaction, movement: Movement, outcome: Outcome) => 
   return false
 }
 
-/** Writes an answer and all that follows from it in one transaction. Answers the movements that it called for. */
-export const recordAnswer = async (tx: Transaction, movement: Movement, answer: Outcome | Challenge): Promise<Movement[]> => {
+/** False if nobody is left to take the challenge. */
+const awaitChallenge = async (tx: Transaction, movement: Movement, attemptId: string, challenge: Challenge) => {
+  const attempt = await lockAttempt(tx, attemptId)
+  if (!attempt || attempt.state === 'refused') {
+    return false
+  }
+  if (await park(tx, movement, challenge)) {
+    await setState(tx, attempt, 'challenge')
+  }
+  return true
+}
+
+const NOTHING: Progress = { written: [] }
+
+/** Writes an answer and all that follows from it in one transaction. */
+export const recordAnswer = async (tx: Transaction, movement: Movement, answer: Outcome | Challenge): Promise<Progress> => {
   const outcome = answer.result === 'challenge' ? ABANDONED : answer
   if (!movement.attemptId) {
-    const booking = await lockBooking(tx, movement.bookingId)
-    return await settle(tx, movement, outcome) ? advanceBooking(tx, booking, movement, outcome) : []
+    const [booking, settled] = await together(lockBooking(tx, movement.bookingId), settle(tx, movement, outcome))
+    return settled ? { written: await advanceBooking(tx, booking, movement, outcome) } : NOTHING
   }
-  const attempt = await lockAttempt(tx, movement.attemptId)
-  if (answer.result === 'challenge' && attempt && attempt.state !== 'refused') {
-    if (await park(tx, movement, answer)) {
-      await setState(tx, attempt, 'challenge')
-    }
-    return []
+  if (answer.result === 'challenge' && await awaitChallenge(tx, movement, movement.attemptId, answer)) {
+    return NOTHING
   }
-  return await settle(tx, movement, outcome) && attempt ? advanceAttempt(tx, attempt, movement, outcome) : []
+  const [attempt, settled] = await together(lockAttempt(tx, movement.attemptId), settle(tx, movement, outcome))
+  return settled && attempt ? advanceAttempt(tx, attempt, movement, outcome) : NOTHING
 }

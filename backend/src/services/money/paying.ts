@@ -2,7 +2,7 @@ import { addMs, CLAIM_MS, fullName, isBefore, type Period } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { createHash, randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { prepared } from '../../gateways/database'
+import { prepared, preparedAhead, together } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { attempts, type AttemptRow, type Intent, type Step } from '../../models/attempts'
 import { slots } from '../../models/bookings'
@@ -10,15 +10,14 @@ import type { CardDetails } from '../../payment/processor'
 import { newId } from '../../utils/ids'
 import { conflict, invalid, Refusal } from '../../utils/refusal'
 import { Accepted } from '../../utils/replies'
-import { lockUser } from '../accountViews'
 import type { Dependencies, Transaction } from '../dependencies'
 import type { Caller } from '../sessions'
-import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, hasLapsed, lapseAttempt, lockAttempt, refuseAttempt } from './attempts'
+import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, hasLapsed, lapseAttempt, lockAttempt, lockPayer, refuseAttempt } from './attempts'
 import { summariseCard, tokenise } from './cards'
 import { writeOutcome } from './ledger'
 import { carry, carryOn, settleBooking } from './settling'
 import { placeholders } from './statements'
-import { takeStep } from './steps'
+import { takeStep, type PaidFor, type Progress } from './steps'
 import { findLackingCard, takeWithToken, type Movement } from './turns'
 
 const POLL_MS = 100
@@ -37,27 +36,30 @@ interface PaymentRequest {
   subject: unknown[]
   card?: CardDetails
   validUntil?: Date
-  /** Checks and prices the request, with the user locked. It writes nothing. */
+  /** Checks and prices the request, with the user locked. It writes nothing, and is called for a repeated key too. */
   propose(tx: Transaction): Promise<Proposal>
 }
 
 // Plain inserts that overlap can deadlock on the exclusion constraint. With this clause the loser simply gets no row.
 const insertClaim = prepared('insert_claim', (db) => db.insert(slots).values(placeholders('id', 'carId', 'startAt', 'endAt')).onConflictDoNothing().returning({ id: slots.id }))
 
-const insertAttempt = prepared('insert_attempt', (db) => db.insert(attempts)
+const insertAttempt = preparedAhead('insert_attempt', (db) => db.insert(attempts)
   .values({ ...placeholders('id', 'userId', 'key', 'fingerprint', 'state', 'intent', 'card', 'refusal', 'lapsesAt'), steps: sql.placeholder('steps') }))
 
 const paysForTheSame = ({ state, intent }: AttemptRow, other: Intent) =>
   state === 'running' && intent?.purpose === other.purpose && intent.bookingId === other.bookingId
 
 /** Everything that must be so before a card is touched. */
-const admit = async (tx: Transaction, id: string, request: PaymentRequest, hasSavedCard: boolean, underWay: AttemptRow[]) => {
+const admit = async (tx: Transaction, id: string, request: PaymentRequest, proposed: PromiseSettledResult<Proposal>, hasSavedCard: boolean, underWay: AttemptRow[]) => {
   if (request.validUntil && isBefore(request.validUntil, tx.clock.now())) {
     throw conflict('request_expired')
   }
   const card = request.card ? summariseCard(tx, request.card) : null
-  const { intent, claim, ...proposal } = await request.propose(tx)
-  const steps = proposal.steps.filter((step) => step.amount > 0).map((step) => ({ ...step, id: randomUUID() }))
+  if (proposed.status === 'rejected') {
+    throw proposed.reason
+  }
+  const { intent, claim } = proposed.value
+  const steps = proposed.value.steps.filter((step) => step.amount > 0).map((step) => ({ ...step, id: randomUUID() }))
   if (steps.length > 0 && !card && !hasSavedCard) {
     throw invalid({ card: t('payments.cardMissing') })
   }
@@ -84,11 +86,10 @@ const asOutcome = (error: unknown) => {
 const waitsForCard = ({ state, card }: AttemptRow, given: CardDetails | undefined) =>
   state === 'running' && card !== null && given?.expiry === card.expiry && given.number.endsWith(card.last4)
 
-const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): Promise<{ id: string, written: Movement[] }> => {
+const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): Promise<Progress & { id: string }> => {
   const { key } = request
   const fingerprint = createHash('sha256').update(JSON.stringify(request.subject)).digest('base64url')
-  const payer = await lockUser(tx, caller.id)
-  const others = await findAttempts(tx, caller.id, key)
+  const [payer, others, [proposed]] = await together(lockPayer(tx, caller.id), findAttempts(tx, caller.id, key), Promise.allSettled([request.propose(tx)]))
   const first = others.find((other) => other.key === key)
   if (first) {
     if (first.fingerprint !== fingerprint) {
@@ -99,12 +100,12 @@ const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): P
   }
 
   const id = newId()
-  const admitted = await admit(tx, id, request, payer.paymentCustomerId !== null, others).catch(asOutcome)
+  const admitted = await admit(tx, id, request, proposed, payer.token !== null, others).catch(asOutcome)
   const attempt = { id, userId: caller.id, key, fingerprint, lapsesAt: addMs(tx.clock.now(), CLAIM_MS), ...admitted }
   await insertAttempt(tx, attempt)
-  const token = request.card ? undefined : payer.paymentCustomerId ?? undefined
+  const token = request.card ? undefined : payer.token ?? undefined
   const cardholder = { name: request.card?.name ?? fullName(caller), email: caller.email, phone: caller.phone, returnUrl: challengeUrlOf(tx, id) }
-  return { id, written: attempt.intent ? await takeStep(tx, { ...attempt, userStatus: payer.status }, attempt.intent, 0, { token, cardholder }) : [] }
+  return { id, ...attempt.intent ? await takeStep(tx, { userStatus: payer.status, ...attempt }, attempt.intent, 0, { token, cardholder }) : { written: [] } }
 }
 
 /** A new card goes to the processor only once the slot is claimed. The first step cannot be sent until it has the token. */
@@ -118,11 +119,10 @@ const startWithCard = async (deps: Dependencies, attemptId: string, first: Movem
         await refuseAttempt(tx, attempt, token)
       }
     })
-    return
+    return undefined
   }
-  for (const movement of await takeWithToken(deps, first.id, token)) {
-    await carry(deps, { ...movement, nextStep: first.nextStep }, { cvv: card.cvv })
-  }
+  const [taken] = await takeWithToken(deps, first.id, token)
+  return taken && carry(deps, { nextStep: first.nextStep, ...taken }, { cvv: card.cvv })
 }
 
 /** Waits some seconds for an attempt to stop running, and meanwhile does whatever of its work is due. */
@@ -137,15 +137,18 @@ export const awaitAttempt = async (deps: Dependencies, id: string) => {
   }
 }
 
-/** Pays for something once for each key. `reply` is given the id of the booking that it was for. */
-export const pay = async <Reply>(deps: Dependencies, caller: Caller, request: PaymentRequest, reply: (bookingId: string) => Promise<Reply>) => {
-  const { id, written } = await deps.transaction((tx) => open(tx, caller, request))
-  const [first] = written
-  await (first && request.card ? startWithCard(deps, id, first, request.card) : carryOn(deps, written))
+/** Pays for something once for each key. */
+export const pay = async <Reply>(deps: Dependencies, caller: Caller, request: PaymentRequest, reply: (paidFor: PaidFor) => Promise<Reply>) => {
+  const { id, ...opened } = await deps.transaction((tx) => open(tx, caller, request))
+  const [first] = opened.written
+  const paidFor = await (first && request.card ? startWithCard(deps, id, first, request.card) : carryOn(deps, opened))
+  if (paidFor) {
+    return reply(paidFor)
+  }
 
   const attempt = await awaitAttempt(deps, id)
   if (attempt?.state === 'succeeded' && attempt.intent) {
-    return reply(attempt.intent.bookingId)
+    return reply(attempt.intent)
   }
   if (attempt?.state === 'challenge') {
     return new Accepted({ challengeUrl: challengeUrlOf(deps, id) })

@@ -1,6 +1,7 @@
 import { sum, type Totals } from '@rental/rules'
 import { eq, sql } from 'drizzle-orm'
 import { prepared } from '../../gateways/database'
+import { preparedWrite } from '../../gateways/preparedWrite'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import { receipts, serials, type ReceiptRow } from '../../models/receipts'
@@ -61,14 +62,16 @@ export const readReceipt = async (context: Context, bookingId: string) => {
   return { title: t('payments.invoice.title'), ...receipt }
 }
 
+const updateReceipt = preparedWrite('update_receipt', receipts, (db, changes) => db.update(receipts).set(changes).where(eq(receipts.bookingId, placeholder('bookingId'))).returning())
+
 /** `amount` includes VAT, which comes off in proportion, so refunding everything leaves no VAT behind. */
 export const creditReceipt = async (tx: Transaction, receipt: ReceiptRow, amount: number, key: string) => {
   const net = Math.round(amount * receipt.subtotal / receipt.total)
-  return found(await tx.db.update(receipts).set({
+  return found(await updateReceipt(tx, {
     lines: [...receipt.lines, { label: t('payments.invoice.refund'), qty: 1, amount: -net }],
     subtotal: receipt.subtotal - net,
     tax: receipt.tax - (amount - net),
     total: receipt.total - amount,
     refunds: [...receipt.refunds, { key, amount }],
-  }).where(eq(receipts.bookingId, receipt.bookingId)).returning())
+  }, { bookingId: receipt.bookingId }))
 }

@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies'
 import { ABANDONED, findAttempt, hasLapsed } from './attempts'
 import { handOver } from './handOver'
 import { recordAnswer, reportStuck } from './outcomes'
+import type { PaidFor, Progress } from './steps'
 import { FIRST_TURN, markSentAgain, retryAfterRefusal, retryAt, retryLater, takeDue, UNTAKEN, type Movement } from './turns'
 
 const TURNS_BEFORE_ALERT = 8
@@ -66,28 +67,35 @@ const hear = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting)
  * The one way in which money moves, for requests and jobs alike: ask the processor, record its answer together with
  * what follows from it, and go on with that. Wherever this stops, the movement falls due again and is looked up.
  * `fleeting` is given by a caller who knows that the instruction, as it now reads, has never been sent.
+ * Answers what was paid for, if this made an attempt succeed.
  */
-export const carry = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting): Promise<void> => {
+export const carry = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting): Promise<PaidFor | undefined> => {
   const answer = await hear(deps, movement, fleeting)
   if (!answer) {
-    return
+    return undefined
   }
   if (answer.result === 'declined' && givesBack(movement.instruction)) {
     // Money that is the renter's is never given up on.
     if (await retryAfterRefusal(deps, movement)) {
       await deps.transaction((tx) => reportStuck(tx, movement))
     }
-    return
+    return undefined
   }
   const handedOver = answer.result === 'approved' ? await handOver(deps, movement) : null
-  await carryOn(deps, handedOver ?? await deps.transaction((tx) => recordAnswer(tx, movement, answer)), { cvv: fleeting?.cvv })
+  return carryOn(deps, handedOver ?? await deps.transaction((tx) => recordAnswer(tx, movement, answer)), { cvv: fleeting?.cvv })
 }
 
-/** Sees to movements that the caller has just written and committed. */
-export const carryOn = async (deps: Dependencies, written: Movement[], fleeting: Fleeting = {}) => {
-  for (const movement of written) {
-    await (movement.turn === UNTAKEN ? settleBooking(deps, movement.bookingId) : carry(deps, movement, fleeting))
+/** Sees to what the caller has just committed, and answers as `carry` does. */
+export const carryOn = async (deps: Dependencies, progress: Progress, fleeting: Fleeting = {}) => {
+  let { paidFor } = progress
+  for (const movement of progress.written) {
+    if (movement.turn === UNTAKEN) {
+      await settleBooking(deps, movement.bookingId)
+    } else {
+      paidFor = await carry(deps, movement, fleeting) ?? paidFor
+    }
   }
+  return paidFor
 }
 
 /** Carries out the movements that are due, of one booking or of any, and answers how many there were. */

@@ -4,43 +4,55 @@ import { Refusal } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
 import { ABANDONED, hasLapsed, isUnderWay, lapseAttempt, refuseAttempt, undoAttempt, type LockedAttempt } from './attempts'
 import { declined, keepCard, processorUnavailable } from './cards'
-import { fulfil } from './fulfilment'
+import { fulfil, type Fulfilled } from './fulfilment'
 import { writeMovement } from './ledger'
 import type { Movement } from './turns'
 
 type Payer = Pick<Instruction, 'token' | 'cardholder'>
 
+export interface PaidFor extends Pick<Fulfilled, 'booking'> {
+  bookingId: string
+}
+
+/** What a transaction has called for. */
+export interface Progress {
+  /** For the caller to see to after the commit. */
+  written: Movement[]
+  /** What an attempt paid for, if this transaction made it succeed. */
+  paidFor?: PaidFor
+}
+
 /** Writes the step at `index` for the caller to send or, after the last step, fulfils the attempt. */
-export const takeStep = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, index: number, payer: Payer): Promise<Movement[]> => {
+export const takeStep = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, index: number, payer: Payer): Promise<Progress> => {
   const [step, nextStep] = attempt.steps.slice(index).map((each) => ({ ...each, purpose: each.kind === 'hold' ? 'deposit' : intent.purpose } as const))
   if (step) {
     const { bookingId, ...movement } = step
-    return [{ ...await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true }), nextStep }]
+    return { written: [{ nextStep, ...await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true }) }] }
   }
   try {
-    const written = await fulfil(tx, attempt, intent)
+    const { written, booking } = await fulfil(tx, attempt, intent)
     if (attempt.card && payer.token) {
-      await keepCard(tx, attempt.userId, attempt.card, payer.token)
+      await tx.sendAhead(keepCard(tx, attempt.userId, attempt.card, payer.token))
     }
-    return written
+    return { written, paidFor: { bookingId: intent.bookingId, booking } }
   } catch (error) {
     if (error instanceof Refusal) {
-      return refuseAttempt(tx, attempt, error)
+      return { written: await refuseAttempt(tx, attempt, error) }
     }
     throw error
   }
 }
 
 /** What follows from the outcome of one of an attempt's movements. */
-export const advanceAttempt = async (tx: Transaction, attempt: LockedAttempt, movement: Movement, outcome: Outcome) => {
+export const advanceAttempt = async (tx: Transaction, attempt: LockedAttempt, movement: Movement, outcome: Outcome): Promise<Progress> => {
   if (!isUnderWay(attempt) || !attempt.intent) {
-    return undoAttempt(tx, attempt)
+    return { written: await undoAttempt(tx, attempt) }
   }
   if (hasLapsed(tx, attempt)) {
-    return lapseAttempt(tx, attempt)
+    return { written: await lapseAttempt(tx, attempt) }
   }
   if (outcome.result === 'declined') {
-    return refuseAttempt(tx, attempt, outcome === ABANDONED ? processorUnavailable() : declined(outcome.message))
+    return { written: await refuseAttempt(tx, attempt, outcome === ABANDONED ? processorUnavailable() : declined(outcome.message)) }
   }
   // The bank has had its chance to challenge the renter, so later steps name no cardholder.
   return takeStep(tx, attempt, attempt.intent, attempt.steps.findIndex((step) => step.id === movement.id) + 1, { token: movement.instruction.token })
