@@ -46,6 +46,8 @@ const LITERAL_TEXT = [
   ...PLACES_FOR_WORDS.flatMap((place) => [`${place} > ${WORDS}`, `${place} > :matches(ConditionalExpression, LogicalExpression) > ${WORDS}`]),
 ].map((selector) => ({ selector, message: 'Text lives in lang/, and is read with t().' }))
 
+const LATE_IMPORT = { selector: "ImportExpression[source.value!='./pastWelcome']", message: 'A further script could be missing at the car, with no signal to fetch it.' }
+
 const SYSTEM_TIME = 'Business time comes from the clock that is passed in.'
 
 export default defineConfig(
@@ -83,7 +85,7 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: ['mobile/config/theme.ts', 'mobile/lang/**', ...TESTS],
     rules: {
-      'no-restricted-syntax': ['error', { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in config/theme.ts.' }, ...LITERAL_TEXT],
+      'no-restricted-syntax': ['error', { selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]', message: 'Colours live in config/theme.ts.' }, LATE_IMPORT, ...LITERAL_TEXT],
     },
   },
   barImports(['packages/rules/src/**'], [{ regex: '^(?!\\./|moment$)', message: 'The rules are pure: they import only each other and moment.' }]),

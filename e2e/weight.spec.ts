@@ -1,6 +1,6 @@
 import { get } from 'node:http'
 import { buffer } from 'node:stream/consumers'
-import { takeDocuments } from './screens/account'
+import { button, takeDocuments } from './screens/account'
 import { openStation } from './screens/booking'
 import { press, takeCarPhotos } from './screens/rental'
 import { arrive, openBooking } from './support/atTheCar'
@@ -8,6 +8,8 @@ import { fitGrainyCamera } from './support/camera'
 import { kilobytes, record } from './support/figures'
 import { expect, openApp, test } from './support/test'
 import { visitorOf } from './support/visits'
+
+const SECOND_SCRIPT = '**/pastWelcome-*.js'
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0)
 
@@ -18,6 +20,8 @@ const bytesOnWire = async (url, encoding) => {
 }
 
 const loaded = (page) => page.evaluate(() => performance.getEntriesByType('resource').map(({ name, initiatorType, transferSize }) => ({ name, initiatorType, transferSize })))
+
+const weigh = async (page, encoding) => sum(await Promise.all([page.url(), ...(await loaded(page)).map(({ name }) => name)].map((url) => bytesOnWire(url, encoding))))
 
 const watchUploads = (page) => {
   const sizes = []
@@ -35,14 +39,41 @@ const expectUploads = async (photos, sizes, count, limit) => {
 }
 
 test('the first load is under 900 KB with its fonts, under Brotli and under gzip', async ({ page }) => {
-  await visitorOf(page).launch(/Your car, any hour/)
-  const urls = [page.url(), ...(await loaded(page)).map(({ name }) => name)]
+  const { launch, tap } = visitorOf(page)
+  await launch(/Your car, any hour/)
+  await tap(button(page, 'Sign up'), /Create your account/)
 
   for (const encoding of ['br', 'gzip']) {
-    const bytes = sum(await Promise.all(urls.map((url) => bytesOnWire(url, encoding))))
-    await record([{ encoding, 'KB of the first load': kilobytes(bytes), requests: urls.length }])
+    const bytes = await weigh(page, encoding)
+    await record([{ encoding, 'KB of the first load': kilobytes(bytes) }])
     expect(bytes).toBeLessThan(900_000)
   }
+})
+
+test('Welcome needs under 320 KB, and the rest of the app outlasts a lost signal', async ({ page, context }) => {
+  const heldScript = new Promise((resolve) => page.route(SECOND_SCRIPT, resolve, { times: 1 }))
+  await page.goto('/', { waitUntil: 'commit' })
+  await button(page, 'Sign up').click()
+  await expect(page.getByRole('progressbar')).toBeVisible()
+  const bytes = await weigh(page, 'br')
+  await record([{ 'KB that Welcome needs, under Brotli': kilobytes(bytes) }])
+  expect(bytes).toBeLessThan(320_000)
+
+  await context.setOffline(true)
+  await (await heldScript).abort()
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible()
+  await context.setOffline(false)
+  await expect(page.getByText('Create your account')).toBeVisible()
+})
+
+test('a renter whose second script keeps failing is told, and gets in by trying again', async ({ page, demo }) => {
+  await page.route(SECOND_SCRIPT, (route) => route.fulfill({ status: 404 }))
+  await openApp(page, await demo.signIn('renter'))
+  await button(page, 'Retry').waitFor()
+
+  await page.unroute(SECOND_SCRIPT)
+  await button(page, 'Retry').click()
+  await expect(page.getByRole('tab', { name: 'My rentals' })).toBeVisible()
 })
 
 test('the page says that it is loading before the script has come', async ({ page }) => {

@@ -6,12 +6,12 @@ import { inProject } from './steps.js'
 
 const GLYPHS = inProject('node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json')
 const FONT_ADDRESS = /\/assets\/[^"']+\/MaterialIcons\.\w+\.ttf/
-// A word in quotes, unless it is a key of the script's own table of all glyphs.
-const QUOTED_WORD = /["']([\w-]+)["'](?!:\d)/g
+const GLYPH_TABLE = /\{[^{}]*"zoom-out-map":\d+[^{}]*\}/
+const QUOTED_WORD = /["']([\w-]+)["']/g
 
 /**
- * Cuts the icon font of a web export down to the icons that its script names, and puts it in that script. This saves
- * a fifth of the first load, and a round trip. An icon's name must therefore be written whole, not put together.
+ * Cuts the icon font of a web export, and its table of names, down to the icons that the scripts name, and puts the font
+ * in the first script. This saves a round trip too. An icon's name must therefore be written whole, not put together.
  * @param {string} folder
  */
 export const inlineIconFont = async (folder) => {
@@ -19,15 +19,16 @@ export const inlineIconFont = async (folder) => {
   const scripts = await Promise.all(files.map(async (file) => ({ file, code: await readFile(file, 'utf8') })))
   const app = scripts.find(({ code }) => FONT_ADDRESS.test(code))
   const address = app?.code.match(FONT_ADDRESS)?.[0]
-  if (!app || !address) {
-    throw new Error(`No script in ${folder} loads the icon font.`)
+  if (!app || !address || !GLYPH_TABLE.test(app.code)) {
+    throw new Error(`No script in ${folder} loads the icon font and lists its glyphs.`)
   }
 
-  /** @type {Map<string | undefined, number>} */
-  const glyphs = new Map(Object.entries(JSON.parse(await readFile(GLYPHS, 'utf8'))))
-  const used = scripts.flatMap(({ code }) => [...code.matchAll(QUOTED_WORD)]).flatMap(([, word]) => glyphs.get(word) ?? [])
-  const font = await subsetFont(await readFile(join(folder, address)), String.fromCodePoint(...new Set(used)), { targetFormat: 'woff2' })
+  /** @type {Record<string, number>} */
+  const glyphs = JSON.parse(await readFile(GLYPHS, 'utf8'))
+  const words = new Set(scripts.flatMap(({ code }) => [...code.replace(GLYPH_TABLE, '').matchAll(QUOTED_WORD)]).map(([, word]) => word))
+  const used = Object.fromEntries(Object.entries(glyphs).filter(([name]) => words.has(name)))
+  const font = await subsetFont(await readFile(join(folder, address)), String.fromCodePoint(...Object.values(used)), { targetFormat: 'woff2' })
 
-  await writeFile(app.file, app.code.replace(address, `data:font/woff2;base64,${font.toString('base64')}`))
+  await writeFile(app.file, app.code.replace(GLYPH_TABLE, JSON.stringify(used)).replace(address, `data:font/woff2;base64,${font.toString('base64')}`))
   await rm(join(folder, address))
 }

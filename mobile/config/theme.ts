@@ -119,10 +119,11 @@ Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme))
 
 export const useTheme = () => useSyncExternalStore(scheme.subscribe, scheme.get) === 'dark' ? dark : light
 
-/** Builds a style sheet once for each scheme, and gives the hook that picks between them. */
+/** Gives the hook for a style sheet. Each scheme's sheet is built at its first use, so that the app's start waits for few. */
 export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>) => {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) }
+  const sheets: { light?: Styles, dark?: Styles } = {}
+  const sheetFor = (theme: Theme) => sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(build(theme))
   return function useStyles(): Styles {
-    return sheets[useTheme().dark ? 'dark' : 'light']
+    return sheetFor(useTheme())
   }
 }

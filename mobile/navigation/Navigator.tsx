@@ -1,6 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack'
-import type { ReactNode } from 'react'
 import IconButton from '@/components/IconButton'
 import type { Routes } from '@/config/routes'
 import { useTheme } from '@/config/theme'
@@ -8,29 +7,23 @@ import { useReducedMotion } from '@/device/motion'
 import { t } from '@/lang/i18n'
 import { rememberPlace } from '@/services/lastPlace'
 import { navigationRef, openScreen, openWaitingScreen } from '@/services/navigationRef'
-import { accountScreens } from './account'
 import { FIRST_SCREEN, type Audience } from './audience'
-import { bookingScreens } from './booking'
 import Header from './Header'
-import { officeScreens } from './office'
-import { rentalScreens } from './rental'
-import { renterScreens } from './renter'
+import type { ScreenEntry } from './screen'
 import ScreenFrame from './ScreenFrame'
 import TabBar, { isTab } from './TabBar'
 
 const Stack = createNativeStackNavigator<Routes>()
 
-const SCREENS = [...accountScreens, ...bookingScreens, ...rentalScreens, ...renterScreens, ...officeScreens]
-
 const profileButton = () => <IconButton icon="account-circle" label={t('common.tabs.Profile')} color="onBar" onPress={() => openScreen('Profile')} />
 
 interface NavigatorProps {
   audience: Audience
-  children?: ReactNode
+  screens: ScreenEntry[]
 }
 
 // There is no `linking`: on the web, screens' paths would collide with the API's.
-const Navigator = ({ audience, children }: NavigatorProps) => {
+const Navigator = ({ audience, screens }: NavigatorProps) => {
   const { dark, colors } = useTheme()
   const animation = useReducedMotion() ? 'none' : 'default'
   const base = dark ? DarkTheme : DefaultTheme
@@ -60,11 +53,10 @@ const Navigator = ({ audience, children }: NavigatorProps) => {
           </ScreenFrame>
         )}
       >
-        {SCREENS.filter(({ audiences }) => audiences.includes(audience)).map(({ name, component, options }) => (
+        {screens.filter(({ audiences }) => audiences.includes(audience)).map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
-      {children}
     </NavigationContainer>
   )
 }

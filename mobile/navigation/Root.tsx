@@ -1,37 +1,14 @@
-import { useQuery } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
-import Button from '@/components/Button'
-import QueryState from '@/components/QueryState'
-import Screen from '@/components/Screen'
-import { SessionContext } from '@/context/SessionContext'
-import { t } from '@/lang/i18n'
-import { meQuery, signOut } from '@/queries/me'
-import { useOperator } from '@/queries/operator'
 import { credentials } from '@/services/session'
-import AccountEffects from './AccountEffects'
-import { audienceOf } from './audience'
+import { deferred } from './deferred'
 import Navigator from './Navigator'
+import { signedOutScreens } from './signedOut'
 
-const SignedIn = () => {
-  const query = useQuery(meQuery)
-  // Fetched early, so that the support number is on the phone before the signal is lost.
-  useOperator()
-
-  if (!query.data) {
-    return <Screen footer={<Button variant="link" label={t('common.signOut')} onPress={signOut} />}><QueryState query={query} /></Screen>
-  }
-  const audience = audienceOf(query.data)
-  return (
-    <SessionContext value={query.data}>
-      <AccountEffects user={query.data} />
-      <Navigator key={audience} audience={audience} />
-    </SessionContext>
-  )
-}
+const SignedIn = deferred((parts) => parts.SignedIn)
 
 const Root = () => {
   const session = useSyncExternalStore(credentials.subscribe, credentials.get)
-  return session ? <SignedIn key={session.token} /> : <Navigator audience="signedOut" />
+  return session ? <SignedIn key={session.token} /> : <Navigator audience="signedOut" screens={signedOutScreens} />
 }
 
 export default Root

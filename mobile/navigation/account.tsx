@@ -3,21 +3,13 @@ import Documents from '@/screens/account/Documents'
 import Pending from '@/screens/account/Pending'
 import Rejected from '@/screens/account/Rejected'
 import RenewLicense from '@/screens/account/RenewLicense'
-import ResetPassword from '@/screens/account/ResetPassword'
 import ReviewDetail from '@/screens/account/review/ReviewDetail'
 import ReviewQueue from '@/screens/account/review/ReviewQueue'
 import Undelivered from '@/screens/account/review/Undelivered'
-import SignIn from '@/screens/account/SignIn'
-import SignUp from '@/screens/account/SignUp'
-import Welcome from '@/screens/account/Welcome'
 import { STAFF } from './audience'
 import { screen, type ScreenEntry } from './screen'
 
 export const accountScreens: ScreenEntry[] = [
-  screen('Welcome', Welcome, ['signedOut'], { title: t('common.appName'), headerShown: false }),
-  screen('SignUp', SignUp, ['signedOut'], { title: t('account.signUp.title') }),
-  screen('SignIn', SignIn, ['signedOut'], { title: t('account.signIn.title') }),
-  screen('ResetPassword', ResetPassword, ['signedOut'], { title: t('account.reset.title') }),
   screen('Documents', Documents, ['draft', 'rejected'], { title: t('account.documents.title') }),
   screen('Pending', Pending, ['pending'], { title: t('account.pending.title') }),
   screen('Rejected', Rejected, ['rejected'], { title: t('account.rejected.title') }),

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo'
-import { api, SERVER_TIME_HEADER } from '@rental/contract'
+import { HEALTH_PATH, SERVER_TIME_HEADER } from '@rental/contract/endpoint'
 import { SECOND_MS } from '@rental/rules'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
@@ -10,7 +10,7 @@ import { noteServerTime } from './serverTime'
 export const watchConnection = () => {
   NetInfo.configure({
     useNativeReachability: false,
-    reachabilityUrl: API_URL + api.health.path,
+    reachabilityUrl: API_URL + HEALTH_PATH,
     reachabilityShortTimeout: 2 * SECOND_MS,
     reachabilityTest: async (response) => {
       const time = response.headers.get(SERVER_TIME_HEADER)

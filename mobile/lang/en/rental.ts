@@ -1,4 +1,4 @@
-import { carPartNames } from '@rental/contract'
+import { carPartNames } from '@rental/contract/carParts'
 
 export const rental = {
   titles: { checkIn: 'Check-in', unlock: 'Unlock', drive: 'Your rental', checkOut: 'Check-out', report: 'Condition report', correct: 'Correct the report' },

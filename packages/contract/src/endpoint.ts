@@ -40,6 +40,8 @@ export type Params<E extends Endpoint> = Record<ParamNames<E['path']>, string>
 export type OnWire<E extends Endpoint, Part extends keyof Endpoint> = E extends Record<Part, infer Schema> ? z.input<Schema> : never
 export type OnServer<E extends Endpoint, Part extends keyof Endpoint> = E extends Record<Part, infer Schema> ? z.output<Schema> : never
 
+export const HEALTH_PATH = '/health'
+
 export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
 
 /** On every answer: business time, so that a wrong phone clock changes nothing. */

@@ -1,0 +1,37 @@
+import { useQuery } from '@tanstack/react-query'
+import Button from '@/components/Button'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import { SessionContext } from '@/context/SessionContext'
+import { t } from '@/lang/i18n'
+import { meQuery, signOut } from '@/queries/me'
+import { useOperator } from '@/queries/operator'
+import { accountScreens } from './account'
+import AccountEffects from './AccountEffects'
+import { audienceOf } from './audience'
+import { bookingScreens } from './booking'
+import Navigator from './Navigator'
+import { officeScreens } from './office'
+import { rentalScreens } from './rental'
+import { renterScreens } from './renter'
+
+const SCREENS = [...accountScreens, ...bookingScreens, ...rentalScreens, ...renterScreens, ...officeScreens]
+
+const SignedIn = () => {
+  const query = useQuery(meQuery)
+  // Fetched early, so that the support number is on the phone before the signal is lost.
+  useOperator()
+
+  if (!query.data) {
+    return <Screen footer={<Button variant="link" label={t('common.signOut')} onPress={signOut} />}><QueryState query={query} /></Screen>
+  }
+  const audience = audienceOf(query.data)
+  return (
+    <SessionContext value={query.data}>
+      <AccountEffects user={query.data} />
+      <Navigator key={audience} audience={audience} screens={SCREENS} />
+    </SessionContext>
+  )
+}
+
+export default SignedIn

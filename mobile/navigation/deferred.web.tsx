@@ -1,0 +1,28 @@
+import { QueryClient, queryOptions, useQuery } from '@tanstack/react-query'
+import { createElement } from 'react'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
+import type { deferred as onPhone } from './deferred'
+
+// Apart from the account's cache, which is wiped at sign-out.
+const client = new QueryClient()
+
+const partsQuery = queryOptions({
+  queryKey: ['parts'],
+  queryFn: () => import('./pastWelcome'),
+  // The browser may hold the script. If not, the download goes on when the signal is back.
+  networkMode: 'offlineFirst',
+  retry: 3,
+  staleTime: Infinity,
+  gcTime: Infinity,
+  structuralSharing: false,
+})
+
+client.mount()
+void client.prefetchQuery(partsQuery)
+
+export const deferred: typeof onPhone = (pick) => function Deferred(props) {
+  const query = useQuery(partsQuery, client)
+  // A newer release may have removed the script, and only a new page names its successor.
+  return query.data ? createElement(pick(query.data), props) : <Screen><QueryState query={{ ...query, refetch: () => location.reload() }} /></Screen>
+}
