@@ -1,5 +1,6 @@
 import type { api } from '@rental/contract'
 import { cancellationOutcome, deferredHoldAt, formatMoney, priceRental, renterCanCancel } from '@rental/rules'
+import { together } from '../gateways/database'
 import { t } from '../lang/i18n'
 import { requireBookablePeriod } from '../services/availability'
 import { hasCommandInFlight, lockBooking } from '../services/bookingChanges'
@@ -49,7 +50,8 @@ export const book: Controller<typeof api.book> = (deps, caller, { body, idempote
 
 export const cancel: Controller<typeof api.cancel> = async (deps, caller, { params, body }) => {
   await deps.transaction(async (tx) => {
-    const booking = ownedBy(caller, await lockBooking(tx, params.id))
+    const [locked, inFlight] = await together(lockBooking(tx, params.id), hasCommandInFlight(tx, params.id))
+    const booking = ownedBy(caller, locked)
     if (booking.status === 'cancelled') {
       return
     }
@@ -57,7 +59,7 @@ export const cancel: Controller<typeof api.cancel> = async (deps, caller, { para
     if (!renterCanCancel(booking, now)) {
       throw conflict('wrong_state', { message: t('payments.cannotCancel') })
     }
-    if (await hasCommandInFlight(tx, booking.id)) {
+    if (inFlight) {
       throw conflict('command_in_flight')
     }
     const { kept, refund } = cancellationOutcome(booking, now)

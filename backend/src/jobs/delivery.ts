@@ -1,5 +1,6 @@
 import { addMs, MINUTE_MS, SECOND_MS } from '@rental/rules'
 import { and, asc, eq, getTableColumns, gt, inArray, isNotNull, lte, sql } from 'drizzle-orm'
+import pLimit from 'p-limit'
 import { prepared } from '../gateways/database'
 import { Undeliverable } from '../gateways/mail'
 import { outbox, pushTickets } from '../models/outbox'
@@ -40,8 +41,9 @@ interface Channel {
   send(deps: Dependencies, message: Message): Promise<void>
 }
 
-const forgetMessage = prepared('forget_message', (db) => db.delete(outbox).where(eq(outbox.id, placeholder('id'))))
+const forgetMessages = prepared('forget_messages', (db) => db.delete(outbox).where(sql`${outbox.id} = any(${placeholder('ids')})`))
 
+/** False if the message was not delivered, and is now set to be tried again or given up. */
 const deliver = async (deps: Dependencies, { send, maxAttempts }: Channel, message: Message) => {
   try {
     await send(deps, message)
@@ -53,9 +55,9 @@ const deliver = async (deps: Dependencies, { send, maxAttempts }: Channel, messa
     const { error: words, code } = describeError(error)
     deps.log.warn('A message was not delivered', { id: message.id, attempts, givenUp, code })
     await deps.db.update(outbox).set({ attempts, dueAt, leasedUntil: new Date(0), lastError: words.replace(/^Error: /, '').slice(0, 300) }).where(eq(outbox.id, message.id))
-    return
+    return false
   }
-  await forgetMessage(deps, { id: message.id })
+  return true
 }
 
 const deliveryJob = (name: string, channel: Channel): Job => {
@@ -69,13 +71,23 @@ const deliveryJob = (name: string, channel: Channel): Job => {
     }
     const stillHeld = and(inArray(outbox.id, batch.map(({ id }) => id)), gt(outbox.leasedUntil, new Date(0)))
     const logFailure = (error: unknown) => deps.log.error('The outbox could not be updated', describeError(error))
-    const renewal = setInterval(() => deps.db.update(outbox).set({ leasedUntil: leaseEnd() }).where(stillHeld).catch(logFailure), LEASE_MS / 3)
+    // Two statements that each change several of these rows could deadlock.
+    const inTurn = pLimit(1)
+    const renewal = setInterval(() => inTurn(() => deps.db.update(outbox).set({ leasedUntil: leaseEnd() }).where(stillHeld)).catch(logFailure), LEASE_MS / 3)
+
+    const sent: string[] = []
+    const deliverAndForget = async (message: Message) => {
+      if (await deliver(deps, channel, message)) {
+        sent.push(message.id)
+        await inTurn(() => sent.length > 0 ? forgetMessages(deps, { ids: sent.splice(0) }) : undefined)
+      }
+    }
 
     // Different people's messages go side by side, and one person's in the order written.
     const lastOfUser = new Map<string, Promise<unknown>>()
     for (const message of batch.sort((one, other) => one.seq - other.seq)) {
       const earlier = lastOfUser.get(message.userId) ?? Promise.resolve()
-      lastOfUser.set(message.userId, earlier.then(() => deliver(deps, channel, message)).catch(logFailure))
+      lastOfUser.set(message.userId, earlier.then(() => deliverAndForget(message)).catch(logFailure))
     }
     await Promise.all(lastOfUser.values())
     clearInterval(renewal)

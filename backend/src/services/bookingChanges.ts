@@ -24,17 +24,21 @@ export type Glance = Awaited<ReturnType<typeof glanceAtBooking>>
 
 type Changes = Partial<Omit<BookingRow, 'id' | 'status'>>
 
-const updateBooking = preparedWrite('update_booking', bookings, (db, changes) => db.update(bookings).set(changes).where(eq(bookings.id, sql.placeholder('id'))).returning())
+const updateBooking = preparedWrite('update_booking', bookings, (db, changes) => db.update(bookings).set(changes).where(eq(bookings.id, sql.placeholder('id'))))
 
-const write = async (tx: Transaction, id: string, changes: Partial<BookingRow>) => found(await updateBooking(tx, changes, { id }))
+/** Answers the booking as changed, which is what the next change must be given. Under its lock, that needs no reading back. */
+const write = async (tx: Transaction, booking: BookingRow, changes: Partial<BookingRow>): Promise<BookingRow> => {
+  await tx.sendAhead(updateBooking(tx, changes, { id: booking.id }))
+  return { ...booking, ...changes }
+}
 
-export const changeBooking = (tx: Transaction, booking: BookingRow, changes: Changes) => write(tx, booking.id, changes)
+export const changeBooking = (tx: Transaction, booking: BookingRow, changes: Changes) => write(tx, booking, changes)
 
 export const changeStatus = (tx: Transaction, booking: BookingRow, status: BookingStatus, changes: Changes = {}) => {
   if (!canBecome(booking.status, status)) {
     throw conflict('wrong_state')
   }
-  return write(tx, booking.id, { ...changes, status })
+  return write(tx, booking, { status, ...changes })
 }
 
 const commandInFlight = prepared('command_in_flight', (db) => db

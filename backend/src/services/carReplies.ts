@@ -56,7 +56,7 @@ const updateCar = preparedWrite('update_car', cars, (db, changes) => db.update(c
 
 const updateCommand = preparedWrite('update_command', lockCommands, (db, changes) => db.update(lockCommands).set(changes).where(eq(lockCommands.id, placeholder('id'))))
 
-const setLocked = (tx: Transaction, { id }: CarRow, locked: boolean) => updateCar(tx, { locked }, { id })
+const setLocked = (tx: Transaction, { id }: CarRow, locked: boolean) => tx.sendAhead(updateCar(tx, { locked }, { id }))
 
 const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
   const reported = reportedOdometer(car, tx.clock.now())
@@ -126,7 +126,7 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
   const booking = command?.bookingId ? await lockBooking(tx, command.bookingId) : null
   if (command) {
     await withdrawFailureAlert(tx, command)
-    await updateCommand(tx, { state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }, { id: command.id })
+    await tx.sendAhead(updateCommand(tx, { state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }, { id: command.id }))
   }
   const overtaken = (await laterMoves(tx, { carId, at: reply.at, now })).length > 0
   const answer = { ...scene, reply, command, lastAsked: recent[0], booking: booking?.carId === carId ? booking : null, overtaken }

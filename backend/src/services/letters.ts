@@ -1,5 +1,6 @@
 import { formatPhone } from '@rental/contract'
 import Handlebars from 'handlebars'
+import { LRUCache } from 'lru-cache'
 import type { Mail } from '../gateways/mail'
 import { t } from '../lang/i18n'
 import type { Letter } from '../models/outbox'
@@ -12,6 +13,8 @@ templates.registerHelper('lines', (text: string) => new templates.SafeString(tem
 
 const asHtml = templates.compile(HTML_LETTER)
 const asText = templates.compile(TEXT_LETTER, { noEscape: true })
+
+const spelledPhones = new LRUCache<string, string>({ max: 1, memoMethod: (number) => formatPhone(number) })
 
 /** Thumbnails travel inside the mail, since the photos are private and a link would need a sign-in. */
 const loadPictures = async ({ photos }: Pick<Dependencies, 'photos'>, letter: Letter, domain: string) => {
@@ -43,7 +46,7 @@ export const composeMail = async (deps: Pick<Dependencies, 'photos' | 'settings'
     steps: letter.steps?.map((text, index) => ({ number: index + 1, text })),
     photoRows: inPairs(pictures),
     operator,
-    supportPhone: formatPhone(operator.supportPhone),
+    supportPhone: spelledPhones.memo(operator.supportPhone),
     words: { steps: t('accounts.letter.steps'), support: t('accounts.letter.support'), why: t('accounts.letter.why', { operator: operator.name }) },
   }
   return { messageId: `<${id}@${domain}>`, senderName: operator.name, to: email, subject: letter.subject, text: asText(view), html: asHtml(view), pictures }

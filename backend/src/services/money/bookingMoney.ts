@@ -1,7 +1,7 @@
 import { formatInstant, formatMoney, holdRenewalAt, isOpen, planMovements } from '@rental/rules'
 import { eq, sql } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
-import { prepared } from '../../gateways/database'
+import { prepared, together } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import { users } from '../../models/users'
@@ -25,8 +25,8 @@ const tellRenter = async (tx: Transaction, booking: BookingRow, title: string, b
 /** Writes whatever movements a locked booking now calls for, and brings its balance and its deposit's state up to date. */
 export const reconcile = async (tx: Transaction, booking: BookingRow) => {
   const open = isOpen(booking.status)
-  const entries = (await readEntries(tx, booking.id)).filter((entry) => entry.belongsToBooking)
-  const token = booking.status === 'completed' ? await savedToken(tx, booking) : undefined
+  const [allEntries, token] = await together(readEntries(tx, booking.id), booking.status === 'completed' ? savedToken(tx, booking) : undefined)
+  const entries = allEntries.filter((entry) => entry.belongsToBooking)
   const { movements, balanceDue } = planMovements(entries, {
     total: booking.finalTotal ?? booking.quotedTotal,
     keepHoldId: open ? booking.depositHoldId : null,
