@@ -1,6 +1,6 @@
 import type { api } from '@rental/contract'
 import { addMs, HOUR_MS, MIN_LEAD_MS } from '@rental/rules'
-import { and, eq, gt, not, sql, type SQL } from 'drizzle-orm'
+import { and, count, eq, gt, not, sql, type SQL } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
 import { slots } from '../models/bookings'
 import { cars, extras, protectionPlans, stations } from '../models/catalog'
@@ -14,16 +14,17 @@ const { placeholder } = sql
 
 const earliestHour = (now: Date, startAt = addMs(now, MIN_LEAD_MS), endAt = addMs(startAt, HOUR_MS)) => ({ startAt, endAt })
 
-const stationPins = prepared('station_pins', (db) => db
-  .select({
-    ...stationColumns,
-    seq: stations.seq,
-    availableCars: sql`(select count(*) from ${cars} where ${cars}.station_id = ${stations}.id and ${carInService} and ${carFreeInFleet})`.mapWith(Number),
-  })
-  .from(stations)
-  .where(and(stationOpen, gt(stations.seq, placeholder('after'))))
-  .orderBy(stations.seq)
-  .limit(placeholder('take')))
+// Counted in one pass. Asked station by station, the planner may read the whole fleet for each.
+const stationPins = prepared('station_pins', (db) => {
+  const free = db.select({ stationId: cars.stationId, total: count().as('total') }).from(cars).where(and(carInService, carFreeInFleet)).groupBy(cars.stationId).as('free')
+  return db
+    .select({ ...stationColumns, seq: stations.seq, availableCars: sql`coalesce(${free.total}, 0)`.mapWith(Number) })
+    .from(stations)
+    .leftJoin(free, eq(free.stationId, stations.id))
+    .where(and(stationOpen, gt(stations.seq, placeholder('after'))))
+    .orderBy(stations.seq)
+    .limit(placeholder('take'))
+})
 
 export const listStations: Controller<typeof api.stations> = (deps, caller, { query }) => {
   const now = deps.clock.now()

@@ -1,4 +1,5 @@
 import moment from 'moment'
+import { MINUTE_MS } from './limits'
 
 /** A Date on the server; ISO 8601 text on the wire and in the phone's cache. */
 export type Instant = Date | string
@@ -23,7 +24,7 @@ export const isBefore = (instant: Instant, other: Instant) => millis(instant) < 
 
 export const inGuyana = (instant: Instant) => moment.utc(millis(instant)).utcOffset(GUYANA_OFFSET_MINUTES)
 
-export const guyanaDate = (instant: Instant): CalendarDate => inGuyana(instant).format('YYYY-MM-DD')
+export const guyanaDate = (instant: Instant): CalendarDate => addMs(instant, GUYANA_OFFSET_MINUTES * MINUTE_MS).toISOString().slice(0, 10)
 
 /** The instant at which clocks in Guyana show `time` (`HH:mm`) on `date`. */
 export const guyanaInstant = (date: CalendarDate, time = '00:00') => new Date(`${date}T${time}:00-04:00`)

@@ -19,31 +19,35 @@ import type { Controller } from '../controller'
 const { placeholder } = sql
 
 const BATCH = 1000
-const COLUMNS = ['time', 'kind', 'purpose', 'amount', 'state', 'invoice', 'renter', 'plate', 'booking', 'movement', 'message'] as const
+
+const CELLS = {
+  time: sql`to_char(${ledger.createdAt} at time zone make_interval(mins => ${GUYANA_OFFSET_MINUTES}), 'YYYY-MM-DD HH24:MI:SS')`,
+  kind: ledger.kind,
+  purpose: ledger.purpose,
+  amount: ledger.amount,
+  state: movementState,
+  invoice: receipts.number,
+  renter: sql`coalesce(${receipts.renterName}, (select ${nameOfUser} from ${users} where ${users.id} = ${bookings.userId}))`,
+  plate: cars.plate,
+  booking: bookings.id,
+  movement: ledger.id,
+  message: ledgerOutcomes.message,
+}
+
+const COLUMNS = Object.keys(CELLS) as (keyof typeof CELLS)[]
 
 const movementsAfter = prepared('ledger_batch', (db) => db
   .select({
     seq: ledger.seq,
-    // As text: it only marks where the next batch begins.
     createdAt: sql<string>`${ledger.createdAt}::text`,
-    time: sql<string>`to_char(${ledger.createdAt} at time zone make_interval(mins => ${GUYANA_OFFSET_MINUTES}), 'YYYY-MM-DD HH24:MI:SS')`,
-    kind: ledger.kind,
-    purpose: ledger.purpose,
-    amount: ledger.amount,
-    state: movementState,
-    invoice: receipts.number,
-    renter: sql<string | null>`coalesce(${receipts.renterName}, ${nameOfUser})`,
-    plate: cars.plate,
-    booking: bookings.id,
-    movement: ledger.id,
-    message: ledgerOutcomes.message,
+    // One array is read several times faster than a column for each cell.
+    cells: sql<(string | number | null)[]>`json_build_array(${sql.join(Object.values(CELLS), sql`, `)})`,
   })
   .from(ledger)
   .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
   .leftJoin(bookings, eq(bookings.id, ledger.bookingId))
   .leftJoin(receipts, eq(receipts.bookingId, ledger.bookingId))
   .leftJoin(cars, eq(cars.id, bookings.carId))
-  .leftJoin(users, eq(users.id, bookings.userId))
   .where(and(sql`(${ledger.createdAt}, ${ledger.seq}) > (${placeholder('createdAt')}, ${placeholder('seq')})`, lt(ledger.createdAt, placeholder('until'))))
   .orderBy(ledger.createdAt, ledger.seq)
   .limit(BATCH))
@@ -53,8 +57,8 @@ async function* csvChunks(context: Context, from: Date, until: Date) {
   yield stringify([COLUMNS.map((column) => t(`office.csv.${column}`))], { bom: true, record_delimiter: 'windows' })
   let last: { createdAt: Date | string, seq: number } | undefined = { createdAt: from, seq: 0 }
   while (last) {
-    const rows = await movementsAfter(context, { ...last, until })
-    yield stringify(rows.map((row) => COLUMNS.map((column) => row[column])), { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' })
+    const rows = await movementsAfter(context, { createdAt: last.createdAt, seq: last.seq, until })
+    yield stringify(rows.map((row) => row.cells), { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' })
     last = rows[BATCH - 1]
   }
 }
