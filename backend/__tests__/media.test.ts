@@ -23,12 +23,20 @@ const fetchPhoto = (imageKey, who = renter) => world.get(`/media/${imageKey}`, w
 const statusesOf = (imageKey, people) => Promise.all(people.map(async (who) => (await fetchPhoto(imageKey, who)).status))
 const colourAt = async (bytes, left, top) => [...await sharp(bytes).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()]
 
-const pngClaiming = async (width, height) => {
-  const png = await sharp(photo).png().toBuffer()
+const pngClaiming = async (width, height, picture = sharp(photo).png()) => {
+  const png = await picture.toBuffer()
   png.writeUInt32BE(width, 16)
   png.writeUInt32BE(height, 20)
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29)
   return png
+}
+
+const progressiveClaiming = async (width, height, chromaSubsampling) => {
+  const jpeg = await sharp(photo).jpeg({ progressive: true, chromaSubsampling }).toBuffer()
+  const frame = jpeg.indexOf(Buffer.from('ffc20011', 'hex'))
+  jpeg.writeUInt16BE(height, frame + 5)
+  jpeg.writeUInt16BE(width, frame + 7)
+  return jpeg
 }
 
 describe('an upload', () => {
@@ -66,6 +74,15 @@ describe('an upload', () => {
     expect([await widthOf(''), await widthOf('?size=thumb')]).toEqual([2048, 640])
   })
 
+  test.each([
+    ['a 64-megapixel JPEG with full colour', 9216, 6912, { chromaSubsampling: '4:4:4' }],
+    ['a progressive JPEG of 64 megapixels', 9216, 6912, { progressive: true }],
+    ['a panorama', 25_000, 2500, {}],
+  ])('that is %s is within the limits', async (_kind, width, height, options) => {
+    const large = await sharp({ create: { width, height, channels: 3, background: 'grey' } }).jpeg({ optimiseCoding: false, ...options }).toBuffer()
+    expect((await tryToUpload(world, renter, large)).status).toBe(201)
+  })
+
   test('that is nearly black, or a single pixel, gets advice and is kept', async () => {
     const { body } = await tryToUpload(world, renter, await sharp(photo).linear(0.05).toBuffer())
     expect([body.advice, (await fetchPhoto(body.imageKey)).status]).toEqual(['too_dark', 200])
@@ -81,6 +98,9 @@ describe('an upload', () => {
     ['one byte over 15 MB', 413, () => Buffer.concat([photo], 15 * 2 ** 20 + 1)],
     ['a tiny PNG that claims a gigapixel', 413, () => pngClaiming(32_000, 32_000)],
     ['one row over 64 megapixels', 413, () => pngClaiming(8000, 8001)],
+    ['four million pixels wide', 413, () => pngClaiming(4_000_000, 16)],
+    ['an interlaced 16-bit PNG of 64 megapixels', 413, () => pngClaiming(8000, 8000, sharp(photo).toColourspace('rgb16').png({ progressive: true }))],
+    ['a progressive 4:4:4 JPEG of 64 megapixels', 413, () => progressiveClaiming(8000, 8000, '4:4:4')],
   ])('that is %s gets %i, and nothing is stored', async (_what, status, make) => {
     expect((await tryToUpload(world, renter, await make())).status).toBe(status)
     expect([world.storedPhotos.size, await world.db.$count(uploads)]).toEqual([0, 0])

@@ -18,6 +18,7 @@ export const texts = {
   suspended: 'Your account is suspended. Call support.',
   photoUnusable: 'This photo is not one that you uploaded, or it is already in use. Take it again.',
   photoUnreadable: 'This file is not a JPEG or PNG photo, or it is damaged. Take the photo again.',
+  photoTooCostly: 'This picture is too large to read in the form in which it was saved. Send a smaller copy, as an ordinary JPEG.',
   photoTooManyPixels: 'A photo can have at most %{megapixels} megapixels.',
   tooManyPhotos: 'You have %{count} photos that were uploaded and never used, which is the limit. Call support.',
   phoneOf: 'Phone of %{email}',
