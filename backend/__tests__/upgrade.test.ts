@@ -1,0 +1,67 @@
+import { migrate } from 'drizzle-orm/pglite/migrator'
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import request from 'supertest'
+import { assembleDemo } from '../demo/assemble'
+import { openEmbeddedDatabase } from '../demo/embeddedDatabase'
+import { demoSettings } from '../demo/settings'
+import { inBackend } from '../src/config/paths'
+import { MIGRATIONS } from '../src/gateways/database'
+import { startSession } from '../src/services/sessions'
+import { createLog } from '../src/utils/log'
+
+// Each file holds the tables that a release wrote over a few days of rentals, and what that release then answered.
+const RELEASED = inBackend('__tests__/released')
+
+const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'))
+
+const applyFirstMigrations = async ({ db }, count) => {
+  const migrationsFolder = mkdtempSync(join(tmpdir(), 'rental-migrations-'))
+  cpSync(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true })
+  const journal = readJson(migrationsFolder, 'meta/_journal.json')
+  writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }))
+  await migrate(db, { migrationsFolder })
+  rmSync(migrationsFolder, { recursive: true })
+}
+
+const load = ({ engine }, tables) => engine.transaction(async (tx) => {
+  // Lets the tables be filled in any order.
+  await tx.exec('set local session_replication_role = replica')
+  for (const [table, rows] of Object.entries(tables)) {
+    await tx.query(`insert into "${table}" overriding system value select * from json_populate_recordset(null::"${table}", $1)`, [rows])
+  }
+})
+
+describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => {
+  const { migrations, now, tables, answers } = readJson(RELEASED, file)
+  let database
+  let demo
+
+  beforeAll(async () => {
+    database = await openEmbeddedDatabase({})
+    await applyFirstMigrations(database, migrations)
+    await load(database, tables)
+    await database.migrate()
+    const settings = demoSettings('http://127.0.0.1', 'a secret that only the tests know')
+    demo = await assembleDemo({ database, photos: { get: async () => null }, settings, log: createLog('error'), folder: null })
+    demo.clock.set(new Date(now), false)
+  })
+
+  afterAll(async () => {
+    await demo.stop()
+    await database.close()
+  })
+
+  test('has every row that it had', async () => {
+    for (const [table, rows] of Object.entries(tables)) {
+      const stored = (await database.engine.query(`select to_json(stored) as stored from "${table}" stored`)).rows.map((row) => row.stored)
+      expect([table, stored.length, stored]).toEqual([table, rows.length, expect.arrayContaining(rows.map((row) => expect.objectContaining(row)))])
+    }
+  })
+
+  test.each(answers)('answers $path with all that it did', async ({ userId, path, answer }) => {
+    const { body, text } = await request(demo.app).get(path).auth(await startSession(demo.deps, userId), { type: 'bearer' }).expect(200)
+    expect({ answer: typeof answer === 'string' ? text : body }).toMatchObject({ answer })
+  })
+})
