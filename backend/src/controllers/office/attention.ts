@@ -2,6 +2,7 @@ import type { api, OnServer } from '@rental/contract'
 import { addMs, CAR_SILENT_MS, CHECK_IN_OPENS_MS, DAY_MS, formatInstant, formatMoney, inGuyana, isBefore, reviewTarget } from '@rental/rules'
 import { desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm'
 import { prepared, type Db } from '../../gateways/database'
+import { longRead } from '../../gateways/longRead'
 import { t } from '../../lang/i18n'
 import { alerts } from '../../models/alerts'
 import { bookings } from '../../models/bookings'
@@ -32,7 +33,7 @@ const bookingsWhere = (db: Db, condition: SQL) => rowsOf(db
   .orderBy(sql`${bookings.startAt} + interval '0'`)
   .limit(MOST_OF_A_KIND))
 
-const readFindings = prepared('attention', (db) => db
+const readFindings = prepared('attention', (db) => longRead(db)
   .select({
     renter_waiting: bookingsWhere(db, sql`${bookings.status} = 'confirmed' and ${bookings.excused} and ${bookings.startAt} <= ${placeholder('soon')}`),
     car_overdue: bookingsWhere(db, sql`${bookings.status} = 'active' and ${bookings.actualEndAt} is null and ${bookings.endAt} < ${placeholder('now')}`),

@@ -4,6 +4,7 @@ import { stringify } from 'csv-stringify/sync'
 import { and, eq, lt, sql } from 'drizzle-orm'
 import { Readable } from 'node:stream'
 import { prepared } from '../../gateways/database'
+import { longRead } from '../../gateways/longRead'
 import { t } from '../../lang/i18n'
 import { bookings } from '../../models/bookings'
 import { cars } from '../../models/catalog'
@@ -36,7 +37,7 @@ const CELLS = {
 
 const COLUMNS = Object.keys(CELLS) as (keyof typeof CELLS)[]
 
-const movementsAfter = prepared('ledger_batch', (db) => db
+const movementsAfter = prepared('ledger_batch', (db) => longRead(db)
   .select({
     seq: ledger.seq,
     createdAt: sql<string>`${ledger.createdAt}::text`,

@@ -2,6 +2,7 @@ import { MAX_PAGE, type api } from '@rental/contract'
 import { OPEN_STATUSES } from '@rental/rules'
 import { and, eq, or, sql, type SQL } from 'drizzle-orm'
 import { prepared, type Db } from '../../gateways/database'
+import { longRead } from '../../gateways/longRead'
 import { bookings } from '../../models/bookings'
 import { cars, stations } from '../../models/catalog'
 import { users } from '../../models/users'
@@ -61,7 +62,7 @@ const selectPage = (db: Db, { status, ofOneCar, indexedWords }: Shape) => {
     ofOneCar ? eq(bookings.carId, placeholder('carId')) : undefined,
     status && or(...(status === 'open' ? OPEN_STATUSES : [status]).map((each) => eq(bookings.status, constant(each)))),
   )
-  return db
+  return longRead(db)
     .select(listedBookingColumns({ renterName: nameOfUser }))
     .from(bookings)
     .innerJoin(cars, itsCar)
