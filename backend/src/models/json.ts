@@ -25,7 +25,10 @@ const write = (field: Field | Fields): SQL => {
   return sql`(select row_to_json(fields) from (select ${sql.join(named, sql`, `)}) fields)`
 }
 
-/** An object that PostgreSQL writes as the API gives it. Reading values only to print them again takes most of a long list's time. */
+/** An object that PostgreSQL writes as the API gives it. */
+export const asJson = <Of extends Fields>(fields: Of) => sql<Written<Of>>`${write(fields)}`
+
+/** The same, left as text. Reading values only to print them again takes most of a long list's time. */
 export const asJsonText = <Of extends Fields>(fields: Of) => sql<JsonText<Written<Of>>>`${write(fields)}::text`
 
 /**

@@ -1,49 +1,49 @@
-import { isOpen, priceRental, type Period, type Point } from '@rental/rules'
-import { eq, getTableColumns, sql } from 'drizzle-orm'
+import type { Booking } from '@rental/contract'
+import { OPEN_STATUSES, priceRental, type Period, type Terms } from '@rental/rules'
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import { prepared } from '../gateways/database'
-import { bookings, type BookingRow } from '../models/bookings'
-import { cars, stations, type CarRow } from '../models/catalog'
+import { bookings } from '../models/bookings'
+import { cars, stations } from '../models/catalog'
+import { asJson } from '../models/json'
 import { found, notFound } from '../utils/refusal'
 import { carLooksColumns, stationColumns } from './catalogViews'
 import type { Context } from './dependencies'
 
-const { lastLat, lastLng, odometer, fuelPercent, locked } = cars
+const carBack = sql<boolean>`(${bookings.status} <> 'confirmed'
+  or (select other.id from ${bookings} other where other.car_id = ${bookings.carId} and other.status = 'active') is null)`
 
-export const reportedColumns = { lastLat, lastLng, odometer, fuelPercent, locked }
+const lastReport = asJson({
+  position: { lat: sql`coalesce(${cars.lastLat}, ${stations.lat})`, lng: sql`coalesce(${cars.lastLng}, ${stations.lng})` },
+  odometer: cars.odometer,
+  fuelPercent: cars.fuelPercent,
+  locked: cars.locked,
+})
 
-export const carBack = sql<boolean>`${bookings.status} <> 'confirmed'
-  or (select other.id from ${bookings} other where other.car_id = ${bookings.carId} and other.status = 'active') is null`
+/** Where the car is shows only on an open booking, and never while someone else has it. */
+const carState = sql<Booking['carState']>`case when ${inArray(bookings.status, OPEN_STATUSES).inlineParams()} and ${carBack} then ${lastReport} end`
 
-export const bookingViewColumns = { booking: { ...getTableColumns(bookings), carBack }, car: carLooksColumns, station: stationColumns, reported: reportedColumns }
+/** For a query of `bookings` that is joined to `itsCar` and `itsStation`. */
+export const bookingColumns = { ...getTableColumns(bookings), car: carLooksColumns, station: stationColumns, carBack, carState }
 
 export const itsCar = eq(cars.id, bookings.carId)
 export const itsStation = eq(stations.id, bookings.stationId)
 
 const bookingById = prepared('booking_view', (db) => db
-  .select(bookingViewColumns)
+  .select(bookingColumns)
   .from(bookings)
   .innerJoin(cars, itsCar)
   .innerJoin(stations, itsStation)
   .where(eq(bookings.id, sql.placeholder('id'))))
 
-export type BookingFacts = Period & Pick<BookingRow, 'terms' | 'status'> & { carBack: boolean }
+export type Priced = Period & { terms: Terms }
 
-export interface Whereabouts {
-  reported: Pick<CarRow, keyof typeof reportedColumns>
-  station: Point
-}
-
-/** What the API adds to a stored booking. Where the car is shows only on an open booking, and never while someone else has it. */
-export const workedOutFields = (booking: BookingFacts, { reported, station }: Whereabouts) => {
-  const { lastLat, lastLng, odometer, fuelPercent, locked } = reported
+/** What the API adds to a booking from its terms. */
+export const pricedFields = (booking: Priced) => {
   const { extras, kmAllowed } = priceRental(booking.terms, booking)
-  const position = { lat: lastLat ?? station.lat, lng: lastLng ?? station.lng }
-  return { extras, kmAllowed, carState: isOpen(booking.status) && booking.carBack ? { position, odometer, fuelPercent, locked } : null }
+  return { extras, kmAllowed }
 }
 
-// In Node 20, fields that follow a leading spread cost twenty times as much.
-export const toBookingView = (row: Awaited<ReturnType<typeof bookingById>>[number]) =>
-  ({ car: row.car, station: row.station, ...workedOutFields(row.booking, row), ...row.booking })
+export const toBookingView = <Row extends Priced>(row: Row) => Object.assign(row, pricedFields(row))
 
 export const readBooking = async (context: Context, bookingId: string) => toBookingView(found(await bookingById(context, { id: bookingId })))
 

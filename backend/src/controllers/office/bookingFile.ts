@@ -10,7 +10,7 @@ import { receipts } from '../../models/receipts'
 import { commandSenders, lockCommands } from '../../models/rentals'
 import { staffActions } from '../../models/staffActions'
 import { users } from '../../models/users'
-import { bookingViewColumns, itsCar, itsStation, readBooking, toBookingView } from '../../services/bookingViews'
+import { bookingColumns, itsCar, itsStation, readBooking, toBookingView } from '../../services/bookingViews'
 import type { Context } from '../../services/dependencies'
 import { conditionColumns, toCondition } from '../../services/inspections'
 import { readReceipt } from '../../services/money/receipts'
@@ -56,7 +56,7 @@ const fileOfBooking = prepared('booking_file', (db) => db
     ledger: rowsOf(itsMovements(db)),
     receipt: receiptColumns,
     actions: rowsOf(itsStaffActions(db)),
-    ...bookingViewColumns,
+    ...bookingColumns,
   })
   .from(bookings)
   .innerJoin(cars, itsCar)
@@ -67,16 +67,12 @@ const fileOfBooking = prepared('booking_file', (db) => db
 
 /** One statement, so that its parts are of the same moment. */
 export const readBookingFile = async (context: Context, id: string) => {
-  const file = found(await fileOfBooking(context, { id }))
+  const { condition, commands, receipt, ...file } = toBookingView(found(await fileOfBooking(context, { id })))
   return {
-    renterName: file.renterName,
-    renter: file.renter,
-    condition: toCondition(file.condition),
-    commands: file.commands.map(({ automatic, sender, ...command }) => ({ sentBy: automatic ? t('rentals.automatic') : sender, ...command })),
-    ledger: file.ledger,
-    receipt: file.receipt && { title: t('payments.invoice.title'), ...file.receipt },
-    actions: file.actions,
-    ...toBookingView(file),
+    condition: toCondition(condition),
+    commands: commands.map(({ automatic, sender, ...command }) => ({ sentBy: automatic ? t('rentals.automatic') : sender, ...command })),
+    receipt: receipt && { title: t('payments.invoice.title'), ...receipt },
+    ...file,
   }
 }
 
