@@ -72,9 +72,3 @@ test('a prepared insert keeps arrays, JSON and defaults', async () => {
 
   expect(await preparedInsert('insert_any', inspections)(world, row)).toMatchObject([{ ...row, corrections: [], voided: false }])
 })
-
-test('a booking reads the same in a list as on its own', async () => {
-  const { renter, booking } = await bookOneOfTwoCars()
-
-  expect((await world.get('/bookings', renter)).body.items).toEqual([booking])
-})

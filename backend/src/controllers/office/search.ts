@@ -23,7 +23,8 @@ interface Shape {
 
 const MOST_INDEXED_WORDS = 2
 const FEW_RENTERS = 1000
-const FEW_CARS = 20
+// Also bounds the planner's estimate. Past `jit_above_cost`, PostgreSQL would spend a second compiling each search.
+const FEW_CARS = 5
 
 const constant = (value: number | string) => sql`${value}`.inlineParams()
 
@@ -49,7 +50,7 @@ const matching = (indexedWords: number, filters: SQL | undefined) => {
       car as (select id from ${cars} where strpos(replace(replace(plate, ' ', ''), '-', ''), ${typedText('plate')}) > 0),
       few as (select from renter having count(*) <= ${constant(FEW_RENTERS)} and (select count(*) from car) <= ${constant(FEW_CARS)})
     select theirs.* from renter, lateral ${latest(and(sql`${bookings.userId} = renter.id`, filters))} theirs where exists (table few)
-    union select its.* from car, lateral ${latest(and(sql`${bookings.carId} = car.id`, filters))} its where exists (table few)
+    union select its.* from (table car limit ${constant(FEW_CARS)}) car, lateral ${latest(and(sql`${bookings.carId} = car.id`, filters))} its where exists (table few)
     union select * from ${latest(and(matches, filters))} recent where not exists (table few)
     union ${latest(and(eq(bookings.id, typedText('id')), filters))}
     order by start_at desc, id desc limit ${placeholder('take')}
