@@ -6,7 +6,7 @@ import { lockCommands } from '../src/models/rentals'
 import { users } from '../src/models/users'
 import { lockBooking } from '../src/services/bookingChanges'
 import { closeBooking, refundPart } from '../src/services/closing'
-import { readLedger } from '../src/services/money/ledger'
+import { readEntries } from '../src/services/money/ledger'
 import { mailTo } from './support/accounts'
 import { addCar, addUser, book, CARD } from './support/fixtures'
 import { bookingRow, CARDS, driveOff, handBack, keyed, moved, standing, useShop } from './support/money'
@@ -33,7 +33,7 @@ const completed = async ({ minutesLate = 0, km = 100, card } = {}) => {
 const expectClosedAt = async (booking, finalTotal, balanceDue = 0) => {
   await world.jobs.runDue()
   const receipt = await receiptOf(booking)
-  const entries = (await readLedger(world.deps, booking.id)).filter(({ state }) => state === 'succeeded')
+  const entries = (await readEntries(world.deps, booking.id)).filter(({ state }) => state === 'succeeded')
   const signs = { charge: 1, capture: 1, refund: -1, hold: 0, release: 0 }
   expect(await bookingRow(world, booking)).toMatchObject({ finalTotal, balanceDue, depositState: 'released' })
   expect([receipt.total, receipt.subtotal + receipt.tax, sum(receipt.lines.map((line) => line.amount))]).toEqual([finalTotal, finalTotal, receipt.subtotal])

@@ -25,6 +25,10 @@ test('reads that are made at once share one connection', async () => {
   expect(new Set(answers.map(([{ process }]) => process)).size).toBe(1)
 })
 
+test('PostgreSQL compiles no query', async () => {
+  expect(await send(database.db, 'show jit')).toEqual([{ jit: 'off' }])
+})
+
 test.each([
   'update counts set count = 1',
   'select count from counts for no key update',

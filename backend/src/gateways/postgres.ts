@@ -10,9 +10,18 @@ const MIGRATION_LOCK = 592
 const drizzleOn = (sender: Sender) => drizzle({ client: sender as pg.Pool, ...NAMING })
 
 export const connectPostgres = (connectionString: string, log: Log): Database => {
-  const pool = new pg.Pool({ connectionString, pipeline: true, connectionTimeoutMillis: 10_000, idleTimeoutMillis: 300_000 })
-  // With no listener, a connection that PostgreSQL drops would end the process.
-  pool.on('connect', (client) => client.on('error', (error) => log.warn('A database connection was lost', describeError(error))))
+  const pool = new pg.Pool({
+    connectionString,
+    pipeline: true,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    async onConnect(client) {
+      // With no listener, a connection that PostgreSQL drops would end the process.
+      client.on('error', (error) => log.warn('A database connection was lost', describeError(error)))
+      // On a large table, PostgreSQL may spend seconds compiling a query that runs in milliseconds.
+      await client.query('set jit = off')
+    },
+  })
   pool.on('error', () => undefined)
 
   // Drizzle's own transaction makes a new instance each time, which would lose the prepared statements.

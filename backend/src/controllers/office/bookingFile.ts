@@ -1,5 +1,5 @@
 import type { api } from '@rental/contract'
-import { eq, getTableColumns, or, sql } from 'drizzle-orm'
+import { eq, or, sql } from 'drizzle-orm'
 import { prepared, type Db } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { bookings } from '../../models/bookings'
@@ -13,7 +13,7 @@ import { users } from '../../models/users'
 import { bookingColumns, itsCar, itsStation, readBooking, toBookingView } from '../../services/bookingViews'
 import type { Context } from '../../services/dependencies'
 import { conditionColumns, toCondition } from '../../services/inspections'
-import { readReceipt } from '../../services/money/receipts'
+import { readReceipt, receiptColumns, toReceipt } from '../../services/money/receipts'
 import { nameOfUser } from '../../services/staffActions'
 import { conflict, found } from '../../utils/refusal'
 import type { Controller } from '../controller'
@@ -45,8 +45,6 @@ const itsStaffActions = (db: Db) => db
   .where(or(eq(staffActions.bookingId, bookings.id), eq(staffActions.userId, bookings.userId)))
   .orderBy(staffActions.seq)
 
-const { refunds: _refunds, ...receiptColumns } = getTableColumns(receipts)
-
 const fileOfBooking = prepared('booking_file', (db) => db
   .select({
     renterName: nameOfUser,
@@ -71,7 +69,7 @@ export const readBookingFile = async (context: Context, id: string) => {
   return {
     condition: toCondition(condition),
     commands: commands.map(({ automatic, sender, ...command }) => ({ sentBy: automatic ? t('rentals.automatic') : sender, ...command })),
-    receipt: receipt && { title: t('payments.invoice.title'), ...receipt },
+    receipt: receipt && toReceipt(receipt),
     ...file,
   }
 }

@@ -1,9 +1,9 @@
-import type { LedgerEntry, planMovements } from '@rental/rules'
+import type { planMovements } from '@rental/rules'
 import { and, asc, eq, sql } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
 import { prepared, preparedAhead } from '../../gateways/database'
 import { attempts } from '../../models/attempts'
-import { ledger, ledgerOutcomes, unsettled } from '../../models/ledger'
+import { ledger, ledgerOutcomes, movementState, unsettled } from '../../models/ledger'
 import type { Instruction, Outcome } from '../../payment/processor'
 import type { Context, Transaction } from '../dependencies'
 import { placeholders } from './statements'
@@ -67,9 +67,7 @@ const entriesOfBooking = prepared('ledger_entries', (db) => db
     amount: ledger.amount,
     parentId: ledger.parentId,
     attemptId: ledger.attemptId,
-    createdAt: ledger.createdAt,
-    state: sql<LedgerEntry['state']>`case ${ledgerOutcomes.succeeded} when true then 'succeeded' when false then 'failed' else 'pending' end`,
-    message: ledgerOutcomes.message,
+    state: movementState,
     /** Money of an attempt is the booking's only once the attempt has succeeded. Until then the attempt answers for it. */
     belongsToBooking: sql<boolean>`coalesce(${attempts.state} = 'succeeded', true)`,
   })
@@ -82,7 +80,3 @@ const entriesOfBooking = prepared('ledger_entries', (db) => db
 type Entry = Awaited<ReturnType<typeof entriesOfBooking>>[number]
 
 export const readEntries = (context: Context, bookingId: string) => entriesOfBooking(context, { bookingId })
-
-/** A booking's movements as staff see them, oldest first. */
-export const readLedger = async (context: Context, bookingId: string) =>
-  (await readEntries(context, bookingId)).map(({ id, kind, amount, state, message, createdAt }) => ({ id, kind, amount, state, message, createdAt }))
