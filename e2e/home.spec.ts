@@ -40,6 +40,16 @@ test('the first view cuts no name in half', async ({ page, demo }) => {
   }
 })
 
+test('on a small phone, the zoom buttons cover no name', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await openApp(page, await demo.signIn('renter'))
+  await button(page, 'Nearest cars').waitFor()
+  const name = page.getByRole('group', { name: 'Map of stations' }).getByText('Stabroek Market')
+
+  const { y, height } = await button(page, 'Zoom out').boundingBox()
+  await expect.poll(async () => (await name.boundingBox()).y).toBeGreaterThan(y + height)
+})
+
 test('two fingers zoom the map', async ({ page, demo }) => {
   await openApp(page, await demo.signIn('renter'))
   await button(page, STABROEK_PIN).waitFor()

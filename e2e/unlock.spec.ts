@@ -21,6 +21,7 @@ test('acceptance check 10: with no ack in 20 s a retry message shows, and the bo
   expect((await read()).status).toBe('confirmed')
   expect((await demo.car(booking.carId)).locked).toBe(true)
 
+  await expect(page.getByTestId('Unlock').getByText('PAD 4172')).toBeVisible()
   await press(page, 'Retry')
   await expect(opened(page)).toBeVisible()
   await expect(page.getByText('The key is in the glove box.')).toBeVisible()

@@ -2,7 +2,7 @@ import type { Damage } from '@rental/contract'
 import { partAt, type Spot } from '@rental/rules'
 import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native'
-import { sizes } from '@/config/theme'
+import { SHORT_SCREEN, sizes } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { CAR_DRAWING } from '@/utils/carDrawing'
 import CarDrawing from './CarDrawing'
@@ -24,7 +24,7 @@ const shareOf = (offset: number, length: number) => Math.round(1000 * offset / l
 
 const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps) => {
   // Small phones get a smaller car, so that all of it can be seen at once.
-  const tall = useWindowDimensions().height > 700
+  const tall = useWindowDimensions().height > SHORT_SCREEN
   const [size, setSize] = useState({ width: 0, height: 0 })
 
   // A press event has no location on the web, and a responder's has one everywhere. A scroll takes the responder away.

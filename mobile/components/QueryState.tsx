@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react'
 import { t } from '@/lang/i18n'
 import { messageOf } from '@/services/apiError'
 import EmptyState from './EmptyState'
@@ -13,10 +14,12 @@ interface QueryProgress {
 interface QueryStateProps {
   /** Everything that the screen needs. The first one without data is explained. */
   query: QueryProgress | QueryProgress[]
+  /** Shown in place of the spinner. */
+  outline?: ReactElement
 }
 
 /** Stands in for content that has not arrived: loading, offline, or failed with a way to retry. */
-const QueryState = ({ query }: QueryStateProps) => {
+const QueryState = ({ query, outline }: QueryStateProps) => {
   const missing = [query].flat().filter(({ data }) => data === undefined)
   const failed = missing.find(({ error, fetchStatus }) => error && fetchStatus === 'idle')
 
@@ -27,7 +30,7 @@ const QueryState = ({ query }: QueryStateProps) => {
     const retry = { label: t('common.retry'), onPress: () => missing.forEach(({ refetch }) => refetch()) }
     return <EmptyState icon="error-outline" tone="danger" title={t('common.failedTitle')} message={messageOf(failed.error)} action={retry} />
   }
-  return <Loading />
+  return outline ?? <Loading />
 }
 
 export default QueryState

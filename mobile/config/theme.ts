@@ -98,6 +98,9 @@ export const dusk = {
 
 export const sizes = { column: 480, bar: 52, control: 55, touch: 44, gutter: 15, controlRadius: 10, cardRadius: 5 }
 
+/** Below this height, what is only nice to have gives way to the main action. */
+export const SHORT_SCREEN = 700
+
 export const typeScale = {
   title: { fontSize: 27, lineHeight: 33, fontWeight: '700', letterSpacing: -0.3 },
   price: { fontSize: 22, lineHeight: 28, fontWeight: '700', fontVariant: ['tabular-nums'] },

@@ -69,8 +69,9 @@ const useStyles = themed(({ colors }) => ({
   pin: { pointerEvents: 'auto' },
   pressed: { opacity: 0.7 },
   credit: { ...typeScale.caption, position: 'absolute', right: 5, bottom: 3, color: colors.mapLabel, pointerEvents: 'none' },
+  // Stacked, the buttons would cover a station in the first view of a small phone.
   zoom: {
-    position: 'absolute', top: 10, left: 10, gap: 1, overflow: 'hidden',
+    position: 'absolute', top: 10, left: 10, flexDirection: 'row-reverse', gap: 1, overflow: 'hidden',
     borderRadius: sizes.controlRadius, backgroundColor: colors.hairline, boxShadow: `0 1px 4px ${colors.shadow}`,
   },
   step: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },

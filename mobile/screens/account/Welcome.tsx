@@ -4,13 +4,12 @@ import Button from '@/components/Button'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
-import { column, dusk, themed } from '@/config/theme'
+import { column, dusk, SHORT_SCREEN, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import DuskScene from './art/DuskScene'
 
 const PROMISES = [['event-available', 'book'], ['receipt-long', 'prices'], ['lock-open', 'unlock']] as const
 
-const SHORT_SCREEN = 700
 // Of the screen's height. Any wider, and the picture would be cut down to its wheels.
 const WIDEST_PICTURE = 0.8
 

@@ -21,6 +21,7 @@ import { useRentalOptions, useStationCars, useStations } from '@/queries/catalog
 import { mayGrow } from '@/queries/paging'
 import { FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
 import CarCard from './station/CarCard'
+import CarCardOutline from './station/CarCardOutline'
 import TakenCarCard from './station/TakenCarCard'
 import TimePicker from './station/TimePicker'
 
@@ -69,7 +70,9 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
     if (problem) {
       return <EmptyState icon="schedule" title={t('booking.station.fixTimesTitle')} message={t('booking.station.fixTimesAdvice')} />
     }
-    return shown ? <EmptyState icon="no-crash" title={t('booking.station.emptyTitle')} message={t('booking.station.emptyAdvice')} /> : <QueryState query={[cars, options]} />
+    return shown
+      ? <EmptyState icon="no-crash" title={t('booking.station.emptyTitle')} message={t('booking.station.emptyAdvice')} />
+      : <QueryState query={[cars, options]} outline={<CarCardOutline />} />
   }
 
   return (

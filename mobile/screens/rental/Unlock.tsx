@@ -1,9 +1,10 @@
 import { commandClosed, formatInstant } from '@rental/rules'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Button from '@/components/Button'
 import IconBadge from '@/components/IconBadge'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
+import { SHORT_SCREEN } from '@/config/theme'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
 import { useOnline } from '@/hooks/useOnline'
@@ -42,6 +43,7 @@ const Unlocked = ({ booking }: RentalScreenProps) => {
 const Unlock = ({ booking }: RentalScreenProps) => {
   const now = useNow()
   const online = useOnline()
+  const { height } = useWindowDimensions()
   const whereabouts = usePosition()
   const { attempt, send, failed } = useCarCommand(booking)
 
@@ -55,7 +57,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 
   return (
     <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
-      {!failed && <CarSummary car={booking.car} />}
+      {(!failed || height >= SHORT_SCREEN) && <CarSummary car={booking.car} />}
       <View style={styles.stage}>
         {failed && <View style={styles.wide}><CommandTrouble attempt={attempt} /></View>}
         {!failed && (
@@ -68,7 +70,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
       </View>
       <Remedy obstacle={obstacle} bookingId={booking.id} />
       {booking.excused && !waiting && (
-        <View style={styles.words}>
+        <View style={styles.wayOut}>
           <Text color="soft" center>{t('rental.unlock.ourFault')}</Text>
           <CancelBooking booking={booking} />
         </View>
@@ -80,6 +82,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
   words: { gap: 5 },
+  wayOut: { gap: 10 },
   wide: { alignSelf: 'stretch' },
 })
 

@@ -11,6 +11,8 @@ import { t } from '@/lang/i18n'
 import { formatDuration } from '@/utils/duration'
 import type { Times } from '@/utils/rentalTimes'
 
+export const CAR_PHOTO_HEIGHT = 120
+
 const NO_PLAN = { name: '', pricePerDay: 0, deductible: 0, deposit: 0 }
 
 interface CarCardProps {
@@ -71,7 +73,7 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
 }
 
 const useStyles = themed(({ colors }) => ({
-  photo: { height: 120 },
+  photo: { height: CAR_PHOTO_HEIGHT },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 6, paddingVertical: 3, borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.cardRadius },
   inclusions: { columnGap: 15 },
