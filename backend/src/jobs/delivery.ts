@@ -94,7 +94,7 @@ const deliveryJob = (name: string, channel: Channel): Job => {
     return batch.length
   }
 
-  return { name, everyMs: 200, run }
+  return { name, everyMs: 200, hurriesAfter: BATCH, run }
 }
 
 /** Tried for about three days. */

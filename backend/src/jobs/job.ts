@@ -5,6 +5,8 @@ import { describeError } from '../utils/log'
 export interface Job {
   name: string
   everyMs: number
+  /** It runs again at once after dealing with this many rows, as more may be due. Left out, after any. */
+  hurriesAfter?: number
   /** Answers how many rows it dealt with. A row that it dealt with must not be due again at once. */
   run(deps: Dependencies): Promise<number>
 }

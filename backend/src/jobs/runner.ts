@@ -25,15 +25,15 @@ export const createJobRunner = (deps: Dependencies) => {
       deps.log.error('A job failed', { job: job.name, ...describeError(error) })
       return 0
     })
-    return { everyMs: job.everyMs, run }
+    return { ...job, run }
   })
 
   return {
     /** Each job has a loop of its own, so a slow mail server delays no refund. */
     start() {
-      loops = jobs.map(async ({ everyMs, run }) => {
+      loops = jobs.map(async ({ everyMs, hurriesAfter = 1, run }) => {
         while (!stopping.signal.aborted) {
-          if (await run() === 0) {
+          if (await run() < hurriesAfter) {
             await sleep(everyMs, undefined, { signal: stopping.signal }).catch(() => undefined)
           }
         }

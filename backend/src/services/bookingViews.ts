@@ -23,7 +23,7 @@ const lastReport = asJson({
 const carState = sql<Booking['carState']>`case when ${inArray(bookings.status, OPEN_STATUSES).inlineParams()} and ${carBack} then ${lastReport} end`
 
 /** For a query of `bookings` that is joined to `itsCar` and `itsStation`. */
-export const bookingColumns = { ...getTableColumns(bookings), car: carLooksColumns, station: stationColumns, carBack, carState }
+export const bookingColumns = { ...getTableColumns(bookings), car: asJson(carLooksColumns), station: asJson(stationColumns), carBack, carState }
 
 export const itsCar = eq(cars.id, bookings.carId)
 export const itsStation = eq(stations.id, bookings.stationId)

@@ -24,13 +24,16 @@ export const isBefore = (instant: Instant, other: Instant) => millis(instant) < 
 
 export const inGuyana = (instant: Instant) => moment.utc(millis(instant)).utcOffset(GUYANA_OFFSET_MINUTES)
 
-export const guyanaDate = (instant: Instant): CalendarDate => addMs(instant, GUYANA_OFFSET_MINUTES * MINUTE_MS).toISOString().slice(0, 10)
+/** A Date whose UTC fields read as clocks in Guyana do. It is much quicker to print than a moment with an offset. */
+const wallClock = (instant: Instant) => addMs(instant, GUYANA_OFFSET_MINUTES * MINUTE_MS)
+
+export const guyanaDate = (instant: Instant): CalendarDate => wallClock(instant).toISOString().slice(0, 10)
 
 /** The instant at which clocks in Guyana show `time` (`HH:mm`) on `date`. */
 export const guyanaInstant = (date: CalendarDate, time = '00:00') => new Date(`${date}T${time}:00-04:00`)
 
-export const formatTime = (instant: Instant) => inGuyana(instant).format('h:mm A')
+export const formatTime = (instant: Instant) => moment.utc(wallClock(instant)).format('h:mm A')
 
-export const formatInstant = (instant: Instant) => inGuyana(instant).format('ddd D MMM, h:mm A')
+export const formatInstant = (instant: Instant) => moment.utc(wallClock(instant)).format('ddd D MMM, h:mm A')
 
 export const formatDate = (date: CalendarDate) => moment.utc(date, 'YYYY-MM-DD').format('D MMM YYYY')
