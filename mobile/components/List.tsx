@@ -9,7 +9,7 @@ export interface ListProps<Item> {
   items: Item[]
   keyOf: (item: Item) => string
   /**
-   * A new function draws every row in view again, so a list that loads pages as it scrolls should keep one.
+   * A new function draws every row in view again, so a long list should keep one.
    * A `key` on a row would have it built afresh, not reused, each time that it scrolls into view.
    */
   renderItem: (item: Item) => ReactNode

@@ -1,7 +1,7 @@
 import type { Car, TakenCar } from '@rental/contract'
 import { distanceM, formatDistance, MINUTE_MS, periodProblem } from '@rental/rules'
 import { useIsFocused } from '@react-navigation/native'
-import { useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
@@ -30,8 +30,8 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   const offlineReason = useOfflineReason()
   const { position } = usePosition()
   const [choice, setChoice] = useState(FIRST_CHOICE)
-  const times = timesOf(choice, now)
-  const problem = periodProblem(times, now)
+  const { startAt, endAt } = timesOf(choice, now)
+  const problem = periodProblem({ startAt, endAt }, now)
 
   const stations = useStations()
   const options = useRentalOptions()
@@ -41,16 +41,31 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   const station = stations.data?.find(({ id }) => id === stationId)
   useTitle(station?.name ?? t('booking.station.title'))
 
+  const shown = !problem && options.data && cars.data
+  const listed = useMemo(() => shown ? [...shown.free, ...shown.taken] : [], [shown])
+  const cheapestPlan = options.data?.plans[0]
+  const checking = cars.isPlaceholderData && !offlineReason
+
+  // Kept across the clock's ticks and each new position, which would otherwise draw every car in view again.
+  const card = useCallback((car: Car | TakenCar) => 'nextFreeAt' in car
+    ? <TakenCarCard car={car} onMoveTo={(nextFreeAt) => setChoice((chosen) => ({ ...chosen, startAt: nextFreeAt }))} />
+    : (
+        <CarCard
+          car={car}
+          plan={cheapestPlan}
+          times={{ startAt, endAt }}
+          checking={checking}
+          disabledReason={offlineReason}
+          onChoose={() => navigation.navigate('Configure', { stationId, carId: car.id, startAt, endAt })}
+        />
+      ), [cheapestPlan, startAt, endAt, checking, offlineReason, navigation, stationId])
+
   if (!stations.data) {
     return <Screen><QueryState query={stations} /></Screen>
   }
   if (!station) {
     return <Screen><EmptyState icon="location-off" title={t('booking.station.goneTitle')} message={t('booking.station.goneAdvice')} /></Screen>
   }
-
-  const shown = !problem && options.data && cars.data
-  const listed: (Car | TakenCar)[] = shown ? [...shown.free, ...shown.taken] : []
-  const cheapestPlan = options.data?.plans[0]
 
   const header = (
     <>
@@ -84,18 +99,7 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
         footer={shown && <ListEnd query={cars} growing={mayGrow(cars, listed.length)} onRetry={cars.refetch} />}
         empty={whyEmpty()}
         onRefresh={problem ? undefined : cars.refetch}
-        renderItem={(car) => 'nextFreeAt' in car
-          ? <TakenCarCard car={car} onMoveTo={(startAt) => setChoice({ ...choice, startAt })} />
-          : (
-              <CarCard
-                car={car}
-                plan={cheapestPlan}
-                times={times}
-                checking={cars.isPlaceholderData && !offlineReason}
-                disabledReason={offlineReason}
-                onChoose={() => navigation.navigate('Configure', { stationId, carId: car.id, ...times })}
-              />
-            )}
+        renderItem={card}
       />
     </Screen>
   )

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
@@ -25,10 +25,18 @@ const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<
   const [filter, setFilter] = useState('')
   useTitle(t(`office.resources.${resource}.title`))
 
+  const rows = useMemo(() => records.data?.map((record) => ({ id: record.id, ...summary(record) })) ?? [], [records.data, summary])
+
+  const card = useCallback(({ id, title, detail, pill }: typeof rows[number]) => (
+    <Card onPress={() => navigation.navigate('AdminForm', { resource, id })}>
+      <Row icon={icon} title={title} detail={detail} />
+      {pill && <Pill {...pill} />}
+    </Card>
+  ), [navigation, resource, icon])
+
   if (!records.data) {
     return <Screen><QueryState query={records} /></Screen>
   }
-  const rows = records.data.map((record) => ({ id: record.id, ...summary(record) }))
   const growing = mayGrow(records, rows.length)
 
   return (
@@ -40,12 +48,7 @@ const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<
         header={(rows.length >= FILTER_FROM || filter !== '') && <TextField label={t('office.list.filter')} value={filter} onChangeText={setFilter} inputMode="search" />}
         footer={<ListEnd query={records} growing={growing} onRetry={records.refetch} />}
         empty={growing ? undefined : <EmptyState icon={icon} title={t('office.list.emptyTitle')} message={t(filter ? 'office.list.noMatch' : 'office.list.emptyAdvice')} />}
-        renderItem={({ id, title, detail, pill }) => (
-          <Card onPress={() => navigation.navigate('AdminForm', { resource, id })}>
-            <Row icon={icon} title={title} detail={detail} />
-            {pill && <Pill {...pill} />}
-          </Card>
-        )}
+        renderItem={card}
       />
     </Screen>
   )
