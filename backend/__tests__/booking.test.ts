@@ -186,3 +186,11 @@ test('no table and no log line holds a card number or its security code', async 
   expect(everything).toContain('challengeReference')
   expect(everything).not.toMatch(/4242 ?4242|4000 ?0000 ?0000|"7391"/)
 })
+
+test('a booking that costs nothing and needs no deposit is confirmed with no card', async () => {
+  await world.db.update(cars).set({ hourlyRate: 0, dailyRate: 0 })
+  await world.db.update(protectionPlans).set({ pricePerDay: 0, deductible: 0 })
+  const { status, body } = await confirm({ card: undefined, extras: [], expectedTotal: 0 })
+  expect([status, body]).toMatchObject([201, { status: 'confirmed', quotedTotal: 0, depositState: 'none', car: { plate: shop.car.plate } }])
+  expect(await moved(world)).toEqual([])
+})

@@ -7,7 +7,7 @@ import { uploads } from '../models/uploads'
 import { users } from '../models/users'
 import { lockUser } from '../services/accountViews'
 import { forgetPayer } from '../services/money/attempts'
-import { discardUploads, removeStrayPhotos } from '../services/photoFiles'
+import { removeStrayPhotos, uploadDiscarder } from '../services/photoFiles'
 import { clearTallies } from '../services/tallies'
 import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
@@ -18,6 +18,9 @@ const lockBookingsOf = prepared('lock_bookings_of_user', (db) => db
   .where(eq(bookings.userId, sql.placeholder('id')))
   .orderBy(asc(bookings.id))
   .for('no key update'))
+
+const discardPersonalUploads = uploadDiscarder('discard_personal_uploads', () =>
+  and(eq(uploads.ownerId, sql.placeholder('id')), or(isNull(uploads.usedAs), eq(uploads.usedAs, 'document'))))
 
 const deleteUser = preparedAhead('delete_user', (db) => db.delete(users).where(eq(users.id, sql.placeholder('id'))))
 
@@ -34,7 +37,7 @@ export const deleteAccount: Controller<typeof api.deleteAccount> = async (deps, 
     }
     await forgetPayer(tx, id)
 
-    const discarded = await discardUploads(tx, and(eq(uploads.ownerId, id), or(isNull(uploads.usedAs), eq(uploads.usedAs, 'document'))))
+    const discarded = await discardPersonalUploads(tx, { id })
     await clearTallies(tx, email)
     await deleteUser(tx, { id })
     return discarded

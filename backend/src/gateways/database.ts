@@ -8,10 +8,10 @@ export type Db = PgDatabase<PgQueryResultHKT>
 export interface OpenTransaction {
   db: Db
   /**
-   * For a write whose answer nobody needs. Awaiting this need not wait for the write, which then travels with the next
-   * statement. If it fails, the whole transaction fails with its error.
+   * For a statement whose answer the transaction does not need. Awaiting this need not wait for it, so it travels with
+   * the next. If it fails, the whole transaction fails with its error.
    */
-  sendAhead(write: Promise<unknown>): Promise<unknown>
+  sendAhead(statement: Promise<unknown>): Promise<unknown>
 }
 
 export interface Database {

@@ -1,25 +1,24 @@
 import { addMs, DAY_MS, MINUTE_MS, UNATTACHED_PHOTO_MS } from '@rental/rules'
-import { and, inArray, isNull, lte } from 'drizzle-orm'
+import { and, inArray, isNull, lte, sql } from 'drizzle-orm'
 import { outbox } from '../models/outbox'
 import { strayPhotos, uploads } from '../models/uploads'
 import { tallies } from '../models/users'
-import { discardUploads, removeStrayPhotos } from '../services/photoFiles'
+import { removeStrayPhotos, uploadDiscarder } from '../services/photoFiles'
 import { mailDelivery, pushDelivery, pushReceipts } from './delivery'
 import type { Job } from './job'
 
 const BATCH = 100
 const UNDELIVERED_KEPT_MS = 30 * DAY_MS
 
+const discardUnattached = uploadDiscarder('discard_unattached_uploads', (db) => inArray(uploads.imageKey, db.select({ imageKey: uploads.imageKey }).from(uploads)
+  .where(and(isNull(uploads.usedAs), lte(uploads.createdAt, sql`${sql.placeholder('since')}`)))
+  .limit(BATCH)
+  .for('update', { skipLocked: true })))
+
 const unattachedUploads: Job = {
   name: 'discard unattached uploads',
   everyMs: MINUTE_MS,
-  run: (deps) => deps.transaction(async (tx) => {
-    const due = tx.db.select({ imageKey: uploads.imageKey }).from(uploads)
-      .where(and(isNull(uploads.usedAs), lte(uploads.createdAt, addMs(tx.clock.now(), -UNATTACHED_PHOTO_MS))))
-      .limit(BATCH)
-      .for('update', { skipLocked: true })
-    return (await discardUploads(tx, inArray(uploads.imageKey, due))).length
-  }),
+  run: (deps) => deps.transaction(async (tx) => (await discardUnattached(tx, { since: addMs(tx.clock.now(), -UNATTACHED_PHOTO_MS) })).length),
 }
 
 const strayFiles: Job = {

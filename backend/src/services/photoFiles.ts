@@ -1,39 +1,53 @@
 import { addMs, HOUR_MS, MINUTE_MS } from '@rental/rules'
-import { and, eq, inArray, type SQL } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
+import { prepared, type Db } from '../gateways/database'
 import { strayPhotos, uploads } from '../models/uploads'
 import { newId } from '../utils/ids'
 import { describeError } from '../utils/log'
-import type { Context, Dependencies, Transaction } from './dependencies'
+import type { Dependencies, Transaction } from './dependencies'
 import { decodePhoto } from './photoDecoding'
 
 const SIZES = ['full', 'thumb'] as const
 
 export const photoFileName = (imageKey: string, size: typeof SIZES[number]) => `${imageKey}.${size}`
 
-const listAsStray = async ({ db }: Context, imageKeys: string[], removeAt: Date) => {
-  if (imageKeys.length > 0) {
-    await db.insert(strayPhotos).values(imageKeys.map((imageKey) => ({ imageKey, removeAt }))).onConflictDoUpdate({ target: strayPhotos.imageKey, set: { removeAt } })
-  }
-}
+const { placeholder } = sql
+
+const imageKeysGiven = sql`${placeholder('imageKeys')}::text[]`
+const amongGiven = sql`${strayPhotos.imageKey} = any(${imageKeysGiven})`
+const removeAtGiven = sql`${placeholder('removeAt')}::timestamptz`
+
+const listAsStray = prepared('list_as_stray', (db) => db.insert(strayPhotos).select(sql`select unnest(${imageKeysGiven}), ${removeAtGiven}`)
+  .onConflictDoUpdate({ target: strayPhotos.imageKey, set: { removeAt: removeAtGiven } }))
+
+const claimStrays = prepared('claim_strays', (db) => db.update(strayPhotos).set({ removeAt: removeAtGiven }).where(amongGiven).returning({ imageKey: strayPhotos.imageKey }))
+
+const unlistStrays = prepared('unlist_strays', (db) => db.delete(strayPhotos).where(amongGiven))
 
 /** Removes the files of photos that are listed as stray. What the store fails to remove stays listed, for a later sweep. */
 export const removeStrayPhotos = async (deps: Dependencies, imageKeys: string[]) => {
-  const claimed = await deps.db.update(strayPhotos).set({ removeAt: addMs(deps.clock.steady(), MINUTE_MS) }).where(inArray(strayPhotos.imageKey, imageKeys)).returning()
-  for (const { imageKey } of claimed) {
+  const removed: string[] = []
+  for (const { imageKey } of await claimStrays(deps, { imageKeys, removeAt: addMs(deps.clock.steady(), MINUTE_MS) })) {
     try {
       await Promise.all(SIZES.map((size) => deps.photos.remove(photoFileName(imageKey, size))))
-      await deps.db.delete(strayPhotos).where(eq(strayPhotos.imageKey, imageKey))
+      removed.push(imageKey)
     } catch (error) {
       deps.log.error('A photo could not be removed', { imageKey, ...describeError(error) })
     }
   }
+  if (removed.length > 0) {
+    await unlistStrays(deps, { imageKeys: removed })
+  }
 }
 
-/** Deletes uploads and lists their files for removal, in one commit. Answers their keys. */
-export const discardUploads = async (tx: Transaction, which: SQL | undefined) => {
-  const imageKeys = (await tx.db.delete(uploads).where(which).returning()).map(({ imageKey }) => imageKey)
-  await listAsStray(tx, imageKeys, tx.clock.steady())
-  return imageKeys
+/** Makes a function that deletes `which` uploads and lists their files for removal, in one commit. It answers their keys. */
+export const uploadDiscarder = (name: string, which: (db: Db) => SQL | undefined) => {
+  const deleteUploads = prepared(name, (db) => db.delete(uploads).where(which(db)).returning({ imageKey: uploads.imageKey }))
+  return async (tx: Transaction, values: Record<string, unknown>) => {
+    const imageKeys = (await deleteUploads(tx, values)).map(({ imageKey }) => imageKey)
+    await tx.sendAhead(listAsStray(tx, { imageKeys, removeAt: tx.clock.steady() }))
+    return imageKeys
+  }
 }
 
 type NewUpload = Pick<typeof uploads.$inferInsert, 'ownerId' | 'usedAs' | 'fingerprint'>
@@ -46,7 +60,7 @@ export const storePhoto = async (deps: Dependencies, file: Buffer, upload: NewUp
   const { advice, ...files } = await decodePhoto(file)
   const imageKey = newId()
   const removeAt = addMs(deps.clock.steady(), HOUR_MS)
-  await listAsStray(deps, [imageKey], removeAt)
+  await listAsStray(deps, { imageKeys: [imageKey], removeAt })
   await Promise.all(SIZES.map((size) => deps.photos.put(photoFileName(imageKey, size), files[size])))
 
   let recorded

@@ -31,7 +31,7 @@ export const notFound = () => refuse(404, 'not_found')
 export const invalid = (fields: Record<string, string>) => refuse(400, 'invalid', { message: Object.values(fields)[0], details: { fields } })
 
 /** The first row, or 404. */
-export const found = <Row>([row]: Row[]): Row => {
+export const found = <Row>([row]: (Row | undefined)[]): Row => {
   if (row === undefined) {
     throw notFound()
   }

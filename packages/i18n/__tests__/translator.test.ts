@@ -9,6 +9,10 @@ test('fills a nested sentence', () => {
   expect(t('mail.rejected', { name: 'A', reason: 'blurred' })).toBe('Dear A: blurred')
 })
 
+test('fills a sentence afresh each time', () => {
+  expect(['A', 'B'].map((name) => t('mail.rejected', { name, reason: 'blurred' }))).toEqual(['Dear A: blurred', 'Dear B: blurred'])
+})
+
 test('what a user typed stays text', () => {
   expect(t('mail.rejected', { name: '%{reason} $& $1', reason: 'blurred' })).toBe('Dear %{reason} $& $1: blurred')
 })

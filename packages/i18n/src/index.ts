@@ -14,11 +14,25 @@ export type TextValues = Record<string, string | number>
 
 const PLACEHOLDER = /%\{(\w+)\}/g
 
+// The library fills placeholders one after another, so it would expand a "%{name}" that a user typed.
+const fill = (sentence: string, values: TextValues) => sentence.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder))
+
 export const createTranslator = <Texts extends object>(english: Texts) => {
   const i18n = new I18n({ en: english })
-  // The library fills placeholders one after another, so it would expand a "%{name}" that a user typed.
-  i18n.interpolate = (_i18n, sentence, values) =>
-    sentence.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder))
+  i18n.interpolate = (_i18n, sentence, values) => fill(sentence, values)
 
-  return (key: TextKey<Texts>, values?: TextValues): string => i18n.t(key, values)
+  // Looking a sentence up takes far longer than filling it in, and only a count changes which one is found.
+  const sentences = new Map<string, string>()
+  const sentenceOf = (key: string) => {
+    const sentence = sentences.get(key) ?? i18n.t<string>(key)
+    sentences.set(key, sentence)
+    return sentence
+  }
+
+  return (key: TextKey<Texts>, values?: TextValues): string => {
+    if (!values) {
+      return sentenceOf(key)
+    }
+    return 'count' in values ? i18n.t(key, values) : fill(sentenceOf(key), values)
+  }
 }

@@ -1,9 +1,11 @@
 import { isBefore, planMovements } from '@rental/rules'
-import { and, eq, inArray, or, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm'
 import { prepared, preparedAhead, type Db } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { attemptIsOpen, attempts, type AttemptRow } from '../../models/attempts'
 import { bookings, slots } from '../../models/bookings'
+import { cars, stations } from '../../models/catalog'
+import { asJson } from '../../models/json'
 import { unsettled } from '../../models/ledger'
 import { receipts } from '../../models/receipts'
 import { users } from '../../models/users'
@@ -11,6 +13,7 @@ import type { Declined } from '../../payment/processor'
 import { conflict, found, type Refusal } from '../../utils/refusal'
 import type { Context, Transaction } from '../dependencies'
 import { readEntries, writeOutcome, writePlanned } from './ledger'
+import { onTheRoad } from './offers'
 import { findParked, type Movement } from './turns'
 
 const { placeholder } = sql
@@ -47,18 +50,25 @@ const lockedPayer = prepared('lock_payer', (db) => db
 /** The lock of `lockUser`, with only what a payment needs to know. */
 export const lockPayer = async (tx: Transaction, id: string) => found(await lockedPayer(tx, { id }))
 
+const pickUpColumns = { car: { model: cars.model, plate: cars.plate }, station: { name: stations.name, address: stations.address } }
+
+export type PickUp = ReturnType<typeof asJson<typeof pickUpColumns>>['_']['type']
+
+/** Of a new booking's attempt. Null if its car has been moved or taken off the road while the renter paid. */
+const pickUp = sql<PickUp | null>`(
+  select ${asJson(pickUpColumns)} from ${cars} join ${stations} on ${stations.id} = ${cars.stationId}
+  where ${cars.id} = ${attempts.intent} ->> 'carId' and ${stations.id} = ${attempts.intent} ->> 'stationId' and ${onTheRoad}
+)`
+
 const lockedAttempt = prepared('lock_attempt', (db) => db
-  .select({ attempt: attempts, userStatus: users.status })
+  .select({ userStatus: users.status, pickUp, ...getTableColumns(attempts) })
   .from(users)
   .innerJoin(attempts, eq(attempts.userId, users.id))
   .where(eq(attempts.id, placeholder('id')))
   .for('no key update'))
 
 /** Locks its user too, so that an attempt never interleaves with another of theirs, a suspension or a deletion. */
-export const lockAttempt = async (tx: Transaction, id: string) => {
-  const [row] = await lockedAttempt(tx, { id })
-  return row && { ...row.attempt, userStatus: row.userStatus }
-}
+export const lockAttempt = async (tx: Transaction, id: string) => (await lockedAttempt(tx, { id })).at(0)
 
 export type LockedAttempt = NonNullable<Awaited<ReturnType<typeof lockAttempt>>>
 

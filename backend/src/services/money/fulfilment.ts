@@ -1,10 +1,9 @@
 import { addMs, DEFERRED_HOLD_LEAD_MS, holdRenewalAt, isOpen, priceRental, type Quote } from '@rental/rules'
-import { sql, type SQL } from 'drizzle-orm'
-import { inSteps, prepared, together } from '../../gateways/database'
+import { eq, sql } from 'drizzle-orm'
+import { preparedAhead, type Db } from '../../gateways/database'
 import { t } from '../../lang/i18n'
 import { attempts, type BookingIntent, type Intent, type Step } from '../../models/attempts'
 import { bookingExtras, bookings, slots } from '../../models/bookings'
-import { cars, stations } from '../../models/catalog'
 import { conflict } from '../../utils/refusal'
 import { lockBooking } from '../bookingChanges'
 import { readBooking } from '../bookingViews'
@@ -13,41 +12,37 @@ import { queueMail } from '../outbox'
 import { bookingIdsOf, setState, type LockedAttempt } from './attempts'
 import { adoptHold, reconcile } from './bookingMoney'
 import { confirmationLetter, extensionLetter } from './letters'
-import { onTheRoad } from './offers'
 import { placeholders } from './statements'
 import type { Movement } from './turns'
 
-const given = placeholders('attemptId', 'bookingId', 'userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt', 'lines',
-  'quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt')
+const given = placeholders('attemptId', 'bookingId', 'lines')
 
-/** If `writeBooking` finds a booking to write, its extras are priced and the attempt succeeds. The claim becomes its slot, so the car is never free in between. */
-const sale = (name: string, writeBooking: SQL) => prepared(name, (db) => inSteps(db, {
-  sold: sql`${writeBooking} returning id`,
-  kept: sql`update ${slots} set booking_id = sold.id from sold where slots.id = ${given.attemptId}`,
-  priced: sql`insert into ${bookingExtras} select sold.id, line.* from sold, json_to_recordset(${given.lines}::json) as line("extraId" text, qty integer, "lineTotal" bigint)
-    on conflict (booking_id, extra_id) do update set line_total = excluded.line_total`,
-  succeeded: sql`update ${attempts} set state = 'succeeded' from sold where attempts.id = ${given.attemptId}`,
-}, 'sold'))
+/** The claim becomes the booking's slot, so the car is never free in between. */
+const keepClaim = (db: Db) => db.update(slots).set({ bookingId: given.bookingId }).where(eq(slots.id, given.attemptId))
+
+const writeExtras = (db: Db) => db.insert(bookingExtras)
+  .select(sql`select ${given.bookingId}::text, * from json_to_recordset(${given.lines}::json) as line("extraId" text, qty integer, "lineTotal" bigint)`)
+  .onConflictDoUpdate({ target: [bookingExtras.bookingId, bookingExtras.extraId], set: { lineTotal: sql`excluded.line_total` } })
+
+const sale = (db: Db) => [
+  db.$with('kept').as(keepClaim(db)),
+  db.$with('lines').as(writeExtras(db)),
+  db.$with('succeeded').as(db.update(attempts).set({ state: 'succeeded' }).where(eq(attempts.id, given.attemptId))),
+]
 
 const saleValues = (attempt: LockedAttempt, bookingId: string, quote: Quote) =>
   ({ attemptId: attempt.id, bookingId, lines: JSON.stringify(quote.extras), quotedTotal: quote.total })
 
-// A claim keeps its price, but its car may have been moved or taken off the road while the renter paid.
-const insertBooking = sale('insert_booking', sql`
-  insert into ${bookings} (id, status, user_id, car_id, station_id, protection_plan_id, start_at, end_at, terms, created_at,
-    quoted_total, payment_id, deposit_hold_id, deposit_state, deposit_due_at)
-  select ${given.bookingId}, 'confirmed', ${given.userId}, cars.id, stations.id, ${given.protectionPlanId}, ${given.startAt}, ${given.endAt}, ${given.terms}, ${given.createdAt},
-    ${given.quotedTotal}, ${given.paymentId}, ${given.depositHoldId}, ${given.depositState}, ${given.depositDueAt}
-  from ${cars} join ${stations} on stations.id = cars.station_id
-  where cars.id = ${given.carId} and stations.id = ${given.stationId} and ${onTheRoad}`)
+const insertBooking = preparedAhead('insert_booking', (db) => db.with(...sale(db)).insert(bookings).values({
+  id: given.bookingId,
+  status: 'confirmed',
+  ...placeholders('userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt'),
+  ...placeholders('quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt'),
+}))
 
-const lengthenBooking = sale('lengthen_booking', sql`update ${bookings} set end_at = ${given.endAt}, quoted_total = ${given.quotedTotal} where id = ${given.bookingId}`)
-
-const requireSold = (sold: unknown[]) => {
-  if (sold.length === 0) {
-    throw conflict('car_unavailable')
-  }
-}
+const lengthenBooking = preparedAhead('lengthen_booking', (db) => db.with(...sale(db)).update(bookings)
+  .set(placeholders('endAt', 'quotedTotal'))
+  .where(eq(bookings.id, given.bookingId)))
 
 const stepId = (attempt: LockedAttempt, kind: Step['kind']) => attempt.steps.find((step) => step.kind === kind)?.id ?? null
 
@@ -64,6 +59,9 @@ const confirm = async (tx: Transaction, attempt: LockedAttempt, intent: BookingI
   if (attempt.userStatus !== 'approved') {
     throw conflict('not_approved')
   }
+  if (!attempt.pickUp) {
+    throw conflict('car_unavailable')
+  }
   const quote = priceRental(intent.terms, intent)
   const values = {
     userId: attempt.userId,
@@ -73,8 +71,10 @@ const confirm = async (tx: Transaction, attempt: LockedAttempt, intent: BookingI
     ...depositOf(tx, intent, stepId(attempt, 'hold')),
     ...saleValues(attempt, intent.bookingId, quote),
   }
-  const [, booking] = await together(insertBooking(tx, values).then(requireSold), readBooking(tx, intent.bookingId))
-  await queueMail(tx, attempt.userId, confirmationLetter(booking, quote))
+  await insertBooking(tx, values)
+  await queueMail(tx, attempt.userId, confirmationLetter(values, attempt.pickUp, quote))
+  const booking = readBooking(tx, intent.bookingId)
+  await tx.sendAhead(booking)
   return { written: [], booking }
 }
 
@@ -84,7 +84,7 @@ const extend = async (tx: Transaction, attempt: LockedAttempt, bookingId: string
     throw conflict('wrong_state', { message: t('payments.cannotExtend') })
   }
   const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
-  await tx.sendAhead(lengthenBooking(tx, { endAt, ...saleValues(attempt, bookingId, quote) }))
+  await lengthenBooking(tx, { endAt, ...saleValues(attempt, bookingId, quote) })
   await queueMail(tx, attempt.userId, extensionLetter(endAt, quote.total - booking.quotedTotal))
   return { written: [] }
 }
@@ -110,8 +110,8 @@ const clearBalances = async (tx: Transaction, attempt: LockedAttempt) => {
 
 export interface Fulfilled {
   written: Movement[]
-  /** A new booking as the API gives it, which spares Confirm a trip to the database for its answer. */
-  booking?: Awaited<ReturnType<typeof readBooking>>
+  /** A new booking as the API gives it. It is read in the trip of the commit, so await it only after that. */
+  booking?: ReturnType<typeof readBooking>
 }
 
 /** Gives the renter what they paid for, and marks the attempt as succeeded. If that can no longer be, it refuses before it writes anything. */

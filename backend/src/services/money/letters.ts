@@ -4,13 +4,13 @@ import {
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
-import type { CarRow, StationRow } from '../../models/catalog'
 import type { Letter } from '../../models/outbox'
 import type { ReceiptRow } from '../../models/receipts'
+import type { PickUp } from './attempts'
 
 const vatLabel = t('payments.vat', { percent: VAT_PERCENT })
 
-type Confirmed = BookingRow & { car: Pick<CarRow, 'model' | 'plate'>, station: Pick<StationRow, 'name' | 'address'> }
+type Confirmed = Pick<BookingRow, 'terms' | 'depositState' | 'depositDueAt' | 'createdAt'> & { startAt: Instant, endAt: Instant }
 
 const depositWords = ({ terms, depositState, depositDueAt }: Confirmed) => {
   const amount = formatMoney(terms.plan.deposit)
@@ -20,8 +20,7 @@ const depositWords = ({ terms, depositState, depositDueAt }: Confirmed) => {
   return depositState === 'held' ? [t('payments.confirmed.depositHeld', { amount })] : []
 }
 
-export const confirmationLetter = (booking: Confirmed, quote: Quote): Letter => {
-  const { car, station } = booking
+export const confirmationLetter = (booking: Confirmed, { car, station }: PickUp, quote: Quote): Letter => {
   const start = formatInstant(booking.startAt)
   const freeUntil = freeCancellationUntil(booking.startAt)
   const fee = formatMoney(oneHourFee(booking.terms.rates).total)
@@ -31,8 +30,8 @@ export const confirmationLetter = (booking: Confirmed, quote: Quote): Letter => 
     tone: 'good',
     paragraphs: [t('payments.confirmed.intro')],
     rows: [
-      { label: t('payments.fields.car'), value: t('payments.car', { model: car.model, plate: car.plate }) },
-      { label: t('payments.fields.station'), value: t('payments.station', { name: station.name, address: station.address }) },
+      { label: t('payments.fields.car'), value: t('payments.car', car) },
+      { label: t('payments.fields.station'), value: t('payments.station', station) },
       { label: t('payments.fields.start'), value: start },
       { label: t('payments.fields.end'), value: formatInstant(booking.endAt) },
       { label: t('payments.fields.kmAllowed'), value: t('payments.km', { km: formatNumber(quote.kmAllowed) }) },

@@ -8,7 +8,7 @@ import { attempts, type AttemptRow, type Intent, type Step } from '../../models/
 import { slots } from '../../models/bookings'
 import type { CardDetails } from '../../payment/processor'
 import { newId } from '../../utils/ids'
-import { conflict, invalid, Refusal } from '../../utils/refusal'
+import { conflict, found, invalid, Refusal } from '../../utils/refusal'
 import { Accepted } from '../../utils/replies'
 import type { Dependencies, Transaction } from '../dependencies'
 import type { Caller } from '../sessions'
@@ -17,7 +17,7 @@ import { summariseCard, tokenise } from './cards'
 import { writeOutcome } from './ledger'
 import { carry, carryOn, settleBooking } from './settling'
 import { placeholders } from './statements'
-import { takeStep, type PaidFor, type Progress } from './steps'
+import { finishAttempt, writeStep, type PaidFor, type Progress } from './steps'
 import { findLackingCard, takeWithToken, type Movement } from './turns'
 
 const POLL_MS = 100
@@ -103,9 +103,13 @@ const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): P
   const admitted = await admit(tx, id, request, proposed, payer.token !== null, others).catch(asOutcome)
   const attempt = { id, userId: caller.id, key, fingerprint, lapsesAt: addMs(tx.clock.now(), CLAIM_MS), ...admitted }
   await insertAttempt(tx, attempt)
+  if (!attempt.intent) {
+    return { id, written: [] }
+  }
   const token = request.card ? undefined : payer.token ?? undefined
   const cardholder = { name: request.card?.name ?? fullName(caller), email: caller.email, phone: caller.phone, returnUrl: challengeUrlOf(tx, id) }
-  return { id, ...attempt.intent ? await takeStep(tx, { userStatus: payer.status, ...attempt }, attempt.intent, 0, { token, cardholder }) : { written: [] } }
+  const progress = await writeStep(tx, attempt, attempt.intent, 0, { token, cardholder })
+  return { id, ...progress ?? await finishAttempt(tx, found([await lockAttempt(tx, id)]), attempt.intent, { token }) }
 }
 
 /** A new card goes to the processor only once the slot is claimed. The first step cannot be sent until it has the token. */

@@ -1,4 +1,4 @@
-import type { Intent } from '../../models/attempts'
+import type { AttemptRow, Intent } from '../../models/attempts'
 import type { Instruction, Outcome } from '../../payment/processor'
 import { Refusal } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
@@ -22,13 +22,18 @@ export interface Progress {
   paidFor?: PaidFor
 }
 
-/** Writes the step at `index` for the caller to send or, after the last step, fulfils the attempt. */
-export const takeStep = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, index: number, payer: Payer): Promise<Progress> => {
-  const [step, nextStep] = attempt.steps.slice(index).map((each) => ({ ...each, purpose: each.kind === 'hold' ? 'deposit' : intent.purpose } as const))
-  if (step) {
-    const { bookingId, ...movement } = step
-    return { written: [{ nextStep, ...await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true }) }] }
+/** Writes the step at `index` for the caller to send. Null if the attempt has no such step. */
+export const writeStep = async (tx: Transaction, attempt: Pick<AttemptRow, 'id' | 'steps'>, intent: Intent, index: number, payer: Payer): Promise<Progress | null> => {
+  const [step, nextStep] = attempt.steps.slice(index, index + 2).map((each) => ({ purpose: each.kind === 'hold' ? 'deposit' : intent.purpose, ...each } as const))
+  if (!step) {
+    return null
   }
+  const { bookingId, ...movement } = step
+  return { written: [{ nextStep, ...await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true }) }] }
+}
+
+/** For an attempt that has no step left. */
+export const finishAttempt = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, payer: Payer): Promise<Progress> => {
   try {
     const { written, booking } = await fulfil(tx, attempt, intent)
     if (attempt.card && payer.token) {
@@ -55,5 +60,7 @@ export const advanceAttempt = async (tx: Transaction, attempt: LockedAttempt, mo
     return { written: await refuseAttempt(tx, attempt, outcome === ABANDONED ? processorUnavailable() : declined(outcome.message)) }
   }
   // The bank has had its chance to challenge the renter, so later steps name no cardholder.
-  return takeStep(tx, attempt, attempt.intent, attempt.steps.findIndex((step) => step.id === movement.id) + 1, { token: movement.instruction.token })
+  const payer = { token: movement.instruction.token }
+  const next = attempt.steps.findIndex((step) => step.id === movement.id) + 1
+  return await writeStep(tx, attempt, attempt.intent, next, payer) ?? finishAttempt(tx, attempt, attempt.intent, payer)
 }
