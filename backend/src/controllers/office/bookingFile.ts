@@ -13,7 +13,7 @@ import { users } from '../../models/users'
 import { bookingColumns, itsCar, itsStation, readBooking, toBookingView } from '../../services/bookingViews'
 import type { Context } from '../../services/dependencies'
 import { conditionColumns, toCondition } from '../../services/inspections'
-import { readReceipt, receiptColumns, toReceipt } from '../../services/money/receipts'
+import { readReceipt, toReceipt } from '../../services/money/receipts'
 import { nameOfUser } from '../../services/staffActions'
 import { conflict, found } from '../../utils/refusal'
 import type { Controller } from '../controller'
@@ -52,7 +52,7 @@ const fileOfBooking = prepared('booking_file', (db) => db
     condition: conditionColumns(db),
     commands: rowsOf(itsCommands(db)),
     ledger: rowsOf(itsMovements(db)),
-    receipt: receiptColumns,
+    receipt: receipts,
     actions: rowsOf(itsStaffActions(db)),
     ...bookingColumns,
   })

@@ -1,5 +1,5 @@
 import { sum, type Totals } from '@rental/rules'
-import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { prepared } from '../../gateways/database'
 import { preparedWrite } from '../../gateways/preparedWrite'
 import { t } from '../../lang/i18n'
@@ -52,16 +52,13 @@ const receiptOfBooking = prepared('receipt_of_booking', (db) => db.select().from
 
 export const findReceipt = async (context: Context, bookingId: string) => (await receiptOfBooking(context, { bookingId })).at(0)
 
-const { refunds: _refunds, ...receiptColumns } = getTableColumns(receipts)
-
-export { receiptColumns }
-
-export const toReceipt = (row: Omit<ReceiptRow, 'refunds'>) => ({ title: t('payments.invoice.title'), ...row })
-
-const shownReceipt = prepared('shown_receipt', (db) => db.select(receiptColumns).from(receipts).where(eq(receipts.bookingId, placeholder('bookingId'))))
+export const toReceipt = ({ refunds: _refunds, ...receipt }: ReceiptRow) => ({ title: t('payments.invoice.title'), ...receipt })
 
 /** Null until the booking is closed. */
-export const readReceipt = async (context: Context, bookingId: string) => (await shownReceipt(context, { bookingId })).map(toReceipt).at(0) ?? null
+export const readReceipt = async (context: Context, bookingId: string) => {
+  const row = await findReceipt(context, bookingId)
+  return row ? toReceipt(row) : null
+}
 
 const updateReceipt = preparedWrite('update_receipt', receipts, (db, changes) => db.update(receipts).set(changes).where(eq(receipts.bookingId, placeholder('bookingId'))).returning())
 
