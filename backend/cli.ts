@@ -16,15 +16,18 @@ const program = new Command('car-rental')
     }
   })
 
-program.command('serve')
+program
+  .command('serve')
   .description('run the production server')
   .action(async () => (await import('./src/index')).serve(process.env))
 
-program.command('migrate')
+program
+  .command('migrate')
   .description("create the database's tables, or bring them up to date")
   .action(async () => console.log(await (await import('./src/setup/database')).migrate(process.env)))
 
-program.command('add-staff')
+program
+  .command('add-staff')
   .description('make a staff account, or change the role of an account, and print its new password')
   .option('--role <role>', 'agent or fleet; renter takes a role away')
   .option('--email <email>')
@@ -32,9 +35,12 @@ program.command('add-staff')
   .option('--last-name <name>')
   .option('--phone <number>')
   .option('--birth-date <YYYY-MM-DD>')
-  .action(async (options: unknown) => console.log(await (await import('./src/setup/addStaff')).addStaff(process.env, options)))
+  .action(async (options: unknown) =>
+    console.log(await (await import('./src/setup/addStaff')).addStaff(process.env, options)),
+  )
 
-program.command('demo')
+program
+  .command('demo')
   .description('run the demo, with stand-ins for the bank, mail, pushes and cars')
   .action(async () => (await import('./demo/index')).runDemo())
 

@@ -55,7 +55,13 @@ test('a car is added with a photo, and a plate in use is refused beside its fiel
   await shoot(page)
   await choose(page, 'Station', 'Stabroek Market')
   await fillFields(page, {
-    Model: 'Test Wagon', Plate: 'pad 4172', 'Hourly rate': '2,500', 'Daily rate': 'GY$15 000', 'Km included a day': 200, 'Price of an extra km': 60, 'Tracker id': 'tracker-new',
+    Model: 'Test Wagon',
+    Plate: 'pad 4172',
+    'Hourly rate': '2,500',
+    'Daily rate': 'GY$15 000',
+    'Km included a day': 200,
+    'Price of an extra km': 60,
+    'Tracker id': 'tracker-new',
   })
   await expect(shown(page, 'Renters see GY$17,100 with VAT')).toBeVisible()
   await button(page, 'Save').click()
@@ -64,7 +70,13 @@ test('a car is added with a photo, and a plate in use is refused beside its fiel
   await save(page)
 
   const car = await find('cars', ({ plate }) => plate === 'PZZ 1')
-  expect(car).toMatchObject({ model: 'Test Wagon', stationId: 'stabroek', hourlyRate: 2500, dailyRate: 15_000, status: 'available' })
+  expect(car).toMatchObject({
+    model: 'Test Wagon',
+    stationId: 'stabroek',
+    hourlyRate: 2500,
+    dailyRate: 15_000,
+    status: 'available',
+  })
   expect((await fetch(`${demo.url}/media/${car.photoKey}`)).headers.get('content-type')).toBe('image/jpeg')
 })
 
@@ -96,7 +108,10 @@ test('a plan, an extra and a holiday go through the same form', async ({ page, d
   await entry(page, 'Gold').click()
   await fillFields(page, { Deductible: 10_000 })
   await save(page)
-  expect(await find('protection-plans', ({ name }) => name === 'Gold')).toMatchObject({ deductible: 10_000, deposit: 10_000 })
+  expect(await find('protection-plans', ({ name }) => name === 'Gold')).toMatchObject({
+    deductible: 10_000,
+    deposit: 10_000,
+  })
 
   await button(page, 'Back').click()
   await entry(page, 'Extras').click()
@@ -104,7 +119,11 @@ test('a plan, an extra and a holiday go through the same form', async ({ page, d
   await choose(page, 'Kind', 'Km pack')
   await fillFields(page, { Name: 'Long way', 'Km in one pack': '200 km', 'Price of one': 8000 })
   await save(page)
-  expect(await find('extras', ({ label }) => label === 'Long way')).toMatchObject({ kind: 'km_pack', kmPerUnit: 200, perDay: false })
+  expect(await find('extras', ({ label }) => label === 'Long way')).toMatchObject({
+    kind: 'km_pack',
+    kmPerUnit: 200,
+    perDay: false,
+  })
 
   await button(page, 'Back').click()
   await entry(page, 'Holidays').click()
@@ -116,7 +135,10 @@ test('a plan, an extra and a holiday go through the same form', async ({ page, d
   expect((await find('holidays', ({ name }) => name === 'Election Day')).date).toBe('2027-09-03')
 })
 
-test('stations are on the phone after a new start, and cars, which tell where renters are, are not', async ({ page, demo }) => {
+test('stations are on the phone after a new start, and cars, which tell where renters are, are not', async ({
+  page,
+  demo,
+}) => {
   const saved = () => page.evaluate(() => localStorage.getItem('saved-queries'))
   await openApp(page, await demo.signIn('fleet'))
   await entry(page, 'Cars').click()

@@ -1,4 +1,15 @@
-import { button, chooseCar, configure, confirmButton, openStation, pay, pickOptions, reachPay, seen, typeCard } from './screens/booking'
+import {
+  button,
+  chooseCar,
+  configure,
+  confirmButton,
+  openStation,
+  pay,
+  pickOptions,
+  reachPay,
+  seen,
+  typeCard,
+} from './screens/booking'
 import { CARD, expect, minutesOn, openApp, test } from './support/test'
 
 const TWO_DAYS = { start: '2027-01-12T11:00', end: '2027-01-14T11:00' }
@@ -23,14 +34,20 @@ test('a returning renter books in six taps, and pays the figure shown', async ({
 
   await expect(seen(page, 'Confirmed')).toBeVisible()
   await expect(seen(page, 'PAD 4172')).toBeVisible()
-  expect(await demo.payments()).toMatchObject([{ kind: 'hold', amount: 50_000 }, { kind: 'charge', amount: 14_820 }])
+  expect(await demo.payments()).toMatchObject([
+    { kind: 'hold', amount: 50_000 },
+    { kind: 'charge', amount: 14_820 },
+  ])
 
   await button(page, 'Back').click()
   await button(page, 'Starts in 20 min').tap()
   await expect(seen(page, 'PAD 4172')).toBeVisible()
 })
 
-test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack follow the formula, with 14% VAT', async ({ page, demo }) => {
+test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack follow the formula, with 14% VAT', async ({
+  page,
+  demo,
+}) => {
   await openApp(page, await demo.signIn('renter'))
   await openStation(page)
   await chooseCar(page, TWO_DAYS)
@@ -39,7 +56,15 @@ test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack foll
   await page.context().setOffline(true)
   await pickOptions(page, { plan: 'Standard', extras: BOTH_EXTRAS })
 
-  const lines = { 'Car, 2 days': '24,000', 'Standard protection': '2,000', 'Baby seat × 1': '1,000', '50 km pack × 1': '2,500', Subtotal: '29,500', 'VAT 14%': '4,130', Total: '33,630' }
+  const lines = {
+    'Car, 2 days': '24,000',
+    'Standard protection': '2,000',
+    'Baby seat × 1': '1,000',
+    '50 km pack × 1': '2,500',
+    Subtotal: '29,500',
+    'VAT 14%': '4,130',
+    Total: '33,630',
+  }
   for (const [label, amount] of Object.entries(lines)) {
     await expect(seen(page, `${label}GY$${amount}`)).toBeVisible()
   }
@@ -52,7 +77,11 @@ test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack foll
   expect(await demo.payments()).toContainEqual(expect.objectContaining({ kind: 'charge', amount: 33_630 }))
 })
 
-test('acceptance check 7: the second renter to confirm one car and slot gets "car no longer available"', async ({ page, demo, newPhone }) => {
+test('acceptance check 7: the second renter to confirm one car and slot gets "car no longer available"', async ({
+  page,
+  demo,
+  newPhone,
+}) => {
   const [second, secondPage] = [await demo.addRenter(), await newPhone()]
   await openApp(page, await demo.signIn('renter'))
   await openApp(secondPage, second)
@@ -72,7 +101,10 @@ test('acceptance check 7: the second renter to confirm one car and slot gets "ca
   await expect(button(secondPage, 'Choose Toyota Axio')).toBeEnabled()
 })
 
-test('acceptance check 8: a declined card shows the error, keeps the form and books nothing', async ({ page, demo }) => {
+test('acceptance check 8: a declined card shows the error, keeps the form and books nothing', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.signIn('renter')
   await openApp(page, renter)
   await reachPay(page)
@@ -103,8 +135,13 @@ test('prices on cars, plans and extras include VAT, and Pay lists every later ch
 
   await configure(page)
   await expectAll([
-    'Deposit: GY$50,000', /when you confirm, not charged/, 'Free until Tue 12 Jan, 10:00 AM, then GY$2,280.', /^GY\$2,280 if you have not checked in/,
-    /^GY\$2,622 for each started hour. Returning early is not refunded/, /GY\$69 for each km past 400 km/, /deductible of GY\$50,000/,
+    'Deposit: GY$50,000',
+    /when you confirm, not charged/,
+    'Free until Tue 12 Jan, 10:00 AM, then GY$2,280.',
+    /^GY\$2,280 if you have not checked in/,
+    /^GY\$2,622 for each started hour. Returning early is not refunded/,
+    /GY\$69 for each km past 400 km/,
+    /deductible of GY\$50,000/,
   ])
 })
 
@@ -132,10 +169,15 @@ test('a soonest start that goes stale while the card is typed moves forward with
   await button(page, 'Confirm and pay GY$5,700').click()
 
   await expect(seen(page, 'Confirmed')).toBeVisible()
-  expect(await demo.list('/bookings', renter)).toMatchObject([{ startAt: minutesOn(30), endAt: minutesOn(150), quotedTotal: 5700 }])
+  expect(await demo.list('/bookings', renter)).toMatchObject([
+    { startAt: minutesOn(30), endAt: minutesOn(150), quotedTotal: 5700 },
+  ])
 })
 
-test('a rate edited between Configure and Confirm shows the new breakdown and charges nothing', async ({ page, demo }) => {
+test('a rate edited between Configure and Confirm shows the new breakdown and charges nothing', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.signIn('renter')
   await openApp(page, renter)
   await reachPay(page, { ...TWO_DAYS, extras: BOTH_EXTRAS })
@@ -150,7 +192,10 @@ test('a rate edited between Configure and Confirm shows the new breakdown and ch
   await expect(seen(page, 'PaidGY$35,910')).toBeVisible()
 })
 
-test('a start in 14 minutes, a third baby seat and a mistyped card are each refused by name', async ({ page, demo }) => {
+test('a start in 14 minutes, a third baby seat and a mistyped card are each refused by name', async ({
+  page,
+  demo,
+}) => {
   await openApp(page, await demo.signIn('renter'))
   await openStation(page)
   await page.getByLabel('Start', { exact: true }).fill('2027-01-12T09:14')
@@ -168,11 +213,18 @@ test('a start in 14 minutes, a third baby seat and a mistyped card are each refu
   await expect(page.getByRole('alert')).toHaveText(['Check the card number.', 'This card has expired.'])
 })
 
-test('a plan withdrawn while the renter pays takes no money, and leads back to the other plans', async ({ page, demo }) => {
+test('a plan withdrawn while the renter pays takes no money, and leads back to the other plans', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.signIn('renter')
   await openApp(page, renter)
   await reachPay(page)
-  await demo.patch(`/admin/protection-plans/${(await demo.order(renter)).protectionPlanId}`, await demo.signIn('fleet'), { active: false })
+  await demo.patch(
+    `/admin/protection-plans/${(await demo.order(renter)).protectionPlanId}`,
+    await demo.signIn('fleet'),
+    { active: false },
+  )
   await pay(page)
 
   await expect(page.getByRole('alert')).toContainText(/plan/)
@@ -185,7 +237,9 @@ test('a car sent to maintenance while the renter pays is refused by name', async
   const renter = await demo.signIn('renter')
   await openApp(page, renter)
   await reachPay(page)
-  await demo.patch(`/admin/cars/${(await demo.order(renter)).carId}`, await demo.signIn('fleet'), { status: 'maintenance' })
+  await demo.patch(`/admin/cars/${(await demo.order(renter)).carId}`, await demo.signIn('fleet'), {
+    status: 'maintenance',
+  })
   await pay(page)
 
   await expect(page.getByRole('alert')).toContainText(/maintenance|no longer available/)

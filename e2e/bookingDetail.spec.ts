@@ -14,7 +14,13 @@ test('Booking detail shows the plate, the countdown, the deposit and the walk', 
   await standAt(page, booking.station, 300)
   await openBooking(page, renter)
 
-  for (const text of ['PAD 4172', 'Starts in 2 hours', 'Deposit: GY$50,000', /^Held on your card, not charged/, '300 m away, about 4 min on foot']) {
+  for (const text of [
+    'PAD 4172',
+    'Starts in 2 hours',
+    'Deposit: GY$50,000',
+    /^Held on your card, not charged/,
+    '300 m away, about 4 min on foot',
+  ]) {
     await expect(seen(page, text)).toBeVisible()
   }
   await expect(page.getByRole('img', { name: 'Your position' })).toBeInViewport()
@@ -37,7 +43,10 @@ test('Cancel shows the whole refund first, and pays it', async ({ page, demo }) 
   await expect(button(page, /Starts in/)).toHaveCount(0)
 })
 
-test('a refund that shrinks while the question is open is shown again before anything is cancelled', async ({ page, demo }) => {
+test('a refund that shrinks while the question is open is shown again before anything is cancelled', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.signIn('renter')
   const booking = await demo.book(renter, { withExtras: true })
   await openBooking(page, renter)
@@ -66,7 +75,10 @@ test('Extend shows the latest possible end and the price, then charges the diffe
   await button(page, 'Extend and pay GY$3,990').click()
 
   await expect(seen(page, 'Your rental is extended.')).toBeVisible()
-  expect(await demo.get(`/bookings/${booking.id}`, renter)).toMatchObject({ endAt: minutesOn(60, booking.endAt), quotedTotal: 37_620 })
+  expect(await demo.get(`/bookings/${booking.id}`, renter)).toMatchObject({
+    endAt: minutesOn(60, booking.endAt),
+    quotedTotal: 37_620,
+  })
   expect((await demo.payments()).at(-1)).toMatchObject({ kind: 'charge', amount: 3990 })
 })
 

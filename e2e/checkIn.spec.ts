@@ -16,7 +16,10 @@ const tapCar = async (page, x, y) => {
   await outline.tap({ position: { x: x * width, y: y * height } })
 }
 
-test('acceptance check 9: Start check-in is inactive 200 m from the car; at 50 m, after all photos, Unlock appears', async ({ page, demo }) => {
+test('acceptance check 9: Start check-in is inactive 200 m from the car; at 50 m, after all photos, Unlock appears', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking, condition } = await arrive(page, demo)
   await standAt(page, booking.station, 200)
   await openBooking(page, renter)
@@ -29,7 +32,9 @@ test('acceptance check 9: Start check-in is inactive 200 m from the car; at 50 m
   const { checkIn: recorded } = await condition()
   expect(recorded).toMatchObject({ fuelPercent: 80, odometer: 20_000, damages: [] })
   expect(new Set(recorded.photoKeys).size).toBe(5)
-  await expect.poll(async () => (await demo.mail(renter.email)).map(({ subject }) => subject)).toContainEqual(expect.stringContaining('Condition report'))
+  await expect
+    .poll(async () => (await demo.mail(renter.email)).map(({ subject }) => subject))
+    .toContainEqual(expect.stringContaining('Condition report'))
 })
 
 test('Start check-in says why it is inactive, and turns active by itself', async ({ page, demo }) => {
@@ -85,11 +90,17 @@ test('while the previous renter has the car, check-in says so and a full refund 
   await standAt(page, booking.station)
   await openBooking(page, renter)
 
-  await expectInactive(page, 'The previous renter has not brought the car back. You can wait for it, or cancel for a full refund.')
+  await expectInactive(
+    page,
+    'The previous renter has not brought the car back. You can wait for it, or cancel for a full refund.',
+  )
   await expect(button(page, 'Cancel for a full refund')).toBeEnabled()
 })
 
-test('killed with the camera open, or on any later step, the app reopens there with everything kept', async ({ page: first, demo }) => {
+test('killed with the camera open, or on any later step, the app reopens there with everything kept', async ({
+  page: first,
+  demo,
+}) => {
   const { renter, condition } = await arrive(first, demo)
   await openBooking(first, renter)
   await press(first, 'Start check-in')
@@ -122,7 +133,10 @@ test('killed with the camera open, or on any later step, the app reopens there w
   expect((await condition()).checkIn).toMatchObject({ odometer: 20_004, damages: [{ note: 'Stone chip' }] })
 })
 
-test('offline, all of it can be filled in, and it completes by itself when the signal is back', async ({ page, demo }) => {
+test('offline, all of it can be filled in, and it completes by itself when the signal is back', async ({
+  page,
+  demo,
+}) => {
   const { renter, read, condition } = await arrive(page, demo)
   await openBooking(page, renter)
   await expect(button(page, 'Start check-in')).toBeEnabled()
@@ -144,7 +158,10 @@ test('offline, all of it can be filled in, and it completes by itself when the s
   expect((await condition()).checkIn).toMatchObject({ fuelPercent: 50, damages: [{ note: 'Dent' }] })
 })
 
-test('a check-in begun at 29 minutes and finished at 40 unlocks the car, though the answer to Confirm is lost', async ({ page, demo }) => {
+test('a check-in begun at 29 minutes and finished at 40 unlocks the car, though the answer to Confirm is lost', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking, read } = await arrive(page, demo)
   await demo.setClock(minutesOn(29, booking.startAt))
   await openBooking(page, renter)
@@ -166,10 +183,14 @@ test('a photo that the server will not take is asked for again, and the rest are
   await openBooking(page, renter)
   await press(page, 'Start check-in')
   await takeCarPhotos(page)
-  await page.route('**/inspections', (route) => {
-    const body = route.request().postDataJSON()
-    return route.continue({ postData: { ...body, photoKeys: body.photoKeys.with(2, 'expired') } })
-  }, { times: 1 })
+  await page.route(
+    '**/inspections',
+    (route) => {
+      const body = route.request().postDataJSON()
+      return route.continue({ postData: { ...body, photoKeys: body.photoKeys.with(2, 'expired') } })
+    },
+    { times: 1 },
+  )
   const finish = async () => {
     await press(page, 'Continue')
     await press(page, 'No new damage')
@@ -185,7 +206,10 @@ test('a photo that the server will not take is asked for again, and the rest are
   await expect(button(page, 'Unlock')).toBeVisible()
 })
 
-test('four photos and fuel 101 go no further, and marks are placed, moved and removed beside earlier damage', async ({ page, demo }) => {
+test('four photos and fuel 101 go no further, and marks are placed, moved and removed beside earlier damage', async ({
+  page,
+  demo,
+}) => {
   const previous = await demo.addRenter()
   const earlier = await demo.book(previous, { startAt: minutesOn(15), endAt: minutesOn(75) })
   await demo.checkIn(previous, earlier, { damages: [{ x: 0.5, y: 0.95, note: 'Old scuff' }] })
@@ -229,10 +253,16 @@ test('four photos and fuel 101 go no further, and marks are placed, moved and re
   await press(page, 'Confirm')
 
   await expect(button(page, 'Unlock')).toBeVisible()
-  expect((await condition()).checkIn).toMatchObject({ fuelPercent: 75, damages: [{ x: expect.closeTo(0.8, 1), y: expect.closeTo(0.65, 1), note: 'Scratch' }] })
+  expect((await condition()).checkIn).toMatchObject({
+    fuelPercent: 75,
+    damages: [{ x: expect.closeTo(0.8, 1), y: expect.closeTo(0.65, 1), note: 'Scratch' }],
+  })
 })
 
-test('for 15 minutes the report can be added to, once even if the answer is lost, and nothing in it is overwritten', async ({ page, demo }) => {
+test('for 15 minutes the report can be added to, once even if the answer is lost, and nothing in it is overwritten', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking, condition } = await underWay(page, demo)
   await openBooking(page, renter)
   await press(page, 'Condition report')
@@ -246,7 +276,10 @@ test('for 15 minutes the report can be added to, once even if the answer is lost
   await expect(page.getByText('Added at 11:00 AM')).toBeVisible()
   await expect(page.getByText('80%')).toBeVisible()
   await expect(page.getByText('60%')).toBeVisible()
-  expect((await condition()).checkIn).toMatchObject({ fuelPercent: 80, corrections: [{ fuelPercent: 60, odometer: null, damages: [{ note: 'Crack' }] }] })
+  expect((await condition()).checkIn).toMatchObject({
+    fuelPercent: 80,
+    corrections: [{ fuelPercent: 60, odometer: null, damages: [{ note: 'Crack' }] }],
+  })
 
   await press(page, 'Add a correction')
   await demo.setClock(minutesOn(16, booking.startAt))

@@ -7,7 +7,10 @@ const parkAt = (demo, { carId, station }, metres) => {
   return demo.setCar(carId, { lat, lng })
 }
 
-test('acceptance check 11: beyond the radius of the station, End rental is refused with the distance shown', async ({ page, demo }) => {
+test('acceptance check 11: beyond the radius of the station, End rental is refused with the distance shown', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking, read } = await underWay(page, demo)
   await parkAt(demo, booking, 340)
   await standAt(page, booking.station, 340)
@@ -18,7 +21,10 @@ test('acceptance check 11: beyond the radius of the station, End rental is refus
   expect(await read()).toMatchObject({ status: 'active', actualEndAt: null })
 })
 
-test('Drive shows the time and the distance, and locks and unlocks from beside the car only', async ({ page, demo }) => {
+test('Drive shows the time and the distance, and locks and unlocks from beside the car only', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking } = await underWay(page, demo, { withExtras: true })
   await demo.setClock(minutesOn(-90, booking.endAt))
   await demo.setCar(booking.carId, { odometer: 20_120 })
@@ -65,7 +71,10 @@ test('a declined final charge still ends the rental, and shows the balance due',
   await expect(page.getByRole('status').filter({ hasText: 'GY$2,622' })).toBeVisible()
 })
 
-test('driving off after End rental starts the clock again, and the next return needs new photos', async ({ page, demo }) => {
+test('driving off after End rental starts the clock again, and the next return needs new photos', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking, read } = await underWay(page, demo)
   await openBooking(page, renter)
   await press(page, 'End rental')
@@ -103,6 +112,9 @@ test('a doubtful odometer is asked about again, and waits for staff before it is
   await expect(button(page, 'Unlock')).toBeHidden()
   expect(await read()).toMatchObject({ odometerInDoubt: true, finalTotal: null })
 
-  await demo.post(`/admin/bookings/${booking.id}/complete`, await demo.signIn('fleet'), { reason: 'The photo shows 20,100.', kmEnd: 20_100 })
+  await demo.post(`/admin/bookings/${booking.id}/complete`, await demo.signIn('fleet'), {
+    reason: 'The photo shows 20,100.',
+    kmEnd: 20_100,
+  })
   await expect(page.getByText('Nothing more to pay')).toBeVisible()
 })

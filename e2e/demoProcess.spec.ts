@@ -24,7 +24,10 @@ const expectRefusal = async (server, message) => {
 
 test('a second demo on the same folder is refused, and the first carries on', async ({ start, dataFolder }) => {
   const first = shortcutsFor(await start().ready)
-  await expectRefusal(start({ DATA_DIR: join(dataFolder, 'photos', '..') }), `Another demo is already running on ${dataFolder}`)
+  await expectRefusal(
+    start({ DATA_DIR: join(dataFolder, 'photos', '..') }),
+    `Another demo is already running on ${dataFolder}`,
+  )
   expect(await first.addRenter({ status: 'draft' })).toMatchObject({ status: 'draft' })
 })
 
@@ -63,10 +66,13 @@ test('no file in its folder names a deleted account', async ({ start }) => {
   const server = start({ DATA_DIR })
   const demo = shortcutsFor(await server.ready)
   const renter = await demo.addRenter({ lastName: 'Unrepeated', phone: '677 4321' })
-  const filesNamingThem = () => readdirSync(DATA_DIR, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name))
-    .filter((file) => [renter.lastName, renter.email, renter.phone, 'GY-123456'].some((text) => readFileSync(file).includes(text)))
+  const filesNamingThem = () =>
+    readdirSync(DATA_DIR, { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map((entry) => join(entry.parentPath, entry.name))
+      .filter((file) =>
+        [renter.lastName, renter.email, renter.phone, 'GY-123456'].some((text) => readFileSync(file).includes(text)),
+      )
   expect(filesNamingThem()).not.toEqual([])
 
   await demo.delete('/me', renter)
@@ -79,7 +85,9 @@ test('a first start that is killed while it makes the database leaves nothing in
   const DATA_DIR = scratchFolder()
   const draft = join(DATA_DIR, 'database.draft')
   const first = start({ DATA_DIR })
-  await expect.poll(() => existsSync(draft) && readdirSync(draft).length > 0, { intervals: [5], timeout: 60_000 }).toBe(true)
+  await expect
+    .poll(() => existsSync(draft) && readdirSync(draft).length > 0, { intervals: [5], timeout: 60_000 })
+    .toBe(true)
   await first.stop('SIGKILL')
 
   const second = start({ DATA_DIR })
@@ -105,7 +113,14 @@ test('it prints its address and accounts, and Ctrl-C stops it cleanly', async ({
 
   expect(await server.stop('SIGINT')).toBe(0)
   expect(server.printed.stderr).toBe('')
-  for (const text of [`${url}/demo`, 'renter@demo.test', 'agent@demo.test', 'fleet@demo.test', 'demo-password', 'The demo has stopped.']) {
+  for (const text of [
+    `${url}/demo`,
+    'renter@demo.test',
+    'agent@demo.test',
+    'fleet@demo.test',
+    'demo-password',
+    'The demo has stopped.',
+  ]) {
     expect(server.printed.stdout).toContain(text)
   }
 })
@@ -127,6 +142,9 @@ test('the app is served compressed, and only files named by their hash are cache
   const script = demo.url + /<script src="([^"]+)"/.exec(await page.text())[1]
   for (const encoding of ['br', 'gzip']) {
     const { headers } = await fetch(script, { method: 'HEAD', headers: { 'Accept-Encoding': encoding } })
-    expect(Object.fromEntries(headers)).toMatchObject({ 'content-encoding': encoding, 'cache-control': expect.stringContaining('immutable') })
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-encoding': encoding,
+      'cache-control': expect.stringContaining('immutable'),
+    })
   }
 })

@@ -19,7 +19,9 @@ test('with no camera and no location, the desk leads a newcomer through a whole 
 
   await press(step, 'Approve New Renter')
   await expect(page.getByRole('status').getByRole('button', { name: /Your account is approved/ })).toBeVisible()
-  await card('Inbox').getByRole('button', { name: /Your account is validated/ }).click()
+  await card('Inbox')
+    .getByRole('button', { name: /Your account is validated/ })
+    .click()
   await expect(page.getByTitle('The email').contentFrame().getByText('Hello New,')).toBeVisible()
   await press(page.getByRole('dialog'), 'Close')
 
@@ -121,7 +123,9 @@ test('the desk sets the clock in Guyana time, and mutes the chosen car', async (
 
   const [carId] = await card('Cars').getByRole('combobox').selectOption({ label: 'Nissan Leaf, PAG 615 (locked)' })
   await page.getByRole('switch', { name: 'Muted' }).click()
-  await expect.poll(async () => (await demo.list('/demo/cars')).filter((car) => !car.responding)).toMatchObject([{ carId }])
+  await expect
+    .poll(async () => (await demo.list('/demo/cars')).filter((car) => !car.responding))
+    .toMatchObject([{ carId }])
 })
 
 test('the desk fits narrow windows, and axe finds nothing serious on it', async ({ page, demo }) => {
@@ -131,7 +135,11 @@ test('the desk fits narrow windows, and axe finds nothing serious on it', async 
   await expect(card('Cars').getByRole('status')).toBeVisible()
   await page.evaluate(axe.source)
 
-  for (const [width, colorScheme] of [[1400, 'light'], [1000, 'dark'], [360, 'light']]) {
+  for (const [width, colorScheme] of [
+    [1400, 'light'],
+    [1000, 'dark'],
+    [360, 'light'],
+  ]) {
     await page.setViewportSize({ width, height: 720 })
     await page.emulateMedia({ colorScheme })
     const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }))

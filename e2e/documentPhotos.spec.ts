@@ -15,7 +15,10 @@ const openDocuments = async (page, demo) => {
 
 const watchUploads = (page) => {
   const uploads = []
-  page.on('request', (request) => request.method() === 'POST' && request.url().endsWith('/media') && uploads.push(request))
+  page.on(
+    'request',
+    (request) => request.method() === 'POST' && request.url().endsWith('/media') && uploads.push(request),
+  )
   return uploads
 }
 
@@ -24,21 +27,31 @@ const loseSignal = (page) => page.route(/\/(health|me|media|operator)\b/, (route
 
 const stored = (page) => page.evaluate(() => Object.entries(localStorage).join())
 
-const keptSizes = (page) => page.evaluate(() => new Promise((resolve) => {
-  const opening = indexedDB.open('photos')
-  opening.onsuccess = () => {
-    const reading = opening.result.transaction('files').objectStore('files').getAll()
-    reading.onsuccess = () => resolve(reading.result.map((file) => file.size))
-  }
-}))
+const keptSizes = (page) =>
+  page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('photos')
+        opening.onsuccess = () => {
+          const reading = opening.result.transaction('files').objectStore('files').getAll()
+          reading.onsuccess = () => resolve(reading.result.map((file) => file.size))
+        }
+      }),
+  )
 
 /** Puts a picture before the demo's cameras. */
 const showCamera = async (page, picture) => {
   const address = `data:image/jpeg;base64,${(await picture.jpeg().toBuffer()).toString('base64')}`
-  await page.addInitScript((scene) => sessionStorage.setItem('demo-stand-ins', JSON.stringify({ camera: { front: scene, back: scene } })), address)
+  await page.addInitScript(
+    (scene) => sessionStorage.setItem('demo-stand-ins', JSON.stringify({ camera: { front: scene, back: scene } })),
+    address,
+  )
 }
 
-test('cards use the rear camera and the selfie the front, with torch, preview and retake, and no gallery', async ({ page, demo }) => {
+test('cards use the rear camera and the selfie the front, with torch, preview and retake, and no gallery', async ({
+  page,
+  demo,
+}) => {
   await page.addInitScript(() => {
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices)
     navigator.mediaDevices.getUserMedia = (wish) => {
@@ -65,7 +78,9 @@ test('cards use the rear camera and the selfie the front, with torch, preview an
   await shoot(page)
 
   await uploadsFinished(page)
-  expect(uploads.map((request) => request.headers()['content-type'])).toEqual(Array(3).fill(expect.stringMatching(/^multipart\/form-data; boundary=/)))
+  expect(uploads.map((request) => request.headers()['content-type'])).toEqual(
+    Array(3).fill(expect.stringMatching(/^multipart\/form-data; boundary=/)),
+  )
   await button(page, 'View photo: Selfie').click()
   await expect(page.getByRole('dialog').getByRole('img', { name: 'Selfie' })).toBeVisible()
 })
@@ -86,7 +101,18 @@ test('camera denied: it says why, links to settings, and recovers on return', as
 })
 
 test('photos, licence and Submit all outlive a lost signal and a killed app', async ({ page, demo }) => {
-  await showCamera(page, sharp({ create: { width: 1200, height: 1200, channels: 3, background: 'grey', noise: { type: 'gaussian', mean: 128, sigma: 60 } } }))
+  await showCamera(
+    page,
+    sharp({
+      create: {
+        width: 1200,
+        height: 1200,
+        channels: 3,
+        background: 'grey',
+        noise: { type: 'gaussian', mean: 128, sigma: 60 },
+      },
+    }),
+  )
   const renter = await openDocuments(page, demo)
   await loseSignal(page)
   await takeDocuments(page)
@@ -156,7 +182,10 @@ test('a submission whose answer was lost still ends on Pending', async ({ page, 
   await expect(onPending(page)).toBeVisible()
 })
 
-test('photos that the server dropped after a week are asked for again, and the licence data stays', async ({ page, demo }) => {
+test('photos that the server dropped after a week are asked for again, and the licence data stays', async ({
+  page,
+  demo,
+}) => {
   await openDocuments(page, demo)
   await takeDocuments(page)
   await enterLicense(page)
@@ -168,7 +197,10 @@ test('photos that the server dropped after a week are asked for again, and the l
   await expect(field(page, 'Licence number')).toHaveValue('GY-765432')
 })
 
-test("renter A signs out offline and renter B signs in: nothing of A's is shown or uploaded, offline either", async ({ page, demo }) => {
+test("renter A signs out offline and renter B signs in: nothing of A's is shown or uploaded, offline either", async ({
+  page,
+  demo,
+}) => {
   const other = await demo.addRenter({ status: 'draft' })
   const first = await demo.addRenter({ status: 'draft', firstName: 'Earlier' })
   await openApp(page, first)

@@ -34,9 +34,19 @@ test('the first view cuts no name in half', async ({ page, demo }) => {
   for (const width of [320, 390, 768]) {
     await page.setViewportSize({ width, height: 700 })
     await expect(map.getByText('Providence Stadium')).toBeInViewport({ ratio: 1 })
-    await expect.poll(() => map.locator('text').evaluateAll((names) => names
-      .filter((name) => name.getBoundingClientRect().left < 0 || name.getBoundingClientRect().right > innerWidth)
-      .map((name) => name.textContent))).toEqual([])
+    await expect
+      .poll(() =>
+        map
+          .locator('text')
+          .evaluateAll((names) =>
+            names
+              .filter(
+                (name) => name.getBoundingClientRect().left < 0 || name.getBoundingClientRect().right > innerWidth,
+              )
+              .map((name) => name.textContent),
+          ),
+      )
+      .toEqual([])
   }
 })
 
@@ -55,8 +65,18 @@ test('two fingers zoom the map', async ({ page, demo }) => {
   await button(page, STABROEK_PIN).waitFor()
 
   const touch = await page.context().newCDPSession(page)
-  for (const [type, reach] of [['touchStart', 120], ['touchMove', 60], ['touchMove', 15]]) {
-    await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ id: 1, x: 180 - reach, y: 400 }, { id: 2, x: 180 + reach, y: 400 }] })
+  for (const [type, reach] of [
+    ['touchStart', 120],
+    ['touchMove', 60],
+    ['touchMove', 15],
+  ]) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [
+        { id: 1, x: 180 - reach, y: 400 },
+        { id: 2, x: 180 + reach, y: 400 },
+      ],
+    })
   }
   await expect(button(page, /^4 stations/)).toBeInViewport()
 })
@@ -94,7 +114,9 @@ test('the map does not wait for a location request that never answers', async ({
 
 test('being online is tested against our own /health', async ({ page, demo }) => {
   // Any request to another site fails the test by itself.
-  const probe = page.waitForResponse((response) => response.url() === `${demo.url}/health` && isApiCall(response.request()))
+  const probe = page.waitForResponse(
+    (response) => response.url() === `${demo.url}/health` && isApiCall(response.request()),
+  )
   await openApp(page, await demo.signIn('renter'))
   await probe
   await openStation(page)
@@ -103,7 +125,10 @@ test('being online is tested against our own /health', async ({ page, demo }) =>
   await expect(seen(page, /You are offline/)).toHaveCount(0)
 })
 
-test('after a failed refetch and a restart offline, stations and bookings are still there, read-only', async ({ page, demo }) => {
+test('after a failed refetch and a restart offline, stations and bookings are still there, read-only', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.signIn('renter')
   await demo.book(renter)
   await openApp(page, renter)
@@ -112,7 +137,7 @@ test('after a failed refetch and a restart offline, stations and bookings are st
   await page.waitForFunction(() => localStorage.getItem('saved-queries')?.includes('RAV4'))
 
   // The app's own files still load, as they would on a phone.
-  await page.route('**/*', (route) => isApiCall(route.request()) ? route.abort() : route.fallback())
+  await page.route('**/*', (route) => (isApiCall(route.request()) ? route.abort() : route.fallback()))
   const refetch = page.waitForEvent('requestfailed', (request) => request.url().includes('/bookings'))
   await button(page, 'Back').click()
   await refetch

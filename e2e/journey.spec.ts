@@ -8,7 +8,11 @@ const ledgerOf = async (demo, booking) => {
   return ledger.map(({ kind, amount, state }) => `${kind} ${amount} ${state}`)
 }
 
-test('a newcomer signs up, is approved, books, pays, checks in, unlocks and returns the car', async ({ page, demo, newPhone }) => {
+test('a newcomer signs up, is approved, books, pays, checks in, unlocks and returns the car', async ({
+  page,
+  demo,
+  newPhone,
+}) => {
   test.slow()
 
   await test.step('sign up with three photos', async () => {
@@ -42,9 +46,17 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await expect(button(page, 'Start check-in')).toBeDisabled()
 
     const [booked] = await demo.list('/admin/bookings', await demo.signIn('fleet'))
-    expect(booked).toMatchObject({ status: 'confirmed', renterName: 'New Renter', quotedTotal: 33_630, startAt: '2027-01-12T15:00:00.000Z' })
+    expect(booked).toMatchObject({
+      status: 'confirmed',
+      renterName: 'New Renter',
+      quotedTotal: 33_630,
+      startAt: '2027-01-12T15:00:00.000Z',
+    })
     expect(await ledgerOf(demo, booked)).toEqual(['hold 50000 succeeded', 'charge 33630 succeeded'])
-    expect(await demo.payments()).toMatchObject([{ kind: 'hold', amount: 50_000 }, { kind: 'charge', amount: 33_630 }])
+    expect(await demo.payments()).toMatchObject([
+      { kind: 'hold', amount: 50_000 },
+      { kind: 'charge', amount: 33_630 },
+    ])
     return booked
   })
 
@@ -53,7 +65,10 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await standAt(page, booking.station, 20)
     await page.reload()
     await page.getByRole('tab', { name: 'My rentals' }).click()
-    await page.getByRole('button', { name: /Toyota Axio/ }).last().click()
+    await page
+      .getByRole('button', { name: /Toyota Axio/ })
+      .last()
+      .click()
     await checkIn(page)
     expect(await demo.car(booking.carId)).toMatchObject({ locked: true })
 
@@ -70,6 +85,8 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await press(page, 'See the receipt')
     await expect(page.getByText('Tax Invoice').last()).toBeVisible()
     await expect(page.getByText('GY$35,682').last()).toBeVisible()
-    await expect.poll(() => ledgerOf(demo, booking)).toEqual(['hold 50000 succeeded', 'charge 33630 succeeded', 'capture 2052 succeeded'])
+    await expect
+      .poll(() => ledgerOf(demo, booking))
+      .toEqual(['hold 50000 succeeded', 'charge 33630 succeeded', 'capture 2052 succeeded'])
   })
 })

@@ -35,7 +35,9 @@ test('a part of a list never passes for the whole', async ({ page, demo, newPhon
     await openApp(page, await demo.signIn('renter'))
     await entry(page, 'Nearest cars').click()
     await expect(page.getByRole('alert')).toContainText('The server is unwell.')
-    await button(page, /Choose Toyota/).first().click()
+    await button(page, /Choose Toyota/)
+      .first()
+      .click()
     await expect(seen(page, 'Total with VAT').first()).toBeVisible()
   })
 

@@ -38,7 +38,10 @@ test('staff move a booking, then cancel it, and each needs a reason that is kept
   await expect.poll(() => demo.payments()).toContainEqual(expect.objectContaining({ kind: 'refund', amount: 29_640 }))
 })
 
-test('staff lock a car, complete its rental and refund a part, once even if the answer is lost', async ({ page, demo }) => {
+test('staff lock a car, complete its rental and refund a part, once even if the answer is lost', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.addRenter()
   const booking = await demo.startRental(renter)
   await openOffice(page, demo)
@@ -54,7 +57,9 @@ test('staff lock a car, complete its rental and refund a part, once even if the 
   await page.route('**/refund', (route) => route.fetch().then(() => route.abort()), { times: 1 })
   await rescue(page, 'Refund a part', { 'Amount in GY$, with VAT': '1,140', Reason: 'Dirty car' })
   await expect(page.locator('body')).toContainText('TotalGY$28,500')
-  await expect.poll(async () => (await demo.payments()).filter(({ kind }) => kind === 'refund').map(({ amount }) => amount)).toEqual([1140])
+  await expect
+    .poll(async () => (await demo.payments()).filter(({ kind }) => kind === 'refund').map(({ amount }) => amount))
+    .toEqual([1140])
 })
 
 test('staff unlock the car for a renter whose phone cannot, which starts the rental', async ({ page, demo }) => {
@@ -93,7 +98,14 @@ test('both inspections are shown side by side', async ({ page, demo }) => {
   await choose(page, 'Before and after', 'Rear')
   const [before, after] = ['Enlarge: Rear, before', 'Enlarge: Rear, after'].map((name) => button(page, name))
   for (const side of [before, after]) {
-    await expect.poll(() => side.locator('img').last().evaluate((image) => image.naturalWidth)).toBeGreaterThan(0)
+    await expect
+      .poll(() =>
+        side
+          .locator('img')
+          .last()
+          .evaluate((image) => image.naturalWidth),
+      )
+      .toBeGreaterThan(0)
   }
   expect((await before.boundingBox()).y).toBe((await after.boundingBox()).y)
 })
@@ -117,7 +129,9 @@ test('an alert that was dismissed stays away', async ({ page, demo }) => {
   await button(page.getByRole('group', { name: /deposit/i }), 'Dismiss').click()
   await expect(button(page, 'Dismiss')).toBeHidden()
 
-  expect(await demo.list('/staff/attention', await demo.signIn('fleet'))).not.toContainEqual(expect.objectContaining({ bookingId: booking.id }))
+  expect(await demo.list('/staff/attention', await demo.signIn('fleet'))).not.toContainEqual(
+    expect.objectContaining({ bookingId: booking.id }),
+  )
 })
 
 test('the ledger is exported for a period', async ({ page, demo }) => {

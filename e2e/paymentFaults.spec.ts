@@ -5,12 +5,15 @@ const CHALLENGED = '4000 0000 0000 3220'
 const ONE_PAYMENT = [{ kind: 'hold' }, { kind: 'charge', amount: 5700 }]
 
 const atPay = test.extend({
-  renter: [async ({ page, demo }, use) => {
-    const renter = await demo.signIn('renter')
-    await openApp(page, renter)
-    await reachPay(page, { start: '2027-01-12T15:00' })
-    await use(renter)
-  }, { auto: true }],
+  renter: [
+    async ({ page, demo }, use) => {
+      const renter = await demo.signIn('renter')
+      await openApp(page, renter)
+      await reachPay(page, { start: '2027-01-12T15:00' })
+      await use(renter)
+    },
+    { auto: true },
+  ],
 })
 
 const loseAnswer = async (route) => {
@@ -46,43 +49,60 @@ atPay('when every answer is lost, a look-up finds the booking', async ({ page, d
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
 
-for (const [number, outcome, bookings] of [['4242 4242 4242 4242', 'Paid. Your booking is confirmed.', 1], ['4000 0000 0000 0002', 'Not booked', 0]]) {
-  atPay(`an app that dies mid-payment keeps no card, and next opens on "${outcome}"`, async ({ page, demo, renter }) => {
-    const answered = new Promise((resolve) => page.route('**/bookings', (route) => route.fetch().then(resolve)))
-    await pay(page, number)
-    await answered
+for (const [number, outcome, bookings] of [
+  ['4242 4242 4242 4242', 'Paid. Your booking is confirmed.', 1],
+  ['4000 0000 0000 0002', 'Not booked', 0],
+]) {
+  atPay(
+    `an app that dies mid-payment keeps no card, and next opens on "${outcome}"`,
+    async ({ page, demo, renter }) => {
+      const answered = new Promise((resolve) => page.route('**/bookings', (route) => route.fetch().then(resolve)))
+      await pay(page, number)
+      await answered
 
-    const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }))
-    expect(stored).toContain('validUntil')
-    expect(stored).not.toMatch(new RegExp(`${number.replaceAll(' ', ' ?')}|cvv`))
+      const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }))
+      expect(stored).toContain('validUntil')
+      expect(stored).not.toMatch(new RegExp(`${number.replaceAll(' ', ' ?')}|cvv`))
 
-    await page.reload()
-    await expect(seen(page, outcome)).toBeVisible()
-    expect(await demo.list('/bookings', renter)).toHaveLength(bookings)
-  })
+      await page.reload()
+      await expect(seen(page, outcome)).toBeVisible()
+      expect(await demo.list('/bookings', renter)).toHaveLength(bookings)
+    },
+  )
 }
 
-atPay('Confirm tapped as the signal drops books nothing when it returns an hour later', async ({ page, demo, renter }) => {
-  const dropped = new Promise((resolve) => page.route('**/bookings', async (route) => {
-    await page.context().setOffline(true)
-    await route.abort()
-    resolve(route.request())
-  }, { times: 1 }))
-  await pay(page)
-  const request = await dropped
-  await expect(seen(page, /There is no need to pay again/)).toBeVisible()
-  await expect(confirmButton(page)).toBeDisabled()
+atPay(
+  'Confirm tapped as the signal drops books nothing when it returns an hour later',
+  async ({ page, demo, renter }) => {
+    const dropped = new Promise((resolve) =>
+      page.route(
+        '**/bookings',
+        async (route) => {
+          await page.context().setOffline(true)
+          await route.abort()
+          resolve(route.request())
+        },
+        { times: 1 },
+      ),
+    )
+    await pay(page)
+    const request = await dropped
+    await expect(seen(page, /There is no need to pay again/)).toBeVisible()
+    await expect(confirmButton(page)).toBeDisabled()
 
-  await demo.setClock(minutesOn(60))
-  await page.context().setOffline(false)
-  await expect(page.getByRole('alert')).toContainText('nothing was charged')
-  await expect(confirmButton(page)).toBeEnabled()
+    await demo.setClock(minutesOn(60))
+    await page.context().setOffline(false)
+    await expect(page.getByRole('alert')).toContainText('nothing was charged')
+    await expect(confirmButton(page)).toBeEnabled()
 
-  const heldUp = demo.post('/bookings', renter, request.postDataJSON(), { 'Idempotency-Key': request.headers()['idempotency-key'] })
-  await expect(heldUp).rejects.toThrow('request_expired')
-  expect(await demo.list('/bookings', renter)).toEqual([])
-  expect(await demo.payments()).toEqual([])
-})
+    const heldUp = demo.post('/bookings', renter, request.postDataJSON(), {
+      'Idempotency-Key': request.headers()['idempotency-key'],
+    })
+    await expect(heldUp).rejects.toThrow('request_expired')
+    expect(await demo.list('/bookings', renter)).toEqual([])
+    expect(await demo.payments()).toEqual([])
+  },
+)
 
 atPay('offline, Confirm is disabled and says why', async ({ page }) => {
   await page.context().setOffline(true)
@@ -90,14 +110,17 @@ atPay('offline, Confirm is disabled and says why', async ({ page }) => {
   await expect(seen(page, 'This needs a connection.')).toBeVisible()
 })
 
-atPay('a charge declined after the hold releases it, and the same slot can be booked at once', async ({ page, demo }) => {
-  await pay(page, '4000 0000 0000 0341')
-  await expect(page.getByRole('alert')).toContainText('Not booked')
-  await expect.poll(demo.payments).toMatchObject([{ kind: 'hold' }, { kind: 'release' }])
+atPay(
+  'a charge declined after the hold releases it, and the same slot can be booked at once',
+  async ({ page, demo }) => {
+    await pay(page, '4000 0000 0000 0341')
+    await expect(page.getByRole('alert')).toContainText('Not booked')
+    await expect.poll(demo.payments).toMatchObject([{ kind: 'hold' }, { kind: 'release' }])
 
-  await pay(page)
-  await expect(seen(page, 'Confirmed')).toBeVisible()
-})
+    await pay(page)
+    await expect(seen(page, 'Confirmed')).toBeVisible()
+  },
+)
 
 atPay('a charge whose answer times out is settled with no second charge', async ({ page, demo }) => {
   await demo.patch('/demo/processor', null, { timeOutAfter: ['charge'], lookUpsFail: true })

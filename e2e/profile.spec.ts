@@ -10,7 +10,11 @@ const askToDelete = async (page) => {
   await confirmDialog(page, 'Delete for good')
 }
 
-test('acceptance 12: a user with a completed booking deletes their account, is signed out, and the receipt stays in Admin without a name', async ({ page, demo, newPhone }) => {
+test('acceptance 12: a user with a completed booking deletes their account, is signed out, and the receipt stays in Admin without a name', async ({
+  page,
+  demo,
+  newPhone,
+}) => {
   const renter = await demo.addRenter({ firstName: 'Leaving', lastName: 'Person' })
   await demo.finishRental(renter, await demo.startRental(renter, { withExtras: true }))
   await openApp(page, renter)
@@ -74,7 +78,10 @@ test('name and phone are checked, saved as typed by people, and not lost by goin
   expect(await demo.get('/me', renter)).toMatchObject({ firstName: 'Zoë', phone: '+5926112233' })
 })
 
-test('My rentals sorts bookings into active, upcoming and past, and a past one opens its receipt', async ({ page, demo }) => {
+test('My rentals sorts bookings into active, upcoming and past, and a past one opens its receipt', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.addRenter()
   await openApp(page, renter)
   await openTab(page, 'My rentals')
@@ -87,19 +94,31 @@ test('My rentals sorts bookings into active, upcoming and past, and a past one o
   await openTab(page, 'My rentals')
 
   await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Active', 'Upcoming', 'Past'])
-  await expect(entry(page, 'Toyota')).toHaveText([/Tue 12 Jan, 1:00\sPM.*Active/, /Sun 17 Jan, 9:00\sAM.*Confirmed/, /Completed.*GY\$33,630/])
+  await expect(entry(page, 'Toyota')).toHaveText([
+    /Tue 12 Jan, 1:00\sPM.*Active/,
+    /Sun 17 Jan, 9:00\sAM.*Confirmed/,
+    /Completed.*GY\$33,630/,
+  ])
   await entry(page, 'Toyota').last().click()
-  await expect(page.locator('body')).toContainText(/Billed toTest Renter.*SubtotalGY\$29,500VAT 14%GY\$4,130TotalGY\$33,630/)
+  await expect(page.locator('body')).toContainText(
+    /Billed toTest Renter.*SubtotalGY\$29,500VAT 14%GY\$4,130TotalGY\$33,630/,
+  )
 })
 
-test('saved rentals outlive a failed refetch, a restart with no server, and going offline', async ({ page, context, demo }) => {
+test('saved rentals outlive a failed refetch, a restart with no server, and going offline', async ({
+  page,
+  context,
+  demo,
+}) => {
   const renter = await demo.addRenter()
   await demo.book(renter)
   await openApp(page, renter)
   await openTab(page, 'My rentals')
   await expect.poll(() => stored(page)).toContain('PAD 4172')
 
-  await page.route(/\/(me|bookings|stations|operator)\b/, (route) => route.fulfill({ status: 500, json: { code: 'failed', message: 'The server is unwell.' } }))
+  await page.route(/\/(me|bookings|stations|operator)\b/, (route) =>
+    route.fulfill({ status: 500, json: { code: 'failed', message: 'The server is unwell.' } }),
+  )
   for (let restarts = 0; restarts < 2; restarts++) {
     await page.reload()
     await openTab(page, 'My rentals')

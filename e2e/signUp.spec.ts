@@ -26,7 +26,10 @@ test('each error shows beside its field on leaving it, and Enter goes to the nex
   await expect(field(page, 'Password')).toHaveJSProperty('type', 'text')
 })
 
-test('the 21st birthday counts in Guyana, though it is tomorrow already on a phone in Tokyo', async ({ page, demo }) => {
+test('the 21st birthday counts in Guyana, though it is tomorrow already on a phone in Tokyo', async ({
+  page,
+  demo,
+}) => {
   await demo.setClock('2027-01-12T23:30:00-04:00')
   await openApp(page)
   await signUp(page, { birthDate: '13/01/2006' })
@@ -63,7 +66,10 @@ test('a sign-up whose answer was lost goes through on the next try', async ({ pa
   await expect(onDocuments(page)).toBeVisible()
 })
 
-test('a taken email leads to Sign in, a wrong password shows its message, and an emailed code resets it', async ({ page, demo }) => {
+test('a taken email leads to Sign in, a wrong password shows its message, and an emailed code resets it', async ({
+  page,
+  demo,
+}) => {
   const { email } = await demo.addRenter({ status: 'draft' })
   await openApp(page)
   await signUp(page, { email: ` ${email.toUpperCase()} `, password: 'another-password' })

@@ -10,11 +10,15 @@ import { visitorFor } from './tour/visitor'
 
 const WEEK = 7 * 24 * 60
 
-const navigatorRoutes = () => readdirSync(inProject('mobile/navigation'))
-  .flatMap((file) => [...readFileSync(inProject(`mobile/navigation/${file}`), 'utf8').matchAll(/\bscreen\('(\w+)'/g)])
-  .map(([, route]) => route)
+const navigatorRoutes = () =>
+  readdirSync(inProject('mobile/navigation'))
+    .flatMap((file) => [...readFileSync(inProject(`mobile/navigation/${file}`), 'utf8').matchAll(/\bscreen\('(\w+)'/g)])
+    .map(([, route]) => route)
 
-test('every screen is accessible in light and dark, and fits a small phone and large text', async ({ newPhone, demo }) => {
+test('every screen is accessible in light and dark, and fits a small phone and large text', async ({
+  newPhone,
+  demo,
+}) => {
   test.setTimeout(20 * 60_000)
   const visited = new Set()
   const problems = []
@@ -47,7 +51,15 @@ test('the inspection notices each kind of fault', async ({ browser }) => {
 
   const problems = (await inspect(page, 'Faulty')).join('\n')
 
-  for (const problem of ['dark: color-contrast', 'light: aria-command-name', '"Short" is', 'has no label', '"Unmarked" has no role', '320 px: "Wide" overflows', '200% text: "Unbreakably_long" overflows']) {
+  for (const problem of [
+    'dark: color-contrast',
+    'light: aria-command-name',
+    '"Short" is',
+    'has no label',
+    '"Unmarked" has no role',
+    '320 px: "Wide" overflows',
+    '200% text: "Unbreakably_long" overflows',
+  ]) {
     expect(problems).toContain(problem)
   }
   await page.close()

@@ -6,7 +6,10 @@ const THE_WAIT = { timeout: 45_000 }
 
 const opened = (page) => page.getByRole('heading', { name: 'The car is unlocked' })
 
-test('acceptance check 10: with no ack in 20 s a retry message shows, and the booking stays confirmed until an unlock succeeds', async ({ page, demo }) => {
+test('acceptance check 10: with no ack in 20 s a retry message shows, and the booking stays confirmed until an unlock succeeds', async ({
+  page,
+  demo,
+}) => {
   const { booking, read, commands } = await reachUnlock(page, demo)
   await demo.setCar(booking.carId, { responding: false })
   await press(page, 'Unlock')
@@ -36,10 +39,15 @@ test('a renter who gives up on a mute car is refunded in full', async ({ page, d
   await expect(page.getByText(SILENT_CAR)).toBeVisible(THE_WAIT)
 
   await press(page, 'Cancel for a full refund')
-  await page.getByRole('dialog').getByRole('button', { name: /refund/i }).click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /refund/i })
+    .click()
   await expect(page.getByText('This booking was cancelled')).toBeVisible()
   expect(await read()).toMatchObject({ status: 'cancelled', finalTotal: 0 })
-  await expect.poll(demo.payments).toContainEqual(expect.objectContaining({ kind: 'refund', amount: booking.quotedTotal }))
+  await expect
+    .poll(demo.payments)
+    .toContainEqual(expect.objectContaining({ kind: 'refund', amount: booking.quotedTotal }))
 })
 
 test('the app follows an unlock that is acked after 25 s', async ({ page, demo }) => {
@@ -64,7 +72,10 @@ test('five taps send one command, which carries its expiry', async ({ page, demo
   expect(sent).toMatchObject([{ action: 'unlock', validUntil: expect.stringMatching(/^2027-01-12T15:0/) }])
 })
 
-test('when the answer is lost though the car opened, the app finds out without sending again', async ({ page, demo }) => {
+test('when the answer is lost though the car opened, the app finds out without sending again', async ({
+  page,
+  demo,
+}) => {
   const { booking, commands } = await reachUnlock(page, demo)
   await demo.setCar(booking.carId, { ackDelayMs: 4000 })
   await page.route('**/lock/commands', (route) => route.fetch().then(() => route.abort()))

@@ -1,4 +1,17 @@
-import { approve, button, enterLicense, field, NEWCOMER, openReview, shoot, signIn, signUp, submitDocuments, takeDocuments, uploadsFinished } from './screens/account'
+import {
+  approve,
+  button,
+  enterLicense,
+  field,
+  NEWCOMER,
+  openReview,
+  shoot,
+  signIn,
+  signUp,
+  submitDocuments,
+  takeDocuments,
+  uploadsFinished,
+} from './screens/account'
 import { expect, minutesOn, openApp, test } from './support/test'
 
 const atHome = (page) => page.getByRole('tab', { name: 'Find a car', selected: true })
@@ -12,7 +25,10 @@ const rejectButton = (page) => button(page.getByRole('dialog'), 'Reject')
 
 const comeToForeground = (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
 
-test('Acceptance 1: a new user signs up, submits 3 photos with licence data, and is pending with a "by" time', async ({ page, demo }) => {
+test('Acceptance 1: a new user signs up, submits 3 photos with licence data, and is pending with a "by" time', async ({
+  page,
+  demo,
+}) => {
   await openApp(page)
   await signUp(page)
   await submitDocuments(page)
@@ -25,7 +41,11 @@ test('Acceptance 1: a new user signs up, submits 3 photos with licence data, and
     status: 'pending',
     birthDate: '1990-05-26',
     phone: '+5926001234',
-    documents: [{ kind: 'id_card' }, { kind: 'license', licenseNumber: 'GY-765432', licenseExpiry: '2034-12-31' }, { kind: 'selfie' }],
+    documents: [
+      { kind: 'id_card' },
+      { kind: 'license', licenseNumber: 'GY-765432', licenseExpiry: '2034-12-31' },
+      { kind: 'selfie' },
+    ],
   })
 })
 
@@ -53,7 +73,11 @@ test('Acceptance 3: submitted on a Saturday, Pending shows a target 24 hours lat
   await expect(page.getByText('by Sun 10 Jan, 10:00 AM')).toBeVisible()
 })
 
-test('Acceptance 4: an approved user gets an email and a push, and lands on Home at the next open', async ({ page, demo, newPhone }) => {
+test('Acceptance 4: an approved user gets an email and a push, and lands on Home at the next open', async ({
+  page,
+  demo,
+  newPhone,
+}) => {
   const renter = await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
   const registered = page.waitForResponse('**/me/push-tokens')
   await openApp(page, renter)
@@ -64,13 +88,19 @@ test('Acceptance 4: an approved user gets an email and a push, and lands on Home
   await openApp(office, await demo.signIn('agent'))
   await approve(office, 'Waiting Renter')
 
-  await expect.poll(() => demo.mail(renter.email)).toMatchObject([{ subject: expect.stringContaining('validated'), text: expect.stringContaining('Waiting') }])
+  await expect
+    .poll(() => demo.mail(renter.email))
+    .toMatchObject([{ subject: expect.stringContaining('validated'), text: expect.stringContaining('Waiting') }])
   await expect.poll(() => demo.pushes(token)).toMatchObject([{ body: expect.stringContaining('approved') }])
   await openApp(page)
   await expect(atHome(page)).toBeVisible()
 })
 
-test('Acceptance 5: Reject is refused without a reason, and with one the user sees it on Rejected', async ({ page, demo, newPhone }) => {
+test('Acceptance 5: Reject is refused without a reason, and with one the user sees it on Rejected', async ({
+  page,
+  demo,
+  newPhone,
+}) => {
   const renter = await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
   const reason = 'The <b>licence</b> is cut off at 50% & %{name} cannot be read.'
   const office = await newPhone()
@@ -97,7 +127,10 @@ for (const [submitted, shown] of [
   ['2027-01-12T18:00:00-04:00', 'by Wed 13 Jan, 5:00 PM'],
   ['2027-02-23T09:00:00-04:00', 'by Wed 24 Feb, 9:00 AM'],
 ]) {
-  test(`submitted at ${submitted}, a phone in Tokyo with a wrong clock shows "${shown}"`, async ({ demo, newPhone }) => {
+  test(`submitted at ${submitted}, a phone in Tokyo with a wrong clock shows "${shown}"`, async ({
+    demo,
+    newPhone,
+  }) => {
     await demo.setClock(submitted)
     const page = await newPhone({ timezoneId: 'Asia/Tokyo' })
     await page.clock.setSystemTime('2031-06-01T00:00:00Z')
@@ -108,7 +141,10 @@ for (const [submitted, shown] of [
   })
 }
 
-test('Pending owns up to a missed target, and refreshes when the app comes to the foreground', async ({ page, demo }) => {
+test('Pending owns up to a missed target, and refreshes when the app comes to the foreground', async ({
+  page,
+  demo,
+}) => {
   const renter = await demo.addRenter({ status: 'pending' })
   await demo.setClock(minutesOn(9 * 60))
   await page.clock.install()
@@ -118,7 +154,9 @@ test('Pending owns up to a missed target, and refreshes when the app comes to th
   await page.clock.pauseAt(Date.now() + 5000)
   await demo.post(`/reviews/${renter.id}/approve`, await demo.signIn('agent'), {})
 
-  const answered = page.waitForResponse(async (response) => response.url().endsWith('/me') && (await response.json()).status === 'approved')
+  const answered = page.waitForResponse(
+    async (response) => response.url().endsWith('/me') && (await response.json()).status === 'approved',
+  )
   await comeToForeground(page)
   await answered
   await page.clock.resume()
@@ -160,27 +198,40 @@ test('a tap on a push opens its booking', async ({ page, demo }) => {
   await openApp(page, renter)
   await expect(atHome(page)).toBeVisible()
 
-  await page.evaluate((bookingId) => dispatchEvent(new CustomEvent('demo-push', { detail: { tapped: true, bookingId } })), booking.id)
+  await page.evaluate(
+    (bookingId) => dispatchEvent(new CustomEvent('demo-push', { detail: { tapped: true, bookingId } })),
+    booking.id,
+  )
   await expect(page.getByRole('button', { name: /Start check-in/ })).toBeVisible()
 })
 
 test.describe('the review', () => {
-  test('lists the oldest first against its target, flags risks, zooms, and opens the next after a decision', async ({ page, demo }) => {
+  test('lists the oldest first against its target, flags risks, zooms, and opens the next after a decision', async ({
+    page,
+    demo,
+  }) => {
     const first = await demo.addRenter({ status: 'pending', firstName: 'First', licenseExpiry: '2026-12-31' })
     await demo.setClock(minutesOn(9 * 60))
     await demo.addRenter({ status: 'pending', firstName: 'Second' })
     await openQueue(page, demo)
-    await expect(page.getByRole('button', { name: /(First|Second) Renter/ })).toHaveText([/First Renter.*Overdue by 1 hour/, /Second Renter.*23 hours.* left/])
+    await expect(page.getByRole('button', { name: /(First|Second) Renter/ })).toHaveText([
+      /First Renter.*Overdue by 1 hour/,
+      /Second Renter.*23 hours.* left/,
+    ])
 
     await page.getByRole('button', { name: /First Renter/ }).click()
     await expect(page.getByText('This licence has expired.')).toBeVisible()
     await expect(page.getByText('This licence number is on another account.')).toBeVisible()
-    const [selfie, idCard] = await Promise.all(['Selfie', 'ID card'].map((label) => button(page, `Enlarge: ${label}`).boundingBox()))
+    const [selfie, idCard] = await Promise.all(
+      ['Selfie', 'ID card'].map((label) => button(page, `Enlarge: ${label}`).boundingBox()),
+    )
     expect(idCard.y).toBe(selfie.y)
 
     await button(page, 'Enlarge: ID card').click()
     await button(page, 'Zoom in').click()
-    await expect.poll(async () => (await page.getByRole('dialog').getByRole('img', { name: 'ID card' }).boundingBox()).width).toBe(2 * page.viewportSize().width)
+    await expect
+      .poll(async () => (await page.getByRole('dialog').getByRole('img', { name: 'ID card' }).boundingBox()).width)
+      .toBe(2 * page.viewportSize().width)
     await button(page, 'Close').click()
 
     await button(page, 'Reject').click()
@@ -188,7 +239,9 @@ test.describe('the review', () => {
     await field(page, 'Reason').fill(`${await field(page, 'Reason').inputValue()} Thank you.`)
     await rejectButton(page).click()
     await expect(page.getByRole('heading', { name: 'Second Renter' })).toBeVisible()
-    expect((await demo.get('/me', first)).rejectReason).toBe('Your driver’s licence has expired. Send a photo of a valid one. Thank you.')
+    expect((await demo.get('/me', first)).rejectReason).toBe(
+      'Your driver’s licence has expired. Send a photo of a valid one. Thank you.',
+    )
 
     await button(page, 'Approve').click()
     await expect(page.getByText('Nobody is waiting')).toBeVisible()

@@ -15,17 +15,33 @@ const sum = (numbers) => numbers.reduce((total, number) => total + number, 0)
 
 // `fetch` would unpack the answer.
 const bytesOnWire = async (url, encoding) => {
-  const response = await new Promise((resolve, reject) => get(url, { headers: { 'Accept-Encoding': encoding } }, resolve).on('error', reject))
+  const response = await new Promise((resolve, reject) =>
+    get(url, { headers: { 'Accept-Encoding': encoding } }, resolve).on('error', reject),
+  )
   return (await buffer(response)).length
 }
 
-const loaded = (page) => page.evaluate(() => performance.getEntriesByType('resource').map(({ name, initiatorType, transferSize }) => ({ name, initiatorType, transferSize })))
+const loaded = (page) =>
+  page.evaluate(() =>
+    performance
+      .getEntriesByType('resource')
+      .map(({ name, initiatorType, transferSize }) => ({ name, initiatorType, transferSize })),
+  )
 
-const weigh = async (page, encoding) => sum(await Promise.all([page.url(), ...(await loaded(page)).map(({ name }) => name)].map((url) => bytesOnWire(url, encoding))))
+const weigh = async (page, encoding) =>
+  sum(
+    await Promise.all(
+      [page.url(), ...(await loaded(page)).map(({ name }) => name)].map((url) => bytesOnWire(url, encoding)),
+    ),
+  )
 
 const watchUploads = (page) => {
   const sizes = []
-  page.on('requestfinished', async (request) => request.url().endsWith('/media') && sizes.push(Number(await request.headerValue('Content-Length'))))
+  page.on(
+    'requestfinished',
+    async (request) =>
+      request.url().endsWith('/media') && sizes.push(Number(await request.headerValue('Content-Length'))),
+  )
   return sizes
 }
 
@@ -33,7 +49,9 @@ const expectUploads = async (photos, sizes, count, limit) => {
   await expect.poll(() => sizes.length).toBe(count)
   // Each counts as the largest: a shot in the instant when the browser changes cameras is blank, and would flatter the sum.
   const largest = Math.max(...sizes)
-  await record([{ photos, 'KB of the largest': kilobytes(largest), 'KB together, at most': kilobytes(count * largest) }])
+  await record([
+    { photos, 'KB of the largest': kilobytes(largest), 'KB together, at most': kilobytes(count * largest) },
+  ])
   expect(count * largest).toBeLessThan(limit)
   expect(largest, 'a picture this small did not come from the grainy camera').toBeGreaterThan(100_000)
 }

@@ -6,8 +6,10 @@ const { env } = process
 const BRAND = '#f37022'
 const APP_ID = env.APP_ID ?? 'com.example.carrental'
 
-const CAMERA_REASON = 'The camera takes photos of your ID, licence and face at sign-up, and of the car before and after a rental.'
-const LOCATION_REASON = 'Your location finds the nearest stations, and shows that you are at the car when you check in, unlock or return it.'
+const CAMERA_REASON =
+  'The camera takes photos of your ID, licence and face at sign-up, and of the car before and after a rental.'
+const LOCATION_REASON =
+  'Your location finds the nearest stations, and shows that you are at the car when you check in, unlock or return it.'
 
 // Without these a build would install, and then show no map, reach no server or get no push.
 const NEEDED_TO_BUILD = {
@@ -16,8 +18,14 @@ const NEEDED_TO_BUILD = {
 }
 
 if (env.EAS_BUILD_PLATFORM === 'android' || env.EAS_BUILD_PLATFORM === 'ios') {
-  const problems = ['APP_ID', 'EAS_PROJECT_ID', 'EXPO_PUBLIC_API_URL', ...NEEDED_TO_BUILD[env.EAS_BUILD_PLATFORM]].filter((name) => !env[name]).map((name) => `${name} is not set`)
-  if (env.EXPO_PUBLIC_API_URL && !env.EXPO_PUBLIC_API_URL.startsWith('https://') && env.EAS_BUILD_PROFILE !== 'development') {
+  const problems = ['APP_ID', 'EAS_PROJECT_ID', 'EXPO_PUBLIC_API_URL', ...NEEDED_TO_BUILD[env.EAS_BUILD_PLATFORM]]
+    .filter((name) => !env[name])
+    .map((name) => `${name} is not set`)
+  if (
+    env.EXPO_PUBLIC_API_URL &&
+    !env.EXPO_PUBLIC_API_URL.startsWith('https://') &&
+    env.EAS_BUILD_PROFILE !== 'development'
+  ) {
     problems.push('EXPO_PUBLIC_API_URL must start with https://')
   }
   if (problems.length > 0) {
@@ -26,9 +34,13 @@ if (env.EAS_BUILD_PLATFORM === 'android' || env.EAS_BUILD_PLATFORM === 'ios') {
 }
 
 // These plugins fail without Firebase's files.
-const firebase = env.GOOGLE_SERVICES_JSON || env.GOOGLE_SERVICES_PLIST
-  ? [['@react-native-firebase/app', { ios: { disableSPM: true } }], '@react-native-firebase/crashlytics'] satisfies ExpoConfig['plugins']
-  : []
+const firebase =
+  env.GOOGLE_SERVICES_JSON || env.GOOGLE_SERVICES_PLIST
+    ? ([
+        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+        '@react-native-firebase/crashlytics',
+      ] satisfies ExpoConfig['plugins'])
+    : []
 
 export default {
   name: env.APP_NAME ?? 'Car Rental',
@@ -45,26 +57,50 @@ export default {
   android: {
     package: APP_ID,
     googleServicesFile: env.GOOGLE_SERVICES_JSON,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND,
+    },
     // Document photos wait in the app's folder, and must not reach a cloud backup.
     allowBackup: false,
     blockedPermissions: [
-      'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'READ_MEDIA_VIDEO', 'RECORD_AUDIO', 'ACCESS_BACKGROUND_LOCATION', 'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+      'READ_MEDIA_VIDEO',
+      'RECORD_AUDIO',
+      'ACCESS_BACKGROUND_LOCATION',
+      'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    ['expo-camera', { cameraPermission: CAMERA_REASON, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
-    ['expo-location', {
-      locationWhenInUsePermission: LOCATION_REASON,
-      locationAlwaysAndWhenInUsePermission: false,
-      locationAlwaysPermission: false,
-      motionUsagePermission: false,
-    }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_REASON,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: BRAND, defaultChannel: 'default' }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 130, backgroundColor: BRAND }],
-    ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY }],
+    [
+      'react-native-maps',
+      { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY },
+    ],
     ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -5,7 +5,9 @@ const onPlatform = (platform) => ({
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // Many native libraries ship untranspiled source.
-  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|i18n-js|make-plural|react-error-boundary))'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|i18n-js|make-plural|react-error-boundary))',
+  ],
   setupFiles: ['<rootDir>/__tests__/support/nativeMocks.js'],
 })
 

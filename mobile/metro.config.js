@@ -5,7 +5,8 @@ const config = getDefaultConfig(__dirname)
 
 const isDemoBuild = process.env.DEMO_BUILD === '1'
 
-const demoTwinOf = (file) => ['ts', 'tsx'].map((extension) => file.replace(/(\.web)?\.\w+$/, `.demo.${extension}`)).find(existsSync)
+const demoTwinOf = (file) =>
+  ['ts', 'tsx'].map((extension) => file.replace(/(\.web)?\.\w+$/, `.demo.${extension}`)).find(existsSync)
 
 // Metro drops no unused export, and zod exports its messages in every language. It imports English by itself.
 const ZOD_LANGUAGES = /[\\/]zod[\\/]v4[\\/]locales[\\/]index\.c?js$/

@@ -13,26 +13,33 @@ const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
  * @param {import('esbuild').Plugin[]} [plugins]
  * @param {Record<string, string>} [entryPoints]
  */
-export const buildServer = (outdir, plugins, entryPoints = { cli: inProject('backend/cli.ts'), demo: inProject('backend/demo/index.ts') }) => bundle({
-  entryPoints,
+export const buildServer = (
   outdir,
   plugins,
-  bundle: true,
-  splitting: true,
-  format: 'esm',
-  platform: 'node',
-  target: 'node20',
-  // Node keeps the source in memory, at two bytes a character if any comment needs it. Names stay, for stack traces.
-  minifyWhitespace: true,
-  lineLimit: 200,
-  legalComments: 'linked',
-  // These load native code, WebAssembly or their package.json from their own folders.
-  external: ['@electric-sql/pglite', 'bcrypt', 'expo-server-sdk', 'pg-native', 'sharp'],
-  // Bundled CommonJS libraries expect these two.
-  define: { __filename: 'import.meta.filename' },
-  banner: { js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);" },
-  logLevel: 'error',
-})
+  entryPoints = { cli: inProject('backend/cli.ts'), demo: inProject('backend/demo/index.ts') },
+) =>
+  bundle({
+    entryPoints,
+    outdir,
+    plugins,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // Node keeps the source in memory, at two bytes a character if any comment needs it. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'linked',
+    // These load native code, WebAssembly or their package.json from their own folders.
+    external: ['@electric-sql/pglite', 'bcrypt', 'expo-server-sdk', 'pg-native', 'sharp'],
+    // Bundled CommonJS libraries expect these two.
+    define: { __filename: 'import.meta.filename' },
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'error',
+  })
 
 /**
  * Exports the app for one platform. Only with `demo` do the `.demo` twins resolve.
@@ -41,23 +48,39 @@ export const buildServer = (outdir, plugins, entryPoints = { cli: inProject('bac
 export const exportApp = ({ platform, folder, demo = false, flags = [] }) => {
   // Without these settings, the web app talks to the server that it came from.
   const inherited = Object.entries(process.env).filter(([name]) => !name.startsWith('EXPO_PUBLIC_'))
-  return runNode([inProject('node_modules/expo/bin/cli'), 'export', '--platform', platform, '--output-dir', folder, ...flags], {
-    cwd: inProject('mobile'),
-    env: { ...Object.fromEntries(inherited), NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', DEMO_BUILD: demo ? '1' : '' },
-  })
+  return runNode(
+    [inProject('node_modules/expo/bin/cli'), 'export', '--platform', platform, '--output-dir', folder, ...flags],
+    {
+      cwd: inProject('mobile'),
+      env: {
+        ...Object.fromEntries(inherited),
+        NODE_ENV: 'production',
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_DOTENV: '1',
+        DEMO_BUILD: demo ? '1' : '',
+      },
+    },
+  )
 }
 
 /** @param {string} folder */
 const precompress = async (folder) => {
-  const names = (await readdir(folder, { recursive: true })).filter((name) => /\.(js|css|html|json|svg|ttf|ico)$/.test(name))
-  await Promise.all(names.map(async (name) => {
-    const file = join(folder, name)
-    const bytes = await readFile(file)
-    await Promise.all([
-      promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }).then((packed) => writeFile(`${file}.br`, packed)),
-      promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
-    ])
-  }))
+  const names = (await readdir(folder, { recursive: true })).filter((name) =>
+    /\.(js|css|html|json|svg|ttf|ico)$/.test(name),
+  )
+  await Promise.all(
+    names.map(async (name) => {
+      const file = join(folder, name)
+      const bytes = await readFile(file)
+      await Promise.all([
+        promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }).then((packed) =>
+          writeFile(`${file}.br`, packed),
+        ),
+        promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
+      ])
+    }),
+  )
 }
 
 /** @param {string} folder */
@@ -77,9 +100,24 @@ const buildDesk = async (outdir) => {
 }
 
 const BUILDS = [
-  { title: 'Building the server', inputs: ['package.json', 'backend/cli.ts', 'backend/src', 'backend/demo'], output: 'backend/dist/server', make: buildServer },
-  { title: 'Building the app for the web', inputs: ['mobile', 'scripts/iconFont.js'], output: 'backend/dist/web', make: buildWebApp },
-  { title: 'Building the desk', inputs: ['backend/demo', 'mobile/device'], output: 'backend/dist/desk', make: buildDesk },
+  {
+    title: 'Building the server',
+    inputs: ['package.json', 'backend/cli.ts', 'backend/src', 'backend/demo'],
+    output: 'backend/dist/server',
+    make: buildServer,
+  },
+  {
+    title: 'Building the app for the web',
+    inputs: ['mobile', 'scripts/iconFont.js'],
+    output: 'backend/dist/web',
+    make: buildWebApp,
+  },
+  {
+    title: 'Building the desk',
+    inputs: ['backend/demo', 'mobile/device'],
+    output: 'backend/dist/desk',
+    make: buildDesk,
+  },
 ]
 
 export const buildAll = async () => {

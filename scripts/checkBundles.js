@@ -12,16 +12,27 @@ const appSources = async (platform, demo = false) => {
   const folder = inProject(`mobile/dist/${platform}`)
   // Hermes's compiler is not shipped for every processor, and finds no import that Metro has not.
   await exportApp({ platform, folder, demo, flags: ['--source-maps', '--no-bytecode'] })
-  const maps = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) => name.endsWith('.js.map')).map((name) => join(folder, name))
+  const maps = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((name) => name.endsWith('.js.map'))
+    .map((name) => join(folder, name))
   const script = Buffer.concat(maps.map((map) => readFileSync(map.replace(/\.map$/, ''))))
-  console.log(`${platform}: ${Math.round(script.length / 1000)} KB of script, ${Math.round(gzipSync(script).length / 1000)} KB gzipped`)
+  console.log(
+    `${platform}: ${Math.round(script.length / 1000)} KB of script, ${Math.round(gzipSync(script).length / 1000)} KB gzipped`,
+  )
   return maps.flatMap((map) => /** @type {string[]} */ (JSON.parse(readFileSync(map, 'utf8')).sources))
 }
 
 /** @param {string} entry */
 const serverSources = async (entry) => {
   const { metafile } = await bundle({
-    absWorkingDir: inProject('.'), entryPoints: [entry], bundle: true, packages: 'external', format: 'esm', outdir: 'unwritten', write: false, metafile: true,
+    absWorkingDir: inProject('.'),
+    entryPoints: [entry],
+    bundle: true,
+    packages: 'external',
+    format: 'esm',
+    outdir: 'unwritten',
+    write: false,
+    metafile: true,
   })
   return Object.entries(metafile.inputs).flatMap(([file, { imports }]) => [file, ...imports.map(({ path }) => path)])
 }
@@ -29,8 +40,10 @@ const serverSources = async (entry) => {
 /** @type {(name: string, sources: string[], expected: boolean) => void} */
 const checkDemoCode = (name, sources, expected) => {
   const found = new Set(sources.filter((source) => DEMO_CODE.test(source)))
-  if (sources.length === 0 || (found.size > 0) !== expected) {
-    throw new Error(`${name} should hold ${expected ? 'some' : 'no'} demo code. Of its ${sources.length} sources, these are: ${[...found].join(', ') || 'none'}`)
+  if (sources.length === 0 || found.size > 0 !== expected) {
+    throw new Error(
+      `${name} should hold ${expected ? 'some' : 'no'} demo code. Of its ${sources.length} sources, these are: ${[...found].join(', ') || 'none'}`,
+    )
   }
 }
 

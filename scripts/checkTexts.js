@@ -2,12 +2,17 @@ import ts from 'typescript'
 import { inProject, runScript } from './steps.js'
 
 /** @param {ts.Type} type */
-const literalsOf = (type) => (type.isUnion() ? type.types : [type]).flatMap((member) => member.isStringLiteral() ? [member.value] : [])
+const literalsOf = (type) =>
+  (type.isUnion() ? type.types : [type]).flatMap((member) => (member.isStringLiteral() ? [member.value] : []))
 
 /** Keys are often put together, so the compiler is asked which ones each call of `t` can name. */
 const keysOfTheApp = () => {
   const folder = inProject('mobile')
-  const { fileNames, options } = ts.parseJsonConfigFileContent(ts.readConfigFile(`${folder}/tsconfig.json`, ts.sys.readFile).config, ts.sys, folder)
+  const { fileNames, options } = ts.parseJsonConfigFileContent(
+    ts.readConfigFile(`${folder}/tsconfig.json`, ts.sys.readFile).config,
+    ts.sys,
+    folder,
+  )
   const program = ts.createProgram(fileNames, options)
   const checker = program.getTypeChecker()
   /** @type {Set<string>} */
@@ -17,7 +22,12 @@ const keysOfTheApp = () => {
 
   /** @param {ts.Node} node */
   const visit = (node) => {
-    if (ts.isCallExpression(node) && ts.isIdentifier(node.expression) && node.expression.text === 't' && node.arguments[0]) {
+    if (
+      ts.isCallExpression(node) &&
+      ts.isIdentifier(node.expression) &&
+      node.expression.text === 't' &&
+      node.arguments[0]
+    ) {
       const [key] = node.arguments
       literalsOf(checker.getContextualType(key) ?? checker.getNeverType()).forEach((name) => written.add(name))
       literalsOf(checker.getTypeAtLocation(key)).forEach((name) => read.add(name))

@@ -4,7 +4,9 @@ import { join } from 'node:path'
 import subsetFont from 'subset-font'
 import { inProject } from './steps.js'
 
-const GLYPHS = inProject('node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json')
+const GLYPHS = inProject(
+  'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json',
+)
 const FONT_ADDRESS = /\/assets\/[^"']+\/MaterialIcons\.\w+\.ttf/
 const GLYPH_TABLE = /\{[^{}]*"zoom-out-map":\d+[^{}]*\}/
 const QUOTED_WORD = /["']([\w-]+)["']/g
@@ -15,7 +17,9 @@ const QUOTED_WORD = /["']([\w-]+)["']/g
  * @param {string} folder
  */
 export const inlineIconFont = async (folder) => {
-  const files = (await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.js')).map((name) => join(folder, name))
+  const files = (await readdir(folder, { recursive: true }))
+    .filter((name) => name.endsWith('.js'))
+    .map((name) => join(folder, name))
   const scripts = await Promise.all(files.map(async (file) => ({ file, code: await readFile(file, 'utf8') })))
   const app = scripts.find(({ code }) => FONT_ADDRESS.test(code))
   const address = app?.code.match(FONT_ADDRESS)?.[0]
@@ -25,10 +29,19 @@ export const inlineIconFont = async (folder) => {
 
   /** @type {Record<string, number>} */
   const glyphs = JSON.parse(await readFile(GLYPHS, 'utf8'))
-  const words = new Set(scripts.flatMap(({ code }) => [...code.replace(GLYPH_TABLE, '').matchAll(QUOTED_WORD)]).map(([, word]) => word))
+  const words = new Set(
+    scripts.flatMap(({ code }) => [...code.replace(GLYPH_TABLE, '').matchAll(QUOTED_WORD)]).map(([, word]) => word),
+  )
   const used = Object.fromEntries(Object.entries(glyphs).filter(([name]) => words.has(name)))
-  const font = await subsetFont(await readFile(join(folder, address)), String.fromCodePoint(...Object.values(used)), { targetFormat: 'woff2' })
+  const font = await subsetFont(await readFile(join(folder, address)), String.fromCodePoint(...Object.values(used)), {
+    targetFormat: 'woff2',
+  })
 
-  await writeFile(app.file, app.code.replace(GLYPH_TABLE, JSON.stringify(used)).replace(address, `data:font/woff2;base64,${font.toString('base64')}`))
+  await writeFile(
+    app.file,
+    app.code
+      .replace(GLYPH_TABLE, JSON.stringify(used))
+      .replace(address, `data:font/woff2;base64,${font.toString('base64')}`),
+  )
   await rm(join(folder, address))
 }

@@ -2,7 +2,8 @@ import { existsSync, readFileSync } from 'node:fs'
 import { inProject, run } from './steps.js'
 
 /** @type {(lockfile: string) => Record<string, { version?: string, optional?: boolean }>} */
-const packagesIn = (lockfile) => existsSync(inProject(lockfile)) ? JSON.parse(readFileSync(inProject(lockfile), 'utf8')).packages : {}
+const packagesIn = (lockfile) =>
+  existsSync(inProject(lockfile)) ? JSON.parse(readFileSync(inProject(lockfile), 'utf8')).packages : {}
 
 // npm writes its record of node_modules last, so an install that was cut short has none.
 const isInstalled = () => {

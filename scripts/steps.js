@@ -12,9 +12,13 @@ export const inProject = (path) => fileURLToPath(new URL(`../${path}`, import.me
 const NOT_SOURCE = /^(\..*|node_modules|__tests__|dist|android|ios|.*\.tsbuildinfo)$/
 
 /** @type {(path: string) => string[]} */
-const sourcesIn = (path) => statSync(inProject(path)).isDirectory()
-  ? readdirSync(inProject(path)).filter((name) => !NOT_SOURCE.test(name)).sort().flatMap((name) => sourcesIn(`${path}/${name}`))
-  : [path]
+const sourcesIn = (path) =>
+  statSync(inProject(path)).isDirectory()
+    ? readdirSync(inProject(path))
+        .filter((name) => !NOT_SOURCE.test(name))
+        .sort()
+        .flatMap((name) => sourcesIn(`${path}/${name}`))
+    : [path]
 
 /** @param {string[]} paths */
 const fingerprint = (paths) => {
@@ -64,7 +68,8 @@ export const runNode = (args, options) => run(process.execPath, args, options)
  * A failed step has already said what went wrong, so a stack trace would only bury it.
  * @param {() => Promise<unknown>} script
  */
-export const runScript = (script) => script().catch((/** @type {Error} */ error) => {
-  console.error(error.message)
-  process.exit(1)
-})
+export const runScript = (script) =>
+  script().catch((/** @type {Error} */ error) => {
+    console.error(error.message)
+    process.exit(1)
+  })

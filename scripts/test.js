@@ -24,7 +24,9 @@ await runScript(async () => {
   const failed = []
   for (const [name, suite] of chosen) {
     console.log(`\nThe ${name} tests`)
-    await suite(args).catch((/** @type {Error} */ error) => failed.push(`The ${name} tests did not pass. ${error.message}`))
+    await suite(args).catch((/** @type {Error} */ error) =>
+      failed.push(`The ${name} tests did not pass. ${error.message}`),
+    )
   }
   if (failed.length > 0) {
     throw new Error(failed.join('\n'))

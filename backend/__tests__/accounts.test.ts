@@ -22,28 +22,50 @@ const countStatuses = async (times, call) => {
 describe('sign-up', () => {
   test('makes a draft renter whatever else the body holds', async () => {
     const renter = await signUp(world, { role: 'fleet', status: 'approved', id: 'chosen', licenseExpiry: '2040-01-01' })
-    expect((await world.get('/me', renter)).body).toMatchObject({ role: 'renter', status: 'draft', licenseExpiry: null, id: expect.not.stringMatching('chosen') })
+    expect((await world.get('/me', renter)).body).toMatchObject({
+      role: 'renter',
+      status: 'draft',
+      licenseExpiry: null,
+      id: expect.not.stringMatching('chosen'),
+    })
   })
 
   test('tidies what was typed, and keeps names in any script', async () => {
-    expect(await signUp(world, { email: ' Test.Renter@Example.TEST ', firstName: ' 小明 ', lastName: "D'Éon  O", phone: '+592-600-1234' }))
-      .toMatchObject({ email: 'test.renter@example.test', firstName: '小明', lastName: "D'Éon O", phone: '+5926001234' })
+    expect(
+      await signUp(world, {
+        email: ' Test.Renter@Example.TEST ',
+        firstName: ' 小明 ',
+        lastName: "D'Éon  O",
+        phone: '+592-600-1234',
+      }),
+    ).toMatchObject({ email: 'test.renter@example.test', firstName: '小明', lastName: "D'Éon O", phone: '+5926001234' })
     expect((await signIn({ email: 'TEST.RENTER@example.test ' })).status).toBe(200)
   })
 
   test('accepts a 21st birthday today in Guyana, and refuses one tomorrow', async () => {
     await world.setClock('2027-01-12T23:59:00-04:00')
     expect((await tryToSignUp({ birthDate: '2006-01-12' })).status).toBe(201)
-    expect((await tryToSignUp({ birthDate: '2006-01-13' })).body.fields).toEqual({ birthDate: 'You must be at least 21 to rent a car.' })
+    expect((await tryToSignUp({ birthDate: '2006-01-13' })).body.fields).toEqual({
+      birthDate: 'You must be at least 21 to rent a car.',
+    })
   })
 
   test('names every field that is wrong', async () => {
-    const { body } = await tryToSignUp({ email: 'nobody', password: '1234567', firstName: ' ', lastName: 'A\0', phone: '12', birthDate: '05/06/1990' })
+    const { body } = await tryToSignUp({
+      email: 'nobody',
+      password: '1234567',
+      firstName: ' ',
+      lastName: 'A\0',
+      phone: '12',
+      birthDate: '05/06/1990',
+    })
     expect(Object.keys(body.fields)).toEqual(['email', 'password', 'firstName', 'lastName', 'phone', 'birthDate'])
   })
 
   test('gives an email to one of those who ask for it at once', async () => {
-    expect(await countStatuses(4, (_, index) => tryToSignUp({ email: index % 2 ? 'a@example.test' : 'A@example.test' }))).toEqual({ 201: 1, 409: 3 })
+    expect(
+      await countStatuses(4, (_, index) => tryToSignUp({ email: index % 2 ? 'a@example.test' : 'A@example.test' })),
+    ).toEqual({ 201: 1, 409: 3 })
   })
 })
 
@@ -99,20 +121,27 @@ describe('a forgotten password', () => {
     await ask(renter)
     return (await mailTo(world, renter)).at(-1).text.match(/\d{6}/)[0]
   }
-  const reset = (code, { email } = renter) => world.post('/auth/reset-password', null, { email, code, password: 'a new password' })
-  const otherThan = (code) => code === '000000' ? '000001' : '000000'
+  const reset = (code, { email } = renter) =>
+    world.post('/auth/reset-password', null, { email, code, password: 'a new password' })
+  const otherThan = (code) => (code === '000000' ? '000001' : '000000')
 
   test('is replaced with the emailed code, which ends every token and any lock-out, and works once', async () => {
     await countStatuses(10, () => signIn(renter, 'wrong'))
     const code = await getCode()
     const { body: session } = await reset(` ${code.slice(0, 3)} ${code.slice(3)}`)
     expect([await statusOf(renter), await statusOf(session)]).toEqual([401, 200])
-    expect([(await signIn(renter)).status, (await signIn(renter, 'a new password')).status, (await reset(code)).status]).toEqual([401, 200, 400])
+    expect([
+      (await signIn(renter)).status,
+      (await signIn(renter, 'a new password')).status,
+      (await reset(code)).status,
+    ]).toEqual([401, 200, 400])
   })
 
   test('is not replaced by a wrong, lapsed or borrowed code', async () => {
     const code = await getCode()
-    expect((await reset(otherThan(code))).body.fields).toEqual({ code: expect.stringContaining('wrong or has expired') })
+    expect((await reset(otherThan(code))).body.fields).toEqual({
+      code: expect.stringContaining('wrong or has expired'),
+    })
     expect((await reset(code, await signUp(world))).status).toBe(400)
     await world.setClock(minutesOn(30))
     expect([(await reset(code)).status, (await signIn(renter)).status]).toEqual([400, 200])
@@ -147,8 +176,16 @@ describe('the profile', () => {
     const renter = await signUp(world)
     const { token: _token, ...before } = renter
     expect((await world.patch('/me', renter, {})).body).toEqual(before)
-    expect((await world.patch('/me', renter, { phone: '(592) 611-2233', role: 'fleet', status: 'approved', email: 'x@example.test' })).body)
-      .toEqual({ ...before, phone: '+5926112233' })
+    expect(
+      (
+        await world.patch('/me', renter, {
+          phone: '(592) 611-2233',
+          role: 'fleet',
+          status: 'approved',
+          email: 'x@example.test',
+        })
+      ).body,
+    ).toEqual({ ...before, phone: '+5926112233' })
     expect((await world.patch('/me', renter, { firstName: '' })).status).toBe(400)
   })
 

@@ -15,18 +15,40 @@ const PAID = ['hold 50000', 'charge 33630']
 
 test('a quote gives the worked figures', async () => {
   expect((await world.post('/quotes', shop.renter, shop.order())).body).toEqual({
-    hours: 48, days: 2, base: 24_000, protection: 2000, subtotal: 29_500, tax: 4130, total: 33_630, deposit: 50_000, kmAllowed: 450,
-    extras: [{ extraId: shop.babySeat.id, qty: 1, lineTotal: 1000 }, { extraId: shop.kmPack.id, qty: 1, lineTotal: 2500 }],
+    hours: 48,
+    days: 2,
+    base: 24_000,
+    protection: 2000,
+    subtotal: 29_500,
+    tax: 4130,
+    total: 33_630,
+    deposit: 50_000,
+    kmAllowed: 450,
+    extras: [
+      { extraId: shop.babySeat.id, qty: 1, lineTotal: 1000 },
+      { extraId: shop.kmPack.id, qty: 1, lineTotal: 2500 },
+    ],
   })
 })
 
 test('Confirm holds the deposit, charges the total, books and saves the card', async () => {
   const { status, body } = await confirm()
   expect(status).toBe(201)
-  expect(body).toMatchObject({ status: 'confirmed', quotedTotal: 33_630, depositState: 'held', stationId: shop.station.id, userId: shop.renter.id })
+  expect(body).toMatchObject({
+    status: 'confirmed',
+    quotedTotal: 33_630,
+    depositState: 'held',
+    stationId: shop.station.id,
+    userId: shop.renter.id,
+  })
   expect(await moved(world)).toEqual(PAID)
-  expect((await world.db.select().from(ledger).orderBy(ledger.seq)).map((row) => row.id)).toEqual([body.depositHoldId, body.paymentId])
-  expect(await world.db.select().from(bookingExtras)).toEqual(expect.arrayContaining(body.extras.map((line) => ({ ...line, bookingId: body.id }))))
+  expect((await world.db.select().from(ledger).orderBy(ledger.seq)).map((row) => row.id)).toEqual([
+    body.depositHoldId,
+    body.paymentId,
+  ])
+  expect(await world.db.select().from(bookingExtras)).toEqual(
+    expect.arrayContaining(body.extras.map((line) => ({ ...line, bookingId: body.id }))),
+  )
   expect((await world.get('/me', shop.renter)).body.card).toEqual({ brand: 'Visa', last4: '4242', expiry: '12/35' })
 })
 
@@ -44,7 +66,9 @@ test('50 renters confirm one slot at once: one booking, and no other card is tou
   const answers = await Promise.all(renters.map((racer) => confirm({}, keyed(), racer)))
 
   expect(answers.filter(({ status }) => status === 201)).toHaveLength(1)
-  expect(answers.filter(({ status, body }) => status === 409 && body.message === 'car no longer available')).toHaveLength(49)
+  expect(
+    answers.filter(({ status, body }) => status === 409 && body.message === 'car no longer available'),
+  ).toHaveLength(49)
   expect(await moved(world)).toEqual(PAID)
   expect([saveCard.mock.calls.length, send.mock.calls.length]).toEqual([1, 2])
 })
@@ -75,16 +99,27 @@ describe('an Idempotency-Key', () => {
   test("is needed, is the user's own, and cannot serve another order", async () => {
     expect((await confirm({}, {})).status).toBe(400)
     const { body: booking } = await confirm({}, keyed('one'))
-    expect(await confirm({ endAt: minutesOn(600) }, keyed('one'))).toMatchObject({ status: 409, body: { code: 'key_reused' } })
+    expect(await confirm({ endAt: minutesOn(600) }, keyed('one'))).toMatchObject({
+      status: 409,
+      body: { code: 'key_reused' },
+    })
     const other = await addUser(world)
     expect((await world.get('/me/payment-attempts/one', other)).status).toBe(404)
     expect((await confirm({}, keyed('one'), other)).body.code).toBe('car_unavailable')
-    expect((await world.get('/me/payment-attempts/one', shop.renter)).body).toEqual({ state: 'succeeded', bookingId: booking.id, challengeUrl: null, refusal: null })
+    expect((await world.get('/me/payment-attempts/one', shop.renter)).body).toEqual({
+      state: 'succeeded',
+      bookingId: booking.id,
+      challengeUrl: null,
+      refusal: null,
+    })
   })
 })
 
 test("a declined card gives the processor's message, no booking and no saved card", async () => {
-  expect(await confirm({ card: CARDS.declines })).toMatchObject({ status: 402, body: { code: 'card_declined', message: 'Your card was declined.' } })
+  expect(await confirm({ card: CARDS.declines })).toMatchObject({
+    status: 402,
+    body: { code: 'card_declined', message: 'Your card was declined.' },
+  })
   expect(await world.db.$count(bookings)).toBe(0)
   expect(await moved(world)).toEqual([])
   expect((await world.get('/me', shop.renter)).body.card).toBeNull()
@@ -100,7 +135,10 @@ test('the hold succeeds and the charge is declined: the hold is released and the
 
 test('a rate edited before Confirm gives the new breakdown and charges nothing', async () => {
   await world.db.update(cars).set({ dailyRate: 13_000 })
-  expect(await confirm()).toMatchObject({ status: 409, body: { code: 'price_changed', quote: { base: 26_000, total: 35_910 }, terms: { rates: { dailyRate: 13_000 } } } })
+  expect(await confirm()).toMatchObject({
+    status: 409,
+    body: { code: 'price_changed', quote: { base: 26_000, total: 35_910 }, terms: { rates: { dailyRate: 13_000 } } },
+  })
   expect(await moved(world)).toEqual([])
 })
 
@@ -111,12 +149,31 @@ test('a Confirm that arrives an hour late books nothing', async () => {
 })
 
 test.each([
-  ['3 baby seats', () => ({ extras: [{ extraId: shop.babySeat.id, qty: 3 }] }), 'extras.0.qty', 'Baby seat: you can add at most 2.'],
+  [
+    '3 baby seats',
+    () => ({ extras: [{ extraId: shop.babySeat.id, qty: 3 }] }),
+    'extras.0.qty',
+    'Baby seat: you can add at most 2.',
+  ],
   ['a negative extra', () => ({ extras: [{ extraId: shop.babySeat.id, qty: -1 }] }), 'extras.0.qty', 'whole number'],
-  ['a repeated extra', () => ({ extras: [1, 1].map((qty) => ({ extraId: shop.babySeat.id, qty })) }), 'extras', 'only once'],
+  [
+    'a repeated extra',
+    () => ({ extras: [1, 1].map((qty) => ({ extraId: shop.babySeat.id, qty })) }),
+    'extras',
+    'only once',
+  ],
   ['an unknown extra', () => ({ extras: [{ extraId: 'roof-box', qty: 1 }] }), 'extras.0.extraId', 'not on sale'],
   ['an unknown car', () => ({ carId: 'none' }), 'carId', 'this car'],
-  ['an inactive plan', () => world.db.update(protectionPlans).set({ active: false }).then(() => ({})), 'protectionPlanId', 'not on sale'],
+  [
+    'an inactive plan',
+    () =>
+      world.db
+        .update(protectionPlans)
+        .set({ active: false })
+        .then(() => ({})),
+    'protectionPlanId',
+    'not on sale',
+  ],
   ['a start in 14 minutes', () => ({ startAt: minutesOn(14) }), 'startAt', '15 minutes'],
   ['a rental of 31 days', () => ({ endAt: minutesOn(31 * 24 * 60) }), 'endAt', '30 days'],
 ])('%s is refused by name, on a quote and on Confirm', async (_name, arrange, field, words) => {
@@ -170,7 +227,12 @@ test('a plan with no deposit holds nothing', async () => {
 
 test('the database refuses to change the ledger', async () => {
   await confirm()
-  for (const change of [world.db.update(ledger).set({ amount: 1 }), world.db.delete(ledger), world.db.update(ledgerOutcomes).set({ succeeded: false }), world.db.delete(ledgerOutcomes)]) {
+  for (const change of [
+    world.db.update(ledger).set({ amount: 1 }),
+    world.db.delete(ledger),
+    world.db.update(ledgerOutcomes).set({ succeeded: false }),
+    world.db.delete(ledgerOutcomes),
+  ]) {
     await expect(change).rejects.toMatchObject({ cause: { message: expect.stringContaining('append-only') } })
   }
 })
@@ -178,9 +240,15 @@ test('the database refuses to change the ledger', async () => {
 test('no table and no log line holds a card number or its security code', async () => {
   await confirm({ card: { ...CARDS.declines, cvv: '7391' } })
   await confirm({ card: { ...CARD, cvv: '7391' } })
-  await confirm({ card: { ...CARDS.challenges, cvv: '7391' }, startAt: minutesOn(4000), endAt: minutesOn(4000 + 48 * 60) })
+  await confirm({
+    card: { ...CARDS.challenges, cvv: '7391' },
+    startAt: minutesOn(4000),
+    endAt: minutesOn(4000 + 48 * 60),
+  })
   const { rows: tables } = await world.db.execute(sql`select tablename from pg_tables where schemaname = 'public'`)
-  const contents = await Promise.all(tables.map(async ({ tablename }) => (await world.db.execute(sql.raw(`select * from "${tablename}"`))).rows))
+  const contents = await Promise.all(
+    tables.map(async ({ tablename }) => (await world.db.execute(sql.raw(`select * from "${tablename}"`))).rows),
+  )
   const everything = JSON.stringify([contents, world.logged])
 
   expect(everything).toContain('challengeReference')
@@ -191,6 +259,9 @@ test('a booking that costs nothing and needs no deposit is confirmed with no car
   await world.db.update(cars).set({ hourlyRate: 0, dailyRate: 0 })
   await world.db.update(protectionPlans).set({ pricePerDay: 0, deductible: 0 })
   const { status, body } = await confirm({ card: undefined, extras: [], expectedTotal: 0 })
-  expect([status, body]).toMatchObject([201, { status: 'confirmed', quotedTotal: 0, depositState: 'none', car: { plate: shop.car.plate } }])
+  expect([status, body]).toMatchObject([
+    201,
+    { status: 'confirmed', quotedTotal: 0, depositState: 'none', car: { plate: shop.car.plate } },
+  ])
   expect(await moved(world)).toEqual([])
 })

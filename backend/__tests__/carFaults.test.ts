@@ -27,41 +27,46 @@ const STEPS = {
 const step = fc.constantFrom(...Object.keys(STEPS), 'unlock', 'unlock', 'unlock', 'secondsPass', 'secondsPass')
 
 test('whatever a tracker does, by its own record the car ends locked and only a renter who got in pays for the rental', async () => {
-  await fc.assert(fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 14 }), async (steps) => {
-    await world.setClock(NOW)
-    const before = standing(world)
-    const rental = await addRental(world)
-    const tracker = await link.connect(rental)
-    const pass = async (seconds) => {
-      await rental.wait(seconds)
-      await link.fake.settled()
-    }
-    await rental.atStart()
-    await rental.checkIn()
-    for (const name of steps) {
-      await STEPS[name](rental, tracker)
-      await link.fake.settled()
-    }
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 14 }), async (steps) => {
+      await world.setClock(NOW)
+      const before = standing(world)
+      const rental = await addRental(world)
+      const tracker = await link.connect(rental)
+      const pass = async (seconds) => {
+        await rental.wait(seconds)
+        await link.fake.settled()
+      }
+      await rental.atStart()
+      await rental.checkIn()
+      for (const name of steps) {
+        await STEPS[name](rental, tracker)
+        await link.fake.settled()
+      }
 
-    link.fake.forwardTo = link.url
-    await link.fake.resume(Object.assign(tracker, { replies: 1 }))
-    for (const seconds of [25, 1800, 25]) {
-      await pass(seconds)
-    }
-    if ((await rental.read()).status === 'active') {
-      await STEPS.checkOut(rental)
-      await rental.operate('lock')
-    }
-    await rental.atEnd(1)
-    await pass(1800)
+      link.fake.forwardTo = link.url
+      await link.fake.resume(Object.assign(tracker, { replies: 1 }))
+      for (const seconds of [25, 1800, 25]) {
+        await pass(seconds)
+      }
+      if ((await rental.read()).status === 'active') {
+        await STEPS.checkOut(rental)
+        await rental.operate('lock')
+      }
+      await rental.atEnd(1)
+      await pass(1800)
 
-    const { status, finalTotal } = await rental.read()
-    const unlocks = (await rental.commands()).filter(({ action }) => action === 'unlock')
-    const openings = tracker.moves.filter(({ action }) => action === 'unlock')
-    expect(tracker.locked).toBe(true)
-    expect(openings.length).toBeLessThanOrEqual(unlocks.length)
-    expect(unlocks.length === 0 ? ['no_show'] : openings.length === 0 ? ['cancelled'] : ['cancelled', 'completed']).toContain(status)
-    expect(finalTotal).toBe({ no_show: 2280, cancelled: 0, completed: 33_630 }[status])
-    expect(standing(world)).toEqual({ paid: before.paid + finalTotal, held: 0 })
-  }), { seed: 592, numRuns: 12, endOnFailure: true })
+      const { status, finalTotal } = await rental.read()
+      const unlocks = (await rental.commands()).filter(({ action }) => action === 'unlock')
+      const openings = tracker.moves.filter(({ action }) => action === 'unlock')
+      expect(tracker.locked).toBe(true)
+      expect(openings.length).toBeLessThanOrEqual(unlocks.length)
+      expect(
+        unlocks.length === 0 ? ['no_show'] : openings.length === 0 ? ['cancelled'] : ['cancelled', 'completed'],
+      ).toContain(status)
+      expect(finalTotal).toBe({ no_show: 2280, cancelled: 0, completed: 33_630 }[status])
+      expect(standing(world)).toEqual({ paid: before.paid + finalTotal, held: 0 })
+    }),
+    { seed: 592, numRuns: 12, endOnFailure: true },
+  )
 }, 180_000)

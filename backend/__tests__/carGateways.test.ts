@@ -39,7 +39,7 @@ const adapter = async (car, listener) => {
   return {
     gateway,
     isLocked: async () => tracker.locked,
-    setReachable: async (online) => online ? fake.resume(tracker) : Object.assign(tracker, { online }),
+    setReachable: async (online) => (online ? fake.resume(tracker) : Object.assign(tracker, { online })),
     drive: ({ odometer, ...state }) => fake.report(Object.assign(tracker, state, { odometerM: odometer * 1000 })),
     async stop() {
       await fake.stop()
@@ -49,7 +49,10 @@ const adapter = async (car, listener) => {
   }
 }
 
-describe.each([['the simulator', simulator], ['the Traccar adapter', adapter]])('%s', (_name, start) => {
+describe.each([
+  ['the simulator', simulator],
+  ['the Traccar adapter', adapter],
+])('%s', (_name, start) => {
   let deviceId, link, replies, reports
 
   beforeEach(async () => {
@@ -57,7 +60,10 @@ describe.each([['the simulator', simulator], ['the Traccar adapter', adapter]])(
     deviceId = car.deviceId
     replies = []
     reports = []
-    link = await start(car, { reply: async (reply) => void replies.push(reply), reports: async (heard) => void reports.push(...heard) })
+    link = await start(car, {
+      reply: async (reply) => void replies.push(reply),
+      reports: async (heard) => void reports.push(...heard),
+    })
   })
 
   afterEach(() => link.stop())
@@ -73,7 +79,10 @@ describe.each([['the simulator', simulator], ['the Traccar adapter', adapter]])(
     expect(await link.isLocked()).toBe(false)
     await operate('lock')
     expect(await link.isLocked()).toBe(true)
-    expect(replies).toMatchObject([{ deviceId, at: NOW, fits: ['unlock'] }, { deviceId, at: NOW, fits: ['lock'] }])
+    expect(replies).toMatchObject([
+      { deviceId, at: NOW, fits: ['unlock'] },
+      { deviceId, at: NOW, fits: ['lock'] },
+    ])
     expect(replies[0].id).not.toBe(replies[1].id)
   })
 
@@ -100,7 +109,13 @@ describe.each([['the simulator', simulator], ['the Traccar adapter', adapter]])(
 
   test('reports position, odometer in km and fuel in percent', async () => {
     await link.drive({ lat: 6.5, lng: -58.25, odometer: 42_480, fuelPercent: 35 })
-    expect(reports.at(-1)).toEqual({ deviceId, at: NOW, position: { lat: 6.5, lng: -58.25 }, odometer: 42_480, fuelPercent: 35 })
+    expect(reports.at(-1)).toEqual({
+      deviceId,
+      at: NOW,
+      position: { lat: 6.5, lng: -58.25 },
+      odometer: 42_480,
+      fuelPercent: 35,
+    })
   })
 })
 
@@ -115,7 +130,9 @@ describe("the demo's cars", () => {
     expect(body.ackDelayMs).toBeLessThan(1000)
     expect((await world.get('/demo/cars')).body).toEqual({ items: [body], next: null })
     expect((await world.get('/demo/cars/unknown')).status).toBe(404)
-    expect((await world.patch(`/demo/cars/${car.id}`, null, { fuelPercent: 101 })).body.fields).toHaveProperty('fuelPercent')
+    expect((await world.patch(`/demo/cars/${car.id}`, null, { fuelPercent: 101 })).body.fields).toHaveProperty(
+      'fuelPercent',
+    )
   })
 
   test('it reports on each change and each setting of the clock, backwards too, unless it is mute', async () => {

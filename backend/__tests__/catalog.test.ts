@@ -17,7 +17,8 @@ beforeEach(async () => {
 const between = (from, to) => ({ startAt: minutesOn(from), endAt: minutesOn(to) })
 const bookBetween = (from, to, who = renter) => book(world, who, fleet.order(between(from, to)))
 const items = async (path, who = renter) => (await world.get(path, who)).body.items
-const carsFor = (from, to, list = 'cars') => items(`/stations/${fleet.station.id}/${list}?${new URLSearchParams(between(from, to))}`)
+const carsFor = (from, to, list = 'cars') =>
+  items(`/stations/${fleet.station.id}/${list}?${new URLSearchParams(between(from, to))}`)
 const activate = (booking) => world.db.update(bookings).set({ status: 'active' }).where(eq(bookings.id, booking.id))
 
 test('a pin counts the cars that can be booked for the earliest hour', async () => {
@@ -65,7 +66,9 @@ test('an overdue car is not offered for the next 24 hours', async () => {
 
 test('the database itself refuses an overlap', async () => {
   await bookBetween(120, 180)
-  const overlap = world.db.insert(slots).values({ id: newId(), carId: fleet.car.id, startAt: new Date(minutesOn(179)), endAt: new Date(minutesOn(200)) })
+  const overlap = world.db
+    .insert(slots)
+    .values({ id: newId(), carId: fleet.car.id, startAt: new Date(minutesOn(179)), endAt: new Date(minutesOn(200)) })
   await expect(overlap).rejects.toMatchObject({ cause: { code: '23P01' } })
 })
 
@@ -74,7 +77,9 @@ test('times are read with any offset, escaped or not, and bad ones are named', a
   await bookBetween(120, 180)
   expect(await items(`${path}?startAt=2027-01-13T00:30:00+09:00&endAt=2027-01-12T13:00-04:00`)).toEqual([])
   expect((await world.get(`${path}?startAt=2027-01-12T12:00:00`, renter)).body.fields).toHaveProperty('startAt')
-  expect((await world.get(`${path}?${new URLSearchParams(between(60, 60))}`, renter)).body.fields).toHaveProperty('endAt')
+  expect((await world.get(`${path}?${new URLSearchParams(between(60, 60))}`, renter)).body.fields).toHaveProperty(
+    'endAt',
+  )
   expect((await world.get('/stations/unknown/cars', renter)).status).toBe(404)
 })
 
@@ -102,7 +107,9 @@ test('lists are paged, and a made-up cursor or limit is refused', async () => {
 })
 
 test('a renter sees their own bookings only, latest first, open or past', async () => {
-  const mine = [await bookBetween(120, 180), await bookBetween(180, 240), await bookBetween(240, 300)].map((booking) => booking.id)
+  const mine = [await bookBetween(120, 180), await bookBetween(180, 240), await bookBetween(240, 300)].map(
+    (booking) => booking.id,
+  )
   const other = await bookBetween(300, 360, await addUser(world))
   expect(await allPages('/bookings')).toEqual([[mine[2], mine[1]], [mine[0]]])
   expect((await world.get(`/bookings/${other.id}`, renter)).status).toBe(404)
@@ -113,7 +120,10 @@ test('a renter sees their own bookings only, latest first, open or past', async 
 
 test('a renter never learns where a car is while someone else has it', async () => {
   const mine = await bookBetween(300, 360)
-  expect(mine).toMatchObject({ carBack: true, carState: { position: { lat: fleet.station.lat, lng: fleet.station.lng } } })
+  expect(mine).toMatchObject({
+    carBack: true,
+    carState: { position: { lat: fleet.station.lat, lng: fleet.station.lng } },
+  })
   await activate(await bookBetween(60, 120, await addUser(world)))
   expect((await world.get(`/bookings/${mine.id}`, renter)).body).toMatchObject({ carBack: false, carState: null })
 })
@@ -122,7 +132,12 @@ test('a booking keeps what it was sold with through edits and removals in Admin'
   const manager = await addUser(world, { role: 'fleet' })
   const booking = await book(world, renter, fleet.order())
   await world.patch(`/admin/cars/${fleet.car.id}`, manager, { dailyRate: 99_000 })
-  for (const path of [`cars/${fleet.car.id}`, `protection-plans/${fleet.plan.id}`, `extras/${fleet.kmPack.id}`, `stations/${fleet.station.id}`]) {
+  for (const path of [
+    `cars/${fleet.car.id}`,
+    `protection-plans/${fleet.plan.id}`,
+    `extras/${fleet.kmPack.id}`,
+    `stations/${fleet.station.id}`,
+  ]) {
     expect((await world.delete(`/admin/${path}`, manager)).status).toBe(204)
   }
   expect((await world.get(`/bookings/${booking.id}`, renter)).body).toEqual(booking)

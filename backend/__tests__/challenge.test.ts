@@ -31,7 +31,10 @@ test('the page can be framed but cannot reach our origin, and nothing moves befo
   expect(page.headers['content-security-policy']).toBe('sandbox allow-forms allow-scripts')
   expect(page.headers['x-frame-options']).toBeUndefined()
   expect(await repeat()).toMatchObject({ status: 202, body: { challengeUrl: url } })
-  expect((await world.get('/me/payment-attempts/challenged', shop.renter)).body).toMatchObject({ state: 'challenge', challengeUrl: url })
+  expect((await world.get('/me/payment-attempts/challenged', shop.renter)).body).toMatchObject({
+    state: 'challenge',
+    challengeUrl: url,
+  })
   expect([await moved(world), (await world.get('/bookings', shop.renter)).body.items]).toEqual([[], []])
 })
 
@@ -78,9 +81,17 @@ test('finished after its claim lapsed, it takes no money, even if no job has run
 })
 
 test.each([
-  ['the renter is suspended', () => world.db.update(users).set({ status: 'suspended' }).where(eq(users.id, shop.renter.id)), 'not_approved'],
+  [
+    'the renter is suspended',
+    () => world.db.update(users).set({ status: 'suspended' }).where(eq(users.id, shop.renter.id)),
+    'not_approved',
+  ],
   ['the car goes into maintenance', () => world.db.update(cars).set({ inMaintenance: true }), 'car_unavailable'],
-  ['the car moves to another station', async () => world.db.update(cars).set({ stationId: (await addStation(world)).id }), 'car_unavailable'],
+  [
+    'the car moves to another station',
+    async () => world.db.update(cars).set({ stationId: (await addStation(world)).id }),
+    'car_unavailable',
+  ],
 ])('if meanwhile %s, everything is given back', async (_event, happen, code) => {
   const url = await challenge()
   await happen()
@@ -114,7 +125,8 @@ describe('through PowerTranz', () => {
 
   afterEach(() => fake.stop())
 
-  const returnForm = async (number, password) => visitBank((await request(await challenge(cardOf(number))).get('')).text, password)
+  const returnForm = async (number, password) =>
+    visitBank((await request(await challenge(cardOf(number))).get('')).text, password)
 
   test.each(['frictionless', 'challenged'])('a %s card books', async (card) => {
     await submit(await returnForm(GATEWAY_CARDS[card]))
@@ -124,7 +136,11 @@ describe('through PowerTranz', () => {
 
   test('a return post that says "approved" books nothing when the processor does not', async () => {
     const { action, fields } = await returnForm(GATEWAY_CARDS.challenged, 'wrong')
-    const Response = JSON.stringify({ Approved: true, IsoResponseCode: '00', RiskManagement: { ThreeDSecure: { AuthenticationStatus: 'Y' } } })
+    const Response = JSON.stringify({
+      Approved: true,
+      IsoResponseCode: '00',
+      RiskManagement: { ThreeDSecure: { AuthenticationStatus: 'Y' } },
+    })
     await submit({ action, fields: { ...fields, Response, pass: 'true' } })
     expect((await repeat()).status).toBe(402)
     expect([fake.statement(), await world.db.$count(bookings)]).toEqual([[], 0])

@@ -9,19 +9,30 @@ const SCRATCH = { x: 0.19, y: 0.46, note: 'Scratch' }
 const DENT = { x: 0.5, y: 0.95, note: 'Dent' }
 
 describe('starting check-in', () => {
-  test.each([[149, 200], [150, 200], [151, 409]])('at %i m is answered %i', async (metres, status) => {
+  test.each([
+    [149, 200],
+    [150, 200],
+    [151, 409],
+  ])('at %i m is answered %i', async (metres, status) => {
     const rental = await addRental(world)
     await rental.atStart()
     const response = await rental.startCheckIn(positionNear(rental.station, metres))
-    expect(response).toMatchObject(status === 200 ? { status } : refusedAs('too_far', { distanceM: 151, message: expect.stringContaining('151 m') }))
+    expect(response).toMatchObject(
+      status === 200 ? { status } : refusedAs('too_far', { distanceM: 151, message: expect.stringContaining('151 m') }),
+    )
   })
 
   test('opens 15 minutes before the start, and not 16', async () => {
     const rental = await addRental(world)
     await rental.atStart(-16)
-    expect(await rental.startCheckIn()).toMatchObject(refusedAs('too_early', { message: 'Check-in opens at 10:45 AM.' }))
+    expect(await rental.startCheckIn()).toMatchObject(
+      refusedAs('too_early', { message: 'Check-in opens at 10:45 AM.' }),
+    )
     await rental.atStart(-15)
-    expect(await rental.startCheckIn()).toMatchObject({ status: 200, body: { status: 'confirmed', checkInStartedAt: rental.fromStart(-15).toISOString() } })
+    expect(await rental.startCheckIn()).toMatchObject({
+      status: 200,
+      body: { status: 'confirmed', checkInStartedAt: rental.fromStart(-15).toISOString() },
+    })
     await rental.atStart(5)
     expect((await rental.startCheckIn()).body.checkInStartedAt).toBe(rental.fromStart(-15).toISOString())
   })
@@ -33,7 +44,9 @@ describe('starting check-in', () => {
     expect(await rental.startCheckIn()).toMatchObject(refusedAs('too_far', { distanceM: 400 }))
     rental.position = positionNear(rental.station, 380)
     await rental.checkIn()
-    expect(await rental.send('unlock', { position: positionNear(rental.station) })).toMatchObject(refusedAs('too_far', { distanceM: 400 }))
+    expect(await rental.send('unlock', { position: positionNear(rental.station) })).toMatchObject(
+      refusedAs('too_far', { distanceM: 400 }),
+    )
     await rental.operate('unlock')
   })
 
@@ -56,7 +69,12 @@ describe('starting check-in', () => {
       world.post(`${path}/check-in`, stranger, { position }),
       world.post(`${path}/end`, stranger, { position }),
       world.post(`${path}/corrections`, stranger, { fuelPercent: 1 }),
-      world.post(`${path}/inspections`, stranger, { phase: 'check_out', photoKeys: await rental.photos(stranger), fuelPercent: 1, odometer: 1 }),
+      world.post(`${path}/inspections`, stranger, {
+        phase: 'check_out',
+        photoKeys: await rental.photos(stranger),
+        fuelPercent: 1,
+        odometer: 1,
+      }),
       world.get(`${path}/condition`, stranger),
       world.get(`/lock/commands/${command.id}`, stranger),
     ])
@@ -71,7 +89,9 @@ describe('the inspection', () => {
     expect(await rental.inspect('check_in')).toMatchObject(refusedAs('wrong_state'))
     expect(await rental.inspect('check_out')).toMatchObject(refusedAs('wrong_state'))
     await rental.begin()
-    expect(await rental.inspect('check_out')).toMatchObject(refusedAs('wrong_state', { message: 'End the rental at the station first.' }))
+    expect(await rental.inspect('check_out')).toMatchObject(
+      refusedAs('wrong_state', { message: 'End the rental at the station first.' }),
+    )
   })
 
   test('each fault is refused by name, and spends no photo', async () => {
@@ -111,7 +131,9 @@ describe('the inspection', () => {
     await rental.atStart()
     const photoKeys = await Promise.all([1, 2, 3, 4, 5].map(() => upload(world, rental.renter)))
     await rental.checkIn({ photoKeys, fuelPercent: 75, damages: [{ ...SCRATCH, note: '<b>Deep</b> %{plate}' }] })
-    const report = (await rental.mail()).find(({ subject }) => subject === `Condition report for your Toyota Axio, ${rental.car.plate}`)
+    const report = (await rental.mail()).find(
+      ({ subject }) => subject === `Condition report for your Toyota Axio, ${rental.car.plate}`,
+    )
     expect(report.text).toMatch(/75%[^]*20,000 km[^]*Left front door: <b>Deep<\/b> %\{plate\}/)
     expect(report.html).not.toContain('<b>Deep')
     expect(report.html.match(/<img[^>]+alt="(Front|Right side|Rear|Left side|Dashboard)"/g)).toHaveLength(5)
@@ -144,11 +166,20 @@ describe('corrections', () => {
     expect(await rental.correct({ fuelPercent: 50 })).toMatchObject(refusedAs('too_late'))
     expect((await rental.correct(correction)).status).toBe(201)
 
-    expect((await rental.condition()).checkIn).toMatchObject({ fuelPercent: 80, damages: [SCRATCH], corrections: [{ ...correction, odometer: null }] })
-    expect((await rental.mail()).find(({ subject }) => subject.startsWith('Corrected')).text).toMatch(/55%[^]*Scratch[^]*Rear bumper: Dent/)
+    expect((await rental.condition()).checkIn).toMatchObject({
+      fuelPercent: 80,
+      damages: [SCRATCH],
+      corrections: [{ ...correction, odometer: null }],
+    })
+    expect((await rental.mail()).find(({ subject }) => subject.startsWith('Corrected')).text).toMatch(
+      /55%[^]*Scratch[^]*Rear bumper: Dent/,
+    )
   })
 
-  test.each([[20_000, 20_000], [null, 31_500]])('with the car reporting %s km, a corrected odometer starts the count at %i', async (odometer, kmStart) => {
+  test.each([
+    [20_000, 20_000],
+    [null, 31_500],
+  ])('with the car reporting %s km, a corrected odometer starts the count at %i', async (odometer, kmStart) => {
     const rental = await addRental(world)
     await rental.setCar({ odometer })
     await rental.begin({ odometer: 31_000 })

@@ -17,7 +17,13 @@ describe('the final charge', () => {
     const rental = await onTheRoad()
     await rental.atEnd(61)
     await rental.setCar({ odometer: 20_480 })
-    expect(await rental.finish({ odometer: 20_480 })).toMatchObject({ status: 'completed', kmEnd: 20_480, finalTotal: 40_926, balanceDue: 0, depositState: 'released' })
+    expect(await rental.finish({ odometer: 20_480 })).toMatchObject({
+      status: 'completed',
+      kmEnd: 20_480,
+      finalTotal: 40_926,
+      balanceDue: 0,
+      depositState: 'released',
+    })
     expect((await world.get(`${rental.path}/receipt`, rental.renter)).body.total).toBe(40_926)
     expect((await moved(world)).toSorted()).toEqual(['charge 33630', 'charge 7296', 'hold 50000', 'release 50000'])
     expect((await rental.simulated()).locked).toBe(true)
@@ -32,12 +38,21 @@ describe('the final charge', () => {
   test("the car's own odometer is billed, whatever is typed", async () => {
     const rental = await onTheRoad()
     await rental.setCar({ odometer: 23_450 })
-    expect(await rental.finish({ odometer: 20_100 })).toMatchObject({ status: 'completed', kmEnd: 23_450, finalTotal: 33_630 + 205_200 })
+    expect(await rental.finish({ odometer: 20_100 })).toMatchObject({
+      status: 'completed',
+      kmEnd: 23_450,
+      finalTotal: 33_630 + 205_200,
+    })
   })
 
   test('a car that reports no odometer is billed as typed', async () => {
     const rental = await onTheRoad({ odometer: null })
-    expect(await rental.finish({ odometer: 20_460 })).toMatchObject({ status: 'completed', kmStart: 20_000, kmEnd: 20_460, finalTotal: 33_630 + 684 })
+    expect(await rental.finish({ odometer: 20_460 })).toMatchObject({
+      status: 'completed',
+      kmStart: 20_000,
+      kmEnd: 20_460,
+      finalTotal: 33_630 + 684,
+    })
   })
 })
 
@@ -45,10 +60,16 @@ describe('End rental', () => {
   test('is refused with the greater distance while the car or the phone is outside the station', async () => {
     const rental = await onTheRoad()
     await rental.moveCar(340)
-    expect(await rental.end()).toMatchObject(refusedAs('outside_station', { distanceM: 340, message: expect.stringContaining('340 m') }))
-    expect(await rental.end(positionNear(rental.station, 500))).toMatchObject(refusedAs('outside_station', { distanceM: 500 }))
+    expect(await rental.end()).toMatchObject(
+      refusedAs('outside_station', { distanceM: 340, message: expect.stringContaining('340 m') }),
+    )
+    expect(await rental.end(positionNear(rental.station, 500))).toMatchObject(
+      refusedAs('outside_station', { distanceM: 500 }),
+    )
     await rental.moveCar(100)
-    expect(await rental.end(positionNear(rental.station, 101))).toMatchObject(refusedAs('outside_station', { distanceM: 101 }))
+    expect(await rental.end(positionNear(rental.station, 101))).toMatchObject(
+      refusedAs('outside_station', { distanceM: 101 }),
+    )
     expect(await rental.end({ ...rental.position, accuracyM: 150 })).toMatchObject(refusedAs('poor_accuracy'))
     expect((await rental.end(positionNear(rental.station, 100))).status).toBe(200)
     expect(await alertKinds(world)).toEqual([])
@@ -63,7 +84,11 @@ describe('End rental', () => {
     await rental.atEnd()
     await rental.end()
     await rental.atEnd(20)
-    expect(await rental.finish()).toMatchObject({ status: 'completed', actualEndAt: rental.booking.endAt, finalTotal: 33_630 })
+    expect(await rental.finish()).toMatchObject({
+      status: 'completed',
+      actualEndAt: rental.booking.endAt,
+      finalTotal: 33_630,
+    })
     expect(await rental.pushes()).not.toContain('Your rental is overdue')
   })
 
@@ -93,9 +118,13 @@ describe('End rental', () => {
     await rental.wait(599)
     expect(await rental.end()).toMatchObject(refusedAs('outside_station', { distanceM: 3000 }))
     await rental.wait(1)
-    expect(await rental.end(positionNear(rental.station, 200))).toMatchObject(refusedAs('outside_station', { distanceM: 200 }))
+    expect(await rental.end(positionNear(rental.station, 200))).toMatchObject(
+      refusedAs('outside_station', { distanceM: 200 }),
+    )
     expect((await rental.end()).status).toBe(200)
-    expect(await openAlerts(world)).toMatchObject([{ kind: 'silent_return', message: expect.stringContaining('3.0 km') }])
+    expect(await openAlerts(world)).toMatchObject([
+      { kind: 'silent_return', message: expect.stringContaining('3.0 km') },
+    ])
     expect((await rental.read()).carState.position.lat).toBe(rental.station.lat)
     await rental.setCar({ responding: true })
     expect((await rental.read()).actualEndAt).toBeNull()
@@ -122,7 +151,10 @@ describe('completion', () => {
     await rental.atEnd(29)
     expect(await alertKinds(world)).toEqual([])
     await rental.atEnd(30)
-    expect([await alertKinds(world), await rental.pushes()]).toEqual([['unfinished_return'], expect.arrayContaining(['Finish your check-out'])])
+    expect([await alertKinds(world), await rental.pushes()]).toEqual([
+      ['unfinished_return'],
+      expect.arrayContaining(['Finish your check-out']),
+    ])
     await rental.atEnd(200)
     expect((await rental.finish()).finalTotal).toBe(33_630)
     expect(await alertKinds(world)).toEqual([])
@@ -132,26 +164,40 @@ describe('completion', () => {
 describe('a doubtful odometer', () => {
   const askedAgain = (words) => ({ status: 400, body: { fields: { odometer: expect.stringContaining(words) } } })
 
-  test.each([[19_999, 'below the 20,000 km'], [204_800, '184,800 km since']])('%i is asked again, then waits for staff with nothing charged', async (odometer, words) => {
+  test.each([
+    [19_999, 'below the 20,000 km'],
+    [204_800, '184,800 km since'],
+  ])('%i is asked again, then waits for staff with nothing charged', async (odometer, words) => {
     const rental = await onTheRoad({ odometer: null })
     await rental.atEnd()
     await rental.end()
     const photoKeys = await rental.photos()
     expect(await rental.inspect('check_out', { photoKeys, odometer })).toMatchObject(askedAgain(words))
-    expect(await rental.finish({ photoKeys, odometer, odometerConfirmed: true })).toMatchObject({ status: 'active', odometerInDoubt: true, kmEnd: odometer, finalTotal: null })
+    expect(await rental.finish({ photoKeys, odometer, odometerConfirmed: true })).toMatchObject({
+      status: 'active',
+      odometerInDoubt: true,
+      kmEnd: odometer,
+      finalTotal: null,
+    })
 
     await rental.moveCar(900)
     await rental.atEnd(600)
     expect(await rental.send('unlock')).toMatchObject(refusedAs('wrong_state', { message: 'This rental has ended.' }))
     expect((await rental.read()).actualEndAt).toBe(rental.booking.endAt)
-    expect([await alertKinds(world), await moved(world)]).toEqual([['odometer_in_doubt'], ['hold 50000', 'charge 33630']])
+    expect([await alertKinds(world), await moved(world)]).toEqual([
+      ['odometer_in_doubt'],
+      ['hold 50000', 'charge 33630'],
+    ])
   })
 
   test("on a car that reports its own, a figure below check-in's is asked again, but staff are not needed", async () => {
     const rental = await onTheRoad()
     await rental.end()
     expect(await rental.inspect('check_out', { odometer: 2000 })).toMatchObject(askedAgain('below'))
-    expect(await rental.finish({ odometer: 2000, odometerConfirmed: true })).toMatchObject({ status: 'completed', kmEnd: 20_000 })
+    expect(await rental.finish({ odometer: 2000, odometerConfirmed: true })).toMatchObject({
+      status: 'completed',
+      kmEnd: 20_000,
+    })
   })
 
   test("a slip at check-in is not billed against the car's figure at check-out", async () => {
@@ -164,7 +210,11 @@ describe('a doubtful odometer', () => {
 
   test('does not keep the car from its next renter: it is waived when their check-in opens', async () => {
     const rental = await onTheRoad({ odometer: null })
-    const next = await addRental(world, { fleet: rental.fleet, startAt: rental.fromEnd(120), endAt: rental.fromEnd(240) })
+    const next = await addRental(world, {
+      fleet: rental.fleet,
+      startAt: rental.fromEnd(120),
+      endAt: rental.fromEnd(240),
+    })
     await rental.finish({ odometer: 204_800, odometerConfirmed: true })
     await next.atStart(-16)
     expect((await rental.read()).status).toBe('active')
@@ -185,7 +235,9 @@ test('the renter is reminded 30 minutes before the end, again after extending, a
 
   const endAt = rental.fromEnd(120)
   const { total } = (await world.post(`${rental.path}/extension-quote`, rental.renter, { endAt })).body
-  expect((await world.post(`${rental.path}/extend`, rental.renter, { endAt, expectedTotal: total }, keyed())).status).toBe(200)
+  expect(
+    (await world.post(`${rental.path}/extend`, rental.renter, { endAt, expectedTotal: total }, keyed())).status,
+  ).toBe(200)
   for (const minutes of [10, 90, 121, 180]) {
     await rental.atEnd(minutes)
   }

@@ -36,14 +36,21 @@ const expectClosedAt = async (booking, finalTotal, balanceDue = 0) => {
   const entries = (await readEntries(world.deps, booking.id)).filter(({ state }) => state === 'succeeded')
   const signs = { charge: 1, capture: 1, refund: -1, hold: 0, release: 0 }
   expect(await bookingRow(world, booking)).toMatchObject({ finalTotal, balanceDue, depositState: 'released' })
-  expect([receipt.total, receipt.subtotal + receipt.tax, sum(receipt.lines.map((line) => line.amount))]).toEqual([finalTotal, finalTotal, receipt.subtotal])
+  expect([receipt.total, receipt.subtotal + receipt.tax, sum(receipt.lines.map((line) => line.amount))]).toEqual([
+    finalTotal,
+    finalTotal,
+    receipt.subtotal,
+  ])
   expect(sum(entries.map(({ kind, amount }) => signs[kind] * amount))).toBe(finalTotal - balanceDue)
   expect(standing(world)).toEqual({ paid: finalTotal - balanceDue, held: 0 })
   expect(await world.db.$count(slots)).toBe(0)
 }
 
 describe('cancelling', () => {
-  test.each([[60, 0, 33_630], [60.01, 2280, 31_350]])('%d minutes in, with the start at 120, keeps %i and refunds %i', async (minutes, kept, refund) => {
+  test.each([
+    [60, 0, 33_630],
+    [60.01, 2280, 31_350],
+  ])('%d minutes in, with the start at 120, keeps %i and refunds %i', async (minutes, kept, refund) => {
     const booking = await booked()
     await world.setClock(minutesOn(minutes))
     expect((await cancel(booking)).body).toMatchObject({ status: 'cancelled', finalTotal: kept })
@@ -53,18 +60,30 @@ describe('cancelling', () => {
 
   test('many times at once refunds once and mails once', async () => {
     const booking = await booked()
-    expect((await Promise.all([1, 2, 3, 4].map(() => cancel(booking)))).map(({ status }) => status)).toEqual([200, 200, 200, 200])
+    expect((await Promise.all([1, 2, 3, 4].map(() => cancel(booking)))).map(({ status }) => status)).toEqual([
+      200, 200, 200, 200,
+    ])
     await expectClosedAt(booking, 0)
     const mail = await mailTo(world, shop.renter)
-    expect(mail.map(({ subject }) => subject).sort()).toEqual(['Booking cancelled: Tue 12 Jan, 11:00 AM', 'Booking confirmed: Toyota Axio, Tue 12 Jan, 11:00 AM'])
-    expect(mail.find(({ subject }) => subject.includes('cancelled')).text).toMatch(/GY\$33,630 is on its way back[^]*Tax Invoice 1/)
-    expect(mail.find(({ subject }) => subject.includes('confirmed')).text).toMatch(new RegExp(`${shop.car.plate}[^]*GY\\$33,630[^]*GY\\$50,000[^]*10:00 AM`))
+    expect(mail.map(({ subject }) => subject).sort()).toEqual([
+      'Booking cancelled: Tue 12 Jan, 11:00 AM',
+      'Booking confirmed: Toyota Axio, Tue 12 Jan, 11:00 AM',
+    ])
+    expect(mail.find(({ subject }) => subject.includes('cancelled')).text).toMatch(
+      /GY\$33,630 is on its way back[^]*Tax Invoice 1/,
+    )
+    expect(mail.find(({ subject }) => subject.includes('confirmed')).text).toMatch(
+      new RegExp(`${shop.car.plate}[^]*GY\\$33,630[^]*GY\\$50,000[^]*10:00 AM`),
+    )
   })
 
   test('is refused when the refund has shrunk since it was shown', async () => {
     const booking = await booked()
     await world.setClock(minutesOn(61))
-    expect((await cancel(booking, { expectedRefund: 33_630 })).body).toMatchObject({ code: 'refund_changed', refund: 31_350 })
+    expect((await cancel(booking, { expectedRefund: 33_630 })).body).toMatchObject({
+      code: 'refund_changed',
+      refund: 31_350,
+    })
     expect((await cancel(booking, { expectedRefund: 31_350 })).status).toBe(200)
   })
 
@@ -80,7 +99,14 @@ describe('cancelling', () => {
   test("is refused while the car may be opening, and on someone else's booking", async () => {
     const booking = await booked()
     expect((await world.post(`/bookings/${booking.id}/cancel`, await addUser(world))).status).toBe(404)
-    await world.db.insert(lockCommands).values({ id: 'opening', bookingId: booking.id, carId: booking.carId, action: 'unlock', state: 'sent', sentAt: world.clock.now() })
+    await world.db.insert(lockCommands).values({
+      id: 'opening',
+      bookingId: booking.id,
+      carId: booking.carId,
+      action: 'unlock',
+      state: 'sent',
+      sentAt: world.clock.now(),
+    })
     expect((await cancel(booking)).body.code).toBe('command_in_flight')
   })
 })
@@ -97,12 +123,32 @@ describe('the check-out charge', () => {
     const booking = await completed({ minutesLate: 61, km: 480 })
     await expectClosedAt(booking, 40_926)
     expect((await moved(world)).slice(2)).toEqual(['charge 7296', 'release 50000'])
-    expect(await receiptOf(booking)).toMatchObject({ title: 'Tax Invoice', number: 1, renterName: 'Test Renter', tax: 5026, operator: { vatNumber: 'DEMO-000000' } })
-    expect((await receiptOf(booking)).lines.map(({ qty, amount }) => [qty, amount])).toEqual([[48, 24_000], [2, 2000], [1, 1000], [1, 2500], [2, 4600], [30, 1800]])
-    expect((await mailTo(world, shop.renter)).find(({ subject }) => subject === 'Tax Invoice 1').text).toMatch(/GY\$40,926[^]*DEMO-000000/)
+    expect(await receiptOf(booking)).toMatchObject({
+      title: 'Tax Invoice',
+      number: 1,
+      renterName: 'Test Renter',
+      tax: 5026,
+      operator: { vatNumber: 'DEMO-000000' },
+    })
+    expect((await receiptOf(booking)).lines.map(({ qty, amount }) => [qty, amount])).toEqual([
+      [48, 24_000],
+      [2, 2000],
+      [1, 1000],
+      [1, 2500],
+      [2, 4600],
+      [30, 1800],
+    ])
+    expect((await mailTo(world, shop.renter)).find(({ subject }) => subject === 'Tax Invoice 1').text).toMatch(
+      /GY\$40,926[^]*DEMO-000000/,
+    )
   })
 
-  test.each([[-600, 33_630], [0, 33_630], [1, 36_252], [60, 36_252]])('returned at %i minutes past the end comes to %i', async (minutesLate, finalTotal) => {
+  test.each([
+    [-600, 33_630],
+    [0, 33_630],
+    [1, 36_252],
+    [60, 36_252],
+  ])('returned at %i minutes past the end comes to %i', async (minutesLate, finalTotal) => {
     await expectClosedAt(await completed({ minutesLate }), finalTotal)
   })
 
@@ -121,15 +167,21 @@ describe('the check-out charge', () => {
 
   test('declined, leaves a balance that blocks booking and deletion until it is paid', async () => {
     const booking = await completed({ minutesLate: 61, km: 480, card: CARDS.bookingOnly })
-    const payBalance = (body, key) => world.post('/me/balance', shop.renter, { expectedTotal: 7296, ...body }, keyed(key))
+    const payBalance = (body, key) =>
+      world.post('/me/balance', shop.renter, { expectedTotal: 7296, ...body }, keyed(key))
     await expectClosedAt(booking, 40_926, 7296)
     expect((await bookingRow(world, booking)).status).toBe('completed')
-    expect((await mailTo(world, shop.renter)).filter(({ subject }) => subject === 'You have a balance to pay')).toHaveLength(1)
+    expect(
+      (await mailTo(world, shop.renter)).filter(({ subject }) => subject === 'You have a balance to pay'),
+    ).toHaveLength(1)
     expect((await shop.confirm()).body.code).toBe('balance_due')
     expect((await world.delete('/me', shop.renter)).body.code).toBe('balance_due')
 
     expect((await payBalance()).status).toBe(402)
-    expect((await payBalance({ expectedTotal: 7000, card: CARD })).body).toMatchObject({ code: 'price_changed', balanceDue: 7296 })
+    expect((await payBalance({ expectedTotal: 7000, card: CARD })).body).toMatchObject({
+      code: 'price_changed',
+      balanceDue: 7296,
+    })
     world.sandbox.switches.delayMs = 50
     const answers = await Promise.all([payBalance({ card: CARD }), payBalance({ card: CARD })])
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409])
@@ -139,11 +191,15 @@ describe('the check-out charge', () => {
   })
 
   test('one payment clears the balances of two bookings', async () => {
-    const second = await book(world, shop.renter, shop.order({ carId: (await addCar(world, shop.station)).id }), { card: CARDS.bookingOnly })
+    const second = await book(world, shop.renter, shop.order({ carId: (await addCar(world, shop.station)).id }), {
+      card: CARDS.bookingOnly,
+    })
     await completed({ minutesLate: 1, card: CARDS.bookingOnly })
     await driveOff(world, second)
     await handBack(world, second, { at: minutesOn(END + 1), km: 0 })
-    expect((await world.post('/me/balance', shop.renter, { expectedTotal: 5244, card: CARD }, keyed())).body.balanceDue).toBe(0)
+    expect(
+      (await world.post('/me/balance', shop.renter, { expectedTotal: 5244, card: CARD }, keyed())).body.balanceDue,
+    ).toBe(0)
     expect(standing(world)).toEqual({ paid: 2 * 36_252, held: 0 })
   })
 })
@@ -153,7 +209,11 @@ describe('a refund by staff', () => {
 
   test('is made once for each key, across the capture and the charge, down to nothing', async () => {
     const booking = await completed({ minutesLate: 61, km: 480 })
-    expect([await refund(booking, 10_000, 'a'), await refund(booking, 10_000, 'a'), await refund(booking, 1, 'b')]).toEqual([true, false, true])
+    expect([
+      await refund(booking, 10_000, 'a'),
+      await refund(booking, 10_000, 'a'),
+      await refund(booking, 1, 'b'),
+    ]).toEqual([true, false, true])
     await expect(refund(booking, 5, 'a')).rejects.toThrow('key_reused')
     await expect(refund(booking, 30_926, 'c')).rejects.toThrow('invalid')
     await expectClosedAt(booking, 30_925)
@@ -184,12 +244,16 @@ describe('a receipt', () => {
   test('has a number with no gaps, whatever races or rolls back', async () => {
     const all = []
     for (let day = 1; day <= 6; day += 1) {
-      all.push(await book(world, shop.renter, shop.order({ startAt: minutesOn(day * 600), endAt: minutesOn(day * 600 + 60) })))
+      all.push(
+        await book(world, shop.renter, shop.order({ startAt: minutesOn(day * 600), endAt: minutesOn(day * 600 + 60) })),
+      )
     }
-    await expect(withLocked(all[0], async (tx, locked) => {
-      await closeBooking(tx, locked, { status: 'no_show' })
-      throw new Error('rolled back')
-    })).rejects.toThrow('rolled back')
+    await expect(
+      withLocked(all[0], async (tx, locked) => {
+        await closeBooking(tx, locked, { status: 'no_show' })
+        throw new Error('rolled back')
+      }),
+    ).rejects.toThrow('rolled back')
     await Promise.all(all.map((booking) => cancel(booking)))
     expect((await Promise.all(all.map(receiptOf))).map(({ number }) => number).sort()).toEqual([1, 2, 3, 4, 5, 6])
   })

@@ -9,7 +9,13 @@ import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
 
-const PERSON = { firstName: 'Deletable', lastName: 'Testsubject', email: 'gone.soon@example.test', phone: '611 7788', birthDate: '1987-06-05' }
+const PERSON = {
+  firstName: 'Deletable',
+  lastName: 'Testsubject',
+  email: 'gone.soon@example.test',
+  phone: '611 7788',
+  birthDate: '1987-06-05',
+}
 
 let fleet, agent, renter
 beforeEach(async () => {
@@ -30,7 +36,9 @@ const rentAndReturn = async (who, { card, km = 100 } = {}) => {
 
 const everyTable = async () => {
   const { rows } = await world.db.execute(sql`select tablename from pg_tables where schemaname = 'public'`)
-  const contents = await Promise.all(rows.map(({ tablename }) => world.db.execute(sql`select * from ${sql.identifier(tablename)}`)))
+  const contents = await Promise.all(
+    rows.map(({ tablename }) => world.db.execute(sql`select * from ${sql.identifier(tablename)}`)),
+  )
   return JSON.stringify(contents.map((table) => table.rows))
 }
 
@@ -51,7 +59,9 @@ test('after a completed rental, deletion ends every token and leaves the receipt
   const booking = await rentAndReturn(renter)
   const otherPhone = (await world.post('/auth/signin', null, { email: renter.email, password: PASSWORD })).body
   expect([(await remove(renter)).status, await statusOf(renter), await statusOf(otherPhone)]).toEqual([204, 401, 401])
-  expect((await world.get(`/admin/bookings/${booking.id}/receipt`, await addUser(world, { role: 'fleet' }))).body).toMatchObject({ renterName: null, total: 33_630 })
+  expect(
+    (await world.get(`/admin/bookings/${booking.id}/receipt`, await addUser(world, { role: 'fleet' }))).body,
+  ).toMatchObject({ renterName: null, total: 33_630 })
   expect((await world.post('/auth/signin', null, { email: renter.email, password: PASSWORD })).status).toBe(401)
 })
 
@@ -66,24 +76,39 @@ test('after deletion no table, photo or log holds the person, and the email can 
   world.inboxes.mail.faults.unknownAddresses.add(PERSON.email)
   await rentAndReturn(person, { card: { ...CARDS.bookingOnly, name: 'Deletable Testsubject' } })
   await world.post('/auth/reset-code', null, PERSON)
-  await Promise.all(Array.from({ length: 10 }, () => world.post('/auth/signin', null, { ...PERSON, password: 'wrong' })))
+  await Promise.all(
+    Array.from({ length: 10 }, () => world.post('/auth/signin', null, { ...PERSON, password: 'wrong' })),
+  )
   await world.jobs.runDue()
   await upload(world, person)
   const inspectionPhoto = await upload(world, person)
   await world.deps.transaction((tx) => attachPhotos(tx, person.id, 'inspection', [['photo', inspectionPhoto]]))
 
-  const details = ['Deletable', 'Testsubject', 'gone.soon', '6117788', '1987-06-05', 'LIC-FIRST', 'LIC-SECOND', '[theirs]', person.id]
+  const details = [
+    'Deletable',
+    'Testsubject',
+    'gone.soon',
+    '6117788',
+    '1987-06-05',
+    'LIC-FIRST',
+    'LIC-SECOND',
+    '[theirs]',
+    person.id,
+  ]
   const foundIn = (text) => details.filter((detail) => text.includes(detail))
   expect(foundIn(await everyTable())).toEqual(details)
 
   expect((await remove(person)).status).toBe(204)
-  expect(foundIn(await everyTable() + JSON.stringify(world.logged))).toEqual([])
+  expect(foundIn((await everyTable()) + JSON.stringify(world.logged))).toEqual([])
   expect([...world.storedPhotos.keys()]).toEqual([`${inspectionPhoto}.full`, `${inspectionPhoto}.thumb`])
   expect((await world.get(`/media/${inspectionPhoto}`, agent)).status).toBe(200)
 
   const newcomer = await signUp(world, PERSON)
   expect((await world.post('/auth/signin', null, { ...PERSON, password: PASSWORD })).status).toBe(200)
-  expect([(await world.get('/bookings', newcomer)).body.items, (await world.get(`/media/${inspectionPhoto}`, newcomer)).status]).toEqual([[], 404])
+  expect([
+    (await world.get('/bookings', newcomer)).body.items,
+    (await world.get(`/media/${inspectionPhoto}`, newcomer)).status,
+  ]).toEqual([[], 404])
 })
 
 test('deletion drops queued mail and leaves the review queue', async () => {
@@ -106,17 +131,22 @@ test('an agent’s decisions outlast their account, without the name', async () 
   const [applicant, leaver] = [await addApplicant(world), await addUser(world, { role: 'agent' })]
   await world.post(`/reviews/${applicant.id}/approve`, leaver)
   await remove(leaver)
-  expect((await world.get(`/reviews/${applicant.id}`, agent)).body.decisions).toMatchObject([{ approved: true, decidedBy: null }])
+  expect((await world.get(`/reviews/${applicant.id}`, agent)).body.decisions).toMatchObject([
+    { approved: true, decidedBy: null },
+  ])
 })
 
 describe('with a booking on its way', () => {
   test('deletion is refused while the card is being charged, and the booking stands', async () => {
     const { send } = world.deps.processor
     let refusal
-    jest.spyOn(world.deps.processor, 'send').mockImplementationOnce(send).mockImplementationOnce(async (...given) => {
-      refusal = await remove(renter)
-      return send(...given)
-    })
+    jest
+      .spyOn(world.deps.processor, 'send')
+      .mockImplementationOnce(send)
+      .mockImplementationOnce(async (...given) => {
+        refusal = await remove(renter)
+        return send(...given)
+      })
     await book(world, renter, fleet.order())
     expect([refusal.body.code, await statusOf(renter)]).toEqual(['in_progress', 200])
   })
@@ -138,7 +168,11 @@ describe('with a booking on its way', () => {
         tryToBook(world, racer, order),
         new Promise((resolve) => setTimeout(resolve, round * 2)).then(() => remove(racer)),
       ])
-      expect([[201, 409], [401, 204], [404, 204]]).toContainEqual([booking.status, deletion.status])
+      expect([
+        [201, 409],
+        [401, 204],
+        [404, 204],
+      ]).toContainEqual([booking.status, deletion.status])
       booked += Number(booking.status === 201)
     }
     expect([await world.db.$count(slots), standing(world).paid]).toEqual([booked, booked * 6840])

@@ -26,7 +26,8 @@ beforeEach(async () => {
 })
 
 const mail = ({ id }, changes = {}) => world.deps.transaction((tx) => queueMail(tx, id, { ...LETTER, ...changes }))
-const push = ({ id }) => world.deps.transaction((tx) => queuePush(tx, id, { title: 'A title', body: 'A body', bookingId: 'b1' }))
+const push = ({ id }) =>
+  world.deps.transaction((tx) => queuePush(tx, id, { title: 'A title', body: 'A body', bookingId: 'b1' }))
 const register = (who, token) => world.post('/me/push-tokens', who, { token })
 const undelivered = async () => (await world.get('/staff/undelivered', agent)).body.items
 
@@ -62,7 +63,9 @@ describe('mail', () => {
   })
 
   test('is shared between processes with none sent twice', async () => {
-    await Promise.all(Array.from({ length: 35 }, (_, index) => mail(index % 2 ? renter : agent, { subject: `Number ${index}` })))
+    await Promise.all(
+      Array.from({ length: 35 }, (_, index) => mail(index % 2 ? renter : agent, { subject: `Number ${index}` })),
+    )
     await Promise.all([1, 2, 3].map(() => createJobRunner(world.deps).runDue()))
     expect(world.inboxes.mail.list().map(({ copies }) => copies)).toEqual(Array(35).fill(1))
   })
@@ -71,11 +74,14 @@ describe('mail', () => {
     await mail(renter)
     await mail(agent)
     let wake, taken
-    const sending = new Promise((resolve) => taken = resolve)
-    const send = (message) => message.to === renter.email ? new Promise((resolve) => taken([message, wake = resolve])) : world.deps.mailer.send(message)
+    const sending = new Promise((resolve) => (taken = resolve))
+    const send = (message) =>
+      message.to === renter.email
+        ? new Promise((resolve) => taken([message, (wake = resolve)]))
+        : world.deps.mailer.send(message)
     const stuck = mailDelivery.run({ ...world.deps, mailer: { send } })
     const [{ messageId }] = await sending
-    while (await world.db.$count(outbox) > 1) {
+    while ((await world.db.$count(outbox)) > 1) {
       await new Promise(setImmediate)
     }
     expect([(await mailTo(world, renter)).length, (await mailTo(world, agent)).length]).toEqual([0, 1])
@@ -107,11 +113,19 @@ describe('mail', () => {
     world.inboxes.mail.faults.unknownAddresses.clear()
     await world.setClock(minutesOn(60))
     const [failed] = await undelivered()
-    expect(failed).toMatchObject({ subject: 'A subject', attempts: 1, lastError: expect.stringContaining('No mailbox') })
+    expect(failed).toMatchObject({
+      subject: 'A subject',
+      attempts: 1,
+      lastError: expect.stringContaining('No mailbox'),
+    })
     expect(JSON.stringify(world.logged)).not.toContain(renter.email)
 
     const resend = async (who) => (await world.post(`/staff/undelivered/${failed.id}/resend`, who)).status
-    expect([await resend(renter), await resend(agent), await undelivered()]).toMatchObject([403, 204, [{ id: failed.id }]])
+    expect([await resend(renter), await resend(agent), await undelivered()]).toMatchObject([
+      403,
+      204,
+      [{ id: failed.id }],
+    ])
     expect([(await mailTo(world, renter)).length, await resend(agent), await undelivered()]).toEqual([1, 404, []])
   })
 
@@ -125,9 +139,17 @@ describe('mail', () => {
   })
 
   test('is never sent in the clear when STARTTLS is asked for', async () => {
-    world.deps.mailer = smtpMailer({ host: '127.0.0.1', port: world.inboxes.mail.port, security: 'starttls', from: 'hello@demo.test' })
+    world.deps.mailer = smtpMailer({
+      host: '127.0.0.1',
+      port: world.inboxes.mail.port,
+      security: 'starttls',
+      from: 'hello@demo.test',
+    })
     await mail(renter)
-    expect([await mailTo(world, renter), await undelivered()]).toMatchObject([[], [{ lastError: expect.stringContaining('STARTTLS') }]])
+    expect([await mailTo(world, renter), await undelivered()]).toMatchObject([
+      [],
+      [{ lastError: expect.stringContaining('STARTTLS') }],
+    ])
   })
 
   test('keeps users’ text as text in every part of a letter', async () => {
@@ -151,7 +173,12 @@ describe('mail', () => {
   })
 
   test('carries its photos inside it, and goes without one that is gone', async () => {
-    await mail(renter, { photos: [{ label: 'Front', imageKey: await upload(world, renter) }, { label: 'Rear', imageKey: 'gone' }] })
+    await mail(renter, {
+      photos: [
+        { label: 'Front', imageKey: await upload(world, renter) },
+        { label: 'Rear', imageKey: 'gone' },
+      ],
+    })
     const [{ html, from }] = await mailTo(world, renter)
     expect(html.match(/src="[^,]*/g)).toEqual(['src="data:image/jpeg;base64'])
     expect(from).toBe('"Self Service Car Rental" <hello@demo.test>')
@@ -174,7 +201,9 @@ describe('a push', () => {
     await world.jobs.runDue()
     await world.setClock(minutesOn(1))
     expect(await counts()).toEqual([1, 1])
-    expect(await pushesTo(world, PHONE)).toEqual([{ to: PHONE, title: 'A title', body: 'A body', data: { bookingId: 'b1' } }])
+    expect(await pushesTo(world, PHONE)).toEqual([
+      { to: PHONE, title: 'A title', body: 'A body', data: { bookingId: 'b1' } },
+    ])
   })
 
   test('is given up on after eleven tries, and staff see it', async () => {
@@ -237,7 +266,14 @@ test('the demo’s inboxes survive a restart, name nobody on disk, and forget a 
 
   const after = await startInboxes({ ...world.deps, folder })
   await after.stop()
-  expect([after.mail.list(), after.push.list()]).toMatchObject([[{ to: renter.email, subject: 'A subject' }], [{ to: PHONE }]])
-  expect(readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8')).join()).not.toMatch(/example\.test|Exponent|A subject/)
+  expect([after.mail.list(), after.push.list()]).toMatchObject([
+    [{ to: renter.email, subject: 'A subject' }],
+    [{ to: PHONE }],
+  ])
+  expect(
+    readdirSync(folder)
+      .map((file) => readFileSync(join(folder, file), 'utf8'))
+      .join(),
+  ).not.toMatch(/example\.test|Exponent|A subject/)
   rmSync(folder, { recursive: true })
 })

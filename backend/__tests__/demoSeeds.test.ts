@@ -11,7 +11,8 @@ const world = useWorld()
 
 beforeAll(() => jest.spyOn(console, 'log').mockImplementation(() => undefined))
 
-const signIn = async (name) => (await world.post('/auth/signin', null, { email: `${name}@demo.test`, password: 'demo-password' })).body
+const signIn = async (name) =>
+  (await world.post('/auth/signin', null, { email: `${name}@demo.test`, password: 'demo-password' })).body
 
 test('the samples hold the three accounts, records that Admin would accept, and a public picture of each car', async () => {
   await seedOnce(world.deps)
@@ -29,7 +30,10 @@ test('the samples hold the three accounts, records that Admin would accept, and 
   expect(Object.values(records).map((items) => items.length)).toEqual([8, 24, 3, 2, 33])
 
   for (const { photoKey } of records.cars) {
-    expect(await sharp((await world.get(`/media/${photoKey}`)).body).metadata()).toMatchObject({ format: 'jpeg', width: 1000 })
+    expect(await sharp((await world.get(`/media/${photoKey}`)).body).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 1000,
+    })
   }
 })
 

@@ -1,7 +1,18 @@
 import { users } from '../src/models/users'
 import { mailTo } from './support/accounts'
 import { book, CARD } from './support/fixtures'
-import { bookingRow, CARDS, driveOff, handBack, keyed, letPass, moved, openAlerts, standing, useShop } from './support/money'
+import {
+  bookingRow,
+  CARDS,
+  driveOff,
+  handBack,
+  keyed,
+  letPass,
+  moved,
+  openAlerts,
+  standing,
+  useShop,
+} from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
@@ -9,7 +20,8 @@ const shop = useShop(world)
 
 const daysOn = (days) => minutesOn(days * 24 * 60)
 
-const bookFrom = (startDay, days = 2) => book(world, shop.renter, shop.order({ startAt: daysOn(startDay), endAt: daysOn(startDay + days) }))
+const bookFrom = (startDay, days = 2) =>
+  book(world, shop.renter, shop.order({ startAt: daysOn(startDay), endAt: daysOn(startDay + days) }))
 const approve = ({ id }, body = {}) => world.post(`/bookings/${id}/deposit`, shop.renter, body, keyed())
 const cancel = ({ id }) => world.post(`/bookings/${id}/cancel`, shop.renter)
 
@@ -56,7 +68,10 @@ test('a refused hold asks the renter and tells staff, until it is approved in th
   const booking = await bookFrom(10)
   expect((await approve(booking)).body.code).toBe('wrong_state')
   await refuseHoldsAt(9)
-  expect([(await bookingRow(world, booking)).depositState, await openAlerts(world)]).toEqual(['needs_approval', ['hold_refused']])
+  expect([(await bookingRow(world, booking)).depositState, await openAlerts(world)]).toEqual([
+    'needs_approval',
+    ['hold_refused'],
+  ])
   expect((await mailTo(world, shop.renter)).map(({ subject }) => subject)).toContain('Approve your deposit')
 
   expect((await approve(booking, { card: CARDS.declines })).status).toBe(402)
@@ -79,14 +94,24 @@ test('in a long rental each hold is replaced before the bank drops it, and the l
   await world.setClock(daysOn(6.5))
   await world.setClock(daysOn(13))
   await handBack(world, booking, { at: daysOn(16.01), km: 0 })
-  expect((await moved(world)).slice(2)).toEqual(['hold 50000', 'release 50000', 'hold 50000', 'release 50000', 'charge 2622', 'release 50000'])
+  expect((await moved(world)).slice(2)).toEqual([
+    'hold 50000',
+    'release 50000',
+    'hold 50000',
+    'release 50000',
+    'charge 2622',
+    'release 50000',
+  ])
 })
 
 test('a refused renewal keeps the old hold until a new one is approved', async () => {
   const booking = await bookFrom(1, 15)
   await driveOff(world, booking)
   await refuseHoldsAt(6.5)
-  expect(await bookingRow(world, booking)).toMatchObject({ depositState: 'needs_approval', depositHoldId: booking.depositHoldId })
+  expect(await bookingRow(world, booking)).toMatchObject({
+    depositState: 'needs_approval',
+    depositHoldId: booking.depositHoldId,
+  })
   expect((await approve(booking)).body.depositDueAt).toBe(daysOn(13))
   expect((await moved(world)).slice(2)).toEqual(['hold 50000', 'release 50000'])
 })
@@ -94,7 +119,9 @@ test('a refused renewal keeps the old hold until a new one is approved', async (
 test('the saved card can be replaced at any time, and removed once no booking is open', async () => {
   const booking = await bookFrom(1)
   expect((await world.put('/me/card', shop.renter, { card: CARDS.declines })).status).toBe(402)
-  expect((await world.put('/me/card', shop.renter, { card: { ...CARD, number: '5555 5555 5555 4444' } })).body.card).toMatchObject({ brand: 'Mastercard', last4: '4444' })
+  expect(
+    (await world.put('/me/card', shop.renter, { card: { ...CARD, number: '5555 5555 5555 4444' } })).body.card,
+  ).toMatchObject({ brand: 'Mastercard', last4: '4444' })
   expect((await world.delete('/me/card', shop.renter)).body.code).toBe('open_bookings')
   expect((await world.get('/me', shop.renter)).body.card.last4).toBe('4444')
   await cancel(booking)

@@ -11,21 +11,28 @@ const complaintsAbout = (environment) => {
     readEnvironment(serverEnvironment, environment)
     return []
   } catch (error) {
-    return error.message.split('\n').slice(1).map((line) => line.trim().split(' ')[0])
+    return error.message
+      .split('\n')
+      .slice(1)
+      .map((line) => line.trim().split(' ')[0])
   }
 }
 
 const example = readFileSync(inBackend('.env.example'), 'utf8')
 
 test('one start lists every setting that the example leaves blank', () => {
-  const blank = Object.entries(parseEnv(example)).filter(([, value]) => !value).map(([name]) => name)
+  const blank = Object.entries(parseEnv(example))
+    .filter(([, value]) => !value)
+    .map(([name]) => name)
   expect(blank.length).toBeGreaterThan(15)
   expect(complaintsAbout(parseEnv(example)).sort()).toEqual(blank.sort())
 })
 
 test('the example and the manual name every setting', () => {
   const manual = readFileSync(inBackend('../docs/settings.md'), 'utf8')
-  expect(SETTING_NAMES.filter((name) => !new RegExp(`^#?${name}=`, 'm').test(example) || !manual.includes(`\`${name}\``))).toEqual([])
+  expect(
+    SETTING_NAMES.filter((name) => !new RegExp(`^#?${name}=`, 'm').test(example) || !manual.includes(`\`${name}\``)),
+  ).toEqual([])
 })
 
 test.each([
@@ -48,17 +55,28 @@ test.each([
 
 test('settings that go together are asked for together', () => {
   expect(complaintsAbout({ ...COMPLETE_SETTINGS, SMTP_USER: 'rental' })).toEqual(['SMTP_PASSWORD'])
-  expect(complaintsAbout({ ...COMPLETE_SETTINGS, S3_ENDPOINT: 'https://s3.example.com', S3_BUCKET: 'photos' }))
-    .toEqual(['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'PHOTO_DIR'])
+  expect(complaintsAbout({ ...COMPLETE_SETTINGS, S3_ENDPOINT: 'https://s3.example.com', S3_BUCKET: 'photos' })).toEqual(
+    ['S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY', 'PHOTO_DIR'],
+  )
 })
 
 test('a refusal never quotes a value', () => {
-  expect(() => read({ SECRET: 'hunter2', DATABASE_URL: 'hunter2' })).toThrow(expect.objectContaining({ message: expect.not.stringContaining('hunter2') }))
+  expect(() => read({ SECRET: 'hunter2', DATABASE_URL: 'hunter2' })).toThrow(
+    expect.objectContaining({ message: expect.not.stringContaining('hunter2') }),
+  )
 })
 
 test('values are read as people type them, and the defaults are the careful ones', () => {
-  expect(read({ PUBLIC_URL: ' https://rental.example.com/ ', SUPPORT_PHONE: '600-1234', POWERTRANZ_3DS: 'ON', PORT: '' })).toMatchObject({
-    PUBLIC_URL: 'https://rental.example.com', SUPPORT_PHONE: '+5926001234', POWERTRANZ_3DS: 'on', PORT: 4000,
-    HOST: '127.0.0.1', TRUSTED_PROXIES: 0, SMTP_SECURITY: 'starttls', WEB_ORIGINS: [],
+  expect(
+    read({ PUBLIC_URL: ' https://rental.example.com/ ', SUPPORT_PHONE: '600-1234', POWERTRANZ_3DS: 'ON', PORT: '' }),
+  ).toMatchObject({
+    PUBLIC_URL: 'https://rental.example.com',
+    SUPPORT_PHONE: '+5926001234',
+    POWERTRANZ_3DS: 'on',
+    PORT: 4000,
+    HOST: '127.0.0.1',
+    TRUSTED_PROXIES: 0,
+    SMTP_SECURITY: 'starttls',
+    WEB_ORIGINS: [],
   })
 })

@@ -13,7 +13,12 @@ afterAll(() => relay.stop())
 
 test('a push reaches the relay with its words, its booking and the access token', async () => {
   const ticket = await pusher.send(pushTo('live'))
-  expect(relay.accepted.at(-1)).toMatchObject({ ...pushTo('live'), id: ticket, priority: 'high', authorization: 'Bearer project-token' })
+  expect(relay.accepted.at(-1)).toMatchObject({
+    ...pushTo('live'),
+    id: ticket,
+    priority: 'high',
+    authorization: 'Bearer project-token',
+  })
 })
 
 test('a token is dead when its ticket says so, or when it is not Expo’s', async () => {
@@ -31,12 +36,18 @@ test('any other refusal is worth another try, and does not quote the token', asy
 
 test('a relay that never answers is given up on', async () => {
   relay.faults.silent = true
-  await expect(expoPusher({ timeoutMs: 50 }).send(pushTo('live'))).rejects.toMatchObject({ cause: { code: 'UND_ERR_HEADERS_TIMEOUT' } })
+  await expect(expoPusher({ timeoutMs: 50 }).send(pushTo('live'))).rejects.toMatchObject({
+    cause: { code: 'UND_ERR_HEADERS_TIMEOUT' },
+  })
 })
 
 test('receipts tell dead tokens from other failures, past the size of one request', async () => {
-  const [fine, removed, misconfigured] = await Promise.all(['fine', 'removed', 'misconfigured'].map((name) => pusher.send(pushTo(name))))
-  relay.faults.receiptErrors.set(pushTo('removed').to, 'DeviceNotRegistered').set(pushTo('misconfigured').to, 'InvalidCredentials')
+  const [fine, removed, misconfigured] = await Promise.all(
+    ['fine', 'removed', 'misconfigured'].map((name) => pusher.send(pushTo(name))),
+  )
+  relay.faults.receiptErrors
+    .set(pushTo('removed').to, 'DeviceNotRegistered')
+    .set(pushTo('misconfigured').to, 'InvalidCredentials')
   const notReady = Array.from({ length: 300 }, (_, index) => `not-ready-${index}`)
   expect(await pusher.failures([fine, removed, ...notReady, misconfigured])).toEqual([
     { ticket: removed, cause: 'DeviceNotRegistered', dead: true },

@@ -21,9 +21,11 @@ beforeEach(async () => {
 })
 
 const quote = (hours) => world.post(`/bookings/${booking.id}/extension-quote`, shop.renter, { endAt: hoursIn(hours) })
-const extend = (hours, expectedTotal, more = {}, key = keyed()) => world.post(`/bookings/${booking.id}/extend`, shop.renter, { endAt: hoursIn(hours), expectedTotal, ...more }, key)
+const extend = (hours, expectedTotal, more = {}, key = keyed()) =>
+  world.post(`/bookings/${booking.id}/extend`, shop.renter, { endAt: hoursIn(hours), expectedTotal, ...more }, key)
 const limit = async () => (await world.get(`/bookings/${booking.id}/extension-limit`, shop.renter)).body.latestEndAt
-const follow = async (hours) => tryToBook(world, await addUser(world), shop.order({ startAt: hoursIn(hours), endAt: hoursIn(hours + 1) }))
+const follow = async (hours) =>
+  tryToBook(world, await addUser(world), shop.order({ startAt: hoursIn(hours), endAt: hoursIn(hours + 1) }))
 
 test("the whole new length is priced at the booking's own rates, and the difference is charged once", async () => {
   await world.db.update(cars).set({ dailyRate: 50_000 })
@@ -33,7 +35,9 @@ test("the whole new length is priced at the booking's own rates, and the differe
     expect(answer).toMatchObject({ status: 200, body: { endAt: hoursIn(48), quotedTotal: 33_630, kmAllowed: 450 } })
   }
   expect((await moved(world)).slice(2)).toEqual(['charge 15390'])
-  expect((await world.db.select().from(bookingExtras).where(eq(bookingExtras.extraId, shop.babySeat.id)))[0].lineTotal).toBe(1000)
+  expect(
+    (await world.db.select().from(bookingExtras).where(eq(bookingExtras.extraId, shop.babySeat.id)))[0].lineTotal,
+  ).toBe(1000)
   expect((await follow(47)).body.code).toBe('car_unavailable')
 
   await handBack(world, booking, { at: hoursIn(48), km: 450 })
@@ -79,7 +83,11 @@ test('it is only for a rental that is under way and not yet late', async () => {
   expect((await extend(48, 33_630)).body.code).toBe('wrong_state')
   await driveOff(world, booking)
   await world.setClock(hoursIn(9.01))
-  expect([(await extend(48, 33_630)).body.code, (await quote(48)).body.code, await limit()]).toEqual(['wrong_state', 'wrong_state', null])
+  expect([(await extend(48, 33_630)).body.code, (await quote(48)).body.code, await limit()]).toEqual([
+    'wrong_state',
+    'wrong_state',
+    null,
+  ])
 })
 
 test('declined, it changes nothing and frees the time', async () => {

@@ -27,7 +27,8 @@ const timeOut = async (rental, action) => {
 const moves = (tracker) => tracker.moves.map(({ action }) => action)
 
 /** A reply that arrives apart from any tracker, as one that was held up somewhere would. */
-const hear = (rental, action, id, at = world.clock.now()) => hearReply(world.deps, { deviceId: rental.car.deviceId, id, at, text: 'Done', fits: [action] })
+const hear = (rental, action, id, at = world.clock.now()) =>
+  hearReply(world.deps, { deviceId: rental.car.deviceId, id, at, text: 'Done', fits: [action] })
 
 test('a whole rental, with every reply reaching a process other than the one polled', async () => {
   const { rental, tracker } = await atTheCar({ delayMs: 150 })
@@ -43,7 +44,11 @@ test('an unlock acked after 25 s starts the rental, and the renter is told', asy
   const command = await timeOut(rental, 'unlock')
   await link.fake.resume(tracker)
   await rental.wait(600)
-  expect([(await rental.read()).status, await rental.stateOf(command), moves(tracker)]).toEqual(['active', 'acked', ['unlock']])
+  expect([(await rental.read()).status, await rental.stateOf(command), moves(tracker)]).toEqual([
+    'active',
+    'acked',
+    ['unlock'],
+  ])
   expect(await rental.pushes()).toContain('The car is unlocked')
 })
 
@@ -51,7 +56,10 @@ test('one reply heard five times at once starts the rental once', async () => {
   const { rental } = await atTheCar({ stalled: true })
   await timeOut(rental, 'unlock')
   await Promise.all([1, 2, 3, 4, 5].map(() => hear(rental, 'unlock', 'the one reply')))
-  expect([(await rental.read()).status, (await rental.pushes()).filter((title) => title === 'The car is unlocked').length]).toEqual(['active', 1])
+  expect([
+    (await rental.read()).status,
+    (await rental.pushes()).filter((title) => title === 'The car is unlocked').length,
+  ]).toEqual(['active', 1])
 })
 
 test('acked after the booking was cancelled, the car is locked again and staff are told', async () => {
@@ -59,7 +67,11 @@ test('acked after the booking was cancelled, the car is locked again and staff a
   await timeOut(rental, 'unlock')
   await rental.cancel()
   await link.fake.resume(tracker)
-  expect([(await rental.read()).status, moves(tracker), await alertKinds(world)]).toEqual(['cancelled', ['unlock', 'lock'], ['opened_late']])
+  expect([(await rental.read()).status, moves(tracker), await alertKinds(world)]).toEqual([
+    'cancelled',
+    ['unlock', 'lock'],
+    ['opened_late'],
+  ])
 })
 
 test('acked after the end of the booking, it starts nothing though no job has run', async () => {
@@ -67,7 +79,10 @@ test('acked after the end of the booking, it starts nothing though no job has ru
   await timeOut(rental, 'unlock')
   world.clock.set(rental.fromEnd(0), false)
   await link.fake.resume(tracker)
-  expect([await rental.read(), moves(tracker)]).toMatchObject([{ status: 'cancelled', finalTotal: 0 }, ['unlock', 'lock']])
+  expect([await rental.read(), moves(tracker)]).toMatchObject([
+    { status: 'cancelled', finalTotal: 0 },
+    ['unlock', 'lock'],
+  ])
 })
 
 test('a car that cannot be locked again at once is tried until it is', async () => {
@@ -163,18 +178,28 @@ describe('out of order', () => {
   test('an unlock that the car carries out after a later lock is undone', async () => {
     const { rental, tracker } = await lockedAfterAStalledUnlock()
     await link.fake.resume(tracker)
-    expect([moves(tracker), (await rental.read()).carState.locked]).toEqual([['unlock', 'lock', 'unlock', 'lock'], true])
+    expect([moves(tracker), (await rental.read()).carState.locked]).toEqual([
+      ['unlock', 'lock', 'unlock', 'lock'],
+      true,
+    ])
     expect(await rental.pushes()).toContain('We are locking the car again')
   })
 
   test('a reply that was only held up is recorded, and changes nothing', async () => {
     const { rental, tracker, stalled } = await lockedAfterAStalledUnlock()
     await hear(rental, 'unlock', 'held up', rental.fromStart(0.1))
-    expect([await rental.stateOf(stalled), moves(tracker), (await rental.read()).carState.locked]).toEqual(['acked', ['unlock', 'lock'], true])
+    expect([await rental.stateOf(stalled), moves(tracker), (await rental.read()).carState.locked]).toEqual([
+      'acked',
+      ['unlock', 'lock'],
+      true,
+    ])
   })
 
   test('a late lock completes a return, unless the renter has since gone back into the car', async () => {
-    for (const [goesBack, status] of [[false, 'completed'], [true, 'active']]) {
+    for (const [goesBack, status] of [
+      [false, 'completed'],
+      [true, 'active'],
+    ]) {
       await world.setClock('2027-01-12T09:00:00-04:00')
       const { rental, tracker } = await atTheCar()
       await rental.operate('unlock')
@@ -203,11 +228,18 @@ test("a late unlock does not start a rental on a car that is now another's, nor 
   await link.fake.resume(tracker)
   await next.atStart(1)
   await link.fake.settled()
-  expect([(await rental.read()).status, (await next.read()).status, tracker.locked]).toEqual(['cancelled', 'active', false])
+  expect([(await rental.read()).status, (await next.read()).status, tracker.locked]).toEqual([
+    'cancelled',
+    'active',
+    false,
+  ])
 })
 
 describe('a tracker that words every reply alike', () => {
-  const CAN = { lock: { text: 'lvcanclosealldoors', reply: /executed/ }, unlock: { text: 'lvcanopenalldoors', reply: /executed/ } }
+  const CAN = {
+    lock: { text: 'lvcanclosealldoors', reply: /executed/ },
+    unlock: { text: 'lvcanopenalldoors', reply: /executed/ },
+  }
 
   test('its replies are matched in order, so a stalled unlock does not complete a return', async () => {
     await link.useCommands(CAN)
@@ -220,7 +252,11 @@ describe('a tracker that words every reply alike', () => {
     const lock = await rental.ask('lock')
     const held = tracker.waiting.splice(1)
     await link.fake.resume(tracker)
-    expect([await rental.stateOf(lock), (await rental.read()).status, tracker.locked]).toEqual(['sent', 'active', false])
+    expect([await rental.stateOf(lock), (await rental.read()).status, tracker.locked]).toEqual([
+      'sent',
+      'active',
+      false,
+    ])
     await link.fake.resume(Object.assign(tracker, { waiting: held }))
     expect([(await rental.read()).status, tracker.locked]).toEqual(['completed', true])
   })
@@ -231,6 +267,8 @@ describe('a tracker that words every reply alike', () => {
     await timeOut(rental, 'unlock')
     await timeOut(rental, 'unlock')
     expect((await rental.read()).status).toBe('confirmed')
-    expect(await openAlerts(world)).toMatchObject([{ message: expect.stringContaining('unknown command or invalid format') }])
+    expect(await openAlerts(world)).toMatchObject([
+      { message: expect.stringContaining('unknown command or invalid format') },
+    ])
   })
 })

@@ -35,16 +35,22 @@ test('a booking reads the same in either list as on its own, at each stage and w
   await expectAlike({ status: 'completed', carState: null })
 })
 
-test.each(['/staff/attention', '/admin/bookings?q=test+renter&status=open', '/admin/bookings/:id'])('%s takes one statement', async (path) => {
-  const { booking } = await addRental(world)
-  await world.jobs.runDue()
-  expect(await statementsOf(() => world.get(path.replace(':id', booking.id), manager))).toHaveLength(1)
-})
+test.each(['/staff/attention', '/admin/bookings?q=test+renter&status=open', '/admin/bookings/:id'])(
+  '%s takes one statement',
+  async (path) => {
+    const { booking } = await addRental(world)
+    await world.jobs.runDue()
+    expect(await statementsOf(() => world.get(path.replace(':id', booking.id), manager))).toHaveLength(1)
+  },
+)
 
-test.each(['/staff/attention', '/admin/bookings', '/admin/ledger.csv'])('%s shares its connection with no other read', async (path) => {
-  const [{ sql: text }] = await statementsOf(() => world.get(path, manager))
-  expect(await senderOnPool({ query: async () => 'its own' }).query({ text })).toBe('its own')
-})
+test.each(['/staff/attention', '/admin/bookings', '/admin/ledger.csv'])(
+  '%s shares its connection with no other read',
+  async (path) => {
+    const [{ sql: text }] = await statementsOf(() => world.get(path, manager))
+    expect(await senderOnPool({ query: async () => 'its own' }).query({ text })).toBe('its own')
+  },
+)
 
 test('the stations are counted from one reading of the fleet', async () => {
   for (const name of ['Ogle', 'Timehri', 'Linden']) {
@@ -61,7 +67,9 @@ test('attention names five silent cars and counts them all', async () => {
   for (const number of [1, 2, 3, 4, 5, 6]) {
     await addCar(world, station, { plate: `PAB ${number}` })
   }
-  expect((await world.get('/staff/attention', manager)).body.items[0].message).toBe('6 cars have not reported for 10 minutes: PAB 1, PAB 2, PAB 3, PAB 4, PAB 5, …')
+  expect((await world.get('/staff/attention', manager)).body.items[0].message).toBe(
+    '6 cars have not reported for 10 minutes: PAB 1, PAB 2, PAB 3, PAB 4, PAB 5, …',
+  )
 })
 
 describe('with a long history', () => {
@@ -74,14 +82,35 @@ describe('with a long history', () => {
   /** Booking `n` is the nth latest. It is of renter `n % RENTERS` and of the car PAZ `100 + n % CARS`, and every hundredth is a no-show. */
   beforeEach(async () => {
     const fleet = await addFleet(world)
-    const { id } = await book(world, await addUser(world, { firstName: 'Other', email: 'other@mail.test' }), fleet.order())
-    await Promise.all(numbered(CARS).map((number) => addCar(world, fleet.station, { id: `car${number - 1}`, plate: `PAZ ${99 + number}` })))
-    const copies = (table, original, count, changes) => world.db.execute(sql.raw(`
+    const { id } = await book(
+      world,
+      await addUser(world, { firstName: 'Other', email: 'other@mail.test' }),
+      fleet.order(),
+    )
+    await Promise.all(
+      numbered(CARS).map((number) =>
+        addCar(world, fleet.station, { id: `car${number - 1}`, plate: `PAZ ${99 + number}` }),
+      ),
+    )
+    const copies = (table, original, count, changes) =>
+      world.db.execute(
+        sql.raw(`
       insert into ${table} select copy.* from ${table} original, generate_series(1, ${count}) n, jsonb_populate_record(original, jsonb_build_object(${changes})) copy
-      where original.id = '${original}'`))
-    await copies('users', manager.id, RENTERS, '\'id\', \'user\' || n - 1, \'email\', \'r\' || n - 1 || \'@many.test\', \'last_name\', \'Crowd\'')
-    await copies('bookings', id, BOOKINGS, `'id', 'past' || n, 'user_id', 'user' || n % ${RENTERS}, 'car_id', 'car' || n % ${CARS}, 'deposit_due_at', null,
-      'start_at', timestamptz '${minutesOn(0)}' - n * interval '1 hour', 'status', case n % 100 when 0 then 'no_show' else 'completed' end`)
+      where original.id = '${original}'`),
+      )
+    await copies(
+      'users',
+      manager.id,
+      RENTERS,
+      "'id', 'user' || n - 1, 'email', 'r' || n - 1 || '@many.test', 'last_name', 'Crowd'",
+    )
+    await copies(
+      'bookings',
+      id,
+      BOOKINGS,
+      `'id', 'past' || n, 'user_id', 'user' || n % ${RENTERS}, 'car_id', 'car' || n % ${CARS}, 'deposit_due_at', null,
+      'start_at', timestamptz '${minutesOn(0)}' - n * interval '1 hour', 'status', case n % 100 when 0 then 'no_show' else 'completed' end`,
+    )
     await world.db.execute(sql`analyze`)
   })
 
@@ -97,14 +126,29 @@ describe('with a long history', () => {
     ]) {
       const first = await search({ ...query, limit: 3 })
       const second = await search({ ...query, limit: 200, cursor: first.next })
-      expect([query, [...first.items, ...second.items].map(({ id }) => id)]).toEqual([query, numbered(BOOKINGS).filter(matches).slice(0, 203).map((n) => `past${n}`)])
+      expect([query, [...first.items, ...second.items].map(({ id }) => id)]).toEqual([
+        query,
+        numbered(BOOKINGS)
+          .filter(matches)
+          .slice(0, 203)
+          .map((n) => `past${n}`),
+      ])
     }
   })
 
   test('a search reads about as many bookings as it shows', async () => {
-    for (const query of [{}, { status: 'open' }, { status: 'no_show' }, { status: 'cancelled' }, { q: 'crowd' }, { q: 'r77@' }, { q: 'paz 107' }, { q: 'nobody' }]) {
+    for (const query of [
+      {},
+      { status: 'open' },
+      { status: 'no_show' },
+      { status: 'cancelled' },
+      { q: 'crowd' },
+      { q: 'r77@' },
+      { q: 'paz 107' },
+      { q: 'nobody' },
+    ]) {
       const [statement] = await statementsOf(() => search({ ...query, limit: 10 }))
-      expect([query, await rowsRead(world, statement, 'bookings') < 250]).toEqual([query, true])
+      expect([query, (await rowsRead(world, statement, 'bookings')) < 250]).toEqual([query, true])
     }
   })
 
@@ -113,6 +157,11 @@ describe('with a long history', () => {
       insert into ledger (id, kind, purpose, amount, booking_id, created_at)
       select 'movement' || n, 'charge', 'booking', n, 'past' || n, '2027-01-01T00:00:00.123-04:00' from generate_series(1, 2500) n`)
     const lines = (await world.get('/admin/ledger.csv?to=2027-01-01', manager)).text.split('\r\n').slice(1, -1)
-    expect(lines).toEqual(numbered(2500).map((n) => `2027-01-01 00:00:00,charge,booking,${n},pending,,Test Crowd,PAZ ${100 + n % CARS},past${n},movement${n},`))
+    expect(lines).toEqual(
+      numbered(2500).map(
+        (n) =>
+          `2027-01-01 00:00:00,charge,booking,${n},pending,,Test Crowd,PAZ ${100 + (n % CARS)},past${n},movement${n},`,
+      ),
+    )
   })
 })

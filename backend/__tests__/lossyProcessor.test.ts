@@ -28,7 +28,12 @@ const ENDINGS = [
   (booking) => driveOff(world, booking).then(() => handBack(world, booking, { at: booking.endAt, km: 2000 })),
   async (booking, renter) => {
     await driveOff(world, booking)
-    await world.post(`/bookings/${booking.id}/extend`, renter, { endAt: minutesOn(120 + 49 * 60), expectedTotal: 37_620 }, keyed())
+    await world.post(
+      `/bookings/${booking.id}/extend`,
+      renter,
+      { endAt: minutesOn(120 + 49 * 60), expectedTotal: 37_620 },
+      keyed(),
+    )
     await handBack(world, booking, { at: booking.endAt, km: 700 })
   },
 ]
@@ -37,11 +42,13 @@ test("with a fifth of calls, answers and look-ups lost, PowerTranz's own records
   Object.assign(fake.switches, { loseCalls: 0.2, loseAnswers: 0.2, loseLookUps: 0.2 })
   world.jobs.start()
   const fleet = await Promise.all(Array.from({ length: 30 }, () => addCar(world, shop.station)))
-  await Promise.all([...fleet, ...fleet].map(async (car, index) => {
-    const renter = await addUser(world)
-    const { status, body } = await shop.confirm({ carId: car.id }, keyed(), renter)
-    await (status === 201 && ENDINGS[index % ENDINGS.length](body, renter))
-  }))
+  await Promise.all(
+    [...fleet, ...fleet].map(async (car, index) => {
+      const renter = await addUser(world)
+      const { status, body } = await shop.confirm({ carId: car.id }, keyed(), renter)
+      await (status === 201 && ENDINGS[index % ENDINGS.length](body, renter))
+    }),
+  )
   await letPass(world, 61)
   Object.assign(fake.switches, { loseCalls: 0, loseAnswers: 0, loseLookUps: 0 })
   // Past the start, so that a booking whose renter stopped waiting closes as a no-show.
@@ -51,6 +58,10 @@ test("with a fifth of calls, answers and look-ups lost, PowerTranz's own records
   const rows = await world.db.select().from(bookings)
   expect(rows.length).toBeGreaterThan(10)
   expect(standing(world, fake)).toEqual({ paid: sum(rows.map((row) => row.finalTotal - row.balanceDue)), held: 0 })
-  expect([await world.db.$count(unsettled), await world.db.$count(slots), await world.db.$count(receipts)]).toEqual([0, 0, rows.length])
+  expect([await world.db.$count(unsettled), await world.db.$count(slots), await world.db.$count(receipts)]).toEqual([
+    0,
+    0,
+    rows.length,
+  ])
   expect(await openAlerts(world)).toEqual([])
 })

@@ -20,8 +20,11 @@ beforeEach(async () => {
 })
 
 const fetchPhoto = (imageKey, who = renter) => world.get(`/media/${imageKey}`, who)
-const statusesOf = (imageKey, people) => Promise.all(people.map(async (who) => (await fetchPhoto(imageKey, who)).status))
-const colourAt = async (bytes, left, top) => [...await sharp(bytes).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()]
+const statusesOf = (imageKey, people) =>
+  Promise.all(people.map(async (who) => (await fetchPhoto(imageKey, who)).status))
+const colourAt = async (bytes, left, top) => [
+  ...(await sharp(bytes).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()),
+]
 
 const pngClaiming = async (width, height, picture = sharp(photo).png()) => {
   const png = await picture.toBuffer()
@@ -41,15 +44,26 @@ const progressiveClaiming = async (width, height, chromaSubsampling) => {
 
 describe('an upload', () => {
   test('taken sideways with GPS data is stored upright, with no metadata', async () => {
-    const leftHalfBlack = sharp(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="400" height="200"><rect width="200" height="200"/></svg>'))
-    const sideways = await leftHalfBlack.flatten({ background: 'white' }).withMetadata({ orientation: 6 })
-      .withExifMerge({ IFD0: { Make: 'TestPhone' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '6/1 48/1 0/1' } }).jpeg().toBuffer()
+    const leftHalfBlack = sharp(
+      Buffer.from(
+        '<svg xmlns="http://www.w3.org/2000/svg" width="400" height="200"><rect width="200" height="200"/></svg>',
+      ),
+    )
+    const sideways = await leftHalfBlack
+      .flatten({ background: 'white' })
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Make: 'TestPhone' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '6/1 48/1 0/1' } })
+      .jpeg()
+      .toBuffer()
     expect(await sharp(sideways).metadata()).toMatchObject({ orientation: 6, exif: expect.anything() })
 
     const { body, headers } = await fetchPhoto(await upload(world, renter, sideways))
     const { width, height, exif, icc, xmp, orientation } = await sharp(body).metadata()
     expect([width, height, exif, icc, xmp, orientation]).toEqual([200, 400, undefined, undefined, undefined, undefined])
-    expect([await colourAt(body, 100, 50), await colourAt(body, 100, 350)]).toEqual([[0, 0, 0], [255, 255, 255]])
+    expect([await colourAt(body, 100, 50), await colourAt(body, 100, 350)]).toEqual([
+      [0, 0, 0],
+      [255, 255, 255],
+    ])
     expect(headers).toMatchObject({ 'content-type': 'image/jpeg', 'cache-control': 'no-store' })
   })
 
@@ -57,7 +71,10 @@ describe('an upload', () => {
     ['a progressive JPEG', (picture) => picture.jpeg({ progressive: true }).toBuffer()],
     ['a CMYK JPEG', (picture) => picture.toColourspace('cmyk').jpeg().toBuffer()],
     ['a grey JPEG', (picture) => picture.toColourspace('b-w').jpeg().toBuffer()],
-    ['a motion photo, with a video after the JPEG', async (picture) => Buffer.concat([await picture.jpeg().toBuffer(), Buffer.from('ftypmp42 and more')])],
+    [
+      'a motion photo, with a video after the JPEG',
+      async (picture) => Buffer.concat([await picture.jpeg().toBuffer(), Buffer.from('ftypmp42 and more')]),
+    ],
     ['an interlaced 16-bit PNG', (picture) => picture.toColourspace('rgb16').png({ progressive: true }).toBuffer()],
     ['a PNG with a palette and transparency', (picture) => picture.ensureAlpha(0.9).png({ palette: true }).toBuffer()],
   ])('that is %s is read like any other', async (_kind, save) => {
@@ -79,7 +96,9 @@ describe('an upload', () => {
     ['a progressive JPEG of 64 megapixels', 9216, 6912, { progressive: true }],
     ['a panorama', 25_000, 2500, {}],
   ])('that is %s is within the limits', async (_kind, width, height, options) => {
-    const large = await sharp({ create: { width, height, channels: 3, background: 'grey' } }).jpeg({ optimiseCoding: false, ...options }).toBuffer()
+    const large = await sharp({ create: { width, height, channels: 3, background: 'grey' } })
+      .jpeg({ optimiseCoding: false, ...options })
+      .toBuffer()
     expect((await tryToUpload(world, renter, large)).status).toBe(201)
   })
 
@@ -99,7 +118,11 @@ describe('an upload', () => {
     ['a tiny PNG that claims a gigapixel', 413, () => pngClaiming(32_000, 32_000)],
     ['one row over 64 megapixels', 413, () => pngClaiming(8000, 8001)],
     ['four million pixels wide', 413, () => pngClaiming(4_000_000, 16)],
-    ['an interlaced 16-bit PNG of 64 megapixels', 413, () => pngClaiming(8000, 8000, sharp(photo).toColourspace('rgb16').png({ progressive: true }))],
+    [
+      'an interlaced 16-bit PNG of 64 megapixels',
+      413,
+      () => pngClaiming(8000, 8000, sharp(photo).toColourspace('rgb16').png({ progressive: true })),
+    ],
     ['a progressive 4:4:4 JPEG of 64 megapixels', 413, () => progressiveClaiming(8000, 8000, '4:4:4')],
   ])('that is %s gets %i, and nothing is stored', async (_what, status, make) => {
     expect((await tryToUpload(world, renter, await make())).status).toBe(status)
@@ -109,7 +132,15 @@ describe('an upload', () => {
   test('of 16 MB is refused', async () => {
     const form = new FormData()
     form.set('file', new Blob([Buffer.concat([photo], 16 * 2 ** 20)]), 'photo.jpg')
-    expect((await fetch(`${world.url}/media`, { method: 'POST', headers: { Authorization: `Bearer ${renter.token}` }, body: form })).status).toBe(413)
+    expect(
+      (
+        await fetch(`${world.url}/media`, {
+          method: 'POST',
+          headers: { Authorization: `Bearer ${renter.token}` },
+          body: form,
+        })
+      ).status,
+    ).toBe(413)
   })
 
   test('whose multipart header has no boundary is told how to send it', async () => {
@@ -118,15 +149,20 @@ describe('an upload', () => {
   })
 
   test('sent again with its key, even at the same moment, is stored once', async () => {
-    const send = async (who, file = photo) => (await tryToUpload(world, who, file, { 'Idempotency-Key': 'slot-1' })).body.imageKey
-    const keys = [...await Promise.all([send(renter), send(renter), send(renter)]), await send(renter)]
+    const send = async (who, file = photo) =>
+      (await tryToUpload(world, who, file, { 'Idempotency-Key': 'slot-1' })).body.imageKey
+    const keys = [...(await Promise.all([send(renter), send(renter), send(renter)])), await send(renter)]
     expect([new Set(keys).size, world.storedPhotos.size, (await fetchPhoto(keys[0])).status]).toEqual([1, 2, 200])
     expect(await send(await addUser(world))).not.toBe(keys[0])
     expect(await send(renter, await sharp(photo).flip().toBuffer())).not.toBe(keys[0])
   })
 
   test('past 200 unused photos is refused, until some are used', async () => {
-    await world.db.insert(uploads).values(Array.from({ length: 199 }, (_, index) => ({ imageKey: `unused${index}`, ownerId: renter.id, createdAt: NOW })))
+    await world.db
+      .insert(uploads)
+      .values(
+        Array.from({ length: 199 }, (_, index) => ({ imageKey: `unused${index}`, ownerId: renter.id, createdAt: NOW })),
+      )
     const answers = await Promise.all([1, 2, 3].map(() => tryToUpload(world, renter, photo)))
     expect([answers.map(({ status }) => status).sort(), world.storedPhotos.size]).toEqual([[201, 429, 429], 2])
     await world.deps.transaction((tx) => attachPhotos(tx, renter.id, 'inspection', [['photo', 'unused0']]))
@@ -137,7 +173,9 @@ describe('an upload', () => {
 describe('who sees a photo', () => {
   test.each(['document', 'inspection'])('one used as %s: its owner and working staff', async (use) => {
     const imageKey = await upload(world, renter)
-    const [other, agent, suspended] = await Promise.all([{}, { role: 'agent' }, { role: 'agent', status: 'suspended' }].map((changes) => addUser(world, changes)))
+    const [other, agent, suspended] = await Promise.all(
+      [{}, { role: 'agent' }, { role: 'agent', status: 'suspended' }].map((changes) => addUser(world, changes)),
+    )
     expect(await statusesOf(imageKey, [renter, agent, other])).toEqual([200, 404, 404])
     await world.deps.transaction((tx) => attachPhotos(tx, renter.id, use, [['photo', imageKey]]))
     expect(await statusesOf(imageKey, [renter, agent, other, suspended, null])).toEqual([200, 200, 404, 404, 401])
@@ -157,7 +195,10 @@ describe('files', () => {
     await world.setClock(minutesOn(WEEK_MINUTES - 1))
     expect((await fetchPhoto(unused)).status).toBe(200)
     await world.setClock(minutesOn(WEEK_MINUTES))
-    expect([(await fetchPhoto(unused)).status, (await fetchPhoto(applicant.papers.selfieKey, applicant)).status]).toEqual([404, 200])
+    expect([
+      (await fetchPhoto(unused)).status,
+      (await fetchPhoto(applicant.papers.selfieKey, applicant)).status,
+    ]).toEqual([404, 200])
     expect(world.storedPhotos.size).toBe(6)
   })
 

@@ -19,7 +19,9 @@ describe('no-shows', () => {
 
   test('a renter whose car we put into maintenance is told, and is never a no-show', async () => {
     const rental = await addRental(world)
-    await world.patch(`/admin/cars/${rental.car.id}`, await addUser(world, { role: 'fleet' }), { status: 'maintenance' })
+    await world.patch(`/admin/cars/${rental.car.id}`, await addUser(world, { role: 'fleet' }), {
+      status: 'maintenance',
+    })
     await rental.atStart()
     expect(await rental.pushes()).toContain('Your car is in maintenance')
     await rental.atStart(120)
@@ -55,7 +57,11 @@ describe('no-shows', () => {
     expect(await absent.startCheckIn()).toMatchObject(refusedAs('wrong_state'))
     world.clock.set(slow.fromStart(90), false)
     expect(await slow.send('unlock')).toMatchObject(refusedAs('wrong_state'))
-    expect([(await absent.read()).status, (await slow.read()).status, await slow.commands()]).toEqual(['no_show', 'no_show', []])
+    expect([(await absent.read()).status, (await slow.read()).status, await slow.commands()]).toEqual([
+      'no_show',
+      'no_show',
+      [],
+    ])
   })
 
   test('an unlock in flight at that instant decides, and its failure excuses the renter', async () => {
@@ -84,16 +90,23 @@ describe('no-shows', () => {
     const ahead = createJobRunner({
       ...world.deps,
       clock: { ...world.clock, now: () => rentals[0].fromStart(90) },
-      transaction: (work) => world.deps.transaction((tx) => work({ ...tx, clock: { ...world.clock, now: () => rentals[0].fromStart(90) } })),
+      transaction: (work) =>
+        world.deps.transaction((tx) => work({ ...tx, clock: { ...world.clock, now: () => rentals[0].fromStart(90) } })),
     })
     const early = await rentals[0].send('unlock')
-    const [, ...responses] = await Promise.all([ahead.runDue(), ...rentals.slice(1).map((rental) => rental.send('unlock'))])
+    const [, ...responses] = await Promise.all([
+      ahead.runDue(),
+      ...rentals.slice(1).map((rental) => rental.send('unlock')),
+    ])
 
     for (const [index, { status, body }] of [early, ...responses].entries()) {
       const rental = rentals[index]
       const state = status === 202 ? await rental.stateOf(body, 15_000) : body.code
       const outcome = [state, (await rental.read()).status, (await rental.simulated()).locked]
-      expect([['acked', 'active', false], ['wrong_state', 'no_show', true]]).toContainEqual(outcome)
+      expect([
+        ['acked', 'active', false],
+        ['wrong_state', 'no_show', true],
+      ]).toContainEqual(outcome)
     }
   })
 
@@ -112,7 +125,11 @@ describe('no-shows', () => {
 describe('the previous renter still has the car', () => {
   const twoInARow = async (gapMinutes) => {
     const first = await addRental(world)
-    const next = await addRental(world, { fleet: first.fleet, startAt: first.fromEnd(gapMinutes), endAt: first.fromEnd(gapMinutes + 240) })
+    const next = await addRental(world, {
+      fleet: first.fleet,
+      startAt: first.fromEnd(gapMinutes),
+      endAt: first.fromEnd(gapMinutes + 240),
+    })
     await first.begin()
     return { first, next }
   }
@@ -142,7 +159,9 @@ describe('the previous renter still has the car', () => {
   test('a car that is not yet due, and comes back in time, excuses nobody', async () => {
     const { first, next } = await twoInARow(0)
     await next.atStart(-10)
-    expect(await next.startCheckIn()).toMatchObject(refusedAs('car_not_back', { message: expect.stringContaining('If it is not back by 11:00 AM') }))
+    expect(await next.startCheckIn()).toMatchObject(
+      refusedAs('car_not_back', { message: expect.stringContaining('If it is not back by 11:00 AM') }),
+    )
     await first.finish()
     expect(await next.pushes()).toContain('Your car is back')
     await next.atStart(30)
@@ -168,11 +187,17 @@ describe('the previous renter still has the car', () => {
   test('an overdue car is not offered for 24 hours, and its next renter and staff are told once', async () => {
     const { first, next } = await twoInARow(180)
     const offered = async (minutes) => {
-      const period = new URLSearchParams({ startAt: first.fromEnd(minutes).toISOString(), endAt: first.fromEnd(minutes + 60).toISOString() })
+      const period = new URLSearchParams({
+        startAt: first.fromEnd(minutes).toISOString(),
+        endAt: first.fromEnd(minutes + 60).toISOString(),
+      })
       return (await world.get(`/stations/${first.station.id}/cars?${period}`, next.renter)).body.items.length
     }
     await first.atEnd()
-    expect([await offered(600), await next.pushes()]).toEqual([1, expect.not.arrayContaining(['Your car is running late'])])
+    expect([await offered(600), await next.pushes()]).toEqual([
+      1,
+      expect.not.arrayContaining(['Your car is running late']),
+    ])
     await first.atEnd(1)
     await first.atEnd(2)
     expect([await offered(600), await offered(24 * 60 + 2)]).toEqual([0, 1])

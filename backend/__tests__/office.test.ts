@@ -13,7 +13,8 @@ beforeEach(async () => {
   await world.db.insert(holidays).values({ date: '2027-02-23', name: 'Republic Day' })
 })
 
-const rescue = ({ booking }, action, body = {}, headers) => world.post(`/admin/bookings/${booking.id}/${action}`, manager, { reason: 'The renter called', ...body }, headers)
+const rescue = ({ booking }, action, body = {}, headers) =>
+  world.post(`/admin/bookings/${booking.id}/${action}`, manager, { reason: 'The renter called', ...body }, headers)
 const fileOf = async ({ booking }) => (await world.get(`/admin/bookings/${booking.id}`, manager)).body
 const attention = async () => (await world.get('/staff/attention', manager)).body.items
 const attentionKinds = async () => {
@@ -25,9 +26,14 @@ describe('search', () => {
   test("finds a booking by its renter's name, email or phone, its plate or its id, however typed", async () => {
     const fleet = await addFleet(world)
     const car = await addCar(world, fleet.station, { plate: 'PAD 4172' })
-    const wanted = await book(world, await addUser(world, { firstName: 'Zoë', lastName: 'Sample', email: 'zs@example.test', phone: '+5926775500' }), fleet.order({ carId: car.id }))
+    const wanted = await book(
+      world,
+      await addUser(world, { firstName: 'Zoë', lastName: 'Sample', email: 'zs@example.test', phone: '+5926775500' }),
+      fleet.order({ carId: car.id }),
+    )
     await book(world, await addUser(world), fleet.order())
-    const found = async (query) => (await world.get(`/admin/bookings?${new URLSearchParams(query)}`, manager)).body.items.map((item) => item.id)
+    const found = async (query) =>
+      (await world.get(`/admin/bookings?${new URLSearchParams(query)}`, manager)).body.items.map((item) => item.id)
 
     for (const q of [' sample  zoë ', 'ZS@example', '+592 677-5500', 'pad-4172', wanted.id.toUpperCase()]) {
       expect([q, await found({ q })]).toEqual([q, [wanted.id]])
@@ -53,7 +59,9 @@ describe('search', () => {
 
 test("a booking's file has both inspections, the commands, the ledger and the receipt, and loses the name with the account", async () => {
   const rental = await addRental(world)
-  expect(await world.get(`/admin/bookings/${rental.booking.id}/receipt`, manager)).toMatchObject(refusedAs('not_closed'))
+  expect(await world.get(`/admin/bookings/${rental.booking.id}/receipt`, manager)).toMatchObject(
+    refusedAs('not_closed'),
+  )
   await rental.begin()
   await rental.finish()
   expect(await fileOf(rental)).toMatchObject({
@@ -66,7 +74,10 @@ test("a booking's file has both inspections, the commands, the ledger and the re
   expect((await world.delete('/me', rental.renter)).status).toBe(204)
   expect(JSON.stringify(await fileOf(rental))).not.toContain('Renter')
   expect((await world.get('/admin/bookings', manager)).body.items).toMatchObject([{ renterName: null }])
-  expect((await world.get(`/admin/bookings/${rental.booking.id}/receipt`, manager)).body).toMatchObject({ renterName: null, total: 33_630 })
+  expect((await world.get(`/admin/bookings/${rental.booking.id}/receipt`, manager)).body).toMatchObject({
+    renterName: null,
+    total: 33_630,
+  })
 })
 
 describe('rescues', () => {
@@ -75,7 +86,9 @@ describe('rescues', () => {
     await rental.atStart(10)
     expect((await rescue(rental, 'cancel', { reason: '  ' })).body.fields).toHaveProperty('reason')
     expect((await rescue(rental, 'cancel')).body).toMatchObject({
-      status: 'cancelled', finalTotal: 0, actions: [{ action: 'cancel', reason: 'The renter called', by: 'Fleet Manager' }],
+      status: 'cancelled',
+      finalTotal: 0,
+      actions: [{ action: 'cancel', reason: 'The renter called', by: 'Fleet Manager' }],
     })
     expect(standing(world)).toEqual({ paid: 0, held: 0 })
     expect(await rescue(rental, 'cancel')).toMatchObject(refusedAs('wrong_state'))
@@ -91,14 +104,18 @@ describe('rescues', () => {
     await rental.ask('unlock')
     expect(await rescue(rental, 'cancel')).toMatchObject(refusedAs('command_in_flight'))
     expect(await rescue(rental, 'move', { carId: other.id })).toMatchObject(refusedAs('command_in_flight'))
-    expect(await world.post(`/admin/users/${rental.renter.id}/suspend`, manager, { reason: 'Fraud' })).toMatchObject(refusedAs('command_in_flight'))
+    expect(await world.post(`/admin/users/${rental.renter.id}/suspend`, manager, { reason: 'Fraud' })).toMatchObject(
+      refusedAs('command_in_flight'),
+    )
   })
 
   test("staff open a car for its renter within the booking's time only", async () => {
     const rental = await addRental(world)
     expect(await rescue(rental, 'command', { action: 'unlock' })).toMatchObject(refusedAs('wrong_state'))
     await rental.atStart()
-    expect((await rescue(rental, 'command', { action: 'unlock' })).body.commands).toMatchObject([{ sentBy: 'Fleet Manager', position: null }])
+    expect((await rescue(rental, 'command', { action: 'unlock' })).body.commands).toMatchObject([
+      { sentBy: 'Fleet Manager', position: null },
+    ])
     await eventually(async () => expect((await rental.read()).status).toBe('active'))
     await rescue(rental, 'command', { action: 'lock' })
     await eventually(async () => expect((await fileOf(rental)).commands[1].state).toBe('acked'))
@@ -124,11 +141,18 @@ describe('rescues', () => {
     await rental.atStart(-15)
     await rental.checkIn()
     expect((await rescue(rental, 'move', { carId: other.id })).body).toMatchObject({
-      carId: other.id, stationId: station.id, quotedTotal: 33_630, checkedInAt: null, excused: true, condition: { checkIn: null },
+      carId: other.id,
+      stationId: station.id,
+      quotedTotal: 33_630,
+      checkedInAt: null,
+      excused: true,
+      condition: { checkIn: null },
     })
     expect((await rental.mail()).at(-1).text).toContain('PAE 77')
     const newcomer = await addUser(world)
-    expect(await tryToBook(world, newcomer, rental.fleet.order({ carId: other.id }))).toMatchObject(refusedAs('car_unavailable'))
+    expect(await tryToBook(world, newcomer, rental.fleet.order({ carId: other.id }))).toMatchObject(
+      refusedAs('car_unavailable'),
+    )
     await book(world, newcomer, rental.fleet.order())
   })
 
@@ -152,7 +176,10 @@ describe('rescues', () => {
     await rental.begin()
     await rental.atEnd(61)
     expect((await rescue(rental, 'complete', { kmEnd: 19_999 })).body.fields).toHaveProperty('kmEnd')
-    expect((await rescue(rental, 'complete', { kmEnd: 20_480 })).body).toMatchObject({ status: 'completed', finalTotal: 40_926 })
+    expect((await rescue(rental, 'complete', { kmEnd: 20_480 })).body).toMatchObject({
+      status: 'completed',
+      finalTotal: 40_926,
+    })
     expect(standing(world)).toEqual({ paid: 40_926, held: 0 })
   })
 
@@ -172,7 +199,11 @@ describe('rescues', () => {
     await rental.finish()
     const key = keyed()
     await rescue(rental, 'refund', { amount: 5700 }, key)
-    expect((await rescue(rental, 'refund', { amount: 5700 }, key)).body).toMatchObject({ finalTotal: 27_930, receipt: { total: 27_930 }, actions: [{ action: 'refund' }] })
+    expect((await rescue(rental, 'refund', { amount: 5700 }, key)).body).toMatchObject({
+      finalTotal: 27_930,
+      receipt: { total: 27_930 },
+      actions: [{ action: 'refund' }],
+    })
     expect((await rescue(rental, 'refund', { amount: 27_931 }, keyed())).body.fields).toHaveProperty('amount')
     expect(standing(world).paid).toBe(27_930)
   })
@@ -182,11 +213,16 @@ describe('rescues', () => {
     const later = rental.fleet.order({ startAt: minutesOn(5000), endAt: minutesOn(5060) })
     const upcoming = await book(world, rental.renter, later)
     await rental.begin()
-    const change = (action, id = rental.renter.id) => world.post(`/admin/users/${id}/${action}`, manager, { reason: 'Licence queried' })
+    const change = (action, id = rental.renter.id) =>
+      world.post(`/admin/users/${id}/${action}`, manager, { reason: 'Licence queried' })
 
     expect((await change('suspend')).status).toBe(204)
     expect(await change('suspend', manager.id)).toMatchObject(refusedAs('wrong_state'))
-    expect(await fileOf({ booking: upcoming })).toMatchObject({ status: 'cancelled', finalTotal: 0, actions: [{ action: 'suspend' }] })
+    expect(await fileOf({ booking: upcoming })).toMatchObject({
+      status: 'cancelled',
+      finalTotal: 0,
+      actions: [{ action: 'suspend' }],
+    })
     expect(await tryToBook(world, rental.renter, later)).toMatchObject(refusedAs('not_approved'))
     expect((await rental.finish()).status).toBe('completed')
     expect(standing(world)).toEqual({ paid: 33_630, held: 0 })
@@ -238,7 +274,9 @@ describe('needs attention', () => {
     await rental.atEnd(1)
     expect(await attentionKinds()).toEqual(['car_overdue'])
     await rental.finish()
-    expect(await attention()).toMatchObject([{ kind: 'balance_due', bookingId: rental.booking.id, message: expect.stringContaining('GY$2,622') }])
+    expect(await attention()).toMatchObject([
+      { kind: 'balance_due', bookingId: rental.booking.id, message: expect.stringContaining('GY$2,622') },
+    ])
   })
 
   test('shows the bookings of a car that is put into maintenance', async () => {
@@ -260,7 +298,8 @@ describe('needs attention', () => {
 })
 
 describe('the ledger as CSV', () => {
-  const rows = async (query = '') => (await world.get(`/admin/ledger.csv${query}`, manager)).text.split('\r\n').slice(1, -1)
+  const rows = async (query = '') =>
+    (await world.get(`/admin/ledger.csv${query}`, manager)).text.split('\r\n').slice(1, -1)
 
   test.each(['=SUM(A1)', '+1', '-1', '@cell'])('keeps the name %s as text', async (firstName) => {
     await book(world, await addUser(world, { firstName, lastName: 'a,"b"' }), (await addFleet(world)).order())
@@ -271,7 +310,10 @@ describe('the ledger as CSV', () => {
     const fleet = await addFleet(world)
     await world.setClock('2027-01-12T23:59:59-04:00')
     await book(world, await addUser(world), fleet.order({ startAt: minutesOn(2000), endAt: minutesOn(2060) }))
-    expect(await rows('?from=2027-01-12&to=2027-01-12')).toEqual([expect.stringMatching(/^2027-01-12 23:59:59,hold,/), expect.stringContaining('charge')])
+    expect(await rows('?from=2027-01-12&to=2027-01-12')).toEqual([
+      expect.stringMatching(/^2027-01-12 23:59:59,hold,/),
+      expect.stringContaining('charge'),
+    ])
     expect(await rows('?from=2027-01-13')).toEqual([])
     expect((await world.get('/admin/ledger.csv?from=2027-01-13&to=2027-01-12', manager)).status).toBe(400)
   })

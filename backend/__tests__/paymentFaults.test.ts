@@ -2,7 +2,18 @@ import { jest } from '@jest/globals'
 import { bookings, slots } from '../src/models/bookings'
 import { unsettled } from '../src/models/ledger'
 import { addUser, book, CARD } from './support/fixtures'
-import { bookingRow, CARDS, driveOff, handBack, keyed, letPass, moved, openAlerts, standing, useShop } from './support/money'
+import {
+  bookingRow,
+  CARDS,
+  driveOff,
+  handBack,
+  keyed,
+  letPass,
+  moved,
+  openAlerts,
+  standing,
+  useShop,
+} from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
@@ -10,7 +21,11 @@ const shop = useShop(world)
 
 const PAID = ['hold 50000', 'charge 33630']
 
-const counts = async () => ({ bookings: await world.db.$count(bookings), slots: await world.db.$count(slots), unsettled: await world.db.$count(unsettled) })
+const counts = async () => ({
+  bookings: await world.db.$count(bookings),
+  slots: await world.db.$count(slots),
+  unsettled: await world.db.$count(unsettled),
+})
 
 /**
  * Stops `work` for ever at one instant, as kill -9 would: just before or after its nth transaction or call to the
@@ -21,7 +36,11 @@ const killedAt = async (instant, work) => {
   let die
   const died = new Promise((resolve) => (die = resolve))
   const mayDie = async () => passed++ === instant && new Promise(() => die(true))
-  const spies = [[world.deps, 'transaction'], [world.deps.processor, 'saveCard'], [world.deps.processor, 'send']].map(([owner, name]) => {
+  const spies = [
+    [world.deps, 'transaction'],
+    [world.deps.processor, 'saveCard'],
+    [world.deps.processor, 'send'],
+  ].map(([owner, name]) => {
     const real = owner[name]
     return jest.spyOn(owner, name).mockImplementation(async (...values) => {
       await mayDie()
@@ -44,56 +63,77 @@ describe('the server is killed', () => {
     expect(await killedAt(CONFIRM_INSTANTS, shop.confirm)).toBe(false)
   })
 
-  test.each(instants(CONFIRM_INSTANTS))('at instant %i of Confirm: within seconds, a booking with its money or neither', async (instant) => {
-    const key = keyed()
-    expect(await killedAt(instant, () => shop.confirm({}, key))).toBe(true)
-    await letPass(world, instant < BEFORE_THE_TOKEN_IS_KEPT ? 31 : 4)
+  test.each(instants(CONFIRM_INSTANTS))(
+    'at instant %i of Confirm: within seconds, a booking with its money or neither',
+    async (instant) => {
+      const key = keyed()
+      expect(await killedAt(instant, () => shop.confirm({}, key))).toBe(true)
+      await letPass(world, instant < BEFORE_THE_TOKEN_IS_KEPT ? 31 : 4)
 
-    const booked = instant >= BEFORE_THE_TOKEN_IS_KEPT
-    expect(await moved(world)).toEqual(booked ? PAID : [])
-    expect(await counts()).toEqual({ bookings: Number(booked), slots: Number(booked), unsettled: 0 })
-    expect((await shop.confirm({}, key)).status).toBe(booked || instant === 0 ? 201 : 503)
-    expect(await world.db.$count(bookings)).toBe(Number(booked || instant === 0))
-  })
+      const booked = instant >= BEFORE_THE_TOKEN_IS_KEPT
+      expect(await moved(world)).toEqual(booked ? PAID : [])
+      expect(await counts()).toEqual({ bookings: Number(booked), slots: Number(booked), unsettled: 0 })
+      expect((await shop.confirm({}, key)).status).toBe(booked || instant === 0 ? 201 : 503)
+      expect(await world.db.$count(bookings)).toBe(Number(booked || instant === 0))
+    },
+  )
 
-  test.each(instants(CONFIRM_INSTANTS))('at instant %i of Confirm, and the request is then sent again, twice at once: one booking, one charge', async (instant) => {
-    const key = keyed()
-    expect(await killedAt(instant, () => shop.confirm({}, key))).toBe(true)
-    await letPass(world, 4)
-    const answers = await Promise.all([shop.confirm({}, key), shop.confirm({}, key)])
-    expect(answers.map(({ status }) => status)).toEqual([201, 201])
-    expect([await moved(world), await counts()]).toEqual([PAID, { bookings: 1, slots: 1, unsettled: 0 }])
-  })
+  test.each(instants(CONFIRM_INSTANTS))(
+    'at instant %i of Confirm, and the request is then sent again, twice at once: one booking, one charge',
+    async (instant) => {
+      const key = keyed()
+      expect(await killedAt(instant, () => shop.confirm({}, key))).toBe(true)
+      await letPass(world, 4)
+      const answers = await Promise.all([shop.confirm({}, key), shop.confirm({}, key)])
+      expect(answers.map(({ status }) => status)).toEqual([201, 201])
+      expect([await moved(world), await counts()]).toEqual([PAID, { bookings: 1, slots: 1, unsettled: 0 }])
+    },
+  )
 
   test('before it has a token, and the key comes again with another card: that card is not touched', async () => {
     const key = keyed()
     expect(await killedAt(BEFORE_THE_TOKEN_IS_KEPT - 2, () => shop.confirm({}, key))).toBe(true)
-    expect(['in_progress', 'processor_unavailable']).toContain((await shop.confirm({ card: CARDS.bookingOnly }, key)).body.code)
+    expect(['in_progress', 'processor_unavailable']).toContain(
+      (await shop.confirm({ card: CARDS.bookingOnly }, key)).body.code,
+    )
     expect(await moved(world)).toEqual([])
   })
 
-  test.each(instants(CONFIRM_INSTANTS - 1))('at instant %i of Confirm, and is down for an hour: no booking, and everything given back', async (instant) => {
-    expect(await killedAt(instant, shop.confirm)).toBe(true)
-    await letPass(world, 3600)
-    expect(standing(world)).toEqual({ paid: 0, held: 0 })
-    expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
-  })
+  test.each(instants(CONFIRM_INSTANTS - 1))(
+    'at instant %i of Confirm, and is down for an hour: no booking, and everything given back',
+    async (instant) => {
+      expect(await killedAt(instant, shop.confirm)).toBe(true)
+      await letPass(world, 3600)
+      expect(standing(world)).toEqual({ paid: 0, held: 0 })
+      expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
+    },
+  )
 
-  test.each(instants(14).slice(4))('at instant %i of a Confirm whose charge is declined: the hold is released', async (instant) => {
-    expect(await killedAt(instant, () => shop.confirm({ card: CARDS.holdsOnly }))).toBe(true)
-    await letPass(world, 4)
-    expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
-    expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
-  })
+  test.each(instants(14).slice(4))(
+    'at instant %i of a Confirm whose charge is declined: the hold is released',
+    async (instant) => {
+      expect(await killedAt(instant, () => shop.confirm({ card: CARDS.holdsOnly }))).toBe(true)
+      await letPass(world, 4)
+      expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
+      expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
+    },
+  )
 
-  test.each(instants(10).slice(1))('at instant %i of a check-out that needs the hold and the card: each is charged once', async (instant) => {
-    const booking = await book(world, shop.renter, shop.order())
-    await driveOff(world, booking)
-    expect(await killedAt(instant, () => handBack(world, booking, { at: booking.endAt, km: 1450 }))).toBe(true)
-    await letPass(world, 4)
-    expect(await moved(world)).toEqual([...PAID, 'charge 50000', 'release 50000', 'charge 18400'])
-    expect(await bookingRow(world, booking)).toMatchObject({ finalTotal: 102_030, balanceDue: 0, depositState: 'released' })
-  })
+  test.each(instants(10).slice(1))(
+    'at instant %i of a check-out that needs the hold and the card: each is charged once',
+    async (instant) => {
+      const booking = await book(world, shop.renter, shop.order())
+      await driveOff(world, booking)
+      expect(await killedAt(instant, () => handBack(world, booking, { at: booking.endAt, km: 1450 }))).toBe(true)
+      await letPass(world, 4)
+      expect(await moved(world)).toEqual([...PAID, 'charge 50000', 'release 50000', 'charge 18400'])
+      expect(await bookingRow(world, booking)).toMatchObject({
+        finalTotal: 102_030,
+        balanceDue: 0,
+        depositState: 'released',
+      })
+    },
+  )
 })
 
 describe('the processor', () => {
@@ -107,7 +147,10 @@ describe('the processor', () => {
 
   test('never gets the charge: it is sent again under the same id', async () => {
     const real = world.deps.processor.send
-    const send = jest.spyOn(world.deps.processor, 'send').mockImplementationOnce(real).mockRejectedValueOnce(new Error('timed out'))
+    const send = jest
+      .spyOn(world.deps.processor, 'send')
+      .mockImplementationOnce(real)
+      .mockRejectedValueOnce(new Error('timed out'))
     const { body } = await shop.confirm()
     expect(send.mock.calls.map(([{ id }]) => id)).toEqual([body.depositHoldId, body.paymentId, body.paymentId])
     expect(await moved(world)).toEqual(PAID)
@@ -115,7 +158,9 @@ describe('the processor', () => {
 
   test('takes ten seconds over a new card: the booking goes through', async () => {
     const { saveCard } = world.deps.processor
-    jest.spyOn(world.deps.processor, 'saveCard').mockImplementation((card) => letPass(world, 10).then(() => saveCard(card)))
+    jest
+      .spyOn(world.deps.processor, 'saveCard')
+      .mockImplementation((card) => letPass(world, 10).then(() => saveCard(card)))
     expect([(await shop.confirm()).status, await moved(world)]).toEqual([201, PAID])
   })
 
@@ -131,7 +176,11 @@ describe('the processor', () => {
     })
     await shop.confirm({}, key)
     await letPass(world, 30)
-    expect([repeat.body.code, (await shop.confirm({}, key)).status, await moved(world)]).toEqual(['in_progress', 201, PAID])
+    expect([repeat.body.code, (await shop.confirm({}, key)).status, await moved(world)]).toEqual([
+      'in_progress',
+      201,
+      PAID,
+    ])
   })
 
   test('cannot be reached with a new card: 503, and the slot is free', async () => {
@@ -146,7 +195,10 @@ describe('the processor', () => {
     expect((await shop.confirm({}, keyed('slow'))).body.code).toBe('in_progress')
     expect((await world.delete('/me', shop.renter)).body.code).toBe('in_progress')
     await letPass(world, 600)
-    expect((await world.get('/me/payment-attempts/slow', shop.renter)).body).toMatchObject({ state: 'refused', refusal: { code: 'claim_lapsed' } })
+    expect((await world.get('/me/payment-attempts/slow', shop.renter)).body).toMatchObject({
+      state: 'refused',
+      refusal: { code: 'claim_lapsed' },
+    })
     expect([standing(world), await world.db.$count(slots)]).toEqual([{ paid: 33_630, held: 0 }, 0])
     await letPass(world, 600)
     await letPass(world, 600)
@@ -161,7 +213,10 @@ describe('the processor', () => {
   test('refuses a refund and a release: staff are told, and both are made once it relents', async () => {
     const booking = await book(world, shop.renter, shop.order())
     world.sandbox.switches.decline = ['refund', 'release']
-    expect((await world.post(`/bookings/${booking.id}/cancel`, shop.renter)).body).toMatchObject({ status: 'cancelled', depositState: 'releasing' })
+    expect((await world.post(`/bookings/${booking.id}/cancel`, shop.renter)).body).toMatchObject({
+      status: 'cancelled',
+      depositState: 'releasing',
+    })
     expect(await openAlerts(world)).toEqual(['movement_stuck', 'movement_stuck'])
     expect((await world.delete('/me', shop.renter)).status).toBe(204)
 

@@ -8,18 +8,28 @@ const rendered = async (picture) => sharp(await picture.png({ compressionLevel: 
 const clean = await rendered(drawCard())
 const card = () => clean.clone()
 
-const shaken = (pixels, sideways) => card().convolve({
-  width: sideways ? pixels : 3,
-  height: sideways ? 3 : pixels,
-  kernel: Array.from({ length: 3 * pixels }, (_, index) => Number((sideways ? Math.floor(index / pixels) : index % 3) === 1)),
-})
+const shaken = (pixels, sideways) =>
+  card().convolve({
+    width: sideways ? pixels : 3,
+    height: sideways ? 3 : pixels,
+    kernel: Array.from({ length: 3 * pixels }, (_, index) =>
+      Number((sideways ? Math.floor(index / pixels) : index % 3) === 1),
+    ),
+  })
 
-const grainy = async (picture) => (await rendered(picture)).composite([
-  { input: { create: { width: 1600, height: 1200, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 10 } } }, blend: 'hard-light' },
-])
+const grainy = async (picture) =>
+  (await rendered(picture)).composite([
+    {
+      input: { create: { width: 1600, height: 1200, channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 10 } } },
+      blend: 'hard-light',
+    },
+  ])
 
-const face = () => sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1600">
-  <rect width="1200" height="1600" fill="#ccc"/><ellipse cx="600" cy="700" rx="250" ry="330" fill="#4a2f20"/></svg>`))
+const face = () =>
+  sharp(
+    Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="1600">
+  <rect width="1200" height="1600" fill="#ccc"/><ellipse cx="600" cy="700" rx="250" ry="330" fill="#4a2f20"/></svg>`),
+  )
 
 test.each([
   ['a card on a table', null, card],

@@ -81,14 +81,26 @@ describe('encryption', () => {
     await store.put(name, photo)
     const first = await plain.get(name)
     await store.put(name, photo)
-    expect([first[0], first.includes(photo.subarray(0, 16)), first.equals(await plain.get(name))]).toEqual([1, false, false])
+    expect([first[0], first.includes(photo.subarray(0, 16)), first.equals(await plain.get(name))]).toEqual([
+      1,
+      false,
+      false,
+    ])
   })
 
   test.each([
     ['altered', (sealed) => plain.put(name, sealed.fill(0, 100, 120)), 'damaged'],
     ['cut short', (sealed) => plain.put(name, sealed.subarray(0, 5)), 'damaged'],
-    ['swapped for another', async () => plain.put(name, await store.put('other', photo).then(() => plain.get('other'))), 'damaged'],
-    ['written with another key', () => encryptedPhotoStore(plain, { key: randomBytes(32) }).put(name, photo), 'another key'],
+    [
+      'swapped for another',
+      async () => plain.put(name, await store.put('other', photo).then(() => plain.get('other'))),
+      'damaged',
+    ],
+    [
+      'written with another key',
+      () => encryptedPhotoStore(plain, { key: randomBytes(32) }).put(name, photo),
+      'another key',
+    ],
     ['not encrypted', () => plain.put(name, Buffer.from('ffd8ff', 'hex')), 'format'],
   ])('refuses a file that was %s', async (_how, spoil, cause) => {
     await store.put(name, photo)

@@ -10,7 +10,12 @@ import { MERCHANT, startPowerTranzFake, visitBank } from './support/powerTranzFa
 
 const APPROVED = { result: 'approved' }
 const DECLINED = { result: 'declined', message: expect.stringMatching(/\w/) }
-const cardholder = { name: 'Test Renter', email: 'renter@example.test', phone: '+5926001234', returnUrl: 'http://127.0.0.1/back' }
+const cardholder = {
+  name: 'Test Renter',
+  email: 'renter@example.test',
+  phone: '+5926001234',
+  returnUrl: 'http://127.0.0.1/back',
+}
 
 const onSandbox = async (folder = null) => {
   const { processor, switches, statement } = createSandbox({ folder })
@@ -18,7 +23,11 @@ const onSandbox = async (folder = null) => {
     processor,
     statement,
     cards: { good: '4242424242424242', declined: '4000000000000341', challenged: '4000000000003220' },
-    lose: (what) => Object.assign(switches, { timeOutBefore: what === 'calls' ? MOVEMENT_KINDS : [], timeOutAfter: what === 'answers' ? MOVEMENT_KINDS : [] }),
+    lose: (what) =>
+      Object.assign(switches, {
+        timeOutBefore: what === 'calls' ? MOVEMENT_KINDS : [],
+        timeOutAfter: what === 'answers' ? MOVEMENT_KINDS : [],
+      }),
     answerChallenge: async (_page, pass) => ({ pass }),
     stop: () => undefined,
   }
@@ -30,7 +39,8 @@ const onPowerTranz = async (options = {}) => {
     ...fake,
     processor: powerTranz({ url: fake.url, ...MERCHANT, ...options }),
     cards: { ...GATEWAY_CARDS, good: GATEWAY_CARDS.frictionless },
-    lose: (what) => Object.assign(fake.switches, { loseCalls: Number(what === 'calls'), loseAnswers: Number(what === 'answers') }),
+    lose: (what) =>
+      Object.assign(fake.switches, { loseCalls: Number(what === 'calls'), loseAnswers: Number(what === 'answers') }),
     answerChallenge: async (page, pass) => (await visitBank(page, pass ? undefined : 'wrong')).fields,
   }
 }
@@ -42,7 +52,12 @@ afterEach(() => rig.stop())
 const moved = () => rig.statement().map(({ kind, amount }) => `${kind} ${amount}`)
 
 const opening = async (kind, amount, card = 'good', more = {}) => {
-  const { token } = await rig.processor.saveCard({ number: rig.cards[card], expiry: '12/35', cvv: '123', name: 'Test Renter' })
+  const { token } = await rig.processor.saveCard({
+    number: rig.cards[card],
+    expiry: '12/35',
+    cvv: '123',
+    name: 'Test Renter',
+  })
   return { id: randomUUID(), kind, purpose: 'booking', amount, token, ...more }
 }
 
@@ -52,32 +67,47 @@ const opened = async (kind, amount) => {
   return instruction
 }
 
-const followUp = (kind, amount, original, refundedBefore = 0) =>
-  ({ id: randomUUID(), kind, purpose: 'return', amount, original: { id: original.id, amount: original.amount, refundedBefore } })
+const followUp = (kind, amount, original, refundedBefore = 0) => ({
+  id: randomUUID(),
+  kind,
+  purpose: 'return',
+  amount,
+  original: { id: original.id, amount: original.amount, refundedBefore },
+})
 
 const INSTRUCTIONS = [
   ['a hold', () => opening('hold', 500), ['hold 500']],
   ['a charge', () => opening('charge', 500), ['charge 500']],
   ['a release', async () => followUp('release', 500, await opened('hold', 500)), ['hold 500', 'release 500']],
-  ['a capture', async () => followUp('capture', 200, await opened('hold', 500)), ['hold 500', 'charge 200', 'release 500']],
+  [
+    'a capture',
+    async () => followUp('capture', 200, await opened('hold', 500)),
+    ['hold 500', 'charge 200', 'release 500'],
+  ],
   ['a whole refund', async () => followUp('refund', 500, await opened('charge', 500)), ['charge 500', 'refund 500']],
   ['a part refund', async () => followUp('refund', 200, await opened('charge', 500)), ['charge 500', 'refund 200']],
 ]
 
-describe.each([['the sandbox', onSandbox], ['PowerTranz', onPowerTranz]])('%s', (_name, start) => {
+describe.each([
+  ['the sandbox', onSandbox],
+  ['PowerTranz', onPowerTranz],
+])('%s', (_name, start) => {
   beforeEach(async () => {
     rig = await start()
   })
 
-  test.each(INSTRUCTIONS)('%s that is lost on the way is absent, and can be sent again', async (_kind, arrange, statement) => {
-    const instruction = await arrange()
-    rig.lose('calls')
-    await expect(rig.processor.send(instruction)).rejects.toThrow()
-    rig.lose('nothing')
-    expect(await rig.processor.lookUp(instruction)).toBe('absent')
-    expect(await rig.processor.send(instruction)).toEqual(APPROVED)
-    expect(moved()).toEqual(statement)
-  })
+  test.each(INSTRUCTIONS)(
+    '%s that is lost on the way is absent, and can be sent again',
+    async (_kind, arrange, statement) => {
+      const instruction = await arrange()
+      rig.lose('calls')
+      await expect(rig.processor.send(instruction)).rejects.toThrow()
+      rig.lose('nothing')
+      expect(await rig.processor.lookUp(instruction)).toBe('absent')
+      expect(await rig.processor.send(instruction)).toEqual(APPROVED)
+      expect(moved()).toEqual(statement)
+    },
+  )
 
   test.each(INSTRUCTIONS)('%s whose answer is lost is found by look-up', async (_kind, arrange, statement) => {
     const instruction = await arrange()
@@ -117,7 +147,10 @@ describe.each([['the sandbox', onSandbox], ['PowerTranz', onPowerTranz]])('%s', 
     expect(await rig.processor.send(followUp('capture', 200, released))).toEqual(DECLINED)
   })
 
-  test.each([[true, APPROVED, ['hold 500']], [false, DECLINED, []]])('a challenge (passed: %s) moves no money until it is completed', async (pass, outcome, statement) => {
+  test.each([
+    [true, APPROVED, ['hold 500']],
+    [false, DECLINED, []],
+  ])('a challenge (passed: %s) moves no money until it is completed', async (pass, outcome, statement) => {
     const hold = await opening('hold', 500, 'challenged', { cardholder })
     const { reference, page } = await rig.processor.send(hold)
     const posted = await rig.answerChallenge(page, pass)
@@ -139,7 +172,11 @@ test('the sandbox remembers across a restart, without the card or the cardholder
   expect(await rig.processor.lookUp(charge)).toEqual(APPROVED)
   expect(await rig.processor.send(followUp('refund', 400, charge, 400))).toEqual(DECLINED)
   expect(moved()).toEqual(['charge 500', 'refund 400'])
-  expect(readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8')).join()).not.toMatch(/42424242|Renter|example|5926001234/)
+  expect(
+    readdirSync(folder)
+      .map((name) => readFileSync(join(folder, name), 'utf8'))
+      .join(),
+  ).not.toMatch(/42424242|Renter|example|5926001234/)
   rmSync(folder, { recursive: true })
 })
 
@@ -163,12 +200,18 @@ describe('PowerTranz in particular', () => {
     expect(moved()).toEqual(['charge 250', 'refund 250'])
   })
 
-  test.each([{ TotalAmount: 5 }, { CurrencyCode: '840' }, { TransactionType: 1 }, { TransactionIdentifier: randomUUID() }, { Approved: false }, { IsoResponseCode: null }])(
-    'an approval with %j is trusted neither way', async (garble) => {
-      const charge = await opening('charge', 500)
-      rig.switches.garble = garble
-      await expect(rig.processor.send(charge)).rejects.toThrow()
-    })
+  test.each([
+    { TotalAmount: 5 },
+    { CurrencyCode: '840' },
+    { TransactionType: 1 },
+    { TransactionIdentifier: randomUUID() },
+    { Approved: false },
+    { IsoResponseCode: null },
+  ])('an approval with %j is trusted neither way', async (garble) => {
+    const charge = await opening('charge', 500)
+    rig.switches.garble = garble
+    await expect(rig.processor.send(charge)).rejects.toThrow()
+  })
 
   test('a start of 3-D Secure whose answer was lost is stranded', async () => {
     const hold = await opening('hold', 500, 'good', { cardholder })

@@ -16,7 +16,8 @@ const me = async (who) => (await world.get('/me', who)).body
 const review = async ({ id }) => (await world.get(`/reviews/${id}`, agent)).body
 const queue = async (query = '') => (await world.get(`/reviews${query}`, agent)).body
 const approve = ({ id }, body = {}, by = agent) => world.post(`/reviews/${id}/approve`, by, body)
-const reject = ({ id }, reason = 'The selfie is too dark.', by = agent) => world.post(`/reviews/${id}/reject`, by, { reason })
+const reject = ({ id }, reason = 'The selfie is too dark.', by = agent) =>
+  world.post(`/reviews/${id}/reject`, by, { reason })
 
 describe('submitting documents', () => {
   test.each([
@@ -28,7 +29,11 @@ describe('submitting documents', () => {
     await world.db.insert(holidays).values({ date: '2027-02-23', name: 'Republic Day' })
     await world.setClock(`${submitted}:00-04:00`)
     const renter = await addApplicant(world)
-    const expected = { status: 'pending', reviewBy: new Date(`${by}:00-04:00`).toISOString(), licenseExpiry: '2035-01-01' }
+    const expected = {
+      status: 'pending',
+      reviewBy: new Date(`${by}:00-04:00`).toISOString(),
+      licenseExpiry: '2035-01-01',
+    }
     expect(renter).toMatchObject(expected)
     expect(await me(renter)).toMatchObject(expected)
     expect((await queue()).items).toMatchObject([expected])
@@ -65,7 +70,9 @@ describe('submitting documents', () => {
 
   test('does not lift a suspension', async () => {
     const renter = await addUser(world, { status: 'suspended' })
-    expect((await world.post('/me/documents', renter, await papersOf(world, renter))).body).toMatchObject({ code: 'wrong_state' })
+    expect((await world.post('/me/documents', renter, await papersOf(world, renter))).body).toMatchObject({
+      code: 'wrong_state',
+    })
   })
 })
 
@@ -89,12 +96,19 @@ describe('the queue', () => {
     const { documents } = await review(applicant)
 
     expect(documents).toHaveLength(3)
-    expect((await queue()).items.map(({ photoKeys }) => photoKeys.sort())).toEqual([documents.map(({ imageKey }) => imageKey).sort()])
+    expect((await queue()).items.map(({ photoKeys }) => photoKeys.sort())).toEqual([
+      documents.map(({ imageKey }) => imageKey).sort(),
+    ])
   })
 
   test('and its decisions are closed to renters', async () => {
     const [applicant, renter] = [await addApplicant(world), await addUser(world)]
-    const answers = [await world.get('/reviews', renter), await world.get(`/reviews/${applicant.id}`, renter), await approve(applicant, {}, renter), await reject(applicant, 'No', renter)]
+    const answers = [
+      await world.get('/reviews', renter),
+      await world.get(`/reviews/${applicant.id}`, renter),
+      await approve(applicant, {}, renter),
+      await reject(applicant, 'No', renter),
+    ]
     expect(answers.map(({ status }) => status)).toEqual([403, 403, 403, 403])
   })
 
@@ -131,7 +145,11 @@ describe('a decision', () => {
   test('to approve sends one email and one push, and is recorded', async () => {
     const renter = await addApplicant(world, { firstName: 'Ánh' })
     await world.post('/me/push-tokens', renter, { token: PHONE })
-    expect((await approve(renter)).body).toMatchObject({ status: 'approved', reviewedAt: NOW.toISOString(), reviewBy: null })
+    expect((await approve(renter)).body).toMatchObject({
+      status: 'approved',
+      reviewedAt: NOW.toISOString(),
+      reviewBy: null,
+    })
 
     const mails = await mailTo(world, renter)
     expect(mails).toMatchObject([{ subject: expect.stringContaining('validated'), copies: 1 }])
@@ -140,31 +158,48 @@ describe('a decision', () => {
       expect(mails[0].html).toContain(words)
     }
     expect(await pushesTo(world, PHONE)).toMatchObject([{ to: PHONE, body: expect.stringContaining('approved') }])
-    expect((await review(renter)).decisions).toEqual([{ approved: true, reason: null, decidedBy: 'Test Agent', decidedAt: NOW.toISOString() }])
+    expect((await review(renter)).decisions).toEqual([
+      { approved: true, reason: null, decidedBy: 'Test Agent', decidedAt: NOW.toISOString() },
+    ])
     expect((await queue()).items).toEqual([])
   })
 
   test('to approve stays an approval whatever else the body holds', async () => {
-    expect((await approve(await addApplicant(world), { reason: 'Fine' })).body).toMatchObject({ status: 'approved', rejectReason: null })
+    expect((await approve(await addApplicant(world), { reason: 'Fine' })).body).toMatchObject({
+      status: 'approved',
+      rejectReason: null,
+    })
   })
 
   test('to reject needs a reason, emails it, and lets the renter try again with new photos', async () => {
     const renter = await addApplicant(world, {}, { licenseNumber: 'DL 7' })
     expect((await reject(renter, ' \n ')).status).toBe(400)
     await reject(renter, 'The selfie is too dark.')
-    expect(await me(renter)).toMatchObject({ status: 'rejected', rejectReason: 'The selfie is too dark.', reviewBy: null })
+    expect(await me(renter)).toMatchObject({
+      status: 'rejected',
+      rejectReason: 'The selfie is too dark.',
+      reviewBy: null,
+    })
     expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('The selfie is too dark.') }])
 
     expect((await world.post('/me/documents', renter, renter.papers)).status).toBe(400)
     const again = await submitPapers(world, renter, { licenseNumber: 'DL 7' })
     expect(again).toMatchObject({ status: 'pending', rejectReason: null })
-    expect(await review(renter)).toMatchObject({ flags: ['rejected_before'], documents: [{ imageKey: again.papers.idCardKey }, {}, {}] })
+    expect(await review(renter)).toMatchObject({
+      flags: ['rejected_before'],
+      documents: [{ imageKey: again.papers.idCardKey }, {}, {}],
+    })
   })
 
   test('made by several agents at once is made by the first, with one email', async () => {
     const renter = await addApplicant(world)
     const manager = await addUser(world, { role: 'fleet' })
-    const answers = await Promise.all([approve(renter), reject(renter, 'No', manager), approve(renter, {}, manager), reject(renter)])
+    const answers = await Promise.all([
+      approve(renter),
+      reject(renter, 'No', manager),
+      approve(renter, {}, manager),
+      reject(renter),
+    ])
     const [won, ...lost] = answers.sort((one, other) => one.status - other.status)
     expect(lost.map(({ body }) => body.code)).toEqual(['already_decided', 'already_decided', 'already_decided'])
     expect((await me(renter)).status).toBe(won.body.status)
@@ -192,14 +227,20 @@ describe('a decision', () => {
     const renter = await addApplicant(world)
     await approve(renter)
     await world.patch('/me', renter, { lastName: 'Married' })
-    expect(await review(renter)).toMatchObject({ lastName: 'Married', validatedName: 'Test Renter', flags: ['name_changed'] })
+    expect(await review(renter)).toMatchObject({
+      lastName: 'Married',
+      validatedName: 'Test Renter',
+      flags: ['name_changed'],
+    })
   })
 })
 
 describe('a renewed licence', () => {
   let renter
   beforeEach(async () => {
-    renter = await submitPapers(world, await addUser(world, { licenseExpiry: '2027-03-01' }), { licenseExpiry: '2032-03-01' })
+    renter = await submitPapers(world, await addUser(world, { licenseExpiry: '2027-03-01' }), {
+      licenseExpiry: '2032-03-01',
+    })
   })
 
   test('waits in the queue while the account stays approved on the old one', async () => {
@@ -216,7 +257,12 @@ describe('a renewed licence', () => {
 
   test('that is rejected leaves the old one in force', async () => {
     await reject(renter, 'It is cut off.')
-    expect(await me(renter)).toMatchObject({ status: 'approved', licenseExpiry: '2027-03-01', reviewBy: null, rejectReason: 'It is cut off.' })
+    expect(await me(renter)).toMatchObject({
+      status: 'approved',
+      licenseExpiry: '2027-03-01',
+      reviewBy: null,
+      rejectReason: 'It is cut off.',
+    })
     expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('stays approved') }])
   })
 })

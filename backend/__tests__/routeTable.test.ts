@@ -15,7 +15,12 @@ const answeredOtherwise = async (picks, who, expected, { filler = 'x', body = {}
   expect(picked.length).toBeGreaterThan(3)
   const others = []
   for (const endpoint of picked) {
-    const { status } = await world[endpoint.method](endpoint.path.replace(/:\w+/g, filler), who, endpoint.body && body, { 'Idempotency-Key': 'key' })
+    const { status } = await world[endpoint.method](
+      endpoint.path.replace(/:\w+/g, filler),
+      who,
+      endpoint.body && body,
+      { 'Idempotency-Key': 'key' },
+    )
     if (!expected.includes(status)) {
       others.push(`${nameOf(endpoint)}: ${status}`)
     }
@@ -33,33 +38,52 @@ test('a route needs a token unless it is one of the few open ones', async () => 
 })
 
 test.each(['renter', 'agent'])('every Admin route refuses the role %s', async (role) => {
-  expect(await answeredOtherwise(({ path }) => path.startsWith('/admin'), await addUser(world, { role }), [403])).toEqual([])
+  expect(
+    await answeredOtherwise(({ path }) => path.startsWith('/admin'), await addUser(world, { role }), [403]),
+  ).toEqual([])
 })
 
 test('every staff route refuses a renter', async () => {
-  expect(await answeredOtherwise(({ path }) => /^\/(reviews|staff)/.test(path), await addUser(world), [403])).toEqual([])
+  expect(await answeredOtherwise(({ path }) => /^\/(reviews|staff)/.test(path), await addUser(world), [403])).toEqual(
+    [],
+  )
 })
 
-test.each(['unknown', '%00', "'%20or%201=1", '%E0%A4%A'])('the id %s in a path is refused, never a fault', async (filler) => {
-  const manager = await addUser(world, { role: 'fleet' })
-  expect(await answeredOtherwise(({ path }) => path.includes(':'), manager, [400, 404], { filler })).toEqual([])
-})
+test.each(['unknown', '%00', "'%20or%201=1", '%E0%A4%A'])(
+  'the id %s in a path is refused, never a fault',
+  async (filler) => {
+    const manager = await addUser(world, { role: 'fleet' })
+    expect(await answeredOtherwise(({ path }) => path.includes(':'), manager, [400, 404], { filler })).toEqual([])
+  },
+)
 
-test.each([['[]'], ['"text"'], ['{"a":'], [`${'['.repeat(20_000)}${']'.repeat(20_000)}`]])('a body that is no JSON object is 400 (%#)', async (body) => {
-  expect(await answeredOtherwise((endpoint) => endpoint.body, await addUser(world, { role: 'fleet' }), [400], { body })).toEqual([])
-})
+test.each([['[]'], ['"text"'], ['{"a":'], [`${'['.repeat(20_000)}${']'.repeat(20_000)}`]])(
+  'a body that is no JSON object is 400 (%#)',
+  async (body) => {
+    expect(
+      await answeredOtherwise((endpoint) => endpoint.body, await addUser(world, { role: 'fleet' }), [400], { body }),
+    ).toEqual([])
+  },
+)
 
 test('a body past 64 KB is 413', async () => {
   const body = { padding: 'x'.repeat(64 * 1024) }
-  expect(await answeredOtherwise((endpoint) => endpoint.body, await addUser(world, { role: 'fleet' }), [413], { body })).toEqual([])
+  expect(
+    await answeredOtherwise((endpoint) => endpoint.body, await addUser(world, { role: 'fleet' }), [413], { body }),
+  ).toEqual([])
 })
 
 test('the OpenAPI document describes every route', async () => {
   const { paths } = (await request(world.url).get('/openapi.json')).body
-  const described = Object.entries(paths).flatMap(([path, methods]) => Object.keys(methods).map((method) => `${method} ${path.replace(/\{(\w+)\}/g, ':$1')}`))
+  const described = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method} ${path.replace(/\{(\w+)\}/g, ':$1')}`),
+  )
   expect(described.sort()).toEqual(allEndpoints.map(nameOf).sort())
   const { requestBody, responses } = paths['/bookings'].post
-  expect(requestBody.content['application/json'].schema.properties.startAt).toMatchObject({ type: 'string', format: 'date-time' })
+  expect(requestBody.content['application/json'].schema.properties.startAt).toMatchObject({
+    type: 'string',
+    format: 'date-time',
+  })
   expect(responses[201].content['application/json'].schema.properties.actualEndAt.type).toEqual(['string', 'null'])
   expect(responses[409].description).toContain('car_unavailable')
 })

@@ -18,21 +18,22 @@ const bookOneOfTwoCars = async () => {
   return { renter, booking: await book(world, renter, order()) }
 }
 
-const carsWithBookings = (db) => db
-  .select({
-    id: cars.id,
-    booking: bookings,
-    station: { id: stations.id, lat: stations.lat },
-    unreported: { lat: cars.lastLat, plate: cars.plate },
-    mixed: { bookingId: bookings.id, model: cars.model },
-    deep: { rates: { hourly: cars.hourlyRate } },
-    doubled: sql`${cars.dailyRate} * 2`.mapWith(Number),
-    named: sql`${bookings.startAt}`.mapWith(bookings.startAt).as('named'),
-  })
-  .from(cars)
-  .innerJoin(stations, eq(stations.id, cars.stationId))
-  .leftJoin(bookings, eq(bookings.carId, cars.id))
-  .orderBy(cars.seq)
+const carsWithBookings = (db) =>
+  db
+    .select({
+      id: cars.id,
+      booking: bookings,
+      station: { id: stations.id, lat: stations.lat },
+      unreported: { lat: cars.lastLat, plate: cars.plate },
+      mixed: { bookingId: bookings.id, model: cars.model },
+      deep: { rates: { hourly: cars.hourlyRate } },
+      doubled: sql`${cars.dailyRate} * 2`.mapWith(Number),
+      named: sql`${bookings.startAt}`.mapWith(bookings.startAt).as('named'),
+    })
+    .from(cars)
+    .innerJoin(stations, eq(stations.id, cars.stationId))
+    .leftJoin(bookings, eq(bookings.carId, cars.id))
+    .orderBy(cars.seq)
 
 test('a prepared statement reads its rows as Drizzle does, outer joins included', async () => {
   await bookOneOfTwoCars()
@@ -40,7 +41,10 @@ test('a prepared statement reads its rows as Drizzle does, outer joins included'
   const rows = await prepared('cars_with_bookings', carsWithBookings)(world)
 
   expect(rows).toEqual(await carsWithBookings(world.db))
-  expect(rows).toMatchObject([{ booking: { createdAt: NOW }, doubled: 24_000 }, { booking: null, mixed: { bookingId: null }, unreported: { lat: null } }])
+  expect(rows).toMatchObject([
+    { booking: { createdAt: NOW }, doubled: 24_000 },
+    { booking: null, mixed: { bookingId: null }, unreported: { lat: null } },
+  ])
 })
 
 test('Drizzle hands its rows to our reader', async () => {
@@ -54,11 +58,21 @@ test('Drizzle hands its rows to our reader', async () => {
 
 test('a prepared write changes just the columns that it is given, whichever those are', async () => {
   const { id } = await addUser(world, { rejectReason: 'Blurred' })
-  const update = preparedWrite('change_any', users, (db, changes) => db.update(users).set(changes).where(eq(users.id, sql.placeholder('id'))).returning())
+  const update = preparedWrite('change_any', users, (db, changes) =>
+    db
+      .update(users)
+      .set(changes)
+      .where(eq(users.id, sql.placeholder('id')))
+      .returning(),
+  )
   const card = { brand: 'Visa', last4: '4242', expiry: '12/35' }
 
-  expect(await update(world, { card, reviewedAt: NOW, rejectReason: undefined }, { id })).toMatchObject([{ card, reviewedAt: NOW, rejectReason: 'Blurred' }])
-  expect(await update(world, { rejectReason: null }, { id })).toMatchObject([{ card, reviewedAt: NOW, rejectReason: null }])
+  expect(await update(world, { card, reviewedAt: NOW, rejectReason: undefined }, { id })).toMatchObject([
+    { card, reviewedAt: NOW, rejectReason: 'Blurred' },
+  ])
+  expect(await update(world, { rejectReason: null }, { id })).toMatchObject([
+    { card, reviewedAt: NOW, rejectReason: null },
+  ])
   await update(world, { card: null, reviewedAt: null }, { id })
   expect(await world.db.$count(users, sql`card is null and reviewed_at is null`)).toBe(1)
 })
@@ -66,9 +80,18 @@ test('a prepared write changes just the columns that it is given, whichever thos
 test('a prepared insert keeps arrays, JSON and defaults', async () => {
   const { booking } = await bookOneOfTwoCars()
   const row = {
-    id: 'first', bookingId: booking.id, carId: booking.carId, phase: 'check_in', fuelPercent: 80, odometer: 1, createdAt: NOW,
-    photoKeys: ['a,b', '"c"'], damages: [{ x: 0, y: 1, note: '{"' }],
+    id: 'first',
+    bookingId: booking.id,
+    carId: booking.carId,
+    phase: 'check_in',
+    fuelPercent: 80,
+    odometer: 1,
+    createdAt: NOW,
+    photoKeys: ['a,b', '"c"'],
+    damages: [{ x: 0, y: 1, note: '{"' }],
   }
 
-  expect(await preparedInsert('insert_any', inspections)(world, row)).toMatchObject([{ ...row, corrections: [], voided: false }])
+  expect(await preparedInsert('insert_any', inspections)(world, row)).toMatchObject([
+    { ...row, corrections: [], voided: false },
+  ])
 })

@@ -29,7 +29,12 @@ test('a body that is not JSON is 400, and is not quoted back', async () => {
 
 test.each([
   ['/quotes', { extras: null }, 'extras', 'This is not in a form that we can read.'],
-  ['/quotes', { extras: Array.from({ length: 21 }, (_none, index) => ({ extraId: `x${index}`, qty: 1 })) }, 'extras', 'That is past the limit of 20.'],
+  [
+    '/quotes',
+    { extras: Array.from({ length: 21 }, (_none, index) => ({ extraId: `x${index}`, qty: 1 })) },
+    'extras',
+    'That is past the limit of 20.',
+  ],
   ['/admin/extras', {}, 'perDay', 'This is required.'],
   ['/admin/extras', { maxQty: 'two' }, 'maxQty', 'Enter a whole number from 1 to 100.'],
   ['/admin/extras', [], 'body', 'This is not in a form that we can read.'],

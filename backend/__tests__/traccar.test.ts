@@ -20,7 +20,14 @@ const tracked = async (changes) => {
 }
 
 describe('sending', () => {
-  test.each([['6.6', 'not_sent'], ['5.12', 'not_sent'], [null, 'not_sent'], ['6.7.0', 'sent'], ['6.14.5', 'sent'], ['7.0', 'sent']])('through Traccar %s is %s', async (version, outcome) => {
+  test.each([
+    ['6.6', 'not_sent'],
+    ['5.12', 'not_sent'],
+    [null, 'not_sent'],
+    ['6.7.0', 'sent'],
+    ['6.14.5', 'sent'],
+    ['7.0', 'sent'],
+  ])('through Traccar %s is %s', async (version, outcome) => {
     const tracker = link.fake.addTracker('356307042441013', { lat: 0, lng: 0 })
     link.fake.version = version
     expect((await send(tracker.uniqueId)).outcome).toBe(outcome)
@@ -71,7 +78,13 @@ describe('reports', () => {
       position: { fixTime: time, valid: true, latitude: 1, longitude: 1, attributes: {} },
       event: { id: 1, type: 'commandResult', eventTime: time, attributes: { result: 'DOUT2:ON' } },
     }
-    const post = async (path, token) => (await request(link.url).post(`/car-reports/${path}`).set(token ? { Authorization: `Bearer ${token}` } : {}).send(body)).status
+    const post = async (path, token) =>
+      (
+        await request(link.url)
+          .post(`/car-reports/${path}`)
+          .set(token ? { Authorization: `Bearer ${token}` } : {})
+          .send(body)
+      ).status
     for (const token of [null, 'a guess', rental.renter.token]) {
       expect([await post('positions', token), await post('events', token)]).toEqual([401, 401])
     }
@@ -81,11 +94,21 @@ describe('reports', () => {
   })
 
   test('other events and unknown trackers are let pass; another format is refused', async () => {
-    const post = (path, body) => request(link.url).post(`/car-reports/${path}`).set('Authorization', `Bearer ${link.fake.options.reportSecret}`).send(body)
-    const online = { device: { id: 9, uniqueId: '9' }, event: { id: 1, type: 'deviceOnline', eventTime: world.clock.now(), attributes: {} } }
+    const post = (path, body) =>
+      request(link.url)
+        .post(`/car-reports/${path}`)
+        .set('Authorization', `Bearer ${link.fake.options.reportSecret}`)
+        .send(body)
+    const online = {
+      device: { id: 9, uniqueId: '9' },
+      event: { id: 1, type: 'deviceOnline', eventTime: world.clock.now(), attributes: {} },
+    }
     expect((await post('events', online)).status).toBe(204)
     expect(await link.fake.report(link.fake.addTracker('not ours', { lat: 1, lng: 1 }))).toBe(204)
-    expect(await post('positions', {})).toMatchObject({ status: 400, body: { message: expect.stringContaining('forward.type') } })
+    expect(await post('positions', {})).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining('forward.type') },
+    })
   })
 
   test('a reply, a record without figures and an older record all leave the last figures alone', async () => {
@@ -134,7 +157,11 @@ describe('reports', () => {
     await link.fake.report(tracker)
     await rental.begin({ odometer: 20_700 })
     await link.fake.report(Object.assign(tracker, { odometerM: 20_750_000 }))
-    expect(await rental.finish({ odometer: 20_750 })).toMatchObject({ kmStart: 20_700, kmEnd: 20_750, finalTotal: 33_630 })
+    expect(await rental.finish({ odometer: 20_750 })).toMatchObject({
+      kmStart: 20_700,
+      kmEnd: 20_750,
+      finalTotal: 33_630,
+    })
   })
 
   test('the journey back to the station, sent after End rental, does not void it', async () => {

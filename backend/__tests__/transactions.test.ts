@@ -6,13 +6,23 @@ import { useWorld } from './support/world'
 
 const world = useWorld()
 
-const addSerial = preparedAhead('add_serial', (db) => db.insert(serials).values({ name: sql.placeholder('name'), last: 1 }))
-const allSerials = prepared('all_serials', (db) => db.select({ name: serials.name }).from(serials).orderBy(serials.name))
-const divide = prepared('divide', (db) => db.select({ share: sql`12 / ${sql.placeholder('by')}::integer` }).from(sql`(select) one`))
+const addSerial = preparedAhead('add_serial', (db) =>
+  db.insert(serials).values({ name: sql.placeholder('name'), last: 1 }),
+)
+const allSerials = prepared('all_serials', (db) =>
+  db.select({ name: serials.name }).from(serials).orderBy(serials.name),
+)
+const divide = prepared('divide', (db) =>
+  db.select({ share: sql`12 / ${sql.placeholder('by')}::integer` }).from(sql`(select) one`),
+)
 
 const stored = async () => (await allSerials(world.deps)).map(({ name }) => name)
 
-const failureOf = (work) => world.deps.transaction(work).then(() => null, (error) => error)
+const failureOf = (work) =>
+  world.deps.transaction(work).then(
+    () => null,
+    (error) => error,
+  )
 
 afterEach(() => world.deps.db.delete(serials))
 
@@ -53,10 +63,12 @@ describe('a write that is sent ahead', () => {
 
   test('is undone when the work then refuses', async () => {
     const refusal = new Error('refused')
-    expect(await failureOf(async (tx) => {
-      await addSerial(tx, { name: 'first' })
-      throw refusal
-    })).toBe(refusal)
+    expect(
+      await failureOf(async (tx) => {
+        await addSerial(tx, { name: 'first' })
+        throw refusal
+      }),
+    ).toBe(refusal)
     expect(await stored()).toEqual([])
   })
 })
@@ -64,10 +76,12 @@ describe('a write that is sent ahead', () => {
 test('work that is started together ends before its transaction does, though some of it fails', async () => {
   const refusal = new Error('refused')
   let late
-  expect(await failureOf((tx) => {
-    late = sleep(50).then(() => addSerial(tx, { name: 'late' }))
-    return together(Promise.reject(refusal), late)
-  })).toBe(refusal)
+  expect(
+    await failureOf((tx) => {
+      late = sleep(50).then(() => addSerial(tx, { name: 'late' }))
+      return together(Promise.reject(refusal), late)
+    }),
+  ).toBe(refusal)
   await late
   expect(await stored()).toEqual([])
 })

@@ -23,7 +23,12 @@ test('the ack of the first unlock starts the rental, and then the car locks and 
   const rental = await checkedIn()
   await rental.setCar({ odometer: 42_000 })
   await rental.operate('unlock')
-  expect(await rental.read()).toMatchObject({ status: 'active', kmStart: 42_000, unlockedAt: rental.booking.startAt, carState: { locked: false } })
+  expect(await rental.read()).toMatchObject({
+    status: 'active',
+    kmStart: 42_000,
+    unlockedAt: rental.booking.startAt,
+    carState: { locked: false },
+  })
   expect((await rental.simulated()).locked).toBe(false)
   await rental.wait(600)
   await rental.operate('lock')
@@ -54,7 +59,9 @@ describe('a refused command never reaches the car', () => {
     await rental.atStart(-10)
     await rental.checkIn()
     expect((await rental.cancel()).status).toBe(200)
-    expect(await rental.send('unlock')).toMatchObject(refusedAs('wrong_state', { message: 'This booking was cancelled.' }))
+    expect(await rental.send('unlock')).toMatchObject(
+      refusedAs('wrong_state', { message: 'This booking was cancelled.' }),
+    )
     await expectUntouched(rental)
   })
 
@@ -77,14 +84,23 @@ describe('a refused command never reaches the car', () => {
 
   test('from too far, on a poor fix, after being held up on the way, or as a lock before the rental', async () => {
     const rental = await checkedIn()
-    expect(await rental.send('unlock', { position: positionNear(rental.station, 151) })).toMatchObject(refusedAs('too_far', { distanceM: 151 }))
-    expect(await rental.send('unlock', { position: { ...rental.position, accuracyM: 500 } })).toMatchObject(refusedAs('poor_accuracy'))
-    expect(await rental.send('unlock', { validUntil: rental.fromStart(-0.1) })).toMatchObject(refusedAs('request_expired'))
+    expect(await rental.send('unlock', { position: positionNear(rental.station, 151) })).toMatchObject(
+      refusedAs('too_far', { distanceM: 151 }),
+    )
+    expect(await rental.send('unlock', { position: { ...rental.position, accuracyM: 500 } })).toMatchObject(
+      refusedAs('poor_accuracy'),
+    )
+    expect(await rental.send('unlock', { validUntil: rental.fromStart(-0.1) })).toMatchObject(
+      refusedAs('request_expired'),
+    )
     expect(await rental.send('lock')).toMatchObject(refusedAs('wrong_state'))
     await expectUntouched(rental)
   })
 
-  test.each([['needs_approval', false], ['scheduled', true]])('with the deposit %s; the renter is excused: %s', async (depositState, excused) => {
+  test.each([
+    ['needs_approval', false],
+    ['scheduled', true],
+  ])('with the deposit %s; the renter is excused: %s', async (depositState, excused) => {
     const rental = await checkedIn()
     await world.db.update(bookings).set({ depositState }).where(eq(bookings.id, rental.booking.id))
     expect(await rental.send('unlock')).toMatchObject(refusedAs('deposit_needed'))
@@ -203,7 +219,9 @@ describe('a car that does not answer', () => {
 describe('commands from the office', () => {
   const openFromOffice = async (rental, action) => {
     const manager = await addUser(world, { role: 'fleet', lastName: 'Manager' })
-    return world.deps.transaction(async (tx) => openCommandIn(tx, await lockScene(tx, rental.booking), { action, sentBy: manager.id, position: null }))
+    return world.deps.transaction(async (tx) =>
+      openCommandIn(tx, await lockScene(tx, rental.booking), { action, sentBy: manager.id, position: null }),
+    )
   }
 
   const sendFromOffice = async (rental, action) => {
@@ -246,10 +264,28 @@ describe('commands from the office', () => {
     await rental.setCar({ responding: true })
     await sendFromOffice(rental, 'unlock')
     expect((await readBookingFile(world.deps, rental.booking.id)).commands).toMatchObject([
-      { action: 'unlock', state: 'failed', sentBy: 'Test Renter', position: rental.position, outcome: 'The car is not responding.', answeredAt: null },
-      { action: 'unlock', state: 'acked', sentBy: 'Test Manager', position: null, outcome: 'unlock done', answeredAt: world.clock.now() },
+      {
+        action: 'unlock',
+        state: 'failed',
+        sentBy: 'Test Renter',
+        position: rental.position,
+        outcome: 'The car is not responding.',
+        answeredAt: null,
+      },
+      {
+        action: 'unlock',
+        state: 'acked',
+        sentBy: 'Test Manager',
+        position: null,
+        outcome: 'unlock done',
+        answeredAt: world.clock.now(),
+      },
     ])
     await world.db.delete(users).where(eq(users.id, rental.renter.id))
-    expect((await readBookingFile(world.deps, rental.booking.id)).commands[0]).toMatchObject({ state: 'failed', sentBy: null, position: null })
+    expect((await readBookingFile(world.deps, rental.booking.id)).commands[0]).toMatchObject({
+      state: 'failed',
+      sentBy: null,
+      position: null,
+    })
   })
 })

@@ -20,18 +20,25 @@ const applyFirstMigrations = async ({ db }, count) => {
   const migrationsFolder = mkdtempSync(join(tmpdir(), 'rental-migrations-'))
   cpSync(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true })
   const journal = readJson(migrationsFolder, 'meta/_journal.json')
-  writeFileSync(join(migrationsFolder, 'meta/_journal.json'), JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }))
+  writeFileSync(
+    join(migrationsFolder, 'meta/_journal.json'),
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, count) }),
+  )
   await migrate(db, { migrationsFolder })
   rmSync(migrationsFolder, { recursive: true })
 }
 
-const load = ({ engine }, tables) => engine.transaction(async (tx) => {
-  // Lets the tables be filled in any order.
-  await tx.exec('set local session_replication_role = replica')
-  for (const [table, rows] of Object.entries(tables)) {
-    await tx.query(`insert into "${table}" overriding system value select * from json_populate_recordset(null::"${table}", $1)`, [rows])
-  }
-})
+const load = ({ engine }, tables) =>
+  engine.transaction(async (tx) => {
+    // Lets the tables be filled in any order.
+    await tx.exec('set local session_replication_role = replica')
+    for (const [table, rows] of Object.entries(tables)) {
+      await tx.query(
+        `insert into "${table}" overriding system value select * from json_populate_recordset(null::"${table}", $1)`,
+        [rows],
+      )
+    }
+  })
 
 describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => {
   const { migrations, now, tables, answers } = readJson(RELEASED, file)
@@ -44,7 +51,13 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
     await load(database, tables)
     await database.migrate()
     const settings = demoSettings('http://127.0.0.1', 'a secret that only the tests know')
-    demo = await assembleDemo({ database, photos: { get: async () => null }, settings, log: createLog('error'), folder: null })
+    demo = await assembleDemo({
+      database,
+      photos: { get: async () => null },
+      settings,
+      log: createLog('error'),
+      folder: null,
+    })
     demo.clock.set(new Date(now), false)
   })
 
@@ -55,13 +68,22 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
 
   test('has every row that it had', async () => {
     for (const [table, rows] of Object.entries(tables)) {
-      const stored = (await database.engine.query(`select to_json(stored) as stored from "${table}" stored`)).rows.map((row) => row.stored)
-      expect([table, stored.length, stored]).toEqual([table, rows.length, expect.arrayContaining(rows.map((row) => expect.objectContaining(row)))])
+      const stored = (await database.engine.query(`select to_json(stored) as stored from "${table}" stored`)).rows.map(
+        (row) => row.stored,
+      )
+      expect([table, stored.length, stored]).toEqual([
+        table,
+        rows.length,
+        expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
+      ])
     }
   })
 
   test.each(answers)('answers $path with all that it did', async ({ userId, path, answer }) => {
-    const { body, text } = await request(demo.app).get(path).auth(await startSession(demo.deps, userId), { type: 'bearer' }).expect(200)
+    const { body, text } = await request(demo.app)
+      .get(path)
+      .auth(await startSession(demo.deps, userId), { type: 'bearer' })
+      .expect(200)
     expect({ answer: typeof answer === 'string' ? text : body }).toMatchObject({ answer })
   })
 })

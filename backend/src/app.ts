@@ -26,13 +26,15 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
   // A whole fleet reports from one address, so its reports come before the limit.
   app.use('/car-reports', carReports(deps))
   if (settings.requestsPerMinute !== null) {
-    app.use(rateLimit({
-      windowMs: MINUTE_MS,
-      limit: settings.requestsPerMinute,
-      legacyHeaders: false,
-      validate: false,
-      handler: (_request, _response, next) => next(refuse(429, 'too_many')),
-    }))
+    app.use(
+      rateLimit({
+        windowMs: MINUTE_MS,
+        limit: settings.requestsPerMinute,
+        legacyHeaders: false,
+        validate: false,
+        handler: (_request, _response, next) => next(refuse(429, 'too_many')),
+      }),
+    )
   }
 
   const admit = createDoorkeeper(deps)

@@ -1,9 +1,23 @@
 import { expect } from '@playwright/test'
 import { PASSWORD } from '../support/shortcuts'
 
-export const NEWCOMER = { firstName: 'New', lastName: 'Renter', birthDate: '26/05/1990', phone: '600 1234', email: 'new.renter@example.test', password: PASSWORD }
+export const NEWCOMER = {
+  firstName: 'New',
+  lastName: 'Renter',
+  birthDate: '26/05/1990',
+  phone: '600 1234',
+  email: 'new.renter@example.test',
+  password: PASSWORD,
+}
 
-const LABELS = { firstName: 'First name', lastName: 'Last name', birthDate: 'Date of birth', phone: 'Phone', email: 'Email', password: 'Password' }
+const LABELS = {
+  firstName: 'First name',
+  lastName: 'Last name',
+  birthDate: 'Date of birth',
+  phone: 'Phone',
+  email: 'Email',
+  password: 'Password',
+}
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
 

@@ -15,7 +15,10 @@ export const chooseCar = async (page, { model = 'Toyota Axio', quick, start, end
   if (quick) {
     await page.getByRole('checkbox', { name: quick }).click()
   }
-  for (const [label, time] of [['Start', start], ['End', end]].filter(([, given]) => given)) {
+  for (const [label, time] of [
+    ['Start', start],
+    ['End', end],
+  ].filter(([, given]) => given)) {
     await page.getByLabel(label, { exact: true }).fill(time)
   }
   await button(page, `Choose ${model}`).click()
@@ -54,4 +57,5 @@ export const reachPay = async (page, { plan, extras, ...car } = {}) => {
   await configure(page, { plan, extras })
 }
 
-export const answerBank = (page, answer) => page.getByTitle('Confirm with your bank').contentFrame().getByRole('button', { name: answer }).click()
+export const answerBank = (page, answer) =>
+  page.getByTitle('Confirm with your bank').contentFrame().getByRole('button', { name: answer }).click()

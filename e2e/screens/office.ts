@@ -15,7 +15,8 @@ export const fillFields = async (page, values) => {
   }
 }
 
-export const choose = (page, group, name) => page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click()
+export const choose = (page, group, name) =>
+  page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click()
 
 /** From the office's first screen, with one booking in the list. */
 export const openBookingFile = async (page) => {

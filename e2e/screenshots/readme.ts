@@ -19,9 +19,16 @@ test('the pictures of the README, taken along one rental at the desk', async ({ 
     await page.mouse.move(0, 0)
     await page.evaluate(() => scrollTo(0, 0))
     await page.waitForTimeout(SETTLE_MS)
-    await sharp(await subject.screenshot({ style })).webp({ quality: 80, smartSubsample: true }).toFile(inProject(`docs/screenshots/${name}.webp`))
+    await sharp(await subject.screenshot({ style }))
+      .webp({ quality: 80, smartSubsample: true })
+      .toFile(inProject(`docs/screenshots/${name}.webp`))
   }
-  const savePhone = (name) => save(name, page.getByTitle('The app'), '.phone { border-radius: 0 !important } .banner { display: none !important }')
+  const savePhone = (name) =>
+    save(
+      name,
+      page.getByTitle('The app'),
+      '.phone { border-radius: 0 !important } .banner { display: none !important }',
+    )
 
   await expect(button(app, 'Sign up')).toBeVisible()
   await savePhone('welcome')

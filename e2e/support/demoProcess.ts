@@ -6,7 +6,12 @@ import { join } from 'node:path'
 import { inProject } from '../../scripts/steps.js'
 
 const BUNDLE = new URL('../../backend/dist/server/demo.js', import.meta.url).href
-const BUNDLE_ALONE = [process.execPath, '--input-type=module', '--eval', `(await import(${JSON.stringify(BUNDLE)})).runDemo()`]
+const BUNDLE_ALONE = [
+  process.execPath,
+  '--input-type=module',
+  '--eval',
+  `(await import(${JSON.stringify(BUNDLE)})).runDemo()`,
+]
 
 export const SEEDED_FOLDER = 'node_modules/.cache/seeded-demo'
 
@@ -19,8 +24,8 @@ export const spawnDemo = (settings, [program, ...args] = BUNDLE_ALONE) => {
     env: { ...process.env, PORT: '0', DATABASE_URL: '', ...settings },
   })
   const printed = { stdout: '', stderr: '' }
-  child.stdout.on('data', (text) => printed.stdout += text)
-  child.stderr.on('data', (text) => printed.stderr += text)
+  child.stdout.on('data', (text) => (printed.stdout += text))
+  child.stderr.on('data', (text) => (printed.stderr += text))
   const exited = once(child, 'close').then(([code]) => code)
 
   const ready = new Promise((resolve, reject) => {

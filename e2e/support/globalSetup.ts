@@ -6,10 +6,17 @@ import { SEEDED_FOLDER, spawnDemo } from './demoProcess'
 const seed = async (folder) => {
   await rm(folder, { recursive: true, force: true })
   const demo = spawnDemo({ DATA_DIR: folder })
-  await shortcutsFor(await demo.ready).setClock(NOW).finally(() => demo.stop('SIGINT'))
+  await shortcutsFor(await demo.ready)
+    .setClock(NOW)
+    .finally(() => demo.stop('SIGINT'))
 }
 
 export default async () => {
   await runNode([inProject('scripts/build.js')])
-  await makeIfStale({ title: 'Seeding the data that each test starts from', inputs: ['backend/dist/server', 'backend/migrations'], output: SEEDED_FOLDER, make: seed })
+  await makeIfStale({
+    title: 'Seeding the data that each test starts from',
+    inputs: ['backend/dist/server', 'backend/migrations'],
+    output: SEEDED_FOLDER,
+    make: seed,
+  })
 }

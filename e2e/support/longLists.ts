@@ -13,7 +13,7 @@ const multiply = async (engine, table, where, changes) => {
   await engine.query(`
     with originals as (select *, row_number() over () - 1 as place, count(*) over () as total from ${table} where ${where})
     insert into ${table} (${columns.map((name) => `"${name}"`)})
-    select ${columns.map((name) => ({ id: '\'copy-\' || n', ...changes })[name] ?? `"${name}"`)}
+    select ${columns.map((name) => ({ id: "'copy-' || n", ...changes })[name] ?? `"${name}"`)}
     from originals join generate_series(0, ${LENGTH - 1}) n on n % total = place and n >= total order by n`)
 }
 
@@ -29,10 +29,16 @@ const lengthenLists = async (folder) => {
   // Over HTTP, hashing 500 passwords and driving 500 rentals would take longer than the whole benchmark.
   const { engine, close } = await databaseIn(folder)
   await engine.query('update cars set station_id = $1', [station.id])
-  await multiply(engine, 'cars', 'true', { plate: '\'PZZ \' || n', device_id: '\'copy-\' || n' })
-  await multiply(engine, 'bookings', 'true', { start_at: 'start_at - n * interval \'3 days\'', end_at: 'end_at - n * interval \'3 days\'' })
-  await multiply(engine, 'users', 'status = \'pending\'', { email: 'n || \'@example.test\'', last_name: 'last_name || \' \' || n' })
-  await multiply(engine, 'submissions', 'approved is null', { user_id: '\'copy-\' || n' })
+  await multiply(engine, 'cars', 'true', { plate: "'PZZ ' || n", device_id: "'copy-' || n" })
+  await multiply(engine, 'bookings', 'true', {
+    start_at: "start_at - n * interval '3 days'",
+    end_at: "end_at - n * interval '3 days'",
+  })
+  await multiply(engine, 'users', "status = 'pending'", {
+    email: "n || '@example.test'",
+    last_name: "last_name || ' ' || n",
+  })
+  await multiply(engine, 'submissions', 'approved is null', { user_id: "'copy-' || n" })
   await close()
 }
 
@@ -45,7 +51,12 @@ export const test = base.extend({
 
 export const LONG_LISTS = [
   { list: 'Cars at a station', role: 'renter', shows: /Choose Toyota/i, open: (page) => entry(page, 'Nearest cars') },
-  { list: 'My rentals', role: 'renter', shows: /Completed/, open: (page) => page.getByRole('tab', { name: 'My rentals' }) },
+  {
+    list: 'My rentals',
+    role: 'renter',
+    shows: /Completed/,
+    open: (page) => page.getByRole('tab', { name: 'My rentals' }),
+  },
   { list: 'Review queue', role: 'fleet', shows: /Test Renter/, open: (page) => entry(page, 'Review queue') },
   { list: 'Bookings', role: 'fleet', shows: /Demo Renter/, open: (page) => entry(page, 'Bookings') },
   { list: 'Cars in Admin', role: 'fleet', shows: /PAD 4172/, open: (page) => entry(page, 'Cars') },
@@ -63,7 +74,9 @@ export const fling = async (mostPx = Infinity) => {
     list = list.parentElement
   }
   const tasks = []
-  new PerformanceObserver((entries) => tasks.push(...entries.getEntries().map(({ duration }) => duration))).observe({ type: 'longtask' })
+  new PerformanceObserver((entries) => tasks.push(...entries.getEntries().map(({ duration }) => duration))).observe({
+    type: 'longtask',
+  })
   const rowsBuilt = new Set()
 
   for (let movedAt = performance.now(); performance.now() - movedAt < END_MS && list.scrollTop < mostPx;) {

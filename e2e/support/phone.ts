@@ -22,17 +22,29 @@ export const standAt = (page, point, metres = 0, accuracy = 10) => {
 export const openApp = async (page, who = null) => {
   if (who) {
     await page.goto('/health')
-    await page.evaluate((session) => localStorage.setItem('session', session), JSON.stringify({ token: who.token, userId: who.id }))
+    await page.evaluate(
+      (session) => localStorage.setItem('session', session),
+      JSON.stringify({ token: who.token, userId: who.id }),
+    )
   }
   await page.goto('/')
 }
 
 /** Notes in `faults` each uncaught error, and each request for something beyond `url`. */
 export const watchPages = async (context, url, faults) => {
-  const isOutside = (address) => /^(http|ws)/.test(address.protocol) && address.origin.replace('//localhost:', '//127.0.0.1:') !== url
+  const isOutside = (address) =>
+    /^(http|ws)/.test(address.protocol) && address.origin.replace('//localhost:', '//127.0.0.1:') !== url
   context.on('weberror', (thrown) => faults.push(`A page threw ${thrown.error().stack ?? thrown.error()}`))
-  context.on('request', (request) => isOutside(new URL(request.url())) && faults.push(`A page asked for ${request.url()}`))
+  context.on(
+    'request',
+    (request) => isOutside(new URL(request.url())) && faults.push(`A page asked for ${request.url()}`),
+  )
   // What the server's policy blocks never becomes a request. Zod's probe for `eval` asks for nothing.
-  await context.exposeFunction('reportBlocked', (address) => address !== 'eval' && faults.push(`A page was refused ${address}`))
-  await context.addInitScript(() => document.addEventListener('securitypolicyviolation', (event) => window.reportBlocked(event.blockedURI)))
+  await context.exposeFunction(
+    'reportBlocked',
+    (address) => address !== 'eval' && faults.push(`A page was refused ${address}`),
+  )
+  await context.addInitScript(() =>
+    document.addEventListener('securitypolicyviolation', (event) => window.reportBlocked(event.blockedURI)),
+  )
 }

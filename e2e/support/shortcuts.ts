@@ -12,23 +12,40 @@ export const PASSWORD = DEMO_PASSWORD
 
 export const CARD = { number: '4242 4242 4242 4242', expiry: '12/35', cvv: '123', name: 'Test Renter' }
 
-const somePhoto = () => sharp({ create: { width: 640, height: 480, channels: 3, background: 'gray', noise: { type: 'gaussian', mean: 128, sigma: 30 } } }).jpeg().toBuffer()
+const somePhoto = () =>
+  sharp({
+    create: {
+      width: 640,
+      height: 480,
+      channels: 3,
+      background: 'gray',
+      noise: { type: 'gaussian', mean: 128, sigma: 30 },
+    },
+  })
+    .jpeg()
+    .toBuffer()
 
 /** Calls the demo's API as `who` (anything with a token, or null). It answers the body, and throws at a refusal. */
 const clientFor = (url) => {
-  const call = (method) => async (path, who, body, headers = {}) => {
-    const isForm = body instanceof FormData
-    const response = await fetch(url + path, {
-      method,
-      headers: { ...who && { Authorization: `Bearer ${who.token}` }, ...!isForm && { 'Content-Type': 'application/json' }, ...headers },
-      body: isForm ? body : JSON.stringify(body),
-    })
-    const text = await response.text()
-    if (!response.ok) {
-      throw new Error(`${method} ${path} answered ${response.status}: ${text}`)
+  const call =
+    (method) =>
+    async (path, who, body, headers = {}) => {
+      const isForm = body instanceof FormData
+      const response = await fetch(url + path, {
+        method,
+        headers: {
+          ...(who && { Authorization: `Bearer ${who.token}` }),
+          ...(!isForm && { 'Content-Type': 'application/json' }),
+          ...headers,
+        },
+        body: isForm ? body : JSON.stringify(body),
+      })
+      const text = await response.text()
+      if (!response.ok) {
+        throw new Error(`${method} ${path} answered ${response.status}: ${text}`)
+      }
+      return text && JSON.parse(text)
     }
-    return text && JSON.parse(text)
-  }
   return { get: call('GET'), post: call('POST'), put: call('PUT'), patch: call('PATCH'), delete: call('DELETE') }
 }
 
@@ -50,32 +67,63 @@ export const shortcutsFor = (url) => {
     setCar: (carId, changes) => api.patch(`/demo/cars/${carId}`, null, changes),
 
     /** The seeded `renter`, `agent` or `fleet`. */
-    signIn: async (role) => withToken(await api.post('/auth/signin', null, { email: DEMO_ACCOUNTS[role].email, password: PASSWORD })),
+    signIn: async (role) =>
+      withToken(await api.post('/auth/signin', null, { email: DEMO_ACCOUNTS[role].email, password: PASSWORD })),
 
-    uploadPhotos: (who, count) => Promise.all(Array.from({ length: count }, async () => {
-      const form = new FormData()
-      form.set('file', new Blob([await somePhoto()], { type: 'image/jpeg' }), 'photo.jpg')
-      return (await api.post('/media', who, form)).imageKey
-    })),
+    uploadPhotos: (who, count) =>
+      Promise.all(
+        Array.from({ length: count }, async () => {
+          const form = new FormData()
+          form.set('file', new Blob([await somePhoto()], { type: 'image/jpeg' }), 'photo.jpg')
+          return (await api.post('/media', who, form)).imageKey
+        }),
+      ),
 
     /** A new renter who is `draft`, `pending`, `rejected` or, unless told otherwise, `approved`. */
-    async addRenter({ status = 'approved', licenseExpiry = '2035-01-01', reason = 'The licence photo is blurred.', ...profile } = {}) {
-      const renter = withToken(await api.post('/auth/signup', null, {
-        email: `${randomUUID().slice(0, 8)}@example.test`, password: PASSWORD, firstName: 'Test', lastName: 'Renter', phone: '600 1234', birthDate: '1990-05-26', ...profile,
-      }))
+    async addRenter({
+      status = 'approved',
+      licenseExpiry = '2035-01-01',
+      reason = 'The licence photo is blurred.',
+      ...profile
+    } = {}) {
+      const renter = withToken(
+        await api.post('/auth/signup', null, {
+          email: `${randomUUID().slice(0, 8)}@example.test`,
+          password: PASSWORD,
+          firstName: 'Test',
+          lastName: 'Renter',
+          phone: '600 1234',
+          birthDate: '1990-05-26',
+          ...profile,
+        }),
+      )
       if (status !== 'draft') {
         const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
-        await api.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, licenseNumber: 'GY-123456', licenseExpiry })
+        await api.post('/me/documents', renter, {
+          idCardKey,
+          licenseKey,
+          selfieKey,
+          licenseNumber: 'GY-123456',
+          licenseExpiry,
+        })
       }
       if (status === 'approved' || status === 'rejected') {
-        await api.post(`/reviews/${renter.id}/${status === 'approved' ? 'approve' : 'reject'}`, await demo.signIn('agent'), { reason })
+        await api.post(
+          `/reviews/${renter.id}/${status === 'approved' ? 'approve' : 'reject'}`,
+          await demo.signIn('agent'),
+          { reason },
+        )
       }
-      return { ...await api.get('/me', renter), token: renter.token }
+      return { ...(await api.get('/me', renter)), token: renter.token }
     },
 
     /** The Axio at Stabroek Market on the Standard plan, for 48 hours from two hours on. With both extras it costs 33,630. */
     async order(who, { withExtras = false, ...changes } = {}) {
-      const [cars, plans, extras] = await Promise.all([list('/admin/cars', await demo.signIn('fleet')), list('/protection-plans', who), list('/extras', who)])
+      const [cars, plans, extras] = await Promise.all([
+        list('/admin/cars', await demo.signIn('fleet')),
+        list('/protection-plans', who),
+        list('/extras', who),
+      ])
       return {
         carId: cars.find((car) => car.plate === 'PAD 4172').id,
         startAt: minutesOn(120),
@@ -89,12 +137,23 @@ export const shortcutsFor = (url) => {
     async book(renter, { card = CARD, ...changes } = {}) {
       const order = await demo.order(renter, changes)
       const { total } = await api.post('/quotes', renter, order)
-      return api.post('/bookings', renter, { ...order, expectedTotal: total, card }, { 'Idempotency-Key': randomUUID() })
+      return api.post(
+        '/bookings',
+        renter,
+        { ...order, expectedTotal: total, card },
+        { 'Idempotency-Key': randomUUID() },
+      )
     },
 
     async inspect(renter, booking, phase, changes = {}) {
       const { odometer, fuelPercent } = await demo.car(booking.carId)
-      return api.post(`/bookings/${booking.id}/inspections`, renter, { phase, photoKeys: await demo.uploadPhotos(renter, 5), odometer, fuelPercent, ...changes })
+      return api.post(`/bookings/${booking.id}/inspections`, renter, {
+        phase,
+        photoKeys: await demo.uploadPhotos(renter, 5),
+        odometer,
+        fuelPercent,
+        ...changes,
+      })
     },
 
     /** Moves the clock to the booking's start, and completes check-in. */
@@ -106,7 +165,11 @@ export const shortcutsFor = (url) => {
 
     /** Locks or unlocks from beside the car, and waits for its answer. */
     async command(renter, booking, action) {
-      const { id } = await api.post('/lock/commands', renter, { bookingId: booking.id, action, position: positionNear(await demo.car(booking.carId)) })
+      const { id } = await api.post('/lock/commands', renter, {
+        bookingId: booking.id,
+        action,
+        position: positionNear(await demo.car(booking.carId)),
+      })
       return api.get(`/lock/commands/${id}?waitMs=20000`, renter)
     },
 

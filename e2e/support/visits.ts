@@ -15,21 +15,22 @@ const watchFor = ({ source, flags, mostRoundTrips, fromTap }) => {
   let began = 0
   let roundTrips = 0
 
-  const begin = () => Object.assign(prototype, {
-    open(method, ...rest) {
-      this.isRead = method === 'GET'
-      open.call(this, method, ...rest)
-    },
-    async send(body) {
-      const depth = roundTrips + Number(this.isRead)
-      this.addEventListener('load', () => roundTrips = isShown() ? roundTrips : Math.max(roundTrips, depth))
-      if (depth > mostRoundTrips) {
-        await window.shown
-      }
-      // One that was kept back may have been called off.
-      return this.readyState === XMLHttpRequest.OPENED && send.call(this, body)
-    },
-  })
+  const begin = () =>
+    Object.assign(prototype, {
+      open(method, ...rest) {
+        this.isRead = method === 'GET'
+        open.call(this, method, ...rest)
+      },
+      async send(body) {
+        const depth = roundTrips + Number(this.isRead)
+        this.addEventListener('load', () => (roundTrips = isShown() ? roundTrips : Math.max(roundTrips, depth)))
+        if (depth > mostRoundTrips) {
+          await window.shown
+        }
+        // One that was kept back may have been called off.
+        return this.readyState === XMLHttpRequest.OPENED && send.call(this, body)
+      },
+    })
 
   const watch = async () => {
     do {
@@ -42,10 +43,14 @@ const watchFor = ({ source, flags, mostRoundTrips, fromTap }) => {
   }
 
   if (fromTap) {
-    addEventListener('pointerup', ({ timeStamp }) => {
-      began = timeStamp
-      begin()
-    }, { capture: true, once: true })
+    addEventListener(
+      'pointerup',
+      ({ timeStamp }) => {
+        began = timeStamp
+        begin()
+      },
+      { capture: true, once: true },
+    )
   } else {
     begin()
   }
@@ -65,15 +70,23 @@ export const visitorOf = (page) => {
 
   const settle = async () => {
     await expect(async () => {
-      await page.evaluate((timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })), IDLE_WITHIN_MS)
+      await page.evaluate(
+        (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+        IDLE_WITHIN_MS,
+      )
       expect([...inFlight].map((request) => request.url())).toEqual([])
     }).toPass({ intervals: [100], timeout: SHOWN_WITHIN_MS })
   }
 
   const result = async (shows) => {
-    const measured = await page.evaluate((ms) => Promise.race([window.shown, new Promise((resolve) => setTimeout(resolve, ms))]), SHOWN_WITHIN_MS)
+    const measured = await page.evaluate(
+      (ms) => Promise.race([window.shown, new Promise((resolve) => setTimeout(resolve, ms))]),
+      SHOWN_WITHIN_MS,
+    )
     if (!measured) {
-      throw new Error(`The screen never showed ${shows}, or not within its round trips. It shows:\n${await page.locator('body').innerText()}`)
+      throw new Error(
+        `The screen never showed ${shows}, or not within its round trips. It shows:\n${await page.locator('body').innerText()}`,
+      )
     }
     await settle()
     return measured
@@ -103,6 +116,11 @@ export const throttle = async (page, { latencyMs, bitsPerSecond, cpuSlowdown = 1
   const session = await page.context().newCDPSession(page)
   const throughput = bitsPerSecond ? bitsPerSecond / 8 : -1
   await session.send('Network.enable')
-  await session.send('Network.emulateNetworkConditions', { offline: false, latency: latencyMs, downloadThroughput: throughput, uploadThroughput: throughput })
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: latencyMs,
+    downloadThroughput: throughput,
+    uploadThroughput: throughput,
+  })
   await session.send('Emulation.setCPUThrottlingRate', { rate: cpuSlowdown })
 }

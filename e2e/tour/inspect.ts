@@ -10,11 +10,12 @@ const TALLEST_PICTURE = 2000
 const SETTLE_MS = 700
 const PICTURES = process.env.TOUR_PICTURES
 
-const painted = (page) => page.evaluate(async () => {
-  for (let frame = 0; frame < 3; frame++) {
-    await new Promise(requestAnimationFrame)
-  }
-})
+const painted = (page) =>
+  page.evaluate(async () => {
+    for (let frame = 0; frame < 3; frame++) {
+      await new Promise(requestAnimationFrame)
+    }
+  })
 
 const resize = (page, size) => page.setViewportSize(size).then(() => painted(page))
 
@@ -35,14 +36,18 @@ export const inspect = async (page, name) => {
   const save = async (view, { size = page.viewportSize(), whole = false } = {}) => {
     if (PICTURES) {
       await resize(page, size)
-      await resize(page, { ...size, height: Math.min(TALLEST_PICTURE, size.height + (whole ? await page.evaluate(hiddenHeight) : 0)) })
+      await resize(page, {
+        ...size,
+        height: Math.min(TALLEST_PICTURE, size.height + (whole ? await page.evaluate(hiddenHeight) : 0)),
+      })
       await page.screenshot({ path: join(PICTURES, view, `${name}.png`) })
     }
   }
   const problems = []
-  const check = async (view, probe, argument) => problems.push(...(await lasting(page, probe, argument)).map((problem) => `${name}, ${view}: ${problem}`))
+  const check = async (view, probe, argument) =>
+    problems.push(...(await lasting(page, probe, argument)).map((problem) => `${name}, ${view}: ${problem}`))
 
-  if (!await page.evaluate(() => 'axe' in window)) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
     await page.evaluate(axe.source)
   }
 

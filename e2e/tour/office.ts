@@ -12,7 +12,9 @@ export const office = async ({ page, stop, openBadly }, demo, now) => {
   await demo.addRenter({ status: 'rejected' })
   await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
   const fleet = await demo.signIn('fleet')
-  await expect.poll(() => demo.list('/staff/attention', fleet), { timeout: 60_000 }).toContainEqual(expect.objectContaining({ place: 'undelivered' }))
+  await expect
+    .poll(() => demo.list('/staff/attention', fleet), { timeout: 60_000 })
+    .toContainEqual(expect.objectContaining({ place: 'undelivered' }))
   await openBadly('OfficeHome', () => openApp(page, fleet))
   await stop('OfficeHome', 'fleet', button(page, 'Open'))
 

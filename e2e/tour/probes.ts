@@ -4,23 +4,30 @@
 export const faultyControls = (leastPx) => {
   const ROLES = 'input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab], [role=link]'
   const front = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body
-  const pressable = (element) => getComputedStyle(element).cursor === 'pointer' && getComputedStyle(element.parentElement).cursor !== 'pointer'
+  const pressable = (element) =>
+    getComputedStyle(element).cursor === 'pointer' && getComputedStyle(element.parentElement).cursor !== 'pointer'
 
-  return [...front.querySelectorAll('*')].filter((element) => element.checkVisibility() && (element.matches(ROLES) || pressable(element))).flatMap((control) => {
-    // An icon is a character from Unicode's private area.
-    const label = (control.ariaLabel ?? control.textContent).replace(/\p{Co}/gu, '').trim()
-    const { width, height } = control.getBoundingClientRect()
-    return [
-      !control.matches(ROLES) && `"${label}" has no role`,
-      !label && `${control.outerHTML.slice(0, 120)} has no label`,
-      Math.round(Math.min(width, height)) < leastPx && `"${label}" is ${width} by ${height}`,
-    ].filter(Boolean)
-  })
+  return [...front.querySelectorAll('*')]
+    .filter((element) => element.checkVisibility() && (element.matches(ROLES) || pressable(element)))
+    .flatMap((control) => {
+      // An icon is a character from Unicode's private area.
+      const label = (control.ariaLabel ?? control.textContent).replace(/\p{Co}/gu, '').trim()
+      const { width, height } = control.getBoundingClientRect()
+      return [
+        !control.matches(ROLES) && `"${label}" has no role`,
+        !label && `${control.outerHTML.slice(0, 120)} has no label`,
+        Math.round(Math.min(width, height)) < leastPx && `"${label}" is ${width} by ${height}`,
+      ].filter(Boolean)
+    })
 }
 
 /** The words and controls that reach past a side of the screen. A map and a row that scrolls sideways may. */
 export const sidewaysOverflow = () => {
-  const pans = (element) => element && (getComputedStyle(element).overflowX === 'clip' || (getComputedStyle(element).overflowX === 'auto' && getComputedStyle(element).overflowY === 'hidden') || pans(element.parentElement))
+  const pans = (element) =>
+    element &&
+    (getComputedStyle(element).overflowX === 'clip' ||
+      (getComputedStyle(element).overflowX === 'auto' && getComputedStyle(element).overflowY === 'hidden') ||
+      pans(element.parentElement))
 
   return [...document.querySelectorAll('[dir=auto], input, textarea, img, [role=button]')]
     .filter((element) => {
@@ -51,18 +58,29 @@ export const scaleText = (scale) => {
     return `[data-text="${index}"] { font-size: ${scaled(fontSize)}; line-height: ${scaled(lineHeight)} }`
   })
   if (scale !== 1) {
-    document.head.append(Object.assign(document.createElement('style'), { id: 'text-scale', textContent: rules.join('\n') }))
+    document.head.append(
+      Object.assign(document.createElement('style'), { id: 'text-scale', textContent: rules.join('\n') }),
+    )
   }
 }
 
 /** How much taller the screen would have to be to show everything at once. */
-export const hiddenHeight = () => Math.max(0, ...[...document.querySelectorAll('div')]
-  .filter((element) => getComputedStyle(element).overflowY === 'auto')
-  .map((element) => element.scrollHeight - element.clientHeight))
+export const hiddenHeight = () =>
+  Math.max(
+    0,
+    ...[...document.querySelectorAll('div')]
+      .filter((element) => getComputedStyle(element).overflowY === 'auto')
+      .map((element) => element.scrollHeight - element.clientHeight),
+  )
 
 export const seriousViolations = async (options) => {
   const { violations } = await window.axe.run({ resultTypes: ['violations'], iframes: false, ...options })
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(
+        ({ html, failureSummary }) =>
+          `${id}: ${failureSummary} ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
+      ),
+    )
 }

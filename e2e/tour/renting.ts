@@ -52,7 +52,11 @@ export const renting = async (visitor, demo, now) => {
   const { page, stop, offline, openBadly } = visitor
   const renter = await demo.addRenter()
   // Far enough ahead for the deposit to be held later, on a card that will not cover the late fee.
-  const booking = await demo.book(renter, { startAt: minutesOn(10 * DAY, now), withExtras: true, card: { ...CARD, number: '4000 0000 0000 9995' } })
+  const booking = await demo.book(renter, {
+    startAt: minutesOn(10 * DAY, now),
+    withExtras: true,
+    card: { ...CARD, number: '4000 0000 0000 9995' },
+  })
   await demo.patch('/demo/processor', null, { decline: ['hold'] })
   await demo.setClock(minutesOn(-23 * 60, booking.startAt))
   await demo.patch('/demo/processor', null, { decline: [] })

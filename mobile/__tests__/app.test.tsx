@@ -15,11 +15,22 @@ jest.mock('@/navigation/AccountEffects', () => () => null)
 
 const SLOW = { timeout: 30_000 }
 
-const someone = { id: 'one', firstName: 'Test', lastName: 'Person', email: 'one@example.test', phone: '+5926001234', role: 'renter', status: 'approved', balanceDue: 0, card: null }
+const someone = {
+  id: 'one',
+  firstName: 'Test',
+  lastName: 'Person',
+  email: 'one@example.test',
+  phone: '+5926001234',
+  role: 'renter',
+  status: 'approved',
+  balanceDue: 0,
+  card: null,
+}
 
 const openAs = async (changes) => {
   const answers = { '/me': { ...someone, ...changes }, '/operator': { supportPhone: '+592 600 0000' } }
-  network.answer = (request) => respond(request, 200, answers[new URL(request.url).pathname] ?? { items: [], next: null })
+  network.answer = (request) =>
+    respond(request, 200, answers[new URL(request.url).pathname] ?? { items: [], next: null })
   await SecureStore.setItemAsync('session', JSON.stringify({ token: 'token', userId: 'one' }))
   render(<App />)
 }

@@ -10,7 +10,10 @@ import { queryClient } from '@/services/queryClient'
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }))
 jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
 jest.mock('@/services/carCommand', () => ({ DELIVERY_MS: 10_000, commandCar: jest.fn() }))
-jest.mock('expo-haptics', () => ({ NotificationFeedbackType: { Success: 'success', Error: 'error' }, notificationAsync: jest.fn(async () => {}) }))
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  notificationAsync: jest.fn(async () => {}),
+}))
 
 const HERE = { lat: 6.8, lng: -58.16, accuracyM: 8 }
 const WAITING = { id: 'booking', status: 'confirmed', carState: { locked: true } }
@@ -48,7 +51,11 @@ test('a time-out is felt, and so is the late ack that the booking then shows', a
 })
 
 test('a car that was already locked does not pass for having answered the last lock', async () => {
-  const { result } = await atTheDoor({ ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z', carState: { locked: true } }, 'lock', 'silent')
+  const { result } = await atTheDoor(
+    { ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z', carState: { locked: true } },
+    'lock',
+    'silent',
+  )
   expect(result.current.attempt.state).toBe('silent')
 })
 

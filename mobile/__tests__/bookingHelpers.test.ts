@@ -1,4 +1,13 @@
-import { DAY_MS, distanceM, formatInstant, GEORGETOWN, guyanaInstant, HOUR_MS, msBetween, periodProblem } from '@rental/rules'
+import {
+  DAY_MS,
+  distanceM,
+  formatInstant,
+  GEORGETOWN,
+  guyanaInstant,
+  HOUR_MS,
+  msBetween,
+  periodProblem,
+} from '@rental/rules'
 import fc from 'fast-check'
 import { brandOf, slashedExpiry, spacedNumber } from '@/utils/cardTyping'
 import { fitView, project, roundLength, scaleAtZoom } from '@/utils/mercator'
@@ -13,18 +22,24 @@ const LINDEN = { lat: 6.00815, lng: -58.30724 }
 
 const anyNow = fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true })
 const anyPlaces = fc.array(
-  fc.record({ lat: fc.double({ min: 6.7, max: 6.9, noNaN: true }), lng: fc.double({ min: -58.2, max: -58, noNaN: true }) }),
+  fc.record({
+    lat: fc.double({ min: 6.7, max: 6.9, noNaN: true }),
+    lng: fc.double({ min: -58.2, max: -58, noNaN: true }),
+  }),
   { minLength: 1, maxLength: 15 },
 )
 
 describe('quick time choices', () => {
   test('each can be booked, at any moment', () => {
-    fc.assert(fc.property(anyNow, (now) => {
-      for (const times of [FIRST_CHOICE, weekendChoice(now)].map((choice) => timesOf(choice, now))) {
-        expect(periodProblem(times, now)).toBeNull()
-        expect(startIsStale(times, now)).toBe(false)
-      }
-    }), SEEDED)
+    fc.assert(
+      fc.property(anyNow, (now) => {
+        for (const times of [FIRST_CHOICE, weekendChoice(now)].map((choice) => timesOf(choice, now))) {
+          expect(periodProblem(times, now)).toBeNull()
+          expect(startIsStale(times, now)).toBe(false)
+        }
+      }),
+      SEEDED,
+    )
   })
 
   test.each([
@@ -49,24 +64,32 @@ describe('quick time choices', () => {
 
 describe('the map', () => {
   test('a fitted view shows every point', () => {
-    fc.assert(fc.property(anyPlaces, (places) => {
-      const { centre, scale } = fitView(places, PHONE)
-      for (const { x, y } of places.map(project)) {
-        expect(Math.abs(x - project(centre).x) * scale).toBeLessThan(PHONE.width / 2)
-        expect(Math.abs(y - project(centre).y) * scale).toBeLessThan(PHONE.height / 2)
-      }
-    }), SEEDED)
+    fc.assert(
+      fc.property(anyPlaces, (places) => {
+        const { centre, scale } = fitView(places, PHONE)
+        for (const { x, y } of places.map(project)) {
+          expect(Math.abs(x - project(centre).x) * scale).toBeLessThan(PHONE.width / 2)
+          expect(Math.abs(y - project(centre).y) * scale).toBeLessThan(PHONE.height / 2)
+        }
+      }),
+      SEEDED,
+    )
   })
 
   test('at any zoom each station is in one pin, and pins are a thumb apart', () => {
-    fc.assert(fc.property(anyPlaces, fc.integer({ min: 6, max: 18 }), (places, zoom) => {
-      const groups = groupPins(places, scaleAtZoom(zoom))
-      expect(groups.flatMap((group) => group.places)).toHaveLength(places.length)
-      const centres = groups.map(({ point }) => project(point))
-      centres.forEach((one, index) => centres.slice(0, index).forEach((other) => {
-        expect(Math.hypot(one.x - other.x, one.y - other.y) * scaleAtZoom(zoom)).toBeGreaterThanOrEqual(44)
-      }))
-    }), SEEDED)
+    fc.assert(
+      fc.property(anyPlaces, fc.integer({ min: 6, max: 18 }), (places, zoom) => {
+        const groups = groupPins(places, scaleAtZoom(zoom))
+        expect(groups.flatMap((group) => group.places)).toHaveLength(places.length)
+        const centres = groups.map(({ point }) => project(point))
+        centres.forEach((one, index) =>
+          centres.slice(0, index).forEach((other) => {
+            expect(Math.hypot(one.x - other.x, one.y - other.y) * scaleAtZoom(zoom)).toBeGreaterThanOrEqual(44)
+          }),
+        )
+      }),
+      SEEDED,
+    )
   })
 
   test('it opens on Georgetown without a position and from abroad, and on the renter at home', () => {
@@ -79,7 +102,10 @@ describe('the map', () => {
 
   test('stations sort by distance, and have none without a position', () => {
     expect(byDistance([STABROEK, LINDEN], LINDEN)[0]).toEqual({ place: LINDEN, metres: 0 })
-    expect(byDistance([LINDEN, STABROEK], null)).toEqual([{ place: STABROEK, metres: null }, { place: LINDEN, metres: null }])
+    expect(byDistance([LINDEN, STABROEK], null)).toEqual([
+      { place: STABROEK, metres: null },
+      { place: LINDEN, metres: null },
+    ])
   })
 
   test('the scale bar is a round length', () => {
@@ -96,7 +122,16 @@ describe('typing a card', () => {
     expect([spacedNumber(typed), brandOf(typed)?.niceType]).toEqual([shown, brand])
   })
 
-  test.each([['1', '1'], ['12', '12'], ['122', '12/2'], ['1229', '12/29'], ['32', '03/2'], ['03', '03'], ['03/', '03/'], ['3/2029', '3/2029']])('expiry %p', (typed, shown) => {
+  test.each([
+    ['1', '1'],
+    ['12', '12'],
+    ['122', '12/2'],
+    ['1229', '12/29'],
+    ['32', '03/2'],
+    ['03', '03'],
+    ['03/', '03/'],
+    ['3/2029', '3/2029'],
+  ])('expiry %p', (typed, shown) => {
     expect(slashedExpiry(typed)).toBe(shown)
   })
 })

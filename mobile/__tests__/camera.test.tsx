@@ -31,7 +31,14 @@ const press = async (name) => {
 }
 
 const open = async (onPhoto = jest.fn(async () => {})) => {
-  render(<Camera shot={{ title: 'ID card', hint: 'Fit it in.', facing: 'back' }} why="To know who you are." onPhoto={onPhoto} onClose={() => {}} />)
+  render(
+    <Camera
+      shot={{ title: 'ID card', hint: 'Fit it in.', facing: 'back' }}
+      why="To know who you are."
+      onPhoto={onPhoto}
+      onClose={() => {}}
+    />,
+  )
   await act(async () => {})
   await act(async () => mockCamera.props?.onCameraReady())
   return onPhoto

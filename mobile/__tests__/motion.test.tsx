@@ -2,7 +2,10 @@ import { act, render, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import Toasts from '@/components/Toasts'
 
-jest.mock('react-native-toast-message', () => (props) => require('react').createElement('Toast', { testID: 'toast', ...props }))
+jest.mock(
+  'react-native-toast-message',
+  () => (props) => require('react').createElement('Toast', { testID: 'toast', ...props }),
+)
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ top: 0 }) }))
 jest.mock('@/components/Icon', () => () => null)
 

@@ -12,7 +12,14 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => mockCamera)
     return createElement('MapView', props)
   }
-  return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline', Circle: 'Circle', PROVIDER_GOOGLE: 'google' }
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: 'Marker',
+    Polyline: 'Polyline',
+    Circle: 'Circle',
+    PROVIDER_GOOGLE: 'google',
+  }
 })
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
 
@@ -34,25 +41,37 @@ beforeEach(() => {
 
 test("the map is Google's, with the walking line and pins that can be pressed", async () => {
   const onPress = jest.fn()
-  const map = await openMap({ line: [RENTER, CAR], markers: [{ id: 'car', point: CAR, anchor: 'bottom', label: 'Your car', view: <Text>3</Text>, onPress }] })
+  const map = await openMap({
+    line: [RENTER, CAR],
+    markers: [{ id: 'car', point: CAR, anchor: 'bottom', label: 'Your car', view: <Text>3</Text>, onPress }],
+  })
   fireEvent.press(screen.getByLabelText('Your car'))
 
   expect(map.props.provider).toBe('google')
-  expect(map.props.initialCamera.center).toEqual({ latitude: expect.closeTo(6.809, 4), longitude: expect.closeTo(-58.167, 4) })
-  expect(screen.UNSAFE_getByType('Polyline').props.coordinates).toEqual([{ latitude: 6.808, longitude: -58.166 }, { latitude: 6.81, longitude: -58.168 }])
+  expect(map.props.initialCamera.center).toEqual({
+    latitude: expect.closeTo(6.809, 4),
+    longitude: expect.closeTo(-58.167, 4),
+  })
+  expect(screen.UNSAFE_getByType('Polyline').props.coordinates).toEqual([
+    { latitude: 6.808, longitude: -58.166 },
+    { latitude: 6.81, longitude: -58.168 },
+  ])
   expect(onPress).toHaveBeenCalledTimes(1)
 })
 
 test('a gesture reports the scale at which pins are grouped', async () => {
   const [onScale, onMovedByHand] = [jest.fn(), jest.fn()]
   const map = await openMap({ onScale, onMovedByHand })
-  map.props.onRegionChangeComplete({ longitudeDelta: 360 * 360 / scaleAtZoom(10) }, { isGesture: true })
+  map.props.onRegionChangeComplete({ longitudeDelta: (360 * 360) / scaleAtZoom(10) }, { isGesture: true })
 
   expect(onScale).toHaveBeenLastCalledWith(scaleAtZoom(10))
   expect(onMovedByHand).toHaveBeenCalledTimes(1)
 })
 
-test.each([[false, 'animateCamera', 'setCamera'], [true, 'setCamera', 'animateCamera']])('with reduce motion %p, the camera moves by %s', async (reduced, used, unused) => {
+test.each([
+  [false, 'animateCamera', 'setCamera'],
+  [true, 'setCamera', 'animateCamera'],
+])('with reduce motion %p, the camera moves by %s', async (reduced, used, unused) => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(reduced)
   await openMap()
 
@@ -64,6 +83,10 @@ test("the bank's page opens in a WebView that keeps nothing and has no bridge to
   render(<BankPage url="https://api.example.test/challenge" title="Bank" />)
   const { props } = screen.UNSAFE_getByType('WebView')
 
-  expect(props).toMatchObject({ source: { uri: 'https://api.example.test/challenge' }, cacheEnabled: false, saveFormDataDisabled: true })
+  expect(props).toMatchObject({
+    source: { uri: 'https://api.example.test/challenge' },
+    cacheEnabled: false,
+    saveFormDataDisabled: true,
+  })
   expect(props.onMessage).toBeUndefined()
 })

@@ -18,7 +18,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
-jest.mock('expo-file-system', () => ({ Paths: { cache: 'file:///cache' }, File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })) }))
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })),
+}))
 jest.mock('@/components/Icon', () => () => null)
 
 afterEach(() => {
@@ -65,7 +68,11 @@ describe('in a release build with Firebase', () => {
       }
       return <Text>Mended</Text>
     }
-    render(<CrashBoundary><Fragile /></CrashBoundary>)
+    render(
+      <CrashBoundary>
+        <Fragile />
+      </CrashBoundary>,
+    )
 
     const [, report] = recordError.mock.calls[0]
     expect(sent(report)).toMatch(/TypeError[^]*Fragile/)
@@ -103,11 +110,29 @@ test("the settings link opens the app's own settings", async () => {
 })
 
 test.each(Object.entries(themes))('all text has 4.5:1 contrast in the %s scheme', (_name, { colors, tones }) => {
-  const luminance = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255)
-    .reduce((total, part, index) => total + [0.2126, 0.7152, 0.0722][index] * (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4), 0.05)
+  const luminance = (hex) =>
+    hex
+      .match(/\w\w/g)
+      .map((pair) => parseInt(pair, 16) / 255)
+      .reduce(
+        (total, part, index) =>
+          total + [0.2126, 0.7152, 0.0722][index] * (part <= 0.04045 ? part / 12.92 : ((part + 0.055) / 1.055) ** 2.4),
+        0.05,
+      )
   const contrast = (pair) => Math.max(...pair.map(luminance)) / Math.min(...pair.map(luminance))
-  const grounds = { text: ['page', 'card', 'wash'], soft: ['page', 'card', 'wash', 'muted'], primary: ['page', 'card', 'wash'], error: ['page', 'card'], money: ['card', 'moneyFill'], onPrimary: ['primary'], onBar: ['bar'] }
-  const pairs = [...Object.entries(grounds).flatMap(([ink, names]) => names.map((ground) => [colors[ink], colors[ground]])), ...Object.values(tones).map(Object.values)]
+  const grounds = {
+    text: ['page', 'card', 'wash'],
+    soft: ['page', 'card', 'wash', 'muted'],
+    primary: ['page', 'card', 'wash'],
+    error: ['page', 'card'],
+    money: ['card', 'moneyFill'],
+    onPrimary: ['primary'],
+    onBar: ['bar'],
+  }
+  const pairs = [
+    ...Object.entries(grounds).flatMap(([ink, names]) => names.map((ground) => [colors[ink], colors[ground]])),
+    ...Object.values(tones).map(Object.values),
+  ]
 
   expect(pairs.filter((pair) => contrast(pair) < 4.5)).toEqual([])
 })

@@ -39,8 +39,15 @@ test('nothing is sent when the key cannot be stored', async () => {
   expect(send).not.toHaveBeenCalled()
 })
 
-test.each([[null, 'unreachable'], [409, 'in_progress'], [500, 'internal']])('after %p %s the outcome is looked up, and no other payment can start', async (status, code) => {
-  call.mockImplementationOnce(noAnswer).mockResolvedValueOnce({ state: 'running' }).mockResolvedValue({ state: 'succeeded', bookingId: 'booked' })
+test.each([
+  [null, 'unreachable'],
+  [409, 'in_progress'],
+  [500, 'internal'],
+])('after %p %s the outcome is looked up, and no other payment can start', async (status, code) => {
+  call
+    .mockImplementationOnce(noAnswer)
+    .mockResolvedValueOnce({ state: 'running' })
+    .mockResolvedValue({ state: 'succeeded', bookingId: 'booked' })
   const outcome = startPayment('booking', failWith(status, code))
   await jest.advanceTimersByTimeAsync(500)
   expect(await startPayment('booking', paid)).toBeNull()

@@ -21,14 +21,20 @@ const accept = (request) => respond(request, 201, store(request))
 const hang = () => {}
 
 const serverUploads = (handle) => {
-  network.answer = (request) => request.url.endsWith('/health') ? respond(request, 200, { ready: true }) : handle(request)
+  network.answer = (request) =>
+    request.url.endsWith('/health') ? respond(request, 200, { ready: true }) : handle(request)
 }
 
 const uploads = () => network.requests.filter(({ url }) => url.endsWith('/media'))
 
 const keptFiles = () => {
   const folder = new Directory(Paths.document, 'photos')
-  return folder.exists ? folder.list().map(({ uri }) => new File(uri).textSync()).sort() : []
+  return folder.exists
+    ? folder
+        .list()
+        .map(({ uri }) => new File(uri).textSync())
+        .sort()
+    : []
 }
 
 const wait = (ms = 0) => jest.advanceTimersByTimeAsync(ms)
@@ -69,11 +75,19 @@ describe('the photo queue', () => {
     const [{ method, headers, body }] = uploads()
     // Android builds its own header and boundary from a missing type or a bare multipart one. Any other type fails there.
     expect([undefined, 'multipart/form-data']).toContain(headers['content-type'])
-    expect({ method, authorization: headers.authorization }).toEqual({ method: 'POST', authorization: 'Bearer token-a' })
-    expect(body.formData).toEqual([expect.objectContaining({
-      uri: expect.stringContaining(Paths.document.uri),
-      headers: { 'content-disposition': 'form-data; name="file"; filename="photo.jpg"', 'content-type': 'image/jpeg' },
-    })])
+    expect({ method, authorization: headers.authorization }).toEqual({
+      method: 'POST',
+      authorization: 'Bearer token-a',
+    })
+    expect(body.formData).toEqual([
+      expect.objectContaining({
+        uri: expect.stringContaining(Paths.document.uri),
+        headers: {
+          'content-disposition': 'form-data; name="file"; filename="photo.jpg"',
+          'content-type': 'image/jpeg',
+        },
+      }),
+    ])
   })
 
   test('keeps files in the document folder and the list in async-storage', async () => {
@@ -82,7 +96,10 @@ describe('the photo queue', () => {
 
     expect(keptFiles()).toEqual(['licence bytes'])
     expect(Paths.cache.list()).toEqual([])
-    expect(JSON.parse(await AsyncStorage.getItem('photoQueue'))).toMatchObject({ owner: 'renter-a', photos: { license: { state: 'waiting' } } })
+    expect(JSON.parse(await AsyncStorage.getItem('photoQueue'))).toMatchObject({
+      owner: 'renter-a',
+      photos: { license: { state: 'waiting' } },
+    })
   })
 
   test('shows progress on each slot, and sends one photo at a time', async () => {
@@ -93,7 +110,10 @@ describe('the photo queue', () => {
     await wait(500)
 
     expect(uploads()).toHaveLength(1)
-    expect(queue.snapshot()).toMatchObject({ front: { state: 'uploading', progress: 0.4 }, rear: { state: 'waiting', progress: 0 } })
+    expect(queue.snapshot()).toMatchObject({
+      front: { state: 'uploading', progress: 0.4 },
+      rear: { state: 'waiting', progress: 0 },
+    })
 
     reportSent(uploads()[0], 0.9)
     reportSent(uploads()[0], 1)
@@ -177,7 +197,9 @@ describe('the photo queue', () => {
   })
 
   test.each([400, 413, 429])('asks for a retake at once on a %i, and goes on to the next photo', async (status) => {
-    serverUploads((request) => uploads().length === 1 ? respond(request, status, { code: 'invalid', message: 'Not a photo.' }) : accept(request))
+    serverUploads((request) =>
+      uploads().length === 1 ? respond(request, status, { code: 'invalid', message: 'Not a photo.' }) : accept(request),
+    )
     await take('front')
     await take('rear')
     await wait(60_000)
@@ -250,7 +272,11 @@ describe('the photo queue', () => {
     onlineManager.setOnline(true)
     await wait()
 
-    expect({ photos: queue.snapshot(), files: keptFiles(), uploads: uploads() }).toEqual({ photos: {}, files: [], uploads: [] })
+    expect({ photos: queue.snapshot(), files: keptFiles(), uploads: uploads() }).toEqual({
+      photos: {},
+      files: [],
+      uploads: [],
+    })
   })
 
   test('signing out stops the upload and leaves nothing on the phone', async () => {
@@ -263,6 +289,10 @@ describe('the photo queue', () => {
     await wait(60_000)
 
     expect(uploads()).toMatchObject([{ aborted: true }])
-    expect({ photos: photoQueue.snapshot(), files: keptFiles(), list: await AsyncStorage.getItem('photoQueue') }).toEqual({ photos: {}, files: [], list: null })
+    expect({
+      photos: photoQueue.snapshot(),
+      files: keptFiles(),
+      list: await AsyncStorage.getItem('photoQueue'),
+    }).toEqual({ photos: {}, files: [], list: null })
   })
 })

@@ -27,7 +27,8 @@ const TOKEN = 'ExponentPushToken[phone]'
 
 const signedInAs = (status) => renderHook((user) => usePushes(user), { initialProps: { id: 'renter', status } })
 
-const registered = () => network.requests.filter(({ url }) => url.endsWith('/me/push-tokens')).map(({ body }) => JSON.parse(body.string).token)
+const registered = () =>
+  network.requests.filter(({ url }) => url.endsWith('/me/push-tokens')).map(({ body }) => JSON.parse(body.string).token)
 
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)))
 
@@ -83,7 +84,7 @@ describe('push registration', () => {
 
   test('a token that comes after sign-out is not sent', async () => {
     let answer
-    Notifications.getExpoPushTokenAsync.mockReturnValue(new Promise((resolve) => answer = resolve))
+    Notifications.getExpoPushTokenAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)))
     const { unmount } = signedInAs('approved')
     await settle()
     unmount()

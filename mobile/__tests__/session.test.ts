@@ -15,7 +15,7 @@ import { clockOffset, noteServerTime, restoreServerTime, serverNow } from '@/ser
 import { credentials, endSession, restoreSession, wipeAtSignOut } from '@/services/session'
 
 const signIn = (id) => startSession({ token: `token-${id}`, user: { id, email: `${id}@example.test` } })
-const saved = async () => await AsyncStorage.getItem('saved-queries') ?? ''
+const saved = async () => (await AsyncStorage.getItem('saved-queries')) ?? ''
 const eventually = (check) => waitFor(check, { timeout: 10_000 })
 
 const answerWith = (status, body) => {
@@ -36,7 +36,9 @@ describe('a call', () => {
     answerWith(200, { id: 'a/b' })
 
     expect(await call(api.booking, { params: { id: 'a/b' } })).toEqual({ id: 'a/b' })
-    expect(network.requests).toMatchObject([{ url: 'https://api.example.test/bookings/a%2Fb', headers: { authorization: 'Bearer token-one' } }])
+    expect(network.requests).toMatchObject([
+      { url: 'https://api.example.test/bookings/a%2Fb', headers: { authorization: 'Bearer token-one' } },
+    ])
     expect(await SecureStore.getItemAsync('session')).toContain('token-one')
     await eventually(async () => expect(await saved()).toContain('one@example.test'))
     expect(await saved()).not.toContain('token-one')
@@ -53,7 +55,9 @@ describe('a call', () => {
     storeMe({ id: 'one', email: 'later@example.test' })
     await eventually(async () => expect(await saved()).toContain('later@example.test'))
 
-    expect(network.requests).toMatchObject([{ url: carThumbnail('key'), headers: { authorization: 'Bearer token-one' } }])
+    expect(network.requests).toMatchObject([
+      { url: carThumbnail('key'), headers: { authorization: 'Bearer token-one' } },
+    ])
     expect(await saved()).not.toContain(jpeg)
     await endSession()
     expect(held()).toBeUndefined()
@@ -73,22 +77,31 @@ describe('a call', () => {
   test('gives a refusal as the server worded it, and does not repeat it', async () => {
     answerWith(400, { code: 'invalid', message: 'Check it.', fields: { endAt: 'Too late.' } })
 
-    await expect(call(api.me)).rejects.toMatchObject({ status: 400, message: 'Check it.', fields: { endAt: 'Too late.' } })
+    await expect(call(api.me)).rejects.toMatchObject({
+      status: 400,
+      message: 'Check it.',
+      fields: { endAt: 'Too late.' },
+    })
     expect(network.requests).toHaveLength(1)
   })
 
-  test.each([200, 401])('takes a Wi-Fi login page with status %d for no answer, and keeps the session', async (status) => {
-    answerWith(status, '<html>Log in</html>')
+  test.each([200, 401])(
+    'takes a Wi-Fi login page with status %d for no answer, and keeps the session',
+    async (status) => {
+      answerWith(status, '<html>Log in</html>')
 
-    await expect(call(api.me)).rejects.toMatchObject({ code: 'unreachable' })
-    expect(credentials.get()).not.toBeNull()
-  })
+      await expect(call(api.me)).rejects.toMatchObject({ code: 'unreachable' })
+      expect(credentials.get()).not.toBeNull()
+    },
+  )
 
   test('fails at once when offline, and is not kept for later', async () => {
     onlineManager.setOnline(false)
     network.answer = dropConnection
 
-    await expect(new MutationObserver(queryClient, { mutationFn: () => call(api.sendCommand, { body: {} }) }).mutate()).rejects.toThrow()
+    await expect(
+      new MutationObserver(queryClient, { mutationFn: () => call(api.sendCommand, { body: {} }) }).mutate(),
+    ).rejects.toThrow()
   })
 })
 
@@ -116,7 +129,10 @@ describe('a 401', () => {
     expect(credentials.get()?.userId).toBe('one')
   })
 
-  test.each([[401, refusal], [200, { id: 'one' }]])('or any late answer (%d) for the last account leaves the next one alone', async (status, body) => {
+  test.each([
+    [401, refusal],
+    [200, { id: 'one' }],
+  ])('or any late answer (%d) for the last account leaves the next one alone', async (status, body) => {
     network.answer = () => {}
     const late = call(api.me)
     await eventually(() => expect(network.requests).toHaveLength(1))
@@ -164,7 +180,10 @@ describe('the saved cache', () => {
 })
 
 describe('a long list', () => {
-  const threePages = async ({ cursor = '1' }) => ({ items: [`row-${cursor}`], next: cursor === '3' ? null : String(Number(cursor) + 1) })
+  const threePages = async ({ cursor = '1' }) => ({
+    items: [`row-${cursor}`],
+    next: cursor === '3' ? null : String(Number(cursor) + 1),
+  })
 
   test('is saved on the phone only as far as its first page', async () => {
     await queryClient.fetchInfiniteQuery({ ...pagedQuery(['history'], threePages), pages: 3, meta: { persist: true } })
@@ -198,7 +217,9 @@ test('online means that our own server answers, and not a Wi-Fi login page', asy
   const [report] = NetInfo.addEventListener.mock.calls.at(-1)
 
   expect(settings).toMatchObject({ useNativeReachability: false, reachabilityUrl: 'https://api.example.test/health' })
-  expect(await settings.reachabilityTest({ ok: true, headers: new Map([['X-Server-Time', '2031-03-04T12:00:00.000Z']]) })).toBe(true)
+  expect(
+    await settings.reachabilityTest({ ok: true, headers: new Map([['X-Server-Time', '2031-03-04T12:00:00.000Z']]) }),
+  ).toBe(true)
   expect(await settings.reachabilityTest({ ok: true, headers: new Map() })).toBe(false)
   report({ isConnected: true, isInternetReachable: false })
   expect(onlineManager.isOnline()).toBe(false)

@@ -14,11 +14,18 @@ jest.mock('expo-image-manipulator', () => {
       resize: (size) => pipeline.resize(size),
       release: () => {},
       renderAsync: async () => {
-        const { data, info: { width, height, channels } } = await pipeline.raw().toBuffer({ resolveWithObject: true })
+        const {
+          data,
+          info: { width, height, channels },
+        } = await pipeline.raw().toBuffer({ resolveWithObject: true })
         const open = () => sharp(data, { raw: { width, height, channels } })
         const saveAsync = async ({ compress }) => {
           const file = new File(Paths.cache, `saved-${++saved}.jpg`)
-          file.write(await open().jpeg({ quality: compress * 100 }).toBuffer())
+          file.write(
+            await open()
+              .jpeg({ quality: compress * 100 })
+              .toBuffer(),
+          )
           return { uri: file.uri }
         }
         return { width, height, open, saveAsync, release: () => {} }
@@ -30,11 +37,17 @@ jest.mock('expo-image-manipulator', () => {
 
 const shrunk = async ({ width, height, grain, aspect }) => {
   const picture = new File(Paths.cache, 'camera.jpg')
-  picture.write(await sharp({ create: { width, height, channels: 3, background: 'grey', noise: { type: 'gaussian', mean: 128, sigma: grain } } }).jpeg({ quality: 90 }).toBuffer())
+  picture.write(
+    await sharp({
+      create: { width, height, channels: 3, background: 'grey', noise: { type: 'gaussian', mean: 128, sigma: grain } },
+    })
+      .jpeg({ quality: 90 })
+      .toBuffer(),
+  )
   const result = new File(await shrinkPhoto(picture.uri, aspect))
   const bytes = Buffer.from(result.bytesSync())
   result.delete()
-  return { ...await sharp(bytes).metadata(), bytes: bytes.length }
+  return { ...(await sharp(bytes).metadata()), bytes: bytes.length }
 }
 
 describe('shrinking a photo', () => {
@@ -53,6 +66,9 @@ describe('shrinking a photo', () => {
   })
 
   test('a picture taken with the phone turned keeps its sides, and a small one is not enlarged', async () => {
-    expect(await shrunk({ width: 640, height: 480, grain: 10, aspect: 3 / 4 })).toMatchObject({ width: 640, height: 480 })
+    expect(await shrunk({ width: 640, height: 480, grain: 10, aspect: 3 / 4 })).toMatchObject({
+      width: 640,
+      height: 480,
+    })
   })
 })

@@ -31,7 +31,9 @@ const openPhone = async (settings = {}) => {
     follow: followWhereabouts,
     asked: location.requestForegroundPermissionsAsync,
     fix: ({ lat, lng, accuracyM }, ageMs = 0) =>
-      watches.forEach((report) => report({ coords: { latitude: lat, longitude: lng, accuracy: accuracyM }, timestamp: Date.now() - ageMs })),
+      watches.forEach((report) =>
+        report({ coords: { latitude: lat, longitude: lng, accuracy: accuracyM }, timestamp: Date.now() - ageMs }),
+      ),
     turn: (state) => {
       AppState.currentState = state
       AppState.addEventListener.mock.calls.at(-1)[1](state)
@@ -80,9 +82,12 @@ test.each([
   expect(phone.read()).toEqual({ access: 'precise', position: HERE })
 })
 
-test.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])('%j is approximate', async (detail) => {
-  expect((await openPhone({ permission: { ...GRANTED, ...detail } })).read().access).toBe('approximate')
-})
+test.each([{ ios: { accuracy: 'reduced' } }, { android: { accuracy: 'coarse' } }])(
+  '%j is approximate',
+  async (detail) => {
+    expect((await openPhone({ permission: { ...GRANTED, ...detail } })).read().access).toBe('approximate')
+  },
+)
 
 test('a silent watch is replaced, and an old fix is not acted on', async () => {
   const phone = await openPhone()

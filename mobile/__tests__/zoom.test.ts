@@ -15,6 +15,10 @@ describe('zooming a photo', () => {
   })
 
   test('reads two fingers as a pinch, one as a drag, and none as nothing', () => {
-    expect([[STILL, { x: 30, y: 40 }], [{ x: 5, y: 6 }], []].map(gripOf)).toEqual([{ x: 15, y: 20, spread: 50 }, { x: 5, y: 6, spread: 0 }, undefined])
+    expect([[STILL, { x: 30, y: 40 }], [{ x: 5, y: 6 }], []].map(gripOf)).toEqual([
+      { x: 15, y: 20, spread: 50 },
+      { x: 5, y: 6, spread: 0 },
+      undefined,
+    ])
   })
 })

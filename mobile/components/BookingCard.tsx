@@ -16,16 +16,26 @@ interface BookingCardProps {
   onPress?: () => void
 }
 
-const BookingCard = ({ booking: { car, station, startAt, endAt, status, finalTotal, quotedTotal }, renterName, onPress }: BookingCardProps) => (
+const BookingCard = ({
+  booking: { car, station, startAt, endAt, status, finalTotal, quotedTotal },
+  renterName,
+  onPress,
+}: BookingCardProps) => (
   <Card onPress={onPress}>
     <View style={styles.row}>
       <View style={styles.words}>
         <Text variant="strong">{car.model}</Text>
-        <Text variant="small" color="soft">{car.plate}</Text>
-        <Text variant="small" color="soft">{station.name}</Text>
+        <Text variant="small" color="soft">
+          {car.plate}
+        </Text>
+        <Text variant="small" color="soft">
+          {station.name}
+        </Text>
         {renterName !== undefined && <Text variant="label">{renterName ?? t('renter.receipt.noName')}</Text>}
       </View>
-      <View aria-hidden><Photo imageKey={car.photoKey} label={car.model} style={styles.photo} /></View>
+      <View aria-hidden>
+        <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
+      </View>
     </View>
     <View>
       <Fact label={t('renter.rentals.from')} value={formatInstant(startAt)} />

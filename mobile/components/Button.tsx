@@ -20,7 +20,17 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>
 }
 
-const Button = ({ label, onPress, variant = 'primary', icon, small, busy = false, disabledReason, disabled, style }: ButtonProps) => {
+const Button = ({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  small,
+  busy = false,
+  disabledReason,
+  disabled,
+  style,
+}: ButtonProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
   const inactive = Boolean(disabled || disabledReason) && !busy
@@ -35,12 +45,32 @@ const Button = ({ label, onPress, variant = 'primary', icon, small, busy = false
         accessibilityHint={disabledReason || undefined}
         disabled={inactive || busy}
         onPress={() => onPress()}
-        style={[styles.button, styles[variant], (small || isLink) && styles.small, inactive && !isLink && styles.inactive]}
+        style={[
+          styles.button,
+          styles[variant],
+          (small || isLink) && styles.small,
+          inactive && !isLink && styles.inactive,
+        ]}
       >
-        {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
-        <Text variant={isLink ? 'strong' : 'button'} color={ink} center style={[styles.label, small && styles.smallLabel]}>{label}</Text>
+        {busy ? (
+          <ActivityIndicator aria-hidden color={colors[ink]} />
+        ) : (
+          icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />
+        )}
+        <Text
+          variant={isLink ? 'strong' : 'button'}
+          color={ink}
+          center
+          style={[styles.label, small && styles.smallLabel]}
+        >
+          {label}
+        </Text>
       </Touchable>
-      {inactive && disabledReason ? <Text variant="small" color="soft" center aria-live="polite">{disabledReason}</Text> : null}
+      {inactive && disabledReason ? (
+        <Text variant="small" color="soft" center aria-live="polite">
+          {disabledReason}
+        </Text>
+      ) : null}
     </View>
   )
 }

@@ -36,13 +36,14 @@ const OpenCamera = ({ shot, why, onPhoto }: Pick<CameraProps, 'why' | 'onPhoto'>
     setBroken(false)
     ask()
   }
-  const problem = access === 'denied'
-    ? {
-        title: t('account.camera.deniedTitle'),
-        message: `${why}\n\n${t('account.camera.deniedAdvice')}`,
-        action: { label: t('common.openSettings'), variant: 'primary', onPress: openSettings } as const,
-      }
-    : { title: t('account.camera.brokenTitle'), message: t('account.camera.brokenAdvice') }
+  const problem =
+    access === 'denied'
+      ? {
+          title: t('account.camera.deniedTitle'),
+          message: `${why}\n\n${t('account.camera.deniedAdvice')}`,
+          action: { label: t('common.openSettings'), variant: 'primary', onPress: openSettings } as const,
+        }
+      : { title: t('account.camera.brokenTitle'), message: t('account.camera.brokenAdvice') }
   return (
     <ScrollView style={styles.problem} contentContainerStyle={styles.fill}>
       <EmptyState icon="no-photography" {...problem}>
@@ -53,11 +54,12 @@ const OpenCamera = ({ shot, why, onPhoto }: Pick<CameraProps, 'why' | 'onPhoto'>
 }
 
 /** A full-screen camera with a guide, a torch, preview and retake. There is no way in from the gallery. */
-const Camera = ({ shot, onClose, ...rest }: CameraProps) => shot && (
-  <MediaSheet title={shot.title} detail={shot.step} onClose={onClose}>
-    <OpenCamera shot={shot} {...rest} />
-  </MediaSheet>
-)
+const Camera = ({ shot, onClose, ...rest }: CameraProps) =>
+  shot && (
+    <MediaSheet title={shot.title} detail={shot.step} onClose={onClose}>
+      <OpenCamera shot={shot} {...rest} />
+    </MediaSheet>
+  )
 
 const useStyles = themed(({ colors }) => ({
   problem: { backgroundColor: colors.page },

@@ -46,27 +46,34 @@ const CameraStage = ({ shot: { hint, facing, guide, aspect = UPRIGHT }, onPhoto,
   const handedOver = useRef<string>(null)
 
   // A picture of someone's papers that was not used must not linger on the phone.
-  useEffect(() => () => {
-    if (picture && picture !== handedOver.current) {
-      photoFiles.discard(picture)
-    }
-  }, [picture])
+  useEffect(
+    () => () => {
+      if (picture && picture !== handedOver.current) {
+        photoFiles.discard(picture)
+      }
+    },
+    [picture],
+  )
 
   const attempt = (work: () => Promise<unknown>, failure: string) => {
     setBusy(true)
     setProblem(undefined)
-    void work().catch(() => setProblem(failure)).finally(() => setBusy(false))
+    void work()
+      .catch(() => setProblem(failure))
+      .finally(() => setBusy(false))
   }
 
-  const take = () => attempt(async () => {
-    feelTick()
-    setPicture(shutter.current ? await shrinkPhoto(await shutter.current.capture(), aspect) : undefined)
-  }, t('account.camera.captureFailed'))
+  const take = () =>
+    attempt(async () => {
+      feelTick()
+      setPicture(shutter.current ? await shrinkPhoto(await shutter.current.capture(), aspect) : undefined)
+    }, t('account.camera.captureFailed'))
 
-  const accept = (uri: string) => attempt(async () => {
-    handedOver.current = uri
-    await onPhoto(uri).finally(() => setPicture(undefined))
-  }, t('account.camera.saveFailed'))
+  const accept = (uri: string) =>
+    attempt(async () => {
+      handedOver.current = uri
+      await onPhoto(uri).finally(() => setPicture(undefined))
+    }, t('account.camera.saveFailed'))
 
   const width = Math.min(room.width, room.height * aspect)
   const hasTorch = facing === 'back'
@@ -77,40 +84,63 @@ const CameraStage = ({ shot: { hint, facing, guide, aspect = UPRIGHT }, onPhoto,
       <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
         <View style={[styles.window, { width, height: width / aspect }]}>
           {/* Keyed, as a browser's camera does not say that it is ready after a flip. */}
-          <Viewfinder key={facing} ref={shutter} facing={facing} torch={torch && hasTorch && !picture} onReady={() => setReadyFacing(facing)} onFailed={onBroken} />
-          {picture
-            ? <Image source={picture} accessibilityLabel={t('account.camera.preview')} contentFit="contain" cachePolicy="none" style={styles.preview} />
-            : <View aria-hidden style={StyleSheet.absoluteFill}>{guide}</View>}
+          <Viewfinder
+            key={facing}
+            ref={shutter}
+            facing={facing}
+            torch={torch && hasTorch && !picture}
+            onReady={() => setReadyFacing(facing)}
+            onFailed={onBroken}
+          />
+          {picture ? (
+            <Image
+              source={picture}
+              accessibilityLabel={t('account.camera.preview')}
+              contentFit="contain"
+              cachePolicy="none"
+              style={styles.preview}
+            />
+          ) : (
+            <View aria-hidden style={StyleSheet.absoluteFill}>
+              {guide}
+            </View>
+          )}
         </View>
       </View>
       <Notice tone="danger" message={problem} />
-      <Text color="onNight" center aria-live="polite" maxFontSizeMultiplier={1.5} style={styles.hint}>{picture ? t('account.camera.check') : hint}</Text>
-      {picture
-        ? (
-            <View style={styles.controls}>
-              <Button variant="secondary" label={t('account.camera.retake')} disabled={busy} onPress={() => setPicture(undefined)} style={styles.choice} />
-              <Button label={t('account.camera.use')} busy={busy} onPress={() => accept(picture)} style={styles.choice} />
-            </View>
-          )
-        : (
-            <View style={styles.controls}>
-              <View style={styles.side} />
-              <Touchable aria-label={t('account.camera.shutter')} disabled={waiting} onPress={take} style={styles.shutter}>
-                <View style={styles.shutterCore}>{waiting && <ActivityIndicator aria-hidden color={colors.night} />}</View>
-              </Touchable>
-              <View style={styles.side}>
-                {hasTorch && (
-                  <IconButton
-                    icon={torch ? 'flashlight-on' : 'flashlight-off'}
-                    label={t(torch ? 'account.camera.torchOff' : 'account.camera.torchOn')}
-                    color={torch ? 'night' : 'onNight'}
-                    onPress={() => setTorch(!torch)}
-                    style={[styles.torch, torch && styles.torchLit]}
-                  />
-                )}
-              </View>
-            </View>
-          )}
+      <Text color="onNight" center aria-live="polite" maxFontSizeMultiplier={1.5} style={styles.hint}>
+        {picture ? t('account.camera.check') : hint}
+      </Text>
+      {picture ? (
+        <View style={styles.controls}>
+          <Button
+            variant="secondary"
+            label={t('account.camera.retake')}
+            disabled={busy}
+            onPress={() => setPicture(undefined)}
+            style={styles.choice}
+          />
+          <Button label={t('account.camera.use')} busy={busy} onPress={() => accept(picture)} style={styles.choice} />
+        </View>
+      ) : (
+        <View style={styles.controls}>
+          <View style={styles.side} />
+          <Touchable aria-label={t('account.camera.shutter')} disabled={waiting} onPress={take} style={styles.shutter}>
+            <View style={styles.shutterCore}>{waiting && <ActivityIndicator aria-hidden color={colors.night} />}</View>
+          </Touchable>
+          <View style={styles.side}>
+            {hasTorch && (
+              <IconButton
+                icon={torch ? 'flashlight-on' : 'flashlight-off'}
+                label={t(torch ? 'account.camera.torchOff' : 'account.camera.torchOn')}
+                color={torch ? 'night' : 'onNight'}
+                onPress={() => setTorch(!torch)}
+                style={[styles.torch, torch && styles.torchLit]}
+              />
+            )}
+          </View>
+        </View>
+      )}
     </View>
   )
 }

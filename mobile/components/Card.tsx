@@ -20,17 +20,38 @@ const Card = ({ title, onPress, label, selected, style, children }: CardProps) =
   const look = [styles.card, selected && styles.selected, style]
   const content = (
     <>
-      {title ? <Text variant="heading" maxFontSizeMultiplier={2} style={styles.title}>{title}</Text> : null}
+      {title ? (
+        <Text variant="heading" maxFontSizeMultiplier={2} style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
       {children}
     </>
   )
-  return onPress
-    ? <Touchable role={selected === undefined ? 'button' : 'radio'} aria-checked={selected} aria-label={label} onPress={onPress} style={look}>{content}</Touchable>
-    : <View style={look}>{content}</View>
+  return onPress ? (
+    <Touchable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      aria-label={label}
+      onPress={onPress}
+      style={look}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={look}>{content}</View>
+  )
 }
 
 const useStyles = themed(({ colors }) => ({
-  card: { gap: 10, padding: 15, backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.cardRadius },
+  card: {
+    gap: 10,
+    padding: 15,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: sizes.cardRadius,
+  },
   selected: { padding: 14, borderWidth: 2, borderColor: colors.brand, backgroundColor: colors.wash },
   title: { fontSize: 17, lineHeight: 22 },
 }))

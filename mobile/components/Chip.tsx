@@ -26,7 +26,9 @@ const Chip = ({ label, onPress, icon, selected, role = 'radio', disabled }: Chip
       style={[styles.chip, selected && styles.selected, disabled && styles.disabled]}
     >
       {shownIcon && <Icon name={shownIcon} size={18} color={ink} />}
-      <Text variant="label" color={ink} style={styles.label}>{label}</Text>
+      <Text variant="label" color={ink} style={styles.label}>
+        {label}
+      </Text>
     </Touchable>
   )
 }

@@ -7,7 +7,13 @@ import Screen from './Screen'
 
 const Crashed = ({ resetErrorBoundary }: FallbackProps) => (
   <Screen>
-    <EmptyState icon="error-outline" tone="danger" title={t('common.crashedTitle')} message={t('common.crashedAdvice')} action={{ label: t('common.retry'), onPress: resetErrorBoundary }} />
+    <EmptyState
+      icon="error-outline"
+      tone="danger"
+      title={t('common.crashedTitle')}
+      message={t('common.crashedAdvice')}
+      action={{ label: t('common.retry'), onPress: resetErrorBoundary }}
+    />
   </Screen>
 )
 
@@ -15,6 +21,10 @@ interface CrashBoundaryProps {
   children: ReactNode
 }
 
-const CrashBoundary = ({ children }: CrashBoundaryProps) => <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>{children}</ErrorBoundary>
+const CrashBoundary = ({ children }: CrashBoundaryProps) => (
+  <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
+    {children}
+  </ErrorBoundary>
+)
 
 export default CrashBoundary

@@ -13,14 +13,19 @@ interface DamageListProps {
   onOpen?: (index: number) => void
 }
 
-const DamageList = ({ damages, earlier, after = 0, onOpen }: DamageListProps) => damages.map((damage, index) => (
-  <View key={index} style={styles.line}>
-    <DamagePin index={after + index} earlier={earlier} />
-    <View style={styles.words}>
-      <Row title={t(`rental.parts.${partAt(damage)}`)} detail={damage.note.trim() || t('rental.damage.noNote')} onPress={onOpen && (() => onOpen(index))} />
+const DamageList = ({ damages, earlier, after = 0, onOpen }: DamageListProps) =>
+  damages.map((damage, index) => (
+    <View key={index} style={styles.line}>
+      <DamagePin index={after + index} earlier={earlier} />
+      <View style={styles.words}>
+        <Row
+          title={t(`rental.parts.${partAt(damage)}`)}
+          detail={damage.note.trim() || t('rental.damage.noNote')}
+          onPress={onOpen && (() => onOpen(index))}
+        />
+      </View>
     </View>
-  </View>
-))
+  ))
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -20,7 +20,7 @@ interface DamageOutlineProps {
 
 const placed = ({ x, y }: Spot) => [styles.mark, { left: `${x * 100}%`, top: `${y * 100}%` }] as const
 
-const shareOf = (offset: number, length: number) => Math.round(1000 * offset / length) / 1000
+const shareOf = (offset: number, length: number) => Math.round((1000 * offset) / length) / 1000
 
 const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps) => {
   // Small phones get a smaller car, so that all of it can be seen at once.
@@ -39,7 +39,16 @@ const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps)
   }
 
   const side = (name: 'front' | 'rear' | 'left' | 'right') => (
-    <Text aria-hidden variant="caption" color="soft" center maxFontSizeMultiplier={1.3} style={(name === 'left' || name === 'right') && styles.side}>{t(`rental.damage.${name}`)}</Text>
+    <Text
+      aria-hidden
+      variant="caption"
+      color="soft"
+      center
+      maxFontSizeMultiplier={1.3}
+      style={(name === 'left' || name === 'right') && styles.side}
+    >
+      {t(`rental.damage.${name}`)}
+    </Text>
   )
 
   return (
@@ -57,16 +66,31 @@ const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps)
             onStartShouldSetResponder={() => Boolean(onPick)}
             onResponderRelease={pick}
           >
-            <View style={styles.drawing}><CarDrawing /></View>
+            <View style={styles.drawing}>
+              <CarDrawing />
+            </View>
           </View>
-          {earlier.map((damage, index) => <View key={index} aria-hidden style={[placed(damage), styles.passive]}><DamagePin earlier index={index} /></View>)}
-          {damages.map((damage, index) => onOpen
-            ? (
-                <Touchable key={index} aria-label={t('rental.damage.mark', { number: index + 1, part: t(`rental.parts.${partAt(damage)}`) })} onPress={() => onOpen(index)} style={[placed(damage)]}>
-                  <DamagePin index={index} />
-                </Touchable>
-              )
-            : <View key={index} aria-hidden style={[placed(damage), styles.passive]}><DamagePin index={index} /></View>)}
+          {earlier.map((damage, index) => (
+            <View key={index} aria-hidden style={[placed(damage), styles.passive]}>
+              <DamagePin earlier index={index} />
+            </View>
+          ))}
+          {damages.map((damage, index) =>
+            onOpen ? (
+              <Touchable
+                key={index}
+                aria-label={t('rental.damage.mark', { number: index + 1, part: t(`rental.parts.${partAt(damage)}`) })}
+                onPress={() => onOpen(index)}
+                style={[placed(damage)]}
+              >
+                <DamagePin index={index} />
+              </Touchable>
+            ) : (
+              <View key={index} aria-hidden style={[placed(damage), styles.passive]}>
+                <DamagePin index={index} />
+              </View>
+            ),
+          )}
         </View>
         {side('right')}
       </View>
@@ -81,7 +105,15 @@ const styles = StyleSheet.create({
   car: { flex: 1, maxWidth: 230, aspectRatio: CAR_DRAWING.width / CAR_DRAWING.height },
   small: { maxWidth: 165 },
   drawing: { flex: 1, pointerEvents: 'none' },
-  mark: { position: 'absolute', width: sizes.touch, height: sizes.touch, marginLeft: -sizes.touch / 2, marginTop: -sizes.touch / 2, alignItems: 'center', justifyContent: 'center' },
+  mark: {
+    position: 'absolute',
+    width: sizes.touch,
+    height: sizes.touch,
+    marginLeft: -sizes.touch / 2,
+    marginTop: -sizes.touch / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   passive: { pointerEvents: 'none' },
 })
 

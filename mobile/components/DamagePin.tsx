@@ -16,13 +16,24 @@ const DamagePin = ({ index, earlier }: DamagePinProps) => {
   const styles = useStyles()
   return (
     <View style={[styles.pin, earlier && styles.earlier]}>
-      <Text variant="label" color={earlier ? 'card' : 'onPrimary'} allowFontScaling={false}>{earlier ? letterFor(index) : index + 1}</Text>
+      <Text variant="label" color={earlier ? 'card' : 'onPrimary'} allowFontScaling={false}>
+        {earlier ? letterFor(index) : index + 1}
+      </Text>
     </View>
   )
 }
 
 const useStyles = themed(({ colors }) => ({
-  pin: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: 15, borderWidth: 2, borderColor: colors.card, backgroundColor: colors.primary },
+  pin: {
+    width: 30,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 15,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.primary,
+  },
   earlier: { backgroundColor: colors.soft },
 }))
 

@@ -18,7 +18,16 @@ const DateField = ({ value = '', onChangeText, hint = t('common.dateOrder'), ...
     onChangeText?.(valueOf(next))
   }
 
-  return <TextField value={shown} onChangeText={change} hint={date ? formatDate(date) : hint} placeholder={t('common.datePattern')} inputMode="numeric" {...field} />
+  return (
+    <TextField
+      value={shown}
+      onChangeText={change}
+      hint={date ? formatDate(date) : hint}
+      placeholder={t('common.datePattern')}
+      inputMode="numeric"
+      {...field}
+    />
+  )
 }
 
 export default DateField

@@ -14,7 +14,9 @@ const DateTimeField = ({ label, hint, error, style, ...input }: DateTimeFieldPro
   const [focused, setFocused] = useState(false)
   return (
     <FieldFrame label={label} hint={hint} error={error} focused={focused} style={style}>
-      <Text aria-hidden style={styles.value}>{formatInstant(input.value)}</Text>
+      <Text aria-hidden style={styles.value}>
+        {formatInstant(input.value)}
+      </Text>
       <Icon name="event" color="primary" style={styles.icon} />
       <InstantInput label={label} onFocusChange={setFocused} {...input} />
     </FieldFrame>

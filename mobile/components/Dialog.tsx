@@ -18,10 +18,18 @@ interface DialogProps {
 }
 
 // The platform's modal stands in for Paper's portal: it holds focus, and keeps the screen's contexts for what is inside.
-const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(confirm ? 'common.cancel' : 'common.close'), onDismiss, children }: DialogProps) => {
+const Dialog = ({
+  visible = true,
+  title,
+  message,
+  confirm,
+  dismissLabel = t(confirm ? 'common.cancel' : 'common.close'),
+  onDismiss,
+  children,
+}: DialogProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
-  const dismiss = () => confirm?.busy ? undefined : onDismiss()
+  const dismiss = () => (confirm?.busy ? undefined : onDismiss())
   const leave = <Button variant="link" label={dismissLabel} onPress={dismiss} />
   if (!visible) {
     return null
@@ -30,12 +38,24 @@ const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(conf
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={styles.room}>
-          <PaperModal visible dismissable={!children} onDismiss={dismiss} theme={{ colors: { backdrop: colors.scrim } }} style={styles.margin} contentContainerStyle={styles.sheet}>
+          <PaperModal
+            visible
+            dismissable={!children}
+            onDismiss={dismiss}
+            theme={{ colors: { backdrop: colors.scrim } }}
+            style={styles.margin}
+            contentContainerStyle={styles.sheet}
+          >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text variant="heading">{title}</Text>
               {message ? <Text>{message}</Text> : null}
               {children}
-              {confirm && <View style={styles.actions}><Button {...confirm} />{leave}</View>}
+              {confirm && (
+                <View style={styles.actions}>
+                  <Button {...confirm} />
+                  {leave}
+                </View>
+              )}
             </ScrollView>
             {!confirm && <View style={styles.pinned}>{leave}</View>}
           </PaperModal>
@@ -48,7 +68,15 @@ const Dialog = ({ visible = true, title, message, confirm, dismissLabel = t(conf
 const useStyles = themed(({ colors }) => ({
   room: { flex: 1 },
   margin: { padding: sizes.gutter },
-  sheet: { ...column, maxWidth: 420, maxHeight: '100%', borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.controlRadius, backgroundColor: colors.card },
+  sheet: {
+    ...column,
+    maxWidth: 420,
+    maxHeight: '100%',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: sizes.controlRadius,
+    backgroundColor: colors.card,
+  },
   content: { gap: 15, padding: 20, paddingBottom: 15 },
   actions: { gap: 5, marginTop: 5 },
   // The only way out stays in sight below a long list.

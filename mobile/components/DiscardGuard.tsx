@@ -13,14 +13,16 @@ const DiscardGuard = ({ when }: DiscardGuardProps) => {
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
   usePreventRemove(when, ({ data }) => setLeaving(data.action))
 
-  return leaving && (
-    <Dialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirm={{ label: t('common.discard.confirm'), variant: 'danger', onPress: () => navigation.dispatch(leaving) }}
-      dismissLabel={t('common.discard.keep')}
-      onDismiss={() => setLeaving(null)}
-    />
+  return (
+    leaving && (
+      <Dialog
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirm={{ label: t('common.discard.confirm'), variant: 'danger', onPress: () => navigation.dispatch(leaving) }}
+        dismissLabel={t('common.discard.keep')}
+        onDismiss={() => setLeaving(null)}
+      />
+    )
   )
 }
 

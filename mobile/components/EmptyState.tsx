@@ -19,15 +19,29 @@ export interface EmptyStateProps {
 const EmptyState = ({ icon, tone, title, message, action, children }: EmptyStateProps) => (
   <View style={styles.state}>
     <IconBadge name={icon} tone={tone} size={80} />
-    <Text variant="heading" center style={styles.title}>{title}</Text>
-    {message ? <Text color="soft" center>{message}</Text> : null}
+    <Text variant="heading" center style={styles.title}>
+      {title}
+    </Text>
+    {message ? (
+      <Text color="soft" center>
+        {message}
+      </Text>
+    ) : null}
     {action && <Button variant="secondary" {...action} style={styles.action} />}
     {children}
   </View>
 )
 
 const styles = StyleSheet.create({
-  state: { ...column, flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, paddingVertical: 40, paddingHorizontal: 20 },
+  state: {
+    ...column,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingVertical: 40,
+    paddingHorizontal: 20,
+  },
   title: { marginTop: 5 },
   action: { minWidth: 200, maxWidth: '100%', marginTop: 10 },
 })

@@ -11,8 +11,12 @@ interface FactProps {
 /** A label at the left and its value at the right. The value drops to its own line when the two do not fit. */
 const Fact = ({ label, value, strong }: FactProps) => (
   <View style={styles.line}>
-    <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'soft'} style={styles.label}>{label}</Text>
-    <Text variant={strong ? 'strong' : 'body'} selectable style={styles.value}>{value}</Text>
+    <Text variant={strong ? 'strong' : 'body'} color={strong ? 'text' : 'soft'} style={styles.label}>
+      {label}
+    </Text>
+    <Text variant={strong ? 'strong' : 'body'} selectable style={styles.value}>
+      {value}
+    </Text>
   </View>
 )
 

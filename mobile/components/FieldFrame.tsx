@@ -21,19 +21,29 @@ const LARGEST_LABEL = 1.5
 
 const FieldFrame = ({ label, hint, error, focused, noteId, style, children }: FieldFrameProps) => {
   const styles = useStyles()
-  const halfLine = Math.min(useWindowDimensions().fontScale, LARGEST_LABEL) * typeScale.caption.lineHeight / 2
+  const halfLine = (Math.min(useWindowDimensions().fontScale, LARGEST_LABEL) * typeScale.caption.lineHeight) / 2
   const ink = error ? 'error' : focused ? 'primary' : 'soft'
 
   return (
     <View style={style}>
       <View aria-hidden style={[styles.notch, { marginBottom: -halfLine - 1 }]}>
         <View style={[styles.gap, { bottom: halfLine - 1 }]} />
-        <Text variant="caption" color={ink} maxFontSizeMultiplier={LARGEST_LABEL} style={styles.label}>{label}</Text>
+        <Text variant="caption" color={ink} maxFontSizeMultiplier={LARGEST_LABEL} style={styles.label}>
+          {label}
+        </Text>
       </View>
       <View style={[styles.box, focused && styles.focused, error ? styles.wrong : null]}>{children}</View>
-      {error || hint
-        ? <Text id={noteId} role={error ? 'alert' : undefined} variant="small" color={error ? 'error' : 'soft'} style={styles.note}>{error || hint}</Text>
-        : null}
+      {error || hint ? (
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          variant="small"
+          color={error ? 'error' : 'soft'}
+          style={styles.note}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
     </View>
   )
 }

@@ -8,16 +8,37 @@ interface FormChoicesProps<Typed extends FieldValues, Checked> {
   name: Path<Typed>
   label: string
   hint?: string
-  options: readonly { value: string, label: string }[]
+  options: readonly { value: string; label: string }[]
 }
 
-const FormChoices = <Typed extends FieldValues, Checked>({ control, name, label, hint, options }: FormChoicesProps<Typed, Checked>) => {
-  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name })
+const FormChoices = <Typed extends FieldValues, Checked>({
+  control,
+  name,
+  label,
+  hint,
+  options,
+}: FormChoicesProps<Typed, Checked>) => {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name })
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="label" color={error ? 'error' : 'soft'}>{label}</Text>
+      <Text aria-hidden variant="label" color={error ? 'error' : 'soft'}>
+        {label}
+      </Text>
       <Choices label={label} options={options} value={value} onChange={onChange} />
-      {error ? <Text role="alert" variant="small" color="error">{error.message}</Text> : hint && <Text variant="small" color="soft">{hint}</Text>}
+      {error ? (
+        <Text role="alert" variant="small" color="error">
+          {error.message}
+        </Text>
+      ) : (
+        hint && (
+          <Text variant="small" color="soft">
+            {hint}
+          </Text>
+        )
+      )}
     </View>
   )
 }

@@ -11,9 +11,27 @@ interface FormFieldProps<Typed extends FieldValues, Checked> extends TextFieldPr
   format?: (typed: string) => string
 }
 
-const FormField = <Typed extends FieldValues, Checked>({ control, name, as: Field = TextField, format, ...rest }: FormFieldProps<Typed, Checked>) => {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name })
-  return <Field ref={ref} value={value ?? ''} onChangeText={(typed) => onChange(format ? format(typed) : typed)} onBlur={onBlur} error={fieldState.error?.message} {...rest} />
+const FormField = <Typed extends FieldValues, Checked>({
+  control,
+  name,
+  as: Field = TextField,
+  format,
+  ...rest
+}: FormFieldProps<Typed, Checked>) => {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name })
+  return (
+    <Field
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={(typed) => onChange(format ? format(typed) : typed)}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+    />
+  )
 }
 
 export default FormField

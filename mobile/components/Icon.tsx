@@ -14,7 +14,14 @@ interface IconProps {
 /** Decoration only: the words beside it, or the label of its control, carry the meaning. */
 const Icon = ({ name, size = 22, color = 'soft', style }: IconProps) => {
   const { colors } = useTheme()
-  return <MaterialIcons aria-hidden name={name} size={size} style={[{ color: colors[color], width: size, height: size, lineHeight: size }, style]} />
+  return (
+    <MaterialIcons
+      aria-hidden
+      name={name}
+      size={size}
+      style={[{ color: colors[color], width: size, height: size, lineHeight: size }, style]}
+    />
+  )
 }
 
 export default Icon

@@ -13,7 +13,12 @@ interface IconButtonProps {
 }
 
 const IconButton = ({ icon, label, onPress, color = 'primary', disabled, style }: IconButtonProps) => (
-  <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.button, disabled && styles.disabled, style]}>
+  <Touchable
+    aria-label={label}
+    onPress={onPress}
+    disabled={disabled}
+    style={[styles.button, disabled && styles.disabled, style]}
+  >
     <Icon name={icon} size={24} color={disabled ? 'soft' : color} />
   </Touchable>
 )

@@ -18,19 +18,26 @@ const InstantInput = ({ label, value, onChange, min, max }: InstantInputProps) =
   } as const
 
   // Android has no picker for a date and a time together.
-  const askDateThenTime = () => DateTimePickerAndroid.open({
-    ...limits,
-    mode: 'date',
-    value: new Date(value),
-    onValueChange: (_event, day) => DateTimePickerAndroid.open({ ...limits, mode: 'time', value: day, onValueChange: (_next, instant) => onChange(instant) }),
-  })
+  const askDateThenTime = () =>
+    DateTimePickerAndroid.open({
+      ...limits,
+      mode: 'date',
+      value: new Date(value),
+      onValueChange: (_event, day) =>
+        DateTimePickerAndroid.open({
+          ...limits,
+          mode: 'time',
+          value: day,
+          onValueChange: (_next, instant) => onChange(instant),
+        }),
+    })
 
   return (
     <>
       <Touchable
         aria-label={label}
         aria-valuetext={formatInstant(value)}
-        onPress={() => Platform.OS === 'android' ? askDateThenTime() : setDraft(new Date(value))}
+        onPress={() => (Platform.OS === 'android' ? askDateThenTime() : setDraft(new Date(value)))}
         style={StyleSheet.absoluteFill}
       />
       {draft && (
@@ -45,7 +52,14 @@ const InstantInput = ({ label, value, onChange, min, max }: InstantInputProps) =
             },
           }}
         >
-          <DateTimePicker {...limits} mode="datetime" display="spinner" value={draft} onValueChange={(_event, instant) => setDraft(instant)} style={styles.wheel} />
+          <DateTimePicker
+            {...limits}
+            mode="datetime"
+            display="spinner"
+            value={draft}
+            onValueChange={(_event, instant) => setDraft(instant)}
+            style={styles.wheel}
+          />
         </Dialog>
       )}
     </>

@@ -20,7 +20,15 @@ const InstantInput = ({ label, value, onChange, min, max, onFocusChange }: Insta
     onClick={({ currentTarget }) => currentTarget.showPicker()}
     onFocus={() => onFocusChange(true)}
     onBlur={() => onFocusChange(false)}
-    style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', boxSizing: 'border-box', opacity: 0, cursor: 'pointer' }}
+    style={{
+      position: 'absolute',
+      inset: 0,
+      width: '100%',
+      height: '100%',
+      boxSizing: 'border-box',
+      opacity: 0,
+      cursor: 'pointer',
+    }}
   />
 )
 

@@ -16,8 +16,12 @@ const Invoice = ({ receipt }: InvoiceProps) => (
   <Card title={receipt.title}>
     <View>
       <Text>{receipt.operator.name}</Text>
-      <Text variant="small" color="soft">{receipt.operator.address}</Text>
-      <Text variant="small" color="soft">{t('renter.receipt.vatNumber', { number: receipt.operator.vatNumber })}</Text>
+      <Text variant="small" color="soft">
+        {receipt.operator.address}
+      </Text>
+      <Text variant="small" color="soft">
+        {t('renter.receipt.vatNumber', { number: receipt.operator.vatNumber })}
+      </Text>
     </View>
     <Divider />
     <Fact label={t('renter.receipt.number')} value={String(receipt.number)} />
@@ -25,7 +29,10 @@ const Invoice = ({ receipt }: InvoiceProps) => (
     <Fact label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
     <Divider />
     <PriceLines
-      lines={receipt.lines.map(({ label, qty, amount }) => ({ label: qty === 1 ? label : t('booking.price.extra', { label, qty }), amount }))}
+      lines={receipt.lines.map(({ label, qty, amount }) => ({
+        label: qty === 1 ? label : t('booking.price.extra', { label, qty }),
+        amount,
+      }))}
       totals={receipt}
     />
   </Card>

@@ -21,9 +21,21 @@ export interface ListProps<Item> {
 }
 
 /** Draws only the rows in view, in the centred column. */
-const List = <Item extends object>({ items, keyOf, renderItem, header, footer, empty, onRefresh, onEndReached }: ListProps<Item>) => {
+const List = <Item extends object>({
+  items,
+  keyOf,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  onEndReached,
+}: ListProps<Item>) => {
   const { bottom } = useSafeAreaInsets()
-  const renderRow = useCallback(({ item }: { item: Item }) => <View style={styles.row}>{renderItem(item)}</View>, [renderItem])
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <View style={styles.row}>{renderItem(item)}</View>,
+    [renderItem],
+  )
   return (
     <FlashList
       data={items}

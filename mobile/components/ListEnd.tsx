@@ -4,7 +4,7 @@ import Loading from './Loading'
 import Notice from './Notice'
 
 interface ListEndProps {
-  query: { data: unknown, error: unknown, isFetching: boolean }
+  query: { data: unknown; error: unknown; isFetching: boolean }
   /** More rows are on their way. */
   growing: boolean
   onRetry: () => unknown
@@ -14,7 +14,9 @@ interface ListEndProps {
 const ListEnd = ({ query: { data, error, isFetching }, growing, onRetry }: ListEndProps) => (
   <>
     {growing && <Loading />}
-    {Boolean(data && error) && !isFetching && <Notice tone="danger" message={messageOf(error)} action={{ label: t('common.retry'), onPress: onRetry }} />}
+    {Boolean(data && error) && !isFetching && (
+      <Notice tone="danger" message={messageOf(error)} action={{ label: t('common.retry'), onPress: onRetry }} />
+    )}
   </>
 )
 

@@ -23,8 +23,14 @@ const MediaSheet = ({ title, detail, onClose, children }: MediaSheetProps) => {
         <SafeAreaView style={styles.sheet}>
           <View style={styles.bar}>
             <IconButton icon="close" label={t('common.close')} color="onNight" onPress={onClose} />
-            <Text variant="heading" color="onNight" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>{title}</Text>
-            {detail ? <Text variant="label" color="onNight" style={styles.detail}>{detail}</Text> : null}
+            <Text variant="heading" color="onNight" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="label" color="onNight" style={styles.detail}>
+                {detail}
+              </Text>
+            ) : null}
           </View>
           {children}
         </SafeAreaView>

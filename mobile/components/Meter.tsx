@@ -12,7 +12,15 @@ const Meter = ({ label, share }: MeterProps) => {
   const styles = useStyles()
   const percent = Math.round(100 * clamp(share, 0, 1))
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, share > 1 && styles.over, { width: `${percent}%` }]} />
     </View>
   )

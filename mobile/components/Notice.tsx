@@ -4,7 +4,13 @@ import Icon, { type IconName } from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
 
-const ICONS = { info: 'info-outline', success: 'check-circle', warning: 'warning-amber', danger: 'error-outline', neutral: 'info-outline' } as const
+const ICONS = {
+  info: 'info-outline',
+  success: 'check-circle',
+  warning: 'warning-amber',
+  danger: 'error-outline',
+  neutral: 'info-outline',
+} as const
 
 interface NoticeProps {
   tone?: keyof typeof ICONS
@@ -12,7 +18,7 @@ interface NoticeProps {
   title?: string
   /** Nothing is drawn without one. */
   message: string | false | null | undefined
-  action?: { label: string, onPress: () => unknown }
+  action?: { label: string; onPress: () => unknown }
 }
 
 const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: NoticeProps) => {
@@ -22,14 +28,24 @@ const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: N
     return null
   }
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite" style={[styles.notice, { backgroundColor: fill }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: fill }]}
+    >
       <Icon name={icon} style={inked} />
       <View style={styles.words}>
-        {title ? <Text variant="strong" style={inked}>{title}</Text> : null}
+        {title ? (
+          <Text variant="strong" style={inked}>
+            {title}
+          </Text>
+        ) : null}
         <Text style={inked}>{message}</Text>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="strong" style={[inked, styles.actionLabel]}>{action.label}</Text>
+            <Text variant="strong" style={[inked, styles.actionLabel]}>
+              {action.label}
+            </Text>
           </Touchable>
         )}
       </View>

@@ -18,7 +18,7 @@ const PagedList = <Item extends { id: string }>({ query, leading, empty, footer,
   const items = useMemo(() => {
     const paged = data?.pages.flatMap((page) => page.items) ?? []
     const pagedIds = new Set(paged.map(({ id }) => id))
-    return [...leading?.filter(({ id }) => !pagedIds.has(id)) ?? [], ...paged]
+    return [...(leading?.filter(({ id }) => !pagedIds.has(id)) ?? []), ...paged]
   }, [data, leading])
 
   return (
@@ -26,13 +26,17 @@ const PagedList = <Item extends { id: string }>({ query, leading, empty, footer,
       items={items}
       keyOf={(item) => item.id}
       empty={data ? <>{empty && <EmptyState {...empty} />}</> : <QueryState query={query} />}
-      footer={(
+      footer={
         <>
           {!data && items.length > 0 && <QueryState query={query} />}
-          <ListEnd query={query} growing={isFetchingNextPage} onRetry={isFetchNextPageError ? fetchNextPage : refetch} />
+          <ListEnd
+            query={query}
+            growing={isFetchingNextPage}
+            onRetry={isFetchNextPageError ? fetchNextPage : refetch}
+          />
           {footer}
         </>
-      )}
+      }
       onRefresh={refetch}
       onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
       {...list}

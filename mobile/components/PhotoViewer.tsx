@@ -12,7 +12,8 @@ interface PhotoViewerProps {
   children: ReactNode
 }
 
-const gripIn = ({ nativeEvent }: GestureResponderEvent) => gripOf(nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY })))
+const gripIn = ({ nativeEvent }: GestureResponderEvent) =>
+  gripOf(nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY })))
 
 /** A photo on the whole screen: pinch or press to zoom, drag to move, and turn one that was taken sideways. */
 const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
@@ -36,7 +37,12 @@ const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
   }
 
   const size = turns % 2 === 0 ? { width: room.width, height: room.height } : { width: room.height, height: room.width }
-  const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }, { rotate: `${turns * 90}deg` }]
+  const transform = [
+    { translateX: zoom.x },
+    { translateY: zoom.y },
+    { scale: zoom.scale },
+    { rotate: `${turns * 90}deg` },
+  ]
 
   return (
     <MediaSheet title={title} onClose={onClose}>
@@ -51,9 +57,26 @@ const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
         <View style={[styles.picture, size, { transform }]}>{children}</View>
       </View>
       <View style={styles.controls}>
-        <IconButton icon="zoom-out" label={t('account.camera.viewer.zoomOut')} color="onNight" disabled={zoom.scale === 1} onPress={() => change(1 / 2)} />
-        <IconButton icon="rotate-right" label={t('account.camera.viewer.rotate')} color="onNight" onPress={() => setTurns(turns + 1)} />
-        <IconButton icon="zoom-in" label={t('account.camera.viewer.zoomIn')} color="onNight" disabled={zoom.scale === MAX_SCALE} onPress={() => change(2)} />
+        <IconButton
+          icon="zoom-out"
+          label={t('account.camera.viewer.zoomOut')}
+          color="onNight"
+          disabled={zoom.scale === 1}
+          onPress={() => change(1 / 2)}
+        />
+        <IconButton
+          icon="rotate-right"
+          label={t('account.camera.viewer.rotate')}
+          color="onNight"
+          onPress={() => setTurns(turns + 1)}
+        />
+        <IconButton
+          icon="zoom-in"
+          label={t('account.camera.viewer.zoomIn')}
+          color="onNight"
+          disabled={zoom.scale === MAX_SCALE}
+          onPress={() => change(2)}
+        />
       </View>
     </MediaSheet>
   )

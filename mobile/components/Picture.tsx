@@ -18,19 +18,38 @@ export interface PictureProps extends Pick<ImageProps, 'contentFit' | 'cachePoli
 }
 
 /** A photo from the server, or an icon when there is none or it cannot be had. */
-const Picture = ({ imageKey, uri, unavailable, label, fallbackIcon, contentFit = 'contain', style, ...image }: PictureProps) => {
+const Picture = ({
+  imageKey,
+  uri,
+  unavailable,
+  label,
+  fallbackIcon,
+  contentFit = 'contain',
+  style,
+  ...image
+}: PictureProps) => {
   const [failedKey, setFailedKey] = useState<string>()
   useEffect(() => onlineManager.subscribe((online) => online && setFailedKey(undefined)), [])
 
   return (
     <View style={[styles.frame, style]}>
-      {imageKey && !unavailable && failedKey !== imageKey
-        ? uri && <Image {...image} source={uri} accessibilityLabel={label} contentFit={contentFit} recyclingKey={imageKey} onError={() => setFailedKey(imageKey)} style={StyleSheet.absoluteFill} />
-        : (
-            <View role="img" aria-label={t(imageKey ? 'common.photoFailed' : 'common.noPhoto')}>
-              <Icon name={fallbackIcon} size={40} color="outline" />
-            </View>
-          )}
+      {imageKey && !unavailable && failedKey !== imageKey ? (
+        uri && (
+          <Image
+            {...image}
+            source={uri}
+            accessibilityLabel={label}
+            contentFit={contentFit}
+            recyclingKey={imageKey}
+            onError={() => setFailedKey(imageKey)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      ) : (
+        <View role="img" aria-label={t(imageKey ? 'common.photoFailed' : 'common.noPhoto')}>
+          <Icon name={fallbackIcon} size={40} color="outline" />
+        </View>
+      )}
     </View>
   )
 }

@@ -13,7 +13,9 @@ const Pill = ({ label, tone }: PillProps) => {
   return (
     <View style={styles.holder}>
       <View style={[styles.pill, { backgroundColor: fill }]}>
-        <Text variant="label" style={{ color: ink }}>{label}</Text>
+        <Text variant="label" style={{ color: ink }}>
+          {label}
+        </Text>
       </View>
     </View>
   )

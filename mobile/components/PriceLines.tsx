@@ -8,7 +8,7 @@ import Text from './Text'
 
 interface PriceLinesProps {
   /** Before VAT. */
-  lines: { label: string, amount: number }[]
+  lines: { label: string; amount: number }[]
   totals: Totals
   totalLabel?: string
 }
@@ -17,13 +17,19 @@ const PriceLines = ({ lines, totals, totalLabel = t('common.total') }: PriceLine
   const styles = useStyles()
   return (
     <View style={styles.lines}>
-      {lines.map(({ label, amount }, index) => <Fact key={index} label={label} value={formatMoney(amount)} />)}
+      {lines.map(({ label, amount }, index) => (
+        <Fact key={index} label={label} value={formatMoney(amount)} />
+      ))}
       {lines.length > 0 && <Divider />}
       <Fact label={t('common.subtotal')} value={formatMoney(totals.subtotal)} />
       <Fact label={t('common.vat', { percent: VAT_PERCENT })} value={formatMoney(totals.tax)} />
       <View style={styles.total} aria-live="polite">
-        <Text variant="strong" color="money">{totalLabel}</Text>
-        <Text variant="price" color="money">{formatMoney(totals.total)}</Text>
+        <Text variant="strong" color="money">
+          {totalLabel}
+        </Text>
+        <Text variant="price" color="money">
+          {formatMoney(totals.total)}
+        </Text>
       </View>
     </View>
   )

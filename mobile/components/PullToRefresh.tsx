@@ -16,7 +16,15 @@ const PullToRefresh = ({ onRefresh, ...rest }: PullToRefreshProps) => {
     void Promise.allSettled([onRefresh()]).then(() => setRefreshing(false))
   }
 
-  return <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.brand} colors={[colors.brand]} {...rest} />
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      tintColor={colors.brand}
+      colors={[colors.brand]}
+      {...rest}
+    />
+  )
 }
 
 export default PullToRefresh

@@ -24,11 +24,26 @@ const QueryState = ({ query, outline }: QueryStateProps) => {
   const failed = missing.find(({ error, fetchStatus }) => error && fetchStatus === 'idle')
 
   if (missing.some(({ fetchStatus }) => fetchStatus === 'paused')) {
-    return <EmptyState icon="cloud-off" tone="neutral" title={t('common.offlineTitle')} message={t('common.offlineAdvice')} />
+    return (
+      <EmptyState
+        icon="cloud-off"
+        tone="neutral"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineAdvice')}
+      />
+    )
   }
   if (failed) {
     const retry = { label: t('common.retry'), onPress: () => missing.forEach(({ refetch }) => refetch()) }
-    return <EmptyState icon="error-outline" tone="danger" title={t('common.failedTitle')} message={messageOf(failed.error)} action={retry} />
+    return (
+      <EmptyState
+        icon="error-outline"
+        tone="danger"
+        title={t('common.failedTitle')}
+        message={messageOf(failed.error)}
+        action={retry}
+      />
+    )
   }
   return outline ?? <Loading />
 }

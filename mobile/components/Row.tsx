@@ -21,14 +21,24 @@ const Row = ({ icon, title, detail, end, onPress }: RowProps) => {
       <View style={styles.body}>
         <View style={[styles.words, Boolean(detail || !end) && styles.wrapped]}>
           <Text variant="strong">{title}</Text>
-          {detail ? <Text variant="small" color="soft">{detail}</Text> : null}
+          {detail ? (
+            <Text variant="small" color="soft">
+              {detail}
+            </Text>
+          ) : null}
         </View>
         {end}
       </View>
       {onPress && <Icon name="chevron-right" size={24} />}
     </>
   )
-  return onPress ? <Touchable onPress={() => onPress()} style={styles.row}>{content}</Touchable> : <View style={styles.row}>{content}</View>
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  )
 }
 
 const styles = StyleSheet.create({

@@ -22,36 +22,34 @@ const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => 
 
   return (
     <View style={styles.screen}>
-      {scroll
-        ? (
-            <KeyboardAwareScrollView
-              bottomOffset={(footer ? footerHeight : 0) + 40}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-              tabIndex={0}
-              contentContainerStyle={[styles.content, !footer && { paddingBottom: sizes.gutter + bottom }]}
-            >
-              {children}
-            </KeyboardAwareScrollView>
-          )
-        : <View style={styles.fill}>{children}</View>}
-      {footer
-        ? (
-            <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
-              {/* Under large text, notices scroll away before they crowd out the page or the button. */}
-              <ScrollView
-                ref={footerScroll}
-                bounces={false}
-                keyboardShouldPersistTaps="handled"
-                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-                onContentSizeChange={() => footerScroll.current?.scrollToEnd({ animated: false })}
-                contentContainerStyle={styles.actions}
-              >
-                {footer}
-              </ScrollView>
-            </KeyboardStickyView>
-          )
-        : null}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + 40}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          tabIndex={0}
+          contentContainerStyle={[styles.content, !footer && { paddingBottom: sizes.gutter + bottom }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }} style={[styles.footer, { paddingBottom: bottom }]}>
+          {/* Under large text, notices scroll away before they crowd out the page or the button. */}
+          <ScrollView
+            ref={footerScroll}
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            onContentSizeChange={() => footerScroll.current?.scrollToEnd({ animated: false })}
+            contentContainerStyle={styles.actions}
+          >
+            {footer}
+          </ScrollView>
+        </KeyboardStickyView>
+      ) : null}
     </View>
   )
 }

@@ -17,6 +17,8 @@ const TONES: Partial<Record<StatusPillProps['status'], Tone>> = {
   rejected: 'danger',
 }
 
-const StatusPill = ({ status }: StatusPillProps) => <Pill label={t(`common.status.${status}`)} tone={TONES[status] ?? 'neutral'} />
+const StatusPill = ({ status }: StatusPillProps) => (
+  <Pill label={t(`common.status.${status}`)} tone={TONES[status] ?? 'neutral'} />
+)
 
 export default StatusPill

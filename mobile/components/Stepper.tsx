@@ -17,9 +17,23 @@ const Stepper = ({ label, value, onChange, min = 0, max }: StepperProps) => {
   const styles = useStyles()
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
-      <IconButton icon="remove" label={t('common.fewer', { label })} disabled={value <= min} onPress={() => onChange(value - 1)} style={styles.step} />
-      <Text variant="strong" center aria-live="polite" style={styles.value}>{value}</Text>
-      <IconButton icon="add" label={t('common.more', { label })} disabled={value >= max} onPress={() => onChange(value + 1)} style={styles.step} />
+      <IconButton
+        icon="remove"
+        label={t('common.fewer', { label })}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+        style={styles.step}
+      />
+      <Text variant="strong" center aria-live="polite" style={styles.value}>
+        {value}
+      </Text>
+      <IconButton
+        icon="add"
+        label={t('common.more', { label })}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+        style={styles.step}
+      />
     </View>
   )
 }

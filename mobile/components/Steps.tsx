@@ -31,7 +31,13 @@ const Steps = <Step extends string>({ steps, current, nameOf, onReturn }: StepsP
           <View style={[styles.bar, index <= reached && styles.filled]} />
           <View style={styles.name}>
             {index < reached && <Icon name="check" size={13} />}
-            <Text variant="caption" color={index === reached ? 'primary' : 'soft'} numberOfLines={1} maxFontSizeMultiplier={1.2} style={index === reached && styles.current}>
+            <Text
+              variant="caption"
+              color={index === reached ? 'primary' : 'soft'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={index === reached && styles.current}
+            >
               {nameOf(step)}
             </Text>
           </View>

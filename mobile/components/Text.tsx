@@ -8,7 +8,12 @@ interface TextProps extends NativeTextProps {
 }
 
 // Type that is large already grows less with the phone's font size, and stays larger than the body.
-const MOST_GROWTH: Partial<Record<keyof typeof typeScale, number>> = { title: 1.5, price: 1.7, heading: 1.75, button: 1.7 }
+const MOST_GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
+  title: 1.5,
+  price: 1.7,
+  heading: 1.75,
+  button: 1.7,
+}
 
 const keepTimesWhole = (text: string) => text.replace(/(:\d\d) ([AP]M)/g, '$1\u00A0$2')
 
@@ -29,6 +34,8 @@ const Text = ({ variant = 'body', color = 'text', center, style, children, ...re
 
 // On the web a sheet becomes classes once, while a plain object is worked out again for every text in every row.
 const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } })
-const useInks = themed(({ colors }) => Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])))
+const useInks = themed(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+)
 
 export default Text

@@ -13,16 +13,32 @@ interface BubbleProps {
 
 const Bubble = ({ tone, message }: BubbleProps) => {
   const styles = useStyles()
-  return <View style={styles.margin}><View style={styles.lift}><Notice tone={tone} message={message} /></View></View>
+  return (
+    <View style={styles.margin}>
+      <View style={styles.lift}>
+        <Notice tone={tone} message={message} />
+      </View>
+    </View>
+  )
 }
 
-const bubble = (tone: ToastTone): ToastConfig[string] => ({ text1, isVisible }) => isVisible && <Bubble tone={tone} message={text1} />
+const bubble =
+  (tone: ToastTone): ToastConfig[string] =>
+  ({ text1, isVisible }) =>
+    isVisible && <Bubble tone={tone} message={text1} />
 
 const config = { success: bubble('success'), info: bubble('info'), danger: bubble('danger') }
 
 const AT_ONCE = { type: 'timing', duration: 0 } as const
 
-const Toasts = () => <Toast config={config} swipeable={false} animationConfig={useReducedMotion() ? AT_ONCE : undefined} topOffset={useSafeAreaInsets().top + sizes.bar + 10} />
+const Toasts = () => (
+  <Toast
+    config={config}
+    swipeable={false}
+    animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+    topOffset={useSafeAreaInsets().top + sizes.bar + 10}
+  />
+)
 
 const useStyles = themed(({ colors }) => ({
   margin: { ...column, paddingHorizontal: sizes.gutter, pointerEvents: 'none' },

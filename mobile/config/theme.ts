@@ -92,8 +92,16 @@ export const themes = { light, dark }
 
 /** The picture on Welcome, the same in both schemes. */
 export const dusk = {
-  zenith: '#1d1a3f', sky: '#6b2d5c', horizon: '#f37022', glow: '#ffd08a', far: '#7a2f4b',
-  near: '#2b1533', road: '#17111f', paint: '#ffffff', shade: '#d9d3e2', glass: '#2c2550',
+  zenith: '#1d1a3f',
+  sky: '#6b2d5c',
+  horizon: '#f37022',
+  glow: '#ffd08a',
+  far: '#7a2f4b',
+  near: '#2b1533',
+  road: '#17111f',
+  paint: '#ffffff',
+  shade: '#d9d3e2',
+  glass: '#2c2550',
 }
 
 export const sizes = { column: 480, bar: 52, control: 55, touch: 44, gutter: 15, controlRadius: 10, cardRadius: 5 }
@@ -120,12 +128,14 @@ export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'cente
 const scheme = signal(Appearance.getColorScheme())
 Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme))
 
-export const useTheme = () => useSyncExternalStore(scheme.subscribe, scheme.get) === 'dark' ? dark : light
+export const useTheme = () => (useSyncExternalStore(scheme.subscribe, scheme.get) === 'dark' ? dark : light)
 
 /** Gives the hook for a style sheet. Each scheme's sheet is built at its first use, so that the app's start waits for few. */
-export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>) => {
-  const sheets: { light?: Styles, dark?: Styles } = {}
-  const sheetFor = (theme: Theme) => sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(build(theme))
+export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+) => {
+  const sheets: { light?: Styles; dark?: Styles } = {}
+  const sheetFor = (theme: Theme) => (sheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(build(theme)))
   return function useStyles(): Styles {
     return sheetFor(useTheme())
   }

@@ -7,7 +7,13 @@ export interface BankPageProps {
 
 /** The bank's 3-D Secure page. Nothing it says is believed: the server is asked for the outcome. */
 const BankPage = ({ url, title }: BankPageProps) => (
-  <WebView source={{ uri: url }} accessibilityLabel={title} cacheEnabled={false} saveFormDataDisabled startInLoadingState />
+  <WebView
+    source={{ uri: url }}
+    accessibilityLabel={title}
+    cacheEnabled={false}
+    saveFormDataDisabled
+    startInLoadingState
+  />
 )
 
 export default BankPage

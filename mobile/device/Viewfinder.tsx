@@ -50,11 +50,27 @@ const takePicture = async (camera: CameraView, triesLeft: number): Promise<strin
 const Viewfinder = ({ facing, torch, onReady, onFailed, ref }: ViewfinderProps) => {
   const camera = useRef<CameraView>(null)
 
-  useImperativeHandle(ref, () => ({
-    capture: () => camera.current ? takePicture(camera.current, FIRST_FRAME_TRIES) : Promise.reject(new Error('The camera is closed')),
-  }), [])
+  useImperativeHandle(
+    ref,
+    () => ({
+      capture: () =>
+        camera.current
+          ? takePicture(camera.current, FIRST_FRAME_TRIES)
+          : Promise.reject(new Error('The camera is closed')),
+    }),
+    [],
+  )
 
-  return <CameraView ref={camera} style={StyleSheet.absoluteFill} facing={facing} enableTorch={torch} onCameraReady={onReady} onMountError={onFailed} />
+  return (
+    <CameraView
+      ref={camera}
+      style={StyleSheet.absoluteFill}
+      facing={facing}
+      enableTorch={torch}
+      onCameraReady={onReady}
+      onMountError={onFailed}
+    />
+  )
 }
 
 export default Viewfinder

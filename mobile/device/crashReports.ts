@@ -4,7 +4,10 @@ import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 /** A message can quote what someone typed, so only the kind of error and its stack leave the phone. */
 const anonymous = (thrown: unknown) => {
   const { name, message, stack = '' } = thrown instanceof Error ? thrown : new Error()
-  const frames = stack.replace(message, '').split('\n').filter((line) => /^\s+at /.test(line))
+  const frames = stack
+    .replace(message, '')
+    .split('\n')
+    .filter((line) => /^\s+at /.test(line))
   return Object.assign(new Error(name), { stack: [name, ...frames].join('\n') })
 }
 

@@ -1,3 +1,7 @@
 // A browser keeps the focused field in view itself, so the web build is spared the library's weight.
 export { Fragment as KeyboardProvider } from 'react'
-export { View as KeyboardAvoidingView, ScrollView as KeyboardAwareScrollView, View as KeyboardStickyView } from 'react-native'
+export {
+  View as KeyboardAvoidingView,
+  ScrollView as KeyboardAwareScrollView,
+  View as KeyboardStickyView,
+} from 'react-native'

@@ -26,7 +26,9 @@ export const photoFiles = {
 
   /** The address of every kept photo, by id. */
   list: async (): Promise<Record<string, string>> =>
-    Object.fromEntries((folder().exists ? folder().list() : []).map((file) => [file.name.replace(/\.jpg$/, ''), file.uri])),
+    Object.fromEntries(
+      (folder().exists ? folder().list() : []).map((file) => [file.name.replace(/\.jpg$/, ''), file.uri]),
+    ),
 
   /** React Native's FormData takes this in place of a Blob, and streams the file from disk. */
   formPart: async (id: string) => ({ uri: fileOf(id).uri, name: 'photo.jpg', type: 'image/jpeg' }) as unknown as Blob,

@@ -16,7 +16,8 @@ export const photoFiles: typeof onPhone = {
     return uri
   },
 
-  list: async () => Object.fromEntries((await entries<string, Blob>(store)).map(([id, bytes]) => [id, URL.createObjectURL(bytes)])),
+  list: async () =>
+    Object.fromEntries((await entries<string, Blob>(store)).map(([id, bytes]) => [id, URL.createObjectURL(bytes)])),
 
   formPart: async (id) => {
     const bytes = await get<Blob>(id, store)

@@ -6,13 +6,14 @@ import type { Locator } from './position.types'
 const UNKNOWN_ACCURACY_M = 10_000
 
 // iOS opens a watch with its last fix, however old. Android does not, and its stamps may not follow the phone's clock.
-const isLeftOver = ({ timestamp }: Location.LocationObject) => Platform.OS === 'ios' && Date.now() - timestamp > 15 * SECOND_MS
+const isLeftOver = ({ timestamp }: Location.LocationObject) =>
+  Platform.OS === 'ios' && Date.now() - timestamp > 15 * SECOND_MS
 
 export const locator: Locator = {
   ask: () => Location.requestForegroundPermissionsAsync(),
 
   async access() {
-    if (!await Location.hasServicesEnabledAsync()) {
+    if (!(await Location.hasServicesEnabledAsync())) {
       return 'off'
     }
     const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync()
@@ -24,10 +25,19 @@ export const locator: Locator = {
 
   async watch(onFix) {
     // Android's default reports only after a move of 50 m.
-    const options = { accuracy: Location.Accuracy.High, timeInterval: SECOND_MS, distanceInterval: 0, mayShowUserSettingsDialog: false }
+    const options = {
+      accuracy: Location.Accuracy.High,
+      timeInterval: SECOND_MS,
+      distanceInterval: 0,
+      mayShowUserSettingsDialog: false,
+    }
     const subscription = await Location.watchPositionAsync(options, (fix) => {
       if (!isLeftOver(fix)) {
-        onFix({ lat: fix.coords.latitude, lng: fix.coords.longitude, accuracyM: fix.coords.accuracy ?? UNKNOWN_ACCURACY_M })
+        onFix({
+          lat: fix.coords.latitude,
+          lng: fix.coords.longitude,
+          accuracyM: fix.coords.accuracy ?? UNKNOWN_ACCURACY_M,
+        })
       }
     })
     return () => subscription.remove()

@@ -6,10 +6,17 @@ let refused = false
 
 export const locator: Locator = {
   // A browser asks when it is first used, and a dismissed question leaves the permission at "prompt".
-  ask: () => new Promise((resolve) => navigator.geolocation.getCurrentPosition(resolve, (error) => {
-    refused = error.code === error.PERMISSION_DENIED
-    resolve(undefined)
-  }, { maximumAge: Infinity })),
+  ask: () =>
+    new Promise((resolve) =>
+      navigator.geolocation.getCurrentPosition(
+        resolve,
+        (error) => {
+          refused = error.code === error.PERMISSION_DENIED
+          resolve(undefined)
+        },
+        { maximumAge: Infinity },
+      ),
+    ),
 
   async access() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' })

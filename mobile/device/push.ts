@@ -7,13 +7,21 @@ export interface PushListeners {
 }
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
 })
 
 /** Null without permission, which is asked for only if `ask`. With no signal it may never answer. */
 export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | null> => {
   // Android shows its prompt only once a channel exists. On iOS this does nothing.
-  await Notifications.setNotificationChannelAsync('default', { name: t('account.pushChannel'), importance: Notifications.AndroidImportance.HIGH })
+  await Notifications.setNotificationChannelAsync('default', {
+    name: t('account.pushChannel'),
+    importance: Notifications.AndroidImportance.HIGH,
+  })
   const held = await Notifications.getPermissionsAsync()
   // Android 13 says "denied" before it has ever asked, so the status cannot decide this.
   const { granted } = ask && !held.granted && held.canAskAgain ? await Notifications.requestPermissionsAsync() : held

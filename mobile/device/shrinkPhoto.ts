@@ -28,7 +28,7 @@ const draw = async (picture: ImageRef, aspect: number, longEdge: number) => {
 const saveWithinBudget = async (image: ImageRef, qualities: number[]) => {
   for (const compress of qualities) {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress })
-    if (await photoFiles.sizeOf(uri) <= PHOTO_BUDGET_BYTES) {
+    if ((await photoFiles.sizeOf(uri)) <= PHOTO_BUDGET_BYTES) {
       return uri
     }
     photoFiles.discard(uri)

@@ -5,14 +5,21 @@ import type * as z from 'zod'
 import { ApiError, messageOf } from '@/services/apiError'
 
 /** A form checked by the schema that the server uses. The server's refusals land beside their fields, or in `refusal`. */
-export const useCheckedForm = <Typed extends FieldValues, Checked>(schema: z.ZodType<Checked, Typed>, defaultValues: DefaultValues<NoInfer<Typed>>) => {
+export const useCheckedForm = <Typed extends FieldValues, Checked>(
+  schema: z.ZodType<Checked, Typed>,
+  defaultValues: DefaultValues<NoInfer<Typed>>,
+) => {
   const form = useForm<Typed, unknown, Checked>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' })
   const [refusal, setRefusal] = useState<string>()
   const busy = form.formState.isSubmitting
 
   const showRefusal = (error: unknown) => {
-    const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(([name]) => name in form.getValues())
-    fields.forEach(([name, message], index) => form.setError(name as Path<Typed>, { message }, { shouldFocus: index === 0 }))
+    const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
+      ([name]) => name in form.getValues(),
+    )
+    fields.forEach(([name, message], index) =>
+      form.setError(name as Path<Typed>, { message }, { shouldFocus: index === 0 }),
+    )
     setRefusal(fields.length > 0 ? undefined : messageOf(error))
   }
 

@@ -4,43 +4,56 @@ import { readDraft, writeDraft } from '@/services/drafts'
 
 /** State that outlives a killed app, until `dropDraft(name)` or sign-out. It is undefined while it loads. */
 export const useDraft = <Draft>(name: string, initial: Draft) => {
-  const [loaded, setLoaded] = useState<{ name: string, draft: Draft | null }>()
+  const [loaded, setLoaded] = useState<{ name: string; draft: Draft | null }>()
 
   useEffect(() => {
-    void readDraft<Draft>(name).then((draft) => setLoaded((newer) => newer?.name === name ? newer : { name, draft }))
+    void readDraft<Draft>(name).then((draft) => setLoaded((newer) => (newer?.name === name ? newer : { name, draft })))
   }, [name])
 
-  const save = useCallback((draft: Draft) => {
-    setLoaded({ name, draft })
-    void writeDraft(name, draft)
-  }, [name])
+  const save = useCallback(
+    (draft: Draft) => {
+      setLoaded({ name, draft })
+      void writeDraft(name, draft)
+    },
+    [name],
+  )
 
-  return [loaded?.name === name ? loaded.draft ?? initial : undefined, save] as const
+  return [loaded?.name === name ? (loaded.draft ?? initial) : undefined, save] as const
 }
 
 /** Keeps the named `fields` of a form as they are typed, and puts them back. Never name a password or a card field. */
-export const useFormDraft = <Values extends FieldValues, Output>(name: string, form: UseFormReturn<Values, unknown, Output>, fields: readonly Path<Values>[]) => {
+export const useFormDraft = <Values extends FieldValues, Output>(
+  name: string,
+  form: UseFormReturn<Values, unknown, Output>,
+  fields: readonly Path<Values>[],
+) => {
   const { getValues, setValue, subscribe } = form
   const kept = useRef(fields)
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
     void readDraft<Values>(name).then((draft) => {
-      kept.current.filter((field) => draft?.[field] && !getValues(field)).forEach((field) => setValue(field, draft?.[field] as Values[typeof field]))
+      kept.current
+        .filter((field) => draft?.[field] && !getValues(field))
+        .forEach((field) => setValue(field, draft?.[field] as Values[typeof field]))
       setRestored(true)
     })
   }, [name, getValues, setValue])
 
-  useEffect(() => restored
-    ? subscribe({
-        formState: { values: true },
-        callback: ({ name: changed, values }) => {
-          if (kept.current.some((field) => field === changed)) {
-            void writeDraft(name, Object.fromEntries(kept.current.map((field) => [field, values[field]])))
-          }
-        },
-      })
-    : undefined, [name, restored, subscribe])
+  useEffect(
+    () =>
+      restored
+        ? subscribe({
+            formState: { values: true },
+            callback: ({ name: changed, values }) => {
+              if (kept.current.some((field) => field === changed)) {
+                void writeDraft(name, Object.fromEntries(kept.current.map((field) => [field, values[field]])))
+              }
+            },
+          })
+        : undefined,
+    [name, restored, subscribe],
+  )
 
   return restored
 }

@@ -5,4 +5,4 @@ import { t } from '@/lang/i18n'
 export const useOnline = () => useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline())
 
 /** The `disabledReason` of a button that needs the server. */
-export const useOfflineReason = () => useOnline() ? undefined : t('common.needsConnection')
+export const useOfflineReason = () => (useOnline() ? undefined : t('common.needsConnection'))

@@ -5,10 +5,12 @@ import { useCallback, useRef } from 'react'
 export const useRefetchOnReturn = (refetch: () => unknown) => {
   const seen = useRef(false)
 
-  useFocusEffect(useCallback(() => {
-    if (seen.current) {
-      refetch()
-    }
-    seen.current = true
-  }, [refetch]))
+  useFocusEffect(
+    useCallback(() => {
+      if (seen.current) {
+        refetch()
+      }
+      seen.current = true
+    }, [refetch]),
+  )
 }

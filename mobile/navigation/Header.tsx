@@ -14,8 +14,19 @@ const Header = ({ navigation, options, back }: NativeStackHeaderProps) => {
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
       <View style={styles.content}>
-        {canGoBack && <IconButton icon="arrow-back" label={t('common.back')} color="onBar" onPress={() => navigation.goBack()} />}
-        <Text variant="heading" aria-level={1} color="onBar" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>{options.title}</Text>
+        {canGoBack && (
+          <IconButton icon="arrow-back" label={t('common.back')} color="onBar" onPress={() => navigation.goBack()} />
+        )}
+        <Text
+          variant="heading"
+          aria-level={1}
+          color="onBar"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
+          {options.title}
+        </Text>
         {options.headerRight?.({ canGoBack })}
       </View>
     </View>

@@ -15,7 +15,14 @@ import TabBar, { isTab } from './TabBar'
 
 const Stack = createNativeStackNavigator<Routes>()
 
-const profileButton = () => <IconButton icon="account-circle" label={t('common.tabs.Profile')} color="onBar" onPress={() => openScreen('Profile')} />
+const profileButton = () => (
+  <IconButton
+    icon="account-circle"
+    label={t('common.tabs.Profile')}
+    color="onBar"
+    onPress={() => openScreen('Profile')}
+  />
+)
 
 interface NavigatorProps {
   audience: Audience
@@ -46,16 +53,26 @@ const Navigator = ({ audience, screens }: NavigatorProps) => {
     >
       <Stack.Navigator
         initialRouteName={first}
-        screenOptions={({ route }) => ({ header: (props) => <Header {...props} />, animation, ...placeOptions(route.name) })}
+        screenOptions={({ route }) => ({
+          header: (props) => <Header {...props} />,
+          animation,
+          ...placeOptions(route.name),
+        })}
         screenLayout={({ route, options, children: content }) => (
-          <ScreenFrame name={route.name} hasHeader={options.headerShown !== false} tabBar={hasTabs && isTab(route.name) && <TabBar current={route.name} />}>
+          <ScreenFrame
+            name={route.name}
+            hasHeader={options.headerShown !== false}
+            tabBar={hasTabs && isTab(route.name) && <TabBar current={route.name} />}
+          >
             {content}
           </ScreenFrame>
         )}
       >
-        {screens.filter(({ audiences }) => audiences.includes(audience)).map(({ name, component, options }) => (
-          <Stack.Screen key={name} name={name} component={component} options={options} />
-        ))}
+        {screens
+          .filter(({ audiences }) => audiences.includes(audience))
+          .map(({ name, component, options }) => (
+            <Stack.Screen key={name} name={name} component={component} options={options} />
+          ))}
       </Stack.Navigator>
     </NavigationContainer>
   )

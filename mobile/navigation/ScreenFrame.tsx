@@ -27,7 +27,9 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
       {!online && (
         <View role="status" aria-live="polite" style={[styles.banner, !hasHeader && { paddingTop: insets.top + 8 }]}>
           <Icon name="cloud-off" size={18} style={styles.ink} />
-          <Text variant="label" maxFontSizeMultiplier={1.5} style={[styles.ink, styles.words]}>{t('common.offline')}</Text>
+          <Text variant="label" maxFontSizeMultiplier={1.5} style={[styles.ink, styles.words]}>
+            {t('common.offline')}
+          </Text>
         </View>
       )}
       <View style={styles.fill}>
@@ -42,7 +44,15 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
 
 const useStyles = themed(({ tones }) => ({
   fill: { flex: 1 },
-  banner: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, paddingHorizontal: 10, paddingVertical: 8, backgroundColor: tones.neutral.fill },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
+    backgroundColor: tones.neutral.fill,
+  },
   ink: { color: tones.neutral.ink },
   words: { flexShrink: 1 },
 }))

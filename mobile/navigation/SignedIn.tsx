@@ -23,7 +23,11 @@ const SignedIn = () => {
   useOperator()
 
   if (!query.data) {
-    return <Screen footer={<Button variant="link" label={t('common.signOut')} onPress={signOut} />}><QueryState query={query} /></Screen>
+    return (
+      <Screen footer={<Button variant="link" label={t('common.signOut')} onPress={signOut} />}>
+        <QueryState query={query} />
+      </Screen>
+    )
   }
   const audience = audienceOf(query.data)
   return (

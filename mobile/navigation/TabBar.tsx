@@ -24,23 +24,39 @@ const TabBar = ({ current }: TabBarProps) => {
   const navigation = useAppNavigation()
   const { bottom } = useSafeAreaInsets()
 
-  const open = (tab: Tab) => navigation.dispatch((state) => {
-    const routes = [...state.routes.slice(0, 1).map(({ key, name }) => ({ key, name })), ...tab === 'Home' ? [] : [{ name: tab }]]
-    return CommonActions.reset({ index: routes.length - 1, routes })
-  })
+  const open = (tab: Tab) =>
+    navigation.dispatch((state) => {
+      const routes = [
+        ...state.routes.slice(0, 1).map(({ key, name }) => ({ key, name })),
+        ...(tab === 'Home' ? [] : [{ name: tab }]),
+      ]
+      return CommonActions.reset({ index: routes.length - 1, routes })
+    })
 
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {Object.keys(ICONS).filter(isTab).map((tab) => {
-          const ink = tab === current ? 'primary' : 'soft'
-          return (
-            <Touchable key={tab} role="tab" aria-selected={tab === current} onPress={() => tab === current || open(tab)} style={styles.tab}>
-              <View style={[styles.mark, tab === current && styles.marked]}><Icon name={ICONS[tab]} color={ink} /></View>
-              <Text variant="caption" color={ink} center maxFontSizeMultiplier={1.5} style={styles.label}>{t(`common.tabs.${tab}`)}</Text>
-            </Touchable>
-          )
-        })}
+        {Object.keys(ICONS)
+          .filter(isTab)
+          .map((tab) => {
+            const ink = tab === current ? 'primary' : 'soft'
+            return (
+              <Touchable
+                key={tab}
+                role="tab"
+                aria-selected={tab === current}
+                onPress={() => tab === current || open(tab)}
+                style={styles.tab}
+              >
+                <View style={[styles.mark, tab === current && styles.marked]}>
+                  <Icon name={ICONS[tab]} color={ink} />
+                </View>
+                <Text variant="caption" color={ink} center maxFontSizeMultiplier={1.5} style={styles.label}>
+                  {t(`common.tabs.${tab}`)}
+                </Text>
+              </Touchable>
+            )
+          })}
       </View>
     </View>
   )

@@ -21,8 +21,15 @@ const partsQuery = queryOptions({
 client.mount()
 void client.prefetchQuery(partsQuery)
 
-export const deferred: typeof onPhone = (pick) => function Deferred(props) {
-  const query = useQuery(partsQuery, client)
-  // A newer release may have removed the script, and only a new page names its successor.
-  return query.data ? createElement(pick(query.data), props) : <Screen><QueryState query={{ ...query, refetch: () => location.reload() }} /></Screen>
-}
+export const deferred: typeof onPhone = (pick) =>
+  function Deferred(props) {
+    const query = useQuery(partsQuery, client)
+    // A newer release may have removed the script, and only a new page names its successor.
+    return query.data ? (
+      createElement(pick(query.data), props)
+    ) : (
+      <Screen>
+        <QueryState query={{ ...query, refetch: () => location.reload() }} />
+      </Screen>
+    )
+  }

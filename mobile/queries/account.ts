@@ -3,7 +3,7 @@ import { call } from '@/services/api'
 import { isRefusal } from '@/services/apiError'
 import { refreshMe, startSession, storeMe } from './me'
 
-type Body<Name extends keyof typeof api> = OnWire<typeof api[Name], 'body'>
+type Body<Name extends keyof typeof api> = OnWire<(typeof api)[Name], 'body'>
 
 export const signIn = async (body: Body<'signIn'>) => startSession(await call(api.signIn, { body }))
 
@@ -21,7 +21,8 @@ export const signUp = async (body: Body<'signUp'>) => {
 
 export const requestResetCode = (body: Body<'requestResetCode'>) => call(api.requestResetCode, { body })
 
-export const resetPassword = async (body: Body<'resetPassword'>) => startSession(await call(api.resetPassword, { body }))
+export const resetPassword = async (body: Body<'resetPassword'>) =>
+  startSession(await call(api.resetPassword, { body }))
 
 /** The server takes the same documents twice without harm, so they are retried. */
 export const submitDocuments = async (body: Body<'submitDocuments'>) => {

@@ -5,21 +5,26 @@ import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { allPages, type Page } from './paging'
 
-export type AdminRecord<Name extends ResourceName = ResourceName> = OnWire<typeof adminApi[Name]['list'], 'reply'> extends Page<infer Item> ? Item & { id: string } : never
+export type AdminRecord<Name extends ResourceName = ResourceName> =
+  OnWire<(typeof adminApi)[Name]['list'], 'reply'> extends Page<infer Item> ? Item & { id: string } : never
 
-const recordsQuery = <Name extends ResourceName>(name: Name) => queryOptions({
-  queryKey: ['admin', name],
-  queryFn: ({ queryKey }) => allPages(
-    async (query) => await call(adminApi[name as ResourceName].list, { query }) as Page<unknown> as Page<AdminRecord<Name>>,
-    (part) => queryClient.setQueryData(queryKey, (shown) => shown ?? part),
-  ),
-  // A car's record tells where its renter is, and holds the id that its tracker logs in with.
-  meta: { persist: name !== 'cars' },
-})
+const recordsQuery = <Name extends ResourceName>(name: Name) =>
+  queryOptions({
+    queryKey: ['admin', name],
+    queryFn: ({ queryKey }) =>
+      allPages(
+        async (query) =>
+          (await call(adminApi[name as ResourceName].list, { query })) as Page<unknown> as Page<AdminRecord<Name>>,
+        (part) => queryClient.setQueryData(queryKey, (shown) => shown ?? part),
+      ),
+    // A car's record tells where its renter is, and holds the id that its tracker logs in with.
+    meta: { persist: name !== 'cars' },
+  })
 
 export const useRecords = <Name extends ResourceName>(name: Name) => useQuery(recordsQuery(name))
 
-export const listedRecord = (name: ResourceName, id?: string) => queryClient.getQueryData(recordsQuery(name).queryKey)?.find((record) => record.id === id)
+export const listedRecord = (name: ResourceName, id?: string) =>
+  queryClient.getQueryData(recordsQuery(name).queryKey)?.find((record) => record.id === id)
 
 const changeList = (name: ResourceName, change: (records: AdminRecord[]) => AdminRecord[]) => {
   const query = recordsQuery(name)
@@ -30,8 +35,12 @@ const changeList = (name: ResourceName, change: (records: AdminRecord[]) => Admi
 /** `checked` has passed the resource's own schema, which the types cannot follow through one form for all five. */
 export const saveRecord = async (name: ResourceName, id: string | undefined, checked: object) => {
   const body = checked as never
-  const saved: AdminRecord = await (id ? call(adminApi[name].edit, { params: { id }, body }) : call(adminApi[name].create, { body }))
-  changeList(name, (records) => id ? records.map((record) => record.id === id ? saved : record) : [...records, saved])
+  const saved: AdminRecord = await (id
+    ? call(adminApi[name].edit, { params: { id }, body })
+    : call(adminApi[name].create, { body }))
+  changeList(name, (records) =>
+    id ? records.map((record) => (record.id === id ? saved : record)) : [...records, saved],
+  )
 }
 
 export const removeRecord = async (name: ResourceName, id: string) => {

@@ -10,7 +10,8 @@ const ROOT = 'bookings'
 
 queryClient.setQueryDefaults([ROOT], { meta: { persist: true } })
 
-const soonestFirst = (bookings: Booking[]) => [...bookings].sort((one, other) => one.startAt.localeCompare(other.startAt))
+const soonestFirst = (bookings: Booking[]) =>
+  [...bookings].sort((one, other) => one.startAt.localeCompare(other.startAt))
 
 const openQuery = queryOptions({
   queryKey: [ROOT, 'open'],
@@ -23,15 +24,20 @@ const openQuery = queryOptions({
 
 const pastQuery = pagedQuery([ROOT, 'past'], (page) => call(api.bookings, { query: { ...page, group: 'past' } }))
 
-const bookingQuery = (id: string) => queryOptions({
-  queryKey: [ROOT, 'one', id],
-  queryFn: async ({ signal }) => {
-    const booking = await call(api.booking, { params: { id }, signal })
-    updateLists(booking)
-    return booking
-  },
-  initialData: () => queryClient.getQueryData(pastQuery.queryKey)?.pages.flatMap((page) => page.items).find((booking) => booking.id === id),
-})
+const bookingQuery = (id: string) =>
+  queryOptions({
+    queryKey: [ROOT, 'one', id],
+    queryFn: async ({ signal }) => {
+      const booking = await call(api.booking, { params: { id }, signal })
+      updateLists(booking)
+      return booking
+    },
+    initialData: () =>
+      queryClient
+        .getQueryData(pastQuery.queryKey)
+        ?.pages.flatMap((page) => page.items)
+        .find((booking) => booking.id === id),
+  })
 
 const updateLists = (booking: Booking) => {
   const open = queryClient.getQueryData(openQuery.queryKey)
@@ -51,7 +57,8 @@ export const useOpenBookings = () => useQuery(openQuery)
 
 export const usePastBookings = () => useInfiniteQuery(pastQuery)
 
-export const useBooking = (id: string, options?: { refetchInterval?: number | false }) => useQuery({ ...bookingQuery(id), ...options })
+export const useBooking = (id: string, options?: { refetchInterval?: number | false }) =>
+  useQuery({ ...bookingQuery(id), ...options })
 
 /** Puts the answer to a write on every screen that shows the booking. */
 export const storeBooking = (booking: Booking) => {

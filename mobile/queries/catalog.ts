@@ -36,11 +36,22 @@ const optionsQuery = queryOptions({
 const carsKey = (stationId: string) => [ROOT, 'cars', stationId]
 
 /** Each part is the top of the whole list, where taken cars follow all the free ones. */
-const fetchCars = async (id: string, choice: TimeChoice, signal: AbortSignal, onPart?: (part: StationCars) => void): Promise<StationCars> => {
+const fetchCars = async (
+  id: string,
+  choice: TimeChoice,
+  signal: AbortSignal,
+  onPart?: (part: StationCars) => void,
+): Promise<StationCars> => {
   const times = timesOf(choice, serverNow())
   const request = (page: object) => ({ params: { id }, query: { ...page, ...times }, signal })
-  const allFree = allPages((page) => call(api.freeCars, request(page)), (free) => onPart?.({ free, taken: [] }))
-  const allTaken = allPages((page) => call(api.takenCars, request(page)), async (taken) => onPart?.({ free: await allFree, taken }))
+  const allFree = allPages(
+    (page) => call(api.freeCars, request(page)),
+    (free) => onPart?.({ free, taken: [] }),
+  )
+  const allTaken = allPages(
+    (page) => call(api.takenCars, request(page)),
+    async (taken) => onPart?.({ free: await allFree, taken }),
+  )
   const [free, taken] = await Promise.all([allFree, allTaken])
   return { free, taken }
 }
@@ -55,7 +66,7 @@ const carsQuery = (stationId: string, choice: TimeChoice) => {
       return fetchCars(stationId, choice, signal, (part) => isFirstRead && queryClient.setQueryData(queryKey, part))
     },
     // Every time ever tried would otherwise pile up on the phone.
-    ...isFirstChoice ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS },
+    ...(isFirstChoice ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }),
   })
 }
 
@@ -67,17 +78,22 @@ export const useRentalOptions = () => useQuery(optionsQuery)
 export const useStationCars = (stationId: string, choice: TimeChoice, enabled: boolean) =>
   useQuery({ ...carsQuery(stationId, choice), enabled, placeholderData: (previous) => previous })
 
-const findCar = (cars: StationCars | undefined, carId: string) => [...cars?.free ?? [], ...cars?.taken ?? []].find(({ id }) => id === carId)
+const findCar = (cars: StationCars | undefined, carId: string) =>
+  [...(cars?.free ?? []), ...(cars?.taken ?? [])].find(({ id }) => id === carId)
 
 /** The car as the Station screen last showed it, with no round trip. Null once it is off the station's lists. */
-export const useCar = (stationId: string, carId: string) => useQuery({
-  queryKey: [...carsKey(stationId), carId],
-  queryFn: ({ signal }) => fetchCars(stationId, FIRST_CHOICE, signal),
-  initialData: () => queryClient.getQueryCache().findAll({ queryKey: carsKey(stationId) })
-    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
-    .map(({ state }) => state.data as StationCars | undefined)
-    .find((cars) => findCar(cars, carId)),
-  select: (cars): Car | null => findCar(cars, carId) ?? null,
-  staleTime: Infinity,
-  gcTime: 0,
-})
+export const useCar = (stationId: string, carId: string) =>
+  useQuery({
+    queryKey: [...carsKey(stationId), carId],
+    queryFn: ({ signal }) => fetchCars(stationId, FIRST_CHOICE, signal),
+    initialData: () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ queryKey: carsKey(stationId) })
+        .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+        .map(({ state }) => state.data as StationCars | undefined)
+        .find((cars) => findCar(cars, carId)),
+    select: (cars): Car | null => findCar(cars, carId) ?? null,
+    staleTime: Infinity,
+    gcTime: 0,
+  })

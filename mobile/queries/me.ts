@@ -19,7 +19,8 @@ export const usePolledMe = (refetchInterval: number) => useQuery({ ...meQuery, r
 export const refreshMe = () => queryClient.invalidateQueries(meQuery)
 
 /** Takes the answer to a sign-up, a sign-in or a password reset. */
-export const startSession = ({ token, user }: { token: string, user: Me }) => beginSession({ token, userId: user.id }, () => storeMe(user))
+export const startSession = ({ token, user }: { token: string; user: Me }) =>
+  beginSession({ token, userId: user.id }, () => storeMe(user))
 
 export const signOut = () => {
   // The phone forgets the account even when the server cannot be told.

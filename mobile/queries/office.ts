@@ -7,28 +7,34 @@ import { pagedQuery } from './paging'
 
 const ATTENTION = ['office', 'attention']
 
-export const useAttention = () => useQuery({ queryKey: ATTENTION, queryFn: () => call(api.attention), refetchInterval: MINUTE_MS })
+export const useAttention = () =>
+  useQuery({ queryKey: ATTENTION, queryFn: () => call(api.attention), refetchInterval: MINUTE_MS })
 
-export const useDismissAlert = () => useMutation({
-  mutationFn: (id: string) => call(api.dismissAlert, { params: { id } }),
-  onSettled: () => queryClient.invalidateQueries({ queryKey: ATTENTION }),
-})
+export const useDismissAlert = () =>
+  useMutation({
+    mutationFn: (id: string) => call(api.dismissAlert, { params: { id } }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ATTENTION }),
+  })
 
 type BookingSearch = Pick<OnWire<typeof api.searchBookings, 'query'>, 'q' | 'carId' | 'status'>
 
-export const useBookingSearch = (search: BookingSearch) => useInfiniteQuery({
-  ...pagedQuery(['office', 'search', search], (page) => call(api.searchBookings, { query: { ...search, ...page } })),
-  placeholderData: keepPreviousData,
-})
+export const useBookingSearch = (search: BookingSearch) =>
+  useInfiniteQuery({
+    ...pagedQuery(['office', 'search', search], (page) => call(api.searchBookings, { query: { ...search, ...page } })),
+    placeholderData: keepPreviousData,
+  })
 
-const isMoving = (file?: BookingFile) => file?.commands.some(({ state }) => state === 'sent') || file?.ledger.some(({ state }) => state === 'pending')
+const isMoving = (file?: BookingFile) =>
+  file?.commands.some(({ state }) => state === 'sent') || file?.ledger.some(({ state }) => state === 'pending')
 
-export const useBookingFile = (id: string) => useQuery({
-  queryKey: ['office', 'file', id],
-  queryFn: () => call(api.bookingFile, { params: { id } }),
-  refetchInterval: ({ state }) => isMoving(state.data) ? 2 * SECOND_MS : false,
-})
+export const useBookingFile = (id: string) =>
+  useQuery({
+    queryKey: ['office', 'file', id],
+    queryFn: () => call(api.bookingFile, { params: { id } }),
+    refetchInterval: ({ state }) => (isMoving(state.data) ? 2 * SECOND_MS : false),
+  })
 
 export const refreshOffice = () => queryClient.invalidateQueries({ queryKey: ['office'] })
 
-export const fetchLedgerCsv = (query: OnWire<typeof api.ledgerCsv, 'query'>) => call(api.ledgerCsv, { query, timeoutMs: 5 * MINUTE_MS })
+export const fetchLedgerCsv = (query: OnWire<typeof api.ledgerCsv, 'query'>) =>
+  call(api.ledgerCsv, { query, timeoutMs: 5 * MINUTE_MS })

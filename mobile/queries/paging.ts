@@ -5,15 +5,16 @@ export interface Page<Item> {
   next: string | null
 }
 
-type FetchPage<Item> = (query: { cursor?: string, limit?: number }) => Promise<Page<Item>>
+type FetchPage<Item> = (query: { cursor?: string; limit?: number }) => Promise<Page<Item>>
 
 /** Options for `useInfiniteQuery`, whose result `PagedList` shows. */
-export const pagedQuery = <Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>) => infiniteQueryOptions({
-  queryKey,
-  queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
-  initialPageParam: null as string | null,
-  getNextPageParam: (page) => page.next,
-})
+export const pagedQuery = <Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>) =>
+  infiniteQueryOptions({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage({ cursor: pageParam ?? undefined }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.next,
+  })
 
 const LARGEST_PAGE = 200
 

@@ -30,17 +30,27 @@ const kept = (answer: Booking | Me | { challengeUrl: string }) => {
 }
 
 /** In each of these, the saved card pays when `card` is left out. */
-export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) => startPayment('booking', ({ key, validUntil }) =>
-  call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) =>
+  startPayment('booking', ({ key, validUntil }) =>
+    call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept),
+  ).then(refreshAfter)
 
-export const payForExtension = (id: string, endAt: string, expectedTotal: number, card?: CardForm) => startPayment('extension', ({ key, validUntil }) =>
-  call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+export const payForExtension = (id: string, endAt: string, expectedTotal: number, card?: CardForm) =>
+  startPayment('extension', ({ key, validUntil }) =>
+    call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }).then(
+      kept,
+    ),
+  ).then(refreshAfter)
 
-export const approveDeposit = (id: string, card?: CardForm) => startPayment('deposit', ({ key, validUntil }) =>
-  call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+export const approveDeposit = (id: string, card?: CardForm) =>
+  startPayment('deposit', ({ key, validUntil }) =>
+    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }).then(kept),
+  ).then(refreshAfter)
 
-export const payBalance = (expectedTotal: number, card?: CardForm) => startPayment('balance', ({ key, validUntil }) =>
-  call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept)).then(refreshAfter)
+export const payBalance = (expectedTotal: number, card?: CardForm) =>
+  startPayment('balance', ({ key, validUntil }) =>
+    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept),
+  ).then(refreshAfter)
 
 /** The one payment that is under way or just ended, which may have begun before the app last closed. */
 export const usePaymentState = () => {
@@ -52,7 +62,11 @@ export const replaceCard = (card: CardForm) => call(api.replaceCard, { body: { c
 
 export const removeCard = () => call(api.removeCard).then(storeMe)
 
-export const cancelBooking = (id: string, expectedRefund: number) => call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)
+export const cancelBooking = (id: string, expectedRefund: number) =>
+  call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)
 
 export const useExtensionLimit = (id: string) =>
-  useQuery({ queryKey: ['extensionLimit', id], queryFn: ({ signal }) => call(api.extensionLimit, { params: { id }, signal }) })
+  useQuery({
+    queryKey: ['extensionLimit', id],
+    queryFn: ({ signal }) => call(api.extensionLimit, { params: { id }, signal }),
+  })

@@ -6,17 +6,24 @@ import { queryClient } from '@/services/queryClient'
 
 export type PhotoSize = 'full' | 'thumb'
 
-const toDataUri = (jpeg: ArrayBuffer) => `data:${api.photo.file};base64,${btoa(Array.from(new Uint8Array(jpeg), (byte) => String.fromCharCode(byte)).join(''))}`
+const toDataUri = (jpeg: ArrayBuffer) =>
+  `data:${api.photo.file};base64,${btoa(Array.from(new Uint8Array(jpeg), (byte) => String.fromCharCode(byte)).join(''))}`
 
 // Held in memory alone, so a document never reaches the disk, and signing out drops it.
-const photoQuery = (imageKey: string | null | undefined, size: PhotoSize) => queryOptions({
-  queryKey: ['photo', imageKey, size],
-  queryFn: imageKey ? async () => toDataUri(await call(api.photo, { params: { imageKey }, query: { size }, timeoutMs: 2 * MINUTE_MS })) : skipToken,
-  // A key always names the same bytes.
-  staleTime: Infinity,
-  gcTime: 10 * MINUTE_MS,
-})
+const photoQuery = (imageKey: string | null | undefined, size: PhotoSize) =>
+  queryOptions({
+    queryKey: ['photo', imageKey, size],
+    queryFn: imageKey
+      ? async () =>
+          toDataUri(await call(api.photo, { params: { imageKey }, query: { size }, timeoutMs: 2 * MINUTE_MS }))
+      : skipToken,
+    // A key always names the same bytes.
+    staleTime: Infinity,
+    gcTime: 10 * MINUTE_MS,
+  })
 
-export const usePrivatePhoto = (imageKey: string | null | undefined, size: PhotoSize) => useQuery(photoQuery(imageKey, size))
+export const usePrivatePhoto = (imageKey: string | null | undefined, size: PhotoSize) =>
+  useQuery(photoQuery(imageKey, size))
 
-export const prefetchThumbnails = (imageKeys: string[]) => imageKeys.forEach((imageKey) => void queryClient.prefetchQuery(photoQuery(imageKey, 'thumb')))
+export const prefetchThumbnails = (imageKeys: string[]) =>
+  imageKeys.forEach((imageKey) => void queryClient.prefetchQuery(photoQuery(imageKey, 'thumb')))

@@ -16,4 +16,8 @@ export const deleteAccount = async () => {
 }
 
 export const useReceipt = (id: string) =>
-  useQuery({ queryKey: ['receipts', id], queryFn: () => call(api.receipt, { params: { id } }), meta: { persist: true } })
+  useQuery({
+    queryKey: ['receipts', id],
+    queryFn: () => call(api.receipt, { params: { id } }),
+    meta: { persist: true },
+  })

@@ -38,13 +38,17 @@ export const usePushes = ({ id, status }: Me) => {
     }
   }, [id, mayAsk, online])
 
-  useEffect(() => listenForPushes({
-    onArrive: refresh,
-    onTap: (bookingId) => {
-      refresh(bookingId)
-      if (bookingId) {
-        openScreen('BookingDetail', { bookingId })
-      }
-    },
-  }), [])
+  useEffect(
+    () =>
+      listenForPushes({
+        onArrive: refresh,
+        onTap: (bookingId) => {
+          refresh(bookingId)
+          if (bookingId) {
+            openScreen('BookingDetail', { bookingId })
+          }
+        },
+      }),
+    [],
+  )
 }

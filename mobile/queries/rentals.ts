@@ -5,23 +5,29 @@ import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { storeBooking } from './bookings'
 
-const conditionQuery = (id: string) => queryOptions({
-  queryKey: ['condition', id],
-  queryFn: ({ signal }) => call(api.conditionReport, { params: { id }, signal }),
-  meta: { persist: true },
-})
+const conditionQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['condition', id],
+    queryFn: ({ signal }) => call(api.conditionReport, { params: { id }, signal }),
+    meta: { persist: true },
+  })
 
 export const useCondition = (bookingId: string, enabled = true) => useQuery({ ...conditionQuery(bookingId), enabled })
 
 const storeInspection = (inspection: Inspection) => {
   const query = conditionQuery(inspection.bookingId)
-  queryClient.setQueryData(query.queryKey, (report) => report && { ...report, [inspection.phase === 'check_in' ? 'checkIn' : 'checkOut']: inspection })
+  queryClient.setQueryData(
+    query.queryKey,
+    (report) => report && { ...report, [inspection.phase === 'check_in' ? 'checkIn' : 'checkOut']: inspection },
+  )
   void queryClient.invalidateQueries(query)
 }
 
-export const startCheckIn = async (id: string, position: Position) => storeBooking(await call(api.startCheckIn, { params: { id }, body: { position } }))
+export const startCheckIn = async (id: string, position: Position) =>
+  storeBooking(await call(api.startCheckIn, { params: { id }, body: { position } }))
 
-export const endRental = async (id: string, position: Position) => storeBooking(await call(api.endRental, { params: { id }, body: { position } }))
+export const endRental = async (id: string, position: Position) =>
+  storeBooking(await call(api.endRental, { params: { id }, body: { position } }))
 
 export const sendInspection = async (booking: Booking, body: OnWire<typeof api.inspect, 'body'>) => {
   const inspection = await call(api.inspect, { params: { id: booking.id }, body })
@@ -31,7 +37,10 @@ export const sendInspection = async (booking: Booking, body: OnWire<typeof api.i
 }
 
 /** After a failure the report is read again, so that a correction whose answer was lost is not added twice. */
-export const sendCorrection = async ({ bookingId: id, corrections }: Inspection, body: OnWire<typeof api.correctInspection, 'body'>) => {
+export const sendCorrection = async (
+  { bookingId: id, corrections }: Inspection,
+  body: OnWire<typeof api.correctInspection, 'body'>,
+) => {
   const corrected = await call(api.correctInspection, { params: { id }, body }).catch(async (error: unknown) => {
     const { checkIn } = await call(api.conditionReport, { params: { id } })
     if (!checkIn || checkIn.corrections.length === corrections.length) {

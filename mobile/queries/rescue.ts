@@ -2,7 +2,7 @@ import { api, type BookingFile, type STAFF_ACTIONS } from '@rental/contract'
 import { call } from '@/services/api'
 import { refreshOffice } from './office'
 
-export type StaffAction = typeof STAFF_ACTIONS[number]
+export type StaffAction = (typeof STAFF_ACTIONS)[number]
 
 export interface Answers {
   reason: string
@@ -11,7 +11,12 @@ export interface Answers {
   amount?: number
 }
 
-const send = (action: StaffAction, file: BookingFile, { reason, carId = '', kmEnd, amount = 0 }: Answers, idempotencyKey: string) => {
+const send = (
+  action: StaffAction,
+  file: BookingFile,
+  { reason, carId = '', kmEnd, amount = 0 }: Answers,
+  idempotencyKey: string,
+) => {
   const params = { id: file.id }
   switch (action) {
     case 'lock':
@@ -27,9 +32,13 @@ const send = (action: StaffAction, file: BookingFile, { reason, carId = '', kmEn
       return call(api.refundPart, { params, body: { reason, amount }, idempotencyKey })
     case 'suspend':
     case 'reinstate':
-      return call(action === 'suspend' ? api.suspendUser : api.reinstateUser, { params: { id: file.renter?.id ?? '' }, body: { reason } })
+      return call(action === 'suspend' ? api.suspendUser : api.reinstateUser, {
+        params: { id: file.renter?.id ?? '' },
+        body: { reason },
+      })
   }
 }
 
 /** The file is read again after a failure too: a request that got no answer may still have been carried out. */
-export const rescue: (...order: Parameters<typeof send>) => Promise<unknown> = (...order) => send(...order).finally(() => void refreshOffice())
+export const rescue: (...order: Parameters<typeof send>) => Promise<unknown> = (...order) =>
+  send(...order).finally(() => void refreshOffice())

@@ -8,10 +8,11 @@ import { prefetchThumbnails } from './photos'
 
 const queueQuery = pagedQuery(['reviews', 'queue'], (query) => call(api.reviewQueue, { query }))
 
-const reviewQuery = (userId: string) => queryOptions({
-  queryKey: ['reviews', 'one', userId],
-  queryFn: () => call(api.review, { params: { userId } }),
-})
+const reviewQuery = (userId: string) =>
+  queryOptions({
+    queryKey: ['reviews', 'one', userId],
+    queryFn: () => call(api.review, { params: { userId } }),
+  })
 
 export const useReviewQueue = () => useInfiniteQuery(queueQuery)
 
@@ -26,13 +27,18 @@ export const prefetchReview = (userId: string) => {
 }
 
 /** Whoever else has waited longest, and is not the agent. */
-export const nextToReview = (userId: string, agentId: string) => waiting().find(({ id }) => id !== userId && id !== agentId)?.id
+export const nextToReview = (userId: string, agentId: string) =>
+  waiting().find(({ id }) => id !== userId && id !== agentId)?.id
 
 const takeOffQueue = (userId: string) => {
-  queryClient.setQueryData(queueQuery.queryKey, (queue) => queue && {
-    ...queue,
-    pages: queue.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => id !== userId) })),
-  })
+  queryClient.setQueryData(
+    queueQuery.queryKey,
+    (queue) =>
+      queue && {
+        ...queue,
+        pages: queue.pages.map((page) => ({ ...page, items: page.items.filter(({ id }) => id !== userId) })),
+      },
+  )
   void queryClient.invalidateQueries(queueQuery)
 }
 
@@ -41,7 +47,9 @@ export const decide = async ({ id: userId, submissionId }: Review, reason?: stri
   const params = { userId }
   const seen = { submissionId: submissionId ?? undefined }
   try {
-    await (reason === undefined ? call(api.approve, { params, body: seen }) : call(api.reject, { params, body: { ...seen, reason } }))
+    await (reason === undefined
+      ? call(api.approve, { params, body: seen })
+      : call(api.reject, { params, body: { ...seen, reason } }))
     takeOffQueue(userId)
     void queryClient.invalidateQueries({ ...reviewQuery(userId), refetchType: 'none' })
   } catch (error) {
@@ -60,7 +68,8 @@ const DELIVERY_POLL_MS = 5000
 /** Polled, as a message that was sent again leaves the list only once it is delivered. */
 export const useUndelivered = () => useInfiniteQuery({ ...undeliveredQuery, refetchInterval: DELIVERY_POLL_MS })
 
-export const useResend = () => useMutation({
-  mutationFn: (id: string) => call(api.resend, { params: { id } }),
-  onSettled: () => queryClient.invalidateQueries(undeliveredQuery),
-})
+export const useResend = () =>
+  useMutation({
+    mutationFn: (id: string) => call(api.resend, { params: { id } }),
+    onSettled: () => queryClient.invalidateQueries(undeliveredQuery),
+  })

@@ -9,9 +9,19 @@ const MAPS_KEY = 'maps-key-for-the-check'
 
 const ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'VIBRATE']
 // Libraries' own manifests are merged in only at compile time, so these must be struck out and not merely absent.
-const ANDROID_STRUCK_OUT = ['ACCESS_BACKGROUND_LOCATION', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'RECORD_AUDIO', 'WRITE_EXTERNAL_STORAGE']
+const ANDROID_STRUCK_OUT = [
+  'ACCESS_BACKGROUND_LOCATION',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'RECORD_AUDIO',
+  'WRITE_EXTERNAL_STORAGE',
+]
 // The development client asks for the local network, and removes that from a release build itself.
-const IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription']
+const IOS_PERMISSIONS = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+]
 
 const prebuild = (folder: string) => {
   for (const name of ['app.config.ts', 'package.json', 'assets']) {
@@ -40,20 +50,34 @@ const prebuild = (folder: string) => {
 
 const checkAndroid = (read: (path: string) => string) => {
   const manifest = read('android/app/src/main/AndroidManifest.xml')
-  const named = (struckOut: boolean) => [...manifest.matchAll(/<uses-permission [^>]*?name="(?:android\.permission\.)?([\w.]+)"[^>]*>/g)]
-    .filter(([tag]) => tag.includes('tools:node="remove"') === struckOut).map(([, name]) => name).sort()
+  const named = (struckOut: boolean) =>
+    [...manifest.matchAll(/<uses-permission [^>]*?name="(?:android\.permission\.)?([\w.]+)"[^>]*>/g)]
+      .filter(([tag]) => tag.includes('tools:node="remove"') === struckOut)
+      .map(([, name]) => name)
+      .sort()
 
   assert.deepEqual(named(false), ANDROID_PERMISSIONS, 'Android asks for other permissions than expected')
-  assert.deepEqual(ANDROID_STRUCK_OUT.filter((name) => !named(true).includes(name)), [], 'A library could bring these Android permissions back')
+  assert.deepEqual(
+    ANDROID_STRUCK_OUT.filter((name) => !named(true).includes(name)),
+    [],
+    'A library could bring these Android permissions back',
+  )
   assert.ok(manifest.includes(MAPS_KEY), 'The Maps key did not reach the Android manifest')
-  assert.ok(read('android/app/build.gradle').includes('com.google.firebase.crashlytics'), 'Crashlytics is not in the Android build')
+  assert.ok(
+    read('android/app/build.gradle').includes('com.google.firebase.crashlytics'),
+    'Crashlytics is not in the Android build',
+  )
 }
 
 const checkIos = (read: (path: string) => string) => {
   const plist = read('ios/Check/Info.plist')
   const appDelegate = read('ios/Check/AppDelegate.swift')
 
-  assert.deepEqual(plist.match(/NS\w+UsageDescription/g)?.sort(), IOS_PERMISSIONS, 'iOS asks for other permissions than expected')
+  assert.deepEqual(
+    plist.match(/NS\w+UsageDescription/g)?.sort(),
+    IOS_PERMISSIONS,
+    'iOS asks for other permissions than expected',
+  )
   assert.doesNotMatch(plist, /<string>(location|audio)<\/string>/, 'iOS has a background mode for location or audio')
   assert.ok(appDelegate.includes(MAPS_KEY), 'The Maps key did not reach the iOS app')
   assert.ok(appDelegate.includes('FirebaseApp.configure()'), 'Firebase is not started in the iOS app')

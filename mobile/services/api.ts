@@ -1,4 +1,13 @@
-import { api, IDEMPOTENCY_HEADER, pathTo, refusal, SERVER_TIME_HEADER, type Endpoint, type OnWire, type Params } from '@rental/contract'
+import {
+  api,
+  IDEMPOTENCY_HEADER,
+  pathTo,
+  refusal,
+  SERVER_TIME_HEADER,
+  type Endpoint,
+  type OnWire,
+  type Params,
+} from '@rental/contract'
 import { SECOND_MS } from '@rental/rules'
 import axios, { isAxiosError, isCancel, type AxiosError } from 'axios'
 import axiosRetry, { exponentialDelay } from 'axios-retry'
@@ -24,18 +33,22 @@ interface Transport {
   onProgress?: (share: number) => void
 }
 
-type Input<E extends Endpoint> = Transport
-  & ([keyof Params<E>] extends [never] ? unknown : { params: Params<E> })
-  & (E extends { query: object } ? { query?: OnWire<E, 'query'> } : unknown)
-  & (E extends { body: object } ? { body: OnWire<E, 'body'> } : unknown)
-  & (E extends { upload: true } ? { body: FormData } : unknown)
-  & (E extends { idempotency: 'required' } ? { idempotencyKey: string } : unknown)
+type Input<E extends Endpoint> = Transport &
+  ([keyof Params<E>] extends [never] ? unknown : { params: Params<E> }) &
+  (E extends { query: object } ? { query?: OnWire<E, 'query'> } : unknown) &
+  (E extends { body: object } ? { body: OnWire<E, 'body'> } : unknown) &
+  (E extends { upload: true } ? { body: FormData } : unknown) &
+  (E extends { idempotency: 'required' } ? { idempotencyKey: string } : unknown)
 
 type Arguments<E extends Endpoint> = Transport extends Input<E> ? [input?: Input<E>] : [input: Input<E>]
 
 type FileBody<Type> = Type extends `image/${string}` ? ArrayBuffer : string
 
-export type Reply<E extends Endpoint> = E extends { reply: object } ? OnWire<E, 'reply'> | OnWire<E, 'accepted'> : E extends { file: infer Type } ? FileBody<Type> : undefined
+export type Reply<E extends Endpoint> = E extends { reply: object }
+  ? OnWire<E, 'reply'> | OnWire<E, 'accepted'>
+  : E extends { file: infer Type }
+    ? FileBody<Type>
+    : undefined
 
 const http = axios.create({ baseURL: API_URL })
 
@@ -45,7 +58,8 @@ axiosRetry(http, {
   retryCondition: (error) => !isCancel(error) && (!error.response || GATEWAY_FAILURES.includes(error.response.status)),
 })
 
-const bearer = (token: string | undefined): Record<string, string> => token ? { Authorization: `Bearer ${token}` } : {}
+const bearer = (token: string | undefined): Record<string, string> =>
+  token ? { Authorization: `Bearer ${token}` } : {}
 
 const isCurrent = (token: string | undefined) => token === credentials.get()?.token
 
@@ -69,22 +83,32 @@ const explain = ({ response }: AxiosError, token: string | undefined) => {
 }
 
 export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Arguments<E>): Promise<Reply<E>> => {
-  const { params, query, body, idempotencyKey, retries, timeoutMs, signal, onProgress } = (input ?? {}) as Transport & { params: Params<E>, query?: object, body?: unknown }
+  const { params, query, body, idempotencyKey, retries, timeoutMs, signal, onProgress } = (input ?? {}) as Transport & {
+    params: Params<E>
+    query?: object
+    body?: unknown
+  }
   const token = endpoint.access === 'public' ? undefined : credentials.get()?.token
-  const response = await http.request<Reply<E>>({
-    method: endpoint.method,
-    url: pathTo(endpoint, params),
-    params: query,
-    data: body,
-    headers: { ...bearer(token), [IDEMPOTENCY_HEADER]: idempotencyKey, ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }) },
-    responseType: endpoint.file?.startsWith('image/') ? 'arraybuffer' : undefined,
-    timeout: timeoutMs ?? TIMEOUT_MS,
-    signal,
-    onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
-    'axios-retry': { retries: retries ?? (endpoint.method === 'get' || idempotencyKey ? RETRIES : 0) },
-  }).catch((error: unknown) => {
-    throw isAxiosError(error) && !isCancel(error) ? explain(error, token) : error
-  })
+  const response = await http
+    .request<Reply<E>>({
+      method: endpoint.method,
+      url: pathTo(endpoint, params),
+      params: query,
+      data: body,
+      headers: {
+        ...bearer(token),
+        [IDEMPOTENCY_HEADER]: idempotencyKey,
+        ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
+      },
+      responseType: endpoint.file?.startsWith('image/') ? 'arraybuffer' : undefined,
+      timeout: timeoutMs ?? TIMEOUT_MS,
+      signal,
+      onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
+      'axios-retry': { retries: retries ?? (endpoint.method === 'get' || idempotencyKey ? RETRIES : 0) },
+    })
+    .catch((error: unknown) => {
+      throw isAxiosError(error) && !isCancel(error) ? explain(error, token) : error
+    })
   noteServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
   if (endpoint.reply && typeof response.data !== 'object') {
     throw unreachable()

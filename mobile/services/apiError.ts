@@ -6,17 +6,22 @@ export class ApiError extends Error {
   readonly fields: Record<string, string>
 
   /** `status` is null when no answer came, and then the server may or may not have acted. */
-  constructor(readonly status: number | null, readonly body: RefusalBody) {
+  constructor(
+    readonly status: number | null,
+    readonly body: RefusalBody,
+  ) {
     super(body.message)
     this.code = body.code
     this.fields = body.fields ?? {}
   }
 }
 
-export const isRefusal = (error: unknown, ...codes: string[]): error is ApiError => error instanceof ApiError && codes.includes(error.code)
+export const isRefusal = (error: unknown, ...codes: string[]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code)
 
 /** The server heard the request and said no. After any other failure it may or may not have acted. */
-export const wasRefused = (error: unknown): error is ApiError => error instanceof ApiError && error.status !== null && error.status < 500
+export const wasRefused = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.status !== null && error.status < 500
 
 /** A sentence that is fit to show, whatever was thrown. */
-export const messageOf = (error: unknown) => error instanceof ApiError ? error.message : t('common.unexpected')
+export const messageOf = (error: unknown) => (error instanceof ApiError ? error.message : t('common.unexpected'))

@@ -21,7 +21,12 @@ const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
   let command: LockCommand | null = sent
   while ((!command || command.state === 'sent') && Date.now() < deadline) {
     const waitMs = clamp(deadline - Date.now(), 0, POLL_MS)
-    command = await call(api.command, { params: { id: sent.id }, query: { waitMs }, retries: 0, timeoutMs: waitMs + ANSWER_MS }).catch(() => null)
+    command = await call(api.command, {
+      params: { id: sent.id },
+      query: { waitMs },
+      retries: 0,
+      timeoutMs: waitMs + ANSWER_MS,
+    }).catch(() => null)
     if (!command) {
       await new Promise((resolve) => setTimeout(resolve, PAUSE_MS))
     }
@@ -33,7 +38,11 @@ const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
 }
 
 /** Sends the command once, never again by itself, and follows it to its end. Throws only a refusal, when nothing was sent to the car. */
-export const commandCar = async (request: { bookingId: string, action: LockAction, position: Position }): Promise<CommandOutcome> => {
+export const commandCar = async (request: {
+  bookingId: string
+  action: LockAction
+  position: Position
+}): Promise<CommandOutcome> => {
   const validUntil = addMs(serverNow(), DELIVERY_MS).toISOString()
   try {
     return await follow(await call(api.sendCommand, { body: { ...request, validUntil }, timeoutMs: COMMAND_MS }))

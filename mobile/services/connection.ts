@@ -18,10 +18,12 @@ export const watchConnection = () => {
       return response.ok && Boolean(time)
     },
   })
-  onlineManager.setEventListener((setOnline) => NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Reachability is null during each new check, and the last verdict stands meanwhile.
-    setOnline(isConnected !== false && (isInternetReachable ?? onlineManager.isOnline()))
-  }))
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      // Reachability is null during each new check, and the last verdict stands meanwhile.
+      setOnline(isConnected !== false && (isInternetReachable ?? onlineManager.isOnline()))
+    }),
+  )
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active')
     if (state === 'active') {

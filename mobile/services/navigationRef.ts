@@ -3,7 +3,7 @@ import type { RouteName, Routes } from '@/config/routes'
 
 export const navigationRef = createNavigationContainerRef<Routes>()
 
-let waiting: { name: RouteName, params?: object } | null = null
+let waiting: { name: RouteName; params?: object } | null = null
 
 /** Opens what was asked for before the navigator was ready. A screen that this user may not see is dropped. */
 export const openWaitingScreen = () => {

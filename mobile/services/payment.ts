@@ -25,11 +25,14 @@ interface Payment {
   validUntil: string
 }
 
-export type PaymentOutcome = { step: 'paid', payment: Payment, bookingId: string | null } | { step: 'refused', payment: Payment, refusal: RefusalBody }
+export type PaymentOutcome =
+  | { step: 'paid'; payment: Payment; bookingId: string | null }
+  | { step: 'refused'; payment: Payment; refusal: RefusalBody }
 
-export type PaymentState = PaymentOutcome
-  | { step: 'sending' | 'checking', payment: Payment }
-  | { step: 'challenge', payment: Payment, url: string, open: boolean }
+export type PaymentState =
+  | PaymentOutcome
+  | { step: 'sending' | 'checking'; payment: Payment }
+  | { step: 'challenge'; payment: Payment; url: string; open: boolean }
 
 /** Makes the request, and gives the bank's page or the booking that was paid for. */
 export type SendPayment = (payment: Payment) => Promise<{ challengeUrl: string } | { bookingId: string | null }>
@@ -46,23 +49,34 @@ const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms))
 
 const lookUp = async (payment: Payment): Promise<PaymentState | null> => {
   try {
-    const { state, challengeUrl, bookingId, refusal } = await call(api.paymentAttempt, { params: { key: payment.key }, retries: 0 })
+    const { state, challengeUrl, bookingId, refusal } = await call(api.paymentAttempt, {
+      params: { key: payment.key },
+      retries: 0,
+    })
     if (state === 'succeeded') {
       return { step: 'paid', payment, bookingId }
     }
     if (state === 'refused' && refusal) {
       return { step: 'refused', payment, refusal }
     }
-    return state === 'challenge' && challengeUrl ? { step: 'challenge', payment, url: challengeUrl, open: true } : { step: 'checking', payment }
+    return state === 'challenge' && challengeUrl
+      ? { step: 'challenge', payment, url: challengeUrl, open: true }
+      : { step: 'checking', payment }
   } catch (error) {
-    const neverArrived = error instanceof ApiError && error.status === 404 && isBefore(addMs(payment.validUntil, RECORDING_MS), serverNow())
-    return neverArrived ? { step: 'refused', payment, refusal: { code: 'request_expired', message: t('booking.payment.neverArrived') } } : null
+    const neverArrived =
+      error instanceof ApiError &&
+      error.status === 404 &&
+      isBefore(addMs(payment.validUntil, RECORDING_MS), serverNow())
+    return neverArrived
+      ? { step: 'refused', payment, refusal: { code: 'request_expired', message: t('booking.payment.neverArrived') } }
+      : null
   }
 }
 
 const isOutcome = (state: PaymentState): state is PaymentOutcome => state.step === 'paid' || state.step === 'refused'
 
-const sameChallenge = (shown: PaymentState | null, found: PaymentState) => shown?.step === 'challenge' && found.step === 'challenge' && shown.url === found.url
+const sameChallenge = (shown: PaymentState | null, found: PaymentState) =>
+  shown?.step === 'challenge' && found.step === 'challenge' && shown.url === found.url
 
 /** Asks the server until it knows. Gives null when another payment, or a sign-out, has taken this one's place. */
 const follow = async (first: PaymentState): Promise<PaymentOutcome | null> => {
@@ -93,9 +107,13 @@ const sendOnce = async (payment: Payment, send: SendPayment): Promise<PaymentSta
   }
   try {
     const answer = await send(payment)
-    return 'challengeUrl' in answer ? { step: 'challenge', payment, url: answer.challengeUrl, open: true } : { step: 'paid', payment, ...answer }
+    return 'challengeUrl' in answer
+      ? { step: 'challenge', payment, url: answer.challengeUrl, open: true }
+      : { step: 'paid', payment, ...answer }
   } catch (error) {
-    return wasRefused(error) && error.code !== 'in_progress' ? { step: 'refused', payment, refusal: error.body } : { step: 'checking', payment }
+    return wasRefused(error) && error.code !== 'in_progress'
+      ? { step: 'refused', payment, refusal: error.body }
+      : { step: 'checking', payment }
   }
 }
 

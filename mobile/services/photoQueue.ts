@@ -30,13 +30,14 @@ const LIST_KEY = 'photoQueue'
 const RETRY_PAUSES_MS = [1000, 2000, 4000]
 const UNREACHABLE_PAUSE_MS = 5000
 
-const pause = (ms: number, signal: AbortSignal) => new Promise<void>((resolve) => {
-  const timer = setTimeout(resolve, signal.aborted ? 0 : ms)
-  signal.addEventListener('abort', () => {
-    clearTimeout(timer)
-    resolve()
+const pause = (ms: number, signal: AbortSignal) =>
+  new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, signal.aborted ? 0 : ms)
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer)
+      resolve()
+    })
   })
-})
 
 const afterRestart = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto => {
   if (photo.state === 'uploaded') {
@@ -49,7 +50,7 @@ const afterRestart = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto 
 export class PhotoQueue {
   private owner: string | null = null
   private photos: Record<string, QueuedPhoto> = {}
-  private sending: { id: string, stop: AbortController } | null = null
+  private sending: { id: string; stop: AbortController } | null = null
   private lastChange: Promise<unknown> = Promise.resolve()
   private stopWatchingSignal?: () => void
   private readonly listeners = new Set<() => void>()
@@ -62,31 +63,40 @@ export class PhotoQueue {
   snapshot = (): QueuedPhotos => this.photos
 
   /** Carries on with what this account left. What another account left is destroyed. */
-  open = (owner: string) => this.inTurn(async () => {
-    if (owner === this.owner) {
-      return
-    }
-    const saved = JSON.parse(await AsyncStorage.getItem(LIST_KEY) ?? 'null') as SavedList | null
-    const files = await photoFiles.list()
-    const own = saved?.owner === owner ? Object.entries(saved.photos) : []
-    this.owner = owner
-    this.stopWatchingSignal ??= onlineManager.subscribe((online) => online ? this.sendNext() : this.sending?.stop.abort())
-    await this.commit(Object.fromEntries(own.map(([slot, photo]) => [slot, afterRestart(photo, files[photo.id])])), Object.keys(files))
-  })
+  open = (owner: string) =>
+    this.inTurn(async () => {
+      if (owner === this.owner) {
+        return
+      }
+      const saved = JSON.parse((await AsyncStorage.getItem(LIST_KEY)) ?? 'null') as SavedList | null
+      const files = await photoFiles.list()
+      const own = saved?.owner === owner ? Object.entries(saved.photos) : []
+      this.owner = owner
+      this.stopWatchingSignal ??= onlineManager.subscribe((online) =>
+        online ? this.sendNext() : this.sending?.stop.abort(),
+      )
+      await this.commit(
+        Object.fromEntries(own.map(([slot, photo]) => [slot, afterRestart(photo, files[photo.id])])),
+        Object.keys(files),
+      )
+    })
 
   /** Takes over a temporary picture, in place of whatever the slot held. Once this answers, it survives a restart. */
-  add = (slot: string, temporaryUri: string) => this.inTurn(async () => {
-    if (this.owner === null) {
-      photoFiles.discard(temporaryUri)
-      return
-    }
-    const id = randomUUID()
-    const uri = await photoFiles.keep(temporaryUri, id)
-    await this.commit({ ...this.photos, [slot]: { id, uri, state: 'waiting', progress: 0, failures: 0 } })
-  })
+  add = (slot: string, temporaryUri: string) =>
+    this.inTurn(async () => {
+      if (this.owner === null) {
+        photoFiles.discard(temporaryUri)
+        return
+      }
+      const id = randomUUID()
+      const uri = await photoFiles.keep(temporaryUri, id)
+      await this.commit({ ...this.photos, [slot]: { id, uri, state: 'waiting', progress: 0, failures: 0 } })
+    })
 
   forget = (slots: readonly string[]) =>
-    this.inTurn(() => this.commit(Object.fromEntries(Object.entries(this.photos).filter(([slot]) => !slots.includes(slot)))))
+    this.inTurn(() =>
+      this.commit(Object.fromEntries(Object.entries(this.photos).filter(([slot]) => !slots.includes(slot)))),
+    )
 
   /** Gives a failed photo its tries again. */
   retry = (slot: string) => this.amend(this.photos[slot]?.id, { state: 'waiting', failures: 0 })
@@ -128,7 +138,9 @@ export class PhotoQueue {
       if (owner !== null) {
         await AsyncStorage.setItem(LIST_KEY, JSON.stringify({ owner, photos } satisfies SavedList))
       }
-      const needed = Object.values(this.photos).filter(({ uri }) => uri).map(({ id }) => id)
+      const needed = Object.values(this.photos)
+        .filter(({ uri }) => uri)
+        .map(({ id }) => id)
       await Promise.all(onDisk.filter((id) => !needed.includes(id)).map((id) => photoFiles.remove(id)))
     } finally {
       this.sendNext()
@@ -136,7 +148,9 @@ export class PhotoQueue {
   }
 
   private amended(id: string | undefined, changes: Partial<QueuedPhoto>) {
-    return Object.fromEntries(Object.entries(this.photos).map(([slot, photo]) => [slot, photo.id === id ? { ...photo, ...changes } : photo]))
+    return Object.fromEntries(
+      Object.entries(this.photos).map(([slot, photo]) => [slot, photo.id === id ? { ...photo, ...changes } : photo]),
+    )
   }
 
   // On a full disk the list goes unwritten, which costs at most a repeated upload after a restart.
@@ -162,7 +176,13 @@ export class PhotoQueue {
     const result = await uploadPhoto(id, signal, onProgress)
 
     if (result.outcome === 'stored') {
-      return this.amend(id, { state: 'uploaded', progress: 1, uri: undefined, imageKey: result.imageKey, advice: result.advice })
+      return this.amend(id, {
+        state: 'uploaded',
+        progress: 1,
+        uri: undefined,
+        imageKey: result.imageKey,
+        advice: result.advice,
+      })
     }
     if (result.outcome === 'unreachable') {
       await this.amend(id, { state: 'waiting', progress: 0 })

@@ -5,17 +5,27 @@ import { call } from './api'
 import { ApiError } from './apiError'
 
 /** `refused` would be refused again; `failed` may work next time; `unreachable` says nothing about this photo. */
-type UploadResult = { outcome: 'stored', imageKey: string, advice: PhotoAdvice | null } | { outcome: 'refused' | 'failed' | 'unreachable' }
+type UploadResult =
+  | { outcome: 'stored'; imageKey: string; advice: PhotoAdvice | null }
+  | { outcome: 'refused' | 'failed' | 'unreachable' }
 
 const STALL_MS = MINUTE_MS
 const PROBE_MS = 10 * SECOND_MS
 const REFUSALS = [400, 413, 429]
 
 // The phone reports a lost signal late, so the server is asked before a photo is blamed.
-const serverAnswers = (signal: AbortSignal) => call(api.health, { retries: 0, timeoutMs: PROBE_MS, signal }).then((reply) => reply.ready === true, () => false)
+const serverAnswers = (signal: AbortSignal) =>
+  call(api.health, { retries: 0, timeoutMs: PROBE_MS, signal }).then(
+    (reply) => reply.ready === true,
+    () => false,
+  )
 
 /** One try. A slow upload may take as long as it needs; only one that stops moving is given up. */
-export const uploadPhoto = async (id: string, signal: AbortSignal, onProgress: (share: number) => void): Promise<UploadResult> => {
+export const uploadPhoto = async (
+  id: string,
+  signal: AbortSignal,
+  onProgress: (share: number) => void,
+): Promise<UploadResult> => {
   const request = new AbortController()
   const giveUp = () => request.abort()
   let stall = setTimeout(giveUp, STALL_MS)
@@ -43,7 +53,7 @@ export const uploadPhoto = async (id: string, signal: AbortSignal, onProgress: (
     if (error instanceof ApiError && error.status !== null) {
       return { outcome: REFUSALS.includes(error.status) ? 'refused' : 'failed' }
     }
-    return { outcome: await serverAnswers(signal) ? 'failed' : 'unreachable' }
+    return { outcome: (await serverAnswers(signal)) ? 'failed' : 'unreachable' }
   } finally {
     clearTimeout(stall)
     // axios throttles its reports of progress, and may make one more after the answer.

@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
 import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query'
-import { persistQueryClientRestore, persistQueryClientSubscribe, type PersistedClient } from '@tanstack/react-query-persist-client'
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client'
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,7 +29,10 @@ const withoutFailures = ({ clientState, ...rest }: PersistedClient): PersistedCl
   ...rest,
   clientState: {
     ...clientState,
-    queries: clientState.queries.map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null, fetchFailureReason: null } })),
+    queries: clientState.queries.map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    })),
   },
 })
 
@@ -47,7 +54,8 @@ const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceo
 
 const dehydrateOptions = {
   // Everything saved is written out at each change and read at each start, so a long history keeps only its first page.
-  serializeData: (data: unknown) => isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
+  serializeData: (data: unknown) =>
+    isPaged(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data,
   // The library's own test is "succeeded last time", which would drop a booking after one failed refetch.
   shouldDehydrateQuery: (query: Query) => query.meta?.persist === true && query.state.data !== undefined,
   shouldDehydrateMutation: () => false,

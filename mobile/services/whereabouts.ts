@@ -19,8 +19,8 @@ const LINGER_MS = 5 * SECOND_MS
 
 const listeners = new Set<() => void>()
 let current: Whereabouts = { access: 'undecided', position: null }
-let watch: { since: number, stop: Promise<(() => void) | undefined> } | undefined
-let running: { timer: ReturnType<typeof setInterval>, appState: NativeEventSubscription } | undefined
+let watch: { since: number; stop: Promise<(() => void) | undefined> } | undefined
+let running: { timer: ReturnType<typeof setInterval>; appState: NativeEventSubscription } | undefined
 let lingering: ReturnType<typeof setTimeout> | undefined
 let fixedAt = 0
 let asked = false
@@ -67,7 +67,12 @@ const check = async () => {
   }
   if (!watch || now - Math.max(fixedAt, watch.since) > REWATCH_MS) {
     // A watch that fails to start is silent, and so is replaced like any other.
-    watch = { since: now, stop: stopWatch().then(() => locator.watch(onFix)).catch(() => undefined) }
+    watch = {
+      since: now,
+      stop: stopWatch()
+        .then(() => locator.watch(onFix))
+        .catch(() => undefined),
+    }
   }
 }
 
@@ -75,7 +80,7 @@ const start = () => {
   running = {
     timer: setInterval(check, CHECK_MS),
     // The renter may have walked anywhere while the app was away.
-    appState: AppState.addEventListener('change', (state) => state === 'background' ? forget() : void check()),
+    appState: AppState.addEventListener('change', (state) => (state === 'background' ? forget() : void check())),
   }
   void check()
   if (!asked) {

@@ -13,12 +13,16 @@ export const brandOf = (typed: string) => validCard.number(digitsOf(typed)).card
 export const spacedNumber = (typed: string) => {
   const digits = digitsOf(typed).slice(0, LONGEST_NUMBER)
   const gaps = brandOf(digits)?.gaps ?? USUAL_GAPS
-  return [...digits].map((digit, index) => gaps.includes(index) ? ` ${digit}` : digit).join('')
+  return [...digits].map((digit, index) => (gaps.includes(index) ? ` ${digit}` : digit)).join('')
 }
 
 /** Adds the slash that a number pad lacks. A pasted "3/2029" is left for the form's own tidying. */
 export const slashedExpiry = (typed: string) =>
-  typed.replace(/^(1[0-2]|0\d|1(?=[3-9])|[2-9])(\d+)$/, (_all, month: string, year: string) => `${month.padStart(2, '0')}/${year}`)
+  typed.replace(
+    /^(1[0-2]|0\d|1(?=[3-9])|[2-9])(\d+)$/,
+    (_all, month: string, year: string) => `${month.padStart(2, '0')}/${year}`,
+  )
 
 /** A card works through the whole of its `MM/YY` month. */
-export const cardExpired = (expiry: string, now: Instant) => expiry.split('/').reverse().join('') < inGuyana(now).format('YYMM')
+export const cardExpired = (expiry: string, now: Instant) =>
+  expiry.split('/').reverse().join('') < inGuyana(now).format('YYMM')

@@ -14,7 +14,7 @@ const EQUATOR_M = 40_075_017
 export const CLOSEST_FIT = scaleAtZoom(18)
 const FIT_MARGIN = { x: 60, y: 70 }
 
-const radians = (degrees: number) => degrees * Math.PI / 180
+const radians = (degrees: number) => (degrees * Math.PI) / 180
 
 /** Web Mercator, on a world that is one unit wide. */
 export const project = ({ lat, lng }: Point) => ({
@@ -22,12 +22,12 @@ export const project = ({ lat, lng }: Point) => ({
   y: 0.5 - Math.asinh(Math.tan(radians(lat))) / (2 * Math.PI),
 })
 
-export const unproject = ({ x, y }: { x: number, y: number }): Point => ({
-  lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180 / Math.PI,
+export const unproject = ({ x, y }: { x: number; y: number }): Point => ({
+  lat: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
   lng: x * 360 - 180,
 })
 
-export const metresPerPixel = (lat: number, scale: number) => EQUATOR_M * Math.cos(radians(lat)) / scale
+export const metresPerPixel = (lat: number, scale: number) => (EQUATOR_M * Math.cos(radians(lat))) / scale
 
 const extent = (values: number[]) => {
   const [least, most] = [Math.min(...values), Math.max(...values)]
@@ -48,8 +48,11 @@ export const fitView = (points: Point[], { width, height }: Size) => {
 
 /** Two corners of a square about a point, to give a view a least size. */
 export const squareAround = ({ lat, lng }: Point, radiusM: number): Point[] => {
-  const degrees = radiusM * 360 / EQUATOR_M
-  return [{ lat: lat - degrees, lng: lng - degrees }, { lat: lat + degrees, lng: lng + degrees }]
+  const degrees = (radiusM * 360) / EQUATOR_M
+  return [
+    { lat: lat - degrees, lng: lng - degrees },
+    { lat: lat + degrees, lng: lng + degrees },
+  ]
 }
 
 export const midpoint = (points: Point[]): Point => ({

@@ -1,4 +1,15 @@
-import { addMs, DAY_MS, HOUR_MS, inGuyana, isBefore, MIN_LEAD_MS, msBetween, SECOND_MS, soonestStart, type Instant } from '@rental/rules'
+import {
+  addMs,
+  DAY_MS,
+  HOUR_MS,
+  inGuyana,
+  isBefore,
+  MIN_LEAD_MS,
+  msBetween,
+  SECOND_MS,
+  soonestStart,
+  type Instant,
+} from '@rental/rules'
 
 /** A null start is "soonest", which keeps pace with the clock. */
 export interface TimeChoice {
@@ -39,4 +50,5 @@ export const weekendChoice = (now: Instant): TimeChoice => {
 export const startIsStale = ({ startAt }: Times, now: Instant) => msBetween(now, startAt) < MIN_LEAD_MS + SENDING_MS
 
 /** The same length, and so the same price, from the soonest start. */
-export const movedForward = ({ startAt, endAt }: Times, now: Instant) => timesOf({ startAt: null, lengthMs: msBetween(startAt, endAt) }, now)
+export const movedForward = ({ startAt, endAt }: Times, now: Instant) =>
+  timesOf({ startAt: null, lengthMs: msBetween(startAt, endAt) }, now)

@@ -23,7 +23,12 @@ export const groupPins = <Place extends Point>(places: Place[], scale: number, p
   const settle = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
     const point = midpoint(members)
     const hit = groups.find((group) => overlap(group.point, point, scale, PIN))
-    return hit ? settle(groups.filter((group) => group !== hit), [...hit.places, ...members]) : [...groups, { point, places: members }]
+    return hit
+      ? settle(
+          groups.filter((group) => group !== hit),
+          [...hit.places, ...members],
+        )
+      : [...groups, { point, places: members }]
   }
   const groups = places.reduce<PinGroup<Place>[]>((settled, place) => settle(settled, [place]), [])
 
@@ -32,21 +37,26 @@ export const groupPins = <Place extends Point>(places: Place[], scale: number, p
     const dotBelow = position && overlap(group.point, position, scale, NAME_AND_DOT)
     const roomBelow = !dotBelow && near.every((other) => other.point.lat > group.point.lat)
     const roomAbove = near.every((other) => other.point.lat < group.point.lat)
-    return { ...group, nameSide: roomBelow ? 'below' as const : roomAbove && 'above' as const }
+    return { ...group, nameSide: roomBelow ? ('below' as const) : roomAbove && ('above' as const) }
   })
 }
 
 /** Nearest first. Without a position there are no distances, and Georgetown's stations lead. */
-export const byDistance = <Place extends Point>(places: Place[], position: Point | null) => places
-  .map((place) => ({ place, metres: distanceM(position ?? GEORGETOWN, place) }))
-  .sort((one, other) => one.metres - other.metres)
-  .map(({ place, metres }) => ({ place, metres: position ? metres : null }))
+export const byDistance = <Place extends Point>(places: Place[], position: Point | null) =>
+  places
+    .map((place) => ({ place, metres: distanceM(position ?? GEORGETOWN, place) }))
+    .sort((one, other) => one.metres - other.metres)
+    .map(({ place, metres }) => ({ place, metres: position ? metres : null }))
 
 /** What the map opens on: the renter with the stations around them, or else Georgetown. */
 export const openingFrame = (places: Point[], position: Point | null): Point[] => {
   const here = position && distanceM(position, GEORGETOWN) < ABROAD_M ? position : null
   const origin = here ?? GEORGETOWN
   const inTown = places.filter((place) => distanceM(origin, place) <= TOWN_RADIUS_M)
-  const nearest = here ? byDistance(places, here).slice(0, 1).map(({ place }) => place) : []
+  const nearest = here
+    ? byDistance(places, here)
+        .slice(0, 1)
+        .map(({ place }) => place)
+    : []
   return [...squareAround(origin, LEAST_VIEW_RADIUS_M), ...inTown, ...nearest]
 }

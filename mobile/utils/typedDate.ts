@@ -4,11 +4,22 @@ import moment from 'moment'
 const DAY_FIRST = 'DD/MM/YYYY'
 
 // Two-digit years and a month's number before the day are left out, since they can be read two ways.
-const SPELLINGS = [DAY_FIRST, 'D/M/YYYY', 'DD/M/YYYY', 'D/MM/YYYY', 'DDMMYYYY', 'YYYY/MM/DD', 'YYYY/M/D']
-  .concat(['D', 'DD', 'Do'].flatMap((day) => ['MMM', 'MMMM'].flatMap((month) => [`${day}/${month}/YYYY`, `${month}/${day}/YYYY`])))
+const SPELLINGS = [DAY_FIRST, 'D/M/YYYY', 'DD/M/YYYY', 'D/MM/YYYY', 'DDMMYYYY', 'YYYY/MM/DD', 'YYYY/M/D'].concat(
+  ['D', 'DD', 'Do'].flatMap((day) =>
+    ['MMM', 'MMMM'].flatMap((month) => [`${day}/${month}/YYYY`, `${month}/${day}/YYYY`]),
+  ),
+)
 
 export const readTypedDate = (typed: string): CalendarDate | null => {
-  const date = moment.utc(typed.toLowerCase().split(/[\s/.,-]+/).filter(Boolean).join('/'), SPELLINGS, true)
+  const date = moment.utc(
+    typed
+      .toLowerCase()
+      .split(/[\s/.,-]+/)
+      .filter(Boolean)
+      .join('/'),
+    SPELLINGS,
+    true,
+  )
   return date.isValid() ? date.format('YYYY-MM-DD') : null
 }
 

@@ -15,15 +15,17 @@ export const MAX_SCALE = 6
 export const zoomed = (zoom: Zoom, factor: number, shift: Spot, window: Size): Zoom => {
   const scale = clamp(zoom.scale * factor, 1, MAX_SCALE)
   const along = (axis: keyof Spot, length: number) => {
-    const slack = (scale - 1) * length / 2
-    return clamp(zoom[axis] * scale / zoom.scale + shift[axis], -slack, slack)
+    const slack = ((scale - 1) * length) / 2
+    return clamp((zoom[axis] * scale) / zoom.scale + shift[axis], -slack, slack)
   }
   return { scale, x: along('x', window.width), y: along('y', window.height) }
 }
 
 /** Where one or two fingers are, and how far apart. */
-export const gripOf = ([first, second = first]: readonly Spot[]) => first && second && {
-  x: (first.x + second.x) / 2,
-  y: (first.y + second.y) / 2,
-  spread: Math.hypot(first.x - second.x, first.y - second.y),
-}
+export const gripOf = ([first, second = first]: readonly Spot[]) =>
+  first &&
+  second && {
+    x: (first.x + second.x) / 2,
+    y: (first.y + second.y) / 2,
+    spread: Math.hypot(first.x - second.x, first.y - second.y),
+  }

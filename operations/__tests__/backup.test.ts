@@ -7,11 +7,19 @@ import { openForBusiness, rentACar } from './support/firstDay'
 import { makeStorage, query, runToEnd, startOutside, startServer } from './support/production'
 
 const everyRow = async ({ DATABASE_URL }) => {
-  const tables = await query(DATABASE_URL, "select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'drizzle') order by 1")
-  return Promise.all(tables.map(async ({ name }) => [name, await query(DATABASE_URL, `select row::text from ${name} row order by 1`)]))
+  const tables = await query(
+    DATABASE_URL,
+    "select schemaname || '.' || tablename as name from pg_tables where schemaname in ('public', 'drizzle') order by 1",
+  )
+  return Promise.all(
+    tables.map(async ({ name }) => [name, await query(DATABASE_URL, `select row::text from ${name} row order by 1`)]),
+  )
 }
 
-const everyPhoto = ({ PHOTO_DIR }) => readdirSync(PHOTO_DIR).sort().map((name) => [name, readFileSync(join(PHOTO_DIR, name), 'base64')])
+const everyPhoto = ({ PHOTO_DIR }) =>
+  readdirSync(PHOTO_DIR)
+    .sort()
+    .map((name) => [name, readFileSync(join(PHOTO_DIR, name), 'base64')])
 
 const cleanUps = []
 afterAll(async () => {
@@ -45,6 +53,8 @@ test('a backup of a running server, restored into an empty one, has the same row
   cleanUps.push(restored.stop)
   const client = clientOf(restored.url)
   expect((await client.get(selfiePath, renter)).body).toEqual(selfie)
-  expect((await client.post(`/admin/bookings/${booking.id}/complete`, site.manager, { reason: 'Returned' })).body).toMatchObject({ receipt: { number: 1, total: 3420 } })
+  expect(
+    (await client.post(`/admin/bookings/${booking.id}/complete`, site.manager, { reason: 'Returned' })).body,
+  ).toMatchObject({ receipt: { number: 1, total: 3420 } })
   await expect(query(second.settings.DATABASE_URL, 'delete from ledger_outcomes')).rejects.toThrow()
 })

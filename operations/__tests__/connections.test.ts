@@ -44,17 +44,23 @@ test.each([
 })
 
 test('a transaction whose failed statement was overlooked is not reported as committed', async () => {
-  await expect(database.transaction(({ db }) => send(db, 'select 1 / 0').catch(() => undefined))).rejects.toThrow('rolled back')
+  await expect(database.transaction(({ db }) => send(db, 'select 1 / 0').catch(() => undefined))).rejects.toThrow(
+    'rolled back',
+  )
 })
 
 test('reads and transactions fail while the database is down, and give their connections back', async () => {
-  const tryBoth = () => Promise.allSettled([send(database.db, 'select 1'), database.transaction(({ db }) => send(db, 'select 1'))])
-  const underWay = Promise.allSettled([send(database.db, 'select pg_sleep(60)'), database.transaction(({ db }) => send(db, 'select pg_sleep(60)'))])
+  const tryBoth = () =>
+    Promise.allSettled([send(database.db, 'select 1'), database.transaction(({ db }) => send(db, 'select 1'))])
+  const underWay = Promise.allSettled([
+    send(database.db, 'select pg_sleep(60)'),
+    database.transaction(({ db }) => send(db, 'select pg_sleep(60)')),
+  ])
   await postgres.stop('immediate')
   const whileDown = await underWay
   // More than the pool holds, so one that was never given back would show.
   for (let round = 0; round < 12; round += 1) {
-    whileDown.push(...await tryBoth())
+    whileDown.push(...(await tryBoth()))
   }
   expect(new Set(whileDown.map(({ status }) => status))).toEqual(new Set(['rejected']))
 

@@ -19,36 +19,43 @@ afterAll(() => rmSync(folder, { recursive: true }))
 
 const npm = async (cwd, ...args) => {
   // jest sets NODE_ENV, and an npm script sets the others, none of which an operator's shell has.
-  const shell = Object.entries(process.env).filter(([name]) => !/^(NODE_ENV|npm_(?!config_(registry|cafile|cache)))/.test(name))
+  const shell = Object.entries(process.env).filter(
+    ([name]) => !/^(NODE_ENV|npm_(?!config_(registry|cafile|cache)))/.test(name),
+  )
   const result = await runToEnd(['npm', ...args], Object.fromEntries(shell), { cwd })
   expect(result).toMatchObject({ code: 0 })
   return result.output
 }
 
 const SOURCES = {
-  tarball: async () => join(folder, /^\S+\.tgz$/m.exec(await npm(inProject('.'), 'pack', '--silent', '--pack-destination', folder))[0]),
+  tarball: async () =>
+    join(folder, /^\S+\.tgz$/m.exec(await npm(inProject('.'), 'pack', '--silent', '--pack-destination', folder))[0]),
   // What is committed, and not the working tree.
   git: async () => `git+${pathToFileURL(inProject('.')).href.replace(/\/$/, '')}`,
 }
 
-test.each(Object.keys(SOURCES))('installed elsewhere from %s, its command runs the demo and the production server', async (source) => {
-  const home = join(folder, source)
-  mkdirSync(home)
-  writeFileSync(join(home, 'package.json'), '{}')
-  await npm(home, 'install', '--no-audit', '--no-fund', await SOURCES[source]())
-  const command = [join(home, 'node_modules/.bin/car-rental')]
+test.each(Object.keys(SOURCES))(
+  'installed elsewhere from %s, its command runs the demo and the production server',
+  async (source) => {
+    const home = join(folder, source)
+    mkdirSync(home)
+    writeFileSync(join(home, 'package.json'), '{}')
+    await npm(home, 'install', '--no-audit', '--no-fund', await SOURCES[source]())
+    const command = [join(home, 'node_modules/.bin/car-rental')]
 
-  const demo = launch([...command, 'demo'], { PORT: '0' }, { cwd: home })
-  cleanUps.push(demo.stop)
-  const [, url] = await demo.printed(/App alone +(\S+)/)
-  const script = /src="([^"]+\.js)"/.exec(await (await fetch(url)).text())[1]
-  for (const path of [script, '/demo', '/openapi.json']) {
-    expect([path, (await fetch(new URL(path, url))).status]).toEqual([path, 200])
-  }
+    const demo = launch([...command, 'demo'], { PORT: '0' }, { cwd: home })
+    cleanUps.push(demo.stop)
+    const [, url] = await demo.printed(/App alone +(\S+)/)
+    const script = /src="([^"]+\.js)"/.exec(await (await fetch(url)).text())[1]
+    for (const path of [script, '/demo', '/openapi.json']) {
+      expect([path, (await fetch(new URL(path, url))).status]).toEqual([path, 200])
+    }
 
-  const [storage, outside] = await Promise.all([makeStorage(), startOutside()])
-  cleanUps.push(storage.remove, outside.stop)
-  const site = await openForBusiness({ ...outside.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }, command)
-  cleanUps.push(site.stop)
-  expect((await rentACar(site, outside)).tracker.locked).toBe(false)
-}, 900_000)
+    const [storage, outside] = await Promise.all([makeStorage(), startOutside()])
+    cleanUps.push(storage.remove, outside.stop)
+    const site = await openForBusiness({ ...outside.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }, command)
+    cleanUps.push(site.stop)
+    expect((await rentACar(site, outside)).tracker.locked).toBe(false)
+  },
+  900_000,
+)

@@ -12,7 +12,7 @@ import { BUILT_COMMAND, makeStorage, query, runToEnd, startOutside } from './sup
 let storage, outside, settings, site
 
 beforeEach(async () => {
-  [storage, outside] = await Promise.all([makeStorage(), startOutside()])
+  ;[storage, outside] = await Promise.all([makeStorage(), startOutside()])
   settings = { ...outside.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }
 })
 
@@ -33,7 +33,9 @@ test('with no settings it lists what is missing and does not start', async () =>
 test('it says what to do about a database or a photo folder that it cannot use', async () => {
   const refusal = async (changes) => (await runToEnd(command('serve'), { ...settings, ...changes })).output
   expect(await refusal()).toBe('The database is not up to date. Run: car-rental migrate')
-  expect(await refusal({ DATABASE_URL: `${settings.DATABASE_URL}_missing` })).toMatch(/^The database at DATABASE_URL cannot be used.*does not exist$/)
+  expect(await refusal({ DATABASE_URL: `${settings.DATABASE_URL}_missing` })).toMatch(
+    /^The database at DATABASE_URL cannot be used.*does not exist$/,
+  )
 
   const file = join(storage.folder, 'settings.env')
   writeFileSync(file, `DATABASE_URL=${settings.DATABASE_URL}\r\n`)
@@ -41,7 +43,10 @@ test('it says what to do about a database or a photo folder that it cannot use',
   expect(migrations).toMatchObject([{ code: 0 }, { code: 0 }, { code: 0 }])
   expect(await refusal({ PHOTO_DIR: join(file, 'photos') })).toMatch(/^Photos cannot be stored at PHOTO_DIR/)
 
-  await query(settings.DATABASE_URL, "insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9999999999999)")
+  await query(
+    settings.DATABASE_URL,
+    "insert into drizzle.__drizzle_migrations (hash, created_at) values ('later', 9999999999999)",
+  )
   expect(await refusal()).toMatch(/later version/)
 })
 
@@ -49,12 +54,27 @@ test('a car is rented through the real adapters, and the log and the photo folde
   site = await openForBusiness({ ...settings, LOG_LEVEL: 'http' })
   const { tracker, renter, position } = await rentACar(site, outside)
   expect(tracker.locked).toBe(false)
-  expect(outside.bank.statement()).toMatchObject([{ kind: 'hold', amount: 50_000 }, { kind: 'charge', amount: 3420 }])
+  expect(outside.bank.statement()).toMatchObject([
+    { kind: 'hold', amount: 50_000 },
+    { kind: 'charge', amount: 3420 },
+  ])
   await eventually(() => expect(outside.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(3))
 
   const { headers } = await site.get(`/admin/bookings?q=${RENTER.lastName}`, site.manager)
-  await eventually(() => expect(site.lines.map((line) => JSON.parse(line)).at(-1)).toMatchObject({ requestId: headers['x-request-id'], route: '/admin/bookings' }))
-  const secrets = [...Object.values(RENTER), RENTER_CARD.number, renter.token, renter.papers.licenseNumber, String(position.lng), PASSWORD]
+  await eventually(() =>
+    expect(site.lines.map((line) => JSON.parse(line)).at(-1)).toMatchObject({
+      requestId: headers['x-request-id'],
+      route: '/admin/bookings',
+    }),
+  )
+  const secrets = [
+    ...Object.values(RENTER),
+    RENTER_CARD.number,
+    renter.token,
+    renter.papers.licenseNumber,
+    String(position.lng),
+    PASSWORD,
+  ]
   expect(secrets.filter((secret) => site.lines.join().includes(secret))).toEqual([])
 
   const stored = readdirSync(settings.PHOTO_DIR).map((name) => readFileSync(join(settings.PHOTO_DIR, name)))
@@ -73,7 +93,9 @@ test('the built server can send a push', async () => {
 test("it has none of the demo's routes or accounts", async () => {
   site = await openForBusiness(settings)
   expect((await site.put('/demo/clock', null, { now: '2030-01-01T00:00:00Z' })).status).toBe(404)
-  expect((await site.post('/auth/signin', null, { email: 'fleet@demo.test', password: 'demo-password' })).status).toBe(401)
+  expect((await site.post('/auth/signin', null, { email: 'fleet@demo.test', password: 'demo-password' })).status).toBe(
+    401,
+  )
 })
 
 test('a role given to an existing account shuts out whoever held it', async () => {
@@ -82,8 +104,13 @@ test('a role given to an existing account shuts out whoever held it', async () =
   const credentials = await addStaff(settings, ' Agent@Example.test', 'agent')
   expect((await site.get('/reviews', squatter)).status).toBe(401)
   expect((await site.post('/auth/signin', null, { email: squatter.email, password: PASSWORD })).status).toBe(401)
-  expect((await site.post('/auth/signin', null, credentials)).body.user).toMatchObject({ id: squatter.id, role: 'agent' })
-  expect((await runToEnd(command('add-staff', '--role', 'boss'), settings)).output).toMatch(/--first-name: .*[^]*--role: Choose one of/)
+  expect((await site.post('/auth/signin', null, credentials)).body.user).toMatchObject({
+    id: squatter.id,
+    role: 'agent',
+  })
+  expect((await runToEnd(command('add-staff', '--role', 'boss'), settings)).output).toMatch(
+    /--first-name: .*[^]*--role: Choose one of/,
+  )
 })
 
 test('told to stop in the middle of a payment, it finishes the payment first', async () => {
@@ -115,25 +142,40 @@ describe('under a memory cap of 1 GB', () => {
   const MEGABYTE = Buffer.alloc(2 ** 20, ' ')
 
   /** Sends up to 100 MB, and answers the status and how many megabytes had gone when it came. */
-  const flood = (path, headers, opening = '') => new Promise((resolve, reject) => {
-    let sent = 0
-    const upload = request(site.url + path, { method: 'POST', headers: { Authorization: `Bearer ${site.manager.token}`, ...headers } }, ({ statusCode }) => {
-      resolve({ status: statusCode, early: sent < 50 })
-      upload.destroy()
+  const flood = (path, headers, opening = '') =>
+    new Promise((resolve, reject) => {
+      let sent = 0
+      const upload = request(
+        site.url + path,
+        { method: 'POST', headers: { Authorization: `Bearer ${site.manager.token}`, ...headers } },
+        ({ statusCode }) => {
+          resolve({ status: statusCode, early: sent < 50 })
+          upload.destroy()
+        },
+      )
+      const more = () =>
+        (sent += 1) < 100 ? upload.write(MEGABYTE, (error) => error || setImmediate(more)) : upload.end(MEGABYTE)
+      upload.on('error', reject).write(opening)
+      more()
     })
-    const more = () => (sent += 1) < 100 ? upload.write(MEGABYTE, (error) => error || setImmediate(more)) : upload.end(MEGABYTE)
-    upload.on('error', reject).write(opening)
-    more()
-  })
 
   beforeEach(async () => {
     site = await openForBusiness(settings, ['prlimit', `--data=${2 ** 30}`, ...BUILT_COMMAND])
   })
 
-  test.each([['declared', { 'Content-Length': 101 * 2 ** 20 }], ['not declared', {}]])('a 100 MB body whose length is %s is refused before it has arrived', async (_how, length) => {
+  test.each([
+    ['declared', { 'Content-Length': 101 * 2 ** 20 }],
+    ['not declared', {}],
+  ])('a 100 MB body whose length is %s is refused before it has arrived', async (_how, length) => {
     const photo = '--edge\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
-    expect(await flood('/auth/signin', { ...length, 'Content-Type': 'application/json' })).toEqual({ status: 413, early: true })
-    expect(await flood('/media', { ...length, 'Content-Type': 'multipart/form-data; boundary=edge' }, photo)).toEqual({ status: 413, early: true })
+    expect(await flood('/auth/signin', { ...length, 'Content-Type': 'application/json' })).toEqual({
+      status: 413,
+      early: true,
+    })
+    expect(await flood('/media', { ...length, 'Content-Type': 'multipart/form-data; boundary=edge' }, photo)).toEqual({
+      status: 413,
+      early: true,
+    })
     expect((await site.get('/health')).status).toBe(200)
   })
 
@@ -145,8 +187,13 @@ describe('under a memory cap of 1 GB', () => {
     bomb.writeUInt32BE(crc32(bomb.subarray(12, 29)), 29)
     expect((await tryToUpload(site, site.manager, bomb)).status).toBe(413)
 
-    const largest = await Promise.all([blank(8000).jpeg({ progressive: true }).toBuffer(), blank(8000).png({ progressive: true }).toBuffer()])
-    const answers = await Promise.all(Array.from({ length: 10 }, (_none, index) => tryToUpload(site, site.manager, largest[index % 2])))
+    const largest = await Promise.all([
+      blank(8000).jpeg({ progressive: true }).toBuffer(),
+      blank(8000).png({ progressive: true }).toBuffer(),
+    ])
+    const answers = await Promise.all(
+      Array.from({ length: 10 }, (_none, index) => tryToUpload(site, site.manager, largest[index % 2])),
+    )
     expect(answers.map((answer) => answer.status)).toEqual(Array(10).fill(201))
   })
 })

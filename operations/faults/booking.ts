@@ -8,16 +8,19 @@ import type { Diary, Renter } from './town'
 export const orRefused = (error: unknown) =>
   error instanceof Refused && (error.status === 409 || error.body.fields?.startAt) ? null : Promise.reject(error)
 
-export const look = async ({ phone }: Renter, diary: Diary) => diary.lastSeen = await insist(() => phone(api.booking, { params: { id: diary.id } }))
+export const look = async ({ phone }: Renter, diary: Diary) =>
+  (diary.lastSeen = await insist(() => phone(api.booking, { params: { id: diary.id } })))
 
 const payBalance = async (renter: Renter) => {
   const { balanceDue } = await insist(() => renter.phone(api.me))
-  const { paid } = await pay(renter, 'frictionless', (key, payWith) => renter.phone(api.payBalance, { key, body: { ...payWith, expectedTotal: balanceDue } }))
+  const { paid } = await pay(renter, 'frictionless', (key, payWith) =>
+    renter.phone(api.payBalance, { key, body: { ...payWith, expectedTotal: balanceDue } }),
+  )
   renter.town.findings.count('balances paid', Number(paid))
 }
 
 /** Most renters take a car from the list of free ones. Some go by a list that they loaded long ago. */
-const chooseCar = async ({ town, chance, phone }: Renter, query: { startAt: string, endAt: string }) => {
+const chooseCar = async ({ town, chance, phone }: Renter, query: { startAt: string; endAt: string }) => {
   const anyCar = chance.pick([...town.cars.values()])
   if (!anyCar || chance.oneIn(8)) {
     return anyCar
@@ -35,7 +38,9 @@ const tryToBook = async (renter: Renter, habit: Habit, leadMs: number, lengthMs:
   }
   const order = { ...period, carId: car.id, protectionPlanId: chance.pick(town.planIds) ?? '' }
   const { total } = await insist(() => phone(api.quote, { body: order }))
-  const outcome = await pay(renter, habit, (key, payWith) => phone(api.book, { key, body: { ...order, ...payWith, expectedTotal: total } }))
+  const outcome = await pay(renter, habit, (key, payWith) =>
+    phone(api.book, { key, body: { ...order, ...payWith, expectedTotal: total } }),
+  )
   if (!outcome.paid) {
     town.findings.count('bookings refused as the car was taken', Number(outcome.refusal.code === 'car_unavailable'))
     if (outcome.refusal.code === 'balance_due') {
@@ -56,7 +61,9 @@ const tryToBook = async (renter: Renter, habit: Habit, leadMs: number, lengthMs:
 export const book = (...order: Parameters<typeof tryToBook>) => tryToBook(...order).catch(orRefused)
 
 export const cancel = async (renter: Renter, diary: Diary) => {
-  const cancelled = await insist(() => renter.phone(api.cancel, { params: { id: diary.id }, body: {} })).catch(orRefused)
+  const cancelled = await insist(() => renter.phone(api.cancel, { params: { id: diary.id }, body: {} })).catch(
+    orRefused,
+  )
   diary.lastSeen = cancelled ?? diary.lastSeen
   return cancelled
 }
@@ -67,7 +74,14 @@ export const extend = async (renter: Renter, diary: Diary, habit: Habit) => {
   const startAt: Instant = diary.lastSeen.endAt
   const endAt = addMs(startAt, chance.between(30 * MINUTE_MS, HOUR_MS)).toISOString()
   const quote = await insist(() => phone(api.extensionQuote, { params, body: { endAt } })).catch(orRefused)
-  if (quote && (await pay(renter, habit, (key, payWith) => phone(api.extend, { params, key, body: { ...payWith, endAt, expectedTotal: quote.total } }))).paid) {
+  if (
+    quote &&
+    (
+      await pay(renter, habit, (key, payWith) =>
+        phone(api.extend, { params, key, body: { ...payWith, endAt, expectedTotal: quote.total } }),
+      )
+    ).paid
+  ) {
     diary.sold.push({ startAt, endAt, toldAt: town.clock.now() })
     diary.agreedTotal = quote.total
     town.findings.count('extensions')
@@ -76,7 +90,9 @@ export const extend = async (renter: Renter, diary: Diary, habit: Habit) => {
 }
 
 export const approveDeposit = async (renter: Renter, { id }: Diary) => {
-  const { paid } = await pay(renter, 'frictionless', (key, body) => renter.phone(api.approveDeposit, { params: { id }, key, body }))
+  const { paid } = await pay(renter, 'frictionless', (key, body) =>
+    renter.phone(api.approveDeposit, { params: { id }, key, body }),
+  )
   renter.town.findings.count('deposits approved in the app', Number(paid))
 }
 

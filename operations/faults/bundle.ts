@@ -9,11 +9,12 @@ const CLOCK = 'backend/src/gateways/clock.ts'
 
 const alterations = (without: GuardName[]): Plugin => ({
   name: 'fault run',
-  setup: (build) => build.onLoad({ filter: /backend\/src\/.*\.ts$/ }, async ({ path }) => {
-    const file = relative(inProject('.'), path)
-    const source = await readFile(file === CLOCK ? inProject('operations/faults/serverClock.ts') : path, 'utf8')
-    return { contents: withoutGuards(without, file, source), loader: 'ts' }
-  }),
+  setup: (build) =>
+    build.onLoad({ filter: /backend\/src\/.*\.ts$/ }, async ({ path }) => {
+      const file = relative(inProject('.'), path)
+      const source = await readFile(file === CLOCK ? inProject('operations/faults/serverClock.ts') : path, 'utf8')
+      return { contents: withoutGuards(without, file, source), loader: 'ts' }
+    }),
 })
 
 /** The production command, built into `folder` with the run's clock and without the guards named. Answers how to start it. */
@@ -23,6 +24,9 @@ export const bundleServer = async (folder: string, without: GuardName[]) => {
   await writeFile(join(folder, 'package.json'), '{ "type": "module" }')
   await cp(inProject('backend/migrations'), join(folder, 'migrations'), { recursive: true })
   const { file } = GUARDS.overlap
-  await writeFile(join(folder, relative('backend', file)), withoutGuards(without, file, await readFile(inProject(file), 'utf8')))
+  await writeFile(
+    join(folder, relative('backend', file)),
+    withoutGuards(without, file, await readFile(inProject(file), 'utf8')),
+  )
   return [process.execPath, join(folder, 'dist/server/cli.js')]
 }

@@ -16,7 +16,10 @@ export const chanceOf = (name: string) => {
     deck<Name extends string>(copies: Record<Name, number>) {
       let left: Name[] = []
       return () => {
-        left = left.length > 0 ? left : (Object.keys(copies) as Name[]).flatMap((card) => Array<Name>(copies[card]).fill(card))
+        left =
+          left.length > 0
+            ? left
+            : (Object.keys(copies) as Name[]).flatMap((card) => Array<Name>(copies[card]).fill(card))
         return left.splice(between(0, left.length - 1), 1)[0] as Name
       }
     },

@@ -19,17 +19,23 @@ const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
 const BOOKINGS_BETWEEN_CRASHES = 40
 
-const seconds = (chance: Chance, least: number, most: number) => sleep(chance.between(least * SECOND_MS, most * SECOND_MS))
+const seconds = (chance: Chance, least: number, most: number) =>
+  sleep(chance.between(least * SECOND_MS, most * SECOND_MS))
 
 /** Decides the fate of each command as it reaches Traccar, and keeps each car's record of what it was sent. */
 const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: AbortSignal) => {
   const received = new Map<Tracker, DoorEvent[]>()
   const busyUntil = new Map<Tracker, number>()
   const nextAnswer = chance.deck(CAR_ANSWERS)
-  const names = { late: 'acks late', twice: 'acks twice', never: 'acks never, though the car obeyed', offline: 'commands to an offline car' } as const
+  const names = {
+    late: 'acks late',
+    twice: 'acks twice',
+    never: 'acks never, though the car obeyed',
+    offline: 'commands to an offline car',
+  } as const
 
   outside.traccar.onCommand = (tracker, action) => {
-    received.set(tracker, [...received.get(tracker) ?? [], { action, at: clock.now() }])
+    received.set(tracker, [...(received.get(tracker) ?? []), { action, at: clock.now() }])
     const answer = calm.aborted ? 'prompt' : nextAnswer()
     if (answer !== 'prompt') {
       findings.count(names[answer])
@@ -46,17 +52,25 @@ const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: 
 
 /** Three kinds of trouble go on side by side, so that they also meet each other. */
 export const startChaos = (world: World, servers: Servers, postgres: ScratchPostgres, seed: number) => {
-  const { findings, outside: { bank, smtp } } = world
+  const {
+    findings,
+    outside: { bank, smtp },
+  } = world
   const outages: Outage[] = []
   const calm = new AbortController()
 
-  const repeat = async <Name extends string>(kind: string, copies: Record<Name, number>, gapSeconds: number, strike: (name: Name, chance: Chance) => Promise<void>) => {
+  const repeat = async <Name extends string>(
+    kind: string,
+    copies: Record<Name, number>,
+    gapSeconds: number,
+    strike: (name: Name, chance: Chance) => Promise<void>,
+  ) => {
     const chance = chanceOf(`${seed} ${kind}`)
     const next = chance.deck(copies)
     // The first come thick, so that a short run meets each kind. Later ones leave time for rentals in between.
     for (let struck = 0; ; struck += 1) {
       const gapMs = gapSeconds * SECOND_MS * Math.min(1 + struck / 3, WIDEST_GAP) * (0.5 + chance.share())
-      if (!await sleep(gapMs, true, { signal: calm.signal }).catch(() => false)) {
+      if (!(await sleep(gapMs, true, { signal: calm.signal }).catch(() => false))) {
         return
       }
       await strike(next(), chance)

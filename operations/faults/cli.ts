@@ -19,13 +19,19 @@ const whole = (text: string) => {
 }
 
 const options = new Command('npm run faults --')
-  .description('Runs two servers, a scratch PostgreSQL and 200 renters under faults, and judges what happened. See docs/fault-run.md.')
+  .description(
+    'Runs two servers, a scratch PostgreSQL and 200 renters under faults, and judges what happened. See docs/fault-run.md.',
+  )
   .option('--rentals <count>', 'how many bookings are paid for, at least', whole, 300)
   .option('--seed <number>', 'decides what renters want and which faults come', whole, 1)
-  .addOption(new Option('--without <guards...>', "remove guards from the run's copy of the server").choices(Object.keys(GUARDS)).default([]))
+  .addOption(
+    new Option('--without <guards...>', "remove guards from the run's copy of the server")
+      .choices(Object.keys(GUARDS))
+      .default([]),
+  )
   .option('--keep', "keep the servers' log and a running database, to look into a violation")
   .parse()
-  .opts<{ rentals: number, seed: number, without: GuardName[], keep?: true }>()
+  .opts<{ rentals: number; seed: number; without: GuardName[]; keep?: true }>()
 
 const elapsed = () => `${Math.round(performance.now() / SECOND_MS)} s`
 
@@ -35,12 +41,16 @@ const report = ({ counts, violations }: Findings) => {
   console.log()
   for (const promise of PROMISES) {
     const broken = violations.filter((violation) => violation.promise === promise)
-    console.log(`${(broken.length > 0 ? 'BROKEN' : 'kept').padStart(8)}  ${promise}${broken.length > 0 ? ` (${broken.length})` : ''}`)
+    console.log(
+      `${(broken.length > 0 ? 'BROKEN' : 'kept').padStart(8)}  ${promise}${broken.length > 0 ? ` (${broken.length})` : ''}`,
+    )
     broken.slice(0, EXAMPLES).forEach(({ detail }) => console.log(`            ${detail}`))
   }
   const missing = REQUIRED.filter((name) => counts[name] === 0)
   missing.forEach((name) => console.log(`   NEVER  ${name}`))
-  console.log(`\nSeed ${options.seed}: ${violations.length} violations in ${formatNumber(counts.bookings)} bookings, after ${elapsed()}.`)
+  console.log(
+    `\nSeed ${options.seed}: ${violations.length} violations in ${formatNumber(counts.bookings)} bookings, after ${elapsed()}.`,
+  )
   return violations.length === 0 && missing.length === 0
 }
 
@@ -54,7 +64,7 @@ interrupted.catch(() => undefined)
 
 const findings = createFindings()
 let cutShort = false
-process.on('SIGUSR2', () => cutShort = true)
+process.on('SIGUSR2', () => (cutShort = true))
 const enough = () => cutShort || findings.counts.bookings >= options.rentals
 
 const cleanUps: (() => Promise<unknown>)[] = []
@@ -64,7 +74,11 @@ try {
   const command = await bundleServer(folder, options.without)
   // The crashes are PostgreSQL's and not the machine's, so what it has written survives without fsync.
   const postgres = await startScratchPostgres({ fsync: 'off', max_wal_size: '128MB' })
-  cleanUps.push(async () => options.keep ? console.log(`Kept: ${folder}/servers.log, and ${postgres.url}, whose log is ${postgres.logFile}`) : postgres.remove())
+  cleanUps.push(async () =>
+    options.keep
+      ? console.log(`Kept: ${folder}/servers.log, and ${postgres.url}, whose log is ${postgres.logFile}`)
+      : postgres.remove(),
+  )
 
   const stage = { folder, command, postgres, findings }
   const parts = await setUp(stage, options.seed)

@@ -16,9 +16,9 @@ const TICK_MS = 20
  */
 export const createLeapingClock = (path: string, stragglers: number) => {
   const file = openSync(path, 'w')
-  const leaps: { from: number, ms: number }[] = []
+  const leaps: { from: number; ms: number }[] = []
   let aheadMs = 0
-  let sleepers: { at: number, wake: () => void }[] = []
+  let sleepers: { at: number; wake: () => void }[] = []
   let busy = 0
   let holds = 0
   let leapIsDue = false
@@ -49,24 +49,25 @@ export const createLeapingClock = (path: string, stragglers: number) => {
   }
   setInterval(leapIfDue, TICK_MS).unref()
 
-  const sleep = (at: number) => new Promise<void>((wake) => {
-    busy -= 1
-    sleepers.push({ at, wake })
-  })
+  const sleep = (at: number) =>
+    new Promise<void>((wake) => {
+      busy -= 1
+      sleepers.push({ at, wake })
+    })
 
   return {
     now,
     /** Someone whose steps the clock waits for. Only they may call `until`, `nextLeap` and `aside`. */
     actor<Result>(life: () => Promise<Result>) {
       busy += 1
-      return life().finally(() => busy -= 1)
+      return life().finally(() => (busy -= 1))
     },
-    until: async (instant: Instant) => millis(instant) > millis(now()) ? sleep(millis(instant)) : undefined,
+    until: async (instant: Instant) => (millis(instant) > millis(now()) ? sleep(millis(instant)) : undefined),
     nextLeap: () => sleep(0),
     /** An actor's wait that may take long, and that no leap waits for. */
     aside<Result>(wait: Promise<Result>) {
       busy -= 1
-      return wait.finally(() => busy += 1)
+      return wait.finally(() => (busy += 1))
     },
     /** No leap falls inside `work`. */
     async hold<Result>(work: () => Promise<Result>) {
@@ -74,10 +75,11 @@ export const createLeapingClock = (path: string, stragglers: number) => {
         await pause(TICK_MS)
       }
       holds += 1
-      return work().finally(() => holds -= 1)
+      return work().finally(() => (holds -= 1))
     },
     /** What a wall clock showed at a business time. */
-    realMs: (instant: Instant) => leaps.reduce((real, { from, ms }) => from < millis(instant) ? real - ms : real, millis(instant)),
+    realMs: (instant: Instant) =>
+      leaps.reduce((real, { from, ms }) => (from < millis(instant) ? real - ms : real), millis(instant)),
   }
 }
 

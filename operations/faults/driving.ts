@@ -21,19 +21,35 @@ const trackerOf = ({ town }: Renter, { carId }: Diary) => {
   return car.tracker
 }
 
-const besideCar = ({ lastSeen: { id, station: { lat, lng } } }: Diary) => ({ params: { id }, body: { position: { lat, lng, accuracyM: 10 } } })
+const besideCar = ({
+  lastSeen: {
+    id,
+    station: { lat, lng },
+  },
+}: Diary) => ({ params: { id }, body: { position: { lat, lng, accuracyM: 10 } } })
 
 /** Traccar forwards a position again until it is taken. */
 const carReports = (renter: Renter, diary: Diary) =>
-  insist(async () => await renter.town.outside.traccar.report(trackerOf(renter, diary)) === 204 || Promise.reject(new Unheard()))
+  insist(
+    async () =>
+      (await renter.town.outside.traccar.report(trackerOf(renter, diary))) === 204 || Promise.reject(new Unheard()),
+  )
 
 /** One tap, followed to its end. */
 const tap = async (renter: Renter, diary: Diary, action: LockAction) => {
-  const { phone, town: { clock } } = renter
+  const {
+    phone,
+    town: { clock },
+  } = renter
   diary.unlockTaps += Number(action === 'unlock')
   // A leap between the server's checks and its call to Traccar would look like a command that it kept for 20 minutes.
   let command = await clock.hold(() => {
-    const body = { ...besideCar(diary).body, bookingId: diary.id, action, validUntil: addMs(clock.now(), DELIVERY_MS).toISOString() }
+    const body = {
+      ...besideCar(diary).body,
+      bookingId: diary.id,
+      action,
+      validUntil: addMs(clock.now(), DELIVERY_MS).toISOString(),
+    }
     return phone(api.sendCommand, { body }).catch(orUnheard).catch(orRefused)
   })
   const poll = (id: string, waitMs: number) => insist(() => phone(api.command, { params: { id }, query: { waitMs } }))
@@ -51,7 +67,12 @@ const inspect = async (renter: Renter, diary: Diary, phase: InspectionPhase) => 
   const { params, body } = besideCar(diary)
   await carReports(renter, diary)
   await insist(() => renter.phone(phase === 'check_in' ? api.startCheckIn : api.endRental, { params, body }))
-  const form = { phase, photoKeys: await takePhotos(renter, INSPECTION_SHOTS.length), fuelPercent: 80, odometer: trackerOf(renter, diary).odometerM / 1000 }
+  const form = {
+    phase,
+    photoKeys: await takePhotos(renter, INSPECTION_SHOTS.length),
+    fuelPercent: 80,
+    odometer: trackerOf(renter, diary).odometerM / 1000,
+  }
   return insist(() => renter.phone(api.inspect, { params, body: form }))
 }
 
@@ -62,11 +83,14 @@ const pickUp = async (renter: Renter, diary: Diary) => {
   await clock.until(checkInOpensAt(diary.lastSeen.startAt))
   findings.count('renters who found the car not back', Number(!(await look(renter, diary)).carBack))
   for (let booking = diary.lastSeen; booking.status === 'confirmed'; booking = await look(renter, diary)) {
-    if (booking.excused && !patient && await cancel(renter, diary)) {
+    if (booking.excused && !patient && (await cancel(renter, diary))) {
       findings.count('renters who gave up at the car')
     } else if (booking.depositState === 'needs_approval') {
       await approveDeposit(renter, diary)
-    } else if (booking.carBack && (booking.checkedInAt || await inspect(renter, diary, 'check_in').catch(orRefused))) {
+    } else if (
+      booking.carBack &&
+      (booking.checkedInAt || (await inspect(renter, diary, 'check_in').catch(orRefused)))
+    ) {
       await tap(renter, diary, 'unlock')
     } else {
       await clock.nextLeap()
@@ -89,7 +113,10 @@ const handBack = async (renter: Renter, diary: Diary) => {
 }
 
 export const drive = async (renter: Renter, diary: Diary, extensionHabit: Habit | null) => {
-  const { chance, town: { clock } } = renter
+  const {
+    chance,
+    town: { clock },
+  } = renter
   await pickUp(renter, diary)
   if (diary.lastSeen.status !== 'active') {
     return

@@ -11,7 +11,7 @@ export const PROMISES = [
   'nothing stuck',
 ] as const
 
-export type Promised = typeof PROMISES[number]
+export type Promised = (typeof PROMISES)[number]
 
 /** A run in which one of these never happened has proved nothing about it, and fails. */
 export const REQUIRED = [
@@ -57,11 +57,11 @@ const ALSO_COUNTED = [
   'answers of 500 while the database was down',
 ] as const
 
-export type Counted = typeof REQUIRED[number] | typeof ALSO_COUNTED[number]
+export type Counted = (typeof REQUIRED)[number] | (typeof ALSO_COUNTED)[number]
 
 export const createFindings = () => {
   const counts = Object.fromEntries([...REQUIRED, ...ALSO_COUNTED].map((name) => [name, 0])) as Record<Counted, number>
-  const violations: { promise: Promised, detail: string }[] = []
+  const violations: { promise: Promised; detail: string }[] = []
   return {
     counts,
     violations,

@@ -38,12 +38,13 @@ export const GUARDS = {
 
 export type GuardName = keyof typeof GUARDS
 
-export const withoutGuards = (names: GuardName[], file: string, source: string) => names
-  .filter((name) => GUARDS[name].file === file)
-  .reduce((changed, name) => {
-    const { text, replacement } = GUARDS[name]
-    if (changed.split(text).length !== 2) {
-      throw new Error(`The guard ${name} is no longer in ${file} as operations/faults/guards.ts quotes it.`)
-    }
-    return changed.replace(text, replacement)
-  }, source)
+export const withoutGuards = (names: GuardName[], file: string, source: string) =>
+  names
+    .filter((name) => GUARDS[name].file === file)
+    .reduce((changed, name) => {
+      const { text, replacement } = GUARDS[name]
+      if (changed.split(text).length !== 2) {
+        throw new Error(`The guard ${name} is no longer in ${file} as operations/faults/guards.ts quotes it.`)
+      }
+      return changed.replace(text, replacement)
+    }, source)

@@ -17,7 +17,10 @@ const TAP_AGAIN_MS = 500
 const AT_ONCE = 64
 
 export class Refused extends Error {
-  constructor(readonly status: number, readonly body: RefusalBody) {
+  constructor(
+    readonly status: number,
+    readonly body: RefusalBody,
+  ) {
     super(`${status} ${JSON.stringify(body)}`)
   }
 }
@@ -25,7 +28,7 @@ export class Refused extends Error {
 /** No answer, or a 500: the request may or may not have taken effect. */
 export class Unheard extends Error {}
 
-export const orUnheard = (error: unknown) => error instanceof Unheard ? null : Promise.reject(error)
+export const orUnheard = (error: unknown) => (error instanceof Unheard ? null : Promise.reject(error))
 
 /** Taps again until there is an answer. */
 export const insist = async <Result>(tap: () => Promise<Result>): Promise<Result> => {
@@ -57,12 +60,17 @@ export type Reply<E extends Endpoint> = OnWire<E, 'reply'> | OnWire<E, 'accepted
 export const createNetwork = (servers: Servers, findings: Findings) => {
   const serverErrors: ServerError[] = []
 
-  const sendNow = async (path: string, options: Pick<Dispatcher.RequestOptions, 'method' | 'headers' | 'query' | 'body'>) => {
+  const sendNow = async (
+    path: string,
+    options: Pick<Dispatcher.RequestOptions, 'method' | 'headers' | 'query' | 'body'>,
+  ) => {
     const from = Date.now()
     const url = servers.nextUrl()
-    const answer = url && await request(`${url}${path}`, { ...options, headersTimeout: TIMEOUT_MS })
-      .then(async ({ statusCode, body }) => ({ status: statusCode, text: await body.text() }))
-      .catch(() => null)
+    const answer =
+      url &&
+      (await request(`${url}${path}`, { ...options, headersTimeout: TIMEOUT_MS })
+        .then(async ({ statusCode, body }) => ({ status: statusCode, text: await body.text() }))
+        .catch(() => null))
     if (!answer) {
       findings.count('requests that got no answer')
       throw new Unheard()
@@ -78,33 +86,42 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
   }
 
   const inTurn = pLimit(AT_ONCE)
-  const exchange: typeof sendNow = (path, options) => options.query?.waitMs ? sendNow(path, options) : inTurn(sendNow, path, options)
+  const exchange: typeof sendNow = (path, options) =>
+    options.query?.waitMs ? sendNow(path, options) : inTurn(sendNow, path, options)
 
   /** Like the app, it sends reads and keyed writes again by itself, and nothing else. */
-  const phoneOf = (token: string) => async <E extends Endpoint>(endpoint: E, { params, query, body, key }: Input<E> = {}): Promise<Reply<E>> => {
-    const isJson = body !== undefined && !(body instanceof FormData)
-    const send = () => exchange(pathTo(endpoint, params as Params<E>), {
-      method: endpoint.method.toUpperCase(),
-      headers: { Authorization: `Bearer ${token}`, [IDEMPOTENCY_HEADER]: key, ...isJson && { 'Content-Type': 'application/json' } },
-      query: query as Record<string, unknown>,
-      body: isJson ? JSON.stringify(body) : body as FormData,
-    })
-    for (let retry = 0; ; retry += 1) {
-      const text = await (retry < RETRIES && (endpoint.method === 'get' || key) ? send().catch(orUnheard) : send())
-      if (text !== null) {
-        return text && JSON.parse(text)
+  const phoneOf =
+    (token: string) =>
+    async <E extends Endpoint>(endpoint: E, { params, query, body, key }: Input<E> = {}): Promise<Reply<E>> => {
+      const isJson = body !== undefined && !(body instanceof FormData)
+      const send = () =>
+        exchange(pathTo(endpoint, params as Params<E>), {
+          method: endpoint.method.toUpperCase(),
+          headers: {
+            Authorization: `Bearer ${token}`,
+            [IDEMPOTENCY_HEADER]: key,
+            ...(isJson && { 'Content-Type': 'application/json' }),
+          },
+          query: query as Record<string, unknown>,
+          body: isJson ? JSON.stringify(body) : (body as FormData),
+        })
+      for (let retry = 0; ; retry += 1) {
+        const text = await (retry < RETRIES && (endpoint.method === 'get' || key) ? send().catch(orUnheard) : send())
+        if (text !== null) {
+          return text && JSON.parse(text)
+        }
+        await sleep(FIRST_RETRY_MS * 2 ** retry)
       }
-      await sleep(FIRST_RETRY_MS * 2 ** retry)
     }
-  }
 
   const browser = {
     open: (url: string) => exchange(new URL(url).pathname, { method: 'GET' }),
-    post: (url: string, fields: Record<string, string>) => exchange(new URL(url).pathname, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
-      body: new URLSearchParams(fields).toString(),
-    }),
+    post: (url: string, fields: Record<string, string>) =>
+      exchange(new URL(url).pathname, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
+        body: new URLSearchParams(fields).toString(),
+      }),
   }
 
   return { phoneOf, browser, serverErrors }

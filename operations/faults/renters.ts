@@ -8,7 +8,15 @@ import { getValidated, type Diary, type Person, type Renter, type Town } from '.
 /** The shortest that the server allows, so that deposits are deferred and renewed within a few days. */
 export const HOLD_DAYS = 3
 
-const PLANS = { drive: 24, driveAndExtend: 7, cancelEarly: 3, cancelLate: 3, noShow: 2, bookFarAhead: 1, driveForDays: 1 }
+const PLANS = {
+  drive: 24,
+  driveAndExtend: 7,
+  cancelEarly: 3,
+  cancelLate: 3,
+  noShow: 2,
+  bookFarAhead: 1,
+  driveForDays: 1,
+}
 
 type Plan = keyof typeof PLANS
 
@@ -18,7 +26,10 @@ const MOST_LENGTHY = 24
 
 const timesFor = ({ chance }: Renter, plan: Plan) => {
   const minutes = (least: number, most: number) => chance.between(least, most) * MINUTE_MS
-  const leadMs = minutes(20, 40) + (plan === 'cancelEarly' ? minutes(90, 120) : 0) + (plan === 'bookFarAhead' ? (HOLD_DAYS - 1) * DAY_MS : 0)
+  const leadMs =
+    minutes(20, 40) +
+    (plan === 'cancelEarly' ? minutes(90, 120) : 0) +
+    (plan === 'bookFarAhead' ? (HOLD_DAYS - 1) * DAY_MS : 0)
   return [leadMs, minutes(45, 90) + (plan === 'driveForDays' ? HOLD_DAYS * DAY_MS : 0)] as const
 }
 
@@ -30,7 +41,10 @@ export const runRenters = async (town: Town, people: Person[], seed: number, goO
   const nextHabit = dealer.deck(HABITS)
   const lengthy = new Set<Promise<void>>()
 
-  const act = (life: () => Promise<void>) => clock.actor(life).catch((error: Error) => findings.violate('no unexplained error', `a renter could not go on: ${error.stack}`))
+  const act = (life: () => Promise<void>) =>
+    clock
+      .actor(life)
+      .catch((error: Error) => findings.violate('no unexplained error', `a renter could not go on: ${error.stack}`))
 
   const follow = async (renter: Renter, diary: Diary, plan: Plan) => {
     if (plan === 'cancelEarly' || plan === 'cancelLate') {
@@ -50,12 +64,18 @@ export const runRenters = async (town: Town, people: Person[], seed: number, goO
       const dealt = nextPlan()
       const plan = LENGTHY.includes(dealt) && lengthy.size >= MOST_LENGTHY ? 'drive' : dealt
       const habit = nextHabit()
-      const diary: Diary | null = await book(renter, habit === 'saved' && !hasCard ? 'frictionless' : habit, ...timesFor(renter, plan))
+      const diary: Diary | null = await book(
+        renter,
+        habit === 'saved' && !hasCard ? 'frictionless' : habit,
+        ...timesFor(renter, plan),
+      )
       hasCard ||= diary !== null
       if (!diary) {
         await clock.nextLeap()
       } else if (LENGTHY.includes(plan)) {
-        const journey = act(() => follow({ ...renter, chance: chanceOf(String(renter.chance.share())) }, diary, plan)).finally(() => lengthy.delete(journey))
+        const journey = act(() =>
+          follow({ ...renter, chance: chanceOf(String(renter.chance.share())) }, diary, plan),
+        ).finally(() => lengthy.delete(journey))
         lengthy.add(journey)
       } else {
         await follow(renter, diary, plan)
@@ -63,6 +83,8 @@ export const runRenters = async (town: Town, people: Person[], seed: number, goO
     }
   }
 
-  await Promise.all(people.map((person) => act(() => live({ ...person, town, chance: chanceOf(`${seed} ${person.email}`) }))))
+  await Promise.all(
+    people.map((person) => act(() => live({ ...person, town, chance: chanceOf(`${seed} ${person.email}`) }))),
+  )
   await Promise.all(lengthy)
 }

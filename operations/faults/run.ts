@@ -62,7 +62,12 @@ export const setUp = async ({ folder, command, postgres, findings }: Stage, seed
   outside.traccar.forwardTo = servers.nextUrl
 
   const log = createLog('error')
-  const context = { db: connectPostgres(postgres.url, log).db, log, clock: { now: clock.now, steady: () => new Date() }, settings: { secret: outside.settings.SECRET } as Settings }
+  const context = {
+    db: connectPostgres(postgres.url, log).db,
+    log,
+    clock: { now: clock.now, steady: () => new Date() },
+    settings: { secret: outside.settings.SECRET } as Settings,
+  }
   return { servers, world: { context, clock, outside, findings, network: createNetwork(servers, findings) } }
 }
 
@@ -90,18 +95,37 @@ const drain = async ({ context: { db }, clock, outside, findings }: Town) => {
       return outside.traccar.settled()
     }
     if (Date.now() > deadline) {
-      return findings.violate('nothing stuck', `the servers never finished with ${left.map(([what, count]) => `${count} ${what}`).join(', ')}`)
+      return findings.violate(
+        'nothing stuck',
+        `the servers never finished with ${left.map(([what, count]) => `${count} ${what}`).join(', ')}`,
+      )
     }
   }
 }
 
-const judge = async ({ context, findings, outside, network, clock, cars, diaries }: Town, people: Person[], servers: Servers, chaos: Chaos) => {
+const judge = async (
+  { context, findings, outside, network, clock, cars, diaries }: Town,
+  people: Person[],
+  servers: Servers,
+  chaos: Chaos,
+) => {
   const books = await readBooks(context.db)
   judgeMoney(findings, books, outside.bank.statement(), diaries)
-  judgeMail(findings, books, outside.mail, people.map(({ email }) => email), diaries)
+  judgeMail(
+    findings,
+    books,
+    outside.mail,
+    people.map(({ email }) => email),
+    diaries,
+  )
   judgeErrors(findings, chaos.outages, network.serverErrors, servers.lines())
   for (const { id, tracker } of cars.values()) {
-    const record = { id, moves: tracker.moves, received: chaos.commandsReceived.get(tracker) ?? [], diaries: diaries.filter(({ carId }) => carId === id) }
+    const record = {
+      id,
+      moves: tracker.moves,
+      received: chaos.commandsReceived.get(tracker) ?? [],
+      diaries: diaries.filter(({ carId }) => carId === id),
+    }
     judgeOverlaps(findings, books, record)
     judgeDoors(findings, books, record, clock.realMs)
   }
@@ -113,15 +137,25 @@ const judge = async ({ context, findings, outside, network, clock, cars, diaries
   findings.count('pushes received', outside.expo.accepted.length)
 }
 
-export const run = async ({ postgres, findings }: Stage, { servers, world }: Awaited<ReturnType<typeof setUp>>, seed: number, enough: () => boolean) => {
+export const run = async (
+  { postgres, findings }: Stage,
+  { servers, world }: Awaited<ReturnType<typeof setUp>>,
+  seed: number,
+  enough: () => boolean,
+) => {
   await servers.allListening()
   const town = await openTown(world)
-  const people = await Promise.all(Array.from({ length: RENTERS }, (_, index) => addPerson(world, `renter${index}`, 'renter')))
+  const people = await Promise.all(
+    Array.from({ length: RENTERS }, (_, index) => addPerson(world, `renter${index}`, 'renter')),
+  )
 
   const chaos = startChaos(world, servers, postgres, seed)
-  const goOn = () => !enough() || SLOW_TO_COME.some((name) => findings.counts[name] === 0)
-    || Object.values(world.outside.bank.mishaps).includes(0)
-  const progress = () => town.diaries.length + town.diaries.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
+  const goOn = () =>
+    !enough() ||
+    SLOW_TO_COME.some((name) => findings.counts[name] === 0) ||
+    Object.values(world.outside.bank.mishaps).includes(0)
+  const progress = () =>
+    town.diaries.length + town.diaries.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
   await Promise.race([
     runRenters(town, people, seed, goOn),
     standstill(progress).then(() => findings.violate('nothing stuck', 'no booking was made or closed for minutes')),

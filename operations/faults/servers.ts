@@ -18,7 +18,10 @@ export const superviseServers = (command: string[], settings: Settings, findings
     while (!stopping) {
       const server = launch([...command, 'serve'], { ...settings, PORT: '0' })
       launched.push(server)
-      await server.printed(/.*"Listening".*/).then(([line]) => listening.set(server, `http://127.0.0.1:${JSON.parse(line).port}`), () => undefined)
+      await server.printed(/.*"Listening".*/).then(
+        ([line]) => listening.set(server, `http://127.0.0.1:${JSON.parse(line).port}`),
+        () => undefined,
+      )
       const code = await server.exited
       listening.delete(server)
       if (code !== null && !server.lines.some((line) => line.includes(NO_DATABASE))) {
@@ -40,11 +43,14 @@ export const superviseServers = (command: string[], settings: Settings, findings
     },
 
     /** The ones that have run longest. */
-    kill: (howMany: number) => Promise.all([...listening.keys()].slice(0, howMany).map((server) => {
-      listening.delete(server)
-      findings.count('servers killed')
-      return server.stop('SIGKILL')
-    })),
+    kill: (howMany: number) =>
+      Promise.all(
+        [...listening.keys()].slice(0, howMany).map((server) => {
+          listening.delete(server)
+          findings.count('servers killed')
+          return server.stop('SIGKILL')
+        }),
+      ),
 
     async stop() {
       stopping = true

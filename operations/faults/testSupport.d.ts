@@ -5,7 +5,10 @@ import type { ReceivedMail } from '../../backend/demo/inboxes/smtpInbox'
 export type Settings = Record<string, string>
 
 export const CHALLENGE_PASSWORD: string
-export const GATEWAY_CARDS: Record<'frictionless' | 'challenged' | 'failsAuthentication' | 'declined' | 'hostTrouble' | 'partlyApproved', string>
+export const GATEWAY_CARDS: Record<
+  'frictionless' | 'challenged' | 'failsAuthentication' | 'declined' | 'hostTrouble' | 'partlyApproved',
+  string
+>
 
 export function visitBank(page: string, password: string): Promise<{ fields: Record<string, string> }>
 export function anyPhoto(): Promise<Buffer>
@@ -18,7 +21,14 @@ export interface BankEntry {
 }
 
 interface Bank {
-  switches: { delayMs: number, loseCalls: number, loseAnswers: number, loseLookUps: number, silent: boolean, refuseTokenCharges: boolean }
+  switches: {
+    delayMs: number
+    loseCalls: number
+    loseAnswers: number
+    loseLookUps: number
+    silent: boolean
+    refuseTokenCharges: boolean
+  }
   mishaps: Record<'calls' | 'answers' | 'lookUps' | 'delays', number>
   statement(): BankEntry[]
 }
@@ -54,7 +64,7 @@ export interface Outside {
   settings: Settings
 }
 
-export function startOutside(options: { now: () => Date, random: () => number }): Promise<Outside>
+export function startOutside(options: { now: () => Date; random: () => number }): Promise<Outside>
 
 export interface Launched {
   lines: string[]
@@ -65,4 +75,4 @@ export interface Launched {
 }
 
 export function launch(command: string[], settings: Settings): Launched
-export function runToEnd(command: string[], settings: Settings): Promise<{ code: number, output: string }>
+export function runToEnd(command: string[], settings: Settings): Promise<{ code: number; output: string }>

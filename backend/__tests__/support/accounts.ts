@@ -4,8 +4,15 @@ import { checkAgainstContract } from './contractCheck'
 import { PASSWORD } from './fixtures'
 import { anyPhoto } from './pictures'
 
-export const signUpBody = (changes = {}) =>
-  ({ email: `${newId()}@example.test`, password: PASSWORD, firstName: 'Test', lastName: 'Renter', phone: '600 1234', birthDate: '1990-05-26', ...changes })
+export const signUpBody = (changes = {}) => ({
+  email: `${newId()}@example.test`,
+  password: PASSWORD,
+  firstName: 'Test',
+  lastName: 'Renter',
+  phone: '600 1234',
+  birthDate: '1990-05-26',
+  ...changes,
+})
 
 /** A draft renter, with a `token`. */
 export const signUp = async (world, changes = {}) => {
@@ -15,14 +22,17 @@ export const signUp = async (world, changes = {}) => {
 }
 
 export const tryToUpload = async (world, who, file, headers = {}) => {
-  const response = await request(world.url).post('/media').set({ Authorization: `Bearer ${who.token}`, ...headers }).attach('file', file, 'photo.jpg')
+  const response = await request(world.url)
+    .post('/media')
+    .set({ Authorization: `Bearer ${who.token}`, ...headers })
+    .attach('file', file, 'photo.jpg')
   checkAgainstContract('post', '/media', response)
   return response
 }
 
 /** Answers the image key. */
 export const upload = async (world, who, file) => {
-  const { status, body } = await tryToUpload(world, who, file ?? await anyPhoto())
+  const { status, body } = await tryToUpload(world, who, file ?? (await anyPhoto()))
   expect(status).toBe(201)
   return body.imageKey
 }
@@ -40,7 +50,8 @@ export const submitPapers = async (world, who, changes = {}) => {
   return { ...body, token: who.token, papers }
 }
 
-export const addApplicant = async (world, changes = {}, paperChanges = {}) => submitPapers(world, await signUp(world, changes), paperChanges)
+export const addApplicant = async (world, changes = {}, paperChanges = {}) =>
+  submitPapers(world, await signUp(world, changes), paperChanges)
 
 /** Delivers what is due, then reads an inbox. */
 export const mailTo = async (world, { email }) => {

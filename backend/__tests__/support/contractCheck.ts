@@ -2,7 +2,10 @@ import { allEndpoints, refusal, successStatus } from '@rental/contract'
 
 const ANY_ROUTE_CODES = ['invalid', 'signed_out', 'forbidden', 'not_found', 'too_large', 'too_many', 'server_error']
 
-const patterns = allEndpoints.map((endpoint) => ({ endpoint, pattern: new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`) }))
+const patterns = allEndpoints.map((endpoint) => ({
+  endpoint,
+  pattern: new RegExp(`^${endpoint.path.replace(/:\w+/g, '[^/]+')}$`),
+}))
 
 /** Holds an answer to the contract: a declared status, a declared code, and no field beyond its schema. */
 export const checkAgainstContract = (method, url, { status, body }) => {
@@ -12,7 +15,7 @@ export const checkAgainstContract = (method, url, { status, body }) => {
     return
   }
   if (status >= 400) {
-    expect([...ANY_ROUTE_CODES, ...endpoint.refusals?.[status] ?? []]).toContain(refusal.parse(body).code)
+    expect([...ANY_ROUTE_CODES, ...(endpoint.refusals?.[status] ?? [])]).toContain(refusal.parse(body).code)
     return
   }
   const accepted = status === 202 && endpoint.accepted

@@ -15,7 +15,14 @@ import { createLog } from '../../src/utils/log'
 const serverUrl = process.env.TEST_DATABASE_URL
 const log = createLog('error')
 
-const version = createHash('sha256').update(readMigrationFiles(MIGRATIONS).map(({ hash }) => hash).join()).digest('hex').slice(0, 12)
+const version = createHash('sha256')
+  .update(
+    readMigrationFiles(MIGRATIONS)
+      .map(({ hash }) => hash)
+      .join(),
+  )
+  .digest('hex')
+  .slice(0, 12)
 const templateName = `rental_template_${version}`
 const templateFile = inBackend(`../node_modules/.cache/${templateName}.tar`)
 

@@ -20,23 +20,37 @@ export const startFakeExpo = async (port = 0) => {
         next()
       }
     })
-    .post('/--/api/v2/push/send', (request, response) => response.json({
-      data: request.body.map((message) => {
-        if (faults.ticketErrors.has(message.to)) {
-          return problem(faults.ticketErrors.get(message.to), message.to)
-        }
-        const id = newId()
-        accepted.push({ ...message, id, authorization: request.get('Authorization') })
-        return { status: 'ok', id }
+    .post('/--/api/v2/push/send', (request, response) =>
+      response.json({
+        data: request.body.map((message) => {
+          if (faults.ticketErrors.has(message.to)) {
+            return problem(faults.ticketErrors.get(message.to), message.to)
+          }
+          const id = newId()
+          accepted.push({ ...message, id, authorization: request.get('Authorization') })
+          return { status: 'ok', id }
+        }),
       }),
-    }))
-    .post('/--/api/v2/push/getReceipts', (request, response) => response.json({
-      data: Object.fromEntries(accepted
-        .filter(({ id }) => request.body.ids.includes(id))
-        .map(({ id, to }) => [id, faults.receiptErrors.has(to) ? problem(faults.receiptErrors.get(to), to) : { status: 'ok' }])),
-    }))
+    )
+    .post('/--/api/v2/push/getReceipts', (request, response) =>
+      response.json({
+        data: Object.fromEntries(
+          accepted
+            .filter(({ id }) => request.body.ids.includes(id))
+            .map(({ id, to }) => [
+              id,
+              faults.receiptErrors.has(to) ? problem(faults.receiptErrors.get(to), to) : { status: 'ok' },
+            ]),
+        ),
+      }),
+    )
     .listen(port, '127.0.0.1')
   await once(server, 'listening')
 
-  return { url: `http://127.0.0.1:${server.address().port}`, accepted, faults, stop: () => server.close().closeAllConnections() }
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    accepted,
+    faults,
+    stop: () => server.close().closeAllConnections(),
+  }
 }

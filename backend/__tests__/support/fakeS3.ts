@@ -5,43 +5,51 @@ import { once } from 'node:events'
 
 const ACCOUNT = { bucket: 'photos', region: 'us-east-1', accessKeyId: 'fake-key-id', secretAccessKey: 'fake-secret' }
 
-const signatureFor = (request, endpoint) => new AwsV4Signer({
-  ...ACCOUNT,
-  service: 's3',
-  method: request.method,
-  url: endpoint + request.originalUrl,
-  datetime: request.get('X-Amz-Date'),
-  headers: { 'X-Amz-Content-Sha256': createHash('sha256').update(request.body ?? '').digest('hex') },
-}).authHeader()
+const signatureFor = (request, endpoint) =>
+  new AwsV4Signer({
+    ...ACCOUNT,
+    service: 's3',
+    method: request.method,
+    url: endpoint + request.originalUrl,
+    datetime: request.get('X-Amz-Date'),
+    headers: {
+      'X-Amz-Content-Sha256': createHash('sha256')
+        .update(request.body ?? '')
+        .digest('hex'),
+    },
+  }).authHeader()
 
 /** One bucket of an S3 server, on loopback. `faults.failNext` answers that many requests with 503. */
 export const startFakeS3 = async (port = 0) => {
   const objects = new Map()
   const faults = { failNext: 0 }
 
-  const server = express().use(express.raw({ type: () => true, limit: '20mb' })).all('/:bucket/:name', async (request, response) => {
-    const { bucket, name } = request.params
-    const fail = (status, code) => response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`)
-    if (faults.failNext > 0) {
-      faults.failNext -= 1
-      return fail(503, 'SlowDown')
-    }
-    if (request.get('Authorization') !== await signatureFor(request, endpoint)) {
-      return fail(403, 'SignatureDoesNotMatch')
-    }
-    if (bucket !== ACCOUNT.bucket) {
-      return fail(404, 'NoSuchBucket')
-    }
-    if (request.method === 'PUT') {
-      objects.set(name, request.body)
-      return response.end()
-    }
-    if (request.method === 'DELETE') {
-      objects.delete(name)
-      return response.status(204).end()
-    }
-    return objects.has(name) ? response.send(objects.get(name)) : fail(404, 'NoSuchKey')
-  }).listen(port, '127.0.0.1')
+  const server = express()
+    .use(express.raw({ type: () => true, limit: '20mb' }))
+    .all('/:bucket/:name', async (request, response) => {
+      const { bucket, name } = request.params
+      const fail = (status, code) => response.status(status).type('xml').send(`<Error><Code>${code}</Code></Error>`)
+      if (faults.failNext > 0) {
+        faults.failNext -= 1
+        return fail(503, 'SlowDown')
+      }
+      if (request.get('Authorization') !== (await signatureFor(request, endpoint))) {
+        return fail(403, 'SignatureDoesNotMatch')
+      }
+      if (bucket !== ACCOUNT.bucket) {
+        return fail(404, 'NoSuchBucket')
+      }
+      if (request.method === 'PUT') {
+        objects.set(name, request.body)
+        return response.end()
+      }
+      if (request.method === 'DELETE') {
+        objects.delete(name)
+        return response.status(204).end()
+      }
+      return objects.has(name) ? response.send(objects.get(name)) : fail(404, 'NoSuchKey')
+    })
+    .listen(port, '127.0.0.1')
   await once(server, 'listening')
   const endpoint = `http://127.0.0.1:${server.address().port}`
 

@@ -21,7 +21,10 @@ const TRACKER_COMMANDS = {
 const javaDate = (date) => date.toISOString().replace('Z', '+00:00')
 
 const failWith = (response, status, exception) =>
-  response.status(status).type('text').send(`${exception}\n\tat org.traccar.database.CommandsManager.sendCommand(CommandsManager.java)\n`)
+  response
+    .status(status)
+    .type('text')
+    .send(`${exception}\n\tat org.traccar.database.CommandsManager.sendCommand(CommandsManager.java)\n`)
 
 /**
  * A Traccar server with Teltonika trackers, written from Traccar's source. It needs no test runner.
@@ -35,30 +38,66 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
   const trackers = new Map()
   const events = []
   const work = new Set()
-  const fake = { version: '6.14.5', forwardTo: null, queuesAnyway: false, sendStatus: 200, onCommand: null, trackers, events }
+  const fake = {
+    version: '6.14.5',
+    forwardTo: null,
+    queuesAnyway: false,
+    sendStatus: 200,
+    onCommand: null,
+    trackers,
+    events,
+  }
 
   const track = (promise) => {
     work.add(promise)
     return promise.finally(() => work.delete(promise))
   }
 
-  const toDevice = ({ id, uniqueId, model, online }) => ({ id, uniqueId, name: uniqueId, model, status: online ? 'online' : 'offline', attributes: {} })
+  const toDevice = ({ id, uniqueId, model, online }) => ({
+    id,
+    uniqueId,
+    name: uniqueId,
+    model,
+    status: online ? 'online' : 'offline',
+    attributes: {},
+  })
 
   /** Answers the backend's status, or null when it could not be reached. */
   const forward = async (path, body) => {
     const backend = typeof fake.forwardTo === 'function' ? fake.forwardTo() : fake.forwardTo
     const headers = { Authorization: `Bearer ${REPORT_SECRET}`, 'Content-Type': 'application/json' }
-    return backend && fetch(`${backend}/car-reports/${path}`, { method: 'POST', headers, body: JSON.stringify(body) }).then(({ status }) => status, () => null)
+    return (
+      backend &&
+      fetch(`${backend}/car-reports/${path}`, { method: 'POST', headers, body: JSON.stringify(body) }).then(
+        ({ status }) => status,
+        () => null,
+      )
+    )
   }
 
   const toPosition = (tracker, attributes, deviceTime) => {
     const fix = tracker.lastFix ?? { latitude: 0, longitude: 0, valid: false, fixTime: '1980-01-06T00:00:00.000+00:00' }
-    return { id: 0, deviceId: tracker.id, protocol: 'teltonika', serverTime: javaDate(now()), deviceTime, speed: 0, ...fix, attributes }
+    return {
+      id: 0,
+      deviceId: tracker.id,
+      protocol: 'teltonika',
+      serverTime: javaDate(now()),
+      deviceTime,
+      speed: 0,
+      ...fix,
+      attributes,
+    }
   }
 
   const reply = async (tracker, result) => {
     const position = toPosition(tracker, { type: 6, result }, javaDate(now()))
-    const event = { id: events.length + 1, type: 'commandResult', eventTime: position.deviceTime, deviceId: tracker.id, attributes: { result } }
+    const event = {
+      id: events.length + 1,
+      type: 'commandResult',
+      eventTime: position.deviceTime,
+      deviceId: tracker.id,
+      attributes: { result },
+    }
     events.push(event)
     await forward('positions', { position, device: toDevice(tracker) })
     await forward('events', { event, position, device: toDevice(tracker) })
@@ -79,14 +118,30 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
 
   const byId = (id) => [...trackers.values()].find((tracker) => tracker.id === Number(id))
 
-  const api = express.Router()
+  const api = express
+    .Router()
     .get('/server', (_request, response) => response.json({ id: 1, version: fake.version }))
-    .use((request, response, next) => request.headers.authorization === `Bearer ${TOKEN}` ? next() : failWith(response, 401, 'WebApplicationException: HTTP 401 Unauthorized'))
-    .get('/devices', ({ query }, response) => response.json(trackers.has(query.uniqueId) ? [toDevice(trackers.get(query.uniqueId))] : []))
-    .get('/reports/events', ({ query, headers }, response) => headers.accept === 'application/json'
-      ? response.json(events.filter(({ deviceId, type, eventTime }) => deviceId === Number(query.deviceId) && type === query.type
-        && new Date(eventTime) >= new Date(query.from) && new Date(eventTime) <= new Date(query.to)))
-      : response.type('xlsx').send('PK'))
+    .use((request, response, next) =>
+      request.headers.authorization === `Bearer ${TOKEN}`
+        ? next()
+        : failWith(response, 401, 'WebApplicationException: HTTP 401 Unauthorized'),
+    )
+    .get('/devices', ({ query }, response) =>
+      response.json(trackers.has(query.uniqueId) ? [toDevice(trackers.get(query.uniqueId))] : []),
+    )
+    .get('/reports/events', ({ query, headers }, response) =>
+      headers.accept === 'application/json'
+        ? response.json(
+            events.filter(
+              ({ deviceId, type, eventTime }) =>
+                deviceId === Number(query.deviceId) &&
+                type === query.type &&
+                new Date(eventTime) >= new Date(query.from) &&
+                new Date(eventTime) <= new Date(query.to),
+            ),
+          )
+        : response.type('xlsx').send('PK'),
+    )
     .post('/commands/send', express.json(), ({ body }, response) => {
       const tracker = byId(body.deviceId)
       if (!tracker || body.id > 0 || body.textChannel || body.type !== 'custom') {
@@ -119,20 +174,46 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
 
   return Object.assign(fake, {
     /** For `traccar()`. */
-    options: { url: `http://127.0.0.1:${server.address().port}`, token: TOKEN, reportSecret: REPORT_SECRET, commands: RELAYS },
+    options: {
+      url: `http://127.0.0.1:${server.address().port}`,
+      token: TOKEN,
+      reportSecret: REPORT_SECRET,
+      commands: RELAYS,
+    },
 
     addTracker(uniqueId, changes) {
       const behaviour = { online: true, stalled: false, delayMs: 0, replies: 1, waiting: [] }
-      const tracker = { id: trackers.size + 1, uniqueId, model: 'FMC130', odometerM: 20_000_000, fuelPercent: 80, locked: true, moves: [], ...behaviour, ...changes }
+      const tracker = {
+        id: trackers.size + 1,
+        uniqueId,
+        model: 'FMC130',
+        odometerM: 20_000_000,
+        fuelPercent: 80,
+        locked: true,
+        moves: [],
+        ...behaviour,
+        ...changes,
+      }
       trackers.set(uniqueId, tracker)
       return tracker
     },
 
     /** A record of where the tracker is. Without a model, Traccar leaves the car's own figures undecoded. */
     report(tracker, changes = {}) {
-      const figures = tracker.model ? { obdOdometer: tracker.odometerM, fuelLevel: tracker.fuelPercent } : { io87: tracker.odometerM, io89: tracker.fuelPercent }
-      tracker.lastFix = { latitude: tracker.lat, longitude: tracker.lng, valid: changes.valid ?? true, fixTime: javaDate(changes.at ?? now()) }
-      const position = toPosition(tracker, { odometer: 1_234_000, totalDistance: 999_000, ...changes.attributes ?? figures }, tracker.lastFix.fixTime)
+      const figures = tracker.model
+        ? { obdOdometer: tracker.odometerM, fuelLevel: tracker.fuelPercent }
+        : { io87: tracker.odometerM, io89: tracker.fuelPercent }
+      tracker.lastFix = {
+        latitude: tracker.lat,
+        longitude: tracker.lng,
+        valid: changes.valid ?? true,
+        fixTime: javaDate(changes.at ?? now()),
+      }
+      const position = toPosition(
+        tracker,
+        { odometer: 1_234_000, totalDistance: 999_000, ...(changes.attributes ?? figures) },
+        tracker.lastFix.fixTime,
+      )
       return forward('positions', { position, device: toDevice(tracker) })
     },
 

@@ -20,18 +20,30 @@ export const CARDS = {
 export const keyed = (key = newId()) => ({ 'Idempotency-Key': key })
 
 /** What the processor really did, as `'hold 50000'` and so on. */
-export const moved = async (world) => (await world.get('/demo/payments')).body.items.map(({ kind, amount }) => `${kind} ${amount}`)
+export const moved = async (world) =>
+  (await world.get('/demo/payments')).body.items.map(({ kind, amount }) => `${kind} ${amount}`)
 
 /** What the renter is out of pocket, and what is still held, by the processor's own records. */
 export const standing = (world, processor = world.sandbox) => {
-  const total = (kind) => sum(processor.statement().filter((item) => item.kind === kind).map((item) => item.amount))
+  const total = (kind) =>
+    sum(
+      processor
+        .statement()
+        .filter((item) => item.kind === kind)
+        .map((item) => item.amount),
+    )
   return { paid: total('charge') - total('refund'), held: total('hold') - total('release') }
 }
 
-export const bookingRow = async (world, { id }) => (await world.db.select().from(bookings).where(eq(bookings.id, id)))[0]
+export const bookingRow = async (world, { id }) =>
+  (await world.db.select().from(bookings).where(eq(bookings.id, id)))[0]
 
 /** Skips the steps at the car, which have tests of their own. */
-export const driveOff = (world, { id }) => world.db.update(bookings).set({ status: 'active', kmStart: 1000, unlockedAt: world.clock.now() }).where(eq(bookings.id, id))
+export const driveOff = (world, { id }) =>
+  world.db
+    .update(bookings)
+    .set({ status: 'active', kmStart: 1000, unlockedAt: world.clock.now() })
+    .where(eq(bookings.id, id))
 
 export const handBack = async (world, { id }, { at, km }) => {
   await world.deps.transaction(async (tx) => {
@@ -56,4 +68,5 @@ export const useShop = (world) => {
 /** Moves business and steady time on, and runs the jobs. */
 export const letPass = (world, seconds) => world.setClock(new Date(world.clock.now().getTime() + seconds * 1000))
 
-export const openAlerts = async (world) => (await world.db.select().from(alerts).where(isNull(alerts.dismissedAt))).map((alert) => alert.kind)
+export const openAlerts = async (world) =>
+  (await world.db.select().from(alerts).where(isNull(alerts.dismissedAt))).map((alert) => alert.kind)

@@ -15,8 +15,18 @@ export const GATEWAY_CARDS = {
 export const CHALLENGE_PASSWORD = '3ds2'
 
 const TYPES = { auth: 1, sale: 2, capture: 3, void: 4, refund: 5, riskmgmt: 8 }
-const MESSAGES = { '00': 'Transaction is approved', '05': 'Transaction is declined', 10: 'Partial approval', 12: 'Invalid transaction', 98: 'Host unreachable' }
-const ISSUER_CODES = { [GATEWAY_CARDS.declined]: '05', [GATEWAY_CARDS.hostTrouble]: '98', [GATEWAY_CARDS.partlyApproved]: '10' }
+const MESSAGES = {
+  '00': 'Transaction is approved',
+  '05': 'Transaction is declined',
+  10: 'Partial approval',
+  12: 'Invalid transaction',
+  98: 'Host unreachable',
+}
+const ISSUER_CODES = {
+  [GATEWAY_CARDS.declined]: '05',
+  [GATEWAY_CARDS.hostTrouble]: '98',
+  [GATEWAY_CARDS.partlyApproved]: '10',
+}
 const SPI_TOKEN_MS = 5 * 60_000
 
 const coded = (code) => ({ Approved: code === '00', IsoResponseCode: code, ResponseMessage: MESSAGES[code] })
@@ -35,7 +45,13 @@ export const createBooks = (switches) => {
   const statement = []
 
   const note = (kind, amount, { id }) => statement.push({ kind, amount, id })
-  const echo = (order) => ({ TransactionType: TYPES[order.type], TransactionIdentifier: order.id, OrderIdentifier: order.id, TotalAmount: order.amount, CurrencyCode: '328' })
+  const echo = (order) => ({
+    TransactionType: TYPES[order.type],
+    TransactionIdentifier: order.id,
+    OrderIdentifier: order.id,
+    TotalAmount: order.amount,
+    CurrencyCode: '328',
+  })
   const hasMoney = (order) => ['00', '10'].includes(order?.code) && !order.voided
 
   const authorise = (order, code = ISSUER_CODES[order.pan] ?? '00') => {
@@ -48,21 +64,27 @@ export const createBooks = (switches) => {
     return { ...echo(order), ...coded(code) }
   }
 
-  const invalidField = (body, spi) => Object.entries({
-    TransactionIdentifier: /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(body.TransactionIdentifier),
-    TotalAmount: typeof body.TotalAmount === 'number' && body.TotalAmount > 0,
-    CurrencyCode: body.CurrencyCode === '328',
-    Token: cards.has(body.Source?.Token),
-    ThreeDSecure: body.ThreeDSecure === spi,
-    MerchantResponseUrl: !spi || body.ExtendedData?.MerchantResponseUrl,
-    CardholderName: !spi || /^.{2,45}$/.test(body.Source?.CardholderName ?? ''),
-    PhoneNumber: !spi || /^\d+$/.test(body.BillingAddress?.PhoneNumber),
-  }).find(([, valid]) => !valid)?.[0]
+  const invalidField = (body, spi) =>
+    Object.entries({
+      TransactionIdentifier: /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/.test(body.TransactionIdentifier),
+      TotalAmount: typeof body.TotalAmount === 'number' && body.TotalAmount > 0,
+      CurrencyCode: body.CurrencyCode === '328',
+      Token: cards.has(body.Source?.Token),
+      ThreeDSecure: body.ThreeDSecure === spi,
+      MerchantResponseUrl: !spi || body.ExtendedData?.MerchantResponseUrl,
+      CardholderName: !spi || /^.{2,45}$/.test(body.Source?.CardholderName ?? ''),
+      PhoneNumber: !spi || /^\d+$/.test(body.BillingAddress?.PhoneNumber),
+    }).find(([, valid]) => !valid)?.[0]
 
   const followUp = (type, act) => (body) => {
     const order = orders.get(body.TransactionIdentifier)
     const refusal = hasMoney(order) ? act(order, body) : order?.voided && type === 'void' ? duplicate() : coded('12')
-    return { TransactionType: TYPES[type], TransactionIdentifier: randomUUID(), OriginalTrxnIdentifier: body.TransactionIdentifier, ...refusal ?? coded('00') }
+    return {
+      TransactionType: TYPES[type],
+      TransactionIdentifier: randomUUID(),
+      OriginalTrxnIdentifier: body.TransactionIdentifier,
+      ...(refusal ?? coded('00')),
+    }
   }
 
   return {
@@ -76,7 +98,13 @@ export const createBooks = (switches) => {
       }
       const PanToken = newToken()
       cards.set(PanToken, Source.CardPan)
-      return { TransactionType: TYPES.riskmgmt, Approved: false, IsoResponseCode: 'TK0', ResponseMessage: 'Tokenize complete', PanToken }
+      return {
+        TransactionType: TYPES.riskmgmt,
+        Approved: false,
+        IsoResponseCode: 'TK0',
+        ResponseMessage: 'Tokenize complete',
+        PanToken,
+      }
     },
 
     open(type, body, spi) {
@@ -84,20 +112,45 @@ export const createBooks = (switches) => {
       if (field || orders.has(body.TransactionIdentifier)) {
         return field ? malformed(field) : duplicate()
       }
-      const order = { id: body.TransactionIdentifier, type, amount: body.TotalAmount, pan: cards.get(body.Source.Token), code: 'SP4', captured: 0, credited: 0 }
+      const order = {
+        id: body.TransactionIdentifier,
+        type,
+        amount: body.TotalAmount,
+        pan: cards.get(body.Source.Token),
+        code: 'SP4',
+        captured: 0,
+        credited: 0,
+      }
       orders.set(order.id, order)
       if (!spi) {
         return authorise(order, switches.refuseTokenCharges ? '05' : undefined)
       }
       const SpiToken = newToken()
-      bySpiToken.set(SpiToken, Object.assign(order, { returnUrl: body.ExtendedData.MerchantResponseUrl, startedAt: Date.now() }))
-      return { ...echo(order), Approved: false, IsoResponseCode: 'SP4', ResponseMessage: 'SPI Preprocessing complete', SpiToken }
+      bySpiToken.set(
+        SpiToken,
+        Object.assign(order, { returnUrl: body.ExtendedData.MerchantResponseUrl, startedAt: Date.now() }),
+      )
+      return {
+        ...echo(order),
+        Approved: false,
+        IsoResponseCode: 'SP4',
+        ResponseMessage: 'SPI Preprocessing complete',
+        SpiToken,
+      }
     },
 
     authenticate(order, password) {
-      const passed = order.pan === GATEWAY_CARDS.challenged ? password === CHALLENGE_PASSWORD : order.pan !== GATEWAY_CARDS.failsAuthentication
+      const passed =
+        order.pan === GATEWAY_CARDS.challenged
+          ? password === CHALLENGE_PASSWORD
+          : order.pan !== GATEWAY_CARDS.failsAuthentication
       Object.assign(order, { authenticated: passed, code: order.completed ? order.code : '3D0' })
-      return { ...echo(order), Approved: false, IsoResponseCode: '3D0', RiskManagement: { ThreeDSecure: { AuthenticationStatus: passed ? 'Y' : 'N' } } }
+      return {
+        ...echo(order),
+        Approved: false,
+        IsoResponseCode: '3D0',
+        RiskManagement: { ThreeDSecure: { AuthenticationStatus: passed ? 'Y' : 'N' } },
+      }
     },
 
     complete(spiToken) {
@@ -124,7 +177,11 @@ export const createBooks = (switches) => {
         return refused('386', 'Transaction is closed')
       }
       order.voided = true
-      note(order.captured > 0 ? 'refund' : 'release', order.captured > 0 ? order.captured - order.credited : order.amount, order)
+      note(
+        order.captured > 0 ? 'refund' : 'release',
+        order.captured > 0 ? order.captured - order.credited : order.amount,
+        order,
+      )
     }),
 
     refund: followUp('refund', (order, { TotalAmount, Refund }) => {
@@ -152,7 +209,12 @@ export const createBooks = (switches) => {
         return null
       }
       const { OrderIdentifier, ...top } = echo(order)
-      const OrderSummary = { OrderIdentifier, TotalCaptureAmount: order.captured, TotalCreditAmount: order.credited, ...order.voided && { VoidDateTime: '2027-01-12T09:00:00' } }
+      const OrderSummary = {
+        OrderIdentifier,
+        TotalCaptureAmount: order.captured,
+        TotalCreditAmount: order.credited,
+        ...(order.voided && { VoidDateTime: '2027-01-12T09:00:00' }),
+      }
       return { ...top, IsoResponseCode: order.code, ResponseMessage: MESSAGES[order.code], OrderSummary }
     },
   }

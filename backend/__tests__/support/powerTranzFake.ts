@@ -7,21 +7,28 @@ import { CHALLENGE_PASSWORD, createBooks, GATEWAY_CARDS } from './powerTranzBook
 export const MERCHANT = { merchantId: '88800001', password: 'a gateway password' }
 
 const formPage = (action, fields, submitsItself = true) => `<!doctype html><form method="post" action="${action}">
-${Object.entries(fields).map(([name, value]) => `<input name="${name}" value="${encodeURIComponent(value)}">`).join('')}
+${Object.entries(fields)
+  .map(([name, value]) => `<input name="${name}" value="${encodeURIComponent(value)}">`)
+  .join('')}
 </form>${submitsItself ? '<script>for (const field of document.forms[0]) field.value = decodeURIComponent(field.value); document.forms[0].submit()</script>' : ''}`
 
 /** The form on one of the fake's pages. */
 const formOf = (page) => ({
   action: page.match(/action="([^"]+)"/)[1],
-  fields: Object.fromEntries([...page.matchAll(/name="(\w+)" value="([^"]*)"/g)].map(([, name, value]) => [name, decodeURIComponent(value)])),
+  fields: Object.fromEntries(
+    [...page.matchAll(/name="(\w+)" value="([^"]*)"/g)].map(([, name, value]) => [name, decodeURIComponent(value)]),
+  ),
 })
 
-export const submit = async ({ action, fields }) => (await fetch(action, { method: 'POST', body: new URLSearchParams(fields) })).text()
+export const submit = async ({ action, fields }) =>
+  (await fetch(action, { method: 'POST', body: new URLSearchParams(fields) })).text()
 
 /** Does what a renter's browser does with `RedirectData`, and answers the form that it would post back to the merchant. */
 export const visitBank = async (page, password = CHALLENGE_PASSWORD) => {
   const form = formOf(await submit(formOf(page)))
-  return 'Password' in form.fields ? formOf(await submit({ ...form, fields: { ...form.fields, Password: password } })) : form
+  return 'Password' in form.fields
+    ? formOf(await submit({ ...form, fields: { ...form.fields, Password: password } }))
+    : form
 }
 
 /**
@@ -56,7 +63,10 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
 
   // GUESS: 401 for wrong credentials, and 200 for every refusal.
   const signedIn = (request, response, next) =>
-    request.get('PowerTranz-PowerTranzId') === MERCHANT.merchantId && request.get('PowerTranz-PowerTranzPassword') === MERCHANT.password ? next() : response.sendStatus(401)
+    request.get('PowerTranz-PowerTranzId') === MERCHANT.merchantId &&
+    request.get('PowerTranz-PowerTranzPassword') === MERCHANT.password
+      ? next()
+      : response.sendStatus(401)
 
   const call = (act) => async (request, response) => {
     if (switches.delayMs > 0) {
@@ -72,11 +82,19 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
 
   const conductor = `${url}/api/spi/Conductor`
   for (const type of ['auth', 'sale']) {
-    app.post(`/api/${type}`, signedIn, call((body) => books.open(type, body, false)))
-    app.post(`/api/spi/${type}`, signedIn, call((body) => {
-      const answer = books.open(type, body, true)
-      return { ...answer, RedirectData: answer.SpiToken && formPage(conductor, { SpiToken: answer.SpiToken }) }
-    }))
+    app.post(
+      `/api/${type}`,
+      signedIn,
+      call((body) => books.open(type, body, false)),
+    )
+    app.post(
+      `/api/spi/${type}`,
+      signedIn,
+      call((body) => {
+        const answer = books.open(type, body, true)
+        return { ...answer, RedirectData: answer.SpiToken && formPage(conductor, { SpiToken: answer.SpiToken }) }
+      }),
+    )
   }
   for (const name of ['riskmgmt', 'capture', 'void', 'refund']) {
     app.post(`/api/${name}`, signedIn, call(books[name]))
@@ -84,9 +102,15 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
   app.post('/api/spi/payment', call(books.complete))
   app.post('/api/spi/Conductor', ({ body: { SpiToken, Password } }, response) => {
     const order = books.bySpiToken.get(SpiToken)
-    response.send(order.pan === GATEWAY_CARDS.challenged && Password === undefined
-      ? formPage(conductor, { SpiToken, Password: '' }, false)
-      : formPage(order.returnUrl, { Response: JSON.stringify(books.authenticate(order, Password)), TransactionIdentifier: order.id, SpiToken }))
+    response.send(
+      order.pan === GATEWAY_CARDS.challenged && Password === undefined
+        ? formPage(conductor, { SpiToken, Password: '' }, false)
+        : formPage(order.returnUrl, {
+            Response: JSON.stringify(books.authenticate(order, Password)),
+            TransactionIdentifier: order.id,
+            SpiToken,
+          }),
+    )
   })
   app.get('/api/Transactions/:id', signedIn, (request, response) => {
     if (random() < switches.loseLookUps) {

@@ -20,7 +20,8 @@ export const eventually = async (check) => {
   }
 }
 
-export const openAlerts = async (world) => (await world.db.select().from(alerts).orderBy(alerts.seq)).filter((alert) => !alert.dismissedAt)
+export const openAlerts = async (world) =>
+  (await world.db.select().from(alerts).orderBy(alerts.seq)).filter((alert) => !alert.dismissedAt)
 
 export const alertKinds = async (world) => (await openAlerts(world)).map((alert) => alert.kind)
 
@@ -59,7 +60,8 @@ export const addRental = async (world, { fleet, card, ...changes } = {}) => {
     simulated: () => ok(world.get(`/demo/cars/${car.id}`), 200),
     setCar: (state) => ok(world.patch(`/demo/cars/${car.id}`, null, state), 200),
     moveCar: (metres) => rental.setCar(positionNear(station, metres)),
-    commands: () => world.db.select().from(lockCommands).where(eq(lockCommands.carId, car.id)).orderBy(lockCommands.seq),
+    commands: () =>
+      world.db.select().from(lockCommands).where(eq(lockCommands.carId, car.id)).orderBy(lockCommands.seq),
 
     fromStart: (minutes) => minutesFrom(booking.startAt, minutes),
     fromEnd: (minutes) => minutesFrom(booking.endAt, minutes),
@@ -69,15 +71,29 @@ export const addRental = async (world, { fleet, card, ...changes } = {}) => {
 
     /** Records without files, as decoding photos is most of a test's time. */
     async photos(owner = renter) {
-      const rows = Array.from({ length: 5 }, () => ({ imageKey: newId(), ownerId: owner.id, createdAt: world.clock.now() }))
+      const rows = Array.from({ length: 5 }, () => ({
+        imageKey: newId(),
+        ownerId: owner.id,
+        createdAt: world.clock.now(),
+      }))
       await world.db.insert(uploads).values(rows)
       return rows.map((row) => row.imageKey)
     },
     startCheckIn: (position = rental.position) => world.post(`${path}/check-in`, renter, { position }),
-    inspect: async (phase, form = {}) => world.post(`${path}/inspections`, renter, { phase, photoKeys: await rental.photos(), fuelPercent: 80, odometer: 20_000, damages: [], ...form }),
+    inspect: async (phase, form = {}) =>
+      world.post(`${path}/inspections`, renter, {
+        phase,
+        photoKeys: await rental.photos(),
+        fuelPercent: 80,
+        odometer: 20_000,
+        damages: [],
+        ...form,
+      }),
     correct: (form) => world.post(`${path}/corrections`, renter, form),
-    send: (action, body = {}) => world.post('/lock/commands', renter, { bookingId: booking.id, action, position: rental.position, ...body }),
-    stateOf: async (command, waitMs = 0) => (await ok(world.get(`/lock/commands/${command.id}?waitMs=${waitMs}`, renter), 200)).state,
+    send: (action, body = {}) =>
+      world.post('/lock/commands', renter, { bookingId: booking.id, action, position: rental.position, ...body }),
+    stateOf: async (command, waitMs = 0) =>
+      (await ok(world.get(`/lock/commands/${command.id}?waitMs=${waitMs}`, renter), 200)).state,
     end: (position = rental.position) => world.post(`${path}/end`, renter, { position }),
     cancel: () => world.post(`${path}/cancel`, renter),
 

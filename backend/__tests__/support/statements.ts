@@ -5,7 +5,9 @@ import { NoopLogger } from 'drizzle-orm'
 export const statementsOf = async (work) => {
   const logged = jest.spyOn(NoopLogger.prototype, 'logQuery')
   await work()
-  const statements = logged.mock.calls.map(([sql, params]) => ({ sql, params })).filter(({ sql }) => !sql.includes('from "sessions"'))
+  const statements = logged.mock.calls
+    .map(([sql, params]) => ({ sql, params }))
+    .filter(({ sql }) => !sql.includes('from "sessions"'))
   logged.mockRestore()
   return statements
 }
@@ -17,5 +19,8 @@ export const rowsRead = async ({ db }, { sql, params }, table) => {
   const { rows } = await db.session.prepareQuery({ sql: `explain (analyze, format json) ${sql}`, params }).execute()
   return stepsOf(rows[0]['QUERY PLAN'][0].Plan)
     .filter((step) => step['Relation Name'] === table)
-    .reduce((total, step) => total + (step['Actual Rows'] + (step['Rows Removed by Filter'] ?? 0)) * step['Actual Loops'], 0)
+    .reduce(
+      (total, step) => total + (step['Actual Rows'] + (step['Rows Removed by Filter'] ?? 0)) * step['Actual Loops'],
+      0,
+    )
 }

@@ -16,11 +16,15 @@ export const minutesOn = (minutes) => new Date(NOW.getTime() + minutes * 60_000)
 
 /** Calls over HTTP as `who` (anything with a token, or null), and checks each answer against the contract. */
 export const clientOf = (url) => {
-  const call = (method) => async (path, who, body, headers = {}) => {
-    const response = await request(url)[method](path).set({ ...who && { Authorization: `Bearer ${who.token}` }, ...headers }).send(body)
-    checkAgainstContract(method, path, response)
-    return response
-  }
+  const call =
+    (method) =>
+    async (path, who, body, headers = {}) => {
+      const authorization = who && { Authorization: `Bearer ${who.token}` }
+      const pending = request(url)[method](path)
+      const response = await pending.set({ ...authorization, ...headers }).send(body)
+      checkAgainstContract(method, path, response)
+      return response
+    }
   return { get: call('get'), post: call('post'), put: call('put'), patch: call('patch'), delete: call('delete') }
 }
 
@@ -35,17 +39,18 @@ const mapPhotoStore = (stored) => ({
   remove: async (name) => void stored.delete(name),
 })
 
-const logInto = (lines) => winston.createLogger({
-  level: 'debug',
-  transports: new winston.transports.Stream({
-    stream: new Writable({
-      write(line, _encoding, done) {
-        lines.push(JSON.parse(line))
-        done()
-      },
+const logInto = (lines) =>
+  winston.createLogger({
+    level: 'debug',
+    transports: new winston.transports.Stream({
+      stream: new Writable({
+        write(line, _encoding, done) {
+          lines.push(JSON.parse(line))
+          done()
+        },
+      }),
     }),
-  }),
-})
+  })
 
 /**
  * Gives each test of the file an empty database, fresh stand-ins and a server on loopback. Jobs run when the clock
@@ -82,7 +87,7 @@ export const useWorld = (settings = {}) => {
       db: world.database.db,
       storedPhotos,
       logged,
-      takeErrors: () => logged.slice(taken, taken = logged.length).filter((line) => line.level === 'error'),
+      takeErrors: () => logged.slice(taken, (taken = logged.length)).filter((line) => line.level === 'error'),
       setClock: async (now) => expect((await world.put('/demo/clock', null, { now, running: false })).status).toBe(200),
     })
   })

@@ -10,14 +10,19 @@ const whole = (min: number, max: number) => {
   return z.coerce.number(message).int(message).min(min, message).max(max, message)
 }
 
-const oneOf = <const Choices extends readonly string[]>(...choices: Choices) => text.toLowerCase().pipe(z.enum(choices, `must be one of: ${choices.join(', ')}`))
+const oneOf = <const Choices extends readonly string[]>(...choices: Choices) =>
+  text.toLowerCase().pipe(z.enum(choices, `must be one of: ${choices.join(', ')}`))
 
-const address = (protocol: RegExp, example: string) => text.pipe(z.url({ protocol, error: `must be an address such as ${example}` }))
+const address = (protocol: RegExp, example: string) =>
+  text.pipe(z.url({ protocol, error: `must be an address such as ${example}` }))
 
 const webAddress = address(/^https?$/, 'https://example.com').transform((url) => url.replace(/\/+$/, ''))
 
 /** Card numbers and tokens travel to these, so plain HTTP is for this machine only. */
-const secureAddress = webAddress.refine((url) => /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i.test(url), 'must start with https://')
+const secureAddress = webAddress.refine(
+  (url) => /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i.test(url),
+  'must start with https://',
+)
 
 const secret = text.min(32, 'must have at least 32 characters. Make one with: openssl rand -hex 32')
 
@@ -34,7 +39,10 @@ const as = <Schema extends z.ZodType<unknown, string>>(schema: Schema, message: 
   text.refine((value) => schema.safeParse(value).success, message).pipe(schema)
 
 export const databaseEnvironment = z.object({
-  DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@localhost/rental'),
+  DATABASE_URL: text.regex(
+    /^postgres(ql)?:\/\//,
+    'must be an address such as postgres://user:password@localhost/rental',
+  ),
 })
 
 const variables = databaseEnvironment.extend({
@@ -45,7 +53,10 @@ const variables = databaseEnvironment.extend({
   TRUSTED_PROXIES: whole(0, 5).default(0),
   // Many renters share one address of their carrier.
   REQUESTS_PER_MINUTE: whole(600, 1_000_000_000).default(3000),
-  WEB_ORIGINS: text.transform((list) => list.split(/[\s,]+/).filter(Boolean)).pipe(z.array(secureAddress)).default([]),
+  WEB_ORIGINS: text
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(secureAddress))
+    .default([]),
   LOG_LEVEL: oneOf('error', 'warn', 'info', 'http').default('info'),
 
   OPERATOR_NAME: text,
@@ -91,22 +102,30 @@ type Name = keyof typeof variables.shape
 
 export const SETTING_NAMES = Object.keys(variables.shape)
 
-const GO_TOGETHER: Name[][] = [['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'], ['SMTP_USER', 'SMTP_PASSWORD']]
+const GO_TOGETHER: Name[][] = [
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['SMTP_USER', 'SMTP_PASSWORD'],
+]
 
 // Runs beside the checks of single settings, so that one start lists everything.
-export const serverEnvironment = variables.superRefine((given, context) => {
-  const complain = (name: Name, message: string) => context.addIssue({ code: 'custom', path: [name], message })
-  for (const group of GO_TOGETHER) {
-    const present = group.find((name) => given[name] !== undefined)
-    group.filter((name) => present && given[name] === undefined).forEach((name) => complain(name, `${NOT_SET}, and ${present} needs it`))
-  }
-  if ((given.PHOTO_DIR === undefined) === (given.S3_ENDPOINT === undefined)) {
-    complain('PHOTO_DIR', 'or S3_ENDPOINT must be set, and not both')
-  }
-  if (given.LOCK_COMMAND !== undefined && given.LOCK_COMMAND === given.UNLOCK_COMMAND) {
-    complain('LOCK_COMMAND', 'must differ from UNLOCK_COMMAND')
-  }
-}, { when: () => true })
+export const serverEnvironment = variables.superRefine(
+  (given, context) => {
+    const complain = (name: Name, message: string) => context.addIssue({ code: 'custom', path: [name], message })
+    for (const group of GO_TOGETHER) {
+      const present = group.find((name) => given[name] !== undefined)
+      group
+        .filter((name) => present && given[name] === undefined)
+        .forEach((name) => complain(name, `${NOT_SET}, and ${present} needs it`))
+    }
+    if ((given.PHOTO_DIR === undefined) === (given.S3_ENDPOINT === undefined)) {
+      complain('PHOTO_DIR', 'or S3_ENDPOINT must be set, and not both')
+    }
+    if (given.LOCK_COMMAND !== undefined && given.LOCK_COMMAND === given.UNLOCK_COMMAND) {
+      complain('LOCK_COMMAND', 'must differ from UNLOCK_COMMAND')
+    }
+  },
+  { when: () => true },
+)
 
 export type Environment = z.output<typeof serverEnvironment>
 
@@ -114,10 +133,20 @@ export type Environment = z.output<typeof serverEnvironment>
 export class SetupError extends Error {}
 
 /** Refuses with every problem at once, and never quotes a value. A blank setting counts as not set. */
-export const readEnvironment = <Schema extends z.ZodType>(schema: Schema, environment: NodeJS.ProcessEnv): z.output<Schema> => {
-  const result = schema.safeParse(Object.fromEntries(Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])))
+export const readEnvironment = <Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> => {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined])),
+  )
   if (!result.success) {
-    throw new SetupError(['These settings need mending:', ...result.error.issues.map(({ path, message }) => `  ${String(path[0])} ${message}`)].join('\n'))
+    throw new SetupError(
+      [
+        'These settings need mending:',
+        ...result.error.issues.map(({ path, message }) => `  ${String(path[0])} ${message}`),
+      ].join('\n'),
+    )
   }
   return result.data
 }

@@ -6,7 +6,7 @@ export interface Settings {
   secret: string
   /** Where phones reach this server, with no trailing slash. */
   publicUrl: string
-  operator: { name: string, address: string, vatNumber: string, supportPhone: string, keyHint: string }
+  operator: { name: string; address: string; vatNumber: string; supportPhone: string; keyHint: string }
   holdDays: number
   bcryptCost: number
   /** How many proxies of ours stand in front. With 0, forwarding headers are ignored. */

@@ -17,7 +17,8 @@ export const signUp: Controller<typeof api.signUp> = async (deps, _caller, { bod
   }
   const passwordHash = await hashPassword(deps, password)
   return deps.transaction(async (tx) => {
-    const [user] = await tx.db.insert(users)
+    const [user] = await tx.db
+      .insert(users)
       .values({ ...profile, id: newId(), passwordHash, role: 'renter', status: 'draft', createdAt })
       .onConflictDoNothing()
       .returning({ id: users.id })
@@ -32,11 +33,15 @@ export const signIn: Controller<typeof api.signIn> = async (deps, _caller, { bod
   await checkTally(deps, 'signIn', email)
   const [known] = await deps.db.select({ passwordHash: users.passwordHash }).from(users).where(eq(users.email, email))
   // An unknown address costs a hash too, so the time taken tells nothing.
-  const matches = known ? await passwordMatches(password, known.passwordHash) : await hashPassword(deps, password).then(() => false)
+  const matches = known
+    ? await passwordMatches(password, known.passwordHash)
+    : await hashPassword(deps, password).then(() => false)
 
   const session = await deps.transaction(async (tx) => {
     // Read again under a lock: a reset or a deletion may have come while the password was being hashed.
-    const [user] = await tx.db.select({ id: users.id }).from(users)
+    const [user] = await tx.db
+      .select({ id: users.id })
+      .from(users)
       .where(and(eq(users.email, email), eq(users.passwordHash, known?.passwordHash ?? '')))
       .for('no key update')
     const failures = await lockTally(tx, 'signIn', email)

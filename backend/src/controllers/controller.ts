@@ -15,7 +15,9 @@ export interface Input<E extends Endpoint> {
 
 type Reply<E extends Endpoint> = E extends { file: string }
   ? FileReply
-  : E extends { accepted: unknown } ? OnServer<E, 'reply'> | Accepted<OnServer<E, 'accepted'>> : OnServer<E, 'reply'> | JsonReply<OnWire<E, 'reply'>>
+  : E extends { accepted: unknown }
+    ? OnServer<E, 'reply'> | Accepted<OnServer<E, 'accepted'>>
+    : OnServer<E, 'reply'> | JsonReply<OnWire<E, 'reply'>>
 
 type Answer<E extends Endpoint> = E extends { reply: unknown } | { file: string } ? Promise<Reply<E>> : Promise<void>
 

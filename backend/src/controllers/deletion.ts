@@ -12,15 +12,18 @@ import { clearTallies } from '../services/tallies'
 import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
 
-const lockBookingsOf = prepared('lock_bookings_of_user', (db) => db
-  .select({ status: bookings.status, balanceDue: bookings.balanceDue })
-  .from(bookings)
-  .where(eq(bookings.userId, sql.placeholder('id')))
-  .orderBy(asc(bookings.id))
-  .for('no key update'))
+const lockBookingsOf = prepared('lock_bookings_of_user', (db) =>
+  db
+    .select({ status: bookings.status, balanceDue: bookings.balanceDue })
+    .from(bookings)
+    .where(eq(bookings.userId, sql.placeholder('id')))
+    .orderBy(asc(bookings.id))
+    .for('no key update'),
+)
 
 const discardPersonalUploads = uploadDiscarder('discard_personal_uploads', () =>
-  and(eq(uploads.ownerId, sql.placeholder('id')), or(isNull(uploads.usedAs), eq(uploads.usedAs, 'document'))))
+  and(eq(uploads.ownerId, sql.placeholder('id')), or(isNull(uploads.usedAs), eq(uploads.usedAs, 'document'))),
+)
 
 const deleteUser = preparedAhead('delete_user', (db) => db.delete(users).where(eq(users.id, sql.placeholder('id'))))
 

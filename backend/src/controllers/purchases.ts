@@ -21,31 +21,51 @@ export const quoteOrder: Controller<typeof api.quote> = async (deps, _caller, { 
 
 export const book: Controller<typeof api.book> = (deps, caller, { body, idempotencyKey }) => {
   const { carId, protectionPlanId, startAt, endAt, expectedTotal, card, validUntil } = body
-  const extras = body.extras.filter(({ qty }) => qty > 0).map(({ extraId, qty }) => `${extraId} ${qty}`).sort()
-  return pay(deps, caller, {
-    key: idempotencyKey,
-    subject: ['booking', carId, protectionPlanId, startAt, endAt, extras, expectedTotal],
-    card,
-    validUntil,
-    async propose(tx) {
-      const now = tx.clock.now()
-      requireBookablePeriod(body, now)
-      requireEligible(caller, endAt)
-      const { terms, stationId, overdue } = await readOffer(tx, body)
-      if (overdue) {
-        throw conflict('car_unavailable')
-      }
-      const quote = priceRental(terms, body)
-      requireTotal(quote.total, expectedTotal, { quote, terms })
-      const bookingId = newId()
-      const deposit = deferredHoldAt(startAt, now, tx.settings.holdDays) ? 0 : quote.deposit
-      return {
-        intent: { purpose: 'booking', bookingId, carId, stationId, protectionPlanId, startAt: startAt.toISOString(), endAt: endAt.toISOString(), terms },
-        steps: [{ kind: 'hold', amount: deposit, bookingId }, { kind: 'charge', amount: quote.total, bookingId }],
-        claim: { carId, startAt, endAt },
-      }
+  const extras = body.extras
+    .filter(({ qty }) => qty > 0)
+    .map(({ extraId, qty }) => `${extraId} ${qty}`)
+    .sort()
+  return pay(
+    deps,
+    caller,
+    {
+      key: idempotencyKey,
+      subject: ['booking', carId, protectionPlanId, startAt, endAt, extras, expectedTotal],
+      card,
+      validUntil,
+      async propose(tx) {
+        const now = tx.clock.now()
+        requireBookablePeriod(body, now)
+        requireEligible(caller, endAt)
+        const { terms, stationId, overdue } = await readOffer(tx, body)
+        if (overdue) {
+          throw conflict('car_unavailable')
+        }
+        const quote = priceRental(terms, body)
+        requireTotal(quote.total, expectedTotal, { quote, terms })
+        const bookingId = newId()
+        const deposit = deferredHoldAt(startAt, now, tx.settings.holdDays) ? 0 : quote.deposit
+        return {
+          intent: {
+            purpose: 'booking',
+            bookingId,
+            carId,
+            stationId,
+            protectionPlanId,
+            startAt: startAt.toISOString(),
+            endAt: endAt.toISOString(),
+            terms,
+          },
+          steps: [
+            { kind: 'hold', amount: deposit, bookingId },
+            { kind: 'charge', amount: quote.total, bookingId },
+          ],
+          claim: { carId, startAt, endAt },
+        }
+      },
     },
-  }, async ({ bookingId, booking }) => booking ?? readBooking(deps, bookingId))
+    async ({ bookingId, booking }) => booking ?? readBooking(deps, bookingId),
+  )
 }
 
 export const cancel: Controller<typeof api.cancel> = async (deps, caller, { params, body }) => {

@@ -8,8 +8,13 @@ export const showHealth: Controller<typeof api.health> = async ({ db }) => {
   return { ready: true }
 }
 
-export const showOperator: Controller<typeof api.operator> = async ({ settings: { operator, holdDays } }) =>
-  ({ name: operator.name, supportPhone: operator.supportPhone, keyHint: operator.keyHint, holdDays })
+export const showOperator: Controller<typeof api.operator> = async ({ settings: { operator, holdDays } }) => ({
+  name: operator.name,
+  supportPhone: operator.supportPhone,
+  keyHint: operator.keyHint,
+  holdDays,
+})
 
 // Loaded on first use, as most servers are never asked for it.
-export const showOpenApi: Controller<typeof api.openApi> = async () => new FileReply((await import('../services/openApi')).openApiDocument)
+export const showOpenApi: Controller<typeof api.openApi> = async () =>
+  new FileReply((await import('../services/openApi')).openApiDocument)

@@ -28,10 +28,10 @@ export interface CarListener {
   reply(reply: CarReply): Promise<void>
 }
 
-export type Delivery
-  = | { outcome: 'sent' }
+export type Delivery =
+  | { outcome: 'sent' }
   /** `unknown` may still reach the car. `queued` will, at a time that nobody chose. */
-    | { outcome: 'not_sent' | 'unknown' | 'queued', why: string }
+  | { outcome: 'not_sent' | 'unknown' | 'queued'; why: string }
 
 export interface CarGateway {
   /** Answers the routes, if any, at which cars report over HTTP. */

@@ -47,7 +47,10 @@ export const prepared = <Rows>(name: string, build: (db: Db) => Preparable<Rows>
 
 /** One statement made of named steps in plain SQL, which Drizzle cannot otherwise prepare. It answers a row for each that the step `counted` returns. */
 export const inSteps = <Name extends string>(db: Db, steps: Record<Name, SQL>, counted: NoInfer<Name>) =>
-  db.with(...Object.entries<SQL>(steps).map(([name, step]) => db.$with(name, {}).as(step))).select({}).from(sql`${sql.identifier(counted)}`)
+  db
+    .with(...Object.entries<SQL>(steps).map(([name, step]) => db.$with(name, {}).as(step)))
+    .select({})
+    .from(sql`${sql.identifier(counted)}`)
 
 /** `prepared`, for a write that is sent ahead. */
 export const preparedAhead = (name: string, build: (db: Db) => Preparable<unknown>) => {
@@ -66,6 +69,9 @@ export const together = async <const Work extends readonly unknown[]>(...work: W
 
 /** The name of the constraint that a failed query broke, if that is why it failed. */
 export const brokenConstraint = (error: unknown) =>
-  error instanceof Error && error.cause instanceof Error && 'constraint' in error.cause && typeof error.cause.constraint === 'string'
+  error instanceof Error &&
+  error.cause instanceof Error &&
+  'constraint' in error.cause &&
+  typeof error.cause.constraint === 'string'
     ? error.cause.constraint
     : null

@@ -10,7 +10,10 @@ export interface ExpoOptions {
 }
 
 // The receipt's own message quotes the token, so only its code is passed on.
-const failureOf = ({ details }: ExpoPushErrorReceipt) => ({ cause: details?.error ?? 'UnknownError', dead: details?.error === 'DeviceNotRegistered' })
+const failureOf = ({ details }: ExpoPushErrorReceipt) => ({
+  cause: details?.error ?? 'UnknownError',
+  dead: details?.error === 'DeviceNotRegistered',
+})
 
 export const expoPusher = ({ accessToken, timeoutMs = 15 * SECOND_MS }: ExpoOptions = {}): Pusher => {
   const expo = new Expo({ accessToken, httpAgent: new Agent({ headersTimeout: timeoutMs, bodyTimeout: timeoutMs }) })
@@ -18,7 +21,9 @@ export const expoPusher = ({ accessToken, timeoutMs = 15 * SECOND_MS }: ExpoOpti
   return {
     async send(push) {
       // One a request: the relay refuses a whole batch that mixes the tokens of two projects.
-      const [ticket] = Expo.isExpoPushToken(push.to) ? await expo.sendPushNotificationsAsync([{ ...push, sound: 'default', priority: 'high' }]) : []
+      const [ticket] = Expo.isExpoPushToken(push.to)
+        ? await expo.sendPushNotificationsAsync([{ ...push, sound: 'default', priority: 'high' }])
+        : []
       if (ticket?.status === 'error' && !failureOf(ticket).dead) {
         throw new Error(`Expo refused the push: ${failureOf(ticket).cause}`)
       }
@@ -26,8 +31,12 @@ export const expoPusher = ({ accessToken, timeoutMs = 15 * SECOND_MS }: ExpoOpti
     },
 
     async failures(tickets) {
-      const pages = await Promise.all(expo.chunkPushNotificationReceiptIds(tickets).map((ids) => expo.getPushNotificationReceiptsAsync(ids)))
-      return pages.flatMap((page) => Object.entries(page)).flatMap(([ticket, receipt]) => receipt.status === 'error' ? [{ ticket, ...failureOf(receipt) }] : [])
+      const pages = await Promise.all(
+        expo.chunkPushNotificationReceiptIds(tickets).map((ids) => expo.getPushNotificationReceiptsAsync(ids)),
+      )
+      return pages
+        .flatMap((page) => Object.entries(page))
+        .flatMap(([ticket, receipt]) => (receipt.status === 'error' ? [{ ticket, ...failureOf(receipt) }] : []))
     },
   }
 }

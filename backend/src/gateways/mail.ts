@@ -10,7 +10,7 @@ export interface Mail {
   text: string
   html: string
   /** JPEGs, which the HTML shows as `cid:` addresses. */
-  pictures: { cid: string, filename: string, content: Buffer }[]
+  pictures: { cid: string; filename: string; content: Buffer }[]
 }
 
 /** The receiver refused this message for good, so trying again cannot help. */
@@ -26,13 +26,13 @@ export interface SmtpOptions {
   port: number
   /** `tls` from the first byte (port 465), `starttls` required before anything is sent (587), or `none` for a relay on this machine. */
   security: 'tls' | 'starttls' | 'none'
-  auth?: { user: string, pass: string }
+  auth?: { user: string; pass: string }
   /** The sender's address. */
   from: string
 }
 
 // A refused login or sender is the operator's to mend, and the message can go once it is mended.
-const refusedForGood = (error: { command?: string, responseCode?: number }) =>
+const refusedForGood = (error: { command?: string; responseCode?: number }) =>
   error.command === 'RCPT TO' && [550, 551, 553].includes(error.responseCode ?? 0)
 
 export const smtpMailer = ({ host, port, security, auth, from }: SmtpOptions): Mailer => {
@@ -53,7 +53,12 @@ export const smtpMailer = ({ host, port, security, auth, from }: SmtpOptions): M
   return {
     async send({ senderName, pictures, ...mail }) {
       await transport
-        .sendMail({ ...mail, from: { name: senderName, address: from }, attachments: pictures, headers: { 'Auto-Submitted': 'auto-generated' } })
+        .sendMail({
+          ...mail,
+          from: { name: senderName, address: from },
+          attachments: pictures,
+          headers: { 'Auto-Submitted': 'auto-generated' },
+        })
         .catch((error) => Promise.reject(refusedForGood(error) ? new Undeliverable(error.message) : error))
     },
   }

@@ -16,7 +16,10 @@ export const folderPhotoStore = (folder: string): PhotoStore => {
   return {
     // Nothing reads a name before its `put` ends. A temporary file would outlive a crash under a name that no sweep knows.
     put: (name, bytes) => writeFile(join(folder, name), bytes, { mode: 0o600, flush: true }),
-    get: (name) => readFile(join(folder, name)).catch((error: NodeJS.ErrnoException) => error.code === 'ENOENT' ? null : Promise.reject(error)),
+    get: (name) =>
+      readFile(join(folder, name)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? null : Promise.reject(error),
+      ),
     remove: (name) => rm(join(folder, name), { force: true }),
   }
 }

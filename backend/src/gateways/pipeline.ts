@@ -29,7 +29,7 @@ const onlyReads = ({ text }: pg.QueryConfig) => text.startsWith('select ') && !t
 
 /** Outside a transaction, the reads of one turn of the event loop share a connection, whichever requests they come from. */
 export const senderOnPool = (pool: pg.Pool): Sender => {
-  let trip: { sender: Promise<Sender>, answers: Promise<unknown>[] } | undefined
+  let trip: { sender: Promise<Sender>; answers: Promise<unknown>[] } | undefined
 
   const beginTrip = () => {
     const answers: Promise<unknown>[] = []
@@ -37,7 +37,10 @@ export const senderOnPool = (pool: pg.Pool): Sender => {
       trip = undefined
       return pool.connect()
     })
-    void connecting.then(async (client) => client.release((await Promise.allSettled(answers)).some(({ status }) => status === 'rejected')), () => undefined)
+    void connecting.then(
+      async (client) => client.release((await Promise.allSettled(answers)).some(({ status }) => status === 'rejected')),
+      () => undefined,
+    )
     return { sender: connecting.then(senderOn), answers }
   }
 
@@ -59,7 +62,10 @@ const COMMIT = { text: 'commit' }
 const ROLLBACK = { text: 'rollback' }
 
 /** Runs `work` between a begin that travels with its first statements and a commit that travels with its last. */
-export const inTransaction = async <Result>(client: pg.PoolClient, work: (sendAhead: (write: Promise<unknown>) => Promise<void>) => Promise<Result>) => {
+export const inTransaction = async <Result>(
+  client: pg.PoolClient,
+  work: (sendAhead: (write: Promise<unknown>) => Promise<void>) => Promise<Result>,
+) => {
   const sender = senderOn(client)
   const { stream } = client.connection
   const failures: unknown[] = []
@@ -85,7 +91,10 @@ export const inTransaction = async <Result>(client: pg.PoolClient, work: (sendAh
     client.release()
     return result
   } catch (error) {
-    await sender.query(ROLLBACK).then(() => client.release(), () => client.release(true))
+    await sender.query(ROLLBACK).then(
+      () => client.release(),
+      () => client.release(true),
+    )
     // What follows a failed write fails only because of it.
     throwIfFailed()
     throw error

@@ -9,5 +9,5 @@ export interface Pusher {
   /** Answers the relay's ticket, or null when the token is dead. Throws when another try may succeed. */
   send(push: Push): Promise<string | null>
   /** Of these tickets, the ones that were not delivered, each with whether its token is dead. */
-  failures(tickets: string[]): Promise<{ ticket: string, cause: string, dead: boolean }[]>
+  failures(tickets: string[]): Promise<{ ticket: string; cause: string; dead: boolean }[]>
 }

@@ -17,19 +17,25 @@ interface Internals {
 }
 
 const decoderOf = (field: Field): DriverValueDecoder<unknown, unknown> =>
-  is(field, Column) ? field : is(field, SQL.Aliased) ? decoderOf(field.sql) : (field as SQL & { decoder: Column }).decoder
+  is(field, Column)
+    ? field
+    : is(field, SQL.Aliased)
+      ? decoderOf(field.sql)
+      : (field as SQL & { decoder: Column }).decoder
 
 const valueReader = ({ field, index }: Selected): Read => {
   const decoder = decoderOf(field)
-  return (row) => row[index] === null ? null : decoder.mapFromDriverValue(row[index])
+  return (row) => (row[index] === null ? null : decoder.mapFromDriverValue(row[index]))
 }
 
 /** As in Drizzle, a group of columns from one outer-joined table is null when its first column is. */
 const orNull = (read: Read, group: Selected[], alwaysJoined: Internals['joinsNotNullableMap']): Read => {
-  const columns = group.flatMap(({ field, index, path }) => is(field, Column) && path.length === 2 ? [{ index, table: getTableName(field.table) }] : [])
+  const columns = group.flatMap(({ field, index, path }) =>
+    is(field, Column) && path.length === 2 ? [{ index, table: getTableName(field.table) }] : [],
+  )
   const [first] = columns
   return first && alwaysJoined && !alwaysJoined[first.table] && columns.every(({ table }) => table === first.table)
-    ? (row) => row[first.index] === null ? null : read(row)
+    ? (row) => (row[first.index] === null ? null : read(row))
     : read
 }
 
@@ -37,7 +43,10 @@ const objectReader = (selected: Selected[], alwaysJoined: Internals['joinsNotNul
   const parts = [...new Set(selected.map(({ path }) => path[depth] ?? ''))].map((name) => {
     const group = selected.filter(({ path }) => path[depth] === name)
     const value = group.find(({ path }) => path.length === depth + 1)
-    return { name, read: value ? valueReader(value) : orNull(objectReader(group, alwaysJoined, depth + 1), group, alwaysJoined) }
+    return {
+      name,
+      read: value ? valueReader(value) : orNull(objectReader(group, alwaysJoined, depth + 1), group, alwaysJoined),
+    }
   })
   return (row) => {
     const object: Record<string, unknown> = {}
@@ -52,7 +61,10 @@ const objectReader = (selected: Selected[], alwaysJoined: Internals['joinsNotNul
 export const withRowReader = <Statement extends object>(statement: Statement) => {
   const internals: Internals = statement
   if (internals.fields) {
-    const read = objectReader(internals.fields.map((selected, index) => ({ ...selected, index })), internals.joinsNotNullableMap)
+    const read = objectReader(
+      internals.fields.map((selected, index) => ({ ...selected, index })),
+      internals.joinsNotNullableMap,
+    )
     internals.customResultMapper ??= (rows) => rows.map(read)
   }
   return statement

@@ -39,8 +39,8 @@ export const s3PhotoStore = ({ endpoint, bucket, ...credentials }: S3Options): P
   }
 
   return {
-    put: async (name, bytes) => void await call('PUT', name, bytes),
+    put: async (name, bytes) => void (await call('PUT', name, bytes)),
     get: (name) => call('GET', name),
-    remove: async (name) => void await call('DELETE', name),
+    remove: async (name) => void (await call('DELETE', name)),
   }
 }

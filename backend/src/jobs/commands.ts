@@ -16,8 +16,15 @@ export const failTimedOutCommands: Job = {
   everyMs: SECOND_MS / 2,
   async run(deps) {
     const now = deps.clock.now()
-    const due = await deps.db.select({ id: lockCommands.carId }).from(lockCommands)
-      .where(and(eq(lockCommands.state, 'sent'), or(lte(lockCommands.sentAt, addMs(now, -COMMAND_MS)), gte(lockCommands.sentAt, addMs(now, COMMAND_MS)))))
+    const due = await deps.db
+      .select({ id: lockCommands.carId })
+      .from(lockCommands)
+      .where(
+        and(
+          eq(lockCommands.state, 'sent'),
+          or(lte(lockCommands.sentAt, addMs(now, -COMMAND_MS)), gte(lockCommands.sentAt, addMs(now, COMMAND_MS))),
+        ),
+      )
     return sweep(deps, due, (car) => deps.transaction((tx) => lockCar(tx, car.id)))
   },
 }
@@ -34,16 +41,22 @@ export const fetchMissedReplies: Job = {
   everyMs: SECOND_MS / 2,
   async run(deps) {
     const steady = deps.clock.steady().toISOString()
-    const claimed = await deps.db.update(lockCommands)
+    const claimed = await deps.db
+      .update(lockCommands)
       .set({
         timesAsked: sql`${lockCommands.timesAsked} + 1`,
         askAt: sql`case when ${lockCommands.timesAsked} < ${MOST_ASKS}
           then ${steady}::timestamptz + interval '1 millisecond' * ${FIRST_ASK_MS}::int * power(${ASK_BACKOFF}::float8, ${lockCommands.timesAsked}) end`,
       })
       .from(cars)
-      .where(and(eq(cars.id, lockCommands.carId), sql`${lockCommands.id} in (
+      .where(
+        and(
+          eq(cars.id, lockCommands.carId),
+          sql`${lockCommands.id} in (
         select due.id from ${lockCommands} due where due.ask_at <= ${steady} order by due.ask_at limit ${ASKS_A_ROUND} for no key update skip locked
-      )`))
+      )`,
+        ),
+      )
       .returning({ id: lockCommands.id, sentAt: lockCommands.sentAt, deviceId: cars.deviceId })
 
     await pLimit(ASKS_AT_ONCE).map(claimed, async ({ id, sentAt, deviceId }) => {
@@ -62,5 +75,10 @@ export const fetchMissedReplies: Job = {
 export const lockOpenCars: Job = {
   name: 'lock open cars',
   everyMs: SECOND_MS / 2,
-  run: async (deps) => sweep(deps, (await locksDue(deps)).map(({ carId }) => ({ id: carId })), (car) => sendOwedLock(deps, car.id)),
+  run: async (deps) =>
+    sweep(
+      deps,
+      (await locksDue(deps)).map(({ carId }) => ({ id: carId })),
+      (car) => sendOwedLock(deps, car.id),
+    ),
 }

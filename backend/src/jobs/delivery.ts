@@ -19,19 +19,23 @@ const RECEIPT_READY_MS = 15 * MINUTE_MS
 
 const { placeholder } = sql
 
-const claimDue = (content: 'letter' | 'push') => prepared(`claim_due_${content}`, (db) => {
-  const now = sql`${placeholder('now')}`
-  const due = db.select({ id: outbox.id }).from(outbox)
-    .where(and(isNotNull(outbox[content]), lte(outbox.dueAt, now), lte(outbox.leasedUntil, now)))
-    .orderBy(asc(outbox.dueAt), asc(outbox.seq))
-    .limit(BATCH)
-    .for('no key update', { skipLocked: true })
-  return db.update(outbox)
-    .set({ leasedUntil: sql`${placeholder('leasedUntil')}` })
-    .from(users)
-    .where(and(sql`${outbox.id} = any(array${due})`, eq(users.id, outbox.userId)))
-    .returning({ ...getTableColumns(outbox), email: users.email, firstName: users.firstName })
-})
+const claimDue = (content: 'letter' | 'push') =>
+  prepared(`claim_due_${content}`, (db) => {
+    const now = sql`${placeholder('now')}`
+    const due = db
+      .select({ id: outbox.id })
+      .from(outbox)
+      .where(and(isNotNull(outbox[content]), lte(outbox.dueAt, now), lte(outbox.leasedUntil, now)))
+      .orderBy(asc(outbox.dueAt), asc(outbox.seq))
+      .limit(BATCH)
+      .for('no key update', { skipLocked: true })
+    return db
+      .update(outbox)
+      .set({ leasedUntil: sql`${placeholder('leasedUntil')}` })
+      .from(users)
+      .where(and(sql`${outbox.id} = any(array${due})`, eq(users.id, outbox.userId)))
+      .returning({ ...getTableColumns(outbox), email: users.email, firstName: users.firstName })
+  })
 
 type Message = Awaited<ReturnType<ReturnType<typeof claimDue>>>[number]
 
@@ -41,7 +45,9 @@ interface Channel {
   send(deps: Dependencies, message: Message): Promise<void>
 }
 
-const forgetMessages = prepared('forget_messages', (db) => db.delete(outbox).where(sql`${outbox.id} = any(${placeholder('ids')})`))
+const forgetMessages = prepared('forget_messages', (db) =>
+  db.delete(outbox).where(sql`${outbox.id} = any(${placeholder('ids')})`),
+)
 
 /** False if the message was not delivered, and is now set to be tried again or given up. */
 const deliver = async (deps: Dependencies, { send, maxAttempts }: Channel, message: Message) => {
@@ -54,7 +60,10 @@ const deliver = async (deps: Dependencies, { send, maxAttempts }: Channel, messa
     // A mail server's words may quote the address, so they stay in the row, which goes with the account.
     const { error: words, code } = describeError(error)
     deps.log.warn('A message was not delivered', { id: message.id, attempts, givenUp, code })
-    await deps.db.update(outbox).set({ attempts, dueAt, leasedUntil: new Date(0), lastError: words.replace(/^Error: /, '').slice(0, 300) }).where(eq(outbox.id, message.id))
+    await deps.db
+      .update(outbox)
+      .set({ attempts, dueAt, leasedUntil: new Date(0), lastError: words.replace(/^Error: /, '').slice(0, 300) })
+      .where(eq(outbox.id, message.id))
     return false
   }
   return true
@@ -69,17 +78,26 @@ const deliveryJob = (name: string, channel: Channel): Job => {
     if (batch.length === 0) {
       return 0
     }
-    const stillHeld = and(inArray(outbox.id, batch.map(({ id }) => id)), gt(outbox.leasedUntil, new Date(0)))
+    const stillHeld = and(
+      inArray(
+        outbox.id,
+        batch.map(({ id }) => id),
+      ),
+      gt(outbox.leasedUntil, new Date(0)),
+    )
     const logFailure = (error: unknown) => deps.log.error('The outbox could not be updated', describeError(error))
     // Two statements that each change several of these rows could deadlock.
     const inTurn = pLimit(1)
-    const renewal = setInterval(() => inTurn(() => deps.db.update(outbox).set({ leasedUntil: leaseEnd() }).where(stillHeld)).catch(logFailure), LEASE_MS / 3)
+    const renewal = setInterval(
+      () => inTurn(() => deps.db.update(outbox).set({ leasedUntil: leaseEnd() }).where(stillHeld)).catch(logFailure),
+      LEASE_MS / 3,
+    )
 
     const sent: string[] = []
     const deliverAndForget = async (message: Message) => {
       if (await deliver(deps, channel, message)) {
         sent.push(message.id)
-        await inTurn(() => sent.length > 0 ? forgetMessages(deps, { ids: sent.splice(0) }) : undefined)
+        await inTurn(() => (sent.length > 0 ? forgetMessages(deps, { ids: sent.splice(0) }) : undefined))
       }
     }
 
@@ -116,14 +134,21 @@ export const pushDelivery = deliveryJob('deliver pushes', {
     if (!push || !pushToken) {
       return
     }
-    const ticket = await pusher.send({ to: pushToken, title: push.title, body: push.body, data: { bookingId: push.bookingId } })
+    const ticket = await pusher.send({
+      to: pushToken,
+      title: push.title,
+      body: push.body,
+      data: { bookingId: push.bookingId },
+    })
     const thisPhone = eq(pushTokens.token, pushToken)
     if (ticket === null) {
       await db.delete(pushTokens).where(thisPhone)
       return
     }
     const dueAt = addMs(clock.steady(), RECEIPT_READY_MS).toISOString()
-    await db.insert(pushTickets).select(sql`select ${ticket}, token, ${dueAt} from ${pushTokens} where ${thisPhone} for key share`)
+    await db
+      .insert(pushTickets)
+      .select(sql`select ${ticket}, token, ${dueAt} from ${pushTokens} where ${thisPhone} for key share`)
   },
 })
 
@@ -132,12 +157,21 @@ export const pushReceipts: Job = {
   name: 'read push receipts',
   everyMs: MINUTE_MS,
   async run({ db, clock, pusher, log }) {
-    const due = db.select({ id: pushTickets.id }).from(pushTickets).where(lte(pushTickets.dueAt, clock.steady())).limit(300)
+    const due = db
+      .select({ id: pushTickets.id })
+      .from(pushTickets)
+      .where(lte(pushTickets.dueAt, clock.steady()))
+      .limit(300)
     const tickets = await db.delete(pushTickets).where(inArray(pushTickets.id, due)).returning()
     const failures = tickets.length > 0 ? await pusher.failures(tickets.map(({ id }) => id)) : []
     for (const { ticket, cause, dead } of failures) {
       if (dead) {
-        await db.delete(pushTokens).where(inArray(pushTokens.token, tickets.filter(({ id }) => id === ticket).map(({ token }) => token)))
+        await db.delete(pushTokens).where(
+          inArray(
+            pushTokens.token,
+            tickets.filter(({ id }) => id === ticket).map(({ token }) => token),
+          ),
+        )
       } else {
         log.error('A push did not reach its phone', { cause })
       }

@@ -12,11 +12,15 @@ export interface Job {
 }
 
 /** Deals with each row in turn, and counts those for which `handle` does not answer false. One that fails holds up no other. */
-export const sweep = async <Row extends { id: string }>({ log }: Dependencies, rows: Row[], handle: (row: Row) => Promise<unknown>) => {
+export const sweep = async <Row extends { id: string }>(
+  { log }: Dependencies,
+  rows: Row[],
+  handle: (row: Row) => Promise<unknown>,
+) => {
   let handled = 0
   for (const row of rows) {
     try {
-      handled += await handle(row) === false ? 0 : 1
+      handled += (await handle(row)) === false ? 0 : 1
     } catch (error) {
       log.error('A due row could not be dealt with', { id: row.id, ...describeError(error) })
     }

@@ -14,11 +14,17 @@ const lapseClaims: Job = {
   name: 'lapse claims',
   everyMs: 500,
   async run(deps) {
-    const lapsed = await deps.db.select({ id: attempts.id }).from(attempts).where(and(attemptIsOpen, lte(attempts.lapsesAt, deps.clock.now()))).limit(BATCH)
-    return sweep(deps, lapsed, ({ id }) => deps.transaction(async (tx) => {
-      const attempt = await lockAttempt(tx, id)
-      return attempt !== undefined && isUnderWay(attempt) && lapseAttempt(tx, attempt)
-    }))
+    const lapsed = await deps.db
+      .select({ id: attempts.id })
+      .from(attempts)
+      .where(and(attemptIsOpen, lte(attempts.lapsesAt, deps.clock.now())))
+      .limit(BATCH)
+    return sweep(deps, lapsed, ({ id }) =>
+      deps.transaction(async (tx) => {
+        const attempt = await lockAttempt(tx, id)
+        return attempt !== undefined && isUnderWay(attempt) && lapseAttempt(tx, attempt)
+      }),
+    )
   },
 }
 
@@ -27,11 +33,18 @@ const holdDeposits: Job = {
   everyMs: 1000,
   async run(deps) {
     const now = deps.clock.now()
-    const due = await deps.db.select({ id: bookings.id }).from(bookings).where(lte(bookings.depositDueAt, now)).orderBy(asc(bookings.depositDueAt)).limit(BATCH)
-    return sweep(deps, due, ({ id }) => deps.transaction(async (tx) => {
-      const booking = await lockBooking(tx, id)
-      return booking.depositDueAt !== null && !isBefore(now, booking.depositDueAt) && holdDeposit(tx, booking)
-    }))
+    const due = await deps.db
+      .select({ id: bookings.id })
+      .from(bookings)
+      .where(lte(bookings.depositDueAt, now))
+      .orderBy(asc(bookings.depositDueAt))
+      .limit(BATCH)
+    return sweep(deps, due, ({ id }) =>
+      deps.transaction(async (tx) => {
+        const booking = await lockBooking(tx, id)
+        return booking.depositDueAt !== null && !isBefore(now, booking.depositDueAt) && holdDeposit(tx, booking)
+      }),
+    )
   },
 }
 

@@ -21,10 +21,11 @@ export const createJobRunner = (deps: Dependencies) => {
 
   const jobs = JOBS.map((job) => {
     const oneAtATime = pLimit(1)
-    const run = () => oneAtATime(() => job.run(deps)).catch((error: unknown) => {
-      deps.log.error('A job failed', { job: job.name, ...describeError(error) })
-      return 0
-    })
+    const run = () =>
+      oneAtATime(() => job.run(deps)).catch((error: unknown) => {
+        deps.log.error('A job failed', { job: job.name, ...describeError(error) })
+        return 0
+      })
     return { ...job, run }
   })
 
@@ -33,7 +34,7 @@ export const createJobRunner = (deps: Dependencies) => {
     start() {
       loops = jobs.map(async ({ everyMs, hurriesAfter = 1, run }) => {
         while (!stopping.signal.aborted) {
-          if (await run() < hurriesAfter) {
+          if ((await run()) < hurriesAfter) {
             await sleep(everyMs, undefined, { signal: stopping.signal }).catch(() => undefined)
           }
         }

@@ -17,15 +17,22 @@ const asRefusal = (error: unknown) => {
 }
 
 /** The one place where an error becomes a response. */
-export const answerErrors = (log: Log): ErrorRequestHandler => (error: unknown, request, response, _next) => {
-  const refusal = asRefusal(error)
-  if (!refusal) {
-    log.error('A request failed', { method: request.method, route: request.route?.path, requestId: response.locals.requestId, ...describeError(error) })
+export const answerErrors =
+  (log: Log): ErrorRequestHandler =>
+  (error: unknown, request, response, _next) => {
+    const refusal = asRefusal(error)
+    if (!refusal) {
+      log.error('A request failed', {
+        method: request.method,
+        route: request.route?.path,
+        requestId: response.locals.requestId,
+        ...describeError(error),
+      })
+    }
+    if (response.headersSent) {
+      response.destroy()
+      return
+    }
+    const { status, body } = refusal ?? refuse(500, 'server_error')
+    response.status(status).type('json').json(body)
   }
-  if (response.headersSent) {
-    response.destroy()
-    return
-  }
-  const { status, body } = refusal ?? refuse(500, 'server_error')
-  response.status(status).type('json').json(body)
-}

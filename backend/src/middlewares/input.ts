@@ -13,18 +13,25 @@ const json = express.json({ limit: MAX_BODY_KB * 1024, type: () => true })
 const multipart = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1024 } }).single('file')
 
 /** Both parsers read all of an oversized body before they fail, so its length is watched here, declared or not. */
-const readUpTo = (maxBytes: number, tooLarge: () => Refusal, parser: RequestHandler, request: Request, response: Response) => new Promise<void>((resolve, reject) => {
-  if (Number(request.headers['content-length']) > maxBytes) {
-    throw tooLarge()
-  }
-  void parser(request, response, (error?: unknown) => error ? reject(error) : resolve())
-  let received = 0
-  request.on('data', (chunk: Buffer) => {
-    if (received <= maxBytes && (received += chunk.length) > maxBytes) {
-      reject(tooLarge())
+const readUpTo = (
+  maxBytes: number,
+  tooLarge: () => Refusal,
+  parser: RequestHandler,
+  request: Request,
+  response: Response,
+) =>
+  new Promise<void>((resolve, reject) => {
+    if (Number(request.headers['content-length']) > maxBytes) {
+      throw tooLarge()
     }
+    void parser(request, response, (error?: unknown) => (error ? reject(error) : resolve()))
+    let received = 0
+    request.on('data', (chunk: Buffer) => {
+      if (received <= maxBytes && (received += chunk.length) > maxBytes) {
+        reject(tooLarge())
+      }
+    })
   })
-})
 
 /** For a field whose schema has no words of its own. The library's speak of types, and are not fit to show. */
 const inPlainWords: z.core.$ZodErrorMap = (issue) => {
@@ -46,8 +53,10 @@ export const parse = <Schema extends z.ZodType>(schema: Schema, value: unknown) 
   throw invalid(fields)
 }
 
-export const bodyTooLarge = () => refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
-const photoTooLarge = () => refuse(413, 'too_large', { message: t('common.photoTooLarge', { megabytes: MAX_PHOTO_BYTES / 2 ** 20 }) })
+export const bodyTooLarge = () =>
+  refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
+const photoTooLarge = () =>
+  refuse(413, 'too_large', { message: t('common.photoTooLarge', { megabytes: MAX_PHOTO_BYTES / 2 ** 20 }) })
 const photoMissing = () => invalid({ file: t('common.photoMissing') })
 
 const readBody = async (schema: z.ZodType, request: Request, response: Response) => {
@@ -56,9 +65,13 @@ const readBody = async (schema: z.ZodType, request: Request, response: Response)
 }
 
 const readPhoto = async (request: Request, response: Response) => {
-  await readUpTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge, multipart, request, response).catch((error: unknown) => {
-    throw error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') ? photoTooLarge() : photoMissing()
-  })
+  await readUpTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge, multipart, request, response).catch(
+    (error: unknown) => {
+      throw error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
+        ? photoTooLarge()
+        : photoMissing()
+    },
+  )
   if (!request.file) {
     throw photoMissing()
   }
@@ -76,7 +89,11 @@ const readKey = ({ idempotency }: Endpoint, request: Request) => {
 }
 
 const readParams = ({ params }: Request) => {
-  if (!Object.entries(params).every(([name, value]) => name === 'key' ? KEY_SHAPE.test(String(value)) : id.safeParse(value).success)) {
+  if (
+    !Object.entries(params).every(([name, value]) =>
+      name === 'key' ? KEY_SHAPE.test(String(value)) : id.safeParse(value).success,
+    )
+  ) {
     throw notFound()
   }
   return params
@@ -87,6 +104,6 @@ export const readInput = async (endpoint: Endpoint, request: Request, response: 
   params: readParams(request),
   query: endpoint.query && parse(endpoint.query, request.query),
   idempotencyKey: readKey(endpoint, request),
-  body: endpoint.body && await readBody(endpoint.body, request, response),
-  file: endpoint.upload && await readPhoto(request, response),
+  body: endpoint.body && (await readBody(endpoint.body, request, response)),
+  file: endpoint.upload && (await readPhoto(request, response)),
 })

@@ -4,14 +4,23 @@ import { bookings } from './bookings'
 import { id, instant, sequence } from './columns'
 
 /** Events that staff are told of. The message names cars and amounts, never people. */
-export const alerts = pgTable('alerts', {
-  id: id(),
-  seq: sequence(),
-  kind: text().notNull(),
-  /** With `kind`, names the event, so that it is raised once. */
-  subject: text().notNull(),
-  message: text().notNull(),
-  bookingId: text().references(() => bookings.id),
-  createdAt: instant().notNull(),
-  dismissedAt: instant(),
-}, (table) => [unique().on(table.kind, table.subject), index('alerts_open').on(table.seq).where(sql`${table.dismissedAt} is null`)])
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: id(),
+    seq: sequence(),
+    kind: text().notNull(),
+    /** With `kind`, names the event, so that it is raised once. */
+    subject: text().notNull(),
+    message: text().notNull(),
+    bookingId: text().references(() => bookings.id),
+    createdAt: instant().notNull(),
+    dismissedAt: instant(),
+  },
+  (table) => [
+    unique().on(table.kind, table.subject),
+    index('alerts_open')
+      .on(table.seq)
+      .where(sql`${table.dismissedAt} is null`),
+  ],
+)

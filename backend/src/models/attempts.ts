@@ -17,9 +17,10 @@ export interface BookingIntent {
 }
 
 /** What the renter gets once every step has succeeded. */
-export type Intent = BookingIntent
-  | { purpose: 'extension', bookingId: string, endAt: string }
-  | { purpose: 'deposit' | 'balance', bookingId: string }
+export type Intent =
+  | BookingIntent
+  | { purpose: 'extension'; bookingId: string; endAt: string }
+  | { purpose: 'deposit' | 'balance'; bookingId: string }
 
 export interface Step {
   /** The id that its ledger row will have. */
@@ -32,23 +33,26 @@ export interface Step {
 export const attemptIsOpen = sql`state in ('running', 'challenge')`
 
 /** One request to pay, under its Idempotency-Key. If it claims a slot, the slot has the same id. */
-export const attempts = pgTable('attempts', {
-  id: id(),
-  userId: text().notNull().references(() => users.id, { onDelete: 'cascade' }),
-  key: text().notNull(),
-  /** A digest of what was asked for, without the card. */
-  fingerprint: text().notNull(),
-  state: text({ enum: ['running', 'challenge', 'succeeded', 'refused'] }).notNull(),
-  /** Null if it was refused from the start. */
-  intent: jsonb().$type<Intent>(),
-  steps: jsonb().$type<Step[]>().notNull(),
-  /** A new card, which is saved if the attempt succeeds. */
-  card: jsonb().$type<SavedCard>(),
-  refusal: jsonb().$type<{ status: number, body: RefusalBody }>(),
-  lapsesAt: instant().notNull(),
-}, (table) => [
-  unique().on(table.userId, table.key),
-  index('attempts_open').on(table.userId).where(attemptIsOpen),
-])
+export const attempts = pgTable(
+  'attempts',
+  {
+    id: id(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    key: text().notNull(),
+    /** A digest of what was asked for, without the card. */
+    fingerprint: text().notNull(),
+    state: text({ enum: ['running', 'challenge', 'succeeded', 'refused'] }).notNull(),
+    /** Null if it was refused from the start. */
+    intent: jsonb().$type<Intent>(),
+    steps: jsonb().$type<Step[]>().notNull(),
+    /** A new card, which is saved if the attempt succeeds. */
+    card: jsonb().$type<SavedCard>(),
+    refusal: jsonb().$type<{ status: number; body: RefusalBody }>(),
+    lapsesAt: instant().notNull(),
+  },
+  (table) => [unique().on(table.userId, table.key), index('attempts_open').on(table.userId).where(attemptIsOpen)],
+)
 
 export type AttemptRow = typeof attempts.$inferSelect

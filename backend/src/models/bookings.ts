@@ -6,67 +6,103 @@ import { cars, extras, protectionPlans, stations } from './catalog'
 import { id, instant, money } from './columns'
 import { users } from './users'
 
-export const bookings = pgTable('bookings', {
-  id: id(),
-  /** Null once the account is deleted. */
-  userId: text().references(() => users.id, { onDelete: 'set null' }),
-  carId: text().notNull().references(() => cars.id),
-  stationId: text().notNull().references(() => stations.id),
-  protectionPlanId: text().notNull().references(() => protectionPlans.id),
-  startAt: instant().notNull(),
-  endAt: instant().notNull(),
-  status: text({ enum: BOOKING_STATUSES }).notNull(),
-  terms: jsonb().$type<Terms>().notNull(),
-  createdAt: instant().notNull(),
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: id(),
+    /** Null once the account is deleted. */
+    userId: text().references(() => users.id, { onDelete: 'set null' }),
+    carId: text()
+      .notNull()
+      .references(() => cars.id),
+    stationId: text()
+      .notNull()
+      .references(() => stations.id),
+    protectionPlanId: text()
+      .notNull()
+      .references(() => protectionPlans.id),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    status: text({ enum: BOOKING_STATUSES }).notNull(),
+    terms: jsonb().$type<Terms>().notNull(),
+    createdAt: instant().notNull(),
 
-  quotedTotal: money().notNull(),
-  finalTotal: money(),
-  balanceDue: money().notNull().default(0),
-  paymentId: text(),
-  depositHoldId: text(),
-  depositState: text({ enum: DEPOSIT_STATES }).notNull(),
-  depositDueAt: instant(),
+    quotedTotal: money().notNull(),
+    finalTotal: money(),
+    balanceDue: money().notNull().default(0),
+    paymentId: text(),
+    depositHoldId: text(),
+    depositState: text({ enum: DEPOSIT_STATES }).notNull(),
+    depositDueAt: instant(),
 
-  checkInStartedAt: instant(),
-  checkedInAt: instant(),
-  unlockedAt: instant(),
-  actualEndAt: instant(),
-  checkedOutAt: instant(),
-  kmStart: integer(),
-  kmEnd: integer(),
-  excused: boolean().notNull().default(false),
-  odometerInDoubt: boolean().notNull().default(false),
-}, (table) => [
-  check('bookings_period', sql`${table.startAt} < ${table.endAt}`),
-  index().on(table.userId, table.startAt, table.id),
-  index().on(table.carId, table.startAt, table.id),
-  index().on(table.startAt, table.id),
-  index('bookings_confirmed').on(table.startAt).where(sql`${table.status} = 'confirmed'`),
-  index('bookings_open').on(table.startAt, table.id).where(sql`${table.status} = 'confirmed' or ${table.status} = 'active'`),
-  index('bookings_closed').on(table.status, table.startAt, table.id).where(sql`${table.status} <> 'confirmed' and ${table.status} <> 'active'`),
-  index('bookings_owing').on(table.userId).where(sql`${table.balanceDue} > 0`),
-  index('bookings_deposit_due').on(table.depositDueAt).where(sql`${table.depositDueAt} is not null`),
-  uniqueIndex('bookings_one_active').on(table.carId).where(sql`${table.status} = 'active'`),
-])
+    checkInStartedAt: instant(),
+    checkedInAt: instant(),
+    unlockedAt: instant(),
+    actualEndAt: instant(),
+    checkedOutAt: instant(),
+    kmStart: integer(),
+    kmEnd: integer(),
+    excused: boolean().notNull().default(false),
+    odometerInDoubt: boolean().notNull().default(false),
+  },
+  (table) => [
+    check('bookings_period', sql`${table.startAt} < ${table.endAt}`),
+    index().on(table.userId, table.startAt, table.id),
+    index().on(table.carId, table.startAt, table.id),
+    index().on(table.startAt, table.id),
+    index('bookings_confirmed')
+      .on(table.startAt)
+      .where(sql`${table.status} = 'confirmed'`),
+    index('bookings_open')
+      .on(table.startAt, table.id)
+      .where(sql`${table.status} = 'confirmed' or ${table.status} = 'active'`),
+    index('bookings_closed')
+      .on(table.status, table.startAt, table.id)
+      .where(sql`${table.status} <> 'confirmed' and ${table.status} <> 'active'`),
+    index('bookings_owing')
+      .on(table.userId)
+      .where(sql`${table.balanceDue} > 0`),
+    index('bookings_deposit_due')
+      .on(table.depositDueAt)
+      .where(sql`${table.depositDueAt} is not null`),
+    uniqueIndex('bookings_one_active')
+      .on(table.carId)
+      .where(sql`${table.status} = 'active'`),
+  ],
+)
 
-export const bookingExtras = pgTable('booking_extras', {
-  bookingId: text().notNull().references(() => bookings.id),
-  extraId: text().notNull().references(() => extras.id),
-  qty: integer().notNull(),
-  lineTotal: money().notNull(),
-}, (table) => [primaryKey({ columns: [table.bookingId, table.extraId] })])
+export const bookingExtras = pgTable(
+  'booking_extras',
+  {
+    bookingId: text()
+      .notNull()
+      .references(() => bookings.id),
+    extraId: text()
+      .notNull()
+      .references(() => extras.id),
+    qty: integer().notNull(),
+    lineTotal: money().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.extraId] })],
+)
 
 /**
  * The time for which a car is taken, by an open booking or by a claim that waits for its payment. Rows go when
  * the booking closes, so the table stays small. The first migration adds the constraint that refuses an overlap.
  */
-export const slots = pgTable('slots', {
-  id: id(),
-  carId: text().notNull().references(() => cars.id),
-  startAt: instant().notNull(),
-  endAt: instant().notNull(),
-  /** Null on a claim. */
-  bookingId: text().references(() => bookings.id),
-}, (table) => [index().on(table.bookingId), index().on(table.carId, table.endAt, table.startAt)])
+export const slots = pgTable(
+  'slots',
+  {
+    id: id(),
+    carId: text()
+      .notNull()
+      .references(() => cars.id),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    /** Null on a claim. */
+    bookingId: text().references(() => bookings.id),
+  },
+  (table) => [index().on(table.bookingId), index().on(table.carId, table.endAt, table.startAt)],
+)
 
 export type BookingRow = typeof bookings.$inferSelect

@@ -16,35 +16,45 @@ export const stations = pgTable('stations', {
   active: boolean().notNull().default(true),
 })
 
-export const cars = pgTable('cars', {
-  ...record(),
-  stationId: text().notNull().references(() => stations.id),
-  plate: text().notNull(),
-  model: text().notNull(),
-  seats: integer().notNull(),
-  transmission: text({ enum: TRANSMISSIONS }).notNull(),
-  fuel: text({ enum: FUELS }).notNull(),
-  photoKey: text(),
-  hourlyRate: money().notNull(),
-  dailyRate: money().notNull(),
-  kmPerDayIncluded: integer().notNull(),
-  extraKmRate: money().notNull(),
-  deviceId: text().notNull(),
-  /** The one status that is set by hand. The others follow from bookings. */
-  inMaintenance: boolean().notNull().default(false),
+export const cars = pgTable(
+  'cars',
+  {
+    ...record(),
+    stationId: text()
+      .notNull()
+      .references(() => stations.id),
+    plate: text().notNull(),
+    model: text().notNull(),
+    seats: integer().notNull(),
+    transmission: text({ enum: TRANSMISSIONS }).notNull(),
+    fuel: text({ enum: FUELS }).notNull(),
+    photoKey: text(),
+    hourlyRate: money().notNull(),
+    dailyRate: money().notNull(),
+    kmPerDayIncluded: integer().notNull(),
+    extraKmRate: money().notNull(),
+    deviceId: text().notNull(),
+    /** The one status that is set by hand. The others follow from bookings. */
+    inMaintenance: boolean().notNull().default(false),
 
-  lastLat: doublePrecision(),
-  lastLng: doublePrecision(),
-  odometer: integer(),
-  fuelPercent: integer(),
-  /** Follows the last command that the car acknowledged. */
-  locked: boolean().notNull().default(true),
-  reportedAt: instant(),
-}, (table) => [
-  index().on(table.stationId, table.seq),
-  uniqueIndex('cars_plate').on(sql`regexp_replace(${table.plate}, '[ -]', '', 'g')`).where(sql`not ${table.archived}`),
-  uniqueIndex('cars_deviceId').on(table.deviceId).where(sql`not ${table.archived}`),
-])
+    lastLat: doublePrecision(),
+    lastLng: doublePrecision(),
+    odometer: integer(),
+    fuelPercent: integer(),
+    /** Follows the last command that the car acknowledged. */
+    locked: boolean().notNull().default(true),
+    reportedAt: instant(),
+  },
+  (table) => [
+    index().on(table.stationId, table.seq),
+    uniqueIndex('cars_plate')
+      .on(sql`regexp_replace(${table.plate}, '[ -]', '', 'g')`)
+      .where(sql`not ${table.archived}`),
+    uniqueIndex('cars_deviceId')
+      .on(table.deviceId)
+      .where(sql`not ${table.archived}`),
+  ],
+)
 
 export const protectionPlans = pgTable('protection_plans', {
   ...record(),

@@ -10,7 +10,11 @@ interface Fields {
 
 type InJson<Value> = Value extends Date ? string : Value
 
-type Written<Of> = Of extends Column ? InJson<GetColumnData<Of>> : Of extends SQL<infer Value> ? Value : { [Name in keyof Of]: Written<Of[Name]> }
+type Written<Of> = Of extends Column
+  ? InJson<GetColumnData<Of>>
+  : Of extends SQL<infer Value>
+    ? Value
+    : { [Name in keyof Of]: Written<Of[Name]> }
 
 const isInstant = (field: unknown) => is(field, Column) && field.dataType === 'date'
 
@@ -39,13 +43,15 @@ export const rowsOf = <Row>(query: TypedQueryBuilder<Record<string, unknown>, Ro
   const { selectedFields } = query._
   const names = Object.keys(selectedFields)
   const instants = names.filter((name) => isInstant(selectedFields[name]))
-  return sql`array_to_json(array(select part from ${query} part (${sql.join(names.map((name) => sql.identifier(name)), sql`, `)})))`
-    .mapWith((rows: Record<string, unknown>[]) => {
-      for (const row of rows) {
-        for (const name of instants) {
-          row[name] &&= new Date(row[name] as string)
-        }
+  return sql`array_to_json(array(select part from ${query} part (${sql.join(
+    names.map((name) => sql.identifier(name)),
+    sql`, `,
+  )})))`.mapWith((rows: Record<string, unknown>[]) => {
+    for (const row of rows) {
+      for (const name of instants) {
+        row[name] &&= new Date(row[name] as string)
       }
-      return rows as Row[]
-    })
+    }
+    return rows as Row[]
+  })
 }

@@ -11,11 +11,11 @@ export interface Letter {
   tone?: 'good' | 'warning'
   paragraphs: string[]
   /** Words or digits that must stand out, such as an agent's reason or a code. */
-  callout?: { label: string, text: string, large?: boolean }
-  rows?: { label: string, value: string, strong?: boolean }[]
+  callout?: { label: string; text: string; large?: boolean }
+  rows?: { label: string; value: string; strong?: boolean }[]
   steps?: string[]
   afterword?: string[]
-  photos?: { label: string, imageKey: string }[]
+  photos?: { label: string; imageKey: string }[]
 }
 
 export interface PushNote {
@@ -26,33 +26,57 @@ export interface PushNote {
 }
 
 /** Messages still to be delivered. A row goes as soon as it is sent. */
-export const outbox = pgTable('outbox', {
-  id: id(),
-  seq: sequence(),
-  userId: text().notNull().references(() => users.id, { onDelete: 'cascade' }),
-  letter: jsonb().$type<Letter>(),
-  push: jsonb().$type<PushNote>(),
-  /** A push has a row for each phone, so a retry reaches only the one that missed it. */
-  pushToken: text().references(() => pushTokens.token, { onDelete: 'cascade' }),
-  createdAt: instant().notNull(),
-  /** In steady time. Null once we have given up. */
-  dueAt: instant().default(sql`'epoch'`),
-  /** In steady time. Until then, a process is sending it. */
-  leasedUntil: instant().notNull().default(sql`'epoch'`),
-  attempts: integer().notNull().default(0),
-  lastError: text(),
-}, (table) => [
-  index().on(table.userId),
-  index().on(table.pushToken).where(sql`${table.pushToken} is not null`),
-  index('outbox_mail_due').on(table.dueAt, table.seq).where(sql`${table.letter} is not null`),
-  index('outbox_push_due').on(table.dueAt, table.seq).where(sql`${table.push} is not null`),
-  index('outbox_failed').on(table.seq).where(sql`${table.lastError} is not null`),
-  index('outbox_given_up').on(table.createdAt).where(sql`${table.dueAt} is null`),
-])
+export const outbox = pgTable(
+  'outbox',
+  {
+    id: id(),
+    seq: sequence(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    letter: jsonb().$type<Letter>(),
+    push: jsonb().$type<PushNote>(),
+    /** A push has a row for each phone, so a retry reaches only the one that missed it. */
+    pushToken: text().references(() => pushTokens.token, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+    /** In steady time. Null once we have given up. */
+    dueAt: instant().default(sql`'epoch'`),
+    /** In steady time. Until then, a process is sending it. */
+    leasedUntil: instant()
+      .notNull()
+      .default(sql`'epoch'`),
+    attempts: integer().notNull().default(0),
+    lastError: text(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index()
+      .on(table.pushToken)
+      .where(sql`${table.pushToken} is not null`),
+    index('outbox_mail_due')
+      .on(table.dueAt, table.seq)
+      .where(sql`${table.letter} is not null`),
+    index('outbox_push_due')
+      .on(table.dueAt, table.seq)
+      .where(sql`${table.push} is not null`),
+    index('outbox_failed')
+      .on(table.seq)
+      .where(sql`${table.lastError} is not null`),
+    index('outbox_given_up')
+      .on(table.createdAt)
+      .where(sql`${table.dueAt} is null`),
+  ],
+)
 
 /** Pushes that the relay accepted. Only its receipt, ready some minutes later, tells whether the phone still has the app. */
-export const pushTickets = pgTable('push_tickets', {
-  id: id(),
-  token: text().notNull().references(() => pushTokens.token, { onDelete: 'cascade' }),
-  dueAt: instant().notNull(),
-}, (table) => [index().on(table.dueAt), index().on(table.token)])
+export const pushTickets = pgTable(
+  'push_tickets',
+  {
+    id: id(),
+    token: text()
+      .notNull()
+      .references(() => pushTokens.token, { onDelete: 'cascade' }),
+    dueAt: instant().notNull(),
+  },
+  (table) => [index().on(table.dueAt), index().on(table.token)],
+)

@@ -4,7 +4,9 @@ import { bookings } from './bookings'
 import { instant, money } from './columns'
 
 export const receipts = pgTable('receipts', {
-  bookingId: text().primaryKey().references(() => bookings.id),
+  bookingId: text()
+    .primaryKey()
+    .references(() => bookings.id),
   number: integer().notNull().unique(),
   issuedAt: instant().notNull(),
   operator: jsonb().$type<Receipt['operator']>().notNull(),
@@ -15,7 +17,7 @@ export const receipts = pgTable('receipts', {
   tax: money().notNull(),
   total: money().notNull(),
   /** The refunds that staff made, each with its Idempotency-Key. */
-  refunds: jsonb().$type<{ key: string, amount: number }[]>().notNull().default([]),
+  refunds: jsonb().$type<{ key: string; amount: number }[]>().notNull().default([]),
 })
 
 /** A sequence would leave a gap wherever a transaction rolls back. This row rolls back with it. */

@@ -7,74 +7,110 @@ import { cars } from './catalog'
 import { id, instant, sequence } from './columns'
 import { users } from './users'
 
-export const inspections = pgTable('inspections', {
-  id: id(),
-  seq: sequence(),
-  bookingId: text().notNull().references(() => bookings.id),
-  /** A booking can be moved to another car; its inspection stays with this one. */
-  carId: text().notNull().references(() => cars.id),
-  phase: text({ enum: INSPECTION_PHASES }).notNull(),
-  photoKeys: text().array().notNull(),
-  fuelPercent: integer().notNull(),
-  odometer: integer().notNull(),
-  damages: jsonb().$type<Damage[]>().notNull(),
-  /** Only ever added to. */
-  corrections: jsonb().$type<Inspection['corrections']>().notNull().default([]),
-  /** The car reported its odometer, so the typed figure is not the one billed. */
-  carReported: boolean().notNull().default(false),
-  /** A check-out after which the car left the station again. */
-  voided: boolean().notNull().default(false),
-  createdAt: instant().notNull(),
-}, (table) => [
-  index().on(table.bookingId),
-  index('inspections_with_damage').on(table.carId, table.seq).where(sql`${table.damages} <> '[]' or ${table.corrections} <> '[]'`),
-])
+export const inspections = pgTable(
+  'inspections',
+  {
+    id: id(),
+    seq: sequence(),
+    bookingId: text()
+      .notNull()
+      .references(() => bookings.id),
+    /** A booking can be moved to another car; its inspection stays with this one. */
+    carId: text()
+      .notNull()
+      .references(() => cars.id),
+    phase: text({ enum: INSPECTION_PHASES }).notNull(),
+    photoKeys: text().array().notNull(),
+    fuelPercent: integer().notNull(),
+    odometer: integer().notNull(),
+    damages: jsonb().$type<Damage[]>().notNull(),
+    /** Only ever added to. */
+    corrections: jsonb().$type<Inspection['corrections']>().notNull().default([]),
+    /** The car reported its odometer, so the typed figure is not the one billed. */
+    carReported: boolean().notNull().default(false),
+    /** A check-out after which the car left the station again. */
+    voided: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.bookingId),
+    index('inspections_with_damage')
+      .on(table.carId, table.seq)
+      .where(sql`${table.damages} <> '[]' or ${table.corrections} <> '[]'`),
+  ],
+)
 
-export const lockCommands = pgTable('lock_commands', {
-  id: id(),
-  seq: sequence(),
-  bookingId: text().references(() => bookings.id),
-  carId: text().notNull().references(() => cars.id),
-  action: text({ enum: LOCK_ACTIONS }).notNull(),
-  state: text({ enum: COMMAND_STATES }).notNull(),
-  sentAt: instant().notNull(),
-  /** Sent by the server itself, to close a car that nobody wanted open. */
-  automatic: boolean().notNull().default(false),
-  /** False when the command is known not to have left for the car. */
-  mayArrive: boolean().notNull().default(true),
-  /** The car's reply, or why the command did not reach it. */
-  outcome: text(),
-  answeredAt: instant(),
-  /** When, in steady time, the gateway is next asked whether a reply was missed. */
-  askAt: instant(),
-  timesAsked: integer().notNull().default(0),
-}, (table) => [
-  index().on(table.bookingId),
-  index().on(table.carId, table.seq),
-  uniqueIndex('lock_commands_one_in_flight').on(table.carId).where(sql`${table.state} = 'sent'`),
-  index('lock_commands_to_ask').on(table.askAt).where(sql`${table.askAt} is not null`),
-])
+export const lockCommands = pgTable(
+  'lock_commands',
+  {
+    id: id(),
+    seq: sequence(),
+    bookingId: text().references(() => bookings.id),
+    carId: text()
+      .notNull()
+      .references(() => cars.id),
+    action: text({ enum: LOCK_ACTIONS }).notNull(),
+    state: text({ enum: COMMAND_STATES }).notNull(),
+    sentAt: instant().notNull(),
+    /** Sent by the server itself, to close a car that nobody wanted open. */
+    automatic: boolean().notNull().default(false),
+    /** False when the command is known not to have left for the car. */
+    mayArrive: boolean().notNull().default(true),
+    /** The car's reply, or why the command did not reach it. */
+    outcome: text(),
+    answeredAt: instant(),
+    /** When, in steady time, the gateway is next asked whether a reply was missed. */
+    askAt: instant(),
+    timesAsked: integer().notNull().default(0),
+  },
+  (table) => [
+    index().on(table.bookingId),
+    index().on(table.carId, table.seq),
+    uniqueIndex('lock_commands_one_in_flight')
+      .on(table.carId)
+      .where(sql`${table.state} = 'sent'`),
+    index('lock_commands_to_ask')
+      .on(table.askAt)
+      .where(sql`${table.askAt} is not null`),
+  ],
+)
 
 /** Who sent a command, and from where. Apart from the command, so that it goes with the account. */
-export const commandSenders = pgTable('command_senders', {
-  commandId: text().primaryKey().references(() => lockCommands.id),
-  userId: text().notNull().references(() => users.id, { onDelete: 'cascade' }),
-  position: jsonb().$type<Position>(),
-}, (table) => [index().on(table.userId)])
+export const commandSenders = pgTable(
+  'command_senders',
+  {
+    commandId: text()
+      .primaryKey()
+      .references(() => lockCommands.id),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    position: jsonb().$type<Position>(),
+  },
+  (table) => [index().on(table.userId)],
+)
 
 /** Every reply in the car's own words, so that one heard twice counts once. */
-export const carReplies = pgTable('car_replies', {
-  carId: text().notNull().references(() => cars.id),
-  replyId: text().notNull(),
-  text: text().notNull(),
-  /** Whether it says that the doors moved. */
-  moved: boolean().notNull(),
-  at: instant().notNull(),
-}, (table) => [primaryKey({ columns: [table.carId, table.replyId] }), index().on(table.carId, table.at)])
+export const carReplies = pgTable(
+  'car_replies',
+  {
+    carId: text()
+      .notNull()
+      .references(() => cars.id),
+    replyId: text().notNull(),
+    text: text().notNull(),
+    /** Whether it says that the doors moved. */
+    moved: boolean().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.carId, table.replyId] }), index().on(table.carId, table.at)],
+)
 
 /** A car that is open, or may be. The row goes when the car is locked. */
 export const owedLocks = pgTable('owed_locks', {
-  carId: text().primaryKey().references(() => cars.id),
+  carId: text()
+    .primaryKey()
+    .references(() => cars.id),
   bookingId: text().references(() => bookings.id),
   /** The booking's renter asked for it open, so nothing is sent until the booking closes or moves to another car. */
   onClosing: boolean().notNull(),
@@ -83,12 +119,18 @@ export const owedLocks = pgTable('owed_locks', {
   tries: integer().notNull().default(0),
 })
 
-export const reminders = pgTable('reminders', {
-  bookingId: text().notNull().references(() => bookings.id),
-  kind: text({ enum: ['check_in_open', 'ending', 'late', 'car_overdue', 'unfinished_return'] }).notNull(),
-  /** The start or end that it was about, so that an extended rental is reminded again. */
-  about: instant().notNull(),
-}, (table) => [primaryKey({ columns: [table.bookingId, table.kind, table.about] })])
+export const reminders = pgTable(
+  'reminders',
+  {
+    bookingId: text()
+      .notNull()
+      .references(() => bookings.id),
+    kind: text({ enum: ['check_in_open', 'ending', 'late', 'car_overdue', 'unfinished_return'] }).notNull(),
+    /** The start or end that it was about, so that an extended rental is reminded again. */
+    about: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.bookingId, table.kind, table.about] })],
+)
 
 export type InspectionRow = typeof inspections.$inferSelect
 export type CommandRow = typeof lockCommands.$inferSelect

@@ -6,15 +6,19 @@ import { id, instant, sequence } from './columns'
 import { users } from './users'
 
 /** What staff did by hand to a booking or to an account, and why. */
-export const staffActions = pgTable('staff_actions', {
-  id: id(),
-  seq: sequence(),
-  action: text({ enum: STAFF_ACTIONS }).notNull(),
-  reason: text().notNull(),
-  staffId: text().references(() => users.id, { onDelete: 'set null' }),
-  bookingId: text().references(() => bookings.id),
-  userId: text().references(() => users.id, { onDelete: 'cascade' }),
-  /** On a suspension: the status to which the account goes back. */
-  statusBefore: text({ enum: USER_STATUSES }),
-  createdAt: instant().notNull(),
-}, (table) => [index().on(table.bookingId), index().on(table.userId), index().on(table.staffId)])
+export const staffActions = pgTable(
+  'staff_actions',
+  {
+    id: id(),
+    seq: sequence(),
+    action: text({ enum: STAFF_ACTIONS }).notNull(),
+    reason: text().notNull(),
+    staffId: text().references(() => users.id, { onDelete: 'set null' }),
+    bookingId: text().references(() => bookings.id),
+    userId: text().references(() => users.id, { onDelete: 'cascade' }),
+    /** On a suspension: the status to which the account goes back. */
+    statusBefore: text({ enum: USER_STATUSES }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.bookingId), index().on(table.userId), index().on(table.staffId)],
+)

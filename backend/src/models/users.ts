@@ -3,56 +3,78 @@ import { USER_ROLES, USER_STATUSES } from '@rental/rules'
 import { boolean, date, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, sequence } from './columns'
 
-export const users = pgTable('users', {
-  id: id(),
-  email: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  firstName: text().notNull(),
-  lastName: text().notNull(),
-  phone: text().notNull(),
-  birthDate: date().notNull(),
-  role: text({ enum: USER_ROLES }).notNull(),
-  status: text({ enum: USER_STATUSES }).notNull(),
-  rejectReason: text(),
-  submittedAt: instant(),
-  reviewedAt: instant(),
-  /** A renewed licence waits for review, while the account stays approved on the old one. */
-  renewing: boolean().notNull().default(false),
-  /** On an approved account, of the licence that was approved. Before that, of the one that was sent. */
-  licenseExpiry: date(),
-  /** The name that was compared with the ID. */
-  validatedName: text(),
-  /** The processor's token for the saved card. */
-  paymentCustomerId: text(),
-  card: jsonb().$type<SavedCard>(),
-  createdAt: instant().notNull(),
-}, (table) => [index().on(table.role)])
+export const users = pgTable(
+  'users',
+  {
+    id: id(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    firstName: text().notNull(),
+    lastName: text().notNull(),
+    phone: text().notNull(),
+    birthDate: date().notNull(),
+    role: text({ enum: USER_ROLES }).notNull(),
+    status: text({ enum: USER_STATUSES }).notNull(),
+    rejectReason: text(),
+    submittedAt: instant(),
+    reviewedAt: instant(),
+    /** A renewed licence waits for review, while the account stays approved on the old one. */
+    renewing: boolean().notNull().default(false),
+    /** On an approved account, of the licence that was approved. Before that, of the one that was sent. */
+    licenseExpiry: date(),
+    /** The name that was compared with the ID. */
+    validatedName: text(),
+    /** The processor's token for the saved card. */
+    paymentCustomerId: text(),
+    card: jsonb().$type<SavedCard>(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.role)],
+)
 
-export const sessions = pgTable('sessions', {
-  id: id(),
-  userId: text().notNull().references(() => users.id, { onDelete: 'cascade' }),
-  createdAt: instant().notNull(),
-}, (table) => [index().on(table.userId)])
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: id(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+)
 
 /** A phone's address for pushes. It ends with the session that last registered it. */
-export const pushTokens = pgTable('push_tokens', {
-  token: text().primaryKey(),
-  seq: sequence(),
-  sessionId: text().notNull().references(() => sessions.id, { onDelete: 'cascade' }),
-}, (table) => [index().on(table.sessionId)])
+export const pushTokens = pgTable(
+  'push_tokens',
+  {
+    token: text().primaryKey(),
+    seq: sequence(),
+    sessionId: text()
+      .notNull()
+      .references(() => sessions.id, { onDelete: 'cascade' }),
+  },
+  (table) => [index().on(table.sessionId)],
+)
 
 export const resetCodes = pgTable('reset_codes', {
-  userId: text().primaryKey().references(() => users.id, { onDelete: 'cascade' }),
+  userId: text()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
   digest: text().notNull(),
   expiresAt: instant().notNull(),
 })
 
 /** Recent tries of one kind on one email address, which `id` names by a keyed digest. */
-export const tallies = pgTable('tallies', {
-  id: id(),
-  /** For each try, the millisecond at which it stops counting. */
-  lapses: jsonb().$type<number[]>().notNull(),
-  expiresAt: instant().notNull(),
-}, (table) => [index().on(table.expiresAt)])
+export const tallies = pgTable(
+  'tallies',
+  {
+    id: id(),
+    /** For each try, the millisecond at which it stops counting. */
+    lapses: jsonb().$type<number[]>().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+)
 
 export type UserRow = typeof users.$inferSelect

@@ -23,10 +23,14 @@ const isApproved = (answer: Answer) => answer.approved === true && answer.isores
 const isVoided = ({ ordersummary }: Answer) => (ordersummary?.voiddatetime ?? '') > '1900'
 
 const unknown = ({ isoresponsecode, errors }: Answer) =>
-  new Error(`PowerTranz left the outcome open: ${[isoresponsecode, ...errors?.map(({ code }) => code) ?? []].join(' ')}`)
+  new Error(
+    `PowerTranz left the outcome open: ${[isoresponsecode, ...(errors?.map(({ code }) => code) ?? [])].join(' ')}`,
+  )
 
-const declinedBy = ({ errors, responsemessage }: Answer): Declined =>
-  ({ result: 'declined', message: errors?.[0]?.message || responsemessage || t('refusals.card_declined') })
+const declinedBy = ({ errors, responsemessage }: Answer): Declined => ({
+  result: 'declined',
+  message: errors?.[0]?.message || responsemessage || t('refusals.card_declined'),
+})
 
 /** For an answer that is not an approval. */
 const requireDecline = (answer: Answer) => {
@@ -39,10 +43,11 @@ const requireDecline = (answer: Answer) => {
 }
 
 const requireMatch = (answer: Answer, { id, kind, amount }: Instruction) => {
-  const matches = answer.transactionidentifier?.toLowerCase() === id
-    && answer.transactiontype === TRANSACTION_TYPES[kind === 'hold' ? 'hold' : 'charge']
-    && answer.totalamount === amount
-    && answer.currencycode === GYD
+  const matches =
+    answer.transactionidentifier?.toLowerCase() === id &&
+    answer.transactiontype === TRANSACTION_TYPES[kind === 'hold' ? 'hold' : 'charge'] &&
+    answer.totalamount === amount &&
+    answer.currencycode === GYD
   if (!matches) {
     throw new Error('PowerTranz approved something other than what was asked')
   }
@@ -57,10 +62,14 @@ const openingRequest = ({ id, amount, token, cardholder }: Instruction, { cvv }:
   ThreeDSecure: challenged,
   CardOnFile: !challenged,
   Source: { Token: token, CardCvv: cvv, CardholderName: cardholder?.name.slice(0, LONGEST_NAME) },
-  ...cardholder && challenged && {
-    BillingAddress: { EmailAddress: cardholder.email, PhoneNumber: cardholder.phone.replace('+', '') },
-    ExtendedData: { MerchantResponseUrl: cardholder.returnUrl, ThreeDSecure: { ChallengeWindowSize: FULL_SCREEN, ChallengeIndicator: '01' } },
-  },
+  ...(cardholder &&
+    challenged && {
+      BillingAddress: { EmailAddress: cardholder.email, PhoneNumber: cardholder.phone.replace('+', '') },
+      ExtendedData: {
+        MerchantResponseUrl: cardholder.returnUrl,
+        ThreeDSecure: { ChallengeWindowSize: FULL_SCREEN, ChallengeIndicator: '01' },
+      },
+    }),
 })
 
 /** PowerTranz, written from second-hand accounts of its API. docs/payments.md lists what must be confirmed before it goes live. */
@@ -83,7 +92,10 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
     const challenged = threeDSecure && cardholder !== undefined
     const answer = challengeReference
       ? await gateway.post('/spi/payment', challengeReference)
-      : await gateway.post(`${challenged ? '/spi' : ''}/${kind === 'hold' ? 'auth' : 'sale'}`, openingRequest(instruction, fleeting, challenged))
+      : await gateway.post(
+          `${challenged ? '/spi' : ''}/${kind === 'hold' ? 'auth' : 'sale'}`,
+          openingRequest(instruction, fleeting, challenged),
+        )
     if (answer.isoresponsecode === CODE.started && answer.spitoken && answer.redirectdata) {
       return { result: 'challenge', reference: answer.spitoken, page: answer.redirectdata } as const
     }
@@ -93,7 +105,10 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
     return isApproved(answer) ? requireMatch(answer, instruction) : requireDecline(answer)
   }
 
-  const followUp = async ({ kind, amount }: Instruction, original: NonNullable<Instruction['original']>): Promise<Outcome> => {
+  const followUp = async (
+    { kind, amount }: Instruction,
+    original: NonNullable<Instruction['original']>,
+  ): Promise<Outcome> => {
     const request = { TransactionIdentifier: original.id, TotalAmount: amount }
     if (kind === 'capture') {
       const answer = await gateway.post('/capture', request)
@@ -138,7 +153,12 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
         CurrencyCode: GYD,
         ThreeDSecure: false,
         Tokenize: true,
-        Source: { CardPan: number, CardCvv: cvv, CardExpiration: `${expiry.slice(3)}${expiry.slice(0, 2)}`, CardholderName: name },
+        Source: {
+          CardPan: number,
+          CardCvv: cvv,
+          CardExpiration: `${expiry.slice(3)}${expiry.slice(0, 2)}`,
+          CardholderName: name,
+        },
       })
       if (answer.isoresponsecode !== CODE.tokenised) {
         return requireDecline(answer)
@@ -149,7 +169,8 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
       return { result: 'saved', token: answer.pantoken }
     },
 
-    send: (instruction, fleeting = {}) => instruction.original ? followUp(instruction, instruction.original) : open(instruction, fleeting),
+    send: (instruction, fleeting = {}) =>
+      instruction.original ? followUp(instruction, instruction.original) : open(instruction, fleeting),
 
     async lookUp(instruction) {
       const { id, kind, amount, original } = instruction
@@ -162,7 +183,8 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
       }
       // A follow-up has no id of its own, and shows only in the totals of its original.
       const captured = (record.ordersummary?.totalcaptureamount ?? 0) >= amount
-      const refunded = kind === 'refund' && (record.ordersummary?.totalcreditamount ?? 0) >= original.refundedBefore + amount
+      const refunded =
+        kind === 'refund' && (record.ordersummary?.totalcreditamount ?? 0) >= original.refundedBefore + amount
       return (kind === 'capture' ? captured : refunded || isVoided(record)) ? APPROVED : 'absent'
     },
   }

@@ -35,9 +35,10 @@ const answerShape = z.object({
 export type Answer = z.output<typeof answerShape>
 
 // The gateway's samples spell one key in several cases.
-const lowerKeys = (_key: string, value: unknown) => value && typeof value === 'object' && !Array.isArray(value)
-  ? Object.fromEntries(Object.entries(value).map(([key, inner]) => [key.toLowerCase(), inner]))
-  : value
+const lowerKeys = (_key: string, value: unknown) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).map(([key, inner]) => [key.toLowerCase(), inner]))
+    : value
 
 const read = (body: string) => {
   try {
@@ -49,7 +50,13 @@ const read = (body: string) => {
 }
 
 /** The gateway's HTTP. A refusal may come with any status below 500, so it is the body that is read. */
-export const connectPowerTranz = ({ url, merchantId, password, gatewayKey, timeoutMs = DEFAULT_TIMEOUT_MS }: PowerTranzOptions) => {
+export const connectPowerTranz = ({
+  url,
+  merchantId,
+  password,
+  gatewayKey,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: PowerTranzOptions) => {
   const http = axios.create({
     baseURL: `${url.replace(/\/+$/, '')}/api`,
     headers: {

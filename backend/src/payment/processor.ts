@@ -18,11 +18,11 @@ export interface Instruction {
   /** The card to hold or charge. */
   token?: string
   /** Given when the renter is at hand, so that the bank may challenge them. Their browser then posts to `returnUrl`. */
-  cardholder?: { name: string, email: string, phone: string, returnUrl: string }
+  cardholder?: { name: string; email: string; phone: string; returnUrl: string }
   /** Given once the browser is back from a challenge: sending the instruction now completes it. */
   challengeReference?: string
   /** The hold or charge that a release, capture or refund acts on. */
-  original?: { id: string, amount: number, refundedBefore: number }
+  original?: { id: string; amount: number; refundedBefore: number }
 }
 
 /** What only a request in progress knows, and nothing stores. */
@@ -52,7 +52,7 @@ export interface Challenge {
 export interface CardProcessor {
   /** How long after it was sent a call may still take effect. */
   inFlightMs: number
-  saveCard(card: CardDetails): Promise<{ result: 'saved', token: string } | Declined>
+  saveCard(card: CardDetails): Promise<{ result: 'saved'; token: string } | Declined>
   /** Acts at most once on the id of a hold or a charge. */
   send(instruction: Instruction, fleeting?: Fleeting): Promise<Outcome | Challenge>
   /** `absent`: it has not been acted on. `stranded`: it waits for a challenge whose reference never reached us. */

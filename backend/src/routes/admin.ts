@@ -9,10 +9,12 @@ import { bind } from './bind'
 
 const ACTIONS = ['list', 'create', 'edit', 'remove'] as const
 
-type Action = typeof ACTIONS[number]
+type Action = (typeof ACTIONS)[number]
 
-const bindResource = <Api extends Record<Action, Endpoint>>(endpoints: Api, controllers: NoInfer<{ [Name in Action]: Controller<Api[Name]> }>) =>
-  ACTIONS.map(<Name extends Action>(action: Name) => bind(endpoints[action], controllers[action]))
+const bindResource = <Api extends Record<Action, Endpoint>>(
+  endpoints: Api,
+  controllers: NoInfer<{ [Name in Action]: Controller<Api[Name]> }>,
+) => ACTIONS.map(<Name extends Action>(action: Name) => bind(endpoints[action], controllers[action]))
 
 export const adminRoutes = [
   ...bindResource(adminApi.stations, stations),

@@ -42,10 +42,11 @@ const attemptIdOf = ({ params }: Request) => {
 }
 
 /** The pages that a browser passes through in 3-D Secure. */
-export const challengePages = (deps: Dependencies) => Router()
-  .get(`${CHALLENGE_PATH}/:id`, asForeignPage, async (request, response) => {
-    response.send(await showChallenge(deps, attemptIdOf(request)))
-  })
-  .post(`${CHALLENGE_PATH}/:id`, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
-    response.send(await finishChallenge(deps, attemptIdOf(request), request.body ?? {}))
-  })
+export const challengePages = (deps: Dependencies) =>
+  Router()
+    .get(`${CHALLENGE_PATH}/:id`, asForeignPage, async (request, response) => {
+      response.send(await showChallenge(deps, attemptIdOf(request)))
+    })
+    .post(`${CHALLENGE_PATH}/:id`, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
+      response.send(await finishChallenge(deps, attemptIdOf(request), request.body ?? {}))
+    })

@@ -17,7 +17,10 @@ export const approvalNotice = (renewal: boolean, name: string, licenseExpiry: Ca
       heading,
       tone: 'good',
       paragraphs: [t(`accounts.${kind}.lead`)],
-      rows: [{ label: t('accounts.approved.name'), value: name }, { label: t('accounts.approved.licenseUntil'), value: date }],
+      rows: [
+        { label: t('accounts.approved.name'), value: name },
+        { label: t('accounts.approved.licenseUntil'), value: date },
+      ],
       steps: renewal ? [] : [t('accounts.approved.choose'), t('accounts.approved.pay'), t('accounts.approved.unlock')],
       afterword: [t('accounts.approved.bring')],
     },

@@ -12,9 +12,11 @@ type Profile = Omit<UserRow, 'passwordHash'>
 
 const allHolidays = prepared('all_holidays', (db) => db.select({ date: holidays.date }).from(holidays))
 
-export const holidayDates = async (context: Context) => new Set((await allHolidays(context)).map((holiday) => holiday.date))
+export const holidayDates = async (context: Context) =>
+  new Set((await allHolidays(context)).map((holiday) => holiday.date))
 
-export const awaitsReview = ({ status, renewing }: Profile) => status === 'pending' || (status === 'approved' && renewing)
+export const awaitsReview = ({ status, renewing }: Profile) =>
+  status === 'pending' || (status === 'approved' && renewing)
 
 export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({
   id: user.id,
@@ -34,26 +36,50 @@ export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({
 })
 
 /** Reads the holidays only for someone who waits for review. */
-export const describeUser = async (context: Context, user: Profile) => toUser(user, awaitsReview(user) ? await holidayDates(context) : new Set())
+export const describeUser = async (context: Context, user: Profile) =>
+  toUser(user, awaitsReview(user) ? await holidayDates(context) : new Set())
 
-export const toMe = async (context: Context, account: Account) =>
-  ({ card: account.card, balanceDue: account.balanceDue, ...await describeUser(context, account) })
+export const toMe = async (context: Context, account: Account) => ({
+  card: account.card,
+  balanceDue: account.balanceDue,
+  ...(await describeUser(context, account)),
+})
 
-const accountById = prepared('account_by_id', (db) => db.select(accountColumns).from(users).where(eq(users.id, sql.placeholder('id'))))
+const accountById = prepared('account_by_id', (db) =>
+  db
+    .select(accountColumns)
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id'))),
+)
 
 export const readAccount = async (context: Context, id: string) => found(await accountById(context, { id }))
 
 export const readMe = async (context: Context, userId: string) => toMe(context, await readAccount(context, userId))
 
-const lockedUser = prepared('locked_user_row', (db) => db.select().from(users).where(eq(users.id, sql.placeholder('id'))).for('no key update'))
+const lockedUser = prepared('locked_user_row', (db) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id')))
+    .for('no key update'),
+)
 
 /** Every change to an account starts here, so that two changes never interleave. */
 export const lockUser = async (tx: Transaction, id: string) => found(await lockedUser(tx, { id }))
 
-const updateUser = preparedWrite('update_user', users, (db, changes) => db.update(users).set(changes).where(eq(users.id, sql.placeholder('id'))).returning(accountColumns))
+const updateUser = preparedWrite('update_user', users, (db, changes) =>
+  db
+    .update(users)
+    .set(changes)
+    .where(eq(users.id, sql.placeholder('id')))
+    .returning(accountColumns),
+)
 
-export const changeUser = async (context: Context, id: string, changes: Partial<UserRow>) => found(await updateUser(context, changes, { id }))
+export const changeUser = async (context: Context, id: string, changes: Partial<UserRow>) =>
+  found(await updateUser(context, changes, { id }))
 
 /** What a phone is given when it signs in. */
-export const openSession = async (context: Context, userId: string) =>
-  ({ token: await startSession(context, userId), user: await readMe(context, userId) })
+export const openSession = async (context: Context, userId: string) => ({
+  token: await startSession(context, userId),
+  user: await readMe(context, userId),
+})

@@ -14,7 +14,8 @@ const isTurnedAway = (scene: Scene, now: Date) => {
   const { booking, holder } = scene
   const closed = checkInClosed({ ...booking, carBack: isCarBack(scene) }, now)
   const carOverdue = closed?.code === 'car_not_back' && holder !== null && isBefore(holder.endAt, now)
-  const holdNotTried = !closed && booking.checkedInAt !== null && booking.depositState === 'scheduled' && hasStarted(scene, now)
+  const holdNotTried =
+    !closed && booking.checkedInAt !== null && booking.depositState === 'scheduled' && hasStarted(scene, now)
   return carOverdue || holdNotTried
 }
 
@@ -25,12 +26,25 @@ const excuseIfLetDown = async (tx: Transaction, scene: Scene, arriving: boolean)
     return booking
   }
   if (!isCarBack(scene) && hasStarted(scene, now)) {
-    await queuePush(tx, booking.userId, { title: t('rentals.push.notBack.title'), body: t('rentals.push.notBack.body'), bookingId: booking.id })
-    await alertStaff(tx, { kind: 'next_renter_at_risk', subject: booking.id, message: t('rentals.alerts.renterWaiting', { plate: scene.car.plate }), bookingId: booking.id })
+    await queuePush(tx, booking.userId, {
+      title: t('rentals.push.notBack.title'),
+      body: t('rentals.push.notBack.body'),
+      bookingId: booking.id,
+    })
+    await alertStaff(tx, {
+      kind: 'next_renter_at_risk',
+      subject: booking.id,
+      message: t('rentals.alerts.renterWaiting', { plate: scene.car.plate }),
+      bookingId: booking.id,
+    })
     return changeBooking(tx, booking, { excused: true })
   }
   if (scene.car.inMaintenance && hasStarted(scene, now)) {
-    await queuePush(tx, booking.userId, { title: t('rentals.push.offTheRoad.title'), body: t('rentals.push.offTheRoad.body'), bookingId: booking.id })
+    await queuePush(tx, booking.userId, {
+      title: t('rentals.push.offTheRoad.title'),
+      body: t('rentals.push.offTheRoad.body'),
+      bookingId: booking.id,
+    })
     return changeBooking(tx, booking, { excused: true })
   }
   return arriving && isTurnedAway(scene, now) ? changeBooking(tx, booking, { excused: true }) : booking
@@ -47,14 +61,19 @@ export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = fals
   if (!status || scene.inFlight?.bookingId === booking.id) {
     return booking
   }
-  return closeBooking(tx, booking, status === 'no_show' ? { status } : { status, fee: false, why: t('rentals.neverStarted') })
+  return closeBooking(
+    tx,
+    booking,
+    status === 'no_show' ? { status } : { status, fee: false, why: t('rentals.neverStarted') },
+  )
 }
 
 /**
  * In a transaction of its own, so that it stands when the request that follows is refused. Answers whether anything
  * changed. Any refund is left to its job, so a slow processor holds up neither a renter nor the next no-show.
  */
-export const catchUp = (deps: Dependencies, seen: { id: string, carId: string }, options?: { arriving: boolean }) => deps.transaction(async (tx) => {
-  const scene = await lockScene(tx, seen)
-  return await catchUpIn(tx, scene, options) !== scene.booking
-})
+export const catchUp = (deps: Dependencies, seen: { id: string; carId: string }, options?: { arriving: boolean }) =>
+  deps.transaction(async (tx) => {
+    const scene = await lockScene(tx, seen)
+    return (await catchUpIn(tx, scene, options)) !== scene.booking
+  })

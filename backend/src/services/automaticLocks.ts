@@ -18,7 +18,10 @@ const openOwedLock = async (tx: Transaction, carId: string) => {
   const tries = owed.tries + 1
   await (tries === MOST_TRIES
     ? forgetOwedLock(tx, carId)
-    : tx.db.update(owedLocks).set({ tries, dueAt: addMs(tx.clock.steady(), tries * MINUTE_MS) }).where(eq(owedLocks.carId, carId)))
+    : tx.db
+        .update(owedLocks)
+        .set({ tries, dueAt: addMs(tx.clock.steady(), tries * MINUTE_MS) })
+        .where(eq(owedLocks.carId, carId)))
   return recordCommand(tx, car, { bookingId: owed.bookingId, action: 'lock', automatic: true })
 }
 

@@ -19,8 +19,12 @@ export const requireBookablePeriod = (period: Period, now: Instant) => refusePro
 export const requireRentalLength = (period: Period) => refuseProblem(lengthProblem(period))
 
 /** The values that the conditions below take. */
-export const availabilityValues = ({ startAt, endAt }: Period, now: Date) =>
-  ({ startAt, endAt, now, startsSoon: new Date(startAt) < addMs(now, OVERDUE_BLOCK_MS) })
+export const availabilityValues = ({ startAt, endAt }: Period, now: Date) => ({
+  startAt,
+  endAt,
+  now,
+  startsSoon: new Date(startAt) < addMs(now, OVERDUE_BLOCK_MS),
+})
 
 export const stationOpen = sql`${stations}.active and not ${stations}.archived`
 

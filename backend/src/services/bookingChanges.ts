@@ -7,15 +7,29 @@ import { lockCommands } from '../models/rentals'
 import { conflict, found } from '../utils/refusal'
 import type { Context, Transaction } from './dependencies'
 
-const lockedBooking = prepared('lock_booking', (db) => db.select().from(bookings).where(eq(bookings.id, sql.placeholder('id'))).for('no key update'))
+const lockedBooking = prepared('lock_booking', (db) =>
+  db
+    .select()
+    .from(bookings)
+    .where(eq(bookings.id, sql.placeholder('id')))
+    .for('no key update'),
+)
 
 /** Every change to a booking starts here, so that two changes never interleave. */
 export const lockBooking = async (tx: Transaction, id: string) => found(await lockedBooking(tx, { id }))
 
-const glance = prepared('glance_at_booking', (db) => db
-  .select({ id: bookings.id, carId: bookings.carId, stationId: bookings.stationId, startAt: bookings.startAt, endAt: bookings.endAt })
-  .from(bookings)
-  .where(eq(bookings.id, sql.placeholder('id'))))
+const glance = prepared('glance_at_booking', (db) =>
+  db
+    .select({
+      id: bookings.id,
+      carId: bookings.carId,
+      stationId: bookings.stationId,
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+    })
+    .from(bookings)
+    .where(eq(bookings.id, sql.placeholder('id'))),
+)
 
 /** Where and when a booking is, without its lock, for a caller who must lock its car first. */
 export const glanceAtBooking = async (context: Context, id: string) => found(await glance(context, { id }))
@@ -24,7 +38,12 @@ export type Glance = Awaited<ReturnType<typeof glanceAtBooking>>
 
 type Changes = Partial<Omit<BookingRow, 'id' | 'status'>>
 
-const updateBooking = preparedWrite('update_booking', bookings, (db, changes) => db.update(bookings).set(changes).where(eq(bookings.id, sql.placeholder('id'))))
+const updateBooking = preparedWrite('update_booking', bookings, (db, changes) =>
+  db
+    .update(bookings)
+    .set(changes)
+    .where(eq(bookings.id, sql.placeholder('id'))),
+)
 
 /** Answers the booking as changed, which is what the next change must be given. Under its lock, that needs no reading back. */
 const write = async (tx: Transaction, booking: BookingRow, changes: Partial<BookingRow>): Promise<BookingRow> => {
@@ -41,10 +60,13 @@ export const changeStatus = (tx: Transaction, booking: BookingRow, status: Booki
   return write(tx, booking, { status, ...changes })
 }
 
-const commandInFlight = prepared('command_in_flight', (db) => db
-  .select({ id: lockCommands.id })
-  .from(lockCommands)
-  .where(and(eq(lockCommands.bookingId, sql.placeholder('bookingId')), eq(lockCommands.state, 'sent'))))
+const commandInFlight = prepared('command_in_flight', (db) =>
+  db
+    .select({ id: lockCommands.id })
+    .from(lockCommands)
+    .where(and(eq(lockCommands.bookingId, sql.placeholder('bookingId')), eq(lockCommands.state, 'sent'))),
+)
 
 /** A booking is not closed or moved while its car may be opening. */
-export const hasCommandInFlight = async (context: Context, bookingId: string) => (await commandInFlight(context, { bookingId })).length > 0
+export const hasCommandInFlight = async (context: Context, bookingId: string) =>
+  (await commandInFlight(context, { bookingId })).length > 0

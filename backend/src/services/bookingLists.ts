@@ -11,8 +11,10 @@ import { bookingColumns, pricedFields, type Priced } from './bookingViews'
 const { id: bookingId, startAt, endAt, terms, ...otherColumns } = bookingColumns
 
 /** PostgreSQL writes each booking in two parts. Only the first is parsed here, for the cursor and the priced fields. */
-export const listedBookingColumns = <More extends Record<string, SQL>>(more: More) =>
-  ({ head: asJsonText({ id: bookingId, startAt, endAt, terms }), rest: asJsonText({ ...otherColumns, ...more }) })
+export const listedBookingColumns = <More extends Record<string, SQL>>(more: More) => ({
+  head: asJsonText({ id: bookingId, startAt, endAt, terms }),
+  rest: asJsonText({ ...otherColumns, ...more }),
+})
 
 export const latestFirst = [desc(bookings.startAt), desc(bookings.id)]
 
@@ -26,7 +28,19 @@ export const readBookingCursor = (cursor: string | undefined) => {
 
 export const beforeCursor = sql`(${bookings.startAt}, ${bookings.id}) < (${sql.placeholder('beforeStart')}, ${sql.placeholder('beforeId')})`
 
-export const toBookingPage = <Head extends Priced & { id: string }, Rest extends object>(rows: { head: JsonText<Head>, rest: JsonText<Rest> }[], limit: number) => {
+export const toBookingPage = <Head extends Priced & { id: string }, Rest extends object>(
+  rows: { head: JsonText<Head>; rest: JsonText<Rest> }[],
+  limit: number,
+) => {
   const read = rows.map(({ head, rest }) => ({ booking: fromJsonText(head), head, rest }))
-  return new JsonReply(writtenPage(toPage(read, limit, ({ booking }) => [booking.startAt, booking.id], ({ booking, head, rest }) => merged(head, rest, toJsonText(pricedFields(booking))))))
+  return new JsonReply(
+    writtenPage(
+      toPage(
+        read,
+        limit,
+        ({ booking }) => [booking.startAt, booking.id],
+        ({ booking, head, rest }) => merged(head, rest, toJsonText(pricedFields(booking))),
+      ),
+    ),
+  )
 }

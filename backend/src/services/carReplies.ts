@@ -41,20 +41,55 @@ interface Answer extends CarScene {
 
 const { placeholder } = sql
 
-const carOfDevice = prepared('car_of_device', (db) => db.select({ id: cars.id }).from(cars)
-  .where(and(eq(cars.deviceId, placeholder('deviceId')), carIsTracked)).orderBy(cars.archived).limit(1))
+const carOfDevice = prepared('car_of_device', (db) =>
+  db
+    .select({ id: cars.id })
+    .from(cars)
+    .where(and(eq(cars.deviceId, placeholder('deviceId')), carIsTracked))
+    .orderBy(cars.archived)
+    .limit(1),
+)
 
-const insertReply = preparedWrite('insert_reply', carReplies, (db, reply) => db.insert(carReplies).values(reply).onConflictDoNothing().returning())
+const insertReply = preparedWrite('insert_reply', carReplies, (db, reply) =>
+  db.insert(carReplies).values(reply).onConflictDoNothing().returning(),
+)
 
-const laterMoves = prepared('later_moves', (db) => db.select({ at: carReplies.at }).from(carReplies)
-  .where(and(eq(carReplies.carId, placeholder('carId')), eq(carReplies.moved, true), gt(carReplies.at, placeholder('at')), lte(carReplies.at, placeholder('now')))))
+const laterMoves = prepared('later_moves', (db) =>
+  db
+    .select({ at: carReplies.at })
+    .from(carReplies)
+    .where(
+      and(
+        eq(carReplies.carId, placeholder('carId')),
+        eq(carReplies.moved, true),
+        gt(carReplies.at, placeholder('at')),
+        lte(carReplies.at, placeholder('now')),
+      ),
+    ),
+)
 
-const recentCommands = prepared('recent_commands', (db) => db.select().from(lockCommands)
-  .where(eq(lockCommands.carId, placeholder('carId'))).orderBy(desc(lockCommands.seq)).limit(COMMANDS_REMEMBERED))
+const recentCommands = prepared('recent_commands', (db) =>
+  db
+    .select()
+    .from(lockCommands)
+    .where(eq(lockCommands.carId, placeholder('carId')))
+    .orderBy(desc(lockCommands.seq))
+    .limit(COMMANDS_REMEMBERED),
+)
 
-const updateCar = preparedWrite('update_car', cars, (db, changes) => db.update(cars).set(changes).where(eq(cars.id, placeholder('id'))))
+const updateCar = preparedWrite('update_car', cars, (db, changes) =>
+  db
+    .update(cars)
+    .set(changes)
+    .where(eq(cars.id, placeholder('id'))),
+)
 
-const updateCommand = preparedWrite('update_command', lockCommands, (db, changes) => db.update(lockCommands).set(changes).where(eq(lockCommands.id, placeholder('id'))))
+const updateCommand = preparedWrite('update_command', lockCommands, (db, changes) =>
+  db
+    .update(lockCommands)
+    .set(changes)
+    .where(eq(lockCommands.id, placeholder('id'))),
+)
 
 const setLocked = (tx: Transaction, { id }: CarRow, locked: boolean) => tx.sendAhead(updateCar(tx, { locked }, { id }))
 
@@ -69,7 +104,7 @@ const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) =>
 const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> => {
   const { car, holder, command, reply } = answer
   const awaited = command?.state === 'sent'
-  const caughtUp = answer.booking && await catchUpIn(tx, { ...answer, booking: answer.booking })
+  const caughtUp = answer.booking && (await catchUpIn(tx, { ...answer, booking: answer.booking }))
   const booking = caughtUp?.status === 'confirmed' && !holder ? await startRental(tx, car, caughtUp) : caughtUp
   if (answer.overtaken) {
     return {}
@@ -87,9 +122,18 @@ const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> =>
 
   if (ownRental && !awaited && (lockAgain || car.locked || !holder)) {
     const note = lockAgain ? 'lockedAgain' : 'openedLate'
-    await queuePush(tx, booking.userId, { title: t(`rentals.push.${note}.title`), body: t(`rentals.push.${note}.body`), bookingId: booking.id })
+    await queuePush(tx, booking.userId, {
+      title: t(`rentals.push.${note}.title`),
+      body: t(`rentals.push.${note}.body`),
+      bookingId: booking.id,
+    })
   } else if (!ownRental && lockAgain) {
-    await alertStaff(tx, { kind: 'opened_late', subject: `${car.id}:${reply.id}`, message: t('rentals.alerts.openedLate', { plate: car.plate }), bookingId })
+    await alertStaff(tx, {
+      kind: 'opened_late',
+      subject: `${car.id}:${reply.id}`,
+      message: t('rentals.alerts.openedLate', { plate: car.plate }),
+      bookingId,
+    })
   }
   return { lockAgain }
 }
@@ -101,7 +145,7 @@ const followLock = async (tx: Transaction, { car, booking, lastAsked, overtaken 
   await setLocked(tx, car, true)
   await forgetOwedLock(tx, car.id)
   // A renter who has since asked for an unlock may have gone back for something.
-  const completed = booking && lastAsked?.action === 'lock' && await finishReturn(tx, car, booking)
+  const completed = booking && lastAsked?.action === 'lock' && (await finishReturn(tx, car, booking))
   return completed ? { completedId: booking.id } : {}
 }
 
@@ -116,7 +160,9 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
   }
   if (!moved) {
     // It may answer something else altogether, so a command in flight keeps its 20 seconds.
-    await tx.db.update(lockCommands).set({ outcome: t('rentals.unexpectedReply', { text: reply.text }) })
+    await tx.db
+      .update(lockCommands)
+      .set({ outcome: t('rentals.unexpectedReply', { text: reply.text }) })
       .where(and(eq(lockCommands.carId, carId), eq(lockCommands.state, 'sent')))
     return {}
   }
@@ -126,10 +172,19 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
   const booking = command?.bookingId ? await lockBooking(tx, command.bookingId) : null
   if (command) {
     await withdrawFailureAlert(tx, command)
-    await tx.sendAhead(updateCommand(tx, { state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }, { id: command.id }))
+    await tx.sendAhead(
+      updateCommand(tx, { state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null }, { id: command.id }),
+    )
   }
   const overtaken = (await laterMoves(tx, { carId, at: reply.at, now })).length > 0
-  const answer = { ...scene, reply, command, lastAsked: recent[0], booking: booking?.carId === carId ? booking : null, overtaken }
+  const answer = {
+    ...scene,
+    reply,
+    command,
+    lastAsked: recent[0],
+    booking: booking?.carId === carId ? booking : null,
+    overtaken,
+  }
   if (command?.action === 'lock') {
     return followLock(tx, answer)
   }

@@ -16,14 +16,22 @@ export const carIsTracked = sql`(not ${cars.archived}
   or exists (select from ${slots} taken where taken.car_id = ${cars}.id)
   or exists (select from ${owedLocks} owed where owed.car_id = ${cars}.id))`
 
-const lockedCar = prepared('lock_car', (db) => db.select().from(cars).where(eq(cars.id, placeholder('id'))).for('no key update'))
+const lockedCar = prepared('lock_car', (db) =>
+  db
+    .select()
+    .from(cars)
+    .where(eq(cars.id, placeholder('id')))
+    .for('no key update'),
+)
 
-const goingsOn = prepared('car_goings_on', (db) => db
-  .select({ holder: { id: bookings.id, endAt: bookings.endAt }, inFlight: lockCommands })
-  .from(cars)
-  .leftJoin(bookings, and(eq(bookings.carId, cars.id), sql`${bookings.status} = 'active'`))
-  .leftJoin(lockCommands, and(eq(lockCommands.carId, cars.id), sql`${lockCommands.state} = 'sent'`))
-  .where(eq(cars.id, placeholder('id'))))
+const goingsOn = prepared('car_goings_on', (db) =>
+  db
+    .select({ holder: { id: bookings.id, endAt: bookings.endAt }, inFlight: lockCommands })
+    .from(cars)
+    .leftJoin(bookings, and(eq(bookings.carId, cars.id), sql`${bookings.status} = 'active'`))
+    .leftJoin(lockCommands, and(eq(lockCommands.carId, cars.id), sql`${lockCommands.state} = 'sent'`))
+    .where(eq(cars.id, placeholder('id'))),
+)
 
 /**
  * Everything done at a car starts here, so that two such things never interleave. A command whose 20 seconds are up
@@ -48,7 +56,7 @@ export interface Scene extends CarScene {
 }
 
 /** Locks the car, then the booking. `seen` is the booking as it was read before. */
-export const lockScene = async (tx: Transaction, seen: { id: string, carId: string }): Promise<Scene> => {
+export const lockScene = async (tx: Transaction, seen: { id: string; carId: string }): Promise<Scene> => {
   const scene = await lockCar(tx, seen.carId)
   const booking = await lockBooking(tx, seen.id)
   if (booking.carId !== seen.carId) {
@@ -59,14 +67,22 @@ export const lockScene = async (tx: Transaction, seen: { id: string, carId: stri
 
 export const isCarBack = ({ holder, booking }: Scene) => !holder || holder.id === booking.id
 
-export const lastPosition = ({ lastLat, lastLng }: CarRow) => lastLat === null || lastLng === null ? null : { lat: lastLat, lng: lastLng }
+export const lastPosition = ({ lastLat, lastLng }: CarRow) =>
+  lastLat === null || lastLng === null ? null : { lat: lastLat, lng: lastLng }
 
 /** A silent car may have been driven since it gave its figure. */
-export const reportedOdometer = (car: CarRow, now: Date) => isSilent(car.reportedAt, now) ? null : car.odometer
+export const reportedOdometer = (car: CarRow, now: Date) => (isSilent(car.reportedAt, now) ? null : car.odometer)
 
-const stationById = prepared('station_of_booking', (db) => db.select().from(stations).where(eq(stations.id, placeholder('stationId'))))
+const stationById = prepared('station_of_booking', (db) =>
+  db
+    .select()
+    .from(stations)
+    .where(eq(stations.id, placeholder('stationId'))),
+)
 
-export const stationOf = async (context: Context, { stationId }: BookingRow) => found(await stationById(context, { stationId }))
+export const stationOf = async (context: Context, { stationId }: BookingRow) =>
+  found(await stationById(context, { stationId }))
 
 /** Where the car last reported, or its station if it never has. */
-export const whereCarIs = async (context: Context, { car, booking }: Scene) => lastPosition(car) ?? stationOf(context, booking)
+export const whereCarIs = async (context: Context, { car, booking }: Scene) =>
+  lastPosition(car) ?? stationOf(context, booking)

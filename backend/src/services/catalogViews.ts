@@ -68,5 +68,11 @@ const sequenceKey = z.int()
 /** Pages catalogue records in the order in which they were made. `read` answers up to `take` rows whose `seq` is above `after`. */
 export const pageBySequence = async <Row extends { seq: number }>(
   { cursor, limit }: z.output<typeof pageQuery>,
-  read: (range: { after: number, take: number }) => Promise<Row[]>,
-) => toPage(await read({ after: readCursor(cursor, sequenceKey) ?? 0, take: limit + 1 }), limit, (row) => row.seq, ({ seq: _seq, ...item }) => item)
+  read: (range: { after: number; take: number }) => Promise<Row[]>,
+) =>
+  toPage(
+    await read({ after: readCursor(cursor, sequenceKey) ?? 0, take: limit + 1 }),
+    limit,
+    (row) => row.seq,
+    ({ seq: _seq, ...item }) => item,
+  )

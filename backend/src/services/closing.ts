@@ -12,12 +12,16 @@ import { creditReceipt, findReceipt, issueReceipt, totalsOf, type Bill } from '.
 import { queueMail } from './outbox'
 
 /** `why` is a sentence for the renter's email. */
-type Closure = { status: 'cancelled', fee: boolean, why: string } | { status: 'no_show' } | { status: 'completed' }
+type Closure = { status: 'cancelled'; fee: boolean; why: string } | { status: 'no_show' } | { status: 'completed' }
 
 const rentalBill = (booking: BookingRow, now: Instant): Bill => {
   const { terms, kmStart, kmEnd } = booking
   const quote = priceRental(terms, booking)
-  const charge = returnCharge(booking, booking.actualEndAt ?? now, kmStart === null || kmEnd === null ? 0 : kmEnd - kmStart)
+  const charge = returnCharge(
+    booking,
+    booking.actualEndAt ?? now,
+    kmStart === null || kmEnd === null ? 0 : kmEnd - kmStart,
+  )
   const lines = [
     { label: t('payments.invoice.rental'), qty: quote.hours, amount: quote.base },
     { label: t('payments.invoice.protection', terms.plan), qty: quote.days, amount: quote.protection },
@@ -39,19 +43,33 @@ const billFor = (booking: BookingRow, closure: Closure, now: Instant): Bill => {
   return { lines: [{ label: t(`payments.invoice.${closure.status}`), qty: 1, amount: fee.subtotal }], parts: [fee] }
 }
 
-const freeSlots = preparedAhead('free_slots', (db) => db.delete(slots).where(eq(slots.bookingId, sql.placeholder('bookingId'))))
+const freeSlots = preparedAhead('free_slots', (db) =>
+  db.delete(slots).where(eq(slots.bookingId, sql.placeholder('bookingId'))),
+)
 
 /** The one way in which a locked booking ends. Its money moves after the commit: see `settleBooking`. */
 export const closeBooking = async (tx: Transaction, booking: BookingRow, closure: Closure) => {
   const bill = billFor(booking, closure, tx.clock.now())
-  const closed = await changeStatus(tx, booking, closure.status, { finalTotal: totalsOf(bill).total, depositDueAt: null })
+  const closed = await changeStatus(tx, booking, closure.status, {
+    finalTotal: totalsOf(bill).total,
+    depositDueAt: null,
+  })
   await freeSlots(tx, { bookingId: booking.id })
   await withdrawHoldAlert(tx, booking)
   const reconciled = await reconcile(tx, closed)
   const receipt = await issueReceipt(tx, closed, bill)
-  await queueMail(tx, booking.userId, closure.status === 'completed'
-    ? invoiceLetter(receipt, t('payments.invoice.completed'))
-    : refundLetter(closed, closure.status, closure.status === 'cancelled' ? closure.why : t('payments.closed.missed'), receipt))
+  await queueMail(
+    tx,
+    booking.userId,
+    closure.status === 'completed'
+      ? invoiceLetter(receipt, t('payments.invoice.completed'))
+      : refundLetter(
+          closed,
+          closure.status,
+          closure.status === 'cancelled' ? closure.why : t('payments.closed.missed'),
+          receipt,
+        ),
+  )
   return reconciled.booking
 }
 
@@ -73,6 +91,10 @@ export const refundPart = async (tx: Transaction, booking: BookingRow, amount: n
   }
   const credited = await creditReceipt(tx, receipt, amount, key)
   await reconcile(tx, await changeBooking(tx, booking, { finalTotal: credited.total }))
-  await queueMail(tx, booking.userId, invoiceLetter(credited, t('payments.invoice.amended', { amount: formatMoney(amount) })))
+  await queueMail(
+    tx,
+    booking.userId,
+    invoiceLetter(credited, t('payments.invoice.amended', { amount: formatMoney(amount) })),
+  )
   return true
 }

@@ -11,9 +11,15 @@ import { oweLock, oweLockUnlessOwed } from './owedLocks'
 const FAILURES_BEFORE_ALERT = 2
 const ALERT_KIND = 'unlock_failed'
 
-const commandsAtCar = prepared('commands_at_car', (db) => db.select({ id: lockCommands.id, state: lockCommands.state }).from(lockCommands)
-  .where(and(eq(lockCommands.bookingId, sql.placeholder('bookingId')), eq(lockCommands.carId, sql.placeholder('carId'))))
-  .orderBy(desc(lockCommands.seq)))
+const commandsAtCar = prepared('commands_at_car', (db) =>
+  db
+    .select({ id: lockCommands.id, state: lockCommands.state })
+    .from(lockCommands)
+    .where(
+      and(eq(lockCommands.bookingId, sql.placeholder('bookingId')), eq(lockCommands.carId, sql.placeholder('carId'))),
+    )
+    .orderBy(desc(lockCommands.seq)),
+)
 
 /** The first of the booking's commands to fail since the car last answered, once enough have failed to tell staff. */
 const firstOfRepeatedFailures = async (context: Context, { carId, bookingId }: CommandRow) => {
@@ -30,7 +36,11 @@ const followFailedUnlock = async (tx: Transaction, car: CarRow, { bookingId, may
   }
   // The doors may have opened with only the reply lost. Only a renter who has the car can call off a lock that is owed already.
   if (mayArrive || !car.locked) {
-    await (booking?.status === 'active' ? oweLock : oweLockUnlessOwed)(tx, { carId: car.id, bookingId, onClosing: true })
+    await (booking?.status === 'active' ? oweLock : oweLockUnlessOwed)(tx, {
+      carId: car.id,
+      bookingId,
+      onClosing: true,
+    })
   }
 }
 
@@ -42,7 +52,10 @@ export const failCommand = async (tx: Transaction, car: CarRow, command: Command
   }
   const first = await firstOfRepeatedFailures(tx, command)
   if (first) {
-    const message = t(`rentals.alerts.failed.${command.action}`, { plate: car.plate, why: command.outcome ?? t('rentals.alerts.noReply') })
+    const message = t(`rentals.alerts.failed.${command.action}`, {
+      plate: car.plate,
+      why: command.outcome ?? t('rentals.alerts.noReply'),
+    })
     await alertStaff(tx, { kind: ALERT_KIND, subject: first.id, message, bookingId: command.bookingId })
   }
 }

@@ -34,13 +34,21 @@ const insertCommand = preparedInsert('insert_command', lockCommands)
 const insertSender = preparedInsert('insert_command_sender', commandSenders)
 
 /** The car must be locked, with nothing in flight. */
-export const recordCommand = async (tx: Transaction, car: CarRow, command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'>): Promise<OpenCommand> => {
+export const recordCommand = async (
+  tx: Transaction,
+  car: CarRow,
+  command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'>,
+): Promise<OpenCommand> => {
   const timing = { sentAt: tx.clock.now(), askAt: addMs(tx.clock.steady(), FIRST_ASK_MS) }
   const row = found(await insertCommand(tx, { ...command, ...timing, id: newId(), carId: car.id, state: 'sent' }))
   return { ...row, car, repeated: false }
 }
 
-export const openCommandIn = async (tx: Transaction, scene: Scene, { action, sentBy, position }: Request): Promise<OpenCommand> => {
+export const openCommandIn = async (
+  tx: Transaction,
+  scene: Scene,
+  { action, sentBy, position }: Request,
+): Promise<OpenCommand> => {
   const { car, booking, inFlight } = scene
   if (!isCarBack(scene)) {
     throw conflict('car_not_back', { message: t('rentals.carRentedToAnother') })
@@ -56,15 +64,21 @@ export const openCommandIn = async (tx: Transaction, scene: Scene, { action, sen
   return command
 }
 
-const recordTrouble = (deps: Dependencies, command: OpenCommand, { outcome, why }: Extract<Delivery, { why: string }>) => deps.transaction(async (tx) => {
-  await tx.db.update(lockCommands)
-    .set({ outcome: why, ...outcome === 'not_sent' && { mayArrive: false, askAt: null } })
-    .where(and(eq(lockCommands.id, command.id), isNull(lockCommands.answeredAt)))
-  if (outcome === 'queued') {
-    const message = t('rentals.alerts.queued', { plate: command.car.plate, action: command.action })
-    await alertStaff(tx, { kind: 'command_queued', subject: command.id, message, bookingId: command.bookingId })
-  }
-})
+const recordTrouble = (
+  deps: Dependencies,
+  command: OpenCommand,
+  { outcome, why }: Extract<Delivery, { why: string }>,
+) =>
+  deps.transaction(async (tx) => {
+    await tx.db
+      .update(lockCommands)
+      .set({ outcome: why, ...(outcome === 'not_sent' && { mayArrive: false, askAt: null }) })
+      .where(and(eq(lockCommands.id, command.id), isNull(lockCommands.answeredAt)))
+    if (outcome === 'queued') {
+      const message = t('rentals.alerts.queued', { plate: command.car.plate, action: command.action })
+      await alertStaff(tx, { kind: 'command_queued', subject: command.id, message, bookingId: command.bookingId })
+    }
+  })
 
 /** After the commit. It is tried once and by this process only: if that dies first, the command fails unsent. */
 export const dispatchCommand = async (deps: Dependencies, command: OpenCommand) => {
@@ -72,13 +86,21 @@ export const dispatchCommand = async (deps: Dependencies, command: OpenCommand) 
     return
   }
   const withinMs = HAND_OVER_MS - Math.max(0, msBetween(command.sentAt, deps.clock.now()))
-  const delivery: Delivery = withinMs > 0
-    ? await deps.cars.send(command.car.deviceId, command.action, withinMs)
-    : { outcome: 'not_sent', why: t('rentals.tooLateToSend') }
+  const delivery: Delivery =
+    withinMs > 0
+      ? await deps.cars.send(command.car.deviceId, command.action, withinMs)
+      : { outcome: 'not_sent', why: t('rentals.tooLateToSend') }
   if (delivery.outcome !== 'sent') {
     deps.log.warn('A command was not handed to its car', { commandId: command.id, ...delivery })
     await recordTrouble(deps, command, delivery)
   }
 }
 
-export const toLockCommand = ({ id, bookingId, carId, action, state, sentAt }: CommandRow) => ({ id, bookingId, carId, action, state, sentAt })
+export const toLockCommand = ({ id, bookingId, carId, action, state, sentAt }: CommandRow) => ({
+  id,
+  bookingId,
+  carId,
+  action,
+  state,
+  sentAt,
+})

@@ -7,9 +7,13 @@ import type { Transaction } from './dependencies'
 import { allDamage, readCondition } from './inspections'
 import { queueMail } from './outbox'
 
-const damageRows = (label: string, marks: Damage[]) => marks.length === 0
-  ? [{ label, value: t('rentals.report.none') }]
-  : marks.map((mark) => ({ label, value: [t(`rentals.parts.${partAt(mark)}`), mark.note].filter(Boolean).join(': ') }))
+const damageRows = (label: string, marks: Damage[]) =>
+  marks.length === 0
+    ? [{ label, value: t('rentals.report.none') }]
+    : marks.map((mark) => ({
+        label,
+        value: [t(`rentals.parts.${partAt(mark)}`), mark.note].filter(Boolean).join(': '),
+      }))
 
 /** The renter's own copy of the check-in, sent again whenever it is corrected. */
 export const mailConditionReport = async (tx: Transaction, { car, booking }: Scene, inspection: InspectionRow) => {
@@ -27,7 +31,13 @@ export const mailConditionReport = async (tx: Transaction, { car, booking }: Sce
       ...damageRows(t('rentals.report.marked'), allDamage(inspection)),
       ...damageRows(t('rentals.report.earlier'), (await readCondition(tx, booking)).earlierDamages),
     ],
-    photos: version === 'first' ? INSPECTION_SHOTS.map((shot, index) => ({ label: t(`rentals.shots.${shot}`), imageKey: inspection.photoKeys[index] ?? '' })) : [],
+    photos:
+      version === 'first'
+        ? INSPECTION_SHOTS.map((shot, index) => ({
+            label: t(`rentals.shots.${shot}`),
+            imageKey: inspection.photoKeys[index] ?? '',
+          }))
+        : [],
     afterword: [t('rentals.report.afterword')],
   })
 }

@@ -32,7 +32,11 @@ export interface Dependencies extends Context, Gateways, Pick<Database, 'purge'>
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
 }
 
-export const gatherDependencies = (database: Database, gateways: Gateways, basics: Omit<Context, 'db'>): Dependencies => ({
+export const gatherDependencies = (
+  database: Database,
+  gateways: Gateways,
+  basics: Omit<Context, 'db'>,
+): Dependencies => ({
   ...basics,
   ...gateways,
   db: database.db,

@@ -22,7 +22,8 @@ const WHO_MAY_CALL = {
 const describeRequest = ({ path, query, body, upload, idempotency }: Endpoint): RouteConfig['request'] => ({
   params: z.object(Object.fromEntries([...path.matchAll(PARAMETER)].map(([, name]) => [name, z.string()]))),
   query,
-  headers: idempotency && z.object({ [IDEMPOTENCY_HEADER]: idempotency === 'required' ? z.string() : z.string().optional() }),
+  headers:
+    idempotency && z.object({ [IDEMPOTENCY_HEADER]: idempotency === 'required' ? z.string() : z.string().optional() }),
   body: upload
     ? { content: { 'multipart/form-data': { schema: z.object({ file: z.string().meta({ format: 'binary' }) }) } } }
     : body && { content: asJson(body) },
@@ -31,10 +32,20 @@ const describeRequest = ({ path, query, body, upload, idempotency }: Endpoint): 
 const describeResponses = (endpoint: Endpoint): RouteConfig['responses'] => {
   const { reply, file, accepted, refusals = {} } = endpoint
   return {
-    [successStatus(endpoint)]: { description: 'Done', content: file ? { [file]: { schema: { type: 'string', format: 'binary' } } } : reply && asJson(reply) },
-    ...accepted && { 202: { description: 'The bank asks for 3-D Secure', content: asJson(accepted) } },
-    ...Object.fromEntries(Object.entries(refusals).map(([status, codes]) => [status, refused(codes.map((code) => `\`${code}\``).join(', '))])),
-    default: refused('400 `invalid`, 401 `signed_out`, 403 `forbidden`, 404 `not_found`, 413 `too_large`, 429 `too_many` or 500 `server_error`'),
+    [successStatus(endpoint)]: {
+      description: 'Done',
+      content: file ? { [file]: { schema: { type: 'string', format: 'binary' } } } : reply && asJson(reply),
+    },
+    ...(accepted && { 202: { description: 'The bank asks for 3-D Secure', content: asJson(accepted) } }),
+    ...Object.fromEntries(
+      Object.entries(refusals).map(([status, codes]) => [
+        status,
+        refused(codes.map((code) => `\`${code}\``).join(', ')),
+      ]),
+    ),
+    default: refused(
+      '400 `invalid`, 401 `signed_out`, 403 `forbidden`, 404 `not_found`, 413 `too_large`, 429 `too_many` or 500 `server_error`',
+    ),
   }
 }
 
@@ -45,13 +56,20 @@ const describe = (endpoint: Endpoint): RouteConfig => {
     path: path.replace(PARAMETER, '{$1}'),
     summary,
     description: WHO_MAY_CALL[access],
-    security: access === 'public' ? [] : [{ bearer: [] }, ...access === 'anyone' ? [{}] : []],
+    security: access === 'public' ? [] : [{ bearer: [] }, ...(access === 'anyone' ? [{}] : [])],
     request: describeRequest(endpoint),
     responses: describeResponses(endpoint),
   }
 }
 
-export const openApiDocument = JSON.stringify(new OpenApiGeneratorV31([
-  { type: 'component', componentType: 'securitySchemes', name: 'bearer', component: { type: 'http', scheme: 'bearer' } },
-  ...allEndpoints.map((endpoint) => ({ type: 'route' as const, route: describe(endpoint) })),
-]).generateDocument({ openapi: '3.1.0', info: { title: 'Self Service Car Rental', version: manifest.version } }))
+export const openApiDocument = JSON.stringify(
+  new OpenApiGeneratorV31([
+    {
+      type: 'component',
+      componentType: 'securitySchemes',
+      name: 'bearer',
+      component: { type: 'http', scheme: 'bearer' },
+    },
+    ...allEndpoints.map((endpoint) => ({ type: 'route' as const, route: describe(endpoint) })),
+  ]).generateDocument({ openapi: '3.1.0', info: { title: 'Self Service Car Rental', version: manifest.version } }),
+)

@@ -5,10 +5,14 @@ import type { Context, Transaction } from './dependencies'
 
 type Debt = Pick<typeof owedLocks.$inferInsert, 'carId' | 'bookingId' | 'onClosing'>
 
-const insertDebt = ({ db, clock }: Transaction, debt: Debt) => db.insert(owedLocks).values({ ...debt, dueAt: clock.steady() })
+const insertDebt = ({ db, clock }: Transaction, debt: Debt) =>
+  db.insert(owedLocks).values({ ...debt, dueAt: clock.steady() })
 
 export const oweLock = async (tx: Transaction, debt: Debt) => {
-  await insertDebt(tx, debt).onConflictDoUpdate({ target: owedLocks.carId, set: { ...debt, dueAt: tx.clock.steady(), tries: 0 } })
+  await insertDebt(tx, debt).onConflictDoUpdate({
+    target: owedLocks.carId,
+    set: { ...debt, dueAt: tx.clock.steady(), tries: 0 },
+  })
 }
 
 export const oweLockUnlessOwed = async (tx: Transaction, debt: Debt) => {
@@ -24,8 +28,14 @@ const bookingStillOpen = sql`exists (
   where waiting.id = ${owedLocks}.booking_id and waiting.car_id = ${owedLocks}.car_id and waiting.status in ('confirmed', 'active')
 )`
 
-export const locksDue = ({ db, clock }: Context, carId?: string) => db.select().from(owedLocks).where(and(
-  carId === undefined ? undefined : eq(owedLocks.carId, carId),
-  lte(owedLocks.dueAt, clock.steady()),
-  or(not(owedLocks.onClosing), not(bookingStillOpen)),
-))
+export const locksDue = ({ db, clock }: Context, carId?: string) =>
+  db
+    .select()
+    .from(owedLocks)
+    .where(
+      and(
+        carId === undefined ? undefined : eq(owedLocks.carId, carId),
+        lte(owedLocks.dueAt, clock.steady()),
+        or(not(owedLocks.onClosing), not(bookingStillOpen)),
+      ),
+    )

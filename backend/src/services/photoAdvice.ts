@@ -30,7 +30,7 @@ const levelAt = (share: number, { pixels, width }: GreyPicture, { left, top, rig
   const counts = new Uint32Array(256)
   for (let y = top; y < bottom; y += 1) {
     for (let index = y * width + left; index < y * width + right; index += 1) {
-      const value = Math.abs((pixels[index] ?? 0) - (step === 0 ? 0 : pixels[index + step] ?? 0))
+      const value = Math.abs((pixels[index] ?? 0) - (step === 0 ? 0 : (pixels[index + step] ?? 0)))
       counts[value] = (counts[value] ?? 0) + 1
     }
   }
@@ -41,7 +41,12 @@ const levelAt = (share: number, { pixels, width }: GreyPicture, { left, top, rig
 /** Judges by the extremes and not the average, so that a lit card on a black table, or print on a white page, passes. */
 export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
   const { width, height } = picture
-  const regionOf = (columns: number, rows: number, left = 0, top = 0) => ({ left, top, right: left + columns, bottom: top + rows })
+  const regionOf = (columns: number, rows: number, left = 0, top = 0) => ({
+    left,
+    top,
+    right: left + columns,
+    bottom: top + rows,
+  })
 
   if (levelAt(0.98, picture, regionOf(width, height)) < DARK_BELOW) {
     return 'too_dark'
@@ -52,7 +57,8 @@ export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
   }
 
   // The change of brightness over a step, at the strongest edges. A longer step meets an edge from more pixels.
-  const climb = (dx: number, dy: number) => levelAt(1 - (dx + dy) / 2000, picture, regionOf(width - dx, height - dy), dy * width + dx)
+  const climb = (dx: number, dy: number) =>
+    levelAt(1 - (dx + dy) / 2000, picture, regionOf(width - dx, height - dy), dy * width + dx)
   // A sharp edge does most of its climb in two pixels, whatever the light. Shake smears one direction only, so both are tried.
   const smeared = (dx: number, dy: number) => {
     const whole = climb(dx * FAR_PIXELS, dy * FAR_PIXELS)

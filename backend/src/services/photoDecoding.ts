@@ -38,7 +38,8 @@ const bytesToDecode = ({ format, width, height, channels, depth, isProgressive, 
   return rowBytes * WORKING_ROWS + (isProgressive ? wholeBytes : 0)
 }
 
-const fitting = (pixels: number) => ({ width: pixels, height: pixels, fit: 'inside', withoutEnlargement: true } as const)
+const fitting = (pixels: number) =>
+  ({ width: pixels, height: pixels, fit: 'inside', withoutEnlargement: true }) as const
 
 const develop = async (file: Buffer) => {
   // Some phones write JPEGs that raise harmless warnings. Metadata is dropped unless sharp is asked to keep it.
@@ -61,7 +62,9 @@ export const decodePhoto = async (file: Buffer) => {
   const header = await sharp(file, { failOn: 'error', limitInputPixels: false }).metadata().catch(unreadable)
   const pixels = header.width * header.height
   if (pixels > MAX_PHOTO_PIXELS) {
-    throw refuse(413, 'too_large', { message: t('accounts.photoTooManyPixels', { megapixels: MAX_PHOTO_PIXELS / 1e6 }) })
+    throw refuse(413, 'too_large', {
+      message: t('accounts.photoTooManyPixels', { megapixels: MAX_PHOTO_PIXELS / 1e6 }),
+    })
   }
   const bytes = bytesToDecode(header)
   if (bytes > MAX_DECODING_BYTES) {

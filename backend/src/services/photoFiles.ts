@@ -9,7 +9,7 @@ import { decodePhoto } from './photoDecoding'
 
 const SIZES = ['full', 'thumb'] as const
 
-export const photoFileName = (imageKey: string, size: typeof SIZES[number]) => `${imageKey}.${size}`
+export const photoFileName = (imageKey: string, size: (typeof SIZES)[number]) => `${imageKey}.${size}`
 
 const { placeholder } = sql
 
@@ -17,10 +17,20 @@ const imageKeysGiven = sql`${placeholder('imageKeys')}::text[]`
 const amongGiven = sql`${strayPhotos.imageKey} = any(${imageKeysGiven})`
 const removeAtGiven = sql`${placeholder('removeAt')}::timestamptz`
 
-const listAsStray = prepared('list_as_stray', (db) => db.insert(strayPhotos).select(sql`select unnest(${imageKeysGiven}), ${removeAtGiven}`)
-  .onConflictDoUpdate({ target: strayPhotos.imageKey, set: { removeAt: removeAtGiven } }))
+const listAsStray = prepared('list_as_stray', (db) =>
+  db
+    .insert(strayPhotos)
+    .select(sql`select unnest(${imageKeysGiven}), ${removeAtGiven}`)
+    .onConflictDoUpdate({ target: strayPhotos.imageKey, set: { removeAt: removeAtGiven } }),
+)
 
-const claimStrays = prepared('claim_strays', (db) => db.update(strayPhotos).set({ removeAt: removeAtGiven }).where(amongGiven).returning({ imageKey: strayPhotos.imageKey }))
+const claimStrays = prepared('claim_strays', (db) =>
+  db
+    .update(strayPhotos)
+    .set({ removeAt: removeAtGiven })
+    .where(amongGiven)
+    .returning({ imageKey: strayPhotos.imageKey }),
+)
 
 const unlistStrays = prepared('unlist_strays', (db) => db.delete(strayPhotos).where(amongGiven))
 
@@ -42,7 +52,9 @@ export const removeStrayPhotos = async (deps: Dependencies, imageKeys: string[])
 
 /** Makes a function that deletes `which` uploads and lists their files for removal, in one commit. It answers their keys. */
 export const uploadDiscarder = (name: string, which: (db: Db) => SQL | undefined) => {
-  const deleteUploads = prepared(name, (db) => db.delete(uploads).where(which(db)).returning({ imageKey: uploads.imageKey }))
+  const deleteUploads = prepared(name, (db) =>
+    db.delete(uploads).where(which(db)).returning({ imageKey: uploads.imageKey }),
+  )
   return async (tx: Transaction, values: Record<string, unknown>) => {
     const imageKeys = (await deleteUploads(tx, values)).map(({ imageKey }) => imageKey)
     await tx.sendAhead(listAsStray(tx, { imageKeys, removeAt: tx.clock.steady() }))
@@ -56,7 +68,12 @@ type NewUpload = Pick<typeof uploads.$inferInsert, 'ownerId' | 'usedAs' | 'finge
  * The files are listed as stray, then written, then taken off that list by the commit that records the upload.
  * `admit` runs first in that commit, and may refuse or answer an upload that stands in for this one.
  */
-export const storePhoto = async (deps: Dependencies, file: Buffer, upload: NewUpload, admit?: (tx: Transaction) => Promise<typeof uploads.$inferSelect | undefined>) => {
+export const storePhoto = async (
+  deps: Dependencies,
+  file: Buffer,
+  upload: NewUpload,
+  admit?: (tx: Transaction) => Promise<typeof uploads.$inferSelect | undefined>,
+) => {
   const { advice, ...files } = await decodePhoto(file)
   const imageKey = newId()
   const removeAt = addMs(deps.clock.steady(), HOUR_MS)
@@ -70,7 +87,10 @@ export const storePhoto = async (deps: Dependencies, file: Buffer, upload: NewUp
       if (earlier) {
         return earlier
       }
-      const unlisted = await tx.db.delete(strayPhotos).where(and(eq(strayPhotos.imageKey, imageKey), eq(strayPhotos.removeAt, removeAt))).returning()
+      const unlisted = await tx.db
+        .delete(strayPhotos)
+        .where(and(eq(strayPhotos.imageKey, imageKey), eq(strayPhotos.removeAt, removeAt)))
+        .returning()
       if (unlisted.length === 0) {
         throw new Error('An upload took so long that the sweep removed its files')
       }
@@ -86,4 +106,5 @@ export const storePhoto = async (deps: Dependencies, file: Buffer, upload: NewUp
 }
 
 /** Stores a JPEG or PNG as a public car photo with no owner, and answers its key. */
-export const storeCarPhoto = async (deps: Dependencies, file: Buffer) => (await storePhoto(deps, file, { usedAs: 'car' })).imageKey
+export const storeCarPhoto = async (deps: Dependencies, file: Buffer) =>
+  (await storePhoto(deps, file, { usedAs: 'car' })).imageKey

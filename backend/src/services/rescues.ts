@@ -35,16 +35,18 @@ export const cancelInFull = async (tx: Transaction, booking: BookingRow, why: st
   await queuePush(tx, booking.userId, { title: t('office.cancelled.title'), body: why, bookingId: booking.id })
 }
 
-const replacement = prepared('replacement_car', (db) => db
-  .select({
-    model: cars.model,
-    plate: cars.plate,
-    station: { id: stations.id, name: stations.name, address: stations.address },
-    usable: sql<boolean>`${carInService} and ${stationOpen} and not ${carBlockedAsOverdue}`,
-  })
-  .from(cars)
-  .innerJoin(stations, eq(stations.id, cars.stationId))
-  .where(and(eq(cars.id, sql.placeholder('carId')), eq(cars.archived, false))))
+const replacement = prepared('replacement_car', (db) =>
+  db
+    .select({
+      model: cars.model,
+      plate: cars.plate,
+      station: { id: stations.id, name: stations.name, address: stations.address },
+      usable: sql<boolean>`${carInService} and ${stationOpen} and not ${carBlockedAsOverdue}`,
+    })
+    .from(cars)
+    .innerJoin(stations, eq(stations.id, cars.stationId))
+    .where(and(eq(cars.id, sql.placeholder('carId')), eq(cars.archived, false))),
+)
 
 /** The renter did not choose the new car, so they check in at it afresh and may cancel for nothing. */
 export const moveToCar = async (tx: Transaction, seen: Glance, carId: string) => {
@@ -60,13 +62,28 @@ export const moveToCar = async (tx: Transaction, seen: Glance, carId: string) =>
   if (!car.usable) {
     throw conflict('car_unavailable')
   }
-  await tx.db.update(slots).set({ carId }).where(eq(slots.bookingId, booking.id)).catch((error: unknown) => {
-    throw brokenConstraint(error) === 'slots_no_overlap' ? conflict('car_unavailable') : error
+  await tx.db
+    .update(slots)
+    .set({ carId })
+    .where(eq(slots.bookingId, booking.id))
+    .catch((error: unknown) => {
+      throw brokenConstraint(error) === 'slots_no_overlap' ? conflict('car_unavailable') : error
+    })
+  await changeBooking(tx, booking, {
+    carId,
+    stationId: car.station.id,
+    checkInStartedAt: null,
+    checkedInAt: null,
+    kmStart: null,
+    excused: true,
   })
-  await changeBooking(tx, booking, { carId, stationId: car.station.id, checkInStartedAt: null, checkedInAt: null, kmStart: null, excused: true })
 
   const words = { car: `${car.model}, ${car.plate}`, station: car.station.name }
-  await queuePush(tx, booking.userId, { title: t('office.moved.subject'), body: t('office.moved.push', words), bookingId: booking.id })
+  await queuePush(tx, booking.userId, {
+    title: t('office.moved.subject'),
+    body: t('office.moved.push', words),
+    bookingId: booking.id,
+  })
   await queueMail(tx, booking.userId, {
     subject: t('office.moved.subject'),
     heading: t('office.moved.subject'),

@@ -13,24 +13,46 @@ import { standingInspections } from './inspections'
 import { queuePush } from './outbox'
 
 /** Names one End rental, so that another after it was voided is told of afresh. */
-export const returnSubject = ({ id, actualEndAt }: Pick<BookingRow, 'id' | 'actualEndAt'>) => `${id}:${actualEndAt?.toISOString()}`
+export const returnSubject = ({ id, actualEndAt }: Pick<BookingRow, 'id' | 'actualEndAt'>) =>
+  `${id}:${actualEndAt?.toISOString()}`
 
 export const voidReturn = async (tx: Transaction, booking: BookingRow) => {
   if (!hasTheCar(booking)) {
     return
   }
-  await tx.db.update(inspections).set({ voided: true }).where(and(eq(inspections.bookingId, booking.id), eq(inspections.phase, 'check_out')))
+  await tx.db
+    .update(inspections)
+    .set({ voided: true })
+    .where(and(eq(inspections.bookingId, booking.id), eq(inspections.phase, 'check_out')))
   await changeBooking(tx, booking, { actualEndAt: null, checkedOutAt: null, kmEnd: null })
   await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
-  await queuePush(tx, booking.userId, { title: t('rentals.push.voided.title'), body: t('rentals.push.voided.body'), bookingId: booking.id })
+  await queuePush(tx, booking.userId, {
+    title: t('rentals.push.voided.title'),
+    body: t('rentals.push.voided.body'),
+    bookingId: booking.id,
+  })
 }
 
 const lockNextBookings = prepared('lock_next_bookings', (db) => {
-  const warned = db.select({ kind: reminders.kind }).from(reminders).where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
+  const warned = db
+    .select({ kind: reminders.kind })
+    .from(reminders)
+    .where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
   // Found through the car's slots, which are few, where its bookings are its whole history.
-  const open = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, sql.placeholder('carId')))
-  return db.select().from(bookings)
-    .where(and(sql`${bookings.id} = any(array${open})`, eq(bookings.status, 'confirmed'), or(lte(bookings.startAt, sql.placeholder('soon')), exists(warned))))
+  const open = db
+    .select({ id: slots.bookingId })
+    .from(slots)
+    .where(eq(slots.carId, sql.placeholder('carId')))
+  return db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        sql`${bookings.id} = any(array${open})`,
+        eq(bookings.status, 'confirmed'),
+        or(lte(bookings.startAt, sql.placeholder('soon')), exists(warned)),
+      ),
+    )
     .for('no key update')
 })
 
@@ -40,7 +62,11 @@ const tellNextRenters = async (tx: Transaction, carId: string) => {
   for (const next of await lockNextBookings(tx, { carId, soon: addMs(now, CHECK_IN_OPENS_MS) })) {
     await changeBooking(tx, next, { excused: next.excused || isBefore(next.startAt, now) })
     await withdrawAlert(tx, { kind: 'next_renter_at_risk', subject: next.id })
-    await queuePush(tx, next.userId, { title: t('rentals.push.carBack.title'), body: t('rentals.push.carBack.body'), bookingId: next.id })
+    await queuePush(tx, next.userId, {
+      title: t('rentals.push.carBack.title'),
+      body: t('rentals.push.carBack.body'),
+      bookingId: next.id,
+    })
   }
 }
 
@@ -67,7 +93,11 @@ export const finishReturn = async (tx: Transaction, car: CarRow, booking: Bookin
   }
   await changeBooking(tx, booking, { kmEnd, odometerInDoubt: true })
   await withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
-  const message = t('rentals.alerts.odometer', { plate: car.plate, start: formatNumber(booking.kmStart ?? 0), end: formatNumber(kmEnd) })
+  const message = t('rentals.alerts.odometer', {
+    plate: car.plate,
+    start: formatNumber(booking.kmStart ?? 0),
+    end: formatNumber(kmEnd),
+  })
   await alertStaff(tx, { kind: 'odometer_in_doubt', subject: booking.id, message, bookingId: booking.id })
   return false
 }

@@ -7,7 +7,9 @@ import type { Transaction } from './dependencies'
 
 export const nameOfUser = sql<string | null>`${users}.first_name || ' ' || ${users}.last_name`
 
-const insertAction = preparedWrite('insert_staff_action', staffActions, (db, given) => db.insert(staffActions).values(given))
+const insertAction = preparedWrite('insert_staff_action', staffActions, (db, given) =>
+  db.insert(staffActions).values(given),
+)
 
 export const recordAction = (tx: Transaction, action: Omit<typeof staffActions.$inferInsert, 'id' | 'createdAt'>) =>
   tx.sendAhead(insertAction(tx, { id: newId(), createdAt: tx.clock.now(), ...action }))

@@ -22,9 +22,13 @@ export const waitingSubmissionOf = (userId: string) => and(eq(submissions.userId
 export const inReviewQueue = and(isNull(submissions.approved), ne(users.status, 'suspended'))
 
 const waitingDocuments = async ({ db }: Context, userId: string) =>
-  (await db.select({ document: identityDocuments }).from(submissions)
-    .innerJoin(identityDocuments, eq(identityDocuments.submissionId, submissions.id))
-    .where(waitingSubmissionOf(userId))).map(({ document }) => document)
+  (
+    await db
+      .select({ document: identityDocuments })
+      .from(submissions)
+      .innerJoin(identityDocuments, eq(identityDocuments.submissionId, submissions.id))
+      .where(waitingSubmissionOf(userId))
+  ).map(({ document }) => document)
 
 /** Sent again while they wait, as after a lost answer, the same papers change nothing. */
 export const submitPapers = async (tx: Transaction, userId: string, papers: Papers) => {
@@ -35,28 +39,43 @@ export const submitPapers = async (tx: Transaction, userId: string, papers: Pape
   const { licenseNumber, licenseExpiry } = papers
   const waiting = await waitingDocuments(tx, userId)
   if (waiting.length > 0) {
-    const repeated = waiting.every((document) => document.imageKey === papers[KEY_FIELDS[document.kind]]
-      && (document.kind !== 'license' || (document.licenseNumber === licenseNumber && document.licenseExpiry === licenseExpiry)))
+    const repeated = waiting.every(
+      (document) =>
+        document.imageKey === papers[KEY_FIELDS[document.kind]] &&
+        (document.kind !== 'license' ||
+          (document.licenseNumber === licenseNumber && document.licenseExpiry === licenseExpiry)),
+    )
     if (!repeated) {
       throw conflict('wrong_state', { message: t('accounts.alreadyInReview') })
     }
     return readAccount(tx, userId)
   }
 
-  await attachPhotos(tx, userId, 'document', Object.values(KEY_FIELDS).map((field) => [field, papers[field]]))
+  await attachPhotos(
+    tx,
+    userId,
+    'document',
+    Object.values(KEY_FIELDS).map((field) => [field, papers[field]]),
+  )
   const submissionId = newId()
   const submittedAt = tx.clock.now()
   await tx.db.insert(submissions).values({ id: submissionId, userId, submittedAt })
-  await tx.db.insert(identityDocuments).values(DOCUMENT_KINDS.map((kind) => ({
-    id: newId(),
-    userId,
-    submissionId,
-    kind,
-    imageKey: papers[KEY_FIELDS[kind]],
-    uploadedAt: submittedAt,
-    ...kind === 'license' && { licenseNumber, licenseExpiry },
-  })))
-  return changeUser(tx, userId, { submittedAt, rejectReason: null, ...user.status === 'approved' ? { renewing: true } : { status: 'pending', licenseExpiry } })
+  await tx.db.insert(identityDocuments).values(
+    DOCUMENT_KINDS.map((kind) => ({
+      id: newId(),
+      userId,
+      submissionId,
+      kind,
+      imageKey: papers[KEY_FIELDS[kind]],
+      uploadedAt: submittedAt,
+      ...(kind === 'license' && { licenseNumber, licenseExpiry }),
+    })),
+  )
+  return changeUser(tx, userId, {
+    submittedAt,
+    rejectReason: null,
+    ...(user.status === 'approved' ? { renewing: true } : { status: 'pending', licenseExpiry }),
+  })
 }
 
 export interface Decision {
@@ -85,10 +104,15 @@ export const decideOnPapers = async (tx: Transaction, { userId, agentId, submiss
   const approved = reason === undefined
   const reviewedAt = tx.clock.now()
   const { licenseExpiry } = license
-  await tx.db.update(submissions).set({ approved, reason, decidedBy: agentId, decidedAt: reviewedAt }).where(eq(submissions.id, license.submissionId))
+  await tx.db
+    .update(submissions)
+    .set({ approved, reason, decidedBy: agentId, decidedAt: reviewedAt })
+    .where(eq(submissions.id, license.submissionId))
 
   const renewal = user.status === 'approved'
-  const { letter, push } = approved ? approvalNotice(renewal, fullName(user), licenseExpiry) : rejectionNotice(renewal, reason)
+  const { letter, push } = approved
+    ? approvalNotice(renewal, fullName(user), licenseExpiry)
+    : rejectionNotice(renewal, reason)
   await queueMail(tx, userId, letter)
   await queuePush(tx, userId, push)
 
@@ -96,6 +120,6 @@ export const decideOnPapers = async (tx: Transaction, { userId, agentId, submiss
     reviewedAt,
     renewing: false,
     status: approved || renewal ? 'approved' : 'rejected',
-    ...approved ? { licenseExpiry, validatedName: fullName(user) } : { rejectReason: reason },
+    ...(approved ? { licenseExpiry, validatedName: fullName(user) } : { rejectReason: reason }),
   })
 }

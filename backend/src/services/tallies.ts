@@ -22,14 +22,19 @@ const withinLimit = ({ clock }: Context, kind: Kind, lapses: number[] = []) => {
   const now = clock.steady().getTime()
   const counted = lapses.filter((lapse) => lapse > now)
   if (counted.length >= LIMITS[kind].tries) {
-    throw refuse(429, 'too_many', { message: t(`accounts.waitBefore.${kind}`, { count: Math.ceil((Math.min(...counted) - now) / MINUTE_MS) }) })
+    throw refuse(429, 'too_many', {
+      message: t(`accounts.waitBefore.${kind}`, { count: Math.ceil((Math.min(...counted) - now) / MINUTE_MS) }),
+    })
   }
   return counted
 }
 
 /** Spares costly work for an address that is already at its limit. */
 export const checkTally = async (context: Context, kind: Kind, email: string) => {
-  const [tally] = await context.db.select().from(tallies).where(eq(tallies.id, idOf(context, kind, email)))
+  const [tally] = await context.db
+    .select()
+    .from(tallies)
+    .where(eq(tallies.id, idOf(context, kind, email)))
   withinLimit(context, kind, tally?.lapses)
 }
 
@@ -40,15 +45,25 @@ export const checkTally = async (context: Context, kind: Kind, email: string) =>
 export const lockTally = async (tx: Transaction, kind: Kind, email: string) => {
   const id = idOf(tx, kind, email)
   const expiresAt = new Date(tx.clock.steady().getTime() + LIMITS[kind].withinMs)
-  const [tally] = await tx.db.insert(tallies).values({ id, lapses: [], expiresAt }).onConflictDoUpdate({ target: tallies.id, set: { expiresAt } }).returning()
+  const [tally] = await tx.db
+    .insert(tallies)
+    .values({ id, lapses: [], expiresAt })
+    .onConflictDoUpdate({ target: tallies.id, set: { expiresAt } })
+    .returning()
   const counted = withinLimit(tx, kind, tally?.lapses)
   return {
     async count() {
-      await tx.db.update(tallies).set({ lapses: [...counted, expiresAt.getTime()] }).where(eq(tallies.id, id))
+      await tx.db
+        .update(tallies)
+        .set({ lapses: [...counted, expiresAt.getTime()] })
+        .where(eq(tallies.id, id))
     },
   }
 }
 
-const deleteTallies = preparedAhead('delete_tallies', (db) => db.delete(tallies).where(sql`${tallies.id} = any(${sql.placeholder('ids')})`))
+const deleteTallies = preparedAhead('delete_tallies', (db) =>
+  db.delete(tallies).where(sql`${tallies.id} = any(${sql.placeholder('ids')})`),
+)
 
-export const clearTallies = (tx: Transaction, email: string) => deleteTallies(tx, { ids: Object.keys(LIMITS).map((kind) => idOf(tx, kind, email)) })
+export const clearTallies = (tx: Transaction, email: string) =>
+  deleteTallies(tx, { ids: Object.keys(LIMITS).map((kind) => idOf(tx, kind, email)) })

@@ -7,7 +7,8 @@ import { createLog, describeError, type Log } from '../utils/log'
 
 const UNDEFINED_TABLE = '42P01'
 
-const unusable = (error: unknown) => new SetupError(`The database at DATABASE_URL cannot be used. ${describeError(error).error}`)
+const unusable = (error: unknown) =>
+  new SetupError(`The database at DATABASE_URL cannot be used. ${describeError(error).error}`)
 
 const countApplied = async ({ db }: Database) => {
   try {
@@ -22,15 +23,22 @@ const countApplied = async ({ db }: Database) => {
 
 export const openMigratedDatabase = async (url: string, log: Log) => {
   const database = connectPostgres(url, log)
-  const missing = readMigrationFiles(MIGRATIONS).length - await countApplied(database)
+  const missing = readMigrationFiles(MIGRATIONS).length - (await countApplied(database))
   if (missing !== 0) {
-    throw new SetupError(missing > 0 ? 'The database is not up to date. Run: car-rental migrate' : 'The database is of a later version than this server. Upgrade the server.')
+    throw new SetupError(
+      missing > 0
+        ? 'The database is not up to date. Run: car-rental migrate'
+        : 'The database is of a later version than this server. Upgrade the server.',
+    )
   }
   return database
 }
 
 export const migrate = async (environment: NodeJS.ProcessEnv) => {
   const database = connectPostgres(readEnvironment(databaseEnvironment, environment).DATABASE_URL, createLog('warn'))
-  await database.migrate().catch((error: unknown) => Promise.reject(unusable(error))).finally(database.close)
+  await database
+    .migrate()
+    .catch((error: unknown) => Promise.reject(unusable(error)))
+    .finally(database.close)
   return 'The database is up to date.'
 }

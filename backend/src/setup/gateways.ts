@@ -10,9 +10,23 @@ import type { Gateways } from '../services/dependencies'
 import { newId } from '../utils/ids'
 import { describeError } from '../utils/log'
 
-const plainPhotoStore = ({ PHOTO_DIR, S3_ENDPOINT = '', S3_BUCKET = '', S3_REGION, S3_ACCESS_KEY_ID = '', S3_SECRET_ACCESS_KEY = '' }: Environment) => PHOTO_DIR
-  ? folderPhotoStore(PHOTO_DIR)
-  : s3PhotoStore({ endpoint: S3_ENDPOINT, bucket: S3_BUCKET, region: S3_REGION, accessKeyId: S3_ACCESS_KEY_ID, secretAccessKey: S3_SECRET_ACCESS_KEY })
+const plainPhotoStore = ({
+  PHOTO_DIR,
+  S3_ENDPOINT = '',
+  S3_BUCKET = '',
+  S3_REGION,
+  S3_ACCESS_KEY_ID = '',
+  S3_SECRET_ACCESS_KEY = '',
+}: Environment) =>
+  PHOTO_DIR
+    ? folderPhotoStore(PHOTO_DIR)
+    : s3PhotoStore({
+        endpoint: S3_ENDPOINT,
+        bucket: S3_BUCKET,
+        region: S3_REGION,
+        accessKeyId: S3_ACCESS_KEY_ID,
+        secretAccessKey: S3_SECRET_ACCESS_KEY,
+      })
 
 /** Writes and removes a file, so that the first renter is not the one to find that it cannot be done. */
 const openPhotoStore = async (env: Environment) => {
@@ -23,7 +37,9 @@ const openPhotoStore = async (env: Environment) => {
     await store.remove(name)
     return store
   } catch (error) {
-    throw new SetupError(`Photos cannot be stored at ${env.PHOTO_DIR ? 'PHOTO_DIR' : 'S3_ENDPOINT'}. ${describeError(error).error}`)
+    throw new SetupError(
+      `Photos cannot be stored at ${env.PHOTO_DIR ? 'PHOTO_DIR' : 'S3_ENDPOINT'}. ${describeError(error).error}`,
+    )
   }
 }
 
@@ -50,6 +66,9 @@ export const realGateways = async (env: Environment): Promise<Gateways> => ({
     url: env.TRACCAR_URL,
     token: env.TRACCAR_TOKEN,
     reportSecret: env.TRACCAR_REPORT_SECRET,
-    commands: { unlock: { text: env.UNLOCK_COMMAND, reply: env.UNLOCK_REPLY }, lock: { text: env.LOCK_COMMAND, reply: env.LOCK_REPLY } },
+    commands: {
+      unlock: { text: env.UNLOCK_COMMAND, reply: env.UNLOCK_REPLY },
+      lock: { text: env.LOCK_COMMAND, reply: env.LOCK_REPLY },
+    },
   }),
 })

@@ -15,7 +15,12 @@ export const readCursor = <Key extends z.ZodType>(cursor: string | undefined, ke
 }
 
 /** Takes up to `limit + 1` rows: the extra one only tells that there is a next page. */
-export const toPage = <Row, Item>(rows: Row[], limit: number, keyOf: (row: Row) => unknown, toItem: (row: Row) => Item) => {
+export const toPage = <Row, Item>(
+  rows: Row[],
+  limit: number,
+  keyOf: (row: Row) => unknown,
+  toItem: (row: Row) => Item,
+) => {
   const last = rows.length > limit ? rows[limit - 1] : undefined
   return {
     items: rows.slice(0, limit).map(toItem),

@@ -7,7 +7,10 @@ export type RefusalCode = keyof typeof en.refusals
 
 /** An answer that the caller can act on, as opposed to a fault of ours. */
 export class Refusal extends Error {
-  constructor(readonly status: number, readonly body: RefusalBody) {
+  constructor(
+    readonly status: number,
+    readonly body: RefusalBody,
+  ) {
     super(body.code)
   }
 }
@@ -28,7 +31,8 @@ export const conflict = (code: RefusalCode, particulars?: Particulars) => refuse
 
 export const notFound = () => refuse(404, 'not_found')
 
-export const invalid = (fields: Record<string, string>) => refuse(400, 'invalid', { message: Object.values(fields)[0], details: { fields } })
+export const invalid = (fields: Record<string, string>) =>
+  refuse(400, 'invalid', { message: Object.values(fields)[0], details: { fields } })
 
 /** The first row, or 404. */
 export const found = <Row>([row]: (Row | undefined)[]): Row => {

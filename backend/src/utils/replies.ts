@@ -8,7 +8,10 @@ export class Accepted<Body> {
 
 /** The answer of an endpoint that gives a file. */
 export class FileReply {
-  constructor(readonly content: Buffer | string | Readable, readonly headers: Record<string, string> = {}) {}
+  constructor(
+    readonly content: Buffer | string | Readable,
+    readonly headers: Record<string, string> = {},
+  ) {}
 }
 
 /** An answer that is already written as JSON. */

@@ -1,7 +1,8 @@
 import { createCipheriv, createDecipheriv, createHmac, randomBytes } from 'node:crypto'
 
 /** Names its parts without giving them away to anyone who lacks the secret. */
-export const keyedDigest = (secret: string, ...parts: string[]) => createHmac('sha256', secret).update(JSON.stringify(parts)).digest('hex')
+export const keyedDigest = (secret: string, ...parts: string[]) =>
+  createHmac('sha256', secret).update(JSON.stringify(parts)).digest('hex')
 
 const FORMAT = 1
 const CIPHER = 'aes-256-gcm'

@@ -19,7 +19,9 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => {
         void Promise.resolve().then(() => mockNetwork.answer(request))
       },
       abortRequest: (id) => {
-        mockNetwork.requests.filter((request) => request.id === id).forEach((request) => Object.assign(request, { aborted: true }))
+        mockNetwork.requests
+          .filter((request) => request.id === id)
+          .forEach((request) => Object.assign(request, { aborted: true }))
       },
     },
   }
@@ -41,4 +43,5 @@ export const respond = ({ id, url }, status, body) => {
   DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, '', false])
 }
 
-export const dropConnection = ({ id }) => DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, 'Connection reset', false])
+export const dropConnection = ({ id }) =>
+  DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, 'Connection reset', false])

@@ -5,7 +5,7 @@ export type ResourceName = keyof typeof adminApi
 export type OfficeRoutes = {
   OfficeHome: undefined
   AdminList: { resource: ResourceName }
-  AdminForm: { resource: ResourceName, id?: string }
+  AdminForm: { resource: ResourceName; id?: string }
   StaffBookings: undefined
   BookingFile: { bookingId: string }
   Ledger: undefined

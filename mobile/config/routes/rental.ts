@@ -1,1 +1,4 @@
-export type RentalRoutes = Record<'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport' | 'CorrectReport', { bookingId: string }>
+export type RentalRoutes = Record<
+  'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport' | 'CorrectReport',
+  { bookingId: string }
+>

@@ -26,15 +26,16 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
     if (ready && size && shownFrame.current !== frame) {
       shownFrame.current = frame
       const camera = cameraFor(frame, size)
-      void AccessibilityInfo.isReduceMotionEnabled()
-        .then((reduced) => reduced ? map.current?.setCamera(camera) : map.current?.animateCamera(camera, { duration: GLIDE_MS }))
+      void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+        reduced ? map.current?.setCamera(camera) : map.current?.animateCamera(camera, { duration: GLIDE_MS }),
+      )
       onScale?.(fitView(frame, size).scale)
     }
   }, [frame, size, ready, onScale])
 
   const settled = ({ longitudeDelta }: Region, { isGesture }: Details) => {
     if (size && longitudeDelta > 0) {
-      onScale?.(size.width * 360 / longitudeDelta)
+      onScale?.((size.width * 360) / longitudeDelta)
     }
     if (isGesture) {
       onMovedByHand?.()
@@ -42,7 +43,12 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
   }
 
   return (
-    <View style={styles.fill} aria-label={label} pointerEvents={still ? 'none' : 'auto'} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      style={styles.fill}
+      aria-label={label}
+      pointerEvents={still ? 'none' : 'auto'}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
       {size && (
         <MapView
           ref={map}
@@ -57,10 +63,24 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
           onMapReady={() => setReady(true)}
           onRegionChangeComplete={settled}
         >
-          {circle && <Circle center={toLatLng(circle.centre)} radius={circle.radiusM} strokeColor={colors.brand} fillColor={`${colors.brand}1f`} />}
+          {circle && (
+            <Circle
+              center={toLatLng(circle.centre)}
+              radius={circle.radiusM}
+              strokeColor={colors.brand}
+              fillColor={`${colors.brand}1f`}
+            />
+          )}
           {line && <Polyline coordinates={line.map(toLatLng)} strokeColor={colors.position} strokeWidth={4} />}
           {markers.map(({ id, point, anchor, view, label: markerLabel, onPress }, index) => (
-            <Marker key={id} coordinate={toLatLng(point)} anchor={{ x: 0.5, y: ANCHOR_Y[anchor] }} zIndex={index} accessibilityLabel={markerLabel} onPress={onPress}>
+            <Marker
+              key={id}
+              coordinate={toLatLng(point)}
+              anchor={{ x: 0.5, y: ANCHOR_Y[anchor] }}
+              zIndex={index}
+              accessibilityLabel={markerLabel}
+              onPress={onPress}
+            >
               {view}
             </Marker>
           ))}

@@ -8,7 +8,10 @@ import Ground from './Ground'
 import ScaleBar from './ScaleBar'
 import { usePanZoom } from './usePanZoom'
 
-const ZOOM_STEPS = [{ factor: 2, sign: '+', label: 'booking.map.zoomIn' }, { factor: 0.5, sign: '−', label: 'booking.map.zoomOut' }] as const
+const ZOOM_STEPS = [
+  { factor: 2, sign: '+', label: 'booking.map.zoomIn' },
+  { factor: 0.5, sign: '−', label: 'booking.map.zoomOut' },
+] as const
 
 /** A map that needs no key and no network, drawn from bundled outlines. */
 const MapCanvas = (props: MapCanvasProps) => {
@@ -23,39 +26,84 @@ const MapCanvas = (props: MapCanvasProps) => {
   }
   const middle = size && unproject({ x: view.invertX(size.width / 2), y: view.invertY(size.height / 2) })
   const pixelM = middle ? metresPerPixel(middle.lat, view.k) : 0
-  const path = line && `M${line.map(place).map(({ x, y }) => `${x} ${y}`).join('L')}`
+  const path =
+    line &&
+    `M${line
+      .map(place)
+      .map(({ x, y }) => `${x} ${y}`)
+      .join('L')}`
   const ring = circle && { ...place(circle.centre), radius: circle.radiusM / pixelM }
 
   return (
     <View style={styles.map} role="group" aria-label={label} onLayout={measure}>
-      <div ref={surface} style={{ position: 'absolute', inset: 0, overflow: 'clip', cursor: still ? undefined : 'grab', touchAction: still ? undefined : 'none' }}>
+      <div
+        ref={surface}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          overflow: 'clip',
+          cursor: still ? undefined : 'grab',
+          touchAction: still ? undefined : 'none',
+        }}
+      >
         {size && (
           <svg width={size.width} height={size.height} aria-hidden>
             <Ground view={view} size={size} pixelM={pixelM} covered={markers.map(({ point }) => place(point))} />
-            {ring && <circle cx={ring.x} cy={ring.y} r={ring.radius} fill={colors.brand} fillOpacity={0.12} stroke={colors.brand} />}
+            {ring && (
+              <circle
+                cx={ring.x}
+                cy={ring.y}
+                r={ring.radius}
+                fill={colors.brand}
+                fillOpacity={0.12}
+                stroke={colors.brand}
+              />
+            )}
             {path && <path d={path} stroke={colors.card} strokeWidth={8} strokeLinecap="round" />}
             {path && <path d={path} stroke={colors.position} strokeWidth={4} strokeLinecap="round" />}
           </svg>
         )}
-        {size && markers.map((marker) => {
-          const { x, y } = place(marker.point)
-          const transform = `translate(${Math.round(x)}px, ${Math.round(y)}px) translate(-50%, ${-100 * ANCHOR_Y[marker.anchor]}%)`
-          return (
-            <div key={marker.id} style={{ position: 'absolute', top: 0, left: 0, transform, pointerEvents: 'none' }}>
-              {marker.onPress
-                ? <Pressable role="button" aria-label={marker.label} onPress={marker.onPress} style={({ pressed }) => [styles.pin, pressed && styles.pressed]}>{marker.view}</Pressable>
-                : <View role={marker.label ? 'img' : undefined} aria-label={marker.label} aria-hidden={!marker.label}>{marker.view}</View>}
-            </div>
-          )
-        })}
+        {size &&
+          markers.map((marker) => {
+            const { x, y } = place(marker.point)
+            const transform = `translate(${Math.round(x)}px, ${Math.round(y)}px) translate(-50%, ${-100 * ANCHOR_Y[marker.anchor]}%)`
+            return (
+              <div key={marker.id} style={{ position: 'absolute', top: 0, left: 0, transform, pointerEvents: 'none' }}>
+                {marker.onPress ? (
+                  <Pressable
+                    role="button"
+                    aria-label={marker.label}
+                    onPress={marker.onPress}
+                    style={({ pressed }) => [styles.pin, pressed && styles.pressed]}
+                  >
+                    {marker.view}
+                  </Pressable>
+                ) : (
+                  <View role={marker.label ? 'img' : undefined} aria-label={marker.label} aria-hidden={!marker.label}>
+                    {marker.view}
+                  </View>
+                )}
+              </div>
+            )
+          })}
       </div>
       {size && <ScaleBar pixelM={pixelM} />}
-      <Text allowFontScaling={false} style={styles.credit}>{t('booking.map.credit')}</Text>
+      <Text allowFontScaling={false} style={styles.credit}>
+        {t('booking.map.credit')}
+      </Text>
       {!still && (
         <View style={styles.zoom}>
           {ZOOM_STEPS.map(({ factor, sign, label: key }) => (
-            <Pressable key={key} role="button" aria-label={t(key)} onPress={() => zoomBy(factor)} style={({ pressed }) => [styles.step, pressed && styles.pressed]}>
-              <Text allowFontScaling={false} style={styles.sign}>{sign}</Text>
+            <Pressable
+              key={key}
+              role="button"
+              aria-label={t(key)}
+              onPress={() => zoomBy(factor)}
+              style={({ pressed }) => [styles.step, pressed && styles.pressed]}
+            >
+              <Text allowFontScaling={false} style={styles.sign}>
+                {sign}
+              </Text>
             </Pressable>
           ))}
         </View>
@@ -68,13 +116,33 @@ const useStyles = themed(({ colors }) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.mapWater },
   pin: { pointerEvents: 'auto' },
   pressed: { opacity: 0.7 },
-  credit: { ...typeScale.caption, position: 'absolute', right: 5, bottom: 3, color: colors.mapLabel, pointerEvents: 'none' },
+  credit: {
+    ...typeScale.caption,
+    position: 'absolute',
+    right: 5,
+    bottom: 3,
+    color: colors.mapLabel,
+    pointerEvents: 'none',
+  },
   // Stacked, the buttons would cover a station in the first view of a small phone.
   zoom: {
-    position: 'absolute', top: 10, left: 10, flexDirection: 'row-reverse', gap: 1, overflow: 'hidden',
-    borderRadius: sizes.controlRadius, backgroundColor: colors.hairline, boxShadow: `0 1px 4px ${colors.shadow}`,
+    position: 'absolute',
+    top: 10,
+    left: 10,
+    flexDirection: 'row-reverse',
+    gap: 1,
+    overflow: 'hidden',
+    borderRadius: sizes.controlRadius,
+    backgroundColor: colors.hairline,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
   },
-  step: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },
+  step: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.card,
+  },
   sign: { ...typeScale.price, fontWeight: '400', color: colors.text },
 }))
 

@@ -11,7 +11,9 @@ const ScaleBar = ({ pixelM }: { pixelM: number }) => {
 
   return (
     <View style={styles.scale}>
-      <Text allowFontScaling={false} style={styles.length}>{formatDistance(metres).replace('.0', '')}</Text>
+      <Text allowFontScaling={false} style={styles.length}>
+        {formatDistance(metres).replace('.0', '')}
+      </Text>
       <View style={[styles.bar, { width: metres / pixelM }]} />
     </View>
   )

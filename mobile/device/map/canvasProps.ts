@@ -21,7 +21,7 @@ export interface MapCanvasProps {
   /** Later ones are drawn on top. */
   markers: MapMarker[]
   line?: [Point, Point]
-  circle?: { centre: Point, radiusM: number }
+  circle?: { centre: Point; radiusM: number }
   /** A still map lets the page around it scroll. */
   still?: boolean
   onScale?: (scale: number) => void

@@ -8,11 +8,15 @@ import type { MapCanvasProps } from './canvasProps'
 const NORTH_WEST = project({ lat: 11.5, lng: -65.5 })
 const SOUTH_EAST = project({ lat: -3.5, lng: -52.5 })
 
-const makeGestures = () => zoom<HTMLDivElement, unknown>()
-  .scaleExtent([scaleAtZoom(6), scaleAtZoom(19)])
-  .translateExtent([[NORTH_WEST.x, NORTH_WEST.y], [SOUTH_EAST.x, SOUTH_EAST.y]])
-  .clickDistance(8)
-  .duration(0)
+const makeGestures = () =>
+  zoom<HTMLDivElement, unknown>()
+    .scaleExtent([scaleAtZoom(6), scaleAtZoom(19)])
+    .translateExtent([
+      [NORTH_WEST.x, NORTH_WEST.y],
+      [SOUTH_EAST.x, SOUTH_EAST.y],
+    ])
+    .clickDistance(8)
+    .duration(0)
 
 /** Drag, wheel and pinch for the web map. `view` takes the unit world of `project` to pixels. */
 export const usePanZoom = ({ frame, still, onScale, onMovedByHand }: MapCanvasProps) => {
@@ -50,7 +54,13 @@ export const usePanZoom = ({ frame, still, onScale, onMovedByHand }: MapCanvasPr
     if (surface.current && size && movedFrom.current !== frame) {
       const { centre, scale } = fitView(frame, size)
       const { x, y } = project(centre)
-      select(surface.current).call(gestures.transform, zoomIdentity.translate(size.width / 2, size.height / 2).scale(scale).translate(-x, -y))
+      select(surface.current).call(
+        gestures.transform,
+        zoomIdentity
+          .translate(size.width / 2, size.height / 2)
+          .scale(scale)
+          .translate(-x, -y),
+      )
     }
   }, [gestures, frame, size])
 

@@ -37,7 +37,12 @@ export const account = {
     submit: 'Create account',
     signInInstead: 'Sign in with this email',
   },
-  signIn: { title: 'Sign in', heading: 'Welcome back', lead: 'Sign in to book a car or get to the one you booked.', forgot: 'Forgot your password?' },
+  signIn: {
+    title: 'Sign in',
+    heading: 'Welcome back',
+    lead: 'Sign in to book a car or get to the one you booked.',
+    forgot: 'Forgot your password?',
+  },
   reset: {
     title: 'Reset password',
     askHeading: 'Forgot your password?',
@@ -56,7 +61,10 @@ export const account = {
     lead: 'Three photos, seen only by you and our staff. Visitors can use a passport as their ID.',
     why: 'We need photos of your ID, your licence and you, taken here and now, so that nobody else can rent in your name.',
     id_card: { label: 'ID card', hint: 'Lay your ID card or passport flat, photo side up, and fit it in the frame.' },
-    license: { label: 'Driver’s licence', hint: 'Now your driver’s licence. Its number and expiry date must be easy to read.' },
+    license: {
+      label: 'Driver’s licence',
+      hint: 'Now your driver’s licence. Its number and expiry date must be easy to read.',
+    },
     selfie: { label: 'Selfie', hint: 'Now a selfie, with no hat or sunglasses. Fill the oval with your face.' },
     licenseHeading: 'From your licence',
     submit: 'Submit',

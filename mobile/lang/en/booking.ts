@@ -104,7 +104,8 @@ export const booking = {
     plusDeposit: 'A deposit of %{amount} is also held, not charged.',
     stale: 'Your %{old} start is now too soon. The same length from %{time} costs the same.',
     moveStart: 'Move start to %{time}',
-    priceChanged: 'The price changed from %{old} to %{amount}. Nothing was charged. Check the new breakdown, then confirm.',
+    priceChanged:
+      'The price changed from %{old} to %{amount}. Nothing was charged. Check the new breakdown, then confirm.',
     otherCar: 'Choose another car',
   },
   deposit: {
@@ -165,9 +166,11 @@ export const booking = {
     viewBooking: 'View booking',
     checkingTitle: 'Checking your payment',
     checking: 'There is no need to pay again. The outcome shows here as soon as we have it.',
-    checkingOffline: 'The connection dropped before we heard back. There is no need to pay again: the outcome shows once you are online.',
+    checkingOffline:
+      'The connection dropped before we heard back. There is no need to pay again: the outcome shows once you are online.',
     neverArrived: 'Your payment did not reach us, and nothing was charged. You can try again.',
-    notStored: 'Nothing was sent, because this phone could not note the payment first. Free some storage and try again.',
+    notStored:
+      'Nothing was sent, because this phone could not note the payment first. Free some storage and try again.',
     bankTitle: 'Confirm with your bank',
     bankWaiting: 'Your bank has not approved the payment, so nothing is charged.',
     bankReopen: "Open the bank's check",
@@ -218,7 +221,8 @@ export const booking = {
     confirm: 'Extend and pay %{amount}',
     confirmFree: 'Extend at no charge',
     closedTitle: 'This rental cannot be extended',
-    closedAdvice: 'It ends %{time}. An extension needs a rental that is under way and not yet due, a valid licence, and no booking straight after it.',
+    closedAdvice:
+      'It ends %{time}. An extension needs a rental that is under way and not yet due, a valid licence, and no booking straight after it.',
   },
   approveDeposit: {
     title: 'Approve deposit',

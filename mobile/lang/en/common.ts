@@ -39,7 +39,12 @@ export const common = {
   subtotal: 'Subtotal',
   vat: 'VAT %{percent}%',
   total: 'Total',
-  discard: { title: 'Discard your changes?', message: 'What you entered here has not been saved.', confirm: 'Discard', keep: 'Keep editing' },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    keep: 'Keep editing',
+  },
   tabs: { Home: 'Find a car', MyRentals: 'My rentals', Profile: 'Profile' },
   status: {
     draft: 'Not submitted',

@@ -1,7 +1,14 @@
 import { carPartNames } from '@rental/contract/carParts'
 
 export const rental = {
-  titles: { checkIn: 'Check-in', unlock: 'Unlock', drive: 'Your rental', checkOut: 'Check-out', report: 'Condition report', correct: 'Correct the report' },
+  titles: {
+    checkIn: 'Check-in',
+    unlock: 'Unlock',
+    drive: 'Your rental',
+    checkOut: 'Check-out',
+    report: 'Condition report',
+    correct: 'Correct the report',
+  },
   percent: '%{percent}%',
   plate: 'Number plate %{plate}',
   next: {
@@ -19,8 +26,10 @@ export const rental = {
     opensOn: 'Check-in opens on %{time}.',
     over: 'The time for check-in has passed.',
     checkInFirst: 'Finish check-in first.',
-    notBack: 'The previous renter has not brought the car back yet. If it is not back by %{time}, you can cancel for a full refund.',
-    notBackRefund: 'The previous renter has not brought the car back. You can wait for it, or cancel for a full refund.',
+    notBack:
+      'The previous renter has not brought the car back yet. If it is not back by %{time}, you can cancel for a full refund.',
+    notBackRefund:
+      'The previous renter has not brought the car back. You can wait for it, or cancel for a full refund.',
     deposit: 'The deposit must be held on your card before the car opens.',
     denied: 'Allow location, so that we can tell that you are at the car.',
     off: 'Location is switched off. Turn it on, so that we can tell that you are at the car.',
@@ -34,7 +43,8 @@ export const rental = {
   guide: {
     steps: { photos: 'Photos', readings: 'Readings', damage: 'Damage', confirm: 'Confirm' },
     previous: 'Previous step',
-    notStarted: 'Carry on: everything is saved on this phone. Get a signal before %{time}, or the booking counts as a no-show.',
+    notStarted:
+      'Carry on: everything is saved on this phone. Get a signal before %{time}, or the booking counts as a no-show.',
   },
   photos: {
     title: 'Walk around the car',
@@ -100,7 +110,8 @@ export const rental = {
   parts: carPartNames,
   confirm: {
     title: 'Does this look right?',
-    check_in: 'This becomes the condition report, and we email you a copy. You can add to it for 15 minutes after you unlock.',
+    check_in:
+      'This becomes the condition report, and we email you a copy. You can add to it for 15 minutes after you unlock.',
     check_out: 'The clock stopped at %{time}. Next you leave the key and lock the car.',
     action: 'Confirm',
     uploaded: '%{count} of %{total} sent',
@@ -155,14 +166,16 @@ export const rental = {
   },
   checkOut: {
     voidedTitle: 'Your rental is running again',
-    voided: 'The car left the station after you ended the rental, so the clock has started again. Park at %{station} and end the rental once more.',
+    voided:
+      'The car left the station after you ended the rental, so the clock has started again. Park at %{station} and end the rental once more.',
     backToDrive: 'Back to your rental',
     leaveKey: 'Leave the key, then lock',
     keyBack: 'Put the key back where you found it',
     belongings: 'Take your things and shut every door',
     noWayBack: 'After this you cannot open the car again.',
     doubtTitle: 'The car is returned and locked',
-    doubt: 'Our staff are comparing the odometer figure with your photo. Nothing more is charged until they have, and then we email your receipt.',
+    doubt:
+      'Our staff are comparing the odometer figure with your photo. Nothing more is charged until they have, and then we email your receipt.',
     doneTitle: 'The car is returned',
     done: 'Thank you. We are emailing your receipt.',
     finalCharge: 'Final charge',

@@ -33,7 +33,8 @@ export const renter = {
     noCardAdvice: 'Add one now, or when you book.',
     delete: 'Delete account',
     deleteTitle: 'Delete your account?',
-    deleteMessage: 'Your profile, document photos and saved card are removed for good. Receipts are kept without your name.',
+    deleteMessage:
+      'Your profile, document photos and saved card are removed for good. Receipts are kept without your name.',
     deleteConfirm: 'Delete for good',
     deleted: 'Your account was deleted.',
   },

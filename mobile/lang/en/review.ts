@@ -32,11 +32,23 @@ export const review = {
   reason: 'Reason',
   reasonHint: 'The renter will read this.',
   reasons: {
-    blurred: { label: 'Hard to read', text: 'We cannot read your documents. Retake the photos in good light, with all four corners showing.' },
-    mismatch: { label: 'Face differs', text: 'We cannot match your selfie to the photo on your ID. Take it facing the camera, with no hat or sunglasses.' },
+    blurred: {
+      label: 'Hard to read',
+      text: 'We cannot read your documents. Retake the photos in good light, with all four corners showing.',
+    },
+    mismatch: {
+      label: 'Face differs',
+      text: 'We cannot match your selfie to the photo on your ID. Take it facing the camera, with no hat or sunglasses.',
+    },
     expired: { label: 'Licence expired', text: 'Your driver’s licence has expired. Send a photo of a valid one.' },
-    details: { label: 'Details differ', text: 'The details that you entered differ from those on your documents. Check them and submit again.' },
-    wrongDocument: { label: 'Wrong document', text: 'We need the original of your ID card or passport, and of your driver’s licence.' },
+    details: {
+      label: 'Details differ',
+      text: 'The details that you entered differ from those on your documents. Check them and submit again.',
+    },
+    wrongDocument: {
+      label: 'Wrong document',
+      text: 'We need the original of your ID card or passport, and of your driver’s licence.',
+    },
   },
   undelivered: {
     title: 'Undelivered mail',

@@ -43,7 +43,16 @@ const AwaitingReview = ({ children }: AwaitingReviewProps) => {
   return (
     <Screen
       onRefresh={offlineReason ? undefined : refetch}
-      footer={<Button variant="secondary" icon="refresh" label={t('account.pending.check')} busy={check.isPending && !offlineReason} disabledReason={offlineReason} onPress={check.mutate} />}
+      footer={
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('account.pending.check')}
+          busy={check.isPending && !offlineReason}
+          disabledReason={offlineReason}
+          onPress={check.mutate}
+        />
+      }
     >
       {children}
       <Card>
@@ -53,15 +62,25 @@ const AwaitingReview = ({ children }: AwaitingReviewProps) => {
         </View>
         <View>
           <Text variant="price">{reviewBy && t('account.pending.by', { time: formatInstant(reviewBy) })}</Text>
-          <Text variant="small" color="soft">{t('account.pending.zone')}</Text>
+          <Text variant="small" color="soft">
+            {t('account.pending.zone')}
+          </Text>
         </View>
         <Notice tone="warning" message={overdue && t('account.pending.overdue')} />
         {overdue && <CallSupport small />}
         <Divider />
         <View style={styles.milestones}>
-          <Milestone state="done" title={t('account.pending.received')} detail={submittedAt && formatInstant(submittedAt)} />
+          <Milestone
+            state="done"
+            title={t('account.pending.received')}
+            detail={submittedAt && formatInstant(submittedAt)}
+          />
           <Milestone state="now" title={t('account.pending.checking')} detail={t('account.pending.checkingDetail')} />
-          <Milestone state="last" title={t('account.pending.answer')} detail={t('account.pending.answerDetail', { email })} />
+          <Milestone
+            state="last"
+            title={t('account.pending.answer')}
+            detail={t('account.pending.answerDetail', { email })}
+          />
         </View>
       </Card>
     </Screen>
@@ -69,7 +88,13 @@ const AwaitingReview = ({ children }: AwaitingReviewProps) => {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', marginBottom: -5 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginBottom: -5,
+  },
   milestones: { marginTop: 5 },
 })
 

@@ -9,8 +9,12 @@ interface IntroProps {
 
 const Intro = ({ heading, lead, center }: IntroProps) => (
   <View style={styles.intro}>
-    <Text variant="title" center={center}>{heading}</Text>
-    <Text color="soft" center={center}>{lead}</Text>
+    <Text variant="title" center={center}>
+      {heading}
+    </Text>
+    <Text color="soft" center={center}>
+      {lead}
+    </Text>
   </View>
 )
 

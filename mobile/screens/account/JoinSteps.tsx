@@ -3,6 +3,8 @@ import { t } from '@/lang/i18n'
 
 const STEPS = ['details', 'documents', 'review'] as const
 
-const JoinSteps = ({ current }: { current: typeof STEPS[number] }) => <Steps steps={STEPS} current={current} nameOf={(step) => t(`account.steps.${step}`)} />
+const JoinSteps = ({ current }: { current: (typeof STEPS)[number] }) => (
+  <Steps steps={STEPS} current={current} nameOf={(step) => t(`account.steps.${step}`)} />
+)
 
 export default JoinSteps

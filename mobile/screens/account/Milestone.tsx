@@ -25,7 +25,9 @@ const Milestone = ({ state, title, detail }: MilestoneProps) => {
       </View>
       <View style={[styles.words, state !== 'last' && styles.spaced]}>
         <Text variant="strong">{title}</Text>
-        <Text variant="small" color="soft">{detail}</Text>
+        <Text variant="small" color="soft">
+          {detail}
+        </Text>
       </View>
     </View>
   )

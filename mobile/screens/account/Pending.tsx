@@ -9,7 +9,11 @@ const Pending = () => (
   <AwaitingReview>
     <JoinSteps current="review" />
     <PapersScene outcome="waiting" />
-    <Intro center heading={t('account.pending.heading')} lead={t('account.pending.lead', { name: useMe().firstName })} />
+    <Intro
+      center
+      heading={t('account.pending.heading')}
+      lead={t('account.pending.lead', { name: useMe().firstName })}
+    />
   </AwaitingReview>
 )
 

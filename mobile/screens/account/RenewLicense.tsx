@@ -23,23 +23,22 @@ const RenewLicense = ({ navigation }: ScreenProps<'RenewLicense'>) => {
     waited.current = reviewBy !== null
   }, [reviewBy, rejectReason, navigation])
 
-  const lead = licenseExpiry && !licenseExpired(licenseExpiry, serverNow())
-    ? t('account.renewal.lead', { date: formatDate(licenseExpiry) })
-    : t('account.renewal.leadExpired')
+  const lead =
+    licenseExpiry && !licenseExpired(licenseExpiry, serverNow())
+      ? t('account.renewal.lead', { date: formatDate(licenseExpiry) })
+      : t('account.renewal.leadExpired')
 
-  return reviewBy
-    ? (
-        <AwaitingReview>
-          <PapersScene outcome="waiting" />
-          <Intro center heading={t('account.renewal.waitingHeading')} lead={lead} />
-        </AwaitingReview>
-      )
-    : (
-        <DocumentsForm>
-          <Intro heading={t('account.renewal.heading')} lead={lead} />
-          <Notice tone="warning" title={t('account.renewal.refused')} message={rejectReason} />
-        </DocumentsForm>
-      )
+  return reviewBy ? (
+    <AwaitingReview>
+      <PapersScene outcome="waiting" />
+      <Intro center heading={t('account.renewal.waitingHeading')} lead={lead} />
+    </AwaitingReview>
+  ) : (
+    <DocumentsForm>
+      <Intro heading={t('account.renewal.heading')} lead={lead} />
+      <Notice tone="warning" title={t('account.renewal.refused')} message={rejectReason} />
+    </DocumentsForm>
+  )
 }
 
 export default RenewLicense

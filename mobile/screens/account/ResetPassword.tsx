@@ -19,7 +19,7 @@ const DRAFT = 'reset-code-sent-to'
 
 const emailForm = resetPasswordForm.pick({ email: true })
 
-const AskForCode = ({ email, onSent }: { email: string, onSent: (email: string) => void }) => {
+const AskForCode = ({ email, onSent }: { email: string; onSent: (email: string) => void }) => {
   const { control, submit, busy, refusal } = useCheckedForm(emailForm, { email })
   const send = submit((values) => requestResetCode(values).then(() => onSent(values.email)))
 
@@ -31,15 +31,26 @@ const AskForCode = ({ email, onSent }: { email: string, onSent: (email: string) 
   )
 }
 
-const EnterCode = ({ email, onOtherEmail }: { email: string, onOtherEmail: () => void }) => {
+const EnterCode = ({ email, onOtherEmail }: { email: string; onOtherEmail: () => void }) => {
   const { form, control, submit, busy, refusal } = useCheckedForm(resetPasswordForm, { email, code: '', password: '' })
   const send = submit((values) => resetPassword(values).then(() => dropDraft(DRAFT)))
-  const sendAgain = () => requestResetCode({ email }).then(() => toast(t('account.reset.sentAgain')), (error) => toast(messageOf(error), 'danger'))
+  const sendAgain = () =>
+    requestResetCode({ email }).then(
+      () => toast(t('account.reset.sentAgain')),
+      (error) => toast(messageOf(error), 'danger'),
+    )
 
   return (
     <Screen footer={<FormFooter label={t('account.reset.submit')} busy={busy} refusal={refusal} onPress={send} />}>
       <Intro heading={t('account.reset.codeHeading')} lead={t('account.reset.codeLead', { email })} />
-      <FormField control={control} name="code" label={t('account.fields.code')} inputMode="numeric" autoComplete="one-time-code" {...leadsTo(form, 'password')} />
+      <FormField
+        control={control}
+        name="code"
+        label={t('account.fields.code')}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...leadsTo(form, 'password')}
+      />
       <FormField control={control} {...NEW_PASSWORD} label={t('account.fields.newPassword')} {...sends(send)} />
       <View>
         <Button variant="link" label={t('account.reset.sendAgain')} onPress={sendAgain} />
@@ -55,7 +66,11 @@ const ResetPassword = ({ route }: ScreenProps<'ResetPassword'>) => {
   if (sentTo === undefined) {
     return null
   }
-  return sentTo ? <EnterCode email={sentTo} onOtherEmail={() => setSentTo('')} /> : <AskForCode email={route.params.email} onSent={setSentTo} />
+  return sentTo ? (
+    <EnterCode email={sentTo} onOtherEmail={() => setSentTo('')} />
+  ) : (
+    <AskForCode email={route.params.email} onSent={setSentTo} />
+  )
 }
 
 export default ResetPassword

@@ -12,7 +12,10 @@ import { EMAIL, leadsTo, PASSWORD, sends } from './fieldProps'
 import Intro from './Intro'
 
 const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(signInForm, { email: route.params?.email ?? '', password: '' })
+  const { form, control, submit, busy, refusal } = useCheckedForm(signInForm, {
+    email: route.params?.email ?? '',
+    password: '',
+  })
   useFormDraft('sign-in', form, ['email'])
   const send = submit(signIn)
 
@@ -21,7 +24,11 @@ const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
       <Intro heading={t('account.signIn.heading')} lead={t('account.signIn.lead')} />
       <FormField control={control} {...EMAIL} {...leadsTo(form, 'password')} />
       <FormField control={control} {...PASSWORD} {...sends(send)} />
-      <Button variant="link" label={t('account.signIn.forgot')} onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })} />
+      <Button
+        variant="link"
+        label={t('account.signIn.forgot')}
+        onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+      />
     </Screen>
   )
 }

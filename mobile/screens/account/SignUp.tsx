@@ -22,13 +22,23 @@ import JoinSteps from './JoinSteps'
 const DRAFT = 'sign-up'
 
 const schema = signUpForm.extend({
-  birthDate: calendarDate.refine((date) => isOldEnough(date, serverNow()), t('account.fields.tooYoung', { age: MIN_AGE })),
+  birthDate: calendarDate.refine(
+    (date) => isOldEnough(date, serverNow()),
+    t('account.fields.tooYoung', { age: MIN_AGE }),
+  ),
 })
 
 const NAME = { autoCapitalize: 'words', autoCorrect: false } as const
 
 const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(schema, { firstName: '', lastName: '', birthDate: '', phone: '', email: '', password: '' })
+  const { form, control, submit, busy, refusal } = useCheckedForm(schema, {
+    firstName: '',
+    lastName: '',
+    birthDate: '',
+    phone: '',
+    email: '',
+    password: '',
+  })
   useFormDraft(DRAFT, form, ['firstName', 'lastName', 'birthDate', 'phone', 'email'])
   const email = useWatch({ control, name: 'email' })
   const [takenEmail, setTakenEmail] = useState<string>()
@@ -50,13 +60,49 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
     <Screen footer={<FormFooter label={t('account.signUp.submit')} busy={busy} refusal={refusal} onPress={send} />}>
       <JoinSteps current="details" />
       <Intro heading={t('account.signUp.heading')} lead={t('account.signUp.lead')} />
-      <FormField control={control} name="firstName" label={t('account.fields.firstName')} autoComplete="given-name" {...NAME} {...leadsTo(form, 'lastName')} />
-      <FormField control={control} name="lastName" label={t('account.fields.lastName')} autoComplete="family-name" {...NAME} {...leadsTo(form, 'birthDate')} />
+      <FormField
+        control={control}
+        name="firstName"
+        label={t('account.fields.firstName')}
+        autoComplete="given-name"
+        {...NAME}
+        {...leadsTo(form, 'lastName')}
+      />
+      <FormField
+        control={control}
+        name="lastName"
+        label={t('account.fields.lastName')}
+        autoComplete="family-name"
+        {...NAME}
+        {...leadsTo(form, 'birthDate')}
+      />
       {/* No autofill: a phone set to American English would put the month first. */}
-      <FormField control={control} name="birthDate" as={DateField} label={t('account.fields.birthDate')} autoComplete="off" {...leadsTo(form, 'phone')} />
-      <FormField control={control} name="phone" label={t('account.fields.phone')} hint={t('account.fields.phoneHint')} inputMode="tel" autoComplete="tel" {...leadsTo(form, 'email')} />
+      <FormField
+        control={control}
+        name="birthDate"
+        as={DateField}
+        label={t('account.fields.birthDate')}
+        autoComplete="off"
+        {...leadsTo(form, 'phone')}
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('account.fields.phone')}
+        hint={t('account.fields.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+        {...leadsTo(form, 'email')}
+      />
       <FormField control={control} {...EMAIL} {...leadsTo(form, 'password')} />
-      {takenEmail === email && <Button small variant="secondary" label={t('account.signUp.signInInstead')} onPress={() => navigation.replace('SignIn', { email })} />}
+      {takenEmail === email && (
+        <Button
+          small
+          variant="secondary"
+          label={t('account.signUp.signInInstead')}
+          onPress={() => navigation.replace('SignIn', { email })}
+        />
+      )}
       <FormField control={control} {...NEW_PASSWORD} {...sends(send)} />
     </Screen>
   )

@@ -8,7 +8,11 @@ import { column, dusk, SHORT_SCREEN, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import DuskScene from './art/DuskScene'
 
-const PROMISES = [['event-available', 'book'], ['receipt-long', 'prices'], ['lock-open', 'unlock']] as const
+const PROMISES = [
+  ['event-available', 'book'],
+  ['receipt-long', 'prices'],
+  ['lock-open', 'unlock'],
+] as const
 
 // Of the screen's height. Any wider, and the picture would be cut down to its wheels.
 const WIDEST_PICTURE = 0.8
@@ -24,20 +28,27 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
         <View style={[styles.picture, { paddingTop: top + 20, maxWidth: height * WIDEST_PICTURE }]}>
           <DuskScene />
           <View style={styles.name}>
-            <Text variant="heading" aria-level={1} color="onNight">{t('common.appName')}</Text>
-            <Text variant="label" style={styles.hours}>{t('account.welcome.hours')}</Text>
+            <Text variant="heading" aria-level={1} color="onNight">
+              {t('common.appName')}
+            </Text>
+            <Text variant="label" style={styles.hours}>
+              {t('account.welcome.hours')}
+            </Text>
           </View>
         </View>
         <View style={styles.sheet}>
           <View style={styles.words}>
             <Text variant="title">{t('account.welcome.headline')}</Text>
-            <Text color="soft" style={styles.valueLine}>{t('account.welcome.valueLine')}</Text>
-            {height >= SHORT_SCREEN && PROMISES.map(([icon, promise]) => (
-              <View key={promise} style={styles.promise}>
-                <Icon name={icon} color="primary" />
-                <Text style={styles.promiseText}>{t(`account.welcome.${promise}`)}</Text>
-              </View>
-            ))}
+            <Text color="soft" style={styles.valueLine}>
+              {t('account.welcome.valueLine')}
+            </Text>
+            {height >= SHORT_SCREEN &&
+              PROMISES.map(([icon, promise]) => (
+                <View key={promise} style={styles.promise}>
+                  <Icon name={icon} color="primary" />
+                  <Text style={styles.promiseText}>{t(`account.welcome.${promise}`)}</Text>
+                </View>
+              ))}
           </View>
         </View>
       </ScrollView>
@@ -52,7 +63,14 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
 const useStyles = themed(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.card },
   grow: { flexGrow: 1 },
-  picture: { flexGrow: 1, width: '100%', minHeight: 260, alignSelf: 'center', overflow: 'hidden', backgroundColor: dusk.zenith },
+  picture: {
+    flexGrow: 1,
+    width: '100%',
+    minHeight: 260,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    backgroundColor: dusk.zenith,
+  },
   name: { ...column, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 20 },
   hours: { paddingHorizontal: 8, overflow: 'hidden', borderRadius: 10, color: dusk.zenith, backgroundColor: dusk.glow },
   sheet: { marginTop: -15, borderTopLeftRadius: 15, borderTopRightRadius: 15, backgroundColor: colors.card },

@@ -3,11 +3,28 @@ import { t } from '@/lang/i18n'
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const
 
-export const EMAIL = { ...VERBATIM, name: 'email', label: t('account.fields.email'), inputMode: 'email', autoComplete: 'email', textContentType: 'username' } as const
+export const EMAIL = {
+  ...VERBATIM,
+  name: 'email',
+  label: t('account.fields.email'),
+  inputMode: 'email',
+  autoComplete: 'email',
+  textContentType: 'username',
+} as const
 
-export const PASSWORD = { ...VERBATIM, name: 'password', label: t('account.fields.password'), secureTextEntry: true, autoComplete: 'current-password' } as const
+export const PASSWORD = {
+  ...VERBATIM,
+  name: 'password',
+  label: t('account.fields.password'),
+  secureTextEntry: true,
+  autoComplete: 'current-password',
+} as const
 
-export const NEW_PASSWORD = { ...PASSWORD, autoComplete: 'new-password', hint: t('account.fields.passwordHint', { min: MIN_PASSWORD_LENGTH }) } as const
+export const NEW_PASSWORD = {
+  ...PASSWORD,
+  autoComplete: 'new-password',
+  hint: t('account.fields.passwordHint', { min: MIN_PASSWORD_LENGTH }),
+} as const
 
 /** The keyboard's return key moves to another field, and the keyboard stays up. */
 export const leadsTo = <Name>(form: { setFocus: (name: Name) => void }, name: NoInfer<Name>) =>

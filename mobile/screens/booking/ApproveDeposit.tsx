@@ -11,13 +11,25 @@ import { approveDeposit } from '@/queries/payments'
 import TripCard from './offer/TripCard'
 import PaymentScreen from './payment/PaymentScreen'
 
-const ApproveDeposit = ({ route: { params: { bookingId } } }: ScreenProps<'ApproveDeposit'>) => {
+const ApproveDeposit = ({
+  route: {
+    params: { bookingId },
+  },
+}: ScreenProps<'ApproveDeposit'>) => {
   const booking = useBooking(bookingId)
   if (!booking.data) {
-    return <Screen><QueryState query={booking} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={booking} />
+      </Screen>
+    )
   }
   if (booking.data.depositState !== 'needs_approval') {
-    return <Screen><EmptyState icon="check" tone="success" title={t('booking.approveDeposit.doneTitle')} /></Screen>
+    return (
+      <Screen>
+        <EmptyState icon="check" tone="success" title={t('booking.approveDeposit.doneTitle')} />
+      </Screen>
+    )
   }
 
   const { car, station, terms } = booking.data
@@ -25,7 +37,13 @@ const ApproveDeposit = ({ route: { params: { bookingId } } }: ScreenProps<'Appro
   const summary = (
     <>
       <TripCard car={car} stationName={station.name} times={booking.data} />
-      <Card><Row icon="lock-clock" title={t('booking.deposit.title', { amount })} detail={t('booking.approveDeposit.why')} /></Card>
+      <Card>
+        <Row
+          icon="lock-clock"
+          title={t('booking.deposit.title', { amount })}
+          detail={t('booking.approveDeposit.why')}
+        />
+      </Card>
     </>
   )
   return (

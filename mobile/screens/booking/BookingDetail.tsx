@@ -27,52 +27,91 @@ import WayToCar from './detail/WayToCar'
 import BalanceNotice from './payment/BalanceNotice'
 import TripTimes from './TripTimes'
 
-const BookingDetail = ({ navigation, route: { params: { bookingId, justPaid } } }: ScreenProps<'BookingDetail'>) => {
+const BookingDetail = ({
+  navigation,
+  route: {
+    params: { bookingId, justPaid },
+  },
+}: ScreenProps<'BookingDetail'>) => {
   const now = useNow(5 * SECOND_MS)
   const query = useBooking(bookingId, { refetchInterval: useIsFocused() && 20 * SECOND_MS })
   useRefetchOnReturn(query.refetch)
 
   const booking = query.data
   if (!booking) {
-    return <Screen><QueryState query={query} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={query} />
+      </Screen>
+    )
   }
 
   const { car, terms, finalTotal, quotedTotal } = booking
   const open = isOpen(booking.status)
-  const footer = open ? <NextStep booking={booking} /> : <Button label={t('booking.detail.receipt')} onPress={() => navigation.navigate('Receipt', { bookingId })} />
+  const footer = open ? (
+    <NextStep booking={booking} />
+  ) : (
+    <Button label={t('booking.detail.receipt')} onPress={() => navigation.navigate('Receipt', { bookingId })} />
+  )
 
   return (
     <Screen footer={footer} onRefresh={query.refetch}>
-      <Notice tone="success" message={justPaid && booking.status === 'confirmed' && t('booking.payment.paid.booking')} />
+      <Notice
+        tone="success"
+        message={justPaid && booking.status === 'confirmed' && t('booking.payment.paid.booking')}
+      />
       <Notice
         tone="warning"
         message={booking.depositState === 'needs_approval' && t('booking.detail.approveDeposit')}
-        action={{ label: t('booking.approveDeposit.title'), onPress: () => navigation.navigate('ApproveDeposit', { bookingId }) }}
+        action={{
+          label: t('booking.approveDeposit.title'),
+          onPress: () => navigation.navigate('ApproveDeposit', { bookingId }),
+        }}
       />
       {booking.balanceDue > 0 && <BalanceNotice />}
       <Card>
         <View style={styles.status}>
           <StatusPill status={booking.status} />
-          {open && <Text variant="strong" color="primary" role="timer" style={styles.countdown}>{countdown(booking, now)}</Text>}
+          {open && (
+            <Text variant="strong" color="primary" role="timer" style={styles.countdown}>
+              {countdown(booking, now)}
+            </Text>
+          )}
         </View>
         <CarHeading car={car}>
           <NumberPlate plate={car.plate} />
-          {!open && <Text variant="small" color="soft">{booking.station.name}</Text>}
+          {!open && (
+            <Text variant="small" color="soft">
+              {booking.station.name}
+            </Text>
+          )}
         </CarHeading>
         <TripTimes times={booking} />
       </Card>
       {open && <WayToCar booking={booking} now={now} />}
       {finalTotal !== null && (
         <Card>
-          {finalTotal < quotedTotal && <Fact label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />}
+          {finalTotal < quotedTotal && (
+            <Fact label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />
+          )}
           <Fact strong label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
         </Card>
       )}
-      <Card><DepositRow amount={terms.plan.deposit} state={booking.depositState} dueAt={booking.depositDueAt} /></Card>
+      <Card>
+        <DepositRow amount={terms.plan.deposit} state={booking.depositState} dueAt={booking.depositDueAt} />
+      </Card>
       <Card title={t(open ? 'booking.price.title' : 'booking.detail.booked')}>
         <Breakdown terms={terms} times={booking} totalLabel={open ? t('booking.price.paid') : undefined} />
       </Card>
-      {booking.checkedInAt && <Card><Row icon="fact-check" title={t('booking.detail.condition')} onPress={() => navigation.navigate('ConditionReport', { bookingId })} /></Card>}
+      {booking.checkedInAt && (
+        <Card>
+          <Row
+            icon="fact-check"
+            title={t('booking.detail.condition')}
+            onPress={() => navigation.navigate('ConditionReport', { bookingId })}
+          />
+        </Card>
+      )}
       <CancelBooking booking={booking} />
       <CallSupport variant="link" />
     </Screen>

@@ -13,9 +13,15 @@ interface BreakdownProps {
 const Breakdown = ({ terms, times, totalLabel }: BreakdownProps) => {
   const quote = priceRental(terms, times)
   const lines = [
-    { label: t('booking.price.base', { duration: formatDuration(msBetween(times.startAt, times.endAt)) }), amount: quote.base },
+    {
+      label: t('booking.price.base', { duration: formatDuration(msBetween(times.startAt, times.endAt)) }),
+      amount: quote.base,
+    },
     { label: t('booking.price.protection', { plan: terms.plan.name }), amount: quote.protection },
-    ...terms.extras.map(({ label, qty }, index) => ({ label: t('booking.price.extra', { label, qty }), amount: quote.extras[index]?.lineTotal ?? 0 })),
+    ...terms.extras.map(({ label, qty }, index) => ({
+      label: t('booking.price.extra', { label, qty }),
+      amount: quote.extras[index]?.lineTotal ?? 0,
+    })),
   ]
   return <PriceLines lines={lines} totals={quote} totalLabel={totalLabel} />
 }

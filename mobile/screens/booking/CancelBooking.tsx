@@ -49,14 +49,27 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
 
   return (
     <View style={styles.block}>
-      <Button variant="danger" label={t(booking.excused ? 'booking.cancel.excusedButton' : 'booking.cancel.button')} disabledReason={offlineReason} onPress={ask} />
+      <Button
+        variant="danger"
+        label={t(booking.excused ? 'booking.cancel.excusedButton' : 'booking.cancel.button')}
+        disabledReason={offlineReason}
+        onPress={ask}
+      />
       {kept === 0 && !booking.excused && (
-        <Text variant="small" color="soft" center>{t('booking.cancel.freeUntil', { time: formatInstant(freeCancellationUntil(booking.startAt)) })}</Text>
+        <Text variant="small" color="soft" center>
+          {t('booking.cancel.freeUntil', { time: formatInstant(freeCancellationUntil(booking.startAt)) })}
+        </Text>
       )}
       <Dialog
         visible={askedAt !== null}
         title={t('booking.cancel.title')}
-        confirm={{ label: t('booking.cancel.confirm', { amount }), variant: 'danger', busy: cancel.isPending, disabledReason: offlineReason, onPress: () => cancel.mutate() }}
+        confirm={{
+          label: t('booking.cancel.confirm', { amount }),
+          variant: 'danger',
+          busy: cancel.isPending,
+          disabledReason: offlineReason,
+          onPress: () => cancel.mutate(),
+        }}
         dismissLabel={t('booking.cancel.keep')}
         onDismiss={() => setAskedAt(null)}
       >
@@ -64,7 +77,11 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
         {kept > 0 && <Fact label={t('booking.cancel.fee')} value={formatMoney(-kept)} />}
         <Divider />
         <Fact strong label={t('booking.cancel.refund')} value={amount} />
-        {booking.depositState === 'held' && <Text variant="small" color="soft">{t('booking.cancel.depositToo')}</Text>}
+        {booking.depositState === 'held' && (
+          <Text variant="small" color="soft">
+            {t('booking.cancel.depositToo')}
+          </Text>
+        )}
         <Notice tone="danger" message={cancel.error && messageOf(cancel.error)} />
       </Dialog>
     </View>

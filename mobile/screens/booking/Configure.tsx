@@ -36,13 +36,21 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
       <BalanceNotice />
       <Notice
         tone="warning"
-        message={problem === 'license_expires' && me.licenseExpiry && t('booking.blocked.license', { date: formatDate(me.licenseExpiry) })}
+        message={
+          problem === 'license_expires' &&
+          me.licenseExpiry &&
+          t('booking.blocked.license', { date: formatDate(me.licenseExpiry) })
+        }
         action={{ label: t('booking.blocked.renewLicense'), onPress: () => navigation.navigate('RenewLicense') }}
       />
       <View style={styles.bar}>
         <View>
-          <Text variant="price" color="money">{formatMoney(quote.total)}</Text>
-          <Text variant="caption" color="soft">{t('booking.configure.total')}</Text>
+          <Text variant="price" color="money">
+            {formatMoney(quote.total)}
+          </Text>
+          <Text variant="caption" color="soft">
+            {t('booking.configure.total')}
+          </Text>
         </View>
         <Button
           label={t('common.continue')}
@@ -60,23 +68,48 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
       <TripCard car={car} stationName={offer.stationName} times={params} />
       <View>
         <Text variant="heading">{t('booking.configure.protection')}</Text>
-        <Text variant="small" color="soft">{t('booking.configure.deductibleMeans')}</Text>
+        <Text variant="small" color="soft">
+          {t('booking.configure.deductibleMeans')}
+        </Text>
       </View>
       <View role="radiogroup" aria-label={t('booking.configure.protection')} style={styles.plans}>
-        {plans.map((each) => <PlanCard key={each.id} plan={each} selected={each.id === plan.id} onPress={() => setProtectionPlanId(each.id)} />)}
+        {plans.map((each) => (
+          <PlanCard
+            key={each.id}
+            plan={each}
+            selected={each.id === plan.id}
+            onPress={() => setProtectionPlanId(each.id)}
+          />
+        ))}
       </View>
       <Card title={t('booking.configure.extras')}>
         {extras.map(({ id, label, unitPrice, perDay, qty, maxQty }) => (
           <Row
             key={id}
             title={label}
-            detail={t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', { amount: formatMoney(rateWithVat(unitPrice)) })}
-            end={<Stepper label={label} value={qty} max={maxQty} onChange={(wanted) => setQuantities({ ...quantities, [id]: wanted })} />}
+            detail={t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', {
+              amount: formatMoney(rateWithVat(unitPrice)),
+            })}
+            end={
+              <Stepper
+                label={label}
+                value={qty}
+                max={maxQty}
+                onChange={(wanted) => setQuantities({ ...quantities, [id]: wanted })}
+              />
+            }
           />
         ))}
-        <Text variant="small" color="soft">{t('booking.configure.allowance', { km: formatNumber(quote.kmAllowed), rate: formatMoney(rateWithVat(car.extraKmRate)) })}</Text>
+        <Text variant="small" color="soft">
+          {t('booking.configure.allowance', {
+            km: formatNumber(quote.kmAllowed),
+            rate: formatMoney(rateWithVat(car.extraKmRate)),
+          })}
+        </Text>
       </Card>
-      <Card title={t('booking.price.title')}><Breakdown terms={terms} times={params} /></Card>
+      <Card title={t('booking.price.title')}>
+        <Breakdown terms={terms} times={params} />
+      </Card>
     </Screen>
   )
 }

@@ -10,14 +10,15 @@ interface DepositRowProps {
   dueAt: Instant | null
 }
 
-const DepositRow = ({ amount, state, dueAt }: DepositRowProps) => amount === 0 || state === 'none'
-  ? <Row icon="lock-open" title={t('booking.deposit.noneTitle')} detail={t('booking.deposit.none')} />
-  : (
-      <Row
-        icon={state === 'released' ? 'lock-open' : 'lock-clock'}
-        title={t('booking.deposit.title', { amount: formatMoney(amount) })}
-        detail={t(`booking.deposit.${state}`, { time: dueAt ? formatInstant(dueAt) : '' })}
-      />
-    )
+const DepositRow = ({ amount, state, dueAt }: DepositRowProps) =>
+  amount === 0 || state === 'none' ? (
+    <Row icon="lock-open" title={t('booking.deposit.noneTitle')} detail={t('booking.deposit.none')} />
+  ) : (
+    <Row
+      icon={state === 'released' ? 'lock-open' : 'lock-clock'}
+      title={t('booking.deposit.title', { amount: formatMoney(amount) })}
+      detail={t(`booking.deposit.${state}`, { time: dueAt ? formatInstant(dueAt) : '' })}
+    />
+  )
 
 export default DepositRow

@@ -1,5 +1,15 @@
 import type { Booking } from '@rental/contract'
-import { addMs, DAY_MS, formatInstant, formatMoney, formatNumber, HOUR_MS, isBefore, msBetween, priceRental } from '@rental/rules'
+import {
+  addMs,
+  DAY_MS,
+  formatInstant,
+  formatMoney,
+  formatNumber,
+  HOUR_MS,
+  isBefore,
+  msBetween,
+  priceRental,
+} from '@rental/rules'
 import { useState } from 'react'
 import Card from '@/components/Card'
 import Choices from '@/components/Choices'
@@ -33,7 +43,10 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
   const toPay = possible ? total - booking.quotedTotal : 0
 
   const quickEnds = [
-    ...STEPS_MS.filter((ms) => ms < roomMs).map((ms) => ({ value: addMs(booking.endAt, ms).toISOString(), label: t('booking.extend.more', { duration: formatDuration(ms) }) })),
+    ...STEPS_MS.filter((ms) => ms < roomMs).map((ms) => ({
+      value: addMs(booking.endAt, ms).toISOString(),
+      label: t('booking.extend.more', { duration: formatDuration(ms) }),
+    })),
     { value: latestEndAt, label: t('booking.extend.asLateAsPossible') },
   ]
   const range = { from: formatInstant(booking.endAt), to: formatInstant(latestEndAt) }
@@ -64,19 +77,45 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
     </>
   )
 
-  const label = toPay > 0 ? t('booking.extend.confirm', { amount: formatMoney(toPay) }) : t(possible ? 'booking.extend.confirmFree' : 'booking.extend.title')
-  return <PaymentScreen label={label} disabled={!possible} summary={summary} pay={(card) => payForExtension(booking.id, endAt, total, card)} />
+  const label =
+    toPay > 0
+      ? t('booking.extend.confirm', { amount: formatMoney(toPay) })
+      : t(possible ? 'booking.extend.confirmFree' : 'booking.extend.title')
+  return (
+    <PaymentScreen
+      label={label}
+      disabled={!possible}
+      summary={summary}
+      pay={(card) => payForExtension(booking.id, endAt, total, card)}
+    />
+  )
 }
 
-const Extend = ({ route: { params: { bookingId } } }: ScreenProps<'Extend'>) => {
+const Extend = ({
+  route: {
+    params: { bookingId },
+  },
+}: ScreenProps<'Extend'>) => {
   const booking = useBooking(bookingId)
   const limit = useExtensionLimit(bookingId)
   if (!booking.data || !limit.data) {
-    return <Screen><QueryState query={[booking, limit]} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={[booking, limit]} />
+      </Screen>
+    )
   }
-  return limit.data.latestEndAt
-    ? <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} />
-    : <Screen><EmptyState icon="event-busy" title={t('booking.extend.closedTitle')} message={t('booking.extend.closedAdvice', { time: formatInstant(booking.data.endAt) })} /></Screen>
+  return limit.data.latestEndAt ? (
+    <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} />
+  ) : (
+    <Screen>
+      <EmptyState
+        icon="event-busy"
+        title={t('booking.extend.closedTitle')}
+        message={t('booking.extend.closedAdvice', { time: formatInstant(booking.data.endAt) })}
+      />
+    </Screen>
+  )
 }
 
 export default Extend

@@ -23,33 +23,53 @@ const Home = ({ navigation }: ScreenProps<'Home'>) => {
   // Fetched here, so that Station and Configure do not wait for plans and extras.
   useRentalOptions()
 
-  useLayoutEffect(() => navigation.setOptions({
-    headerRight: () => (
-      <Touchable onPress={() => setAsList(!asList)} style={styles.toggle}>
-        <Icon name={asList ? 'map' : 'format-list-bulleted'} color="onBar" />
-        <Text variant="strong" color="onBar" maxFontSizeMultiplier={1.5}>{t(asList ? 'booking.home.map' : 'booking.home.list')}</Text>
-      </Touchable>
-    ),
-  }), [navigation, asList])
+  useLayoutEffect(
+    () =>
+      navigation.setOptions({
+        headerRight: () => (
+          <Touchable onPress={() => setAsList(!asList)} style={styles.toggle}>
+            <Icon name={asList ? 'map' : 'format-list-bulleted'} color="onBar" />
+            <Text variant="strong" color="onBar" maxFontSizeMultiplier={1.5}>
+              {t(asList ? 'booking.home.map' : 'booking.home.list')}
+            </Text>
+          </Touchable>
+        ),
+      }),
+    [navigation, asList],
+  )
 
   const open = (stationId: string) => navigation.navigate('Station', { stationId })
 
   const content = () => {
     if (!stations.data) {
-      return <Screen><QueryState query={stations} /></Screen>
+      return (
+        <Screen>
+          <QueryState query={stations} />
+        </Screen>
+      )
     }
     if (stations.data.length === 0) {
-      return <Screen><EmptyState icon="location-off" title={t('booking.home.emptyTitle')} message={t('booking.home.emptyAdvice')} /></Screen>
+      return (
+        <Screen>
+          <EmptyState
+            icon="location-off"
+            title={t('booking.home.emptyTitle')}
+            message={t('booking.home.emptyAdvice')}
+          />
+        </Screen>
+      )
     }
-    return asList
-      ? <StationList stations={stations.data} onOpen={open} onRefresh={stations.refetch} />
-      : <StationMap stations={stations.data} onOpen={open} onInseparable={() => setAsList(true)} />
+    return asList ? (
+      <StationList stations={stations.data} onOpen={open} onRefresh={stations.refetch} />
+    ) : (
+      <StationMap stations={stations.data} onOpen={open} onInseparable={() => setAsList(true)} />
+    )
   }
 
   return (
     <Screen scroll={false}>
       {content()}
-      <HomePanel stations={asList ? [] : stations.data ?? []} onOpenStation={open} />
+      <HomePanel stations={asList ? [] : (stations.data ?? [])} onOpenStation={open} />
     </Screen>
   )
 }

@@ -34,7 +34,11 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
 
   const pay = async (card?: CardForm) => {
     const extras = terms.extras.map(({ extraId, qty }) => ({ extraId, qty }))
-    const outcome = await payForBooking({ carId: params.carId, protectionPlanId: offer.plan.id, extras, ...times }, total, card)
+    const outcome = await payForBooking(
+      { carId: params.carId, protectionPlanId: offer.plan.id, extras, ...times },
+      total,
+      card,
+    )
     const newTerms = outcome?.step === 'refused' && termsSchema.safeParse(outcome.refusal.terms).data
     if (newTerms) {
       setOldTotal(total)
@@ -44,8 +48,15 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
   }
 
   const advice: RefusalAdvice = {
-    price_changed: { message: t('booking.pay.priceChanged', { old: formatMoney(oldTotal), amount: formatMoney(total) }) },
-    car_unavailable: { action: { label: t('booking.pay.otherCar'), onPress: () => navigation.popTo('Station', { stationId: params.stationId }) } },
+    price_changed: {
+      message: t('booking.pay.priceChanged', { old: formatMoney(oldTotal), amount: formatMoney(total) }),
+    },
+    car_unavailable: {
+      action: {
+        label: t('booking.pay.otherCar'),
+        onPress: () => navigation.popTo('Station', { stationId: params.stationId }),
+      },
+    },
   }
 
   const moved = movedForward(times, now)
@@ -60,7 +71,12 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
   }
 
   const showBooking = (bookingId: string | null) =>
-    navigation.reset({ routes: [{ name: 'Home' }, ...bookingId ? [{ name: 'BookingDetail', params: { bookingId, justPaid: true } } as const] : []] })
+    navigation.reset({
+      routes: [
+        { name: 'Home' },
+        ...(bookingId ? [{ name: 'BookingDetail', params: { bookingId, justPaid: true } } as const] : []),
+      ],
+    })
 
   const holdAt = holdDays === undefined ? null : deferredHoldAt(times.startAt, now, holdDays)
 
@@ -74,8 +90,12 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
       consent={startIsStale(times, now) ? moveStart : undefined}
       summary={<TripCard car={offer.car} stationName={offer.stationName} times={times} />}
     >
-      <Card title={t('booking.price.title')}><Breakdown terms={terms} times={times} /></Card>
-      <Card><DepositRow amount={terms.plan.deposit} state={holdAt ? 'scheduled' : 'now'} dueAt={holdAt} /></Card>
+      <Card title={t('booking.price.title')}>
+        <Breakdown terms={terms} times={times} />
+      </Card>
+      <Card>
+        <DepositRow amount={terms.plan.deposit} state={holdAt ? 'scheduled' : 'now'} dueAt={holdAt} />
+      </Card>
       <LaterCharges terms={terms} times={times} now={now} />
     </PaymentScreen>
   )

@@ -11,17 +11,29 @@ import PaymentScreen from './payment/PaymentScreen'
 const PayBalance = () => {
   const { balanceDue } = useMe()
   if (balanceDue === 0) {
-    return <Screen><EmptyState icon="check" tone="success" title={t('booking.balance.noneTitle')} /></Screen>
+    return (
+      <Screen>
+        <EmptyState icon="check" tone="success" title={t('booking.balance.noneTitle')} />
+      </Screen>
+    )
   }
 
   const amount = formatMoney(balanceDue)
   const summary = (
     <Card title={t('booking.balance.due')}>
-      <Text variant="price" color="money">{amount}</Text>
+      <Text variant="price" color="money">
+        {amount}
+      </Text>
       <Text color="soft">{t('booking.balance.why')}</Text>
     </Card>
   )
-  return <PaymentScreen label={t('booking.balance.confirm', { amount })} summary={summary} pay={(card) => payBalance(balanceDue, card)} />
+  return (
+    <PaymentScreen
+      label={t('booking.balance.confirm', { amount })}
+      summary={summary}
+      pay={(card) => payBalance(balanceDue, card)}
+    />
+  )
 }
 
 export default PayBalance

@@ -23,7 +23,9 @@ const SavedCard = () => {
   }
 
   return (
-    <Screen footer={<FormFooter label={t('booking.savedCard.save')} busy={busy} refusal={refusal} onPress={submit(save)} />}>
+    <Screen
+      footer={<FormFooter label={t('booking.savedCard.save')} busy={busy} refusal={refusal} onPress={submit(save)} />}
+    >
       <DiscardGuard when={form.formState.isDirty} />
       {card && (
         <Card>
@@ -37,7 +39,9 @@ const SavedCard = () => {
           />
         </Card>
       )}
-      <Card title={t(card ? 'booking.savedCard.replace' : 'booking.savedCard.add')}><CardFields control={control} /></Card>
+      <Card title={t(card ? 'booking.savedCard.replace' : 'booking.savedCard.add')}>
+        <CardFields control={control} />
+      </Card>
     </Screen>
   )
 }

@@ -25,7 +25,12 @@ import CarCardOutline from './station/CarCardOutline'
 import TakenCarCard from './station/TakenCarCard'
 import TimePicker from './station/TimePicker'
 
-const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'Station'>) => {
+const Station = ({
+  navigation,
+  route: {
+    params: { stationId },
+  },
+}: ScreenProps<'Station'>) => {
   const now = useNow(MINUTE_MS / 4)
   const offlineReason = useOfflineReason()
   const { position } = usePosition()
@@ -42,14 +47,19 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
   useTitle(station?.name ?? t('booking.station.title'))
 
   const shown = !problem && options.data && cars.data
-  const listed = useMemo(() => shown ? [...shown.free, ...shown.taken] : [], [shown])
+  const listed = useMemo(() => (shown ? [...shown.free, ...shown.taken] : []), [shown])
   const cheapestPlan = options.data?.plans[0]
   const checking = cars.isPlaceholderData && !offlineReason
 
   // Kept across the clock's ticks and each new position, which would otherwise draw every car in view again.
-  const card = useCallback((car: Car | TakenCar) => 'nextFreeAt' in car
-    ? <TakenCarCard car={car} onMoveTo={(nextFreeAt) => setChoice((chosen) => ({ ...chosen, startAt: nextFreeAt }))} />
-    : (
+  const card = useCallback(
+    (car: Car | TakenCar) =>
+      'nextFreeAt' in car ? (
+        <TakenCarCard
+          car={car}
+          onMoveTo={(nextFreeAt) => setChoice((chosen) => ({ ...chosen, startAt: nextFreeAt }))}
+        />
+      ) : (
         <CarCard
           car={car}
           plan={cheapestPlan}
@@ -58,13 +68,27 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
           disabledReason={offlineReason}
           onChoose={() => navigation.navigate('Configure', { stationId, carId: car.id, startAt, endAt })}
         />
-      ), [cheapestPlan, startAt, endAt, checking, offlineReason, navigation, stationId])
+      ),
+    [cheapestPlan, startAt, endAt, checking, offlineReason, navigation, stationId],
+  )
 
   if (!stations.data) {
-    return <Screen><QueryState query={stations} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={stations} />
+      </Screen>
+    )
   }
   if (!station) {
-    return <Screen><EmptyState icon="location-off" title={t('booking.station.goneTitle')} message={t('booking.station.goneAdvice')} /></Screen>
+    return (
+      <Screen>
+        <EmptyState
+          icon="location-off"
+          title={t('booking.station.goneTitle')}
+          message={t('booking.station.goneAdvice')}
+        />
+      </Screen>
+    )
   }
 
   const header = (
@@ -73,21 +97,36 @@ const Station = ({ navigation, route: { params: { stationId } } }: ScreenProps<'
         <Text variant="strong">{station.address}</Text>
         <View style={styles.facts}>
           <Pill tone="success" label={t('booking.station.open')} />
-          {position && <Text variant="label" color="soft">{t('booking.home.away', { distance: formatDistance(distanceM(position, station)) })}</Text>}
+          {position && (
+            <Text variant="label" color="soft">
+              {t('booking.home.away', { distance: formatDistance(distanceM(position, station)) })}
+            </Text>
+          )}
         </View>
       </View>
       <TimePicker choice={choice} now={now} onChange={setChoice} />
-      <Notice tone="warning" message={shown && shown.free.length === 0 && shown.taken.length > 0 && t('booking.station.noneFree')} />
+      <Notice
+        tone="warning"
+        message={shown && shown.free.length === 0 && shown.taken.length > 0 && t('booking.station.noneFree')}
+      />
     </>
   )
 
   const whyEmpty = () => {
     if (problem) {
-      return <EmptyState icon="schedule" title={t('booking.station.fixTimesTitle')} message={t('booking.station.fixTimesAdvice')} />
+      return (
+        <EmptyState
+          icon="schedule"
+          title={t('booking.station.fixTimesTitle')}
+          message={t('booking.station.fixTimesAdvice')}
+        />
+      )
     }
-    return shown
-      ? <EmptyState icon="no-crash" title={t('booking.station.emptyTitle')} message={t('booking.station.emptyAdvice')} />
-      : <QueryState query={[cars, options]} outline={<CarCardOutline />} />
+    return shown ? (
+      <EmptyState icon="no-crash" title={t('booking.station.emptyTitle')} message={t('booking.station.emptyAdvice')} />
+    ) : (
+      <QueryState query={[cars, options]} outline={<CarCardOutline />} />
+    )
   }
 
   return (

@@ -10,7 +10,9 @@ const TripTimes = ({ times }: { times: Times }) => {
   const styles = useStyles()
   const end = (label: string, instant: string, align: 'flex-start' | 'flex-end') => (
     <View accessible style={[styles.end, { alignItems: align }]}>
-      <Text variant="caption" color="soft">{label}</Text>
+      <Text variant="caption" color="soft">
+        {label}
+      </Text>
       <Text variant="strong">{formatTime(instant)}</Text>
       <Text variant="small">{inGuyana(instant).format('ddd D MMM')}</Text>
     </View>
@@ -25,7 +27,14 @@ const TripTimes = ({ times }: { times: Times }) => {
 }
 
 const useStyles = themed(({ colors }) => ({
-  times: { flexDirection: 'row', alignItems: 'center', gap: 5, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  times: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingTop: 10,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   end: { flex: 1 },
 }))
 

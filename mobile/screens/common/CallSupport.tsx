@@ -10,7 +10,10 @@ const CallSupport = (look: Pick<ButtonProps, 'variant' | 'small' | 'style'>) => 
   if (!phone) {
     return null
   }
-  const dial = () => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() => toast(t('common.dialYourself', { phone }), 'info'))
+  const dial = () =>
+    Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
+      toast(t('common.dialYourself', { phone }), 'info'),
+    )
   return <Button variant="secondary" icon="call" label={t('common.callSupport')} onPress={dial} {...look} />
 }
 

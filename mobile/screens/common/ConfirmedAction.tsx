@@ -27,7 +27,13 @@ const ConfirmedAction = ({ label, title, message, confirmLabel, action }: Confir
   return (
     <>
       <Button small variant="danger" label={label} onPress={ask} disabledReason={useOfflineReason()} />
-      <Dialog visible={asking} title={title} message={message} onDismiss={() => setAsking(false)} confirm={{ label: confirmLabel, variant: 'danger', busy: isPending, onPress: mutate }}>
+      <Dialog
+        visible={asking}
+        title={title}
+        message={message}
+        onDismiss={() => setAsking(false)}
+        confirm={{ label: confirmLabel, variant: 'danger', busy: isPending, onPress: mutate }}
+      >
         <Notice tone="danger" message={error && messageOf(error)} />
       </Dialog>
     </>

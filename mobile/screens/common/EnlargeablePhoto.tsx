@@ -20,13 +20,21 @@ const EnlargeablePhoto = ({ imageKey, label, contentFit, onLoad, style }: Enlarg
 
   return (
     <>
-      <Touchable aria-label={t('common.enlarge', { label })} onPress={() => setEnlarged(true)} style={[styles.tile, style]}>
+      <Touchable
+        aria-label={t('common.enlarge', { label })}
+        onPress={() => setEnlarged(true)}
+        style={[styles.tile, style]}
+      >
         <PrivatePhoto {...photo} contentFit={contentFit} onLoad={onLoad} />
-        <View style={styles.lens}><Icon name="zoom-in" size={18} color="onNight" /></View>
+        <View style={styles.lens}>
+          <Icon name="zoom-in" size={18} color="onNight" />
+        </View>
       </Touchable>
       {enlarged && (
         <PhotoViewer title={label} onClose={() => setEnlarged(false)}>
-          <View aria-hidden style={StyleSheet.absoluteFill}><PrivatePhoto {...photo} /></View>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <PrivatePhoto {...photo} />
+          </View>
           <PrivatePhoto {...photo} size="full" />
         </PhotoViewer>
       )}

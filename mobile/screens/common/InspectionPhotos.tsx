@@ -9,7 +9,9 @@ const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => (
     {INSPECTION_SHOTS.map((shot) => t(`rental.shots.${shot}.name`)).map((label, index) => (
       <View key={label} style={styles.tile}>
         <EnlargeablePhoto imageKey={photoKeys[index]} label={label} contentFit="cover" style={styles.thumb} />
-        <Text aria-hidden variant="caption" color="soft" maxFontSizeMultiplier={1.4}>{label}</Text>
+        <Text aria-hidden variant="caption" color="soft" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
       </View>
     ))}
   </View>

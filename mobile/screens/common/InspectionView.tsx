@@ -15,10 +15,14 @@ interface InspectionViewProps {
   earlierDamages?: Damage[]
 }
 
-const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null, odometer: number | null }) => (
+const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null; odometer: number | null }) => (
   <>
-    {fuelPercent !== null && <Fact label={t('rental.readings.fuel')} value={t('rental.percent', { percent: fuelPercent })} />}
-    {odometer !== null && <Fact label={t('rental.readings.odometer')} value={t('common.km', { km: formatNumber(odometer) })} />}
+    {fuelPercent !== null && (
+      <Fact label={t('rental.readings.fuel')} value={t('rental.percent', { percent: fuelPercent })} />
+    )}
+    {odometer !== null && (
+      <Fact label={t('rental.readings.odometer')} value={t('common.km', { km: formatNumber(odometer) })} />
+    )}
   </>
 )
 
@@ -29,7 +33,9 @@ const InspectionView = ({ inspection, earlierDamages = [] }: InspectionViewProps
 
   return (
     <Card title={t(`rental.report.${inspection.phase}`)}>
-      <Text variant="small" color="soft">{formatInstant(inspection.createdAt)}</Text>
+      <Text variant="small" color="soft">
+        {formatInstant(inspection.createdAt)}
+      </Text>
       <InspectionPhotos photoKeys={inspection.photoKeys} />
       <Readings {...inspection} />
       <Divider />
@@ -39,15 +45,22 @@ const InspectionView = ({ inspection, earlierDamages = [] }: InspectionViewProps
       {inspection.corrections.map((correction, index) => (
         <Fragment key={index}>
           <Divider />
-          <Text variant="label" color="soft">{t('rental.report.added', { time: formatTime(correction.createdAt) })}</Text>
+          <Text variant="label" color="soft">
+            {t('rental.report.added', { time: formatTime(correction.createdAt) })}
+          </Text>
           <Readings {...correction} />
-          <DamageList damages={correction.damages} after={sum(entries.slice(0, index + 1).map(({ damages }) => damages.length))} />
+          <DamageList
+            damages={correction.damages}
+            after={sum(entries.slice(0, index + 1).map(({ damages }) => damages.length))}
+          />
         </Fragment>
       ))}
       {earlierDamages.length > 0 && (
         <>
           <Divider />
-          <Text variant="label" color="soft">{t('rental.damage.earlier')}</Text>
+          <Text variant="label" color="soft">
+            {t('rental.damage.earlier')}
+          </Text>
           <DamageList earlier damages={earlierDamages} />
         </>
       )}

@@ -24,12 +24,23 @@ interface PhotoSlotProps {
   onTake: () => void
 }
 
-const statusOf = ({ state, progress }: QueuedPhoto, online: boolean) => ({
-  waiting: { icon: online ? 'schedule' : 'cloud-off', color: 'soft', text: t(online ? 'account.camera.slot.waiting' : 'account.camera.slot.offline') },
-  uploading: { icon: 'cloud-upload', color: 'soft', text: t('account.camera.slot.uploading', { percent: Math.round(progress * 100) }) },
-  uploaded: { icon: 'check-circle', color: 'money', text: t('account.camera.slot.uploaded') },
-  failed: { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') },
-} as const)[state]
+const statusOf = ({ state, progress }: QueuedPhoto, online: boolean) =>
+  (
+    ({
+      waiting: {
+        icon: online ? 'schedule' : 'cloud-off',
+        color: 'soft',
+        text: t(online ? 'account.camera.slot.waiting' : 'account.camera.slot.offline'),
+      },
+      uploading: {
+        icon: 'cloud-upload',
+        color: 'soft',
+        text: t('account.camera.slot.uploading', { percent: Math.round(progress * 100) }),
+      },
+      uploaded: { icon: 'check-circle', color: 'money', text: t('account.camera.slot.uploaded') },
+      failed: { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') },
+    }) as const
+  )[state]
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
 const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) => {
@@ -41,7 +52,9 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
     return (
       <Card onPress={onTake} label={t('account.camera.slot.take', { label })} style={[styles.card, styles.row]}>
         <View style={styles.thumb}>{placeholder ?? <Icon name="image" size={28} color="primary" />}</View>
-        <Text variant="strong" style={styles.words}>{label}</Text>
+        <Text variant="strong" style={styles.words}>
+          {label}
+        </Text>
         <IconBadge name="photo-camera" size={sizes.touch} />
       </Card>
     )
@@ -55,20 +68,28 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
     <View role="group" aria-label={label}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          <Touchable aria-label={t('account.camera.slot.view', { label })} onPress={() => setViewing(true)} style={styles.thumb}>
+          <Touchable
+            aria-label={t('account.camera.slot.view', { label })}
+            onPress={() => setViewing(true)}
+            style={styles.thumb}
+          >
             <QueuedPicture photo={photo} label={label} />
           </Touchable>
           <View style={styles.words}>
             <Text variant="strong">{label}</Text>
             <View style={styles.status}>
               <Icon name={status.icon} size={16} color={status.color} style={styles.statusIcon} />
-              <Text variant="small" color={status.color} style={styles.words}>{status.text}</Text>
+              <Text variant="small" color={status.color} style={styles.words}>
+                {status.text}
+              </Text>
             </View>
             {photo.state === 'uploading' && <Meter label={label} share={photo.progress} />}
           </View>
           {!trouble && (
             <Touchable aria-label={t('account.camera.slot.retake', { label })} onPress={onTake} style={styles.retake}>
-              <Text variant="label" color="primary">{t('account.camera.retake')}</Text>
+              <Text variant="label" color="primary">
+                {t('account.camera.retake')}
+              </Text>
             </Touchable>
           )}
         </View>
@@ -76,12 +97,32 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
         {trouble && (
           <View style={styles.row}>
             <Button small label={t('account.camera.retake')} onPress={onTake} style={styles.words} />
-            {failed && photo.uri && <Button small variant="secondary" label={t('account.camera.slot.sendAgain')} onPress={() => photoQueue.retry(slot)} style={styles.words} />}
-            {!failed && <Button small variant="secondary" label={t('account.camera.slot.keep')} onPress={() => photoQueue.keep(slot)} style={styles.words} />}
+            {failed && photo.uri && (
+              <Button
+                small
+                variant="secondary"
+                label={t('account.camera.slot.sendAgain')}
+                onPress={() => photoQueue.retry(slot)}
+                style={styles.words}
+              />
+            )}
+            {!failed && (
+              <Button
+                small
+                variant="secondary"
+                label={t('account.camera.slot.keep')}
+                onPress={() => photoQueue.keep(slot)}
+                style={styles.words}
+              />
+            )}
           </View>
         )}
       </Card>
-      {viewing && <PhotoViewer title={label} onClose={() => setViewing(false)}><QueuedPicture photo={photo} label={label} whole /></PhotoViewer>}
+      {viewing && (
+        <PhotoViewer title={label} onClose={() => setViewing(false)}>
+          <QueuedPicture photo={photo} label={label} whole />
+        </PhotoViewer>
+      )}
     </View>
   )
 }
@@ -89,7 +130,15 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
 const useStyles = themed(({ colors }) => ({
   card: { padding: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  thumb: { width: 80, height: 60, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: sizes.cardRadius, backgroundColor: colors.wash },
+  thumb: {
+    width: 80,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: sizes.cardRadius,
+    backgroundColor: colors.wash,
+  },
   words: { flex: 1 },
   retake: { justifyContent: 'center', paddingHorizontal: 5 },
   status: { flexDirection: 'row', gap: 5 },

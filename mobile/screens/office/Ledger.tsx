@@ -15,23 +15,40 @@ import FormFooter from '../common/FormFooter'
 // Excel reads the file as UTF-8 only with this mark, and the HTTP client drops the server's.
 const BYTE_ORDER_MARK = '\uFEFF'
 
-const dateOrNone = z.string().transform((typed) => typed.trim() || undefined).pipe(calendarDate.optional())
+const dateOrNone = z
+  .string()
+  .transform((typed) => typed.trim() || undefined)
+  .pipe(calendarDate.optional())
 
-const periodForm = z.object({ from: dateOrNone, to: dateOrNone })
+const periodForm = z
+  .object({ from: dateOrNone, to: dateOrNone })
   .refine(({ from, to }) => !from || !to || from <= to, { path: ['to'], message: t('office.ledger.backwards') })
 
-const thisMonth = () => ({ from: guyanaDate(inGuyana(serverNow()).startOf('month').toDate()), to: guyanaDate(serverNow()) })
+const thisMonth = () => ({
+  from: guyanaDate(inGuyana(serverNow()).startOf('month').toDate()),
+  to: guyanaDate(serverNow()),
+})
 
 const Ledger = () => {
   const { control, submit, busy, refusal } = useCheckedForm(periodForm, thisMonth())
 
   const exportCsv = submit(async (period) => {
     const name = ['ledger', period.from, period.to].filter(Boolean).join('_')
-    await shareCsv(`${name}.csv`, BYTE_ORDER_MARK + await fetchLedgerCsv(period))
+    await shareCsv(`${name}.csv`, BYTE_ORDER_MARK + (await fetchLedgerCsv(period)))
   })
 
   return (
-    <Screen footer={<FormFooter icon="download" label={t('office.ledger.export')} onPress={exportCsv} busy={busy} refusal={refusal} />}>
+    <Screen
+      footer={
+        <FormFooter
+          icon="download"
+          label={t('office.ledger.export')}
+          onPress={exportCsv}
+          busy={busy}
+          refusal={refusal}
+        />
+      }
+    >
       <Text>{t('office.ledger.about')}</Text>
       <FormField as={DateField} control={control} name="from" label={t('office.ledger.from')} />
       <FormField as={DateField} control={control} name="to" label={t('office.ledger.to')} />

@@ -50,9 +50,17 @@ const NeedsAttention = ({ items }: NeedsAttentionProps) => {
             <Divider />
             <Text>{item.message}</Text>
             <View style={styles.foot}>
-              <Text variant="small" color="soft" style={styles.since}>{item.since && t('office.attention.since', { time: formatInstant(item.since) })}</Text>
+              <Text variant="small" color="soft" style={styles.since}>
+                {item.since && t('office.attention.since', { time: formatInstant(item.since) })}
+              </Text>
               {item.dismissible && (
-                <Button variant="link" label={t('office.attention.dismiss')} disabled={!online} busy={dismissal.isPending && dismissal.variables === item.id} onPress={() => dismiss(item.id)} />
+                <Button
+                  variant="link"
+                  label={t('office.attention.dismiss')}
+                  disabled={!online}
+                  busy={dismissal.isPending && dismissal.variables === item.id}
+                  onPress={() => dismiss(item.id)}
+                />
               )}
               {open && <Button variant="link" label={t('office.attention.open')} onPress={open} />}
             </View>
@@ -60,7 +68,12 @@ const NeedsAttention = ({ items }: NeedsAttentionProps) => {
         )
       })}
       {!showsAll && items.length > SHOWN_AT_FIRST && (
-        <Button small variant="secondary" label={t('office.attention.showAll', { count: items.length })} onPress={() => setShowsAll(true)} />
+        <Button
+          small
+          variant="secondary"
+          label={t('office.attention.showAll', { count: items.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </Card>
   )

@@ -18,17 +18,50 @@ const OfficeHome = ({ navigation }: ScreenProps<'OfficeHome'>) => {
   return (
     <Screen onRefresh={attention.refetch}>
       <Card>
-        <Row icon="how-to-reg" title={t('office.reviews')} detail={t('office.reviewsDetail')} onPress={() => navigation.navigate('ReviewQueue')} />
-        {isFleet && <Row icon="search" title={t('office.bookings.title')} detail={t('office.bookings.detail')} onPress={() => navigation.navigate('StaffBookings')} />}
-        <Row icon="forward-to-inbox" title={t('office.undelivered')} detail={t('office.undeliveredDetail')} onPress={() => navigation.navigate('Undelivered')} />
+        <Row
+          icon="how-to-reg"
+          title={t('office.reviews')}
+          detail={t('office.reviewsDetail')}
+          onPress={() => navigation.navigate('ReviewQueue')}
+        />
+        {isFleet && (
+          <Row
+            icon="search"
+            title={t('office.bookings.title')}
+            detail={t('office.bookings.detail')}
+            onPress={() => navigation.navigate('StaffBookings')}
+          />
+        )}
+        <Row
+          icon="forward-to-inbox"
+          title={t('office.undelivered')}
+          detail={t('office.undeliveredDetail')}
+          onPress={() => navigation.navigate('Undelivered')}
+        />
       </Card>
-      {attention.data ? <NeedsAttention items={attention.data.items} /> : <Card title={t('office.attention.title')}><QueryState query={attention} /></Card>}
+      {attention.data ? (
+        <NeedsAttention items={attention.data.items} />
+      ) : (
+        <Card title={t('office.attention.title')}>
+          <QueryState query={attention} />
+        </Card>
+      )}
       {isFleet && (
         <Card title={t('office.admin')}>
           {RESOURCE_NAMES.map((resource) => (
-            <Row key={resource} icon={resourceNamed(resource).icon} title={t(`office.resources.${resource}.title`)} onPress={() => navigation.navigate('AdminList', { resource })} />
+            <Row
+              key={resource}
+              icon={resourceNamed(resource).icon}
+              title={t(`office.resources.${resource}.title`)}
+              onPress={() => navigation.navigate('AdminList', { resource })}
+            />
           ))}
-          <Row icon="receipt-long" title={t('office.ledger.title')} detail={t('office.ledger.detail')} onPress={() => navigation.navigate('Ledger')} />
+          <Row
+            icon="receipt-long"
+            title={t('office.ledger.title')}
+            detail={t('office.ledger.detail')}
+            onPress={() => navigation.navigate('Ledger')}
+          />
         </Card>
       )}
     </Screen>

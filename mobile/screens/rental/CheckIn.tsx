@@ -23,10 +23,15 @@ const useStart = ({ booking }: RentalScreenProps) => {
   const started = booking.checkInStartedAt !== null
   const whereabouts = usePosition()
   const [refusal, setRefusal] = useState<string>()
-  const obstacle = bookingObstacle(checkInClosed(booking, now), booking, now) ?? (started ? null : reachObstacle(whereabouts, booking))
+  const obstacle =
+    bookingObstacle(checkInClosed(booking, now), booking, now) ?? (started ? null : reachObstacle(whereabouts, booking))
   const { position } = whereabouts
 
-  useInsistent(!started && !obstacle, async () => position && startCheckIn(booking.id, position), (error) => setRefusal(wasRefused(error) ? error.message : undefined))
+  useInsistent(
+    !started && !obstacle,
+    async () => position && startCheckIn(booking.id, position),
+    (error) => setRefusal(wasRefused(error) ? error.message : undefined),
+  )
 
   return obstacle ?? (refusal && !started ? { message: refusal } : null)
 }
@@ -49,7 +54,11 @@ const CheckIn = ({ booking }: RentalScreenProps) => {
       <Notice tone="warning" message={obstacle?.message} />
       <Remedy obstacle={obstacle} bookingId={id} />
       {booking.excused && !booking.carBack && <CancelBooking booking={booking} />}
-      <Notice tone="warning" icon="cloud-off" message={!online && deadline && t('rental.guide.notStarted', { time: formatTime(deadline) })} />
+      <Notice
+        tone="warning"
+        icon="cloud-off"
+        message={!online && deadline && t('rental.guide.notStarted', { time: formatTime(deadline) })}
+      />
     </>
   )
   return <InspectionGuide booking={booking} phase="check_in" notice={notice} />

@@ -11,8 +11,20 @@ const CheckOut = ({ booking }: RentalScreenProps) => {
   const navigation = useAppNavigation()
   if (!booking.actualEndAt) {
     return (
-      <Screen footer={<Button label={t('rental.checkOut.backToDrive')} onPress={() => navigation.replace('Drive', { bookingId: booking.id })} />}>
-        <EmptyState icon="timer" tone="warning" title={t('rental.checkOut.voidedTitle')} message={t('rental.checkOut.voided', { station: booking.station.name })} />
+      <Screen
+        footer={
+          <Button
+            label={t('rental.checkOut.backToDrive')}
+            onPress={() => navigation.replace('Drive', { bookingId: booking.id })}
+          />
+        }
+      >
+        <EmptyState
+          icon="timer"
+          tone="warning"
+          title={t('rental.checkOut.voidedTitle')}
+          message={t('rental.checkOut.voided', { station: booking.station.name })}
+        />
       </Screen>
     )
   }

@@ -12,7 +12,14 @@ const ClosedBooking = ({ booking }: { booking: Booking }) => {
   const navigation = useAppNavigation()
   const refund = booking.quotedTotal - (booking.finalTotal ?? booking.quotedTotal)
   return (
-    <Screen footer={<Button label={t('rental.checkOut.receipt')} onPress={() => navigation.replace('Receipt', { bookingId: booking.id })} />}>
+    <Screen
+      footer={
+        <Button
+          label={t('rental.checkOut.receipt')}
+          onPress={() => navigation.replace('Receipt', { bookingId: booking.id })}
+        />
+      }
+    >
       <EmptyState
         icon="event-busy"
         tone="neutral"

@@ -52,7 +52,14 @@ const CommandDial = ({ action, attempt, disabledReason, reasonShownAbove, onPres
     <View style={styles.block}>
       <View style={{ width: size, height: size }}>
         <Svg aria-hidden viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
-          <Circle cx={50} cy={50} r={RADIUS} fill="none" strokeWidth={4} stroke={inactive || waiting ? colors.muted : colors.wash} />
+          <Circle
+            cx={50}
+            cy={50}
+            r={RADIUS}
+            fill="none"
+            strokeWidth={4}
+            stroke={inactive || waiting ? colors.muted : colors.wash}
+          />
           {waiting && (
             <Circle
               cx={50}
@@ -62,7 +69,7 @@ const CommandDial = ({ action, attempt, disabledReason, reasonShownAbove, onPres
               strokeWidth={4}
               stroke={colors.brand}
               strokeLinecap="round"
-              strokeDasharray={[RING * waitedMs / COMMAND_MS, RING]}
+              strokeDasharray={[(RING * waitedMs) / COMMAND_MS, RING]}
               transform="rotate(-90 50 50)"
             />
           )}
@@ -73,18 +80,38 @@ const CommandDial = ({ action, attempt, disabledReason, reasonShownAbove, onPres
           accessibilityHint={disabledReason}
           disabled={waiting || inactive}
           onPress={onPress}
-          style={[styles.button, { margin: size * 0.075, borderRadius: size / 2 }, inactive && styles.inactive, waiting && styles.waiting]}
+          style={[
+            styles.button,
+            { margin: size * 0.075, borderRadius: size / 2 },
+            inactive && styles.inactive,
+            waiting && styles.waiting,
+          ]}
         >
           <Icon name={action === 'unlock' ? 'lock-open' : 'lock'} size={Math.round(size * 0.26)} color={ink} />
-          <Text variant="button" color={ink} center maxFontSizeMultiplier={1.3}>{label}</Text>
+          <Text variant="button" color={ink} center maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
         </Touchable>
       </View>
       {waiting && (
-        <View accessible role="progressbar" aria-label={t('rental.command.progress')} aria-valuemin={0} aria-valuemax={COMMAND_MS / SECOND_MS} aria-valuenow={Math.floor(waitedMs / SECOND_MS)}>
-          <Text color="soft" center style={styles.figures}>{t('rental.command.secondsLeft', { seconds })}</Text>
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('rental.command.progress')}
+          aria-valuemin={0}
+          aria-valuemax={COMMAND_MS / SECOND_MS}
+          aria-valuenow={Math.floor(waitedMs / SECOND_MS)}
+        >
+          <Text color="soft" center style={styles.figures}>
+            {t('rental.command.secondsLeft', { seconds })}
+          </Text>
         </View>
       )}
-      {!waiting && <Text color="soft" center aria-live="polite" style={styles.caption}>{!reasonShownAbove && disabledReason}</Text>}
+      {!waiting && (
+        <Text color="soft" center aria-live="polite" style={styles.caption}>
+          {!reasonShownAbove && disabledReason}
+        </Text>
+      )}
     </View>
   )
 }

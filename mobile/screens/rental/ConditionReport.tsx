@@ -17,15 +17,32 @@ const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'Conditi
   const report = query.data
 
   if (!report) {
-    return <Screen><QueryState query={query} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={query} />
+      </Screen>
+    )
   }
   if (!report.checkIn) {
-    return <Screen><EmptyState icon="fact-check" title={t('rental.report.noneTitle')} message={t('rental.report.none')} /></Screen>
+    return (
+      <Screen>
+        <EmptyState icon="fact-check" title={t('rental.report.noneTitle')} message={t('rental.report.none')} />
+      </Screen>
+    )
   }
   return (
     <Screen
       onRefresh={query.refetch}
-      footer={booking && correctableUntil(booking, now) && <Button icon="edit-note" label={t('rental.report.correct')} onPress={() => navigation.navigate('CorrectReport', params)} />}
+      footer={
+        booking &&
+        correctableUntil(booking, now) && (
+          <Button
+            icon="edit-note"
+            label={t('rental.report.correct')}
+            onPress={() => navigation.navigate('CorrectReport', params)}
+          />
+        )
+      }
     >
       <InspectionView inspection={report.checkIn} earlierDamages={report.earlierDamages} />
       {report.checkOut && <InspectionView inspection={report.checkOut} />}

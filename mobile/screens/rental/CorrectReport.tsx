@@ -38,14 +38,16 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
   const name = `correction:${booking.id}:${inspection.corrections.length}`
   const [draft, save] = useDraft(name, { typed: asTyped(recorded), damages: [] as Damage[] })
   const correct = useMutation({
-    mutationFn: (body: Parameters<typeof sendCorrection>[1]) => sendCorrection(inspection, body).then(() => dropDraft(name)),
+    mutationFn: (body: Parameters<typeof sendCorrection>[1]) =>
+      sendCorrection(inspection, body).then(() => dropDraft(name)),
   })
   if (!draft) {
     return <Loading />
   }
 
   const { readings, errors } = checkReadings(draft.typed)
-  const changed = (reading: keyof typeof recorded) => readings?.[reading] === recorded[reading] ? undefined : readings?.[reading]
+  const changed = (reading: keyof typeof recorded) =>
+    readings?.[reading] === recorded[reading] ? undefined : readings?.[reading]
   const body = { fuelPercent: changed('fuelPercent'), odometer: changed('odometer'), damages: draft.damages }
   const unchanged = body.fuelPercent === undefined && body.odometer === undefined && body.damages.length === 0
   const onSuccess = () => {
@@ -53,29 +55,34 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
     navigation.goBack()
   }
 
-  const footer = until
-    ? (
-        <>
-          <Notice tone="danger" message={correct.error && messageOf(correct.error)} />
-          <Button
-            label={t('rental.report.save')}
-            busy={correct.isPending}
-            disabledReason={offlineReason ?? (readings ? unchanged && t('rental.report.unchanged') : t('rental.report.checkFigures'))}
-            onPress={() => correct.mutate(body, { onSuccess })}
-          />
-        </>
-      )
-    : (
-        <>
-          <Notice tone="warning" message={t('rental.report.closed')} />
-          <CallSupport />
-        </>
-      )
+  const footer = until ? (
+    <>
+      <Notice tone="danger" message={correct.error && messageOf(correct.error)} />
+      <Button
+        label={t('rental.report.save')}
+        busy={correct.isPending}
+        disabledReason={
+          offlineReason ?? (readings ? unchanged && t('rental.report.unchanged') : t('rental.report.checkFigures'))
+        }
+        onPress={() => correct.mutate(body, { onSuccess })}
+      />
+    </>
+  ) : (
+    <>
+      <Notice tone="warning" message={t('rental.report.closed')} />
+      <CallSupport />
+    </>
+  )
 
   return (
     <Screen footer={footer}>
       {until && <Text color="soft">{t('rental.report.correctIntro', { time: formatTime(until) })}</Text>}
-      <ReadingsFields typed={draft.typed} errors={errors} electric={booking.car.fuel === 'electric'} onChange={(typed) => save({ ...draft, typed })} />
+      <ReadingsFields
+        typed={draft.typed}
+        errors={errors}
+        electric={booking.car.fuel === 'electric'}
+        onChange={(typed) => save({ ...draft, typed })}
+      />
       <Text color="soft">{t('rental.damage.intro')}</Text>
       <DamageEditor
         damages={draft.damages}
@@ -88,9 +95,13 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
 
 const CorrectReport = ({ booking }: RentalScreenProps) => {
   const query = useCondition(booking.id)
-  return query.data?.checkIn
-    ? <CorrectionForm booking={booking} inspection={query.data.checkIn} earlierDamages={query.data.earlierDamages} />
-    : <Screen><QueryState query={{ ...query, data: undefined }} /></Screen>
+  return query.data?.checkIn ? (
+    <CorrectionForm booking={booking} inspection={query.data.checkIn} earlierDamages={query.data.earlierDamages} />
+  ) : (
+    <Screen>
+      <QueryState query={{ ...query, data: undefined }} />
+    </Screen>
+  )
 }
 
 export default rentalScreen(CorrectReport)

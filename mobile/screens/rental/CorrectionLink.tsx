@@ -10,15 +10,17 @@ import { correctableUntil } from './correctableUntil'
 const CorrectionLink = ({ booking }: { booking: Booking }) => {
   const navigation = useAppNavigation()
   const until = correctableUntil(booking, useNow())
-  return until && (
-    <Card>
-      <Row
-        icon="edit-note"
-        title={t('rental.unlock.correct')}
-        detail={t('rental.unlock.correctUntil', { time: formatTime(until) })}
-        onPress={() => navigation.navigate('CorrectReport', { bookingId: booking.id })}
-      />
-    </Card>
+  return (
+    until && (
+      <Card>
+        <Row
+          icon="edit-note"
+          title={t('rental.unlock.correct')}
+          detail={t('rental.unlock.correctUntil', { time: formatTime(until) })}
+          onPress={() => navigation.navigate('CorrectReport', { bookingId: booking.id })}
+        />
+      </Card>
+    )
   )
 }
 

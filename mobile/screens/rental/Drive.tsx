@@ -21,11 +21,22 @@ const Links = ({ booking: { id: bookingId, endAt, actualEndAt, station } }: Rent
   const extendable = isBefore(useNow(), endAt) && !actualEndAt
   return (
     <Card>
-      {extendable && <Row icon="more-time" title={t('rental.drive.extend')} detail={t('rental.drive.extendHint')} onPress={() => navigation.navigate('Extend', { bookingId })} />}
+      {extendable && (
+        <Row
+          icon="more-time"
+          title={t('rental.drive.extend')}
+          detail={t('rental.drive.extendHint')}
+          onPress={() => navigation.navigate('Extend', { bookingId })}
+        />
+      )}
       {extendable && <Divider />}
       <Row icon="place" title={t('rental.drive.returnTo', { station: station.name })} detail={station.address} />
       <Divider />
-      <Row icon="fact-check" title={t('rental.titles.report')} onPress={() => navigation.navigate('ConditionReport', { bookingId })} />
+      <Row
+        icon="fact-check"
+        title={t('rental.titles.report')}
+        onPress={() => navigation.navigate('ConditionReport', { bookingId })}
+      />
     </Card>
   )
 }

@@ -5,7 +5,11 @@ import { useOperator } from '@/queries/operator'
 /** Where the key is, in the operator's words. */
 const KeyHint = () => {
   const hint = useOperator().data?.keyHint
-  return hint ? <Card><Row icon="key" title={hint} /></Card> : null
+  return hint ? (
+    <Card>
+      <Row icon="key" title={hint} />
+    </Card>
+  ) : null
 }
 
 export default KeyHint

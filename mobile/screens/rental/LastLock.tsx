@@ -28,10 +28,17 @@ const LastLock = ({ booking }: { booking: Booking }) => {
       <Card title={t('rental.checkOut.leaveKey')}>
         <Row icon="key" title={t('rental.checkOut.keyBack')} detail={keyHint} />
         <Row icon="luggage" title={t('rental.checkOut.belongings')} />
-        <Text variant="small" color="soft">{t('rental.checkOut.noWayBack')}</Text>
+        <Text variant="small" color="soft">
+          {t('rental.checkOut.noWayBack')}
+        </Text>
       </Card>
       <View style={styles.stage}>
-        <CommandDial action="lock" attempt={attempt} disabledReason={obstacle?.message} onPress={() => whereabouts.position && void send('lock', whereabouts.position)} />
+        <CommandDial
+          action="lock"
+          attempt={attempt}
+          disabledReason={obstacle?.message}
+          onPress={() => whereabouts.position && void send('lock', whereabouts.position)}
+        />
       </View>
       <Remedy obstacle={obstacle} bookingId={booking.id} />
     </Screen>

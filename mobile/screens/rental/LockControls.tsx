@@ -23,7 +23,9 @@ const LockControls = ({ booking }: { booking: Booking }) => {
 
   return (
     <Card>
-      <Text variant="strong" aria-live="polite">{t(locked ? 'rental.drive.locked' : 'rental.unlock.open')}</Text>
+      <Text variant="strong" aria-live="polite">
+        {t(locked ? 'rental.drive.locked' : 'rental.unlock.open')}
+      </Text>
       <View style={styles.pair}>
         {LOCK_ACTIONS.map((action) => (
           <Button
@@ -38,10 +40,22 @@ const LockControls = ({ booking }: { booking: Booking }) => {
           />
         ))}
       </View>
-      {(waitingFor || obstacle) && <Text variant="small" color="soft" center aria-live="polite">{waitingFor ? t('rental.command.progress') : obstacle?.message}</Text>}
+      {(waitingFor || obstacle) && (
+        <Text variant="small" color="soft" center aria-live="polite">
+          {waitingFor ? t('rental.command.progress') : obstacle?.message}
+        </Text>
+      )}
       <Remedy obstacle={obstacle} bookingId={booking.id} />
       <CommandTrouble attempt={attempt} />
-      {failed && attempt && <Button variant="secondary" icon="refresh" label={t('common.retry')} disabled={Boolean(obstacle)} onPress={() => command(attempt.action)} />}
+      {failed && attempt && (
+        <Button
+          variant="secondary"
+          icon="refresh"
+          label={t('common.retry')}
+          disabled={Boolean(obstacle)}
+          onPress={() => command(attempt.action)}
+        />
+      )}
       {failed && <CallSupport />}
     </Card>
   )

@@ -30,8 +30,17 @@ const StartCheckIn = ({ booking }: NextStepProps) => {
 
   return (
     <>
-      <Button icon="photo-camera" label={t('rental.next.start')} disabledReason={obstacle?.message} onPress={() => navigation.navigate('CheckIn', { bookingId: booking.id })} />
-      {!obstacle && <Text variant="small" color="soft" center aria-live="polite">{t('rental.next.arrived')}</Text>}
+      <Button
+        icon="photo-camera"
+        label={t('rental.next.start')}
+        disabledReason={obstacle?.message}
+        onPress={() => navigation.navigate('CheckIn', { bookingId: booking.id })}
+      />
+      {!obstacle && (
+        <Text variant="small" color="soft" center aria-live="polite">
+          {t('rental.next.arrived')}
+        </Text>
+      )}
       <Remedy obstacle={obstacle} bookingId={booking.id} />
     </>
   )
@@ -39,12 +48,14 @@ const StartCheckIn = ({ booking }: NextStepProps) => {
 
 const stageOf = ({ status, checkInStartedAt, checkedInAt, odometerInDoubt }: Booking) => {
   if (status === 'active') {
-    return odometerInDoubt ? { screen: 'CheckOut', label: 'returned', icon: 'schedule' } as const : { screen: 'Drive', label: 'drive', icon: 'directions-car' } as const
+    return odometerInDoubt
+      ? ({ screen: 'CheckOut', label: 'returned', icon: 'schedule' } as const)
+      : ({ screen: 'Drive', label: 'drive', icon: 'directions-car' } as const)
   }
   if (checkedInAt) {
     return { screen: 'Unlock', label: 'unlock', icon: 'lock-open' } as const
   }
-  return checkInStartedAt ? { screen: 'CheckIn', label: 'continue', icon: 'photo-camera' } as const : null
+  return checkInStartedAt ? ({ screen: 'CheckIn', label: 'continue', icon: 'photo-camera' } as const) : null
 }
 
 /** The one thing to do next with an open booking. */
@@ -54,9 +65,15 @@ const NextStep = ({ booking }: NextStepProps) => {
   if (!isOpen(booking.status)) {
     return null
   }
-  return stage
-    ? <Button icon={stage.icon} label={t(`rental.next.${stage.label}`)} onPress={() => navigation.navigate(stage.screen, { bookingId: booking.id })} />
-    : <StartCheckIn booking={booking} />
+  return stage ? (
+    <Button
+      icon={stage.icon}
+      label={t(`rental.next.${stage.label}`)}
+      onPress={() => navigation.navigate(stage.screen, { bookingId: booking.id })}
+    />
+  ) : (
+    <StartCheckIn booking={booking} />
+  )
 }
 
 export default NextStep

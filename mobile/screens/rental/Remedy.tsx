@@ -13,9 +13,18 @@ interface RemedyProps {
 const Remedy = ({ obstacle, bookingId }: RemedyProps) => {
   const navigation = useAppNavigation()
   if (obstacle?.remedy === 'deposit') {
-    return <Button label={t('rental.next.approveDeposit')} onPress={() => navigation.navigate('ApproveDeposit', { bookingId })} />
+    return (
+      <Button
+        label={t('rental.next.approveDeposit')}
+        onPress={() => navigation.navigate('ApproveDeposit', { bookingId })}
+      />
+    )
   }
-  return obstacle?.remedy === 'settings' && <Button variant="link" icon="settings" label={t('common.openSettings')} onPress={openSettings} />
+  return (
+    obstacle?.remedy === 'settings' && (
+      <Button variant="link" icon="settings" label={t('common.openSettings')} onPress={openSettings} />
+    )
+  )
 }
 
 export default Remedy

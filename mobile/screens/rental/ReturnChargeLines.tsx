@@ -19,9 +19,11 @@ const ReturnChargeLines = ({ title, charge, children }: ReturnChargeLinesProps) 
 
   return (
     <Card title={title}>
-      {lines.length > 0
-        ? <PriceLines lines={lines} totals={charge} totalLabel={t('rental.checkOut.extraTotal')} />
-        : <Row icon="check" title={t('rental.checkOut.nothingExtra')} detail={t('rental.checkOut.onTime')} />}
+      {lines.length > 0 ? (
+        <PriceLines lines={lines} totals={charge} totalLabel={t('rental.checkOut.extraTotal')} />
+      ) : (
+        <Row icon="check" title={t('rental.checkOut.nothingExtra')} detail={t('rental.checkOut.onTime')} />
+      )}
       {children}
     </Card>
   )

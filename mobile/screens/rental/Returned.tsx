@@ -18,7 +18,12 @@ const Returned = ({ booking }: { booking: Booking }) => {
   if (finalTotal === null) {
     return (
       <Screen footer={<Button label={t('common.done')} onPress={navigation.popToTop} />}>
-        <EmptyState icon="hourglass-top" tone="info" title={t('rental.checkOut.doubtTitle')} message={t('rental.checkOut.doubt')}>
+        <EmptyState
+          icon="hourglass-top"
+          tone="info"
+          title={t('rental.checkOut.doubtTitle')}
+          message={t('rental.checkOut.doubt')}
+        >
           <CallSupport variant="link" />
         </EmptyState>
       </Screen>
@@ -27,10 +32,26 @@ const Returned = ({ booking }: { booking: Booking }) => {
 
   const kmDriven = kmEnd === null || kmStart === null ? 0 : kmEnd - kmStart
   return (
-    <Screen footer={<Button icon="receipt-long" label={t('rental.checkOut.receipt')} onPress={() => navigation.replace('Receipt', { bookingId: id })} />}>
-      <EmptyState icon="check" tone="success" title={t('rental.checkOut.doneTitle')} message={t('rental.checkOut.done')} />
+    <Screen
+      footer={
+        <Button
+          icon="receipt-long"
+          label={t('rental.checkOut.receipt')}
+          onPress={() => navigation.replace('Receipt', { bookingId: id })}
+        />
+      }
+    >
+      <EmptyState
+        icon="check"
+        tone="success"
+        title={t('rental.checkOut.doneTitle')}
+        message={t('rental.checkOut.done')}
+      />
       {balanceDue > 0 && <BalanceNotice />}
-      <ReturnChargeLines title={t('rental.checkOut.finalCharge')} charge={returnCharge(booking, actualEndAt ?? endAt, kmDriven)}>
+      <ReturnChargeLines
+        title={t('rental.checkOut.finalCharge')}
+        charge={returnCharge(booking, actualEndAt ?? endAt, kmDriven)}
+      >
         <Fact label={t('rental.checkOut.wholeRental')} value={formatMoney(finalTotal)} />
       </ReturnChargeLines>
     </Screen>

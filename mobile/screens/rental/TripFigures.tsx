@@ -1,5 +1,14 @@
 import type { Booking } from '@rental/contract'
-import { DAY_MS, formatInstant, formatMoney, formatNumber, formatTime, msBetween, returnCharge, rateWithVat } from '@rental/rules'
+import {
+  DAY_MS,
+  formatInstant,
+  formatMoney,
+  formatNumber,
+  formatTime,
+  msBetween,
+  returnCharge,
+  rateWithVat,
+} from '@rental/rules'
 import moment from 'moment'
 import { StyleSheet } from 'react-native'
 import Card from '@/components/Card'
@@ -24,13 +33,24 @@ const Timer = ({ booking }: { booking: Booking }) => {
   const late = leftMs < 0
   return (
     <>
-      <Text variant="label" color={late ? 'error' : 'soft'}>{t(late ? 'rental.drive.late' : 'rental.drive.timeLeft')}</Text>
-      <Text role="timer" color={late ? 'error' : 'text'} maxFontSizeMultiplier={1.2} style={styles.clock}>{formatClock(Math.abs(leftMs))}</Text>
+      <Text variant="label" color={late ? 'error' : 'soft'}>
+        {t(late ? 'rental.drive.late' : 'rental.drive.timeLeft')}
+      </Text>
+      <Text role="timer" color={late ? 'error' : 'text'} maxFontSizeMultiplier={1.2} style={styles.clock}>
+        {formatClock(Math.abs(leftMs))}
+      </Text>
       <Meter label={t('rental.drive.timeUsed')} share={msBetween(startAt, at) / msBetween(startAt, endAt)} />
       <Text variant="small" color="soft">
-        {actualEndAt ? t('rental.drive.stopped', { time: formatTime(actualEndAt) }) : t('rental.drive.returnBy', { time: formatInstant(endAt) })}
+        {actualEndAt
+          ? t('rental.drive.stopped', { time: formatTime(actualEndAt) })
+          : t('rental.drive.returnBy', { time: formatInstant(endAt) })}
       </Text>
-      <Notice tone="warning" message={late && !actualEndAt && t('rental.drive.lateFee', { fee: formatMoney(returnCharge(booking, now, 0).total) })} />
+      <Notice
+        tone="warning"
+        message={
+          late && !actualEndAt && t('rental.drive.lateFee', { fee: formatMoney(returnCharge(booking, now, 0).total) })
+        }
+      />
     </>
   )
 }
@@ -45,11 +65,24 @@ const TripFigures = ({ booking }: { booking: Booking }) => {
     <Card>
       <Timer booking={booking} />
       <Divider />
-      <Fact label={t('rental.drive.distance')} value={used === null ? t('rental.drive.allowed', { allowed }) : t('rental.drive.used', { used: formatNumber(used), allowed })} />
-      {used === null
-        ? <Text variant="small" color="soft">{t('rental.drive.unreported', { start: formatNumber(kmStart ?? 0) })}</Text>
-        : <Meter label={t('rental.drive.distance')} share={used / Math.max(1, kmAllowed)} />}
-      <Text variant="small" color="soft">{t('rental.drive.extraRate', { rate: formatMoney(rateWithVat(terms.rates.extraKmRate)) })}</Text>
+      <Fact
+        label={t('rental.drive.distance')}
+        value={
+          used === null
+            ? t('rental.drive.allowed', { allowed })
+            : t('rental.drive.used', { used: formatNumber(used), allowed })
+        }
+      />
+      {used === null ? (
+        <Text variant="small" color="soft">
+          {t('rental.drive.unreported', { start: formatNumber(kmStart ?? 0) })}
+        </Text>
+      ) : (
+        <Meter label={t('rental.drive.distance')} share={used / Math.max(1, kmAllowed)} />
+      )}
+      <Text variant="small" color="soft">
+        {t('rental.drive.extraRate', { rate: formatMoney(rateWithVat(terms.rates.extraKmRate)) })}
+      </Text>
     </Card>
   )
 }

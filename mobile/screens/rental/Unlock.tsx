@@ -25,12 +25,24 @@ import { useCarCommand } from './useCarCommand'
 const Unlocked = ({ booking }: RentalScreenProps) => {
   const navigation = useAppNavigation()
   return (
-    <Screen footer={<Button icon="directions-car" label={t('rental.unlock.drive')} onPress={() => navigation.replace('Drive', { bookingId: booking.id })} />}>
+    <Screen
+      footer={
+        <Button
+          icon="directions-car"
+          label={t('rental.unlock.drive')}
+          onPress={() => navigation.replace('Drive', { bookingId: booking.id })}
+        />
+      }
+    >
       <View role="alert" style={styles.stage}>
         <IconBadge name="lock-open" tone="live" size={130} />
         <View style={styles.words}>
-          <Text variant="title" center>{t('rental.unlock.open')}</Text>
-          <Text color="soft" center>{t('rental.drive.returnBy', { time: formatInstant(booking.endAt) })}</Text>
+          <Text variant="title" center>
+            {t('rental.unlock.open')}
+          </Text>
+          <Text color="soft" center>
+            {t('rental.drive.returnBy', { time: formatInstant(booking.endAt) })}
+          </Text>
         </View>
       </View>
       <KeyHint />
@@ -52,26 +64,45 @@ const Unlock = ({ booking }: RentalScreenProps) => {
   }
 
   const { position } = whereabouts
-  const obstacle = bookingObstacle(commandClosed(booking, 'unlock', now), booking, now) ?? signalObstacle(online) ?? reachObstacle(whereabouts, booking)
+  const obstacle =
+    bookingObstacle(commandClosed(booking, 'unlock', now), booking, now) ??
+    signalObstacle(online) ??
+    reachObstacle(whereabouts, booking)
   const waiting = attempt?.state === 'waiting'
 
   return (
     <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
       {(!failed || height >= SHORT_SCREEN) && <CarSummary car={booking.car} />}
       <View style={styles.stage}>
-        {failed && <View style={styles.wide}><CommandTrouble attempt={attempt} /></View>}
-        {!failed && (
-          <View style={styles.words}>
-            <Text variant="heading" center>{t(waiting ? 'rental.unlock.opening' : 'rental.unlock.ready')}</Text>
-            <Text color="soft" center aria-live="polite">{waiting ? t('rental.unlock.openingHint') : obstacle?.message ?? t('rental.unlock.readyHint')}</Text>
+        {failed && (
+          <View style={styles.wide}>
+            <CommandTrouble attempt={attempt} />
           </View>
         )}
-        <CommandDial action="unlock" attempt={attempt} disabledReason={obstacle?.message} reasonShownAbove={!failed} onPress={() => position && void send('unlock', position)} />
+        {!failed && (
+          <View style={styles.words}>
+            <Text variant="heading" center>
+              {t(waiting ? 'rental.unlock.opening' : 'rental.unlock.ready')}
+            </Text>
+            <Text color="soft" center aria-live="polite">
+              {waiting ? t('rental.unlock.openingHint') : (obstacle?.message ?? t('rental.unlock.readyHint'))}
+            </Text>
+          </View>
+        )}
+        <CommandDial
+          action="unlock"
+          attempt={attempt}
+          disabledReason={obstacle?.message}
+          reasonShownAbove={!failed}
+          onPress={() => position && void send('unlock', position)}
+        />
       </View>
       <Remedy obstacle={obstacle} bookingId={booking.id} />
       {booking.excused && !waiting && (
         <View style={styles.wayOut}>
-          <Text color="soft" center>{t('rental.unlock.ourFault')}</Text>
+          <Text color="soft" center>
+            {t('rental.unlock.ourFault')}
+          </Text>
           <CancelBooking booking={booking} />
         </View>
       )}

@@ -3,6 +3,7 @@ import { correctionsCloseAt, hasTheCar, isBefore, type Instant } from '@rental/r
 
 /** Until when the check-in record can be added to, or null when it cannot. */
 export const correctableUntil = (booking: Booking, now: Instant) => {
-  const until = hasTheCar(booking) && !booking.actualEndAt && booking.unlockedAt && correctionsCloseAt(booking.unlockedAt)
+  const until =
+    hasTheCar(booking) && !booking.actualEndAt && booking.unlockedAt && correctionsCloseAt(booking.unlockedAt)
   return until && !isBefore(until, now) ? until : null
 }

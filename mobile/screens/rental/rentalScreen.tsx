@@ -18,23 +18,30 @@ const useDraftCleanUp = (id: string, booking: Booking | undefined) => {
   const checkInOver = Boolean(closed || booking?.checkedInAt)
   const checkOutOver = Boolean(closed || booking?.checkedOutAt)
   useEffect(() => {
-    INSPECTION_PHASES.filter((phase) => phase === 'check_in' ? checkInOver : checkOutOver).forEach((phase) => void discardInspection(id, phase))
+    INSPECTION_PHASES.filter((phase) => (phase === 'check_in' ? checkInOver : checkOutOver)).forEach(
+      (phase) => void discardInspection(id, phase),
+    )
   }, [id, checkInOver, checkOutOver])
 }
 
 /** Makes a screen that follows its booking live. Staff or the clock can close it at any moment, and then that is shown instead. */
-export const rentalScreen = (Content: ComponentType<RentalScreenProps>) => function RentalScreen({ route }: { route: { params: { bookingId: string } } }) {
-  const query = useLiveBooking(route.params.bookingId)
-  const booking = query.data
-  useDraftCleanUp(route.params.bookingId, booking)
-  // The support number and the key's place must be at hand before they are needed.
-  useOperator()
+export const rentalScreen = (Content: ComponentType<RentalScreenProps>) =>
+  function RentalScreen({ route }: { route: { params: { bookingId: string } } }) {
+    const query = useLiveBooking(route.params.bookingId)
+    const booking = query.data
+    useDraftCleanUp(route.params.bookingId, booking)
+    // The support number and the key's place must be at hand before they are needed.
+    useOperator()
 
-  if (!booking) {
-    return <Screen><QueryState query={query} /></Screen>
+    if (!booking) {
+      return (
+        <Screen>
+          <QueryState query={query} />
+        </Screen>
+      )
+    }
+    if (booking.status === 'completed' || (booking.status === 'active' && booking.odometerInDoubt)) {
+      return <Returned booking={booking} />
+    }
+    return isOpen(booking.status) ? <Content key={booking.id} booking={booking} /> : <ClosedBooking booking={booking} />
   }
-  if (booking.status === 'completed' || (booking.status === 'active' && booking.odometerInDoubt)) {
-    return <Returned booking={booking} />
-  }
-  return isOpen(booking.status) ? <Content key={booking.id} booking={booking} /> : <ClosedBooking booking={booking} />
-}

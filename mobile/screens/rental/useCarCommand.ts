@@ -27,7 +27,9 @@ const isAsAsked = (booking: Booking, action: LockAction) => {
   if (action === 'unlock') {
     return hasTheCar(booking) && booking.carState?.locked === false
   }
-  return booking.checkedOutAt ? booking.status === 'completed' || booking.odometerInDoubt : booking.carState?.locked === true
+  return booking.checkedOutAt
+    ? booking.status === 'completed' || booking.odometerInDoubt
+    : booking.carState?.locked === true
 }
 
 /** The booking has the last word: it shows a late ack, settles a lost answer, and takes over once it is newer than the ack. */
@@ -39,7 +41,9 @@ const inLightOf = (booking: Booking, readAt: number, attempt: Attempt): Attempt 
   if (state !== 'refused' && !wasSo && isAsAsked(booking, action)) {
     return { ...attempt, state: 'acked', endedAt: readAt }
   }
-  return state === 'unheard' && readAt > startedAt + DELIVERY_MS + COMMAND_MS ? { ...attempt, state: 'silent' } : attempt
+  return state === 'unheard' && readAt > startedAt + DELIVERY_MS + COMMAND_MS
+    ? { ...attempt, state: 'silent' }
+    : attempt
 }
 
 /** For a renter who is looking at the car and not at the phone. */
@@ -66,7 +70,10 @@ export const useCarCommand = (booking: Booking) => {
   }
   const state = attempt?.state
 
-  useLiveBooking(booking.id, attempt && state !== 'refused' && readAt < attempt.startedAt + WATCH_CLOSELY_MS ? 'atTheDoor' : 'still')
+  useLiveBooking(
+    booking.id,
+    attempt && state !== 'refused' && readAt < attempt.startedAt + WATCH_CLOSELY_MS ? 'atTheDoor' : 'still',
+  )
   useOutcomeFeedback(attempt)
 
   // Taps can come faster than the screen is drawn.
@@ -82,10 +89,12 @@ export const useCarCommand = (booking: Booking) => {
     tapped.current = true
     const sent: Attempt = { action, state: 'waiting', startedAt: Date.now(), wasSo: isAsAsked(booking, action) }
     setKept(sent)
-    const ending = await commandCar({ bookingId: booking.id, action, position })
-      .then((outcome) => ({ state: outcome }), (error: unknown) => ({ state: 'refused', refusal: messageOf(error) } as const))
+    const ending = await commandCar({ bookingId: booking.id, action, position }).then(
+      (outcome) => ({ state: outcome }),
+      (error: unknown) => ({ state: 'refused', refusal: messageOf(error) }) as const,
+    )
     const ended = { ...sent, ...ending, endedAt: Date.now() }
-    setKept((latest) => latest === sent ? ended : latest)
+    setKept((latest) => (latest === sent ? ended : latest))
     void refreshBooking(booking.id)
   }
 

@@ -13,12 +13,14 @@ export const useInsistent = (due: boolean, send: () => Promise<unknown>, onFailu
   useEffect(() => {
     let wanted = due && online
     let timer: ReturnType<typeof setTimeout>
-    const attempt = () => wanted && sendLatest().catch((error: unknown) => {
-      if (wanted) {
-        fail(error)
-        timer = setTimeout(attempt, PAUSE_MS)
-      }
-    })
+    const attempt = () =>
+      wanted &&
+      sendLatest().catch((error: unknown) => {
+        if (wanted) {
+          fail(error)
+          timer = setTimeout(attempt, PAUSE_MS)
+        }
+      })
     void attempt()
     return () => {
       wanted = false

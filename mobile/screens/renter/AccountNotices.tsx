@@ -6,7 +6,11 @@ import BalanceNotice from '../booking/payment/BalanceNotice'
 /** What stands in the way of a new booking. */
 const AccountNotices = () => (
   <>
-    <Notice tone="warning" title={t('renter.rentals.suspendedTitle')} message={useMe().status === 'suspended' && t('renter.rentals.suspended')} />
+    <Notice
+      tone="warning"
+      title={t('renter.rentals.suspendedTitle')}
+      message={useMe().status === 'suspended' && t('renter.rentals.suspended')}
+    />
     <BalanceNotice />
   </>
 )

@@ -25,9 +25,28 @@ const DetailsForm = () => {
 
   return (
     <Card title={t('renter.profile.details')}>
-      <FormField control={control} name="firstName" label={t('account.fields.firstName')} autoComplete="given-name" autoCapitalize="words" />
-      <FormField control={control} name="lastName" label={t('account.fields.lastName')} autoComplete="family-name" autoCapitalize="words" />
-      <FormField control={control} name="phone" label={t('account.fields.phone')} autoComplete="tel" inputMode="tel" onSubmitEditing={save} />
+      <FormField
+        control={control}
+        name="firstName"
+        label={t('account.fields.firstName')}
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="lastName"
+        label={t('account.fields.lastName')}
+        autoComplete="family-name"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label={t('account.fields.phone')}
+        autoComplete="tel"
+        inputMode="tel"
+        onSubmitEditing={save}
+      />
       <Notice tone="danger" message={refusal} />
       {isDirty && <Button label={t('common.save')} onPress={save} busy={busy} disabledReason={offlineReason} />}
       <DiscardGuard when={isDirty} />

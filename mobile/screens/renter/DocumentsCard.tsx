@@ -19,15 +19,24 @@ const DocumentsCard = () => {
     <Card>
       <Row icon="badge" title={t('renter.profile.documents')} end={<StatusPill status={status} />} />
       {licenseExpiry && <Fact label={t('renter.profile.licenseExpiry')} value={formatDate(licenseExpiry)} />}
-      {status === 'approved' && (reviewBy
-        ? <Notice message={t('renter.profile.renewalWaits', { time: formatInstant(reviewBy) })} />
-        : (
-            <>
-              <Notice tone="warning" title={t('renter.profile.renewalRejected')} message={rejectReason} />
-              <Notice tone="warning" message={licenseExpiry && licenseExpired(licenseExpiry, now) && t('renter.profile.expired')} />
-              <Button small variant="secondary" label={t('renter.profile.renew')} onPress={() => navigation.navigate('RenewLicense')} />
-            </>
-          ))}
+      {status === 'approved' &&
+        (reviewBy ? (
+          <Notice message={t('renter.profile.renewalWaits', { time: formatInstant(reviewBy) })} />
+        ) : (
+          <>
+            <Notice tone="warning" title={t('renter.profile.renewalRejected')} message={rejectReason} />
+            <Notice
+              tone="warning"
+              message={licenseExpiry && licenseExpired(licenseExpiry, now) && t('renter.profile.expired')}
+            />
+            <Button
+              small
+              variant="secondary"
+              label={t('renter.profile.renew')}
+              onPress={() => navigation.navigate('RenewLicense')}
+            />
+          </>
+        ))}
     </Card>
   )
 }

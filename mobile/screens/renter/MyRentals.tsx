@@ -15,7 +15,13 @@ import { refreshMe } from '@/queries/me'
 import CallSupport from '../common/CallSupport'
 import AccountNotices from './AccountNotices'
 
-const SCREEN_FOR = { active: 'Drive', confirmed: 'BookingDetail', completed: 'Receipt', cancelled: 'Receipt', no_show: 'Receipt' } as const
+const SCREEN_FOR = {
+  active: 'Drive',
+  confirmed: 'BookingDetail',
+  completed: 'Receipt',
+  cancelled: 'Receipt',
+  no_show: 'Receipt',
+} as const
 
 const OPEN_SECTIONS = ['active', 'confirmed'] as const
 
@@ -25,26 +31,49 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   const past = usePastBookings()
   const { refetch: refetchOpen } = open
   const { refetch: refetchPast } = past
-  const refresh = useCallback(() => Promise.all([refetchOpen(), refetchPast(), refreshMe()]), [refetchOpen, refetchPast])
+  const refresh = useCallback(
+    () => Promise.all([refetchOpen(), refetchPast(), refreshMe()]),
+    [refetchOpen, refetchPast],
+  )
   useRefetchOnReturn(refresh)
 
-  const current = useMemo(() => OPEN_SECTIONS.flatMap((status) => open.data?.filter((booking) => booking.status === status) ?? []), [open.data])
+  const current = useMemo(
+    () => OPEN_SECTIONS.flatMap((status) => open.data?.filter((booking) => booking.status === status) ?? []),
+    [open.data],
+  )
   const firstActive = current.find(({ status }) => status === 'active')?.id
   const firstUpcoming = current.find(({ status }) => status === 'confirmed')?.id
   const firstPast = past.data?.pages[0]?.items[0]?.id
 
-  const card = useCallback((booking: Booking) => {
-    const section = (booking.id === firstPast && 'past') || (booking.id === firstActive && 'active') || (booking.id === firstUpcoming && 'upcoming')
-    return (
-      <>
-        {section && <Text variant="heading" style={styles.heading}>{t(`renter.rentals.${section}`)}</Text>}
-        <BookingCard booking={booking} onPress={() => navigation.navigate(SCREEN_FOR[booking.status], { bookingId: booking.id })} />
-      </>
-    )
-  }, [navigation, firstActive, firstUpcoming, firstPast])
+  const card = useCallback(
+    (booking: Booking) => {
+      const section =
+        (booking.id === firstPast && 'past') ||
+        (booking.id === firstActive && 'active') ||
+        (booking.id === firstUpcoming && 'upcoming')
+      return (
+        <>
+          {section && (
+            <Text variant="heading" style={styles.heading}>
+              {t(`renter.rentals.${section}`)}
+            </Text>
+          )}
+          <BookingCard
+            booking={booking}
+            onPress={() => navigation.navigate(SCREEN_FOR[booking.status], { bookingId: booking.id })}
+          />
+        </>
+      )
+    },
+    [navigation, firstActive, firstUpcoming, firstPast],
+  )
 
   if (!open.data) {
-    return <Screen><QueryState query={open} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={open} />
+      </Screen>
+    )
   }
   const firstRental = {
     icon: 'directions-car',

@@ -24,7 +24,9 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
 
   return (
     <Screen onRefresh={refreshMe}>
-      <Card><Row icon="person" title={fullName(me)} detail={me.email} /></Card>
+      <Card>
+        <Row icon="person" title={fullName(me)} detail={me.email} />
+      </Card>
       <AccountNotices />
       <DetailsForm />
       {isRenter && <DocumentsCard />}

@@ -22,11 +22,19 @@ const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
       {receipt.data ? <Invoice receipt={receipt.data} /> : <QueryState query={receipt} />}
       {booking && (
         <Card>
-          <Row icon="event-note" title={t('renter.receipt.booking')} onPress={() => navigation.navigate('BookingDetail', params, { pop: true })} />
+          <Row
+            icon="event-note"
+            title={t('renter.receipt.booking')}
+            onPress={() => navigation.navigate('BookingDetail', params, { pop: true })}
+          />
           {booking.checkedInAt && (
             <>
               <Divider />
-              <Row icon="photo-library" title={t('renter.receipt.condition')} onPress={() => navigation.navigate('ConditionReport', params)} />
+              <Row
+                icon="photo-library"
+                title={t('renter.receipt.condition')}
+                onPress={() => navigation.navigate('ConditionReport', params)}
+              />
             </>
           )}
         </Card>

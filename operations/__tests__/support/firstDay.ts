@@ -10,8 +10,16 @@ export const RENTER_CARD = { ...CARD, number: GATEWAY_CARDS.frictionless }
 
 const STATION = { name: 'Ogle', address: 'Eugene F. Correia airport', lat: 6.80628, lng: -58.1059 }
 const CAR = {
-  plate: 'PAB 1234', model: 'Honda Fit', seats: 5, transmission: 'auto', fuel: 'hybrid',
-  hourlyRate: 2000, dailyRate: 12_000, kmPerDayIncluded: 200, extraKmRate: 60, deviceId: '350000000000001',
+  plate: 'PAB 1234',
+  model: 'Honda Fit',
+  seats: 5,
+  transmission: 'auto',
+  fuel: 'hybrid',
+  hourlyRate: 2000,
+  dailyRate: 12_000,
+  kmPerDayIncluded: 200,
+  extraKmRate: 60,
+  deviceId: '350000000000001',
 }
 
 export const bodyOf = async (request) => {
@@ -23,7 +31,16 @@ export const bodyOf = async (request) => {
 }
 
 export const addStaff = async (settings, email, role = 'fleet', command = BUILT_COMMAND) => {
-  const person = ['--first-name', 'Fleet', '--last-name', 'Manager', '--phone', '600 1234', '--birth-date', '1990-01-31']
+  const person = [
+    '--first-name',
+    'Fleet',
+    '--last-name',
+    'Manager',
+    '--phone',
+    '600 1234',
+    '--birth-date',
+    '1990-01-31',
+  ]
   const result = await runToEnd([...command, 'add-staff', '--role', role, '--email', email, ...person], settings)
   expect(result).toMatchObject({ code: 0 })
   return { email, password: result.output.split(' ').at(-1) }
@@ -53,7 +70,12 @@ export const addCarAndRenter = async (site, { traccar }) => {
   /** An hour for 3,420, whose check-in opens in three seconds. */
   const order = () => {
     const start = Date.now() + 15 * 60_000 + 3000
-    return { carId: car.id, protectionPlanId: plan.id, startAt: new Date(start).toISOString(), endAt: new Date(start + 3_600_000).toISOString() }
+    return {
+      carId: car.id,
+      protectionPlanId: plan.id,
+      startAt: new Date(start).toISOString(),
+      endAt: new Date(start + 3_600_000).toISOString(),
+    }
   }
   return { renter, tracker, order, position: positionNear(station) }
 }
@@ -65,8 +87,17 @@ export const rentACar = async (site, outside) => {
   const photoKeys = await Promise.all(Array.from({ length: 5 }, () => upload(site, renter)))
   await sleep(Math.max(0, Date.parse(booking.startAt) - 15 * 60_000 - Date.now()) + 10)
   await bodyOf(site.post(`/bookings/${booking.id}/check-in`, renter, { position }))
-  await bodyOf(site.post(`/bookings/${booking.id}/inspections`, renter, { phase: 'check_in', photoKeys, fuelPercent: 80, odometer: 20_000 }))
-  const command = await bodyOf(site.post('/lock/commands', renter, { bookingId: booking.id, action: 'unlock', position }))
+  await bodyOf(
+    site.post(`/bookings/${booking.id}/inspections`, renter, {
+      phase: 'check_in',
+      photoKeys,
+      fuelPercent: 80,
+      odometer: 20_000,
+    }),
+  )
+  const command = await bodyOf(
+    site.post('/lock/commands', renter, { bookingId: booking.id, action: 'unlock', position }),
+  )
   expect(await bodyOf(site.get(`/lock/commands/${command.id}?waitMs=20000`, renter))).toMatchObject({ state: 'acked' })
   return { renter, tracker, booking, position }
 }

@@ -24,14 +24,19 @@ export const query = async (url, text) => {
 /** An empty database and an empty photo folder, as `settings`. */
 export const makeStorage = async (serverUrl = process.env.TEST_DATABASE_URL) => {
   if (!serverUrl) {
-    throw new Error('Set TEST_DATABASE_URL to a PostgreSQL server on which databases can be made, or run this through .ci/with-postgres.')
+    throw new Error(
+      'Set TEST_DATABASE_URL to a PostgreSQL server on which databases can be made, or run this through .ci/with-postgres.',
+    )
   }
   const name = `rental_live_${newId()}`
   const folder = mkdtempSync(join(tmpdir(), 'rental-live-'))
   await query(serverUrl, `create database ${name}`)
   return {
     folder,
-    settings: { DATABASE_URL: Object.assign(new URL(serverUrl), { pathname: name }).href, PHOTO_DIR: join(folder, 'photos') },
+    settings: {
+      DATABASE_URL: Object.assign(new URL(serverUrl), { pathname: name }).href,
+      PHOTO_DIR: join(folder, 'photos'),
+    },
     async remove() {
       rmSync(folder, { recursive: true })
       await query(serverUrl, `drop database ${name} with (force)`)
@@ -48,7 +53,12 @@ export const startOutside = async ({ now, random } = {}) => {
     startSmtpInbox((received) => void mail.push(received)),
     startFakeExpo(),
   ])
-  const { url, token, reportSecret, commands: { lock, unlock } } = traccar.options
+  const {
+    url,
+    token,
+    reportSecret,
+    commands: { lock, unlock },
+  } = traccar.options
   const settings = {
     ...COMPLETE_SETTINGS,
     SMTP_PORT: String(smtp.port),
@@ -65,27 +75,38 @@ export const startOutside = async ({ now, random } = {}) => {
     LOCK_COMMAND: lock.text,
     LOCK_REPLY: lock.reply.source,
   }
-  return { bank, traccar, smtp, expo, mail, settings, stop: () => Promise.all([bank, traccar, smtp, expo].map((part) => part.stop())) }
+  return {
+    bank,
+    traccar,
+    smtp,
+    expo,
+    mail,
+    settings,
+    stop: () => Promise.all([bank, traccar, smtp, expo].map((part) => part.stop())),
+  }
 }
 
 /** Starts a program with these settings and no others. `exited` gives its code, and `lines` is all that it printed. */
 export const launch = ([program, ...args], settings, options) => {
   const child = spawn(program, args, { env: { PATH: process.env.PATH, ...settings }, ...options })
   const lines = []
-  const outputs = [child.stdout, child.stderr].map((input) => createInterface({ input }).on('line', (line) => lines.push(line)))
+  const outputs = [child.stdout, child.stderr].map((input) =>
+    createInterface({ input }).on('line', (line) => lines.push(line)),
+  )
   const exited = once(child, 'close').then(([code]) => code)
 
-  const printed = (pattern) => new Promise((resolve, reject) => {
-    const look = (line) => {
-      const match = pattern.exec(line)
-      if (match) {
-        outputs[0].off('line', look)
-        resolve(match)
+  const printed = (pattern) =>
+    new Promise((resolve, reject) => {
+      const look = (line) => {
+        const match = pattern.exec(line)
+        if (match) {
+          outputs[0].off('line', look)
+          resolve(match)
+        }
       }
-    }
-    outputs[0].on('line', look)
-    exited.then(() => reject(new Error(`It stopped before it printed ${pattern}:\n${lines.join('\n')}`)))
-  })
+      outputs[0].on('line', look)
+      exited.then(() => reject(new Error(`It stopped before it printed ${pattern}:\n${lines.join('\n')}`)))
+    })
 
   const stop = (signal = 'SIGTERM') => {
     child.kill(signal)

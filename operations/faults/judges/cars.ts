@@ -21,16 +21,25 @@ interface Span {
   to: number
 }
 
-const span = (from: Instant, to: Instant | null | undefined): Span => ({ from: millis(from), to: to ? millis(to) : Infinity })
+const span = (from: Instant, to: Instant | null | undefined): Span => ({
+  from: millis(from),
+  to: to ? millis(to) : Infinity,
+})
 const meet = (one: Span, other: Span) => Math.max(one.from, other.from) < Math.min(one.to, other.to)
 const covers = ({ from, to }: Span, at: Instant) => from <= millis(at) && millis(at) <= to
 
-const pairsOf = <Item>(items: Item[]) => items.flatMap((one, index) => items.slice(index + 1).map((other) => [one, other] as const))
+const pairsOf = <Item>(items: Item[]) =>
+  items.flatMap((one, index) => items.slice(index + 1).map((other) => [one, other] as const))
 
 /** Two renters were never promised the same time at once, and never had the car at once. */
 export const judgeOverlaps = ({ violate }: Findings, books: Books, car: CarRecord) => {
   const promises = car.diaries.flatMap(({ id, sold }) =>
-    sold.map(({ startAt, endAt, toldAt }) => ({ id, period: span(startAt, endAt), stood: span(toldAt, books.bookings.get(id)?.closedAt) })))
+    sold.map(({ startAt, endAt, toldAt }) => ({
+      id,
+      period: span(startAt, endAt),
+      stood: span(toldAt, books.bookings.get(id)?.closedAt),
+    })),
+  )
   for (const [one, other] of pairsOf(promises)) {
     if (meet(one.period, other.period) && meet(one.stood, other.stood)) {
       violate('no overlap', `${one.id} and ${other.id} were sold the same time`)
@@ -45,9 +54,18 @@ export const judgeOverlaps = ({ violate }: Findings, books: Books, car: CarRecor
   }
 }
 
-export const judgeDoors = ({ violate, count }: Findings, books: Books, car: CarRecord, realMs: LeapingClock['realMs']) => {
-  const rentals = car.diaries.filter(({ unlockTaps }) => unlockTaps > 0)
-    .map(({ id, unlockTaps, lastSeen }) => ({ tapsLeft: unlockTaps, ...span(checkInOpensAt(lastSeen.startAt), books.bookings.get(id)?.closedAt) }))
+export const judgeDoors = (
+  { violate, count }: Findings,
+  books: Books,
+  car: CarRecord,
+  realMs: LeapingClock['realMs'],
+) => {
+  const rentals = car.diaries
+    .filter(({ unlockTaps }) => unlockTaps > 0)
+    .map(({ id, unlockTaps, lastSeen }) => ({
+      tapsLeft: unlockTaps,
+      ...span(checkInOpensAt(lastSeen.startAt), books.bookings.get(id)?.closedAt),
+    }))
     .sort((one, other) => one.to - other.to)
 
   for (const { at } of car.received.filter(({ action }) => action === 'unlock')) {
@@ -55,7 +73,10 @@ export const judgeDoors = ({ violate, count }: Findings, books: Books, car: CarR
     if (rental) {
       rental.tapsLeft -= 1
     } else {
-      violate('no unlock outside a rental', `car ${car.id} was sent an unlock at ${at.toISOString()} that no renter with an open booking had asked for`)
+      violate(
+        'no unlock outside a rental',
+        `car ${car.id} was sent an unlock at ${at.toISOString()} that no renter with an open booking had asked for`,
+      )
     }
   }
 
@@ -69,12 +90,22 @@ export const judgeDoors = ({ violate, count }: Findings, books: Books, car: CarR
       violate('no car left open', `car ${car.id} opened at ${at.toISOString()} and never locked`)
       return
     }
-    const unattendedFrom = new Date(Math.max(millis(at), ...rentals.filter((rental) => covers(rental, at)).map(({ to }) => Math.min(to, millis(next.at)))))
+    const unattendedFrom = new Date(
+      Math.max(
+        millis(at),
+        ...rentals.filter((rental) => covers(rental, at)).map(({ to }) => Math.min(to, millis(next.at))),
+      ),
+    )
     if (unattendedFrom < next.at) {
-      const firstLock = car.received.find((command) => command.action === 'lock' && command.at >= unattendedFrom && command.at <= next.at)
+      const firstLock = car.received.find(
+        (command) => command.action === 'lock' && command.at >= unattendedFrom && command.at <= next.at,
+      )
       count('cars that opened outside a rental and were locked again', Number(next.action === 'lock'))
       if (realMs((firstLock ?? next).at) - realMs(unattendedFrom) > RELOCK_WITHIN_MS) {
-        violate('no car left open', `car ${car.id} stood open from ${unattendedFrom.toISOString()} with no lock sent to it`)
+        violate(
+          'no car left open',
+          `car ${car.id} stood open from ${unattendedFrom.toISOString()} with no lock sent to it`,
+        )
       }
     }
   })

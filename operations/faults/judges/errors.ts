@@ -6,7 +6,8 @@ import type { ServerError } from '../phone'
 // A busy server finds out that a pooled connection is dead only when it next reads from it.
 const NOTICED_WITHIN_MS = 10 * SECOND_MS
 
-const DATABASE_AWAY = /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is/
+const DATABASE_AWAY =
+  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is/
 
 interface LogLine {
   level: string
@@ -17,8 +18,14 @@ interface LogLine {
 }
 
 /** Only a database that is away excuses a 500 or an error in a server's log. Every other fault has a proper answer. */
-export const judgeErrors = ({ violate, count }: Findings, outages: Outage[], serverErrors: ServerError[], printed: string[]) => {
-  const duringOutage = (from: number, to: number) => outages.some((outage) => to >= outage.from && from <= outage.to + NOTICED_WITHIN_MS)
+export const judgeErrors = (
+  { violate, count }: Findings,
+  outages: Outage[],
+  serverErrors: ServerError[],
+  printed: string[],
+) => {
+  const duringOutage = (from: number, to: number) =>
+    outages.some((outage) => to >= outage.from && from <= outage.to + NOTICED_WITHIN_MS)
 
   for (const { route, from, to } of serverErrors) {
     if (duringOutage(from, to)) {
@@ -32,7 +39,10 @@ export const judgeErrors = ({ violate, count }: Findings, outages: Outage[], ser
   for (const line of printed.filter((each) => each.startsWith('{') && each.endsWith('}'))) {
     const { level, message, timestamp, code, error = '' }: LogLine = JSON.parse(line)
     count('emails that met no mail server', Number(message === 'A message was not delivered' && code === 'EPROTOCOL'))
-    if (level === 'error' && !(DATABASE_AWAY.test(error) && duringOutage(Date.parse(timestamp), Date.parse(timestamp)))) {
+    if (
+      level === 'error' &&
+      !(DATABASE_AWAY.test(error) && duringOutage(Date.parse(timestamp), Date.parse(timestamp)))
+    ) {
       violate('no unexplained error', line)
     }
   }

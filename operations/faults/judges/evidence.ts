@@ -16,12 +16,17 @@ export const groupBy = <Item, Key>(items: Item[], keyOf: (item: Item) => Key) =>
 
 /** The server's side of the story, which the judges hold against everyone else's. */
 export const readBooks = async (db: Db) => {
-  const rows = await db.select({ booking: bookings, closedAt: receipts.issuedAt, invoice: receipts.number }).from(bookings).leftJoin(receipts, eq(receipts.bookingId, bookings.id))
+  const rows = await db
+    .select({ booking: bookings, closedAt: receipts.issuedAt, invoice: receipts.number })
+    .from(bookings)
+    .leftJoin(receipts, eq(receipts.bookingId, bookings.id))
   const { id, kind, amount, bookingId, attemptId, purpose } = ledger
   return {
     bookings: new Map(rows.map(({ booking, ...closing }) => [booking.id, { ...booking, ...closing }])),
-    movements: await db.select({ id, kind, amount, bookingId, attemptId, purpose, succeeded: ledgerOutcomes.succeeded })
-      .from(ledger).leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, id)),
+    movements: await db
+      .select({ id, kind, amount, bookingId, attemptId, purpose, succeeded: ledgerOutcomes.succeeded })
+      .from(ledger)
+      .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, id)),
   }
 }
 

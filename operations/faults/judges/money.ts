@@ -4,7 +4,8 @@ import type { BankEntry } from '../testSupport'
 import type { Diary } from '../town'
 import { groupBy, type Books } from './evidence'
 
-const totalOf = <Kind>(entries: { kind: Kind, amount: number }[], ...kinds: Kind[]) => sum(entries.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount))
+const totalOf = <Kind>(entries: { kind: Kind; amount: number }[], ...kinds: Kind[]) =>
+  sum(entries.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount))
 
 /** The processor's statement against what renters were told. The ledger says only which booking each of its ids was for. */
 export const judgeMoney = ({ violate, count }: Findings, books: Books, statement: BankEntry[], diaries: Diary[]) => {
@@ -32,20 +33,33 @@ export const judgeMoney = ({ violate, count }: Findings, books: Books, statement
     }
     if (!booking || !diary) {
       if (kept !== 0 || held !== 0 || booking || diary) {
-        violate('no money without a booking', `${id}: ${kept} kept and ${held} held, ${booking ? 'booked' : 'not booked'}, renter told ${diary ? 'yes' : 'no'}`)
+        violate(
+          'no money without a booking',
+          `${id}: ${kept} kept and ${held} held, ${booking ? 'booked' : 'not booked'}, renter told ${diary ? 'yes' : 'no'}`,
+        )
       }
       continue
     }
 
-    if (charged < diary.agreedTotal || booking.quotedTotal !== diary.agreedTotal || (booking.unlockedAt && totalOf(entries, 'hold') === 0)) {
-      violate('no booking without money', `${id}: ${diary.agreedTotal} agreed, ${booking.quotedTotal} booked, ${charged} charged, ${totalOf(entries, 'hold')} held`)
+    if (
+      charged < diary.agreedTotal ||
+      booking.quotedTotal !== diary.agreedTotal ||
+      (booking.unlockedAt && totalOf(entries, 'hold') === 0)
+    ) {
+      violate(
+        'no booking without money',
+        `${id}: ${diary.agreedTotal} agreed, ${booking.quotedTotal} booked, ${charged} charged, ${totalOf(entries, 'hold')} held`,
+      )
     }
     if (isOpen(booking.status)) {
       violate('nothing stuck', `${id} is still ${booking.status}`)
       continue
     }
     if (kept + booking.balanceDue !== booking.finalTotal) {
-      violate('every ledger balanced', `${id}: ${kept} kept and ${booking.balanceDue} due, for a total of ${booking.finalTotal}`)
+      violate(
+        'every ledger balanced',
+        `${id}: ${kept} kept and ${booking.balanceDue} due, for a total of ${booking.finalTotal}`,
+      )
     }
     if (held !== 0) {
       violate('no hold left on a closed booking', `${id}: ${held} is still held`)

@@ -32,13 +32,17 @@ export const successStatus = ({ status, reply, file }: Endpoint) => status ?? (r
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>
-  : Path extends `${string}:${infer Name}` ? Name : never
+  : Path extends `${string}:${infer Name}`
+    ? Name
+    : never
 
 export type Params<E extends Endpoint> = Record<ParamNames<E['path']>, string>
 
 // A schema's input side is what travels as JSON. Its output side is what the server works with.
-export type OnWire<E extends Endpoint, Part extends keyof Endpoint> = E extends Record<Part, infer Schema> ? z.input<Schema> : never
-export type OnServer<E extends Endpoint, Part extends keyof Endpoint> = E extends Record<Part, infer Schema> ? z.output<Schema> : never
+export type OnWire<E extends Endpoint, Part extends keyof Endpoint> =
+  E extends Record<Part, infer Schema> ? z.input<Schema> : never
+export type OnServer<E extends Endpoint, Part extends keyof Endpoint> =
+  E extends Record<Part, infer Schema> ? z.output<Schema> : never
 
 export const HEALTH_PATH = '/health'
 

@@ -6,12 +6,18 @@ import { t } from './lang/i18n'
 const UNPRINTABLE = /[^\P{Cc}\n\r\t]|\p{Cs}/u
 
 /** Trimmed, and may be empty. */
-export const paragraph = (max: number) => z.string(t('required')).trim()
-  .max(max, t('tooLong', { max }))
-  .refine((value) => !UNPRINTABLE.test(value), t('notText'))
+export const paragraph = (max: number) =>
+  z
+    .string(t('required'))
+    .trim()
+    .max(max, t('tooLong', { max }))
+    .refine((value) => !UNPRINTABLE.test(value), t('notText'))
 
 /** One line that is not blank, with its spacing tidied. */
-export const line = (max: number) => paragraph(max).overwrite((value) => value.replace(/\s+/g, ' ').normalize()).min(1, t('required'))
+export const line = (max: number) =>
+  paragraph(max)
+    .overwrite((value) => value.replace(/\s+/g, ' ').normalize())
+    .min(1, t('required'))
 
 export const reason = paragraph(500).min(1, t('required'))
 
@@ -28,9 +34,11 @@ const numberBetween = (min: number, max: number) => {
 }
 
 /** A number in a query string. */
-export const queryNumber = (min: number, max: number) => z.coerce.number<number>(t('wholeNumber', { min, max })).pipe(wholeNumber(min, max))
+export const queryNumber = (min: number, max: number) =>
+  z.coerce.number<number>(t('wholeNumber', { min, max })).pipe(wholeNumber(min, max))
 
-export const oneOf = <const Choices extends readonly string[]>(choices: Choices) => z.enum(choices, t('oneOf', { choices: choices.join(', ') }))
+export const oneOf = <const Choices extends readonly string[]>(choices: Choices) =>
+  z.enum(choices, t('oneOf', { choices: choices.join(', ') }))
 
 /** A price that staff set, in whole GYD. */
 export const price = wholeNumber(0, 10_000_000)
@@ -47,16 +55,29 @@ export const position = z.object({ ...point.shape, accuracyM: numberBetween(0, 1
 
 const inThisEra = (iso: string) => iso >= '1900' && iso < '2200'
 
-export const calendarDate = z.string(t('required')).trim().check(z.iso.date(t('date'))).refine(inThisEra, t('date'))
+export const calendarDate = z
+  .string(t('required'))
+  .trim()
+  .check(z.iso.date(t('date')))
+  .refine(inThisEra, t('date'))
 
-const isoText = z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })], t('instant'))
+const isoText = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+  t('instant'),
+)
 
-export const instant = z.codec(
-  // An offset's "+" arrives as a space from a query string that was not escaped.
-  z.string(t('instant')).overwrite((value) => value.trim().replace(/ (?=\d\d:\d\d$)/, '+')).pipe(isoText).refine(inThisEra, t('instant')),
-  z.date(),
-  { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
-).meta({ format: 'date-time' })
+export const instant = z
+  .codec(
+    // An offset's "+" arrives as a space from a query string that was not escaped.
+    z
+      .string(t('instant'))
+      .overwrite((value) => value.trim().replace(/ (?=\d\d:\d\d$)/, '+'))
+      .pipe(isoText)
+      .refine(inThisEra, t('instant')),
+    z.date(),
+    { decode: (iso) => new Date(iso), encode: (date) => date.toISOString() },
+  )
+  .meta({ format: 'date-time' })
 
 export const MAX_PAGE = 200
 
@@ -65,7 +86,8 @@ export const pageQuery = z.object({
   limit: queryNumber(1, MAX_PAGE).default(50),
 })
 
-export const pageOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item), next: z.string().nullable() })
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), next: z.string().nullable() })
 
 export const allDifferent = (values: unknown[]) => new Set(values).size === values.length
 

@@ -23,6 +23,19 @@ export * from './endpoints/reviews'
 export * from './endpoints/service'
 export * from './fields'
 
-export const api = { ...serviceApi, ...accountsApi, ...mediaApi, ...reviewsApi, ...catalogApi, ...bookingsApi, ...paymentsApi, ...rentalsApi, ...officeApi }
+export const api = {
+  ...serviceApi,
+  ...accountsApi,
+  ...mediaApi,
+  ...reviewsApi,
+  ...catalogApi,
+  ...bookingsApi,
+  ...paymentsApi,
+  ...rentalsApi,
+  ...officeApi,
+}
 
-export const allEndpoints: Endpoint[] = [...Object.values(api), ...Object.values(adminApi).flatMap((resource) => Object.values(resource))]
+export const allEndpoints: Endpoint[] = [
+  ...Object.values(api),
+  ...Object.values(adminApi).flatMap((resource) => Object.values(resource)),
+]

@@ -10,7 +10,10 @@ test('fills a nested sentence', () => {
 })
 
 test('fills a sentence afresh each time', () => {
-  expect(['A', 'B'].map((name) => t('mail.rejected', { name, reason: 'blurred' }))).toEqual(['Dear A: blurred', 'Dear B: blurred'])
+  expect(['A', 'B'].map((name) => t('mail.rejected', { name, reason: 'blurred' }))).toEqual([
+    'Dear A: blurred',
+    'Dear B: blurred',
+  ])
 })
 
 test('what a user typed stays text', () => {

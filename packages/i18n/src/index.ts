@@ -15,7 +15,8 @@ export type TextValues = Record<string, string | number>
 const PLACEHOLDER = /%\{(\w+)\}/g
 
 // The library fills placeholders one after another, so it would expand a "%{name}" that a user typed.
-const fill = (sentence: string, values: TextValues) => sentence.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder))
+const fill = (sentence: string, values: TextValues) =>
+  sentence.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder))
 
 export const createTranslator = <Texts extends object>(english: Texts) => {
   const i18n = new I18n({ en: english })

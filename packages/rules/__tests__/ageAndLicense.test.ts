@@ -17,11 +17,14 @@ test.each([
 })
 
 test('age agrees with counting on the calendar, in the days around a 21st birthday', () => {
-  fc.assert(fc.property(instants, fc.integer({ min: -3, max: 3 }), (now, days) => {
-    const birthDate = guyanaDate(new Date(now.getTime() - (Math.round(21 * 365.25) + days) * DAY_MS))
-    const birthday = `${Number(birthDate.slice(0, 4)) + 21}${birthDate.slice(4)}`
-    expect(isOldEnough(birthDate, now)).toBe(birthday <= guyanaDate(now))
-  }), { seed: 1, numRuns: 500 })
+  fc.assert(
+    fc.property(instants, fc.integer({ min: -3, max: 3 }), (now, days) => {
+      const birthDate = guyanaDate(new Date(now.getTime() - (Math.round(21 * 365.25) + days) * DAY_MS))
+      const birthday = `${Number(birthDate.slice(0, 4)) + 21}${birthDate.slice(4)}`
+      expect(isOldEnough(birthDate, now)).toBe(birthday <= guyanaDate(now))
+    }),
+    { seed: 1, numRuns: 500 },
+  )
 })
 
 test('a licence covers a rental that ends by the midnight after its expiry day', () => {
@@ -31,8 +34,14 @@ test('a licence covers a rental that ends by the midnight after its expiry day',
 })
 
 test('a licence has expired exactly when it cannot cover the next instant', () => {
-  fc.assert(fc.property(instants, fc.integer({ min: -2, max: 2 }), (now, days) => {
-    const expiry = guyanaDate(new Date(now.getTime() + days * DAY_MS))
-    expect([licenseExpired(expiry, now), licenseCovers(expiry, new Date(now.getTime() + 1))]).toEqual([days < 0, days >= 0])
-  }), { seed: 1 })
+  fc.assert(
+    fc.property(instants, fc.integer({ min: -2, max: 2 }), (now, days) => {
+      const expiry = guyanaDate(new Date(now.getTime() + days * DAY_MS))
+      expect([licenseExpired(expiry, now), licenseCovers(expiry, new Date(now.getTime() + 1))]).toEqual([
+        days < 0,
+        days >= 0,
+      ])
+    }),
+    { seed: 1 },
+  )
 })

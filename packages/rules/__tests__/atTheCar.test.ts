@@ -1,18 +1,43 @@
 import fc from 'fast-check'
 import {
-  addMs, BOOKING_STATUSES, canBecome, checkInProblem, commandClosed, correctedReadings, distanceM, formatDistance, GEORGETOWN, HOUR_MS, isSilent, lapse,
-  MINUTE_MS, odometerDoubt, renterCanCancel, returnProblem,
+  addMs,
+  BOOKING_STATUSES,
+  canBecome,
+  checkInProblem,
+  commandClosed,
+  correctedReadings,
+  distanceM,
+  formatDistance,
+  GEORGETOWN,
+  HOUR_MS,
+  isSilent,
+  lapse,
+  MINUTE_MS,
+  odometerDoubt,
+  renterCanCancel,
+  returnProblem,
 } from '../src'
 
 fc.configureGlobal({ seed: 592 })
 
 const START = '2027-01-12T11:00:00-04:00'
 const at = (minutes) => addMs(START, minutes * MINUTE_MS)
-const north = (metres, accuracyM = 10) => ({ lat: GEORGETOWN.lat + metres / 111_194.93, lng: GEORGETOWN.lng, accuracyM })
+const north = (metres, accuracyM = 10) => ({
+  lat: GEORGETOWN.lat + metres / 111_194.93,
+  lng: GEORGETOWN.lng,
+  accuracyM,
+})
 
 const BOOKED = {
-  status: 'confirmed', startAt: START, endAt: at(240), checkInStartedAt: null, checkedInAt: null,
-  excused: false, carBack: true, depositState: 'held', odometerInDoubt: false,
+  status: 'confirmed',
+  startAt: START,
+  endAt: at(240),
+  checkInStartedAt: null,
+  checkedInAt: null,
+  excused: false,
+  carBack: true,
+  depositState: 'held',
+  odometerInDoubt: false,
 }
 const CHECKED_IN = { ...BOOKED, checkInStartedAt: START, checkedInAt: START }
 
@@ -30,7 +55,10 @@ const anyBooking = fc.record({
 const anyMinute = fc.integer({ min: -30, max: 270 })
 
 describe('distance', () => {
-  const anyPoint = fc.record({ lat: fc.double({ min: -90, max: 90, noNaN: true }), lng: fc.double({ min: -180, max: 180, noNaN: true }) })
+  const anyPoint = fc.record({
+    lat: fc.double({ min: -90, max: 90, noNaN: true }),
+    lng: fc.double({ min: -180, max: 180, noNaN: true }),
+  })
 
   test('a degree of latitude is 111.195 km, and one of longitude at 60° half of that', () => {
     expect(distanceM({ lat: 6, lng: -58 }, { lat: 7, lng: -58 })).toBe(111_195)
@@ -38,14 +66,21 @@ describe('distance', () => {
   })
 
   test('is whole metres, the same both ways, and never shortened by a detour', () => {
-    fc.assert(fc.property(anyPoint, anyPoint, anyPoint, (from, via, to) => {
-      expect(Number.isInteger(distanceM(from, to))).toBe(true)
-      expect(distanceM(from, to)).toBe(distanceM(to, from))
-      expect(distanceM(from, to)).toBeLessThanOrEqual(distanceM(from, via) + distanceM(via, to) + 2)
-    }))
+    fc.assert(
+      fc.property(anyPoint, anyPoint, anyPoint, (from, via, to) => {
+        expect(Number.isInteger(distanceM(from, to))).toBe(true)
+        expect(distanceM(from, to)).toBe(distanceM(to, from))
+        expect(distanceM(from, to)).toBeLessThanOrEqual(distanceM(from, via) + distanceM(via, to) + 2)
+      }),
+    )
   })
 
-  test.each([[999, '999 m'], [1000, '1.0 km'], [12_340, '12.3 km'], [250_400, '250 km']])('%i m reads as %s', (metres, text) => {
+  test.each([
+    [999, '999 m'],
+    [1000, '1.0 km'],
+    [12_340, '12.3 km'],
+    [250_400, '250 km'],
+  ])('%i m reads as %s', (metres, text) => {
     expect(formatDistance(metres)).toBe(text)
   })
 })
@@ -66,20 +101,25 @@ test.each([
 
 describe('what time does to a booking', () => {
   test.each([
-    [BOOKED, 29, null], [BOOKED, 30, 'no_show'],
-    [CHECKED_IN, 89, null], [CHECKED_IN, 90, 'no_show'],
-    [{ ...BOOKED, excused: true }, 239, null], [{ ...BOOKED, excused: true }, 240, 'cancelled'],
+    [BOOKED, 29, null],
+    [BOOKED, 30, 'no_show'],
+    [CHECKED_IN, 89, null],
+    [CHECKED_IN, 90, 'no_show'],
+    [{ ...BOOKED, excused: true }, 239, null],
+    [{ ...BOOKED, excused: true }, 240, 'cancelled'],
   ])('case %#', (booking, minutes, status) => {
     expect(lapse(booking, at(minutes))).toBe(status)
   })
 
   test('no booking stays confirmed for ever, and an excused renter is never a no-show and can always cancel', () => {
-    fc.assert(fc.property(anyBooking, anyMinute, (any, minutes) => {
-      const booking = { ...any, status: 'confirmed' }
-      expect(canBecome('confirmed', lapse(booking, at(240)))).toBe(true)
-      expect(lapse({ ...booking, excused: true }, at(minutes))).not.toBe('no_show')
-      expect(renterCanCancel({ ...booking, excused: true }, at(minutes))).toBe(true)
-    }))
+    fc.assert(
+      fc.property(anyBooking, anyMinute, (any, minutes) => {
+        const booking = { ...any, status: 'confirmed' }
+        expect(canBecome('confirmed', lapse(booking, at(240)))).toBe(true)
+        expect(lapse({ ...booking, excused: true }, at(minutes))).not.toBe('no_show')
+        expect(renterCanCancel({ ...booking, excused: true }, at(minutes))).toBe(true)
+      }),
+    )
   })
 })
 
@@ -97,12 +137,15 @@ describe('commands', () => {
   })
 
   test('a first unlock is never allowed on a booking that is closed, lapsed, over, not checked in or without its car', () => {
-    fc.assert(fc.property(anyBooking, anyMinute, (booking, minutes) => {
-      if (booking.status !== 'active' && !commandClosed(booking, 'unlock', at(minutes))) {
-        expect(booking).toMatchObject({ status: 'confirmed', carBack: true, checkedInAt: START })
-        expect([lapse(booking, at(minutes)), at(minutes) < booking.endAt, minutes >= -15]).toEqual([null, true, true])
-      }
-    }), { numRuns: 3000 })
+    fc.assert(
+      fc.property(anyBooking, anyMinute, (booking, minutes) => {
+        if (booking.status !== 'active' && !commandClosed(booking, 'unlock', at(minutes))) {
+          expect(booking).toMatchObject({ status: 'confirmed', carBack: true, checkedInAt: START })
+          expect([lapse(booking, at(minutes)), at(minutes) < booking.endAt, minutes >= -15]).toEqual([null, true, true])
+        }
+      }),
+      { numRuns: 3000 },
+    )
   })
 })
 
@@ -110,23 +153,41 @@ describe('returning', () => {
   const STATION = { ...GEORGETOWN, returnRadiusM: 100 }
 
   test('is accepted only with phone and car both inside, and a refusal gives the greater distance', () => {
-    fc.assert(fc.property(fc.nat(200), fc.option(fc.nat(200)), (phone, car) => {
-      const farthest = Math.max(phone, car ?? 0)
-      expect(returnProblem(STATION, north(phone), car === null ? null : north(-car))).toEqual(farthest > 100 ? { code: 'outside_station', distanceM: farthest } : null)
-    }))
+    fc.assert(
+      fc.property(fc.nat(200), fc.option(fc.nat(200)), (phone, car) => {
+        const farthest = Math.max(phone, car ?? 0)
+        expect(returnProblem(STATION, north(phone), car === null ? null : north(-car))).toEqual(
+          farthest > 100 ? { code: 'outside_station', distanceM: farthest } : null,
+        )
+      }),
+    )
   })
 
   test('a car is silent after 10 minutes, or if it has never reported', () => {
-    expect([isSilent(START, at(9.99)), isSilent(START, at(10)), isSilent(null, START), isSilent(START, at(-60))]).toEqual([false, true, true, false])
+    expect([
+      isSilent(START, at(9.99)),
+      isSilent(START, at(10)),
+      isSilent(null, START),
+      isSilent(START, at(-60)),
+    ]).toEqual([false, true, true, false])
   })
 
-  test.each([[41_999, 1, 'below_start'], [42_000, 1, null], [43_000, 0, null], [43_001, 24, 'too_high'], [44_000, 25, null], [424_800, 720, 'too_high']])(
-    'from 42,000 km, %i after %i hours: %s',
-    (kmEnd, hours, doubt) => expect(odometerDoubt({ kmStart: 42_000, unlockedAt: START }, kmEnd, addMs(START, hours * HOUR_MS))).toBe(doubt),
+  test.each([
+    [41_999, 1, 'below_start'],
+    [42_000, 1, null],
+    [43_000, 0, null],
+    [43_001, 24, 'too_high'],
+    [44_000, 25, null],
+    [424_800, 720, 'too_high'],
+  ])('from 42,000 km, %i after %i hours: %s', (kmEnd, hours, doubt) =>
+    expect(odometerDoubt({ kmStart: 42_000, unlockedAt: START }, kmEnd, addMs(START, hours * HOUR_MS))).toBe(doubt),
   )
 
   test('the latest correction of each figure stands', () => {
-    const corrections = [{ odometer: 2, fuelPercent: 0 }, { odometer: 3, fuelPercent: null }]
+    const corrections = [
+      { odometer: 2, fuelPercent: 0 },
+      { odometer: 3, fuelPercent: null },
+    ]
     expect(correctedReadings({ odometer: 1, fuelPercent: 50, corrections })).toEqual({ odometer: 3, fuelPercent: 0 })
   })
 })

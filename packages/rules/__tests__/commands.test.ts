@@ -2,7 +2,13 @@ import fc from 'fast-check'
 import { addMs, commandAnswered, hasTimedOut, openedUnwanted } from '../src'
 
 const at = (seconds) => addMs('2027-01-12T11:00:00-04:00', seconds * 1000)
-const sent = (action, seconds, changes = {}) => ({ action, state: 'failed', mayArrive: true, sentAt: at(seconds), ...changes })
+const sent = (action, seconds, changes = {}) => ({
+  action,
+  state: 'failed',
+  mayArrive: true,
+  sentAt: at(seconds),
+  ...changes,
+})
 const answered = (oldestFirst, fits, seconds, nowSeconds = seconds) =>
   oldestFirst.indexOf(commandAnswered(oldestFirst.toReversed(), { fits, at: at(seconds) }, at(nowSeconds)))
 
@@ -27,15 +33,29 @@ describe('which command a reply answers', () => {
   })
 
   test('not one sent after the reply, but for a little skew or a clock that was set back', () => {
-    expect([answered([sent('lock', 3)], EITHER, 0, 5), answered([sent('lock', 2)], EITHER, 0, 5), answered([sent('lock', 10)], EITHER, 0)]).toEqual([-1, 0, 0])
+    expect([
+      answered([sent('lock', 3)], EITHER, 0, 5),
+      answered([sent('lock', 2)], EITHER, 0, 5),
+      answered([sent('lock', 10)], EITHER, 0),
+    ]).toEqual([-1, 0, 0])
   })
 
   test('never one that is answered, was not sent, or is for another action', () => {
-    const anyCommand = fc.record({ action: fc.constantFrom(...EITHER), state: fc.constantFrom('sent', 'acked', 'failed'), mayArrive: fc.boolean(), sentAt: fc.nat(60).map(at) })
-    fc.assert(fc.property(fc.array(anyCommand), fc.subarray(EITHER), (commands, fits) => {
-      const open = commands.filter(({ state, mayArrive, action }) => state !== 'acked' && mayArrive && fits.includes(action))
-      expect(open.length > 0 ? open : [undefined]).toContain(commandAnswered(commands, { fits, at: at(60) }, at(60)))
-    }), { seed: 592 })
+    const anyCommand = fc.record({
+      action: fc.constantFrom(...EITHER),
+      state: fc.constantFrom('sent', 'acked', 'failed'),
+      mayArrive: fc.boolean(),
+      sentAt: fc.nat(60).map(at),
+    })
+    fc.assert(
+      fc.property(fc.array(anyCommand), fc.subarray(EITHER), (commands, fits) => {
+        const open = commands.filter(
+          ({ state, mayArrive, action }) => state !== 'acked' && mayArrive && fits.includes(action),
+        )
+        expect(open.length > 0 ? open : [undefined]).toContain(commandAnswered(commands, { fits, at: at(60) }, at(60)))
+      }),
+      { seed: 592 },
+    )
   })
 })
 

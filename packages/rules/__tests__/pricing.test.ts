@@ -1,5 +1,16 @@
 import fc from 'fast-check'
-import { formatMoney, HOUR_MS, lateRateWithVat, percentOf, priceRental, rateWithVat, returnCharge, sum, taxed, termsOf } from '../src'
+import {
+  formatMoney,
+  HOUR_MS,
+  lateRateWithVat,
+  percentOf,
+  priceRental,
+  rateWithVat,
+  returnCharge,
+  sum,
+  taxed,
+  termsOf,
+} from '../src'
 import { anyMinutes, anyTerms, lasting, TERMS } from './worked'
 
 test.each([
@@ -15,25 +26,32 @@ test.each([
 })
 
 test('the lines add up to the total, in whole dollars', () => {
-  fc.assert(fc.property(anyTerms, anyMinutes, (terms, minutes) => {
-    const { base, protection, extras, tax, total } = priceRental(terms, lasting(minutes))
-    const lines = [base, protection, ...extras.map((line) => line.lineTotal), tax]
-    expect(lines.every(Number.isSafeInteger)).toBe(true)
-    expect(sum(lines)).toBe(total)
-  }))
+  fc.assert(
+    fc.property(anyTerms, anyMinutes, (terms, minutes) => {
+      const { base, protection, extras, tax, total } = priceRental(terms, lasting(minutes))
+      const lines = [base, protection, ...extras.map((line) => line.lineTotal), tax]
+      expect(lines.every(Number.isSafeInteger)).toBe(true)
+      expect(sum(lines)).toBe(total)
+    }),
+  )
 })
 
 test('longer never costs less, nor allows fewer km', () => {
-  fc.assert(fc.property(anyTerms, anyMinutes, fc.nat(48 * 60), (terms, minutes, more) => {
-    const [shorter, longer] = [minutes, minutes + more].map((length) => priceRental(terms, lasting(length)))
-    expect(longer.total).toBeGreaterThanOrEqual(shorter.total)
-    expect(longer.kmAllowed).toBeGreaterThanOrEqual(shorter.kmAllowed)
-  }))
+  fc.assert(
+    fc.property(anyTerms, anyMinutes, fc.nat(48 * 60), (terms, minutes, more) => {
+      const [shorter, longer] = [minutes, minutes + more].map((length) => priceRental(terms, lasting(length)))
+      expect(longer.total).toBeGreaterThanOrEqual(shorter.total)
+      expect(longer.kmAllowed).toBeGreaterThanOrEqual(shorter.kmAllowed)
+    }),
+  )
 })
 
 test('terms leave out extras with no quantity, and all but the prices of a car', () => {
   const [seat, pack] = TERMS.extras.map(({ extraId, ...extra }) => ({ id: extraId, ...extra }))
-  expect(termsOf({ ...TERMS.rates, deviceId: 'secret' }, TERMS.plan, [seat, { ...pack, qty: 0 }])).toEqual({ ...TERMS, extras: [TERMS.extras[0]] })
+  expect(termsOf({ ...TERMS.rates, deviceId: 'secret' }, TERMS.plan, [seat, { ...pack, qty: 0 }])).toEqual({
+    ...TERMS,
+    extras: [TERMS.extras[0]],
+  })
 })
 
 describe('money', () => {
@@ -44,20 +62,28 @@ describe('money', () => {
   test('a rate with VAT is rounded up, so that no number of units bills for more than was shown', () => {
     expect([rateWithVat(60), rateWithVat(2000), lateRateWithVat({ hourlyRate: 2000 })]).toEqual([69, 2280, 2622])
 
-    fc.assert(fc.property(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 500 }), (rate, units) => {
-      const rates = { ...TERMS.rates, hourlyRate: rate }
-      const late = returnCharge({ terms: { ...TERMS, rates }, startAt: new Date(-HOUR_MS), endAt: new Date(0) }, new Date(units * HOUR_MS), 0)
-      expect(late.lateHours).toBe(units)
-      expect(late.total).toBeLessThanOrEqual(units * lateRateWithVat(rates))
-      expect(taxed(units * rate).total).toBeLessThanOrEqual(units * rateWithVat(rate))
-    }))
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 500 }), (rate, units) => {
+        const rates = { ...TERMS.rates, hourlyRate: rate }
+        const late = returnCharge(
+          { terms: { ...TERMS, rates }, startAt: new Date(-HOUR_MS), endAt: new Date(0) },
+          new Date(units * HOUR_MS),
+          0,
+        )
+        expect(late.lateHours).toBe(units)
+        expect(late.total).toBeLessThanOrEqual(units * lateRateWithVat(rates))
+        expect(taxed(units * rate).total).toBeLessThanOrEqual(units * rateWithVat(rate))
+      }),
+    )
   })
 
   test('a percentage is what exact arithmetic gives', () => {
-    fc.assert(fc.property(fc.integer({ min: 0, max: 1e12 }), fc.constantFrom(14, 115), (amount, percent) => {
-      const hundredths = BigInt(amount) * BigInt(percent)
-      expect(percentOf(amount, percent)).toBe(Number(hundredths / 100n) + Number(hundredths % 100n >= 50n))
-    }))
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 1e12 }), fc.constantFrom(14, 115), (amount, percent) => {
+        const hundredths = BigInt(amount) * BigInt(percent)
+        expect(percentOf(amount, percent)).toBe(Number(hundredths / 100n) + Number(hundredths % 100n >= 50n))
+      }),
+    )
   })
 
   test('it reads as Guyanese dollars', () => {

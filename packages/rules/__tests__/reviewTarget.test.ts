@@ -24,22 +24,34 @@ test.each([
 
 describe('for any instant and any holidays', () => {
   const instants = fc.date({ min: new Date('2027-01-01'), max: new Date('2029-01-01'), noInvalidDate: true })
-  const cases = fc.tuple(instants, fc.subarray([0, 1, 2, 3])).map(([submitted, days]) =>
-    ({ submitted, holidays: new Set(days.map((day) => guyanaDate(new Date(submitted.getTime() + day * DAY_MS)))) }))
+  const cases = fc.tuple(instants, fc.subarray([0, 1, 2, 3])).map(([submitted, days]) => ({
+    submitted,
+    holidays: new Set(days.map((day) => guyanaDate(new Date(submitted.getTime() + day * DAY_MS)))),
+  }))
 
-  const dayOff = (instant, holidays) => holidays.has(guyanaDate(instant)) || [0, 6].includes(new Date(guyanaDate(instant)).getUTCDay())
+  const dayOff = (instant, holidays) =>
+    holidays.has(guyanaDate(instant)) || [0, 6].includes(new Date(guyanaDate(instant)).getUTCDay())
 
   test('agents have more than an hour, and the renter waits a day at most', () => {
-    fc.assert(fc.property(cases, ({ submitted, holidays }) => {
-      const wait = reviewTarget(submitted, holidays) - submitted
-      return wait > HOUR_MS && wait <= DAY_MS
-    }), { seed: 1, numRuns: 500 })
+    fc.assert(
+      fc.property(cases, ({ submitted, holidays }) => {
+        const wait = reviewTarget(submitted, holidays) - submitted
+        return wait > HOUR_MS && wait <= DAY_MS
+      }),
+      { seed: 1, numRuns: 500 },
+    )
   })
 
   test('the target is a day later, or closing time on a working day for a submission on one', () => {
-    fc.assert(fc.property(cases, ({ submitted, holidays }) => {
-      const target = reviewTarget(submitted, holidays)
-      return target - submitted === DAY_MS || (target.toISOString().endsWith('T21:00:00.000Z') && !dayOff(target, holidays) && !dayOff(submitted, holidays))
-    }), { seed: 1, numRuns: 500 })
+    fc.assert(
+      fc.property(cases, ({ submitted, holidays }) => {
+        const target = reviewTarget(submitted, holidays)
+        return (
+          target - submitted === DAY_MS ||
+          (target.toISOString().endsWith('T21:00:00.000Z') && !dayOff(target, holidays) && !dayOff(submitted, holidays))
+        )
+      }),
+      { seed: 1, numRuns: 500 },
+    )
   })
 })

@@ -5,16 +5,28 @@ import { guyanaDate, guyanaInstant, inGuyana } from '../src'
 const instants = fc.date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
 
 test('Guyana time agrees with the time zone database', () => {
-  const reference = new Intl.DateTimeFormat('sv-SE', { timeZone: 'America/Guyana', dateStyle: 'short', timeStyle: 'short' })
-  fc.assert(fc.property(instants, (instant) => {
-    expect(`${guyanaDate(instant)} ${inGuyana(instant).format('HH:mm')}`).toBe(reference.format(instant))
-  }), { seed: 1 })
+  const reference = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: 'America/Guyana',
+    dateStyle: 'short',
+    timeStyle: 'short',
+  })
+  fc.assert(
+    fc.property(instants, (instant) => {
+      expect(`${guyanaDate(instant)} ${inGuyana(instant).format('HH:mm')}`).toBe(reference.format(instant))
+    }),
+    { seed: 1 },
+  )
 })
 
 test('a date and time on a clock in Guyana lead back to their instant', () => {
-  fc.assert(fc.property(instants, (instant) => {
-    expect(guyanaInstant(guyanaDate(instant), inGuyana(instant).format('HH:mm')).getTime()).toBe(new Date(instant).setUTCSeconds(0, 0))
-  }), { seed: 1 })
+  fc.assert(
+    fc.property(instants, (instant) => {
+      expect(guyanaInstant(guyanaDate(instant), inGuyana(instant).format('HH:mm')).getTime()).toBe(
+        new Date(instant).setUTCSeconds(0, 0),
+      )
+    }),
+    { seed: 1 },
+  )
 })
 
 // A running process cannot be relied on to change its zone, so each zone gets one of its own.
@@ -29,11 +41,22 @@ const ANSWERS = `
     date: rules.formatDate('2027-01-12'),
   }))`
 
-test.each([['Asia/Tokyo', -540], ['America/Los_Angeles', 480]])('a machine set to %s gives the same answers, in Guyana time', (TZ, offset) => {
-  const printed = execFileSync(process.execPath, ['--import', 'tsx', '--input-type=module', '--eval', ANSWERS], { env: { ...process.env, TZ } })
+test.each([
+  ['Asia/Tokyo', -540],
+  ['America/Los_Angeles', 480],
+])('a machine set to %s gives the same answers, in Guyana time', (TZ, offset) => {
+  const printed = execFileSync(process.execPath, ['--import', 'tsx', '--input-type=module', '--eval', ANSWERS], {
+    env: { ...process.env, TZ },
+  })
   expect(JSON.parse(printed)).toEqual({
     offset,
-    targets: ['Sun 10 Jan, 10:00 AM', 'Tue 12 Jan, 5:00 PM', 'Wed 13 Jan, 5:00 PM', 'Wed 24 Feb, 9:00 AM', 'Sun 14 Mar, 10:00 AM'],
+    targets: [
+      'Sun 10 Jan, 10:00 AM',
+      'Tue 12 Jan, 5:00 PM',
+      'Wed 13 Jan, 5:00 PM',
+      'Wed 24 Feb, 9:00 AM',
+      'Sun 14 Mar, 10:00 AM',
+    ],
     oldEnough: [true, false],
     expired: false,
     date: '12 Jan 2027',

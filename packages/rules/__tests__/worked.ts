@@ -24,7 +24,20 @@ export const anyPrice = fc.nat(10_000_000)
 export const anyMinutes = fc.integer({ min: 1, max: 30 * 24 * 60 })
 
 export const anyTerms = fc.record({
-  rates: fc.record({ hourlyRate: anyPrice, dailyRate: anyPrice, kmPerDayIncluded: fc.nat(1000), extraKmRate: fc.nat(1000) }),
+  rates: fc.record({
+    hourlyRate: anyPrice,
+    dailyRate: anyPrice,
+    kmPerDayIncluded: fc.nat(1000),
+    extraKmRate: fc.nat(1000),
+  }),
   plan: fc.record({ pricePerDay: anyPrice, deposit: anyPrice }),
-  extras: fc.array(fc.record({ qty: fc.integer({ min: 1, max: 10 }), unitPrice: anyPrice, perDay: fc.boolean(), kmPerUnit: fc.option(fc.nat(500)) }), { maxLength: 4 }),
+  extras: fc.array(
+    fc.record({
+      qty: fc.integer({ min: 1, max: 10 }),
+      unitPrice: anyPrice,
+      perDay: fc.boolean(),
+      kmPerUnit: fc.option(fc.nat(500)),
+    }),
+    { maxLength: 4 },
+  ),
 })

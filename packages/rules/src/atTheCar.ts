@@ -6,8 +6,8 @@ import { addMs, isBefore, msBetween, type Instant } from './time'
 export const INSPECTION_PHASES = ['check_in', 'check_out'] as const
 export const INSPECTION_SHOTS = ['front', 'right', 'rear', 'left', 'dashboard'] as const
 
-export type InspectionPhase = typeof INSPECTION_PHASES[number]
-export type InspectionShot = typeof INSPECTION_SHOTS[number]
+export type InspectionPhase = (typeof INSPECTION_PHASES)[number]
+export type InspectionShot = (typeof INSPECTION_SHOTS)[number]
 
 interface Arrival extends Progress {
   /** False while another booking of the car is active. */
@@ -40,13 +40,14 @@ export const checkInProblem = (booking: Arrival, now: Instant, position: Positio
   checkInClosed(booking, now) ?? reachProblem(position, car)
 
 /** A booking whose odometer is in doubt is still active, but its car has been handed back. */
-export const hasTheCar = (booking: Pick<Rental, 'status' | 'odometerInDoubt'>) => booking.status === 'active' && !booking.odometerInDoubt
+export const hasTheCar = (booking: Pick<Rental, 'status' | 'odometerInDoubt'>) =>
+  booking.status === 'active' && !booking.odometerInDoubt
 
 const readinessProblem = ({ checkedInAt, depositState }: Rental) => {
   if (!checkedInAt) {
     return { code: 'check_in_incomplete' } as const
   }
-  return depositState === 'held' || depositState === 'none' ? null : { code: 'deposit_needed' } as const
+  return depositState === 'held' || depositState === 'none' ? null : ({ code: 'deposit_needed' } as const)
 }
 
 /** What stands in the way of a renter's command wherever they are. */
@@ -54,12 +55,13 @@ export const commandClosed = (booking: Rental, action: 'lock' | 'unlock', now: I
   if (hasTheCar(booking)) {
     return null
   }
-  return action === 'unlock' ? checkInClosed(booking, now) ?? readinessProblem(booking) : WRONG_STATE
+  return action === 'unlock' ? (checkInClosed(booking, now) ?? readinessProblem(booking)) : WRONG_STATE
 }
 
 export const correctionsCloseAt = (unlockedAt: Instant) => addMs(unlockedAt, CORRECTION_MS)
 
-export const isSilent = (reportedAt: Instant | null, now: Instant) => reportedAt === null || msBetween(reportedAt, now) >= CAR_SILENT_MS
+export const isSilent = (reportedAt: Instant | null, now: Instant) =>
+  reportedAt === null || msBetween(reportedAt, now) >= CAR_SILENT_MS
 
 /** How far outside the place for returns a point is, measured from the station; null when it is inside. */
 export const outsideStationM = (station: Point & { returnRadiusM: number }, points: Point[]) => {
@@ -73,5 +75,5 @@ export const returnProblem = (station: Point & { returnRadiusM: number }, phone:
     return { code: 'poor_accuracy' } as const
   }
   const metres = outsideStationM(station, car ? [phone, car] : [phone])
-  return metres === null ? null : { code: 'outside_station', distanceM: metres } as const
+  return metres === null ? null : ({ code: 'outside_station', distanceM: metres } as const)
 }

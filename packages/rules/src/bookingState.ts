@@ -3,7 +3,7 @@ import { addMs, isBefore, type Instant, type Period } from './time'
 
 export const BOOKING_STATUSES = ['confirmed', 'cancelled', 'active', 'completed', 'no_show'] as const
 
-export type BookingStatus = typeof BOOKING_STATUSES[number]
+export type BookingStatus = (typeof BOOKING_STATUSES)[number]
 
 const NEXT_STATUSES: Record<BookingStatus, readonly BookingStatus[]> = {
   confirmed: ['active', 'cancelled', 'no_show'],

@@ -35,7 +35,8 @@ export const CAR_PARTS = Object.keys(AREAS) as CarPart[]
 
 export const spotOf = (part: CarPart): Spot => AREAS[part][4]
 
-export const partAt = ({ x, y }: Spot): CarPart => CAR_PARTS.find((part) => {
-  const [left, top, right, bottom] = AREAS[part]
-  return x >= left && x <= right && y >= top && y <= bottom
-}) ?? 'roof'
+export const partAt = ({ x, y }: Spot): CarPart =>
+  CAR_PARTS.find((part) => {
+    const [left, top, right, bottom] = AREAS[part]
+    return x >= left && x <= right && y >= top && y <= bottom
+  }) ?? 'roof'

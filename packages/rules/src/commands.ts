@@ -24,10 +24,19 @@ const STALL_MS = 15 * MINUTE_MS
  * it does not matter which was answered, so the newest is taken. Among commands for both, a car works in order, so
  * the oldest decides the action.
  */
-export const commandAnswered = <Sent extends Command>(newestFirst: Sent[], reply: { fits: Action[], at: Instant }, now: Instant) => {
-  const unanswered = newestFirst.filter(({ state, mayArrive, action, sentAt }) => state !== 'acked' && mayArrive && reply.fits.includes(action)
-    && (msBetween(reply.at, sentAt) <= CLOCK_SKEW_MS || isBefore(now, sentAt))
-    && (reply.fits.length === 1 || msBetween(sentAt, reply.at) < STALL_MS))
+export const commandAnswered = <Sent extends Command>(
+  newestFirst: Sent[],
+  reply: { fits: Action[]; at: Instant },
+  now: Instant,
+) => {
+  const unanswered = newestFirst.filter(
+    ({ state, mayArrive, action, sentAt }) =>
+      state !== 'acked' &&
+      mayArrive &&
+      reply.fits.includes(action) &&
+      (msBetween(reply.at, sentAt) <= CLOCK_SKEW_MS || isBefore(now, sentAt)) &&
+      (reply.fits.length === 1 || msBetween(sentAt, reply.at) < STALL_MS),
+  )
   return unanswered.find(({ action }) => action === unanswered.at(-1)?.action)
 }
 

@@ -1,11 +1,22 @@
 import { DAY_MS, MAX_LEAD_MS, MAX_RENTAL_MS, MIN_AGE, MIN_LEAD_MS, MINUTE_MS } from './limits'
-import { addMs, guyanaDate, guyanaInstant, inGuyana, isBefore, millis, msBetween, type CalendarDate, type Instant, type Period } from './time'
+import {
+  addMs,
+  guyanaDate,
+  guyanaInstant,
+  inGuyana,
+  isBefore,
+  millis,
+  msBetween,
+  type CalendarDate,
+  type Instant,
+  type Period,
+} from './time'
 
 export const USER_ROLES = ['renter', 'agent', 'fleet'] as const
 export const USER_STATUSES = ['draft', 'pending', 'approved', 'rejected', 'suspended'] as const
 
-export type UserRole = typeof USER_ROLES[number]
-export type UserStatus = typeof USER_STATUSES[number]
+export type UserRole = (typeof USER_ROLES)[number]
+export type UserStatus = (typeof USER_STATUSES)[number]
 
 export const isStaff = (user: { role: UserRole }) => user.role !== 'renter'
 
@@ -40,7 +51,7 @@ export const lengthProblem = ({ startAt, endAt }: Period) => {
   if (length <= 0) {
     return { field: 'endAt', code: 'end_before_start' } as const
   }
-  return length > MAX_RENTAL_MS ? { field: 'endAt', code: 'too_long' } as const : null
+  return length > MAX_RENTAL_MS ? ({ field: 'endAt', code: 'too_long' } as const) : null
 }
 
 export const periodProblem = (period: Period, now: Instant) => {
@@ -48,7 +59,7 @@ export const periodProblem = (period: Period, now: Instant) => {
   if (lead < MIN_LEAD_MS) {
     return { field: 'startAt', code: 'too_soon' } as const
   }
-  return lead > MAX_LEAD_MS ? { field: 'startAt', code: 'too_far_ahead' } as const : lengthProblem(period)
+  return lead > MAX_LEAD_MS ? ({ field: 'startAt', code: 'too_far_ahead' } as const) : lengthProblem(period)
 }
 
 const START_STEP_MS = 5 * MINUTE_MS

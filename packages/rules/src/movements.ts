@@ -4,7 +4,7 @@ export type MovementKind = 'hold' | 'release' | 'charge' | 'capture' | 'refund'
 
 export const MOVEMENT_PURPOSES = ['booking', 'extension', 'deposit', 'return', 'balance', 'refund'] as const
 
-export type MovementPurpose = typeof MOVEMENT_PURPOSES[number]
+export type MovementPurpose = (typeof MOVEMENT_PURPOSES)[number]
 
 export interface LedgerEntry {
   id: string
@@ -35,12 +35,24 @@ const amountOf = (entries: LedgerEntry[]) => sum(entries.map((entry) => entry.am
 export const planMovements = <Entry extends LedgerEntry>(entries: Entry[], target: SettlementTarget) => {
   const live = entries.filter((entry) => entry.state !== 'failed')
   const childrenOf = (parent: Entry) => live.filter((entry) => entry.parentId === parent.id)
-  const spareHolds = live.filter((entry) => entry.kind === 'hold' && entry.state === 'succeeded' && entry.id !== target.keepHoldId && childrenOf(entry).length === 0)
+  const spareHolds = live.filter(
+    (entry) =>
+      entry.kind === 'hold' &&
+      entry.state === 'succeeded' &&
+      entry.id !== target.keepHoldId &&
+      childrenOf(entry).length === 0,
+  )
   const payments = live.filter(takesMoney)
   const known = payments.every((payment) => payment.state === 'succeeded')
   const owed = known ? target.total - amountOf(payments) + amountOf(live.filter((entry) => entry.kind === 'refund')) : 0
 
-  const movements: { kind: MovementKind, purpose: MovementPurpose, amount: number, parent?: Entry, refundedBefore?: number }[] = []
+  const movements: {
+    kind: MovementKind
+    purpose: MovementPurpose
+    amount: number
+    parent?: Entry
+    refundedBefore?: number
+  }[] = []
   let balanceDue = 0
 
   // The hold and the card are each tried once.
@@ -66,6 +78,8 @@ export const planMovements = <Entry extends LedgerEntry>(entries: Entry[], targe
     }
   }
 
-  movements.push(...spareHolds.map((hold) => ({ kind: 'release', purpose: 'deposit', amount: hold.amount, parent: hold } as const)))
+  movements.push(
+    ...spareHolds.map((hold) => ({ kind: 'release', purpose: 'deposit', amount: hold.amount, parent: hold }) as const),
+  )
   return { movements, balanceDue }
 }

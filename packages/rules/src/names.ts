@@ -1,1 +1,1 @@
-export const fullName = ({ firstName, lastName }: { firstName: string, lastName: string }) => `${firstName} ${lastName}`
+export const fullName = ({ firstName, lastName }: { firstName: string; lastName: string }) => `${firstName} ${lastName}`

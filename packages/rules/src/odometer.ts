@@ -24,11 +24,15 @@ export const odometerDoubt = ({ kmStart, unlockedAt }: Trip, kmEnd: number, now:
 interface Corrected {
   odometer: number
   fuelPercent: number
-  corrections: { odometer: number | null, fuelPercent: number | null }[]
+  corrections: { odometer: number | null; fuelPercent: number | null }[]
 }
 
 /** The figures of an inspection as they stand after its corrections. */
-export const correctedReadings = ({ odometer, fuelPercent, corrections }: Corrected) => corrections.reduce<Omit<Corrected, 'corrections'>>(
-  (readings, correction) => ({ odometer: correction.odometer ?? readings.odometer, fuelPercent: correction.fuelPercent ?? readings.fuelPercent }),
-  { odometer, fuelPercent },
-)
+export const correctedReadings = ({ odometer, fuelPercent, corrections }: Corrected) =>
+  corrections.reduce<Omit<Corrected, 'corrections'>>(
+    (readings, correction) => ({
+      odometer: correction.odometer ?? readings.odometer,
+      fuelPercent: correction.fuelPercent ?? readings.fuelPercent,
+    }),
+    { odometer, fuelPercent },
+  )

@@ -21,7 +21,7 @@ export interface ChosenExtra {
 /** Everything that a price depends on but the times. A booking keeps the terms that it was sold with. */
 export interface Terms {
   rates: Rates
-  plan: { name: string, pricePerDay: number, deductible: number, deposit: number }
+  plan: { name: string; pricePerDay: number; deductible: number; deposit: number }
   extras: ChosenExtra[]
 }
 
@@ -30,7 +30,7 @@ export interface Quote extends Totals {
   days: number
   base: number
   protection: number
-  extras: { extraId: string, qty: number, lineTotal: number }[]
+  extras: { extraId: string; qty: number; lineTotal: number }[]
   deposit: number
   kmAllowed: number
 }
@@ -47,7 +47,11 @@ export const priceRental = ({ rates, plan, extras }: Terms, { startAt, endAt }: 
   const days = Math.max(1, Math.ceil(hours / 24))
   const base = basePrice(rates, hours)
   const protection = plan.pricePerDay * days
-  const lines = extras.map(({ extraId, qty, unitPrice, perDay }) => ({ extraId, qty, lineTotal: unitPrice * qty * (perDay ? days : 1) }))
+  const lines = extras.map(({ extraId, qty, unitPrice, perDay }) => ({
+    extraId,
+    qty,
+    lineTotal: unitPrice * qty * (perDay ? days : 1),
+  }))
 
   return {
     hours,
@@ -71,5 +75,12 @@ export const termsOf = (
   plan: { name, pricePerDay, deductible, deposit },
   extras: extras
     .filter((extra) => extra.qty > 0)
-    .map(({ id, label, qty, unitPrice, perDay, kmPerUnit }) => ({ extraId: id, label, qty, unitPrice, perDay, kmPerUnit })),
+    .map(({ id, label, qty, unitPrice, perDay, kmPerUnit }) => ({
+      extraId: id,
+      label,
+      qty,
+      unitPrice,
+      perDay,
+      kmPerUnit,
+    })),
 })

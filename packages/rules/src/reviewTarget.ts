@@ -8,7 +8,9 @@ const CLOSING_TIME = '17:00'
 const workingDayAt = (instant: Instant, holidays: ReadonlySet<CalendarDate>) => {
   const local = inGuyana(instant)
   const date = local.format('YYYY-MM-DD')
-  return local.isoWeekday() <= 5 && !holidays.has(date) ? { hour: local.hour(), closing: guyanaInstant(date, CLOSING_TIME) } : null
+  return local.isoWeekday() <= 5 && !holidays.has(date)
+    ? { hour: local.hour(), closing: guyanaInstant(date, CLOSING_TIME) }
+    : null
 }
 
 export const reviewTarget = (submittedAt: Instant, holidays: ReadonlySet<CalendarDate>): Date => {

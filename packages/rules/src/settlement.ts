@@ -21,9 +21,11 @@ export const cancellationOutcome = (booking: Cancellable, now: Instant) => {
   return { kept, refund: booking.quotedTotal - kept }
 }
 
-const lateFee = (rates: Rates, lateHours: number) => percentOf(rates.hourlyRate * lateHours, 100 + LATE_SURCHARGE_PERCENT)
+const lateFee = (rates: Rates, lateHours: number) =>
+  percentOf(rates.hourlyRate * lateHours, 100 + LATE_SURCHARGE_PERCENT)
 
-export const lateRateWithVat = (rates: Rates) => rateWithVat(Math.ceil(rates.hourlyRate * (100 + LATE_SURCHARGE_PERCENT) / 100))
+export const lateRateWithVat = (rates: Rates) =>
+  rateWithVat(Math.ceil((rates.hourlyRate * (100 + LATE_SURCHARGE_PERCENT)) / 100))
 
 export interface ReturnCharge extends Totals {
   lateHours: number
@@ -33,7 +35,11 @@ export interface ReturnCharge extends Totals {
 }
 
 /** What is owed at check-out, on top of what was paid. */
-export const returnCharge = (booking: Period & { terms: Terms }, returnedAt: Instant, kmDriven: number): ReturnCharge => {
+export const returnCharge = (
+  booking: Period & { terms: Terms },
+  returnedAt: Instant,
+  kmDriven: number,
+): ReturnCharge => {
   const { rates } = booking.terms
   const lateHours = startedHours(booking.endAt, returnedAt)
   const extraKm = Math.max(0, kmDriven - priceRental(booking.terms, booking).kmAllowed)

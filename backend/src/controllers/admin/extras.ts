@@ -19,10 +19,29 @@ const coherent = (extra: Extra) => {
 
 export { listExtras as list } from '../catalog'
 
-export const create: Controller<Api['create']> = (deps, _caller, { body }) => deps.transaction(async ({ db }) =>
-  coherent(found(await db.insert(extras).values({ ...body, id: newId() }).returning(extraColumns))))
+export const create: Controller<Api['create']> = (deps, _caller, { body }) =>
+  deps.transaction(async ({ db }) =>
+    coherent(
+      found(
+        await db
+          .insert(extras)
+          .values({ ...body, id: newId() })
+          .returning(extraColumns),
+      ),
+    ),
+  )
 
-export const edit: Controller<Api['edit']> = (deps, _caller, { params: { id }, body }) => deps.transaction(async ({ db }) =>
-  coherent(found(await db.update(extras).set({ ...body, id }).where(liveRecord(extras, id)).returning(extraColumns))))
+export const edit: Controller<Api['edit']> = (deps, _caller, { params: { id }, body }) =>
+  deps.transaction(async ({ db }) =>
+    coherent(
+      found(
+        await db
+          .update(extras)
+          .set({ ...body, id })
+          .where(liveRecord(extras, id))
+          .returning(extraColumns),
+      ),
+    ),
+  )
 
 export const remove: Controller<Api['remove']> = (deps, _caller, { params }) => archive(deps, extras, params.id)

@@ -9,7 +9,8 @@ type CatalogTable = typeof stations | typeof cars | typeof protectionPlans | typ
 
 export const liveRecord = (table: CatalogTable, id: string) => and(eq(table.id, id), not(table.archived))
 
-export const liveRecordsAfter = (table: CatalogTable) => and(gt(table.seq, sql.placeholder('after')), not(table.archived))
+export const liveRecordsAfter = (table: CatalogTable) =>
+  and(gt(table.seq, sql.placeholder('after')), not(table.archived))
 
 export const take = sql.placeholder('take')
 
@@ -20,7 +21,7 @@ export const archive = async ({ db }: Context, table: CatalogTable, id: string) 
 
 const UNIQUE_FIELDS = { cars_plate: 'plate', cars_deviceId: 'deviceId', holidays_pkey: 'date' } as const
 
-export const duplicate = (field: typeof UNIQUE_FIELDS[keyof typeof UNIQUE_FIELDS]) => {
+export const duplicate = (field: (typeof UNIQUE_FIELDS)[keyof typeof UNIQUE_FIELDS]) => {
   const message = t(`office.duplicate.${field}`)
   return conflict('duplicate', { message, details: { fields: { [field]: message } } })
 }

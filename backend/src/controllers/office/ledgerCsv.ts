@@ -37,37 +37,53 @@ const CELLS = {
 
 const COLUMNS = Object.keys(CELLS) as (keyof typeof CELLS)[]
 
-const movementsAfter = prepared('ledger_batch', (db) => longRead(db)
-  .select({
-    seq: ledger.seq,
-    createdAt: sql<string>`${ledger.createdAt}::text`,
-    // One array is read several times faster than a column for each cell.
-    cells: sql<(string | number | null)[]>`json_build_array(${sql.join(Object.values(CELLS), sql`, `)})`,
-  })
-  .from(ledger)
-  .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
-  .leftJoin(bookings, eq(bookings.id, ledger.bookingId))
-  .leftJoin(receipts, eq(receipts.bookingId, ledger.bookingId))
-  .leftJoin(cars, eq(cars.id, bookings.carId))
-  .where(and(sql`(${ledger.createdAt}, ${ledger.seq}) > (${placeholder('createdAt')}, ${placeholder('seq')})`, lt(ledger.createdAt, placeholder('until'))))
-  .orderBy(ledger.createdAt, ledger.seq)
-  .limit(BATCH))
+const movementsAfter = prepared('ledger_batch', (db) =>
+  longRead(db)
+    .select({
+      seq: ledger.seq,
+      createdAt: sql<string>`${ledger.createdAt}::text`,
+      // One array is read several times faster than a column for each cell.
+      cells: sql<(string | number | null)[]>`json_build_array(${sql.join(Object.values(CELLS), sql`, `)})`,
+    })
+    .from(ledger)
+    .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
+    .leftJoin(bookings, eq(bookings.id, ledger.bookingId))
+    .leftJoin(receipts, eq(receipts.bookingId, ledger.bookingId))
+    .leftJoin(cars, eq(cars.id, bookings.carId))
+    .where(
+      and(
+        sql`(${ledger.createdAt}, ${ledger.seq}) > (${placeholder('createdAt')}, ${placeholder('seq')})`,
+        lt(ledger.createdAt, placeholder('until')),
+      ),
+    )
+    .orderBy(ledger.createdAt, ledger.seq)
+    .limit(BATCH),
+)
 
 async function* csvChunks(context: Context, from: Date, until: Date) {
   // The byte order mark tells spreadsheets that names are in UTF-8.
   yield stringify([COLUMNS.map((column) => t(`office.csv.${column}`))], { bom: true, record_delimiter: 'windows' })
-  let last: { createdAt: Date | string, seq: number } | undefined = { createdAt: from, seq: 0 }
+  let last: { createdAt: Date | string; seq: number } | undefined = { createdAt: from, seq: 0 }
   while (last) {
     const rows = await movementsAfter(context, { createdAt: last.createdAt, seq: last.seq, until })
-    yield stringify(rows.map((row) => row.cells), { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' })
+    yield stringify(
+      rows.map((row) => row.cells),
+      { escape_formulas: true, quoted_match: /[;\t\r\n]/, record_delimiter: 'windows' },
+    )
     last = rows[BATCH - 1]
   }
 }
 
-export const exportLedger: Controller<typeof api.ledgerCsv> = async (deps, _caller, { query: { from = '2000-01-01', to = '2199-12-31' } }) => {
+export const exportLedger: Controller<typeof api.ledgerCsv> = async (
+  deps,
+  _caller,
+  { query: { from = '2000-01-01', to = '2199-12-31' } },
+) => {
   if (to < from) {
     throw invalid({ to: t('office.csv.backwards') })
   }
   const chunks = csvChunks(deps, guyanaInstant(from), addMs(guyanaInstant(to), DAY_MS))
-  return new FileReply(Readable.from(chunks, { objectMode: false }), { 'Content-Disposition': 'attachment; filename="ledger.csv"' })
+  return new FileReply(Readable.from(chunks, { objectMode: false }), {
+    'Content-Disposition': 'attachment; filename="ledger.csv"',
+  })
 }

@@ -25,7 +25,7 @@ const recorded = async <Result>(
   deps: Dependencies,
   caller: Caller,
   { params, body }: Request,
-  action: typeof STAFF_ACTIONS[number],
+  action: (typeof STAFF_ACTIONS)[number],
   work: (tx: Transaction, seen: Glance) => Promise<Result>,
 ) => {
   const seen = await glanceAtBooking(deps, params.id)
@@ -60,13 +60,16 @@ const requireUnlockable = (scene: Scene, now: Date) => {
 
 export const commandCar: Controller<typeof api.staffCommand> = async (deps, caller, input) => {
   const { action } = input.body
-  await dispatchCommand(deps, await recorded(deps, caller, input, action, async (tx, seen) => {
-    const scene = await lockScene(tx, seen)
-    if (action === 'unlock') {
-      requireUnlockable(scene, tx.clock.now())
-    }
-    return openCommandIn(tx, scene, { action, sentBy: caller.id, position: null })
-  }))
+  await dispatchCommand(
+    deps,
+    await recorded(deps, caller, input, action, async (tx, seen) => {
+      const scene = await lockScene(tx, seen)
+      if (action === 'unlock') {
+        requireUnlockable(scene, tx.clock.now())
+      }
+      return openCommandIn(tx, scene, { action, sentBy: caller.id, position: null })
+    }),
+  )
   return readBookingFile(deps, input.params.id)
 }
 
@@ -107,6 +110,8 @@ export const completeBooking: Controller<typeof api.staffComplete> = async (deps
 }
 
 export const refundBooking: Controller<typeof api.refundPart> = async (deps, caller, input) => {
-  await recorded(deps, caller, input, 'refund', async (tx, seen) => refundPart(tx, await lockBooking(tx, seen.id), input.body.amount, input.idempotencyKey))
+  await recorded(deps, caller, input, 'refund', async (tx, seen) =>
+    refundPart(tx, await lockBooking(tx, seen.id), input.body.amount, input.idempotencyKey),
+  )
   return settledFile(deps, input)
 }

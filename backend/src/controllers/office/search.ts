@@ -6,7 +6,13 @@ import { longRead } from '../../gateways/longRead'
 import { bookings } from '../../models/bookings'
 import { cars, stations } from '../../models/catalog'
 import { users } from '../../models/users'
-import { beforeCursor, latestFirst, listedBookingColumns, readBookingCursor, toBookingPage } from '../../services/bookingLists'
+import {
+  beforeCursor,
+  latestFirst,
+  listedBookingColumns,
+  readBookingCursor,
+  toBookingPage,
+} from '../../services/bookingLists'
 import { itsCar, itsStation } from '../../services/bookingViews'
 import { nameOfUser } from '../../services/staffActions'
 import type { Controller, Input } from '../controller'
@@ -43,7 +49,10 @@ const latest = (condition: SQL | undefined) => sql`(select * from (
 
 /** A few renters or cars have their bookings looked up. When many match, the latest bookings soon fill a page. */
 const matching = (indexedWords: number, filters: SQL | undefined) => {
-  const inIndex = Array.from({ length: indexedWords }, (_, index) => sql`${searchableUser} ilike ${typedText(`word${index}`)}`)
+  const inIndex = Array.from(
+    { length: indexedWords },
+    (_, index) => sql`${searchableUser} ilike ${typedText(`word${index}`)}`,
+  )
   const matches = sql`(${bookings.carId} in (select id from car) or (select ${hasEveryWord} from ${users} where ${users.id} = ${bookings.userId}))`
   return sql`(
     with renter as (select id from ${users} where ${and(...inIndex, hasEveryWord)} limit ${constant(FEW_RENTERS + 1)}),
@@ -69,7 +78,9 @@ const selectPage = (db: Db, { status, ofOneCar, indexedWords }: Shape) => {
     .innerJoin(cars, itsCar)
     .innerJoin(stations, itsStation)
     .leftJoin(users, eq(users.id, bookings.userId))
-    .where(sql`${bookings.id} = any(array(select id from ${indexedWords === null ? latest(filters) : matching(indexedWords, filters)} page))`)
+    .where(
+      sql`${bookings.id} = any(array(select id from ${indexedWords === null ? latest(filters) : matching(indexedWords, filters)} page))`,
+    )
     .orderBy(...latestFirst)
 }
 
@@ -84,23 +95,31 @@ const statementFor = (shape: Shape) => {
 
 const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`
 
-const wordsOf = (typed: string) => /^[\d\s()+.-]*\d[\d\s()+.-]*$/.test(typed) ? [typed.replace(/\D/g, '')] : typed.normalize().split(/\s+/)
+const wordsOf = (typed: string) =>
+  /^[\d\s()+.-]*\d[\d\s()+.-]*$/.test(typed) ? [typed.replace(/\D/g, '')] : typed.normalize().split(/\s+/)
 
 /** Given a word with no three letters or digits in a row, the index would be read from end to end. */
 const hasTrigram = (word: string) => /[\p{L}\p{N}]{3}/u.test(word)
 
-export const searchBookings: Controller<typeof api.searchBookings> = async (deps, _caller, { query: { q = '', carId, status, cursor, limit } }) => {
+export const searchBookings: Controller<typeof api.searchBookings> = async (
+  deps,
+  _caller,
+  { query: { q = '', carId, status, cursor, limit } },
+) => {
   const words = wordsOf(q)
   const indexed = words.filter(hasTrigram).slice(0, MOST_INDEXED_WORDS).map(containing)
-  const rows = await statementFor({ status, ofOneCar: carId !== undefined, indexedWords: q ? indexed.length : null })(deps, {
-    carId,
-    take: limit + 1,
-    words: words.map(containing),
-    word0: indexed[0],
-    word1: indexed[1],
-    plate: q.replace(/[\s-]/g, '').toUpperCase(),
-    id: q.toLowerCase(),
-    ...readBookingCursor(cursor),
-  })
+  const rows = await statementFor({ status, ofOneCar: carId !== undefined, indexedWords: q ? indexed.length : null })(
+    deps,
+    {
+      carId,
+      take: limit + 1,
+      words: words.map(containing),
+      word0: indexed[0],
+      word1: indexed[1],
+      plate: q.replace(/[\s-]/g, '').toUpperCase(),
+      id: q.toLowerCase(),
+      ...readBookingCursor(cursor),
+    },
+  )
   return toBookingPage(rows, limit)
 }

@@ -16,24 +16,34 @@ import { atTheCar, refuseProblem, withCarBack } from './atTheCar'
 // The ack may reach another process, so the database is where it is looked for.
 const POLL_MS = 100
 
-export const sendCommand: Controller<typeof api.sendCommand> = async (deps, caller, { body: { bookingId, action, position, validUntil } }) => {
+export const sendCommand: Controller<typeof api.sendCommand> = async (
+  deps,
+  caller,
+  { body: { bookingId, action, position, validUntil } },
+) => {
   const command = await atTheCar(deps, caller, bookingId, async (tx, scene) => {
     const now = tx.clock.now()
     if (validUntil && isBefore(validUntil, now)) {
       throw conflict('request_expired')
     }
-    refuseProblem(commandClosed(withCarBack(scene), action, now) ?? reachProblem(position, await whereCarIs(tx, scene)), scene.booking, now)
+    refuseProblem(
+      commandClosed(withCarBack(scene), action, now) ?? reachProblem(position, await whereCarIs(tx, scene)),
+      scene.booking,
+      now,
+    )
     return openCommandIn(tx, scene, { action, sentBy: caller.id, position })
   })
   await dispatchCommand(deps, command)
   return toLockCommand(command)
 }
 
-const commandById = prepared('command_by_id', (db) => db
-  .select({ command: lockCommands, userId: bookings.userId })
-  .from(lockCommands)
-  .leftJoin(bookings, eq(bookings.id, lockCommands.bookingId))
-  .where(eq(lockCommands.id, sql.placeholder('id'))))
+const commandById = prepared('command_by_id', (db) =>
+  db
+    .select({ command: lockCommands, userId: bookings.userId })
+    .from(lockCommands)
+    .leftJoin(bookings, eq(bookings.id, lockCommands.bookingId))
+    .where(eq(lockCommands.id, sql.placeholder('id'))),
+)
 
 const readCommand = async (deps: Dependencies, id: string) => {
   const seen = found(await commandById(deps, { id }))

@@ -22,22 +22,28 @@ const takeAsParkedAtStation = async (tx: Transaction, car: CarRow, booking: Book
     await tx.db.update(cars).set({ lastLat: null, lastLng: null }).where(eq(cars.id, car.id))
     sentences.push(t('rentals.alerts.lastHeard', { distance: formatDistance(metres) }))
   }
-  await alertStaff(tx, { kind: 'silent_return', subject: returnSubject(booking), message: sentences.join(' '), bookingId: booking.id })
+  await alertStaff(tx, {
+    kind: 'silent_return',
+    subject: returnSubject(booking),
+    message: sentences.join(' '),
+    bookingId: booking.id,
+  })
 }
 
-export const endRental: Controller<typeof api.endRental> = (deps, caller, { params, body }) => atTheCar(deps, caller, params.id, async (tx, { car, booking }) => {
-  const now = tx.clock.now()
-  if (booking.status !== 'active') {
-    throw wrongStage(booking, now)
-  }
-  if (!booking.actualEndAt) {
-    const station = await stationOf(tx, booking)
-    const carPosition = isSilent(car.reportedAt, now) ? null : lastPosition(car)
-    refuseProblem(returnProblem(station, body.position, carPosition), booking, now)
-    const ended = await changeBooking(tx, booking, { actualEndAt: now })
-    if (!carPosition) {
-      await takeAsParkedAtStation(tx, car, ended, station)
+export const endRental: Controller<typeof api.endRental> = (deps, caller, { params, body }) =>
+  atTheCar(deps, caller, params.id, async (tx, { car, booking }) => {
+    const now = tx.clock.now()
+    if (booking.status !== 'active') {
+      throw wrongStage(booking, now)
     }
-  }
-  return readBooking(tx, booking.id)
-})
+    if (!booking.actualEndAt) {
+      const station = await stationOf(tx, booking)
+      const carPosition = isSilent(car.reportedAt, now) ? null : lastPosition(car)
+      refuseProblem(returnProblem(station, body.position, carPosition), booking, now)
+      const ended = await changeBooking(tx, booking, { actualEndAt: now })
+      if (!carPosition) {
+        await takeAsParkedAtStation(tx, car, ended, station)
+      }
+    }
+    return readBooking(tx, booking.id)
+  })

@@ -34,7 +34,9 @@ const whyItFailed = (error: unknown) => {
   if (!response) {
     return t('rentals.traccar.unreachable')
   }
-  return String(response.data).includes('Failed to send command') ? t('rentals.traccar.offline') : t('rentals.traccar.refused', { status: response.status })
+  return String(response.data).includes('Failed to send command')
+    ? t('rentals.traccar.offline')
+    : t('rentals.traccar.refused', { status: response.status })
 }
 
 export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions): CarGateway => {
@@ -46,15 +48,27 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
   })
 
   const findDevice = async (uniqueId: string, signal: AbortSignal) =>
-    z.array(device).parse((await http.get('/devices', { params: { uniqueId }, signal })).data).find((found) => found.uniqueId === uniqueId)
+    z
+      .array(device)
+      .parse((await http.get('/devices', { params: { uniqueId }, signal })).data)
+      .find((found) => found.uniqueId === uniqueId)
 
-  const post = (deviceId: number, action: LockAction, signal: AbortSignal) => http
-    .post('/commands/send', { deviceId, type: 'custom', attributes: { data: commands[action].text, noQueue: true } }, { signal })
-    .then(
-      ({ status }): Delivery => status === 202 ? { outcome: 'queued', why: t('rentals.traccar.queued') } : { outcome: 'sent' },
-      // Traccar refuses with 4xx. After anything else, the command may have gone out all the same.
-      (error: unknown): Delivery => ({ outcome: isAxiosError(error) && (error.status ?? 500) < 500 ? 'not_sent' : 'unknown', why: whyItFailed(error) }),
-    )
+  const post = (deviceId: number, action: LockAction, signal: AbortSignal) =>
+    http
+      .post(
+        '/commands/send',
+        { deviceId, type: 'custom', attributes: { data: commands[action].text, noQueue: true } },
+        { signal },
+      )
+      .then(
+        ({ status }): Delivery =>
+          status === 202 ? { outcome: 'queued', why: t('rentals.traccar.queued') } : { outcome: 'sent' },
+        // Traccar refuses with 4xx. After anything else, the command may have gone out all the same.
+        (error: unknown): Delivery => ({
+          outcome: isAxiosError(error) && (error.status ?? 500) < 500 ? 'not_sent' : 'unknown',
+          why: whyItFailed(error),
+        }),
+      )
 
   return {
     listen: (listener) => webhooks(reportSecret, commands, listener),
@@ -68,7 +82,9 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
         if (!honoursNoQueue(version)) {
           return { outcome: 'not_sent', why: t('rentals.traccar.tooOld', { version }) }
         }
-        return found ? await post(found.id, action, signal) : { outcome: 'not_sent', why: t('rentals.traccar.unknownDevice') }
+        return found
+          ? await post(found.id, action, signal)
+          : { outcome: 'not_sent', why: t('rentals.traccar.unknownDevice') }
       } catch (error) {
         return { outcome: 'not_sent', why: whyItFailed(error) }
       }
@@ -80,8 +96,17 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
       if (!found) {
         return []
       }
-      const params = { deviceId: found.id, type: 'commandResult', from: since.toISOString(), to: addMs(since, DAY_MS).toISOString() }
-      return toReplies(commands, deviceId, z.array(event).parse((await http.get('/reports/events', { params, signal })).data))
+      const params = {
+        deviceId: found.id,
+        type: 'commandResult',
+        from: since.toISOString(),
+        to: addMs(since, DAY_MS).toISOString(),
+      }
+      return toReplies(
+        commands,
+        deviceId,
+        z.array(event).parse((await http.get('/reports/events', { params, signal })).data),
+      )
     },
   }
 }

@@ -17,18 +17,24 @@ const read = <Schema extends z.ZodType>(schema: Schema, body: unknown) => {
 }
 
 /** Traccar signs nothing; it sends the header that it was configured with. It is answered once the news is stored. */
-export const webhooks = (secret: string, commands: DoorCommands, listener: CarListener) => Router()
-  .use((request, _response, next) =>
-    next(timingSafeEqual(digest(request.headers.authorization ?? ''), digest(`Bearer ${secret}`)) ? undefined : refuse(401, 'signed_out')))
-  .use(express.json())
-  .post('/positions', async (request, response) => {
-    await listener.reports(toReports(read(forwardedPosition, request.body)))
-    response.status(204).end()
-  })
-  .post('/events', async (request, response) => {
-    const { event, device } = read(forwardedEvent, request.body)
-    for (const reply of toReplies(commands, device.uniqueId, [event])) {
-      await listener.reply(reply)
-    }
-    response.status(204).end()
-  })
+export const webhooks = (secret: string, commands: DoorCommands, listener: CarListener) =>
+  Router()
+    .use((request, _response, next) =>
+      next(
+        timingSafeEqual(digest(request.headers.authorization ?? ''), digest(`Bearer ${secret}`))
+          ? undefined
+          : refuse(401, 'signed_out'),
+      ),
+    )
+    .use(express.json())
+    .post('/positions', async (request, response) => {
+      await listener.reports(toReports(read(forwardedPosition, request.body)))
+      response.status(204).end()
+    })
+    .post('/events', async (request, response) => {
+      const { event, device } = read(forwardedEvent, request.body)
+      for (const reply of toReplies(commands, device.uniqueId, [event])) {
+        await listener.reply(reply)
+      }
+      response.status(204).end()
+    })

@@ -2,12 +2,15 @@ import { instant, latitude, LOCK_ACTIONS, longitude, odometer, type LockAction }
 import * as z from 'zod'
 import type { CarReply, CarReport } from '../cars'
 
-export type DoorCommands = Record<LockAction, {
-  /** What the tracker is sent, such as `lvcanopenalldoors`. */
-  text: string
-  /** Matches the tracker's reply when it has done so. */
-  reply: RegExp
-}>
+export type DoorCommands = Record<
+  LockAction,
+  {
+    /** What the tracker is sent, such as `lvcanopenalldoors`. */
+    text: string
+    /** Matches the tracker's reply when it has done so. */
+    reply: RegExp
+  }
+>
 
 export const device = z.object({ id: z.int(), uniqueId: z.string() })
 
@@ -20,7 +23,13 @@ const position = z.object({
   longitude,
   attributes: z.object({
     // The dashboard's figure, in metres; 0 is no reading. The plain `odometer` is the tracker's own counter, which no renter can check.
-    obdOdometer: z.number().positive().transform((metres) => Math.floor(metres / 1000)).pipe(odometer).optional().catch(undefined),
+    obdOdometer: z
+      .number()
+      .positive()
+      .transform((metres) => Math.floor(metres / 1000))
+      .pipe(odometer)
+      .optional()
+      .catch(undefined),
     fuelLevel: percent,
     // Its name before Traccar 6.11.
     fuelLevelPercentage: percent,
@@ -28,32 +37,44 @@ const position = z.object({
   }),
 })
 
-export const event = z.object({ id: z.int(), type: z.string(), eventTime: instant, attributes: z.object({ result: z.string().optional() }) })
+export const event = z.object({
+  id: z.int(),
+  type: z.string(),
+  eventTime: instant,
+  attributes: z.object({ result: z.string().optional() }),
+})
 
 export const forwardedPosition = z.object({ position, device })
 export const forwardedEvent = z.object({ event, device })
 
 /** A reply is forwarded as a position too. That only copies the last fix, and from Traccar 6.10 nothing but its `result` says so. */
-export const toReports = ({ position, device }: z.output<typeof forwardedPosition>): CarReport[] => position.attributes.result === undefined
-  ? [{
-      deviceId: device.uniqueId,
-      at: position.fixTime,
-      position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
-      odometer: position.attributes.obdOdometer,
-      fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
-    }]
-  : []
+export const toReports = ({ position, device }: z.output<typeof forwardedPosition>): CarReport[] =>
+  position.attributes.result === undefined
+    ? [
+        {
+          deviceId: device.uniqueId,
+          at: position.fixTime,
+          position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
+          odometer: position.attributes.obdOdometer,
+          fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
+        },
+      ]
+    : []
 
 const LONGEST_REPLY = 300
 
 export const toReplies = (commands: DoorCommands, deviceId: string, events: z.output<typeof event>[]): CarReply[] =>
-  events.flatMap(({ id, type, eventTime, attributes: { result } }) => type === 'commandResult' && result !== undefined
-    ? [{
-        deviceId,
-        // Ids start again when Traccar's database does, and an event that it could not save has id 0.
-        id: `${id} ${eventTime.toISOString().slice(0, id === 0 ? undefined : 10)}`,
-        at: eventTime,
-        text: result.slice(0, LONGEST_REPLY),
-        fits: LOCK_ACTIONS.filter((action) => result.search(commands[action].reply) >= 0),
-      }]
-    : [])
+  events.flatMap(({ id, type, eventTime, attributes: { result } }) =>
+    type === 'commandResult' && result !== undefined
+      ? [
+          {
+            deviceId,
+            // Ids start again when Traccar's database does, and an event that it could not save has id 0.
+            id: `${id} ${eventTime.toISOString().slice(0, id === 0 ? undefined : 10)}`,
+            at: eventTime,
+            text: result.slice(0, LONGEST_REPLY),
+            fits: LOCK_ACTIONS.filter((action) => result.search(commands[action].reply) >= 0),
+          },
+        ]
+      : [],
+  )

@@ -10,15 +10,25 @@ export const texts = {
   tooYoung: 'You must be at least %{age} to rent a car.',
   wrongCode: 'This code is wrong or has expired. Use the newest email, or ask for a new code.',
   waitBefore: {
-    signIn: { one: 'Too many wrong passwords. Try again in a minute, or reset your password.', other: 'Too many wrong passwords. Try again in %{count} minutes, or reset your password.' },
-    codeRequest: { one: 'Too many codes were asked for. Use the newest, or ask again in a minute.', other: 'Too many codes were asked for. Use the newest, or ask again in %{count} minutes.' },
-    codeGuess: { one: 'Too many wrong codes. Try again in a minute.', other: 'Too many wrong codes. Try again in %{count} minutes.' },
+    signIn: {
+      one: 'Too many wrong passwords. Try again in a minute, or reset your password.',
+      other: 'Too many wrong passwords. Try again in %{count} minutes, or reset your password.',
+    },
+    codeRequest: {
+      one: 'Too many codes were asked for. Use the newest, or ask again in a minute.',
+      other: 'Too many codes were asked for. Use the newest, or ask again in %{count} minutes.',
+    },
+    codeGuess: {
+      one: 'Too many wrong codes. Try again in a minute.',
+      other: 'Too many wrong codes. Try again in %{count} minutes.',
+    },
   },
   alreadyInReview: 'Your documents are already being reviewed.',
   suspended: 'Your account is suspended. Call support.',
   photoUnusable: 'This photo is not one that you uploaded, or it is already in use. Take it again.',
   photoUnreadable: 'This file is not a JPEG or PNG photo, or it is damaged. Take the photo again.',
-  photoTooCostly: 'This picture is too large to read in the form in which it was saved. Send a smaller copy, as an ordinary JPEG.',
+  photoTooCostly:
+    'This picture is too large to read in the form in which it was saved. Send a smaller copy, as an ordinary JPEG.',
   photoTooManyPixels: 'A photo can have at most %{megapixels} megapixels.',
   tooManyPhotos: 'You have %{count} photos that were uploaded and never used, which is the limit. Call support.',
   phoneOf: 'Phone of %{email}',
@@ -66,6 +76,7 @@ export const texts = {
     heading: 'Reset your password',
     lead: 'Enter this code in the app to choose a new password. It works once, for %{minutes} minutes.',
     label: 'Your code',
-    notYou: 'If you did not ask for it, ignore this email: your password has not changed. We never ask for this code by phone.',
+    notYou:
+      'If you did not ask for it, ignore this email: your password has not changed. We never ask for this code by phone.',
   },
 }

@@ -52,10 +52,14 @@ export const texts = {
   attention: {
     renter_waiting: 'The renter of %{plate} from %{time} may be waiting for a car that did not open or is not back.',
     car_overdue: '%{plate} was due back on %{time}.',
-    car_withdrawn: '%{plate} is booked from %{time}, but is out of service or at another station. Move or cancel the booking.',
+    car_withdrawn:
+      '%{plate} is booked from %{time}, but is out of service or at another station. Move or cancel the booking.',
     balance_due: '%{amount} is due on the rental of %{plate} from %{time}.',
     reviews_overdue: { one: '1 review is past its target.', other: '%{count} reviews are past their target.' },
-    cars_silent: { one: '%{plates} has not reported for 10 minutes.', other: '%{count} cars have not reported for 10 minutes: %{plates}' },
+    cars_silent: {
+      one: '%{plates} has not reported for 10 minutes.',
+      other: '%{count} cars have not reported for 10 minutes: %{plates}',
+    },
     car_open: '%{plate} is unlocked, and nobody is renting it.',
     undelivered: { one: '1 message could not be delivered.', other: '%{count} messages could not be delivered.' },
     no_holidays: 'No holidays are entered for %{year}, so review targets count them as working days.',

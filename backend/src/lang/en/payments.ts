@@ -2,11 +2,13 @@ export const refusals = {
   card_declined: 'Your card was declined.',
   processor_unavailable: 'We could not complete the payment, and you have not been charged. Try again.',
   key_reused: 'This Idempotency-Key was already used for a different request.',
-  claim_lapsed: 'The payment was not finished in time, so nothing was bought. Anything that your bank set aside is being given back.',
+  claim_lapsed:
+    'The payment was not finished in time, so nothing was bought. Anything that your bank set aside is being given back.',
   price_changed: 'The price is now %{total}. Nothing was charged.',
   refund_changed: 'Free cancellation has just ended. The refund is now %{refund}.',
   not_approved: 'Your account must be approved before you can book.',
-  license_expires: "Your driver's licence expires before this rental ends. Renew it in your profile, or choose an earlier end.",
+  license_expires:
+    "Your driver's licence expires before this rental ends. Renew it in your profile, or choose an earlier end.",
   not_closed: 'The receipt is ready once the booking has ended.',
 }
 
@@ -67,7 +69,8 @@ export const texts = {
     unlock: 'Tap Unlock and drive away.',
     depositHeld: 'A deposit of %{amount} is held on your card, not charged. We release it when the rental ends.',
     depositLater: 'A deposit of %{amount} will be held on your card on %{time}. We release it when the rental ends.',
-    freeUntil: 'You can cancel free of charge until %{time}. After that, or if you do not check in within 30 minutes of the start, the fee is %{fee}.',
+    freeUntil:
+      'You can cancel free of charge until %{time}. After that, or if you do not check in within 30 minutes of the start, the fee is %{fee}.',
     feeApplies: 'If you cancel, or do not check in within 30 minutes of the start, the fee is %{fee}.',
   },
   extended: {
@@ -94,7 +97,8 @@ export const texts = {
   alerts: {
     holdRefused: "A deposit hold of %{amount} was refused. The renter's approval has been asked for.",
     stuck: 'A %{kind} of %{amount} has not gone through, and is being tried again. Its id at the processor is %{id}.',
-    contradicted: 'The processor approved a %{kind} of %{amount} after it had been given up. Reverse it by hand. Its id at the processor is %{id}.',
+    contradicted:
+      'The processor approved a %{kind} of %{amount} after it had been given up. Reverse it by hand. Its id at the processor is %{id}.',
   },
   challenge: {
     succeeded: 'Payment approved',

@@ -2,17 +2,22 @@ import { carPartNames } from '@rental/contract'
 
 export const refusals = {
   too_early: 'Check-in opens at %{time}.',
-  car_not_back: 'The previous renter has not brought the car back. You can wait for it, or cancel now for a full refund.',
+  car_not_back:
+    'The previous renter has not brought the car back. You can wait for it, or cancel now for a full refund.',
   too_far: 'You are %{distance} from the car. Come within 150 m of it.',
-  poor_accuracy: 'Your phone cannot tell closely enough where you are. Step into the open, wait a moment and try again.',
-  outside_station: 'You or the car are %{distance} from the station. Park at the station, stay with the car and try again.',
+  poor_accuracy:
+    'Your phone cannot tell closely enough where you are. Step into the open, wait a moment and try again.',
+  outside_station:
+    'You or the car are %{distance} from the station. Park at the station, stay with the car and try again.',
   check_in_incomplete: 'Finish check-in before you unlock the car.',
   deposit_needed: 'The deposit is not held yet. Approve it from your booking, then unlock the car.',
-  too_late: 'The condition report closed 15 minutes after you first unlocked the car. Call support to report anything else.',
+  too_late:
+    'The condition report closed 15 minutes after you first unlocked the car. Call support to report anything else.',
 }
 
 export const texts = {
-  carNotBackYet: 'The previous renter still has the car. If it is not back by %{time}, you can cancel for a full refund.',
+  carNotBackYet:
+    'The previous renter still has the car. If it is not back by %{time}, you can cancel for a full refund.',
   carRentedToAnother: 'Another renter has this car.',
   neverStarted: 'We could not get you into the car, so your booking was cancelled and costs you nothing.',
   automatic: 'Automatic',
@@ -47,17 +52,47 @@ export const texts = {
     too_high: 'That would be %{km} km since check-in at %{start} km. Check the odometer again.',
   },
   push: {
-    checkInOpen: { title: 'Check-in is open', body: 'Your %{model}, %{plate}, is ready. Start check-in at the car before %{time}.' },
-    notBack: { title: 'Your car is not back', body: 'We are sorry. You can wait for it, or cancel at any time for a full refund.' },
-    offTheRoad: { title: 'Your car is in maintenance', body: 'We are sorry. Call us for another car, or cancel at any time for a full refund.' },
-    carOverdue: { title: 'Your car is running late', body: 'The %{model} for %{time} is overdue. If it is not back by then, you can cancel for a full refund.' },
+    checkInOpen: {
+      title: 'Check-in is open',
+      body: 'Your %{model}, %{plate}, is ready. Start check-in at the car before %{time}.',
+    },
+    notBack: {
+      title: 'Your car is not back',
+      body: 'We are sorry. You can wait for it, or cancel at any time for a full refund.',
+    },
+    offTheRoad: {
+      title: 'Your car is in maintenance',
+      body: 'We are sorry. Call us for another car, or cancel at any time for a full refund.',
+    },
+    carOverdue: {
+      title: 'Your car is running late',
+      body: 'The %{model} for %{time} is overdue. If it is not back by then, you can cancel for a full refund.',
+    },
     carBack: { title: 'Your car is back', body: 'The previous renter has returned it, so your booking can go ahead.' },
-    openedLate: { title: 'The car is unlocked', body: 'It answered late, and is open now. If you have walked away, go back and lock it, or call support.' },
-    lockedAgain: { title: 'We are locking the car again', body: 'An earlier unlock reached it after it was asked to lock.' },
-    ending: { title: 'Your rental ends soon', body: 'Bring the car back by %{time}, or extend your rental in the app.' },
-    late: { title: 'Your rental is overdue', body: 'The car was due back at %{time}. Each hour that starts costs %{fee}.' },
-    voided: { title: 'Your rental is running again', body: 'The car left the station. Bring it back and end the rental again.' },
-    unfinished: { title: 'Finish your check-out', body: 'Send the photos and lock the %{model} to complete your rental.' },
+    openedLate: {
+      title: 'The car is unlocked',
+      body: 'It answered late, and is open now. If you have walked away, go back and lock it, or call support.',
+    },
+    lockedAgain: {
+      title: 'We are locking the car again',
+      body: 'An earlier unlock reached it after it was asked to lock.',
+    },
+    ending: {
+      title: 'Your rental ends soon',
+      body: 'Bring the car back by %{time}, or extend your rental in the app.',
+    },
+    late: {
+      title: 'Your rental is overdue',
+      body: 'The car was due back at %{time}. Each hour that starts costs %{fee}.',
+    },
+    voided: {
+      title: 'Your rental is running again',
+      body: 'The car left the station. Bring it back and end the rental again.',
+    },
+    unfinished: {
+      title: 'Finish your check-out',
+      body: 'Send the photos and lock the %{model} to complete your rental.',
+    },
   },
   overdueLetter: {
     subject: 'Your %{model} is running late',
@@ -72,12 +107,16 @@ export const texts = {
     noReply: 'The car did not answer.',
     queued: 'The tracking server queued a command to %{action} %{plate}, and may send it at any time. Remove it there.',
     openedLate: '%{plate} opened when no renter was entitled to it. It is being locked again; check the car.',
-    silentReturn: "%{plate} is silent, so its return was judged by the renter's phone alone. Check that it is at its station.",
+    silentReturn:
+      "%{plate} is silent, so its return was judged by the renter's phone alone. Check that it is at its station.",
     lastHeard: 'It was last heard %{distance} from there.',
     nextRenter: '%{plate} is overdue, and is booked again for %{time}. Consider moving that booking to another car.',
-    renterWaiting: '%{plate} is not back, and its next booking has started. Consider moving that booking to another car.',
-    odometer: '%{plate} went from %{start} km to %{end} km, which is hard to believe. Check the dashboard photos and complete the booking.',
-    odometerWaived: '%{plate} was needed by its next renter before its odometer was confirmed, so no extra km were charged.',
+    renterWaiting:
+      '%{plate} is not back, and its next booking has started. Consider moving that booking to another car.',
+    odometer:
+      '%{plate} went from %{start} km to %{end} km, which is hard to believe. Check the dashboard photos and complete the booking.',
+    odometerWaived:
+      '%{plate} was needed by its next renter before its odometer was confirmed, so no extra km were charged.',
     unfinished: {
       noInspection: 'The rental of %{plate} ended over 30 minutes ago, and its check-out photos have not arrived.',
       notLocked: 'The rental of %{plate} ended over 30 minutes ago, and the car has not been locked.',
@@ -86,11 +125,13 @@ export const texts = {
   report: {
     first: {
       subject: 'Condition report for your %{model}, %{plate}',
-      opening: 'This is the %{model}, %{plate}, as you found it. Keep this email: it shows what was there before you drove.',
+      opening:
+        'This is the %{model}, %{plate}, as you found it. Keep this email: it shows what was there before you drove.',
     },
     corrected: {
       subject: 'Corrected condition report for your %{model}, %{plate}',
-      opening: 'Your correction has been added to the report for the %{model}, %{plate}. The photos are in the first email.',
+      opening:
+        'Your correction has been added to the report for the %{model}, %{plate}. The photos are in the first email.',
     },
     heading: 'Condition report',
     checkedIn: 'Checked in',
@@ -100,7 +141,8 @@ export const texts = {
     marked: 'Damage you marked',
     earlier: 'Earlier damage',
     none: 'None',
-    afterword: 'Until 15 minutes after you first unlock the car, you can correct the fuel and odometer and add damage in the app.',
+    afterword:
+      'Until 15 minutes after you first unlock the car, you can correct the fuel and odometer and add damage in the app.',
   },
   shots: { front: 'Front', right: 'Right side', rear: 'Rear', left: 'Left side', dashboard: 'Dashboard' },
   parts: carPartNames,

@@ -23,7 +23,8 @@ export const ABANDONED: Declined = { result: 'declined', message: t('payments.ab
 export const CHALLENGE_PATH = '/payment-challenges'
 
 /** The id is known only to the renter, and stands in for their token in the bank's browser. */
-export const challengeUrlOf = ({ settings }: Context, attemptId: string) => `${settings.publicUrl}${CHALLENGE_PATH}/${attemptId}`
+export const challengeUrlOf = ({ settings }: Context, attemptId: string) =>
+  `${settings.publicUrl}${CHALLENGE_PATH}/${attemptId}`
 
 export const isUnderWay = ({ state }: AttemptRow) => state === 'running' || state === 'challenge'
 
@@ -31,26 +32,41 @@ export const hasLapsed = ({ clock }: Context, attempt: AttemptRow) => !isBefore(
 
 export const bookingIdsOf = (attempt: AttemptRow) => [...new Set(attempt.steps.map((step) => step.bookingId))]
 
-const attemptById = prepared('attempt_by_id', (db) => db.select().from(attempts).where(eq(attempts.id, placeholder('id'))))
+const attemptById = prepared('attempt_by_id', (db) =>
+  db
+    .select()
+    .from(attempts)
+    .where(eq(attempts.id, placeholder('id'))),
+)
 
 export const findAttempt = async (context: Context, id: string) => (await attemptById(context, { id })).at(0)
 
-const attemptsOfUser = prepared('attempts_of_user', (db) => db.select().from(attempts)
-  .where(and(eq(attempts.userId, placeholder('userId')), or(eq(attempts.key, placeholder('key')), attemptIsOpen))))
+const attemptsOfUser = prepared('attempts_of_user', (db) =>
+  db
+    .select()
+    .from(attempts)
+    .where(and(eq(attempts.userId, placeholder('userId')), or(eq(attempts.key, placeholder('key')), attemptIsOpen))),
+)
 
 /** A user's attempts that are under way, and the one with this key. */
-export const findAttempts = (context: Context, userId: string, key: string | null) => attemptsOfUser(context, { userId, key })
+export const findAttempts = (context: Context, userId: string, key: string | null) =>
+  attemptsOfUser(context, { userId, key })
 
-const lockedPayer = prepared('lock_payer', (db) => db
-  .select({ status: users.status, token: users.paymentCustomerId })
-  .from(users)
-  .where(eq(users.id, placeholder('id')))
-  .for('no key update'))
+const lockedPayer = prepared('lock_payer', (db) =>
+  db
+    .select({ status: users.status, token: users.paymentCustomerId })
+    .from(users)
+    .where(eq(users.id, placeholder('id')))
+    .for('no key update'),
+)
 
 /** The lock of `lockUser`, with only what a payment needs to know. */
 export const lockPayer = async (tx: Transaction, id: string) => found(await lockedPayer(tx, { id }))
 
-const pickUpColumns = { car: { model: cars.model, plate: cars.plate }, station: { name: stations.name, address: stations.address } }
+const pickUpColumns = {
+  car: { model: cars.model, plate: cars.plate },
+  station: { name: stations.name, address: stations.address },
+}
 
 export type PickUp = ReturnType<typeof asJson<typeof pickUpColumns>>['_']['type']
 
@@ -60,21 +76,29 @@ const pickUp = sql<PickUp | null>`(
   where ${cars.id} = ${attempts.intent} ->> 'carId' and ${stations.id} = ${attempts.intent} ->> 'stationId' and ${onTheRoad}
 )`
 
-const lockedAttempt = prepared('lock_attempt', (db) => db
-  .select({ userStatus: users.status, pickUp, ...getTableColumns(attempts) })
-  .from(users)
-  .innerJoin(attempts, eq(attempts.userId, users.id))
-  .where(eq(attempts.id, placeholder('id')))
-  .for('no key update'))
+const lockedAttempt = prepared('lock_attempt', (db) =>
+  db
+    .select({ userStatus: users.status, pickUp, ...getTableColumns(attempts) })
+    .from(users)
+    .innerJoin(attempts, eq(attempts.userId, users.id))
+    .where(eq(attempts.id, placeholder('id')))
+    .for('no key update'),
+)
 
 /** Locks its user too, so that an attempt never interleaves with another of theirs, a suspension or a deletion. */
 export const lockAttempt = async (tx: Transaction, id: string) => (await lockedAttempt(tx, { id })).at(0)
 
 export type LockedAttempt = NonNullable<Awaited<ReturnType<typeof lockAttempt>>>
 
-const updateState = preparedAhead('set_attempt_state', (db) => db.update(attempts).set({ state: sql`${placeholder('state')}` }).where(eq(attempts.id, placeholder('id'))))
+const updateState = preparedAhead('set_attempt_state', (db) =>
+  db
+    .update(attempts)
+    .set({ state: sql`${placeholder('state')}` })
+    .where(eq(attempts.id, placeholder('id'))),
+)
 
-export const setState = (tx: Transaction, { id }: AttemptRow, state: AttemptRow['state']) => updateState(tx, { id, state })
+export const setState = (tx: Transaction, { id }: AttemptRow, state: AttemptRow['state']) =>
+  updateState(tx, { id, state })
 
 /** Gives back whatever a refused attempt has held or taken. */
 export const undoAttempt = async (tx: Transaction, attempt: AttemptRow) => {
@@ -82,7 +106,7 @@ export const undoAttempt = async (tx: Transaction, attempt: AttemptRow) => {
   for (const bookingId of bookingIdsOf(attempt)) {
     const entries = (await readEntries(tx, bookingId)).filter((entry) => entry.attemptId === attempt.id)
     const { movements } = planMovements(entries, { total: 0, keepHoldId: null, hasCard: false })
-    written.push(...await writePlanned(tx, movements, { bookingId, attemptId: attempt.id }))
+    written.push(...(await writePlanned(tx, movements, { bookingId, attemptId: attempt.id })))
   }
   return written
 }
@@ -98,19 +122,42 @@ export const refuseAttempt = async (tx: Transaction, attempt: AttemptRow, { stat
   return undoAttempt(tx, attempt)
 }
 
-export const lapseAttempt = (tx: Transaction, attempt: AttemptRow) => refuseAttempt(tx, attempt, conflict('claim_lapsed'))
+export const lapseAttempt = (tx: Transaction, attempt: AttemptRow) =>
+  refuseAttempt(tx, attempt, conflict('claim_lapsed'))
 
-const theirBookings = (db: Db) => db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, placeholder('userId')))
+const theirBookings = (db: Db) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(eq(bookings.userId, placeholder('userId')))
 
-const beingCollected = prepared('being_collected', (db) => db.select({ id: unsettled.id }).from(unsettled).where(and(
-  or(
-    inArray(unsettled.bookingId, theirBookings(db)),
-    inArray(unsettled.attemptId, db.select({ id: attempts.id }).from(attempts).where(eq(attempts.userId, placeholder('userId')))),
-  ),
-  sql`${unsettled.instruction} ->> 'kind' not in ('refund', 'release')`,
-)))
+const beingCollected = prepared('being_collected', (db) =>
+  db
+    .select({ id: unsettled.id })
+    .from(unsettled)
+    .where(
+      and(
+        or(
+          inArray(unsettled.bookingId, theirBookings(db)),
+          inArray(
+            unsettled.attemptId,
+            db
+              .select({ id: attempts.id })
+              .from(attempts)
+              .where(eq(attempts.userId, placeholder('userId'))),
+          ),
+        ),
+        sql`${unsettled.instruction} ->> 'kind' not in ('refund', 'release')`,
+      ),
+    ),
+)
 
-const unnameReceipts = preparedAhead('unname_receipts', (db) => db.update(receipts).set({ renterName: null }).where(inArray(receipts.bookingId, theirBookings(db))))
+const unnameReceipts = preparedAhead('unname_receipts', (db) =>
+  db
+    .update(receipts)
+    .set({ renterName: null })
+    .where(inArray(receipts.bookingId, theirBookings(db))),
+)
 
 /** For an account that is being deleted, with its user locked. Its attempts go with its row; refunds and releases carry on. */
 export const forgetPayer = async (tx: Transaction, userId: string) => {

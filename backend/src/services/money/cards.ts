@@ -35,7 +35,12 @@ export const tokenise = async ({ processor, log }: Dependencies, card: CardDetai
   return answer.token
 }
 
-const updateCard = prepared('keep_card', (db) => db.update(users).set(placeholders('card', 'paymentCustomerId')).where(eq(users.id, sql.placeholder('userId'))))
+const updateCard = prepared('keep_card', (db) =>
+  db
+    .update(users)
+    .set(placeholders('card', 'paymentCustomerId'))
+    .where(eq(users.id, sql.placeholder('userId'))),
+)
 
 export const keepCard = (context: Context, userId: string, card: SavedCard | null, token: string | null) =>
   updateCard(context, { userId, card, paymentCustomerId: token })

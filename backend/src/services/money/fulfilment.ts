@@ -20,9 +20,16 @@ const given = placeholders('attemptId', 'bookingId', 'lines')
 /** The claim becomes the booking's slot, so the car is never free in between. */
 const keepClaim = (db: Db) => db.update(slots).set({ bookingId: given.bookingId }).where(eq(slots.id, given.attemptId))
 
-const writeExtras = (db: Db) => db.insert(bookingExtras)
-  .select(sql`select ${given.bookingId}::text, * from json_to_recordset(${given.lines}::json) as line("extraId" text, qty integer, "lineTotal" bigint)`)
-  .onConflictDoUpdate({ target: [bookingExtras.bookingId, bookingExtras.extraId], set: { lineTotal: sql`excluded.line_total` } })
+const writeExtras = (db: Db) =>
+  db
+    .insert(bookingExtras)
+    .select(
+      sql`select ${given.bookingId}::text, * from json_to_recordset(${given.lines}::json) as line("extraId" text, qty integer, "lineTotal" bigint)`,
+    )
+    .onConflictDoUpdate({
+      target: [bookingExtras.bookingId, bookingExtras.extraId],
+      set: { lineTotal: sql`excluded.line_total` },
+    })
 
 const sale = (db: Db) => [
   db.$with('kept').as(keepClaim(db)),
@@ -30,29 +37,47 @@ const sale = (db: Db) => [
   db.$with('succeeded').as(db.update(attempts).set({ state: 'succeeded' }).where(eq(attempts.id, given.attemptId))),
 ]
 
-const saleValues = (attempt: LockedAttempt, bookingId: string, quote: Quote) =>
-  ({ attemptId: attempt.id, bookingId, lines: JSON.stringify(quote.extras), quotedTotal: quote.total })
+const saleValues = (attempt: LockedAttempt, bookingId: string, quote: Quote) => ({
+  attemptId: attempt.id,
+  bookingId,
+  lines: JSON.stringify(quote.extras),
+  quotedTotal: quote.total,
+})
 
-const insertBooking = preparedAhead('insert_booking', (db) => db.with(...sale(db)).insert(bookings).values({
-  id: given.bookingId,
-  status: 'confirmed',
-  ...placeholders('userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt'),
-  ...placeholders('quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt'),
-}))
+const insertBooking = preparedAhead('insert_booking', (db) =>
+  db
+    .with(...sale(db))
+    .insert(bookings)
+    .values({
+      id: given.bookingId,
+      status: 'confirmed',
+      ...placeholders('userId', 'carId', 'stationId', 'protectionPlanId', 'startAt', 'endAt', 'terms', 'createdAt'),
+      ...placeholders('quotedTotal', 'paymentId', 'depositHoldId', 'depositState', 'depositDueAt'),
+    }),
+)
 
-const lengthenBooking = preparedAhead('lengthen_booking', (db) => db.with(...sale(db)).update(bookings)
-  .set(placeholders('endAt', 'quotedTotal'))
-  .where(eq(bookings.id, given.bookingId)))
+const lengthenBooking = preparedAhead('lengthen_booking', (db) =>
+  db
+    .with(...sale(db))
+    .update(bookings)
+    .set(placeholders('endAt', 'quotedTotal'))
+    .where(eq(bookings.id, given.bookingId)),
+)
 
-const stepId = (attempt: LockedAttempt, kind: Step['kind']) => attempt.steps.find((step) => step.kind === kind)?.id ?? null
+const stepId = (attempt: LockedAttempt, kind: Step['kind']) =>
+  attempt.steps.find((step) => step.kind === kind)?.id ?? null
 
 const depositOf = (tx: Transaction, { terms, startAt }: BookingIntent, depositHoldId: string | null) => {
   if (depositHoldId) {
-    return { depositHoldId, depositState: 'held', depositDueAt: holdRenewalAt(tx.clock.now(), tx.settings.holdDays) } as const
+    return {
+      depositHoldId,
+      depositState: 'held',
+      depositDueAt: holdRenewalAt(tx.clock.now(), tx.settings.holdDays),
+    } as const
   }
   return terms.plan.deposit > 0
-    ? { depositHoldId, depositState: 'scheduled', depositDueAt: addMs(startAt, -DEFERRED_HOLD_LEAD_MS) } as const
-    : { depositHoldId, depositState: 'none', depositDueAt: null } as const
+    ? ({ depositHoldId, depositState: 'scheduled', depositDueAt: addMs(startAt, -DEFERRED_HOLD_LEAD_MS) } as const)
+    : ({ depositHoldId, depositState: 'none', depositDueAt: null } as const)
 }
 
 const confirm = async (tx: Transaction, attempt: LockedAttempt, intent: BookingIntent) => {

@@ -1,6 +1,16 @@
 import {
-  checkInOpensAt, formatDate, formatInstant, formatMoney, formatNumber, freeCancellationUntil, guyanaDate, isBefore, oneHourFee, VAT_PERCENT,
-  type Instant, type Quote,
+  checkInOpensAt,
+  formatDate,
+  formatInstant,
+  formatMoney,
+  formatNumber,
+  freeCancellationUntil,
+  guyanaDate,
+  isBefore,
+  oneHourFee,
+  VAT_PERCENT,
+  type Instant,
+  type Quote,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
@@ -10,7 +20,10 @@ import type { PickUp } from './attempts'
 
 const vatLabel = t('payments.vat', { percent: VAT_PERCENT })
 
-type Confirmed = Pick<BookingRow, 'terms' | 'depositState' | 'depositDueAt' | 'createdAt'> & { startAt: Instant, endAt: Instant }
+type Confirmed = Pick<BookingRow, 'terms' | 'depositState' | 'depositDueAt' | 'createdAt'> & {
+  startAt: Instant
+  endAt: Instant
+}
 
 const depositWords = ({ terms, depositState, depositDueAt }: Confirmed) => {
   const amount = formatMoney(terms.plan.deposit)
@@ -53,12 +66,19 @@ export const confirmationLetter = (booking: Confirmed, { car, station }: PickUp,
 
 export const extensionLetter = (endAt: Instant, charged: number): Letter => {
   const values = { end: formatInstant(endAt), amount: formatMoney(charged) }
-  return { subject: t('payments.extended.subject', values), heading: t('payments.extended.heading'), paragraphs: [t('payments.extended.intro', values)] }
+  return {
+    subject: t('payments.extended.subject', values),
+    heading: t('payments.extended.heading'),
+    paragraphs: [t('payments.extended.intro', values)],
+  }
 }
 
 const invoiceParts = (receipt: ReceiptRow) => ({
   rows: [
-    ...receipt.lines.map(({ label, qty, amount }) => ({ label: t('payments.invoice.line', { label, qty: formatNumber(qty) }), value: formatMoney(amount) })),
+    ...receipt.lines.map(({ label, qty, amount }) => ({
+      label: t('payments.invoice.line', { label, qty: formatNumber(qty) }),
+      value: formatMoney(amount),
+    })),
     { label: t('payments.fields.subtotal'), value: formatMoney(receipt.subtotal) },
     { label: vatLabel, value: formatMoney(receipt.tax) },
     { label: t('payments.fields.total'), value: formatMoney(receipt.total), strong: true },
@@ -66,7 +86,7 @@ const invoiceParts = (receipt: ReceiptRow) => ({
   afterword: [
     t('payments.invoice.issued', { number: receipt.number, date: formatDate(guyanaDate(receipt.issuedAt)) }),
     t('payments.invoice.seller', receipt.operator),
-    ...receipt.renterName ? [t('payments.invoice.buyer', { name: receipt.renterName })] : [],
+    ...(receipt.renterName ? [t('payments.invoice.buyer', { name: receipt.renterName })] : []),
   ],
 })
 
@@ -78,15 +98,20 @@ export const invoiceLetter = (receipt: ReceiptRow, intro: string): Letter => ({
 })
 
 /** For a cancellation or a no-show. It carries the invoice, so that one event sends one email. */
-export const refundLetter = (booking: BookingRow, status: 'cancelled' | 'no_show', why: string, receipt: ReceiptRow): Letter => {
+export const refundLetter = (
+  booking: BookingRow,
+  status: 'cancelled' | 'no_show',
+  why: string,
+  receipt: ReceiptRow,
+): Letter => {
   const refund = booking.quotedTotal - receipt.total
   return {
     subject: t(`payments.closed.${status}.subject`, { start: formatInstant(booking.startAt) }),
     heading: t(`payments.closed.${status}.heading`),
     paragraphs: [
       why,
-      ...refund > 0 ? [t('payments.closed.refund', { refund: formatMoney(refund) })] : [],
-      ...booking.depositHoldId ? [t('payments.closed.deposit')] : [],
+      ...(refund > 0 ? [t('payments.closed.refund', { refund: formatMoney(refund) })] : []),
+      ...(booking.depositHoldId ? [t('payments.closed.deposit')] : []),
     ],
     ...invoiceParts(receipt),
   }

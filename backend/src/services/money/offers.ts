@@ -14,33 +14,45 @@ const { stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate } = cars
 
 export const onTheRoad = sql<boolean>`${carInService} and ${stationOpen}`
 
-const selectOffer = prepared('offer', (db) => db
-  .select({
-    car: { stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate },
-    plan: { name: plans.name, pricePerDay: plans.pricePerDay, deductible: plans.deductible, deposit: planColumns.deposit },
-    extras: sql<Omit<ExtraRow, 'seq' | 'archived' | 'kind'>[] | null>`(
+const selectOffer = prepared('offer', (db) =>
+  db
+    .select({
+      car: { stationId, hourlyRate, dailyRate, kmPerDayIncluded, extraKmRate },
+      plan: {
+        name: plans.name,
+        pricePerDay: plans.pricePerDay,
+        deductible: plans.deductible,
+        deposit: planColumns.deposit,
+      },
+      extras: sql<Omit<ExtraRow, 'seq' | 'archived' | 'kind'>[] | null>`(
       select json_agg(json_build_object('id', e.id, 'label', e.label, 'unitPrice', e.unit_price, 'perDay', e.per_day, 'maxQty', e.max_qty, 'kmPerUnit', e.km_per_unit))
       from ${extras} e where e.id = any(${placeholder('extraIds')}::text[]) and not e.archived
     )`,
-    onTheRoad,
-    overdue: carBlockedAsOverdue,
-  })
-  .from(cars)
-  .innerJoin(stations, eq(stations.id, cars.stationId))
-  .leftJoin(plans, and(eq(plans.id, placeholder('protectionPlanId')), sql`${plans.active} and not ${plans.archived}`))
-  .where(eq(cars.id, placeholder('carId'))))
+      onTheRoad,
+      overdue: carBlockedAsOverdue,
+    })
+    .from(cars)
+    .innerJoin(stations, eq(stations.id, cars.stationId))
+    .leftJoin(plans, and(eq(plans.id, placeholder('protectionPlanId')), sql`${plans.active} and not ${plans.archived}`))
+    .where(eq(cars.id, placeholder('carId'))),
+)
 
 interface Order extends Period {
   carId: string
   protectionPlanId: string
-  extras: { extraId: string, qty: number }[]
+  extras: { extraId: string; qty: number }[]
 }
 
 /** An order's terms at today's prices. Whatever in it is not on sale is refused by name. */
 export const readOffer = async (context: Context, order: Order) => {
   const { carId, protectionPlanId } = order
   const extraIds = order.extras.map((extra) => extra.extraId)
-  const [offer] = await selectOffer(context, { ...availabilityValues(order, context.clock.now()), carId, protectionPlanId, extraIds })
+  const [offer] = await selectOffer(context, {
+    ...availabilityValues(order, context.clock.now()),
+    carId,
+    protectionPlanId,
+    extraIds,
+  })
   if (!offer) {
     throw invalid({ carId: t('payments.order.unknownCar') })
   }

@@ -16,7 +16,11 @@ const alertAbout = (trouble: 'stuck' | 'contradicted', { id, instruction, attemp
   subject: id,
   // An attempt's booking may never have come to exist.
   bookingId: attemptId ? null : bookingId,
-  message: t(`payments.alerts.${trouble}`, { kind: instruction.kind, amount: formatMoney(instruction.amount), id: instruction.original?.id ?? id }),
+  message: t(`payments.alerts.${trouble}`, {
+    kind: instruction.kind,
+    amount: formatMoney(instruction.amount),
+    id: instruction.original?.id ?? id,
+  }),
 })
 
 export const reportStuck = (tx: Transaction, movement: Movement) => alertStaff(tx, alertAbout('stuck', movement))
@@ -30,7 +34,10 @@ const settle = async (tx: Transaction, movement: Movement, outcome: Outcome) => 
     }
     return true
   }
-  if (outcome.result === 'approved' && (await readEntries(tx, movement.bookingId)).some(({ id, state }) => id === movement.id && state === 'failed')) {
+  if (
+    outcome.result === 'approved' &&
+    (await readEntries(tx, movement.bookingId)).some(({ id, state }) => id === movement.id && state === 'failed')
+  ) {
     await alertStaff(tx, alertAbout('contradicted', movement))
   }
   return false
@@ -51,13 +58,17 @@ const awaitChallenge = async (tx: Transaction, movement: Movement, attemptId: st
 const NOTHING: Progress = { written: [] }
 
 /** Writes an answer and all that follows from it in one transaction. */
-export const recordAnswer = async (tx: Transaction, movement: Movement, answer: Outcome | Challenge): Promise<Progress> => {
+export const recordAnswer = async (
+  tx: Transaction,
+  movement: Movement,
+  answer: Outcome | Challenge,
+): Promise<Progress> => {
   const outcome = answer.result === 'challenge' ? ABANDONED : answer
   if (!movement.attemptId) {
     const [booking, settled] = await together(lockBooking(tx, movement.bookingId), settle(tx, movement, outcome))
     return settled ? { written: await advanceBooking(tx, booking, movement, outcome) } : NOTHING
   }
-  if (answer.result === 'challenge' && await awaitChallenge(tx, movement, movement.attemptId, answer)) {
+  if (answer.result === 'challenge' && (await awaitChallenge(tx, movement, movement.attemptId, answer))) {
     return NOTHING
   }
   const [attempt, settled] = await together(lockAttempt(tx, movement.attemptId), settle(tx, movement, outcome))

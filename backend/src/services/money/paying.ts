@@ -12,7 +12,18 @@ import { conflict, found, invalid, Refusal } from '../../utils/refusal'
 import { Accepted } from '../../utils/replies'
 import type { Dependencies, Transaction } from '../dependencies'
 import type { Caller } from '../sessions'
-import { ABANDONED, bookingIdsOf, challengeUrlOf, findAttempt, findAttempts, hasLapsed, lapseAttempt, lockAttempt, lockPayer, refuseAttempt } from './attempts'
+import {
+  ABANDONED,
+  bookingIdsOf,
+  challengeUrlOf,
+  findAttempt,
+  findAttempts,
+  hasLapsed,
+  lapseAttempt,
+  lockAttempt,
+  lockPayer,
+  refuseAttempt,
+} from './attempts'
 import { summariseCard, tokenise } from './cards'
 import { writeOutcome } from './ledger'
 import { carry, carryOn, settleBooking } from './settling'
@@ -41,16 +52,33 @@ interface PaymentRequest {
 }
 
 // Plain inserts that overlap can deadlock on the exclusion constraint. With this clause the loser simply gets no row.
-const insertClaim = prepared('insert_claim', (db) => db.insert(slots).values(placeholders('id', 'carId', 'startAt', 'endAt')).onConflictDoNothing().returning({ id: slots.id }))
+const insertClaim = prepared('insert_claim', (db) =>
+  db
+    .insert(slots)
+    .values(placeholders('id', 'carId', 'startAt', 'endAt'))
+    .onConflictDoNothing()
+    .returning({ id: slots.id }),
+)
 
-const insertAttempt = preparedAhead('insert_attempt', (db) => db.insert(attempts)
-  .values({ ...placeholders('id', 'userId', 'key', 'fingerprint', 'state', 'intent', 'card', 'refusal', 'lapsesAt'), steps: sql.placeholder('steps') }))
+const insertAttempt = preparedAhead('insert_attempt', (db) =>
+  db.insert(attempts).values({
+    ...placeholders('id', 'userId', 'key', 'fingerprint', 'state', 'intent', 'card', 'refusal', 'lapsesAt'),
+    steps: sql.placeholder('steps'),
+  }),
+)
 
 const paysForTheSame = ({ state, intent }: AttemptRow, other: Intent) =>
   state === 'running' && intent?.purpose === other.purpose && intent.bookingId === other.bookingId
 
 /** Everything that must be so before a card is touched. */
-const admit = async (tx: Transaction, id: string, request: PaymentRequest, proposed: PromiseSettledResult<Proposal>, hasSavedCard: boolean, underWay: AttemptRow[]) => {
+const admit = async (
+  tx: Transaction,
+  id: string,
+  request: PaymentRequest,
+  proposed: PromiseSettledResult<Proposal>,
+  hasSavedCard: boolean,
+  underWay: AttemptRow[],
+) => {
   if (request.validUntil && isBefore(request.validUntil, tx.clock.now())) {
     throw conflict('request_expired')
   }
@@ -80,7 +108,13 @@ const asOutcome = (error: unknown) => {
   if (!(error instanceof Refusal) || error.status !== 409 || error.body.code === 'in_progress') {
     throw error
   }
-  return { state: 'refused' as const, intent: null, steps: [], card: null, refusal: { status: error.status, body: error.body } }
+  return {
+    state: 'refused' as const,
+    intent: null,
+    steps: [],
+    card: null,
+    refusal: { status: error.status, body: error.body },
+  }
 }
 
 const waitsForCard = ({ state, card }: AttemptRow, given: CardDetails | undefined) =>
@@ -89,14 +123,21 @@ const waitsForCard = ({ state, card }: AttemptRow, given: CardDetails | undefine
 const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): Promise<Progress & { id: string }> => {
   const { key } = request
   const fingerprint = createHash('sha256').update(JSON.stringify(request.subject)).digest('base64url')
-  const [payer, others, [proposed]] = await together(lockPayer(tx, caller.id), findAttempts(tx, caller.id, key), Promise.allSettled([request.propose(tx)]))
+  const [payer, others, [proposed]] = await together(
+    lockPayer(tx, caller.id),
+    findAttempts(tx, caller.id, key),
+    Promise.allSettled([request.propose(tx)]),
+  )
   const first = others.find((other) => other.key === key)
   if (first) {
     if (first.fingerprint !== fingerprint) {
       throw conflict('key_reused')
     }
     // A card is stored nowhere. If the first request died before it had a token, this one carries on in its place.
-    return { id: first.id, written: waitsForCard(first, request.card) && !hasLapsed(tx, first) ? await findLackingCard(tx, first.id) : [] }
+    return {
+      id: first.id,
+      written: waitsForCard(first, request.card) && !hasLapsed(tx, first) ? await findLackingCard(tx, first.id) : [],
+    }
   }
 
   const id = newId()
@@ -106,10 +147,18 @@ const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): P
   if (!attempt.intent) {
     return { id, written: [] }
   }
-  const token = request.card ? undefined : payer.token ?? undefined
-  const cardholder = { name: request.card?.name ?? fullName(caller), email: caller.email, phone: caller.phone, returnUrl: challengeUrlOf(tx, id) }
+  const token = request.card ? undefined : (payer.token ?? undefined)
+  const cardholder = {
+    name: request.card?.name ?? fullName(caller),
+    email: caller.email,
+    phone: caller.phone,
+    returnUrl: challengeUrlOf(tx, id),
+  }
   const progress = await writeStep(tx, attempt, attempt.intent, 0, { token, cardholder })
-  return { id, ...progress ?? await finishAttempt(tx, found([await lockAttempt(tx, id)]), attempt.intent, { token }) }
+  return {
+    id,
+    ...(progress ?? (await finishAttempt(tx, found([await lockAttempt(tx, id)]), attempt.intent, { token }))),
+  }
 }
 
 /** A new card goes to the processor only once the slot is claimed. The first step cannot be sent until it has the token. */
@@ -119,7 +168,11 @@ const startWithCard = async (deps: Dependencies, attemptId: string, first: Movem
     await deps.transaction(async (tx) => {
       const attempt = await lockAttempt(tx, attemptId)
       const stillUnsent = (await takeWithToken(tx, first.id, undefined)).length > 0
-      if (stillUnsent && await writeOutcome(tx, first.id, { ...ABANDONED, message: token.body.message }) && attempt?.state === 'running') {
+      if (
+        stillUnsent &&
+        (await writeOutcome(tx, first.id, { ...ABANDONED, message: token.body.message })) &&
+        attempt?.state === 'running'
+      ) {
         await refuseAttempt(tx, attempt, token)
       }
     })
@@ -142,7 +195,12 @@ export const awaitAttempt = async (deps: Dependencies, id: string) => {
 }
 
 /** Pays for something once for each key. */
-export const pay = async <Reply>(deps: Dependencies, caller: Caller, request: PaymentRequest, reply: (paidFor: PaidFor) => Promise<Reply>) => {
+export const pay = async <Reply>(
+  deps: Dependencies,
+  caller: Caller,
+  request: PaymentRequest,
+  reply: (paidFor: PaidFor) => Promise<Reply>,
+) => {
   const { id, ...opened } = await deps.transaction((tx) => open(tx, caller, request))
   const [first] = opened.written
   const paidFor = await (first && request.card ? startWithCard(deps, id, first, request.card) : carryOn(deps, opened))

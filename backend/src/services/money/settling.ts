@@ -6,7 +6,16 @@ import { ABANDONED, findAttempt, hasLapsed } from './attempts'
 import { handOver } from './handOver'
 import { recordAnswer, reportStuck } from './outcomes'
 import type { PaidFor, Progress } from './steps'
-import { FIRST_TURN, markSentAgain, retryAfterRefusal, retryAt, retryLater, takeDue, UNTAKEN, type Movement } from './turns'
+import {
+  FIRST_TURN,
+  markSentAgain,
+  retryAfterRefusal,
+  retryAt,
+  retryLater,
+  takeDue,
+  UNTAKEN,
+  type Movement,
+} from './turns'
 
 const TURNS_BEFORE_ALERT = 8
 // Long enough for a slow processor, or for a server to start again and be sent the request again.
@@ -39,7 +48,7 @@ const recover = async (deps: Dependencies, movement: Movement) => {
   if (known !== 'absent') {
     return known === 'stranded' ? ABANDONED : known
   }
-  const wanted = !lacksCard && await isStillWanted(deps, movement)
+  const wanted = !lacksCard && (await isStillWanted(deps, movement))
   const actsOnlyOnce = !instruction.original && !instruction.challengeReference
   if (doubtUntil && !(wanted && actsOnlyOnce)) {
     await retryAt(deps, movement, doubtUntil)
@@ -48,7 +57,7 @@ const recover = async (deps: Dependencies, movement: Movement) => {
   if (!wanted) {
     return ABANDONED
   }
-  return await markSentAgain(deps, movement) ? processor.send(instruction) : null
+  return (await markSentAgain(deps, movement)) ? processor.send(instruction) : null
 }
 
 const hear = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting) => {
@@ -56,7 +65,7 @@ const hear = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting)
     return await (fleeting ? deps.processor.send(movement.instruction, fleeting) : recover(deps, movement))
   } catch (error) {
     deps.log.warn('The outcome of a movement is not known yet', { id: movement.id, ...describeError(error) })
-    if (await retryLater(deps, movement) && movement.turn >= TURNS_BEFORE_ALERT) {
+    if ((await retryLater(deps, movement)) && movement.turn >= TURNS_BEFORE_ALERT) {
       await deps.transaction((tx) => reportStuck(tx, movement))
     }
     return null
@@ -69,7 +78,11 @@ const hear = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting)
  * `fleeting` is given by a caller who knows that the instruction, as it now reads, has never been sent.
  * Answers what was paid for, if this made an attempt succeed.
  */
-export const carry = async (deps: Dependencies, movement: Movement, fleeting?: Fleeting): Promise<PaidFor | undefined> => {
+export const carry = async (
+  deps: Dependencies,
+  movement: Movement,
+  fleeting?: Fleeting,
+): Promise<PaidFor | undefined> => {
   const answer = await hear(deps, movement, fleeting)
   if (!answer) {
     return undefined
@@ -82,7 +95,9 @@ export const carry = async (deps: Dependencies, movement: Movement, fleeting?: F
     return undefined
   }
   const handedOver = answer.result === 'approved' ? await handOver(deps, movement) : null
-  return carryOn(deps, handedOver ?? await deps.transaction((tx) => recordAnswer(tx, movement, answer)), { cvv: fleeting?.cvv })
+  return carryOn(deps, handedOver ?? (await deps.transaction((tx) => recordAnswer(tx, movement, answer))), {
+    cvv: fleeting?.cvv,
+  })
 }
 
 /** Sees to what the caller has just committed, and answers as `carry` does. */
@@ -92,7 +107,7 @@ export const carryOn = async (deps: Dependencies, progress: Progress, fleeting: 
     if (movement.turn === UNTAKEN) {
       await settleBooking(deps, movement.bookingId)
     } else {
-      paidFor = await carry(deps, movement, fleeting) ?? paidFor
+      paidFor = (await carry(deps, movement, fleeting)) ?? paidFor
     }
   }
   return paidFor
@@ -101,9 +116,13 @@ export const carryOn = async (deps: Dependencies, progress: Progress, fleeting: 
 /** Carries out the movements that are due, of one booking or of any, and answers how many there were. */
 export const settleDue = async (deps: Dependencies, bookingId?: string) => {
   const taken = await takeDue(deps, bookingId)
-  await Promise.all(taken.map((movement) => carry(deps, movement, movement.turn === FIRST_TURN ? {} : undefined).catch((error: unknown) => {
-    deps.log.error('A movement could not be settled', { id: movement.id, ...describeError(error) })
-  })))
+  await Promise.all(
+    taken.map((movement) =>
+      carry(deps, movement, movement.turn === FIRST_TURN ? {} : undefined).catch((error: unknown) => {
+        deps.log.error('A movement could not be settled', { id: movement.id, ...describeError(error) })
+      }),
+    ),
+  )
   return taken.length
 }
 

@@ -2,7 +2,15 @@ import type { AttemptRow, Intent } from '../../models/attempts'
 import type { Instruction, Outcome } from '../../payment/processor'
 import { Refusal } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
-import { ABANDONED, hasLapsed, isUnderWay, lapseAttempt, refuseAttempt, undoAttempt, type LockedAttempt } from './attempts'
+import {
+  ABANDONED,
+  hasLapsed,
+  isUnderWay,
+  lapseAttempt,
+  refuseAttempt,
+  undoAttempt,
+  type LockedAttempt,
+} from './attempts'
 import { declined, keepCard, processorUnavailable } from './cards'
 import { fulfil, type Fulfilled } from './fulfilment'
 import { writeMovement } from './ledger'
@@ -23,17 +31,37 @@ export interface Progress {
 }
 
 /** Writes the step at `index` for the caller to send. Null if the attempt has no such step. */
-export const writeStep = async (tx: Transaction, attempt: Pick<AttemptRow, 'id' | 'steps'>, intent: Intent, index: number, payer: Payer): Promise<Progress | null> => {
-  const [step, nextStep] = attempt.steps.slice(index, index + 2).map((each) => ({ purpose: each.kind === 'hold' ? 'deposit' : intent.purpose, ...each } as const))
+export const writeStep = async (
+  tx: Transaction,
+  attempt: Pick<AttemptRow, 'id' | 'steps'>,
+  intent: Intent,
+  index: number,
+  payer: Payer,
+): Promise<Progress | null> => {
+  const [step, nextStep] = attempt.steps
+    .slice(index, index + 2)
+    .map((each) => ({ purpose: each.kind === 'hold' ? 'deposit' : intent.purpose, ...each }) as const)
   if (!step) {
     return null
   }
   const { bookingId, ...movement } = step
-  return { written: [{ nextStep, ...await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true }) }] }
+  return {
+    written: [
+      {
+        nextStep,
+        ...(await writeMovement(tx, { ...movement, ...payer }, { bookingId, attemptId: attempt.id, mine: true })),
+      },
+    ],
+  }
 }
 
 /** For an attempt that has no step left. */
-export const finishAttempt = async (tx: Transaction, attempt: LockedAttempt, intent: Intent, payer: Payer): Promise<Progress> => {
+export const finishAttempt = async (
+  tx: Transaction,
+  attempt: LockedAttempt,
+  intent: Intent,
+  payer: Payer,
+): Promise<Progress> => {
   try {
     const { written, booking } = await fulfil(tx, attempt, intent)
     if (attempt.card && payer.token) {
@@ -49,7 +77,12 @@ export const finishAttempt = async (tx: Transaction, attempt: LockedAttempt, int
 }
 
 /** What follows from the outcome of one of an attempt's movements. */
-export const advanceAttempt = async (tx: Transaction, attempt: LockedAttempt, movement: Movement, outcome: Outcome): Promise<Progress> => {
+export const advanceAttempt = async (
+  tx: Transaction,
+  attempt: LockedAttempt,
+  movement: Movement,
+  outcome: Outcome,
+): Promise<Progress> => {
   if (!isUnderWay(attempt) || !attempt.intent) {
     return { written: await undoAttempt(tx, attempt) }
   }
@@ -57,10 +90,18 @@ export const advanceAttempt = async (tx: Transaction, attempt: LockedAttempt, mo
     return { written: await lapseAttempt(tx, attempt) }
   }
   if (outcome.result === 'declined') {
-    return { written: await refuseAttempt(tx, attempt, outcome === ABANDONED ? processorUnavailable() : declined(outcome.message)) }
+    return {
+      written: await refuseAttempt(
+        tx,
+        attempt,
+        outcome === ABANDONED ? processorUnavailable() : declined(outcome.message),
+      ),
+    }
   }
   // The bank has had its chance to challenge the renter, so later steps name no cardholder.
   const payer = { token: movement.instruction.token }
   const next = attempt.steps.findIndex((step) => step.id === movement.id) + 1
-  return await writeStep(tx, attempt, attempt.intent, next, payer) ?? finishAttempt(tx, attempt, attempt.intent, payer)
+  return (
+    (await writeStep(tx, attempt, attempt.intent, next, payer)) ?? finishAttempt(tx, attempt, attempt.intent, payer)
+  )
 }

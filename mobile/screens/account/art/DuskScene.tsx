@@ -3,7 +3,23 @@ import Svg, { Circle, Defs, Ellipse, G, LinearGradient, Path, Rect, Stop } from 
 import { dusk } from '@/config/theme'
 import Skyline from './Skyline'
 
-const STARS = [[46, 96], [96, 122], [150, 100], [188, 134], [262, 108], [306, 132], [424, 146], [452, 84], [24, 150], [70, 30], [214, 52], [290, -10], [330, 56], [410, -40], [136, -24]] as const
+const STARS = [
+  [46, 96],
+  [96, 122],
+  [150, 100],
+  [188, 134],
+  [262, 108],
+  [306, 132],
+  [424, 146],
+  [452, 84],
+  [24, 150],
+  [70, 30],
+  [214, 52],
+  [290, -10],
+  [330, 56],
+  [410, -40],
+  [136, -24],
+] as const
 
 const Wheel = ({ x }: { x: number }) => (
   <G transform={`translate(${x} 350)`}>
@@ -25,7 +41,13 @@ const Car = () => (
     />
     <Path fill={dusk.shade} d="M112 338h253v2c0 8-4 12-10 12H120c-5-2-8-7-8-14Z" />
     <Path fill={dusk.glass} d="M141 295l12-20c2-3 5-5 9-5l40-3v29ZM208 267c14 0 28 0 39 1c7 1 12 3 17 7l28 23-84-2Z" />
-    <Path d="M205 299v39M283 301c3 12 2 24-3 37M214 307h12M152 305h12" stroke={dusk.shade} strokeWidth={2} strokeLinecap="round" fill="none" />
+    <Path
+      d="M205 299v39M283 301c3 12 2 24-3 37M214 307h12M152 305h12"
+      stroke={dusk.shade}
+      strokeWidth={2}
+      strokeLinecap="round"
+      fill="none"
+    />
     <Path d="M113 320h251" stroke={dusk.horizon} strokeWidth={4} />
     <Path fill={dusk.glow} d="M338 305c8 1 15 3 20 6l4 5h-15c-4-2-7-6-9-11Z" />
     <Path fill={dusk.horizon} d="M119 299h11l-4 11h-13c1-4 3-8 6-11Z" />
@@ -48,7 +70,14 @@ const OpenPadlock = () => (
 
 /** A car unlocking in Georgetown after dark. It fills its parent, and loses sky or edges to fit. */
 const DuskScene = () => (
-  <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" viewBox="0 -110 480 510" preserveAspectRatio="xMidYMax slice" aria-hidden>
+  <Svg
+    style={StyleSheet.absoluteFill}
+    width="100%"
+    height="100%"
+    viewBox="0 -110 480 510"
+    preserveAspectRatio="xMidYMax slice"
+    aria-hidden
+  >
     <Defs>
       <LinearGradient id="sky" x1={0} y1={0} x2={0} y2={1}>
         <Stop offset={0} stopColor={dusk.zenith} />
@@ -61,7 +90,9 @@ const DuskScene = () => (
       </LinearGradient>
     </Defs>
     <Rect width={480} height={332} fill="url(#sky)" />
-    {STARS.map(([x, y], index) => <Circle key={x} cx={x} cy={y} r={index % 3 === 0 ? 1.4 : 0.9} fill={dusk.paint} opacity={0.75} />)}
+    {STARS.map(([x, y], index) => (
+      <Circle key={x} cx={x} cy={y} r={index % 3 === 0 ? 1.4 : 0.9} fill={dusk.paint} opacity={0.75} />
+    ))}
     <Path d="M376 64a17 17 0 1 0 14 24a14 14 0 0 1-14-24Z" fill={dusk.glow} />
     <Skyline />
     <Rect y={330} width={480} height={70} fill={dusk.road} />

@@ -12,10 +12,18 @@ const PapersScene = ({ outcome }: PapersSceneProps) => {
   const styles = useStyles()
   return (
     <View aria-hidden style={styles.scene}>
-      <View style={styles.behind}><DocumentSketch kind="id_card" width={120} /></View>
-      <View style={styles.inFront}><DocumentSketch kind="license" width={120} /></View>
+      <View style={styles.behind}>
+        <DocumentSketch kind="id_card" width={120} />
+      </View>
+      <View style={styles.inFront}>
+        <DocumentSketch kind="license" width={120} />
+      </View>
       <View style={styles.stamp}>
-        {outcome === 'waiting' ? <IconBadge name="hourglass-top" tone="info" /> : <IconBadge name="priority-high" tone="danger" />}
+        {outcome === 'waiting' ? (
+          <IconBadge name="hourglass-top" tone="info" />
+        ) : (
+          <IconBadge name="priority-high" tone="danger" />
+        )}
       </View>
     </View>
   )

@@ -6,7 +6,11 @@ export const CardGuide = () => {
   const { colors } = useTheme()
   return (
     <Svg width="100%" height="100%" viewBox="0 0 400 300" preserveAspectRatio="none">
-      <Path fill={colors.scrim} fillRule="evenodd" d="M0 0H400V300H0ZM36 38H364A14 14 0 0 1 378 52V248A14 14 0 0 1 364 262H36A14 14 0 0 1 22 248V52A14 14 0 0 1 36 38Z" />
+      <Path
+        fill={colors.scrim}
+        fillRule="evenodd"
+        d="M0 0H400V300H0ZM36 38H364A14 14 0 0 1 378 52V248A14 14 0 0 1 364 262H36A14 14 0 0 1 22 248V52A14 14 0 0 1 36 38Z"
+      />
       <Rect x={22} y={38} width={356} height={224} rx={14} fill="none" stroke={colors.onNight} strokeWidth={1.5} />
       <Path
         fill="none"
@@ -24,7 +28,11 @@ export const FaceGuide = () => {
   const { colors } = useTheme()
   return (
     <Svg width="100%" height="100%" viewBox="0 0 300 400" preserveAspectRatio="none">
-      <Path fill={colors.scrim} fillRule="evenodd" d="M0 0H300V400H0ZM45 190A105 140 0 1 0 255 190A105 140 0 1 0 45 190Z" />
+      <Path
+        fill={colors.scrim}
+        fillRule="evenodd"
+        d="M0 0H300V400H0ZM45 190A105 140 0 1 0 255 190A105 140 0 1 0 45 190Z"
+      />
       <Ellipse cx={150} cy={190} rx={105} ry={140} fill="none" stroke={colors.brand} strokeWidth={3.5} />
     </Svg>
   )

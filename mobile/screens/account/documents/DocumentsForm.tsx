@@ -29,7 +29,9 @@ const shotOf = (kind: DocumentKind): Shot => ({
   title: t(`account.documents.${kind}.label`),
   hint: t(`account.documents.${kind}.hint`),
   step: t('common.oneOf', { number: DOCUMENT_KINDS.indexOf(kind) + 1, count: DOCUMENT_KINDS.length }),
-  ...kind === 'selfie' ? { facing: 'front', guide: <FaceGuide /> } : { facing: 'back', guide: <CardGuide />, aspect: 4 / 3 },
+  ...(kind === 'selfie'
+    ? { facing: 'front', guide: <FaceGuide /> }
+    : { facing: 'back', guide: <CardGuide />, aspect: 4 / 3 }),
 })
 
 const DocumentsForm = ({ children }: DocumentsFormProps) => {
@@ -77,9 +79,25 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
         readOnly={wished}
         {...leadsTo(form, 'licenseExpiry')}
       />
-      <FormField control={control} name="licenseExpiry" as={DateField} label={t('account.fields.licenseExpiry')} autoComplete="off" returnKeyType="done" readOnly={wished} />
-      <Notice tone="warning" message={expiry && licenseExpired(expiry, serverNow()) && t('account.fields.licenseExpired')} />
-      <Camera shot={shooting ? shotOf(shooting) : null} why={t('account.documents.why')} onPhoto={accept} onClose={() => setShooting(undefined)} />
+      <FormField
+        control={control}
+        name="licenseExpiry"
+        as={DateField}
+        label={t('account.fields.licenseExpiry')}
+        autoComplete="off"
+        returnKeyType="done"
+        readOnly={wished}
+      />
+      <Notice
+        tone="warning"
+        message={expiry && licenseExpired(expiry, serverNow()) && t('account.fields.licenseExpired')}
+      />
+      <Camera
+        shot={shooting ? shotOf(shooting) : null}
+        why={t('account.documents.why')}
+        onPhoto={accept}
+        onClose={() => setShooting(undefined)}
+      />
     </Screen>
   )
 }

@@ -9,15 +9,18 @@ interface SubmitFooterProps {
   submission: Submission
 }
 
-const SubmitFooter = ({ submission: { control, photoOf, online, wished, sending, refusal, wish, withdraw } }: SubmitFooterProps) => {
+const SubmitFooter = ({
+  submission: { control, photoOf, online, wished, sending, refusal, wish, withdraw },
+}: SubmitFooterProps) => {
   const license = useWatch({ control, name: ['licenseNumber', 'licenseExpiry'] })
   const photos = DOCUMENT_KINDS.map(photoOf)
   const missing = photos.filter((photo) => !photo).length
   const advised = photos.some((photo) => photo?.advice)
 
-  const obstacle = (missing > 0 && t('account.documents.photosMissing', { count: missing }))
-    || (photos.some((photo) => photo?.state === 'failed') && t('account.documents.photoFailed'))
-    || (license.some((typed) => !typed.trim()) && t('account.documents.licenseMissing'))
+  const obstacle =
+    (missing > 0 && t('account.documents.photosMissing', { count: missing })) ||
+    (photos.some((photo) => photo?.state === 'failed') && t('account.documents.photoFailed')) ||
+    (license.some((typed) => !typed.trim()) && t('account.documents.licenseMissing'))
 
   if (wished && !sending) {
     const needsUser = obstacle || (advised && t('account.documents.checkAdvice'))

@@ -32,7 +32,12 @@ export const useSubmission = () => {
 
   const send = submit(async (license) => {
     try {
-      await submitDocuments({ ...license, idCardKey: keyOf('id_card'), licenseKey: keyOf('license'), selfieKey: keyOf('selfie') })
+      await submitDocuments({
+        ...license,
+        idCardKey: keyOf('id_card'),
+        licenseKey: keyOf('license'),
+        selfieKey: keyOf('selfie'),
+      })
     } catch (error) {
       // The server drops an upload that has gone unused for a week.
       const fields = isRefusal(error, 'invalid') ? error.fields : {}
@@ -65,7 +70,18 @@ export const useSubmission = () => {
     }
   }
 
-  return { form, control, slotOf, photoOf, online, wished, sending: busy || due, refusal, wish, withdraw: () => setWished(false) }
+  return {
+    form,
+    control,
+    slotOf,
+    photoOf,
+    online,
+    wished,
+    sending: busy || due,
+    refusal,
+    wish,
+    withdraw: () => setWished(false),
+  }
 }
 
 export type Submission = ReturnType<typeof useSubmission>

@@ -12,9 +12,11 @@ interface DeadlineProps {
 const Deadline = ({ reviewBy, now }: DeadlineProps) => {
   const left = msBetween(now, reviewBy)
   const span = formatDuration(Math.abs(left))
-  return left < 0
-    ? <Pill tone="danger" label={t('account.review.overdue', { span })} />
-    : <Pill tone={left < HOUR_MS ? 'warning' : 'neutral'} label={t('account.review.timeLeft', { span })} />
+  return left < 0 ? (
+    <Pill tone="danger" label={t('account.review.overdue', { span })} />
+  ) : (
+    <Pill tone={left < HOUR_MS ? 'warning' : 'neutral'} label={t('account.review.timeLeft', { span })} />
+  )
 }
 
 export default Deadline

@@ -30,16 +30,36 @@ const RejectDialog = ({ visible, onReject, onDismiss }: RejectDialogProps) => {
     <Dialog
       visible={visible}
       title={t('account.review.rejectTitle')}
-      confirm={{ label: t('account.review.reject'), variant: 'danger', busy, onPress: submit(({ reason }) => onReject(reason)) }}
+      confirm={{
+        label: t('account.review.reject'),
+        variant: 'danger',
+        busy,
+        onPress: submit(({ reason }) => onReject(reason)),
+      }}
       onDismiss={onDismiss}
     >
       <View style={styles.reasons}>
         {COMMON_REASONS.map((name) => {
           const sentence = t(`account.review.reasons.${name}.text`)
-          return <Chip key={name} role="checkbox" label={t(`account.review.reasons.${name}.label`)} selected={typed.includes(sentence)} onPress={() => toggle(sentence)} />
+          return (
+            <Chip
+              key={name}
+              role="checkbox"
+              label={t(`account.review.reasons.${name}.label`)}
+              selected={typed.includes(sentence)}
+              onPress={() => toggle(sentence)}
+            />
+          )
         })}
       </View>
-      <FormField control={control} name="reason" label={t('account.review.reason')} hint={t('account.review.reasonHint')} multiline numberOfLines={4} />
+      <FormField
+        control={control}
+        name="reason"
+        label={t('account.review.reason')}
+        hint={t('account.review.reasonHint')}
+        multiline
+        numberOfLines={4}
+      />
       <Notice tone="danger" message={refusal} />
     </Dialog>
   )

@@ -55,16 +55,33 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   }
 
   const barred = (review.id === me.id && t('account.review.ownAccount')) || offlineReason
-  const unseen = looked && review.documents.some(({ imageKey }) => !shown.includes(imageKey)) && t('account.review.photosLoading')
+  const unseen =
+    looked && review.documents.some(({ imageKey }) => !shown.includes(imageKey)) && t('account.review.photosLoading')
   const approving = decision.isPending && !rejecting
 
   const choices = (
     <>
       <View style={styles.choices}>
-        <Button variant="danger" label={t('account.review.reject')} disabled={Boolean(barred) || approving} onPress={() => setRejecting(true)} style={styles.choice} />
-        <Button label={t('account.review.approve')} disabled={Boolean(barred || unseen) || !looked} busy={approving} onPress={() => decision.mutate(undefined)} style={styles.choice} />
+        <Button
+          variant="danger"
+          label={t('account.review.reject')}
+          disabled={Boolean(barred) || approving}
+          onPress={() => setRejecting(true)}
+          style={styles.choice}
+        />
+        <Button
+          label={t('account.review.approve')}
+          disabled={Boolean(barred || unseen) || !looked}
+          busy={approving}
+          onPress={() => decision.mutate(undefined)}
+          style={styles.choice}
+        />
       </View>
-      {(barred || unseen) && <Text variant="small" color="soft" center>{barred || unseen}</Text>}
+      {(barred || unseen) && (
+        <Text variant="small" color="soft" center>
+          {barred || unseen}
+        </Text>
+      )}
     </>
   )
 
@@ -84,7 +101,12 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   )
 }
 
-const ReviewDetail = ({ navigation, route: { params: { userId } } }: ScreenProps<'ReviewDetail'>) => {
+const ReviewDetail = ({
+  navigation,
+  route: {
+    params: { userId },
+  },
+}: ScreenProps<'ReviewDetail'>) => {
   const query = useReview(userId)
   const agentId = useMe().id
   const isShown = Boolean(query.data)
@@ -106,9 +128,13 @@ const ReviewDetail = ({ navigation, route: { params: { userId } } }: ScreenProps
     }
   }
 
-  return query.data
-    ? <Decision key={userId} review={query.data} onRefresh={query.refetch} onNext={openNext} />
-    : <Screen><QueryState query={query} /></Screen>
+  return query.data ? (
+    <Decision key={userId} review={query.data} onRefresh={query.refetch} onNext={openNext} />
+  ) : (
+    <Screen>
+      <QueryState query={query} />
+    </Screen>
+  )
 }
 
 const styles = StyleSheet.create({

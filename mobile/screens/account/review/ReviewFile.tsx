@@ -16,11 +16,29 @@ interface ReviewFileProps {
   onPhotoShown: (imageKey: string) => void
 }
 
-const FLAG_TONES = { license_expired: 'danger', license_on_other_account: 'danger', rejected_before: 'warning', name_changed: 'warning', renewal: 'info' } as const
+const FLAG_TONES = {
+  license_expired: 'danger',
+  license_on_other_account: 'danger',
+  rejected_before: 'warning',
+  name_changed: 'warning',
+  renewal: 'info',
+} as const
 
 /** What an agent decides on: the selfie beside the ID, and the licence above what was typed from it. */
 const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
-  const { firstName, lastName, birthDate, email, phone, submittedAt, reviewBy, validatedName, documents, flags, decisions } = review
+  const {
+    firstName,
+    lastName,
+    birthDate,
+    email,
+    phone,
+    submittedAt,
+    reviewBy,
+    validatedName,
+    documents,
+    flags,
+    decisions,
+  } = review
   const now = useNow(MINUTE_MS)
   const documentOf = (kind: DocumentKind) => documents.find((document) => document.kind === kind)
   const { licenseNumber, licenseExpiry } = documentOf('license') ?? {}
@@ -28,17 +46,36 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
   const tile = (kind: DocumentKind) => {
     const imageKey = documentOf(kind)?.imageKey
     const label = t(`account.documents.${kind}.label`)
-    return <EnlargeablePhoto imageKey={imageKey} label={label} contentFit={kind === 'selfie' ? 'cover' : 'contain'} onLoad={() => imageKey && onPhotoShown(imageKey)} style={styles[kind]} />
+    return (
+      <EnlargeablePhoto
+        imageKey={imageKey}
+        label={label}
+        contentFit={kind === 'selfie' ? 'cover' : 'contain'}
+        onLoad={() => imageKey && onPhotoShown(imageKey)}
+        style={styles[kind]}
+      />
+    )
   }
 
   return (
     <>
       <View style={styles.top}>
-        <Text variant="small" color="soft">{submittedAt && formatInstant(submittedAt)}</Text>
+        <Text variant="small" color="soft">
+          {submittedAt && formatInstant(submittedAt)}
+        </Text>
         {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
       </View>
-      <Text variant="heading" selectable style={styles.name}>{fullName({ firstName, lastName })}</Text>
-      {flags.map((flag) => <Notice key={flag} tone={FLAG_TONES[flag]} icon="flag" message={t(`account.review.flags.${flag}`, { name: validatedName ?? '' })} />)}
+      <Text variant="heading" selectable style={styles.name}>
+        {fullName({ firstName, lastName })}
+      </Text>
+      {flags.map((flag) => (
+        <Notice
+          key={flag}
+          tone={FLAG_TONES[flag]}
+          icon="flag"
+          message={t(`account.review.flags.${flag}`, { name: validatedName ?? '' })}
+        />
+      ))}
       <View style={styles.photos}>
         <View style={styles.pair}>
           {tile('selfie')}
@@ -49,7 +86,13 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
       <Card>
         {licenseNumber && <Fact label={t('account.fields.licenseNumber')} value={licenseNumber} />}
         {licenseExpiry && <Fact label={t('account.review.expires')} value={formatDate(licenseExpiry)} />}
-        <Fact label={t('account.fields.birthDate')} value={t('account.review.born', { date: formatDate(birthDate), age: inGuyana(now).diff(guyanaInstant(birthDate), 'years') })} />
+        <Fact
+          label={t('account.fields.birthDate')}
+          value={t('account.review.born', {
+            date: formatDate(birthDate),
+            age: inGuyana(now).diff(guyanaInstant(birthDate), 'years'),
+          })}
+        />
         <Fact label={t('account.fields.email')} value={email} />
         <Fact label={t('account.fields.phone')} value={formatPhone(phone)} />
       </Card>
@@ -57,8 +100,14 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
         <Card title={t('account.review.history')}>
           {decisions.map(({ approved, reason, decidedBy, decidedAt }, index) => (
             <View key={index}>
-              <Text variant="strong">{t(approved ? 'account.review.approvedBy' : 'account.review.rejectedBy', { agent: decidedBy ?? t('account.review.formerAgent') })}</Text>
-              <Text variant="small" color="soft">{formatInstant(decidedAt)}</Text>
+              <Text variant="strong">
+                {t(approved ? 'account.review.approvedBy' : 'account.review.rejectedBy', {
+                  agent: decidedBy ?? t('account.review.formerAgent'),
+                })}
+              </Text>
+              <Text variant="small" color="soft">
+                {formatInstant(decidedAt)}
+              </Text>
               {reason && <Text>{reason}</Text>}
             </View>
           ))}
@@ -70,7 +119,14 @@ const ReviewFile = ({ review, onPhotoShown }: ReviewFileProps) => {
 
 const styles = StyleSheet.create({
   // Tall enough that the toast about the last decision does not cover this name.
-  top: { minHeight: 45, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 5 },
+  top: {
+    minHeight: 45,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 5,
+  },
   name: { marginTop: -10 },
   photos: { gap: 5 },
   pair: { flexDirection: 'row', gap: 5, aspectRatio: 25 / 12 },

@@ -20,25 +20,35 @@ const ReviewQueue = ({ navigation }: ScreenProps<'ReviewQueue'>) => {
   const now = useNow(MINUTE_MS)
   useRefetchOnReturn(queue.refetch)
 
-  const card = useCallback(({ id, firstName, lastName, status, submittedAt, reviewBy }: User) => (
-    <Card onPress={() => navigation.navigate('ReviewDetail', { userId: id })} style={styles.row}>
-      <View style={styles.words}>
-        <Text variant="strong">{fullName({ firstName, lastName })}</Text>
-        <Text variant="small" color="soft">{submittedAt && t('account.review.submitted', { time: formatInstant(submittedAt) })}</Text>
-        <View style={styles.pills}>
-          {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
-          {status === 'approved' && <Pill tone="info" label={t('account.review.renewal')} />}
+  const card = useCallback(
+    ({ id, firstName, lastName, status, submittedAt, reviewBy }: User) => (
+      <Card onPress={() => navigation.navigate('ReviewDetail', { userId: id })} style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="strong">{fullName({ firstName, lastName })}</Text>
+          <Text variant="small" color="soft">
+            {submittedAt && t('account.review.submitted', { time: formatInstant(submittedAt) })}
+          </Text>
+          <View style={styles.pills}>
+            {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
+            {status === 'approved' && <Pill tone="info" label={t('account.review.renewal')} />}
+          </View>
         </View>
-      </View>
-      <Icon name="chevron-right" size={24} />
-    </Card>
-  ), [navigation, now])
+        <Icon name="chevron-right" size={24} />
+      </Card>
+    ),
+    [navigation, now],
+  )
 
   return (
     <Screen scroll={false}>
       <PagedList
         query={queue}
-        empty={{ icon: 'task-alt', tone: 'success', title: t('account.review.emptyTitle'), message: t('account.review.emptyAdvice') }}
+        empty={{
+          icon: 'task-alt',
+          tone: 'success',
+          title: t('account.review.emptyTitle'),
+          message: t('account.review.emptyAdvice'),
+        }}
         renderItem={card}
       />
     </Screen>

@@ -17,18 +17,34 @@ const Undelivered = () => {
   const offlineReason = useOfflineReason()
 
   const sendAgain = (id: string) =>
-    resend.mutateAsync(id).then(() => toast(t('account.review.undelivered.resent'), 'info'), (error) => toast(messageOf(error), 'danger'))
+    resend.mutateAsync(id).then(
+      () => toast(t('account.review.undelivered.resent'), 'info'),
+      (error) => toast(messageOf(error), 'danger'),
+    )
 
   return (
     <Screen scroll={false}>
       <PagedList
         query={messages}
-        empty={{ icon: 'mark-email-read', tone: 'success', title: t('account.review.undelivered.emptyTitle'), message: t('account.review.undelivered.emptyAdvice') }}
+        empty={{
+          icon: 'mark-email-read',
+          tone: 'success',
+          title: t('account.review.undelivered.emptyTitle'),
+          message: t('account.review.undelivered.emptyAdvice'),
+        }}
         renderItem={({ id, channel, to, subject, attempts, lastError, createdAt }) => (
           <Card>
-            <Row icon={channel === 'mail' ? 'mail-outline' : 'notifications-none'} title={subject} detail={t(`account.review.undelivered.${channel}`, { to })} />
-            <Text variant="small" color="soft">{t('account.review.undelivered.tries', { time: formatInstant(createdAt), count: attempts })}</Text>
-            <Text variant="small" color="error" selectable>{lastError}</Text>
+            <Row
+              icon={channel === 'mail' ? 'mail-outline' : 'notifications-none'}
+              title={subject}
+              detail={t(`account.review.undelivered.${channel}`, { to })}
+            />
+            <Text variant="small" color="soft">
+              {t('account.review.undelivered.tries', { time: formatInstant(createdAt), count: attempts })}
+            </Text>
+            <Text variant="small" color="error" selectable>
+              {lastError}
+            </Text>
             <Button
               small
               variant="secondary"

@@ -23,7 +23,7 @@ const describeDistance = (metres: number) => {
   if (metres <= BESIDE_M) {
     return t('booking.detail.beside')
   }
-  const words = { distance: formatDistance(metres), duration: formatDuration(metres / WALKED_M_A_MINUTE * MINUTE_MS) }
+  const words = { distance: formatDistance(metres), duration: formatDuration((metres / WALKED_M_A_MINUTE) * MINUTE_MS) }
   return t(metres <= LONGEST_WALK_M ? 'booking.detail.walk' : 'booking.detail.straightLine', words)
 }
 
@@ -39,12 +39,16 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
   const car = useMemo(() => ({ lat, lng }), [lat, lng])
   const metres = position && isAccurate(position) ? distanceM(position, car) : null
   const from = metres !== null && metres <= LONGEST_LINE_M ? position : null
-  const frame = useMemo(() => [...squareAround(car, REACH_M), ...from ? [from] : []], [from, car])
+  const frame = useMemo(() => [...squareAround(car, REACH_M), ...(from ? [from] : [])], [from, car])
   const refused = access === 'denied' || access === 'off'
   // While check-in waits to be started, the screen's main action offers Settings itself.
   const offerSettings = refused && (checkInClosed(booking, now) !== null || booking.checkInStartedAt !== null)
 
-  const whyNoDistance = refused ? 'booking.detail.noLocation' : position ? 'booking.detail.rough' : 'booking.detail.finding'
+  const whyNoDistance = refused
+    ? 'booking.detail.noLocation'
+    : position
+      ? 'booking.detail.rough'
+      : 'booking.detail.finding'
 
   return (
     <Card style={styles.card}>
@@ -57,7 +61,13 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
           circle={{ centre: car, radiusM: REACH_M }}
           markers={[
             ...positionMarkers(from),
-            { id: 'car', point: car, anchor: 'bottom', label: carState ? t('booking.detail.carHere') : station.name, view: <Pin icon={carState ? 'directions-car' : 'local-parking'} /> },
+            {
+              id: 'car',
+              point: car,
+              anchor: 'bottom',
+              label: carState ? t('booking.detail.carHere') : station.name,
+              view: <Pin icon={carState ? 'directions-car' : 'local-parking'} />,
+            },
           ]}
         />
       </View>
@@ -68,7 +78,11 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
           title={metres === null ? t(whyNoDistance) : describeDistance(metres)}
           detail={t('booking.detail.circle', { distance: formatDistance(REACH_M) })}
         />
-        {!carBack && <Text variant="small" color="soft">{t('booking.detail.carOut')}</Text>}
+        {!carBack && (
+          <Text variant="small" color="soft">
+            {t('booking.detail.carOut')}
+          </Text>
+        )}
         {offerSettings && <Button small variant="secondary" label={t('common.openSettings')} onPress={openSettings} />}
       </View>
     </Card>

@@ -10,5 +10,7 @@ export const countdown = ({ status, startAt, endAt, actualEndAt }: Booking, now:
     return wait > 0 ? t('booking.when.startsIn', { duration: formatDuration(wait) }) : t('booking.when.ready')
   }
   const left = msBetween(now, endAt)
-  return actualEndAt ? t('booking.when.returning') : t(left >= 0 ? 'booking.when.dueIn' : 'booking.when.late', { duration: formatDuration(Math.abs(left)) })
+  return actualEndAt
+    ? t('booking.when.returning')
+    : t(left >= 0 ? 'booking.when.dueIn' : 'booking.when.late', { duration: formatDuration(Math.abs(left)) })
 }

@@ -31,7 +31,9 @@ const NextRental = ({ booking }: { booking: Booking }) => {
       icon={active ? 'vpn-key' : 'event-available'}
       title={countdown(booking, now)}
       detail={`${booking.car.model} · ${booking.station.name}\n${formatInstant(active ? booking.endAt : booking.startAt)}`}
-      onPress={() => navigation.navigate(active && !booking.actualEndAt ? 'Drive' : 'BookingDetail', { bookingId: booking.id })}
+      onPress={() =>
+        navigation.navigate(active && !booking.actualEndAt ? 'Drive' : 'BookingDetail', { bookingId: booking.id })
+      }
     />
   )
 }
@@ -69,7 +71,14 @@ const HomePanel = ({ stations, onOpenStation }: HomePanelProps) => {
 }
 
 const useStyles = themed(({ colors }) => ({
-  panel: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
+  panel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
   content: { ...column, gap: 10, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
 }))
 

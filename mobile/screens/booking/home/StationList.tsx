@@ -26,17 +26,34 @@ const StationList = ({ stations, onOpen, onRefresh }: StationListProps) => {
     <List
       items={byDistance(stations, position)}
       keyOf={({ place }) => place.id}
-      header={refused && <Notice icon="location-off" message={t('booking.home.noLocation')} action={{ label: t('common.openSettings'), onPress: openSettings }} />}
+      header={
+        refused && (
+          <Notice
+            icon="location-off"
+            message={t('booking.home.noLocation')}
+            action={{ label: t('common.openSettings'), onPress: openSettings }}
+          />
+        )
+      }
       empty={<></>}
       onRefresh={onRefresh}
       renderItem={({ place, metres }) => (
         <Card onPress={() => onOpen(place.id)} style={styles.card}>
           <View style={styles.words}>
             <Text variant="strong">{place.name}</Text>
-            <Text variant="small" color="soft">{place.address}</Text>
+            <Text variant="small" color="soft">
+              {place.address}
+            </Text>
             <View style={styles.facts}>
-              <Pill tone={place.availableCars > 0 ? 'success' : 'neutral'} label={t('booking.home.cars', { count: place.availableCars })} />
-              {metres !== null && <Text variant="label" color="soft">{t('booking.home.away', { distance: formatDistance(metres) })}</Text>}
+              <Pill
+                tone={place.availableCars > 0 ? 'success' : 'neutral'}
+                label={t('booking.home.cars', { count: place.availableCars })}
+              />
+              {metres !== null && (
+                <Text variant="label" color="soft">
+                  {t('booking.home.away', { distance: formatDistance(metres) })}
+                </Text>
+              )}
             </View>
           </View>
           <Icon name="chevron-right" size={24} />

@@ -34,7 +34,7 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
     show(openingFrame(stations, position))
   }
 
-  const spread = (crowd: StationPin[]) => groupPins(crowd, CLOSEST_FIT).length > 1 ? show(crowd) : onInseparable()
+  const spread = (crowd: StationPin[]) => (groupPins(crowd, CLOSEST_FIT).length > 1 ? show(crowd) : onInseparable())
 
   const pins = groupPins(stations, scale, position).map(({ point, places, nameSide }) => {
     const only = places.length === 1 ? places[0] : undefined
@@ -46,8 +46,10 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
       point,
       anchor: 'bottom',
       view: <Pin icon={only ? 'directions-car' : 'zoom-in'} text={count} muted={count === 0} />,
-      label: only ? t('booking.home.pin', { name: only.name, cars }) : t('booking.home.crowd', { count: places.length, cars }),
-      onPress: () => only ? onOpen(only.id) : spread(places),
+      label: only
+        ? t('booking.home.pin', { name: only.name, cars })
+        : t('booking.home.crowd', { count: places.length, cars }),
+      onPress: () => (only ? onOpen(only.id) : spread(places)),
     }
     const name = only?.name ?? t('booking.home.stations', { count: places.length })
     return { pin, names: nameSide ? [nameMarker(pin, name, nameSide)] : [] }
@@ -63,8 +65,22 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
         onMovedByHand={() => show(view.frame)}
       />
       <View style={styles.tools}>
-        <IconButton icon="zoom-out-map" label={t('booking.home.showAll')} color="text" onPress={() => show([...stations])} style={styles.tool} />
-        {position && <IconButton icon="my-location" label={t('booking.home.showMe')} color="position" onPress={() => show(openingFrame(stations, position))} style={styles.tool} />}
+        <IconButton
+          icon="zoom-out-map"
+          label={t('booking.home.showAll')}
+          color="text"
+          onPress={() => show([...stations])}
+          style={styles.tool}
+        />
+        {position && (
+          <IconButton
+            icon="my-location"
+            label={t('booking.home.showMe')}
+            color="position"
+            onPress={() => show(openingFrame(stations, position))}
+            style={styles.tool}
+          />
+        )}
       </View>
     </View>
   )

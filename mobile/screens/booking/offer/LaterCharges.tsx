@@ -1,4 +1,15 @@
-import { formatInstant, formatMoney, formatNumber, freeCancellationUntil, isBefore, lateRateWithVat, oneHourFee, priceRental, rateWithVat, type Terms } from '@rental/rules'
+import {
+  formatInstant,
+  formatMoney,
+  formatNumber,
+  freeCancellationUntil,
+  isBefore,
+  lateRateWithVat,
+  oneHourFee,
+  priceRental,
+  rateWithVat,
+  type Terms,
+} from '@rental/rules'
 import Card from '@/components/Card'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
@@ -19,12 +30,31 @@ const LaterCharges = ({ terms, times, now }: LaterChargesProps) => {
 
   return (
     <Card title={t('booking.later.title')}>
-      <Row title={t('booking.later.cancel')} detail={t(isBefore(freeUntil, now) ? 'booking.later.cancelFee' : 'booking.later.cancelFree', { amount, time: formatInstant(freeUntil) })} />
+      <Row
+        title={t('booking.later.cancel')}
+        detail={t(isBefore(freeUntil, now) ? 'booking.later.cancelFee' : 'booking.later.cancelFree', {
+          amount,
+          time: formatInstant(freeUntil),
+        })}
+      />
       <Row title={t('booking.later.noShow')} detail={t('booking.later.noShowFee', { amount })} />
-      <Row title={t('booking.later.late')} detail={t('booking.later.lateFee', { amount: formatMoney(lateRateWithVat(rates)) })} />
-      <Row title={t('booking.later.km')} detail={t('booking.later.kmFee', { amount: formatMoney(rateWithVat(rates.extraKmRate)), km })} />
-      <Row title={t('booking.later.damage')} detail={t(plan.deductible > 0 ? 'booking.later.damageOwed' : 'booking.later.damageCovered', { amount: formatMoney(plan.deductible) })} />
-      <Text variant="small" color="soft">{t('booking.later.nothingElse')}</Text>
+      <Row
+        title={t('booking.later.late')}
+        detail={t('booking.later.lateFee', { amount: formatMoney(lateRateWithVat(rates)) })}
+      />
+      <Row
+        title={t('booking.later.km')}
+        detail={t('booking.later.kmFee', { amount: formatMoney(rateWithVat(rates.extraKmRate)), km })}
+      />
+      <Row
+        title={t('booking.later.damage')}
+        detail={t(plan.deductible > 0 ? 'booking.later.damageOwed' : 'booking.later.damageCovered', {
+          amount: formatMoney(plan.deductible),
+        })}
+      />
+      <Text variant="small" color="soft">
+        {t('booking.later.nothingElse')}
+      </Text>
     </Card>
   )
 }

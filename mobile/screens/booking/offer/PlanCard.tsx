@@ -17,11 +17,21 @@ const PlanCard = ({ plan: { name, deductible, deposit, pricePerDay }, selected, 
     <Icon name={selected ? 'radio-button-checked' : 'radio-button-unchecked'} color={selected ? 'primary' : 'soft'} />
     <View style={styles.words}>
       <View style={styles.top}>
-        <Text variant="strong" style={styles.name}>{name}</Text>
+        <Text variant="strong" style={styles.name}>
+          {name}
+        </Text>
         <Text variant="strong">{t('booking.car.perDay', { amount: formatMoney(rateWithVat(pricePerDay)) })}</Text>
       </View>
-      <Text variant="small">{deductible > 0 ? t('booking.configure.deductible', { amount: formatMoney(deductible) }) : t('booking.configure.noDeductible')}</Text>
-      <Text variant="small" color="soft">{deposit > 0 ? t('booking.configure.deposit', { amount: formatMoney(deposit) }) : t('booking.deposit.noneTitle')}</Text>
+      <Text variant="small">
+        {deductible > 0
+          ? t('booking.configure.deductible', { amount: formatMoney(deductible) })
+          : t('booking.configure.noDeductible')}
+      </Text>
+      <Text variant="small" color="soft">
+        {deposit > 0
+          ? t('booking.configure.deposit', { amount: formatMoney(deposit) })
+          : t('booking.deposit.noneTitle')}
+      </Text>
     </View>
   </Card>
 )

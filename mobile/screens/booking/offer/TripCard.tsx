@@ -13,7 +13,11 @@ interface TripCardProps {
 
 const TripCard = ({ car, stationName, times }: TripCardProps) => (
   <Card>
-    <CarHeading car={car}><Text variant="small" color="soft">{stationName}</Text></CarHeading>
+    <CarHeading car={car}>
+      <Text variant="small" color="soft">
+        {stationName}
+      </Text>
+    </CarHeading>
     <TripTimes times={times} />
   </Card>
 )

@@ -25,19 +25,49 @@ interface Wanted {
 }
 
 /** Turns the ids that Configure and Pay are given into records and terms, from what Station already fetched. */
-export const useOffer = ({ stationId, carId, protectionPlanId, quantities }: Wanted): { offer?: Offer, whyNone?: ReactElement } => {
+export const useOffer = ({
+  stationId,
+  carId,
+  protectionPlanId,
+  quantities,
+}: Wanted): { offer?: Offer; whyNone?: ReactElement } => {
   const car = useCar(stationId, carId)
   const options = useRentalOptions()
   const station = useStations().data?.find(({ id }) => id === stationId)
   if (car.data === undefined || !options.data) {
-    return { whyNone: <Screen><QueryState query={[car, options]} /></Screen> }
+    return {
+      whyNone: (
+        <Screen>
+          <QueryState query={[car, options]} />
+        </Screen>
+      ),
+    }
   }
 
   const { plans, extras } = options.data
   const plan = plans.find(({ id }) => id === protectionPlanId) ?? plans[0]
   if (!car.data || !plan || !station) {
-    return { whyNone: <Screen><EmptyState icon="car-rental" title={t('booking.configure.goneTitle')} message={t('booking.configure.goneAdvice')} /></Screen> }
+    return {
+      whyNone: (
+        <Screen>
+          <EmptyState
+            icon="car-rental"
+            title={t('booking.configure.goneTitle')}
+            message={t('booking.configure.goneAdvice')}
+          />
+        </Screen>
+      ),
+    }
   }
   const chosen = extras.map((extra) => ({ ...extra, qty: Math.min(quantities[extra.id] ?? 0, extra.maxQty) }))
-  return { offer: { car: car.data, stationName: station.name, plans, extras: chosen, plan, terms: termsOf(car.data, plan, chosen) } }
+  return {
+    offer: {
+      car: car.data,
+      stationName: station.name,
+      plans,
+      extras: chosen,
+      plan,
+      terms: termsOf(car.data, plan, chosen),
+    },
+  }
 }

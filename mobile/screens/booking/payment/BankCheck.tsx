@@ -22,7 +22,9 @@ const BankCheck = ({ url, onClose }: BankCheckProps) => {
         <SafeAreaView style={styles.sheet}>
           <View style={styles.bar}>
             <Icon name="verified-user" color="money" />
-            <Text variant="strong" role="heading" style={styles.title}>{title}</Text>
+            <Text variant="strong" role="heading" style={styles.title}>
+              {title}
+            </Text>
             <IconButton icon="close" label={t('common.close')} color="text" onPress={onClose} />
           </View>
           <BankPage url={url} title={title} />
@@ -34,7 +36,16 @@ const BankCheck = ({ url, onClose }: BankCheckProps) => {
 
 const useStyles = themed(({ colors }) => ({
   sheet: { flex: 1, backgroundColor: colors.card },
-  bar: { minHeight: sizes.bar, flexDirection: 'row', alignItems: 'center', gap: 10, paddingLeft: sizes.gutter, paddingRight: 5, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  bar: {
+    minHeight: sizes.bar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: sizes.gutter,
+    paddingRight: 5,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
   title: { flex: 1 },
 }))
 

@@ -35,10 +35,27 @@ const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>
           maxLength={9}
           style={styles.half}
         />
-        <FormField {...DIGITS} control={control} name="cvv" label={t('booking.card.cvv')} autoComplete="cc-csc" format={(typed) => typed.trim().slice(0, 4)} style={styles.half} />
+        <FormField
+          {...DIGITS}
+          control={control}
+          name="cvv"
+          label={t('booking.card.cvv')}
+          autoComplete="cc-csc"
+          format={(typed) => typed.trim().slice(0, 4)}
+          style={styles.half}
+        />
       </View>
-      <FormField control={control} name="name" label={t('booking.card.name')} autoComplete="cc-name" autoCapitalize="words" autoCorrect={false} />
-      <Text variant="small" color="soft">{t('booking.card.kept')}</Text>
+      <FormField
+        control={control}
+        name="name"
+        label={t('booking.card.name')}
+        autoComplete="cc-name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Text variant="small" color="soft">
+        {t('booking.card.kept')}
+      </Text>
     </>
   )
 }

@@ -33,7 +33,7 @@ interface PaymentScreenProps {
   onPaid?: (bookingId: string | null) => void
   advice?: RefusalAdvice
   /** A change that the renter must accept first. Its button stands in for the one that pays. */
-  consent?: { message: string, label: string, onPress: () => void }
+  consent?: { message: string; label: string; onPress: () => void }
   disabled?: boolean
   /** Above the card. The children go below it. */
   summary: ReactNode
@@ -41,7 +41,18 @@ interface PaymentScreenProps {
 }
 
 /** The frame of every screen that takes money: the choice of card, the one button, and how the payment stands. */
-const PaymentScreen = ({ label, cardTitle = t('booking.card.title'), note, pay, onPaid, advice, consent, disabled, summary, children }: PaymentScreenProps) => {
+const PaymentScreen = ({
+  label,
+  cardTitle = t('booking.card.title'),
+  note,
+  pay,
+  onPaid,
+  advice,
+  consent,
+  disabled,
+  summary,
+  children,
+}: PaymentScreenProps) => {
   const navigation = useAppNavigation()
   const { card: saved } = useMe()
   const offlineReason = useOfflineReason()
@@ -79,10 +90,22 @@ const PaymentScreen = ({ label, cardTitle = t('booking.card.title'), note, pay, 
   const footer = (
     <>
       {asking ? <Notice tone="warning" icon="schedule" message={asking.message} /> : <PaymentStatus advice={advice} />}
-      {asking
-        ? <Button variant="secondary" label={asking.label} onPress={asking.onPress} />
-        : <Button label={label} busy={paying} disabled={disabled} disabledReason={offlineReason} onPress={savedPays ? () => payWith() : payWithTyped} />}
-      {note && !payment && !asking && !offlineReason ? <Text variant="caption" color="soft" center>{note}</Text> : null}
+      {asking ? (
+        <Button variant="secondary" label={asking.label} onPress={asking.onPress} />
+      ) : (
+        <Button
+          label={label}
+          busy={paying}
+          disabled={disabled}
+          disabledReason={offlineReason}
+          onPress={savedPays ? () => payWith() : payWithTyped}
+        />
+      )}
+      {note && !payment && !asking && !offlineReason ? (
+        <Text variant="caption" color="soft" center>
+          {note}
+        </Text>
+      ) : null}
     </>
   )
 
@@ -92,7 +115,14 @@ const PaymentScreen = ({ label, cardTitle = t('booking.card.title'), note, pay, 
       {summary}
       <Card title={cardTitle}>
         {savedPays ? <SavedCardRow card={saved} /> : <CardFields control={control} />}
-        {saved && <Button variant="link" label={typing ? t('booking.card.useSaved', saved) : t('booking.card.another')} disabled={paying} onPress={() => setTyping(!typing)} />}
+        {saved && (
+          <Button
+            variant="link"
+            label={typing ? t('booking.card.useSaved', saved) : t('booking.card.another')}
+            disabled={paying}
+            onPress={() => setTyping(!typing)}
+          />
+        )}
       </Card>
       {children}
     </Screen>

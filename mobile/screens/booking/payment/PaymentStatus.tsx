@@ -8,7 +8,7 @@ import { forgetOutcome, showChallenge } from '@/services/payment'
 import BankCheck from './BankCheck'
 
 /** By refusal code: better words than the server's, or a way forward. */
-export type RefusalAdvice = Record<string, { message?: string, action?: { label: string, onPress: () => void } }>
+export type RefusalAdvice = Record<string, { message?: string; action?: { label: string; onPress: () => void } }>
 
 interface PaymentStatusProps {
   advice?: RefusalAdvice
@@ -36,18 +36,44 @@ const PaymentStatus = ({ advice, recovered }: PaymentStatusProps) => {
 
   switch (state.step) {
     case 'challenge':
-      return state.open
-        ? <BankCheck url={state.url} onClose={() => showChallenge(false)} />
-        : <Notice tone="warning" message={t('booking.payment.bankWaiting')} action={{ label: t('booking.payment.bankReopen'), onPress: () => showChallenge(true) }} />
+      return state.open ? (
+        <BankCheck url={state.url} onClose={() => showChallenge(false)} />
+      ) : (
+        <Notice
+          tone="warning"
+          message={t('booking.payment.bankWaiting')}
+          action={{ label: t('booking.payment.bankReopen'), onPress: () => showChallenge(true) }}
+        />
+      )
     case 'paid':
-      return <Notice tone="success" message={t(`booking.payment.paid.${state.payment.purpose}`)} action={state.bookingId ? viewBooking(state.bookingId) : close} />
+      return (
+        <Notice
+          tone="success"
+          message={t(`booking.payment.paid.${state.payment.purpose}`)}
+          action={state.bookingId ? viewBooking(state.bookingId) : close}
+        />
+      )
     case 'refused': {
       const { code, message, fields } = state.refusal
       const title = t(`booking.payment.refused.${state.payment.purpose}`)
-      return <Notice tone="danger" title={title} message={Object.values(fields ?? {}).join(' ') || message} action={recovered ? close : undefined} {...advice?.[code]} />
+      return (
+        <Notice
+          tone="danger"
+          title={title}
+          message={Object.values(fields ?? {}).join(' ') || message}
+          action={recovered ? close : undefined}
+          {...advice?.[code]}
+        />
+      )
     }
     default:
-      return <Notice icon="hourglass-top" title={t('booking.payment.checkingTitle')} message={t(online ? 'booking.payment.checking' : 'booking.payment.checkingOffline')} />
+      return (
+        <Notice
+          icon="hourglass-top"
+          title={t('booking.payment.checkingTitle')}
+          message={t(online ? 'booking.payment.checking' : 'booking.payment.checkingOffline')}
+        />
+      )
   }
 }
 

@@ -5,7 +5,11 @@ import { serverNow } from '@/services/serverTime'
 import { cardExpired } from '@/utils/cardTyping'
 
 const SavedCardRow = ({ card }: { card: SavedCard }) => (
-  <Row icon="credit-card" title={t('booking.card.saved', card)} detail={t(cardExpired(card.expiry, serverNow()) ? 'booking.card.expired' : 'booking.card.expires', card)} />
+  <Row
+    icon="credit-card"
+    title={t('booking.card.saved', card)}
+    detail={t(cardExpired(card.expiry, serverNow()) ? 'booking.card.expired' : 'booking.card.expires', card)}
+  />
 )
 
 export default SavedCardRow

@@ -6,7 +6,9 @@ import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
 import { cardExpired } from '@/utils/cardTyping'
 
-const usableCard = cardForm.extend({ expiry: cardForm.shape.expiry.refine((expiry) => !cardExpired(expiry, serverNow()), t('booking.card.expired')) })
+const usableCard = cardForm.extend({
+  expiry: cardForm.shape.expiry.refine((expiry) => !cardExpired(expiry, serverNow()), t('booking.card.expired')),
+})
 
 /** The form is the only place on the phone that holds a card, and it goes with its screen. */
 export const useCardForm = () => {

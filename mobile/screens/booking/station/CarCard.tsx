@@ -34,7 +34,10 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
     ['account-tree', t(`common.transmission.${car.transmission}`)],
     [car.fuel === 'electric' ? 'ev-station' : 'local-gas-station', t(`common.fuel.${car.fuel}`)],
   ]
-  const inclusions = [t('booking.car.kmIncluded', { km: formatNumber(quote.kmAllowed) }), ...plan ? [t('booking.price.protection', { plan: plan.name })] : []]
+  const inclusions = [
+    t('booking.car.kmIncluded', { km: formatNumber(quote.kmAllowed) }),
+    ...(plan ? [t('booking.price.protection', { plan: plan.name })] : []),
+  ]
 
   return (
     <Card>
@@ -52,22 +55,37 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
         {inclusions.map((label) => (
           <View key={label} style={styles.inclusion}>
             <Icon name="check" size={18} color="money" />
-            <Text variant="small" style={styles.shrink}>{label}</Text>
+            <Text variant="small" style={styles.shrink}>
+              {label}
+            </Text>
           </View>
         ))}
       </View>
       <View style={[styles.row, styles.prices]}>
         <View>
-          <Text variant="small" color="soft">{t('booking.car.perHour', { amount: formatMoney(rateWithVat(car.hourlyRate)) })}</Text>
-          <Text variant="small" color="soft">{t('booking.car.perDay', { amount: formatMoney(rateWithVat(car.dailyRate)) })}</Text>
-          <Text variant="caption" color="soft">{t('booking.car.includesVat')}</Text>
+          <Text variant="small" color="soft">
+            {t('booking.car.perHour', { amount: formatMoney(rateWithVat(car.hourlyRate)) })}
+          </Text>
+          <Text variant="small" color="soft">
+            {t('booking.car.perDay', { amount: formatMoney(rateWithVat(car.dailyRate)) })}
+          </Text>
+          <Text variant="caption" color="soft">
+            {t('booking.car.includesVat')}
+          </Text>
         </View>
         <View style={styles.total}>
           <Text variant="price">{formatMoney(quote.total)}</Text>
-          <Text variant="small" color="soft">{t('booking.car.total', { duration: formatDuration(msBetween(times.startAt, times.endAt)) })}</Text>
+          <Text variant="small" color="soft">
+            {t('booking.car.total', { duration: formatDuration(msBetween(times.startAt, times.endAt)) })}
+          </Text>
         </View>
       </View>
-      <Button label={t('booking.car.choose', { model: car.model })} busy={checking} disabledReason={disabledReason} onPress={onChoose} />
+      <Button
+        label={t('booking.car.choose', { model: car.model })}
+        busy={checking}
+        disabledReason={disabledReason}
+        onPress={onChoose}
+      />
     </Card>
   )
 }
@@ -75,7 +93,16 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
 const useStyles = themed(({ colors }) => ({
   photo: { height: CAR_PHOTO_HEIGHT },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
-  feature: { flexDirection: 'row', alignItems: 'center', gap: 3, paddingHorizontal: 6, paddingVertical: 3, borderWidth: 1, borderColor: colors.hairline, borderRadius: sizes.cardRadius },
+  feature: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: sizes.cardRadius,
+  },
   inclusions: { columnGap: 15 },
   inclusion: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 3 },
   shrink: { flexShrink: 1 },

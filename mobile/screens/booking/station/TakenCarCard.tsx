@@ -16,10 +16,19 @@ const TakenCarCard = ({ car, onMoveTo }: TakenCarCardProps) => {
   return (
     <Card>
       <CarHeading car={car}>
-        <Text variant="small" color="soft">{t(nextFreeAt ? 'booking.car.nextFree' : 'booking.car.taken')}</Text>
+        <Text variant="small" color="soft">
+          {t(nextFreeAt ? 'booking.car.nextFree' : 'booking.car.taken')}
+        </Text>
         {nextFreeAt && <Text variant="label">{formatInstant(nextFreeAt)}</Text>}
       </CarHeading>
-      {nextFreeAt && <Button small variant="secondary" label={t('booking.car.moveTo', { time: formatInstant(nextFreeAt) })} onPress={() => onMoveTo(nextFreeAt)} />}
+      {nextFreeAt && (
+        <Button
+          small
+          variant="secondary"
+          label={t('booking.car.moveTo', { time: formatInstant(nextFreeAt) })}
+          onPress={() => onMoveTo(nextFreeAt)}
+        />
+      )}
     </Card>
   )
 }

@@ -16,9 +16,10 @@ interface TimePickerProps {
 const TimePicker = ({ choice, now, onChange }: TimePickerProps) => {
   const { startAt, endAt } = timesOf(choice, now)
   const problem = periodProblem({ startAt, endAt }, now)
-  const errorOf = (field: 'startAt' | 'endAt') => problem?.field === field ? t(`booking.station.problem.${problem.code}`) : undefined
+  const errorOf = (field: 'startAt' | 'endAt') =>
+    problem?.field === field ? t(`booking.station.problem.${problem.code}`) : undefined
 
-  const quick: { label: string, change: Partial<TimeChoice> }[] = [
+  const quick: { label: string; change: Partial<TimeChoice> }[] = [
     { label: t('booking.station.soonest'), change: { startAt: null } },
     ...[TWO_HOURS_MS, DAY_MS].map((lengthMs) => ({ label: formatDuration(lengthMs), change: { lengthMs } })),
     { label: t('booking.station.weekend'), change: weekendChoice(now) },
@@ -26,7 +27,14 @@ const TimePicker = ({ choice, now, onChange }: TimePickerProps) => {
 
   return (
     <View style={styles.picker}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} role="group" aria-label={t('booking.station.quick')} style={styles.bleed} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="group"
+        aria-label={t('booking.station.quick')}
+        style={styles.bleed}
+        contentContainerStyle={styles.chips}
+      >
         {quick.map(({ label, change }) => {
           const next = { ...choice, ...change }
           const selected = next.startAt === choice.startAt && next.lengthMs === choice.lengthMs

@@ -17,12 +17,20 @@ import FieldInput from './FieldInput'
 import { bodyFrom, changesBetween, shownFields, typedFrom, type Typed } from './fields'
 import { resourceNamed } from './resources'
 
-const AdminForm = ({ navigation, route: { params: { resource, id } } }: ScreenProps<'AdminForm'>) => {
+const AdminForm = ({
+  navigation,
+  route: {
+    params: { resource, id },
+  },
+}: ScreenProps<'AdminForm'>) => {
   const { fields, summary, editable } = resourceNamed(resource)
   // Held as it was on opening, so that changes are judged against what this person saw.
   const [record] = useState(() => listedRecord(resource, id))
   const initial = typedFrom(fields, record && (editable?.(record) ?? record))
-  const schema = z.custom<Typed>().transform((typed): unknown => bodyFrom(fields, typed)).pipe<z.ZodType<Record<string, unknown>>>(adminApi[resource].create.body)
+  const schema = z
+    .custom<Typed>()
+    .transform((typed): unknown => bodyFrom(fields, typed))
+    .pipe<z.ZodType<Record<string, unknown>>>(adminApi[resource].create.body)
   const { form, control, submit, busy, refusal } = useCheckedForm(schema, initial)
   const typed = useWatch({ control })
   const [uploading, setUploading] = useState(false)
@@ -50,7 +58,17 @@ const AdminForm = ({ navigation, route: { params: { resource, id } } }: ScreenPr
   const leavesItsPlace = typed.status === 'maintenance' || typed.stationId !== initial.stationId
 
   return (
-    <Screen footer={<FormFooter label={t('common.save')} busy={busy} refusal={refusal} disabledReason={uploading && t('office.form.photoWaits')} onPress={save} />}>
+    <Screen
+      footer={
+        <FormFooter
+          label={t('common.save')}
+          busy={busy}
+          refusal={refusal}
+          disabledReason={uploading && t('office.form.photoWaits')}
+          onPress={save}
+        />
+      }
+    >
       {shownFields(fields, typed).map((field) => (
         <Fragment key={field.name}>
           <FieldInput field={field} control={control} onUploading={setUploading} />

@@ -19,35 +19,73 @@ import { resourceNamed } from './resources'
 
 const FILTER_FROM = 10
 
-const AdminList = ({ navigation, route: { params: { resource } } }: ScreenProps<'AdminList'>) => {
+const AdminList = ({
+  navigation,
+  route: {
+    params: { resource },
+  },
+}: ScreenProps<'AdminList'>) => {
   const { icon, summary } = resourceNamed(resource)
   const records = useRecords(resource)
   const [filter, setFilter] = useState('')
   useTitle(t(`office.resources.${resource}.title`))
 
-  const rows = useMemo(() => records.data?.map((record) => ({ id: record.id, ...summary(record) })) ?? [], [records.data, summary])
+  const rows = useMemo(
+    () => records.data?.map((record) => ({ id: record.id, ...summary(record) })) ?? [],
+    [records.data, summary],
+  )
 
-  const card = useCallback(({ id, title, detail, pill }: typeof rows[number]) => (
-    <Card onPress={() => navigation.navigate('AdminForm', { resource, id })}>
-      <Row icon={icon} title={title} detail={detail} />
-      {pill && <Pill {...pill} />}
-    </Card>
-  ), [navigation, resource, icon])
+  const card = useCallback(
+    ({ id, title, detail, pill }: (typeof rows)[number]) => (
+      <Card onPress={() => navigation.navigate('AdminForm', { resource, id })}>
+        <Row icon={icon} title={title} detail={detail} />
+        {pill && <Pill {...pill} />}
+      </Card>
+    ),
+    [navigation, resource, icon],
+  )
 
   if (!records.data) {
-    return <Screen><QueryState query={records} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={records} />
+      </Screen>
+    )
   }
   const growing = mayGrow(records, rows.length)
 
   return (
-    <Screen scroll={false} footer={<Button icon="add" label={t(`office.resources.${resource}.add`)} onPress={() => navigation.navigate('AdminForm', { resource })} />}>
+    <Screen
+      scroll={false}
+      footer={
+        <Button
+          icon="add"
+          label={t(`office.resources.${resource}.add`)}
+          onPress={() => navigation.navigate('AdminForm', { resource })}
+        />
+      }
+    >
       <List
-        items={rows.filter(({ title, detail, pill }) => matches(`${title} ${detail} ${pill ? pill.label : ''}`, filter))}
+        items={rows.filter(({ title, detail, pill }) =>
+          matches(`${title} ${detail} ${pill ? pill.label : ''}`, filter),
+        )}
         keyOf={({ id }) => id}
         onRefresh={records.refetch}
-        header={(rows.length >= FILTER_FROM || filter !== '') && <TextField label={t('office.list.filter')} value={filter} onChangeText={setFilter} inputMode="search" />}
+        header={
+          (rows.length >= FILTER_FROM || filter !== '') && (
+            <TextField label={t('office.list.filter')} value={filter} onChangeText={setFilter} inputMode="search" />
+          )
+        }
         footer={<ListEnd query={records} growing={growing} onRetry={records.refetch} />}
-        empty={growing ? undefined : <EmptyState icon={icon} title={t('office.list.emptyTitle')} message={t(filter ? 'office.list.noMatch' : 'office.list.emptyAdvice')} />}
+        empty={
+          growing ? undefined : (
+            <EmptyState
+              icon={icon}
+              title={t('office.list.emptyTitle')}
+              message={t(filter ? 'office.list.noMatch' : 'office.list.emptyAdvice')}
+            />
+          )
+        }
         renderItem={card}
       />
     </Screen>

@@ -25,9 +25,21 @@ const AffectedBookings = ({ carId }: AffectedBookingsProps) => {
     <>
       <Notice tone="warning" title={t('office.form.affected')} message={t('office.form.affectedAdvice')} />
       {bookings.map((booking) => (
-        <BookingCard key={booking.id} booking={booking} renterName={booking.renterName} onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })} />
+        <BookingCard
+          key={booking.id}
+          booking={booking}
+          renterName={booking.renterName}
+          onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })}
+        />
       ))}
-      {search.hasNextPage && <Button variant="link" label={t('office.form.showMore')} busy={search.isFetchingNextPage} onPress={search.fetchNextPage} />}
+      {search.hasNextPage && (
+        <Button
+          variant="link"
+          label={t('office.form.showMore')}
+          busy={search.isFetchingNextPage}
+          onPress={search.fetchNextPage}
+        />
+      )}
     </>
   )
 }

@@ -53,14 +53,20 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
 
   return (
     <>
-      {!photo && imageKey
-        ? (
-            <Card>
-              <Photo imageKey={imageKey} label={label} style={styles.photo} />
-              <Button small variant="secondary" icon="photo-camera" label={t('office.form.replacePhoto')} onPress={() => setShooting(true)} />
-            </Card>
-          )
-        : <PhotoSlot slot={SLOT} photo={photo} label={label} onTake={() => setShooting(true)} />}
+      {!photo && imageKey ? (
+        <Card>
+          <Photo imageKey={imageKey} label={label} style={styles.photo} />
+          <Button
+            small
+            variant="secondary"
+            icon="photo-camera"
+            label={t('office.form.replacePhoto')}
+            onPress={() => setShooting(true)}
+          />
+        </Card>
+      ) : (
+        <PhotoSlot slot={SLOT} photo={photo} label={label} onTake={() => setShooting(true)} />
+      )}
       {Boolean(photo ?? imageKey) && <Button variant="link" label={t('office.form.removePhoto')} onPress={remove} />}
       <Notice tone="danger" message={error} />
       <Camera

@@ -16,7 +16,10 @@ interface Bound {
   label: string
 }
 
-const YES_NO = [{ value: 'true', label: t('office.form.yes') }, { value: 'false', label: t('office.form.no') }]
+const YES_NO = [
+  { value: 'true', label: t('office.form.yes') },
+  { value: 'false', label: t('office.form.no') },
+]
 
 const StationChoices = (bound: Bound) => {
   const stations = useRecords('stations')
@@ -24,10 +27,15 @@ const StationChoices = (bound: Bound) => {
     return <QueryState query={stations} />
   }
   const options = stations.data.map(({ id, name }) => ({ value: id, label: name }))
-  return <FormChoices {...bound} options={options} hint={options.length === 0 ? t('office.form.noStations') : undefined} />
+  return (
+    <FormChoices {...bound} options={options} hint={options.length === 0 ? t('office.form.noStations') : undefined} />
+  )
 }
 
-const priceHint = (price: number) => Number.isNaN(price) ? t('office.form.beforeVat') : t('office.form.withVat', { amount: formatMoney(rateWithVat(price)) })
+const priceHint = (price: number) =>
+  Number.isNaN(price)
+    ? t('office.form.beforeVat')
+    : t('office.form.withVat', { amount: formatMoney(rateWithVat(price)) })
 
 interface FieldInputProps extends Pick<Bound, 'control'> {
   field: Field
@@ -36,11 +44,22 @@ interface FieldInputProps extends Pick<Bound, 'control'> {
 
 const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, onUploading }: FieldInputProps) => {
   const bound = { control, name, label: t(`office.fields.${name}`) }
-  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name })
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name })
 
   switch (kind) {
     case 'photo':
-      return <CarPhoto label={bound.label} imageKey={value} error={error?.message} onChange={onChange} onUploading={onUploading} />
+      return (
+        <CarPhoto
+          label={bound.label}
+          imageKey={value}
+          error={error?.message}
+          onChange={onChange}
+          onUploading={onUploading}
+        />
+      )
     case 'station':
       return <StationChoices {...bound} />
     case 'choice':

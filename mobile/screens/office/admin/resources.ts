@@ -10,14 +10,14 @@ import type { Field } from './fields'
 interface Resource<Item> {
   icon: IconName
   fields: Field[]
-  summary(record: Item): { title: string, detail: string, pill?: false | { label: string, tone: Tone } }
+  summary(record: Item): { title: string; detail: string; pill?: false | { label: string; tone: Tone } }
   /** The record as its form shows it, where that differs. */
   editable?(record: Item): object
 }
 
 const offered: Field = { name: 'active', kind: 'yesNo', initial: 'true' }
 
-const hiddenPill = (active: boolean) => !active && { label: t('office.list.hidden'), tone: 'neutral' } as const
+const hiddenPill = (active: boolean) => !active && ({ label: t('office.list.hidden'), tone: 'neutral' } as const)
 
 const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
   stations: {
@@ -37,7 +37,10 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
     summary: ({ plate, model, hourlyRate, dailyRate, status }) => ({
       title: `${plate} · ${model}`,
       detail: t('office.list.carDetail', { hourly: formatMoney(hourlyRate), daily: formatMoney(dailyRate) }),
-      pill: status !== 'available' && { label: t(`office.list.${status}`), tone: status === 'maintenance' ? 'warning' : 'info' },
+      pill: status !== 'available' && {
+        label: t(`office.list.${status}`),
+        tone: status === 'maintenance' ? 'warning' : 'info',
+      },
     }),
     editable: (car) => ({ ...car, status: car.status === 'maintenance' ? car.status : 'available' }),
     fields: [
@@ -49,11 +52,24 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
         name: 'status',
         kind: 'choice',
         initial: 'available',
-        options: [{ value: 'available', label: t('office.form.inService') }, { value: 'maintenance', label: t('office.list.maintenance') }],
+        options: [
+          { value: 'available', label: t('office.form.inService') },
+          { value: 'maintenance', label: t('office.list.maintenance') },
+        ],
       },
       { name: 'seats', kind: 'whole', initial: '5' },
-      { name: 'transmission', kind: 'choice', initial: 'auto', options: TRANSMISSIONS.map((value) => ({ value, label: t(`common.transmission.${value}`) })) },
-      { name: 'fuel', kind: 'choice', initial: 'petrol', options: FUELS.map((value) => ({ value, label: t(`common.fuel.${value}`) })) },
+      {
+        name: 'transmission',
+        kind: 'choice',
+        initial: 'auto',
+        options: TRANSMISSIONS.map((value) => ({ value, label: t(`common.transmission.${value}`) })),
+      },
+      {
+        name: 'fuel',
+        kind: 'choice',
+        initial: 'petrol',
+        options: FUELS.map((value) => ({ value, label: t(`common.fuel.${value}`) })),
+      },
       { name: 'hourlyRate', kind: 'price' },
       { name: 'dailyRate', kind: 'price' },
       { name: 'kmPerDayIncluded', kind: 'whole' },
@@ -81,10 +97,18 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
     icon: 'child-friendly',
     summary: ({ label, unitPrice, perDay, maxQty }) => ({
       title: label,
-      detail: t(perDay ? 'office.list.dailyExtra' : 'office.list.onceExtra', { price: formatMoney(unitPrice), max: maxQty }),
+      detail: t(perDay ? 'office.list.dailyExtra' : 'office.list.onceExtra', {
+        price: formatMoney(unitPrice),
+        max: maxQty,
+      }),
     }),
     fields: [
-      { name: 'kind', kind: 'choice', initial: 'baby_seat', options: EXTRA_KINDS.map((value) => ({ value, label: t(`office.form.${value}`) })) },
+      {
+        name: 'kind',
+        kind: 'choice',
+        initial: 'baby_seat',
+        options: EXTRA_KINDS.map((value) => ({ value, label: t(`office.form.${value}`) })),
+      },
       { name: 'label', kind: 'text' },
       { name: 'kmPerUnit', kind: 'whole', shownWhen: ({ kind }) => kind === 'km_pack' },
       { name: 'unitPrice', kind: 'price' },
@@ -95,7 +119,10 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
   holidays: {
     icon: 'event',
     summary: ({ name, date }) => ({ title: name, detail: formatDate(date) }),
-    fields: [{ name: 'name', kind: 'text' }, { name: 'date', kind: 'date' }],
+    fields: [
+      { name: 'name', kind: 'text' },
+      { name: 'date', kind: 'date' },
+    ],
   },
 }
 

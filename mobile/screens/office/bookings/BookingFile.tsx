@@ -20,7 +20,11 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
   const query = useBookingFile(route.params.bookingId)
   const file = query.data
   if (!file) {
-    return <Screen><QueryState query={query} /></Screen>
+    return (
+      <Screen>
+        <QueryState query={query} />
+      </Screen>
+    )
   }
   const { renter } = file
 
@@ -29,8 +33,14 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
       <Notice tone="warning" message={file.odometerInDoubt && t('office.file.odometerInDoubt')} />
       <BookingCard booking={file} />
       <Card>
-        <Row icon="person" title={file.renterName ?? t('renter.receipt.noName')} end={renter && <StatusPill status={renter.status} />} />
-        {renter?.validatedName && renter.validatedName !== file.renterName && <Fact label={t('office.file.validatedName')} value={renter.validatedName} />}
+        <Row
+          icon="person"
+          title={file.renterName ?? t('renter.receipt.noName')}
+          end={renter && <StatusPill status={renter.status} />}
+        />
+        {renter?.validatedName && renter.validatedName !== file.renterName && (
+          <Fact label={t('office.file.validatedName')} value={renter.validatedName} />
+        )}
         {renter && <Fact label={t('account.fields.email')} value={renter.email} />}
         {renter && <Fact label={t('account.fields.phone')} value={formatPhone(renter.phone)} />}
         <Fact label={t('office.file.plan')} value={file.terms.plan.name} />

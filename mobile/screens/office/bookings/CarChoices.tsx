@@ -29,12 +29,25 @@ const CarChoices = ({ control, booking }: CarChoicesProps) => {
   const options = cars.data
     .filter(({ id, status }) => id !== booking.carId && status !== 'maintenance')
     .map(({ id, plate, model, stationId }) => ({ value: id, label: `${plate} · ${model}`, stationId }))
-  const found = options.filter(({ label, stationId }) => typed.trim() ? matches(label, typed) : stationId === booking.stationId).slice(0, MOST_SHOWN)
+  const found = options
+    .filter(({ label, stationId }) => (typed.trim() ? matches(label, typed) : stationId === booking.stationId))
+    .slice(0, MOST_SHOWN)
 
   return (
     <>
-      <TextField label={t('office.rescue.findCar')} hint={t('office.rescue.findCarHint')} value={typed} onChangeText={setTyped} autoCorrect={false} />
-      <FormChoices control={control} name="carId" label={t('office.rescue.car')} options={options.filter((car) => found.includes(car) || car.value === chosen)} />
+      <TextField
+        label={t('office.rescue.findCar')}
+        hint={t('office.rescue.findCarHint')}
+        value={typed}
+        onChangeText={setTyped}
+        autoCorrect={false}
+      />
+      <FormChoices
+        control={control}
+        name="carId"
+        label={t('office.rescue.car')}
+        options={options.filter((car) => found.includes(car) || car.value === chosen)}
+      />
     </>
   )
 }

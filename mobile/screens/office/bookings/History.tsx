@@ -8,7 +8,8 @@ import { t } from '@/lang/i18n'
 
 const TONES = { sent: 'warning', pending: 'warning', acked: 'success', succeeded: 'success', failed: 'danger' } as const
 
-const byWhom = (at: string, name: string | null) => name ? t('office.file.byWhom', { time: formatInstant(at), name }) : formatInstant(at)
+const byWhom = (at: string, name: string | null) =>
+  name ? t('office.file.byWhom', { time: formatInstant(at), name }) : formatInstant(at)
 
 interface HistoryProps {
   file: BookingFile
@@ -21,7 +22,12 @@ const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
       <Card title={t('office.file.commands')}>
         {commands.length === 0 && none}
         {commands.map(({ id, action, state, sentAt, sentBy }) => (
-          <Row key={id} title={t(`office.rescue.${action}.label`)} detail={byWhom(sentAt, sentBy)} end={<Pill label={t(`office.file.commandState.${state}`)} tone={TONES[state]} />} />
+          <Row
+            key={id}
+            title={t(`office.rescue.${action}.label`)}
+            detail={byWhom(sentAt, sentBy)}
+            end={<Pill label={t(`office.file.commandState.${state}`)} tone={TONES[state]} />}
+          />
         ))}
       </Card>
       <Card title={t('office.file.ledger')}>
@@ -37,7 +43,13 @@ const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
       </Card>
       {actions.length > 0 && (
         <Card title={t('office.file.history')}>
-          {actions.map(({ action, reason, by, createdAt }, index) => <Row key={index} title={t(`office.rescue.${action}.label`)} detail={`${byWhom(createdAt, by)}\n${reason}`} />)}
+          {actions.map(({ action, reason, by, createdAt }, index) => (
+            <Row
+              key={index}
+              title={t(`office.rescue.${action}.label`)}
+              detail={`${byWhom(createdAt, by)}\n${reason}`}
+            />
+          ))}
         </Card>
       )}
     </>

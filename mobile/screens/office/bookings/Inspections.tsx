@@ -25,11 +25,16 @@ const Inspections = ({ condition: { checkIn, checkOut, earlierDamages } }: Inspe
           <Choices label={t('office.file.compare')} options={SHOTS} value={shot} onChange={setShot} />
           <View style={styles.pair}>
             {[checkIn, checkOut].map(({ id, phase, photoKeys }) => {
-              const photo = { label: t(`office.file.${phase}`, { shot: SHOTS[shot]?.label ?? '' }), imageKey: photoKeys[shot] }
+              const photo = {
+                label: t(`office.file.${phase}`, { shot: SHOTS[shot]?.label ?? '' }),
+                imageKey: photoKeys[shot],
+              }
               return (
                 <View key={id} style={styles.side}>
                   <EnlargeablePhoto {...photo} style={styles.photo} />
-                  <Text variant="small" color="soft" center>{photo.label}</Text>
+                  <Text variant="small" color="soft" center>
+                    {photo.label}
+                  </Text>
                 </View>
               )
             })}

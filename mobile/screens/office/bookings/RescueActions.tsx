@@ -34,9 +34,20 @@ const RescueActions = ({ file }: RescueActionsProps) => {
   return (
     <Card title={t('office.rescue.title')}>
       <View style={styles.actions}>
-        {actions.map((action) => <Chip key={action} label={t(`office.rescue.${action}.label`)} disabled={!online} onPress={() => setChosen(action)} />)}
+        {actions.map((action) => (
+          <Chip
+            key={action}
+            label={t(`office.rescue.${action}.label`)}
+            disabled={!online}
+            onPress={() => setChosen(action)}
+          />
+        ))}
       </View>
-      {!online && <Text variant="small" color="soft">{t('common.needsConnection')}</Text>}
+      {!online && (
+        <Text variant="small" color="soft">
+          {t('common.needsConnection')}
+        </Text>
+      )}
       {chosen && <RescueDialog action={chosen} file={file} onClose={() => setChosen(null)} />}
     </Card>
   )

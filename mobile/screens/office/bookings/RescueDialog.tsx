@@ -19,8 +19,12 @@ const bodiesFor = ({ finalTotal }: BookingFile): Partial<Record<StaffAction, z.Z
   refund: reasonForm.extend({ amount: wholeNumber(1, finalTotal ?? 1) }),
 })
 
-const readAnswers = ({ reason, carId, kmEnd = '', amount = '' }: Typed): unknown =>
-  ({ reason, carId: carId || undefined, kmEnd: kmEnd.trim() ? readWholeNumber(kmEnd) : undefined, amount: readWholeNumber(amount) })
+const readAnswers = ({ reason, carId, kmEnd = '', amount = '' }: Typed): unknown => ({
+  reason,
+  carId: carId || undefined,
+  kmEnd: kmEnd.trim() ? readWholeNumber(kmEnd) : undefined,
+  amount: readWholeNumber(amount),
+})
 
 interface RescueDialogProps {
   action: StaffAction
@@ -29,7 +33,10 @@ interface RescueDialogProps {
 }
 
 const RescueDialog = ({ action, file, onClose }: RescueDialogProps) => {
-  const schema = z.custom<Typed>().transform(readAnswers).pipe<z.ZodType<Answers>>(bodiesFor(file)[action] ?? reasonForm)
+  const schema = z
+    .custom<Typed>()
+    .transform(readAnswers)
+    .pipe<z.ZodType<Answers>>(bodiesFor(file)[action] ?? reasonForm)
   const { control, submit, busy, refusal } = useCheckedForm(schema, { reason: '', carId: '', kmEnd: '', amount: '' })
   // One key for the dialog: pressing again after a lost answer cannot refund twice.
   const [key] = useState(randomUUID)
@@ -42,11 +49,33 @@ const RescueDialog = ({ action, file, onClose }: RescueDialogProps) => {
   })
 
   return (
-    <Dialog title={label} message={t(`office.rescue.${action}.message`)} confirm={{ label, busy, onPress: confirm }} dismissLabel={t('common.close')} onDismiss={onClose}>
+    <Dialog
+      title={label}
+      message={t(`office.rescue.${action}.message`)}
+      confirm={{ label, busy, onPress: confirm }}
+      dismissLabel={t('common.close')}
+      onDismiss={onClose}
+    >
       {action === 'move' && <CarChoices control={control} booking={file} />}
-      {action === 'complete' && <FormField control={control} name="kmEnd" label={t('office.rescue.kmEnd')} hint={t('office.rescue.kmEndHint')} inputMode="numeric" />}
-      {action === 'refund' && <FormField control={control} name="amount" label={t('office.rescue.amount')} inputMode="numeric" />}
-      <FormField control={control} name="reason" label={t('office.rescue.reason')} hint={t('office.rescue.reasonHint')} multiline />
+      {action === 'complete' && (
+        <FormField
+          control={control}
+          name="kmEnd"
+          label={t('office.rescue.kmEnd')}
+          hint={t('office.rescue.kmEndHint')}
+          inputMode="numeric"
+        />
+      )}
+      {action === 'refund' && (
+        <FormField control={control} name="amount" label={t('office.rescue.amount')} inputMode="numeric" />
+      )}
+      <FormField
+        control={control}
+        name="reason"
+        label={t('office.rescue.reason')}
+        hint={t('office.rescue.reasonHint')}
+        multiline
+      />
       <Notice tone="danger" message={refusal} />
     </Dialog>
   )

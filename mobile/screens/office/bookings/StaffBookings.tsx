@@ -10,26 +10,48 @@ import { useSettled } from '@/hooks/useSettled'
 import { t } from '@/lang/i18n'
 import { useBookingSearch } from '@/queries/office'
 
-const STATUSES = [{ value: 'all', label: t('office.bookings.all') } as const, ...BOOKING_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) }))]
+const STATUSES = [
+  { value: 'all', label: t('office.bookings.all') } as const,
+  ...BOOKING_STATUSES.map((value) => ({ value, label: t(`common.status.${value}`) })),
+]
 
 const StaffBookings = ({ navigation }: ScreenProps<'StaffBookings'>) => {
   const [typed, setTyped] = useState('')
   const [status, setStatus] = useState<BookingStatus | 'all'>('all')
-  const search = useBookingSearch({ q: useSettled(typed.trim()) || undefined, status: status === 'all' ? undefined : status })
+  const search = useBookingSearch({
+    q: useSettled(typed.trim()) || undefined,
+    status: status === 'all' ? undefined : status,
+  })
 
-  const card = useCallback((booking: StaffBooking) => (
-    <BookingCard booking={booking} renterName={booking.renterName} onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })} />
-  ), [navigation])
+  const card = useCallback(
+    (booking: StaffBooking) => (
+      <BookingCard
+        booking={booking}
+        renterName={booking.renterName}
+        onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })}
+      />
+    ),
+    [navigation],
+  )
 
   return (
     <PagedList
       query={search}
-      header={(
+      header={
         <>
-          <TextField label={t('office.bookings.search')} hint={t('office.bookings.searchHint')} value={typed} onChangeText={setTyped} inputMode="search" autoCapitalize="none" autoCorrect={false} maxLength={100} />
+          <TextField
+            label={t('office.bookings.search')}
+            hint={t('office.bookings.searchHint')}
+            value={typed}
+            onChangeText={setTyped}
+            inputMode="search"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={100}
+          />
           <Choices label={t('office.bookings.status')} options={STATUSES} value={status} onChange={setStatus} />
         </>
-      )}
+      }
       empty={{ icon: 'search', title: t('office.bookings.emptyTitle'), message: t('office.bookings.emptyAdvice') }}
       renderItem={card}
     />

@@ -25,9 +25,16 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
   const activity = uploaded < shots.length ? t('rental.confirm.uploading', counts) : t('rental.confirm.sending')
   const progress = draft.confirmed && (
     <>
-      <Text variant="strong" aria-live="polite">{online ? activity : t('rental.confirm.waiting')}</Text>
-      <Meter label={t('rental.guide.steps.photos')} share={sum(shots.map(({ photo }) => photo?.progress ?? 0)) / shots.length} />
-      <Text variant="small" color="soft">{t('rental.confirm.saved')}</Text>
+      <Text variant="strong" aria-live="polite">
+        {online ? activity : t('rental.confirm.waiting')}
+      </Text>
+      <Meter
+        label={t('rental.guide.steps.photos')}
+        share={sum(shots.map(({ photo }) => photo?.progress ?? 0)) / shots.length}
+      />
+      <Text variant="small" color="soft">
+        {t('rental.confirm.saved')}
+      </Text>
     </>
   )
 
@@ -38,18 +45,32 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
       title={t('rental.confirm.title')}
       intro={endedAt ? t('rental.confirm.check_out', { time: formatTime(endedAt) }) : t('rental.confirm.check_in')}
       status={needsRetake ? <Notice tone="danger" message={t('rental.confirm.retake')} /> : progress}
-      action={needsRetake
-        ? { label: t('rental.confirm.seePhotos'), onPress: () => goTo('photos') }
-        : { label: t('rental.confirm.action'), busy: draft.confirmed, onPress: () => guide.change({ confirmed: true, refusal: null }) }}
+      action={
+        needsRetake
+          ? { label: t('rental.confirm.seePhotos'), onPress: () => goTo('photos') }
+          : {
+              label: t('rental.confirm.action'),
+              busy: draft.confirmed,
+              onPress: () => guide.change({ confirmed: true, refusal: null }),
+            }
+      }
     >
       <Card>
-        <Row icon="photo-camera" title={t('rental.guide.steps.photos')} detail={t('rental.confirm.uploaded', counts)} onPress={() => goTo('photos')} />
+        <Row
+          icon="photo-camera"
+          title={t('rental.guide.steps.photos')}
+          detail={t('rental.confirm.uploaded', counts)}
+          onPress={() => goTo('photos')}
+        />
         <PhotoStrip shots={shots} />
         <Divider />
         <Row
           icon="speed"
           title={t('rental.readings.title')}
-          detail={readings && t('rental.confirm.readings', { percent: readings.fuelPercent, km: formatNumber(readings.odometer) })}
+          detail={
+            readings &&
+            t('rental.confirm.readings', { percent: readings.fuelPercent, km: formatNumber(readings.odometer) })
+          }
           onPress={() => goTo('readings')}
         />
         {phase === 'check_in' && (
@@ -58,14 +79,23 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
             <Row
               icon="car-crash"
               title={t('rental.guide.steps.damage')}
-              detail={draft.damages.length > 0 ? t('rental.damage.marks', { count: draft.damages.length }) : t('rental.damage.nothingNew')}
+              detail={
+                draft.damages.length > 0
+                  ? t('rental.damage.marks', { count: draft.damages.length })
+                  : t('rental.damage.nothingNew')
+              }
               onPress={() => goTo('damage')}
             />
             <DamageList damages={draft.damages} />
           </>
         )}
       </Card>
-      {endedAt && <ReturnChargeLines title={t('rental.confirm.estimate')} charge={returnCharge(booking, endedAt, kmEnd - (booking.kmStart ?? kmEnd))} />}
+      {endedAt && (
+        <ReturnChargeLines
+          title={t('rental.confirm.estimate')}
+          charge={returnCharge(booking, endedAt, kmEnd - (booking.kmStart ?? kmEnd))}
+        />
+      )}
     </StepFrame>
   )
 }

@@ -37,7 +37,8 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
     setListing(false)
   }
 
-  const amend = (index: number, changes: Partial<Damage>) => onChange(damages.map((damage, at) => at === index ? { ...damage, ...changes } : damage))
+  const amend = (index: number, changes: Partial<Damage>) =>
+    onChange(damages.map((damage, at) => (at === index ? { ...damage, ...changes } : damage)))
 
   const pick = (spot: Spot) => {
     const withNew = [...damages, { ...spot, note: '' }]
@@ -59,44 +60,64 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
   return (
     <>
       {moving !== null && (
-        <Notice icon="open-with" message={t('rental.damage.moving', { number: moving + 1 })} action={{ label: t('rental.damage.stopMoving'), onPress: () => setMoving(null) }} />
+        <Notice
+          icon="open-with"
+          message={t('rental.damage.moving', { number: moving + 1 })}
+          action={{ label: t('rental.damage.stopMoving'), onPress: () => setMoving(null) }}
+        />
       )}
       <Card>
         <DamageOutline damages={damages} earlier={earlier ?? []} onPick={pick} onOpen={onOpen} />
         <DamageList damages={damages} onOpen={onOpen} />
         <Button variant="link" icon="list" label={t('rental.damage.fromList')} onPress={() => setListing(true)} />
       </Card>
-      {!earlier && <Text variant="small" color="soft">{t('rental.damage.earlierUnknown')}</Text>}
+      {!earlier && (
+        <Text variant="small" color="soft">
+          {t('rental.damage.earlierUnknown')}
+        </Text>
+      )}
       {earlier && earlier.length > 0 && (
         <Card title={t('rental.damage.earlier')}>
-          <Text variant="small" color="soft">{t('rental.damage.earlierNote')}</Text>
+          <Text variant="small" color="soft">
+            {t('rental.damage.earlierNote')}
+          </Text>
           <DamageList earlier damages={earlier} />
         </Card>
       )}
       {/* One dialog for both, as iOS cannot open one while another is closing. */}
       <Dialog
         visible={listing || opened !== undefined}
-        title={opened ? t('rental.damage.mark', { number: opened.index + 1, part: partName(partAt(opened.damage)) }) : t('rental.damage.whichPart')}
+        title={
+          opened
+            ? t('rental.damage.mark', { number: opened.index + 1, part: partName(partAt(opened.damage)) })
+            : t('rental.damage.whichPart')
+        }
         dismissLabel={t(opened ? 'common.done' : 'common.cancel')}
         onDismiss={close}
       >
-        {opened
-          ? (
-              <MarkForm
-                damage={opened.damage}
-                onNote={(note) => amend(opened.index, { note })}
-                onMove={() => {
-                  setMoving(opened.index)
-                  close()
-                }}
-                onRemove={() => {
-                  onChange(damages.filter((damage) => damage !== opened.damage))
-                  close()
-                }}
-                onClose={close}
-              />
-            )
-          : listing && <View>{LISTED_PARTS.map((part) => <Row key={part} title={partName(part)} onPress={() => pick(spotOf(part))} />)}</View>}
+        {opened ? (
+          <MarkForm
+            damage={opened.damage}
+            onNote={(note) => amend(opened.index, { note })}
+            onMove={() => {
+              setMoving(opened.index)
+              close()
+            }}
+            onRemove={() => {
+              onChange(damages.filter((damage) => damage !== opened.damage))
+              close()
+            }}
+            onClose={close}
+          />
+        ) : (
+          listing && (
+            <View>
+              {LISTED_PARTS.map((part) => (
+                <Row key={part} title={partName(part)} onPress={() => pick(spotOf(part))} />
+              ))}
+            </View>
+          )
+        )}
       </Dialog>
     </>
   )

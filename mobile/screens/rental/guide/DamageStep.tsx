@@ -9,7 +9,13 @@ const DamageStep = ({ guide, notice }: StepProps) => {
   const action = { label: t(damages.length > 0 ? 'common.continue' : 'rental.damage.nothingNew'), onPress: guide.next }
 
   return (
-    <StepFrame guide={guide} notice={notice} title={t('rental.damage.title')} intro={t('rental.damage.intro')} action={action}>
+    <StepFrame
+      guide={guide}
+      notice={notice}
+      title={t('rental.damage.title')}
+      intro={t('rental.damage.intro')}
+      action={action}
+    >
       <DamageEditor damages={damages} earlier={earlier} onChange={(next) => guide.change({ damages: next })} />
     </StepFrame>
   )

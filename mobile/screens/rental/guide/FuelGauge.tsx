@@ -5,7 +5,10 @@ import { sizes, themed } from '@/config/theme'
 import { feelTick } from '@/device/haptics'
 import { t } from '@/lang/i18n'
 
-const LEVELS = (['empty', 'quarter', 'half', 'threeQuarters', 'full'] as const).map((name, quarters) => ({ name, level: 25 * quarters }))
+const LEVELS = (['empty', 'quarter', 'half', 'threeQuarters', 'full'] as const).map((name, quarters) => ({
+  name,
+  level: 25 * quarters,
+}))
 
 interface FuelGaugeProps {
   /** NaN while nothing readable is typed. */
@@ -23,9 +26,21 @@ const FuelGauge = ({ percent, onChange }: FuelGaugeProps) => {
   return (
     <View role="radiogroup" aria-label={t('rental.readings.level')} style={styles.gauge}>
       {LEVELS.map(({ name, level }, index) => (
-        <Touchable key={level} role="radio" aria-checked={percent === level} onPress={() => choose(level)} style={styles.level}>
+        <Touchable
+          key={level}
+          role="radio"
+          aria-checked={percent === level}
+          onPress={() => choose(level)}
+          style={styles.level}
+        >
           <View style={[styles.bar, { height: 12 + 8 * index }, Math.round(percent / 25) >= index && styles.filled]} />
-          <Text variant={percent === level ? 'strong' : 'body'} color={percent === level ? 'primary' : 'soft'} center numberOfLines={1} maxFontSizeMultiplier={1.1}>
+          <Text
+            variant={percent === level ? 'strong' : 'body'}
+            color={percent === level ? 'primary' : 'soft'}
+            center
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+          >
             {t(`rental.readings.levels.${name}`)}
           </Text>
         </Touchable>

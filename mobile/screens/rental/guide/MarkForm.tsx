@@ -5,7 +5,9 @@ import Choices from '@/components/Choices'
 import TextField from '@/components/TextField'
 import { t } from '@/lang/i18n'
 
-const KINDS = (['scratch', 'dent', 'chip', 'crack'] as const).map((kind) => t(`rental.damage.kinds.${kind}`)).map((label) => ({ label, value: label }))
+const KINDS = (['scratch', 'dent', 'chip', 'crack'] as const)
+  .map((kind) => t(`rental.damage.kinds.${kind}`))
+  .map((label) => ({ label, value: label }))
 
 interface MarkFormProps {
   damage: Damage
@@ -18,7 +20,8 @@ interface MarkFormProps {
 /** Each change is kept as it is made, so there is nothing to cancel. */
 const MarkForm = ({ damage, onNote, onMove, onRemove, onClose }: MarkFormProps) => {
   const kind = KINDS.find(({ value }) => damage.note.startsWith(value))?.value
-  const chooseKind = (chosen: string) => onNote(kind ? chosen + damage.note.slice(kind.length) : `${chosen} ${damage.note}`.trim())
+  const chooseKind = (chosen: string) =>
+    onNote(kind ? chosen + damage.note.slice(kind.length) : `${chosen} ${damage.note}`.trim())
 
   return (
     <>
@@ -32,8 +35,22 @@ const MarkForm = ({ damage, onNote, onMove, onRemove, onClose }: MarkFormProps) 
         onSubmitEditing={onClose}
       />
       <View style={styles.actions}>
-        <Button small variant="secondary" icon="open-with" label={t('rental.damage.move')} onPress={onMove} style={styles.action} />
-        <Button small variant="danger" icon="delete-outline" label={t('rental.damage.remove')} onPress={onRemove} style={styles.action} />
+        <Button
+          small
+          variant="secondary"
+          icon="open-with"
+          label={t('rental.damage.move')}
+          onPress={onMove}
+          style={styles.action}
+        />
+        <Button
+          small
+          variant="danger"
+          icon="delete-outline"
+          label={t('rental.damage.remove')}
+          onPress={onRemove}
+          style={styles.action}
+        />
       </View>
     </>
   )

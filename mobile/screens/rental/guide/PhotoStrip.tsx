@@ -8,14 +8,24 @@ const PhotoStrip = ({ shots }: Pick<Guide, 'shots'>) => {
   const styles = useStyles()
   return (
     <View style={styles.strip}>
-      {shots.map(({ shot, photo }) => <View key={shot} style={styles.frame}>{photo && <QueuedPicture photo={photo} label={t(`rental.shots.${shot}.name`)} />}</View>)}
+      {shots.map(({ shot, photo }) => (
+        <View key={shot} style={styles.frame}>
+          {photo && <QueuedPicture photo={photo} label={t(`rental.shots.${shot}.name`)} />}
+        </View>
+      ))}
     </View>
   )
 }
 
 const useStyles = themed(({ colors }) => ({
   strip: { flexDirection: 'row', gap: 5 },
-  frame: { flex: 1, aspectRatio: 4 / 3, overflow: 'hidden', borderRadius: sizes.cardRadius, backgroundColor: colors.muted },
+  frame: {
+    flex: 1,
+    aspectRatio: 4 / 3,
+    overflow: 'hidden',
+    borderRadius: sizes.cardRadius,
+    backgroundColor: colors.muted,
+  },
 }))
 
 export default PhotoStrip

@@ -13,13 +13,21 @@ const PhotosStep = ({ guide, notice }: StepProps) => {
   const current = shots.find(({ shot }) => shot === draft.shooting)
   const shoot = (shot: InspectionShot | undefined) => change({ shooting: shot ?? null, refusal: null })
 
-  const take = missing.length === shots.length ? t('rental.photos.take') : t('rental.photos.takeRest', { count: missing.length })
-  const action = missing.length > 0
-    ? { label: take, icon: 'photo-camera', onPress: () => shoot(missing[0]) } as const
-    : { label: t('common.continue'), onPress: guide.next }
+  const take =
+    missing.length === shots.length ? t('rental.photos.take') : t('rental.photos.takeRest', { count: missing.length })
+  const action =
+    missing.length > 0
+      ? ({ label: take, icon: 'photo-camera', onPress: () => shoot(missing[0]) } as const)
+      : { label: t('common.continue'), onPress: guide.next }
 
   return (
-    <StepFrame guide={guide} notice={notice} title={t('rental.photos.title')} intro={t(`rental.photos.${guide.phase}`)} action={action}>
+    <StepFrame
+      guide={guide}
+      notice={notice}
+      title={t('rental.photos.title')}
+      intro={t(`rental.photos.${guide.phase}`)}
+      action={action}
+    >
       <View style={styles.slots}>
         {shots.map(({ shot, slot, photo }) => (
           <PhotoSlot

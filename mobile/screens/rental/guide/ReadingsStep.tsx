@@ -11,7 +11,7 @@ import StepFrame, { type StepProps } from './StepFrame'
 const ReadingsStep = ({ guide, notice }: StepProps) => {
   const { booking, phase, draft, typedReadings: typed } = guide
   const [tried, setTried] = useState(false)
-  const [doubted, setDoubted] = useState<{ km: number, question: string }>()
+  const [doubted, setDoubted] = useState<{ km: number; question: string }>()
   const { readings, errors } = checkReadings(typed)
   const reported = booking.carState?.odometer ?? null
 
@@ -21,7 +21,13 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
     }
     const doubt = odometerDoubt(booking, km, booking.actualEndAt ?? serverNow())
     const start = booking.kmStart ?? 0
-    return doubt ? t(`rental.readings.${doubt}`, { km: formatNumber(km), start: formatNumber(start), driven: formatNumber(km - start) }) : draft.refusal
+    return doubt
+      ? t(`rental.readings.${doubt}`, {
+          km: formatNumber(km),
+          start: formatNumber(start),
+          driven: formatNumber(km - start),
+        })
+      : draft.refusal
   }
 
   const proceed = () => {
@@ -40,12 +46,21 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
       intro={t(reported === null ? `rental.readings.${phase}` : 'rental.readings.fromCar')}
       action={{ label: t('common.continue'), onPress: proceed }}
     >
-      <ReadingsFields typed={typed} errors={tried ? errors : {}} electric={booking.car.fuel === 'electric'} onChange={(next) => guide.change({ readings: next, refusal: null })} />
+      <ReadingsFields
+        typed={typed}
+        errors={tried ? errors : {}}
+        electric={booking.car.fuel === 'electric'}
+        onChange={(next) => guide.change({ readings: next, refusal: null })}
+      />
       {doubted && (
         <Dialog
           title={t('rental.readings.askAgain')}
           message={doubted.question}
-          confirm={{ label: t('rental.readings.standBy'), variant: 'secondary', onPress: () => guide.next({ readings: typed, vouchedKm: doubted.km }) }}
+          confirm={{
+            label: t('rental.readings.standBy'),
+            variant: 'secondary',
+            onPress: () => guide.next({ readings: typed, vouchedKm: doubted.km }),
+          }}
           dismissLabel={t('rental.readings.change')}
           onDismiss={() => setDoubted(undefined)}
         >

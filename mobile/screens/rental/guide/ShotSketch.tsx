@@ -18,7 +18,12 @@ const ShotSketch = ({ shot, overCamera }: ShotSketchProps) => {
   const weight = overCamera ? 1.25 : 3.5
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox={`-10 0 ${width + 20} ${height}`}>
-      <G fill="none" strokeLinejoin="round" strokeLinecap="round" transform={mirrored && `translate(${width} 0) scale(-1 1)`}>
+      <G
+        fill="none"
+        strokeLinejoin="round"
+        strokeLinecap="round"
+        transform={mirrored && `translate(${width} 0) scale(-1 1)`}
+      >
         {overCamera && <Path d={edge} stroke={colors.shadow} strokeWidth={6} />}
         <Path d={detail} stroke={ink} strokeWidth={weight} opacity={0.75} />
         <Path d={edge} stroke={ink} strokeWidth={2 * weight} />

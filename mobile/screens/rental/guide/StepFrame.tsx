@@ -25,13 +25,28 @@ interface StepFrameProps extends StepProps {
   children: ReactNode
 }
 
-const StepFrame = ({ guide: { steps, draft, goTo }, notice, title, intro, action, status, children }: StepFrameProps) => {
+const StepFrame = ({
+  guide: { steps, draft, goTo },
+  notice,
+  title,
+  intro,
+  action,
+  status,
+  children,
+}: StepFrameProps) => {
   const previous = steps[steps.indexOf(draft.step) - 1]
   const footer = (
     <>
       {status}
       <View style={styles.actions}>
-        {previous && <IconButton icon="arrow-back" label={t('rental.guide.previous')} onPress={() => goTo(previous)} style={styles.previous} />}
+        {previous && (
+          <IconButton
+            icon="arrow-back"
+            label={t('rental.guide.previous')}
+            onPress={() => goTo(previous)}
+            style={styles.previous}
+          />
+        )}
         <Button {...action} style={styles.action} />
       </View>
     </>
@@ -39,11 +54,18 @@ const StepFrame = ({ guide: { steps, draft, goTo }, notice, title, intro, action
 
   return (
     <Screen footer={footer}>
-      <Steps steps={steps} current={draft.step} nameOf={(step) => t(`rental.guide.steps.${step}`)} onReturn={(step) => goTo(step)} />
+      <Steps
+        steps={steps}
+        current={draft.step}
+        nameOf={(step) => t(`rental.guide.steps.${step}`)}
+        onReturn={(step) => goTo(step)}
+      />
       {notice}
       <Notice tone="danger" message={draft.refusal} />
       <View style={styles.words}>
-        <Text variant="heading" aria-live="polite">{title}</Text>
+        <Text variant="heading" aria-live="polite">
+          {title}
+        </Text>
         <Text color="soft">{intro}</Text>
       </View>
       {children}

@@ -9,7 +9,7 @@ export const STEPS = {
   check_out: ['photos', 'readings', 'confirm'],
 } as const
 
-export type StepName = typeof STEPS[InspectionPhase][number]
+export type StepName = (typeof STEPS)[InspectionPhase][number]
 
 /** Everything in the guide but the photos, which the photo queue keeps. */
 export interface InspectionDraft {
@@ -27,11 +27,23 @@ export interface InspectionDraft {
   refusal: string | null
 }
 
-export const NEW_DRAFT: InspectionDraft = { step: 'photos', shooting: null, readings: null, vouchedKm: null, damages: [], confirmed: false, refusal: null }
+export const NEW_DRAFT: InspectionDraft = {
+  step: 'photos',
+  shooting: null,
+  readings: null,
+  vouchedKm: null,
+  damages: [],
+  confirmed: false,
+  refusal: null,
+}
 
 export const draftName = (bookingId: string, phase: InspectionPhase) => `${phase}:${bookingId}`
 
-export const slotName = (bookingId: string, phase: InspectionPhase, shot: InspectionShot) => `${draftName(bookingId, phase)}:${shot}`
+export const slotName = (bookingId: string, phase: InspectionPhase, shot: InspectionShot) =>
+  `${draftName(bookingId, phase)}:${shot}`
 
 export const discardInspection = (bookingId: string, phase: InspectionPhase) =>
-  Promise.all([dropDraft(draftName(bookingId, phase)), photoQueue.forget(INSPECTION_SHOTS.map((shot) => slotName(bookingId, phase, shot)))])
+  Promise.all([
+    dropDraft(draftName(bookingId, phase)),
+    photoQueue.forget(INSPECTION_SHOTS.map((shot) => slotName(bookingId, phase, shot))),
+  ])

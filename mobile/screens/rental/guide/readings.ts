@@ -13,7 +13,12 @@ export const asTyped = (known: Record<Reading, number | null> | null): TypedRead
 
 /** Checked by the server's own schema. There are either `readings`, or `errors` by field. */
 export const checkReadings = (typed: TypedReadings) => {
-  const { data, error } = readingsForm.safeParse({ fuelPercent: readWholeNumber(typed.fuelPercent), odometer: readWholeNumber(typed.odometer) })
-  const errors: Partial<TypedReadings> = Object.fromEntries(error?.issues.map(({ path, message }) => [path[0], message]) ?? [])
+  const { data, error } = readingsForm.safeParse({
+    fuelPercent: readWholeNumber(typed.fuelPercent),
+    odometer: readWholeNumber(typed.odometer),
+  })
+  const errors: Partial<TypedReadings> = Object.fromEntries(
+    error?.issues.map(({ path, message }) => [path[0], message]) ?? [],
+  )
   return { readings: data, errors }
 }

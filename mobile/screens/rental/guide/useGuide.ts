@@ -15,7 +15,8 @@ export const useGuide = (booking: Booking, phase: InspectionPhase) => {
 
   const steps: readonly StepName[] = STEPS[phase]
   const change = (changes: Partial<InspectionDraft>) => save({ ...draft, ...changes })
-  const goTo = (step: StepName, changes?: Partial<InspectionDraft>) => change({ step, confirmed: false, refusal: null, ...changes })
+  const goTo = (step: StepName, changes?: Partial<InspectionDraft>) =>
+    change({ step, confirmed: false, refusal: null, ...changes })
 
   return {
     booking,

@@ -12,8 +12,15 @@ export const useSending = ({ booking, phase, draft, shots, typedReadings, goTo }
   const { readings } = checkReadings(typedReadings)
   const begun = phase === 'check_out' || booking.checkInStartedAt !== null
 
-  const send = async () => readings
-    && sendInspection(booking, { phase, photoKeys, ...readings, damages: draft.damages, odometerConfirmed: readings.odometer === draft.vouchedKm })
+  const send = async () =>
+    readings &&
+    sendInspection(booking, {
+      phase,
+      photoKeys,
+      ...readings,
+      damages: draft.damages,
+      odometerConfirmed: readings.odometer === draft.vouchedKm,
+    })
 
   useInsistent(draft.confirmed && begun && photoKeys.length === shots.length, send, (error) => {
     if (!wasRefused(error)) {
@@ -26,7 +33,7 @@ export const useSending = ({ booking, phase, draft, shots, typedReadings, goTo }
       void photoQueue.forget(unusable.map(({ slot }) => slot))
       goTo('photos', { refusal })
     } else {
-      goTo(fields.odometer ?? fields.fuelPercent ? 'readings' : 'confirm', { refusal })
+      goTo((fields.odometer ?? fields.fuelPercent) ? 'readings' : 'confirm', { refusal })
       void refreshBooking(booking.id)
     }
   })

@@ -7,14 +7,22 @@ import { t } from '../lang/i18n'
 
 const MAX_PASSWORD_LENGTH = 200
 
-export const email = z.string(t('required')).trim().toLowerCase().min(1, t('required')).max(254, t('email')).pipe(z.email(t('email')))
+export const email = z
+  .string(t('required'))
+  .trim()
+  .toLowerCase()
+  .min(1, t('required'))
+  .max(254, t('email'))
+  .pipe(z.email(t('email')))
 
-export const newPassword = z.string(t('required'))
+export const newPassword = z
+  .string(t('required'))
   .min(MIN_PASSWORD_LENGTH, t('passwordShort', { min: MIN_PASSWORD_LENGTH }))
   .max(MAX_PASSWORD_LENGTH, t('tooLong', { max: MAX_PASSWORD_LENGTH }))
 
 // Countries open new ranges faster than an installed app learns of them, so a foreign number is judged by its length.
-const isPossibleAbroad = (reading: PhoneNumber | undefined) => reading?.countryCallingCode !== '592' && reading?.isPossible()
+const isPossibleAbroad = (reading: PhoneNumber | undefined) =>
+  reading?.countryCallingCode !== '592' && reading?.isPossible()
 
 /** Takes a number as people type it, and gives E.164. */
 export const phone = line(40).transform((typed, context) => {
@@ -40,7 +48,10 @@ export const signInForm = z.object({ email, password: z.string(t('required')).mi
 
 export const resetPasswordForm = z.object({
   email,
-  code: z.string(t('resetCode')).overwrite((typed) => typed.replace(/[\s-]/g, '')).regex(/^\d{6}$/, t('resetCode')),
+  code: z
+    .string(t('resetCode'))
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, t('resetCode')),
   password: newPassword,
 })
 
@@ -76,30 +87,70 @@ export type SavedCard = z.input<typeof savedCard>
 
 export const accountsApi = {
   signUp: endpoint({
-    method: 'post', path: '/auth/signup', access: 'public', summary: 'Create a draft renter',
-    body: signUpForm, status: 201, reply: session, refusals: { 409: ['email_taken'] },
+    method: 'post',
+    path: '/auth/signup',
+    access: 'public',
+    summary: 'Create a draft renter',
+    body: signUpForm,
+    status: 201,
+    reply: session,
+    refusals: { 409: ['email_taken'] },
   }),
   signIn: endpoint({
-    method: 'post', path: '/auth/signin', access: 'public', summary: 'Sign in',
-    body: signInForm, reply: session, refusals: { 401: ['wrong_password'] },
+    method: 'post',
+    path: '/auth/signin',
+    access: 'public',
+    summary: 'Sign in',
+    body: signInForm,
+    reply: session,
+    refusals: { 401: ['wrong_password'] },
   }),
-  signOut: endpoint({ method: 'post', path: '/me/signout', summary: 'Revoke this token, and the push token registered with it' }),
+  signOut: endpoint({
+    method: 'post',
+    path: '/me/signout',
+    summary: 'Revoke this token, and the push token registered with it',
+  }),
   requestResetCode: endpoint({
-    method: 'post', path: '/auth/reset-code', access: 'public', summary: 'Email a password reset code, if the account exists',
+    method: 'post',
+    path: '/auth/reset-code',
+    access: 'public',
+    summary: 'Email a password reset code, if the account exists',
     body: z.object({ email }),
   }),
   resetPassword: endpoint({
-    method: 'post', path: '/auth/reset-password', access: 'public', summary: 'Set a new password, end every token and sign in',
-    body: resetPasswordForm, reply: session,
+    method: 'post',
+    path: '/auth/reset-password',
+    access: 'public',
+    summary: 'Set a new password, end every token and sign in',
+    body: resetPasswordForm,
+    reply: session,
   }),
   me: endpoint({ method: 'get', path: '/me', summary: 'The signed-in user', reply: me }),
-  editProfile: endpoint({ method: 'patch', path: '/me', summary: 'Change name or phone', body: profileForm.partial(), reply: me }),
+  editProfile: endpoint({
+    method: 'patch',
+    path: '/me',
+    summary: 'Change name or phone',
+    body: profileForm.partial(),
+    reply: me,
+  }),
   deleteAccount: endpoint({
-    method: 'delete', path: '/me', summary: 'Delete the account', refusals: { 409: ['open_bookings', 'balance_due', 'in_progress'] },
+    method: 'delete',
+    path: '/me',
+    summary: 'Delete the account',
+    refusals: { 409: ['open_bookings', 'balance_due', 'in_progress'] },
   }),
   submitDocuments: endpoint({
-    method: 'post', path: '/me/documents', summary: 'Send documents for review: first, after a rejection, or with a renewed licence',
-    body: licenseForm.extend({ idCardKey: id, licenseKey: id, selfieKey: id }), reply: me, refusals: { 409: ['wrong_state'] },
+    method: 'post',
+    path: '/me/documents',
+    summary: 'Send documents for review: first, after a rejection, or with a renewed licence',
+    body: licenseForm.extend({ idCardKey: id, licenseKey: id, selfieKey: id }),
+    reply: me,
+    refusals: { 409: ['wrong_state'] },
   }),
-  addPushToken: endpoint({ method: 'post', path: '/me/push-tokens', summary: "Register this phone's Expo push token", body: z.object({ token: line(200) }) }),
+  addPushToken: endpoint({
+    method: 'post',
+    path: '/me/push-tokens',
+    summary: "Register this phone's Expo push token",
+    body: z.object({ token: line(200) }),
+  }),
 }

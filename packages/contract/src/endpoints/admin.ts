@@ -1,6 +1,18 @@
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { calendarDate, id, instant, latitude, line, longitude, oneOf, pageOf, pageQuery, price, wholeNumber } from '../fields'
+import {
+  calendarDate,
+  id,
+  instant,
+  latitude,
+  line,
+  longitude,
+  oneOf,
+  pageOf,
+  pageQuery,
+  price,
+  wholeNumber,
+} from '../fields'
 import { car, CAR_STATUSES, extra, EXTRA_KINDS, FUELS, protectionPlan, station, TRANSMISSIONS } from './catalog'
 
 export const stationForm = z.object({
@@ -60,14 +72,48 @@ const fleetPlan = protectionPlan.extend({ depositFollowsDeductible: z.boolean() 
 
 export type FleetCar = z.input<typeof fleetCar>
 
-const resource = <const Name extends string, Shape extends z.ZodRawShape, Item extends z.ZodType>(name: Name, form: z.ZodObject<Shape>, item: Item) => {
+const resource = <const Name extends string, Shape extends z.ZodRawShape, Item extends z.ZodType>(
+  name: Name,
+  form: z.ZodObject<Shape>,
+  item: Item,
+) => {
   const path = `/admin/${name}` as const
   const refusals = { 409: ['duplicate', 'in_use'] }
   return {
-    list: endpoint({ method: 'get', path, access: 'fleet', summary: `List ${name}`, query: pageQuery, reply: pageOf(item) }),
-    create: endpoint({ method: 'post', path, access: 'fleet', summary: `Add to ${name}`, body: form, status: 201, reply: item, refusals }),
-    edit: endpoint({ method: 'patch', path: `${path}/:id`, access: 'fleet', summary: 'Change the fields given', body: form.partial(), reply: item, refusals }),
-    remove: endpoint({ method: 'delete', path: `${path}/:id`, access: 'fleet', summary: 'Remove from every list. Bookings that use the record keep it', refusals }),
+    list: endpoint({
+      method: 'get',
+      path,
+      access: 'fleet',
+      summary: `List ${name}`,
+      query: pageQuery,
+      reply: pageOf(item),
+    }),
+    create: endpoint({
+      method: 'post',
+      path,
+      access: 'fleet',
+      summary: `Add to ${name}`,
+      body: form,
+      status: 201,
+      reply: item,
+      refusals,
+    }),
+    edit: endpoint({
+      method: 'patch',
+      path: `${path}/:id`,
+      access: 'fleet',
+      summary: 'Change the fields given',
+      body: form.partial(),
+      reply: item,
+      refusals,
+    }),
+    remove: endpoint({
+      method: 'delete',
+      path: `${path}/:id`,
+      access: 'fleet',
+      summary: 'Remove from every list. Bookings that use the record keep it',
+      refusals,
+    }),
   }
 }
 

@@ -11,7 +11,16 @@ export const BOOKING_GROUPS = ['open', 'past'] as const
 export const terms = z.object({
   rates,
   plan: z.object({ name: z.string(), pricePerDay: amount, deductible: amount, deposit: amount }),
-  extras: z.array(z.object({ extraId: id, label: z.string(), qty: z.int(), unitPrice: amount, perDay: z.boolean(), kmPerUnit: z.int().nullable() })),
+  extras: z.array(
+    z.object({
+      extraId: id,
+      label: z.string(),
+      qty: z.int(),
+      unitPrice: amount,
+      perDay: z.boolean(),
+      kmPerUnit: z.int().nullable(),
+    }),
+  ),
 })
 
 export const extraLine = z.object({ extraId: id, qty: z.int(), lineTotal: amount })
@@ -57,7 +66,9 @@ export const booking = z.object({
   /** False while another booking of the car is active. */
   carBack: z.boolean(),
   /** What the car last reported. Null on a closed booking, and while someone else has the car. */
-  carState: z.object({ position: point, odometer: z.int().nullable(), fuelPercent: z.int().nullable(), locked: z.boolean() }).nullable(),
+  carState: z
+    .object({ position: point, odometer: z.int().nullable(), fuelPercent: z.int().nullable(), locked: z.boolean() })
+    .nullable(),
 })
 
 export type Booking = z.input<typeof booking>
@@ -65,8 +76,11 @@ export type DepositState = Booking['depositState']
 
 export const bookingsApi = {
   bookings: endpoint({
-    method: 'get', path: '/bookings', summary: "The renter's bookings, latest start first",
-    query: pageQuery.extend({ group: oneOf(BOOKING_GROUPS).optional() }), reply: pageOf(booking),
+    method: 'get',
+    path: '/bookings',
+    summary: "The renter's bookings, latest start first",
+    query: pageQuery.extend({ group: oneOf(BOOKING_GROUPS).optional() }),
+    reply: pageOf(booking),
   }),
   booking: endpoint({ method: 'get', path: '/bookings/:id', summary: "One of the renter's bookings", reply: booking }),
 }

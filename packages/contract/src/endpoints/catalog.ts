@@ -34,7 +34,14 @@ export const car = z.object({ id, stationId: id, ...carLooks.shape, ...rates.sha
 /** `nextFreeAt` is the first start at which the car is free for the length asked, when that is known. */
 const takenCar = car.extend({ nextFreeAt: instant.nullable() })
 
-export const protectionPlan = z.object({ id, name: z.string(), deductible: amount, pricePerDay: amount, deposit: amount, active: z.boolean() })
+export const protectionPlan = z.object({
+  id,
+  name: z.string(),
+  deductible: amount,
+  pricePerDay: amount,
+  deposit: amount,
+  active: z.boolean(),
+})
 
 export const extra = z.object({
   id,
@@ -59,9 +66,39 @@ export type Extra = z.input<typeof extra>
 const periodQuery = pageQuery.extend({ startAt: instant.optional(), endAt: instant.optional() })
 
 export const catalogApi = {
-  stations: endpoint({ method: 'get', path: '/stations', summary: 'Stations, with the cars that can be booked for the earliest hour', query: pageQuery, reply: pageOf(stationPin) }),
-  freeCars: endpoint({ method: 'get', path: '/stations/:id/cars', summary: 'The cars that are free for a time', query: periodQuery, reply: pageOf(car) }),
-  takenCars: endpoint({ method: 'get', path: '/stations/:id/taken-cars', summary: 'The cars that are taken for a time, and when each is next free', query: periodQuery, reply: pageOf(takenCar) }),
-  protectionPlans: endpoint({ method: 'get', path: '/protection-plans', summary: 'Protection plans on sale', query: pageQuery, reply: pageOf(protectionPlan) }),
-  extras: endpoint({ method: 'get', path: '/extras', summary: 'Extras on sale', query: pageQuery, reply: pageOf(extra) }),
+  stations: endpoint({
+    method: 'get',
+    path: '/stations',
+    summary: 'Stations, with the cars that can be booked for the earliest hour',
+    query: pageQuery,
+    reply: pageOf(stationPin),
+  }),
+  freeCars: endpoint({
+    method: 'get',
+    path: '/stations/:id/cars',
+    summary: 'The cars that are free for a time',
+    query: periodQuery,
+    reply: pageOf(car),
+  }),
+  takenCars: endpoint({
+    method: 'get',
+    path: '/stations/:id/taken-cars',
+    summary: 'The cars that are taken for a time, and when each is next free',
+    query: periodQuery,
+    reply: pageOf(takenCar),
+  }),
+  protectionPlans: endpoint({
+    method: 'get',
+    path: '/protection-plans',
+    summary: 'Protection plans on sale',
+    query: pageQuery,
+    reply: pageOf(protectionPlan),
+  }),
+  extras: endpoint({
+    method: 'get',
+    path: '/extras',
+    summary: 'Extras on sale',
+    query: pageQuery,
+    reply: pageOf(extra),
+  }),
 }

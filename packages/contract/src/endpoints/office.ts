@@ -21,12 +21,22 @@ const ledgerEntry = z.object({
 })
 
 const bookingFile = staffBooking.extend({
-  renter: z.object({ id, email: z.string(), phone: z.string(), status: z.enum(USER_STATUSES), validatedName: z.string().nullable() }).nullable(),
+  renter: z
+    .object({
+      id,
+      email: z.string(),
+      phone: z.string(),
+      status: z.enum(USER_STATUSES),
+      validatedName: z.string().nullable(),
+    })
+    .nullable(),
   condition: conditionReport,
   commands: z.array(auditedCommand),
   ledger: z.array(ledgerEntry),
   receipt: receipt.nullable(),
-  actions: z.array(z.object({ action: z.enum(STAFF_ACTIONS), reason: z.string(), by: z.string().nullable(), createdAt: instant })),
+  actions: z.array(
+    z.object({ action: z.enum(STAFF_ACTIONS), reason: z.string(), by: z.string().nullable(), createdAt: instant }),
+  ),
 })
 
 const attentionItem = z.object({
@@ -47,32 +57,104 @@ export type AttentionItem = z.input<typeof attentionItem>
 
 export const reasonForm = z.object({ reason })
 
-const rescue = <const Action extends string, Shape extends z.ZodRawShape>(action: Action, summary: string, shape: Shape, codes: string[] = []) => endpoint({
-  method: 'post', path: `/admin/bookings/:id/${action}`, access: 'fleet', summary,
-  body: reasonForm.extend(shape), reply: bookingFile, refusals: { 409: ['wrong_state', 'command_in_flight', ...codes] },
-})
+const rescue = <const Action extends string, Shape extends z.ZodRawShape>(
+  action: Action,
+  summary: string,
+  shape: Shape,
+  codes: string[] = [],
+) =>
+  endpoint({
+    method: 'post',
+    path: `/admin/bookings/:id/${action}`,
+    access: 'fleet',
+    summary,
+    body: reasonForm.extend(shape),
+    reply: bookingFile,
+    refusals: { 409: ['wrong_state', 'command_in_flight', ...codes] },
+  })
 
 export const officeApi = {
-  attention: endpoint({ method: 'get', path: '/staff/attention', access: 'staff', summary: 'What needs attention, most urgent first', reply: pageOf(attentionItem) }),
-  dismissAlert: endpoint({ method: 'post', path: '/staff/attention/:id/dismiss', access: 'staff', summary: 'Mark an event as dealt with' }),
+  attention: endpoint({
+    method: 'get',
+    path: '/staff/attention',
+    access: 'staff',
+    summary: 'What needs attention, most urgent first',
+    reply: pageOf(attentionItem),
+  }),
+  dismissAlert: endpoint({
+    method: 'post',
+    path: '/staff/attention/:id/dismiss',
+    access: 'staff',
+    summary: 'Mark an event as dealt with',
+  }),
   searchBookings: endpoint({
-    method: 'get', path: '/admin/bookings', access: 'fleet', summary: "Every booking, latest start first. `q` finds a renter's name, email or phone, a plate, or a booking id",
-    query: pageQuery.extend({ q: paragraph(100).optional(), carId: id.optional(), status: oneOf([...BOOKING_STATUSES, 'open']).optional() }), reply: pageOf(staffBooking),
+    method: 'get',
+    path: '/admin/bookings',
+    access: 'fleet',
+    summary: "Every booking, latest start first. `q` finds a renter's name, email or phone, a plate, or a booking id",
+    query: pageQuery.extend({
+      q: paragraph(100).optional(),
+      carId: id.optional(),
+      status: oneOf([...BOOKING_STATUSES, 'open']).optional(),
+    }),
+    reply: pageOf(staffBooking),
   }),
-  bookingFile: endpoint({ method: 'get', path: '/admin/bookings/:id', access: 'fleet', summary: 'A booking with its inspections, commands, ledger and receipt', reply: bookingFile }),
-  staffReceipt: endpoint({ method: 'get', path: '/admin/bookings/:id/receipt', access: 'fleet', summary: 'The tax invoice of any closed booking', reply: receipt, refusals: { 409: ['not_closed'] } }),
-  staffCommand: rescue('command', 'Lock or unlock the car from the office', { action: oneOf(LOCK_ACTIONS) }, ['car_not_back']),
-  moveBooking: rescue('move', 'Move a confirmed booking to another car, at the price that it was sold for', { carId: id }, ['car_unavailable']),
+  bookingFile: endpoint({
+    method: 'get',
+    path: '/admin/bookings/:id',
+    access: 'fleet',
+    summary: 'A booking with its inspections, commands, ledger and receipt',
+    reply: bookingFile,
+  }),
+  staffReceipt: endpoint({
+    method: 'get',
+    path: '/admin/bookings/:id/receipt',
+    access: 'fleet',
+    summary: 'The tax invoice of any closed booking',
+    reply: receipt,
+    refusals: { 409: ['not_closed'] },
+  }),
+  staffCommand: rescue('command', 'Lock or unlock the car from the office', { action: oneOf(LOCK_ACTIONS) }, [
+    'car_not_back',
+  ]),
+  moveBooking: rescue(
+    'move',
+    'Move a confirmed booking to another car, at the price that it was sold for',
+    { carId: id },
+    ['car_unavailable'],
+  ),
   staffCancel: rescue('cancel', 'Cancel with a full refund', {}),
-  staffComplete: rescue('complete', 'Complete an active rental. `kmEnd` confirms or replaces the odometer figure', { kmEnd: odometer.optional() }),
-  refundPart: { ...rescue('refund', 'Refund part of a closed booking, VAT included', { amount: wholeNumber(1, 2_000_000_000) }, ['key_reused']), idempotency: 'required' } as const,
-  suspendUser: endpoint({
-    method: 'post', path: '/admin/users/:id/suspend', access: 'fleet', summary: 'Suspend a renter, and cancel and refund their confirmed bookings',
-    body: reasonForm, refusals: { 409: ['wrong_state', 'command_in_flight'] },
+  staffComplete: rescue('complete', 'Complete an active rental. `kmEnd` confirms or replaces the odometer figure', {
+    kmEnd: odometer.optional(),
   }),
-  reinstateUser: endpoint({ method: 'post', path: '/admin/users/:id/reinstate', access: 'fleet', summary: 'Lift a suspension', body: reasonForm, refusals: { 409: ['wrong_state'] } }),
+  refundPart: {
+    ...rescue('refund', 'Refund part of a closed booking, VAT included', { amount: wholeNumber(1, 2_000_000_000) }, [
+      'key_reused',
+    ]),
+    idempotency: 'required',
+  } as const,
+  suspendUser: endpoint({
+    method: 'post',
+    path: '/admin/users/:id/suspend',
+    access: 'fleet',
+    summary: 'Suspend a renter, and cancel and refund their confirmed bookings',
+    body: reasonForm,
+    refusals: { 409: ['wrong_state', 'command_in_flight'] },
+  }),
+  reinstateUser: endpoint({
+    method: 'post',
+    path: '/admin/users/:id/reinstate',
+    access: 'fleet',
+    summary: 'Lift a suspension',
+    body: reasonForm,
+    refusals: { 409: ['wrong_state'] },
+  }),
   ledgerCsv: endpoint({
-    method: 'get', path: '/admin/ledger.csv', access: 'fleet', summary: 'Every movement of money from one Guyana date to another, both included',
-    query: z.object({ from: calendarDate.optional(), to: calendarDate.optional() }), file: 'text/csv',
+    method: 'get',
+    path: '/admin/ledger.csv',
+    access: 'fleet',
+    summary: 'Every movement of money from one Guyana date to another, both included',
+    query: z.object({ from: calendarDate.optional(), to: calendarDate.optional() }),
+    file: 'text/csv',
   }),
 }

@@ -21,7 +21,12 @@ export const odometer = wholeNumber(0, 9_999_999)
 
 export const readingsForm = z.object({ fuelPercent: wholeNumber(0, 100), odometer })
 
-const correction = z.object({ fuelPercent: z.int().nullable(), odometer: z.int().nullable(), damages, createdAt: instant })
+const correction = z.object({
+  fuelPercent: z.int().nullable(),
+  odometer: z.int().nullable(),
+  damages,
+  createdAt: instant,
+})
 
 export const inspection = z.object({
   id,
@@ -41,7 +46,14 @@ export const conditionReport = z.object({
   checkOut: inspection.nullable(),
 })
 
-export const lockCommand = z.object({ id, bookingId: id.nullable(), carId: id, action: z.enum(LOCK_ACTIONS), state: z.enum(COMMAND_STATES), sentAt: instant })
+export const lockCommand = z.object({
+  id,
+  bookingId: id.nullable(),
+  carId: id,
+  action: z.enum(LOCK_ACTIONS),
+  state: z.enum(COMMAND_STATES),
+  sentAt: instant,
+})
 
 /** `outcome` is the car's reply, or why the command did not reach it. */
 export const auditedCommand = lockCommand.extend({
@@ -61,27 +73,50 @@ const AT_THE_CAR_CODES = ['wrong_state', 'too_early', 'car_not_back', 'too_far',
 
 export const rentalsApi = {
   startCheckIn: endpoint({
-    method: 'post', path: '/bookings/:id/check-in', summary: 'Start check-in at the car. Safe to repeat',
-    body: z.object({ position }), reply: booking, refusals: { 409: AT_THE_CAR_CODES },
+    method: 'post',
+    path: '/bookings/:id/check-in',
+    summary: 'Start check-in at the car. Safe to repeat',
+    body: z.object({ position }),
+    reply: booking,
+    refusals: { 409: AT_THE_CAR_CODES },
   }),
-  conditionReport: endpoint({ method: 'get', path: '/bookings/:id/condition', summary: 'Earlier damage, and the inspections of this booking', reply: conditionReport }),
+  conditionReport: endpoint({
+    method: 'get',
+    path: '/bookings/:id/condition',
+    summary: 'Earlier damage, and the inspections of this booking',
+    reply: conditionReport,
+  }),
   inspect: endpoint({
-    method: 'post', path: '/bookings/:id/inspections', summary: 'Record an inspection. Sent again with the same photos, it answers the first',
+    method: 'post',
+    path: '/bookings/:id/inspections',
+    summary: 'Record an inspection. Sent again with the same photos, it answers the first',
     body: readingsForm.extend({
       phase: oneOf(INSPECTION_PHASES),
-      photoKeys: z.array(id, t('photoCount')).length(INSPECTION_SHOTS.length, t('photoCount')).refine(allDifferent, t('photoRepeated')),
+      photoKeys: z
+        .array(id, t('photoCount'))
+        .length(INSPECTION_SHOTS.length, t('photoCount'))
+        .refine(allDifferent, t('photoRepeated')),
       damages: damages.default([]),
       /** The renter was asked again about an odometer figure that looks wrong, and stands by it. */
       odometerConfirmed: z.boolean().default(false),
     }),
-    status: 201, reply: inspection, refusals: { 409: ['wrong_state'] },
+    status: 201,
+    reply: inspection,
+    refusals: { 409: ['wrong_state'] },
   }),
   correctInspection: endpoint({
-    method: 'post', path: '/bookings/:id/corrections', summary: 'Add to the check-in record, until 15 minutes after the first unlock',
-    body: readingsForm.partial().extend({ damages: damages.default([]) }), status: 201, reply: inspection, refusals: { 409: ['wrong_state', 'too_late'] },
+    method: 'post',
+    path: '/bookings/:id/corrections',
+    summary: 'Add to the check-in record, until 15 minutes after the first unlock',
+    body: readingsForm.partial().extend({ damages: damages.default([]) }),
+    status: 201,
+    reply: inspection,
+    refusals: { 409: ['wrong_state', 'too_late'] },
   }),
   sendCommand: endpoint({
-    method: 'post', path: '/lock/commands', summary: 'Lock or unlock. While the same command is in flight, that one is answered',
+    method: 'post',
+    path: '/lock/commands',
+    summary: 'Lock or unlock. While the same command is in flight, that one is answered',
     body: z.object({
       bookingId: id,
       action: oneOf(LOCK_ACTIONS),
@@ -89,14 +124,25 @@ export const rentalsApi = {
       /** A request that arrives after this, held up on a weak signal, is refused with `request_expired`. */
       validUntil: instant.optional(),
     }),
-    status: 202, reply: lockCommand, refusals: { 409: [...AT_THE_CAR_CODES, 'check_in_incomplete', 'deposit_needed', 'command_in_flight', 'request_expired'] },
+    status: 202,
+    reply: lockCommand,
+    refusals: {
+      409: [...AT_THE_CAR_CODES, 'check_in_incomplete', 'deposit_needed', 'command_in_flight', 'request_expired'],
+    },
   }),
   command: endpoint({
-    method: 'get', path: '/lock/commands/:id', summary: 'A command. With `waitMs`, waits that long while it is `sent`',
-    query: z.object({ waitMs: queryNumber(0, 3 * COMMAND_MS).default(0) }), reply: lockCommand,
+    method: 'get',
+    path: '/lock/commands/:id',
+    summary: 'A command. With `waitMs`, waits that long while it is `sent`',
+    query: z.object({ waitMs: queryNumber(0, 3 * COMMAND_MS).default(0) }),
+    reply: lockCommand,
   }),
   endRental: endpoint({
-    method: 'post', path: '/bookings/:id/end', summary: 'End the rental at its station, which stops the late clock. Safe to repeat',
-    body: z.object({ position }), reply: booking, refusals: { 409: ['wrong_state', 'outside_station', 'poor_accuracy'] },
+    method: 'post',
+    path: '/bookings/:id/end',
+    summary: 'End the rental at its station, which stops the late clock. Safe to repeat',
+    body: z.object({ position }),
+    reply: booking,
+    refusals: { 409: ['wrong_state', 'outside_station', 'poor_accuracy'] },
   }),
 }

@@ -4,7 +4,13 @@ import { calendarDate, id, instant, pageOf, pageQuery, reason } from '../fields'
 import { user } from './accounts'
 
 export const DOCUMENT_KINDS = ['id_card', 'license', 'selfie'] as const
-export const REVIEW_FLAGS = ['license_expired', 'license_on_other_account', 'rejected_before', 'renewal', 'name_changed'] as const
+export const REVIEW_FLAGS = [
+  'license_expired',
+  'license_on_other_account',
+  'rejected_before',
+  'renewal',
+  'name_changed',
+] as const
 
 const identityDocument = z.object({
   id,
@@ -57,16 +63,51 @@ export const rejectForm = z.object({ reason })
 const decisionRefusals = { 403: ['own_account'], 409: ['already_decided', 'documents_replaced'] } as const
 
 export const reviewsApi = {
-  reviewQueue: endpoint({ method: 'get', path: '/reviews', access: 'staff', summary: 'Users who wait for review, oldest first', query: pageQuery, reply: pageOf(applicant) }),
-  review: endpoint({ method: 'get', path: '/reviews/:userId', access: 'staff', summary: 'A user with their documents, flags and earlier decisions', reply: review }),
+  reviewQueue: endpoint({
+    method: 'get',
+    path: '/reviews',
+    access: 'staff',
+    summary: 'Users who wait for review, oldest first',
+    query: pageQuery,
+    reply: pageOf(applicant),
+  }),
+  review: endpoint({
+    method: 'get',
+    path: '/reviews/:userId',
+    access: 'staff',
+    summary: 'A user with their documents, flags and earlier decisions',
+    reply: review,
+  }),
   approve: endpoint({
-    method: 'post', path: '/reviews/:userId/approve', access: 'staff', summary: 'Approve, and send the confirmation email and push',
-    body: seen, reply: user, refusals: decisionRefusals,
+    method: 'post',
+    path: '/reviews/:userId/approve',
+    access: 'staff',
+    summary: 'Approve, and send the confirmation email and push',
+    body: seen,
+    reply: user,
+    refusals: decisionRefusals,
   }),
   reject: endpoint({
-    method: 'post', path: '/reviews/:userId/reject', access: 'staff', summary: 'Reject, and email the reason',
-    body: seen.extend(rejectForm.shape), reply: user, refusals: decisionRefusals,
+    method: 'post',
+    path: '/reviews/:userId/reject',
+    access: 'staff',
+    summary: 'Reject, and email the reason',
+    body: seen.extend(rejectForm.shape),
+    reply: user,
+    refusals: decisionRefusals,
   }),
-  undelivered: endpoint({ method: 'get', path: '/staff/undelivered', access: 'staff', summary: 'Mail and pushes that have failed so far', query: pageQuery, reply: pageOf(undelivered) }),
-  resend: endpoint({ method: 'post', path: '/staff/undelivered/:id/resend', access: 'staff', summary: 'Try a failed message again now' }),
+  undelivered: endpoint({
+    method: 'get',
+    path: '/staff/undelivered',
+    access: 'staff',
+    summary: 'Mail and pushes that have failed so far',
+    query: pageQuery,
+    reply: pageOf(undelivered),
+  }),
+  resend: endpoint({
+    method: 'post',
+    path: '/staff/undelivered/:id/resend',
+    access: 'staff',
+    summary: 'Try a failed message again now',
+  }),
 }

@@ -11,7 +11,24 @@ const operator = z.object({
 })
 
 export const serviceApi = {
-  health: endpoint({ method: 'get', path: HEALTH_PATH, access: 'public', summary: 'Answers once the server is ready', reply: z.object({ ready: z.literal(true) }) }),
-  operator: endpoint({ method: 'get', path: '/operator', summary: "The operator's name, support number and settings that renters see", reply: operator }),
-  openApi: endpoint({ method: 'get', path: '/openapi.json', access: 'public', summary: 'This document', file: 'application/json' }),
+  health: endpoint({
+    method: 'get',
+    path: HEALTH_PATH,
+    access: 'public',
+    summary: 'Answers once the server is ready',
+    reply: z.object({ ready: z.literal(true) }),
+  }),
+  operator: endpoint({
+    method: 'get',
+    path: '/operator',
+    summary: "The operator's name, support number and settings that renters see",
+    reply: operator,
+  }),
+  openApi: endpoint({
+    method: 'get',
+    path: '/openapi.json',
+    access: 'public',
+    summary: 'This document',
+    file: 'application/json',
+  }),
 }
