@@ -1,4 +1,4 @@
-import { MOVEMENT_KINDS } from '@rental/contract'
+import { MOVEMENT_KINDS } from '@rental/rules'
 import { randomUUID } from 'node:crypto'
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'

@@ -1,5 +1,5 @@
-import { api, type LockAction, type LockCommand } from '@rental/contract'
-import { addMs, COMMAND_MS, SECOND_MS, type Position } from '@rental/rules'
+import { api, type LockCommand } from '@rental/contract'
+import { addMs, COMMAND_MS, SECOND_MS, type LockAction, type Position } from '@rental/rules'
 import { clamp } from '@/utils/clamp'
 import { call } from './api'
 import { wasRefused } from './apiError'

@@ -1,4 +1,3 @@
-import { inGuyana, type Instant } from '@rental/rules'
 import validCard from 'card-validator'
 
 const LONGEST_NUMBER = 19
@@ -22,7 +21,3 @@ export const slashedExpiry = (typed: string) =>
     /^(1[0-2]|0\d|1(?=[3-9])|[2-9])(\d+)$/,
     (_all, month: string, year: string) => `${month.padStart(2, '0')}/${year}`,
   )
-
-/** A card works through the whole of its `MM/YY` month. */
-export const cardExpired = (expiry: string, now: Instant) =>
-  expiry.split('/').reverse().join('') < inGuyana(now).format('YYMM')

@@ -1,5 +1,13 @@
-import { api, type LockAction } from '@rental/contract'
-import { addMs, checkInOpensAt, INSPECTION_SHOTS, MINUTE_MS, SECOND_MS, type InspectionPhase } from '@rental/rules'
+import { api } from '@rental/contract'
+import {
+  addMs,
+  checkInOpensAt,
+  INSPECTION_SHOTS,
+  MINUTE_MS,
+  SECOND_MS,
+  type InspectionPhase,
+  type LockAction,
+} from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { approveDeposit, cancel, extend, look, orRefused } from './booking'
 import type { Habit } from './paying'

@@ -1,5 +1,4 @@
-import type { LockAction } from '@rental/contract'
-import type { Point } from '@rental/rules'
+import type { LockAction, Point } from '@rental/rules'
 import type { ReceivedMail } from '../../backend/demo/inboxes/smtpInbox'
 
 export type Settings = Record<string, string>

@@ -1,5 +1,4 @@
-import type { LockAction } from '@rental/contract'
-import type { Point } from '@rental/rules'
+import type { LockAction, Point } from '@rental/rules'
 import type { RequestHandler } from 'express'
 
 /** What is left out keeps its last value. Null says that the car has no such figure. */

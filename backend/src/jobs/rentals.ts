@@ -1,4 +1,4 @@
-import { addMs, CHECK_IN_OPENS_MS, lapse, SECOND_MS } from '@rental/rules'
+import { addMs, CHECK_IN_OPENS_MS, statusPastDeadline, SECOND_MS } from '@rental/rules'
 import { and, eq, lte, sql } from 'drizzle-orm'
 import { t } from '../lang/i18n'
 import { bookings } from '../models/bookings'
@@ -26,7 +26,7 @@ const catchUpWithStarts: Job = {
       .where(and(eq(status, 'confirmed'), lte(startAt, now)))
     return sweep(
       deps,
-      started.filter((booking) => lapse(booking, now) || !(booking.carReady || booking.excused)),
+      started.filter((booking) => statusPastDeadline(booking, now) || !(booking.carReady || booking.excused)),
       (booking) => catchUp(deps, booking),
     )
   },

@@ -1,5 +1,4 @@
-import { DEPOSIT_STATES } from '@rental/contract'
-import { BOOKING_STATUSES, type Terms } from '@rental/rules'
+import { BOOKING_STATUSES, DEPOSIT_STATES, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core'
 import { cars, extras, protectionPlans, stations } from './catalog'

@@ -1,5 +1,4 @@
-import { MOVEMENT_KINDS } from '@rental/contract'
-import { MOVEMENT_PURPOSES, type LedgerEntry } from '@rental/rules'
+import { MOVEMENT_KINDS, MOVEMENT_PURPOSES, type LedgerEntry } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, money, sequence } from './columns'

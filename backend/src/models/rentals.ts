@@ -1,5 +1,5 @@
-import { COMMAND_STATES, LOCK_ACTIONS, type Damage, type Inspection } from '@rental/contract'
-import { INSPECTION_PHASES, type Position } from '@rental/rules'
+import { type Damage, type Inspection } from '@rental/contract'
+import { COMMAND_STATES, INSPECTION_PHASES, LOCK_ACTIONS, type Position } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings'

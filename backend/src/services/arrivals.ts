@@ -1,4 +1,4 @@
-import { checkInClosed, isBefore, lapse } from '@rental/rules'
+import { checkInStateProblem, isBefore, statusPastDeadline } from '@rental/rules'
 import { t } from '../lang/i18n'
 import { alertStaff } from './alerts'
 import { changeBooking } from './bookingChanges'
@@ -12,7 +12,7 @@ const hasStarted = ({ booking }: Scene, now: Date) => !isBefore(now, booking.sta
 /** The renter is asking for the car, and is turned away through no fault of theirs. */
 const isTurnedAway = (scene: Scene, now: Date) => {
   const { booking, holder } = scene
-  const closed = checkInClosed({ ...booking, carBack: isCarBack(scene) }, now)
+  const closed = checkInStateProblem({ ...booking, carBack: isCarBack(scene) }, now)
   const carOverdue = closed?.code === 'car_not_back' && holder !== null && isBefore(holder.endAt, now)
   const holdNotTried =
     !closed && booking.checkedInAt !== null && booking.depositState === 'scheduled' && hasStarted(scene, now)
@@ -56,7 +56,7 @@ export const catchUpIn = async (tx: Transaction, scene: Scene, { arriving = fals
     return scene.booking
   }
   const booking = await excuseIfLetDown(tx, scene, arriving)
-  const status = lapse(booking, tx.clock.now())
+  const status = statusPastDeadline(booking, tx.clock.now())
   // An unlock in flight decides: its ack starts the rental, and its failure excuses the renter.
   if (!status || scene.inFlight?.bookingId === booking.id) {
     return booking

@@ -1,4 +1,4 @@
-import { commandAnswered, isBefore, openedUnwanted } from '@rental/rules'
+import { findAnsweredCommand, isBefore, mustLockAgain } from '@rental/rules'
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm'
 import type { CarReply } from '../gateways/cars'
 import { prepared } from '../gateways/database'
@@ -112,7 +112,7 @@ const followUnlock = async (tx: Transaction, answer: Answer): Promise<Sequel> =>
 
   const ownRental = booking?.status === 'active'
   const rental = ownRental ? booking : holder
-  const lockAgain = openedUnwanted({ lastAsked: answer.lastAsked?.action, rented: rental !== null, awaited })
+  const lockAgain = mustLockAgain({ lastAsked: answer.lastAsked?.action, rented: rental !== null, awaited })
   const bookingId = command?.bookingId ?? null
   await setLocked(tx, car, false)
   // With neither, staff opened an idle car and are left to lock it.
@@ -168,7 +168,7 @@ const takeReply = async (tx: Transaction, carId: string, heard: CarReply): Promi
   }
 
   const recent = await recentCommands(tx, { carId })
-  const command = commandAnswered(recent, reply, now)
+  const command = findAnsweredCommand(recent, reply, now)
   const booking = command?.bookingId ? await lockBooking(tx, command.bookingId) : null
   if (command) {
     await withdrawFailureAlert(tx, command)

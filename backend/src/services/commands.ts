@@ -1,5 +1,4 @@
-import type { LockAction } from '@rental/contract'
-import { addMs, COMMAND_MS, msBetween, SECOND_MS, type Position } from '@rental/rules'
+import { addMs, COMMAND_MS, msBetween, SECOND_MS, type LockAction, type Position } from '@rental/rules'
 import { and, eq, isNull } from 'drizzle-orm'
 import type { Delivery } from '../gateways/cars'
 import { preparedInsert } from '../gateways/preparedWrite'

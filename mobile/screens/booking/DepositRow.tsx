@@ -1,5 +1,4 @@
-import type { DepositState } from '@rental/contract'
-import { formatInstant, formatMoney, type Instant } from '@rental/rules'
+import { formatInstant, formatMoney, type DepositState, type Instant } from '@rental/rules'
 import Row from '@/components/Row'
 import { t } from '@/lang/i18n'
 

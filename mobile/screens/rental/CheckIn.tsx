@@ -1,4 +1,4 @@
-import { checkInClosed, formatTime, noShowAt } from '@rental/rules'
+import { checkInStateProblem, formatTime, noShowAt } from '@rental/rules'
 import { useEffect, useState } from 'react'
 import Notice from '@/components/Notice'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -24,7 +24,8 @@ const useStart = ({ booking }: RentalScreenProps) => {
   const whereabouts = usePosition()
   const [refusal, setRefusal] = useState<string>()
   const obstacle =
-    bookingObstacle(checkInClosed(booking, now), booking, now) ?? (started ? null : reachObstacle(whereabouts, booking))
+    bookingObstacle(checkInStateProblem(booking, now), booking, now) ??
+    (started ? null : reachObstacle(whereabouts, booking))
   const { position } = whereabouts
 
   useInsistent(

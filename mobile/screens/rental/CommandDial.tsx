@@ -1,5 +1,4 @@
-import type { LockAction } from '@rental/contract'
-import { COMMAND_MS, SECOND_MS } from '@rental/rules'
+import { COMMAND_MS, SECOND_MS, type LockAction } from '@rental/rules'
 import { useEffect, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'

@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { checkInClosed, isOpen } from '@rental/rules'
+import { checkInStateProblem, isOpen } from '@rental/rules'
 import Button from '@/components/Button'
 import Text from '@/components/Text'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -19,7 +19,7 @@ interface NextStepProps {
 const StartCheckIn = ({ booking }: NextStepProps) => {
   const navigation = useAppNavigation()
   const now = useNow()
-  const closed = checkInClosed(booking, now)
+  const closed = checkInStateProblem(booking, now)
   const whereabouts = usePosition(!closed)
   const obstacle = bookingObstacle(closed, booking, now) ?? reachObstacle(whereabouts, booking)
 

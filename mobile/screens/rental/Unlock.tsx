@@ -1,4 +1,4 @@
-import { commandClosed, formatInstant } from '@rental/rules'
+import { commandStateProblem, formatInstant } from '@rental/rules'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Button from '@/components/Button'
 import IconBadge from '@/components/IconBadge'
@@ -65,7 +65,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 
   const { position } = whereabouts
   const obstacle =
-    bookingObstacle(commandClosed(booking, 'unlock', now), booking, now) ??
+    bookingObstacle(commandStateProblem(booking, 'unlock', now), booking, now) ??
     signalObstacle(online) ??
     reachObstacle(whereabouts, booking)
   const waiting = attempt?.state === 'waiting'

@@ -8,7 +8,7 @@ import {
   isAccurate,
   REACH_M,
   reachProblem,
-  type commandClosed,
+  type commandStateProblem,
   type Instant,
 } from '@rental/rules'
 import { t } from '@/lang/i18n'
@@ -21,7 +21,7 @@ export interface Obstacle {
 }
 
 export const bookingObstacle = (
-  problem: ReturnType<typeof commandClosed>,
+  problem: ReturnType<typeof commandStateProblem>,
   booking: Booking,
   now: Instant,
 ): Obstacle | null => {

@@ -1,5 +1,5 @@
-import type { Booking, LockAction } from '@rental/contract'
-import { COMMAND_MS, hasTheCar, MINUTE_MS, type Position } from '@rental/rules'
+import type { Booking } from '@rental/contract'
+import { COMMAND_MS, hasTheCar, MINUTE_MS, type LockAction, type Position } from '@rental/rules'
 import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { feelFailure, feelSuccess } from '@/device/haptics'

@@ -4,14 +4,14 @@ import {
   BOOKING_STATUSES,
   canBecome,
   checkInProblem,
-  commandClosed,
+  commandStateProblem,
   correctedReadings,
   distanceM,
   formatDistance,
   GEORGETOWN,
   HOUR_MS,
   isSilent,
-  lapse,
+  statusPastDeadline,
   MINUTE_MS,
   odometerDoubt,
   renterCanCancel,
@@ -108,15 +108,15 @@ describe('what time does to a booking', () => {
     [{ ...BOOKED, excused: true }, 239, null],
     [{ ...BOOKED, excused: true }, 240, 'cancelled'],
   ])('case %#', (booking, minutes, status) => {
-    expect(lapse(booking, at(minutes))).toBe(status)
+    expect(statusPastDeadline(booking, at(minutes))).toBe(status)
   })
 
   test('no booking stays confirmed for ever, and an excused renter is never a no-show and can always cancel', () => {
     fc.assert(
       fc.property(anyBooking, anyMinute, (any, minutes) => {
         const booking = { ...any, status: 'confirmed' }
-        expect(canBecome('confirmed', lapse(booking, at(240)))).toBe(true)
-        expect(lapse({ ...booking, excused: true }, at(minutes))).not.toBe('no_show')
+        expect(canBecome('confirmed', statusPastDeadline(booking, at(240)))).toBe(true)
+        expect(statusPastDeadline({ ...booking, excused: true }, at(minutes))).not.toBe('no_show')
         expect(renterCanCancel({ ...booking, excused: true }, at(minutes))).toBe(true)
       }),
     )
@@ -133,15 +133,19 @@ describe('commands', () => {
     [{ ...CHECKED_IN, status: 'active', depositState: 'needs_approval', endAt: START }, 'unlock', undefined],
     [{ ...CHECKED_IN, status: 'active', odometerInDoubt: true }, 'unlock', 'wrong_state'],
   ])('case %#', (booking, action, code) => {
-    expect(commandClosed(booking, action, at(5))?.code).toBe(code)
+    expect(commandStateProblem(booking, action, at(5))?.code).toBe(code)
   })
 
   test('a first unlock is never allowed on a booking that is closed, lapsed, over, not checked in or without its car', () => {
     fc.assert(
       fc.property(anyBooking, anyMinute, (booking, minutes) => {
-        if (booking.status !== 'active' && !commandClosed(booking, 'unlock', at(minutes))) {
+        if (booking.status !== 'active' && !commandStateProblem(booking, 'unlock', at(minutes))) {
           expect(booking).toMatchObject({ status: 'confirmed', carBack: true, checkedInAt: START })
-          expect([lapse(booking, at(minutes)), at(minutes) < booking.endAt, minutes >= -15]).toEqual([null, true, true])
+          expect([statusPastDeadline(booking, at(minutes)), at(minutes) < booking.endAt, minutes >= -15]).toEqual([
+            null,
+            true,
+            true,
+          ])
         }
       }),
       { numRuns: 3000 },

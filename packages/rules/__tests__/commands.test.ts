@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { addMs, commandAnswered, hasTimedOut, openedUnwanted } from '../src'
+import { addMs, findAnsweredCommand, hasTimedOut, mustLockAgain } from '../src'
 
 const at = (seconds) => addMs('2027-01-12T11:00:00-04:00', seconds * 1000)
 const sent = (action, seconds, changes = {}) => ({
@@ -10,7 +10,7 @@ const sent = (action, seconds, changes = {}) => ({
   ...changes,
 })
 const answered = (oldestFirst, fits, seconds, nowSeconds = seconds) =>
-  oldestFirst.indexOf(commandAnswered(oldestFirst.toReversed(), { fits, at: at(seconds) }, at(nowSeconds)))
+  oldestFirst.indexOf(findAnsweredCommand(oldestFirst.toReversed(), { fits, at: at(seconds) }, at(nowSeconds)))
 
 const EITHER = ['lock', 'unlock']
 
@@ -52,7 +52,9 @@ describe('which command a reply answers', () => {
         const open = commands.filter(
           ({ state, mayArrive, action }) => state !== 'acked' && mayArrive && fits.includes(action),
         )
-        expect(open.length > 0 ? open : [undefined]).toContain(commandAnswered(commands, { fits, at: at(60) }, at(60)))
+        expect(open.length > 0 ? open : [undefined]).toContain(
+          findAnsweredCommand(commands, { fits, at: at(60) }, at(60)),
+        )
       }),
       { seed: 592 },
     )
@@ -66,5 +68,5 @@ test.each([
   [{ awaited: false, rented: false, lastAsked: 'unlock' }, true],
   [{ awaited: false, rented: false, lastAsked: undefined }, true],
 ])('opened with %j, a car is locked again: %s', (opening, again) => {
-  expect(openedUnwanted(opening)).toBe(again)
+  expect(mustLockAgain(opening)).toBe(again)
 })

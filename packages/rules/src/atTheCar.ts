@@ -1,4 +1,6 @@
-import { checkInOpensAt, lapse, type Progress } from './bookingState'
+import { checkInOpensAt, statusPastDeadline, type BookingState } from './bookingState'
+import type { LockAction } from './commands'
+import { isDepositReady, type DepositState } from './deposit'
 import { distanceM, isAccurate, reachProblem, type Point, type Position } from './distance'
 import { CAR_SILENT_MS, CORRECTION_MS } from './limits'
 import { addMs, isBefore, msBetween, type Instant } from './time'
@@ -9,21 +11,21 @@ export const INSPECTION_SHOTS = ['front', 'right', 'rear', 'left', 'dashboard'] 
 export type InspectionPhase = (typeof INSPECTION_PHASES)[number]
 export type InspectionShot = (typeof INSPECTION_SHOTS)[number]
 
-interface Arrival extends Progress {
+interface BookingBeforeCheckIn extends BookingState {
   /** False while another booking of the car is active. */
   carBack: boolean
 }
 
-interface Rental extends Arrival {
+interface BookingAtTheCar extends BookingBeforeCheckIn {
   checkedInAt: Instant | null
-  depositState: string
+  depositState: DepositState
   odometerInDoubt: boolean
 }
 
 const WRONG_STATE = { code: 'wrong_state' } as const
 
 /** What stands in the way of check-in wherever the renter is. */
-export const checkInClosed = (booking: Arrival, now: Instant) => {
+export const checkInStateProblem = (booking: BookingBeforeCheckIn, now: Instant) => {
   if (booking.status !== 'confirmed' || !isBefore(now, booking.endAt)) {
     return WRONG_STATE
   }
@@ -33,32 +35,45 @@ export const checkInClosed = (booking: Arrival, now: Instant) => {
   if (!booking.carBack) {
     return { code: 'car_not_back' } as const
   }
-  return lapse(booking, now) ? WRONG_STATE : null
+  return statusPastDeadline(booking, now) ? WRONG_STATE : null
 }
 
-export const checkInProblem = (booking: Arrival, now: Instant, position: Position, car: Point) =>
-  checkInClosed(booking, now) ?? reachProblem(position, car)
+export const checkInProblem = (booking: BookingBeforeCheckIn, now: Instant, position: Position, car: Point) =>
+  checkInStateProblem(booking, now) ?? reachProblem(position, car)
 
 /** A booking whose odometer is in doubt is still active, but its car has been handed back. */
-export const hasTheCar = (booking: Pick<Rental, 'status' | 'odometerInDoubt'>) =>
+export const hasTheCar = (booking: Pick<BookingAtTheCar, 'status' | 'odometerInDoubt'>) =>
   booking.status === 'active' && !booking.odometerInDoubt
 
-const readinessProblem = ({ checkedInAt, depositState }: Rental) => {
+const readinessProblem = ({ checkedInAt, depositState }: BookingAtTheCar) => {
   if (!checkedInAt) {
     return { code: 'check_in_incomplete' } as const
   }
-  return depositState === 'held' || depositState === 'none' ? null : ({ code: 'deposit_needed' } as const)
+  return isDepositReady(depositState) ? null : ({ code: 'deposit_needed' } as const)
 }
 
 /** What stands in the way of a renter's command wherever they are. */
-export const commandClosed = (booking: Rental, action: 'lock' | 'unlock', now: Instant) => {
+export const commandStateProblem = (booking: BookingAtTheCar, action: LockAction, now: Instant) => {
   if (hasTheCar(booking)) {
     return null
   }
-  return action === 'unlock' ? (checkInClosed(booking, now) ?? readinessProblem(booking)) : WRONG_STATE
+  return action === 'unlock' ? (checkInStateProblem(booking, now) ?? readinessProblem(booking)) : WRONG_STATE
 }
 
 export const correctionsCloseAt = (unlockedAt: Instant) => addMs(unlockedAt, CORRECTION_MS)
+
+interface Correctable extends Pick<BookingAtTheCar, 'status' | 'odometerInDoubt'> {
+  unlockedAt: Instant | null
+}
+
+/** Why a check-in report cannot be corrected now. It can be until 15 minutes after the first unlock. */
+export const correctionProblem = (booking: Correctable, now: Instant) => {
+  if (booking.status !== 'confirmed' && !hasTheCar(booking)) {
+    return WRONG_STATE
+  }
+  const tooLate = booking.unlockedAt !== null && isBefore(correctionsCloseAt(booking.unlockedAt), now)
+  return tooLate ? ({ code: 'too_late' } as const) : null
+}
 
 export const isSilent = (reportedAt: Instant | null, now: Instant) =>
   reportedAt === null || msBetween(reportedAt, now) >= CAR_SILENT_MS

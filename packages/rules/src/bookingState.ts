@@ -19,7 +19,8 @@ export const isOpen = (status: BookingStatus) => NEXT_STATUSES[status].length > 
 
 export const OPEN_STATUSES = BOOKING_STATUSES.filter(isOpen)
 
-export interface Progress extends Period {
+/** What decides a booking's deadlines before its first unlock. */
+export interface BookingState extends Period {
   status: BookingStatus
   checkInStartedAt: Instant | null
   /** We let the renter down: an unlock failed, or the car was not back at the start. */
@@ -29,16 +30,34 @@ export interface Progress extends Period {
 export const checkInOpensAt = (startAt: Instant) => addMs(startAt, -CHECK_IN_OPENS_MS)
 
 /** When a booking that is still confirmed becomes a no-show; never, for an excused renter. */
-export const noShowAt = (booking: Progress) =>
-  booking.excused ? null : addMs(booking.startAt, booking.checkInStartedAt ? NO_SHOW_AFTER_CHECK_IN_MS : NO_SHOW_MS)
+export const noShowAt = ({ excused, startAt, checkInStartedAt }: BookingState) =>
+  excused ? null : addMs(startAt, checkInStartedAt ? NO_SHOW_AFTER_CHECK_IN_MS : NO_SHOW_MS)
 
-/** What a confirmed booking has become through time alone, if anything. */
-export const lapse = (booking: Progress, now: Instant) => {
+/** The status that a confirmed booking must take once its deadline has passed. Null until then. */
+export const statusPastDeadline = (booking: BookingState, now: Instant) => {
   if (booking.status !== 'confirmed' || isBefore(now, noShowAt(booking) ?? booking.endAt)) {
     return null
   }
   return booking.excused ? 'cancelled' : 'no_show'
 }
 
-export const renterCanCancel = (booking: Progress, now: Instant) =>
+export const renterCanCancel = (booking: BookingState, now: Instant) =>
   booking.status === 'confirmed' && (booking.excused || isBefore(now, booking.startAt))
+
+export interface RentalState {
+  status: BookingStatus
+  endAt: Instant
+  /** When End rental was accepted. */
+  actualEndAt: Instant | null
+}
+
+/** From the first unlock until End rental. The booking stays active a little longer, through check-out. */
+export const isDriving = ({ status, actualEndAt }: Omit<RentalState, 'endAt'>) => status === 'active' && !actualEndAt
+
+export const isOverdue = (booking: RentalState, now: Instant) => isDriving(booking) && isBefore(booking.endAt, now)
+
+export const mayExtend = (booking: RentalState, now: Instant) => isDriving(booking) && !isOverdue(booking, now)
+
+/** Whether no other booking has the car. `activeBooking` is the car's active booking, if it has one. */
+export const isCarBack = (booking: { id: string }, activeBooking: { id: string } | null) =>
+  activeBooking === null || activeBooking.id === booking.id

@@ -1,11 +1,14 @@
 import { COMMAND_MS, MINUTE_MS, SECOND_MS } from './limits'
 import { isBefore, msBetween, type Instant } from './time'
 
-type Action = 'lock' | 'unlock'
+export const LOCK_ACTIONS = ['lock', 'unlock'] as const
+export const COMMAND_STATES = ['sent', 'acked', 'failed'] as const
+
+export type LockAction = (typeof LOCK_ACTIONS)[number]
 
 interface Command {
-  action: Action
-  state: 'sent' | 'acked' | 'failed'
+  action: LockAction
+  state: (typeof COMMAND_STATES)[number]
   sentAt: Instant
   /** False when the command is known not to have left for the car. */
   mayArrive: boolean
@@ -19,30 +22,32 @@ const CLOCK_SKEW_MS = 2 * SECOND_MS
 // By then a stalled link has been dropped, with whatever was waiting in it.
 const STALL_MS = 15 * MINUTE_MS
 
+interface Reply {
+  /** The actions whose success the car words this way. */
+  fits: LockAction[]
+  at: Instant
+}
+
+const mayBeAnswerTo = ({ state, mayArrive, action, sentAt }: Command, reply: Reply, now: Instant) => {
+  const unanswered = state !== 'acked' && mayArrive
+  const clockWasSetBack = isBefore(now, sentAt)
+  const sentBeforeReply = msBetween(reply.at, sentAt) <= CLOCK_SKEW_MS || clockWasSetBack
+  const recentEnough = reply.fits.length === 1 || msBetween(sentAt, reply.at) < STALL_MS
+  return unanswered && reply.fits.includes(action) && sentBeforeReply && recentEnough
+}
+
 /**
- * A reply names no command; its wording says at most which actions it `fits`. Among unanswered commands for one action
- * it does not matter which was answered, so the newest is taken. Among commands for both, a car works in order, so
- * the oldest decides the action.
+ * A reply does not name its command. Among unanswered commands for one action it does not matter which was answered,
+ * so the newest is taken. Among commands for both, a car works in order, so the oldest decides the action.
  */
-export const commandAnswered = <Sent extends Command>(
-  newestFirst: Sent[],
-  reply: { fits: Action[]; at: Instant },
-  now: Instant,
-) => {
-  const unanswered = newestFirst.filter(
-    ({ state, mayArrive, action, sentAt }) =>
-      state !== 'acked' &&
-      mayArrive &&
-      reply.fits.includes(action) &&
-      (msBetween(reply.at, sentAt) <= CLOCK_SKEW_MS || isBefore(now, sentAt)) &&
-      (reply.fits.length === 1 || msBetween(sentAt, reply.at) < STALL_MS),
-  )
-  return unanswered.find(({ action }) => action === unanswered.at(-1)?.action)
+export const findAnsweredCommand = <Sent extends Command>(newestFirst: Sent[], reply: Reply, now: Instant) => {
+  const candidates = newestFirst.filter((command) => mayBeAnswerTo(command, reply, now))
+  return candidates.find(({ action }) => action === candidates.at(-1)?.action)
 }
 
 interface Opening {
   /** The newest command for the car. */
-  lastAsked: Action | undefined
+  lastAsked: LockAction | undefined
   /** A booking of the car is active. */
   rented: boolean
   /** The unlock was still in flight, so its sender is waiting for it. */
@@ -50,4 +55,4 @@ interface Opening {
 }
 
 /** Whether a car that has just opened must be locked again. */
-export const openedUnwanted = ({ lastAsked, rented, awaited }: Opening) => !awaited && (lastAsked === 'lock' || !rented)
+export const mustLockAgain = ({ lastAsked, rented, awaited }: Opening) => !awaited && (lastAsked === 'lock' || !rented)

@@ -1,7 +1,6 @@
 import { DAY_MS, MAX_LEAD_MS, MAX_RENTAL_MS, MIN_AGE, MIN_LEAD_MS, MINUTE_MS } from './limits'
 import {
   addMs,
-  guyanaDate,
   guyanaInstant,
   inGuyana,
   isBefore,
@@ -25,10 +24,12 @@ export const isOldEnough = (birthDate: CalendarDate, now: Instant) =>
   birthDate <= inGuyana(now).subtract(MIN_AGE, 'years').format('YYYY-MM-DD')
 
 /** A licence is valid through the whole of its expiry day. */
-export const licenseCovers = (expiry: CalendarDate | null, until: Instant) =>
-  expiry !== null && !isBefore(addMs(guyanaInstant(expiry), DAY_MS), until)
+export const licenseEndsAt = (expiry: CalendarDate) => addMs(guyanaInstant(expiry), DAY_MS)
 
-export const licenseExpired = (expiry: CalendarDate, now: Instant) => expiry < guyanaDate(now)
+export const licenseCovers = (expiry: CalendarDate | null, until: Instant) =>
+  expiry !== null && !isBefore(licenseEndsAt(expiry), until)
+
+export const licenseExpired = (expiry: CalendarDate, now: Instant) => !isBefore(now, licenseEndsAt(expiry))
 
 interface Renter {
   status: UserStatus

@@ -1,9 +1,11 @@
 import { sum } from './money'
 
-export type MovementKind = 'hold' | 'release' | 'charge' | 'capture' | 'refund'
-
+export const MOVEMENT_KINDS = ['hold', 'release', 'charge', 'capture', 'refund'] as const
+export const MOVEMENT_STATES = ['pending', 'succeeded', 'failed'] as const
 export const MOVEMENT_PURPOSES = ['booking', 'extension', 'deposit', 'return', 'balance', 'refund'] as const
 
+export type MovementKind = (typeof MOVEMENT_KINDS)[number]
+export type MovementState = (typeof MOVEMENT_STATES)[number]
 export type MovementPurpose = (typeof MOVEMENT_PURPOSES)[number]
 
 export interface LedgerEntry {
@@ -13,7 +15,7 @@ export interface LedgerEntry {
   amount: number
   /** The hold that is released or captured, or the charge or capture that is refunded. */
   parentId: string | null
-  state: 'pending' | 'succeeded' | 'failed'
+  state: MovementState
 }
 
 interface SettlementTarget {
@@ -22,6 +24,11 @@ interface SettlementTarget {
   /** The one hold that stays. */
   keepHoldId: string | null
   hasCard: boolean
+}
+
+export interface PlannedMovement<Entry> extends Pick<LedgerEntry, 'kind' | 'purpose' | 'amount'> {
+  parent?: Entry
+  refundedBefore?: number
 }
 
 const takesMoney = ({ kind }: LedgerEntry) => kind === 'charge' || kind === 'capture'
@@ -35,24 +42,14 @@ const amountOf = (entries: LedgerEntry[]) => sum(entries.map((entry) => entry.am
 export const planMovements = <Entry extends LedgerEntry>(entries: Entry[], target: SettlementTarget) => {
   const live = entries.filter((entry) => entry.state !== 'failed')
   const childrenOf = (parent: Entry) => live.filter((entry) => entry.parentId === parent.id)
-  const spareHolds = live.filter(
-    (entry) =>
-      entry.kind === 'hold' &&
-      entry.state === 'succeeded' &&
-      entry.id !== target.keepHoldId &&
-      childrenOf(entry).length === 0,
-  )
+  const holds = live.filter((entry) => entry.kind === 'hold' && entry.state === 'succeeded')
+  const spareHolds = holds.filter((hold) => hold.id !== target.keepHoldId && childrenOf(hold).length === 0)
   const payments = live.filter(takesMoney)
-  const known = payments.every((payment) => payment.state === 'succeeded')
-  const owed = known ? target.total - amountOf(payments) + amountOf(live.filter((entry) => entry.kind === 'refund')) : 0
+  const refunded = amountOf(live.filter((entry) => entry.kind === 'refund'))
+  const allKnown = payments.every((payment) => payment.state === 'succeeded')
+  const owed = allKnown ? target.total - amountOf(payments) + refunded : 0
 
-  const movements: {
-    kind: MovementKind
-    purpose: MovementPurpose
-    amount: number
-    parent?: Entry
-    refundedBefore?: number
-  }[] = []
+  const movements: PlannedMovement<Entry>[] = []
   let balanceDue = 0
 
   // The hold and the card are each tried once.

@@ -1,5 +1,5 @@
 import type { api, STAFF_ACTIONS } from '@rental/contract'
-import { checkInClosed, formatNumber } from '@rental/rules'
+import { checkInStateProblem, formatNumber } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import { changeBooking, glanceAtBooking, lockBooking, type Glance } from '../../services/bookingChanges'
 import { isCarBack, lockScene, type Scene } from '../../services/carScene'
@@ -49,7 +49,7 @@ const requireUnlockable = (scene: Scene, now: Date) => {
   if (booking.status !== 'confirmed') {
     return
   }
-  const closed = checkInClosed({ ...booking, carBack: isCarBack(scene) }, now)
+  const closed = checkInStateProblem({ ...booking, carBack: isCarBack(scene) }, now)
   if (closed && closed.code !== 'car_not_back') {
     throw conflict('wrong_state', { message: t('office.unlockOutsideBooking') })
   }

@@ -5,8 +5,8 @@ import {
   formatTime,
   guyanaDate,
   isBefore,
-  lapse,
-  type commandClosed,
+  statusPastDeadline,
+  type commandStateProblem,
   type ReachProblem,
   type returnProblem,
 } from '@rental/rules'
@@ -29,7 +29,7 @@ export const atTheCar = async <Result>(
   const seen = ownedBy(caller, await readBooking(deps, bookingId))
   if (
     seen.status === 'confirmed' &&
-    (!seen.carBack || seen.depositState === 'scheduled' || lapse(seen, deps.clock.now()))
+    (!seen.carBack || seen.depositState === 'scheduled' || statusPastDeadline(seen, deps.clock.now()))
   ) {
     await catchUp(deps, seen, { arriving: true })
   }
@@ -40,7 +40,7 @@ export const withCarBack = (scene: Scene) => ({ ...scene.booking, carBack: isCar
 
 const stageOf = (booking: BookingRow, now: Date) => {
   if (booking.status === 'confirmed') {
-    return isBefore(now, booking.endAt) && !lapse(booking, now) ? 'confirmed' : 'over'
+    return isBefore(now, booking.endAt) && !statusPastDeadline(booking, now) ? 'confirmed' : 'over'
   }
   return booking.status === 'active' && booking.odometerInDoubt ? 'completed' : booking.status
 }
@@ -49,7 +49,7 @@ const stageOf = (booking: BookingRow, now: Date) => {
 export const wrongStage = (booking: BookingRow, now: Date) =>
   conflict('wrong_state', { message: t(`rentals.stage.${stageOf(booking, now)}`) })
 
-type Problem = ReturnType<typeof commandClosed> | ReturnType<typeof returnProblem> | ReachProblem
+type Problem = ReturnType<typeof commandStateProblem> | ReturnType<typeof returnProblem> | ReachProblem
 
 export const refuseProblem = (problem: Problem, booking: BookingRow, now: Date) => {
   if (!problem) {

@@ -1,5 +1,5 @@
 import type { api } from '@rental/contract'
-import { commandClosed, hasTimedOut, isBefore, reachProblem } from '@rental/rules'
+import { commandStateProblem, hasTimedOut, isBefore, reachProblem } from '@rental/rules'
 import { eq, sql } from 'drizzle-orm'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { prepared } from '../../gateways/database'
@@ -27,7 +27,7 @@ export const sendCommand: Controller<typeof api.sendCommand> = async (
       throw conflict('request_expired')
     }
     refuseProblem(
-      commandClosed(withCarBack(scene), action, now) ?? reachProblem(position, await whereCarIs(tx, scene)),
+      commandStateProblem(withCarBack(scene), action, now) ?? reachProblem(position, await whereCarIs(tx, scene)),
       scene.booking,
       now,
     )

@@ -1,6 +1,6 @@
 import type { api, OnServer } from '@rental/contract'
 import {
-  checkInClosed,
+  checkInStateProblem,
   correctedReadings,
   correctionsCloseAt,
   formatNumber,
@@ -70,7 +70,7 @@ const checkIn = async (tx: Transaction, scene: Scene, renterId: string, form: Fo
   // Staff may have opened the car while the photos were still on their way.
   const open = hasTheCar(booking)
     ? stillCorrectable(booking, now)
-    : !checkInClosed({ ...withCarBack(scene), carBack: true }, now)
+    : !checkInStateProblem({ ...withCarBack(scene), carBack: true }, now)
   if (!booking.checkInStartedAt || booking.checkedInAt) {
     throw notNow(booking.checkedInAt ? 'checkedIn' : 'startCheckIn')
   }

@@ -1,5 +1,4 @@
-import type { LockAction } from '@rental/contract'
-import { addMs, DAY_MS, SECOND_MS } from '@rental/rules'
+import { addMs, DAY_MS, SECOND_MS, type LockAction } from '@rental/rules'
 import axios, { isAxiosError } from 'axios'
 import * as z from 'zod'
 import { t } from '../../lang/i18n'

@@ -1,4 +1,5 @@
-import { instant, latitude, LOCK_ACTIONS, longitude, odometer, type LockAction } from '@rental/contract'
+import { instant, latitude, longitude, odometer } from '@rental/contract'
+import { LOCK_ACTIONS, type LockAction } from '@rental/rules'
 import * as z from 'zod'
 import type { CarReply, CarReport } from '../cars'
 

@@ -1,4 +1,4 @@
-import { addMs, CLAIM_MS, fullName, isBefore, type Period } from '@rental/rules'
+import { addMs, RESERVATION_MS, fullName, isBefore, type Period } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { createHash, randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
@@ -142,7 +142,14 @@ const open = async (tx: Transaction, caller: Caller, request: PaymentRequest): P
 
   const id = newId()
   const admitted = await admit(tx, id, request, proposed, payer.token !== null, others).catch(asOutcome)
-  const attempt = { id, userId: caller.id, key, fingerprint, lapsesAt: addMs(tx.clock.now(), CLAIM_MS), ...admitted }
+  const attempt = {
+    id,
+    userId: caller.id,
+    key,
+    fingerprint,
+    lapsesAt: addMs(tx.clock.now(), RESERVATION_MS),
+    ...admitted,
+  }
   await insertAttempt(tx, attempt)
   if (!attempt.intent) {
     return { id, written: [] }

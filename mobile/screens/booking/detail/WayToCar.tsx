@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { checkInClosed, distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
+import { checkInStateProblem, distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -42,7 +42,7 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
   const frame = useMemo(() => [...squareAround(car, REACH_M), ...(from ? [from] : [])], [from, car])
   const refused = access === 'denied' || access === 'off'
   // While check-in waits to be started, the screen's main action offers Settings itself.
-  const offerSettings = refused && (checkInClosed(booking, now) !== null || booking.checkInStartedAt !== null)
+  const offerSettings = refused && (checkInStateProblem(booking, now) !== null || booking.checkInStartedAt !== null)
 
   const whyNoDistance = refused
     ? 'booking.detail.noLocation'

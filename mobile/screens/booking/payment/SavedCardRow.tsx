@@ -2,7 +2,7 @@ import type { SavedCard } from '@rental/contract'
 import Row from '@/components/Row'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
-import { cardExpired } from '@/utils/cardTyping'
+import { cardExpired } from '@rental/rules'
 
 const SavedCardRow = ({ card }: { card: SavedCard }) => (
   <Row

@@ -1,10 +1,9 @@
 import { cardForm } from '@rental/contract'
-import { fullName } from '@rental/rules'
+import { cardExpired, fullName } from '@rental/rules'
 import { useMe } from '@/context/SessionContext'
 import { useCheckedForm } from '@/hooks/useCheckedForm'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
-import { cardExpired } from '@/utils/cardTyping'
 
 const usableCard = cardForm.extend({
   expiry: cardForm.shape.expiry.refine((expiry) => !cardExpired(expiry, serverNow()), t('booking.card.expired')),

@@ -1,11 +1,11 @@
-import { BOOKING_STATUSES } from '@rental/rules'
+import { BOOKING_STATUSES, DEPOSIT_STATES } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { amount, id, instant, oneOf, pageOf, pageQuery, point } from '../fields'
-import { carLooks, rates, station } from './catalog'
+import { allDifferent, amount, id, instant, oneOf, pageOf, pageQuery, point, wholeNumber } from '../fields'
+import { t } from '../lang/i18n'
+import { carSummary, rates, station } from './catalog'
+import { expectedTotal, paying, payWith } from './payments'
 
-/** `none`: the plan has no deposit. `needs_approval`: the saved card was refused, and the renter must approve the hold. */
-export const DEPOSIT_STATES = ['none', 'scheduled', 'held', 'needs_approval', 'releasing', 'released'] as const
 export const BOOKING_GROUPS = ['open', 'past'] as const
 
 export const terms = z.object({
@@ -61,7 +61,7 @@ export const booking = z.object({
   /** The car is returned and locked, and staff must confirm the odometer before the final charge. */
   odometerInDoubt: z.boolean(),
 
-  car: carLooks,
+  car: carSummary,
   station,
   /** False while another booking of the car is active. */
   carBack: z.boolean(),
@@ -71,8 +71,49 @@ export const booking = z.object({
     .nullable(),
 })
 
+export const order = z.object({
+  carId: id,
+  startAt: instant,
+  endAt: instant,
+  protectionPlanId: id,
+  extras: z
+    .array(z.object({ extraId: id, qty: wholeNumber(0, 100) }))
+    .max(20)
+    .refine((extras) => allDifferent(extras.map((extra) => extra.extraId)), t('extraRepeated'))
+    .default([]),
+})
+
+export const quote = z.object({
+  hours: z.int(),
+  days: z.int(),
+  base: amount,
+  protection: amount,
+  extras: z.array(extraLine),
+  subtotal: amount,
+  tax: amount,
+  total: amount,
+  deposit: amount,
+  kmAllowed: z.int(),
+})
+
+export const receipt = z.object({
+  title: z.string(),
+  number: z.int(),
+  bookingId: id,
+  issuedAt: instant,
+  operator: z.object({ name: z.string(), address: z.string(), vatNumber: z.string() }),
+  renterName: z.string().nullable(),
+  lines: z.array(z.object({ label: z.string(), qty: z.int(), amount })),
+  subtotal: amount,
+  tax: amount,
+  total: amount,
+})
+
 export type Booking = z.input<typeof booking>
-export type DepositState = Booking['depositState']
+export type Order = z.input<typeof order>
+export type Receipt = z.input<typeof receipt>
+
+const RENTER_CODES = ['not_approved', 'license_expires', 'balance_due'] as const
 
 export const bookingsApi = {
   bookings: endpoint({
@@ -83,4 +124,67 @@ export const bookingsApi = {
     reply: pageOf(booking),
   }),
   booking: endpoint({ method: 'get', path: '/bookings/:id', summary: "One of the renter's bookings", reply: booking }),
+  quote: endpoint({
+    method: 'post',
+    path: '/quotes',
+    summary: 'Price an order',
+    body: order,
+    reply: quote,
+    refusals: { 409: ['car_unavailable'] },
+  }),
+  book: endpoint({
+    method: 'post',
+    path: '/bookings',
+    summary:
+      'Reserve the slot, hold the deposit, charge and confirm. `price_changed` carries the new `quote` and `terms`',
+    body: order.extend({ expectedTotal, ...payWith.shape }),
+    status: 201,
+    reply: booking,
+    ...paying('car_unavailable', 'price_changed', ...RENTER_CODES),
+  }),
+  cancel: endpoint({
+    method: 'post',
+    path: '/bookings/:id/cancel',
+    summary: 'Cancel and refund. With `expectedRefund`, a smaller refund is refused',
+    body: z.object({ expectedRefund: expectedTotal.optional() }),
+    reply: booking,
+    refusals: { 409: ['wrong_state', 'command_in_flight', 'refund_changed'] },
+  }),
+  extensionLimit: endpoint({
+    method: 'get',
+    path: '/bookings/:id/extension-limit',
+    summary: 'The latest end to which the rental can be extended, if any',
+    reply: z.object({ latestEndAt: instant.nullable() }),
+  }),
+  extensionQuote: endpoint({
+    method: 'post',
+    path: '/bookings/:id/extension-quote',
+    summary: 'Price the whole new length',
+    body: z.object({ endAt: instant }),
+    reply: quote,
+    refusals: { 409: ['wrong_state'] },
+  }),
+  extend: endpoint({
+    method: 'post',
+    path: '/bookings/:id/extend',
+    summary: 'Extend, and charge the difference',
+    body: payWith.extend({ endAt: instant, expectedTotal }),
+    reply: booking,
+    ...paying('wrong_state', 'car_unavailable', 'price_changed', ...RENTER_CODES),
+  }),
+  approveDeposit: endpoint({
+    method: 'post',
+    path: '/bookings/:id/deposit',
+    summary: 'Approve a deposit hold that the saved card refused',
+    body: payWith,
+    reply: booking,
+    ...paying('wrong_state'),
+  }),
+  receipt: endpoint({
+    method: 'get',
+    path: '/bookings/:id/receipt',
+    summary: 'The tax invoice of a closed booking',
+    reply: receipt,
+    refusals: { 409: ['not_closed'] },
+  }),
 }

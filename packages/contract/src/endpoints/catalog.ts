@@ -19,7 +19,7 @@ export const station = z.object({
 
 export const rates = z.object({ hourlyRate: amount, dailyRate: amount, kmPerDayIncluded: z.int(), extraKmRate: amount })
 
-export const carLooks = z.object({
+export const carSummary = z.object({
   plate: z.string(),
   model: z.string(),
   seats: z.int(),
@@ -29,7 +29,7 @@ export const carLooks = z.object({
 })
 
 /** As a renter sees it: without its position or device. */
-export const car = z.object({ id, stationId: id, ...carLooks.shape, ...rates.shape, status: z.enum(CAR_STATUSES) })
+export const car = z.object({ id, stationId: id, ...carSummary.shape, ...rates.shape, status: z.enum(CAR_STATUSES) })
 
 /** `nextFreeAt` is the first start at which the car is free for the length asked, when that is known. */
 const takenCar = car.extend({ nextFreeAt: instant.nullable() })

@@ -1,12 +1,10 @@
-import { BOOKING_STATUSES, USER_STATUSES } from '@rental/rules'
+import { BOOKING_STATUSES, LOCK_ACTIONS, MOVEMENT_KINDS, MOVEMENT_STATES, USER_STATUSES } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { amount, calendarDate, id, instant, oneOf, pageOf, pageQuery, paragraph, reason, wholeNumber } from '../fields'
-import { booking } from './bookings'
-import { receipt } from './payments'
-import { auditedCommand, conditionReport, LOCK_ACTIONS, odometer } from './rentals'
+import { booking, receipt } from './bookings'
+import { auditedCommand, conditionReport, odometer } from './rentals'
 
-export const MOVEMENT_KINDS = ['hold', 'release', 'charge', 'capture', 'refund'] as const
 export const STAFF_ACTIONS = ['lock', 'unlock', 'move', 'cancel', 'complete', 'refund', 'suspend', 'reinstate'] as const
 
 const staffBooking = booking.extend({ renterName: z.string().nullable() })
@@ -15,7 +13,7 @@ const ledgerEntry = z.object({
   id: z.string(),
   kind: z.enum(MOVEMENT_KINDS),
   amount,
-  state: z.enum(['pending', 'succeeded', 'failed']),
+  state: z.enum(MOVEMENT_STATES),
   message: z.string().nullable(),
   createdAt: instant,
 })
@@ -57,7 +55,7 @@ export type AttentionItem = z.input<typeof attentionItem>
 
 export const reasonForm = z.object({ reason })
 
-const rescue = <const Action extends string, Shape extends z.ZodRawShape>(
+const bookingAction = <const Action extends string, Shape extends z.ZodRawShape>(
   action: Action,
   summary: string,
   shape: Shape,
@@ -114,23 +112,30 @@ export const officeApi = {
     reply: receipt,
     refusals: { 409: ['not_closed'] },
   }),
-  staffCommand: rescue('command', 'Lock or unlock the car from the office', { action: oneOf(LOCK_ACTIONS) }, [
+  staffCommand: bookingAction('command', 'Lock or unlock the car from the office', { action: oneOf(LOCK_ACTIONS) }, [
     'car_not_back',
   ]),
-  moveBooking: rescue(
+  moveBooking: bookingAction(
     'move',
     'Move a confirmed booking to another car, at the price that it was sold for',
     { carId: id },
     ['car_unavailable'],
   ),
-  staffCancel: rescue('cancel', 'Cancel with a full refund', {}),
-  staffComplete: rescue('complete', 'Complete an active rental. `kmEnd` confirms or replaces the odometer figure', {
-    kmEnd: odometer.optional(),
-  }),
+  staffCancel: bookingAction('cancel', 'Cancel with a full refund', {}),
+  staffComplete: bookingAction(
+    'complete',
+    'Complete an active rental. `kmEnd` confirms or replaces the odometer figure',
+    {
+      kmEnd: odometer.optional(),
+    },
+  ),
   refundPart: {
-    ...rescue('refund', 'Refund part of a closed booking, VAT included', { amount: wholeNumber(1, 2_000_000_000) }, [
-      'key_reused',
-    ]),
+    ...bookingAction(
+      'refund',
+      'Refund part of a closed booking, VAT included',
+      { amount: wholeNumber(1, 2_000_000_000) },
+      ['key_reused'],
+    ),
     idempotency: 'required',
   } as const,
   suspendUser: endpoint({

@@ -1,4 +1,4 @@
-import { COMMAND_MS, INSPECTION_PHASES, INSPECTION_SHOTS } from '@rental/rules'
+import { COMMAND_MS, COMMAND_STATES, INSPECTION_PHASES, INSPECTION_SHOTS, LOCK_ACTIONS } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { allDifferent, id, instant, oneOf, paragraph, position, queryNumber, wholeNumber } from '../fields'
@@ -6,9 +6,6 @@ import { t } from '../lang/i18n'
 import { booking } from './bookings'
 
 export { carPartNames } from '../lang/carParts'
-
-export const LOCK_ACTIONS = ['lock', 'unlock'] as const
-export const COMMAND_STATES = ['sent', 'acked', 'failed'] as const
 
 const onOutline = z.number(t('offOutline')).min(0, t('offOutline')).max(1, t('offOutline'))
 
@@ -67,7 +64,6 @@ export type Damage = z.input<typeof damage>
 export type Inspection = z.input<typeof inspection>
 export type ConditionReport = z.input<typeof conditionReport>
 export type LockCommand = z.input<typeof lockCommand>
-export type LockAction = LockCommand['action']
 
 const AT_THE_CAR_CODES = ['wrong_state', 'too_early', 'car_not_back', 'too_far', 'poor_accuracy'] as const
 

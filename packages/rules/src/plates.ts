@@ -1,0 +1,2 @@
+/** A plate without the case, spaces and dashes in which two spellings of it may differ. */
+export const barePlate = (plate: string) => plate.replace(/[\s-]/g, '').toUpperCase()
