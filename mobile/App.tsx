@@ -8,7 +8,7 @@ import { startCrashReports } from '@/device/crashReports'
 import { KeyboardProvider } from '@/device/keyboard'
 import Root from '@/navigation/Root'
 import { watchConnection } from '@/services/connection'
-import { returnToPlace } from '@/services/lastPlace'
+import { restoreLastScreen } from '@/services/lastScreen'
 import { queryClient } from '@/services/queryClient'
 import { restoreServerTime } from '@/services/serverTime'
 import { restoreSession } from '@/services/session'
@@ -20,7 +20,7 @@ const App = () => {
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
-    void Promise.allSettled([restoreServerTime(), restoreSession(), returnToPlace()]).then(() => setRestored(true))
+    void Promise.allSettled([restoreServerTime(), restoreSession(), restoreLastScreen()]).then(() => setRestored(true))
   }, [])
 
   return (

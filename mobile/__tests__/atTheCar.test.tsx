@@ -4,12 +4,12 @@ import { notificationAsync } from 'expo-haptics'
 import DamageOutline from '@/components/DamageOutline'
 import { useCarCommand } from '@/screens/rental/useCarCommand'
 import { call } from '@/services/api'
-import { commandCar } from '@/services/carCommand'
+import { sendCarCommand } from '@/services/carCommand'
 import { queryClient } from '@/services/queryClient'
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }))
 jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
-jest.mock('@/services/carCommand', () => ({ DELIVERY_MS: 10_000, commandCar: jest.fn() }))
+jest.mock('@/services/carCommand', () => ({ DELIVERY_MS: 10_000, sendCarCommand: jest.fn() }))
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
   notificationAsync: jest.fn(async () => {}),
@@ -19,15 +19,15 @@ const HERE = { lat: 6.8, lng: -58.16, accuracyM: 8 }
 const WAITING = { id: 'booking', status: 'confirmed', carState: { locked: true } }
 const OPEN = { ...WAITING, status: 'active', carState: { locked: false } }
 
-const atTheDoor = async (booking, action, outcome) => {
-  commandCar.mockResolvedValue(outcome)
+const sendFromHook = async (booking, action, outcome) => {
+  sendCarCommand.mockResolvedValue(outcome)
   const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
   const hook = renderHook(useCarCommand, { initialProps: booking, wrapper })
   await act(() => hook.result.current.send(action, HERE))
   return hook
 }
 
-const felt = () => notificationAsync.mock.calls.flat()
+const haptics = () => notificationAsync.mock.calls.flat()
 
 beforeEach(() => {
   jest.useFakeTimers()
@@ -37,32 +37,32 @@ beforeEach(() => {
 afterEach(() => queryClient.clear())
 
 test('an ack is felt', async () => {
-  await atTheDoor(WAITING, 'unlock', 'acked')
-  expect(felt()).toEqual(['success'])
+  await sendFromHook(WAITING, 'unlock', 'acked')
+  expect(haptics()).toEqual(['success'])
 })
 
 test('a time-out is felt, and so is the late ack that the booking then shows', async () => {
-  const { result, rerender } = await atTheDoor(WAITING, 'unlock', 'silent')
+  const { result, rerender } = await sendFromHook(WAITING, 'unlock', 'timedOut')
   expect(result.current.failed).toBe(true)
 
   rerender(OPEN)
   expect(result.current.failed).toBe(false)
-  expect(felt()).toEqual(['error', 'success'])
+  expect(haptics()).toEqual(['error', 'success'])
 })
 
 test('a car that was already locked does not pass for having answered the last lock', async () => {
-  const { result } = await atTheDoor(
+  const { result } = await sendFromHook(
     { ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z', carState: { locked: true } },
     'lock',
-    'silent',
+    'timedOut',
   )
-  expect(result.current.attempt.state).toBe('silent')
+  expect(result.current.attempt.state).toBe('timedOut')
 })
 
 test('an ack that did not complete the rental gives the button back', async () => {
   const returning = { ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z' }
   call.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 100, returning)))
-  const { result } = await atTheDoor(returning, 'lock', 'acked')
+  const { result } = await sendFromHook(returning, 'lock', 'acked')
   await act(() => jest.advanceTimersByTimeAsync(500))
   expect(result.current.attempt).toBeUndefined()
 })

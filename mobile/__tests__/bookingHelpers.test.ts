@@ -11,7 +11,7 @@ import {
 import fc from 'fast-check'
 import { brandOf, slashedExpiry, spacedNumber } from '@/utils/cardTyping'
 import { fitView, project, roundLength, scaleAtZoom } from '@/utils/mercator'
-import { FIRST_CHOICE, movedForward, startIsStale, timesOf, weekendChoice } from '@/utils/rentalTimes'
+import { FIRST_CHOICE, moveToSoonestStart, startIsStale, timesOf, weekendChoice } from '@/utils/rentalTimes'
 import { byDistance, groupPins, openingFrame } from '@/utils/stationPins'
 
 const SEEDED = { seed: 592, numRuns: 200 }
@@ -55,7 +55,7 @@ describe('quick time choices', () => {
   test('a stale start moves forward and keeps its length', () => {
     const chosen = timesOf({ startAt: null, lengthMs: DAY_MS + HOUR_MS }, guyanaInstant('2027-01-06', '10:00'))
     const later = guyanaInstant('2027-01-06', '10:05')
-    const moved = movedForward(chosen, later)
+    const moved = moveToSoonestStart(chosen, later)
 
     expect([startIsStale(chosen, later), startIsStale(moved, later)]).toEqual([true, false])
     expect(msBetween(moved.startAt, moved.endAt)).toBe(DAY_MS + HOUR_MS)

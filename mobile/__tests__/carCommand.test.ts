@@ -1,7 +1,7 @@
 import { api } from '@rental/contract'
 import { call } from '@/services/api'
 import { ApiError } from '@/services/apiError'
-import { commandCar } from '@/services/carCommand'
+import { sendCarCommand } from '@/services/carCommand'
 
 jest.mock('@/services/api', () => ({ call: jest.fn() }))
 
@@ -24,7 +24,7 @@ const run = async ({ post = async () => inState('sent'), polls = [] }) => {
       endpoint === api.sendCommand ? post(input) : (polls.length > 1 ? polls.shift() : polls[0])(input),
     )
   const began = Date.now()
-  const ended = commandCar(REQUEST)
+  const ended = sendCarCommand(REQUEST)
     .catch((error) => `refused: ${error.code}`)
     .then((outcome) => ({ outcome, ms: Date.now() - began }))
   await jest.runAllTimersAsync()
@@ -45,7 +45,7 @@ test('an ack ends the wait at once, also after a poll was lost', async () => {
 })
 
 test('a car is given 20 seconds, even by a server that never fails the command', async () => {
-  expect(await run({ polls: [stillSent] })).toMatchObject({ outcome: 'silent', ms: 20_000 })
+  expect(await run({ polls: [stillSent] })).toMatchObject({ outcome: 'timedOut', ms: 20_000 })
 })
 
 test.each([
@@ -54,7 +54,7 @@ test.each([
   ['the signal dies during the wait', { polls: [stillSent, hanging] }],
 ])('when %s, the car is not blamed and nothing is sent again', async (_case, server) => {
   const { outcome, posts } = await run(server)
-  expect([outcome, posts.length]).toEqual(['unheard', 1])
+  expect([outcome, posts.length]).toEqual(['connectionLost', 1])
 })
 
 test('a refusal is passed on', async () => {

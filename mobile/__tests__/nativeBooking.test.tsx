@@ -60,12 +60,12 @@ test("the map is Google's, with the walking line and pins that can be pressed", 
 })
 
 test('a gesture reports the scale at which pins are grouped', async () => {
-  const [onScale, onMovedByHand] = [jest.fn(), jest.fn()]
-  const map = await openMap({ onScale, onMovedByHand })
+  const [onScale, onUserMove] = [jest.fn(), jest.fn()]
+  const map = await openMap({ onScale, onUserMove })
   map.props.onRegionChangeComplete({ longitudeDelta: (360 * 360) / scaleAtZoom(10) }, { isGesture: true })
 
   expect(onScale).toHaveBeenLastCalledWith(scaleAtZoom(10))
-  expect(onMovedByHand).toHaveBeenCalledTimes(1)
+  expect(onUserMove).toHaveBeenCalledTimes(1)
 })
 
 test.each([

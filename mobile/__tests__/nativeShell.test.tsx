@@ -130,7 +130,9 @@ test.each(Object.entries(themes))('all text has 4.5:1 contrast in the %s scheme'
     onBar: ['bar'],
   }
   const pairs = [
-    ...Object.entries(grounds).flatMap(([ink, names]) => names.map((ground) => [colors[ink], colors[ground]])),
+    ...Object.entries(grounds).flatMap(([textColor, names]) =>
+      names.map((ground) => [colors[textColor], colors[ground]]),
+    ),
     ...Object.values(tones).map(Object.values),
   ]
 

@@ -48,7 +48,7 @@ const take = async (slot, content = slot, into = queue) => {
 
 /** A killed app runs no more of its code, and leaves only what it wrote. */
 const killAndRestart = async (owner = 'renter-a') => {
-  queue.stopWatchingSignal()
+  queue.stopWatchingConnection()
   jest.clearAllTimers()
   queue = new PhotoQueue()
   await queue.open(owner)
@@ -130,7 +130,7 @@ describe('the photo queue', () => {
     expect(keptFiles()).toEqual([])
     expect(queue.snapshot().selfie).toMatchObject({ state: 'uploaded', imageKey: 'image-1', advice: 'too_dark' })
 
-    await queue.keep('selfie')
+    await queue.dismissAdvice('selfie')
     expect(queue.snapshot().selfie).toMatchObject({ imageKey: 'image-1', advice: null })
     expect(uploads()).toHaveLength(1)
   })
@@ -251,7 +251,7 @@ describe('the photo queue', () => {
     onlineManager.setOnline(false)
     await take('front')
     await take('rear')
-    await queue.forget(['front'])
+    await queue.remove(['front'])
 
     expect(Object.keys(queue.snapshot())).toEqual(['rear'])
     expect(keptFiles()).toEqual(['rear'])
@@ -259,7 +259,7 @@ describe('the photo queue', () => {
 
   test('a change asked for before the list is read does not lose the list', async () => {
     await take('front')
-    await new PhotoQueue().forget(['rear'])
+    await new PhotoQueue().remove(['rear'])
     await killAndRestart()
 
     expect(queue.snapshot().front.imageKey).toBe('image-1')

@@ -6,12 +6,12 @@ import { MutationObserver, onlineManager } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
 import { meQuery, startSession, storeMe } from '@/queries/me'
-import { allPages, pagedQuery } from '@/queries/paging'
+import { fetchAllPages, pagedQuery } from '@/queries/paging'
 import { prefetchThumbnails } from '@/queries/photos'
-import { call, carThumbnail } from '@/services/api'
+import { call, carThumbnailUrl } from '@/services/api'
 import { watchConnection } from '@/services/connection'
 import { openCache, queryClient } from '@/services/queryClient'
-import { clockOffset, noteServerTime, restoreServerTime, serverNow } from '@/services/serverTime'
+import { clockOffset, syncServerTime, restoreServerTime, serverNow } from '@/services/serverTime'
 import { credentials, endSession, restoreSession, wipeAtSignOut } from '@/services/session'
 
 const signIn = (id) => startSession({ token: `token-${id}`, user: { id, email: `${id}@example.test` } })
@@ -56,7 +56,7 @@ describe('a call', () => {
     await eventually(async () => expect(await saved()).toContain('later@example.test'))
 
     expect(network.requests).toMatchObject([
-      { url: carThumbnail('key'), headers: { authorization: 'Bearer token-one' } },
+      { url: carThumbnailUrl('key'), headers: { authorization: 'Bearer token-one' } },
     ])
     expect(await saved()).not.toContain(jpeg)
     await endSession()
@@ -196,14 +196,14 @@ describe('a long list', () => {
   test('that is wanted whole can show each part before the next has come', async () => {
     const parts = []
 
-    expect(await allPages(threePages, (part) => parts.push(part))).toEqual(['row-1', 'row-2', 'row-3'])
+    expect(await fetchAllPages(threePages, (part) => parts.push(part))).toEqual(['row-1', 'row-2', 'row-3'])
     expect(parts).toEqual([['row-1'], ['row-1', 'row-2']])
   })
 })
 
 test("time is the server's, also after a restart offline and an answer with no time", async () => {
-  noteServerTime('2031-03-04T12:00:00.000Z')
-  noteServerTime(undefined)
+  syncServerTime('2031-03-04T12:00:00.000Z')
+  syncServerTime(undefined)
   clockOffset.set(0)
 
   await restoreServerTime()

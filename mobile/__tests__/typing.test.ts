@@ -1,6 +1,6 @@
 import fc from 'fast-check'
-import { bodyFrom, changesBetween, typedFrom } from '@/screens/office/admin/fields'
-import { resourceNamed } from '@/screens/office/admin/resources'
+import { toRequestBody, changedFields, toFormValues } from '@/screens/office/admin/fields'
+import { getResource } from '@/screens/office/admin/resources'
 import { readTypedDate, withDateSlashes, writeTypedDate } from '@/utils/typedDate'
 import { readDegrees, readWholeNumber } from '@/utils/typedNumber'
 
@@ -64,8 +64,8 @@ describe('a typed number', () => {
 })
 
 test('an Admin edit sends what changed, and empties a field that no longer applies', () => {
-  const { fields } = resourceNamed('extras')
-  const before = typedFrom(fields, {
+  const { fields } = getResource('extras')
+  const before = toFormValues(fields, {
     kind: 'km_pack',
     label: 'Pack',
     kmPerUnit: 50,
@@ -75,7 +75,7 @@ test('an Admin edit sends what changed, and empties a field that no longer appli
   })
   const after = { ...before, kind: 'baby_seat', unitPrice: '2,500' }
 
-  expect(changesBetween(bodyFrom(fields, before), bodyFrom(fields, after))).toEqual({
+  expect(changedFields(toRequestBody(fields, before), toRequestBody(fields, after))).toEqual({
     kind: 'baby_seat',
     kmPerUnit: null,
   })

@@ -1,4 +1,4 @@
-import { gripOf, MAX_SCALE, UNZOOMED, zoomed } from '@/utils/zoom'
+import { pinchOf, MAX_SCALE, UNZOOMED, zoomed } from '@/utils/zoom'
 
 const WINDOW = { width: 400, height: 600 }
 const STILL = { x: 0, y: 0 }
@@ -15,7 +15,7 @@ describe('zooming a photo', () => {
   })
 
   test('reads two fingers as a pinch, one as a drag, and none as nothing', () => {
-    expect([[STILL, { x: 30, y: 40 }], [{ x: 5, y: 6 }], []].map(gripOf)).toEqual([
+    expect([[STILL, { x: 30, y: 40 }], [{ x: 5, y: 6 }], []].map(pinchOf)).toEqual([
       { x: 15, y: 20, spread: 50 },
       { x: 5, y: 6, spread: 0 },
       undefined,

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
 import Card from './Card'
 import Divider from './Divider'
-import Fact from './Fact'
-import Photo from './Photo'
+import KeyValue from './KeyValue'
+import CarImage from './CarImage'
 import StatusPill from './StatusPill'
 import Text from './Text'
 
@@ -23,7 +23,7 @@ const BookingCard = ({
 }: BookingCardProps) => (
   <Card onPress={onPress}>
     <View style={styles.row}>
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Text variant="strong">{car.model}</Text>
         <Text variant="small" color="soft">
           {car.plate}
@@ -34,12 +34,12 @@ const BookingCard = ({
         {renterName !== undefined && <Text variant="label">{renterName ?? t('renter.receipt.noName')}</Text>}
       </View>
       <View aria-hidden>
-        <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
+        <CarImage imageKey={car.photoKey} label={car.model} style={styles.photo} />
       </View>
     </View>
     <View>
-      <Fact label={t('renter.rentals.from')} value={formatInstant(startAt)} />
-      <Fact label={t('renter.rentals.until')} value={formatInstant(endAt)} />
+      <KeyValue label={t('renter.rentals.from')} value={formatInstant(startAt)} />
+      <KeyValue label={t('renter.rentals.until')} value={formatInstant(endAt)} />
     </View>
     <Divider />
     <View style={[styles.row, styles.foot]}>
@@ -52,7 +52,7 @@ const BookingCard = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   foot: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   photo: { width: 100, height: 60 },
 })
 

@@ -4,12 +4,12 @@ import Icon, { type IconName } from './Icon'
 import Text from './Text'
 import Touchable from './Touchable'
 
-const INK = { primary: 'onPrimary', secondary: 'primary', danger: 'error', link: 'primary' } as const
+const TEXT_COLORS = { primary: 'onPrimary', secondary: 'primary', danger: 'error', link: 'primary' } as const
 
 export interface ButtonProps {
   label: string
   onPress: () => unknown
-  variant?: keyof typeof INK
+  variant?: keyof typeof TEXT_COLORS
   icon?: IconName
   small?: boolean
   busy?: boolean
@@ -34,7 +34,7 @@ const Button = ({
   const styles = useStyles()
   const { colors } = useTheme()
   const inactive = Boolean(disabled || disabledReason) && !busy
-  const ink = inactive ? 'soft' : INK[variant]
+  const textColor = inactive ? 'soft' : TEXT_COLORS[variant]
   const isLink = variant === 'link'
 
   return (
@@ -53,13 +53,13 @@ const Button = ({
         ]}
       >
         {busy ? (
-          <ActivityIndicator aria-hidden color={colors[ink]} />
+          <ActivityIndicator aria-hidden color={colors[textColor]} />
         ) : (
-          icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />
+          icon && <Icon name={icon} size={small ? 18 : 22} color={textColor} />
         )}
         <Text
           variant={isLink ? 'strong' : 'button'}
-          color={ink}
+          color={textColor}
           center
           style={[styles.label, small && styles.smallLabel]}
         >

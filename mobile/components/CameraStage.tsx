@@ -2,7 +2,7 @@ import { Image } from 'expo-image'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { column, sizes, themed, useTheme } from '@/config/theme'
-import { feelTick } from '@/device/haptics'
+import { hapticTick } from '@/device/haptics'
 import { photoFiles } from '@/device/photoFiles'
 import { shrinkPhoto } from '@/device/shrinkPhoto'
 import Viewfinder, { type Shutter, type ViewfinderProps } from '@/device/Viewfinder'
@@ -18,7 +18,7 @@ export interface Shot {
   hint: string
   facing: ViewfinderProps['facing']
   /** Drawn over the live view, and fills its window. */
-  guide?: ReactNode
+  overlay?: ReactNode
   /** The window's width over its height. */
   aspect?: number
   /** Such as "2 of 5". */
@@ -33,22 +33,22 @@ interface CameraStageProps {
 
 const UPRIGHT = 3 / 4
 
-const CameraStage = ({ shot: { hint, facing, guide, aspect = UPRIGHT }, onPhoto, onBroken }: CameraStageProps) => {
+const CameraStage = ({ shot: { hint, facing, overlay, aspect = UPRIGHT }, onPhoto, onBroken }: CameraStageProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
   const shutter = useRef<Shutter>(null)
-  const [room, setRoom] = useState({ width: 0, height: 0 })
+  const [area, setArea] = useState({ width: 0, height: 0 })
   const [readyFacing, setReadyFacing] = useState<string>()
   const [torch, setTorch] = useState(false)
   const [busy, setBusy] = useState(false)
   const [picture, setPicture] = useState<string>()
   const [problem, setProblem] = useState<string>()
-  const handedOver = useRef<string>(null)
+  const acceptedUri = useRef<string>(null)
 
   // A picture of someone's papers that was not used must not linger on the phone.
   useEffect(
     () => () => {
-      if (picture && picture !== handedOver.current) {
+      if (picture && picture !== acceptedUri.current) {
         photoFiles.discard(picture)
       }
     },
@@ -65,23 +65,23 @@ const CameraStage = ({ shot: { hint, facing, guide, aspect = UPRIGHT }, onPhoto,
 
   const take = () =>
     attempt(async () => {
-      feelTick()
+      hapticTick()
       setPicture(shutter.current ? await shrinkPhoto(await shutter.current.capture(), aspect) : undefined)
     }, t('account.camera.captureFailed'))
 
   const accept = (uri: string) =>
     attempt(async () => {
-      handedOver.current = uri
+      acceptedUri.current = uri
       await onPhoto(uri).finally(() => setPicture(undefined))
     }, t('account.camera.saveFailed'))
 
-  const width = Math.min(room.width, room.height * aspect)
+  const width = Math.min(area.width, area.height * aspect)
   const hasTorch = facing === 'back'
   const waiting = busy || readyFacing !== facing
 
   return (
     <View style={styles.stage}>
-      <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
         <View style={[styles.window, { width, height: width / aspect }]}>
           {/* Keyed, as a browser's camera does not say that it is ready after a flip. */}
           <Viewfinder
@@ -102,7 +102,7 @@ const CameraStage = ({ shot: { hint, facing, guide, aspect = UPRIGHT }, onPhoto,
             />
           ) : (
             <View aria-hidden style={StyleSheet.absoluteFill}>
-              {guide}
+              {overlay}
             </View>
           )}
         </View>
@@ -147,7 +147,7 @@ const CameraStage = ({ shot: { hint, facing, guide, aspect = UPRIGHT }, onPhoto,
 
 const useStyles = themed(({ colors }) => ({
   stage: { ...column, flex: 1, gap: 10, padding: 10 },
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   window: { position: 'absolute', overflow: 'hidden', borderRadius: sizes.controlRadius },
   preview: { position: 'absolute', inset: 0, backgroundColor: colors.night },
   hint: { minHeight: 44, paddingHorizontal: 10 },

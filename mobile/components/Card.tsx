@@ -17,7 +17,7 @@ interface CardProps {
 
 const Card = ({ title, onPress, label, selected, style, children }: CardProps) => {
   const styles = useStyles()
-  const look = [styles.card, selected && styles.selected, style]
+  const appearance = [styles.card, selected && styles.selected, style]
   const content = (
     <>
       {title ? (
@@ -34,12 +34,12 @@ const Card = ({ title, onPress, label, selected, style, children }: CardProps) =
       aria-checked={selected}
       aria-label={label}
       onPress={onPress}
-      style={look}
+      style={appearance}
     >
       {content}
     </Touchable>
   ) : (
-    <View style={look}>{content}</View>
+    <View style={appearance}>{content}</View>
   )
 }
 

@@ -15,7 +15,7 @@ interface ChipProps {
 
 const Chip = ({ label, onPress, icon, selected, role = 'radio', disabled }: ChipProps) => {
   const styles = useStyles()
-  const ink = selected ? 'primary' : 'text'
+  const textColor = selected ? 'primary' : 'text'
   const shownIcon = selected ? 'check' : icon
   return (
     <Touchable
@@ -25,8 +25,8 @@ const Chip = ({ label, onPress, icon, selected, role = 'radio', disabled }: Chip
       onPress={() => onPress()}
       style={[styles.chip, selected && styles.selected, disabled && styles.disabled]}
     >
-      {shownIcon && <Icon name={shownIcon} size={18} color={ink} />}
-      <Text variant="label" color={ink} style={styles.label}>
+      {shownIcon && <Icon name={shownIcon} size={18} color={textColor} />}
+      <Text variant="label" color={textColor} style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -17,7 +17,7 @@ const DamageList = ({ damages, earlier, after = 0, onOpen }: DamageListProps) =>
   damages.map((damage, index) => (
     <View key={index} style={styles.line}>
       <DamagePin index={after + index} earlier={earlier} />
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Row
           title={t(`rental.parts.${partAt(damage)}`)}
           detail={damage.note.trim() || t('rental.damage.noNote')}
@@ -29,7 +29,7 @@ const DamageList = ({ damages, earlier, after = 0, onOpen }: DamageListProps) =>
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
 })
 
 export default DamageList

@@ -30,14 +30,14 @@ const Dialog = ({
   const styles = useStyles()
   const { colors } = useTheme()
   const dismiss = () => (confirm?.busy ? undefined : onDismiss())
-  const leave = <Button variant="link" label={dismissLabel} onPress={dismiss} />
+  const dismissButton = <Button variant="link" label={dismissLabel} onPress={dismiss} />
   if (!visible) {
     return null
   }
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={styles.room}>
+        <View style={styles.area}>
           <PaperModal
             visible
             dismissable={!children}
@@ -53,11 +53,11 @@ const Dialog = ({
               {confirm && (
                 <View style={styles.actions}>
                   <Button {...confirm} />
-                  {leave}
+                  {dismissButton}
                 </View>
               )}
             </ScrollView>
-            {!confirm && <View style={styles.pinned}>{leave}</View>}
+            {!confirm && <View style={styles.pinned}>{dismissButton}</View>}
           </PaperModal>
         </View>
       </KeyboardAvoidingView>
@@ -66,7 +66,7 @@ const Dialog = ({
 }
 
 const useStyles = themed(({ colors }) => ({
-  room: { flex: 1 },
+  area: { flex: 1 },
   margin: { padding: sizes.gutter },
   sheet: {
     ...column,

@@ -22,13 +22,13 @@ const LARGEST_LABEL = 1.5
 const FieldFrame = ({ label, hint, error, focused, noteId, style, children }: FieldFrameProps) => {
   const styles = useStyles()
   const halfLine = (Math.min(useWindowDimensions().fontScale, LARGEST_LABEL) * typeScale.caption.lineHeight) / 2
-  const ink = error ? 'error' : focused ? 'primary' : 'soft'
+  const textColor = error ? 'error' : focused ? 'primary' : 'soft'
 
   return (
     <View style={style}>
       <View aria-hidden style={[styles.notch, { marginBottom: -halfLine - 1 }]}>
         <View style={[styles.gap, { bottom: halfLine - 1 }]} />
-        <Text variant="caption" color={ink} maxFontSizeMultiplier={LARGEST_LABEL} style={styles.label}>
+        <Text variant="caption" color={textColor} maxFontSizeMultiplier={LARGEST_LABEL} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -3,21 +3,21 @@ import { StyleSheet, View } from 'react-native'
 import Choices from './Choices'
 import Text from './Text'
 
-interface FormChoicesProps<Typed extends FieldValues, Checked> {
-  control: Control<Typed, unknown, Checked>
-  name: Path<Typed>
+interface FormChoicesProps<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>
+  name: Path<Input>
   label: string
   hint?: string
   options: readonly { value: string; label: string }[]
 }
 
-const FormChoices = <Typed extends FieldValues, Checked>({
+const FormChoices = <Input extends FieldValues, Output>({
   control,
   name,
   label,
   hint,
   options,
-}: FormChoicesProps<Typed, Checked>) => {
+}: FormChoicesProps<Input, Output>) => {
   const {
     field: { value, onChange },
     fieldState: { error },

@@ -2,22 +2,22 @@ import type { ComponentType } from 'react'
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import TextField, { type TextFieldProps } from './TextField'
 
-interface FormFieldProps<Typed extends FieldValues, Checked> extends TextFieldProps {
-  control: Control<Typed, unknown, Checked>
-  name: Path<Typed>
+interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Input, unknown, Output>
+  name: Path<Input>
   /** A kind of text field, such as `DateField`. */
   as?: ComponentType<TextFieldProps>
   /** Reshapes the text as it is typed. */
   format?: (typed: string) => string
 }
 
-const FormField = <Typed extends FieldValues, Checked>({
+const FormField = <Input extends FieldValues, Output>({
   control,
   name,
   as: Field = TextField,
   format,
   ...rest
-}: FormFieldProps<Typed, Checked>) => {
+}: FormFieldProps<Input, Output>) => {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

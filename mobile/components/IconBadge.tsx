@@ -11,10 +11,10 @@ interface IconBadgeProps {
 
 const IconBadge = ({ name, size = 40, tone }: IconBadgeProps) => {
   const { colors, tones } = useTheme()
-  const { ink, fill } = tone ? tones[tone] : { ink: colors.primary, fill: colors.wash }
+  const { textColor, fill } = tone ? tones[tone] : { textColor: colors.primary, fill: colors.wash }
   return (
     <View style={[styles.badge, { width: size, height: size, borderRadius: size / 2, backgroundColor: fill }]}>
-      <Icon name={name} size={Math.round(size * 0.55)} style={{ color: ink }} />
+      <Icon name={name} size={Math.round(size * 0.55)} style={{ color: textColor }} />
     </View>
   )
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { t } from '@/lang/i18n'
 import Card from './Card'
 import Divider from './Divider'
-import Fact from './Fact'
+import KeyValue from './KeyValue'
 import PriceLines from './PriceLines'
 import Text from './Text'
 
@@ -24,9 +24,9 @@ const Invoice = ({ receipt }: InvoiceProps) => (
       </Text>
     </View>
     <Divider />
-    <Fact label={t('renter.receipt.number')} value={String(receipt.number)} />
-    <Fact label={t('renter.receipt.date')} value={formatDate(guyanaDate(receipt.issuedAt))} />
-    <Fact label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
+    <KeyValue label={t('renter.receipt.number')} value={String(receipt.number)} />
+    <KeyValue label={t('renter.receipt.date')} value={formatDate(guyanaDate(receipt.issuedAt))} />
+    <KeyValue label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
     <Divider />
     <PriceLines
       lines={receipt.lines.map(({ label, qty, amount }) => ({

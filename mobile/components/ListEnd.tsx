@@ -6,14 +6,14 @@ import Notice from './Notice'
 interface ListEndProps {
   query: { data: unknown; error: unknown; isFetching: boolean }
   /** More rows are on their way. */
-  growing: boolean
+  loadingMore: boolean
   onRetry: () => unknown
 }
 
 /** Tells when the rows above may not be all, or not the latest. */
-const ListEnd = ({ query: { data, error, isFetching }, growing, onRetry }: ListEndProps) => (
+const ListEnd = ({ query: { data, error, isFetching }, loadingMore, onRetry }: ListEndProps) => (
   <>
-    {growing && <Loading />}
+    {loadingMore && <Loading />}
     {Boolean(data && error) && !isFetching && (
       <Notice tone="danger" message={messageOf(error)} action={{ label: t('common.retry'), onPress: onRetry }} />
     )}

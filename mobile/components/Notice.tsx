@@ -22,8 +22,8 @@ interface NoticeProps {
 }
 
 const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: NoticeProps) => {
-  const { ink, fill } = useTheme().tones[tone]
-  const inked = { color: ink }
+  const { textColor, fill } = useTheme().tones[tone]
+  const textStyle = { color: textColor }
   if (!message) {
     return null
   }
@@ -33,17 +33,17 @@ const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: N
       aria-live="polite"
       style={[styles.notice, { backgroundColor: fill }]}
     >
-      <Icon name={icon} style={inked} />
-      <View style={styles.words}>
+      <Icon name={icon} style={textStyle} />
+      <View style={styles.textBlock}>
         {title ? (
-          <Text variant="strong" style={inked}>
+          <Text variant="strong" style={textStyle}>
             {title}
           </Text>
         ) : null}
-        <Text style={inked}>{message}</Text>
+        <Text style={textStyle}>{message}</Text>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="strong" style={[inked, styles.actionLabel]}>
+            <Text variant="strong" style={[textStyle, styles.actionLabel]}>
               {action.label}
             </Text>
           </Touchable>
@@ -55,7 +55,7 @@ const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: N
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: 15, borderRadius: sizes.cardRadius },
-  words: { flex: 1, gap: 2 },
+  textBlock: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', justifyContent: 'center', paddingVertical: 10, marginBottom: -10 },
   actionLabel: { textDecorationLine: 'underline' },
 })

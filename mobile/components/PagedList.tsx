@@ -31,7 +31,7 @@ const PagedList = <Item extends { id: string }>({ query, leading, empty, footer,
           {!data && items.length > 0 && <QueryState query={query} />}
           <ListEnd
             query={query}
-            growing={isFetchingNextPage}
+            loadingMore={isFetchingNextPage}
             onRetry={isFetchNextPageError ? fetchNextPage : refetch}
           />
           {footer}

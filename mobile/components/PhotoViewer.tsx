@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native'
 import { t } from '@/lang/i18n'
-import { gripOf, MAX_SCALE, UNZOOMED, zoomed } from '@/utils/zoom'
+import { pinchOf, MAX_SCALE, UNZOOMED, zoomed } from '@/utils/zoom'
 import IconButton from './IconButton'
 import MediaSheet from './MediaSheet'
 
@@ -12,47 +12,48 @@ interface PhotoViewerProps {
   children: ReactNode
 }
 
-const gripIn = ({ nativeEvent }: GestureResponderEvent) =>
-  gripOf(nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY })))
+const readPinch = ({ nativeEvent }: GestureResponderEvent) =>
+  pinchOf(nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX, y: pageY })))
 
 /** A photo on the whole screen: pinch or press to zoom, drag to move, and turn one that was taken sideways. */
 const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
-  const [room, setRoom] = useState({ width: 0, height: 0 })
+  const [area, setArea] = useState({ width: 0, height: 0 })
   const [zoom, setZoom] = useState(UNZOOMED)
-  const [turns, setTurns] = useState(0)
-  const lastGrip = useRef<ReturnType<typeof gripOf>>(undefined)
+  const [quarterTurns, setQuarterTurns] = useState(0)
+  const lastPinch = useRef<ReturnType<typeof pinchOf>>(undefined)
 
-  const change = (factor: number, shift = { x: 0, y: 0 }) => setZoom((current) => zoomed(current, factor, shift, room))
+  const change = (factor: number, shift = { x: 0, y: 0 }) => setZoom((current) => zoomed(current, factor, shift, area))
 
-  const regrip = (event: GestureResponderEvent) => {
-    lastGrip.current = gripIn(event)
+  const resetPinch = (event: GestureResponderEvent) => {
+    lastPinch.current = readPinch(event)
   }
 
-  const follow = (event: GestureResponderEvent) => {
-    const [from, to] = [lastGrip.current, gripIn(event)]
+  const trackPinch = (event: GestureResponderEvent) => {
+    const [from, to] = [lastPinch.current, readPinch(event)]
     if (from && to) {
       change(from.spread && to.spread ? to.spread / from.spread : 1, { x: to.x - from.x, y: to.y - from.y })
     }
-    lastGrip.current = to
+    lastPinch.current = to
   }
 
-  const size = turns % 2 === 0 ? { width: room.width, height: room.height } : { width: room.height, height: room.width }
+  const size =
+    quarterTurns % 2 === 0 ? { width: area.width, height: area.height } : { width: area.height, height: area.width }
   const transform = [
     { translateX: zoom.x },
     { translateY: zoom.y },
     { scale: zoom.scale },
-    { rotate: `${turns * 90}deg` },
+    { rotate: `${quarterTurns * 90}deg` },
   ]
 
   return (
     <MediaSheet title={title} onClose={onClose}>
       <View
-        style={styles.room}
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+        style={styles.area}
+        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
         onStartShouldSetResponder={() => true}
-        onResponderStart={regrip}
-        onResponderEnd={regrip}
-        onResponderMove={follow}
+        onResponderStart={resetPinch}
+        onResponderEnd={resetPinch}
+        onResponderMove={trackPinch}
       >
         <View style={[styles.picture, size, { transform }]}>{children}</View>
       </View>
@@ -68,7 +69,7 @@ const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
           icon="rotate-right"
           label={t('account.camera.viewer.rotate')}
           color="onNight"
-          onPress={() => setTurns(turns + 1)}
+          onPress={() => setQuarterTurns(quarterTurns + 1)}
         />
         <IconButton
           icon="zoom-in"
@@ -83,7 +84,7 @@ const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   picture: { position: 'absolute', pointerEvents: 'none' },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: 40, padding: 15 },
 })

@@ -8,12 +8,12 @@ interface PillProps {
 }
 
 const Pill = ({ label, tone }: PillProps) => {
-  const { ink, fill } = useTheme().tones[tone]
+  const { textColor, fill } = useTheme().tones[tone]
   // The outer row keeps the pill as narrow as its text in a column, and centred in a row.
   return (
     <View style={styles.holder}>
       <View style={[styles.pill, { backgroundColor: fill }]}>
-        <Text variant="label" style={{ color: ink }}>
+        <Text variant="label" style={{ color: textColor }}>
           {label}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import Divider from './Divider'
-import Fact from './Fact'
+import KeyValue from './KeyValue'
 import Text from './Text'
 
 interface PriceLinesProps {
@@ -18,11 +18,11 @@ const PriceLines = ({ lines, totals, totalLabel = t('common.total') }: PriceLine
   return (
     <View style={styles.lines}>
       {lines.map(({ label, amount }, index) => (
-        <Fact key={index} label={label} value={formatMoney(amount)} />
+        <KeyValue key={index} label={label} value={formatMoney(amount)} />
       ))}
       {lines.length > 0 && <Divider />}
-      <Fact label={t('common.subtotal')} value={formatMoney(totals.subtotal)} />
-      <Fact label={t('common.vat', { percent: VAT_PERCENT })} value={formatMoney(totals.tax)} />
+      <KeyValue label={t('common.subtotal')} value={formatMoney(totals.subtotal)} />
+      <KeyValue label={t('common.vat', { percent: VAT_PERCENT })} value={formatMoney(totals.tax)} />
       <View style={styles.total} aria-live="polite">
         <Text variant="strong" color="money">
           {totalLabel}

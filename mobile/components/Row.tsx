@@ -19,7 +19,7 @@ const Row = ({ icon, title, detail, end, onPress }: RowProps) => {
     <>
       {icon && <IconBadge name={icon} />}
       <View style={styles.body}>
-        <View style={[styles.words, Boolean(detail || !end) && styles.wrapped]}>
+        <View style={[styles.textBlock, Boolean(detail || !end) && styles.wrapped]}>
           <Text variant="strong">{title}</Text>
           {detail ? (
             <Text variant="small" color="soft">
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   // Under large text, `end` drops to its own line before a word would break.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 5 },
-  words: { flexGrow: 1, flexShrink: 1 },
+  textBlock: { flexGrow: 1, flexShrink: 1 },
   wrapped: { flexBasis: 110 },
 })
 

@@ -18,13 +18,13 @@ const MOST_GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
 const keepTimesWhole = (text: string) => text.replace(/(:\d\d) ([AP]M)/g, '$1\u00A0$2')
 
 const Text = ({ variant = 'body', color = 'text', center, style, children, ...rest }: TextProps) => {
-  const inks = useInks()
+  const colorStyles = useColorStyles()
   const isHeading = variant === 'title' || variant === 'heading'
   return (
     <NativeText
       {...(isHeading && { role: 'heading', 'aria-level': 2 })}
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
-      style={[styles[variant], inks[color], center && styles.center, style]}
+      style={[styles[variant], colorStyles[color], center && styles.center, style]}
       {...rest}
     >
       {typeof children === 'string' ? keepTimesWhole(children) : children}
@@ -34,7 +34,7 @@ const Text = ({ variant = 'body', color = 'text', center, style, children, ...re
 
 // On the web a sheet becomes classes once, while a plain object is worked out again for every text in every row.
 const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } })
-const useInks = themed(({ colors }) =>
+const useColorStyles = themed(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 )
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react'
 import { Appearance, StyleSheet, type TextStyle } from 'react-native'
-import { signal } from '@/utils/signal'
+import { createStore } from '@/utils/store'
 
 const fixed = {
   brand: '#f37022',
@@ -40,12 +40,12 @@ const light = {
     mapLabel: '#55524a',
   },
   tones: {
-    warning: { ink: '#9a4200', fill: '#fbdcc2' },
-    info: { ink: '#125ea6', fill: '#d9e7f4' },
-    live: { ink: '#ffffff', fill: '#1b6b3f' },
-    success: { ink: '#1b6b3f', fill: '#cdecda' },
-    danger: { ink: '#b3211e', fill: '#fbdfde' },
-    neutral: { ink: '#4a565e', fill: '#d9d9d9' },
+    warning: { textColor: '#9a4200', fill: '#fbdcc2' },
+    info: { textColor: '#125ea6', fill: '#d9e7f4' },
+    live: { textColor: '#ffffff', fill: '#1b6b3f' },
+    success: { textColor: '#1b6b3f', fill: '#cdecda' },
+    danger: { textColor: '#b3211e', fill: '#fbdfde' },
+    neutral: { textColor: '#4a565e', fill: '#d9d9d9' },
   },
 }
 
@@ -79,12 +79,12 @@ const dark: Theme = {
     mapLabel: '#c4c7c2',
   },
   tones: {
-    warning: { ink: '#ffc08f', fill: '#43270f' },
-    info: { ink: '#a6cff7', fill: '#15304a' },
-    live: { ink: '#06210f', fill: '#8fdcae' },
-    success: { ink: '#8fdcae', fill: '#16301f' },
-    danger: { ink: '#ffb0aa', fill: '#4a1917' },
-    neutral: { ink: '#cfd6da', fill: '#33393d' },
+    warning: { textColor: '#ffc08f', fill: '#43270f' },
+    info: { textColor: '#a6cff7', fill: '#15304a' },
+    live: { textColor: '#06210f', fill: '#8fdcae' },
+    success: { textColor: '#8fdcae', fill: '#16301f' },
+    danger: { textColor: '#ffb0aa', fill: '#4a1917' },
+    neutral: { textColor: '#cfd6da', fill: '#33393d' },
   },
 }
 
@@ -125,7 +125,7 @@ export const typeScale = {
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const
 
 // One value for the whole app. With `useColorScheme` each component keeps its own, and on the web some can miss a change.
-const scheme = signal(Appearance.getColorScheme())
+const scheme = createStore(Appearance.getColorScheme())
 Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme))
 
 export const useTheme = () => (useSyncExternalStore(scheme.subscribe, scheme.get) === 'dark' ? dark : light)

@@ -20,15 +20,15 @@ const FIRST_FRAME_PAUSE_MS = 100
 
 /** Asks when first used, and looks again whenever the user comes back, as from the phone's settings. */
 export const useCameraAccess = ({ askAtOnce = true } = {}) => {
-  const [permission, ask, lookAgain] = useCameraPermissions({ request: askAtOnce })
+  const [permission, ask, refresh] = useCameraPermissions({ request: askAtOnce })
   const answered = permission !== null
 
   useEffect(() => {
     if (answered) {
-      const subscription = AppState.addEventListener('change', (state) => state === 'active' && lookAgain())
+      const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh())
       return () => subscription.remove()
     }
-  }, [answered, lookAgain])
+  }, [answered, refresh])
 
   const access: 'asking' | 'granted' | 'denied' = answered ? (permission.granted ? 'granted' : 'denied') : 'asking'
   return { access, ask: () => void ask() }

@@ -2,7 +2,7 @@ import { getApps } from '@react-native-firebase/app'
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
 
 /** A message can quote what someone typed, so only the kind of error and its stack leave the phone. */
-const anonymous = (thrown: unknown) => {
+const withoutMessage = (thrown: unknown) => {
   const { name, message, stack = '' } = thrown instanceof Error ? thrown : new Error()
   const frames = stack
     .replace(message, '')
@@ -19,12 +19,12 @@ export const startCrashReports = () => {
     // Its first use installs a handler for uncaught errors, and ours then goes in front.
     getCrashlytics()
     const report = ErrorUtils.getGlobalHandler()
-    ErrorUtils.setGlobalHandler((thrown, isFatal) => report(anonymous(thrown), isFatal))
+    ErrorUtils.setGlobalHandler((thrown, isFatal) => report(withoutMessage(thrown), isFatal))
   }
 }
 
 export const reportCrash = (thrown: unknown) => {
   if (isReporting()) {
-    recordError(getCrashlytics(), anonymous(thrown))
+    recordError(getCrashlytics(), withoutMessage(thrown))
   }
 }

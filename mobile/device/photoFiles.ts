@@ -18,7 +18,7 @@ export const photoFiles = {
   discard: (uri: string) => deleteIfThere(new File(uri)),
 
   /** Takes a temporary picture into lasting storage, and answers its new address. */
-  keep: async (uri: string, id: string) => {
+  save: async (uri: string, id: string) => {
     folder().create({ idempotent: true })
     await new File(uri).move(fileOf(id))
     return fileOf(id).uri

@@ -11,7 +11,7 @@ export const photoFiles: typeof onPhone = {
 
   discard: (uri) => URL.revokeObjectURL(uri),
 
-  keep: async (uri, id) => {
+  save: async (uri, id) => {
     await set(id, await bytesAt(uri), store)
     return uri
   },

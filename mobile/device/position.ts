@@ -6,7 +6,7 @@ import type { Locator } from './position.types'
 const UNKNOWN_ACCURACY_M = 10_000
 
 // iOS opens a watch with its last fix, however old. Android does not, and its stamps may not follow the phone's clock.
-const isLeftOver = ({ timestamp }: Location.LocationObject) =>
+const isCachedFix = ({ timestamp }: Location.LocationObject) =>
   Platform.OS === 'ios' && Date.now() - timestamp > 15 * SECOND_MS
 
 export const locator: Locator = {
@@ -32,7 +32,7 @@ export const locator: Locator = {
       mayShowUserSettingsDialog: false,
     }
     const subscription = await Location.watchPositionAsync(options, (fix) => {
-      if (!isLeftOver(fix)) {
+      if (!isCachedFix(fix)) {
         onFix({
           lat: fix.coords.latitude,
           lng: fix.coords.longitude,

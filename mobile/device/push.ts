@@ -22,9 +22,10 @@ export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | nul
     name: t('account.pushChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   })
-  const held = await Notifications.getPermissionsAsync()
+  const current = await Notifications.getPermissionsAsync()
   // Android 13 says "denied" before it has ever asked, so the status cannot decide this.
-  const { granted } = ask && !held.granted && held.canAskAgain ? await Notifications.requestPermissionsAsync() : held
+  const { granted } =
+    ask && !current.granted && current.canAskAgain ? await Notifications.requestPermissionsAsync() : current
   return granted ? (await Notifications.getExpoPushTokenAsync()).data : null
 }
 

@@ -28,12 +28,12 @@ export const useFormDraft = <Values extends FieldValues, Output>(
   fields: readonly Path<Values>[],
 ) => {
   const { getValues, setValue, subscribe } = form
-  const kept = useRef(fields)
+  const savedFields = useRef(fields)
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
     void readDraft<Values>(name).then((draft) => {
-      kept.current
+      savedFields.current
         .filter((field) => draft?.[field] && !getValues(field))
         .forEach((field) => setValue(field, draft?.[field] as Values[typeof field]))
       setRestored(true)
@@ -46,8 +46,8 @@ export const useFormDraft = <Values extends FieldValues, Output>(
         ? subscribe({
             formState: { values: true },
             callback: ({ name: changed, values }) => {
-              if (kept.current.some((field) => field === changed)) {
-                void writeDraft(name, Object.fromEntries(kept.current.map((field) => [field, values[field]])))
+              if (savedFields.current.some((field) => field === changed)) {
+                void writeDraft(name, Object.fromEntries(savedFields.current.map((field) => [field, values[field]])))
               }
             },
           })

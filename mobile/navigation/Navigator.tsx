@@ -5,9 +5,9 @@ import type { Routes } from '@/config/routes'
 import { useTheme } from '@/config/theme'
 import { useReducedMotion } from '@/device/motion'
 import { t } from '@/lang/i18n'
-import { rememberPlace } from '@/services/lastPlace'
-import { navigationRef, openScreen, openWaitingScreen } from '@/services/navigationRef'
-import { FIRST_SCREEN, type Audience } from './audience'
+import { saveLastScreen } from '@/services/lastScreen'
+import { navigationRef, openScreen, openPendingScreen } from '@/services/navigationRef'
+import { FIRST_SCREEN, type UserGroup } from './userGroups'
 import Header from './Header'
 import type { ScreenEntry } from './screen'
 import ScreenFrame from './ScreenFrame'
@@ -25,38 +25,38 @@ const profileButton = () => (
 )
 
 interface NavigatorProps {
-  audience: Audience
+  userGroup: UserGroup
   screens: ScreenEntry[]
 }
 
 // There is no `linking`: on the web, screens' paths would collide with the API's.
-const Navigator = ({ audience, screens }: NavigatorProps) => {
+const Navigator = ({ userGroup, screens }: NavigatorProps) => {
   const { dark, colors } = useTheme()
   const animation = useReducedMotion() ? 'none' : 'default'
   const base = dark ? DarkTheme : DefaultTheme
-  const hasTabs = audience === 'approved'
-  const first = FIRST_SCREEN[audience]
+  const hasTabs = userGroup === 'approved'
+  const first = FIRST_SCREEN[userGroup]
 
-  const placeOptions = (name: string): NativeStackNavigationOptions => {
+  const optionsFor = (name: string): NativeStackNavigationOptions => {
     if (hasTabs) {
       return isTab(name) ? { animation: 'none', headerBackVisible: false } : {}
     }
-    return name === first && audience !== 'signedOut' ? { headerRight: profileButton } : {}
+    return name === first && userGroup !== 'signedOut' ? { headerRight: profileButton } : {}
   }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
-      onReady={openWaitingScreen}
-      onStateChange={rememberPlace}
+      onReady={openPendingScreen}
+      onStateChange={saveLastScreen}
     >
       <Stack.Navigator
         initialRouteName={first}
         screenOptions={({ route }) => ({
           header: (props) => <Header {...props} />,
           animation,
-          ...placeOptions(route.name),
+          ...optionsFor(route.name),
         })}
         screenLayout={({ route, options, children: content }) => (
           <ScreenFrame
@@ -69,7 +69,7 @@ const Navigator = ({ audience, screens }: NavigatorProps) => {
         )}
       >
         {screens
-          .filter(({ audiences }) => audiences.includes(audience))
+          .filter(({ userGroups }) => userGroups.includes(userGroup))
           .map(({ name, component, options }) => (
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}

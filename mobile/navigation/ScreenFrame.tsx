@@ -26,8 +26,8 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
     <View testID={name} style={styles.fill}>
       {!online && (
         <View role="status" aria-live="polite" style={[styles.banner, !hasHeader && { paddingTop: insets.top + 8 }]}>
-          <Icon name="cloud-off" size={18} style={styles.ink} />
-          <Text variant="label" maxFontSizeMultiplier={1.5} style={[styles.ink, styles.words]}>
+          <Icon name="cloud-off" size={18} style={styles.textColor} />
+          <Text variant="label" maxFontSizeMultiplier={1.5} style={[styles.textColor, styles.textBlock]}>
             {t('common.offline')}
           </Text>
         </View>
@@ -53,8 +53,8 @@ const useStyles = themed(({ tones }) => ({
     paddingVertical: 8,
     backgroundColor: tones.neutral.fill,
   },
-  ink: { color: tones.neutral.ink },
-  words: { flexShrink: 1 },
+  textColor: { color: tones.neutral.textColor },
+  textBlock: { flexShrink: 1 },
 }))
 
 export default ScreenFrame

@@ -8,7 +8,7 @@ import { meQuery, signOut } from '@/queries/me'
 import { useOperator } from '@/queries/operator'
 import { accountScreens } from './account'
 import AccountEffects from './AccountEffects'
-import { audienceOf } from './audience'
+import { userGroupOf } from './userGroups'
 import { bookingScreens } from './booking'
 import Navigator from './Navigator'
 import { officeScreens } from './office'
@@ -29,11 +29,11 @@ const SignedIn = () => {
       </Screen>
     )
   }
-  const audience = audienceOf(query.data)
+  const userGroup = userGroupOf(query.data)
   return (
     <SessionContext value={query.data}>
       <AccountEffects user={query.data} />
-      <Navigator key={audience} audience={audience} screens={SCREENS} />
+      <Navigator key={userGroup} userGroup={userGroup} screens={SCREENS} />
     </SessionContext>
   )
 }

@@ -39,7 +39,7 @@ const TabBar = ({ current }: TabBarProps) => {
         {Object.keys(ICONS)
           .filter(isTab)
           .map((tab) => {
-            const ink = tab === current ? 'primary' : 'soft'
+            const textColor = tab === current ? 'primary' : 'soft'
             return (
               <Touchable
                 key={tab}
@@ -49,9 +49,9 @@ const TabBar = ({ current }: TabBarProps) => {
                 style={styles.tab}
               >
                 <View style={[styles.mark, tab === current && styles.marked]}>
-                  <Icon name={ICONS[tab]} color={ink} />
+                  <Icon name={ICONS[tab]} color={textColor} />
                 </View>
-                <Text variant="caption" color={ink} center maxFontSizeMultiplier={1.5} style={styles.label}>
+                <Text variant="caption" color={textColor} center maxFontSizeMultiplier={1.5} style={styles.label}>
                   {t(`common.tabs.${tab}`)}
                 </Text>
               </Touchable>

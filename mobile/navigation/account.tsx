@@ -6,7 +6,7 @@ import RenewLicense from '@/screens/account/RenewLicense'
 import ReviewDetail from '@/screens/account/review/ReviewDetail'
 import ReviewQueue from '@/screens/account/review/ReviewQueue'
 import Undelivered from '@/screens/account/review/Undelivered'
-import { STAFF } from './audience'
+import { STAFF } from './userGroups'
 import { screen, type ScreenEntry } from './screen'
 
 export const accountScreens: ScreenEntry[] = [

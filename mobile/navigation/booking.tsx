@@ -8,7 +8,7 @@ import Pay from '@/screens/booking/Pay'
 import PayBalance from '@/screens/booking/PayBalance'
 import SavedCard from '@/screens/booking/SavedCard'
 import Station from '@/screens/booking/Station'
-import { WITH_RENTALS } from './audience'
+import { WITH_RENTALS } from './userGroups'
 import { screen, type ScreenEntry } from './screen'
 
 export const bookingScreens: ScreenEntry[] = [

@@ -5,7 +5,7 @@ import BookingFile from '@/screens/office/bookings/BookingFile'
 import StaffBookings from '@/screens/office/bookings/StaffBookings'
 import Ledger from '@/screens/office/Ledger'
 import OfficeHome from '@/screens/office/OfficeHome'
-import { STAFF } from './audience'
+import { STAFF } from './userGroups'
 import { screen } from './screen'
 
 export const officeScreens = [

@@ -5,7 +5,7 @@ import ConditionReport from '@/screens/rental/ConditionReport'
 import CorrectReport from '@/screens/rental/CorrectReport'
 import Drive from '@/screens/rental/Drive'
 import Unlock from '@/screens/rental/Unlock'
-import { WITH_RENTALS } from './audience'
+import { WITH_RENTALS } from './userGroups'
 import { screen } from './screen'
 
 export const rentalScreens = [

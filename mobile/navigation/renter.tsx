@@ -2,7 +2,7 @@ import { t } from '@/lang/i18n'
 import MyRentals from '@/screens/renter/MyRentals'
 import Profile from '@/screens/renter/Profile'
 import Receipt from '@/screens/renter/Receipt'
-import { SIGNED_IN, WITH_RENTALS } from './audience'
+import { SIGNED_IN, WITH_RENTALS } from './userGroups'
 import { screen } from './screen'
 
 export const renterScreens = [

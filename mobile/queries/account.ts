@@ -1,6 +1,6 @@
 import { api, type OnWire } from '@rental/contract'
 import { call } from '@/services/api'
-import { isRefusal } from '@/services/apiError'
+import { hasRefusalCode } from '@/services/apiError'
 import { refreshMe, startSession, storeMe } from './me'
 
 type Body<Name extends keyof typeof api> = OnWire<(typeof api)[Name], 'body'>
@@ -12,7 +12,7 @@ export const signUp = async (body: Body<'signUp'>) => {
   try {
     await startSession(await call(api.signUp, { body }))
   } catch (error) {
-    if (!isRefusal(error, 'email_taken')) {
+    if (!hasRefusalCode(error, 'email_taken')) {
       throw error
     }
     await signIn(body).catch(() => Promise.reject(error))

@@ -3,7 +3,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query'
 import type { ResourceName } from '@/config/routes/office'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
-import { allPages, type Page } from './paging'
+import { fetchAllPages, type Page } from './paging'
 
 export type AdminRecord<Name extends ResourceName = ResourceName> =
   OnWire<(typeof adminApi)[Name]['list'], 'reply'> extends Page<infer Item> ? Item & { id: string } : never
@@ -12,7 +12,7 @@ const recordsQuery = <Name extends ResourceName>(name: Name) =>
   queryOptions({
     queryKey: ['admin', name],
     queryFn: ({ queryKey }) =>
-      allPages(
+      fetchAllPages(
         async (query) =>
           (await call(adminApi[name as ResourceName].list, { query })) as Page<unknown> as Page<AdminRecord<Name>>,
         (part) => queryClient.setQueryData(queryKey, (shown) => shown ?? part),
@@ -23,27 +23,27 @@ const recordsQuery = <Name extends ResourceName>(name: Name) =>
 
 export const useRecords = <Name extends ResourceName>(name: Name) => useQuery(recordsQuery(name))
 
-export const listedRecord = (name: ResourceName, id?: string) =>
+export const getCachedRecord = (name: ResourceName, id?: string) =>
   queryClient.getQueryData(recordsQuery(name).queryKey)?.find((record) => record.id === id)
 
-const changeList = (name: ResourceName, change: (records: AdminRecord[]) => AdminRecord[]) => {
+const updateList = (name: ResourceName, change: (records: AdminRecord[]) => AdminRecord[]) => {
   const query = recordsQuery(name)
   queryClient.setQueryData(query.queryKey, (records) => records && change(records))
   void queryClient.invalidateQueries(query)
 }
 
 /** `checked` has passed the resource's own schema, which the types cannot follow through one form for all five. */
-export const saveRecord = async (name: ResourceName, id: string | undefined, checked: object) => {
-  const body = checked as never
+export const saveRecord = async (name: ResourceName, id: string | undefined, values: object) => {
+  const body = values as never
   const saved: AdminRecord = await (id
     ? call(adminApi[name].edit, { params: { id }, body })
     : call(adminApi[name].create, { body }))
-  changeList(name, (records) =>
+  updateList(name, (records) =>
     id ? records.map((record) => (record.id === id ? saved : record)) : [...records, saved],
   )
 }
 
 export const removeRecord = async (name: ResourceName, id: string) => {
   await call(adminApi[name].remove, { params: { id } })
-  changeList(name, (records) => records.filter((record) => record.id !== id))
+  updateList(name, (records) => records.filter((record) => record.id !== id))
 }

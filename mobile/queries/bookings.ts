@@ -4,7 +4,7 @@ import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { refreshMe } from './me'
-import { allPages, pagedQuery } from './paging'
+import { fetchAllPages, pagedQuery } from './paging'
 
 const ROOT = 'bookings'
 
@@ -16,7 +16,7 @@ const soonestFirst = (bookings: Booking[]) =>
 const openQuery = queryOptions({
   queryKey: [ROOT, 'open'],
   queryFn: async ({ signal }) => {
-    const bookings = await allPages((page) => call(api.bookings, { query: { ...page, group: 'open' }, signal }))
+    const bookings = await fetchAllPages((page) => call(api.bookings, { query: { ...page, group: 'open' }, signal }))
     bookings.forEach((booking) => queryClient.setQueryData([ROOT, 'one', booking.id], booking))
     return soonestFirst(bookings)
   },

@@ -5,7 +5,7 @@ import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { serverNow } from '@/services/serverTime'
 import { FIRST_CHOICE, timesOf, type TimeChoice } from '@/utils/rentalTimes'
-import { allPages } from './paging'
+import { fetchAllPages } from './paging'
 
 const ROOT = 'catalog'
 
@@ -16,7 +16,7 @@ export interface StationCars {
 
 const stationsQuery = queryOptions({
   queryKey: [ROOT, 'stations'],
-  queryFn: ({ signal }) => allPages((query) => call(api.stations, { query, signal })),
+  queryFn: ({ signal }) => fetchAllPages((query) => call(api.stations, { query, signal })),
   meta: { persist: true },
 })
 
@@ -24,8 +24,8 @@ const optionsQuery = queryOptions({
   queryKey: [ROOT, 'options'],
   queryFn: async ({ signal }) => {
     const [plans, extras] = await Promise.all([
-      allPages((query) => call(api.protectionPlans, { query, signal })),
-      allPages((query) => call(api.extras, { query, signal })),
+      fetchAllPages((query) => call(api.protectionPlans, { query, signal })),
+      fetchAllPages((query) => call(api.extras, { query, signal })),
     ])
     return { plans: plans.sort((one, other) => one.pricePerDay - other.pricePerDay), extras }
   },
@@ -40,17 +40,17 @@ const fetchCars = async (
   id: string,
   choice: TimeChoice,
   signal: AbortSignal,
-  onPart?: (part: StationCars) => void,
+  onPartial?: (part: StationCars) => void,
 ): Promise<StationCars> => {
   const times = timesOf(choice, serverNow())
   const request = (page: object) => ({ params: { id }, query: { ...page, ...times }, signal })
-  const allFree = allPages(
+  const allFree = fetchAllPages(
     (page) => call(api.freeCars, request(page)),
-    (free) => onPart?.({ free, taken: [] }),
+    (free) => onPartial?.({ free, taken: [] }),
   )
-  const allTaken = allPages(
+  const allTaken = fetchAllPages(
     (page) => call(api.takenCars, request(page)),
-    async (taken) => onPart?.({ free: await allFree, taken }),
+    async (taken) => onPartial?.({ free: await allFree, taken }),
   )
   const [free, taken] = await Promise.all([allFree, allTaken])
   return { free, taken }

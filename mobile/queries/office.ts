@@ -24,14 +24,14 @@ export const useBookingSearch = (search: BookingSearch) =>
     placeholderData: keepPreviousData,
   })
 
-const isMoving = (file?: BookingFile) =>
+const hasPendingWork = (file?: BookingFile) =>
   file?.commands.some(({ state }) => state === 'sent') || file?.ledger.some(({ state }) => state === 'pending')
 
 export const useBookingFile = (id: string) =>
   useQuery({
     queryKey: ['office', 'file', id],
     queryFn: () => call(api.bookingFile, { params: { id } }),
-    refetchInterval: ({ state }) => (isMoving(state.data) ? 2 * SECOND_MS : false),
+    refetchInterval: ({ state }) => (hasPendingWork(state.data) ? 2 * SECOND_MS : false),
   })
 
 export const refreshOffice = () => queryClient.invalidateQueries({ queryKey: ['office'] })

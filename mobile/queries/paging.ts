@@ -19,13 +19,14 @@ export const pagedQuery = <Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>)
 const LARGEST_PAGE = 200
 
 /** Whether a list from `allPages` with this many rows may be only a part, with the rest on its way. */
-export const mayGrow = ({ isFetching }: { isFetching: boolean }, rows: number) => isFetching && rows >= LARGEST_PAGE
+export const isLoadingMore = ({ isFetching }: { isFetching: boolean }, rows: number) =>
+  isFetching && rows >= LARGEST_PAGE
 
 /** For a list that is wanted whole, such as the stations on the map. With `onPart`, a long one can show before its end has come. */
-export const allPages = async <Item>(fetchPage: FetchPage<Item>, onPart?: (items: Item[]) => unknown) => {
+export const fetchAllPages = async <Item>(fetchPage: FetchPage<Item>, onPartial?: (items: Item[]) => unknown) => {
   let { items, next } = await fetchPage({ limit: LARGEST_PAGE })
   while (next) {
-    await onPart?.(items)
+    await onPartial?.(items)
     const page = await fetchPage({ cursor: next, limit: LARGEST_PAGE })
     items = [...items, ...page.items]
     next = page.next

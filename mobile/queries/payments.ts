@@ -10,14 +10,14 @@ import { storeMe } from './me'
 // Nothing here is a mutation hook: a mutation's variables stay in the query client, and these hold a card.
 
 /** A payment changes much, and a refusal shows that something on screen is out of date. */
-const refreshAfter = (outcome: PaymentOutcome | null) => {
+const refetchAll = (outcome: PaymentOutcome | null) => {
   if (outcome) {
     void queryClient.invalidateQueries()
   }
   return outcome
 }
 
-const kept = (answer: Booking | Me | { challengeUrl: string }) => {
+const storeResult = (answer: Booking | Me | { challengeUrl: string }) => {
   if ('challengeUrl' in answer) {
     return answer
   }
@@ -32,29 +32,29 @@ const kept = (answer: Booking | Me | { challengeUrl: string }) => {
 /** In each of these, the saved card pays when `card` is left out. */
 export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) =>
   startPayment('booking', ({ key, validUntil }) =>
-    call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept),
-  ).then(refreshAfter)
+    call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }).then(storeResult),
+  ).then(refetchAll)
 
 export const payForExtension = (id: string, endAt: string, expectedTotal: number, card?: CardForm) =>
   startPayment('extension', ({ key, validUntil }) =>
     call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }).then(
-      kept,
+      storeResult,
     ),
-  ).then(refreshAfter)
+  ).then(refetchAll)
 
 export const approveDeposit = (id: string, card?: CardForm) =>
   startPayment('deposit', ({ key, validUntil }) =>
-    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }).then(kept),
-  ).then(refreshAfter)
+    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }).then(storeResult),
+  ).then(refetchAll)
 
 export const payBalance = (expectedTotal: number, card?: CardForm) =>
   startPayment('balance', ({ key, validUntil }) =>
-    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }).then(kept),
-  ).then(refreshAfter)
+    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }).then(storeResult),
+  ).then(refetchAll)
 
 /** The one payment that is under way or just ended, which may have begun before the app last closed. */
 export const usePaymentState = () => {
-  useEffect(() => void resumePayment().then(refreshAfter), [])
+  useEffect(() => void resumePayment().then(refetchAll), [])
   return useSyncExternalStore(paymentState.subscribe, paymentState.get)
 }
 

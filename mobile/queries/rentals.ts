@@ -12,7 +12,8 @@ const conditionQuery = (id: string) =>
     meta: { persist: true },
   })
 
-export const useCondition = (bookingId: string, enabled = true) => useQuery({ ...conditionQuery(bookingId), enabled })
+export const useConditionReport = (bookingId: string, enabled = true) =>
+  useQuery({ ...conditionQuery(bookingId), enabled })
 
 const storeInspection = (inspection: Inspection) => {
   const query = conditionQuery(inspection.bookingId)

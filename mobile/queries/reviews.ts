@@ -1,7 +1,7 @@
 import { api, type Review } from '@rental/contract'
 import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
 import { call } from '@/services/api'
-import { isRefusal } from '@/services/apiError'
+import { hasRefusalCode } from '@/services/apiError'
 import { queryClient } from '@/services/queryClient'
 import { pagedQuery } from './paging'
 import { prefetchThumbnails } from './photos'
@@ -18,19 +18,19 @@ export const useReviewQueue = () => useInfiniteQuery(queueQuery)
 
 export const useReview = (userId: string) => useQuery(reviewQuery(userId))
 
-const waiting = () => queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items) ?? []
+const cachedQueue = () => queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items) ?? []
 
 /** The queue names the photos, so they travel beside the file and not after it. */
 export const prefetchReview = (userId: string) => {
   void queryClient.prefetchQuery(reviewQuery(userId))
-  prefetchThumbnails(waiting().find(({ id }) => id === userId)?.photoKeys ?? [])
+  prefetchThumbnails(cachedQueue().find(({ id }) => id === userId)?.photoKeys ?? [])
 }
 
 /** Whoever else has waited longest, and is not the agent. */
 export const nextToReview = (userId: string, agentId: string) =>
-  waiting().find(({ id }) => id !== userId && id !== agentId)?.id
+  cachedQueue().find(({ id }) => id !== userId && id !== agentId)?.id
 
-const takeOffQueue = (userId: string) => {
+const removeFromQueue = (userId: string) => {
   queryClient.setQueryData(
     queueQuery.queryKey,
     (queue) =>
@@ -43,18 +43,18 @@ const takeOffQueue = (userId: string) => {
 }
 
 /** Approves, or rejects when given a reason. The decision holds only for the documents that were shown. */
-export const decide = async ({ id: userId, submissionId }: Review, reason?: string) => {
+export const decideReview = async ({ id: userId, submissionId }: Review, reason?: string) => {
   const params = { userId }
-  const seen = { submissionId: submissionId ?? undefined }
+  const submission = { submissionId: submissionId ?? undefined }
   try {
     await (reason === undefined
-      ? call(api.approve, { params, body: seen })
-      : call(api.reject, { params, body: { ...seen, reason } }))
-    takeOffQueue(userId)
+      ? call(api.approve, { params, body: submission })
+      : call(api.reject, { params, body: { ...submission, reason } }))
+    removeFromQueue(userId)
     void queryClient.invalidateQueries({ ...reviewQuery(userId), refetchType: 'none' })
   } catch (error) {
-    if (isRefusal(error, 'already_decided')) {
-      takeOffQueue(userId)
+    if (hasRefusalCode(error, 'already_decided')) {
+      removeFromQueue(userId)
     }
     void queryClient.invalidateQueries(reviewQuery(userId))
     throw error

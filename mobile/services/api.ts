@@ -16,7 +16,7 @@ import { t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
 import { ApiError } from './apiError'
 import { recheckConnection } from './connection'
-import { noteServerTime } from './serverTime'
+import { syncServerTime } from './serverTime'
 import { credentials, endSession } from './session'
 
 const TIMEOUT_MS = 20 * SECOND_MS
@@ -64,16 +64,16 @@ const bearer = (token: string | undefined): Record<string, string> =>
 const isCurrent = (token: string | undefined) => token === credentials.get()?.token
 
 // Also for an answer that is not ours: a proxy's or a Wi-Fi login's page says nothing about the request.
-const unreachable = () => {
+const unreachableError = () => {
   recheckConnection()
   return new ApiError(null, { code: 'unreachable', message: t('common.unreachable') })
 }
 
-const explain = ({ response }: AxiosError, token: string | undefined) => {
-  noteServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
+const toApiError = ({ response }: AxiosError, token: string | undefined) => {
+  syncServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
   const body = refusal.safeParse(response?.data).data
   if (!response || !body) {
-    return unreachable()
+    return unreachableError()
   }
   if (response.status === 401 && token && isCurrent(token)) {
     void endSession()
@@ -107,11 +107,11 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
       'axios-retry': { retries: retries ?? (endpoint.method === 'get' || idempotencyKey ? RETRIES : 0) },
     })
     .catch((error: unknown) => {
-      throw isAxiosError(error) && !isCancel(error) ? explain(error, token) : error
+      throw isAxiosError(error) && !isCancel(error) ? toApiError(error, token) : error
     })
-  noteServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
+  syncServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
   if (endpoint.reply && typeof response.data !== 'object') {
-    throw unreachable()
+    throw unreachableError()
   }
   // An answer that outlived its session must not reach the next account's cache.
   if (token && !isCurrent(token)) {
@@ -121,4 +121,4 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
 }
 
 /** Car photos are public, and load without the token so that they can be cached. */
-export const carThumbnail = (imageKey: string) => `${API_URL}${pathTo(api.photo, { imageKey })}?size=thumb`
+export const carThumbnailUrl = (imageKey: string) => `${API_URL}${pathTo(api.photo, { imageKey })}?size=thumb`

@@ -16,7 +16,7 @@ export class ApiError extends Error {
   }
 }
 
-export const isRefusal = (error: unknown, ...codes: string[]): error is ApiError =>
+export const hasRefusalCode = (error: unknown, ...codes: string[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code)
 
 /** The server heard the request and said no. After any other failure it may or may not have acted. */

@@ -11,12 +11,12 @@ export const DELIVERY_MS = 10 * SECOND_MS
 // Short polls, so that a connection that has died unnoticed costs seconds and not the whole wait.
 const POLL_MS = 5 * SECOND_MS
 const ANSWER_MS = 3 * SECOND_MS
-const PAUSE_MS = 250
+const RETRY_DELAY_MS = 250
 
 /** `silent`: the server says that the car has not answered. `unheard`: we lost the server, and the car may have acted. */
-export type CommandOutcome = 'acked' | 'silent' | 'unheard'
+export type CommandOutcome = 'acked' | 'timedOut' | 'connectionLost'
 
-const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
+const pollCommand = async (sent: LockCommand): Promise<CommandOutcome> => {
   const deadline = Date.now() + COMMAND_MS
   let command: LockCommand | null = sent
   while ((!command || command.state === 'sent') && Date.now() < deadline) {
@@ -28,28 +28,28 @@ const follow = async (sent: LockCommand): Promise<CommandOutcome> => {
       timeoutMs: waitMs + ANSWER_MS,
     }).catch(() => null)
     if (!command) {
-      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS))
+      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
     }
   }
   if (!command) {
-    return 'unheard'
+    return 'connectionLost'
   }
-  return command.state === 'acked' ? 'acked' : 'silent'
+  return command.state === 'acked' ? 'acked' : 'timedOut'
 }
 
 /** Sends the command once, never again by itself, and follows it to its end. Throws only a refusal, when nothing was sent to the car. */
-export const commandCar = async (request: {
+export const sendCarCommand = async (request: {
   bookingId: string
   action: LockAction
   position: Position
 }): Promise<CommandOutcome> => {
   const validUntil = addMs(serverNow(), DELIVERY_MS).toISOString()
   try {
-    return await follow(await call(api.sendCommand, { body: { ...request, validUntil }, timeoutMs: COMMAND_MS }))
+    return await pollCommand(await call(api.sendCommand, { body: { ...request, validUntil }, timeoutMs: COMMAND_MS }))
   } catch (error) {
     if (wasRefused(error)) {
       throw error
     }
-    return 'unheard'
+    return 'connectionLost'
   }
 }

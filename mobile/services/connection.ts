@@ -4,7 +4,7 @@ import { SECOND_MS } from '@rental/rules'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { API_URL } from '@/config/env'
-import { noteServerTime } from './serverTime'
+import { syncServerTime } from './serverTime'
 
 /** Online means that our own server answers. A Wi-Fi login page answers too, but without the time. */
 export const watchConnection = () => {
@@ -14,7 +14,7 @@ export const watchConnection = () => {
     reachabilityShortTimeout: 2 * SECOND_MS,
     reachabilityTest: async (response) => {
       const time = response.headers.get(SERVER_TIME_HEADER)
-      noteServerTime(time)
+      syncServerTime(time)
       return response.ok && Boolean(time)
     },
   })

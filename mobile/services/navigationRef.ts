@@ -3,20 +3,20 @@ import type { RouteName, Routes } from '@/config/routes'
 
 export const navigationRef = createNavigationContainerRef<Routes>()
 
-let waiting: { name: RouteName; params?: object } | null = null
+let pending: { name: RouteName; params?: object } | null = null
 
 /** Opens what was asked for before the navigator was ready. A screen that this user may not see is dropped. */
-export const openWaitingScreen = () => {
-  if (waiting && navigationRef.isReady()) {
-    if (navigationRef.getRootState()?.routeNames.includes(waiting.name)) {
-      navigationRef.dispatch(CommonActions.navigate(waiting.name, waiting.params, { pop: true }))
+export const openPendingScreen = () => {
+  if (pending && navigationRef.isReady()) {
+    if (navigationRef.getRootState()?.routeNames.includes(pending.name)) {
+      navigationRef.dispatch(CommonActions.navigate(pending.name, pending.params, { pop: true }))
     }
-    waiting = null
+    pending = null
   }
 }
 
 /** For a tap on a notification, which may be what started the app. */
 export const openScreen = <Name extends RouteName>(name: Name, params?: Routes[Name]) => {
-  waiting = { name, params }
-  openWaitingScreen()
+  pending = { name, params }
+  openPendingScreen()
 }

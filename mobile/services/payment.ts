@@ -3,7 +3,7 @@ import { api, type RefusalBody } from '@rental/contract'
 import { addMs, isBefore, SECOND_MS } from '@rental/rules'
 import { randomUUID } from 'expo-crypto'
 import { t } from '@/lang/i18n'
-import { signal } from '@/utils/signal'
+import { createStore } from '@/utils/store'
 import { call } from './api'
 import { ApiError, wasRefused } from './apiError'
 import { serverNow } from './serverTime'
@@ -14,7 +14,7 @@ const VALID_MS = 45 * SECOND_MS
 /** A request that arrived at the last moment needs this long to be on record. */
 const RECORDING_MS = 5 * SECOND_MS
 const POLL_MS = SECOND_MS
-const SET_ASIDE_POLL_MS = 4 * SECOND_MS
+const CLOSED_CHALLENGE_POLL_MS = 4 * SECOND_MS
 
 export type PaymentPurpose = 'booking' | 'extension' | 'deposit' | 'balance'
 
@@ -37,7 +37,7 @@ export type PaymentState =
 /** Makes the request, and gives the bank's page or the booking that was paid for. */
 export type SendPayment = (payment: Payment) => Promise<{ challengeUrl: string } | { bookingId: string | null }>
 
-export const paymentState = signal<PaymentState | null>(null)
+export const paymentState = createStore<PaymentState | null>(null)
 
 /** While the outcome is unknown, a second payment could pay twice. A challenge that was set aside may be replaced. */
 export const blocksPaying = (state: PaymentState | null) =>
@@ -47,7 +47,7 @@ const isCurrent = ({ key }: Payment) => paymentState.get()?.payment.key === key
 
 const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms))
 
-const lookUp = async (payment: Payment): Promise<PaymentState | null> => {
+const fetchPaymentState = async (payment: Payment): Promise<PaymentState | null> => {
   try {
     const { state, challengeUrl, bookingId, refusal } = await call(api.paymentAttempt, {
       params: { key: payment.key },
@@ -79,7 +79,7 @@ const sameChallenge = (shown: PaymentState | null, found: PaymentState) =>
   shown?.step === 'challenge' && found.step === 'challenge' && shown.url === found.url
 
 /** Asks the server until it knows. Gives null when another payment, or a sign-out, has taken this one's place. */
-const follow = async (first: PaymentState): Promise<PaymentOutcome | null> => {
+const pollPayment = async (first: PaymentState): Promise<PaymentOutcome | null> => {
   const { payment } = first
   let found: PaymentState | null = first
   for (let asked = false; isCurrent(payment); asked = true) {
@@ -92,9 +92,9 @@ const follow = async (first: PaymentState): Promise<PaymentOutcome | null> => {
       return found
     }
     if (asked) {
-      await pause(blocksPaying(paymentState.get()) ? POLL_MS : SET_ASIDE_POLL_MS)
+      await pause(blocksPaying(paymentState.get()) ? POLL_MS : CLOSED_CHALLENGE_POLL_MS)
     }
-    found = await lookUp(payment)
+    found = await fetchPaymentState(payment)
   }
   return null
 }
@@ -123,7 +123,7 @@ export const startPayment = async (purpose: PaymentPurpose, send: SendPayment) =
   }
   const payment = { purpose, key: randomUUID(), validUntil: addMs(serverNow(), VALID_MS).toISOString() }
   paymentState.set({ step: 'sending', payment })
-  return follow(await sendOnce(payment, send))
+  return pollPayment(await sendOnce(payment, send))
 }
 
 /** Finds out what became of a payment that the app did not live to see. */
@@ -134,7 +134,7 @@ export const resumePayment = async () => {
   }
   const checking = { step: 'checking', payment: JSON.parse(stored) as Payment } as const
   paymentState.set(checking)
-  return follow(checking)
+  return pollPayment(checking)
 }
 
 export const showChallenge = (open: boolean) => {
@@ -144,7 +144,7 @@ export const showChallenge = (open: boolean) => {
   }
 }
 
-export const forgetOutcome = () => {
+export const clearPaymentOutcome = () => {
   const state = paymentState.get()
   if (state && isOutcome(state)) {
     paymentState.set(null)

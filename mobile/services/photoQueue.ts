@@ -39,7 +39,7 @@ const pause = (ms: number, signal: AbortSignal) =>
     })
   })
 
-const afterRestart = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto => {
+const restorePhoto = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto => {
   if (photo.state === 'uploaded') {
     return photo
   }
@@ -52,7 +52,7 @@ export class PhotoQueue {
   private photos: Record<string, QueuedPhoto> = {}
   private sending: { id: string; stop: AbortController } | null = null
   private lastChange: Promise<unknown> = Promise.resolve()
-  private stopWatchingSignal?: () => void
+  private stopWatchingConnection?: () => void
   private readonly listeners = new Set<() => void>()
 
   subscribe = (listener: () => void) => {
@@ -64,7 +64,7 @@ export class PhotoQueue {
 
   /** Carries on with what this account left. What another account left is destroyed. */
   open = (owner: string) =>
-    this.inTurn(async () => {
+    this.runInOrder(async () => {
       if (owner === this.owner) {
         return
       }
@@ -72,57 +72,57 @@ export class PhotoQueue {
       const files = await photoFiles.list()
       const own = saved?.owner === owner ? Object.entries(saved.photos) : []
       this.owner = owner
-      this.stopWatchingSignal ??= onlineManager.subscribe((online) =>
+      this.stopWatchingConnection ??= onlineManager.subscribe((online) =>
         online ? this.sendNext() : this.sending?.stop.abort(),
       )
       await this.commit(
-        Object.fromEntries(own.map(([slot, photo]) => [slot, afterRestart(photo, files[photo.id])])),
+        Object.fromEntries(own.map(([slot, photo]) => [slot, restorePhoto(photo, files[photo.id])])),
         Object.keys(files),
       )
     })
 
   /** Takes over a temporary picture, in place of whatever the slot held. Once this answers, it survives a restart. */
   add = (slot: string, temporaryUri: string) =>
-    this.inTurn(async () => {
+    this.runInOrder(async () => {
       if (this.owner === null) {
         photoFiles.discard(temporaryUri)
         return
       }
       const id = randomUUID()
-      const uri = await photoFiles.keep(temporaryUri, id)
+      const uri = await photoFiles.save(temporaryUri, id)
       await this.commit({ ...this.photos, [slot]: { id, uri, state: 'waiting', progress: 0, failures: 0 } })
     })
 
-  forget = (slots: readonly string[]) =>
-    this.inTurn(() =>
+  remove = (slots: readonly string[]) =>
+    this.runInOrder(() =>
       this.commit(Object.fromEntries(Object.entries(this.photos).filter(([slot]) => !slots.includes(slot)))),
     )
 
   /** Gives a failed photo its tries again. */
-  retry = (slot: string) => this.amend(this.photos[slot]?.id, { state: 'waiting', failures: 0 })
+  retry = (slot: string) => this.updatePhoto(this.photos[slot]?.id, { state: 'waiting', failures: 0 })
 
   /** The user has seen the advice, and stands by the photo. */
-  keep = (slot: string) => this.amend(this.photos[slot]?.id, { advice: null })
+  dismissAdvice = (slot: string) => this.updatePhoto(this.photos[slot]?.id, { advice: null })
 
   wipe = () => {
-    this.stopWatchingSignal?.()
-    this.stopWatchingSignal = undefined
+    this.stopWatchingConnection?.()
+    this.stopWatchingConnection = undefined
     this.owner = null
-    this.show({})
-    return this.inTurn(async () => {
+    this.publish({})
+    return this.runInOrder(async () => {
       this.owner = null
       await AsyncStorage.removeItem(LIST_KEY)
       await this.commit({}, Object.keys(await photoFiles.list()))
     })
   }
 
-  private inTurn(change: () => Promise<void>) {
+  private runInOrder(change: () => Promise<void>) {
     const done = this.lastChange.then(change)
     this.lastChange = done.catch(() => {})
     return done
   }
 
-  private show(photos: Record<string, QueuedPhoto>) {
+  private publish(photos: Record<string, QueuedPhoto>) {
     this.photos = photos
     if (!Object.values(photos).some(({ id }) => id === this.sending?.id)) {
       this.sending?.stop.abort()
@@ -133,7 +133,7 @@ export class PhotoQueue {
   // The list is written before a file goes, so being killed in between leaves only a spare file for `open` to remove.
   private async commit(photos: Record<string, QueuedPhoto>, onDisk = Object.values(this.photos).map(({ id }) => id)) {
     const { owner } = this
-    this.show(owner === null ? {} : photos)
+    this.publish(owner === null ? {} : photos)
     try {
       if (owner !== null) {
         await AsyncStorage.setItem(LIST_KEY, JSON.stringify({ owner, photos } satisfies SavedList))
@@ -147,15 +147,15 @@ export class PhotoQueue {
     }
   }
 
-  private amended(id: string | undefined, changes: Partial<QueuedPhoto>) {
+  private photosWith(id: string | undefined, changes: Partial<QueuedPhoto>) {
     return Object.fromEntries(
       Object.entries(this.photos).map(([slot, photo]) => [slot, photo.id === id ? { ...photo, ...changes } : photo]),
     )
   }
 
   // On a full disk the list goes unwritten, which costs at most a repeated upload after a restart.
-  private amend(id: string | undefined, changes: Partial<QueuedPhoto>) {
-    return this.inTurn(() => this.commit(this.amended(id, changes))).catch(() => {})
+  private updatePhoto(id: string | undefined, changes: Partial<QueuedPhoto>) {
+    return this.runInOrder(() => this.commit(this.photosWith(id, changes))).catch(() => {})
   }
 
   private sendNext() {
@@ -171,12 +171,12 @@ export class PhotoQueue {
   }
 
   private async send({ id, failures }: QueuedPhoto, signal: AbortSignal) {
-    const onProgress = (progress: number) => this.show(this.amended(id, { state: 'uploading', progress }))
+    const onProgress = (progress: number) => this.publish(this.photosWith(id, { state: 'uploading', progress }))
     onProgress(0)
     const result = await uploadPhoto(id, signal, onProgress)
 
     if (result.outcome === 'stored') {
-      return this.amend(id, {
+      return this.updatePhoto(id, {
         state: 'uploaded',
         progress: 1,
         uri: undefined,
@@ -185,11 +185,11 @@ export class PhotoQueue {
       })
     }
     if (result.outcome === 'unreachable') {
-      await this.amend(id, { state: 'waiting', progress: 0 })
+      await this.updatePhoto(id, { state: 'waiting', progress: 0 })
       return pause(UNREACHABLE_PAUSE_MS, signal)
     }
     const retryIn = result.outcome === 'failed' ? RETRY_PAUSES_MS[failures] : undefined
-    await this.amend(id, { state: retryIn ? 'waiting' : 'failed', progress: 0, failures: failures + 1 })
+    await this.updatePhoto(id, { state: retryIn ? 'waiting' : 'failed', progress: 0, failures: failures + 1 })
     return pause(retryIn ?? 0, signal)
   }
 }

@@ -14,7 +14,7 @@ const PROBE_MS = 10 * SECOND_MS
 const REFUSALS = [400, 413, 429]
 
 // The phone reports a lost signal late, so the server is asked before a photo is blamed.
-const serverAnswers = (signal: AbortSignal) =>
+const isServerReachable = (signal: AbortSignal) =>
   call(api.health, { retries: 0, timeoutMs: PROBE_MS, signal }).then(
     (reply) => reply.ready === true,
     () => false,
@@ -27,9 +27,9 @@ export const uploadPhoto = async (
   onProgress: (share: number) => void,
 ): Promise<UploadResult> => {
   const request = new AbortController()
-  const giveUp = () => request.abort()
-  let stall = setTimeout(giveUp, STALL_MS)
-  signal.addEventListener('abort', giveUp)
+  const abort = () => request.abort()
+  let stall = setTimeout(abort, STALL_MS)
+  signal.addEventListener('abort', abort)
   try {
     const body = new FormData()
     body.append('file', await photoFiles.formPart(id))
@@ -42,7 +42,7 @@ export const uploadPhoto = async (
       onProgress: (share) => {
         if (!request.signal.aborted) {
           clearTimeout(stall)
-          stall = setTimeout(giveUp, STALL_MS)
+          stall = setTimeout(abort, STALL_MS)
           onProgress(share)
         }
       },
@@ -53,10 +53,10 @@ export const uploadPhoto = async (
     if (error instanceof ApiError && error.status !== null) {
       return { outcome: REFUSALS.includes(error.status) ? 'refused' : 'failed' }
     }
-    return { outcome: (await serverAnswers(signal)) ? 'failed' : 'unreachable' }
+    return { outcome: (await isServerReachable(signal)) ? 'failed' : 'unreachable' }
   } finally {
     clearTimeout(stall)
     // axios throttles its reports of progress, and may make one more after the answer.
-    giveUp()
+    abort()
   }
 }

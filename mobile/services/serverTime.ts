@@ -1,15 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { SECOND_MS } from '@rental/rules'
-import { signal } from '@/utils/signal'
+import { createStore } from '@/utils/store'
 
 const STORAGE_KEY = 'clock-offset'
 
 /** How far the server's clock is ahead of the phone's. A monotonic timer would stop while the phone sleeps. */
-export const clockOffset = signal(0)
+export const clockOffset = createStore(0)
 
 export const serverNow = () => new Date(Date.now() + clockOffset.get())
 
-export const noteServerTime = (header: unknown) => {
+export const syncServerTime = (header: unknown) => {
   const offset = Date.parse(String(header)) - Date.now()
   // Smaller differences are the network's delay. A missing header gives NaN, which fails the test too.
   if (Math.abs(offset - clockOffset.get()) >= SECOND_MS) {

@@ -1,5 +1,5 @@
 import { readSecret, removeSecret, writeSecret } from '@/device/secrets'
-import { signal } from '@/utils/signal'
+import { createStore } from '@/utils/store'
 import { openCache, wipeCache } from './queryClient'
 
 interface Credentials {
@@ -9,7 +9,7 @@ interface Credentials {
 
 const SECRET_KEY = 'session'
 
-export const credentials = signal<Credentials | null>(null)
+export const credentials = createStore<Credentials | null>(null)
 
 const wipes: (() => unknown)[] = [() => removeSecret(SECRET_KEY), wipeCache]
 

@@ -50,5 +50,5 @@ export const weekendChoice = (now: Instant): TimeChoice => {
 export const startIsStale = ({ startAt }: Times, now: Instant) => msBetween(now, startAt) < MIN_LEAD_MS + SENDING_MS
 
 /** The same length, and so the same price, from the soonest start. */
-export const movedForward = ({ startAt, endAt }: Times, now: Instant) =>
+export const moveToSoonestStart = ({ startAt, endAt }: Times, now: Instant) =>
   timesOf({ startAt: null, lengthMs: msBetween(startAt, endAt) }, now)

@@ -20,17 +20,17 @@ const overlap = (one: Point, other: Point, scale: number, box: Size) => {
 
 /** Merges places until no two pins overlap at this scale, and says on which side of each, if either, its name fits. */
 export const groupPins = <Place extends Point>(places: Place[], scale: number, position: Point | null = null) => {
-  const settle = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
+  const addGroup = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
     const point = midpoint(members)
     const hit = groups.find((group) => overlap(group.point, point, scale, PIN))
     return hit
-      ? settle(
+      ? addGroup(
           groups.filter((group) => group !== hit),
           [...hit.places, ...members],
         )
       : [...groups, { point, places: members }]
   }
-  const groups = places.reduce<PinGroup<Place>[]>((settled, place) => settle(settled, [place]), [])
+  const groups = places.reduce<PinGroup<Place>[]>((merged, place) => addGroup(merged, [place]), [])
 
   return groups.map((group) => {
     const near = groups.filter((other) => other !== group && overlap(group.point, other.point, scale, PIN_WITH_NAME))

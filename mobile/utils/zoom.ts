@@ -22,7 +22,7 @@ export const zoomed = (zoom: Zoom, factor: number, shift: Spot, window: Size): Z
 }
 
 /** Where one or two fingers are, and how far apart. */
-export const gripOf = ([first, second = first]: readonly Spot[]) =>
+export const pinchOf = ([first, second = first]: readonly Spot[]) =>
   first &&
   second && {
     x: (first.x + second.x) / 2,

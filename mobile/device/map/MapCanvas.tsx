@@ -6,7 +6,7 @@ import { useTheme } from '@/config/theme'
 import { fitView, zoomAtScale, type Size } from '@/utils/mercator'
 import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
 
-const GLIDE_MS = 400
+const ANIMATION_MS = 400
 
 const toLatLng = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng })
 
@@ -15,7 +15,7 @@ const cameraFor = (frame: Point[], size: Size) => {
   return { center: toLatLng(centre), zoom: zoomAtScale(scale), heading: 0, pitch: 0 }
 }
 
-const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale, onMovedByHand }: MapCanvasProps) => {
+const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale, onUserMove }: MapCanvasProps) => {
   const { colors, dark } = useTheme()
   const map = useRef<MapView>(null)
   const [size, setSize] = useState<Size>()
@@ -27,18 +27,18 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
       shownFrame.current = frame
       const camera = cameraFor(frame, size)
       void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
-        reduced ? map.current?.setCamera(camera) : map.current?.animateCamera(camera, { duration: GLIDE_MS }),
+        reduced ? map.current?.setCamera(camera) : map.current?.animateCamera(camera, { duration: ANIMATION_MS }),
       )
       onScale?.(fitView(frame, size).scale)
     }
   }, [frame, size, ready, onScale])
 
-  const settled = ({ longitudeDelta }: Region, { isGesture }: Details) => {
+  const onRegionChanged = ({ longitudeDelta }: Region, { isGesture }: Details) => {
     if (size && longitudeDelta > 0) {
       onScale?.((size.width * 360) / longitudeDelta)
     }
     if (isGesture) {
-      onMovedByHand?.()
+      onUserMove?.()
     }
   }
 
@@ -61,7 +61,7 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
           toolbarEnabled={false}
           moveOnMarkerPress={false}
           onMapReady={() => setReady(true)}
-          onRegionChangeComplete={settled}
+          onRegionChangeComplete={onRegionChanged}
         >
           {circle && (
             <Circle

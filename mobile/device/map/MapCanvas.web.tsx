@@ -4,7 +4,7 @@ import { sizes, themed, typeScale, useTheme } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { metresPerPixel, project, unproject } from '@/utils/mercator'
 import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
-import Ground from './Ground'
+import BaseMap from './BaseMap'
 import ScaleBar from './ScaleBar'
 import { usePanZoom } from './usePanZoom'
 
@@ -48,7 +48,7 @@ const MapCanvas = (props: MapCanvasProps) => {
       >
         {size && (
           <svg width={size.width} height={size.height} aria-hidden>
-            <Ground view={view} size={size} pixelM={pixelM} covered={markers.map(({ point }) => place(point))} />
+            <BaseMap view={view} size={size} pixelM={pixelM} covered={markers.map(({ point }) => place(point))} />
             {ring && (
               <circle
                 cx={ring.x}

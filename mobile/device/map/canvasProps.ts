@@ -25,5 +25,5 @@ export interface MapCanvasProps {
   /** A still map lets the page around it scroll. */
   still?: boolean
   onScale?: (scale: number) => void
-  onMovedByHand?: () => void
+  onUserMove?: () => void
 }

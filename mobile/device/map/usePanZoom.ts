@@ -19,23 +19,23 @@ const makeGestures = () =>
     .duration(0)
 
 /** Drag, wheel and pinch for the web map. `view` takes the unit world of `project` to pixels. */
-export const usePanZoom = ({ frame, still, onScale, onMovedByHand }: MapCanvasProps) => {
+export const usePanZoom = ({ frame, still, onScale, onUserMove }: MapCanvasProps) => {
   const surface = useRef<HTMLDivElement>(null)
   const [gestures] = useState(makeGestures)
   const [size, setSize] = useState<Size>()
   const [view, setView] = useState(zoomIdentity)
   const movedFrom = useRef<typeof frame>(null)
 
-  const movedByHand = () => {
+  const noteUserMove = () => {
     movedFrom.current = frame
-    onMovedByHand?.()
+    onUserMove?.()
   }
 
   const moved = useEffectEvent(({ transform, sourceEvent }: D3ZoomEvent<HTMLDivElement, unknown>) => {
     setView(transform)
     onScale?.(transform.k)
     if (sourceEvent) {
-      movedByHand()
+      noteUserMove()
     }
   })
 
@@ -74,7 +74,7 @@ export const usePanZoom = ({ frame, still, onScale, onMovedByHand }: MapCanvasPr
   const zoomBy = (factor: number) => {
     if (surface.current) {
       select(surface.current).call(gestures.scaleBy, factor)
-      movedByHand()
+      noteUserMove()
     }
   }
 

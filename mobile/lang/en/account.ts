@@ -76,7 +76,7 @@ export const account = {
     adviceAbove: 'A photo above may be hard to read.',
     checkAdvice: 'A photo may be hard to read. Retake it, or keep it to submit.',
     stopWaiting: 'Make changes',
-    photosLapsed: 'A photo was no longer usable. Please take it again.',
+    photosExpired: 'A photo was no longer usable. Please take it again.',
   },
   pending: {
     title: 'Pending',

@@ -20,7 +20,7 @@ export const booking = {
     cars: { zero: 'No cars free', one: '1 car free', other: '%{count} cars free' },
     pin: '%{name}, %{cars}',
     stations: '%{count} stations',
-    crowd: '%{count} stations, %{cars}. Zoom in',
+    cluster: '%{count} stations, %{cars}. Zoom in',
     nearest: 'Nearest cars · %{distance}',
     away: '%{distance} away',
     noLocation: 'Allow location to see how far each station is.',

@@ -128,7 +128,7 @@ export const office = {
     movementState: { pending: 'Pending', succeeded: 'Done', failed: 'Failed' },
     history: 'What staff did',
   },
-  rescue: {
+  actions: {
     title: 'Actions',
     reason: 'Reason',
     reasonHint: 'Kept for good, so leave out the names of people',

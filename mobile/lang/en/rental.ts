@@ -21,7 +21,7 @@ export const rental = {
     approveDeposit: 'Approve the deposit',
     arrived: 'You are at the car. Check-in takes about two minutes.',
   },
-  obstacle: {
+  blocker: {
     opensAt: 'Check-in opens at %{time}.',
     opensOn: 'Check-in opens on %{time}.',
     over: 'The time for check-in has passed.',
@@ -79,7 +79,7 @@ export const rental = {
     too_high: '%{km} km would mean that you drove %{driven} km.',
     staffCheck: 'If it is right, our staff compare it with your photo before anything is charged.',
     change: 'Change it',
-    standBy: 'It is right',
+    confirm: 'It is right',
   },
   damage: {
     title: 'Any damage?',
@@ -130,9 +130,9 @@ export const rental = {
     waiting: { unlock: 'Unlocking', lock: 'Locking' },
     progress: 'Waiting for the car',
     secondsLeft: 'Waiting for the car, up to %{seconds} s',
-    silent: 'Car did not respond. Retry or call support',
-    unheardTitle: 'The signal dropped before we heard back',
-    unheard: 'Try the door. We are still checking, and nothing is sent again unless you tap Retry.',
+    timedOut: 'Car did not respond. Retry or call support',
+    connectionLostTitle: 'The signal dropped before we heard back',
+    connectionLost: 'Try the door. We are still checking, and nothing is sent again unless you tap Retry.',
   },
   unlock: {
     ready: 'Check-in is complete',

@@ -23,7 +23,7 @@ const Milestone = ({ state, title, detail }: MilestoneProps) => {
         <Icon {...MARKS[state]} />
         {state !== 'last' && <View style={styles.line} />}
       </View>
-      <View style={[styles.words, state !== 'last' && styles.spaced]}>
+      <View style={[styles.textBlock, state !== 'last' && styles.spaced]}>
         <Text variant="strong">{title}</Text>
         <Text variant="small" color="soft">
           {detail}
@@ -37,7 +37,7 @@ const useStyles = themed(({ colors }) => ({
   row: { flexDirection: 'row', gap: 10 },
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.hairline },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   spaced: { paddingBottom: 15 },
 }))
 

@@ -1,14 +1,14 @@
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
-import PapersScene from './art/PapersScene'
+import DocumentsIllustration from './art/DocumentsIllustration'
 import AwaitingReview from './AwaitingReview'
 import Intro from './Intro'
-import JoinSteps from './JoinSteps'
+import SignUpSteps from './SignUpSteps'
 
 const Pending = () => (
   <AwaitingReview>
-    <JoinSteps current="review" />
-    <PapersScene outcome="waiting" />
+    <SignUpSteps current="review" />
+    <DocumentsIllustration outcome="waiting" />
     <Intro
       center
       heading={t('account.pending.heading')}

@@ -7,13 +7,13 @@ import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import CallSupport from '../common/CallSupport'
-import PapersScene from './art/PapersScene'
+import DocumentsIllustration from './art/DocumentsIllustration'
 import Intro from './Intro'
 
 const Rejected = ({ navigation }: ScreenProps<'Rejected'>) => (
   <Screen footer={<Button label={t('account.rejected.resubmit')} onPress={() => navigation.navigate('Documents')} />}>
     <View style={styles.middle}>
-      <PapersScene outcome="refused" />
+      <DocumentsIllustration outcome="refused" />
       <Intro center heading={t('account.rejected.heading')} lead={t('account.rejected.lead')} />
       <Card title={t('account.rejected.reason')}>
         <Text selectable>{useMe().rejectReason}</Text>

@@ -6,7 +6,7 @@ import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
 import { toast } from '@/utils/toast'
-import PapersScene from './art/PapersScene'
+import DocumentsIllustration from './art/DocumentsIllustration'
 import AwaitingReview from './AwaitingReview'
 import DocumentsForm from './documents/DocumentsForm'
 import Intro from './Intro'
@@ -30,7 +30,7 @@ const RenewLicense = ({ navigation }: ScreenProps<'RenewLicense'>) => {
 
   return reviewBy ? (
     <AwaitingReview>
-      <PapersScene outcome="waiting" />
+      <DocumentsIllustration outcome="waiting" />
       <Intro center heading={t('account.renewal.waitingHeading')} lead={lead} />
     </AwaitingReview>
   ) : (

@@ -4,7 +4,7 @@ import Button from '@/components/Button'
 import FormField from '@/components/FormField'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { requestResetCode, resetPassword } from '@/queries/account'
@@ -12,7 +12,7 @@ import { messageOf } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { toast } from '@/utils/toast'
 import FormFooter from '../common/FormFooter'
-import { EMAIL, leadsTo, NEW_PASSWORD, sends } from './fieldProps'
+import { EMAIL, returnKeyFocuses, NEW_PASSWORD, returnKeySubmits } from './fieldProps'
 import Intro from './Intro'
 
 const DRAFT = 'reset-code-sent-to'
@@ -20,19 +20,23 @@ const DRAFT = 'reset-code-sent-to'
 const emailForm = resetPasswordForm.pick({ email: true })
 
 const AskForCode = ({ email, onSent }: { email: string; onSent: (email: string) => void }) => {
-  const { control, submit, busy, refusal } = useCheckedForm(emailForm, { email })
+  const { control, submit, busy, refusal } = useValidatedForm(emailForm, { email })
   const send = submit((values) => requestResetCode(values).then(() => onSent(values.email)))
 
   return (
     <Screen footer={<FormFooter label={t('account.reset.send')} busy={busy} refusal={refusal} onPress={send} />}>
       <Intro heading={t('account.reset.askHeading')} lead={t('account.reset.askLead')} />
-      <FormField control={control} {...EMAIL} {...sends(send)} />
+      <FormField control={control} {...EMAIL} {...returnKeySubmits(send)} />
     </Screen>
   )
 }
 
 const EnterCode = ({ email, onOtherEmail }: { email: string; onOtherEmail: () => void }) => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(resetPasswordForm, { email, code: '', password: '' })
+  const { form, control, submit, busy, refusal } = useValidatedForm(resetPasswordForm, {
+    email,
+    code: '',
+    password: '',
+  })
   const send = submit((values) => resetPassword(values).then(() => dropDraft(DRAFT)))
   const sendAgain = () =>
     requestResetCode({ email }).then(
@@ -49,9 +53,14 @@ const EnterCode = ({ email, onOtherEmail }: { email: string; onOtherEmail: () =>
         label={t('account.fields.code')}
         inputMode="numeric"
         autoComplete="one-time-code"
-        {...leadsTo(form, 'password')}
+        {...returnKeyFocuses(form, 'password')}
       />
-      <FormField control={control} {...NEW_PASSWORD} label={t('account.fields.newPassword')} {...sends(send)} />
+      <FormField
+        control={control}
+        {...NEW_PASSWORD}
+        label={t('account.fields.newPassword')}
+        {...returnKeySubmits(send)}
+      />
       <View>
         <Button variant="link" label={t('account.reset.sendAgain')} onPress={sendAgain} />
         <Button variant="link" label={t('account.reset.otherEmail')} onPress={onOtherEmail} />

@@ -3,16 +3,16 @@ import Button from '@/components/Button'
 import FormField from '@/components/FormField'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useFormDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { signIn } from '@/queries/account'
 import FormFooter from '../common/FormFooter'
-import { EMAIL, leadsTo, PASSWORD, sends } from './fieldProps'
+import { EMAIL, returnKeyFocuses, PASSWORD, returnKeySubmits } from './fieldProps'
 import Intro from './Intro'
 
 const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(signInForm, {
+  const { form, control, submit, busy, refusal } = useValidatedForm(signInForm, {
     email: route.params?.email ?? '',
     password: '',
   })
@@ -22,8 +22,8 @@ const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   return (
     <Screen footer={<FormFooter label={t('account.signIn.title')} busy={busy} refusal={refusal} onPress={send} />}>
       <Intro heading={t('account.signIn.heading')} lead={t('account.signIn.lead')} />
-      <FormField control={control} {...EMAIL} {...leadsTo(form, 'password')} />
-      <FormField control={control} {...PASSWORD} {...sends(send)} />
+      <FormField control={control} {...EMAIL} {...returnKeyFocuses(form, 'password')} />
+      <FormField control={control} {...PASSWORD} {...returnKeySubmits(send)} />
       <Button
         variant="link"
         label={t('account.signIn.forgot')}

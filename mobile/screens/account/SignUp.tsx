@@ -7,17 +7,17 @@ import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useFormDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { signUp } from '@/queries/account'
-import { isRefusal } from '@/services/apiError'
+import { hasRefusalCode } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { serverNow } from '@/services/serverTime'
 import FormFooter from '../common/FormFooter'
-import { EMAIL, leadsTo, NEW_PASSWORD, sends } from './fieldProps'
+import { EMAIL, returnKeyFocuses, NEW_PASSWORD, returnKeySubmits } from './fieldProps'
 import Intro from './Intro'
-import JoinSteps from './JoinSteps'
+import SignUpSteps from './SignUpSteps'
 
 const DRAFT = 'sign-up'
 
@@ -31,7 +31,7 @@ const schema = signUpForm.extend({
 const NAME = { autoCapitalize: 'words', autoCorrect: false } as const
 
 const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(schema, {
+  const { form, control, submit, busy, refusal } = useValidatedForm(schema, {
     firstName: '',
     lastName: '',
     birthDate: '',
@@ -48,7 +48,7 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
       await signUp(values)
       await dropDraft(DRAFT)
     } catch (error) {
-      if (!isRefusal(error, 'email_taken')) {
+      if (!hasRefusalCode(error, 'email_taken')) {
         throw error
       }
       setTakenEmail(email)
@@ -58,7 +58,7 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
 
   return (
     <Screen footer={<FormFooter label={t('account.signUp.submit')} busy={busy} refusal={refusal} onPress={send} />}>
-      <JoinSteps current="details" />
+      <SignUpSteps current="details" />
       <Intro heading={t('account.signUp.heading')} lead={t('account.signUp.lead')} />
       <FormField
         control={control}
@@ -66,7 +66,7 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
         label={t('account.fields.firstName')}
         autoComplete="given-name"
         {...NAME}
-        {...leadsTo(form, 'lastName')}
+        {...returnKeyFocuses(form, 'lastName')}
       />
       <FormField
         control={control}
@@ -74,7 +74,7 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
         label={t('account.fields.lastName')}
         autoComplete="family-name"
         {...NAME}
-        {...leadsTo(form, 'birthDate')}
+        {...returnKeyFocuses(form, 'birthDate')}
       />
       {/* No autofill: a phone set to American English would put the month first. */}
       <FormField
@@ -83,7 +83,7 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
         as={DateField}
         label={t('account.fields.birthDate')}
         autoComplete="off"
-        {...leadsTo(form, 'phone')}
+        {...returnKeyFocuses(form, 'phone')}
       />
       <FormField
         control={control}
@@ -92,9 +92,9 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
         hint={t('account.fields.phoneHint')}
         inputMode="tel"
         autoComplete="tel"
-        {...leadsTo(form, 'email')}
+        {...returnKeyFocuses(form, 'email')}
       />
-      <FormField control={control} {...EMAIL} {...leadsTo(form, 'password')} />
+      <FormField control={control} {...EMAIL} {...returnKeyFocuses(form, 'password')} />
       {takenEmail === email && (
         <Button
           small
@@ -103,7 +103,7 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
           onPress={() => navigation.replace('SignIn', { email })}
         />
       )}
-      <FormField control={control} {...NEW_PASSWORD} {...sends(send)} />
+      <FormField control={control} {...NEW_PASSWORD} {...returnKeySubmits(send)} />
     </Screen>
   )
 }

@@ -6,9 +6,9 @@ import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
 import { column, dusk, SHORT_SCREEN, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import DuskScene from './art/DuskScene'
+import WelcomeIllustration from './art/WelcomeIllustration'
 
-const PROMISES = [
+const FEATURES = [
   ['event-available', 'book'],
   ['receipt-long', 'prices'],
   ['lock-open', 'unlock'],
@@ -26,7 +26,7 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
     <View style={styles.page}>
       <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.grow}>
         <View style={[styles.picture, { paddingTop: top + 20, maxWidth: height * WIDEST_PICTURE }]}>
-          <DuskScene />
+          <WelcomeIllustration />
           <View style={styles.name}>
             <Text variant="heading" aria-level={1} color="onNight">
               {t('common.appName')}
@@ -37,16 +37,16 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
           </View>
         </View>
         <View style={styles.sheet}>
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text variant="title">{t('account.welcome.headline')}</Text>
             <Text color="soft" style={styles.valueLine}>
               {t('account.welcome.valueLine')}
             </Text>
             {height >= SHORT_SCREEN &&
-              PROMISES.map(([icon, promise]) => (
-                <View key={promise} style={styles.promise}>
+              FEATURES.map(([icon, feature]) => (
+                <View key={feature} style={styles.feature}>
                   <Icon name={icon} color="primary" />
-                  <Text style={styles.promiseText}>{t(`account.welcome.${promise}`)}</Text>
+                  <Text style={styles.featureText}>{t(`account.welcome.${feature}`)}</Text>
                 </View>
               ))}
           </View>
@@ -74,10 +74,10 @@ const useStyles = themed(({ colors }) => ({
   name: { ...column, flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 20 },
   hours: { paddingHorizontal: 8, overflow: 'hidden', borderRadius: 10, color: dusk.zenith, backgroundColor: dusk.glow },
   sheet: { marginTop: -15, borderTopLeftRadius: 15, borderTopRightRadius: 15, backgroundColor: colors.card },
-  words: { ...column, gap: 10, paddingHorizontal: 20, paddingTop: 25 },
+  textBlock: { ...column, gap: 10, paddingHorizontal: 20, paddingTop: 25 },
   valueLine: { marginTop: -5, marginBottom: 5 },
-  promise: { flexDirection: 'row', gap: 10 },
-  promiseText: { flex: 1 },
+  feature: { flexDirection: 'row', gap: 10 },
+  featureText: { flex: 1 },
   actions: { ...column, gap: 10, padding: 20 },
 }))
 

@@ -27,7 +27,8 @@ export const NEW_PASSWORD = {
 } as const
 
 /** The keyboard's return key moves to another field, and the keyboard stays up. */
-export const leadsTo = <Name>(form: { setFocus: (name: Name) => void }, name: NoInfer<Name>) =>
+export const returnKeyFocuses = <Name>(form: { setFocus: (name: Name) => void }, name: NoInfer<Name>) =>
   ({ returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(name) }) as const
 
-export const sends = (send: () => unknown) => ({ returnKeyType: 'go', onSubmitEditing: () => send() }) as const
+export const returnKeySubmits = (send: () => unknown) =>
+  ({ returnKeyType: 'go', onSubmitEditing: () => send() }) as const

@@ -3,7 +3,7 @@ import { formatMoney, isOpen, SECOND_MS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import Notice from '@/components/Notice'
 import NumberPlate from '@/components/NumberPlate'
 import QueryState from '@/components/QueryState'
@@ -92,9 +92,9 @@ const BookingDetail = ({
       {finalTotal !== null && (
         <Card>
           {finalTotal < quotedTotal && (
-            <Fact label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />
+            <KeyValue label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />
           )}
-          <Fact strong label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
+          <KeyValue strong label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
         </Card>
       )}
       <Card>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Dialog from '@/components/Dialog'
 import Divider from '@/components/Divider'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import { useNow } from '@/hooks/useNow'
@@ -73,10 +73,10 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
         dismissLabel={t('booking.cancel.keep')}
         onDismiss={() => setAskedAt(null)}
       >
-        <Fact label={t('booking.price.paid')} value={formatMoney(booking.quotedTotal)} />
-        {kept > 0 && <Fact label={t('booking.cancel.fee')} value={formatMoney(-kept)} />}
+        <KeyValue label={t('booking.price.paid')} value={formatMoney(booking.quotedTotal)} />
+        {kept > 0 && <KeyValue label={t('booking.cancel.fee')} value={formatMoney(-kept)} />}
         <Divider />
-        <Fact strong label={t('booking.cancel.refund')} value={amount} />
+        <KeyValue strong label={t('booking.cancel.refund')} value={amount} />
         {booking.depositState === 'held' && (
           <Text variant="small" color="soft">
             {t('booking.cancel.depositToo')}

@@ -1,7 +1,7 @@
 import type { Car } from '@rental/contract'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Photo from '@/components/Photo'
+import CarImage from '@/components/CarImage'
 import Text from '@/components/Text'
 
 interface CarHeadingProps {
@@ -11,17 +11,17 @@ interface CarHeadingProps {
 
 const CarHeading = ({ car, children }: CarHeadingProps) => (
   <View style={styles.row}>
-    <View style={styles.words}>
+    <View style={styles.textBlock}>
       <Text variant="heading">{car.model}</Text>
       {children}
     </View>
-    <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
+    <CarImage imageKey={car.photoKey} label={car.model} style={styles.photo} />
   </View>
 )
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  words: { flex: 1, gap: 3, alignItems: 'flex-start' },
+  textBlock: { flex: 1, gap: 3, alignItems: 'flex-start' },
   photo: { width: '36%', height: 66 },
 })
 

@@ -24,9 +24,9 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
   const [protectionPlanId, setProtectionPlanId] = useState<string>()
   const [quantities, setQuantities] = useState<Record<string, number>>({})
   const problem = renterProblem(me, params.endAt)
-  const { offer, whyNone } = useOffer({ ...params, protectionPlanId, quantities })
+  const { offer, fallback } = useOffer({ ...params, protectionPlanId, quantities })
   if (!offer) {
-    return whyNone
+    return fallback
   }
 
   const { car, plans, extras, plan, terms } = offer

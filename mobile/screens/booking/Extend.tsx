@@ -15,7 +15,7 @@ import Card from '@/components/Card'
 import Choices from '@/components/Choices'
 import DateTimeField from '@/components/DateTimeField'
 import EmptyState from '@/components/EmptyState'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
@@ -54,8 +54,8 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
   const summary = (
     <>
       <Card>
-        <Fact label={t('booking.extend.dueBack')} value={range.from} />
-        <Fact label={t('booking.extend.latest')} value={range.to} />
+        <KeyValue label={t('booking.extend.dueBack')} value={range.from} />
+        <KeyValue label={t('booking.extend.latest')} value={range.to} />
         <Choices label={t('booking.station.quick')} options={quickEnds} value={endAt} onChange={setEndAt} />
         <DateTimeField
           label={t('booking.extend.newEnd')}
@@ -65,13 +65,15 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
           error={possible ? undefined : t('booking.extend.outOfRange', range)}
           onChange={(end) => setEndAt(end.toISOString())}
         />
-        {possible && <Fact label={t('booking.extend.km')} value={t('common.km', { km: formatNumber(kmAllowed) })} />}
+        {possible && (
+          <KeyValue label={t('booking.extend.km')} value={t('common.km', { km: formatNumber(kmAllowed) })} />
+        )}
       </Card>
       {possible && (
         <Card title={t('booking.price.title')}>
           <Breakdown terms={booking.terms} times={times} totalLabel={t('booking.extend.newTotal')} />
-          <Fact label={t('booking.extend.alreadyPaid')} value={formatMoney(-booking.quotedTotal)} />
-          <Fact strong label={t('booking.extend.toPay')} value={formatMoney(toPay)} />
+          <KeyValue label={t('booking.extend.alreadyPaid')} value={formatMoney(-booking.quotedTotal)} />
+          <KeyValue strong label={t('booking.extend.toPay')} value={formatMoney(toPay)} />
         </Card>
       )}
     </>

@@ -62,7 +62,7 @@ const Home = ({ navigation }: ScreenProps<'Home'>) => {
     return asList ? (
       <StationList stations={stations.data} onOpen={open} onRefresh={stations.refetch} />
     ) : (
-      <StationMap stations={stations.data} onOpen={open} onInseparable={() => setAsList(true)} />
+      <StationMap stations={stations.data} onOpen={open} onCannotSplit={() => setAsList(true)} />
     )
   }
 

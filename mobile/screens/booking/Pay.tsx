@@ -8,8 +8,8 @@ import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { useOperator } from '@/queries/operator'
 import { payForBooking } from '@/queries/payments'
-import { forgetOutcome } from '@/services/payment'
-import { movedForward, startIsStale, type Times } from '@/utils/rentalTimes'
+import { clearPaymentOutcome } from '@/services/payment'
+import { moveToSoonestStart, startIsStale, type Times } from '@/utils/rentalTimes'
 import Breakdown from './Breakdown'
 import DepositRow from './DepositRow'
 import LaterCharges from './offer/LaterCharges'
@@ -59,13 +59,13 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
     },
   }
 
-  const moved = movedForward(times, now)
+  const moved = moveToSoonestStart(times, now)
   const startTimes = { old: formatTime(times.startAt), time: formatTime(moved.startAt) }
   const moveStart = {
     message: t('booking.pay.stale', startTimes),
     label: t('booking.pay.moveStart', startTimes),
     onPress: () => {
-      forgetOutcome()
+      clearPaymentOutcome()
       setTimes(moved)
     },
   }
@@ -102,13 +102,13 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
 }
 
 const Pay = ({ route: { params } }: ScreenProps<'Pay'>) => {
-  const { offer, whyNone } = useOffer(params)
+  const { offer, fallback } = useOffer(params)
   // Held still: only a refusal that says so may change the figure under the renter's thumb.
-  const [held, setHeld] = useState(offer)
-  if (offer && !held) {
-    setHeld(offer)
+  const [frozenOffer, setFrozenOffer] = useState(offer)
+  if (offer && !frozenOffer) {
+    setFrozenOffer(offer)
   }
-  return held ? <Checkout params={params} offer={held} /> : whyNone
+  return frozenOffer ? <Checkout params={params} offer={frozenOffer} /> : fallback
 }
 
 export default Pay

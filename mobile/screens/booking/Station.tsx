@@ -14,11 +14,11 @@ import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
 import { useNow } from '@/hooks/useNow'
 import { useOfflineReason } from '@/hooks/useOnline'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useRentalOptions, useStationCars, useStations } from '@/queries/catalog'
-import { mayGrow } from '@/queries/paging'
+import { isLoadingMore } from '@/queries/paging'
 import { FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
 import CarCard from './station/CarCard'
 import CarCardOutline from './station/CarCardOutline'
@@ -33,7 +33,7 @@ const Station = ({
 }: ScreenProps<'Station'>) => {
   const now = useNow(MINUTE_MS / 4)
   const offlineReason = useOfflineReason()
-  const { position } = usePosition()
+  const { position } = useLocation()
   const [choice, setChoice] = useState(FIRST_CHOICE)
   const { startAt, endAt } = timesOf(choice, now)
   const problem = periodProblem({ startAt, endAt }, now)
@@ -135,7 +135,9 @@ const Station = ({
         items={listed}
         keyOf={({ id }) => id}
         header={header}
-        footer={shown && <ListEnd query={cars} growing={mayGrow(cars, listed.length)} onRetry={cars.refetch} />}
+        footer={
+          shown && <ListEnd query={cars} loadingMore={isLoadingMore(cars, listed.length)} onRetry={cars.refetch} />
+        }
         empty={whyEmpty()}
         onRefresh={problem ? undefined : cars.refetch}
         renderItem={card}

@@ -5,7 +5,7 @@ import { useOperator } from '@/queries/operator'
 import { toast } from '@/utils/toast'
 
 /** The number is saved on the phone, so this works with no data connection. */
-const CallSupport = (look: Pick<ButtonProps, 'variant' | 'small' | 'style'>) => {
+const CallSupport = (appearance: Pick<ButtonProps, 'variant' | 'small' | 'style'>) => {
   const phone = useOperator().data?.supportPhone
   if (!phone) {
     return null
@@ -14,7 +14,7 @@ const CallSupport = (look: Pick<ButtonProps, 'variant' | 'small' | 'style'>) => 
     Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
       toast(t('common.dialYourself', { phone }), 'info'),
     )
-  return <Button variant="secondary" icon="call" label={t('common.callSupport')} onPress={dial} {...look} />
+  return <Button variant="secondary" icon="call" label={t('common.callSupport')} onPress={dial} {...appearance} />
 }
 
 export default CallSupport

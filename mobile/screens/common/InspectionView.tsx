@@ -5,7 +5,7 @@ import Card from '@/components/Card'
 import DamageList from '@/components/DamageList'
 import DamageOutline from '@/components/DamageOutline'
 import Divider from '@/components/Divider'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import InspectionPhotos from './InspectionPhotos'
@@ -18,10 +18,10 @@ interface InspectionViewProps {
 const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null; odometer: number | null }) => (
   <>
     {fuelPercent !== null && (
-      <Fact label={t('rental.readings.fuel')} value={t('rental.percent', { percent: fuelPercent })} />
+      <KeyValue label={t('rental.readings.fuel')} value={t('rental.percent', { percent: fuelPercent })} />
     )}
     {odometer !== null && (
-      <Fact label={t('rental.readings.odometer')} value={t('common.km', { km: formatNumber(odometer) })} />
+      <KeyValue label={t('rental.readings.odometer')} value={t('common.km', { km: formatNumber(odometer) })} />
     )}
   </>
 )

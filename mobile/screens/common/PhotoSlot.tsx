@@ -4,7 +4,7 @@ import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import IconBadge from '@/components/IconBadge'
-import Meter from '@/components/Meter'
+import ProgressBar from '@/components/ProgressBar'
 import Notice from '@/components/Notice'
 import PhotoViewer from '@/components/PhotoViewer'
 import Text from '@/components/Text'
@@ -13,7 +13,7 @@ import { sizes, themed } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { photoQueue, type QueuedPhoto } from '@/services/photoQueue'
-import QueuedPicture from './QueuedPicture'
+import QueuedImage from './QueuedImage'
 
 interface PhotoSlotProps {
   slot: string
@@ -52,7 +52,7 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
     return (
       <Card onPress={onTake} label={t('account.camera.slot.take', { label })} style={[styles.card, styles.row]}>
         <View style={styles.thumb}>{placeholder ?? <Icon name="image" size={28} color="primary" />}</View>
-        <Text variant="strong" style={styles.words}>
+        <Text variant="strong" style={styles.textBlock}>
           {label}
         </Text>
         <IconBadge name="photo-camera" size={sizes.touch} />
@@ -62,7 +62,7 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
 
   const status = statusOf(photo, online)
   const failed = photo.state === 'failed'
-  const trouble = failed ? t('account.camera.slot.failed') : photo.advice && t(`account.camera.advice.${photo.advice}`)
+  const problem = failed ? t('account.camera.slot.failed') : photo.advice && t(`account.camera.advice.${photo.advice}`)
 
   return (
     <View role="group" aria-label={label}>
@@ -73,19 +73,19 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
             onPress={() => setViewing(true)}
             style={styles.thumb}
           >
-            <QueuedPicture photo={photo} label={label} />
+            <QueuedImage photo={photo} label={label} />
           </Touchable>
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text variant="strong">{label}</Text>
             <View style={styles.status}>
               <Icon name={status.icon} size={16} color={status.color} style={styles.statusIcon} />
-              <Text variant="small" color={status.color} style={styles.words}>
+              <Text variant="small" color={status.color} style={styles.textBlock}>
                 {status.text}
               </Text>
             </View>
-            {photo.state === 'uploading' && <Meter label={label} share={photo.progress} />}
+            {photo.state === 'uploading' && <ProgressBar label={label} share={photo.progress} />}
           </View>
-          {!trouble && (
+          {!problem && (
             <Touchable aria-label={t('account.camera.slot.retake', { label })} onPress={onTake} style={styles.retake}>
               <Text variant="label" color="primary">
                 {t('account.camera.retake')}
@@ -93,17 +93,17 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
             </Touchable>
           )}
         </View>
-        <Notice tone={failed ? 'danger' : 'warning'} message={trouble} />
-        {trouble && (
+        <Notice tone={failed ? 'danger' : 'warning'} message={problem} />
+        {problem && (
           <View style={styles.row}>
-            <Button small label={t('account.camera.retake')} onPress={onTake} style={styles.words} />
+            <Button small label={t('account.camera.retake')} onPress={onTake} style={styles.textBlock} />
             {failed && photo.uri && (
               <Button
                 small
                 variant="secondary"
                 label={t('account.camera.slot.sendAgain')}
                 onPress={() => photoQueue.retry(slot)}
-                style={styles.words}
+                style={styles.textBlock}
               />
             )}
             {!failed && (
@@ -111,8 +111,8 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
                 small
                 variant="secondary"
                 label={t('account.camera.slot.keep')}
-                onPress={() => photoQueue.keep(slot)}
-                style={styles.words}
+                onPress={() => photoQueue.dismissAdvice(slot)}
+                style={styles.textBlock}
               />
             )}
           </View>
@@ -120,7 +120,7 @@ const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) 
       </Card>
       {viewing && (
         <PhotoViewer title={label} onClose={() => setViewing(false)}>
-          <QueuedPicture photo={photo} label={label} whole />
+          <QueuedImage photo={photo} label={label} whole />
         </PhotoViewer>
       )}
     </View>
@@ -139,7 +139,7 @@ const useStyles = themed(({ colors }) => ({
     borderRadius: sizes.cardRadius,
     backgroundColor: colors.wash,
   },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   retake: { justifyContent: 'center', paddingHorizontal: 5 },
   status: { flexDirection: 'row', gap: 5 },
   statusIcon: { marginTop: 2 },

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native'
-import Picture, { type PictureProps } from '@/components/Picture'
+import RemoteImage, { type RemoteImageProps } from '@/components/RemoteImage'
 import { usePrivatePhoto, type PhotoSize } from '@/queries/photos'
 
 export interface PrivatePhotoProps
   extends
-    Pick<PictureProps, 'imageKey' | 'label' | 'contentFit' | 'onLoad'>,
-    Partial<Pick<PictureProps, 'fallbackIcon'>> {
+    Pick<RemoteImageProps, 'imageKey' | 'label' | 'contentFit' | 'onLoad'>,
+    Partial<Pick<RemoteImageProps, 'fallbackIcon'>> {
   size?: PhotoSize
 }
 
@@ -13,7 +13,7 @@ export interface PrivatePhotoProps
 const PrivatePhoto = ({ size = 'thumb', fallbackIcon = 'broken-image', ...picture }: PrivatePhotoProps) => {
   const { data, isFetching } = usePrivatePhoto(picture.imageKey, size)
   return (
-    <Picture
+    <RemoteImage
       {...picture}
       uri={data}
       unavailable={!data && !isFetching}

@@ -6,7 +6,7 @@ import FormField from '@/components/FormField'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { shareCsv } from '@/device/shareCsv'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 import { fetchLedgerCsv } from '@/queries/office'
 import { serverNow } from '@/services/serverTime'
@@ -30,7 +30,7 @@ const thisMonth = () => ({
 })
 
 const Ledger = () => {
-  const { control, submit, busy, refusal } = useCheckedForm(periodForm, thisMonth())
+  const { control, submit, busy, refusal } = useValidatedForm(periodForm, thisMonth())
 
   const exportCsv = submit(async (period) => {
     const name = ['ledger', period.from, period.to].filter(Boolean).join('_')

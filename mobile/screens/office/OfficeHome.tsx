@@ -7,7 +7,7 @@ import { useMe } from '@/context/SessionContext'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
 import { useAttention } from '@/queries/office'
-import { RESOURCE_NAMES, resourceNamed } from './admin/resources'
+import { RESOURCE_NAMES, getResource } from './admin/resources'
 import NeedsAttention from './NeedsAttention'
 
 const OfficeHome = ({ navigation }: ScreenProps<'OfficeHome'>) => {
@@ -51,7 +51,7 @@ const OfficeHome = ({ navigation }: ScreenProps<'OfficeHome'>) => {
           {RESOURCE_NAMES.map((resource) => (
             <Row
               key={resource}
-              icon={resourceNamed(resource).icon}
+              icon={getResource(resource).icon}
               title={t(`office.resources.${resource}.title`)}
               onPress={() => navigation.navigate('AdminList', { resource })}
             />

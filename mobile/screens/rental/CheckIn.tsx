@@ -4,43 +4,43 @@ import Notice from '@/components/Notice'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
 import { useOnline } from '@/hooks/useOnline'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { startCheckIn } from '@/queries/rentals'
 import { wasRefused } from '@/services/apiError'
 import CancelBooking from '../booking/CancelBooking'
 import InspectionGuide from './guide/InspectionGuide'
-import { bookingObstacle, reachObstacle } from './obstacles'
-import Remedy from './Remedy'
+import { bookingBlocker, distanceBlocker } from './blockers'
+import BlockerAction from './BlockerAction'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
-import { useInsistent } from './useInsistent'
+import { useSendWithRetry } from './useSendWithRetry'
 
 const CLOCK_MS = 5000
 
 /** The guide opens at once, signal or none. The server hears of the start as soon as it can be reached, and has the last word. */
-const useStart = ({ booking }: RentalScreenProps) => {
+const useStartCheckIn = ({ booking }: RentalScreenProps) => {
   const now = useNow(CLOCK_MS)
   const started = booking.checkInStartedAt !== null
-  const whereabouts = usePosition()
+  const location = useLocation()
   const [refusal, setRefusal] = useState<string>()
-  const obstacle =
-    bookingObstacle(checkInStateProblem(booking, now), booking, now) ??
-    (started ? null : reachObstacle(whereabouts, booking))
-  const { position } = whereabouts
+  const blocker =
+    bookingBlocker(checkInStateProblem(booking, now), booking, now) ??
+    (started ? null : distanceBlocker(location, booking))
+  const { position } = location
 
-  useInsistent(
-    !started && !obstacle,
+  useSendWithRetry(
+    !started && !blocker,
     async () => position && startCheckIn(booking.id, position),
     (error) => setRefusal(wasRefused(error) ? error.message : undefined),
   )
 
-  return obstacle ?? (refusal && !started ? { message: refusal } : null)
+  return blocker ?? (refusal && !started ? { message: refusal } : null)
 }
 
 const CheckIn = ({ booking }: RentalScreenProps) => {
   const navigation = useAppNavigation()
   const online = useOnline()
-  const obstacle = useStart({ booking })
+  const blocker = useStartCheckIn({ booking })
   const { id, checkedInAt, checkInStartedAt } = booking
   const deadline = checkInStartedAt ? null : noShowAt(booking)
 
@@ -52,8 +52,8 @@ const CheckIn = ({ booking }: RentalScreenProps) => {
 
   const notice = (
     <>
-      <Notice tone="warning" message={obstacle?.message} />
-      <Remedy obstacle={obstacle} bookingId={id} />
+      <Notice tone="warning" message={blocker?.message} />
+      <BlockerAction blocker={blocker} bookingId={id} />
       {booking.excused && !booking.carBack && <CancelBooking booking={booking} />}
       <Notice
         tone="warning"

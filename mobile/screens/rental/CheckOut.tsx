@@ -4,7 +4,7 @@ import Screen from '@/components/Screen'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
 import InspectionGuide from './guide/InspectionGuide'
-import LastLock from './LastLock'
+import FinalLock from './FinalLock'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 
 const CheckOut = ({ booking }: RentalScreenProps) => {
@@ -28,7 +28,11 @@ const CheckOut = ({ booking }: RentalScreenProps) => {
       </Screen>
     )
   }
-  return booking.checkedOutAt ? <LastLock booking={booking} /> : <InspectionGuide booking={booking} phase="check_out" />
+  return booking.checkedOutAt ? (
+    <FinalLock booking={booking} />
+  ) : (
+    <InspectionGuide booking={booking} phase="check_out" />
+  )
 }
 
 export default rentalScreen(CheckOut)

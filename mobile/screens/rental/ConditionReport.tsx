@@ -6,12 +6,12 @@ import type { ScreenProps } from '@/config/routes'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
-import { useCondition } from '@/queries/rentals'
+import { useConditionReport } from '@/queries/rentals'
 import InspectionView from '../common/InspectionView'
 import { correctableUntil } from './correctableUntil'
 
 const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'ConditionReport'>) => {
-  const query = useCondition(params.bookingId)
+  const query = useConditionReport(params.bookingId)
   const booking = useBooking(params.bookingId).data
   const now = useNow()
   const report = query.data

@@ -12,14 +12,14 @@ import { useDraft } from '@/hooks/useDraft'
 import { useNow } from '@/hooks/useNow'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
-import { sendCorrection, useCondition } from '@/queries/rentals'
+import { sendCorrection, useConditionReport } from '@/queries/rentals'
 import { messageOf } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { toast } from '@/utils/toast'
 import CallSupport from '../common/CallSupport'
 import { correctableUntil } from './correctableUntil'
 import DamageEditor from './guide/DamageEditor'
-import { asTyped, checkReadings } from './guide/readings'
+import { toTypedReadings, parseReadings } from './guide/readings'
 import ReadingsFields from './guide/ReadingsFields'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 
@@ -36,7 +36,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
   const recorded = correctedReadings(inspection)
   // A correction that arrived though its answer was lost gives the next one a fresh draft.
   const name = `correction:${booking.id}:${inspection.corrections.length}`
-  const [draft, save] = useDraft(name, { typed: asTyped(recorded), damages: [] as Damage[] })
+  const [draft, save] = useDraft(name, { typed: toTypedReadings(recorded), damages: [] as Damage[] })
   const correct = useMutation({
     mutationFn: (body: Parameters<typeof sendCorrection>[1]) =>
       sendCorrection(inspection, body).then(() => dropDraft(name)),
@@ -45,7 +45,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
     return <Loading />
   }
 
-  const { readings, errors } = checkReadings(draft.typed)
+  const { readings, errors } = parseReadings(draft.typed)
   const changed = (reading: keyof typeof recorded) =>
     readings?.[reading] === recorded[reading] ? undefined : readings?.[reading]
   const body = { fuelPercent: changed('fuelPercent'), odometer: changed('odometer'), damages: draft.damages }
@@ -94,7 +94,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
 }
 
 const CorrectReport = ({ booking }: RentalScreenProps) => {
-  const query = useCondition(booking.id)
+  const query = useConditionReport(booking.id)
   return query.data?.checkIn ? (
     <CorrectionForm booking={booking} inspection={query.data.checkIn} earlierDamages={query.data.earlierDamages} />
   ) : (

@@ -14,7 +14,7 @@ import EndRental from './EndRental'
 import KeyHint from './KeyHint'
 import LockControls from './LockControls'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
-import TripFigures from './TripFigures'
+import TripProgress from './TripProgress'
 
 const Links = ({ booking: { id: bookingId, endAt, actualEndAt, station } }: RentalScreenProps) => {
   const navigation = useAppNavigation()
@@ -45,7 +45,7 @@ const Drive = ({ booking }: RentalScreenProps) => (
   <Screen footer={<EndRental booking={booking} />} onRefresh={() => refreshBooking(booking.id)}>
     <CarSummary car={booking.car} />
     <LockControls booking={booking} />
-    <TripFigures booking={booking} />
+    <TripProgress booking={booking} />
     <KeyHint />
     <CorrectionLink booking={booking} />
     <Links booking={booking} />

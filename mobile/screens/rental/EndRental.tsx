@@ -5,17 +5,17 @@ import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOfflineReason } from '@/hooks/useOnline'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { endRental } from '@/queries/rentals'
 import { messageOf } from '@/services/apiError'
 import { discardInspection } from './guide/draft'
-import { fixObstacle } from './obstacles'
+import { locationBlocker } from './blockers'
 
 const EndRental = ({ booking }: { booking: Booking }) => {
   const navigation = useAppNavigation()
-  const whereabouts = usePosition()
-  const reason = useOfflineReason() ?? fixObstacle(whereabouts)?.message
+  const location = useLocation()
+  const reason = useOfflineReason() ?? locationBlocker(location)?.message
   const checkOut = () => navigation.replace('CheckOut', { bookingId: booking.id })
   const end = useMutation({
     mutationFn: async (position: Position) => {
@@ -37,7 +37,7 @@ const EndRental = ({ booking }: { booking: Booking }) => {
         label={t('rental.drive.end')}
         busy={end.isPending}
         disabledReason={reason}
-        onPress={() => whereabouts.position && end.mutate(whereabouts.position, { onSuccess: checkOut })}
+        onPress={() => location.position && end.mutate(location.position, { onSuccess: checkOut })}
       />
     </>
   )

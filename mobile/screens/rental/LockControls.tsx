@@ -5,22 +5,22 @@ import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Text from '@/components/Text'
 import { useOnline } from '@/hooks/useOnline'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import CallSupport from '../common/CallSupport'
-import CommandTrouble from './CommandTrouble'
-import { fixObstacle, signalObstacle } from './obstacles'
-import Remedy from './Remedy'
+import CommandError from './CommandError'
+import { locationBlocker, offlineBlocker } from './blockers'
+import BlockerAction from './BlockerAction'
 import { useCarCommand } from './useCarCommand'
 
 // The distance is left to the server: the place that the phone has for a moving car is often out of date.
 const LockControls = ({ booking }: { booking: Booking }) => {
-  const whereabouts = usePosition()
-  const obstacle = signalObstacle(useOnline()) ?? fixObstacle(whereabouts)
+  const location = useLocation()
+  const blocker = offlineBlocker(useOnline()) ?? locationBlocker(location)
   const { attempt, send, failed } = useCarCommand(booking)
   const waitingFor = attempt?.state === 'waiting' && attempt.action
   const locked = attempt?.state === 'acked' ? attempt.action === 'lock' : booking.carState?.locked
-  const command = (action: LockAction) => whereabouts.position && send(action, whereabouts.position)
+  const command = (action: LockAction) => location.position && send(action, location.position)
 
   return (
     <Card>
@@ -35,25 +35,25 @@ const LockControls = ({ booking }: { booking: Booking }) => {
             icon={action === 'lock' ? 'lock' : 'lock-open'}
             label={t(`rental.command.${action}`)}
             busy={waitingFor === action}
-            disabled={Boolean(obstacle || waitingFor)}
+            disabled={Boolean(blocker || waitingFor)}
             onPress={() => command(action)}
             style={styles.half}
           />
         ))}
       </View>
-      {(waitingFor || obstacle) && (
+      {(waitingFor || blocker) && (
         <Text variant="small" color="soft" center aria-live="polite">
-          {waitingFor ? t('rental.command.progress') : obstacle?.message}
+          {waitingFor ? t('rental.command.progress') : blocker?.message}
         </Text>
       )}
-      <Remedy obstacle={obstacle} bookingId={booking.id} />
-      <CommandTrouble attempt={attempt} />
+      <BlockerAction blocker={blocker} bookingId={booking.id} />
+      <CommandError attempt={attempt} />
       {failed && attempt && (
         <Button
           variant="secondary"
           icon="refresh"
           label={t('common.retry')}
-          disabled={Boolean(obstacle)}
+          disabled={Boolean(blocker)}
           onPress={() => command(attempt.action)}
         />
       )}

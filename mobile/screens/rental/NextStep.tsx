@@ -4,12 +4,12 @@ import Button from '@/components/Button'
 import Text from '@/components/Text'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { useOperator } from '@/queries/operator'
-import { useCondition } from '@/queries/rentals'
-import { bookingObstacle, reachObstacle } from './obstacles'
-import Remedy from './Remedy'
+import { useConditionReport } from '@/queries/rentals'
+import { bookingBlocker, distanceBlocker } from './blockers'
+import BlockerAction from './BlockerAction'
 import { useLiveBooking } from './useLiveBooking'
 
 interface NextStepProps {
@@ -19,13 +19,13 @@ interface NextStepProps {
 const StartCheckIn = ({ booking }: NextStepProps) => {
   const navigation = useAppNavigation()
   const now = useNow()
-  const closed = checkInStateProblem(booking, now)
-  const whereabouts = usePosition(!closed)
-  const obstacle = bookingObstacle(closed, booking, now) ?? reachObstacle(whereabouts, booking)
+  const problem = checkInStateProblem(booking, now)
+  const location = useLocation(!problem)
+  const blocker = bookingBlocker(problem, booking, now) ?? distanceBlocker(location, booking)
 
-  useLiveBooking(booking.id, closed?.code === 'too_early' ? 'still' : 'steady')
+  useLiveBooking(booking.id, problem?.code === 'too_early' ? 'off' : 'normal')
   // Fetched on the way, since there may be no signal at the car.
-  useCondition(booking.id, closed?.code !== 'too_early')
+  useConditionReport(booking.id, problem?.code !== 'too_early')
   useOperator()
 
   return (
@@ -33,20 +33,20 @@ const StartCheckIn = ({ booking }: NextStepProps) => {
       <Button
         icon="photo-camera"
         label={t('rental.next.start')}
-        disabledReason={obstacle?.message}
+        disabledReason={blocker?.message}
         onPress={() => navigation.navigate('CheckIn', { bookingId: booking.id })}
       />
-      {!obstacle && (
+      {!blocker && (
         <Text variant="small" color="soft" center aria-live="polite">
           {t('rental.next.arrived')}
         </Text>
       )}
-      <Remedy obstacle={obstacle} bookingId={booking.id} />
+      <BlockerAction blocker={blocker} bookingId={booking.id} />
     </>
   )
 }
 
-const stageOf = ({ status, checkInStartedAt, checkedInAt, odometerInDoubt }: Booking) => {
+const nextScreenFor = ({ status, checkInStartedAt, checkedInAt, odometerInDoubt }: Booking) => {
   if (status === 'active') {
     return odometerInDoubt
       ? ({ screen: 'CheckOut', label: 'returned', icon: 'schedule' } as const)
@@ -61,15 +61,15 @@ const stageOf = ({ status, checkInStartedAt, checkedInAt, odometerInDoubt }: Boo
 /** The one thing to do next with an open booking. */
 const NextStep = ({ booking }: NextStepProps) => {
   const navigation = useAppNavigation()
-  const stage = stageOf(booking)
+  const next = nextScreenFor(booking)
   if (!isOpen(booking.status)) {
     return null
   }
-  return stage ? (
+  return next ? (
     <Button
-      icon={stage.icon}
-      label={t(`rental.next.${stage.label}`)}
-      onPress={() => navigation.navigate(stage.screen, { bookingId: booking.id })}
+      icon={next.icon}
+      label={t(`rental.next.${next.label}`)}
+      onPress={() => navigation.navigate(next.screen, { bookingId: booking.id })}
     />
   ) : (
     <StartCheckIn booking={booking} />

@@ -2,7 +2,7 @@ import type { Booking } from '@rental/contract'
 import { formatMoney, returnCharge } from '@rental/rules'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import Screen from '@/components/Screen'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
@@ -52,7 +52,7 @@ const Returned = ({ booking }: { booking: Booking }) => {
         title={t('rental.checkOut.finalCharge')}
         charge={returnCharge(booking, actualEndAt ?? endAt, kmDriven)}
       >
-        <Fact label={t('rental.checkOut.wholeRental')} value={formatMoney(finalTotal)} />
+        <KeyValue label={t('rental.checkOut.wholeRental')} value={formatMoney(finalTotal)} />
       </ReturnChargeLines>
     </Screen>
   )

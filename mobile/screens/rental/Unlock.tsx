@@ -8,17 +8,17 @@ import { SHORT_SCREEN } from '@/config/theme'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
 import { useOnline } from '@/hooks/useOnline'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import CancelBooking from '../booking/CancelBooking'
 import CallSupport from '../common/CallSupport'
 import CarSummary from './CarSummary'
-import CommandDial from './CommandDial'
-import CommandTrouble from './CommandTrouble'
+import CommandButton from './CommandButton'
+import CommandError from './CommandError'
 import CorrectionLink from './CorrectionLink'
 import KeyHint from './KeyHint'
-import { bookingObstacle, reachObstacle, signalObstacle } from './obstacles'
-import Remedy from './Remedy'
+import { bookingBlocker, distanceBlocker, offlineBlocker } from './blockers'
+import BlockerAction from './BlockerAction'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 import { useCarCommand } from './useCarCommand'
 
@@ -36,7 +36,7 @@ const Unlocked = ({ booking }: RentalScreenProps) => {
     >
       <View role="alert" style={styles.stage}>
         <IconBadge name="lock-open" tone="live" size={130} />
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text variant="title" center>
             {t('rental.unlock.open')}
           </Text>
@@ -56,18 +56,18 @@ const Unlock = ({ booking }: RentalScreenProps) => {
   const now = useNow()
   const online = useOnline()
   const { height } = useWindowDimensions()
-  const whereabouts = usePosition()
+  const location = useLocation()
   const { attempt, send, failed } = useCarCommand(booking)
 
   if (booking.status === 'active' || attempt?.state === 'acked') {
     return <Unlocked booking={booking} />
   }
 
-  const { position } = whereabouts
-  const obstacle =
-    bookingObstacle(commandStateProblem(booking, 'unlock', now), booking, now) ??
-    signalObstacle(online) ??
-    reachObstacle(whereabouts, booking)
+  const { position } = location
+  const blocker =
+    bookingBlocker(commandStateProblem(booking, 'unlock', now), booking, now) ??
+    offlineBlocker(online) ??
+    distanceBlocker(location, booking)
   const waiting = attempt?.state === 'waiting'
 
   return (
@@ -76,30 +76,30 @@ const Unlock = ({ booking }: RentalScreenProps) => {
       <View style={styles.stage}>
         {failed && (
           <View style={styles.wide}>
-            <CommandTrouble attempt={attempt} />
+            <CommandError attempt={attempt} />
           </View>
         )}
         {!failed && (
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text variant="heading" center>
               {t(waiting ? 'rental.unlock.opening' : 'rental.unlock.ready')}
             </Text>
             <Text color="soft" center aria-live="polite">
-              {waiting ? t('rental.unlock.openingHint') : (obstacle?.message ?? t('rental.unlock.readyHint'))}
+              {waiting ? t('rental.unlock.openingHint') : (blocker?.message ?? t('rental.unlock.readyHint'))}
             </Text>
           </View>
         )}
-        <CommandDial
+        <CommandButton
           action="unlock"
           attempt={attempt}
-          disabledReason={obstacle?.message}
+          disabledReason={blocker?.message}
           reasonShownAbove={!failed}
           onPress={() => position && void send('unlock', position)}
         />
       </View>
-      <Remedy obstacle={obstacle} bookingId={booking.id} />
+      <BlockerAction blocker={blocker} bookingId={booking.id} />
       {booking.excused && !waiting && (
-        <View style={styles.wayOut}>
+        <View style={styles.cancel}>
           <Text color="soft" center>
             {t('rental.unlock.ourFault')}
           </Text>
@@ -112,8 +112,8 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
-  words: { gap: 5 },
-  wayOut: { gap: 10 },
+  textBlock: { gap: 5 },
+  cancel: { gap: 10 },
   wide: { alignSelf: 'stretch' },
 })
 

@@ -2,28 +2,28 @@ import type { Booking } from '@rental/contract'
 import { COMMAND_MS, hasTheCar, MINUTE_MS, type LockAction, type Position } from '@rental/rules'
 import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
-import { feelFailure, feelSuccess } from '@/device/haptics'
+import { hapticFailure, hapticSuccess } from '@/device/haptics'
 import { t } from '@/lang/i18n'
 import { refreshBooking, useBooking } from '@/queries/bookings'
 import { messageOf } from '@/services/apiError'
-import { commandCar, DELIVERY_MS, type CommandOutcome } from '@/services/carCommand'
+import { sendCarCommand, DELIVERY_MS, type CommandOutcome } from '@/services/carCommand'
 import { useLiveBooking } from './useLiveBooking'
 
 // For this long after a tap, a late answer shows within a breath.
-const WATCH_CLOSELY_MS = 2 * MINUTE_MS
+const FAST_POLL_WINDOW_MS = 2 * MINUTE_MS
 
 /** Its times are by the phone's clock: the wait is the renter's, whatever the server's time does. */
-export interface Attempt {
+export interface CommandAttempt {
   action: LockAction
   state: 'waiting' | 'refused' | CommandOutcome
   startedAt: number
   endedAt?: number
   refusal?: string
   /** The car was already as asked, so the booking cannot show whether it answered. */
-  wasSo: boolean
+  doneBeforeSending: boolean
 }
 
-const isAsAsked = (booking: Booking, action: LockAction) => {
+const showsActionDone = (booking: Booking, action: LockAction) => {
   if (action === 'unlock') {
     return hasTheCar(booking) && booking.carState?.locked === false
   }
@@ -33,70 +33,75 @@ const isAsAsked = (booking: Booking, action: LockAction) => {
 }
 
 /** The booking has the last word: it shows a late ack, settles a lost answer, and takes over once it is newer than the ack. */
-const inLightOf = (booking: Booking, readAt: number, attempt: Attempt): Attempt | undefined => {
-  const { action, state, startedAt, endedAt = Infinity, wasSo } = attempt
+const reconcileAttempt = (booking: Booking, fetchedAt: number, attempt: CommandAttempt): CommandAttempt | undefined => {
+  const { action, state, startedAt, endedAt = Infinity, doneBeforeSending } = attempt
   if (state === 'acked') {
-    return readAt > endedAt ? undefined : attempt
+    return fetchedAt > endedAt ? undefined : attempt
   }
-  if (state !== 'refused' && !wasSo && isAsAsked(booking, action)) {
-    return { ...attempt, state: 'acked', endedAt: readAt }
+  if (state !== 'refused' && !doneBeforeSending && showsActionDone(booking, action)) {
+    return { ...attempt, state: 'acked', endedAt: fetchedAt }
   }
-  return state === 'unheard' && readAt > startedAt + DELIVERY_MS + COMMAND_MS
-    ? { ...attempt, state: 'silent' }
+  return state === 'connectionLost' && fetchedAt > startedAt + DELIVERY_MS + COMMAND_MS
+    ? { ...attempt, state: 'timedOut' }
     : attempt
 }
 
 /** For a renter who is looking at the car and not at the phone. */
-const useOutcomeFeedback = (attempt: Attempt | undefined) => {
+const useOutcomeFeedback = (attempt: CommandAttempt | undefined) => {
   const { action, state, refusal } = attempt ?? {}
   useEffect(() => {
     if (state === 'acked') {
-      feelSuccess()
+      hapticSuccess()
       AccessibilityInfo.announceForAccessibility(t(action === 'lock' ? 'rental.drive.locked' : 'rental.unlock.open'))
-    } else if (state === 'silent' || state === 'refused') {
-      feelFailure()
-      AccessibilityInfo.announceForAccessibility(refusal ?? t('rental.command.silent'))
+    } else if (state === 'timedOut' || state === 'refused') {
+      hapticFailure()
+      AccessibilityInfo.announceForAccessibility(refusal ?? t('rental.command.timedOut'))
     }
   }, [action, state, refusal])
 }
 
 /** The latest command sent from this screen, and the way to send the next. */
 export const useCarCommand = (booking: Booking) => {
-  const [kept, setKept] = useState<Attempt>()
-  const readAt = useBooking(booking.id).dataUpdatedAt
-  const attempt = kept && inLightOf(booking, readAt, kept)
-  if (attempt !== kept) {
-    setKept(attempt)
+  const [saved, setSaved] = useState<CommandAttempt>()
+  const fetchedAt = useBooking(booking.id).dataUpdatedAt
+  const attempt = saved && reconcileAttempt(booking, fetchedAt, saved)
+  if (attempt !== saved) {
+    setSaved(attempt)
   }
   const state = attempt?.state
 
   useLiveBooking(
     booking.id,
-    attempt && state !== 'refused' && readAt < attempt.startedAt + WATCH_CLOSELY_MS ? 'atTheDoor' : 'still',
+    attempt && state !== 'refused' && fetchedAt < attempt.startedAt + FAST_POLL_WINDOW_MS ? 'fast' : 'off',
   )
   useOutcomeFeedback(attempt)
 
   // Taps can come faster than the screen is drawn.
-  const tapped = useRef(false)
+  const inFlight = useRef(false)
   useEffect(() => {
-    tapped.current = attempt?.state === 'waiting'
+    inFlight.current = attempt?.state === 'waiting'
   }, [attempt])
 
   const send = async (action: LockAction, position: Position) => {
-    if (tapped.current) {
+    if (inFlight.current) {
       return
     }
-    tapped.current = true
-    const sent: Attempt = { action, state: 'waiting', startedAt: Date.now(), wasSo: isAsAsked(booking, action) }
-    setKept(sent)
-    const ending = await commandCar({ bookingId: booking.id, action, position }).then(
+    inFlight.current = true
+    const sent: CommandAttempt = {
+      action,
+      state: 'waiting',
+      startedAt: Date.now(),
+      doneBeforeSending: showsActionDone(booking, action),
+    }
+    setSaved(sent)
+    const result = await sendCarCommand({ bookingId: booking.id, action, position }).then(
       (outcome) => ({ state: outcome }),
       (error: unknown) => ({ state: 'refused', refusal: messageOf(error) }) as const,
     )
-    const ended = { ...sent, ...ending, endedAt: Date.now() }
-    setKept((latest) => (latest === sent ? ended : latest))
+    const ended = { ...sent, ...result, endedAt: Date.now() }
+    setSaved((latest) => (latest === sent ? ended : latest))
     void refreshBooking(booking.id)
   }
 
-  return { attempt, send, failed: state === 'silent' || state === 'unheard' || state === 'refused' }
+  return { attempt, send, failed: state === 'timedOut' || state === 'connectionLost' || state === 'refused' }
 }

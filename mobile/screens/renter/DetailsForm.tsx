@@ -5,7 +5,7 @@ import DiscardGuard from '@/components/DiscardGuard'
 import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
 import { useMe } from '@/context/SessionContext'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { editProfile } from '@/queries/profile'
@@ -14,7 +14,7 @@ import { toast } from '@/utils/toast'
 const detailsOf = ({ firstName, lastName, phone }: Me) => ({ firstName, lastName, phone: formatPhone(phone) })
 
 const DetailsForm = () => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(profileForm, detailsOf(useMe()))
+  const { form, control, submit, busy, refusal } = useValidatedForm(profileForm, detailsOf(useMe()))
   const offlineReason = useOfflineReason()
   const { isDirty } = form.formState
 

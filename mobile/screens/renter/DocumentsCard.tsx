@@ -1,7 +1,7 @@
 import { formatDate, formatInstant, licenseExpired, MINUTE_MS } from '@rental/rules'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import StatusPill from '@/components/StatusPill'
@@ -18,7 +18,7 @@ const DocumentsCard = () => {
   return (
     <Card>
       <Row icon="badge" title={t('renter.profile.documents')} end={<StatusPill status={status} />} />
-      {licenseExpiry && <Fact label={t('renter.profile.licenseExpiry')} value={formatDate(licenseExpiry)} />}
+      {licenseExpiry && <KeyValue label={t('renter.profile.licenseExpiry')} value={formatDate(licenseExpiry)} />}
       {status === 'approved' &&
         (reviewBy ? (
           <Notice message={t('renter.profile.renewalWaits', { time: formatInstant(reviewBy) })} />

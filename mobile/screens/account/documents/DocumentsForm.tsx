@@ -14,8 +14,8 @@ import { photoQueue } from '@/services/photoQueue'
 import { serverNow } from '@/services/serverTime'
 import PhotoSlot from '../../common/PhotoSlot'
 import DocumentSketch from '../art/DocumentSketch'
-import { CardGuide, FaceGuide } from '../art/guides'
-import { leadsTo } from '../fieldProps'
+import { CardOverlay, FaceOverlay } from '../art/cameraOverlays'
+import { returnKeyFocuses } from '../fieldProps'
 import type { DocumentKind } from './kinds'
 import SubmitFooter from './SubmitFooter'
 import { useSubmission } from './useSubmission'
@@ -30,18 +30,18 @@ const shotOf = (kind: DocumentKind): Shot => ({
   hint: t(`account.documents.${kind}.hint`),
   step: t('common.oneOf', { number: DOCUMENT_KINDS.indexOf(kind) + 1, count: DOCUMENT_KINDS.length }),
   ...(kind === 'selfie'
-    ? { facing: 'front', guide: <FaceGuide /> }
-    : { facing: 'back', guide: <CardGuide />, aspect: 4 / 3 }),
+    ? { facing: 'front', overlay: <FaceOverlay /> }
+    : { facing: 'back', overlay: <CardOverlay />, aspect: 4 / 3 }),
 })
 
 const DocumentsForm = ({ children }: DocumentsFormProps) => {
   const submission = useSubmission()
-  const { form, control, slotOf, photoOf, wished, withdraw } = submission
+  const { form, control, slotOf, photoOf, submitRequested, cancelSubmit } = submission
   const [shooting, setShooting] = useState<DocumentKind>()
   const expiry = calendarDate.safeParse(useWatch({ control, name: 'licenseExpiry' })).data
 
   const open = (kind: DocumentKind) => {
-    withdraw()
+    cancelSubmit()
     setShooting(kind)
   }
 
@@ -76,8 +76,8 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
-        readOnly={wished}
-        {...leadsTo(form, 'licenseExpiry')}
+        readOnly={submitRequested}
+        {...returnKeyFocuses(form, 'licenseExpiry')}
       />
       <FormField
         control={control}
@@ -86,7 +86,7 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
         label={t('account.fields.licenseExpiry')}
         autoComplete="off"
         returnKeyType="done"
-        readOnly={wished}
+        readOnly={submitRequested}
       />
       <Notice
         tone="warning"

@@ -10,26 +10,26 @@ interface SubmitFooterProps {
 }
 
 const SubmitFooter = ({
-  submission: { control, photoOf, online, wished, sending, refusal, wish, withdraw },
+  submission: { control, photoOf, online, submitRequested, sending, refusal, requestSubmit, cancelSubmit },
 }: SubmitFooterProps) => {
   const license = useWatch({ control, name: ['licenseNumber', 'licenseExpiry'] })
   const photos = DOCUMENT_KINDS.map(photoOf)
   const missing = photos.filter((photo) => !photo).length
-  const advised = photos.some((photo) => photo?.advice)
+  const hasAdvice = photos.some((photo) => photo?.advice)
 
-  const obstacle =
+  const blocker =
     (missing > 0 && t('account.documents.photosMissing', { count: missing })) ||
     (photos.some((photo) => photo?.state === 'failed') && t('account.documents.photoFailed')) ||
     (license.some((typed) => !typed.trim()) && t('account.documents.licenseMissing'))
 
-  if (wished && !sending) {
-    const needsUser = obstacle || (advised && t('account.documents.checkAdvice'))
+  if (submitRequested && !sending) {
+    const needsUser = blocker || (hasAdvice && t('account.documents.checkAdvice'))
     return (
       <Notice
         tone={needsUser ? 'warning' : 'info'}
         icon={needsUser ? undefined : 'schedule'}
         message={needsUser || t(online ? 'account.documents.waitingForUploads' : 'account.documents.waitingForSignal')}
-        action={{ label: t('account.documents.stopWaiting'), onPress: withdraw }}
+        action={{ label: t('account.documents.stopWaiting'), onPress: cancelSubmit }}
       />
     )
   }
@@ -37,8 +37,8 @@ const SubmitFooter = ({
     <>
       <Notice tone="danger" message={refusal} />
       {/* The slot may have scrolled out of sight, and Submit keeps its photo. */}
-      <Notice tone="warning" message={advised && !obstacle && t('account.documents.adviceAbove')} />
-      <Button label={t('account.documents.submit')} busy={sending} disabledReason={obstacle} onPress={wish} />
+      <Notice tone="warning" message={hasAdvice && !blocker && t('account.documents.adviceAbove')} />
+      <Button label={t('account.documents.submit')} busy={sending} disabledReason={blocker} onPress={requestSubmit} />
     </>
   )
 }

@@ -2,13 +2,13 @@ import { DOCUMENT_KINDS, licenseForm } from '@rental/contract'
 import { onlineManager } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 import { useMe } from '@/context/SessionContext'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useDraft, useFormDraft } from '@/hooks/useDraft'
 import { useOnline } from '@/hooks/useOnline'
 import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { submitDocuments } from '@/queries/account'
-import { isRefusal } from '@/services/apiError'
+import { hasRefusalCode } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { photoQueue } from '@/services/photoQueue'
 import { toast } from '@/utils/toast'
@@ -17,15 +17,18 @@ import { KEY_FIELDS, type DocumentKind } from './kinds'
 /** One round of documents. Submit is a standing wish: they go in once the photos are up, after a restart if need be. */
 export const useSubmission = () => {
   // Named after the last submission, so that a resubmission or a renewal starts with empty slots.
-  const round = `documents:${useMe().submittedAt ?? 'first'}`
-  const slotOf = (kind: DocumentKind) => `${round}:${kind}`
+  const draftName = `documents:${useMe().submittedAt ?? 'first'}`
+  const slotOf = (kind: DocumentKind) => `${draftName}:${kind}`
   const slots = DOCUMENT_KINDS.map(slotOf)
 
   const online = useOnline()
   const queued = usePhotos()
-  const { form, control, submit, busy, refusal } = useCheckedForm(licenseForm, { licenseNumber: '', licenseExpiry: '' })
-  const restored = useFormDraft(round, form, ['licenseNumber', 'licenseExpiry'])
-  const [wished = false, setWished] = useDraft<boolean>(`${round}:submit`, false)
+  const { form, control, submit, busy, refusal } = useValidatedForm(licenseForm, {
+    licenseNumber: '',
+    licenseExpiry: '',
+  })
+  const restored = useFormDraft(draftName, form, ['licenseNumber', 'licenseExpiry'])
+  const [submitRequested = false, setSubmitRequested] = useDraft<boolean>(`${draftName}:submit`, false)
 
   const photoOf = (kind: DocumentKind) => queued[slotOf(kind)]
   const keyOf = (kind: DocumentKind) => photoOf(kind)?.imageKey ?? ''
@@ -40,33 +43,36 @@ export const useSubmission = () => {
       })
     } catch (error) {
       // The server drops an upload that has gone unused for a week.
-      const fields = isRefusal(error, 'invalid') ? error.fields : {}
-      const lapsed = DOCUMENT_KINDS.filter((kind) => KEY_FIELDS[kind] in fields)
-      if (lapsed.length === 0) {
+      const fields = hasRefusalCode(error, 'invalid') ? error.fields : {}
+      const expired = DOCUMENT_KINDS.filter((kind) => KEY_FIELDS[kind] in fields)
+      if (expired.length === 0) {
         throw error
       }
-      toast(t('account.documents.photosLapsed'), 'danger')
-      return photoQueue.forget(lapsed.map(slotOf))
+      toast(t('account.documents.photosExpired'), 'danger')
+      return photoQueue.remove(expired.map(slotOf))
     }
-    await Promise.all([photoQueue.forget(slots), dropDraft(round)])
+    await Promise.all([photoQueue.remove(slots), dropDraft(draftName)])
   })
 
   // The wish outlives only a try that lost its signal.
-  const fulfil = useEffectEvent(() => send().finally(() => onlineManager.isOnline() && setWished(false)))
+  const sendWhenReady = useEffectEvent(() =>
+    send().finally(() => onlineManager.isOnline() && setSubmitRequested(false)),
+  )
 
-  const due = wished && restored && online && DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
+  const ready =
+    submitRequested && restored && online && DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
 
   useEffect(() => {
-    if (due) {
-      void fulfil()
+    if (ready) {
+      void sendWhenReady()
     }
-  }, [due])
+  }, [ready])
 
   // Advice that was on show when Submit was pressed has had its answer. Advice that comes later is waited for.
-  const wish = async () => {
+  const requestSubmit = async () => {
     if (await form.trigger(undefined, { shouldFocus: true })) {
-      await Promise.all(slots.map((slot) => photoQueue.keep(slot)))
-      setWished(true)
+      await Promise.all(slots.map((slot) => photoQueue.dismissAdvice(slot)))
+      setSubmitRequested(true)
     }
   }
 
@@ -76,11 +82,11 @@ export const useSubmission = () => {
     slotOf,
     photoOf,
     online,
-    wished,
-    sending: busy || due,
+    submitRequested,
+    sending: busy || ready,
     refusal,
-    wish,
-    withdraw: () => setWished(false),
+    requestSubmit,
+    cancelSubmit: () => setSubmitRequested(false),
   }
 }
 

@@ -5,7 +5,7 @@ import Chip from '@/components/Chip'
 import Dialog from '@/components/Dialog'
 import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 
 interface RejectDialogProps {
@@ -18,7 +18,7 @@ const COMMON_REASONS = ['blurred', 'mismatch', 'expired', 'details', 'wrongDocum
 
 /** Stays mounted while hidden, so that a reason outlasts another look at the photos. */
 const RejectDialog = ({ visible, onReject, onDismiss }: RejectDialogProps) => {
-  const { form, control, submit, busy, refusal } = useCheckedForm(rejectForm, { reason: '' })
+  const { form, control, submit, busy, refusal } = useValidatedForm(rejectForm, { reason: '' })
   const typed = useWatch({ control, name: 'reason' })
 
   const toggle = (sentence: string) => {

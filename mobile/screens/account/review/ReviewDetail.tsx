@@ -12,11 +12,11 @@ import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
-import { decide, nextToReview, prefetchReview, useReview } from '@/queries/reviews'
-import { isRefusal, messageOf } from '@/services/apiError'
+import { decideReview, nextToReview, prefetchReview, useReview } from '@/queries/reviews'
+import { hasRefusalCode, messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
 import RejectDialog from './RejectDialog'
-import ReviewFile from './ReviewFile'
+import ReviewDocuments from './ReviewDocuments'
 
 interface DecisionProps {
   review: Review
@@ -25,28 +25,28 @@ interface DecisionProps {
 }
 
 // A double tap on Approve must not reach the next person.
-const FIRST_LOOK_MS = 700
+const TAP_GUARD_MS = 700
 
 const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   const me = useMe()
   const offlineReason = useOfflineReason()
   const [rejecting, setRejecting] = useState(false)
-  const [shown, setShown] = useState<string[]>([])
-  const [looked, setLooked] = useState(false)
+  const [loadedKeys, setLoadedKeys] = useState<string[]>([])
+  const [tapGuardOver, setTapGuardOver] = useState(false)
   const [reloads, setReloads] = useState(0)
 
   useEffect(() => {
-    const timer = setTimeout(() => setLooked(true), FIRST_LOOK_MS)
+    const timer = setTimeout(() => setTapGuardOver(true), TAP_GUARD_MS)
     return () => clearTimeout(timer)
   }, [])
 
   const decision = useMutation({
-    mutationFn: (reason?: string) => decide(review, reason),
+    mutationFn: (reason?: string) => decideReview(review, reason),
     onSuccess: (_nothing, reason) => {
       toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: fullName(review) }))
       onNext()
     },
-    onError: (error) => isRefusal(error, 'already_decided', 'documents_replaced') && setRejecting(false),
+    onError: (error) => hasRefusalCode(error, 'already_decided', 'documents_replaced') && setRejecting(false),
   })
 
   const reload = () => {
@@ -54,9 +54,11 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
     return onRefresh()
   }
 
-  const barred = (review.id === me.id && t('account.review.ownAccount')) || offlineReason
-  const unseen =
-    looked && review.documents.some(({ imageKey }) => !shown.includes(imageKey)) && t('account.review.photosLoading')
+  const blockedReason = (review.id === me.id && t('account.review.ownAccount')) || offlineReason
+  const loadingReason =
+    tapGuardOver &&
+    review.documents.some(({ imageKey }) => !loadedKeys.includes(imageKey)) &&
+    t('account.review.photosLoading')
   const approving = decision.isPending && !rejecting
 
   const choices = (
@@ -65,21 +67,21 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
         <Button
           variant="danger"
           label={t('account.review.reject')}
-          disabled={Boolean(barred) || approving}
+          disabled={Boolean(blockedReason) || approving}
           onPress={() => setRejecting(true)}
           style={styles.choice}
         />
         <Button
           label={t('account.review.approve')}
-          disabled={Boolean(barred || unseen) || !looked}
+          disabled={Boolean(blockedReason || loadingReason) || !tapGuardOver}
           busy={approving}
           onPress={() => decision.mutate(undefined)}
           style={styles.choice}
         />
       </View>
-      {(barred || unseen) && (
+      {(blockedReason || loadingReason) && (
         <Text variant="small" color="soft" center>
-          {barred || unseen}
+          {blockedReason || loadingReason}
         </Text>
       )}
     </>
@@ -95,7 +97,11 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
 
   return (
     <Screen footer={footer} onRefresh={reload}>
-      <ReviewFile key={reloads} review={review} onPhotoShown={(imageKey) => setShown((keys) => [...keys, imageKey])} />
+      <ReviewDocuments
+        key={reloads}
+        review={review}
+        onPhotoShown={(imageKey) => setLoadedKeys((keys) => [...keys, imageKey])}
+      />
       <RejectDialog visible={rejecting} onReject={decision.mutateAsync} onDismiss={() => setRejecting(false)} />
     </Screen>
   )

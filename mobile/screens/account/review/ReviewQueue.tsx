@@ -23,7 +23,7 @@ const ReviewQueue = ({ navigation }: ScreenProps<'ReviewQueue'>) => {
   const card = useCallback(
     ({ id, firstName, lastName, status, submittedAt, reviewBy }: User) => (
       <Card onPress={() => navigation.navigate('ReviewDetail', { userId: id })} style={styles.row}>
-        <View style={styles.words}>
+        <View style={styles.textBlock}>
           <Text variant="strong">{fullName({ firstName, lastName })}</Text>
           <Text variant="small" color="soft">
             {submittedAt && t('account.review.submitted', { time: formatInstant(submittedAt) })}
@@ -57,7 +57,7 @@ const ReviewQueue = ({ navigation }: ScreenProps<'ReviewQueue'>) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 5, marginTop: 5 },
 })
 

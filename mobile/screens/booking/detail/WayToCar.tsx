@@ -8,11 +8,11 @@ import Row from '@/components/Row'
 import Text from '@/components/Text'
 import MapCanvas from '@/device/map/MapCanvas'
 import { openSettings } from '@/device/settings'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { formatDuration } from '@/utils/duration'
 import { squareAround } from '@/utils/mercator'
-import { Pin, positionMarkers } from '../MapMarks'
+import { Pin, positionMarkers } from '../MapMarkers'
 
 const BESIDE_M = 15
 const LONGEST_WALK_M = 3000
@@ -23,8 +23,11 @@ const describeDistance = (metres: number) => {
   if (metres <= BESIDE_M) {
     return t('booking.detail.beside')
   }
-  const words = { distance: formatDistance(metres), duration: formatDuration((metres / WALKED_M_A_MINUTE) * MINUTE_MS) }
-  return t(metres <= LONGEST_WALK_M ? 'booking.detail.walk' : 'booking.detail.straightLine', words)
+  const details = {
+    distance: formatDistance(metres),
+    duration: formatDuration((metres / WALKED_M_A_MINUTE) * MINUTE_MS),
+  }
+  return t(metres <= LONGEST_WALK_M ? 'booking.detail.walk' : 'booking.detail.straightLine', details)
 }
 
 interface WayToCarProps {
@@ -34,7 +37,7 @@ interface WayToCarProps {
 
 const WayToCar = ({ booking, now }: WayToCarProps) => {
   const { station, carState, carBack } = booking
-  const { position, access } = usePosition()
+  const { position, access } = useLocation()
   const { lat, lng } = carState?.position ?? station
   const car = useMemo(() => ({ lat, lng }), [lat, lng])
   const metres = position && isAccurate(position) ? distanceM(position, car) : null
@@ -71,7 +74,7 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
           ]}
         />
       </View>
-      <View style={styles.words}>
+      <View style={styles.details}>
         <Row icon="place" title={station.name} detail={station.address} />
         <Row
           icon={metres === null ? 'location-searching' : 'directions-walk'}
@@ -92,7 +95,7 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   map: { height: 220 },
-  words: { gap: 10, padding: 15 },
+  details: { gap: 10, padding: 15 },
 })
 
 export default WayToCar

@@ -6,7 +6,7 @@ import { column, sizes, themed } from '@/config/theme'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
 import { useOpenBookings } from '@/queries/bookings'
@@ -43,7 +43,7 @@ const HomePanel = ({ stations, onOpenStation }: HomePanelProps) => {
   const styles = useStyles()
   const { balanceDue } = useMe()
   const payment = usePaymentState()
-  const { position } = usePosition()
+  const { position } = useLocation()
   const bookings = useOpenBookings()
   useRefetchOnReturn(bookings.refetch)
 

@@ -8,7 +8,7 @@ import Notice from '@/components/Notice'
 import Pill from '@/components/Pill'
 import Text from '@/components/Text'
 import { openSettings } from '@/device/settings'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { byDistance } from '@/utils/stationPins'
 
@@ -19,7 +19,7 @@ interface StationListProps {
 }
 
 const StationList = ({ stations, onOpen, onRefresh }: StationListProps) => {
-  const { position, access } = usePosition()
+  const { position, access } = useLocation()
   const refused = access === 'denied' || access === 'off'
 
   return (
@@ -39,7 +39,7 @@ const StationList = ({ stations, onOpen, onRefresh }: StationListProps) => {
       onRefresh={onRefresh}
       renderItem={({ place, metres }) => (
         <Card onPress={() => onOpen(place.id)} style={styles.card}>
-          <View style={styles.words}>
+          <View style={styles.textBlock}>
             <Text variant="strong">{place.name}</Text>
             <Text variant="small" color="soft">
               {place.address}
@@ -65,7 +65,7 @@ const StationList = ({ stations, onOpen, onRefresh }: StationListProps) => {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, marginTop: 10 },
 })
 

@@ -6,11 +6,11 @@ import IconButton from '@/components/IconButton'
 import { sizes, themed } from '@/config/theme'
 import type { MapMarker } from '@/device/map/canvasProps'
 import MapCanvas from '@/device/map/MapCanvas'
-import { usePosition } from '@/hooks/usePosition'
+import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { CLOSEST_FIT, scaleAtZoom } from '@/utils/mercator'
 import { groupPins, openingFrame } from '@/utils/stationPins'
-import { nameMarker, Pin, positionMarkers } from '../MapMarks'
+import { nameMarker, Pin, positionMarkers } from '../MapMarkers'
 
 const TOWN_SCALE = scaleAtZoom(12)
 
@@ -18,23 +18,24 @@ interface StationMapProps {
   stations: StationPin[]
   onOpen: (stationId: string) => void
   /** A pin was tapped whose stations are too close for any zoom to part. */
-  onInseparable: () => void
+  onCannotSplit: () => void
 }
 
-const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
+const StationMap = ({ stations, onOpen, onCannotSplit }: StationMapProps) => {
   const styles = useStyles()
-  const { position } = usePosition()
+  const { position } = useLocation()
   const [scale, setScale] = useState(TOWN_SCALE)
-  const [view, setView] = useState(() => ({ frame: openingFrame(stations, position), settled: position !== null }))
+  const [view, setView] = useState(() => ({ frame: openingFrame(stations, position), positioned: position !== null }))
 
-  const show = (frame: Point[]) => setView({ frame, settled: true })
+  const show = (frame: Point[]) => setView({ frame, positioned: true })
 
   // The map never waits for a position. The first one moves it, unless the renter already has.
-  if (position && !view.settled) {
+  if (position && !view.positioned) {
     show(openingFrame(stations, position))
   }
 
-  const spread = (crowd: StationPin[]) => (groupPins(crowd, CLOSEST_FIT).length > 1 ? show(crowd) : onInseparable())
+  const zoomToCluster = (cluster: StationPin[]) =>
+    groupPins(cluster, CLOSEST_FIT).length > 1 ? show(cluster) : onCannotSplit()
 
   const pins = groupPins(stations, scale, position).map(({ point, places, nameSide }) => {
     const only = places.length === 1 ? places[0] : undefined
@@ -48,8 +49,8 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
       view: <Pin icon={only ? 'directions-car' : 'zoom-in'} text={count} muted={count === 0} />,
       label: only
         ? t('booking.home.pin', { name: only.name, cars })
-        : t('booking.home.crowd', { count: places.length, cars }),
-      onPress: () => (only ? onOpen(only.id) : spread(places)),
+        : t('booking.home.cluster', { count: places.length, cars }),
+      onPress: () => (only ? onOpen(only.id) : zoomToCluster(places)),
     }
     const name = only?.name ?? t('booking.home.stations', { count: places.length })
     return { pin, names: nameSide ? [nameMarker(pin, name, nameSide)] : [] }
@@ -62,7 +63,7 @@ const StationMap = ({ stations, onOpen, onInseparable }: StationMapProps) => {
         frame={view.frame}
         markers={[...pins.flatMap(({ names }) => names), ...positionMarkers(position), ...pins.map(({ pin }) => pin)]}
         onScale={setScale}
-        onMovedByHand={() => show(view.frame)}
+        onUserMove={() => show(view.frame)}
       />
       <View style={styles.tools}>
         <IconButton

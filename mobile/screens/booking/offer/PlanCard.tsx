@@ -15,7 +15,7 @@ interface PlanCardProps {
 const PlanCard = ({ plan: { name, deductible, deposit, pricePerDay }, selected, onPress }: PlanCardProps) => (
   <Card selected={selected} onPress={onPress} style={styles.card}>
     <Icon name={selected ? 'radio-button-checked' : 'radio-button-unchecked'} color={selected ? 'primary' : 'soft'} />
-    <View style={styles.words}>
+    <View style={styles.textBlock}>
       <View style={styles.top}>
         <Text variant="strong" style={styles.name}>
           {name}
@@ -38,7 +38,7 @@ const PlanCard = ({ plan: { name, deductible, deposit, pricePerDay }, selected, 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
-  words: { flex: 1 },
+  textBlock: { flex: 1 },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 10, marginBottom: 2 },
   name: { flexShrink: 1 },
 })

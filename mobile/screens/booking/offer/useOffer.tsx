@@ -16,7 +16,7 @@ export interface Offer {
   terms: Terms
 }
 
-interface Wanted {
+interface OfferSelection {
   stationId: string
   carId: string
   /** The cheapest plan stands in when this is left out, or is no longer sold. */
@@ -30,13 +30,13 @@ export const useOffer = ({
   carId,
   protectionPlanId,
   quantities,
-}: Wanted): { offer?: Offer; whyNone?: ReactElement } => {
+}: OfferSelection): { offer?: Offer; fallback?: ReactElement } => {
   const car = useCar(stationId, carId)
   const options = useRentalOptions()
   const station = useStations().data?.find(({ id }) => id === stationId)
   if (car.data === undefined || !options.data) {
     return {
-      whyNone: (
+      fallback: (
         <Screen>
           <QueryState query={[car, options]} />
         </Screen>
@@ -48,7 +48,7 @@ export const useOffer = ({
   const plan = plans.find(({ id }) => id === protectionPlanId) ?? plans[0]
   if (!car.data || !plan || !station) {
     return {
-      whyNone: (
+      fallback: (
         <Screen>
           <EmptyState
             icon="car-rental"

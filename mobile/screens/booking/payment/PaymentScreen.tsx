@@ -8,12 +8,12 @@ import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
-import { feelFailure, feelSuccess } from '@/device/haptics'
+import { hapticFailure, hapticSuccess } from '@/device/haptics'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { usePaymentState } from '@/queries/payments'
-import { blocksPaying, forgetOutcome, type PaymentOutcome } from '@/services/payment'
+import { blocksPaying, clearPaymentOutcome, type PaymentOutcome } from '@/services/payment'
 import { serverNow } from '@/services/serverTime'
 import { cardExpired } from '@rental/rules'
 import { toast } from '@/utils/toast'
@@ -58,50 +58,54 @@ const PaymentScreen = ({
   const offlineReason = useOfflineReason()
   const payment = usePaymentState()
   const { form, control, submit } = useCardForm()
-  const [typing, setTyping] = useState(() => !saved || cardExpired(saved.expiry, serverNow()))
+  const [enteringCard, setEnteringCard] = useState(() => !saved || cardExpired(saved.expiry, serverNow()))
   const paying = blocksPaying(payment)
-  const savedPays = saved && !typing
+  const usesSavedCard = saved && !enteringCard
 
   // An outcome that was read here is not repeated on the next screen.
-  useEffect(() => forgetOutcome, [])
+  useEffect(() => clearPaymentOutcome, [])
 
   const payWith = async (card?: CardForm) => {
     Keyboard.dismiss()
     const outcome = await pay(card)
     if (outcome?.step === 'refused') {
-      feelFailure()
+      hapticFailure()
     }
     if (outcome?.step === 'paid' && navigation.isFocused()) {
-      feelSuccess()
+      hapticSuccess()
       if (onPaid) {
         onPaid(outcome.bookingId)
       } else {
         toast(t(`booking.payment.paid.${outcome.payment.purpose}`))
         navigation.goBack()
       }
-      forgetOutcome()
+      clearPaymentOutcome()
     }
   }
 
   // The form only checks the card. It must not stay busy while a challenge that was set aside is still watched.
-  const payWithTyped = submit(async (card) => void payWith(card))
+  const payWithNewCard = submit(async (card) => void payWith(card))
 
-  const asking = !paying && consent
+  const neededConsent = !paying && consent
   const footer = (
     <>
-      {asking ? <Notice tone="warning" icon="schedule" message={asking.message} /> : <PaymentStatus advice={advice} />}
-      {asking ? (
-        <Button variant="secondary" label={asking.label} onPress={asking.onPress} />
+      {neededConsent ? (
+        <Notice tone="warning" icon="schedule" message={neededConsent.message} />
+      ) : (
+        <PaymentStatus advice={advice} />
+      )}
+      {neededConsent ? (
+        <Button variant="secondary" label={neededConsent.label} onPress={neededConsent.onPress} />
       ) : (
         <Button
           label={label}
           busy={paying}
           disabled={disabled}
           disabledReason={offlineReason}
-          onPress={savedPays ? () => payWith() : payWithTyped}
+          onPress={usesSavedCard ? () => payWith() : payWithNewCard}
         />
       )}
-      {note && !payment && !asking && !offlineReason ? (
+      {note && !payment && !neededConsent && !offlineReason ? (
         <Text variant="caption" color="soft" center>
           {note}
         </Text>
@@ -111,16 +115,16 @@ const PaymentScreen = ({
 
   return (
     <Screen footer={footer}>
-      <DiscardGuard when={!savedPays && form.formState.isDirty && payment === null} />
+      <DiscardGuard when={!usesSavedCard && form.formState.isDirty && payment === null} />
       {summary}
       <Card title={cardTitle}>
-        {savedPays ? <SavedCardRow card={saved} /> : <CardFields control={control} />}
+        {usesSavedCard ? <SavedCardRow card={saved} /> : <CardFields control={control} />}
         {saved && (
           <Button
             variant="link"
-            label={typing ? t('booking.card.useSaved', saved) : t('booking.card.another')}
+            label={enteringCard ? t('booking.card.useSaved', saved) : t('booking.card.another')}
             disabled={paying}
-            onPress={() => setTyping(!typing)}
+            onPress={() => setEnteringCard(!enteringCard)}
           />
         )}
       </Card>

@@ -4,7 +4,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { usePaymentState } from '@/queries/payments'
-import { forgetOutcome, showChallenge } from '@/services/payment'
+import { clearPaymentOutcome, showChallenge } from '@/services/payment'
 import BankCheck from './BankCheck'
 
 /** By refusal code: better words than the server's, or a way forward. */
@@ -25,11 +25,11 @@ const PaymentStatus = ({ advice, recovered }: PaymentStatusProps) => {
     return null
   }
 
-  const close = { label: t('common.close'), onPress: forgetOutcome }
+  const close = { label: t('common.close'), onPress: clearPaymentOutcome }
   const viewBooking = (bookingId: string) => ({
     label: t('booking.payment.viewBooking'),
     onPress: () => {
-      forgetOutcome()
+      clearPaymentOutcome()
       navigation.navigate('BookingDetail', { bookingId })
     },
   })

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Icon, { type IconName } from '@/components/Icon'
-import Photo from '@/components/Photo'
+import CarImage from '@/components/CarImage'
 import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
@@ -42,7 +42,7 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
   return (
     <Card>
       <Text variant="heading">{car.model}</Text>
-      <Photo imageKey={car.photoKey} label={car.model} style={styles.photo} />
+      <CarImage imageKey={car.photoKey} label={car.model} style={styles.photo} />
       <View style={styles.row}>
         {features.map(([icon, label]) => (
           <View key={icon} style={styles.feature}>

@@ -5,17 +5,17 @@ import * as z from 'zod'
 import DiscardGuard from '@/components/DiscardGuard'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
-import { useCheckedForm } from '@/hooks/useCheckedForm'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
-import { listedRecord, removeRecord, saveRecord } from '@/queries/admin'
+import { getCachedRecord, removeRecord, saveRecord } from '@/queries/admin'
 import { toast } from '@/utils/toast'
 import ConfirmedAction from '../../common/ConfirmedAction'
 import FormFooter from '../../common/FormFooter'
 import AffectedBookings from './AffectedBookings'
 import FieldInput from './FieldInput'
-import { bodyFrom, changesBetween, shownFields, typedFrom, type Typed } from './fields'
-import { resourceNamed } from './resources'
+import { toRequestBody, changedFields, shownFields, toFormValues, type FormValues } from './fields'
+import { getResource } from './resources'
 
 const AdminForm = ({
   navigation,
@@ -23,16 +23,16 @@ const AdminForm = ({
     params: { resource, id },
   },
 }: ScreenProps<'AdminForm'>) => {
-  const { fields, summary, editable } = resourceNamed(resource)
+  const { fields, summary, editable } = getResource(resource)
   // Held as it was on opening, so that changes are judged against what this person saw.
-  const [record] = useState(() => listedRecord(resource, id))
-  const initial = typedFrom(fields, record && (editable?.(record) ?? record))
+  const [record] = useState(() => getCachedRecord(resource, id))
+  const initial = toFormValues(fields, record && (editable?.(record) ?? record))
   const schema = z
-    .custom<Typed>()
-    .transform((typed): unknown => bodyFrom(fields, typed))
+    .custom<FormValues>()
+    .transform((values): unknown => toRequestBody(fields, values))
     .pipe<z.ZodType<Record<string, unknown>>>(adminApi[resource].create.body)
-  const { form, control, submit, busy, refusal } = useCheckedForm(schema, initial)
-  const typed = useWatch({ control })
+  const { form, control, submit, busy, refusal } = useValidatedForm(schema, initial)
+  const values = useWatch({ control })
   const [uploading, setUploading] = useState(false)
   const [finished, setFinished] = useState(false)
   const { isDirty } = form.formState
@@ -51,11 +51,11 @@ const AdminForm = ({
   }
 
   const save = submit(async (body) => {
-    await saveRecord(resource, id, id ? changesBetween(bodyFrom(fields, initial), body) : body)
+    await saveRecord(resource, id, id ? changedFields(toRequestBody(fields, initial), body) : body)
     finish(t('common.saved'))
   })
 
-  const leavesItsPlace = typed.status === 'maintenance' || typed.stationId !== initial.stationId
+  const affectsBookings = values.status === 'maintenance' || values.stationId !== initial.stationId
 
   return (
     <Screen
@@ -69,10 +69,10 @@ const AdminForm = ({
         />
       }
     >
-      {shownFields(fields, typed).map((field) => (
+      {shownFields(fields, values).map((field) => (
         <Fragment key={field.name}>
           <FieldInput field={field} control={control} onUploading={setUploading} />
-          {field.name === 'status' && id && leavesItsPlace && <AffectedBookings carId={id} />}
+          {field.name === 'status' && id && affectsBookings && <AffectedBookings carId={id} />}
         </Fragment>
       ))}
       {record && (

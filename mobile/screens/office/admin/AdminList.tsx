@@ -13,9 +13,9 @@ import type { ScreenProps } from '@/config/routes'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useRecords } from '@/queries/admin'
-import { mayGrow } from '@/queries/paging'
-import { matches } from '@/utils/matches'
-import { resourceNamed } from './resources'
+import { isLoadingMore } from '@/queries/paging'
+import { matchesSearch } from '@/utils/matchesSearch'
+import { getResource } from './resources'
 
 const FILTER_FROM = 10
 
@@ -25,7 +25,7 @@ const AdminList = ({
     params: { resource },
   },
 }: ScreenProps<'AdminList'>) => {
-  const { icon, summary } = resourceNamed(resource)
+  const { icon, summary } = getResource(resource)
   const records = useRecords(resource)
   const [filter, setFilter] = useState('')
   useTitle(t(`office.resources.${resource}.title`))
@@ -52,7 +52,7 @@ const AdminList = ({
       </Screen>
     )
   }
-  const growing = mayGrow(records, rows.length)
+  const loadingMore = isLoadingMore(records, rows.length)
 
   return (
     <Screen
@@ -67,7 +67,7 @@ const AdminList = ({
     >
       <List
         items={rows.filter(({ title, detail, pill }) =>
-          matches(`${title} ${detail} ${pill ? pill.label : ''}`, filter),
+          matchesSearch(`${title} ${detail} ${pill ? pill.label : ''}`, filter),
         )}
         keyOf={({ id }) => id}
         onRefresh={records.refetch}
@@ -76,9 +76,9 @@ const AdminList = ({
             <TextField label={t('office.list.filter')} value={filter} onChangeText={setFilter} inputMode="search" />
           )
         }
-        footer={<ListEnd query={records} growing={growing} onRetry={records.refetch} />}
+        footer={<ListEnd query={records} loadingMore={loadingMore} onRetry={records.refetch} />}
         empty={
-          growing ? undefined : (
+          loadingMore ? undefined : (
             <EmptyState
               icon={icon}
               title={t('office.list.emptyTitle')}

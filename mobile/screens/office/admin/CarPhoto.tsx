@@ -4,7 +4,7 @@ import Button from '@/components/Button'
 import Camera from '@/components/Camera'
 import Card from '@/components/Card'
 import Notice from '@/components/Notice'
-import Photo from '@/components/Photo'
+import CarImage from '@/components/CarImage'
 import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
@@ -12,7 +12,7 @@ import PhotoSlot from '../../common/PhotoSlot'
 
 const SLOT = 'admin:car'
 
-const forgetPhoto = () => void photoQueue.forget([SLOT])
+const removeQueuedPhoto = () => void photoQueue.remove([SLOT])
 
 interface CarPhotoProps {
   label: string
@@ -32,7 +32,7 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
   const uploadedKey = photo?.imageKey
   const uploading = Boolean(photo) && !uploadedKey
 
-  useEffect(() => forgetPhoto, [])
+  useEffect(() => removeQueuedPhoto, [])
   useEffect(() => onUploading(uploading), [uploading, onUploading])
   useEffect(() => {
     if (uploadedKey) {
@@ -47,7 +47,7 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
   }
 
   const remove = () => {
-    forgetPhoto()
+    removeQueuedPhoto()
     onChange('')
   }
 
@@ -55,7 +55,7 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
     <>
       {!photo && imageKey ? (
         <Card>
-          <Photo imageKey={imageKey} label={label} style={styles.photo} />
+          <CarImage imageKey={imageKey} label={label} style={styles.photo} />
           <Button
             small
             variant="secondary"

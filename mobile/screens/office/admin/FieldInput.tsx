@@ -8,10 +8,10 @@ import { t } from '@/lang/i18n'
 import { useRecords } from '@/queries/admin'
 import { readWholeNumber } from '@/utils/typedNumber'
 import CarPhoto from './CarPhoto'
-import type { Field, Typed } from './fields'
+import type { Field, FormValues } from './fields'
 
-interface Bound {
-  control: Control<Typed, unknown, Record<string, unknown>>
+interface ControlProps {
+  control: Control<FormValues, unknown, Record<string, unknown>>
   name: string
   label: string
 }
@@ -21,14 +21,18 @@ const YES_NO = [
   { value: 'false', label: t('office.form.no') },
 ]
 
-const StationChoices = (bound: Bound) => {
+const StationChoices = (controlProps: ControlProps) => {
   const stations = useRecords('stations')
   if (!stations.data) {
     return <QueryState query={stations} />
   }
   const options = stations.data.map(({ id, name }) => ({ value: id, label: name }))
   return (
-    <FormChoices {...bound} options={options} hint={options.length === 0 ? t('office.form.noStations') : undefined} />
+    <FormChoices
+      {...controlProps}
+      options={options}
+      hint={options.length === 0 ? t('office.form.noStations') : undefined}
+    />
   )
 }
 
@@ -37,13 +41,13 @@ const priceHint = (price: number) =>
     ? t('office.form.beforeVat')
     : t('office.form.withVat', { amount: formatMoney(rateWithVat(price)) })
 
-interface FieldInputProps extends Pick<Bound, 'control'> {
+interface FieldInputProps extends Pick<ControlProps, 'control'> {
   field: Field
   onUploading: (uploading: boolean) => void
 }
 
 const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, onUploading }: FieldInputProps) => {
-  const bound = { control, name, label: t(`office.fields.${name}`) }
+  const controlProps = { control, name, label: t(`office.fields.${name}`) }
   const {
     field: { value, onChange },
     fieldState: { error },
@@ -53,7 +57,7 @@ const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, on
     case 'photo':
       return (
         <CarPhoto
-          label={bound.label}
+          label={controlProps.label}
           imageKey={value}
           error={error?.message}
           onChange={onChange}
@@ -61,20 +65,20 @@ const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, on
         />
       )
     case 'station':
-      return <StationChoices {...bound} />
+      return <StationChoices {...controlProps} />
     case 'choice':
     case 'yesNo':
-      return <FormChoices {...bound} options={options} />
+      return <FormChoices {...controlProps} options={options} />
     case 'date':
-      return <FormField {...bound} as={DateField} />
+      return <FormField {...controlProps} as={DateField} />
     case 'price':
-      return <FormField {...bound} inputMode="numeric" hint={priceHint(readWholeNumber(value))} />
+      return <FormField {...controlProps} inputMode="numeric" hint={priceHint(readWholeNumber(value))} />
     case 'whole':
-      return <FormField {...bound} inputMode="numeric" hint={hint} />
+      return <FormField {...controlProps} inputMode="numeric" hint={hint} />
     // Degrees get the full keyboard, as iOS's number pads have no minus sign.
     case 'degrees':
     case 'text':
-      return <FormField {...bound} autoCorrect={false} hint={hint} />
+      return <FormField {...controlProps} autoCorrect={false} hint={hint} />
   }
 }
 

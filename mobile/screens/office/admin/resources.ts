@@ -15,7 +15,7 @@ interface Resource<Item> {
   editable?(record: Item): object
 }
 
-const offered: Field = { name: 'active', kind: 'yesNo', initial: 'true' }
+const activeField: Field = { name: 'active', kind: 'yesNo', initial: 'true' }
 
 const hiddenPill = (active: boolean) => !active && ({ label: t('office.list.hidden'), tone: 'neutral' } as const)
 
@@ -29,7 +29,7 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
       { name: 'lat', kind: 'degrees', hint: t('office.form.latHint') },
       { name: 'lng', kind: 'degrees', hint: t('office.form.lngHint') },
       { name: 'returnRadiusM', kind: 'whole', initial: '100' },
-      offered,
+      activeField,
     ],
   },
   cars: {
@@ -90,7 +90,7 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
       { name: 'pricePerDay', kind: 'price' },
       { name: 'deductible', kind: 'whole' },
       { name: 'deposit', kind: 'whole', optional: true, hint: t('office.form.depositHint') },
-      offered,
+      activeField,
     ],
   },
   extras: {
@@ -128,4 +128,4 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
 
 export const RESOURCE_NAMES = Object.keys(RESOURCES) as ResourceName[]
 
-export const resourceNamed = (name: ResourceName): Resource<AdminRecord> => RESOURCES[name]
+export const getResource = (name: ResourceName): Resource<AdminRecord> => RESOURCES[name]

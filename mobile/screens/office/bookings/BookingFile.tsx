@@ -2,7 +2,7 @@ import { formatPhone } from '@rental/contract'
 import { formatInstant, formatMoney, formatNumber } from '@rental/rules'
 import BookingCard from '@/components/BookingCard'
 import Card from '@/components/Card'
-import Fact from '@/components/Fact'
+import KeyValue from '@/components/KeyValue'
 import Invoice from '@/components/Invoice'
 import Notice from '@/components/Notice'
 import QueryState from '@/components/QueryState'
@@ -14,7 +14,7 @@ import { t } from '@/lang/i18n'
 import { useBookingFile } from '@/queries/office'
 import History from './History'
 import Inspections from './Inspections'
-import RescueActions from './RescueActions'
+import StaffActions from './StaffActions'
 
 const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
   const query = useBookingFile(route.params.bookingId)
@@ -39,17 +39,17 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
           end={renter && <StatusPill status={renter.status} />}
         />
         {renter?.validatedName && renter.validatedName !== file.renterName && (
-          <Fact label={t('office.file.validatedName')} value={renter.validatedName} />
+          <KeyValue label={t('office.file.validatedName')} value={renter.validatedName} />
         )}
-        {renter && <Fact label={t('account.fields.email')} value={renter.email} />}
-        {renter && <Fact label={t('account.fields.phone')} value={formatPhone(renter.phone)} />}
-        <Fact label={t('office.file.plan')} value={file.terms.plan.name} />
-        <Fact label={t('office.file.km')} value={formatNumber(file.kmAllowed)} />
-        {file.actualEndAt && <Fact label={t('office.file.ended')} value={formatInstant(file.actualEndAt)} />}
-        {file.balanceDue > 0 && <Fact label={t('office.file.balanceDue')} value={formatMoney(file.balanceDue)} />}
-        <Fact label={t('office.file.id')} value={file.id} />
+        {renter && <KeyValue label={t('account.fields.email')} value={renter.email} />}
+        {renter && <KeyValue label={t('account.fields.phone')} value={formatPhone(renter.phone)} />}
+        <KeyValue label={t('office.file.plan')} value={file.terms.plan.name} />
+        <KeyValue label={t('office.file.km')} value={formatNumber(file.kmAllowed)} />
+        {file.actualEndAt && <KeyValue label={t('office.file.ended')} value={formatInstant(file.actualEndAt)} />}
+        {file.balanceDue > 0 && <KeyValue label={t('office.file.balanceDue')} value={formatMoney(file.balanceDue)} />}
+        <KeyValue label={t('office.file.id')} value={file.id} />
       </Card>
-      <RescueActions file={file} />
+      <StaffActions file={file} />
       <Inspections condition={file.condition} />
       <History file={file} />
       {file.receipt && <Invoice receipt={file.receipt} />}

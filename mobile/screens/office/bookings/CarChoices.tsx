@@ -6,14 +6,14 @@ import QueryState from '@/components/QueryState'
 import TextField from '@/components/TextField'
 import { t } from '@/lang/i18n'
 import { useRecords } from '@/queries/admin'
-import type { Answers } from '@/queries/rescue'
-import { matches } from '@/utils/matches'
-import type { Typed } from '../admin/fields'
+import type { StaffActionInput } from '@/queries/staffActions'
+import { matchesSearch } from '@/utils/matchesSearch'
+import type { FormValues } from '../admin/fields'
 
 const MOST_SHOWN = 6
 
 interface CarChoicesProps {
-  control: Control<Typed, unknown, Answers>
+  control: Control<FormValues, unknown, StaffActionInput>
   booking: Booking
 }
 
@@ -30,14 +30,14 @@ const CarChoices = ({ control, booking }: CarChoicesProps) => {
     .filter(({ id, status }) => id !== booking.carId && status !== 'maintenance')
     .map(({ id, plate, model, stationId }) => ({ value: id, label: `${plate} · ${model}`, stationId }))
   const found = options
-    .filter(({ label, stationId }) => (typed.trim() ? matches(label, typed) : stationId === booking.stationId))
+    .filter(({ label, stationId }) => (typed.trim() ? matchesSearch(label, typed) : stationId === booking.stationId))
     .slice(0, MOST_SHOWN)
 
   return (
     <>
       <TextField
-        label={t('office.rescue.findCar')}
-        hint={t('office.rescue.findCarHint')}
+        label={t('office.actions.findCar')}
+        hint={t('office.actions.findCarHint')}
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}
@@ -45,7 +45,7 @@ const CarChoices = ({ control, booking }: CarChoicesProps) => {
       <FormChoices
         control={control}
         name="carId"
-        label={t('office.rescue.car')}
+        label={t('office.actions.car')}
         options={options.filter((car) => found.includes(car) || car.value === chosen)}
       />
     </>

@@ -24,7 +24,7 @@ const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
         {commands.map(({ id, action, state, sentAt, sentBy }) => (
           <Row
             key={id}
-            title={t(`office.rescue.${action}.label`)}
+            title={t(`office.actions.${action}.label`)}
             detail={byWhom(sentAt, sentBy)}
             end={<Pill label={t(`office.file.commandState.${state}`)} tone={TONES[state]} />}
           />
@@ -46,7 +46,7 @@ const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
           {actions.map(({ action, reason, by, createdAt }, index) => (
             <Row
               key={index}
-              title={t(`office.rescue.${action}.label`)}
+              title={t(`office.actions.${action}.label`)}
               detail={`${byWhom(createdAt, by)}\n${reason}`}
             />
           ))}

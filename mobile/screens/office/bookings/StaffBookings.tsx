@@ -6,7 +6,7 @@ import Choices from '@/components/Choices'
 import PagedList from '@/components/PagedList'
 import TextField from '@/components/TextField'
 import type { ScreenProps } from '@/config/routes'
-import { useSettled } from '@/hooks/useSettled'
+import { useDebounced } from '@/hooks/useDebounced'
 import { t } from '@/lang/i18n'
 import { useBookingSearch } from '@/queries/office'
 
@@ -19,7 +19,7 @@ const StaffBookings = ({ navigation }: ScreenProps<'StaffBookings'>) => {
   const [typed, setTyped] = useState('')
   const [status, setStatus] = useState<BookingStatus | 'all'>('all')
   const search = useBookingSearch({
-    q: useSettled(typed.trim()) || undefined,
+    q: useDebounced(typed.trim()) || undefined,
     status: status === 'all' ? undefined : status,
   })
 

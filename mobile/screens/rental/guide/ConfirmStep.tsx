@@ -2,7 +2,7 @@ import { formatNumber, formatTime, returnCharge, sum } from '@rental/rules'
 import Card from '@/components/Card'
 import DamageList from '@/components/DamageList'
 import Divider from '@/components/Divider'
-import Meter from '@/components/Meter'
+import ProgressBar from '@/components/ProgressBar'
 import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
@@ -11,12 +11,12 @@ import { t } from '@/lang/i18n'
 import ReturnChargeLines from '../ReturnChargeLines'
 import PhotoStrip from './PhotoStrip'
 import StepFrame, { type StepProps } from './StepFrame'
-import { useSending } from './useSending'
+import { useSendInspection } from './useSendInspection'
 
 const ConfirmStep = ({ guide, notice }: StepProps) => {
   const { booking, phase, draft, shots, goTo } = guide
   const online = useOnline()
-  const { uploaded, readings } = useSending(guide)
+  const { uploaded, readings } = useSendInspection(guide)
   const counts = { count: uploaded, total: shots.length }
   const needsRetake = shots.some(({ photo }) => !photo || photo.state === 'failed')
   const endedAt = phase === 'check_out' ? booking.actualEndAt : null
@@ -28,7 +28,7 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
       <Text variant="strong" aria-live="polite">
         {online ? activity : t('rental.confirm.waiting')}
       </Text>
-      <Meter
+      <ProgressBar
         label={t('rental.guide.steps.photos')}
         share={sum(shots.map(({ photo }) => photo?.progress ?? 0)) / shots.length}
       />

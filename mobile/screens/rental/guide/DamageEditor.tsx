@@ -10,7 +10,7 @@ import Dialog from '@/components/Dialog'
 import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
-import { feelTick } from '@/device/haptics'
+import { hapticTick } from '@/device/haptics'
 import { t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
 import MarkForm from './MarkForm'
@@ -37,15 +37,15 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
     setListing(false)
   }
 
-  const amend = (index: number, changes: Partial<Damage>) =>
+  const updateDamage = (index: number, changes: Partial<Damage>) =>
     onChange(damages.map((damage, at) => (at === index ? { ...damage, ...changes } : damage)))
 
   const pick = (spot: Spot) => {
     const withNew = [...damages, { ...spot, note: '' }]
-    feelTick()
+    hapticTick()
     setListing(false)
     if (moving !== null) {
-      amend(moving, spot)
+      updateDamage(moving, spot)
       setMoving(null)
     } else if (inspection.shape.damages.safeParse(withNew).success) {
       onChange(withNew)
@@ -98,7 +98,7 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
         {opened ? (
           <MarkForm
             damage={opened.damage}
-            onNote={(note) => amend(opened.index, { note })}
+            onNote={(note) => updateDamage(opened.index, { note })}
             onMove={() => {
               setMoving(opened.index)
               close()

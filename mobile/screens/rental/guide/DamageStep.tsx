@@ -1,11 +1,11 @@
 import { t } from '@/lang/i18n'
-import { useCondition } from '@/queries/rentals'
+import { useConditionReport } from '@/queries/rentals'
 import DamageEditor from './DamageEditor'
 import StepFrame, { type StepProps } from './StepFrame'
 
 const DamageStep = ({ guide, notice }: StepProps) => {
   const { damages } = guide.draft
-  const earlier = useCondition(guide.booking.id).data?.earlierDamages
+  const earlier = useConditionReport(guide.booking.id).data?.earlierDamages
   const action = { label: t(damages.length > 0 ? 'common.continue' : 'rental.damage.nothingNew'), onPress: guide.next }
 
   return (

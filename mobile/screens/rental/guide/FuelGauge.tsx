@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
 import { sizes, themed } from '@/config/theme'
-import { feelTick } from '@/device/haptics'
+import { hapticTick } from '@/device/haptics'
 import { t } from '@/lang/i18n'
 
 const LEVELS = (['empty', 'quarter', 'half', 'threeQuarters', 'full'] as const).map((name, quarters) => ({
@@ -20,7 +20,7 @@ interface FuelGaugeProps {
 const FuelGauge = ({ percent, onChange }: FuelGaugeProps) => {
   const styles = useStyles()
   const choose = (level: number) => {
-    feelTick()
+    hapticTick()
     onChange(level)
   }
   return (

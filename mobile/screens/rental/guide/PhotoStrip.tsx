@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import QueuedPicture from '../../common/QueuedPicture'
+import QueuedImage from '../../common/QueuedImage'
 import type { Guide } from './useGuide'
 
 const PhotoStrip = ({ shots }: Pick<Guide, 'shots'>) => {
@@ -10,7 +10,7 @@ const PhotoStrip = ({ shots }: Pick<Guide, 'shots'>) => {
     <View style={styles.strip}>
       {shots.map(({ shot, photo }) => (
         <View key={shot} style={styles.frame}>
-          {photo && <QueuedPicture photo={photo} label={t(`rental.shots.${shot}.name`)} />}
+          {photo && <QueuedImage photo={photo} label={t(`rental.shots.${shot}.name`)} />}
         </View>
       ))}
     </View>

@@ -49,7 +49,7 @@ const PhotosStep = ({ guide, notice }: StepProps) => {
             step: t('common.oneOf', { number: shots.indexOf(current) + 1, count: shots.length }),
             facing: 'back',
             aspect: 4 / 3,
-            guide: <ShotSketch overCamera shot={current.shot} />,
+            overlay: <ShotSketch overCamera shot={current.shot} />,
           }}
           onPhoto={async (uri) => {
             await photoQueue.add(current.slot, uri)

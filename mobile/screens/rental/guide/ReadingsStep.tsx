@@ -4,15 +4,15 @@ import Dialog from '@/components/Dialog'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
-import { checkReadings } from './readings'
+import { parseReadings } from './readings'
 import ReadingsFields from './ReadingsFields'
 import StepFrame, { type StepProps } from './StepFrame'
 
 const ReadingsStep = ({ guide, notice }: StepProps) => {
   const { booking, phase, draft, typedReadings: typed } = guide
   const [tried, setTried] = useState(false)
-  const [doubted, setDoubted] = useState<{ km: number; question: string }>()
-  const { readings, errors } = checkReadings(typed)
+  const [doubtful, setDoubtful] = useState<{ km: number; question: string }>()
+  const { readings, errors } = parseReadings(typed)
   const reported = booking.carState?.odometer ?? null
 
   const questionAbout = (km: number) => {
@@ -34,7 +34,7 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
     setTried(true)
     if (readings) {
       const question = questionAbout(readings.odometer)
-      return question ? setDoubted({ km: readings.odometer, question }) : guide.next({ readings: typed })
+      return question ? setDoubtful({ km: readings.odometer, question }) : guide.next({ readings: typed })
     }
   }
 
@@ -52,17 +52,17 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
         electric={booking.car.fuel === 'electric'}
         onChange={(next) => guide.change({ readings: next, refusal: null })}
       />
-      {doubted && (
+      {doubtful && (
         <Dialog
           title={t('rental.readings.askAgain')}
-          message={doubted.question}
+          message={doubtful.question}
           confirm={{
-            label: t('rental.readings.standBy'),
+            label: t('rental.readings.confirm'),
             variant: 'secondary',
-            onPress: () => guide.next({ readings: typed, vouchedKm: doubted.km }),
+            onPress: () => guide.next({ readings: typed, vouchedKm: doubtful.km }),
           }}
           dismissLabel={t('rental.readings.change')}
-          onDismiss={() => setDoubted(undefined)}
+          onDismiss={() => setDoubtful(undefined)}
         >
           {reported === null && <Text color="soft">{t('rental.readings.staffCheck')}</Text>}
         </Dialog>

@@ -14,7 +14,7 @@ const { width, height } = SHOT_FRAME
 const ShotSketch = ({ shot, overCamera }: ShotSketchProps) => {
   const { colors } = useTheme()
   const { edge, detail, mirrored } = SHOT_DRAWINGS[shot]
-  const ink = overCamera ? colors.onNight : colors.primary
+  const textColor = overCamera ? colors.onNight : colors.primary
   const weight = overCamera ? 1.25 : 3.5
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox={`-10 0 ${width + 20} ${height}`}>
@@ -25,8 +25,8 @@ const ShotSketch = ({ shot, overCamera }: ShotSketchProps) => {
         transform={mirrored && `translate(${width} 0) scale(-1 1)`}
       >
         {overCamera && <Path d={edge} stroke={colors.shadow} strokeWidth={6} />}
-        <Path d={detail} stroke={ink} strokeWidth={weight} opacity={0.75} />
-        <Path d={edge} stroke={ink} strokeWidth={2 * weight} />
+        <Path d={detail} stroke={textColor} strokeWidth={weight} opacity={0.75} />
+        <Path d={edge} stroke={textColor} strokeWidth={2 * weight} />
       </G>
     </Svg>
   )

@@ -62,7 +62,7 @@ const StepFrame = ({
       />
       {notice}
       <Notice tone="danger" message={draft.refusal} />
-      <View style={styles.words}>
+      <View style={styles.textBlock}>
         <Text variant="heading" aria-live="polite">
           {title}
         </Text>
@@ -74,7 +74,7 @@ const StepFrame = ({
 }
 
 const styles = StyleSheet.create({
-  words: { gap: 5 },
+  textBlock: { gap: 5 },
   actions: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   previous: { height: sizes.control },
   action: { flex: 1 },

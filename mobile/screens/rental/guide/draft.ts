@@ -45,5 +45,5 @@ export const slotName = (bookingId: string, phase: InspectionPhase, shot: Inspec
 export const discardInspection = (bookingId: string, phase: InspectionPhase) =>
   Promise.all([
     dropDraft(draftName(bookingId, phase)),
-    photoQueue.forget(INSPECTION_SHOTS.map((shot) => slotName(bookingId, phase, shot))),
+    photoQueue.remove(INSPECTION_SHOTS.map((shot) => slotName(bookingId, phase, shot))),
   ])

@@ -6,13 +6,13 @@ type Reading = keyof typeof readingsForm.shape
 
 export type TypedReadings = Record<Reading, string>
 
-export const asTyped = (known: Record<Reading, number | null> | null): TypedReadings => ({
+export const toTypedReadings = (known: Record<Reading, number | null> | null): TypedReadings => ({
   fuelPercent: String(known?.fuelPercent ?? ''),
   odometer: typeof known?.odometer === 'number' ? formatNumber(known.odometer) : '',
 })
 
 /** Checked by the server's own schema. There are either `readings`, or `errors` by field. */
-export const checkReadings = (typed: TypedReadings) => {
+export const parseReadings = (typed: TypedReadings) => {
   const { data, error } = readingsForm.safeParse({
     fuelPercent: readWholeNumber(typed.fuelPercent),
     odometer: readWholeNumber(typed.odometer),

@@ -3,7 +3,7 @@ import { INSPECTION_SHOTS, type InspectionPhase } from '@rental/rules'
 import { useDraft } from '@/hooks/useDraft'
 import { usePhotos } from '@/hooks/usePhotos'
 import { draftName, NEW_DRAFT, slotName, STEPS, type InspectionDraft, type StepName } from './draft'
-import { asTyped } from './readings'
+import { toTypedReadings } from './readings'
 
 /** An inspection in the making, as every step sees it. Undefined while the saved draft loads. */
 export const useGuide = (booking: Booking, phase: InspectionPhase) => {
@@ -23,7 +23,7 @@ export const useGuide = (booking: Booking, phase: InspectionPhase) => {
     phase,
     draft,
     steps,
-    typedReadings: draft.readings ?? asTyped(booking.carState),
+    typedReadings: draft.readings ?? toTypedReadings(booking.carState),
     shots: INSPECTION_SHOTS.map((shot) => {
       const slot = slotName(booking.id, phase, shot)
       return { shot, slot, photo: photos[slot] }

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react'
+
+const DELAY_MS = 300
+
+/** The text as it was at the last pause in typing. */
+export const useDebounced = (text: string) => {
+  const [debounced, setDebounced] = useState(text)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebounced(text), DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [text])
+
+  return debounced
+}

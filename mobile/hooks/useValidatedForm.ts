@@ -1,0 +1,34 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useState } from 'react'
+import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form'
+import type * as z from 'zod'
+import { ApiError, messageOf } from '@/services/apiError'
+
+/** A form checked by the schema that the server uses. The server's refusals land beside their fields, or in `refusal`. */
+export const useValidatedForm = <Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+) => {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' })
+  const [refusal, setRefusal] = useState<string>()
+  const busy = form.formState.isSubmitting
+
+  const showRefusal = (error: unknown) => {
+    const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
+      ([name]) => name in form.getValues(),
+    )
+    fields.forEach(([name, message], index) =>
+      form.setError(name as Path<Input>, { message }, { shouldFocus: index === 0 }),
+    )
+    setRefusal(fields.length > 0 ? undefined : messageOf(error))
+  }
+
+  const submit = (send: (values: Output) => Promise<unknown>) => async () => {
+    if (!busy) {
+      setRefusal(undefined)
+      await form.handleSubmit((values) => send(values).catch(showRefusal))()
+    }
+  }
+
+  return { form, control: form.control, submit, busy, refusal }
+}

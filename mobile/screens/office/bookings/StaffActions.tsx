@@ -1,0 +1,60 @@
+import { STAFF_ACTIONS, type BookingFile } from '@rental/contract'
+import { isOpen } from '@rental/rules'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Card from '@/components/Card'
+import Chip from '@/components/Chip'
+import Text from '@/components/Text'
+import { useOnline } from '@/hooks/useOnline'
+import { t } from '@/lang/i18n'
+import type { StaffAction } from '@/queries/staffActions'
+import StaffActionDialog from './StaffActionDialog'
+
+const allowedActions = ({ status, renter, finalTotal }: BookingFile): Record<StaffAction, boolean> => ({
+  // A closed booking's car is opened for something left behind.
+  lock: true,
+  unlock: true,
+  move: status === 'confirmed',
+  cancel: isOpen(status),
+  complete: status === 'active',
+  refund: Boolean(finalTotal),
+  suspend: renter?.status === 'approved',
+  reinstate: renter?.status === 'suspended',
+})
+
+interface StaffActionsProps {
+  file: BookingFile
+}
+
+const StaffActions = ({ file }: StaffActionsProps) => {
+  const [chosen, setChosen] = useState<StaffAction | null>(null)
+  const online = useOnline()
+  const actions = STAFF_ACTIONS.filter((action) => allowedActions(file)[action])
+
+  return (
+    <Card title={t('office.actions.title')}>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Chip
+            key={action}
+            label={t(`office.actions.${action}.label`)}
+            disabled={!online}
+            onPress={() => setChosen(action)}
+          />
+        ))}
+      </View>
+      {!online && (
+        <Text variant="small" color="soft">
+          {t('common.needsConnection')}
+        </Text>
+      )}
+      {chosen && <StaffActionDialog action={chosen} file={file} onClose={() => setChosen(null)} />}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+})
+
+export default StaffActions

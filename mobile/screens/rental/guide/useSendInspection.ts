@@ -1,0 +1,42 @@
+import { refreshBooking } from '@/queries/bookings'
+import { sendInspection } from '@/queries/rentals'
+import { wasRefused } from '@/services/apiError'
+import { photoQueue } from '@/services/photoQueue'
+import { useSendWithRetry } from '../useSendWithRetry'
+import { parseReadings } from './readings'
+import type { Guide } from './useGuide'
+
+/** Sends a confirmed inspection once its photos are up. A refusal takes the renter to the step that can mend it. */
+export const useSendInspection = ({ booking, phase, draft, shots, typedReadings, goTo }: Guide) => {
+  const photoKeys = shots.flatMap(({ photo }) => photo?.imageKey ?? [])
+  const { readings } = parseReadings(typedReadings)
+  const begun = phase === 'check_out' || booking.checkInStartedAt !== null
+
+  const send = async () =>
+    readings &&
+    sendInspection(booking, {
+      phase,
+      photoKeys,
+      ...readings,
+      damages: draft.damages,
+      odometerConfirmed: readings.odometer === draft.vouchedKm,
+    })
+
+  useSendWithRetry(draft.confirmed && begun && photoKeys.length === shots.length, send, (error) => {
+    if (!wasRefused(error)) {
+      return
+    }
+    const { fields, message } = error
+    const refusal = Object.values(fields)[0] ?? message
+    const unusable = shots.filter((_shot, index) => fields.photoKeys ?? fields[`photoKeys.${index}`])
+    if (unusable.length > 0) {
+      void photoQueue.remove(unusable.map(({ slot }) => slot))
+      goTo('photos', { refusal })
+    } else {
+      goTo((fields.odometer ?? fields.fuelPercent) ? 'readings' : 'confirm', { refusal })
+      void refreshBooking(booking.id)
+    }
+  })
+
+  return { uploaded: photoKeys.length, readings }
+}

@@ -1,0 +1,34 @@
+import { SECOND_MS } from '@rental/rules'
+import { useEffect, useEffectEvent } from 'react'
+import { useOnline } from '@/hooks/useOnline'
+
+const RETRY_DELAY_MS = 3 * SECOND_MS
+
+/** Sends whenever it is `due` and there is a signal, until it gets through. Only for what is safe to repeat: never a command to a car. */
+export const useSendWithRetry = (
+  enabled: boolean,
+  send: () => Promise<unknown>,
+  onFailure: (error: unknown) => void,
+) => {
+  const online = useOnline()
+  const sendLatest = useEffectEvent(send)
+  const fail = useEffectEvent(onFailure)
+
+  useEffect(() => {
+    let active = enabled && online
+    let timer: ReturnType<typeof setTimeout>
+    const attempt = () =>
+      active &&
+      sendLatest().catch((error: unknown) => {
+        if (active) {
+          fail(error)
+          timer = setTimeout(attempt, RETRY_DELAY_MS)
+        }
+      })
+    void attempt()
+    return () => {
+      active = false
+      clearTimeout(timer)
+    }
+  }, [enabled, online])
+}
