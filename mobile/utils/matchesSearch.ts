@@ -1,5 +1,5 @@
-const plain = (text: string) => text.toLowerCase().replace(/[\s-]/g, '')
+import { barePlate } from '@rental/rules'
 
-/** True when every typed word is in the text, whatever its case and spacing: `pad4172` finds `PAD 4172`. */
+/** True when every typed word is in the text. All text is compared as plates are, so `pad4172` finds `PAD 4172`. */
 export const matchesSearch = (text: string, typed: string) =>
-  typed.split(/\s+/).every((word) => plain(text).includes(plain(word)))
+  typed.split(/\s+/).every((word) => barePlate(text).includes(barePlate(word)))

@@ -1,4 +1,4 @@
-import { isBefore } from '@rental/rules'
+import { mayExtend } from '@rental/rules'
 import Card from '@/components/Card'
 import Divider from '@/components/Divider'
 import Row from '@/components/Row'
@@ -16,9 +16,10 @@ import LockControls from './LockControls'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 import TripProgress from './TripProgress'
 
-const Links = ({ booking: { id: bookingId, endAt, actualEndAt, station } }: RentalScreenProps) => {
+const Links = ({ booking }: RentalScreenProps) => {
+  const { id: bookingId, station } = booking
   const navigation = useAppNavigation()
-  const extendable = isBefore(useNow(), endAt) && !actualEndAt
+  const extendable = mayExtend(booking, useNow())
   return (
     <Card>
       {extendable && (

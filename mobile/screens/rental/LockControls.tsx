@@ -1,4 +1,4 @@
-import { type Booking } from '@rental/contract'
+import type { Booking } from '@rental/contract'
 import { LOCK_ACTIONS, type LockAction } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'

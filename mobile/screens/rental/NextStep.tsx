@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { checkInStateProblem, isOpen } from '@rental/rules'
+import { checkInStateProblem, hasTheCar, isOpen } from '@rental/rules'
 import Button from '@/components/Button'
 import Text from '@/components/Text'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -10,6 +10,7 @@ import { useOperator } from '@/queries/operator'
 import { useConditionReport } from '@/queries/rentals'
 import { bookingBlocker, distanceBlocker } from './blockers'
 import BlockerAction from './BlockerAction'
+import { isReturned } from './isReturned'
 import { useLiveBooking } from './useLiveBooking'
 
 interface NextStepProps {
@@ -46,16 +47,17 @@ const StartCheckIn = ({ booking }: NextStepProps) => {
   )
 }
 
-const nextScreenFor = ({ status, checkInStartedAt, checkedInAt, odometerInDoubt }: Booking) => {
-  if (status === 'active') {
-    return odometerInDoubt
-      ? ({ screen: 'CheckOut', label: 'returned', icon: 'schedule' } as const)
-      : ({ screen: 'Drive', label: 'drive', icon: 'directions-car' } as const)
+const nextScreenFor = (booking: Booking) => {
+  if (isReturned(booking)) {
+    return { screen: 'CheckOut', label: 'returned', icon: 'schedule' } as const
   }
-  if (checkedInAt) {
+  if (hasTheCar(booking)) {
+    return { screen: 'Drive', label: 'drive', icon: 'directions-car' } as const
+  }
+  if (booking.checkedInAt) {
     return { screen: 'Unlock', label: 'unlock', icon: 'lock-open' } as const
   }
-  return checkInStartedAt ? ({ screen: 'CheckIn', label: 'continue', icon: 'photo-camera' } as const) : null
+  return booking.checkInStartedAt ? ({ screen: 'CheckIn', label: 'continue', icon: 'photo-camera' } as const) : null
 }
 
 /** The one thing to do next with an open booking. */

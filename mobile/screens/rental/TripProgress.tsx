@@ -5,6 +5,7 @@ import {
   formatMoney,
   formatNumber,
   formatTime,
+  isOverdue,
   msBetween,
   returnCharge,
   rateWithVat,
@@ -30,7 +31,9 @@ const Timer = ({ booking }: { booking: Booking }) => {
   const now = useNow()
   const at = actualEndAt ?? now
   const leftMs = msBetween(at, endAt)
+  // Unlike `isOverdue`, this stays true after a late return, when the clock has stopped.
   const late = leftMs < 0
+  const lateFee = formatMoney(returnCharge(booking, now, 0).total)
   return (
     <>
       <Text variant="label" color={late ? 'error' : 'soft'}>
@@ -45,12 +48,7 @@ const Timer = ({ booking }: { booking: Booking }) => {
           ? t('rental.drive.stopped', { time: formatTime(actualEndAt) })
           : t('rental.drive.returnBy', { time: formatInstant(endAt) })}
       </Text>
-      <Notice
-        tone="warning"
-        message={
-          late && !actualEndAt && t('rental.drive.lateFee', { fee: formatMoney(returnCharge(booking, now, 0).total) })
-        }
-      />
+      <Notice tone="warning" message={isOverdue(booking, now) && t('rental.drive.lateFee', { fee: lateFee })} />
     </>
   )
 }

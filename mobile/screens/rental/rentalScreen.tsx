@@ -6,6 +6,7 @@ import Screen from '@/components/Screen'
 import { useOperator } from '@/queries/operator'
 import ClosedBooking from './ClosedBooking'
 import { discardInspection } from './guide/draft'
+import { isReturned } from './isReturned'
 import Returned from './Returned'
 import { useLiveBooking } from './useLiveBooking'
 
@@ -40,7 +41,7 @@ export const rentalScreen = (Content: ComponentType<RentalScreenProps>) =>
         </Screen>
       )
     }
-    if (booking.status === 'completed' || (booking.status === 'active' && booking.odometerInDoubt)) {
+    if (isReturned(booking)) {
       return <Returned booking={booking} />
     }
     return isOpen(booking.status) ? <Content key={booking.id} booking={booking} /> : <ClosedBooking booking={booking} />

@@ -7,6 +7,7 @@ import { t } from '@/lang/i18n'
 import { refreshBooking, useBooking } from '@/queries/bookings'
 import { messageOf } from '@/services/apiError'
 import { sendCarCommand, DELIVERY_MS, type CommandOutcome } from '@/services/carCommand'
+import { isReturned } from './isReturned'
 import { useLiveBooking } from './useLiveBooking'
 
 // For this long after a tap, a late answer shows within a breath.
@@ -27,9 +28,7 @@ const showsActionDone = (booking: Booking, action: LockAction) => {
   if (action === 'unlock') {
     return hasTheCar(booking) && booking.carState?.locked === false
   }
-  return booking.checkedOutAt
-    ? booking.status === 'completed' || booking.odometerInDoubt
-    : booking.carState?.locked === true
+  return booking.checkedOutAt ? isReturned(booking) : booking.carState?.locked === true
 }
 
 /** The booking has the last word: it shows a late ack, settles a lost answer, and takes over once it is newer than the ack. */

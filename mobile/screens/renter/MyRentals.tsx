@@ -23,7 +23,10 @@ const SCREEN_FOR = {
   no_show: 'Receipt',
 } as const
 
-const OPEN_SECTIONS = ['active', 'confirmed'] as const
+const activeFirst = (openBookings: Booking[]) => [
+  ...openBookings.filter(({ status }) => status === 'active'),
+  ...openBookings.filter(({ status }) => status !== 'active'),
+]
 
 const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   const canBook = useMe().status === 'approved'
@@ -37,10 +40,7 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   )
   useRefetchOnReturn(refresh)
 
-  const current = useMemo(
-    () => OPEN_SECTIONS.flatMap((status) => open.data?.filter((booking) => booking.status === status) ?? []),
-    [open.data],
-  )
+  const current = useMemo(() => activeFirst(open.data ?? []), [open.data])
   const firstActive = current.find(({ status }) => status === 'active')?.id
   const firstUpcoming = current.find(({ status }) => status === 'confirmed')?.id
   const firstPast = past.data?.pages[0]?.items[0]?.id

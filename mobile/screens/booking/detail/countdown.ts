@@ -1,16 +1,17 @@
 import type { Booking } from '@rental/contract'
-import { msBetween } from '@rental/rules'
+import { isDriving, isOverdue, msBetween } from '@rental/rules'
 import { t } from '@/lang/i18n'
 import { formatDuration } from '@/utils/duration'
 
 /** Where an open booking stands in time. */
-export const countdown = ({ status, startAt, endAt, actualEndAt }: Booking, now: Date) => {
-  if (status === 'confirmed') {
-    const wait = msBetween(now, startAt)
+export const countdown = (booking: Booking, now: Date) => {
+  if (booking.status === 'confirmed') {
+    const wait = msBetween(now, booking.startAt)
     return wait > 0 ? t('booking.when.startsIn', { duration: formatDuration(wait) }) : t('booking.when.ready')
   }
-  const left = msBetween(now, endAt)
-  return actualEndAt
-    ? t('booking.when.returning')
-    : t(left >= 0 ? 'booking.when.dueIn' : 'booking.when.late', { duration: formatDuration(Math.abs(left)) })
+  if (!isDriving(booking)) {
+    return t('booking.when.returning')
+  }
+  const duration = formatDuration(Math.abs(msBetween(now, booking.endAt)))
+  return t(isOverdue(booking, now) ? 'booking.when.late' : 'booking.when.dueIn', { duration })
 }

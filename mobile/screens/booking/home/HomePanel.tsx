@@ -1,5 +1,5 @@
 import type { Booking, StationPin } from '@rental/contract'
-import { formatDistance, formatInstant, SECOND_MS } from '@rental/rules'
+import { formatDistance, formatInstant, isDriving, SECOND_MS } from '@rental/rules'
 import { ScrollView } from 'react-native'
 import Row from '@/components/Row'
 import { column, sizes, themed } from '@/config/theme'
@@ -26,14 +26,14 @@ const NextRental = ({ booking }: { booking: Booking }) => {
   const navigation = useAppNavigation()
   const now = useNow(15 * SECOND_MS)
   const active = booking.status === 'active'
+  const { id: bookingId, car, station } = booking
+  const time = formatInstant(active ? booking.endAt : booking.startAt)
   return (
     <Row
       icon={active ? 'vpn-key' : 'event-available'}
       title={countdown(booking, now)}
-      detail={`${booking.car.model} · ${booking.station.name}\n${formatInstant(active ? booking.endAt : booking.startAt)}`}
-      onPress={() =>
-        navigation.navigate(active && !booking.actualEndAt ? 'Drive' : 'BookingDetail', { bookingId: booking.id })
-      }
+      detail={`${car.model} · ${station.name}\n${time}`}
+      onPress={() => navigation.navigate(isDriving(booking) ? 'Drive' : 'BookingDetail', { bookingId })}
     />
   )
 }

@@ -1,8 +1,8 @@
 import type { SavedCard } from '@rental/contract'
+import { cardExpired } from '@rental/rules'
 import Row from '@/components/Row'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
-import { cardExpired } from '@rental/rules'
 
 const SavedCardRow = ({ card }: { card: SavedCard }) => (
   <Row

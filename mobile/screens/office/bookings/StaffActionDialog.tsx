@@ -1,4 +1,5 @@
 import { api, reasonForm, wholeNumber, type BookingFile } from '@rental/contract'
+import { LOCK_ACTIONS } from '@rental/rules'
 import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
 import * as z from 'zod'
@@ -44,7 +45,8 @@ const StaffActionDialog = ({ action, file, onClose }: StaffActionDialogProps) =>
 
   const confirm = submit(async (input) => {
     await runStaffAction(action, file, input, key)
-    toast(t(action === 'lock' || action === 'unlock' ? 'office.actions.sent' : 'office.actions.done'))
+    const isCarCommand = LOCK_ACTIONS.some((command) => command === action)
+    toast(t(isCarCommand ? 'office.actions.sent' : 'office.actions.done'))
     onClose()
   })
 

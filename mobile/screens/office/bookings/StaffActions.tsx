@@ -1,5 +1,5 @@
 import { STAFF_ACTIONS, type BookingFile } from '@rental/contract'
-import { isOpen } from '@rental/rules'
+import { canBecome } from '@rental/rules'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
@@ -15,8 +15,8 @@ const allowedActions = ({ status, renter, finalTotal }: BookingFile): Record<Sta
   lock: true,
   unlock: true,
   move: status === 'confirmed',
-  cancel: isOpen(status),
-  complete: status === 'active',
+  cancel: canBecome(status, 'cancelled'),
+  complete: canBecome(status, 'completed'),
   refund: Boolean(finalTotal),
   suspend: renter?.status === 'approved',
   reinstate: renter?.status === 'suspended',
