@@ -142,6 +142,7 @@ export const rental = {
     open: 'The car is unlocked',
     correct: 'Something different inside?',
     correctUntil: 'Correct the report until %{time}.',
+    correctSoon: 'Correct the report within 15 minutes of unlocking.',
     drive: 'Start driving',
     ourFault: 'We are sorry. If you give up, you pay nothing.',
   },
@@ -201,6 +202,8 @@ export const rental = {
     correct: 'Add a correction',
     checkFigures: 'Check the figures at the top.',
     correctIntro: 'You can add to the report until %{time}. What you first recorded stays in it.',
+    correctIntroBeforeUnlock:
+      'You can add to the report until 15 minutes after you unlock. What you first recorded stays in it.',
     save: 'Add to the report',
     unchanged: 'Change a figure or mark some damage first.',
     saved: 'Added to the report.',

@@ -1,3 +1,4 @@
+import { correctionProblem } from '@rental/rules'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
@@ -8,7 +9,6 @@ import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useConditionReport } from '@/queries/rentals'
 import InspectionView from '../common/InspectionView'
-import { correctableUntil } from './correctableUntil'
 
 const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'ConditionReport'>) => {
   const query = useConditionReport(params.bookingId)
@@ -30,19 +30,13 @@ const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'Conditi
       </Screen>
     )
   }
+  const mayCorrect = booking !== undefined && !correctionProblem(booking, now)
+  const correct = () => navigation.navigate('CorrectReport', params)
+
   return (
     <Screen
       onRefresh={query.refetch}
-      footer={
-        booking &&
-        correctableUntil(booking, now) && (
-          <Button
-            icon="edit-note"
-            label={t('rental.report.correct')}
-            onPress={() => navigation.navigate('CorrectReport', params)}
-          />
-        )
-      }
+      footer={mayCorrect && <Button icon="edit-note" label={t('rental.report.correct')} onPress={correct} />}
     >
       <InspectionView inspection={report.checkIn} earlierDamages={report.earlierDamages} />
       {report.checkOut && <InspectionView inspection={report.checkOut} />}

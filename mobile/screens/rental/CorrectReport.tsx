@@ -1,5 +1,5 @@
 import type { Booking, Damage, Inspection } from '@rental/contract'
-import { correctedReadings, formatTime } from '@rental/rules'
+import { correctedReadings, correctionProblem, correctionsCloseAt, formatTime } from '@rental/rules'
 import { useMutation } from '@tanstack/react-query'
 import Button from '@/components/Button'
 import Loading from '@/components/Loading'
@@ -17,7 +17,6 @@ import { messageOf } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { toast } from '@/utils/toast'
 import CallSupport from '../common/CallSupport'
-import { correctableUntil } from './correctableUntil'
 import DamageEditor from './guide/DamageEditor'
 import { toTypedReadings, parseReadings } from './guide/readings'
 import ReadingsFields from './guide/ReadingsFields'
@@ -29,10 +28,15 @@ interface CorrectionFormProps {
   earlierDamages: Damage[]
 }
 
+const introFor = ({ unlockedAt }: Booking) =>
+  unlockedAt
+    ? t('rental.report.correctIntro', { time: formatTime(correctionsCloseAt(unlockedAt)) })
+    : t('rental.report.correctIntroBeforeUnlock')
+
 const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormProps) => {
   const navigation = useAppNavigation()
   const offlineReason = useOfflineReason()
-  const until = correctableUntil(booking, useNow())
+  const mayCorrect = !correctionProblem(booking, useNow())
   const recorded = correctedReadings(inspection)
   // A correction that arrived though its answer was lost gives the next one a fresh draft.
   const name = `correction:${booking.id}:${inspection.corrections.length}`
@@ -50,20 +54,20 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
     readings?.[reading] === recorded[reading] ? undefined : readings?.[reading]
   const body = { fuelPercent: changed('fuelPercent'), odometer: changed('odometer'), damages: draft.damages }
   const unchanged = body.fuelPercent === undefined && body.odometer === undefined && body.damages.length === 0
+  const formProblem = readings ? unchanged && t('rental.report.unchanged') : t('rental.report.checkFigures')
+  const recordedDamages = [inspection, ...inspection.corrections].flatMap(({ damages }) => damages)
   const onSuccess = () => {
     toast(t('rental.report.saved'))
     navigation.goBack()
   }
 
-  const footer = until ? (
+  const footer = mayCorrect ? (
     <>
       <Notice tone="danger" message={correct.error && messageOf(correct.error)} />
       <Button
         label={t('rental.report.save')}
         busy={correct.isPending}
-        disabledReason={
-          offlineReason ?? (readings ? unchanged && t('rental.report.unchanged') : t('rental.report.checkFigures'))
-        }
+        disabledReason={offlineReason ?? formProblem}
         onPress={() => correct.mutate(body, { onSuccess })}
       />
     </>
@@ -76,7 +80,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
 
   return (
     <Screen footer={footer}>
-      {until && <Text color="soft">{t('rental.report.correctIntro', { time: formatTime(until) })}</Text>}
+      {mayCorrect && <Text color="soft">{introFor(booking)}</Text>}
       <ReadingsFields
         typed={draft.typed}
         errors={errors}
@@ -86,7 +90,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
       <Text color="soft">{t('rental.damage.intro')}</Text>
       <DamageEditor
         damages={draft.damages}
-        earlier={[...earlierDamages, ...[inspection, ...inspection.corrections].flatMap(({ damages }) => damages)]}
+        earlier={[...earlierDamages, ...recordedDamages]}
         onChange={(damages) => save({ ...draft, damages })}
       />
     </Screen>
