@@ -21,11 +21,8 @@ if (env.EAS_BUILD_PLATFORM === 'android' || env.EAS_BUILD_PLATFORM === 'ios') {
   const problems = ['APP_ID', 'EAS_PROJECT_ID', 'EXPO_PUBLIC_API_URL', ...NEEDED_TO_BUILD[env.EAS_BUILD_PLATFORM]]
     .filter((name) => !env[name])
     .map((name) => `${name} is not set`)
-  if (
-    env.EXPO_PUBLIC_API_URL &&
-    !env.EXPO_PUBLIC_API_URL.startsWith('https://') &&
-    env.EAS_BUILD_PROFILE !== 'development'
-  ) {
+  const isInsecure = env.EXPO_PUBLIC_API_URL && !env.EXPO_PUBLIC_API_URL.startsWith('https://')
+  if (isInsecure && env.EAS_BUILD_PROFILE !== 'development') {
     problems.push('EXPO_PUBLIC_API_URL must start with https://')
   }
   if (problems.length > 0) {

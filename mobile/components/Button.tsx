@@ -52,11 +52,8 @@ const Button = ({
           inactive && !isLink && styles.inactive,
         ]}
       >
-        {busy ? (
-          <ActivityIndicator aria-hidden color={colors[textColor]} />
-        ) : (
-          icon && <Icon name={icon} size={small ? 18 : 22} color={textColor} />
-        )}
+        {busy && <ActivityIndicator aria-hidden color={colors[textColor]} />}
+        {!busy && icon && <Icon name={icon} size={small ? 18 : 22} color={textColor} />}
         <Text
           variant={isLink ? 'strong' : 'button'}
           color={textColor}

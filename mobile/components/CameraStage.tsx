@@ -66,7 +66,8 @@ const CameraStage = ({ shot: { hint, facing, overlay, aspect = UPRIGHT }, onPhot
   const take = () =>
     attempt(async () => {
       hapticTick()
-      setPicture(shutter.current ? await shrinkPhoto(await shutter.current.capture(), aspect) : undefined)
+      const original = await shutter.current?.capture()
+      setPicture(original && (await shrinkPhoto(original, aspect)))
     }, t('account.camera.captureFailed'))
 
   const accept = (uri: string) =>

@@ -10,7 +10,9 @@ const valueOf = (typed: string) => readTypedDate(typed) ?? typed
 const DateField = ({ value = '', onChangeText, hint = t('common.dateOrder'), ...field }: TextFieldProps) => {
   const [typed, setTyped] = useState('')
   const date = readTypedDate(value)
-  const shown = valueOf(typed) === value ? typed : date ? writeTypedDate(date) : value
+  const formatted = date ? writeTypedDate(date) : value
+  // The user's own spelling stays until the value is changed from outside.
+  const shown = valueOf(typed) === value ? typed : formatted
 
   const change = (text: string) => {
     const next = withDateSlashes(text)

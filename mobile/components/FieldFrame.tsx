@@ -22,7 +22,8 @@ const LARGEST_LABEL = 1.5
 const FieldFrame = ({ label, hint, error, focused, noteId, style, children }: FieldFrameProps) => {
   const styles = useStyles()
   const halfLine = (Math.min(useWindowDimensions().fontScale, LARGEST_LABEL) * typeScale.caption.lineHeight) / 2
-  const textColor = error ? 'error' : focused ? 'primary' : 'soft'
+  const normalColor = focused ? 'primary' : 'soft'
+  const textColor = error ? 'error' : normalColor
 
   return (
     <View style={style}>

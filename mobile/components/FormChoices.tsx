@@ -28,17 +28,16 @@ const FormChoices = <Input extends FieldValues, Output>({
         {label}
       </Text>
       <Choices label={label} options={options} value={value} onChange={onChange} />
-      {error ? (
+      {error && (
         <Text role="alert" variant="small" color="error">
           {error.message}
         </Text>
-      ) : (
-        hint && (
-          <Text variant="small" color="soft">
-            {hint}
-          </Text>
-        )
       )}
+      {!error && hint ? (
+        <Text variant="small" color="soft">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   )
 }

@@ -32,6 +32,11 @@ const InstantInput = ({ label, value, onChange, min, max }: InstantInputProps) =
         }),
     })
 
+  const accept = (instant: Date) => {
+    onChange(instant)
+    setDraft(null)
+  }
+
   return (
     <>
       <Touchable
@@ -44,13 +49,7 @@ const InstantInput = ({ label, value, onChange, min, max }: InstantInputProps) =
         <Dialog
           title={label}
           onDismiss={() => setDraft(null)}
-          confirm={{
-            label: t('common.done'),
-            onPress: () => {
-              onChange(draft)
-              setDraft(null)
-            },
-          }}
+          confirm={{ label: t('common.done'), onPress: () => accept(draft) }}
         >
           <DateTimePicker
             {...limits}

@@ -18,8 +18,15 @@ const PagedList = <Item extends { id: string }>({ query, leading, empty, footer,
   const items = useMemo(() => {
     const paged = data?.pages.flatMap((page) => page.items) ?? []
     const pagedIds = new Set(paged.map(({ id }) => id))
-    return [...(leading?.filter(({ id }) => !pagedIds.has(id)) ?? []), ...paged]
+    const notPaged = leading?.filter(({ id }) => !pagedIds.has(id)) ?? []
+    return [...notPaged, ...paged]
   }, [data, leading])
+
+  const loadMore = () => {
+    if (hasNextPage && !isFetchingNextPage) {
+      void fetchNextPage()
+    }
+  }
 
   return (
     <List
@@ -38,7 +45,7 @@ const PagedList = <Item extends { id: string }>({ query, leading, empty, footer,
         </>
       }
       onRefresh={refetch}
-      onEndReached={() => hasNextPage && !isFetchingNextPage && void fetchNextPage()}
+      onEndReached={loadMore}
       {...list}
     />
   )

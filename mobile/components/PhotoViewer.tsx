@@ -31,7 +31,8 @@ const PhotoViewer = ({ title, onClose, children }: PhotoViewerProps) => {
   const trackPinch = (event: GestureResponderEvent) => {
     const [from, to] = [lastPinch.current, readPinch(event)]
     if (from && to) {
-      change(from.spread && to.spread ? to.spread / from.spread : 1, { x: to.x - from.x, y: to.y - from.y })
+      const factor = from.spread && to.spread ? to.spread / from.spread : 1
+      change(factor, { x: to.x - from.x, y: to.y - from.y })
     }
     lastPinch.current = to
   }

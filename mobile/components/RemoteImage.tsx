@@ -31,21 +31,22 @@ const RemoteImage = ({
   const [failedKey, setFailedKey] = useState<string>()
   useEffect(() => onlineManager.subscribe((online) => online && setFailedKey(undefined)), [])
 
+  const available = imageKey && !unavailable && failedKey !== imageKey
+
   return (
     <View style={[styles.frame, style]}>
-      {imageKey && !unavailable && failedKey !== imageKey ? (
-        uri && (
-          <Image
-            {...image}
-            source={uri}
-            accessibilityLabel={label}
-            contentFit={contentFit}
-            recyclingKey={imageKey}
-            onError={() => setFailedKey(imageKey)}
-            style={StyleSheet.absoluteFill}
-          />
-        )
-      ) : (
+      {available && uri ? (
+        <Image
+          {...image}
+          source={uri}
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          recyclingKey={imageKey}
+          onError={() => setFailedKey(imageKey)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {!available && (
         <View role="img" aria-label={t(imageKey ? 'common.photoFailed' : 'common.noPhoto')}>
           <Icon name={fallbackIcon} size={40} color="outline" />
         </View>

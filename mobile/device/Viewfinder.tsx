@@ -1,6 +1,7 @@
 import { CameraView, useCameraPermissions, type CameraType } from 'expo-camera'
 import { useEffect, useImperativeHandle, useRef, type Ref } from 'react'
 import { AppState, StyleSheet } from 'react-native'
+import { sleep } from '@/utils/sleep'
 
 export interface Shutter {
   /** The address of an upright picture in temporary storage. */
@@ -30,7 +31,8 @@ export const useCameraAccess = ({ askAtOnce = true } = {}) => {
     }
   }, [answered, refresh])
 
-  const access: 'asking' | 'granted' | 'denied' = answered ? (permission.granted ? 'granted' : 'denied') : 'asking'
+  const answer = permission?.granted ? 'granted' : 'denied'
+  const access: 'asking' | 'granted' | 'denied' = answered ? answer : 'asking'
   return { access, ask: () => void ask() }
 }
 
@@ -42,7 +44,7 @@ const takePicture = async (camera: CameraView, triesLeft: number): Promise<strin
     if (triesLeft === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') {
       throw error
     }
-    await new Promise((resolve) => setTimeout(resolve, FIRST_FRAME_PAUSE_MS))
+    await sleep(FIRST_FRAME_PAUSE_MS)
     return takePicture(camera, triesLeft - 1)
   }
 }

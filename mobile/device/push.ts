@@ -24,8 +24,8 @@ export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | nul
   })
   const current = await Notifications.getPermissionsAsync()
   // Android 13 says "denied" before it has ever asked, so the status cannot decide this.
-  const { granted } =
-    ask && !current.granted && current.canAskAgain ? await Notifications.requestPermissionsAsync() : current
+  const shouldAsk = ask && !current.granted && current.canAskAgain
+  const { granted } = shouldAsk ? await Notifications.requestPermissionsAsync() : current
   return granted ? (await Notifications.getExpoPushTokenAsync()).data : null
 }
 

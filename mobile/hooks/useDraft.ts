@@ -18,7 +18,8 @@ export const useDraft = <Draft>(name: string, initial: Draft) => {
     [name],
   )
 
-  return [loaded?.name === name ? (loaded.draft ?? initial) : undefined, save] as const
+  const isLoaded = loaded?.name === name
+  return [isLoaded ? (loaded.draft ?? initial) : undefined, save] as const
 }
 
 /** Keeps the named `fields` of a form as they are typed, and puts them back. Never name a password or a card field. */
@@ -40,20 +41,19 @@ export const useFormDraft = <Values extends FieldValues, Output>(
     })
   }, [name, getValues, setValue])
 
-  useEffect(
-    () =>
-      restored
-        ? subscribe({
-            formState: { values: true },
-            callback: ({ name: changed, values }) => {
-              if (savedFields.current.some((field) => field === changed)) {
-                void writeDraft(name, Object.fromEntries(savedFields.current.map((field) => [field, values[field]])))
-              }
-            },
-          })
-        : undefined,
-    [name, restored, subscribe],
-  )
+  useEffect(() => {
+    if (!restored) {
+      return
+    }
+    return subscribe({
+      formState: { values: true },
+      callback: ({ name: changed, values }) => {
+        if (savedFields.current.some((field) => field === changed)) {
+          void writeDraft(name, Object.fromEntries(savedFields.current.map((field) => [field, values[field]])))
+        }
+      },
+    })
+  }, [name, restored, subscribe])
 
   return restored
 }

@@ -14,9 +14,8 @@ export const useValidatedForm = <Input extends FieldValues, Output>(
   const busy = form.formState.isSubmitting
 
   const showRefusal = (error: unknown) => {
-    const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
-      ([name]) => name in form.getValues(),
-    )
+    const serverErrors = error instanceof ApiError ? error.fields : {}
+    const fields = Object.entries(serverErrors).filter(([name]) => name in form.getValues())
     fields.forEach(([name, message], index) =>
       form.setError(name as Path<Input>, { message }, { shouldFocus: index === 0 }),
     )

@@ -26,10 +26,8 @@ const TabBar = ({ current }: TabBarProps) => {
 
   const open = (tab: Tab) =>
     navigation.dispatch((state) => {
-      const routes = [
-        ...state.routes.slice(0, 1).map(({ key, name }) => ({ key, name })),
-        ...(tab === 'Home' ? [] : [{ name: tab }]),
-      ]
+      const home = state.routes.slice(0, 1).map(({ key, name }) => ({ key, name }))
+      const routes = tab === 'Home' ? home : [...home, { name: tab }]
       return CommonActions.reset({ index: routes.length - 1, routes })
     })
 
@@ -45,7 +43,7 @@ const TabBar = ({ current }: TabBarProps) => {
                 key={tab}
                 role="tab"
                 aria-selected={tab === current}
-                onPress={() => tab === current || open(tab)}
+                onPress={() => tab !== current && open(tab)}
                 style={styles.tab}
               >
                 <View style={[styles.mark, tab === current && styles.marked]}>

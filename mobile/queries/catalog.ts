@@ -58,6 +58,8 @@ const fetchCars = async (
 
 const carsQuery = (stationId: string, choice: TimeChoice) => {
   const isFirstChoice = choice.startAt === FIRST_CHOICE.startAt && choice.lengthMs === FIRST_CHOICE.lengthMs
+  // Only the default times are saved. Otherwise a list for every time ever tried would pile up on the phone.
+  const cacheOptions = isFirstChoice ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }
   return queryOptions({
     queryKey: [...carsKey(stationId), choice],
     queryFn: ({ queryKey, signal }) => {
@@ -65,8 +67,7 @@ const carsQuery = (stationId: string, choice: TimeChoice) => {
       const isFirstRead = !queryClient.getQueryData(queryKey)
       return fetchCars(stationId, choice, signal, (part) => isFirstRead && queryClient.setQueryData(queryKey, part))
     },
-    // Every time ever tried would otherwise pile up on the phone.
-    ...(isFirstChoice ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }),
+    ...cacheOptions,
   })
 }
 

@@ -2,7 +2,14 @@ import { api, type Booking, type CardForm, type Me, type Order } from '@rental/c
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useSyncExternalStore } from 'react'
 import { call } from '@/services/api'
-import { paymentState, resumePayment, startPayment, type PaymentOutcome } from '@/services/payment'
+import {
+  paymentState,
+  resumePayment,
+  startPayment,
+  type Payment,
+  type PaymentOutcome,
+  type PaymentPurpose,
+} from '@/services/payment'
 import { queryClient } from '@/services/queryClient'
 import { storeBooking } from './bookings'
 import { storeMe } from './me'
@@ -17,7 +24,9 @@ const refetchAll = (outcome: PaymentOutcome | null) => {
   return outcome
 }
 
-const storeResult = (answer: Booking | Me | { challengeUrl: string }) => {
+type PaymentReply = Booking | Me | { challengeUrl: string }
+
+const storeResult = (answer: PaymentReply) => {
   if ('challengeUrl' in answer) {
     return answer
   }
@@ -29,28 +38,29 @@ const storeResult = (answer: Booking | Me | { challengeUrl: string }) => {
   return { bookingId: null }
 }
 
+const pay = (purpose: PaymentPurpose, request: (payment: Payment) => Promise<PaymentReply>) =>
+  startPayment(purpose, (payment) => request(payment).then(storeResult)).then(refetchAll)
+
 /** In each of these, the saved card pays when `card` is left out. */
 export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) =>
-  startPayment('booking', ({ key, validUntil }) =>
-    call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }).then(storeResult),
-  ).then(refetchAll)
+  pay('booking', ({ key, validUntil }) =>
+    call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }),
+  )
 
 export const payForExtension = (id: string, endAt: string, expectedTotal: number, card?: CardForm) =>
-  startPayment('extension', ({ key, validUntil }) =>
-    call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }).then(
-      storeResult,
-    ),
-  ).then(refetchAll)
+  pay('extension', ({ key, validUntil }) =>
+    call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }),
+  )
 
 export const approveDeposit = (id: string, card?: CardForm) =>
-  startPayment('deposit', ({ key, validUntil }) =>
-    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }).then(storeResult),
-  ).then(refetchAll)
+  pay('deposit', ({ key, validUntil }) =>
+    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }),
+  )
 
 export const payBalance = (expectedTotal: number, card?: CardForm) =>
-  startPayment('balance', ({ key, validUntil }) =>
-    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }).then(storeResult),
-  ).then(refetchAll)
+  pay('balance', ({ key, validUntil }) =>
+    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }),
+  )
 
 /** The one payment that is under way or just ended, which may have begun before the app last closed. */
 export const usePaymentState = () => {

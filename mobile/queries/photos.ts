@@ -6,8 +6,10 @@ import { queryClient } from '@/services/queryClient'
 
 export type PhotoSize = 'full' | 'thumb'
 
-const toDataUri = (jpeg: ArrayBuffer) =>
-  `data:${api.photo.file};base64,${btoa(Array.from(new Uint8Array(jpeg), (byte) => String.fromCharCode(byte)).join(''))}`
+const toDataUri = (jpeg: ArrayBuffer) => {
+  const binary = Array.from(new Uint8Array(jpeg), (byte) => String.fromCharCode(byte)).join('')
+  return `data:${api.photo.file};base64,${btoa(binary)}`
+}
 
 // Held in memory alone, so a document never reaches the disk, and signing out drops it.
 const photoQuery = (imageKey: string | null | undefined, size: PhotoSize) =>

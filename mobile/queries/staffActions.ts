@@ -40,5 +40,5 @@ const send = (
 }
 
 /** The file is read again after a failure too: a request that got no answer may still have been carried out. */
-export const runStaffAction: (...request: Parameters<typeof send>) => Promise<unknown> = (...request) =>
+export const runStaffAction = (...request: Parameters<typeof send>): Promise<unknown> =>
   send(...request).finally(() => void refreshOffice())

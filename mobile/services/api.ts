@@ -89,6 +89,8 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     body?: unknown
   }
   const token = endpoint.access === 'public' ? undefined : credentials.get()?.token
+  const safeToRepeat = endpoint.method === 'get' || Boolean(idempotencyKey)
+
   const response = await http
     .request<Reply<E>>({
       method: endpoint.method,
@@ -104,7 +106,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
       timeout: timeoutMs ?? TIMEOUT_MS,
       signal,
       onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
-      'axios-retry': { retries: retries ?? (endpoint.method === 'get' || idempotencyKey ? RETRIES : 0) },
+      'axios-retry': { retries: retries ?? (safeToRepeat ? RETRIES : 0) },
     })
     .catch((error: unknown) => {
       throw isAxiosError(error) && !isCancel(error) ? toApiError(error, token) : error

@@ -1,6 +1,7 @@
 import { api, type LockCommand } from '@rental/contract'
 import { addMs, COMMAND_MS, SECOND_MS, type LockAction, type Position } from '@rental/rules'
 import { clamp } from '@/utils/clamp'
+import { sleep } from '@/utils/sleep'
 import { call } from './api'
 import { wasRefused } from './apiError'
 import { serverNow } from './serverTime'
@@ -28,7 +29,7 @@ const pollCommand = async (sent: LockCommand): Promise<CommandOutcome> => {
       timeoutMs: waitMs + ANSWER_MS,
     }).catch(() => null)
     if (!command) {
-      await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
+      await sleep(RETRY_DELAY_MS)
     }
   }
   if (!command) {

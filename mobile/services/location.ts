@@ -36,7 +36,8 @@ const publish = (change: Partial<LocationState>) => {
 const onFix = (position: Position) => {
   lastFixAt = Date.now()
   const last = current.position
-  if (watch && (!last || distanceM(last, position) > 0 || isAccurate(last) !== isAccurate(position))) {
+  const changed = !last || distanceM(last, position) > 0 || isAccurate(last) !== isAccurate(position)
+  if (watch && changed) {
     publish({ position })
   }
 }
@@ -58,7 +59,8 @@ const inUse = () => running && AppState.currentState !== 'background'
 const check = async () => {
   const access = await locator.access().catch((): LocationAccess => 'off')
   publish({ access })
-  if (!inUse() || (access !== 'precise' && access !== 'approximate')) {
+  const allowed = access === 'precise' || access === 'approximate'
+  if (!inUse() || !allowed) {
     return clearPosition()
   }
   const now = Date.now()
@@ -96,6 +98,8 @@ const stop = () => {
   running = undefined
   clearPosition()
 }
+
+export const isLocationRefused = (access: LocationAccess) => access === 'denied' || access === 'off'
 
 export const getLocation = () => current
 

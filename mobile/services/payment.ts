@@ -3,6 +3,7 @@ import { api, type RefusalBody } from '@rental/contract'
 import { addMs, isBefore, SECOND_MS } from '@rental/rules'
 import { randomUUID } from 'expo-crypto'
 import { t } from '@/lang/i18n'
+import { sleep } from '@/utils/sleep'
 import { createStore } from '@/utils/store'
 import { call } from './api'
 import { ApiError, wasRefused } from './apiError'
@@ -19,7 +20,7 @@ const CLOSED_CHALLENGE_POLL_MS = 4 * SECOND_MS
 export type PaymentPurpose = 'booking' | 'extension' | 'deposit' | 'balance'
 
 /** All that is kept on the phone. The card is not part of it, so a request can be asked after but never sent later. */
-interface Payment {
+export interface Payment {
   purpose: PaymentPurpose
   key: string
   validUntil: string
@@ -44,8 +45,6 @@ export const blocksPaying = (state: PaymentState | null) =>
   state?.step === 'sending' || state?.step === 'checking' || (state?.step === 'challenge' && state.open)
 
 const isCurrent = ({ key }: Payment) => paymentState.get()?.payment.key === key
-
-const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms))
 
 const fetchPaymentState = async (payment: Payment): Promise<PaymentState | null> => {
   try {
@@ -92,7 +91,7 @@ const pollPayment = async (first: PaymentState): Promise<PaymentOutcome | null> 
       return found
     }
     if (asked) {
-      await pause(blocksPaying(paymentState.get()) ? POLL_MS : CLOSED_CHALLENGE_POLL_MS)
+      await sleep(blocksPaying(paymentState.get()) ? POLL_MS : CLOSED_CHALLENGE_POLL_MS)
     }
     found = await fetchPaymentState(payment)
   }

@@ -30,7 +30,7 @@ const LIST_KEY = 'photoQueue'
 const RETRY_PAUSES_MS = [1000, 2000, 4000]
 const UNREACHABLE_PAUSE_MS = 5000
 
-const pause = (ms: number, signal: AbortSignal) =>
+const sleepUnlessAborted = (ms: number, signal: AbortSignal) =>
   new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, signal.aborted ? 0 : ms)
     signal.addEventListener('abort', () => {
@@ -43,7 +43,8 @@ const restorePhoto = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto 
   if (photo.state === 'uploaded') {
     return photo
   }
-  return { ...photo, uri, progress: 0, state: uri && photo.state !== 'failed' ? 'waiting' : 'failed' }
+  const canResume = uri && photo.state !== 'failed'
+  return { ...photo, uri, progress: 0, state: canResume ? 'waiting' : 'failed' }
 }
 
 /** One account's photos, by slot. They go up one at a time, so that a weak signal finishes something. */
@@ -186,11 +187,11 @@ export class PhotoQueue {
     }
     if (result.outcome === 'unreachable') {
       await this.updatePhoto(id, { state: 'waiting', progress: 0 })
-      return pause(UNREACHABLE_PAUSE_MS, signal)
+      return sleepUnlessAborted(UNREACHABLE_PAUSE_MS, signal)
     }
     const retryIn = result.outcome === 'failed' ? RETRY_PAUSES_MS[failures] : undefined
     await this.updatePhoto(id, { state: retryIn ? 'waiting' : 'failed', progress: 0, failures: failures + 1 })
-    return pause(retryIn ?? 0, signal)
+    return sleepUnlessAborted(retryIn ?? 0, signal)
   }
 }
 

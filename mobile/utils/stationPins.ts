@@ -23,12 +23,12 @@ export const groupPins = <Place extends Point>(places: Place[], scale: number, p
   const addGroup = (groups: PinGroup<Place>[], members: Place[]): PinGroup<Place>[] => {
     const point = midpoint(members)
     const hit = groups.find((group) => overlap(group.point, point, scale, PIN))
-    return hit
-      ? addGroup(
-          groups.filter((group) => group !== hit),
-          [...hit.places, ...members],
-        )
-      : [...groups, { point, places: members }]
+    if (!hit) {
+      return [...groups, { point, places: members }]
+    }
+    // The merged pin has a new midpoint, which may overlap yet another pin.
+    const others = groups.filter((group) => group !== hit)
+    return addGroup(others, [...hit.places, ...members])
   }
   const groups = places.reduce<PinGroup<Place>[]>((merged, place) => addGroup(merged, [place]), [])
 
@@ -53,10 +53,6 @@ export const openingFrame = (places: Point[], position: Point | null): Point[] =
   const here = position && distanceM(position, GEORGETOWN) < ABROAD_M ? position : null
   const origin = here ?? GEORGETOWN
   const inTown = places.filter((place) => distanceM(origin, place) <= TOWN_RADIUS_M)
-  const nearest = here
-    ? byDistance(places, here)
-        .slice(0, 1)
-        .map(({ place }) => place)
-    : []
-  return [...squareAround(origin, LEAST_VIEW_RADIUS_M), ...inTown, ...nearest]
+  const nearest = here ? byDistance(places, here).slice(0, 1) : []
+  return [...squareAround(origin, LEAST_VIEW_RADIUS_M), ...inTown, ...nearest.map(({ place }) => place)]
 }

@@ -11,15 +11,8 @@ const SPELLINGS = [DAY_FIRST, 'D/M/YYYY', 'DD/M/YYYY', 'D/MM/YYYY', 'DDMMYYYY', 
 )
 
 export const readTypedDate = (typed: string): CalendarDate | null => {
-  const date = moment.utc(
-    typed
-      .toLowerCase()
-      .split(/[\s/.,-]+/)
-      .filter(Boolean)
-      .join('/'),
-    SPELLINGS,
-    true,
-  )
+  const parts = typed.toLowerCase().split(/[\s/.,-]+/)
+  const date = moment.utc(parts.filter(Boolean).join('/'), SPELLINGS, true)
   return date.isValid() ? date.format('YYYY-MM-DD') : null
 }
 

@@ -29,13 +29,13 @@ const CONTINENT = toRings(geometry.continent)
 const TOWNS = geometry.towns.map((town) => ({
   ...town,
   ...project(town),
-  from: scaleAtZoom([0, 6.5, 8.5, 10][town.rank - 1] ?? 0),
+  minScale: scaleAtZoom([0, 6.5, 8.5, 10][town.rank - 1] ?? 0),
 }))
 const OCEAN_NAMES = [
   { lat: 6.85, lng: -58.145, zoom: 11 },
   { lat: 7.1, lng: -57.85, zoom: 8 },
   { lat: 8.6, lng: -57.3, zoom: 0 },
-].map((spot) => ({ ...project(spot), from: scaleAtZoom(spot.zoom) }))
+].map((spot) => ({ ...project(spot), minScale: scaleAtZoom(spot.zoom) }))
 const SHALLOWS_PX = [36, 14]
 const CLOSE_PIXEL_M = 50
 const LETTER_PX = 10
@@ -45,12 +45,8 @@ const EDGE_PX = 30
 const BaseMap = ({ view, size, pixelM, covered }: BaseMapProps) => {
   const { colors } = useTheme()
   const gridId = useId()
-  const outline = (rings: typeof COUNTRY) =>
-    rings
-      .map(
-        (ring) => `M${ring.map(({ x, y }) => `${view.applyX(x).toFixed(1)} ${view.applyY(y).toFixed(1)}`).join('L')}Z`,
-      )
-      .join('')
+  const toPathPoint = ({ x, y }: Pixel) => `${view.applyX(x).toFixed(1)} ${view.applyY(y).toFixed(1)}`
+  const outline = (rings: typeof COUNTRY) => rings.map((ring) => `M${ring.map(toPathPoint).join('L')}Z`).join('')
   const country = outline(COUNTRY)
   const square = roundLength(SCALE_BAR_PX * pixelM) / pixelM
   const origin = TOWNS[0] ?? { x: 0, y: 0 }
@@ -61,14 +57,12 @@ const BaseMap = ({ view, size, pixelM, covered }: BaseMapProps) => {
     Math.min(x, size.width - x) > (name.length * LETTER_PX) / 2 && Math.min(y, size.height - y) > EDGE_PX
   // Seen from close by, a town is wide enough for its name to step aside.
   const offsets = pixelM < CLOSE_PIXEL_M ? [0, 40] : [0]
-  const towns = TOWNS.filter(({ from }) => view.k >= from)
-    .flatMap(
-      (town) =>
-        offsets.map((offset) => ({ ...town, x: view.applyX(town.x), y: view.applyY(town.y) + offset })).find(isClear) ??
-        [],
-    )
+  const placeName = (town: (typeof TOWNS)[number]) =>
+    offsets.map((offset) => ({ ...town, x: view.applyX(town.x), y: view.applyY(town.y) + offset })).find(isClear)
+  const towns = TOWNS.filter(({ minScale }) => view.k >= minScale)
+    .flatMap((town) => placeName(town) ?? [])
     .filter(fitsInView)
-  const ocean = OCEAN_NAMES.filter(({ from }) => view.k >= from)
+  const ocean = OCEAN_NAMES.filter(({ minScale }) => view.k >= minScale)
     .map(({ x, y }) => ({ name: t('booking.map.ocean'), x: view.applyX(x), y: view.applyY(y) }))
     .find(fitsInView)
 

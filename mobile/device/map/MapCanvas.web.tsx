@@ -3,7 +3,7 @@ import { Pressable, Text, View } from 'react-native'
 import { sizes, themed, typeScale, useTheme } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import { metresPerPixel, project, unproject } from '@/utils/mercator'
-import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
+import { ANCHOR_Y, type MapCanvasProps, type MapMarker } from './canvasProps'
 import BaseMap from './BaseMap'
 import ScaleBar from './ScaleBar'
 import { usePanZoom } from './usePanZoom'
@@ -12,6 +12,29 @@ const ZOOM_STEPS = [
   { factor: 2, sign: '+', label: 'booking.map.zoomIn' },
   { factor: 0.5, sign: '−', label: 'booking.map.zoomOut' },
 ] as const
+
+const Marker = ({ marker: { anchor, label, view, onPress }, x, y }: { marker: MapMarker; x: number; y: number }) => {
+  const styles = useStyles()
+  const transform = `translate(${Math.round(x)}px, ${Math.round(y)}px) translate(-50%, ${-100 * ANCHOR_Y[anchor]}%)`
+  return (
+    <div style={{ position: 'absolute', top: 0, left: 0, transform, pointerEvents: 'none' }}>
+      {onPress ? (
+        <Pressable
+          role="button"
+          aria-label={label}
+          onPress={onPress}
+          style={({ pressed }) => [styles.pin, pressed && styles.pressed]}
+        >
+          {view}
+        </Pressable>
+      ) : (
+        <View role={label ? 'img' : undefined} aria-label={label} aria-hidden={!label}>
+          {view}
+        </View>
+      )}
+    </div>
+  )
+}
 
 /** A map that needs no key and no network, drawn from bundled outlines. */
 const MapCanvas = (props: MapCanvasProps) => {
@@ -26,12 +49,8 @@ const MapCanvas = (props: MapCanvasProps) => {
   }
   const middle = size && unproject({ x: view.invertX(size.width / 2), y: view.invertY(size.height / 2) })
   const pixelM = middle ? metresPerPixel(middle.lat, view.k) : 0
-  const path =
-    line &&
-    `M${line
-      .map(place)
-      .map(({ x, y }) => `${x} ${y}`)
-      .join('L')}`
+  const linePoints = line?.map(place).map(({ x, y }) => `${x} ${y}`)
+  const path = linePoints && `M${linePoints.join('L')}`
   const ring = circle && { ...place(circle.centre), radius: circle.radiusM / pixelM }
 
   return (
@@ -63,29 +82,7 @@ const MapCanvas = (props: MapCanvasProps) => {
             {path && <path d={path} stroke={colors.position} strokeWidth={4} strokeLinecap="round" />}
           </svg>
         )}
-        {size &&
-          markers.map((marker) => {
-            const { x, y } = place(marker.point)
-            const transform = `translate(${Math.round(x)}px, ${Math.round(y)}px) translate(-50%, ${-100 * ANCHOR_Y[marker.anchor]}%)`
-            return (
-              <div key={marker.id} style={{ position: 'absolute', top: 0, left: 0, transform, pointerEvents: 'none' }}>
-                {marker.onPress ? (
-                  <Pressable
-                    role="button"
-                    aria-label={marker.label}
-                    onPress={marker.onPress}
-                    style={({ pressed }) => [styles.pin, pressed && styles.pressed]}
-                  >
-                    {marker.view}
-                  </Pressable>
-                ) : (
-                  <View role={marker.label ? 'img' : undefined} aria-label={marker.label} aria-hidden={!marker.label}>
-                    {marker.view}
-                  </View>
-                )}
-              </div>
-            )
-          })}
+        {size && markers.map((marker) => <Marker key={marker.id} marker={marker} {...place(marker.point)} />)}
       </div>
       {size && <ScaleBar pixelM={pixelM} />}
       <Text allowFontScaling={false} style={styles.credit}>

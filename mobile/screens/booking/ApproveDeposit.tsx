@@ -11,11 +11,8 @@ import { approveDeposit } from '@/queries/payments'
 import TripCard from './offer/TripCard'
 import PaymentScreen from './payment/PaymentScreen'
 
-const ApproveDeposit = ({
-  route: {
-    params: { bookingId },
-  },
-}: ScreenProps<'ApproveDeposit'>) => {
+const ApproveDeposit = ({ route }: ScreenProps<'ApproveDeposit'>) => {
+  const { bookingId } = route.params
   const booking = useBooking(bookingId)
   if (!booking.data) {
     return (

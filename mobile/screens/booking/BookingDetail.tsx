@@ -27,12 +27,8 @@ import WayToCar from './detail/WayToCar'
 import BalanceNotice from './payment/BalanceNotice'
 import TripTimes from './TripTimes'
 
-const BookingDetail = ({
-  navigation,
-  route: {
-    params: { bookingId, justPaid },
-  },
-}: ScreenProps<'BookingDetail'>) => {
+const BookingDetail = ({ navigation, route }: ScreenProps<'BookingDetail'>) => {
+  const { bookingId, justPaid } = route.params
   const now = useNow(5 * SECOND_MS)
   const query = useBooking(bookingId, { refetchInterval: useIsFocused() && 20 * SECOND_MS })
   useRefetchOnReturn(query.refetch)

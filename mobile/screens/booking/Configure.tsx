@@ -31,16 +31,14 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
 
   const { car, plans, extras, plan, terms } = offer
   const quote = priceRental(terms, params)
+  const blockingExpiry = problem === 'license_expires' ? me.licenseExpiry : null
+  const licenseWarning = blockingExpiry && t('booking.blocked.license', { date: formatDate(blockingExpiry) })
   const footer = (
     <>
       <BalanceNotice />
       <Notice
         tone="warning"
-        message={
-          problem === 'license_expires' &&
-          me.licenseExpiry &&
-          t('booking.blocked.license', { date: formatDate(me.licenseExpiry) })
-        }
+        message={licenseWarning}
         action={{ label: t('booking.blocked.renewLicense'), onPress: () => navigation.navigate('RenewLicense') }}
       />
       <View style={styles.bar}>

@@ -79,10 +79,8 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
     </>
   )
 
-  const label =
-    toPay > 0
-      ? t('booking.extend.confirm', { amount: formatMoney(toPay) })
-      : t(possible ? 'booking.extend.confirmFree' : 'booking.extend.title')
+  const noChargeLabel = t(possible ? 'booking.extend.confirmFree' : 'booking.extend.title')
+  const label = toPay > 0 ? t('booking.extend.confirm', { amount: formatMoney(toPay) }) : noChargeLabel
   return (
     <PaymentScreen
       label={label}
@@ -93,11 +91,8 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
   )
 }
 
-const Extend = ({
-  route: {
-    params: { bookingId },
-  },
-}: ScreenProps<'Extend'>) => {
+const Extend = ({ route }: ScreenProps<'Extend'>) => {
+  const { bookingId } = route.params
   const booking = useBooking(bookingId)
   const limit = useExtensionLimit(bookingId)
   if (!booking.data || !limit.data) {

@@ -70,13 +70,11 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
     },
   }
 
-  const showBooking = (bookingId: string | null) =>
-    navigation.reset({
-      routes: [
-        { name: 'Home' },
-        ...(bookingId ? [{ name: 'BookingDetail', params: { bookingId, justPaid: true } } as const] : []),
-      ],
-    })
+  const showBooking = (bookingId: string | null) => {
+    const home = { name: 'Home' } as const
+    const detail = bookingId && ({ name: 'BookingDetail', params: { bookingId, justPaid: true } } as const)
+    navigation.reset({ routes: detail ? [home, detail] : [home] })
+  }
 
   const holdAt = holdDays === undefined ? null : deferredHoldAt(times.startAt, now, holdDays)
 

@@ -25,12 +25,8 @@ import CarCardOutline from './station/CarCardOutline'
 import TakenCarCard from './station/TakenCarCard'
 import TimePicker from './station/TimePicker'
 
-const Station = ({
-  navigation,
-  route: {
-    params: { stationId },
-  },
-}: ScreenProps<'Station'>) => {
+const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
+  const { stationId } = route.params
   const now = useNow(MINUTE_MS / 4)
   const offlineReason = useOfflineReason()
   const { position } = useLocation()
@@ -91,6 +87,7 @@ const Station = ({
     )
   }
 
+  const allTaken = shown && shown.free.length === 0 && shown.taken.length > 0
   const header = (
     <>
       <View style={styles.place}>
@@ -105,10 +102,7 @@ const Station = ({
         </View>
       </View>
       <TimePicker choice={choice} now={now} onChange={setChoice} />
-      <Notice
-        tone="warning"
-        message={shown && shown.free.length === 0 && shown.taken.length > 0 && t('booking.station.noneFree')}
-      />
+      <Notice tone="warning" message={allTaken && t('booking.station.noneFree')} />
     </>
   )
 

@@ -15,6 +15,8 @@ interface InspectionViewProps {
   earlierDamages?: Damage[]
 }
 
+const marksIn = (entries: { damages: Damage[] }[]) => sum(entries.map(({ damages }) => damages.length))
+
 const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null; odometer: number | null }) => (
   <>
     {fuelPercent !== null && (
@@ -49,10 +51,7 @@ const InspectionView = ({ inspection, earlierDamages = [] }: InspectionViewProps
             {t('rental.report.added', { time: formatTime(correction.createdAt) })}
           </Text>
           <Readings {...correction} />
-          <DamageList
-            damages={correction.damages}
-            after={sum(entries.slice(0, index + 1).map(({ damages }) => damages.length))}
-          />
+          <DamageList damages={correction.damages} after={marksIn(entries.slice(0, index + 1))} />
         </Fragment>
       ))}
       {earlierDamages.length > 0 && (

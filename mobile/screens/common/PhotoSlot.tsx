@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Icon from '@/components/Icon'
+import Icon, { type IconName } from '@/components/Icon'
 import IconBadge from '@/components/IconBadge'
 import ProgressBar from '@/components/ProgressBar'
 import Notice from '@/components/Notice'
 import PhotoViewer from '@/components/PhotoViewer'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
-import { sizes, themed } from '@/config/theme'
+import { sizes, themed, type ColorName } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { photoQueue, type QueuedPhoto } from '@/services/photoQueue'
@@ -24,23 +24,25 @@ interface PhotoSlotProps {
   onTake: () => void
 }
 
-const statusOf = ({ state, progress }: QueuedPhoto, online: boolean) =>
-  (
-    ({
-      waiting: {
-        icon: online ? 'schedule' : 'cloud-off',
-        color: 'soft',
-        text: t(online ? 'account.camera.slot.waiting' : 'account.camera.slot.offline'),
-      },
-      uploading: {
-        icon: 'cloud-upload',
-        color: 'soft',
-        text: t('account.camera.slot.uploading', { percent: Math.round(progress * 100) }),
-      },
-      uploaded: { icon: 'check-circle', color: 'money', text: t('account.camera.slot.uploaded') },
-      failed: { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') },
-    }) as const
-  )[state]
+const statusOf = (
+  { state, progress }: QueuedPhoto,
+  online: boolean,
+): { icon: IconName; color: ColorName; text: string } => {
+  switch (state) {
+    case 'waiting':
+      return online
+        ? { icon: 'schedule', color: 'soft', text: t('account.camera.slot.waiting') }
+        : { icon: 'cloud-off', color: 'soft', text: t('account.camera.slot.offline') }
+    case 'uploading': {
+      const percent = Math.round(progress * 100)
+      return { icon: 'cloud-upload', color: 'soft', text: t('account.camera.slot.uploading', { percent }) }
+    }
+    case 'uploaded':
+      return { icon: 'check-circle', color: 'money', text: t('account.camera.slot.uploaded') }
+    case 'failed':
+      return { icon: 'error-outline', color: 'error', text: t('account.camera.slot.notUploaded') }
+  }
+}
 
 /** One place in the photo queue: what to take, how its upload is going, and what to do when it went wrong. */
 const PhotoSlot = ({ slot, photo, label, placeholder, onTake }: PhotoSlotProps) => {

@@ -2,10 +2,8 @@ import { StyleSheet } from 'react-native'
 import RemoteImage, { type RemoteImageProps } from '@/components/RemoteImage'
 import { usePrivatePhoto, type PhotoSize } from '@/queries/photos'
 
-export interface PrivatePhotoProps
-  extends
-    Pick<RemoteImageProps, 'imageKey' | 'label' | 'contentFit' | 'onLoad'>,
-    Partial<Pick<RemoteImageProps, 'fallbackIcon'>> {
+export interface PrivatePhotoProps extends Pick<RemoteImageProps, 'imageKey' | 'label' | 'contentFit' | 'onLoad'> {
+  fallbackIcon?: RemoteImageProps['fallbackIcon']
   size?: PhotoSize
 }
 

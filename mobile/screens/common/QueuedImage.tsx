@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native'
 import type { QueuedPhoto } from '@/services/photoQueue'
 import PrivatePhoto from './PrivatePhoto'
 
-const QueuedImage = ({
-  photo: { uri, imageKey },
-  label,
-  whole,
-}: {
+interface QueuedImageProps {
   photo: QueuedPhoto
   label: string
+  /** Uncropped and at full size. Otherwise it is a thumbnail. */
   whole?: boolean
-}) => {
+}
+
+const QueuedImage = ({ photo: { uri, imageKey }, label, whole }: QueuedImageProps) => {
   const fit = whole ? 'contain' : 'cover'
   return uri ? (
     <Image

@@ -23,9 +23,8 @@ const useStartCheckIn = ({ booking }: RentalScreenProps) => {
   const started = booking.checkInStartedAt !== null
   const location = useLocation()
   const [refusal, setRefusal] = useState<string>()
-  const blocker =
-    bookingBlocker(checkInStateProblem(booking, now), booking, now) ??
-    (started ? null : distanceBlocker(location, booking))
+  const stateBlocker = bookingBlocker(checkInStateProblem(booking, now), booking, now)
+  const blocker = stateBlocker ?? (started ? null : distanceBlocker(location, booking))
   const { position } = location
 
   useSendWithRetry(
@@ -34,7 +33,8 @@ const useStartCheckIn = ({ booking }: RentalScreenProps) => {
     (error) => setRefusal(wasRefused(error) ? error.message : undefined),
   )
 
-  return blocker ?? (refusal && !started ? { message: refusal } : null)
+  const serverBlocker = refusal && !started ? { message: refusal } : null
+  return blocker ?? serverBlocker
 }
 
 const CheckIn = ({ booking }: RentalScreenProps) => {

@@ -10,8 +10,8 @@ import { t } from '@/lang/i18n'
 import { clamp } from '@/utils/clamp'
 import type { CommandAttempt } from './useCarCommand'
 
-const RADIUS = 47.5
-const RING = 2 * Math.PI * RADIUS
+const RING = { cx: 50, cy: 50, r: 47.5, fill: 'none', strokeWidth: 4 }
+const RING_LENGTH = 2 * Math.PI * RING.r
 const TICK_MS = 100
 
 interface CommandButtonProps {
@@ -32,10 +32,27 @@ const useWaitedMs = (since: number | undefined) => {
   return since === undefined ? 0 : clamp(now - since, 0, COMMAND_MS)
 }
 
+const ProgressRing = ({ size, share, muted }: { size: number; share: number | undefined; muted: boolean }) => {
+  const { colors } = useTheme()
+  return (
+    <Svg aria-hidden viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
+      <Circle {...RING} stroke={muted ? colors.muted : colors.wash} />
+      {share !== undefined && (
+        <Circle
+          {...RING}
+          stroke={colors.brand}
+          strokeLinecap="round"
+          strokeDasharray={[RING_LENGTH * share, RING_LENGTH]}
+          transform="rotate(-90 50 50)"
+        />
+      )}
+    </Svg>
+  )
+}
+
 /** One large button. Its ring fills as the car's 20 seconds pass. */
 const CommandButton = ({ action, attempt, disabledReason, reasonShownAbove, onPress }: CommandButtonProps) => {
   const styles = useStyles()
-  const { colors } = useTheme()
   const size = clamp(useWindowDimensions().height * 0.28, 170, 230)
   const waiting = attempt?.state === 'waiting' || attempt?.state === 'acked'
   const waitedMs = useWaitedMs(waiting ? attempt.startedAt : undefined)
@@ -50,29 +67,7 @@ const CommandButton = ({ action, attempt, disabledReason, reasonShownAbove, onPr
   return (
     <View style={styles.block}>
       <View style={{ width: size, height: size }}>
-        <Svg aria-hidden viewBox="0 0 100 100" width={size} height={size} style={StyleSheet.absoluteFill}>
-          <Circle
-            cx={50}
-            cy={50}
-            r={RADIUS}
-            fill="none"
-            strokeWidth={4}
-            stroke={inactive || waiting ? colors.muted : colors.wash}
-          />
-          {waiting && (
-            <Circle
-              cx={50}
-              cy={50}
-              r={RADIUS}
-              fill="none"
-              strokeWidth={4}
-              stroke={colors.brand}
-              strokeLinecap="round"
-              strokeDasharray={[(RING * waitedMs) / COMMAND_MS, RING]}
-              transform="rotate(-90 50 50)"
-            />
-          )}
-        </Svg>
+        <ProgressRing size={size} share={waiting ? waitedMs / COMMAND_MS : undefined} muted={inactive || waiting} />
         <Touchable
           aria-label={label}
           aria-busy={waiting}

@@ -20,6 +20,7 @@ const LockControls = ({ booking }: { booking: Booking }) => {
   const { attempt, send, failed } = useCarCommand(booking)
   const waitingFor = attempt?.state === 'waiting' && attempt.action
   const locked = attempt?.state === 'acked' ? attempt.action === 'lock' : booking.carState?.locked
+  const likelyAction = locked ? 'unlock' : 'lock'
   const command = (action: LockAction) => location.position && send(action, location.position)
 
   return (
@@ -31,7 +32,7 @@ const LockControls = ({ booking }: { booking: Booking }) => {
         {LOCK_ACTIONS.map((action) => (
           <Button
             key={action}
-            variant={(action === 'unlock') === Boolean(locked) ? 'primary' : 'secondary'}
+            variant={action === likelyAction ? 'primary' : 'secondary'}
             icon={action === 'lock' ? 'lock' : 'lock-open'}
             label={t(`rental.command.${action}`)}
             busy={waitingFor === action}

@@ -69,6 +69,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
     offlineBlocker(online) ??
     distanceBlocker(location, booking)
   const waiting = attempt?.state === 'waiting'
+  const idleHint = blocker?.message ?? t('rental.unlock.readyHint')
 
   return (
     <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
@@ -85,7 +86,7 @@ const Unlock = ({ booking }: RentalScreenProps) => {
               {t(waiting ? 'rental.unlock.opening' : 'rental.unlock.ready')}
             </Text>
             <Text color="soft" center aria-live="polite">
-              {waiting ? t('rental.unlock.openingHint') : (blocker?.message ?? t('rental.unlock.readyHint'))}
+              {waiting ? t('rental.unlock.openingHint') : idleHint}
             </Text>
           </View>
         )}

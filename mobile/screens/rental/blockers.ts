@@ -64,17 +64,12 @@ export const locationBlocker = ({ access, position }: LocationState): Blocker | 
 
 export const distanceBlocker = (location: LocationState, { carState, station }: Booking): Blocker | null => {
   const problem = location.position && reachProblem(location.position, carState?.position ?? station)
-  return (
-    locationBlocker(location) ??
-    (problem?.code === 'too_far'
-      ? {
-          message: t('rental.blocker.tooFar', {
-            distance: formatDistance(problem.distanceM),
-            reach: formatDistance(REACH_M),
-          }),
-        }
-      : null)
-  )
+  const noFix = locationBlocker(location)
+  if (noFix || problem?.code !== 'too_far') {
+    return noFix
+  }
+  const distances = { distance: formatDistance(problem.distanceM), reach: formatDistance(REACH_M) }
+  return { message: t('rental.blocker.tooFar', distances) }
 }
 
 export const offlineBlocker = (online: boolean): Blocker | null =>

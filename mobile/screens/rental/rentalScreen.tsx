@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { isOpen, INSPECTION_PHASES } from '@rental/rules'
+import { isOpen } from '@rental/rules'
 import { useEffect, type ComponentType } from 'react'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
@@ -19,9 +19,12 @@ const useDraftCleanUp = (id: string, booking: Booking | undefined) => {
   const checkInOver = Boolean(closed || booking?.checkedInAt)
   const checkOutOver = Boolean(closed || booking?.checkedOutAt)
   useEffect(() => {
-    INSPECTION_PHASES.filter((phase) => (phase === 'check_in' ? checkInOver : checkOutOver)).forEach(
-      (phase) => void discardInspection(id, phase),
-    )
+    if (checkInOver) {
+      void discardInspection(id, 'check_in')
+    }
+    if (checkOutOver) {
+      void discardInspection(id, 'check_out')
+    }
   }, [id, checkInOver, checkOutOver])
 }
 

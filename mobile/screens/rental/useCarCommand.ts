@@ -35,14 +35,15 @@ const showsActionDone = (booking: Booking, action: LockAction) => {
 const reconcileAttempt = (booking: Booking, fetchedAt: number, attempt: CommandAttempt): CommandAttempt | undefined => {
   const { action, state, startedAt, endedAt = Infinity, doneBeforeSending } = attempt
   if (state === 'acked') {
+    // A booking fetched after the ack already shows its effect.
     return fetchedAt > endedAt ? undefined : attempt
   }
-  if (state !== 'refused' && !doneBeforeSending && showsActionDone(booking, action)) {
+  const ackedLate = state !== 'refused' && !doneBeforeSending && showsActionDone(booking, action)
+  if (ackedLate) {
     return { ...attempt, state: 'acked', endedAt: fetchedAt }
   }
-  return state === 'connectionLost' && fetchedAt > startedAt + DELIVERY_MS + COMMAND_MS
-    ? { ...attempt, state: 'timedOut' }
-    : attempt
+  const tooLateToArrive = fetchedAt > startedAt + DELIVERY_MS + COMMAND_MS
+  return state === 'connectionLost' && tooLateToArrive ? { ...attempt, state: 'timedOut' } : attempt
 }
 
 /** For a renter who is looking at the car and not at the phone. */
@@ -69,10 +70,8 @@ export const useCarCommand = (booking: Booking) => {
   }
   const state = attempt?.state
 
-  useLiveBooking(
-    booking.id,
-    attempt && state !== 'refused' && fetchedAt < attempt.startedAt + FAST_POLL_WINDOW_MS ? 'fast' : 'off',
-  )
+  const mayStillAnswer = attempt && state !== 'refused' && fetchedAt < attempt.startedAt + FAST_POLL_WINDOW_MS
+  useLiveBooking(booking.id, mayStillAnswer ? 'fast' : 'off')
   useOutcomeFeedback(attempt)
 
   // Taps can come faster than the screen is drawn.

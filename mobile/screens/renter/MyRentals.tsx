@@ -47,10 +47,12 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
 
   const card = useCallback(
     (booking: Booking) => {
-      const section =
-        (booking.id === firstPast && 'past') ||
-        (booking.id === firstActive && 'active') ||
-        (booking.id === firstUpcoming && 'upcoming')
+      const sectionStarts = [
+        ['past', firstPast],
+        ['active', firstActive],
+        ['upcoming', firstUpcoming],
+      ] as const
+      const section = sectionStarts.find(([, firstId]) => firstId === booking.id)?.[0]
       return (
         <>
           {section && (

@@ -25,13 +25,14 @@ interface DocumentsFormProps {
   children: ReactNode
 }
 
+const CARD_VIEW = { facing: 'back', overlay: <CardOverlay />, aspect: 4 / 3 } as const
+const FACE_VIEW = { facing: 'front', overlay: <FaceOverlay /> } as const
+
 const shotOf = (kind: DocumentKind): Shot => ({
   title: t(`account.documents.${kind}.label`),
   hint: t(`account.documents.${kind}.hint`),
   step: t('common.oneOf', { number: DOCUMENT_KINDS.indexOf(kind) + 1, count: DOCUMENT_KINDS.length }),
-  ...(kind === 'selfie'
-    ? { facing: 'front', overlay: <FaceOverlay /> }
-    : { facing: 'back', overlay: <CardOverlay />, aspect: 4 / 3 }),
+  ...(kind === 'selfie' ? FACE_VIEW : CARD_VIEW),
 })
 
 const DocumentsForm = ({ children }: DocumentsFormProps) => {

@@ -3,10 +3,22 @@ import { useWatch } from 'react-hook-form'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import { t } from '@/lang/i18n'
+import type { QueuedPhoto } from '@/services/photoQueue'
 import type { Submission } from './useSubmission'
 
 interface SubmitFooterProps {
   submission: Submission
+}
+
+const whyIncomplete = (photos: (QueuedPhoto | undefined)[], licenseFields: string[]) => {
+  const missing = photos.filter((photo) => !photo).length
+  if (missing > 0) {
+    return t('account.documents.photosMissing', { count: missing })
+  }
+  if (photos.some((photo) => photo?.state === 'failed')) {
+    return t('account.documents.photoFailed')
+  }
+  return licenseFields.some((typed) => !typed.trim()) ? t('account.documents.licenseMissing') : null
 }
 
 const SubmitFooter = ({
@@ -14,13 +26,9 @@ const SubmitFooter = ({
 }: SubmitFooterProps) => {
   const license = useWatch({ control, name: ['licenseNumber', 'licenseExpiry'] })
   const photos = DOCUMENT_KINDS.map(photoOf)
-  const missing = photos.filter((photo) => !photo).length
   const hasAdvice = photos.some((photo) => photo?.advice)
 
-  const blocker =
-    (missing > 0 && t('account.documents.photosMissing', { count: missing })) ||
-    (photos.some((photo) => photo?.state === 'failed') && t('account.documents.photoFailed')) ||
-    (license.some((typed) => !typed.trim()) && t('account.documents.licenseMissing'))
+  const blocker = whyIncomplete(photos, license)
 
   if (submitRequested && !sending) {
     const needsUser = blocker || (hasAdvice && t('account.documents.checkAdvice'))

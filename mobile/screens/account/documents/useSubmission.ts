@@ -54,17 +54,22 @@ export const useSubmission = () => {
     await Promise.all([photoQueue.remove(slots), dropDraft(draftName)])
   })
 
-  // The wish outlives only a try that lost its signal.
-  const sendWhenReady = useEffectEvent(() =>
-    send().finally(() => onlineManager.isOnline() && setSubmitRequested(false)),
-  )
-
-  const ready =
-    submitRequested && restored && online && DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
+  const sendRequested = useEffectEvent(async () => {
+    try {
+      await send()
+    } finally {
+      // After a try that lost the connection the request stands, and is sent again once the phone is online.
+      if (onlineManager.isOnline()) {
+        setSubmitRequested(false)
+      }
+    }
+  })
+  const photosReady = DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
+  const ready = submitRequested && restored && online && photosReady
 
   useEffect(() => {
     if (ready) {
-      void sendWhenReady()
+      void sendRequested()
     }
   }, [ready])
 

@@ -54,11 +54,10 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
     return onRefresh()
   }
 
-  const blockedReason = (review.id === me.id && t('account.review.ownAccount')) || offlineReason
-  const loadingReason =
-    tapGuardOver &&
-    review.documents.some(({ imageKey }) => !loadedKeys.includes(imageKey)) &&
-    t('account.review.photosLoading')
+  const blockedReason = review.id === me.id ? t('account.review.ownAccount') : offlineReason
+  const photosLoaded = review.documents.every(({ imageKey }) => loadedKeys.includes(imageKey))
+  const loadingReason = tapGuardOver && !photosLoaded && t('account.review.photosLoading')
+  const whyNoApproval = blockedReason || loadingReason
   const approving = decision.isPending && !rejecting
 
   const choices = (
@@ -73,15 +72,15 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
         />
         <Button
           label={t('account.review.approve')}
-          disabled={Boolean(blockedReason || loadingReason) || !tapGuardOver}
+          disabled={Boolean(whyNoApproval) || !tapGuardOver}
           busy={approving}
           onPress={() => decision.mutate(undefined)}
           style={styles.choice}
         />
       </View>
-      {(blockedReason || loadingReason) && (
+      {whyNoApproval && (
         <Text variant="small" color="soft" center>
-          {blockedReason || loadingReason}
+          {whyNoApproval}
         </Text>
       )}
     </>
@@ -107,12 +106,8 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   )
 }
 
-const ReviewDetail = ({
-  navigation,
-  route: {
-    params: { userId },
-  },
-}: ScreenProps<'ReviewDetail'>) => {
+const ReviewDetail = ({ navigation, route }: ScreenProps<'ReviewDetail'>) => {
+  const { userId } = route.params
   const query = useReview(userId)
   const agentId = useMe().id
   const isShown = Boolean(query.data)

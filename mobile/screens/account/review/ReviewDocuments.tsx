@@ -26,19 +26,7 @@ const FLAG_TONES = {
 
 /** What an agent decides on: the selfie beside the ID, and the licence above what was typed from it. */
 const ReviewDocuments = ({ review, onPhotoShown }: ReviewDocumentsProps) => {
-  const {
-    firstName,
-    lastName,
-    birthDate,
-    email,
-    phone,
-    submittedAt,
-    reviewBy,
-    validatedName,
-    documents,
-    flags,
-    decisions,
-  } = review
+  const { birthDate, email, phone, submittedAt, reviewBy, validatedName, documents, flags, decisions } = review
   const now = useNow(MINUTE_MS)
   const documentOf = (kind: DocumentKind) => documents.find((document) => document.kind === kind)
   const { licenseNumber, licenseExpiry } = documentOf('license') ?? {}
@@ -66,7 +54,7 @@ const ReviewDocuments = ({ review, onPhotoShown }: ReviewDocumentsProps) => {
         {reviewBy && <Deadline reviewBy={reviewBy} now={now} />}
       </View>
       <Text variant="heading" selectable style={styles.name}>
-        {fullName({ firstName, lastName })}
+        {fullName(review)}
       </Text>
       {flags.map((flag) => (
         <Notice

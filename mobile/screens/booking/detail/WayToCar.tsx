@@ -10,6 +10,7 @@ import MapCanvas from '@/device/map/MapCanvas'
 import { openSettings } from '@/device/settings'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
+import { isLocationRefused, type LocationState } from '@/services/location'
 import { formatDuration } from '@/utils/duration'
 import { squareAround } from '@/utils/mercator'
 import { Pin, positionMarkers } from '../MapMarkers'
@@ -30,6 +31,13 @@ const describeDistance = (metres: number) => {
   return t(metres <= LONGEST_WALK_M ? 'booking.detail.walk' : 'booking.detail.straightLine', details)
 }
 
+const whyNoDistance = ({ access, position }: LocationState) => {
+  if (isLocationRefused(access)) {
+    return t('booking.detail.noLocation')
+  }
+  return t(position ? 'booking.detail.rough' : 'booking.detail.finding')
+}
+
 interface WayToCarProps {
   booking: Booking
   now: Date
@@ -43,15 +51,9 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
   const metres = position && isAccurate(position) ? distanceM(position, car) : null
   const from = metres !== null && metres <= LONGEST_LINE_M ? position : null
   const frame = useMemo(() => [...squareAround(car, REACH_M), ...(from ? [from] : [])], [from, car])
-  const refused = access === 'denied' || access === 'off'
+  const awaitsCheckIn = booking.checkInStartedAt === null && !checkInStateProblem(booking, now)
   // While check-in waits to be started, the screen's main action offers Settings itself.
-  const offerSettings = refused && (checkInStateProblem(booking, now) !== null || booking.checkInStartedAt !== null)
-
-  const whyNoDistance = refused
-    ? 'booking.detail.noLocation'
-    : position
-      ? 'booking.detail.rough'
-      : 'booking.detail.finding'
+  const offerSettings = isLocationRefused(access) && !awaitsCheckIn
 
   return (
     <Card style={styles.card}>
@@ -78,7 +80,7 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
         <Row icon="place" title={station.name} detail={station.address} />
         <Row
           icon={metres === null ? 'location-searching' : 'directions-walk'}
-          title={metres === null ? t(whyNoDistance) : describeDistance(metres)}
+          title={metres === null ? whyNoDistance({ access, position }) : describeDistance(metres)}
           detail={t('booking.detail.circle', { distance: formatDistance(REACH_M) })}
         />
         {!carBack && (

@@ -49,7 +49,8 @@ const HomePanel = ({ stations, onOpenStation }: HomePanelProps) => {
 
   const rental = bookings.data?.find(({ status }) => status === 'active') ?? bookings.data?.[0]
   const nearest = byDistance(stations, position).find(({ place, metres }) => place.availableCars > 0 && metres !== null)
-  if (!rental && !nearest && !payment && balanceDue === 0) {
+  const hasContent = rental || nearest || payment || balanceDue !== 0
+  if (!hasContent) {
     return null
   }
 

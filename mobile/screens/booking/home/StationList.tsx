@@ -10,6 +10,7 @@ import Text from '@/components/Text'
 import { openSettings } from '@/device/settings'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
+import { isLocationRefused } from '@/services/location'
 import { byDistance } from '@/utils/stationPins'
 
 interface StationListProps {
@@ -20,7 +21,7 @@ interface StationListProps {
 
 const StationList = ({ stations, onOpen, onRefresh }: StationListProps) => {
   const { position, access } = useLocation()
-  const refused = access === 'denied' || access === 'off'
+  const refused = isLocationRefused(access)
 
   return (
     <List

@@ -87,13 +87,12 @@ const PaymentScreen = ({
   const payWithNewCard = submit(async (card) => void payWith(card))
 
   const neededConsent = !paying && consent
+  const showsNote = !payment && !neededConsent && !offlineReason
+  const hasUnsentCard = !usesSavedCard && form.formState.isDirty && payment === null
   const footer = (
     <>
-      {neededConsent ? (
-        <Notice tone="warning" icon="schedule" message={neededConsent.message} />
-      ) : (
-        <PaymentStatus advice={advice} />
-      )}
+      {neededConsent && <Notice tone="warning" icon="schedule" message={neededConsent.message} />}
+      {!neededConsent && <PaymentStatus advice={advice} />}
       {neededConsent ? (
         <Button variant="secondary" label={neededConsent.label} onPress={neededConsent.onPress} />
       ) : (
@@ -105,7 +104,7 @@ const PaymentScreen = ({
           onPress={usesSavedCard ? () => payWith() : payWithNewCard}
         />
       )}
-      {note && !payment && !neededConsent && !offlineReason ? (
+      {showsNote && note ? (
         <Text variant="caption" color="soft" center>
           {note}
         </Text>
@@ -115,7 +114,7 @@ const PaymentScreen = ({
 
   return (
     <Screen footer={footer}>
-      <DiscardGuard when={!usesSavedCard && form.formState.isDirty && payment === null} />
+      <DiscardGuard when={hasUnsentCard} />
       {summary}
       <Card title={cardTitle}>
         {usesSavedCard ? <SavedCardRow card={saved} /> : <CardFields control={control} />}

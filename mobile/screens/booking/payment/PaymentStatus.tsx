@@ -21,7 +21,8 @@ const PaymentStatus = ({ advice, recovered }: PaymentStatusProps) => {
   const online = useOnline()
   const focused = useIsFocused()
   const state = usePaymentState()
-  if (!state || !focused || (state.step === 'sending' && !recovered)) {
+  const buttonShowsIt = state?.step === 'sending' && !recovered
+  if (!state || !focused || buttonShowsIt) {
     return null
   }
 

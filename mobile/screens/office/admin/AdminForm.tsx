@@ -17,12 +17,8 @@ import FieldInput from './FieldInput'
 import { toRequestBody, changedFields, shownFields, toFormValues, type FormValues } from './fields'
 import { getResource } from './resources'
 
-const AdminForm = ({
-  navigation,
-  route: {
-    params: { resource, id },
-  },
-}: ScreenProps<'AdminForm'>) => {
+const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
+  const { resource, id } = route.params
   const { fields, summary, editable } = getResource(resource)
   // Held as it was on opening, so that changes are judged against what this person saw.
   const [record] = useState(() => getCachedRecord(resource, id))

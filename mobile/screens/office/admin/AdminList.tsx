@@ -19,12 +19,8 @@ import { getResource } from './resources'
 
 const FILTER_FROM = 10
 
-const AdminList = ({
-  navigation,
-  route: {
-    params: { resource },
-  },
-}: ScreenProps<'AdminList'>) => {
+const AdminList = ({ navigation, route }: ScreenProps<'AdminList'>) => {
+  const { resource } = route.params
   const { icon, summary } = getResource(resource)
   const records = useRecords(resource)
   const [filter, setFilter] = useState('')
@@ -53,6 +49,8 @@ const AdminList = ({
     )
   }
   const loadingMore = isLoadingMore(records, rows.length)
+  const matchesFilter = ({ title, detail, pill }: (typeof rows)[number]) =>
+    matchesSearch(`${title} ${detail} ${pill ? pill.label : ''}`, filter)
 
   return (
     <Screen
@@ -66,9 +64,7 @@ const AdminList = ({
       }
     >
       <List
-        items={rows.filter(({ title, detail, pill }) =>
-          matchesSearch(`${title} ${detail} ${pill ? pill.label : ''}`, filter),
-        )}
+        items={rows.filter(matchesFilter)}
         keyOf={({ id }) => id}
         onRefresh={records.refetch}
         header={

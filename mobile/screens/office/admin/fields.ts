@@ -34,7 +34,9 @@ export const toRequestBody = (fields: Field[], values: FormValues): Record<strin
   Object.fromEntries(
     fields.map(({ name, kind, optional, shownWhen }) => {
       const text = values[name] ?? ''
-      if (shownWhen?.(values) === false || (optional && !text.trim())) {
+      const hidden = shownWhen?.(values) === false
+      const leftEmpty = optional && !text.trim()
+      if (hidden || leftEmpty) {
         return [name, null]
       }
       return [name, PARSERS[kind]?.(text) ?? (text || undefined)]

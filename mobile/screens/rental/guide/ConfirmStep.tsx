@@ -38,6 +38,13 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
     </>
   )
 
+  const seePhotos = { label: t('rental.confirm.seePhotos'), onPress: () => goTo('photos') }
+  const confirm = {
+    label: t('rental.confirm.action'),
+    busy: draft.confirmed,
+    onPress: () => guide.change({ confirmed: true, refusal: null }),
+  }
+
   return (
     <StepFrame
       guide={guide}
@@ -45,15 +52,7 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
       title={t('rental.confirm.title')}
       intro={endedAt ? t('rental.confirm.check_out', { time: formatTime(endedAt) }) : t('rental.confirm.check_in')}
       status={needsRetake ? <Notice tone="danger" message={t('rental.confirm.retake')} /> : progress}
-      action={
-        needsRetake
-          ? { label: t('rental.confirm.seePhotos'), onPress: () => goTo('photos') }
-          : {
-              label: t('rental.confirm.action'),
-              busy: draft.confirmed,
-              onPress: () => guide.change({ confirmed: true, refusal: null }),
-            }
-      }
+      action={needsRetake ? seePhotos : confirm}
     >
       <Card>
         <Row

@@ -40,6 +40,16 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
   const updateDamage = (index: number, changes: Partial<Damage>) =>
     onChange(damages.map((damage, at) => (at === index ? { ...damage, ...changes } : damage)))
 
+  const startMoving = (index: number) => {
+    setMoving(index)
+    close()
+  }
+
+  const remove = (removed: Damage) => {
+    onChange(damages.filter((damage) => damage !== removed))
+    close()
+  }
+
   const pick = (spot: Spot) => {
     const withNew = [...damages, { ...spot, note: '' }]
     hapticTick()
@@ -95,28 +105,21 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
         dismissLabel={t(opened ? 'common.done' : 'common.cancel')}
         onDismiss={close}
       >
-        {opened ? (
+        {opened && (
           <MarkForm
             damage={opened.damage}
             onNote={(note) => updateDamage(opened.index, { note })}
-            onMove={() => {
-              setMoving(opened.index)
-              close()
-            }}
-            onRemove={() => {
-              onChange(damages.filter((damage) => damage !== opened.damage))
-              close()
-            }}
+            onMove={() => startMoving(opened.index)}
+            onRemove={() => remove(opened.damage)}
             onClose={close}
           />
-        ) : (
-          listing && (
-            <View>
-              {LISTED_PARTS.map((part) => (
-                <Row key={part} title={partName(part)} onPress={() => pick(spotOf(part))} />
-              ))}
-            </View>
-          )
+        )}
+        {!opened && listing && (
+          <View>
+            {LISTED_PARTS.map((part) => (
+              <Row key={part} title={partName(part)} onPress={() => pick(spotOf(part))} />
+            ))}
+          </View>
         )}
       </Dialog>
     </>

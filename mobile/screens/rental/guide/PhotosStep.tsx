@@ -1,17 +1,31 @@
-import type { InspectionShot } from '@rental/rules'
+import { INSPECTION_SHOTS, type InspectionShot } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
-import Camera from '@/components/Camera'
+import Camera, { type Shot } from '@/components/Camera'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
 import PhotoSlot from '../../common/PhotoSlot'
 import ShotSketch from './ShotSketch'
 import StepFrame, { type StepProps } from './StepFrame'
 
+const cameraShot = (shot: InspectionShot): Shot => ({
+  title: t(`rental.shots.${shot}.name`),
+  hint: t(`rental.shots.${shot}.hint`),
+  step: t('common.oneOf', { number: INSPECTION_SHOTS.indexOf(shot) + 1, count: INSPECTION_SHOTS.length }),
+  facing: 'back',
+  aspect: 4 / 3,
+  overlay: <ShotSketch overCamera shot={shot} />,
+})
+
 const PhotosStep = ({ guide, notice }: StepProps) => {
   const { shots, draft, change } = guide
   const missing = shots.filter(({ photo }) => !photo).map(({ shot }) => shot)
   const current = shots.find(({ shot }) => shot === draft.shooting)
   const shoot = (shot: InspectionShot | undefined) => change({ shooting: shot ?? null, refusal: null })
+
+  const accept = async (taken: { shot: InspectionShot; slot: string }, uri: string) => {
+    await photoQueue.add(taken.slot, uri)
+    shoot(missing.find((shot) => shot !== taken.shot))
+  }
 
   const take =
     missing.length === shots.length ? t('rental.photos.take') : t('rental.photos.takeRest', { count: missing.length })
@@ -43,18 +57,8 @@ const PhotosStep = ({ guide, notice }: StepProps) => {
       {current && (
         <Camera
           why={t('rental.photos.why')}
-          shot={{
-            title: t(`rental.shots.${current.shot}.name`),
-            hint: t(`rental.shots.${current.shot}.hint`),
-            step: t('common.oneOf', { number: shots.indexOf(current) + 1, count: shots.length }),
-            facing: 'back',
-            aspect: 4 / 3,
-            overlay: <ShotSketch overCamera shot={current.shot} />,
-          }}
-          onPhoto={async (uri) => {
-            await photoQueue.add(current.slot, uri)
-            shoot(missing.find((shot) => shot !== current.shot))
-          }}
+          shot={cameraShot(current.shot)}
+          onPhoto={(uri) => accept(current, uri)}
           onClose={() => shoot(undefined)}
         />
       )}

@@ -20,14 +20,12 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
       return null
     }
     const doubt = odometerDoubt(booking, km, booking.actualEndAt ?? serverNow())
+    if (!doubt) {
+      return draft.refusal
+    }
     const start = booking.kmStart ?? 0
-    return doubt
-      ? t(`rental.readings.${doubt}`, {
-          km: formatNumber(km),
-          start: formatNumber(start),
-          driven: formatNumber(km - start),
-        })
-      : draft.refusal
+    const figures = { km: formatNumber(km), start: formatNumber(start), driven: formatNumber(km - start) }
+    return t(`rental.readings.${doubt}`, figures)
   }
 
   const proceed = () => {

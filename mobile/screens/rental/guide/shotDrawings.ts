@@ -38,10 +38,13 @@ const rear: Drawing = {
 }
 
 const dashboard: Drawing = {
-  edge: `M14 140Q10 64 56 36Q92 14 160 14T264 36Q310 64 306 140Q305 160 284 160H36Q15 160 14 140Z${circle(86, 88, 44)}${circle(234, 88, 44)}M126 128h68v22h-68Z`,
+  edge:
+    'M14 140Q10 64 56 36Q92 14 160 14T264 36Q310 64 306 140Q305 160 284 160H36Q15 160 14 140Z' +
+    `${circle(86, 88, 44)}${circle(234, 88, 44)}M126 128h68v22h-68Z`,
   detail:
     'M86 88L62 68M52 88h7M86 54v7M120 88h-7M110 64l-5 5M234 88L252 62M200 88h7M234 54v7M268 88h-7M210 64l5 5' +
-    `M225 122v-16h12v16M222 122h18M237 111h5v7h4v-11M138 135v8M149 135v8M160 135v8M171 135v8M182 135v8${circle(86, 88, 3)}${circle(234, 88, 3)}`,
+    'M225 122v-16h12v16M222 122h18M237 111h5v7h4v-11M138 135v8M149 135v8M160 135v8M171 135v8M182 135v8' +
+    `${circle(86, 88, 3)}${circle(234, 88, 3)}`,
 }
 
 export const SHOT_DRAWINGS: Record<InspectionShot, Drawing & { mirrored?: true }> = {

@@ -22,7 +22,7 @@ export const useSendInspection = ({ booking, phase, draft, shots, typedReadings,
       odometerConfirmed: readings.odometer === draft.vouchedKm,
     })
 
-  useSendWithRetry(draft.confirmed && begun && photoKeys.length === shots.length, send, (error) => {
+  const showRefusal = (error: unknown) => {
     if (!wasRefused(error)) {
       return
     }
@@ -36,7 +36,10 @@ export const useSendInspection = ({ booking, phase, draft, shots, typedReadings,
       goTo((fields.odometer ?? fields.fuelPercent) ? 'readings' : 'confirm', { refusal })
       void refreshBooking(booking.id)
     }
-  })
+  }
+
+  const allUploaded = photoKeys.length === shots.length
+  useSendWithRetry(draft.confirmed && begun && allUploaded, send, showRefusal)
 
   return { uploaded: photoKeys.length, readings }
 }
