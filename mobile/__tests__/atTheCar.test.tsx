@@ -36,12 +36,12 @@ beforeEach(() => {
 
 afterEach(() => queryClient.clear())
 
-test('an ack is felt', async () => {
+test('an ack vibrates the phone', async () => {
   await sendFromHook(WAITING, 'unlock', 'acked')
   expect(haptics()).toEqual(['success'])
 })
 
-test('a time-out is felt, and so is the late ack that the booking then shows', async () => {
+test('a time-out vibrates the phone, and so does the late ack that the booking then shows', async () => {
   const { result, rerender } = await sendFromHook(WAITING, 'unlock', 'timedOut')
   expect(result.current.failed).toBe(true)
 
@@ -50,7 +50,7 @@ test('a time-out is felt, and so is the late ack that the booking then shows', a
   expect(haptics()).toEqual(['error', 'success'])
 })
 
-test('a car that was already locked does not pass for having answered the last lock', async () => {
+test('a car that was already locked does not count as having answered the final lock', async () => {
   const { result } = await sendFromHook(
     { ...OPEN, checkedOutAt: '2027-01-12T15:00:00Z', carState: { locked: true } },
     'lock',

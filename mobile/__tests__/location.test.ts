@@ -54,7 +54,7 @@ const openPhone = async (settings = {}) => {
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.clearAllTimers())
 
-test('a question that is never answered holds nothing up, and is asked once', async () => {
+test('a permission prompt that is never answered blocks nothing, and is shown once', async () => {
   const phone = await openPhone({ permission: { status: 'undetermined', granted: false } })
   expect(phone.read()).toEqual({ access: 'undecided', position: null })
 
@@ -102,7 +102,7 @@ test('a silent watch is replaced, and an old fix is not acted on', async () => {
   expect(phone.read().position).toBeNull()
 })
 
-test('the left-over fix that iOS opens with is ignored, while an Android phone with a wrong clock still gets its position', async () => {
+test('a cached first fix is ignored on iOS, while Android with a wrong clock still gets its position', async () => {
   const phone = await openPhone()
   phone.fix(HERE, 3_600_000)
   expect(phone.read().position).toEqual(phone.os === 'ios' ? null : HERE)

@@ -59,7 +59,7 @@ describe('in a release build with Firebase', () => {
     globalThis.__DEV__ = false
   })
 
-  test('a screen that crashes is reported without its words, and can be tried again', () => {
+  test('a screen that crashes is reported without its message, and can be tried again', () => {
     jest.spyOn(console, 'error').mockImplementation()
     let broken = true
     const Fragile = () => {

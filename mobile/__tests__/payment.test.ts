@@ -66,7 +66,7 @@ test('a request that has not arrived is given up only once the server would refu
   expect(await outcome).toMatchObject({ step: 'refused', refusal: { code: 'request_expired' } })
 })
 
-test("a challenge that was set aside stays shut, and the bank's second page opens", async () => {
+test("a challenge that was closed stays closed, and the bank's second page opens", async () => {
   call.mockResolvedValue({ state: 'challenge', challengeUrl: 'hold' })
   void startPayment('booking', async () => ({ challengeUrl: 'hold' }))
   await jest.advanceTimersByTimeAsync(100)

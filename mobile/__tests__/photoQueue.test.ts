@@ -73,7 +73,7 @@ describe('the photo queue', () => {
     await take('selfie')
 
     const [{ method, headers, body }] = uploads()
-    // Android builds its own header and boundary from a missing type or a bare multipart one. Any other type fails there.
+    // Android adds its own boundary to a missing type or a bare multipart one. Any other type fails there.
     expect([undefined, 'multipart/form-data']).toContain(headers['content-type'])
     expect({ method, authorization: headers.authorization }).toEqual({
       method: 'POST',
@@ -247,7 +247,7 @@ describe('the photo queue', () => {
     expect(keptFiles()).toEqual(['second'])
   })
 
-  test('forgets only the slots that it is told to', async () => {
+  test('removes only the slots that it is told to', async () => {
     onlineManager.setOnline(false)
     await take('front')
     await take('rear')

@@ -56,7 +56,7 @@ describe('push registration', () => {
     await waitFor(() => expect(registered()).toEqual([TOKEN]))
   })
 
-  test('takes no for an answer, however often the signal comes and goes', async () => {
+  test('does not ask again after a refusal, however often the phone reconnects', async () => {
     Notifications.requestPermissionsAsync.mockResolvedValue(NEVER_ASKED)
     signedInAs('approved')
     for (const online of [false, true]) {

@@ -193,7 +193,7 @@ describe('a long list', () => {
     expect(queryClient.getQueryData(['history']).pages).toHaveLength(3)
   })
 
-  test('that is wanted whole can show each part before the next has come', async () => {
+  test('that is fetched in full can show each part before the next has come', async () => {
     const parts = []
 
     expect(await fetchAllPages(threePages, (part) => parts.push(part))).toEqual(['row-1', 'row-2', 'row-3'])

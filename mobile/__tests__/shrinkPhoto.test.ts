@@ -51,7 +51,7 @@ const shrunk = async ({ width, height, grain, aspect }) => {
 }
 
 describe('shrinking a photo', () => {
-  test('a document from a 12-megapixel camera keeps what was in view, 1,600 pixels across, and three stay under 1.3 MB', async () => {
+  test('a 12-megapixel document keeps what was in view, 1,600 pixels across, and three stay under 1.3 MB', async () => {
     const photo = await shrunk({ width: 3000, height: 4000, grain: 20, aspect: 4 / 3 })
 
     expect(photo).toMatchObject({ format: 'jpeg', width: 1600, height: 1200 })

@@ -16,7 +16,7 @@ interface CameraProps {
   shot: Shot | null
   /** What the photos are for, told to someone who denied the camera. */
   why: string
-  /** Takes over the shrunk picture. Afterwards the live view is back, for whichever shot is next. */
+  /** Receives the shrunk photo, and owns its file from then on. The camera stays open for the next shot. */
   onPhoto: (uri: string) => Promise<unknown>
   onClose: () => void
 }
@@ -53,7 +53,7 @@ const OpenCamera = ({ shot, why, onPhoto }: Pick<CameraProps, 'why' | 'onPhoto'>
   )
 }
 
-/** A full-screen camera with a guide, a torch, preview and retake. There is no way in from the gallery. */
+/** A full-screen camera with an overlay, a torch, preview and retake. It never offers the gallery. */
 const Camera = ({ shot, onClose, ...rest }: CameraProps) =>
   shot && (
     <MediaSheet title={shot.title} detail={shot.step} onClose={onClose}>

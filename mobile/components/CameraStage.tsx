@@ -45,7 +45,7 @@ const CameraStage = ({ shot: { hint, facing, overlay, aspect = UPRIGHT }, onPhot
   const [problem, setProblem] = useState<string>()
   const acceptedUri = useRef<string>(null)
 
-  // A picture of someone's papers that was not used must not linger on the phone.
+  // A photo may show an ID, so one that was not accepted is deleted.
   useEffect(
     () => () => {
       if (picture && picture !== acceptedUri.current) {

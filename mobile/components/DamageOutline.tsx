@@ -27,7 +27,7 @@ const DamageOutline = ({ damages, earlier, onPick, onOpen }: DamageOutlineProps)
   const tall = useWindowDimensions().height > SHORT_SCREEN
   const [size, setSize] = useState({ width: 0, height: 0 })
 
-  // A press event has no location on the web, and a responder's has one everywhere. A scroll takes the responder away.
+  // Uses the responder system, as a press event has no location on the web. A scroll cancels the touch.
   const pick = (event: GestureResponderEvent) => {
     // A browser follows a touch with a click, which would land on whatever has just opened under the finger.
     event.preventDefault()

@@ -17,7 +17,7 @@ interface DialogProps {
   children?: ReactNode
 }
 
-// The platform's modal stands in for Paper's portal: it holds focus, and keeps the screen's contexts for what is inside.
+// Uses React Native's Modal in place of Paper's Portal, because it holds focus and keeps the screen's contexts.
 const Dialog = ({
   visible = true,
   title,
@@ -79,7 +79,7 @@ const useStyles = themed(({ colors }) => ({
   },
   content: { gap: 15, padding: 20, paddingBottom: 15 },
   actions: { gap: 5, marginTop: 5 },
-  // The only way out stays in sight below a long list.
+  // Keeps the dismiss button in view below a long list.
   pinned: { padding: 5, borderTopWidth: 1, borderTopColor: colors.hairline },
 }))
 

@@ -51,7 +51,7 @@ const FieldFrame = ({ label, hint, error, focused, noteId, style, children }: Fi
 
 const useStyles = themed(({ colors }) => ({
   notch: { zIndex: 1, alignSelf: 'flex-start', marginHorizontal: 10, paddingHorizontal: 5, pointerEvents: 'none' },
-  // Hides only the edge behind the label, so that the field sits as well on the page as on a card.
+  // Covers only the border behind the label, so that the field looks right on any background.
   gap: { position: 'absolute', left: 0, right: 0, height: 2, backgroundColor: colors.card },
   label: { fontWeight: '600' },
   box: {

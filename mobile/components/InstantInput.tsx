@@ -7,7 +7,7 @@ import Dialog from './Dialog'
 import type { InstantInputProps } from './InstantInput.types'
 import Touchable from './Touchable'
 
-/** Lies unseen over its field, and opens the phone's own picker. */
+/** An invisible button over the field, which opens the phone's own picker. */
 const InstantInput = ({ label, value, onChange, min, max }: InstantInputProps) => {
   const [draft, setDraft] = useState<Date | null>(null)
   const limits = {

@@ -3,7 +3,7 @@ import type { InstantInputProps } from './InstantInput.types'
 
 const wallClock = (instant?: Instant) => instant && inGuyana(instant).format('YYYY-MM-DDTHH:mm')
 
-/** Unseen, because a browser writes dates in its own order. The field beneath shows them in ours. */
+/** Invisible, because a browser formats dates by its own locale. The field beneath shows the app's format. */
 const InstantInput = ({ label, value, onChange, min, max, onFocusChange }: InstantInputProps) => (
   <input
     type="datetime-local"

@@ -9,7 +9,7 @@ export interface ListProps<Item> {
   items: Item[]
   keyOf: (item: Item) => string
   /**
-   * A new function draws every row in view again, so a long list should keep one.
+   * A new function redraws every visible row, so a long list should memoize it.
    * A `key` on a row would have it built afresh, not reused, each time that it scrolls into view.
    */
   renderItem: (item: Item) => ReactNode

@@ -10,7 +10,7 @@ interface ListEndProps {
   onRetry: () => unknown
 }
 
-/** Tells when the rows above may not be all, or not the latest. */
+/** Shows a spinner or an error below a list that may be incomplete or out of date. */
 const ListEnd = ({ query: { data, error, isFetching }, loadingMore, onRetry }: ListEndProps) => (
   <>
     {loadingMore && <Loading />}

@@ -6,7 +6,7 @@ interface PullToRefreshProps extends Omit<RefreshControlProps, 'refreshing' | 'o
   onRefresh: () => unknown
 }
 
-/** Spins for a pull alone, and not for a refetch in the background. */
+/** Shows its spinner only for a pull, not for a background refetch. */
 const PullToRefresh = ({ onRefresh, ...rest }: PullToRefreshProps) => {
   const { colors } = useTheme()
   const [refreshing, setRefreshing] = useState(false)

@@ -12,7 +12,7 @@ interface QueryProgress {
 }
 
 interface QueryStateProps {
-  /** Everything that the screen needs. The first one without data is explained. */
+  /** The queries that the screen needs. The state of those without data is shown. */
   query: QueryProgress | QueryProgress[]
   /** Shown in place of the spinner. */
   outline?: ReactElement

@@ -7,7 +7,7 @@ interface TextProps extends NativeTextProps {
   center?: boolean
 }
 
-// Type that is large already grows less with the phone's font size, and stays larger than the body.
+// Large type scales less with the phone's font size, but stays larger than body text.
 const MOST_GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
   title: 1.5,
   price: 1.7,
@@ -32,7 +32,7 @@ const Text = ({ variant = 'body', color = 'text', center, style, children, ...re
   )
 }
 
-// On the web a sheet becomes classes once, while a plain object is worked out again for every text in every row.
+// On the web a style sheet is compiled to classes once, while a plain object is processed at every render.
 const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } })
 const useColorStyles = themed(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

@@ -1,4 +1,4 @@
 import { Platform } from 'react-native'
 
-/** The server serves the web build itself, so there the address is the page's own. */
+/** The server also serves the web build, so there the API is on the page's own origin. */
 export const API_URL = Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '')

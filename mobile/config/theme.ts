@@ -106,7 +106,7 @@ export const dusk = {
 
 export const sizes = { column: 480, bar: 52, control: 55, touch: 44, gutter: 15, controlRadius: 10, cardRadius: 5 }
 
-/** Below this height, what is only nice to have gives way to the main action. */
+/** Below this height, optional content is hidden to leave room for the main action. */
 export const SHORT_SCREEN = 700
 
 export const typeScale = {
@@ -124,13 +124,13 @@ export const typeScale = {
 /** The centred column that all content sits in. */
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' } as const
 
-// One value for the whole app. With `useColorScheme` each component keeps its own, and on the web some can miss a change.
+// One store for the whole app. `useColorScheme` keeps a copy in each component, and on the web some miss a change.
 const scheme = createStore(Appearance.getColorScheme())
 Appearance.addChangeListener(({ colorScheme }) => scheme.set(colorScheme))
 
 export const useTheme = () => (useSyncExternalStore(scheme.subscribe, scheme.get) === 'dark' ? dark : light)
 
-/** Gives the hook for a style sheet. Each scheme's sheet is built at its first use, so that the app's start waits for few. */
+/** Makes a hook that returns a themed style sheet. Sheets are built on first use, to keep start-up fast. */
 export const themed = <Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ) => {

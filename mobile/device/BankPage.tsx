@@ -5,7 +5,7 @@ export interface BankPageProps {
   title: string
 }
 
-/** The bank's 3-D Secure page. Nothing it says is believed: the server is asked for the outcome. */
+/** The bank's 3-D Secure page. The app trusts nothing from it, and asks the server for the outcome. */
 const BankPage = ({ url, title }: BankPageProps) => (
   <WebView
     source={{ uri: url }}

@@ -19,7 +19,7 @@ export interface ViewfinderProps {
 const FIRST_FRAME_TRIES = 30
 const FIRST_FRAME_PAUSE_MS = 100
 
-/** Asks when first used, and looks again whenever the user comes back, as from the phone's settings. */
+/** Asks for permission on first use, and reads it again when the app returns to the front, as from Settings. */
 export const useCameraAccess = ({ askAtOnce = true } = {}) => {
   const [permission, ask, refresh] = useCameraPermissions({ request: askAtOnce })
   const answered = permission !== null

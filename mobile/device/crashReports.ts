@@ -16,7 +16,7 @@ const isReporting = () => !__DEV__ && getApps().length > 0
 
 export const startCrashReports = () => {
   if (isReporting()) {
-    // Its first use installs a handler for uncaught errors, and ours then goes in front.
+    // This call installs Crashlytics' handler for uncaught errors, which is then wrapped to strip the message.
     getCrashlytics()
     const report = ErrorUtils.getGlobalHandler()
     ErrorUtils.setGlobalHandler((thrown, isFatal) => report(withoutMessage(thrown), isFatal))

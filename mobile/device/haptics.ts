@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics'
 
-// A phone with no motor rejects, and the screen says the same thing anyway.
+// A phone with no vibration motor rejects. That is harmless, as the screen shows the same outcome.
 const ignore = () => {}
 
 export const hapticSuccess = () => void notificationAsync(NotificationFeedbackType.Success).catch(ignore)

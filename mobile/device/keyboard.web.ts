@@ -1,4 +1,4 @@
-// A browser keeps the focused field in view itself, so the web build is spared the library's weight.
+// A browser keeps the focused field in view itself, so the web build leaves the keyboard library out.
 export { Fragment as KeyboardProvider } from 'react'
 export {
   View as KeyboardAvoidingView,

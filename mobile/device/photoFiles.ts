@@ -17,7 +17,7 @@ export const photoFiles = {
 
   discard: (uri: string) => deleteIfThere(new File(uri)),
 
-  /** Takes a temporary picture into lasting storage, and answers its new address. */
+  /** Moves a temporary picture into permanent storage, and returns its new URI. */
   save: async (uri: string, id: string) => {
     folder().create({ idempotent: true })
     await new File(uri).move(fileOf(id))

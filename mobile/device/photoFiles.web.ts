@@ -1,7 +1,7 @@
 import { createStore, del, entries, get, set } from 'idb-keyval'
 import type { photoFiles as onPhone } from './photoFiles'
 
-// A blob: address dies with its page, so the bytes themselves are kept.
+// A blob: URL does not survive a reload, so the bytes are stored in IndexedDB.
 const store = createStore('photos', 'files')
 
 const bytesAt = async (uri: string) => (await fetch(uri)).blob()

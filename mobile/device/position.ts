@@ -5,7 +5,7 @@ import type { Locator } from './position.types'
 
 const UNKNOWN_ACCURACY_M = 10_000
 
-// iOS opens a watch with its last fix, however old. Android does not, and its stamps may not follow the phone's clock.
+// iOS starts a watch with its last fix, however old. Android does not, and its timestamps may be on another clock.
 const isCachedFix = ({ timestamp }: Location.LocationObject) =>
   Platform.OS === 'ios' && Date.now() - timestamp > 15 * SECOND_MS
 

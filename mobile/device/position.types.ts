@@ -1,10 +1,10 @@
 import type { Position } from '@rental/rules'
 
-/** `approximate`: allowed, but with the phone's "precise location" switched off. `undecided`: the question is still open. */
+/** `approximate`: allowed, with "precise location" off. `undecided`: the user has not answered the prompt. */
 export type LocationAccess = 'precise' | 'approximate' | 'undecided' | 'denied' | 'off'
 
 export interface Locator {
-  /** Shows the system's question, if it may still be shown. */
+  /** Shows the system's permission prompt, if it may still be shown. */
   ask: () => Promise<unknown>
   access: () => Promise<LocationAccess>
   /** Reports fresh fixes only, and resolves to the function that stops it. */

@@ -1,11 +1,11 @@
 import type { Locator } from './position.types'
 
-// expo-location's web watch mixes up its own ids with the browser's, which can end it unheard.
+// Uses the browser's API: expo-location's web watch confuses its ids with the browser's, and can stop silently.
 
 let refused = false
 
 export const locator: Locator = {
-  // A browser asks when it is first used, and a dismissed question leaves the permission at "prompt".
+  // A browser prompts on first use, and a dismissed prompt leaves the permission at "prompt".
   ask: () =>
     new Promise((resolve) =>
       navigator.geolocation.getCurrentPosition(

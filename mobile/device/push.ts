@@ -15,7 +15,7 @@ Notifications.setNotificationHandler({
   }),
 })
 
-/** Null without permission, which is asked for only if `ask`. With no signal it may never answer. */
+/** Null without permission, which is requested only if `ask` is set. Offline, it may never resolve. */
 export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | null> => {
   // Android shows its prompt only once a channel exists. On iOS this does nothing.
   await Notifications.setNotificationChannelAsync('default', {
@@ -34,7 +34,7 @@ const bookingOf = ({ request }: Notifications.Notification) => {
   return typeof bookingId === 'string' ? bookingId : undefined
 }
 
-/** Also hears of the tap that started the app. Answers a function that stops listening. */
+/** Also reports the tap that started the app. Returns a function that stops listening. */
 export const listenForPushes = ({ onArrive, onTap }: PushListeners) => {
   const open = (response: Notifications.NotificationResponse | null) => {
     if (response) {

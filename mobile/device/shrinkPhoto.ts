@@ -4,7 +4,7 @@ import { photoFiles } from './photoFiles'
 /** Five photos stay under 2 MB, and three under 1.3 MB. */
 export const PHOTO_BUDGET_BYTES = 390_000
 
-// Quality gives way before size does, as small print needs its pixels. The last step fits even pure noise.
+// Quality is lowered before size, to keep small print readable. The last step fits the budget even for pure noise.
 const STEPS = [
   { longEdge: 1600, qualities: [0.8, 0.6, 0.45] },
   { longEdge: 1200, qualities: [0.5] },

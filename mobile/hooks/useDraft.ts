@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react'
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
 import { readDraft, writeDraft } from '@/services/drafts'
 
-/** State that outlives a killed app, until `dropDraft(name)` or sign-out. It is undefined while it loads. */
+/** State that survives a restart, until `dropDraft(name)` or sign-out. It is undefined while it loads. */
 export const useDraft = <Draft>(name: string, initial: Draft) => {
   const [loaded, setLoaded] = useState<{ name: string; draft: Draft | null }>()
 
@@ -22,7 +22,7 @@ export const useDraft = <Draft>(name: string, initial: Draft) => {
   return [isLoaded ? (loaded.draft ?? initial) : undefined, save] as const
 }
 
-/** Keeps the named `fields` of a form as they are typed, and puts them back. Never name a password or a card field. */
+/** Saves the named `fields` as they are typed, and restores them. Never list a password or a card field. */
 export const useFormDraft = <Values extends FieldValues, Output>(
   name: string,
   form: UseFormReturn<Values, unknown, Output>,

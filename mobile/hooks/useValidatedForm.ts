@@ -4,7 +4,7 @@ import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-
 import type * as z from 'zod'
 import { ApiError, messageOf } from '@/services/apiError'
 
-/** A form checked by the schema that the server uses. The server's refusals land beside their fields, or in `refusal`. */
+/** A form validated by the server's own schema. Server errors go beside their fields, or else into `refusal`. */
 export const useValidatedForm = <Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,

@@ -4,13 +4,13 @@ import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import type { lazyComponent as onPhone } from './lazyComponent'
 
-// Apart from the account's cache, which is wiped at sign-out.
+// Separate from the account's query client, which is cleared at sign-out.
 const client = new QueryClient()
 
 const screensQuery = queryOptions({
   queryKey: ['screens'],
   queryFn: () => import('./pastWelcome'),
-  // The browser may hold the script. If not, the download goes on when the signal is back.
+  // The browser may have the script cached. If not, the download resumes once it is online.
   networkMode: 'offlineFirst',
   retry: 3,
   staleTime: Infinity,
@@ -24,7 +24,7 @@ void client.prefetchQuery(screensQuery)
 export const lazyComponent: typeof onPhone = (pick) =>
   function LazyComponent(props) {
     const query = useQuery(screensQuery, client)
-    // A newer release may have removed the script, and only a new page names its successor.
+    // Retry reloads the page, because a newer release may have replaced the script with one of another name.
     return query.data ? (
       createElement(pick(query.data), props)
     ) : (

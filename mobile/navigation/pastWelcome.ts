@@ -1,4 +1,4 @@
-// On the web this is the second script. It is one script so that whoever has seen any of its screens has them all, signal or not.
+// On the web, everything after Welcome loads as this one script, so no later screen needs a connection to open.
 export { default as ResetPassword } from '@/screens/account/ResetPassword'
 export { default as SignIn } from '@/screens/account/SignIn'
 export { default as SignUp } from '@/screens/account/SignUp'

@@ -7,7 +7,7 @@ type Body<Name extends keyof typeof api> = OnWire<(typeof api)[Name], 'body'>
 
 export const signIn = async (body: Body<'signIn'>) => startSession(await call(api.signIn, { body }))
 
-/** On a weak signal an earlier try may have made the account and lost its answer. Then the same password signs in. */
+/** If the email is taken, tries to sign in: an earlier try may have created the account and lost its reply. */
 export const signUp = async (body: Body<'signUp'>) => {
   try {
     await startSession(await call(api.signUp, { body }))
@@ -24,12 +24,12 @@ export const requestResetCode = (body: Body<'requestResetCode'>) => call(api.req
 export const resetPassword = async (body: Body<'resetPassword'>) =>
   startSession(await call(api.resetPassword, { body }))
 
-/** The server takes the same documents twice without harm, so they are retried. */
+/** Submitting the same documents twice is harmless, so the request is retried. */
 export const submitDocuments = async (body: Body<'submitDocuments'>) => {
   try {
     storeMe(await call(api.submitDocuments, { body, retries: 2 }))
   } catch (error) {
-    // The documents may be in although the answer is not, and the account says which.
+    // The server may have saved the documents though its reply was lost. The account's status shows whether it did.
     void refreshMe()
     throw error
   }

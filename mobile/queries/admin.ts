@@ -32,7 +32,7 @@ const updateList = (name: ResourceName, change: (records: AdminRecord[]) => Admi
   void queryClient.invalidateQueries(query)
 }
 
-/** `checked` has passed the resource's own schema, which the types cannot follow through one form for all five. */
+/** `values` has passed the resource's own schema. The cast is needed as one form serves all five resources. */
 export const saveRecord = async (name: ResourceName, id: string | undefined, values: object) => {
   const body = values as never
   const saved: AdminRecord = await (id

@@ -60,10 +60,10 @@ export const usePastBookings = () => useInfiniteQuery(pastQuery)
 export const useBooking = (id: string, options?: { refetchInterval?: number | false }) =>
   useQuery({ ...bookingQuery(id), ...options })
 
-/** Puts the answer to a write on every screen that shows the booking. */
+/** Puts a booking that the server returned into every cache that shows it. */
 export const storeBooking = (booking: Booking) => {
   const { queryKey } = bookingQuery(booking.id)
-  // A read that began before this write would bring the older answer back.
+  // A read that began before this write would overwrite it with older data.
   void queryClient.cancelQueries({ queryKey })
   queryClient.setQueryData(queryKey, booking)
   updateLists(booking)

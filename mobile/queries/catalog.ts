@@ -35,7 +35,7 @@ const optionsQuery = queryOptions({
 
 const carsKey = (stationId: string) => [ROOT, 'cars', stationId]
 
-/** Each part is the top of the whole list, where taken cars follow all the free ones. */
+/** `onPartial` gets the start of the full list, in which taken cars come after all the free ones. */
 const fetchCars = async (
   id: string,
   choice: TimeChoice,
@@ -63,7 +63,7 @@ const carsQuery = (stationId: string, choice: TimeChoice) => {
   return queryOptions({
     queryKey: [...carsKey(stationId), choice],
     queryFn: ({ queryKey, signal }) => {
-      // A list that was here before stays until the whole of the new one has come.
+      // On a refetch, the old list stays until the new one is complete.
       const isFirstRead = !queryClient.getQueryData(queryKey)
       return fetchCars(stationId, choice, signal, (part) => isFirstRead && queryClient.setQueryData(queryKey, part))
     },

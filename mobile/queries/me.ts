@@ -9,7 +9,7 @@ export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => call(api.
 queryClient.setQueryDefaults(meQuery.queryKey, { meta: { persist: true } })
 
 export const storeMe = (me: Me) => {
-  // A read that began before this write would bring the older answer back.
+  // A read that began before this write would overwrite it with older data.
   void queryClient.cancelQueries(meQuery)
   queryClient.setQueryData(meQuery.queryKey, me)
 }
@@ -18,7 +18,7 @@ export const usePolledMe = (refetchInterval: number) => useQuery({ ...meQuery, r
 
 export const refreshMe = () => queryClient.invalidateQueries(meQuery)
 
-/** Takes the answer to a sign-up, a sign-in or a password reset. */
+/** Takes the reply to a sign-up, a sign-in or a password reset. */
 export const startSession = ({ token, user }: { token: string; user: Me }) =>
   beginSession({ token, userId: user.id }, () => storeMe(user))
 

@@ -18,11 +18,11 @@ export const pagedQuery = <Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>)
 
 const LARGEST_PAGE = 200
 
-/** Whether a list from `allPages` with this many rows may be only a part, with the rest on its way. */
+/** Whether a list from `fetchAllPages` with this many rows may have more pages on the way. */
 export const isLoadingMore = ({ isFetching }: { isFetching: boolean }, rows: number) =>
   isFetching && rows >= LARGEST_PAGE
 
-/** For a list that is wanted whole, such as the stations on the map. With `onPart`, a long one can show before its end has come. */
+/** Fetches every page, as for the stations on the map. `onPartial` lets a long list show before it is complete. */
 export const fetchAllPages = async <Item>(fetchPage: FetchPage<Item>, onPartial?: (items: Item[]) => unknown) => {
   let { items, next } = await fetchPage({ limit: LARGEST_PAGE })
   while (next) {

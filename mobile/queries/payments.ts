@@ -14,9 +14,9 @@ import { queryClient } from '@/services/queryClient'
 import { storeBooking } from './bookings'
 import { storeMe } from './me'
 
-// Nothing here is a mutation hook: a mutation's variables stay in the query client, and these hold a card.
+// These are not mutation hooks, because the query client would keep their variables, which include the card.
 
-/** A payment changes much, and a refusal shows that something on screen is out of date. */
+/** A payment changes many queries, and a refusal means that something on screen is out of date. */
 const refetchAll = (outcome: PaymentOutcome | null) => {
   if (outcome) {
     void queryClient.invalidateQueries()

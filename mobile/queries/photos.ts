@@ -11,7 +11,7 @@ const toDataUri = (jpeg: ArrayBuffer) => {
   return `data:${api.photo.file};base64,${btoa(binary)}`
 }
 
-// Held in memory alone, so a document never reaches the disk, and signing out drops it.
+// Kept in memory only, so a document never reaches the disk, and signing out drops it.
 const photoQuery = (imageKey: string | null | undefined, size: PhotoSize) =>
   queryOptions({
     queryKey: ['photo', imageKey, size],

@@ -9,12 +9,12 @@ import { refreshMe } from './me'
 
 const refresh = (bookingId?: string) => void (bookingId ? refreshBooking(bookingId) : refreshMe())
 
-/** Registers this phone beside the screens, which never wait for it, and acts on the pushes that come. */
+/** Registers the phone's push token in the background, and handles the pushes that arrive. */
 export const usePushes = ({ id, status }: Me) => {
   const online = useOnline()
   const registeredFor = useRef<string>(null)
   const asked = useRef(false)
-  // The question makes sense once there is a decision to hear of, and stays out of the camera's way until then.
+  // The permission prompt waits until the documents are submitted, so that it does not interrupt the camera.
   const mayAsk = status !== 'draft'
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export const usePushes = ({ id, status }: Me) => {
         registeredFor.current = id
       }
     }
-    // It is tried again with the next signal or start, and every decision also comes by email.
+    // A failure is retried at the next reconnection or start. Every decision also comes by email.
     register().catch(() => {})
     return () => {
       signedIn = false

@@ -20,13 +20,13 @@ export const useReview = (userId: string) => useQuery(reviewQuery(userId))
 
 const cachedQueue = () => queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items) ?? []
 
-/** The queue names the photos, so they travel beside the file and not after it. */
+/** The queue already lists the photo keys, so the thumbnails load in parallel with the review. */
 export const prefetchReview = (userId: string) => {
   void queryClient.prefetchQuery(reviewQuery(userId))
   prefetchThumbnails(cachedQueue().find(({ id }) => id === userId)?.photoKeys ?? [])
 }
 
-/** Whoever else has waited longest, and is not the agent. */
+/** The next user in the queue, other than this one and the agent. */
 export const nextToReview = (userId: string, agentId: string) =>
   cachedQueue().find(({ id }) => id !== userId && id !== agentId)?.id
 

@@ -39,6 +39,6 @@ const send = (
   }
 }
 
-/** The file is read again after a failure too: a request that got no answer may still have been carried out. */
+/** Refetches after a failure too, because a request that got no reply may still have been carried out. */
 export const runStaffAction = (...request: Parameters<typeof send>): Promise<unknown> =>
   send(...request).finally(() => void refreshOffice())

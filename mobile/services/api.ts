@@ -63,7 +63,7 @@ const bearer = (token: string | undefined): Record<string, string> =>
 
 const isCurrent = (token: string | undefined) => token === credentials.get()?.token
 
-// Also for an answer that is not ours: a proxy's or a Wi-Fi login's page says nothing about the request.
+// Also used for a reply from a proxy or a Wi-Fi login page, which says nothing about the request.
 const unreachableError = () => {
   recheckConnection()
   return new ApiError(null, { code: 'unreachable', message: t('common.unreachable') })
@@ -115,7 +115,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
   if (endpoint.reply && typeof response.data !== 'object') {
     throw unreachableError()
   }
-  // An answer that outlived its session must not reach the next account's cache.
+  // A reply that arrives after sign-out must not reach the next account's cache.
   if (token && !isCurrent(token)) {
     throw new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })
   }

@@ -19,7 +19,7 @@ export class ApiError extends Error {
 export const hasRefusalCode = (error: unknown, ...codes: string[]): error is ApiError =>
   error instanceof ApiError && codes.includes(error.code)
 
-/** The server heard the request and said no. After any other failure it may or may not have acted. */
+/** The server received the request and refused it. After any other failure it may or may not have acted. */
 export const wasRefused = (error: unknown): error is ApiError =>
   error instanceof ApiError && error.status !== null && error.status < 500
 

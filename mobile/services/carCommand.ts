@@ -14,7 +14,7 @@ const POLL_MS = 5 * SECOND_MS
 const ANSWER_MS = 3 * SECOND_MS
 const RETRY_DELAY_MS = 250
 
-/** `silent`: the server says that the car has not answered. `unheard`: we lost the server, and the car may have acted. */
+/** `timedOut`: the car has not answered. `connectionLost`: the server was unreachable, so the car may have acted. */
 export type CommandOutcome = 'acked' | 'timedOut' | 'connectionLost'
 
 const pollCommand = async (sent: LockCommand): Promise<CommandOutcome> => {
@@ -38,7 +38,10 @@ const pollCommand = async (sent: LockCommand): Promise<CommandOutcome> => {
   return command.state === 'acked' ? 'acked' : 'timedOut'
 }
 
-/** Sends the command once, never again by itself, and follows it to its end. Throws only a refusal, when nothing was sent to the car. */
+/**
+ * Sends the command once, with no retry, and polls for its outcome. Throws only when the server refuses it, and then
+ * nothing has reached the car.
+ */
 export const sendCarCommand = async (request: {
   bookingId: string
   action: LockAction

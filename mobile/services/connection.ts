@@ -20,7 +20,7 @@ export const watchConnection = () => {
   })
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      // Reachability is null during each new check, and the last verdict stands meanwhile.
+      // Reachability is null while a check runs, so the last result is kept until it ends.
       setOnline(isConnected !== false && (isInternetReachable ?? onlineManager.isOnline()))
     }),
   )

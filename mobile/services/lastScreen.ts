@@ -4,7 +4,7 @@ import { wipeAtSignOut } from './session'
 
 const STORAGE_KEY = 'last-place'
 
-// The camera makes a small phone close apps, and a renter at the car should not have to find the way back.
+// A phone that is low on memory may kill the app while the camera is open. These screens reopen after a restart.
 const RESTORED_SCREENS = ['CheckIn', 'Unlock', 'Drive', 'CorrectReport', 'CheckOut']
 
 const clearLastScreen = () => AsyncStorage.removeItem(STORAGE_KEY)

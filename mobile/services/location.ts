@@ -9,12 +9,12 @@ export interface LocationState {
   position: Position | null
 }
 
-// Nothing announces a change made in the quick settings, so access is read again on a timer.
+// No event fires for a change in the quick settings, so access is polled.
 const CHECK_MS = 2 * SECOND_MS
-// A phone that lies still may report nothing. A new watch makes it answer, if it can.
+// A phone that lies still may report no fixes. Restarting the watch forces a new one.
 const RESTART_WATCH_MS = 20 * SECOND_MS
 const STALE_MS = 45 * SECOND_MS
-// Keeps the fix from one screen to the next.
+// The watch runs on for a moment after its last listener, to keep the fix from one screen to the next.
 const STOP_DELAY_MS = 5 * SECOND_MS
 
 const listeners = new Set<() => void>()
@@ -68,7 +68,7 @@ const check = async () => {
     publish({ position: null })
   }
   if (!watch || now - Math.max(lastFixAt, watch.since) > RESTART_WATCH_MS) {
-    // A watch that fails to start is silent, and so is replaced like any other.
+    // A watch that fails to start reports no fixes, so it is restarted like any other.
     watch = {
       since: now,
       stop: stopWatch()
@@ -87,7 +87,7 @@ const start = () => {
   void check()
   if (!permissionAsked) {
     permissionAsked = true
-    // Not awaited: the question can stay open for ever.
+    // Not awaited, because the user may never answer the prompt.
     void locator.ask().then(check, check)
   }
 }

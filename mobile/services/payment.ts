@@ -12,14 +12,14 @@ import { wipeAtSignOut } from './session'
 
 const STORAGE_KEY = 'payment-under-way'
 const VALID_MS = 45 * SECOND_MS
-/** A request that arrived at the last moment needs this long to be on record. */
+/** How long the server may take to record a request that arrived just before `validUntil`. */
 const RECORDING_MS = 5 * SECOND_MS
 const POLL_MS = SECOND_MS
 const CLOSED_CHALLENGE_POLL_MS = 4 * SECOND_MS
 
 export type PaymentPurpose = 'booking' | 'extension' | 'deposit' | 'balance'
 
-/** All that is kept on the phone. The card is not part of it, so a request can be asked after but never sent later. */
+/** What the phone saves of a payment. It has no card, so the outcome can be looked up but the request never resent. */
 export interface Payment {
   purpose: PaymentPurpose
   key: string
@@ -35,12 +35,12 @@ export type PaymentState =
   | { step: 'sending' | 'checking'; payment: Payment }
   | { step: 'challenge'; payment: Payment; url: string; open: boolean }
 
-/** Makes the request, and gives the bank's page or the booking that was paid for. */
+/** Makes the request. Resolves to the bank's 3-D Secure page, or to the booking that was paid for. */
 export type SendPayment = (payment: Payment) => Promise<{ challengeUrl: string } | { bookingId: string | null }>
 
 export const paymentState = createStore<PaymentState | null>(null)
 
-/** While the outcome is unknown, a second payment could pay twice. A challenge that was set aside may be replaced. */
+/** While the outcome is unknown, a second payment could charge twice. A challenge that was closed may be replaced. */
 export const blocksPaying = (state: PaymentState | null) =>
   state?.step === 'sending' || state?.step === 'checking' || (state?.step === 'challenge' && state.open)
 
@@ -77,7 +77,7 @@ const isOutcome = (state: PaymentState): state is PaymentOutcome => state.step =
 const sameChallenge = (shown: PaymentState | null, found: PaymentState) =>
   shown?.step === 'challenge' && found.step === 'challenge' && shown.url === found.url
 
-/** Asks the server until it knows. Gives null when another payment, or a sign-out, has taken this one's place. */
+/** Polls until there is an outcome. Returns null if another payment or a sign-out has replaced this one. */
 const pollPayment = async (first: PaymentState): Promise<PaymentOutcome | null> => {
   const { payment } = first
   let found: PaymentState | null = first
@@ -86,7 +86,7 @@ const pollPayment = async (first: PaymentState): Promise<PaymentOutcome | null> 
       paymentState.set(found)
     }
     if (found && isOutcome(found)) {
-      // Left behind, the record only makes the next start ask again.
+      // A failure is harmless: the next start only looks the payment up again.
       await AsyncStorage.removeItem(STORAGE_KEY).catch(() => undefined)
       return found
     }
@@ -125,7 +125,7 @@ export const startPayment = async (purpose: PaymentPurpose, send: SendPayment) =
   return pollPayment(await sendOnce(payment, send))
 }
 
-/** Finds out what became of a payment that the app did not live to see. */
+/** Looks up the outcome of a payment that was under way when the app closed. */
 export const resumePayment = async () => {
   const stored = await AsyncStorage.getItem(STORAGE_KEY)
   if (!stored || paymentState.get()) {

@@ -13,7 +13,7 @@ export interface QueuedPhoto {
   /** From 0 to 1. */
   progress: number
   failures: number
-  /** The copy on the phone, until it is up. */
+  /** The local file, until it has uploaded. */
   uri?: string
   imageKey?: string
   advice?: PhotoAdvice | null
@@ -47,7 +47,7 @@ const restorePhoto = (photo: QueuedPhoto, uri: string | undefined): QueuedPhoto 
   return { ...photo, uri, progress: 0, state: canResume ? 'waiting' : 'failed' }
 }
 
-/** One account's photos, by slot. They go up one at a time, so that a weak signal finishes something. */
+/** One account's photos, by slot. They upload one at a time, so that some finish even on a weak signal. */
 export class PhotoQueue {
   private owner: string | null = null
   private photos: Record<string, QueuedPhoto> = {}
@@ -63,7 +63,7 @@ export class PhotoQueue {
 
   snapshot = (): QueuedPhotos => this.photos
 
-  /** Carries on with what this account left. What another account left is destroyed. */
+  /** Resumes this account's saved uploads. Another account's photos are deleted. */
   open = (owner: string) =>
     this.runInOrder(async () => {
       if (owner === this.owner) {
@@ -82,7 +82,7 @@ export class PhotoQueue {
       )
     })
 
-  /** Takes over a temporary picture, in place of whatever the slot held. Once this answers, it survives a restart. */
+  /** Moves a temporary picture into the slot, replacing any other. Once this resolves, it survives a restart. */
   add = (slot: string, temporaryUri: string) =>
     this.runInOrder(async () => {
       if (this.owner === null) {
@@ -99,10 +99,10 @@ export class PhotoQueue {
       this.commit(Object.fromEntries(Object.entries(this.photos).filter(([slot]) => !slots.includes(slot)))),
     )
 
-  /** Gives a failed photo its tries again. */
+  /** Queues a failed photo again, with its retries reset. */
   retry = (slot: string) => this.updatePhoto(this.photos[slot]?.id, { state: 'waiting', failures: 0 })
 
-  /** The user has seen the advice, and stands by the photo. */
+  /** The user keeps the photo despite the advice on its quality. */
   dismissAdvice = (slot: string) => this.updatePhoto(this.photos[slot]?.id, { advice: null })
 
   wipe = () => {
@@ -131,7 +131,7 @@ export class PhotoQueue {
     this.listeners.forEach((listener) => listener())
   }
 
-  // The list is written before a file goes, so being killed in between leaves only a spare file for `open` to remove.
+  // The list is saved before files are deleted, so a crash in between leaves only a spare file for `open` to remove.
   private async commit(photos: Record<string, QueuedPhoto>, onDisk = Object.values(this.photos).map(({ id }) => id)) {
     const { owner } = this
     this.publish(owner === null ? {} : photos)

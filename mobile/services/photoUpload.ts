@@ -13,7 +13,7 @@ const STALL_MS = MINUTE_MS
 const PROBE_MS = 10 * SECOND_MS
 const REFUSALS = [400, 413, 429]
 
-// The phone reports a lost signal late, so the server is asked before a photo is blamed.
+// The phone reports a lost signal late, so the server is probed before a failure counts against the photo.
 const isServerReachable = (signal: AbortSignal) =>
   call(api.health, { retries: 0, timeoutMs: PROBE_MS, signal }).then(
     (reply) => reply.ready === true,

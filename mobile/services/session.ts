@@ -15,11 +15,11 @@ const wipes: (() => unknown)[] = [() => removeSecret(SECRET_KEY), wipeCache]
 
 let wiped: Promise<unknown> = Promise.resolve()
 
-/** Whatever keeps an account's data on the phone says here how to remove it. */
+/** Every module that stores account data registers its clean-up here. */
 export const wipeAtSignOut = (wipe: () => unknown) => void wipes.push(wipe)
 
 export const restoreSession = async () => {
-  // A keystore that has lost its key cannot be read. The way out of that is to sign in again.
+  // A keystore that has lost its key cannot be read, and then the user signs in again.
   const saved = await readSecret(SECRET_KEY).catch(() => null)
   if (saved) {
     const restored: Credentials = JSON.parse(saved)

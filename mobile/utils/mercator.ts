@@ -46,7 +46,7 @@ export const fitView = (points: Point[], { width, height }: Size) => {
   }
 }
 
-/** Two corners of a square about a point, to give a view a least size. */
+/** Two corners of a square around a point, to give a view a minimum size. */
 export const squareAround = ({ lat, lng }: Point, radiusM: number): Point[] => {
   const degrees = (radiusM * 360) / EQUATOR_M
   return [

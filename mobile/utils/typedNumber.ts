@@ -1,7 +1,7 @@
 const WHOLE_NUMBER = /^(?:G?Y?\$|GYD)?\s*(\d+|\d{1,3}(?:[,\s]\d{3})+)(?:\.00?)?\s*(?:GYD|km|m|%)?$/i
 const DEGREES = /^(?:\+|([-−–]))?\s*(\d+(?:[.,]\d+)?)\s*°?\s*([NSEW])?$/i
 
-/** Takes `12000`, `12,000`, `12 000` and `GY$12,000.00`. Anything doubtful, such as `12.000`, is NaN, which a schema refuses. */
+/** Reads `12000`, `12,000`, `12 000` and `GY$12,000.00`. Anything ambiguous, such as `12.000`, is NaN. */
 export const readWholeNumber = (typed: string) => {
   const digits = WHOLE_NUMBER.exec(typed.trim())?.[1]
   return Number(digits?.replace(/\D/g, ''))

@@ -11,7 +11,7 @@ export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 }
 
 export const MAX_SCALE = 6
 
-/** Scales by `factor` about the window's centre and moves by `shift`, never so far that an edge comes into the window. */
+/** Scales by `factor` about the window's centre and moves by `shift`. The picture always covers the window. */
 export const zoomed = (zoom: Zoom, factor: number, shift: Spot, window: Size): Zoom => {
   const scale = clamp(zoom.scale * factor, 1, MAX_SCALE)
   const along = (axis: keyof Spot, length: number) => {

@@ -15,7 +15,7 @@ interface BaseMapProps {
   view: ZoomTransform
   size: Size
   pixelM: number
-  /** Where markers are, which a town's name gives way to. */
+  /** Marker positions. A town's name is moved or hidden to keep clear of them. */
   covered: Pixel[]
 }
 
@@ -41,7 +41,7 @@ const CLOSE_PIXEL_M = 50
 const LETTER_PX = 10
 const EDGE_PX = 30
 
-/** Land, sea and town names. The grid's squares are as long as the scale bar, so distances can be read where there is no coast. */
+/** Land, sea and town names. Grid squares are as wide as the scale bar, to give a sense of distance inland. */
 const BaseMap = ({ view, size, pixelM, covered }: BaseMapProps) => {
   const { colors } = useTheme()
   const gridId = useId()
@@ -55,7 +55,7 @@ const BaseMap = ({ view, size, pixelM, covered }: BaseMapProps) => {
     !covered.some((marker) => Math.abs(marker.x - x) < 80 && marker.y - y < 50 && y - marker.y < 35)
   const fitsInView = ({ name, x, y }: Pixel & { name: string }) =>
     Math.min(x, size.width - x) > (name.length * LETTER_PX) / 2 && Math.min(y, size.height - y) > EDGE_PX
-  // Seen from close by, a town is wide enough for its name to step aside.
+  // When zoomed in, a name can move down to clear a marker and still be inside its town.
   const offsets = pixelM < CLOSE_PIXEL_M ? [0, 40] : [0]
   const placeName = (town: (typeof TOWNS)[number]) =>
     offsets.map((offset) => ({ ...town, x: view.applyX(town.x), y: view.applyY(town.y) + offset })).find(isClear)

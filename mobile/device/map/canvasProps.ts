@@ -22,7 +22,7 @@ export interface MapCanvasProps {
   markers: MapMarker[]
   line?: [Point, Point]
   circle?: { centre: Point; radiusM: number }
-  /** A still map lets the page around it scroll. */
+  /** A still map ignores gestures, so that the page around it can scroll. */
   still?: boolean
   onScale?: (scale: number) => void
   onUserMove?: () => void

@@ -20,7 +20,7 @@ import CallSupport from '../common/CallSupport'
 import Milestone from './Milestone'
 
 interface AwaitingReviewProps {
-  /** What stands above the promise. */
+  /** Shown above the card with the review deadline. */
   children: ReactNode
 }
 

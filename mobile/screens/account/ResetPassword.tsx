@@ -70,7 +70,7 @@ const EnterCode = ({ email, onOtherEmail }: { email: string; onOtherEmail: () =>
 }
 
 const ResetPassword = ({ route }: ScreenProps<'ResetPassword'>) => {
-  // Kept, since a small phone may close this app while the mail app is open.
+  // Saved, because a phone that is low on memory may close this app while the mail app is open.
   const [sentTo, setSentTo] = useDraft(DRAFT, '')
   if (sentTo === undefined) {
     return null

@@ -14,7 +14,7 @@ const FEATURES = [
   ['lock-open', 'unlock'],
 ] as const
 
-// Of the screen's height. Any wider, and the picture would be cut down to its wheels.
+// As a share of the screen's height. Any wider, and the picture would be cropped to the car's wheels.
 const WIDEST_PICTURE = 0.8
 
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {

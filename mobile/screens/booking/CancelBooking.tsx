@@ -18,11 +18,11 @@ import { messageOf } from '@/services/apiError'
 import { serverNow } from '@/services/serverTime'
 import { toast } from '@/utils/toast'
 
-/** The button and its question. Nothing is drawn for a booking that its renter cannot cancel. */
+/** The button and its dialog. Renders nothing for a booking that its renter cannot cancel. */
 const CancelBooking = ({ booking }: { booking: Booking }) => {
   const now = useNow()
   const offlineReason = useOfflineReason()
-  // The refund is worked out for the moment of asking. If it has shrunk since, the server refuses and it is shown anew.
+  // The refund is calculated when the dialog opens. If it has shrunk since, the server refuses and it is recalculated.
   const [askedAt, setAskedAt] = useState<Date | null>(null)
   const { kept, refund } = cancellationOutcome(booking, askedAt ?? now)
   const amount = formatMoney(refund)

@@ -35,7 +35,7 @@ interface ExtensionProps {
 
 const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
   const roomMs = msBetween(booking.endAt, latestEndAt)
-  // An instant, not a length: a try that is repeated after the first went through must not extend again.
+  // Holds the new end and not a length, so that repeating a request that went through cannot extend twice.
   const [endAt, setEndAt] = useState(() => addMs(booking.endAt, Math.min(HOUR_MS, roomMs)).toISOString())
   const possible = isBefore(booking.endAt, endAt) && !isBefore(latestEndAt, endAt)
   const times = { startAt: booking.startAt, endAt }

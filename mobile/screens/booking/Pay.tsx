@@ -101,7 +101,7 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
 
 const Pay = ({ route: { params } }: ScreenProps<'Pay'>) => {
   const { offer, fallback } = useOffer(params)
-  // Held still: only a refusal that says so may change the figure under the renter's thumb.
+  // Frozen, so that a refetch cannot change the price as the renter taps Pay. Only a `price_changed` refusal can.
   const [frozenOffer, setFrozenOffer] = useState(offer)
   if (offer && !frozenOffer) {
     setFrozenOffer(offer)

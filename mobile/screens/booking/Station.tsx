@@ -36,7 +36,7 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
 
   const stations = useStations()
   const options = useRentalOptions()
-  // Coming back into focus fetches the list again.
+  // Enabled only in focus, so that returning to the screen refetches the list.
   const cars = useStationCars(stationId, choice, useIsFocused() && !problem)
 
   const station = stations.data?.find(({ id }) => id === stationId)
@@ -47,7 +47,7 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
   const cheapestPlan = options.data?.plans[0]
   const checking = cars.isPlaceholderData && !offlineReason
 
-  // Kept across the clock's ticks and each new position, which would otherwise draw every car in view again.
+  // Memoized, or every clock tick and new position would redraw each visible car.
   const card = useCallback(
     (car: Car | TakenCar) =>
       'nextFreeAt' in car ? (

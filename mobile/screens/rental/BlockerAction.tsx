@@ -9,7 +9,7 @@ interface BlockerActionProps {
   bookingId: string
 }
 
-/** The way past an obstacle, where the renter has one. */
+/** The button that clears a blocker, if there is one. */
 const BlockerAction = ({ blocker, bookingId }: BlockerActionProps) => {
   const navigation = useAppNavigation()
   if (blocker?.action === 'deposit') {

@@ -17,7 +17,10 @@ import { useSendWithRetry } from './useSendWithRetry'
 
 const CLOCK_MS = 5000
 
-/** The guide opens at once, signal or none. The server hears of the start as soon as it can be reached, and has the last word. */
+/**
+ * Reports the start of check-in in the background, retrying until the server answers, so that the guide works offline.
+ * Returns what blocks check-in, if anything.
+ */
 const useStartCheckIn = ({ booking }: RentalScreenProps) => {
   const now = useNow(CLOCK_MS)
   const started = booking.checkInStartedAt !== null

@@ -17,7 +17,7 @@ const TICK_MS = 100
 interface CommandButtonProps {
   action: LockAction
   attempt: CommandAttempt | undefined
-  /** Disables the dial, and is shown under it. */
+  /** Disables the button, and is shown under it. */
   disabledReason: string | undefined
   reasonShownAbove?: boolean
   onPress: () => void

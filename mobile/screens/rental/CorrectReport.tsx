@@ -38,7 +38,7 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
   const offlineReason = useOfflineReason()
   const mayCorrect = !correctionProblem(booking, useNow())
   const recorded = correctedReadings(inspection)
-  // A correction that arrived though its answer was lost gives the next one a fresh draft.
+  // The name counts the corrections, so one that was saved though its reply was lost leaves no stale draft.
   const name = `correction:${booking.id}:${inspection.corrections.length}`
   const [draft, save] = useDraft(name, { typed: toTypedReadings(recorded), damages: [] as Damage[] })
   const correct = useMutation({

@@ -19,7 +19,7 @@ const EndRental = ({ booking }: { booking: Booking }) => {
   const checkOut = () => navigation.replace('CheckOut', { bookingId: booking.id })
   const end = useMutation({
     mutationFn: async (position: Position) => {
-      // Photos from a return that was voided no longer show the car as it is left.
+      // If an earlier return was voided, its photos are out of date.
       await discardInspection(booking.id, 'check_out')
       await endRental(booking.id, position)
     },

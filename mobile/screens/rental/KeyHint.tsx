@@ -2,7 +2,7 @@ import Card from '@/components/Card'
 import Row from '@/components/Row'
 import { useOperator } from '@/queries/operator'
 
-/** Where the key is, in the operator's words. */
+/** The operator's text on where to find the key. */
 const KeyHint = () => {
   const hint = useOperator().data?.keyHint
   return hint ? (

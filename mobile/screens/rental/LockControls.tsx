@@ -13,7 +13,7 @@ import { locationBlocker, offlineBlocker } from './blockers'
 import BlockerAction from './BlockerAction'
 import { useCarCommand } from './useCarCommand'
 
-// The distance is left to the server: the place that the phone has for a moving car is often out of date.
+// Only the server checks the distance, because the phone's copy of a moving car's position is often out of date.
 const LockControls = ({ booking }: { booking: Booking }) => {
   const location = useLocation()
   const blocker = offlineBlocker(useOnline()) ?? locationBlocker(location)

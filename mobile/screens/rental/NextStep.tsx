@@ -25,7 +25,7 @@ const StartCheckIn = ({ booking }: NextStepProps) => {
   const blocker = bookingBlocker(problem, booking, now) ?? distanceBlocker(location, booking)
 
   useLiveBooking(booking.id, problem?.code === 'too_early' ? 'off' : 'normal')
-  // Fetched on the way, since there may be no signal at the car.
+  // Fetched in advance, since there may be no signal at the car.
   useConditionReport(booking.id, problem?.code !== 'too_early')
   useOperator()
 

@@ -14,7 +14,7 @@ import {
 import { t } from '@/lang/i18n'
 import type { LocationState } from '@/services/location'
 
-/** Why a button at the car is inactive, and what the renter can do about it. The server judges again. */
+/** Why a button at the car is disabled, and what the renter can do about it. The server checks again. */
 export interface Blocker {
   message: string
   action?: 'settings' | 'deposit'

@@ -28,13 +28,16 @@ const useDraftCleanUp = (id: string, booking: Booking | undefined) => {
   }, [id, checkInOver, checkOutOver])
 }
 
-/** Makes a screen that follows its booking live. Staff or the clock can close it at any moment, and then that is shown instead. */
+/**
+ * Wraps a screen so that it gets its booking, polled. Staff or a job can close the booking at any moment, and then the
+ * outcome is shown instead.
+ */
 export const rentalScreen = (Content: ComponentType<RentalScreenProps>) =>
   function RentalScreen({ route }: { route: { params: { bookingId: string } } }) {
     const query = useLiveBooking(route.params.bookingId)
     const booking = query.data
     useDraftCleanUp(route.params.bookingId, booking)
-    // The support number and the key's place must be at hand before they are needed.
+    // Fetched early, so that the support number and the key hint are there when the signal is lost.
     useOperator()
 
     if (!booking) {

@@ -10,17 +10,17 @@ import { sendCarCommand, DELIVERY_MS, type CommandOutcome } from '@/services/car
 import { isReturned } from './isReturned'
 import { useLiveBooking } from './useLiveBooking'
 
-// For this long after a tap, a late answer shows within a breath.
+// The booking is polled quickly for this long after a tap, so that a late ack shows at once.
 const FAST_POLL_WINDOW_MS = 2 * MINUTE_MS
 
-/** Its times are by the phone's clock: the wait is the renter's, whatever the server's time does. */
+/** Times are on the phone's clock, so that a correction to server time cannot change the wait. */
 export interface CommandAttempt {
   action: LockAction
   state: 'waiting' | 'refused' | CommandOutcome
   startedAt: number
   endedAt?: number
   refusal?: string
-  /** The car was already as asked, so the booking cannot show whether it answered. */
+  /** The car was already in the requested state, so the booking cannot show whether it answered. */
   doneBeforeSending: boolean
 }
 
@@ -31,7 +31,7 @@ const showsActionDone = (booking: Booking, action: LockAction) => {
   return booking.checkedOutAt ? isReturned(booking) : booking.carState?.locked === true
 }
 
-/** The booking has the last word: it shows a late ack, settles a lost answer, and takes over once it is newer than the ack. */
+/** Updates an attempt from the latest booking. Returns undefined once the booking alone shows the outcome. */
 const reconcileAttempt = (booking: Booking, fetchedAt: number, attempt: CommandAttempt): CommandAttempt | undefined => {
   const { action, state, startedAt, endedAt = Infinity, doneBeforeSending } = attempt
   if (state === 'acked') {
@@ -46,7 +46,7 @@ const reconcileAttempt = (booking: Booking, fetchedAt: number, attempt: CommandA
   return state === 'connectionLost' && tooLateToArrive ? { ...attempt, state: 'timedOut' } : attempt
 }
 
-/** For a renter who is looking at the car and not at the phone. */
+/** Vibrates and announces the outcome, as the renter is looking at the car and not at the phone. */
 const useOutcomeFeedback = (attempt: CommandAttempt | undefined) => {
   const { action, state, refusal } = attempt ?? {}
   useEffect(() => {
@@ -74,7 +74,7 @@ export const useCarCommand = (booking: Booking) => {
   useLiveBooking(booking.id, mayStillAnswer ? 'fast' : 'off')
   useOutcomeFeedback(attempt)
 
-  // Taps can come faster than the screen is drawn.
+  // A ref, because a second tap can come before the next render.
   const inFlight = useRef(false)
   useEffect(() => {
     inFlight.current = attempt?.state === 'waiting'

@@ -4,7 +4,10 @@ import { useOnline } from '@/hooks/useOnline'
 
 const RETRY_DELAY_MS = 3 * SECOND_MS
 
-/** Sends whenever it is `due` and there is a signal, until it gets through. Only for what is safe to repeat: never a command to a car. */
+/**
+ * Calls `send` while it is `enabled` and the phone is online, and retries until it succeeds. Use it only for requests
+ * that are safe to repeat, and never for a command to a car.
+ */
 export const useSendWithRetry = (
   enabled: boolean,
   send: () => Promise<unknown>,

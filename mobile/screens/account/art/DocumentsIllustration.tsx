@@ -7,7 +7,7 @@ interface DocumentsIllustrationProps {
   outcome: 'waiting' | 'refused'
 }
 
-/** The two cards, stamped with where they stand. */
+/** An ID card and a licence, with a badge for the state of the review. */
 const DocumentsIllustration = ({ outcome }: DocumentsIllustrationProps) => {
   const styles = useStyles()
   return (

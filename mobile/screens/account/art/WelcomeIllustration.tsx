@@ -68,7 +68,7 @@ const OpenPadlock = () => (
   </G>
 )
 
-/** A car unlocking in Georgetown after dark. It fills its parent, and loses sky or edges to fit. */
+/** A car unlocking in Georgetown after dark. It fills its parent, and is cropped at the top or sides to fit. */
 const WelcomeIllustration = () => (
   <Svg
     style={StyleSheet.absoluteFill}

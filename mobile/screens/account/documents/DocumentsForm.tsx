@@ -21,7 +21,7 @@ import SubmitFooter from './SubmitFooter'
 import { useSubmission } from './useSubmission'
 
 interface DocumentsFormProps {
-  /** What stands above the slots. */
+  /** Shown above the photo slots. */
   children: ReactNode
 }
 

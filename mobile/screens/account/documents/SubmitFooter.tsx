@@ -44,7 +44,7 @@ const SubmitFooter = ({
   return (
     <>
       <Notice tone="danger" message={refusal} />
-      {/* The slot may have scrolled out of sight, and Submit keeps its photo. */}
+      {/* Submit accepts a photo despite its advice, which may have scrolled out of view. */}
       <Notice tone="warning" message={hasAdvice && !blocker && t('account.documents.adviceAbove')} />
       <Button label={t('account.documents.submit')} busy={sending} disabledReason={blocker} onPress={requestSubmit} />
     </>

@@ -14,7 +14,10 @@ import { photoQueue } from '@/services/photoQueue'
 import { toast } from '@/utils/toast'
 import { KEY_FIELDS, type DocumentKind } from './kinds'
 
-/** One round of documents. Submit is a standing wish: they go in once the photos are up, after a restart if need be. */
+/**
+ * The documents form. Submit saves a request, and the documents are sent as soon as their photos have uploaded, even
+ * after a restart.
+ */
 export const useSubmission = () => {
   // Named after the last submission, so that a resubmission or a renewal starts with empty slots.
   const draftName = `documents:${useMe().submittedAt ?? 'first'}`
@@ -73,7 +76,7 @@ export const useSubmission = () => {
     }
   }, [ready])
 
-  // Advice that was on show when Submit was pressed has had its answer. Advice that comes later is waited for.
+  // Pressing Submit dismisses the quality advice on screen. Advice that arrives later holds the submission up.
   const requestSubmit = async () => {
     if (await form.trigger(undefined, { shouldFocus: true })) {
       await Promise.all(slots.map((slot) => photoQueue.dismissAdvice(slot)))

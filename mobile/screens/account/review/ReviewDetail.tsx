@@ -114,7 +114,7 @@ const ReviewDetail = ({ navigation, route }: ScreenProps<'ReviewDetail'>) => {
 
   useEffect(() => prefetchReview(userId), [userId])
 
-  // The next person's file waits its turn, as the two share a weak signal.
+  // Prefetches the next review only after this one has loaded, so that they do not compete for bandwidth.
   useEffect(() => {
     const next = isShown && nextToReview(userId, agentId)
     if (next) {

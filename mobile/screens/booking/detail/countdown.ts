@@ -3,7 +3,7 @@ import { isDriving, isOverdue, msBetween } from '@rental/rules'
 import { t } from '@/lang/i18n'
 import { formatDuration } from '@/utils/duration'
 
-/** Where an open booking stands in time. */
+/** How long until an open booking starts or is due back. */
 export const countdown = (booking: Booking, now: Date) => {
   if (booking.status === 'confirmed') {
     const wait = msBetween(now, booking.startAt)

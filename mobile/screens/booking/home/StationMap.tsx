@@ -17,7 +17,7 @@ const TOWN_SCALE = scaleAtZoom(12)
 interface StationMapProps {
   stations: StationPin[]
   onOpen: (stationId: string) => void
-  /** A pin was tapped whose stations are too close for any zoom to part. */
+  /** Called for a tap on a cluster whose stations are too close for any zoom to separate. */
   onCannotSplit: () => void
 }
 
@@ -29,7 +29,7 @@ const StationMap = ({ stations, onOpen, onCannotSplit }: StationMapProps) => {
 
   const show = (frame: Point[]) => setView({ frame, positioned: true })
 
-  // The map never waits for a position. The first one moves it, unless the renter already has.
+  // The map opens without a position. The first fix recentres it, unless the renter has already moved it.
   if (position && !view.positioned) {
     show(openingFrame(stations, position))
   }

@@ -29,10 +29,10 @@ interface PaymentScreenProps {
   note?: string | false
   /** Given no card, the saved one pays. */
   pay: (card?: CardForm) => Promise<PaymentOutcome | null>
-  /** Says so and goes back when left out. */
+  /** When left out, the screen shows a toast and goes back. */
   onPaid?: (bookingId: string | null) => void
   advice?: RefusalAdvice
-  /** A change that the renter must accept first. Its button stands in for the one that pays. */
+  /** A change that the renter must accept first. Its button replaces the pay button. */
   consent?: { message: string; label: string; onPress: () => void }
   disabled?: boolean
   /** Above the card. The children go below it. */
@@ -62,7 +62,7 @@ const PaymentScreen = ({
   const paying = blocksPaying(payment)
   const usesSavedCard = saved && !enteringCard
 
-  // An outcome that was read here is not repeated on the next screen.
+  // Clears the outcome on leaving, so that the next screen does not show it again.
   useEffect(() => clearPaymentOutcome, [])
 
   const payWith = async (card?: CardForm) => {
@@ -83,7 +83,7 @@ const PaymentScreen = ({
     }
   }
 
-  // The form only checks the card. It must not stay busy while a challenge that was set aside is still watched.
+  // Not awaited, or the form would stay busy while a closed 3-D Secure challenge is still being polled.
   const payWithNewCard = submit(async (card) => void payWith(card))
 
   const neededConsent = !paying && consent

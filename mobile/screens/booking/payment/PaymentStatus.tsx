@@ -7,12 +7,12 @@ import { usePaymentState } from '@/queries/payments'
 import { clearPaymentOutcome, showChallenge } from '@/services/payment'
 import BankCheck from './BankCheck'
 
-/** By refusal code: better words than the server's, or a way forward. */
+/** By refusal code: a message to replace the server's, or an action to offer. */
 export type RefusalAdvice = Record<string, { message?: string; action?: { label: string; onPress: () => void } }>
 
 interface PaymentStatusProps {
   advice?: RefusalAdvice
-  /** Shown away from the screen that paid, where no button is busy and no new try clears it. */
+  /** Set on a screen other than the one that paid, which has no busy button and no retry to clear the message. */
   recovered?: boolean
 }
 

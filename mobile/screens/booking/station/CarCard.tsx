@@ -17,7 +17,7 @@ const NO_PLAN = { name: '', pricePerDay: 0, deductible: 0, deposit: 0 }
 
 interface CarCardProps {
   car: Car
-  /** A plan is required, so the total counts the cheapest: it is a figure that can really be paid. */
+  /** The cheapest plan. A plan is required, so the total includes it. */
   plan: ProtectionPlan | undefined
   times: Times
   /** The list on screen is still that of the time chosen before. */

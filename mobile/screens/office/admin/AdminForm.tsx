@@ -20,7 +20,7 @@ import { getResource } from './resources'
 const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
   const { resource, id } = route.params
   const { fields, summary, editable } = getResource(resource)
-  // Held as it was on opening, so that changes are judged against what this person saw.
+  // Frozen on opening, so that changes are compared with what this user saw.
   const [record] = useState(() => getCachedRecord(resource, id))
   const initial = toFormValues(fields, record && (editable?.(record) ?? record))
   const schema = z
@@ -34,7 +34,7 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
   const { isDirty } = form.formState
   useTitle(t(`office.resources.${resource}.${id ? 'edit' : 'add'}`))
 
-  // Leaving waits for a render, which lifts the guard on unsaved changes.
+  // Goes back only after a render, which turns off the guard on unsaved changes.
   useEffect(() => {
     if (finished) {
       navigation.goBack()

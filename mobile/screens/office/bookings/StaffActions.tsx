@@ -11,7 +11,7 @@ import type { StaffAction } from '@/queries/staffActions'
 import StaffActionDialog from './StaffActionDialog'
 
 const allowedActions = ({ status, renter, finalTotal }: BookingFile): Record<StaffAction, boolean> => ({
-  // A closed booking's car is opened for something left behind.
+  // Allowed for a closed booking too, as a renter may have left something in the car.
   lock: true,
   unlock: true,
   move: status === 'confirmed',

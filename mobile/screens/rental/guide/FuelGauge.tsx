@@ -16,7 +16,7 @@ interface FuelGaugeProps {
   onChange: (percent: number) => void
 }
 
-/** A dashboard shows a needle and not a figure, so one tap copies it. */
+/** Quarter-tank buttons, because a fuel gauge shows a needle and not a percentage. */
 const FuelGauge = ({ percent, onChange }: FuelGaugeProps) => {
   const styles = useStyles()
   const choose = (level: number) => {

@@ -12,7 +12,7 @@ import type { Guide } from './useGuide'
 
 export interface StepProps {
   guide: Guide
-  /** What the screen around the guide has to say, on every step. */
+  /** A notice from the parent screen, shown on every step. */
   notice?: ReactNode
 }
 

@@ -11,19 +11,19 @@ export const STEPS = {
 
 export type StepName = (typeof STEPS)[InspectionPhase][number]
 
-/** Everything in the guide but the photos, which the photo queue keeps. */
+/** Everything in the guide but the photos, which the photo queue keeps. It is saved as JSON, so the names must stay. */
 export interface InspectionDraft {
   step: StepName
   /** The shot that the camera is open on. */
   shooting: InspectionShot | null
   /** Null until the renter types or accepts them, so that the car's latest figures show. */
   readings: TypedReadings | null
-  /** An odometer figure that the renter was asked about again, and stood by. */
+  /** An unlikely odometer figure that the renter has confirmed. */
   vouchedKm: number | null
   damages: Damage[]
   /** Confirm was tapped. The inspection is sent as soon as its photos are up. */
   confirmed: boolean
-  /** Why the server sent the renter back. */
+  /** The server's reason for refusing the inspection. */
   refusal: string | null
 }
 

@@ -5,7 +5,7 @@ import { usePhotos } from '@/hooks/usePhotos'
 import { draftName, NEW_DRAFT, slotName, STEPS, type InspectionDraft, type StepName } from './draft'
 import { toTypedReadings } from './readings'
 
-/** An inspection in the making, as every step sees it. Undefined while the saved draft loads. */
+/** The state that the inspection's steps share. Undefined while the saved draft loads. */
 export const useGuide = (booking: Booking, phase: InspectionPhase) => {
   const [draft, save] = useDraft(draftName(booking.id, phase), NEW_DRAFT)
   const photos = usePhotos()

@@ -6,7 +6,7 @@ import { useSendWithRetry } from '../useSendWithRetry'
 import { parseReadings } from './readings'
 import type { Guide } from './useGuide'
 
-/** Sends a confirmed inspection once its photos are up. A refusal takes the renter to the step that can mend it. */
+/** Sends a confirmed inspection once its photos have uploaded. A refusal opens the step that can fix it. */
 export const useSendInspection = ({ booking, phase, draft, shots, typedReadings, goTo }: Guide) => {
   const photoKeys = shots.flatMap(({ photo }) => photo?.imageKey ?? [])
   const { readings } = parseReadings(typedReadings)
