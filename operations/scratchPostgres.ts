@@ -32,7 +32,7 @@ const asOwner = async (command: string, ...args: string[]) => {
   return stdout.trim()
 }
 
-/** A PostgreSQL of the caller's own on loopback, with these `postgresql.conf` settings. `remove` stops it and deletes its files. */
+/** Starts a PostgreSQL on loopback with these `postgresql.conf` settings. `remove` stops it and deletes its files. */
 export const startScratchPostgres = async (settings: Record<string, string | number> = {}) => {
   const folder = await asOwner('mktemp', '-d', join(tmpdir(), 'rental-postgres.XXXXXX'))
   const port = await freePort()

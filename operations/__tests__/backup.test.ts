@@ -3,8 +3,8 @@ import { join } from 'node:path'
 import { eventually } from '../../backend/__tests__/support/rentals'
 import { clientOf } from '../../backend/__tests__/support/world'
 import { inProject } from '../../scripts/steps.js'
-import { openForBusiness, rentACar } from './support/firstDay'
-import { makeStorage, query, runToEnd, startOutside, startServer } from './support/production'
+import { deployServer, rentACar } from './support/deployment'
+import { makeStorage, query, runToEnd, startFakes, startServer } from './support/production'
 
 const everyRow = async ({ DATABASE_URL }) => {
   const tables = await query(
@@ -28,33 +28,33 @@ afterAll(async () => {
   }
 })
 
-test('a backup of a running server, restored into an empty one, has the same rows and photos and carries on', async () => {
-  const [first, second, outside] = await Promise.all([makeStorage(), makeStorage(), startOutside()])
-  cleanUps.push(first.remove, second.remove, outside.stop)
-  const site = await openForBusiness({ ...outside.settings, ...first.settings, POWERTRANZ_3DS: 'off' })
-  cleanUps.push(site.stop)
-  const { renter, booking } = await rentACar(site, outside)
+test('a running server backed up and restored into an empty one has the same rows and photos, and works', async () => {
+  const [first, second, fakes] = await Promise.all([makeStorage(), makeStorage(), startFakes()])
+  cleanUps.push(first.remove, second.remove, fakes.stop)
+  const server = await deployServer({ ...fakes.settings, ...first.settings, POWERTRANZ_3DS: 'off' })
+  cleanUps.push(server.stop)
+  const { renter, booking } = await rentACar(server, fakes)
   await eventually(async () => expect(await query(first.settings.DATABASE_URL, 'select from outbox')).toEqual([]))
   const selfiePath = `/media/${renter.papers.selfieKey}`
-  const selfie = (await site.get(selfiePath, renter)).body
+  const selfie = (await server.get(selfiePath, renter)).body
 
   const backup = join(first.folder, 'backup')
   const restore = () => runToEnd([inProject('deploy/restore.sh'), backup], second.settings)
   expect(await restore()).toMatchObject({ code: 1, output: expect.stringContaining('not a complete backup') })
   expect(await runToEnd([inProject('deploy/backup.sh'), backup], first.settings)).toEqual({ code: 0, output: '' })
-  await site.stop()
+  await server.stop()
   expect(await restore()).toEqual({ code: 0, output: '' })
   expect((await restore()).code).toBe(1)
 
   expect(await everyRow(second.settings)).toEqual(await everyRow(first.settings))
   expect(everyPhoto(second.settings)).toEqual(everyPhoto(first.settings))
 
-  const restored = await startServer({ ...outside.settings, ...second.settings })
+  const restored = await startServer({ ...fakes.settings, ...second.settings })
   cleanUps.push(restored.stop)
   const client = clientOf(restored.url)
   expect((await client.get(selfiePath, renter)).body).toEqual(selfie)
   expect(
-    (await client.post(`/admin/bookings/${booking.id}/complete`, site.manager, { reason: 'Returned' })).body,
+    (await client.post(`/admin/bookings/${booking.id}/complete`, server.manager, { reason: 'Returned' })).body,
   ).toMatchObject({ receipt: { number: 1, total: 3420 } })
   await expect(query(second.settings.DATABASE_URL, 'delete from ledger_outcomes')).rejects.toThrow()
 })

@@ -12,7 +12,7 @@ const faultRun = (...options) =>
   )
 
 test(
-  'a short fault run meets every path and every fault, and breaks no promise',
+  'a short fault run meets every path and every fault, and breaks no invariant',
   async () => {
     const { code, output } = await faultRun()
     expect(output).not.toMatch(/BROKEN|NEVER/)

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { inProject } from '../../scripts/steps.js'
-import { openForBusiness, rentACar } from './support/firstDay'
-import { launch, makeStorage, runToEnd, startOutside } from './support/production'
+import { deployServer, rentACar } from './support/deployment'
+import { launch, makeStorage, runToEnd, startFakes } from './support/production'
 
 const folder = mkdtempSync(join(tmpdir(), 'rental-package-'))
 const cleanUps = []
@@ -51,11 +51,11 @@ test.each(Object.keys(SOURCES))(
       expect([path, (await fetch(new URL(path, url))).status]).toEqual([path, 200])
     }
 
-    const [storage, outside] = await Promise.all([makeStorage(), startOutside()])
-    cleanUps.push(storage.remove, outside.stop)
-    const site = await openForBusiness({ ...outside.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }, command)
-    cleanUps.push(site.stop)
-    expect((await rentACar(site, outside)).tracker.locked).toBe(false)
+    const [storage, fakes] = await Promise.all([makeStorage(), startFakes()])
+    cleanUps.push(storage.remove, fakes.stop)
+    const server = await deployServer({ ...fakes.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }, command)
+    cleanUps.push(server.stop)
+    expect((await rentACar(server, fakes)).tracker.locked).toBe(false)
   },
   900_000,
 )

@@ -6,19 +6,19 @@ import sharp from 'sharp'
 import { addApplicant, signUp, tryToUpload } from '../../backend/__tests__/support/accounts'
 import { PASSWORD, tryToBook } from '../../backend/__tests__/support/fixtures'
 import { eventually } from '../../backend/__tests__/support/rentals'
-import { addCarAndRenter, addStaff, openForBusiness, rentACar, RENTER, RENTER_CARD } from './support/firstDay'
-import { BUILT_COMMAND, makeStorage, query, runToEnd, startOutside } from './support/production'
+import { addCarAndRenter, addStaff, deployServer, rentACar, RENTER, RENTER_CARD } from './support/deployment'
+import { BUILT_COMMAND, makeStorage, query, runToEnd, startFakes } from './support/production'
 
-let storage, outside, settings, site
+let storage, fakes, settings, server
 
 beforeEach(async () => {
-  ;[storage, outside] = await Promise.all([makeStorage(), startOutside()])
-  settings = { ...outside.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }
+  ;[storage, fakes] = await Promise.all([makeStorage(), startFakes()])
+  settings = { ...fakes.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }
 })
 
 afterEach(async () => {
-  await site?.stop('SIGKILL')
-  await outside.stop()
+  await server?.stop('SIGKILL')
+  await fakes.stop()
   await storage.remove()
 })
 
@@ -50,19 +50,19 @@ test('it says what to do about a database or a photo folder that it cannot use',
   expect(await refusal()).toMatch(/later version/)
 })
 
-test('a car is rented through the real adapters, and the log and the photo folder give nobody away', async () => {
-  site = await openForBusiness({ ...settings, LOG_LEVEL: 'http' })
-  const { tracker, renter, position } = await rentACar(site, outside)
+test('a car is rented through the real adapters, and the log and the photo folder reveal nobody', async () => {
+  server = await deployServer({ ...settings, LOG_LEVEL: 'http' })
+  const { tracker, renter, position } = await rentACar(server, fakes)
   expect(tracker.locked).toBe(false)
-  expect(outside.bank.statement()).toMatchObject([
+  expect(fakes.bank.statement()).toMatchObject([
     { kind: 'hold', amount: 50_000 },
     { kind: 'charge', amount: 3420 },
   ])
-  await eventually(() => expect(outside.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(3))
+  await eventually(() => expect(fakes.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(3))
 
-  const { headers } = await site.get(`/admin/bookings?q=${RENTER.lastName}`, site.manager)
+  const { headers } = await server.get(`/admin/bookings?q=${RENTER.lastName}`, server.manager)
   await eventually(() =>
-    expect(site.lines.map((line) => JSON.parse(line)).at(-1)).toMatchObject({
+    expect(server.lines.map((line) => JSON.parse(line)).at(-1)).toMatchObject({
       requestId: headers['x-request-id'],
       route: '/admin/bookings',
     }),
@@ -75,7 +75,7 @@ test('a car is rented through the real adapters, and the log and the photo folde
     String(position.lng),
     PASSWORD,
   ]
-  expect(secrets.filter((secret) => site.lines.join().includes(secret))).toEqual([])
+  expect(secrets.filter((secret) => server.lines.join().includes(secret))).toEqual([])
 
   const stored = readdirSync(settings.PHOTO_DIR).map((name) => readFileSync(join(settings.PHOTO_DIR, name)))
   expect(stored.length).toBeGreaterThanOrEqual(8)
@@ -83,28 +83,28 @@ test('a car is rented through the real adapters, and the log and the photo folde
 })
 
 test('the built server can send a push', async () => {
-  site = await openForBusiness(settings)
-  const applicant = await addApplicant(site)
-  await site.post('/me/push-tokens', applicant, { token: 'ExponentPushToken[phone]' })
-  await site.post(`/reviews/${applicant.id}/approve`, site.manager)
-  await eventually(() => expect(outside.expo.accepted).toMatchObject([{ to: 'ExponentPushToken[phone]' }]))
+  server = await deployServer(settings)
+  const applicant = await addApplicant(server)
+  await server.post('/me/push-tokens', applicant, { token: 'ExponentPushToken[phone]' })
+  await server.post(`/reviews/${applicant.id}/approve`, server.manager)
+  await eventually(() => expect(fakes.expo.accepted).toMatchObject([{ to: 'ExponentPushToken[phone]' }]))
 })
 
 test("it has none of the demo's routes or accounts", async () => {
-  site = await openForBusiness(settings)
-  expect((await site.put('/demo/clock', null, { now: '2030-01-01T00:00:00Z' })).status).toBe(404)
-  expect((await site.post('/auth/signin', null, { email: 'fleet@demo.test', password: 'demo-password' })).status).toBe(
-    401,
-  )
+  server = await deployServer(settings)
+  expect((await server.put('/demo/clock', null, { now: '2030-01-01T00:00:00Z' })).status).toBe(404)
+  expect(
+    (await server.post('/auth/signin', null, { email: 'fleet@demo.test', password: 'demo-password' })).status,
+  ).toBe(401)
 })
 
 test('a role given to an existing account shuts out whoever held it', async () => {
-  site = await openForBusiness(settings)
-  const squatter = await signUp(site, { email: 'agent@example.test' })
+  server = await deployServer(settings)
+  const squatter = await signUp(server, { email: 'agent@example.test' })
   const credentials = await addStaff(settings, ' Agent@Example.test', 'agent')
-  expect((await site.get('/reviews', squatter)).status).toBe(401)
-  expect((await site.post('/auth/signin', null, { email: squatter.email, password: PASSWORD })).status).toBe(401)
-  expect((await site.post('/auth/signin', null, credentials)).body.user).toMatchObject({
+  expect((await server.get('/reviews', squatter)).status).toBe(401)
+  expect((await server.post('/auth/signin', null, { email: squatter.email, password: PASSWORD })).status).toBe(401)
+  expect((await server.post('/auth/signin', null, credentials)).body.user).toMatchObject({
     id: squatter.id,
     role: 'agent',
   })
@@ -114,12 +114,12 @@ test('a role given to an existing account shuts out whoever held it', async () =
 })
 
 test('told to stop in the middle of a payment, it finishes the payment first', async () => {
-  site = await openForBusiness(settings)
-  const { renter, order } = await addCarAndRenter(site, outside)
-  outside.bank.switches.delayMs = 500
-  const paying = tryToBook(site, renter, order(), { card: RENTER_CARD })
-  await eventually(() => expect(outside.bank.statement()).not.toEqual([]))
-  expect(await site.stop()).toBe(0)
+  server = await deployServer(settings)
+  const { renter, order } = await addCarAndRenter(server, fakes)
+  fakes.bank.switches.delayMs = 500
+  const paying = tryToBook(server, renter, order(), { card: RENTER_CARD })
+  await eventually(() => expect(fakes.bank.statement()).not.toEqual([]))
+  expect(await server.stop()).toBe(0)
   expect((await paying).status).toBe(201)
 })
 
@@ -127,27 +127,29 @@ test('forwarding headers are believed only when a proxy is configured', async ()
   const refusedOf601 = async () => {
     const statuses = []
     for (let sent = 0; sent < 601; sent += 1) {
-      statuses.push((await fetch(`${site.url}/me`, { headers: { 'X-Forwarded-For': `203.0.113.${sent % 2}` } })).status)
+      statuses.push(
+        (await fetch(`${server.url}/me`, { headers: { 'X-Forwarded-For': `203.0.113.${sent % 2}` } })).status,
+      )
     }
     return statuses.includes(429)
   }
-  site = await openForBusiness({ ...settings, REQUESTS_PER_MINUTE: '600' })
+  server = await deployServer({ ...settings, REQUESTS_PER_MINUTE: '600' })
   expect(await refusedOf601()).toBe(true)
-  await site.stop()
-  site = await openForBusiness({ ...settings, REQUESTS_PER_MINUTE: '600', TRUSTED_PROXIES: '1' })
+  await server.stop()
+  server = await deployServer({ ...settings, REQUESTS_PER_MINUTE: '600', TRUSTED_PROXIES: '1' })
   expect(await refusedOf601()).toBe(false)
 })
 
 describe('under a memory cap of 1 GB', () => {
   const MEGABYTE = Buffer.alloc(2 ** 20, ' ')
 
-  /** Sends up to 100 MB, and answers the status and how many megabytes had gone when it came. */
+  /** Sends up to 100 MB, and returns the status and whether it came before half was sent. */
   const flood = (path, headers, opening = '') =>
     new Promise((resolve, reject) => {
       let sent = 0
       const upload = request(
-        site.url + path,
-        { method: 'POST', headers: { Authorization: `Bearer ${site.manager.token}`, ...headers } },
+        server.url + path,
+        { method: 'POST', headers: { Authorization: `Bearer ${server.manager.token}`, ...headers } },
         ({ statusCode }) => {
           resolve({ status: statusCode, early: sent < 50 })
           upload.destroy()
@@ -160,7 +162,7 @@ describe('under a memory cap of 1 GB', () => {
     })
 
   beforeEach(async () => {
-    site = await openForBusiness(settings, ['prlimit', `--data=${2 ** 30}`, ...BUILT_COMMAND])
+    server = await deployServer(settings, ['prlimit', `--data=${2 ** 30}`, ...BUILT_COMMAND])
   })
 
   test.each([
@@ -176,7 +178,7 @@ describe('under a memory cap of 1 GB', () => {
       status: 413,
       early: true,
     })
-    expect((await site.get('/health')).status).toBe(200)
+    expect((await server.get('/health')).status).toBe(200)
   })
 
   test('a tiny image of a gigapixel is refused, and ten of the largest allowed at once are stored', async () => {
@@ -185,14 +187,14 @@ describe('under a memory cap of 1 GB', () => {
     bomb.writeUInt32BE(32_000, 16)
     bomb.writeUInt32BE(32_000, 20)
     bomb.writeUInt32BE(crc32(bomb.subarray(12, 29)), 29)
-    expect((await tryToUpload(site, site.manager, bomb)).status).toBe(413)
+    expect((await tryToUpload(server, server.manager, bomb)).status).toBe(413)
 
     const largest = await Promise.all([
       blank(8000).jpeg({ progressive: true }).toBuffer(),
       blank(8000).png({ progressive: true }).toBuffer(),
     ])
     const answers = await Promise.all(
-      Array.from({ length: 10 }, (_none, index) => tryToUpload(site, site.manager, largest[index % 2])),
+      Array.from({ length: 10 }, (_none, index) => tryToUpload(server, server.manager, largest[index % 2])),
     )
     expect(answers.map((answer) => answer.status)).toEqual(Array(10).fill(201))
   })

@@ -1,103 +1,119 @@
 import { api } from '@rental/contract'
 import { addMs, HOUR_MS, isOpen, MINUTE_MS, type Instant } from '@rental/rules'
-import { pay, type Habit } from './paying'
-import { insist, Refused } from './phone'
-import type { Diary, Renter } from './town'
+import { Refused, retryUntilAnswered } from './network'
+import { pay, type PaymentCase } from './paying'
+import type { BookingRecord, Renter } from './simulation'
 
-/** A rule said no, or a leap of the clock put the chosen start too near. Any other refusal is the run's or the server's mistake. */
-export const orRefused = (error: unknown) =>
+/**
+ * Swallows a refusal by a rule, or of a start that a clock jump has made too soon.
+ * Any other refusal is a bug in the run or the server.
+ */
+export const nullIfRefused = (error: unknown) =>
   error instanceof Refused && (error.status === 409 || error.body.fields?.startAt) ? null : Promise.reject(error)
 
-export const look = async ({ phone }: Renter, diary: Diary) =>
-  (diary.lastSeen = await insist(() => phone(api.booking, { params: { id: diary.id } })))
+export const refreshBooking = async ({ call }: Renter, record: BookingRecord) =>
+  (record.lastSeen = await retryUntilAnswered(() => call(api.booking, { params: { id: record.id } })))
 
 const payBalance = async (renter: Renter) => {
-  const { balanceDue } = await insist(() => renter.phone(api.me))
+  const { balanceDue } = await retryUntilAnswered(() => renter.call(api.me))
   const { paid } = await pay(renter, 'frictionless', (key, payWith) =>
-    renter.phone(api.payBalance, { key, body: { ...payWith, expectedTotal: balanceDue } }),
+    renter.call(api.payBalance, { key, body: { ...payWith, expectedTotal: balanceDue } }),
   )
-  renter.town.findings.count('balances paid', Number(paid))
+  renter.simulation.findings.count('balances paid', Number(paid))
 }
 
 /** Most renters take a car from the list of free ones. Some go by a list that they loaded long ago. */
-const chooseCar = async ({ town, chance, phone }: Renter, query: { startAt: string; endAt: string }) => {
-  const anyCar = chance.pick([...town.cars.values()])
-  if (!anyCar || chance.oneIn(8)) {
+const chooseCar = async ({ simulation, random, call }: Renter, query: { startAt: string; endAt: string }) => {
+  const anyCar = random.pick([...simulation.cars.values()])
+  if (!anyCar || random.oneIn(8)) {
     return anyCar
   }
-  return chance.pick((await insist(() => phone(api.freeCars, { params: { id: anyCar.stationId }, query }))).items)
+  const free = await retryUntilAnswered(() => call(api.freeCars, { params: { id: anyCar.stationId }, query }))
+  return random.pick(free.items)
 }
 
-const tryToBook = async (renter: Renter, habit: Habit, leadMs: number, lengthMs: number) => {
-  const { town, chance, phone, email } = renter
-  const start = addMs(town.clock.now(), leadMs)
+const tryToBook = async (renter: Renter, paymentCase: PaymentCase, leadMs: number, lengthMs: number) => {
+  const { simulation, random, call, email } = renter
+  const start = addMs(simulation.clock.now(), leadMs)
   const period = { startAt: start.toISOString(), endAt: addMs(start, lengthMs).toISOString() }
   const car = await chooseCar(renter, period)
   if (!car) {
     return null
   }
-  const order = { ...period, carId: car.id, protectionPlanId: chance.pick(town.planIds) ?? '' }
-  const { total } = await insist(() => phone(api.quote, { body: order }))
-  const outcome = await pay(renter, habit, (key, payWith) =>
-    phone(api.book, { key, body: { ...order, ...payWith, expectedTotal: total } }),
+  const order = { ...period, carId: car.id, protectionPlanId: random.pick(simulation.planIds) ?? '' }
+  const { total } = await retryUntilAnswered(() => call(api.quote, { body: order }))
+  const outcome = await pay(renter, paymentCase, (key, payWith) =>
+    call(api.book, { key, body: { ...order, ...payWith, expectedTotal: total } }),
   )
   if (!outcome.paid) {
-    town.findings.count('bookings refused as the car was taken', Number(outcome.refusal.code === 'car_unavailable'))
+    simulation.findings.count(
+      'bookings refused as the car was taken',
+      Number(outcome.refusal.code === 'car_unavailable'),
+    )
     if (outcome.refusal.code === 'balance_due') {
       await payBalance(renter)
     }
     return null
   }
-  const sold = [{ ...period, toldAt: town.clock.now() }]
-  const lastSeen = await insist(() => phone(api.booking, { params: { id: outcome.id } }))
-  const diary: Diary = { id: outcome.id, email, carId: car.id, sold, agreedTotal: total, unlockTaps: 0, lastSeen }
-  town.diaries.push(diary)
-  town.findings.count('bookings')
-  town.findings.count('bookings with a 3-D Secure challenge', Number(habit === 'challenged'))
-  return diary
+  const sold = [{ ...period, toldAt: simulation.clock.now() }]
+  const lastSeen = await retryUntilAnswered(() => call(api.booking, { params: { id: outcome.id } }))
+  const record: BookingRecord = {
+    id: outcome.id,
+    email,
+    carId: car.id,
+    sold,
+    agreedTotal: total,
+    unlockTaps: 0,
+    lastSeen,
+  }
+  simulation.records.push(record)
+  simulation.findings.count('bookings')
+  simulation.findings.count('bookings with a 3-D Secure challenge', Number(paymentCase === 'challenged'))
+  return record
 }
 
-/** Null if it came to nothing. */
-export const book = (...order: Parameters<typeof tryToBook>) => tryToBook(...order).catch(orRefused)
+/** Null if no booking was made. */
+export const book = (...order: Parameters<typeof tryToBook>) => tryToBook(...order).catch(nullIfRefused)
 
-export const cancel = async (renter: Renter, diary: Diary) => {
-  const cancelled = await insist(() => renter.phone(api.cancel, { params: { id: diary.id }, body: {} })).catch(
-    orRefused,
-  )
-  diary.lastSeen = cancelled ?? diary.lastSeen
+export const cancel = async (renter: Renter, record: BookingRecord) => {
+  const cancelled = await retryUntilAnswered(() =>
+    renter.call(api.cancel, { params: { id: record.id }, body: {} }),
+  ).catch(nullIfRefused)
+  record.lastSeen = cancelled ?? record.lastSeen
   return cancelled
 }
 
-export const extend = async (renter: Renter, diary: Diary, habit: Habit) => {
-  const { town, chance, phone } = renter
-  const params = { id: diary.id }
-  const startAt: Instant = diary.lastSeen.endAt
-  const endAt = addMs(startAt, chance.between(30 * MINUTE_MS, HOUR_MS)).toISOString()
-  const quote = await insist(() => phone(api.extensionQuote, { params, body: { endAt } })).catch(orRefused)
-  if (
-    quote &&
-    (
-      await pay(renter, habit, (key, payWith) =>
-        phone(api.extend, { params, key, body: { ...payWith, endAt, expectedTotal: quote.total } }),
-      )
-    ).paid
-  ) {
-    diary.sold.push({ startAt, endAt, toldAt: town.clock.now() })
-    diary.agreedTotal = quote.total
-    town.findings.count('extensions')
-    await look(renter, diary)
+export const extend = async (renter: Renter, record: BookingRecord, paymentCase: PaymentCase) => {
+  const { simulation, random, call } = renter
+  const params = { id: record.id }
+  const startAt: Instant = record.lastSeen.endAt
+  const endAt = addMs(startAt, random.between(30 * MINUTE_MS, HOUR_MS)).toISOString()
+  const quote = await retryUntilAnswered(() => call(api.extensionQuote, { params, body: { endAt } })).catch(
+    nullIfRefused,
+  )
+  if (!quote) {
+    return
+  }
+  const { paid } = await pay(renter, paymentCase, (key, payWith) =>
+    call(api.extend, { params, key, body: { ...payWith, endAt, expectedTotal: quote.total } }),
+  )
+  if (paid) {
+    record.sold.push({ startAt, endAt, toldAt: simulation.clock.now() })
+    record.agreedTotal = quote.total
+    simulation.findings.count('extensions')
+    await refreshBooking(renter, record)
   }
 }
 
-export const approveDeposit = async (renter: Renter, { id }: Diary) => {
+export const approveDeposit = async (renter: Renter, { id }: BookingRecord) => {
   const { paid } = await pay(renter, 'frictionless', (key, body) =>
-    renter.phone(api.approveDeposit, { params: { id }, key, body }),
+    renter.call(api.approveDeposit, { params: { id }, key, body }),
   )
-  renter.town.findings.count('deposits approved in the app', Number(paid))
+  renter.simulation.findings.count('deposits approved in the app', Number(paid))
 }
 
-export const awaitClosing = async (renter: Renter, diary: Diary) => {
-  while (isOpen(diary.lastSeen.status) && isOpen((await look(renter, diary)).status)) {
-    await renter.town.clock.nextLeap()
+export const awaitClosing = async (renter: Renter, record: BookingRecord) => {
+  while (isOpen(record.lastSeen.status) && isOpen((await refreshBooking(renter, record)).status)) {
+    await renter.simulation.clock.nextJump()
   }
 }

@@ -7,7 +7,7 @@ import { GUARDS, withoutGuards, type GuardName } from './guards'
 
 const CLOCK = 'backend/src/gateways/clock.ts'
 
-const alterations = (without: GuardName[]): Plugin => ({
+const patchSources = (without: GuardName[]): Plugin => ({
   name: 'fault run',
   setup: (build) =>
     build.onLoad({ filter: /backend\/src\/.*\.ts$/ }, async ({ path }) => {
@@ -17,9 +17,9 @@ const alterations = (without: GuardName[]): Plugin => ({
     }),
 })
 
-/** The production command, built into `folder` with the run's clock and without the guards named. Answers how to start it. */
+/** Builds the production server into `folder`, with the run's clock and less those guards. Returns its command. */
 export const bundleServer = async (folder: string, without: GuardName[]) => {
-  await buildServer(join(folder, 'dist/server'), [alterations(without)])
+  await buildServer(join(folder, 'dist/server'), [patchSources(without)])
   await symlink(inProject('node_modules'), join(folder, 'node_modules'))
   await writeFile(join(folder, 'package.json'), '{ "type": "module" }')
   await cp(inProject('backend/migrations'), join(folder, 'migrations'), { recursive: true })

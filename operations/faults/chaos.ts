@@ -1,10 +1,10 @@
 import { COMMAND_MS, SECOND_MS } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { ScratchPostgres } from '../scratchPostgres'
-import { chanceOf, type Chance } from './chance'
+import { seededRandom, type Random } from './random'
 import type { Servers } from './servers'
+import type { Harness } from './simulation'
 import type { DoorEvent, Tracker } from './testSupport'
-import type { World } from './town'
 
 export const PROCESSOR_TIMEOUT_SECONDS = 3
 
@@ -15,18 +15,19 @@ export interface Outage {
 }
 
 const CAR_ANSWERS = { prompt: 88, late: 3, twice: 5, never: 2, offline: 2 }
+const REPLY_COUNTS = { prompt: 1, late: 1, twice: 2, never: 0, offline: 1 }
 const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
 const BOOKINGS_BETWEEN_CRASHES = 40
 
-const seconds = (chance: Chance, least: number, most: number) =>
-  sleep(chance.between(least * SECOND_MS, most * SECOND_MS))
+const seconds = (random: Random, least: number, most: number) =>
+  sleep(random.between(least * SECOND_MS, most * SECOND_MS))
 
-/** Decides the fate of each command as it reaches Traccar, and keeps each car's record of what it was sent. */
-const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: AbortSignal) => {
+/** Picks a fault, or none, for each command that reaches Traccar. Returns the commands that each car was sent. */
+const injectCarFaults = ({ fakes, clock, findings }: Harness, random: Random, stopped: AbortSignal) => {
   const received = new Map<Tracker, DoorEvent[]>()
   const busyUntil = new Map<Tracker, number>()
-  const nextAnswer = chance.deck(CAR_ANSWERS)
+  const nextAnswer = random.deck(CAR_ANSWERS)
   const names = {
     late: 'acks late',
     twice: 'acks twice',
@@ -34,53 +35,54 @@ const troubleCars = ({ outside, clock, findings }: World, chance: Chance, calm: 
     offline: 'commands to an offline car',
   } as const
 
-  outside.traccar.onCommand = (tracker, action) => {
+  fakes.traccar.onCommand = (tracker, action) => {
     received.set(tracker, [...(received.get(tracker) ?? []), { action, at: clock.now() }])
-    const answer = calm.aborted ? 'prompt' : nextAnswer()
+    const answer = stopped.aborted ? 'prompt' : nextAnswer()
     if (answer !== 'prompt') {
       findings.count(names[answer])
     }
     // A tracker works in order, so a late command holds up those behind it.
-    const ownDelayMs = answer === 'late' ? chance.between(3 * SECOND_MS, COMMAND_MS + 5 * SECOND_MS) : 0
+    const ownDelayMs = answer === 'late' ? random.between(3 * SECOND_MS, COMMAND_MS + 5 * SECOND_MS) : 0
     tracker.delayMs = Math.max(ownDelayMs, (busyUntil.get(tracker) ?? 0) - Date.now())
     busyUntil.set(tracker, Date.now() + tracker.delayMs + IN_ORDER_MS)
     tracker.online = answer !== 'offline'
-    tracker.replies = answer === 'never' ? 0 : answer === 'twice' ? 2 : 1
+    tracker.replies = REPLY_COUNTS[answer]
   }
   return received
 }
 
-/** Three kinds of trouble go on side by side, so that they also meet each other. */
-export const startChaos = (world: World, servers: Servers, postgres: ScratchPostgres, seed: number) => {
+/** Machine, mail and processor faults are injected in parallel, so that they also overlap. */
+export const startChaos = (harness: Harness, servers: Servers, postgres: ScratchPostgres, seed: number) => {
   const {
     findings,
-    outside: { bank, smtp },
-  } = world
+    fakes: { bank, smtp },
+  } = harness
   const outages: Outage[] = []
-  const calm = new AbortController()
+  const stopped = new AbortController()
 
   const repeat = async <Name extends string>(
     kind: string,
     copies: Record<Name, number>,
     gapSeconds: number,
-    strike: (name: Name, chance: Chance) => Promise<void>,
+    inject: (name: Name, random: Random) => Promise<void>,
   ) => {
-    const chance = chanceOf(`${seed} ${kind}`)
-    const next = chance.deck(copies)
-    // The first come thick, so that a short run meets each kind. Later ones leave time for rentals in between.
-    for (let struck = 0; ; struck += 1) {
-      const gapMs = gapSeconds * SECOND_MS * Math.min(1 + struck / 3, WIDEST_GAP) * (0.5 + chance.share())
-      if (!(await sleep(gapMs, true, { signal: calm.signal }).catch(() => false))) {
+    const random = seededRandom(`${seed} ${kind}`)
+    const next = random.deck(copies)
+    // The first gaps are short, so that a short run meets each fault. Later ones leave time for rentals.
+    for (let injected = 0; ; injected += 1) {
+      const gapMs = gapSeconds * SECOND_MS * Math.min(1 + injected / 3, WIDEST_GAP) * (0.5 + random.fraction())
+      const wasStopped = await sleep(gapMs, false, { signal: stopped.signal }).catch(() => true)
+      if (wasStopped) {
         return
       }
-      await strike(next(), chance)
+      await inject(next(), random)
     }
   }
 
   let dueAtBookings = 0
-  const machines = repeat('machines', { killOne: 3, killBoth: 1, immediate: 1, fast: 1 }, 7, async (fault, chance) => {
+  const machines = repeat('machines', { killOne: 3, killBoth: 1, immediate: 1, fast: 1 }, 7, async (fault, random) => {
     // A slow machine would otherwise spend the run starting servers.
-    while (findings.counts.bookings < dueAtBookings && !calm.signal.aborted) {
+    while (findings.counts.bookings < dueAtBookings && !stopped.signal.aborted) {
       await sleep(100)
     }
     if (fault === 'killOne' || fault === 'killBoth') {
@@ -89,7 +91,7 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
       const outage = { from: Date.now(), to: Infinity }
       outages.push(outage)
       await postgres.stop(fault)
-      await seconds(chance, 0, 1)
+      await seconds(random, 0, 1)
       await postgres.start()
       outage.to = Date.now()
       findings.count('database restarts')
@@ -98,35 +100,35 @@ export const startChaos = (world: World, servers: Servers, postgres: ScratchPost
     dueAtBookings = findings.counts.bookings + BOOKINGS_BETWEEN_CRASHES
   })
 
-  const mail = repeat('mail', { down: 1 }, 6, async (_fault, chance) => {
+  const mail = repeat('mail', { down: 1 }, 6, async (_fault, random) => {
     smtp.faults.down = true
-    await seconds(chance, 2, 5)
+    await seconds(random, 2, 5)
     smtp.faults.down = false
   })
 
-  // Look-ups come at any time after the trouble that calls for them, so some are lost throughout.
+  // A look-up can come long after the fault that caused it, so some are lost throughout the run.
   bank.switches.loseLookUps = 0.3
   const usual = { ...bank.switches }
   const lossy = { loseCalls: 0.2, loseAnswers: 0.2 }
-  const spells = {
+  const processorFaults = {
     cut: [lossy, 3],
     silent: [{ ...lossy, silent: true }, 3],
     slow: [{ delayMs: (PROCESSOR_TIMEOUT_SECONDS + 1) * SECOND_MS }, 0.4],
     declining: [{ refuseTokenCharges: true }, 0.6],
   } as const
-  const processor = repeat('processor', { cut: 1, silent: 1, slow: 1, declining: 1 }, 4, async (spell, chance) => {
-    const [switches, length] = spells[spell]
+  const processor = repeat('processor', { cut: 1, silent: 1, slow: 1, declining: 1 }, 4, async (fault, random) => {
+    const [switches, length] = processorFaults[fault]
     Object.assign(bank.switches, switches)
-    await seconds(chance, length / 2, length)
+    await seconds(random, length / 2, length)
     Object.assign(bank.switches, usual)
   })
 
   return {
     outages,
-    commandsReceived: troubleCars(world, chanceOf(`${seed} cars`), calm.signal),
+    commandsReceived: injectCarFaults(harness, seededRandom(`${seed} cars`), stopped.signal),
     /** Rejects if a fault could not be undone. */
     running: Promise.all([machines, mail, processor]),
-    calmDown: () => calm.abort(),
+    stop: () => stopped.abort(),
   }
 }
 

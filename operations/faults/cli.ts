@@ -5,13 +5,13 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { startScratchPostgres } from '../scratchPostgres'
 import { bundleServer } from './bundle'
-import { createFindings, PROMISES, REQUIRED, type Findings } from './findings'
+import { createFindings, INVARIANTS, REQUIRED, type Findings } from './findings'
 import { GUARDS, type GuardName } from './guards'
 import { run, setUp } from './run'
 
 const EXAMPLES = 5
 
-const whole = (text: string) => {
+const parseWholeNumber = (text: string) => {
   if (!/^\d{1,9}$/.test(text)) {
     throw new InvalidArgumentError('It must be a whole number.')
   }
@@ -19,11 +19,9 @@ const whole = (text: string) => {
 }
 
 const options = new Command('npm run faults --')
-  .description(
-    'Runs two servers, a scratch PostgreSQL and 200 renters under faults, and judges what happened. See docs/fault-run.md.',
-  )
-  .option('--rentals <count>', 'how many bookings are paid for, at least', whole, 300)
-  .option('--seed <number>', 'decides what renters want and which faults come', whole, 1)
+  .description('Runs two servers and 200 renters under faults, and checks the invariants. See docs/fault-run.md.')
+  .option('--rentals <count>', 'how many bookings are paid for, at least', parseWholeNumber, 300)
+  .option('--seed <number>', 'decides what renters want and which faults come', parseWholeNumber, 1)
   .addOption(
     new Option('--without <guards...>', "remove guards from the run's copy of the server")
       .choices(Object.keys(GUARDS))
@@ -35,22 +33,20 @@ const options = new Command('npm run faults --')
 
 const elapsed = () => `${Math.round(performance.now() / SECOND_MS)} s`
 
-/** Answers whether the run passed. */
+/** Returns whether the run passed. */
 const report = ({ counts, violations }: Findings) => {
   Object.entries(counts).forEach(([name, count]) => console.log(`${formatNumber(count).padStart(8)}  ${name}`))
   console.log()
-  for (const promise of PROMISES) {
-    const broken = violations.filter((violation) => violation.promise === promise)
-    console.log(
-      `${(broken.length > 0 ? 'BROKEN' : 'kept').padStart(8)}  ${promise}${broken.length > 0 ? ` (${broken.length})` : ''}`,
-    )
+  for (const invariant of INVARIANTS) {
+    const broken = violations.filter((violation) => violation.invariant === invariant)
+    const verdict = broken.length > 0 ? `  BROKEN  ${invariant} (${broken.length})` : `      ok  ${invariant}`
+    console.log(verdict)
     broken.slice(0, EXAMPLES).forEach(({ detail }) => console.log(`            ${detail}`))
   }
   const missing = REQUIRED.filter((name) => counts[name] === 0)
   missing.forEach((name) => console.log(`   NEVER  ${name}`))
-  console.log(
-    `\nSeed ${options.seed}: ${violations.length} violations in ${formatNumber(counts.bookings)} bookings, after ${elapsed()}.`,
-  )
+  const bookings = formatNumber(counts.bookings)
+  console.log(`\nSeed ${options.seed}: ${violations.length} violations in ${bookings} bookings, after ${elapsed()}.`)
   return violations.length === 0 && missing.length === 0
 }
 
@@ -59,7 +55,7 @@ const interrupted = new Promise<never>((_resolve, reject) => {
   process.on('SIGINT', giveUp).on('SIGTERM', giveUp).on('uncaughtException', giveUp)
 })
 
-// Until the run is under way, an interruption waits for the step in hand.
+// During set-up an interruption takes effect after the current step, so that everything is cleaned up.
 interrupted.catch(() => undefined)
 
 const findings = createFindings()
@@ -80,11 +76,11 @@ try {
       : postgres.remove(),
   )
 
-  const stage = { folder, command, postgres, findings }
-  const parts = await setUp(stage, options.seed)
+  const setup = { folder, command, postgres, findings }
+  const parts = await setUp(setup, options.seed)
   cleanUps.push(() => writeFile(join(folder, 'servers.log'), parts.servers.lines().join('\n')), parts.servers.stop)
   setInterval(() => console.log(`${elapsed()}: ${formatNumber(findings.counts.bookings)} bookings`), 30 * SECOND_MS)
-  await Promise.race([run(stage, parts, options.seed, enough), interrupted])
+  await Promise.race([run(setup, parts, options.seed, enough), interrupted])
   process.exitCode = report(findings) ? 0 : 1
 } catch (error) {
   console.error(error)

@@ -9,20 +9,20 @@ import {
   type LockAction,
 } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { approveDeposit, cancel, extend, look, orRefused } from './booking'
-import type { Habit } from './paying'
-import { insist, orUnheard, Unheard } from './phone'
-import { takePhotos, type Diary, type Renter } from './town'
+import { approveDeposit, cancel, extend, nullIfRefused, refreshBooking } from './booking'
+import { NoAnswer, nullIfNoAnswer, retryUntilAnswered } from './network'
+import type { PaymentCase } from './paying'
+import { takePhotos, type BookingRecord, type Renter } from './simulation'
 
-// As in mobile/services/carCommand.ts.
+// The app's own values for a command.
 const DELIVERY_MS = 10 * SECOND_MS
 const POLL_MS = 5 * SECOND_MS
 
-const PROMPT_MS = SECOND_MS
+const FIRST_POLL_MS = SECOND_MS
 const TAP_AGAIN_MS = 500
 
-const trackerOf = ({ town }: Renter, { carId }: Diary) => {
-  const car = town.cars.get(carId)
+const trackerOf = ({ simulation }: Renter, { carId }: BookingRecord) => {
+  const car = simulation.cars.get(carId)
   if (!car) {
     throw new Error(`No car has the id ${carId}`)
   }
@@ -34,36 +34,39 @@ const besideCar = ({
     id,
     station: { lat, lng },
   },
-}: Diary) => ({ params: { id }, body: { position: { lat, lng, accuracyM: 10 } } })
+}: BookingRecord) => ({ params: { id }, body: { position: { lat, lng, accuracyM: 10 } } })
 
-/** Traccar forwards a position again until it is taken. */
-const carReports = (renter: Renter, diary: Diary) =>
-  insist(
-    async () =>
-      (await renter.town.outside.traccar.report(trackerOf(renter, diary))) === 204 || Promise.reject(new Unheard()),
-  )
+/** Traccar forwards a position again until the server accepts it. */
+const carReports = (renter: Renter, record: BookingRecord) =>
+  retryUntilAnswered(async () => {
+    const status = await renter.simulation.fakes.traccar.report(trackerOf(renter, record))
+    if (status !== 204) {
+      throw new NoAnswer()
+    }
+  })
 
-/** One tap, followed to its end. */
-const tap = async (renter: Renter, diary: Diary, action: LockAction) => {
+/** Sends one command and polls it. Returns its last state, or undefined if it was refused or got no answer. */
+const tap = async (renter: Renter, record: BookingRecord, action: LockAction) => {
   const {
-    phone,
-    town: { clock },
+    call,
+    simulation: { clock },
   } = renter
-  diary.unlockTaps += Number(action === 'unlock')
-  // A leap between the server's checks and its call to Traccar would look like a command that it kept for 20 minutes.
-  let command = await clock.hold(() => {
+  record.unlockTaps += Number(action === 'unlock')
+  // A jump between the server's checks and its call to Traccar would look like a command sent 20 minutes late.
+  let command = await clock.withoutJump(() => {
     const body = {
-      ...besideCar(diary).body,
-      bookingId: diary.id,
+      ...besideCar(record).body,
+      bookingId: record.id,
       action,
       validUntil: addMs(clock.now(), DELIVERY_MS).toISOString(),
     }
-    return phone(api.sendCommand, { body }).catch(orUnheard).catch(orRefused)
+    return call(api.sendCommand, { body }).catch(nullIfNoAnswer).catch(nullIfRefused)
   })
-  const poll = (id: string, waitMs: number) => insist(() => phone(api.command, { params: { id }, query: { waitMs } }))
-  command &&= await poll(command.id, PROMPT_MS)
+  const poll = (id: string, waitMs: number) =>
+    retryUntilAnswered(() => call(api.command, { params: { id }, query: { waitMs } }))
+  command &&= await poll(command.id, FIRST_POLL_MS)
   while (command?.state === 'sent') {
-    command = await clock.aside(poll(command.id, POLL_MS))
+    command = await clock.inBackground(poll(command.id, POLL_MS))
   }
   if (!command) {
     await sleep(TAP_AGAIN_MS)
@@ -71,71 +74,73 @@ const tap = async (renter: Renter, diary: Diary, action: LockAction) => {
   return command?.state
 }
 
-const inspect = async (renter: Renter, diary: Diary, phase: InspectionPhase) => {
-  const { params, body } = besideCar(diary)
-  await carReports(renter, diary)
-  await insist(() => renter.phone(phase === 'check_in' ? api.startCheckIn : api.endRental, { params, body }))
+const inspect = async (renter: Renter, record: BookingRecord, phase: InspectionPhase) => {
+  const { params, body } = besideCar(record)
+  await carReports(renter, record)
+  await retryUntilAnswered(() => renter.call(phase === 'check_in' ? api.startCheckIn : api.endRental, { params, body }))
   const form = {
     phase,
     photoKeys: await takePhotos(renter, INSPECTION_SHOTS.length),
     fuelPercent: 80,
-    odometer: trackerOf(renter, diary).odometerM / 1000,
+    odometer: trackerOf(renter, record).odometerM / 1000,
   }
-  return insist(() => renter.phone(api.inspect, { params, body: form }))
+  return retryUntilAnswered(() => renter.call(api.inspect, { params, body: form }))
 }
 
 /** Does whatever the booking's screen offers next, until the rental has begun or the booking has closed. */
-const pickUp = async (renter: Renter, diary: Diary) => {
-  const { clock, findings } = renter.town
-  const patient = renter.chance.oneIn(2)
-  await clock.until(checkInOpensAt(diary.lastSeen.startAt))
-  findings.count('renters who found the car not back', Number(!(await look(renter, diary)).carBack))
-  for (let booking = diary.lastSeen; booking.status === 'confirmed'; booking = await look(renter, diary)) {
-    if (booking.excused && !patient && (await cancel(renter, diary))) {
+const pickUp = async (renter: Renter, record: BookingRecord) => {
+  const { clock, findings } = renter.simulation
+  const patient = renter.random.oneIn(2)
+  await clock.until(checkInOpensAt(record.lastSeen.startAt))
+  findings.count('renters who found the car not back', Number(!(await refreshBooking(renter, record)).carBack))
+  const checkIn = () => inspect(renter, record, 'check_in').catch(nullIfRefused)
+  for (let booking = record.lastSeen; booking.status === 'confirmed'; booking = await refreshBooking(renter, record)) {
+    if (booking.excused && !patient && (await cancel(renter, record))) {
       findings.count('renters who gave up at the car')
     } else if (booking.depositState === 'needs_approval') {
-      await approveDeposit(renter, diary)
-    } else if (
-      booking.carBack &&
-      (booking.checkedInAt || (await inspect(renter, diary, 'check_in').catch(orRefused)))
-    ) {
-      await tap(renter, diary, 'unlock')
+      await approveDeposit(renter, record)
+    } else if (booking.carBack && (booking.checkedInAt || (await checkIn()))) {
+      await tap(renter, record, 'unlock')
     } else {
-      await clock.nextLeap()
+      await clock.nextJump()
     }
   }
 }
 
-const stopOnTheWay = async (renter: Renter, diary: Diary) => {
-  await tap(renter, diary, 'lock')
+const stopOnTheWay = async (renter: Renter, record: BookingRecord) => {
+  await tap(renter, record, 'lock')
   for (let state; state !== 'acked';) {
-    state = await tap(renter, diary, 'unlock')
+    state = await tap(renter, record, 'unlock')
   }
 }
 
-const handBack = async (renter: Renter, diary: Diary) => {
-  await inspect(renter, diary, 'check_out')
+const returnCar = async (renter: Renter, record: BookingRecord) => {
+  await inspect(renter, record, 'check_out')
   do {
-    await tap(renter, diary, 'lock')
-  } while ((await look(renter, diary)).status === 'active')
+    await tap(renter, record, 'lock')
+  } while ((await refreshBooking(renter, record)).status === 'active')
 }
 
-export const drive = async (renter: Renter, diary: Diary, extensionHabit: Habit | null) => {
+export const drive = async (renter: Renter, record: BookingRecord, extensionCase: PaymentCase | null) => {
   const {
-    chance,
-    town: { clock },
+    random,
+    simulation: { clock },
   } = renter
-  await pickUp(renter, diary)
-  if (diary.lastSeen.status !== 'active') {
+  await pickUp(renter, record)
+  if (record.lastSeen.status !== 'active') {
     return
   }
-  if (extensionHabit) {
-    await extend(renter, diary, extensionHabit)
+  if (extensionCase) {
+    await extend(renter, record, extensionCase)
   }
-  if (chance.oneIn(10)) {
-    await stopOnTheWay(renter, diary)
+  if (random.oneIn(10)) {
+    await stopOnTheWay(renter, record)
   }
-  await clock.until(addMs(diary.lastSeen.endAt, (chance.oneIn(8) ? 1 : -1) * chance.between(25, 45) * MINUTE_MS))
-  trackerOf(renter, diary).odometerM += 1000 * (chance.oneIn(8) ? chance.between(201, 400) : chance.between(5, 150))
-  await handBack(renter, diary)
+  const returnsLate = random.oneIn(8)
+  const offsetMs = random.between(25, 45) * MINUTE_MS
+  await clock.until(addMs(record.lastSeen.endAt, returnsLate ? offsetMs : -offsetMs))
+  const exceedsAllowance = random.oneIn(8)
+  const drivenKm = exceedsAllowance ? random.between(201, 400) : random.between(5, 150)
+  trackerOf(renter, record).odometerM += 1000 * drivenKm
+  await returnCar(renter, record)
 }

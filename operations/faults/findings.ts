@@ -1,4 +1,4 @@
-export const PROMISES = [
+export const INVARIANTS = [
   'no overlap',
   'no money without a booking',
   'no booking without money',
@@ -11,7 +11,7 @@ export const PROMISES = [
   'nothing stuck',
 ] as const
 
-export type Promised = (typeof PROMISES)[number]
+export type Invariant = (typeof INVARIANTS)[number]
 
 /** A run in which one of these never happened has proved nothing about it, and fails. */
 export const REQUIRED = [
@@ -20,9 +20,9 @@ export const REQUIRED = [
   'bookings refused as the car was taken',
   'bookings with a 3-D Secure challenge',
   'challenges failed',
-  'claims lapsed',
+  'reservations lapsed',
   'cards declined',
-  'payments asked after',
+  'payments polled after a lost answer',
   'free cancellations',
   'late cancellations',
   'no-shows',
@@ -61,12 +61,12 @@ export type Counted = (typeof REQUIRED)[number] | (typeof ALSO_COUNTED)[number]
 
 export const createFindings = () => {
   const counts = Object.fromEntries([...REQUIRED, ...ALSO_COUNTED].map((name) => [name, 0])) as Record<Counted, number>
-  const violations: { promise: Promised; detail: string }[] = []
+  const violations: { invariant: Invariant; detail: string }[] = []
   return {
     counts,
     violations,
     count: (name: Counted, times = 1) => void (counts[name] += times),
-    violate: (promise: Promised, detail: string) => void violations.push({ promise, detail }),
+    violate: (invariant: Invariant, detail: string) => void violations.push({ invariant, detail }),
   }
 }
 

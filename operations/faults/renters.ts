@@ -1,9 +1,9 @@
 import { addMs, DAY_MS, MINUTE_MS, NO_SHOW_MS } from '@rental/rules'
 import { awaitClosing, book, cancel } from './booking'
-import { chanceOf } from './chance'
 import { drive } from './driving'
-import { HABITS } from './paying'
-import { getValidated, type Diary, type Person, type Renter, type Town } from './town'
+import { PAYMENT_CASES } from './paying'
+import { seededRandom } from './random'
+import { getValidated, type BookingRecord, type Person, type Renter, type Simulation } from './simulation'
 
 /** The shortest that the server allows, so that deposits are deferred and renewed within a few days. */
 export const HOLD_DAYS = 3
@@ -20,12 +20,12 @@ const PLANS = {
 
 type Plan = keyof typeof PLANS
 
-// These last days, so the renter goes on to other bookings meanwhile. More at once would leave no cars for the rest.
-const LENGTHY: Plan[] = ['bookFarAhead', 'driveForDays']
-const MOST_LENGTHY = 24
+// These take days, so the renter makes other bookings meanwhile. More at once would leave no cars for the rest.
+const LONG_PLANS: Plan[] = ['bookFarAhead', 'driveForDays']
+const MAX_LONG_BOOKINGS = 24
 
-const timesFor = ({ chance }: Renter, plan: Plan) => {
-  const minutes = (least: number, most: number) => chance.between(least, most) * MINUTE_MS
+const timesFor = ({ random }: Renter, plan: Plan) => {
+  const minutes = (least: number, most: number) => random.between(least, most) * MINUTE_MS
   const leadMs =
     minutes(20, 40) +
     (plan === 'cancelEarly' ? minutes(90, 120) : 0) +
@@ -33,58 +33,66 @@ const timesFor = ({ chance }: Renter, plan: Plan) => {
   return [leadMs, minutes(45, 90) + (plan === 'driveForDays' ? HOLD_DAYS * DAY_MS : 0)] as const
 }
 
-/** Every renter books again and again while `goOn` says so. Resolves when each of their bookings has closed. */
-export const runRenters = async (town: Town, people: Person[], seed: number, goOn: () => boolean) => {
-  const { clock, findings } = town
-  const dealer = chanceOf(`${seed} plans`)
-  const nextPlan = dealer.deck(PLANS)
-  const nextHabit = dealer.deck(HABITS)
-  const lengthy = new Set<Promise<void>>()
+/** Every renter keeps booking while `shouldContinue` is true. Resolves when each of their bookings has closed. */
+export const runRenters = async (
+  simulation: Simulation,
+  people: Person[],
+  seed: number,
+  shouldContinue: () => boolean,
+) => {
+  const { clock, findings } = simulation
+  const planRandom = seededRandom(`${seed} plans`)
+  const nextPlan = planRandom.deck(PLANS)
+  const nextPaymentCase = planRandom.deck(PAYMENT_CASES)
+  const longBookings = new Set<Promise<void>>()
 
-  const act = (life: () => Promise<void>) =>
+  const runActor = (steps: () => Promise<void>) =>
     clock
-      .actor(life)
+      .actor(steps)
       .catch((error: Error) => findings.violate('no unexplained error', `a renter could not go on: ${error.stack}`))
 
-  const follow = async (renter: Renter, diary: Diary, plan: Plan) => {
+  const followPlan = async (renter: Renter, record: BookingRecord, plan: Plan) => {
     if (plan === 'cancelEarly' || plan === 'cancelLate') {
-      await cancel(renter, diary)
+      await cancel(renter, record)
     } else if (plan === 'noShow') {
-      await clock.until(addMs(diary.lastSeen.startAt, NO_SHOW_MS))
+      await clock.until(addMs(record.lastSeen.startAt, NO_SHOW_MS))
     } else {
-      await drive(renter, diary, plan === 'driveAndExtend' ? nextHabit() : null)
+      await drive(renter, record, plan === 'driveAndExtend' ? nextPaymentCase() : null)
     }
-    await awaitClosing(renter, diary)
+    await awaitClosing(renter, record)
   }
 
-  const live = async (renter: Renter) => {
+  const runRenter = async (renter: Renter) => {
     await getValidated(renter)
-    await clock.until(addMs(clock.now(), renter.chance.between(-20, 60) * MINUTE_MS))
-    for (let hasCard = false; goOn();) {
-      const dealt = nextPlan()
-      const plan = LENGTHY.includes(dealt) && lengthy.size >= MOST_LENGTHY ? 'drive' : dealt
-      const habit = nextHabit()
-      const diary: Diary | null = await book(
+    await clock.until(addMs(clock.now(), renter.random.between(-20, 60) * MINUTE_MS))
+    for (let hasCard = false; shouldContinue();) {
+      const drawn = nextPlan()
+      const plan = LONG_PLANS.includes(drawn) && longBookings.size >= MAX_LONG_BOOKINGS ? 'drive' : drawn
+      const paymentCase = nextPaymentCase()
+      const record: BookingRecord | null = await book(
         renter,
-        habit === 'saved' && !hasCard ? 'frictionless' : habit,
+        paymentCase === 'saved' && !hasCard ? 'frictionless' : paymentCase,
         ...timesFor(renter, plan),
       )
-      hasCard ||= diary !== null
-      if (!diary) {
-        await clock.nextLeap()
-      } else if (LENGTHY.includes(plan)) {
-        const journey = act(() =>
-          follow({ ...renter, chance: chanceOf(String(renter.chance.share())) }, diary, plan),
-        ).finally(() => lengthy.delete(journey))
-        lengthy.add(journey)
+      hasCard ||= record !== null
+      if (!record) {
+        await clock.nextJump()
+      } else if (LONG_PLANS.includes(plan)) {
+        const ownRandom = seededRandom(String(renter.random.fraction()))
+        const running = runActor(() => followPlan({ ...renter, random: ownRandom }, record, plan)).finally(() =>
+          longBookings.delete(running),
+        )
+        longBookings.add(running)
       } else {
-        await follow(renter, diary, plan)
+        await followPlan(renter, record, plan)
       }
     }
   }
 
   await Promise.all(
-    people.map((person) => act(() => live({ ...person, town, chance: chanceOf(`${seed} ${person.email}`) }))),
+    people.map((person) =>
+      runActor(() => runRenter({ ...person, simulation, random: seededRandom(`${seed} ${person.email}`) })),
+    ),
   )
-  await Promise.all(lengthy)
+  await Promise.all(longBookings)
 }

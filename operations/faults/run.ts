@@ -11,42 +11,42 @@ import { outbox } from '../../backend/src/models/outbox'
 import { owedLocks } from '../../backend/src/models/rentals'
 import { createLog } from '../../backend/src/utils/log'
 import type { ScratchPostgres } from '../scratchPostgres'
-import { chanceOf } from './chance'
 import { PROCESSOR_TIMEOUT_SECONDS, startChaos, type Chaos } from './chaos'
-import { createLeapingClock } from './clock'
+import { checkDoors, checkOverlaps } from './checks/cars'
+import { checkErrors } from './checks/errors'
+import { checkMail } from './checks/mail'
+import { checkMoney } from './checks/money'
+import { readStoredData } from './checks/storedData'
+import { createJumpingClock } from './clock'
 import type { Counted, Findings } from './findings'
-import { judgeDoors, judgeOverlaps } from './judges/cars'
-import { judgeErrors } from './judges/errors'
-import { readBooks } from './judges/evidence'
-import { judgeMail } from './judges/mail'
-import { judgeMoney } from './judges/money'
-import { createNetwork } from './phone'
+import { createNetwork } from './network'
+import { seededRandom } from './random'
 import { HOLD_DAYS, runRenters } from './renters'
 import { superviseServers, type Servers } from './servers'
-import { runToEnd, startOutside } from './testSupport'
-import { addPerson, openTown, type Person, type Town } from './town'
+import { addPerson, createSimulation, type Person, type Simulation } from './simulation'
+import { runToEnd, startFakes } from './testSupport'
 
 const RENTERS = 200
 const STRAGGLERS = 15
-const PATIENCE_MS = 4 * MINUTE_MS
+const STUCK_AFTER_MS = 4 * MINUTE_MS
 
-/** However few rentals are asked for, renters go on until these have struck. */
-const SLOW_TO_COME: Counted[] = ['servers killed', 'database restarts']
+/** However few rentals are asked for, renters go on until each of these has happened. */
+const INFREQUENT_FAULTS: Counted[] = ['servers killed', 'database restarts']
 
-export interface Stage {
+export interface RunSetup {
   folder: string
   command: string[]
   postgres: ScratchPostgres
   findings: Findings
 }
 
-/** Starts the stand-ins and the servers. The caller stops `servers`. */
-export const setUp = async ({ folder, command, postgres, findings }: Stage, seed: number) => {
+/** Starts the fakes and the servers. The caller stops `servers`. */
+export const setUp = async ({ folder, command, postgres, findings }: RunSetup, seed: number) => {
   const CLOCK_FILE = join(folder, 'clock')
-  const clock = createLeapingClock(CLOCK_FILE, STRAGGLERS)
-  const outside = await startOutside({ now: clock.now, random: chanceOf(`${seed} bank`).share })
+  const clock = createJumpingClock(CLOCK_FILE, STRAGGLERS)
+  const fakes = await startFakes({ now: clock.now, random: seededRandom(`${seed} bank`).fraction })
   const settings = {
-    ...outside.settings,
+    ...fakes.settings,
     CLOCK_FILE,
     DATABASE_URL: postgres.url,
     PHOTO_DIR: join(folder, 'photos'),
@@ -59,31 +59,34 @@ export const setUp = async ({ folder, command, postgres, findings }: Stage, seed
     throw new Error(migration.output)
   }
   const servers = superviseServers(command, settings, findings)
-  outside.traccar.forwardTo = servers.nextUrl
+  fakes.traccar.forwardTo = servers.nextUrl
 
   const log = createLog('error')
   const context = {
     db: connectPostgres(postgres.url, log).db,
     log,
     clock: { now: clock.now, steady: () => new Date() },
-    settings: { secret: outside.settings.SECRET } as Settings,
+    settings: { secret: fakes.settings.SECRET } as Settings,
   }
-  return { servers, world: { context, clock, outside, findings, network: createNetwork(servers, findings) } }
+  return { servers, harness: { context, clock, fakes, findings, network: createNetwork(servers, findings) } }
 }
 
 /** Resolves once `progress` has stood still for too long. */
 const standstill = async (progress: () => number) => {
   for (let last = -1; last !== progress();) {
     last = progress()
-    await sleep(PATIENCE_MS)
+    await sleep(STUCK_AFTER_MS)
   }
 }
 
-/** Waits until the servers have nothing left to do. Time goes on leaping, so that claims lapse and unanswered commands fail. */
-const drain = async ({ context: { db }, clock, outside, findings }: Town) => {
-  for (const deadline = Date.now() + PATIENCE_MS; ; await sleep(SECOND_MS)) {
-    await outside.traccar.settled()
-    await clock.actor(clock.nextLeap)
+/**
+ * Waits until the servers have nothing left to do.
+ * The clock keeps jumping, so that reservations lapse and unanswered commands fail.
+ */
+const drain = async ({ context: { db }, clock, fakes, findings }: Simulation) => {
+  for (const deadline = Date.now() + STUCK_AFTER_MS; ; await sleep(SECOND_MS)) {
+    await fakes.traccar.settled()
+    await clock.actor(clock.nextJump)
     const left = Object.entries({
       movements: await db.$count(unsettled),
       payments: await db.$count(attempts, attemptIsOpen),
@@ -92,7 +95,7 @@ const drain = async ({ context: { db }, clock, outside, findings }: Town) => {
       locks: await db.$count(owedLocks),
     }).filter(([, count]) => count > 0)
     if (left.length === 0) {
-      return outside.traccar.settled()
+      return fakes.traccar.settled()
     }
     if (Date.now() > deadline) {
       return findings.violate(
@@ -103,66 +106,66 @@ const drain = async ({ context: { db }, clock, outside, findings }: Town) => {
   }
 }
 
-const judge = async (
-  { context, findings, outside, network, clock, cars, diaries }: Town,
+const checkInvariants = async (
+  { context, findings, fakes, network, clock, cars, records }: Simulation,
   people: Person[],
   servers: Servers,
   chaos: Chaos,
 ) => {
-  const books = await readBooks(context.db)
-  judgeMoney(findings, books, outside.bank.statement(), diaries)
-  judgeMail(
+  const stored = await readStoredData(context.db)
+  checkMoney(findings, stored, fakes.bank.statement(), records)
+  checkMail(
     findings,
-    books,
-    outside.mail,
+    stored,
+    fakes.mail,
     people.map(({ email }) => email),
-    diaries,
+    records,
   )
-  judgeErrors(findings, chaos.outages, network.serverErrors, servers.lines())
+  checkErrors(findings, chaos.outages, network.serverErrors, servers.lines())
   for (const { id, tracker } of cars.values()) {
-    const record = {
+    const history = {
       id,
       moves: tracker.moves,
       received: chaos.commandsReceived.get(tracker) ?? [],
-      diaries: diaries.filter(({ carId }) => carId === id),
+      records: records.filter(({ carId }) => carId === id),
     }
-    judgeOverlaps(findings, books, record)
-    judgeDoors(findings, books, record, clock.realMs)
+    checkOverlaps(findings, stored, history)
+    checkDoors(findings, stored, history, clock.realMs)
   }
-  const { calls, answers, delays, lookUps } = outside.bank.mishaps
+  const { calls, answers, delays, lookUps } = fakes.bank.mishaps
   findings.count('processor calls lost before acting', calls)
   findings.count('processor answers lost after acting', answers)
   findings.count('processor calls acted on after the time-out', delays)
   findings.count('processor look-ups lost', lookUps)
-  findings.count('pushes received', outside.expo.accepted.length)
+  findings.count('pushes received', fakes.expo.accepted.length)
 }
 
 export const run = async (
-  { postgres, findings }: Stage,
-  { servers, world }: Awaited<ReturnType<typeof setUp>>,
+  { postgres, findings }: RunSetup,
+  { servers, harness }: Awaited<ReturnType<typeof setUp>>,
   seed: number,
   enough: () => boolean,
 ) => {
   await servers.allListening()
-  const town = await openTown(world)
+  const simulation = await createSimulation(harness)
   const people = await Promise.all(
-    Array.from({ length: RENTERS }, (_, index) => addPerson(world, `renter${index}`, 'renter')),
+    Array.from({ length: RENTERS }, (_, index) => addPerson(harness, `renter${index}`, 'renter')),
   )
 
-  const chaos = startChaos(world, servers, postgres, seed)
-  const goOn = () =>
+  const chaos = startChaos(harness, servers, postgres, seed)
+  const shouldContinue = () =>
     !enough() ||
-    SLOW_TO_COME.some((name) => findings.counts[name] === 0) ||
-    Object.values(world.outside.bank.mishaps).includes(0)
+    INFREQUENT_FAULTS.some((name) => findings.counts[name] === 0) ||
+    Object.values(harness.fakes.bank.mishaps).includes(0)
   const progress = () =>
-    town.diaries.length + town.diaries.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
+    simulation.records.length + simulation.records.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
   await Promise.race([
-    runRenters(town, people, seed, goOn),
+    runRenters(simulation, people, seed, shouldContinue),
     standstill(progress).then(() => findings.violate('nothing stuck', 'no booking was made or closed for minutes')),
     chaos.running,
   ])
-  chaos.calmDown()
+  chaos.stop()
   await chaos.running
-  await drain(town)
-  await judge(town, people, servers, chaos)
+  await drain(simulation)
+  await checkInvariants(simulation, people, servers, chaos)
 }

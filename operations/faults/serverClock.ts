@@ -4,7 +4,7 @@ import type { Clock } from '../../backend/src/gateways/clock'
 const file = openSync(String(process.env.CLOCK_FILE), 'r')
 const aheadMs = new Float64Array(1)
 
-/** Bundled in place of the server's own clock. It reads the file each time, so that all processes leap at the same instant. */
+/** Bundled in place of the server's own clock. It reads the file each time, so that all processes jump together. */
 export const systemClock: Clock = {
   now() {
     readSync(file, aheadMs, 0, aheadMs.byteLength, 0)

@@ -7,12 +7,12 @@ const RESTART_MS = 300
 /** What a server prints when it is started while the database is down. */
 const NO_DATABASE = 'The database at DATABASE_URL cannot be used'
 
-/** Two servers, each started again whenever it ends, as systemd would, behind a proxy that knows which are listening. */
+/** Runs two servers and restarts each when it exits, as systemd would. `nextUrl` plays the load balancer. */
 export const superviseServers = (command: string[], settings: Settings, findings: Findings) => {
   const listening = new Map<Launched, string>()
   const launched: Launched[] = []
   let stopping = false
-  let turn = 0
+  let requestCount = 0
 
   const keepRunning = async () => {
     while (!stopping) {
@@ -33,7 +33,7 @@ export const superviseServers = (command: string[], settings: Settings, findings
   const supervisors = [keepRunning(), keepRunning()]
 
   return {
-    nextUrl: () => [...listening.values()][turn++ % listening.size],
+    nextUrl: () => [...listening.values()][requestCount++ % listening.size],
     lines: () => launched.flatMap(({ lines }) => lines),
 
     async allListening() {
@@ -42,7 +42,7 @@ export const superviseServers = (command: string[], settings: Settings, findings
       }
     },
 
-    /** The ones that have run longest. */
+    /** Kills the servers that have run longest. */
     kill: (howMany: number) =>
       Promise.all(
         [...listening.keys()].slice(0, howMany).map((server) => {

@@ -54,7 +54,7 @@ interface Traccar {
   settled(): Promise<void>
 }
 
-export interface Outside {
+export interface Fakes {
   bank: Bank
   traccar: Traccar
   smtp: { faults: { down: boolean } }
@@ -63,7 +63,7 @@ export interface Outside {
   settings: Settings
 }
 
-export function startOutside(options: { now: () => Date; random: () => number }): Promise<Outside>
+export function startFakes(options: { now: () => Date; random: () => number }): Promise<Fakes>
 
 export interface Launched {
   lines: string[]

@@ -2,4 +2,4 @@
 export { CHALLENGE_PASSWORD, GATEWAY_CARDS } from '../../backend/__tests__/support/powerTranzBooks'
 export { visitBank } from '../../backend/__tests__/support/powerTranzFake'
 export { anyPhoto } from '../../backend/__tests__/support/pictures'
-export { launch, runToEnd, startOutside } from '../__tests__/support/production'
+export { launch, runToEnd, startFakes } from '../__tests__/support/production'

@@ -25,7 +25,7 @@ export const query = async (url, text) => {
 export const makeStorage = async (serverUrl = process.env.TEST_DATABASE_URL) => {
   if (!serverUrl) {
     throw new Error(
-      'Set TEST_DATABASE_URL to a PostgreSQL server on which databases can be made, or run this through .ci/with-postgres.',
+      'Set TEST_DATABASE_URL to a PostgreSQL on which databases can be made, or run this through .ci/with-postgres.',
     )
   }
   const name = `rental_live_${newId()}`
@@ -44,8 +44,8 @@ export const makeStorage = async (serverUrl = process.env.TEST_DATABASE_URL) => 
   }
 }
 
-/** The bank, Traccar, a mail server and the push relay, on loopback, with the `settings` that point a server at them. */
-export const startOutside = async ({ now, random } = {}) => {
+/** Fakes of the bank, Traccar, a mail server and the push relay, with the `settings` that point a server at them. */
+export const startFakes = async ({ now, random } = {}) => {
   const mail = []
   const [bank, traccar, smtp, expo] = await Promise.all([
     startPowerTranzFake({ random }),

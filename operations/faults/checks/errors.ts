@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@rental/rules'
 import type { Outage } from '../chaos'
 import type { Findings } from '../findings'
-import type { ServerError } from '../phone'
+import type { ServerError } from '../network'
 
 // A busy server finds out that a pooled connection is dead only when it next reads from it.
 const NOTICED_WITHIN_MS = 10 * SECOND_MS
 
-const DATABASE_AWAY =
+const DATABASE_DOWN =
   /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is/
 
 interface LogLine {
@@ -17,8 +17,8 @@ interface LogLine {
   error?: string
 }
 
-/** Only a database that is away excuses a 500 or an error in a server's log. Every other fault has a proper answer. */
-export const judgeErrors = (
+/** Only a database outage explains a 500 or a logged error. The server must handle every other fault. */
+export const checkErrors = (
   { violate, count }: Findings,
   outages: Outage[],
   serverErrors: ServerError[],
@@ -39,10 +39,9 @@ export const judgeErrors = (
   for (const line of printed.filter((each) => each.startsWith('{') && each.endsWith('}'))) {
     const { level, message, timestamp, code, error = '' }: LogLine = JSON.parse(line)
     count('emails that met no mail server', Number(message === 'A message was not delivered' && code === 'EPROTOCOL'))
-    if (
-      level === 'error' &&
-      !(DATABASE_AWAY.test(error) && duringOutage(Date.parse(timestamp), Date.parse(timestamp)))
-    ) {
+    const loggedAt = Date.parse(timestamp)
+    const isExplained = DATABASE_DOWN.test(error) && duringOutage(loggedAt, loggedAt)
+    if (level === 'error' && !isExplained) {
       violate('no unexplained error', line)
     }
   }

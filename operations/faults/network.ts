@@ -6,15 +6,16 @@ import { FormData, request, type Dispatcher } from 'undici'
 import type { Findings } from './findings'
 import type { Servers } from './servers'
 
-// As in mobile/services/api.ts.
+// The app's own values for a request.
 const TIMEOUT_MS = 20 * SECOND_MS
 const RETRIES = 2
 const FIRST_RETRY_MS = 200
 
 const TAP_AGAIN_MS = 500
 
-// A leap wakes half the town at once. On a slow machine, so many requests would time out in the wait for a database connection.
-const AT_ONCE = 64
+// A clock jump wakes half the renters at once. On a slow machine, that many requests would time out while they
+// waited for a database connection.
+const MAX_CONCURRENT_REQUESTS = 64
 
 export class Refused extends Error {
   constructor(
@@ -26,14 +27,14 @@ export class Refused extends Error {
 }
 
 /** No answer, or a 500: the request may or may not have taken effect. */
-export class Unheard extends Error {}
+export class NoAnswer extends Error {}
 
-export const orUnheard = (error: unknown) => (error instanceof Unheard ? null : Promise.reject(error))
+export const nullIfNoAnswer = (error: unknown) => (error instanceof NoAnswer ? null : Promise.reject(error))
 
-/** Taps again until there is an answer. */
-export const insist = async <Result>(tap: () => Promise<Result>): Promise<Result> => {
+/** Repeats a request, as a renter would tap again, until it succeeds or is refused. */
+export const retryUntilAnswered = async <Result>(tap: () => Promise<Result>): Promise<Result> => {
   for (;;) {
-    const answered = await tap().then((result) => ({ result }), orUnheard)
+    const answered = await tap().then((result) => ({ result }), nullIfNoAnswer)
     if (answered) {
       return answered.result
     }
@@ -73,11 +74,11 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
         .catch(() => null))
     if (!answer) {
       findings.count('requests that got no answer')
-      throw new Unheard()
+      throw new NoAnswer()
     }
     if (answer.status === 500) {
       serverErrors.push({ route: `${options.method} ${path}`, from, to: Date.now() })
-      throw new Unheard()
+      throw new NoAnswer()
     }
     if (answer.status >= 400) {
       throw new Refused(answer.status, JSON.parse(answer.text))
@@ -85,12 +86,12 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
     return answer.text
   }
 
-  const inTurn = pLimit(AT_ONCE)
+  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUESTS)
   const exchange: typeof sendNow = (path, options) =>
-    options.query?.waitMs ? sendNow(path, options) : inTurn(sendNow, path, options)
+    options.query?.waitMs ? sendNow(path, options) : limitConcurrency(sendNow, path, options)
 
   /** Like the app, it sends reads and keyed writes again by itself, and nothing else. */
-  const phoneOf =
+  const clientFor =
     (token: string) =>
     async <E extends Endpoint>(endpoint: E, { params, query, body, key }: Input<E> = {}): Promise<Reply<E>> => {
       const isJson = body !== undefined && !(body instanceof FormData)
@@ -106,7 +107,8 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
           body: isJson ? JSON.stringify(body) : (body as FormData),
         })
       for (let retry = 0; ; retry += 1) {
-        const text = await (retry < RETRIES && (endpoint.method === 'get' || key) ? send().catch(orUnheard) : send())
+        const mayRetry = retry < RETRIES && (endpoint.method === 'get' || key)
+        const text = await (mayRetry ? send().catch(nullIfNoAnswer) : send())
         if (text !== null) {
           return text && JSON.parse(text)
         }
@@ -124,8 +126,8 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
       }),
   }
 
-  return { phoneOf, browser, serverErrors }
+  return { clientFor, browser, serverErrors }
 }
 
 export type Network = ReturnType<typeof createNetwork>
-export type Phone = ReturnType<Network['phoneOf']>
+export type ApiClient = ReturnType<Network['clientFor']>

@@ -1,15 +1,15 @@
 import { formatInstant, formatMoney } from '@rental/rules'
 import type { ReceivedMail } from '../../../backend/demo/inboxes/smtpInbox'
 import type { Findings } from '../findings'
-import type { Diary } from '../town'
-import { groupBy, type Books } from './evidence'
+import type { BookingRecord } from '../simulation'
+import { groupBy, type StoredData } from './storedData'
 
 interface Expected {
   subject: RegExp
   words: string[]
 }
 
-/** Those kinds that a renter can tell are due. Others, such as the warning of a late car, are not judged. */
+/** The emails that follow from a renter's own record. Others, such as the warning of a late car, are not checked. */
 const SUBJECTS = {
   validated: /^Your account is validated/,
   confirmed: /^Booking confirmed/,
@@ -18,8 +18,8 @@ const SUBJECTS = {
   closed: /^(Tax Invoice|Booking cancelled|Booking missed)/,
 }
 
-const dueFor = ({ id, sold, lastSeen }: Diary, books: Books): Expected[] => {
-  const { invoice, finalTotal, checkedInAt } = books.bookings.get(id) ?? {}
+const expectedEmails = ({ id, sold, lastSeen }: BookingRecord, stored: StoredData): Expected[] => {
+  const { invoice, finalTotal, checkedInAt } = stored.bookings.get(id) ?? {}
   return [
     ...sold.map(({ startAt, endAt }, index) =>
       index === 0
@@ -36,28 +36,27 @@ const dueFor = ({ id, sold, lastSeen }: Diary, books: Books): Expected[] => {
   ]
 }
 
-/** Each event has exactly one email in its renter's inbox. A copy under the same Message-ID is one that a mailbox drops. */
-export const judgeMail = (
+/** Each event has exactly one email. A copy under the same Message-ID is allowed, as a mailbox drops it. */
+export const checkMail = (
   { violate, count }: Findings,
-  books: Books,
+  stored: StoredData,
   received: ReceivedMail[],
   emails: string[],
-  diaries: Diary[],
+  records: BookingRecord[],
 ) => {
   const distinct = [...new Map(received.map((mail) => [mail.messageId, mail])).values()]
   count('emails received', distinct.length)
   count('emails received twice under one Message-ID', received.length - distinct.length)
   const inboxes = groupBy(distinct, ({ to }) => to)
-  const diariesOf = groupBy(diaries, ({ email }) => email)
+  const recordsByEmail = groupBy(records, ({ email }) => email)
 
   for (const email of emails) {
     const unread = new Set(
       inboxes.get(email)?.filter((mail) => Object.values(SUBJECTS).some((subject) => subject.test(mail.subject))),
     )
-    for (const { subject, words } of [
-      { subject: SUBJECTS.validated, words: [] },
-      ...(diariesOf.get(email) ?? []).flatMap((diary) => dueFor(diary, books)),
-    ]) {
+    const aboutBookings = (recordsByEmail.get(email) ?? []).flatMap((record) => expectedEmails(record, stored))
+    const expected: Expected[] = [{ subject: SUBJECTS.validated, words: [] }, ...aboutBookings]
+    for (const { subject, words } of expected) {
       const mail = [...unread].find(
         (each) => subject.test(each.subject) && words.every((word) => each.text.includes(word)),
       )

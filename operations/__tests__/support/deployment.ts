@@ -47,25 +47,25 @@ export const addStaff = async (settings, email, role = 'fleet', command = BUILT_
 }
 
 /** What the manual tells an operator to do, up to a running server with a signed-in fleet manager. */
-export const openForBusiness = async (settings, command = BUILT_COMMAND) => {
+export const deployServer = async (settings, command = BUILT_COMMAND) => {
   expect(await runToEnd([...command, 'migrate'], settings)).toMatchObject({ code: 0 })
   const credentials = await addStaff(settings, 'fleet@example.test', 'fleet', command)
-  const server = await startServer(settings, command)
-  const site = { ...server, ...clientOf(server.url) }
-  return { ...site, manager: await bodyOf(site.post('/auth/signin', null, credentials)) }
+  const started = await startServer(settings, command)
+  const server = { ...started, ...clientOf(started.url) }
+  return { ...server, manager: await bodyOf(server.post('/auth/signin', null, credentials)) }
 }
 
-export const addCarAndRenter = async (site, { traccar }) => {
-  const create = (resource, body) => bodyOf(site.post(`/admin/${resource}`, site.manager, body))
+export const addCarAndRenter = async (server, { traccar }) => {
+  const create = (resource, body) => bodyOf(server.post(`/admin/${resource}`, server.manager, body))
   const station = await create('stations', STATION)
   const car = await create('cars', { ...CAR, stationId: station.id })
   const plan = await create('protection-plans', { name: 'Standard', deductible: 50_000, pricePerDay: 1000 })
-  traccar.forwardTo = site.url
+  traccar.forwardTo = server.url
   const tracker = traccar.addTracker(car.deviceId, { lat: station.lat, lng: station.lng })
   await traccar.report(tracker)
 
-  const renter = await addApplicant(site, RENTER)
-  await bodyOf(site.post(`/reviews/${renter.id}/approve`, site.manager))
+  const renter = await addApplicant(server, RENTER)
+  await bodyOf(server.post(`/reviews/${renter.id}/approve`, server.manager))
 
   /** An hour for 3,420, whose check-in opens in three seconds. */
   const order = () => {
@@ -81,14 +81,14 @@ export const addCarAndRenter = async (site, { traccar }) => {
 }
 
 /** From sign-up to an open car, on real time and through the real adapters. It needs POWERTRANZ_3DS=off. */
-export const rentACar = async (site, outside) => {
-  const { renter, tracker, order, position } = await addCarAndRenter(site, outside)
-  const booking = await bodyOf(tryToBook(site, renter, order(), { card: RENTER_CARD }))
-  const photoKeys = await Promise.all(Array.from({ length: 5 }, () => upload(site, renter)))
+export const rentACar = async (server, fakes) => {
+  const { renter, tracker, order, position } = await addCarAndRenter(server, fakes)
+  const booking = await bodyOf(tryToBook(server, renter, order(), { card: RENTER_CARD }))
+  const photoKeys = await Promise.all(Array.from({ length: 5 }, () => upload(server, renter)))
   await sleep(Math.max(0, Date.parse(booking.startAt) - 15 * 60_000 - Date.now()) + 10)
-  await bodyOf(site.post(`/bookings/${booking.id}/check-in`, renter, { position }))
+  await bodyOf(server.post(`/bookings/${booking.id}/check-in`, renter, { position }))
   await bodyOf(
-    site.post(`/bookings/${booking.id}/inspections`, renter, {
+    server.post(`/bookings/${booking.id}/inspections`, renter, {
       phase: 'check_in',
       photoKeys,
       fuelPercent: 80,
@@ -96,8 +96,10 @@ export const rentACar = async (site, outside) => {
     }),
   )
   const command = await bodyOf(
-    site.post('/lock/commands', renter, { bookingId: booking.id, action: 'unlock', position }),
+    server.post('/lock/commands', renter, { bookingId: booking.id, action: 'unlock', position }),
   )
-  expect(await bodyOf(site.get(`/lock/commands/${command.id}?waitMs=20000`, renter))).toMatchObject({ state: 'acked' })
+  expect(await bodyOf(server.get(`/lock/commands/${command.id}?waitMs=20000`, renter))).toMatchObject({
+    state: 'acked',
+  })
   return { renter, tracker, booking, position }
 }

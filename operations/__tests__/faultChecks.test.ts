@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs'
 import { inProject } from '../../scripts/steps.js'
+import { checkDoors, checkOverlaps } from '../faults/checks/cars'
+import { checkErrors } from '../faults/checks/errors'
+import { checkMail } from '../faults/checks/mail'
+import { checkMoney } from '../faults/checks/money'
 import { createFindings } from '../faults/findings'
 import { GUARDS, withoutGuards } from '../faults/guards'
-import { judgeDoors, judgeOverlaps } from '../faults/judges/cars'
-import { judgeErrors } from '../faults/judges/errors'
-import { judgeMail } from '../faults/judges/mail'
-import { judgeMoney } from '../faults/judges/money'
 
 const at = (minutes) => new Date(Date.parse('2027-01-12T09:00:00-04:00') + minutes * 60_000)
 const EMAIL = 'renter@example.test'
 
-const diaryOf = (id, from, to) => ({
+const recordOf = (id, from, to) => ({
   id,
   email: EMAIL,
   agreedTotal: 3420,
@@ -20,8 +20,8 @@ const diaryOf = (id, from, to) => ({
 })
 
 /** The records of one rental that went well. */
-const cleanRecords = () => ({
-  diaries: [diaryOf('rental', 60, 120)],
+const cleanSample = () => ({
+  records: [recordOf('rental', 60, 120)],
   booking: {
     status: 'completed',
     quotedTotal: 3420,
@@ -63,31 +63,31 @@ const cleanRecords = () => ({
   printed: [JSON.stringify({ level: 'error', timestamp: new Date(1500), error: 'Error: connect ECONNREFUSED' })],
 })
 
-const brokenPromises = (tamper) => {
-  const records = cleanRecords()
-  tamper(records)
-  const { diaries, booking, others, movements, statement, mail, received, moves, serverErrors, printed } = records
-  const books = { bookings: new Map([['rental', booking], ...others]), movements }
+const brokenInvariants = (tamper) => {
+  const sample = cleanSample()
+  tamper(sample)
+  const { records, booking, others, movements, statement, mail, received, moves, serverErrors, printed } = sample
+  const stored = { bookings: new Map([['rental', booking], ...others]), movements }
   const findings = createFindings()
-  judgeMoney(findings, books, statement, diaries)
-  judgeMail(findings, books, mail, [EMAIL], diaries)
-  judgeOverlaps(findings, books, { diaries })
-  judgeDoors(findings, books, { diaries, received, moves }, Number)
-  judgeErrors(findings, [{ from: 1000, to: 2000 }], serverErrors, printed)
-  return findings.violations.map(({ promise }) => promise)
+  checkMoney(findings, stored, statement, records)
+  checkMail(findings, stored, mail, [EMAIL], records)
+  checkOverlaps(findings, stored, { records })
+  checkDoors(findings, stored, { records, received, moves }, Number)
+  checkErrors(findings, [{ from: 1000, to: 2000 }], serverErrors, printed)
+  return findings.violations.map(({ invariant }) => invariant)
 }
 
-test('clean records break no promise, even with a second copy of an email', () => {
-  expect(brokenPromises(({ mail }) => mail.push(mail[1]))).toEqual([])
+test('clean records break no invariant, even with a second copy of an email', () => {
+  expect(brokenInvariants(({ mail }) => mail.push(mail[1]))).toEqual([])
 })
 
 test.each([
-  ['no overlap', 'a second booking of the same time', ({ diaries }) => diaries.push(diaryOf('second', 119, 180))],
+  ['no overlap', 'a second booking of the same time', ({ records }) => records.push(recordOf('second', 119, 180))],
   [
     'no overlap',
     'a second renter in the car',
-    ({ diaries, others }) => [
-      diaries.push(diaryOf('second', 120, 180)),
+    ({ records, others }) => [
+      records.push(recordOf('second', 120, 180)),
       others.push(['second', { status: 'active', unlockedAt: at(109) }]),
     ],
   ],
@@ -96,7 +96,7 @@ test.each([
     'a charge that no ledger knows',
     ({ statement }) => statement.push({ id: 'stray', kind: 'charge', amount: 1 }),
   ],
-  ['no money without a booking', 'a booking that its renter was told had failed', ({ diaries }) => diaries.pop()],
+  ['no money without a booking', 'a booking that its renter was told had failed', ({ records }) => records.pop()],
   ['no booking without money', 'a charge that never reached the bank', ({ statement }) => statement.splice(1, 1)],
   [
     'every ledger balanced',
@@ -127,8 +127,8 @@ test.each([
     ({ printed }) => printed.push(printed[0].replace('ECONNREFUSED', 'deadlock')),
   ],
   ['nothing stuck', 'a booking that never closed', ({ booking }) => (booking.status = 'active')],
-])('"%s" is broken by %s', (promise, _what, tamper) => {
-  expect(brokenPromises(tamper)).toContain(promise)
+])('"%s" is broken by %s', (invariant, _what, tamper) => {
+  expect(brokenInvariants(tamper)).toContain(invariant)
 })
 
 test.each(Object.entries(GUARDS))('the guard %s can still be removed', (name, { file }) => {

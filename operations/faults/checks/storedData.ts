@@ -14,8 +14,8 @@ export const groupBy = <Item, Key>(items: Item[], keyOf: (item: Item) => Key) =>
   return groups
 }
 
-/** The server's side of the story, which the judges hold against everyone else's. */
-export const readBooks = async (db: Db) => {
+/** What the server stored, which the checks compare with the records of the renters, the bank and the cars. */
+export const readStoredData = async (db: Db) => {
   const rows = await db
     .select({ booking: bookings, closedAt: receipts.issuedAt, invoice: receipts.number })
     .from(bookings)
@@ -30,4 +30,4 @@ export const readBooks = async (db: Db) => {
   }
 }
 
-export type Books = Awaited<ReturnType<typeof readBooks>>
+export type StoredData = Awaited<ReturnType<typeof readStoredData>>

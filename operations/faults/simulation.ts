@@ -7,14 +7,14 @@ import { users } from '../../backend/src/models/users'
 import type { Context } from '../../backend/src/services/dependencies'
 import { startSession } from '../../backend/src/services/sessions'
 import { newId } from '../../backend/src/utils/ids'
-import type { Chance } from './chance'
-import type { LeapingClock } from './clock'
+import type { JumpingClock } from './clock'
 import type { Findings } from './findings'
-import { insist, Refused, Unheard, type Network, type Phone } from './phone'
-import { anyPhoto, type Outside, type Tracker } from './testSupport'
+import { NoAnswer, Refused, retryUntilAnswered, type ApiClient, type Network } from './network'
+import type { Random } from './random'
+import { anyPhoto, type Fakes, type Tracker } from './testSupport'
 
 const STATIONS = 10
-const CARS_A_STATION = 26
+const CARS_PER_STATION = 26
 
 const CAR = {
   model: 'Honda Fit',
@@ -28,7 +28,7 @@ const CAR = {
 } as const
 
 // The smaller deposit does not cover a late return, so the rest is charged to the card.
-const PLANS = [
+const PROTECTION_PLANS = [
   { name: 'Standard', deductible: 50_000, pricePerDay: 1000 },
   { name: 'Full', deductible: 2000, pricePerDay: 3000 },
 ]
@@ -36,11 +36,11 @@ const PLANS = [
 export interface Person {
   id: string
   email: string
-  phone: Phone
+  call: ApiClient
 }
 
 /** What a renter was told of one booking, and did with it. */
-export interface Diary {
+export interface BookingRecord {
   id: string
   email: string
   carId: string
@@ -51,30 +51,30 @@ export interface Diary {
   lastSeen: Booking
 }
 
-export interface World {
+export interface Harness {
   /** The run's own connection to the database. */
   context: Context
-  clock: LeapingClock
+  clock: JumpingClock
   network: Network
-  outside: Outside
+  fakes: Fakes
   findings: Findings
 }
 
-export interface Town extends World {
+export interface Simulation extends Harness {
   manager: Person
   cars: Map<string, { id: string; stationId: string; tracker: Tracker }>
   planIds: string[]
-  diaries: Diary[]
+  records: BookingRecord[]
 }
 
 export interface Renter extends Person {
-  town: Town
-  chance: Chance
+  simulation: Simulation
+  random: Random
 }
 
 /** Written straight to the database, since hashing 200 passwords would take longer than a short run's faults. */
 export const addPerson = async (
-  { context, network }: World,
+  { context, network }: Harness,
   name: string,
   role: 'renter' | 'fleet',
 ): Promise<Person> => {
@@ -89,68 +89,74 @@ export const addPerson = async (
     status: role === 'fleet' ? 'approved' : 'draft',
     createdAt: context.clock.now(),
   })
-  return { id, email, phone: network.phoneOf(await startSession(context, id)) }
+  return { id, email, call: network.clientFor(await startSession(context, id)) }
 }
 
-export const openTown = async (world: World): Promise<Town> => {
-  const manager = await addPerson(world, 'manager', 'fleet')
-  const cars: Town['cars'] = new Map()
+export const createSimulation = async (harness: Harness): Promise<Simulation> => {
+  const manager = await addPerson(harness, 'manager', 'fleet')
+  const cars: Simulation['cars'] = new Map()
   for (let row = 0; row < STATIONS; row += 1) {
     const place: Point = { lat: 6.8 - row / 100, lng: -58.15 }
-    const { id: stationId } = await manager.phone(adminApi.stations.create, {
+    const { id: stationId } = await manager.call(adminApi.stations.create, {
       body: { name: `Station ${row}`, address: 'Georgetown', ...place },
     })
-    const numbers = Array.from({ length: CARS_A_STATION }, (_, index) => 1000 + row * CARS_A_STATION + index)
+    const numbers = Array.from({ length: CARS_PER_STATION }, (_, index) => 1000 + row * CARS_PER_STATION + index)
     const added = await Promise.all(
       numbers.map((number) =>
-        manager.phone(adminApi.cars.create, {
+        manager.call(adminApi.cars.create, {
           body: { ...CAR, stationId, plate: `PAB ${number}`, deviceId: `35${number}` },
         }),
       ),
     )
     added.forEach(({ id, deviceId }) =>
-      cars.set(id, { id, stationId, tracker: world.outside.traccar.addTracker(deviceId, place) }),
+      cars.set(id, { id, stationId, tracker: harness.fakes.traccar.addTracker(deviceId, place) }),
     )
   }
-  const plans = await Promise.all(PLANS.map((body) => manager.phone(adminApi.protectionPlans.create, { body })))
-  return { ...world, manager, cars, planIds: plans.map(({ id }) => id), diaries: [] }
+  const plans = await Promise.all(
+    PROTECTION_PLANS.map((body) => manager.call(adminApi.protectionPlans.create, { body })),
+  )
+  return { ...harness, manager, cars, planIds: plans.map(({ id }) => id), records: [] }
 }
 
-/** Decoding every photo would be most of the run's work, so most sets are only written down as uploaded. */
-export const takePhotos = async ({ id, town: { context }, chance, phone }: Renter, howMany: number) => {
+/** Decoding every photo would be most of the run's work, so most sets are only recorded as uploaded. */
+export const takePhotos = async ({ id, simulation: { context }, random, call }: Renter, howMany: number) => {
   const keys = Array.from({ length: howMany }, newId)
-  if (chance.oneIn(20)) {
+  if (random.oneIn(20)) {
     const body = new FormData()
     body.set('file', new Blob([new Uint8Array(await anyPhoto())]), 'photo.jpg')
-    return Promise.all(keys.map(async (key) => (await insist(() => phone(api.uploadPhoto, { body, key }))).imageKey))
+    return Promise.all(
+      keys.map(async (key) => (await retryUntilAnswered(() => call(api.uploadPhoto, { body, key }))).imageKey),
+    )
   }
   const rows = keys.map((imageKey) => ({ imageKey, ownerId: id, createdAt: context.clock.now() }))
-  await insist(() =>
+  await retryUntilAnswered(() =>
     context.db
       .insert(uploads)
       .values(rows)
       .onConflictDoNothing()
-      .catch(() => Promise.reject(new Unheard())),
+      .catch(() => Promise.reject(new NoAnswer())),
   )
   return keys
 }
 
-/** A tap that is repeated after a lost answer may find its own work done. */
-const orDoneAlready = (error: unknown) =>
+/** A request that is repeated after a lost answer gets 409 if the first one took effect. */
+const nullIfAlreadyDone = (error: unknown) =>
   error instanceof Refused && error.status === 409 ? null : Promise.reject(error)
 
 export const getValidated = async (renter: Renter) => {
-  const { id, town, chance, phone } = renter
-  await sleep(chance.between(0, 2000))
-  if (chance.oneIn(4)) {
-    await insist(() => phone(api.addPushToken, { body: { token: `ExponentPushToken[${id}]` } }))
+  const { id, simulation, random, call } = renter
+  await sleep(random.between(0, 2000))
+  if (random.oneIn(4)) {
+    await retryUntilAnswered(() => call(api.addPushToken, { body: { token: `ExponentPushToken[${id}]` } }))
   }
   const [idCardKey = '', licenseKey = '', selfieKey = ''] = await takePhotos(renter, 3)
-  await insist(() =>
-    phone(api.submitDocuments, {
+  await retryUntilAnswered(() =>
+    call(api.submitDocuments, {
       body: { idCardKey, licenseKey, selfieKey, licenseNumber: id, licenseExpiry: '2099-01-01' },
     }),
-  ).catch(orDoneAlready)
-  await insist(() => town.manager.phone(api.approve, { params: { userId: id }, body: {} })).catch(orDoneAlready)
-  town.findings.count('accounts validated')
+  ).catch(nullIfAlreadyDone)
+  await retryUntilAnswered(() => simulation.manager.call(api.approve, { params: { userId: id }, body: {} })).catch(
+    nullIfAlreadyDone,
+  )
+  simulation.findings.count('accounts validated')
 }

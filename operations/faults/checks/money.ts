@@ -1,0 +1,77 @@
+import { isOpen, sum } from '@rental/rules'
+import type { Findings } from '../findings'
+import type { BookingRecord } from '../simulation'
+import type { BankEntry } from '../testSupport'
+import { groupBy, type StoredData } from './storedData'
+
+const totalOf = <Kind>(entries: { kind: Kind; amount: number }[], ...kinds: Kind[]) =>
+  sum(entries.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount))
+
+/**
+ * Compares the processor's statement with the ledger and with what renters were told.
+ * The statement names no bookings, so its entries are matched to them by the ledger's ids.
+ */
+export const checkMoney = (
+  { violate, count }: Findings,
+  stored: StoredData,
+  statement: BankEntry[],
+  records: BookingRecord[],
+) => {
+  const bookingIdOf = new Map(stored.movements.map(({ id, bookingId }) => [id, bookingId]))
+  const atBank = groupBy(statement, ({ id }) => bookingIdOf.get(id) ?? `unknown movement ${id}`)
+  const inLedger = groupBy(stored.movements, ({ bookingId }) => bookingId)
+  const recordById = new Map(records.map((record) => [record.id, record]))
+
+  for (const id of new Set([...atBank.keys(), ...inLedger.keys(), ...stored.bookings.keys(), ...recordById.keys()])) {
+    const entries = atBank.get(id) ?? []
+    const charged = totalOf(entries, 'charge')
+    const netCharged = charged - totalOf(entries, 'refund')
+    const held = totalOf(entries, 'hold') - totalOf(entries, 'release')
+    const movements = inLedger.get(id) ?? []
+    const done = movements.filter(({ succeeded }) => succeeded)
+    const booking = stored.bookings.get(id)
+    const record = recordById.get(id)
+
+    const netInLedger = totalOf(done, 'charge', 'capture') - totalOf(done, 'refund')
+    if (netInLedger !== netCharged) {
+      violate('every ledger balanced', `${id}: the ledger says ${netInLedger}, and the processor kept ${netCharged}`)
+    }
+    if (movements.some(({ succeeded }) => succeeded === null)) {
+      violate('every ledger balanced', `${id}: a movement has no outcome`)
+    }
+    if (!booking || !record) {
+      if (netCharged !== 0 || held !== 0 || booking || record) {
+        const state = `${booking ? 'booked' : 'not booked'}, renter told ${record ? 'yes' : 'no'}`
+        violate('no money without a booking', `${id}: ${netCharged} kept and ${held} held, ${state}`)
+      }
+      continue
+    }
+
+    const everHeld = totalOf(entries, 'hold')
+    const openedWithoutDeposit = booking.unlockedAt && everHeld === 0
+    if (charged < record.agreedTotal || booking.quotedTotal !== record.agreedTotal || openedWithoutDeposit) {
+      violate(
+        'no booking without money',
+        `${id}: ${record.agreedTotal} agreed, ${booking.quotedTotal} booked, ${charged} charged, ${everHeld} held`,
+      )
+    }
+    if (isOpen(booking.status)) {
+      violate('nothing stuck', `${id} is still ${booking.status}`)
+      continue
+    }
+    if (netCharged + booking.balanceDue !== booking.finalTotal) {
+      violate(
+        'every ledger balanced',
+        `${id}: ${netCharged} kept and ${booking.balanceDue} due, for a total of ${booking.finalTotal}`,
+      )
+    }
+    if (held !== 0) {
+      violate('no hold left on a closed booking', `${id}: ${held} is still held`)
+    }
+    count('rentals driven and returned', Number(booking.status === 'completed'))
+    count('no-shows', Number(booking.status === 'no_show'))
+    count(netCharged === 0 ? 'free cancellations' : 'late cancellations', Number(booking.status === 'cancelled'))
+    count('charges at return', Number(done.some(({ purpose }) => purpose === 'return')))
+    count('deposits held later', done.filter(({ kind, attemptId }) => kind === 'hold' && attemptId === null).length)
+  }
+}
