@@ -6,7 +6,7 @@ umask 077
 folder=${1:?Name a folder that does not exist yet.}
 mkdir "$folder"
 
-# A photo is stored before any row names it, so with the database first, no row names a photo that came too late.
+# The database goes first. A photo is stored before any row names it, so the photos copied next cover the dump.
 pg_dump --format custom --file "$folder/database.dump" "${DATABASE_URL:?}"
 if [ -n "${PHOTO_DIR:-}" ]; then
   # tar answers 1 when files came or went as it read, which is expected here.
