@@ -11,4 +11,4 @@ const onPlatform = (platform) => ({
   setupFiles: ['<rootDir>/__tests__/support/nativeMocks.js'],
 })
 
-module.exports = { testTimeout: 60_000, projects: ['ios', 'android'].map(onPlatform) }
+module.exports = { testTimeout: 60_000, maxWorkers: '100%', projects: ['ios', 'android'].map(onPlatform) }

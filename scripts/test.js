@@ -4,9 +4,16 @@ import { inProject, runNode, runScript } from './steps.js'
 
 const JEST = inProject('node_modules/jest/bin/jest.js')
 
+const SERVER_NODE_FLAGS = [
+  '--experimental-vm-modules',
+  '--disable-warning=ExperimentalWarning',
+  // Each file loads PGlite anew, and ends too soon to gain from optimised WebAssembly.
+  '--liftoff-only',
+]
+
 /** @type {Record<string, (args: string[]) => Promise<void>>} */
 const SUITES = {
-  server: (args) => runNode(['--experimental-vm-modules', '--disable-warning=ExperimentalWarning', JEST, ...args]),
+  server: (args) => runNode([...SERVER_NODE_FLAGS, JEST, ...args]),
   app: (args) => runNode([JEST, ...args], { cwd: inProject('mobile') }),
   browser: (args) => installBrowserIfNeeded().then(() => playwright(['test', '--config', 'e2e', ...args])),
 }

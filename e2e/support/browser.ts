@@ -6,3 +6,30 @@ export const launchOptions = {
   channel: 'chromium',
   args: ['--use-fake-device-for-media-stream', '--disable-quic'],
 }
+
+// Chromium renders its address bar's popups for every new context, even headless. That is a third of its work here.
+const ADDRESS_BAR_POPUPS = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup']
+
+// Chromium reads only the last --disable-features, so ours must repeat those of Playwright's that matter here.
+const DISABLED_BY_PLAYWRIGHT = [
+  // These change how pages load and close.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'ThirdPartyStoragePartitioning',
+  // These use the network.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+]
+
+export const quickLaunchOptions = {
+  ...launchOptions,
+  args: [...launchOptions.args, `--disable-features=${[...ADDRESS_BAR_POPUPS, ...DISABLED_BY_PLAYWRIGHT].join()}`],
+}

@@ -6,8 +6,12 @@ import { join } from 'node:path'
 import { inProject } from '../../scripts/steps.js'
 
 const BUNDLE = new URL('../../backend/dist/server/demo.js', import.meta.url).href
-const BUNDLE_ALONE = [
+
+/** Runs the built demo, without the checks that `npm start` makes first. */
+export const demoCommand = ({ optimiseWasm = false } = {}) => [
   process.execPath,
+  // A test ends too soon to gain from optimised WebAssembly, and compiling PGlite so doubles the demo's CPU time.
+  ...(optimiseWasm ? [] : ['--liftoff-only']),
   '--input-type=module',
   '--eval',
   `(await import(${JSON.stringify(BUNDLE)})).runDemo()`,
@@ -18,7 +22,7 @@ export const SEEDED_FOLDER = 'node_modules/.cache/seeded-demo'
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'rental-demo-'))
 
 /** Runs the built demo on a free port. `ready` gives its address, and `exited` its exit code. */
-export const spawnDemo = (settings, [program, ...args] = BUNDLE_ALONE) => {
+export const spawnDemo = (settings, [program, ...args] = demoCommand()) => {
   const child = spawn(program, args, {
     cwd: inProject('.'),
     env: { ...process.env, PORT: '0', DATABASE_URL: '', ...settings },

@@ -12,7 +12,7 @@ export const PASSWORD = DEMO_PASSWORD
 
 export const CARD = { number: '4242 4242 4242 4242', expiry: '12/35', cvv: '123', name: 'Test Renter' }
 
-const somePhoto = () =>
+const drawNoise = () =>
   sharp({
     create: {
       width: 640,
@@ -24,6 +24,10 @@ const somePhoto = () =>
   })
     .jpeg()
     .toBuffer()
+
+// Drawn once for each worker, as that takes longer than the upload.
+let noisePhoto
+const somePhoto = () => (noisePhoto ??= drawNoise())
 
 /** Calls the demo's API as `who` (anything with a token, or null). It answers the body, and throws at a refusal. */
 const clientFor = (url) => {
@@ -54,6 +58,10 @@ export const shortcutsFor = (url) => {
   const api = clientFor(url)
   const list = async (path, who) => (await api.get(path, who)).items
   const withToken = ({ user, token }) => ({ ...user, token })
+
+  // Checking a password is slow on purpose, so the shortcuts sign each member of staff in once.
+  const staffSessions = {}
+  const staff = async (role) => (staffSessions[role] ??= await demo.signIn(role))
 
   const demo = {
     url,
@@ -108,11 +116,9 @@ export const shortcutsFor = (url) => {
         })
       }
       if (status === 'approved' || status === 'rejected') {
-        await api.post(
-          `/reviews/${renter.id}/${status === 'approved' ? 'approve' : 'reject'}`,
-          await demo.signIn('agent'),
-          { reason },
-        )
+        await api.post(`/reviews/${renter.id}/${status === 'approved' ? 'approve' : 'reject'}`, await staff('agent'), {
+          reason,
+        })
       }
       return { ...(await api.get('/me', renter)), token: renter.token }
     },
@@ -120,7 +126,7 @@ export const shortcutsFor = (url) => {
     /** The Axio at Stabroek Market on the Standard plan, for 48 hours from two hours on. With both extras it costs 33,630. */
     async order(who, { withExtras = false, ...changes } = {}) {
       const [cars, plans, extras] = await Promise.all([
-        list('/admin/cars', await demo.signIn('fleet')),
+        list('/admin/cars', await staff('fleet')),
         list('/protection-plans', who),
         list('/extras', who),
       ])

@@ -1,7 +1,7 @@
 import { test as base, expect } from '@playwright/test'
-import { cp, rm } from 'node:fs/promises'
+import { cpSync, rmSync } from 'node:fs'
 import { inProject } from '../../scripts/steps.js'
-import { scratchFolder, SEEDED_FOLDER, spawnDemo } from './demoProcess'
+import { demoCommand, scratchFolder, SEEDED_FOLDER, spawnDemo } from './demoProcess'
 import { watchPages } from './phone'
 import { shortcutsFor } from './shortcuts'
 
@@ -10,6 +10,8 @@ export { openApp, positionNear, standAt } from './phone'
 export { CARD, minutesOn, NOW, PASSWORD } from './shortcuts'
 
 export const test = base.extend({
+  optimiseWasm: [false, { option: true }],
+
   /** What went wrong behind the screens. Anything left in it fails the test. */
   faults: async ({ browserName: _ }, use) => {
     const faults = []
@@ -20,13 +22,14 @@ export const test = base.extend({
   /** A copy of the seeded data, so that no test sees what another did. */
   dataFolder: async ({ browserName: _ }, use) => {
     const folder = scratchFolder()
-    await cp(inProject(SEEDED_FOLDER), folder, { recursive: true })
+    // For a thousand small files, the asynchronous copy takes five times the CPU.
+    cpSync(inProject(SEEDED_FOLDER), folder, { recursive: true })
     await use(folder)
-    await rm(folder, { recursive: true, maxRetries: 3 })
+    rmSync(folder, { recursive: true, maxRetries: 3 })
   },
 
-  demo: async ({ dataFolder, faults }, use) => {
-    const server = spawnDemo({ DATA_DIR: dataFolder })
+  demo: async ({ dataFolder, faults, optimiseWasm }, use) => {
+    const server = spawnDemo({ DATA_DIR: dataFolder }, demoCommand({ optimiseWasm }))
     await use(shortcutsFor(await server.ready))
     await server.stop('SIGKILL')
     faults.push(...server.printed.stdout.split('\n').filter((line) => line.includes('"level":"error"')))
