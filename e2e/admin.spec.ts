@@ -1,5 +1,5 @@
 import { button, field, shoot } from './screens/account'
-import { choose, confirmDialog, entry, fillFields, shown } from './screens/office'
+import { choose, confirmDialog, entry, fillFields, visibleText } from './screens/office'
 import { expect, openApp, test } from './support/test'
 
 const openList = async (page, demo, name) => {
@@ -63,7 +63,7 @@ test('a car is added with a photo, and a plate in use is refused beside its fiel
     'Price of an extra km': 60,
     'Tracker id': 'tracker-new',
   })
-  await expect(shown(page, 'Renters see GY$17,100 with VAT')).toBeVisible()
+  await expect(visibleText(page, 'Renters see GY$17,100 with VAT')).toBeVisible()
   await button(page, 'Save').click()
   await expect(page.getByRole('alert')).toHaveText('Another car has this plate.')
   await field(page, 'Plate').fill('pzz 1')
@@ -85,7 +85,7 @@ test('maintenance or a move shows the bookings that it affects, and leaving asks
   const find = await openList(page, demo, 'Cars')
   await field(page, 'Filter').fill('pad4172')
   await entry(page, 'PAD 4172').click()
-  const affected = shown(page, 'Affected Renter')
+  const affected = visibleText(page, 'Affected Renter')
 
   await choose(page, 'Station', 'Linden')
   await expect(affected).toBeVisible()
@@ -130,7 +130,7 @@ test('a plan, an extra and a holiday go through the same form', async ({ page, d
   await button(page, 'Add holiday').click()
   await field(page, 'Name').fill('Election Day')
   await field(page, 'Date').pressSequentially('03092027')
-  await expect(shown(page, '3 Sep 2027')).toBeVisible()
+  await expect(visibleText(page, '3 Sep 2027')).toBeVisible()
   await save(page)
   expect((await find('holidays', ({ name }) => name === 'Election Day')).date).toBe('2027-09-03')
 })

@@ -3,11 +3,11 @@ import {
   chooseCar,
   configure,
   confirmButton,
+  exactText,
   openStation,
   pay,
   pickOptions,
   reachPay,
-  seen,
   typeCard,
 } from './screens/booking'
 import { CARD, expect, minutesOn, openApp, test } from './support/test'
@@ -32,8 +32,8 @@ test('a returning renter books in six taps, and pays the figure shown', async ({
     await control.tap()
   }
 
-  await expect(seen(page, 'Confirmed')).toBeVisible()
-  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'PAD 4172')).toBeVisible()
   expect(await demo.payments()).toMatchObject([
     { kind: 'hold', amount: 50_000 },
     { kind: 'charge', amount: 14_820 },
@@ -41,7 +41,7 @@ test('a returning renter books in six taps, and pays the figure shown', async ({
 
   await button(page, 'Back').click()
   await button(page, 'Starts in 20 min').tap()
-  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(exactText(page, 'PAD 4172')).toBeVisible()
 })
 
 test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack follow the formula, with 14% VAT', async ({
@@ -52,7 +52,7 @@ test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack foll
   await openStation(page)
   await chooseCar(page, TWO_DAYS)
   await page.getByRole('radio', { name: 'Standard' }).waitFor()
-  // No tap needs the server.
+  // The price is worked out on the phone, so no tap needs the server.
   await page.context().setOffline(true)
   await pickOptions(page, { plan: 'Standard', extras: BOTH_EXTRAS })
 
@@ -66,14 +66,14 @@ test('acceptance check 6: two days, a 1,000 plan, a baby seat and a km pack foll
     Total: '33,630',
   }
   for (const [label, amount] of Object.entries(lines)) {
-    await expect(seen(page, `${label}GY$${amount}`)).toBeVisible()
+    await expect(exactText(page, `${label}GY$${amount}`)).toBeVisible()
   }
-  await expect(seen(page, /450 km included/)).toBeVisible()
+  await expect(exactText(page, /450 km included/)).toBeVisible()
 
   await page.context().setOffline(false)
   await button(page, 'Continue').click()
   await pay(page)
-  await expect(seen(page, 'PaidGY$33,630')).toBeVisible()
+  await expect(exactText(page, 'PaidGY$33,630')).toBeVisible()
   expect(await demo.payments()).toContainEqual(expect.objectContaining({ kind: 'charge', amount: 33_630 }))
 })
 
@@ -89,7 +89,7 @@ test('acceptance check 7: the second renter to confirm one car and slot gets "ca
   await reachPay(secondPage, TWO_DAYS)
 
   await pay(page)
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
   await pay(secondPage)
 
   await expect(secondPage.getByRole('alert')).toContainText(/car no longer available/i)
@@ -117,13 +117,13 @@ test('acceptance check 8: a declined card shows the error, keeps the form and bo
   expect(await demo.list('/bookings', renter)).toEqual([])
 
   await pay(page)
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
 })
 
 test('prices on cars, plans and extras include VAT, and Pay lists every later charge', async ({ page, demo }) => {
   const expectAll = async (texts) => {
     for (const text of texts) {
-      await expect(seen(page, text).first()).toBeVisible()
+      await expect(exactText(page, text).first()).toBeVisible()
     }
   }
   await openApp(page, await demo.signIn('renter'))
@@ -148,7 +148,7 @@ test('prices on cars, plans and extras include VAT, and Pay lists every later ch
 test('Pay says when the deposit of a far start will be held', async ({ page, demo }) => {
   await openApp(page, await demo.signIn('renter'))
   await reachPay(page, { start: '2027-01-22T10:00' })
-  await expect(seen(page, /Held on your card on Thu 21 Jan, 10:00\sAM/)).toBeVisible()
+  await expect(exactText(page, /Held on your card on Thu 21 Jan, 10:00\sAM/)).toBeVisible()
 })
 
 test('a soonest start that goes stale while the card is typed moves forward with consent', async ({ page, demo }) => {
@@ -163,12 +163,12 @@ test('a soonest start that goes stale while the card is typed moves forward with
   })
   await confirmButton(page).click()
 
-  await expect(seen(page, /Your 9:20\sAM start is now too soon/)).toBeVisible()
+  await expect(exactText(page, /Your 9:20\sAM start is now too soon/)).toBeVisible()
   expect(await demo.payments()).toEqual([])
   await button(page, 'Move start to 9:30 AM').click()
   await button(page, 'Confirm and pay GY$5,700').click()
 
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
   expect(await demo.list('/bookings', renter)).toMatchObject([
     { startAt: minutesOn(30), endAt: minutesOn(150), quotedTotal: 5700 },
   ])
@@ -185,11 +185,11 @@ test('a rate edited between Configure and Confirm shows the new breakdown and ch
   await pay(page)
 
   await expect(page.getByRole('alert')).toContainText('from GY$33,630 to GY$35,910')
-  await expect(seen(page, 'Car, 2 daysGY$26,000')).toBeVisible()
+  await expect(exactText(page, 'Car, 2 daysGY$26,000')).toBeVisible()
   expect(await demo.payments()).toEqual([])
 
   await button(page, 'Confirm and pay GY$35,910').click()
-  await expect(seen(page, 'PaidGY$35,910')).toBeVisible()
+  await expect(exactText(page, 'PaidGY$35,910')).toBeVisible()
 })
 
 test('a start in 14 minutes, a third baby seat and a mistyped card are each refused by name', async ({
@@ -253,6 +253,6 @@ test('a licence that ends during the rental stops the booking before the card is
   await openStation(page)
   await chooseCar(page, TWO_DAYS)
 
-  await expect(seen(page, /licence runs out on 13 Jan 2027/)).toBeVisible()
+  await expect(exactText(page, /licence runs out on 13 Jan 2027/)).toBeVisible()
   await expect(button(page, 'Continue')).toBeDisabled()
 })

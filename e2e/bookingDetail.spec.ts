@@ -1,4 +1,4 @@
-import { button, seen, typeCard } from './screens/booking'
+import { button, exactText, typeCard } from './screens/booking'
 import { CARD, expect, minutesOn, openApp, standAt, test } from './support/test'
 
 const MASTERCARD = '5555 5555 5555 4444'
@@ -21,13 +21,13 @@ test('Booking detail shows the plate, the countdown, the deposit and the walk', 
     /^Held on your card, not charged/,
     '300 m away, about 4 min on foot',
   ]) {
-    await expect(seen(page, text)).toBeVisible()
+    await expect(exactText(page, text)).toBeVisible()
   }
   await expect(page.getByRole('img', { name: 'Your position' })).toBeInViewport()
   await expect(page.getByRole('img', { name: 'Your car' })).toBeInViewport()
 
   await standAt(page, booking.station, 300, 500)
-  await expect(seen(page, /too rough to give a distance/)).toBeVisible()
+  await expect(exactText(page, /too rough to give a distance/)).toBeVisible()
 })
 
 test('Cancel shows the whole refund first, and pays it', async ({ page, demo }) => {
@@ -37,7 +37,7 @@ test('Cancel shows the whole refund first, and pays it', async ({ page, demo }) 
   await button(page, 'Cancel booking').click()
   await button(page, 'Cancel and refund GY$33,630').click()
 
-  await expect(seen(page, 'Cancelled')).toBeVisible()
+  await expect(exactText(page, 'Cancelled')).toBeVisible()
   await expect.poll(demo.payments).toContainEqual(expect.objectContaining({ kind: 'refund', amount: 33_630 }))
   await button(page, 'Back').click()
   await expect(button(page, /Starts in/)).toHaveCount(0)
@@ -54,10 +54,10 @@ test('a refund that shrinks while the question is open is shown again before any
   await demo.setClock(minutesOn(61))
   await button(page, 'Cancel and refund GY$33,630').click()
 
-  await expect(seen(page, 'Late cancellation fee-GY$2,280')).toBeVisible()
+  await expect(exactText(page, 'Late cancellation fee-GY$2,280')).toBeVisible()
   expect(await demo.get(`/bookings/${booking.id}`, renter)).toMatchObject({ status: 'confirmed' })
   await button(page, 'Cancel and refund GY$31,350').click()
-  await expect(seen(page, 'Final totalGY$2,280')).toBeVisible()
+  await expect(exactText(page, 'Final totalGY$2,280')).toBeVisible()
 })
 
 test('Extend shows the latest possible end and the price, then charges the difference', async ({ page, demo }) => {
@@ -68,13 +68,13 @@ test('Extend shows the latest possible end and the price, then charges the diffe
   await button(page, /Due back in/).click()
   await button(page, 'Extend').click()
 
-  await expect(seen(page, 'Latest possible endThu 14 Jan, 4:00 PM')).toBeVisible()
+  await expect(exactText(page, 'Latest possible endThu 14 Jan, 4:00 PM')).toBeVisible()
   await page.getByLabel('New end').fill('2027-01-14T16:01')
   await expect(page.getByRole('alert')).toContainText('no later than Thu 14 Jan, 4:00 PM')
   await page.getByRole('radio', { name: '+ 1 hour' }).click()
   await button(page, 'Extend and pay GY$3,990').click()
 
-  await expect(seen(page, 'Your rental is extended.')).toBeVisible()
+  await expect(exactText(page, 'Your rental is extended.')).toBeVisible()
   expect(await demo.get(`/bookings/${booking.id}`, renter)).toMatchObject({
     endAt: minutesOn(60, booking.endAt),
     quotedTotal: 37_620,
@@ -92,7 +92,7 @@ test('a deposit that the bank refused is approved in the app', async ({ page, de
 
   await button(page, /Approve.* deposit/i).click()
   await button(page, 'Hold GY$50,000').click()
-  await expect(seen(page, /^Held on your card, not charged/)).toBeVisible()
+  await expect(exactText(page, /^Held on your card, not charged/)).toBeVisible()
 })
 
 test('a balance due is shown on Home and paid with another card', async ({ page, demo }) => {
@@ -110,7 +110,7 @@ test('a balance due is shown on Home and paid with another card', async ({ page,
   await typeCard(page)
   await button(page, 'Pay GY$2,622').click()
 
-  await expect(seen(page, 'Your balance is paid.')).toBeVisible()
+  await expect(exactText(page, 'Your balance is paid.')).toBeVisible()
   await expect(button(page, 'Pay balance')).toHaveCount(0)
 })
 
@@ -123,11 +123,11 @@ test('the saved card is replaced, and then removed', async ({ page, demo }) => {
 
   await typeCard(page, MASTERCARD)
   await button(page, 'Save card').click()
-  await expect(seen(page, 'Mastercard ending 4444')).toBeVisible()
+  await expect(exactText(page, 'Mastercard ending 4444')).toBeVisible()
   await expect(page.getByLabel('Card number')).toHaveValue('')
 
   await button(page, 'Remove card').click()
   await page.getByRole('button', { name: 'Remove card' }).last().click()
-  await expect(seen(page, 'Add a card')).toBeVisible()
+  await expect(exactText(page, 'Add a card')).toBeVisible()
   expect(await demo.get('/me', renter)).toMatchObject({ card: null })
 })

@@ -1,6 +1,6 @@
 import { shoot } from './screens/account'
 import { button, checkIn, markDamage, press, takeCarPhotos } from './screens/rental'
-import { arrive, killAndReopen, openBooking, underWay } from './support/atTheCar'
+import { arrive, killAndReopen, openBooking, activeRental } from './support/atTheCar'
 import { expect, minutesOn, positionNear, standAt, test } from './support/test'
 
 const field = (page, name) => page.getByRole('textbox', { name })
@@ -263,7 +263,7 @@ test('for 15 minutes the report can be added to, once even if the answer is lost
   page,
   demo,
 }) => {
-  const { renter, booking, condition } = await underWay(page, demo)
+  const { renter, booking, condition } = await activeRental(page, demo)
   await openBooking(page, renter)
   await press(page, 'Condition report')
   await press(page, 'Add a correction')

@@ -1,5 +1,5 @@
 import { button, checkOut, press, takeCarPhotos } from './screens/rental'
-import { openBooking, underWay } from './support/atTheCar'
+import { openBooking, activeRental } from './support/atTheCar'
 import { CARD, expect, minutesOn, positionNear, standAt, test } from './support/test'
 
 const parkAt = (demo, { carId, station }, metres) => {
@@ -11,7 +11,7 @@ test('acceptance check 11: beyond the radius of the station, End rental is refus
   page,
   demo,
 }) => {
-  const { renter, booking, read } = await underWay(page, demo)
+  const { renter, booking, read } = await activeRental(page, demo)
   await parkAt(demo, booking, 340)
   await standAt(page, booking.station, 340)
   await openBooking(page, renter)
@@ -25,7 +25,7 @@ test('Drive shows the time and the distance, and locks and unlocks from beside t
   page,
   demo,
 }) => {
-  const { renter, booking } = await underWay(page, demo, { withExtras: true })
+  const { renter, booking } = await activeRental(page, demo, { withExtras: true })
   await demo.setClock(minutesOn(-90, booking.endAt))
   await demo.setCar(booking.carId, { odometer: 20_120 })
   await openBooking(page, renter)
@@ -47,7 +47,7 @@ test('Drive shows the time and the distance, and locks and unlocks from beside t
 })
 
 test('a return 61 minutes late after 480 km costs 7,296 more, and leads to the receipt', async ({ page, demo }) => {
-  const { renter, booking, read } = await underWay(page, demo, { withExtras: true })
+  const { renter, booking, read } = await activeRental(page, demo, { withExtras: true })
   await demo.setClock(minutesOn(61, booking.endAt))
   await demo.setCar(booking.carId, { odometer: 20_480 })
   await openBooking(page, renter)
@@ -63,7 +63,7 @@ test('a return 61 minutes late after 480 km costs 7,296 more, and leads to the r
 })
 
 test('a declined final charge still ends the rental, and shows the balance due', async ({ page, demo }) => {
-  const { renter, booking } = await underWay(page, demo, { card: { ...CARD, number: '4000 0000 0000 9995' } })
+  const { renter, booking } = await activeRental(page, demo, { card: { ...CARD, number: '4000 0000 0000 9995' } })
   await demo.setClock(minutesOn(10, booking.endAt))
   await openBooking(page, renter)
   await checkOut(page)
@@ -75,7 +75,7 @@ test('driving off after End rental starts the clock again, and the next return n
   page,
   demo,
 }) => {
-  const { renter, booking, read } = await underWay(page, demo)
+  const { renter, booking, read } = await activeRental(page, demo)
   await openBooking(page, renter)
   await press(page, 'End rental')
   await takeCarPhotos(page)
@@ -90,7 +90,7 @@ test('driving off after End rental starts the clock again, and the next return n
 })
 
 test('a doubtful odometer is asked about again, and waits for staff before it is charged', async ({ page, demo }) => {
-  const { renter, booking, read } = await underWay(page, demo)
+  const { renter, booking, read } = await activeRental(page, demo)
   await demo.setCar(booking.carId, { odometer: null })
   await demo.setClock(minutesOn(-60, booking.endAt))
   await openBooking(page, renter)

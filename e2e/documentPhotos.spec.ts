@@ -27,7 +27,7 @@ const loseSignal = (page) => page.route(/\/(health|me|media|operator)\b/, (route
 
 const stored = (page) => page.evaluate(() => Object.entries(localStorage).join())
 
-const keptSizes = (page) =>
+const storedPhotoSizes = (page) =>
   page.evaluate(
     () =>
       new Promise((resolve) => {
@@ -39,11 +39,11 @@ const keptSizes = (page) =>
       }),
   )
 
-/** Puts a picture before the demo's cameras. */
+/** Makes both of the demo's stand-in cameras show a picture. */
 const showCamera = async (page, picture) => {
   const address = `data:image/jpeg;base64,${(await picture.jpeg().toBuffer()).toString('base64')}`
   await page.addInitScript(
-    (scene) => sessionStorage.setItem('demo-stand-ins', JSON.stringify({ camera: { front: scene, back: scene } })),
+    (url) => sessionStorage.setItem('demo-stand-ins', JSON.stringify({ camera: { front: url, back: url } })),
     address,
   )
 }
@@ -117,7 +117,7 @@ test('photos, licence and Submit all outlive a lost signal and a killed app', as
   await loseSignal(page)
   await takeDocuments(page)
   await enterLicense(page, 'GY-24680')
-  const sizes = await keptSizes(page)
+  const sizes = await storedPhotoSizes(page)
   expect(sizes).toHaveLength(3)
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(1_300_000)
 
@@ -133,7 +133,7 @@ test('photos, licence and Submit all outlive a lost signal and a killed app', as
   await page.unrouteAll()
   await expect(onPending(page)).toBeVisible()
   expect((await demo.get('/me', renter)).status).toBe('pending')
-  expect(await keptSizes(page)).toEqual([])
+  expect(await storedPhotoSizes(page)).toEqual([])
 })
 
 test('an upload is retried 3 times under one key, and then a retake is asked for', async ({ page, demo }) => {
@@ -222,6 +222,6 @@ test("renter A signs out offline and renter B signs in: nothing of A's is shown 
   await expect(page.getByRole('button', { name: /^Take photo: / })).toHaveCount(3)
   await expect(field(page, 'Licence number')).toHaveValue('')
   expect(await stored(page)).not.toMatch(new RegExp(`Earlier|GY-OF-A|${first.id}|${first.email}`))
-  expect(await keptSizes(page)).toEqual([])
+  expect(await storedPhotoSizes(page)).toEqual([])
   expect(uploads).toEqual([])
 })

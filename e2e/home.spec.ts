@@ -1,4 +1,4 @@
-import { button, openStation, seen } from './screens/booking'
+import { button, exactText, openStation } from './screens/booking'
 import { expect, openApp, standAt, test } from './support/test'
 
 const STABROEK_PIN = 'Stabroek Market, 5 cars free'
@@ -122,7 +122,7 @@ test('being online is tested against our own /health', async ({ page, demo }) =>
   await openStation(page)
 
   await expect(button(page, 'Choose Toyota Axio')).toBeEnabled()
-  await expect(seen(page, /You are offline/)).toHaveCount(0)
+  await expect(exactText(page, /You are offline/)).toHaveCount(0)
 })
 
 test('after a failed refetch and a restart offline, stations and bookings are still there, read-only', async ({
@@ -141,12 +141,12 @@ test('after a failed refetch and a restart offline, stations and bookings are st
   const refetch = page.waitForEvent('requestfailed', (request) => request.url().includes('/bookings'))
   await button(page, 'Back').click()
   await refetch
-  await expect(seen(page, /You are offline/)).toBeVisible()
+  await expect(exactText(page, /You are offline/)).toBeVisible()
   await page.reload()
 
-  await expect(seen(page, /You are offline/)).toBeVisible()
+  await expect(exactText(page, /You are offline/)).toBeVisible()
   await button(page, /Starts in.*Toyota Axio/).click()
-  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(exactText(page, 'PAD 4172')).toBeVisible()
   await expect(button(page, 'Cancel booking')).toBeDisabled()
 
   await button(page, 'Back').click()

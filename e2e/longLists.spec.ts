@@ -1,8 +1,8 @@
-import { button, seen } from './screens/booking'
+import { button, exactText } from './screens/booking'
 import { entry } from './screens/office'
 import { fling, LONG_LISTS, test } from './support/longLists'
 import { expect, openApp } from './support/test'
-import { visitorOf } from './support/visits'
+import { screenMeter } from './support/screenMeter'
 
 const FLING_PX = 25_000
 const isLaterPage = ({ pathname, searchParams }) => pathname.endsWith('/cars') && searchParams.has('cursor')
@@ -12,7 +12,7 @@ test('a list of 500 opens after one round trip, and reuses its rows as it scroll
   for (const { list, role, shows, open } of LONG_LISTS) {
     await test.step(list, async () => {
       const page = await newPhone()
-      const { tap } = visitorOf(page)
+      const { tap } = screenMeter(page)
       await openApp(page, await demo.signIn(role))
       await tap(open(page), shows, 1)
 
@@ -38,7 +38,7 @@ test('a part of a list never passes for the whole', async ({ page, demo, newPhon
     await button(page, /Choose Toyota/)
       .first()
       .click()
-    await expect(seen(page, 'Total with VAT').first()).toBeVisible()
+    await expect(exactText(page, 'Total with VAT').first()).toBeVisible()
   })
 
   await test.step('a filter finds no match only once every car has come', async () => {

@@ -1,6 +1,14 @@
 import { readFile } from 'node:fs/promises'
 import { button, field } from './screens/account'
-import { choose, confirmDialog, entry, fillFields, openBookingFile, rescue, shown } from './screens/office'
+import {
+  choose,
+  confirmDialog,
+  entry,
+  fillFields,
+  openBookingFile,
+  runStaffAction,
+  visibleText,
+} from './screens/office'
 import { expect, minutesOn, openApp, test } from './support/test'
 
 const openOffice = async (page, demo) => openApp(page, await demo.signIn('fleet'))
@@ -15,7 +23,7 @@ test('bookings are found by name and status', async ({ page, demo }) => {
   await field(page, 'Search').pressSequentially('early')
   await expect(entry(page, 'Toyota')).toHaveText([/Early Renter/])
   await choose(page, 'Status', 'Completed')
-  await expect(shown(page, 'No bookings found')).toBeVisible()
+  await expect(visibleText(page, 'No bookings found')).toBeVisible()
 })
 
 test('staff move a booking, then cancel it, and each needs a reason that is kept', async ({ page, demo }) => {
@@ -24,17 +32,17 @@ test('staff move a booking, then cancel it, and each needs a reason that is kept
   await openOffice(page, demo)
   await openBookingFile(page)
 
-  await rescue(page, 'Move to another car', {})
+  await runStaffAction(page, 'Move to another car', {})
   await expect(page.getByRole('alert')).toHaveText(['This is required.', 'This is required.'])
   await page.getByRole('radio').first().click()
   await fillFields(page, { Reason: 'Flat tyre' })
   await confirmDialog(page, 'Move to another car')
   await expect(page.getByRole('dialog')).toBeHidden()
-  await expect(shown(page, 'Flat tyre')).toBeVisible()
+  await expect(visibleText(page, 'Flat tyre')).toBeVisible()
   expect((await demo.get(`/bookings/${booking.id}`, renter)).carId).not.toBe(booking.carId)
 
-  await rescue(page, 'Cancel with a full refund', { Reason: 'Road closed' })
-  await expect(shown(page, 'Refund of GY$29,640')).toBeVisible()
+  await runStaffAction(page, 'Cancel with a full refund', { Reason: 'Road closed' })
+  await expect(visibleText(page, 'Refund of GY$29,640')).toBeVisible()
   await expect.poll(() => demo.payments()).toContainEqual(expect.objectContaining({ kind: 'refund', amount: 29_640 }))
 })
 
@@ -47,15 +55,15 @@ test('staff lock a car, complete its rental and refund a part, once even if the 
   await openOffice(page, demo)
   await openBookingFile(page)
 
-  await rescue(page, 'Lock', { Reason: 'Left open' })
-  await expect(shown(page, 'Answered')).toHaveCount(2)
+  await runStaffAction(page, 'Lock', { Reason: 'Left open' })
+  await expect(visibleText(page, 'Answered')).toHaveCount(2)
   expect((await demo.car(booking.carId)).locked).toBe(true)
 
-  await rescue(page, 'Complete', { Reason: 'Phone died' })
+  await runStaffAction(page, 'Complete', { Reason: 'Phone died' })
   await expect(page.getByRole('heading', { name: 'Tax Invoice' })).toBeVisible()
 
   await page.route('**/refund', (route) => route.fetch().then(() => route.abort()), { times: 1 })
-  await rescue(page, 'Refund a part', { 'Amount in GY$, with VAT': '1,140', Reason: 'Dirty car' })
+  await runStaffAction(page, 'Refund a part', { 'Amount in GY$, with VAT': '1,140', Reason: 'Dirty car' })
   await expect(page.locator('body')).toContainText('TotalGY$28,500')
   await expect
     .poll(async () => (await demo.payments()).filter(({ kind }) => kind === 'refund').map(({ amount }) => amount))
@@ -69,10 +77,10 @@ test('staff unlock the car for a renter whose phone cannot, which starts the ren
   await openOffice(page, demo)
   await openBookingFile(page)
 
-  await rescue(page, 'Unlock', { Reason: 'Phone died' })
+  await runStaffAction(page, 'Unlock', { Reason: 'Phone died' })
 
-  await expect(shown(page, 'Answered')).toBeVisible()
-  await expect(shown(page, /^Active$/)).toBeVisible()
+  await expect(visibleText(page, 'Answered')).toBeVisible()
+  await expect(visibleText(page, /^Active$/)).toBeVisible()
   expect((await demo.car(booking.carId)).locked).toBe(false)
 })
 
@@ -82,11 +90,11 @@ test('staff suspend a renter and lift it again', async ({ page, demo }) => {
   await openOffice(page, demo)
   await openBookingFile(page)
 
-  await rescue(page, 'Suspend the renter', { Reason: 'Stolen card' })
-  await expect(shown(page, /^Suspended$/)).toBeVisible()
-  await expect(shown(page, /^Cancelled$/)).toBeVisible()
-  await rescue(page, 'Lift the suspension', { Reason: 'It was theirs' })
-  await expect(shown(page, /^Approved$/)).toBeVisible()
+  await runStaffAction(page, 'Suspend the renter', { Reason: 'Stolen card' })
+  await expect(visibleText(page, /^Suspended$/)).toBeVisible()
+  await expect(visibleText(page, /^Cancelled$/)).toBeVisible()
+  await runStaffAction(page, 'Lift the suspension', { Reason: 'It was theirs' })
+  await expect(visibleText(page, /^Approved$/)).toBeVisible()
 })
 
 test('both inspections are shown side by side', async ({ page, demo }) => {
@@ -117,7 +125,7 @@ test('an overdue car needs attention, and opens its booking', async ({ page, dem
 
   await button(page.getByRole('group', { name: /PAD 4172.*(overdue|due back)/ }), 'Open').click()
 
-  await expect(shown(page, booking.id)).toBeVisible()
+  await expect(visibleText(page, booking.id)).toBeVisible()
 })
 
 test('an alert that was dismissed stays away', async ({ page, demo }) => {

@@ -1,7 +1,7 @@
-import { answerBank, button, confirmButton, pay, reachPay, seen, typeCard } from './screens/booking'
+import { answerBank, button, confirmButton, exactText, pay, reachPay, typeCard } from './screens/booking'
 import { expect, minutesOn, openApp, test } from './support/test'
 
-const CHALLENGED = '4000 0000 0000 3220'
+const CARD_WITH_3D_SECURE = '4000 0000 0000 3220'
 const ONE_PAYMENT = [{ kind: 'hold' }, { kind: 'charge', amount: 5700 }]
 
 const atPay = test.extend({
@@ -25,7 +25,7 @@ atPay('Confirm tapped twice makes one booking and one charge', async ({ page, de
   await typeCard(page)
   await confirmButton(page).evaluate((confirm) => [confirm.click(), confirm.click()])
 
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
   expect(await demo.list('/bookings', renter)).toHaveLength(1)
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
@@ -36,7 +36,7 @@ atPay('a lost answer is asked for again under the same key, and charges once', a
   await page.route('**/bookings', loseAnswer, { times: 1 })
   await pay(page)
 
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
   expect(keys).toEqual([expect.any(String), keys[0]])
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
@@ -45,7 +45,7 @@ atPay('when every answer is lost, a look-up finds the booking', async ({ page, d
   await page.route('**/bookings', loseAnswer)
   await pay(page)
 
-  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(exactText(page, 'PAD 4172')).toBeVisible()
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
 
@@ -65,7 +65,7 @@ for (const [number, outcome, bookings] of [
       expect(stored).not.toMatch(new RegExp(`${number.replaceAll(' ', ' ?')}|cvv`))
 
       await page.reload()
-      await expect(seen(page, outcome)).toBeVisible()
+      await expect(exactText(page, outcome)).toBeVisible()
       expect(await demo.list('/bookings', renter)).toHaveLength(bookings)
     },
   )
@@ -87,7 +87,7 @@ atPay(
     )
     await pay(page)
     const request = await dropped
-    await expect(seen(page, /There is no need to pay again/)).toBeVisible()
+    await expect(exactText(page, /There is no need to pay again/)).toBeVisible()
     await expect(confirmButton(page)).toBeDisabled()
 
     await demo.setClock(minutesOn(60))
@@ -107,7 +107,7 @@ atPay(
 atPay('offline, Confirm is disabled and says why', async ({ page }) => {
   await page.context().setOffline(true)
   await expect(confirmButton(page)).toBeDisabled()
-  await expect(seen(page, 'This needs a connection.')).toBeVisible()
+  await expect(exactText(page, 'This needs a connection.')).toBeVisible()
 })
 
 atPay(
@@ -118,46 +118,46 @@ atPay(
     await expect.poll(demo.payments).toMatchObject([{ kind: 'hold' }, { kind: 'release' }])
 
     await pay(page)
-    await expect(seen(page, 'Confirmed')).toBeVisible()
+    await expect(exactText(page, 'Confirmed')).toBeVisible()
   },
 )
 
 atPay('a charge whose answer times out is settled with no second charge', async ({ page, demo }) => {
   await demo.patch('/demo/processor', null, { timeOutAfter: ['charge'], lookUpsFail: true })
   await pay(page)
-  await expect(seen(page, 'Checking your payment')).toBeVisible()
+  await expect(exactText(page, 'Checking your payment')).toBeVisible()
 
   await demo.patch('/demo/processor', null, { timeOutAfter: [], lookUpsFail: false })
   await demo.setClock(minutesOn(2))
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
 
 atPay('3-D Secure opens inside the app: a failure keeps the form, and a pass books', async ({ page, demo }) => {
-  await pay(page, CHALLENGED)
+  await pay(page, CARD_WITH_3D_SECURE)
   await answerBank(page, 'Fail')
   await expect(page.getByRole('alert')).toContainText('Not booked')
-  await expect(page.getByLabel('Card number')).toHaveValue(CHALLENGED)
+  await expect(page.getByLabel('Card number')).toHaveValue(CARD_WITH_3D_SECURE)
 
   await confirmButton(page).click()
   await answerBank(page, 'Pass')
-  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(exactText(page, 'PAD 4172')).toBeVisible()
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
 
 atPay('an abandoned challenge books nothing, and its renter can try again at once', async ({ page, demo, renter }) => {
-  await pay(page, CHALLENGED)
+  await pay(page, CARD_WITH_3D_SECURE)
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click()
-  await expect(seen(page, /Your bank has not approved/)).toBeVisible()
+  await expect(exactText(page, /Your bank has not approved/)).toBeVisible()
   expect(await demo.list('/bookings', renter)).toEqual([])
 
   await pay(page)
-  await expect(seen(page, 'Confirmed')).toBeVisible()
+  await expect(exactText(page, 'Confirmed')).toBeVisible()
   expect(await demo.payments()).toMatchObject(ONE_PAYMENT)
 })
 
 atPay('the car of an abandoned challenge is still offered to its renter', async ({ page }) => {
-  await pay(page, CHALLENGED)
+  await pay(page, CARD_WITH_3D_SECURE)
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click()
   await button(page, 'Back').click()
   const listed = page.waitForResponse(/\/cars\?/)
@@ -168,11 +168,11 @@ atPay('the car of an abandoned challenge is still offered to its renter', async 
 })
 
 atPay('a challenge outlives a restart of the app', async ({ page }) => {
-  await pay(page, CHALLENGED)
+  await pay(page, CARD_WITH_3D_SECURE)
   await page.getByRole('dialog').waitFor()
   await page.reload()
 
   await answerBank(page, 'Pass')
   await button(page, 'View booking').click()
-  await expect(seen(page, 'PAD 4172')).toBeVisible()
+  await expect(exactText(page, 'PAD 4172')).toBeVisible()
 })

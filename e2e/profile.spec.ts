@@ -1,5 +1,5 @@
 import { button, field, signIn } from './screens/account'
-import { confirmDialog, entry, fillFields, openBookingFile, openTab, shown } from './screens/office'
+import { confirmDialog, entry, fillFields, openBookingFile, openTab, visibleText } from './screens/office'
 import { CARD, expect, minutesOn, openApp, test } from './support/test'
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }))
@@ -56,14 +56,14 @@ test('a declined final charge shows as a balance due, which blocks deletion', as
 
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/balance|owe/i)
   await confirmDialog(page, 'Cancel')
-  await expect(shown(page, 'GY$2,622')).toBeVisible()
+  await expect(visibleText(page, 'GY$2,622')).toBeVisible()
 })
 
 test('name and phone are checked, saved as typed by people, and not lost by going away', async ({ page, demo }) => {
   const renter = await demo.addRenter()
   await openApp(page, renter)
   await openTab(page, 'Profile')
-  await expect(shown(page, '1 Jan 2035')).toBeVisible()
+  await expect(visibleText(page, '1 Jan 2035')).toBeVisible()
 
   await fillFields(page, { 'First name': '  Zoë ', Phone: '12' })
   await button(page, 'Save').click()
@@ -74,7 +74,7 @@ test('name and phone are checked, saved as typed by people, and not lost by goin
   await field(page, 'Phone').fill('+592-611 2233')
   await button(page, 'Save').click()
 
-  await expect(shown(page, 'Zoë Renter')).toBeVisible()
+  await expect(visibleText(page, 'Zoë Renter')).toBeVisible()
   expect(await demo.get('/me', renter)).toMatchObject({ firstName: 'Zoë', phone: '+5926112233' })
 })
 
@@ -85,7 +85,7 @@ test('My rentals sorts bookings into active, upcoming and past, and a past one o
   const renter = await demo.addRenter()
   await openApp(page, renter)
   await openTab(page, 'My rentals')
-  await expect(shown(page, 'No rentals yet')).toBeVisible()
+  await expect(visibleText(page, 'No rentals yet')).toBeVisible()
   await button(page, 'Find a car').click()
 
   await demo.finishRental(renter, await demo.startRental(renter, { withExtras: true }))
@@ -122,13 +122,13 @@ test('saved rentals outlive a failed refetch, a restart with no server, and goin
   for (let restarts = 0; restarts < 2; restarts++) {
     await page.reload()
     await openTab(page, 'My rentals')
-    await expect(shown(page, 'The server is unwell.')).toBeVisible()
+    await expect(visibleText(page, 'The server is unwell.')).toBeVisible()
     await expect(entry(page, 'Toyota')).toBeVisible()
   }
 
   await context.setOffline(true)
   await openTab(page, 'Profile')
-  await expect(shown(page, 'You are offline')).toBeVisible()
+  await expect(visibleText(page, 'You are offline')).toBeVisible()
   await expect(button(page, 'Delete account')).toBeDisabled()
   await context.setOffline(false)
   await expect(button(page, 'Delete account')).toBeEnabled()
@@ -146,7 +146,7 @@ test('signing out revokes the token, and the next account sees nothing of the la
   await signIn(page, second.email)
   await openTab(page, 'My rentals')
 
-  await expect(shown(page, 'No rentals yet')).toBeVisible()
+  await expect(visibleText(page, 'No rentals yet')).toBeVisible()
   expect(await stored(page)).not.toContain(first.id)
   await expect(demo.get('/me', first)).rejects.toThrow('401')
 })
@@ -159,7 +159,7 @@ test('a token revoked elsewhere signs the app out and wipes what it saved', asyn
   await demo.post('/me/signout', renter)
   await page.reload()
 
-  await expect(shown(page, 'You were signed out')).toBeVisible()
+  await expect(visibleText(page, 'You were signed out')).toBeVisible()
   await expect(button(page, 'Sign up')).toBeVisible()
   await expect.poll(() => stored(page)).not.toContain(renter.id)
 })
@@ -170,7 +170,7 @@ test('a suspended renter cannot reach the map, and can still reach the active re
   await demo.post(`/admin/users/${renter.id}/suspend`, await demo.signIn('fleet'), { reason: 'Unpaid damage' })
   await openApp(page, renter)
 
-  await expect(shown(page, 'Your account is suspended')).toBeVisible()
+  await expect(visibleText(page, 'Your account is suspended')).toBeVisible()
   await expect(page.getByRole('tab')).toHaveCount(0)
   await entry(page, 'Toyota').click()
   await expect(button(page, 'End rental')).toBeVisible()

@@ -1,12 +1,12 @@
-import { TOURS } from './bench/tours'
+import { FLOWS } from './bench/flows'
 import { expect, test } from './support/test'
-import { visitorOf } from './support/visits'
+import { screenMeter } from './support/screenMeter'
 
-for (const [name, tour] of Object.entries(TOURS)) {
+for (const [name, flow] of Object.entries(FLOWS)) {
   test(`${name}: a screen needs one round trip at most, and none when it was seen before`, async ({ page, demo }) => {
     test.slow()
-    const visits = await tour(page, demo, { first: 1, later: 0 })
-    expect(visits.map(({ later }) => later.roundTrips)).toEqual(visits.map(() => 0))
+    const measurements = await flow(page, demo, { first: 1, later: 0 })
+    expect(measurements.map(({ later }) => later.roundTrips)).toEqual(measurements.map(() => 0))
   })
 }
 
@@ -21,5 +21,5 @@ test('the count sees a screen that needs two round trips', async ({ page }) => {
     }
     document.querySelector('button').onclick = () => read(() => read(() => document.body.append('Ready')))
   })
-  expect(await visitorOf(page).tap(page.getByRole('button'), /Ready/)).toMatchObject({ roundTrips: 2 })
+  expect(await screenMeter(page).tap(page.getByRole('button'), /Ready/)).toMatchObject({ roundTrips: 2 })
 })

@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { inProject } from '../scripts/steps.js'
 import { expect, minutesOn, test } from './support/test'
+import { auditScreen } from './tour/audit'
 import { booking } from './tour/booking'
-import { inspect } from './tour/inspect'
 import { joining } from './tour/joining'
 import { office } from './tour/office'
 import { renting } from './tour/renting'
-import { visitorFor } from './tour/visitor'
+import { tourTools } from './tour/tools'
 
 const WEEK = 7 * 24 * 60
 
@@ -20,25 +20,25 @@ test('every screen is accessible in light and dark, and fits a small phone and l
   demo,
 }) => {
   test.setTimeout(20 * 60_000)
-  const visited = new Set()
+  const visitedRoutes = new Set()
   const problems = []
 
-  // Each leg has a week of its own, so that none meets the bookings of another.
-  for (const [week, leg] of [joining, booking, office, renting].entries()) {
-    await test.step(leg.name, async () => {
+  // Each part has a week of its own, so that none meets the bookings of another.
+  for (const [week, part] of [joining, booking, office, renting].entries()) {
+    await test.step(part.name, async () => {
       const now = minutesOn(week * WEEK)
       await demo.setClock(now)
       const page = await newPhone()
-      await leg(visitorFor(page, visited, problems), demo, now)
+      await part(tourTools(page, visitedRoutes, problems), demo, now)
       await page.close()
     })
   }
 
   expect(problems).toEqual([])
-  expect([...visited].sort()).toEqual(navigatorRoutes().sort())
+  expect([...visitedRoutes].sort()).toEqual(navigatorRoutes().sort())
 })
 
-test('the inspection notices each kind of fault', async ({ browser }) => {
+test('the audit notices each kind of fault', async ({ browser }) => {
   const page = await browser.newPage()
   await page.setContent(`
     <style>@media (prefers-color-scheme: dark) { p { color: #eee } }</style>
@@ -49,7 +49,7 @@ test('the inspection notices each kind of fault', async ({ browser }) => {
     <span dir="auto" style="font: 24px monospace">Unbreakably_long</span>
     <div dir="auto" style="width: 330px">Wide</div>`)
 
-  const problems = (await inspect(page, 'Faulty')).join('\n')
+  const problems = (await auditScreen(page, 'Faulty')).join('\n')
 
   for (const problem of [
     'dark: color-contrast',

@@ -2,7 +2,7 @@ import { button, press } from './screens/rental'
 import { reachUnlock, SILENT_CAR } from './support/atTheCar'
 import { expect, standAt, test } from './support/test'
 
-const THE_WAIT = { timeout: 45_000 }
+const PAST_COMMAND_TIMEOUT = { timeout: 45_000 }
 
 const opened = (page) => page.getByRole('heading', { name: 'The car is unlocked' })
 
@@ -15,7 +15,7 @@ test('acceptance check 10: with no ack in 20 s a retry message shows, and the bo
   await press(page, 'Unlock')
 
   const progress = page.getByRole('progressbar', { name: 'Waiting for the car' })
-  await expect(progress).toHaveAttribute('aria-valuenow', /^(1[5-9]|20)$/, THE_WAIT)
+  await expect(progress).toHaveAttribute('aria-valuenow', /^(1[5-9]|20)$/, PAST_COMMAND_TIMEOUT)
   await expect(page.getByText(SILENT_CAR, { exact: true })).toBeVisible()
   await expect(button(page, 'Call support')).toBeEnabled()
 
@@ -36,7 +36,7 @@ test('a renter who gives up on a mute car is refunded in full', async ({ page, d
   const { booking, read } = await reachUnlock(page, demo)
   await demo.setCar(booking.carId, { responding: false })
   await press(page, 'Unlock')
-  await expect(page.getByText(SILENT_CAR)).toBeVisible(THE_WAIT)
+  await expect(page.getByText(SILENT_CAR)).toBeVisible(PAST_COMMAND_TIMEOUT)
 
   await press(page, 'Cancel for a full refund')
   await page
@@ -55,7 +55,7 @@ test('the app follows an unlock that is acked after 25 s', async ({ page, demo }
   await demo.setCar(booking.carId, { ackDelayMs: 25_000 })
   await press(page, 'Unlock')
 
-  await expect(page.getByText(SILENT_CAR)).toBeVisible(THE_WAIT)
+  await expect(page.getByText(SILENT_CAR)).toBeVisible(PAST_COMMAND_TIMEOUT)
   await expect(opened(page)).toBeVisible()
   expect((await read()).status).toBe('active')
   expect(await commands()).toHaveLength(1)
@@ -94,7 +94,7 @@ test('a request that is held up on the way opens nothing, and the renter is told
     return route.abort()
   })
   await press(page, 'Unlock')
-  await expect(page.getByText(SILENT_CAR)).toBeVisible(THE_WAIT)
+  await expect(page.getByText(SILENT_CAR)).toBeVisible(PAST_COMMAND_TIMEOUT)
 
   expect(held).toHaveLength(1)
   await expect(demo.post('/lock/commands', renter, held[0])).rejects.toThrow('request_expired')

@@ -150,7 +150,7 @@ test('Pending owns up to a missed target, and refreshes when the app comes to th
   await page.clock.install()
   await openApp(page, renter)
   await expect(page.getByText(/longer than we promised/)).toBeVisible()
-  // With timers held, only the foreground can have asked.
+  // With timers paused, only coming to the foreground can cause the refresh.
   await page.clock.pauseAt(Date.now() + 5000)
   await demo.post(`/reviews/${renter.id}/approve`, await demo.signIn('agent'), {})
 

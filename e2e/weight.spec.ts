@@ -1,17 +1,16 @@
+import { sum } from '@rental/rules'
 import { get } from 'node:http'
 import { buffer } from 'node:stream/consumers'
 import { button, takeDocuments } from './screens/account'
 import { openStation } from './screens/booking'
 import { press, takeCarPhotos } from './screens/rental'
 import { arrive, openBooking } from './support/atTheCar'
-import { fitGrainyCamera } from './support/camera'
+import { installGrainyCamera } from './support/camera'
 import { kilobytes, record } from './support/figures'
 import { expect, openApp, test } from './support/test'
-import { visitorOf } from './support/visits'
+import { screenMeter } from './support/screenMeter'
 
 const SECOND_SCRIPT = '**/pastWelcome-*.js'
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0)
 
 // `fetch` would unpack the answer.
 const bytesOnWire = async (url, encoding) => {
@@ -21,19 +20,17 @@ const bytesOnWire = async (url, encoding) => {
   return (await buffer(response)).length
 }
 
-const loaded = (page) =>
+const loadedResources = (page) =>
   page.evaluate(() =>
     performance
       .getEntriesByType('resource')
       .map(({ name, initiatorType, transferSize }) => ({ name, initiatorType, transferSize })),
   )
 
-const weigh = async (page, encoding) =>
-  sum(
-    await Promise.all(
-      [page.url(), ...(await loaded(page)).map(({ name }) => name)].map((url) => bytesOnWire(url, encoding)),
-    ),
-  )
+const downloadSize = async (page, encoding) => {
+  const urls = [page.url(), ...(await loadedResources(page)).map(({ name }) => name)]
+  return sum(await Promise.all(urls.map((url) => bytesOnWire(url, encoding))))
+}
 
 const watchUploads = (page) => {
   const sizes = []
@@ -47,7 +44,7 @@ const watchUploads = (page) => {
 
 const expectUploads = async (photos, sizes, count, limit) => {
   await expect.poll(() => sizes.length).toBe(count)
-  // Each counts as the largest: a shot in the instant when the browser changes cameras is blank, and would flatter the sum.
+  // Each counts as the largest, as a shot taken while the browser changes cameras is blank and would lower the sum.
   const largest = Math.max(...sizes)
   await record([
     { photos, 'KB of the largest': kilobytes(largest), 'KB together, at most': kilobytes(count * largest) },
@@ -57,12 +54,12 @@ const expectUploads = async (photos, sizes, count, limit) => {
 }
 
 test('the first load is under 900 KB with its fonts, under Brotli and under gzip', async ({ page }) => {
-  const { launch, tap } = visitorOf(page)
+  const { launch, tap } = screenMeter(page)
   await launch(/Your car, any hour/)
   await tap(button(page, 'Sign up'), /Create your account/)
 
   for (const encoding of ['br', 'gzip']) {
-    const bytes = await weigh(page, encoding)
+    const bytes = await downloadSize(page, encoding)
     await record([{ encoding, 'KB of the first load': kilobytes(bytes) }])
     expect(bytes).toBeLessThan(900_000)
   }
@@ -73,7 +70,7 @@ test('Welcome needs under 320 KB, and the rest of the app outlasts a lost signal
   await page.goto('/', { waitUntil: 'commit' })
   await button(page, 'Sign up').click()
   await expect(page.getByRole('progressbar')).toBeVisible()
-  const bytes = await weigh(page, 'br')
+  const bytes = await downloadSize(page, 'br')
   await record([{ 'KB that Welcome needs, under Brotli': kilobytes(bytes) }])
   expect(bytes).toBeLessThan(320_000)
 
@@ -101,12 +98,12 @@ test('the page says that it is loading before the script has come', async ({ pag
 })
 
 test('a list loads thumbnails, and a later start takes them and the script from the cache', async ({ page, demo }) => {
-  const { settle } = visitorOf(page)
+  const { settle } = screenMeter(page)
   const filesOfStation = async () => {
     await openStation(page)
     await expect(page.getByRole('img', { name: 'Toyota Axio' })).toBeVisible()
     await settle()
-    return (await loaded(page)).filter(({ initiatorType }) => ['img', 'script'].includes(initiatorType))
+    return (await loadedResources(page)).filter(({ initiatorType }) => ['img', 'script'].includes(initiatorType))
   }
 
   await openApp(page, await demo.signIn('renter'))
@@ -120,7 +117,7 @@ test('a list loads thumbnails, and a later start takes them and the script from 
 test('three document photos from a 12-megapixel camera are under 1.3 MB together', async ({ page, demo }) => {
   test.slow()
   const sizes = watchUploads(page)
-  await fitGrainyCamera(page)
+  await installGrainyCamera(page)
   await openApp(page, await demo.addRenter({ status: 'draft' }))
   await takeDocuments(page)
   await expectUploads('3 documents', sizes, 3, 1_300_000)
@@ -129,7 +126,7 @@ test('three document photos from a 12-megapixel camera are under 1.3 MB together
 test('five inspection photos from a 12-megapixel camera are under 2 MB together', async ({ page, demo }) => {
   test.slow()
   const sizes = watchUploads(page)
-  await fitGrainyCamera(page)
+  await installGrainyCamera(page)
   await openBooking(page, (await arrive(page, demo)).renter)
   await press(page, 'Start check-in')
   await takeCarPhotos(page)

@@ -7,6 +7,9 @@ import { inProject, runScript } from './steps.js'
 
 const DEMO_CODE = /\.demo\.tsx?$|backend\/demo\/|pglite/
 
+/** @param {Buffer} bytes */
+const kilobytes = (bytes) => Math.round(bytes.length / 1000)
+
 /** @param {string} platform */
 const appSources = async (platform, demo = false) => {
   const folder = inProject(`mobile/dist/${platform}`)
@@ -16,9 +19,7 @@ const appSources = async (platform, demo = false) => {
     .filter((name) => name.endsWith('.js.map'))
     .map((name) => join(folder, name))
   const script = Buffer.concat(maps.map((map) => readFileSync(map.replace(/\.map$/, ''))))
-  console.log(
-    `${platform}: ${Math.round(script.length / 1000)} KB of script, ${Math.round(gzipSync(script).length / 1000)} KB gzipped`,
-  )
+  console.log(`${platform}: ${kilobytes(script)} KB of script, ${kilobytes(gzipSync(script))} KB gzipped`)
   return maps.flatMap((map) => /** @type {string[]} */ (JSON.parse(readFileSync(map, 'utf8')).sources))
 }
 
@@ -40,10 +41,10 @@ const serverSources = async (entry) => {
 /** @type {(name: string, sources: string[], expected: boolean) => void} */
 const checkDemoCode = (name, sources, expected) => {
   const found = new Set(sources.filter((source) => DEMO_CODE.test(source)))
-  if (sources.length === 0 || found.size > 0 !== expected) {
-    throw new Error(
-      `${name} should hold ${expected ? 'some' : 'no'} demo code. Of its ${sources.length} sources, these are: ${[...found].join(', ') || 'none'}`,
-    )
+  const hasDemoCode = found.size > 0
+  if (sources.length === 0 || hasDemoCode !== expected) {
+    const expectation = `${name} should hold ${expected ? 'some' : 'no'} demo code.`
+    throw new Error(`${expectation} Of its ${sources.length} sources, these are: ${[...found].join(', ') || 'none'}`)
   }
 }
 

@@ -5,8 +5,8 @@ import { inProject, runScript } from './steps.js'
 const literalsOf = (type) =>
   (type.isUnion() ? type.types : [type]).flatMap((member) => (member.isStringLiteral() ? [member.value] : []))
 
-/** Keys are often put together, so the compiler is asked which ones each call of `t` can name. */
-const keysOfTheApp = () => {
+/** Keys are often built from parts, so the compiler is asked which ones each call of `t` can name. */
+const findTextKeys = () => {
   const folder = inProject('mobile')
   const { fileNames, options } = ts.parseJsonConfigFileContent(
     ts.readConfigFile(`${folder}/tsconfig.json`, ts.sys.readFile).config,
@@ -16,9 +16,9 @@ const keysOfTheApp = () => {
   const program = ts.createProgram(fileNames, options)
   const checker = program.getTypeChecker()
   /** @type {Set<string>} */
-  const written = new Set()
+  const defined = new Set()
   /** @type {Set<string>} */
-  const read = new Set()
+  const used = new Set()
 
   /** @param {ts.Node} node */
   const visit = (node) => {
@@ -29,23 +29,23 @@ const keysOfTheApp = () => {
       node.arguments[0]
     ) {
       const [key] = node.arguments
-      literalsOf(checker.getContextualType(key) ?? checker.getNeverType()).forEach((name) => written.add(name))
-      literalsOf(checker.getTypeAtLocation(key)).forEach((name) => read.add(name))
+      literalsOf(checker.getContextualType(key) ?? checker.getNeverType()).forEach((name) => defined.add(name))
+      literalsOf(checker.getTypeAtLocation(key)).forEach((name) => used.add(name))
     }
     ts.forEachChild(node, visit)
   }
   fileNames.flatMap((name) => program.getSourceFile(name) ?? []).forEach(visit)
-  return { written, read }
+  return { defined, used }
 }
 
 await runScript(async () => {
-  const { written, read } = keysOfTheApp()
+  const { defined, used } = findTextKeys()
   const problems = [
-    ...[...read].filter((key) => !written.has(key)).map((key) => `${key} is missing from mobile/lang/en.`),
-    ...[...written].filter((key) => !read.has(key)).map((key) => `${key} is never shown.`),
+    ...[...used].filter((key) => !defined.has(key)).map((key) => `${key} is missing from mobile/lang/en.`),
+    ...[...defined].filter((key) => !used.has(key)).map((key) => `${key} is never shown.`),
   ]
   if (problems.length > 0) {
     throw new Error(problems.join('\n'))
   }
-  console.log(`All ${written.size} texts of the app are written and used.`)
+  console.log(`All ${defined.size} texts of the app are written and used.`)
 })

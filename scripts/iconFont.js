@@ -12,8 +12,8 @@ const GLYPH_TABLE = /\{[^{}]*"zoom-out-map":\d+[^{}]*\}/
 const QUOTED_WORD = /["']([\w-]+)["']/g
 
 /**
- * Cuts the icon font of a web export, and its table of names, down to the icons that the scripts name, and puts the font
- * in the first script. This saves a round trip too. An icon's name must therefore be written whole, not put together.
+ * Cuts a web export's icon font and glyph table down to the icons that its scripts name, and inlines the font to save
+ * a round trip. An icon's name must therefore be written whole, not built from parts.
  * @param {string} folder
  */
 export const inlineIconFont = async (folder) => {
@@ -29,9 +29,8 @@ export const inlineIconFont = async (folder) => {
 
   /** @type {Record<string, number>} */
   const glyphs = JSON.parse(await readFile(GLYPHS, 'utf8'))
-  const words = new Set(
-    scripts.flatMap(({ code }) => [...code.replace(GLYPH_TABLE, '').matchAll(QUOTED_WORD)]).map(([, word]) => word),
-  )
+  const quotedWords = scripts.flatMap(({ code }) => [...code.replace(GLYPH_TABLE, '').matchAll(QUOTED_WORD)])
+  const words = new Set(quotedWords.map(([, word]) => word))
   const used = Object.fromEntries(Object.entries(glyphs).filter(([name]) => words.has(name)))
   const font = await subsetFont(await readFile(join(folder, address)), String.fromCodePoint(...Object.values(used)), {
     targetFormat: 'woff2',

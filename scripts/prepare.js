@@ -5,13 +5,13 @@ import { inProject, runScript } from './steps.js'
 
 const HOOKS = '.husky/_'
 
-const chosenHooks = () => spawnSync('git', ['config', 'core.hooksPath'], { encoding: 'utf8' }).stdout?.trim() || HOOKS
+const hooksPath = () => spawnSync('git', ['config', 'core.hooksPath'], { encoding: 'utf8' }).stdout?.trim() || HOOKS
 
 const hasDevelopmentLibraries = existsSync(inProject('node_modules/husky'))
 
 if (hasDevelopmentLibraries) {
-  // Hooks that git has been told to use stay in use. Outside a checkout, husky does nothing.
-  if (chosenHooks() === HOOKS) {
+  // A developer's own `core.hooksPath` is left alone. Outside a checkout, husky does nothing.
+  if (hooksPath() === HOOKS) {
     const { default: husky } = await import('husky')
     husky()
   }

@@ -1,7 +1,7 @@
 import { installAndBuild } from './ready.js'
 import { runScript } from './steps.js'
 
-// npm passes a signal only to the shell between it and us. Some shells die of it, which would leave the demo running.
+// npm signals only the shell that runs this script. Some shells exit without passing it on, so we watch the parent.
 if (process.env.npm_lifecycle_event === 'start') {
   const shell = process.ppid
   setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 100).unref()

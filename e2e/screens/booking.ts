@@ -3,7 +3,7 @@ import { CARD } from '../support/shortcuts'
 export const button = (page, name) => page.getByRole('button', { name })
 
 /** Text on the screen in front: those beneath it stay in the page, hidden. */
-export const seen = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true })
+export const exactText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true })
 
 export const openStation = async (page, name = 'Stabroek Market') => {
   await page.getByRole('button', { name: 'List', exact: true }).click()

@@ -7,7 +7,7 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click()
 export const entry = (page, start) => page.getByRole('button', { name: new RegExp(`^${start}`) })
 
 /** Text on the screen in front: those beneath it stay in the page. */
-export const shown = (page, text) => page.getByText(text).filter({ visible: true })
+export const visibleText = (page, text) => page.getByText(text).filter({ visible: true })
 
 export const fillFields = async (page, values) => {
   for (const [label, value] of Object.entries(values)) {
@@ -28,7 +28,7 @@ export const openBookingFile = async (page) => {
 export const confirmDialog = (page, label) => button(page.getByRole('dialog'), label).click()
 
 /** On a booking's file. */
-export const rescue = async (page, action, answers) => {
+export const runStaffAction = async (page, action, answers) => {
   await button(page, action).click()
   await fillFields(page, answers)
   await confirmDialog(page, action)

@@ -9,7 +9,7 @@ export const openBooking = async (page, renter) => {
   await page.getByRole('button', { name: /Toyota Axio · Stabroek Market/ }).click()
 }
 
-/** As the system does it: nothing gets to say goodbye, and the app starts again from its icon. */
+/** As the phone's system does it: the app gets no warning, and then starts from scratch. */
 export const killAndReopen = async (page) => {
   const context = page.context()
   await page.close()
@@ -47,7 +47,7 @@ export const reachUnlock = async (page, demo) => {
 }
 
 /** Unlocked at the start, with the phone at the station. The app is not open yet. */
-export const underWay = async (page, demo, order) => {
+export const activeRental = async (page, demo, order) => {
   const renter = await demo.addRenter()
   const booking = await demo.startRental(renter, order)
   await standAt(page, booking.station)

@@ -2,7 +2,7 @@
  * Gives the page a 12-megapixel camera. Its picture has what makes a real one hard to compress: detail at every scale,
  * small print, and the grain of a cheap sensor at night. Chromium's own fake camera shows a small, flat pattern.
  */
-export const fitGrainyCamera = (page) =>
+export const installGrainyCamera = (page) =>
   page.addInitScript(() => {
     const canvasOf = (width, height) => Object.assign(document.createElement('canvas'), { width, height })
     let seed = 1

@@ -6,12 +6,14 @@ import { test as base } from './test'
 
 export const LENGTH = 500
 
-/** Copies the rows of `table` that meet `where`, in turn, until there are LENGTH. `changes` may use the copy's number, `n`. */
-const multiply = async (engine, table, where, changes) => {
+/** Copies the rows of `table` that meet `where` until there are LENGTH. `changes` may use the copy's number, `n`. */
+const duplicateRows = async (engine, table, where, changes) => {
   const { fields } = await engine.query(`select * from ${table} limit 0`)
   const columns = fields.map(({ name }) => name).filter((name) => name !== 'seq')
   await engine.query(`
-    with originals as (select *, row_number() over () - 1 as place, count(*) over () as total from ${table} where ${where})
+    with originals as (
+      select *, row_number() over () - 1 as place, count(*) over () as total from ${table} where ${where}
+    )
     insert into ${table} (${columns.map((name) => `"${name}"`)})
     select ${columns.map((name) => ({ id: "'copy-' || n", ...changes })[name] ?? `"${name}"`)}
     from originals join generate_series(0, ${LENGTH - 1}) n on n % total = place and n >= total order by n`)
@@ -29,16 +31,16 @@ const lengthenLists = async (folder) => {
   // Over HTTP, hashing 500 passwords and driving 500 rentals would take longer than the whole benchmark.
   const { engine, close } = await databaseIn(folder)
   await engine.query('update cars set station_id = $1', [station.id])
-  await multiply(engine, 'cars', 'true', { plate: "'PZZ ' || n", device_id: "'copy-' || n" })
-  await multiply(engine, 'bookings', 'true', {
+  await duplicateRows(engine, 'cars', 'true', { plate: "'PZZ ' || n", device_id: "'copy-' || n" })
+  await duplicateRows(engine, 'bookings', 'true', {
     start_at: "start_at - n * interval '3 days'",
     end_at: "end_at - n * interval '3 days'",
   })
-  await multiply(engine, 'users', "status = 'pending'", {
+  await duplicateRows(engine, 'users', "status = 'pending'", {
     email: "n || '@example.test'",
     last_name: "last_name || ' ' || n",
   })
-  await multiply(engine, 'submissions', 'approved is null', { user_id: "'copy-' || n" })
+  await duplicateRows(engine, 'submissions', 'approved is null', { user_id: "'copy-' || n" })
   await close()
 }
 
@@ -63,10 +65,10 @@ export const LONG_LISTS = [
 ]
 
 /**
- * Runs in the page. Scrolls the list under the middle of the screen by a hard fling's distance in each frame, so that no
- * row is skipped, until it has gone `mostPx`, or has stayed at its end with no further page on the way.
+ * Runs in the page. Scrolls the list in the middle of the screen by a fixed step in each frame, so that no row is
+ * skipped. It stops after `maxPx`, or at the list's end once no further page is loading.
  */
-export const fling = async (mostPx = Infinity) => {
+export const fling = async (maxPx = Infinity) => {
   const FLING_PX_PER_FRAME = 150
   const END_MS = 1000
   let list = document.elementFromPoint(innerWidth / 2, innerHeight / 2)
@@ -79,7 +81,7 @@ export const fling = async (mostPx = Infinity) => {
   })
   const rowsBuilt = new Set()
 
-  for (let movedAt = performance.now(); performance.now() - movedAt < END_MS && list.scrollTop < mostPx;) {
+  for (let movedAt = performance.now(); performance.now() - movedAt < END_MS && list.scrollTop < maxPx;) {
     const before = list.scrollTop
     list.scrollTop += FLING_PX_PER_FRAME
     movedAt = list.scrollTop > before || list.querySelector('[role=progressbar]') ? performance.now() : movedAt

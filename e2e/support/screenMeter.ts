@@ -2,10 +2,10 @@ import { expect } from '@playwright/test'
 
 /**
  * Runs in the page. From the next tap, or from the page's start, it waits for the screen's text to match, and counts
- * the longest chain of the API's reads that had been answered by then. A read past `mostRoundTrips` is kept back until
+ * the longest chain of the API's reads that had been answered by then. A read past `maxRoundTrips` is delayed until
  * the screen shows, so a screen that needs it never does, however fast or slow the machine is.
  */
-const watchFor = ({ source, flags, mostRoundTrips, fromTap }) => {
+const watchFor = ({ source, flags, maxRoundTrips, fromTap }) => {
   const isShown = () => new RegExp(source, flags).test(document.body?.innerText ?? '')
   if (isShown()) {
     throw new Error(`The screen before already shows ${source}`)
@@ -24,10 +24,10 @@ const watchFor = ({ source, flags, mostRoundTrips, fromTap }) => {
       async send(body) {
         const depth = roundTrips + Number(this.isRead)
         this.addEventListener('load', () => (roundTrips = isShown() ? roundTrips : Math.max(roundTrips, depth)))
-        if (depth > mostRoundTrips) {
+        if (depth > maxRoundTrips) {
           await window.shown
         }
-        // One that was kept back may have been called off.
+        // A delayed request may have been aborted meanwhile.
         return this.readyState === XMLHttpRequest.OPENED && send.call(this, body)
       },
     })
@@ -61,7 +61,7 @@ const IDLE_WITHIN_MS = 1000
 const SHOWN_WITHIN_MS = 40_000
 
 /** Measures how screens open on `page`. Each way to open one takes the text that shows it to be usable. */
-export const visitorOf = (page) => {
+export const screenMeter = (page) => {
   const inFlight = new Set()
   page.on('request', (request) => inFlight.add(request))
   page.on('response', (response) => inFlight.delete(response.request()))
@@ -84,9 +84,8 @@ export const visitorOf = (page) => {
       SHOWN_WITHIN_MS,
     )
     if (!measured) {
-      throw new Error(
-        `The screen never showed ${shows}, or not within its round trips. It shows:\n${await page.locator('body').innerText()}`,
-      )
+      const text = await page.locator('body').innerText()
+      throw new Error(`The screen never showed ${shows}, or not within its round trips. It shows:\n${text}`)
     }
     await settle()
     return measured
@@ -95,16 +94,16 @@ export const visitorOf = (page) => {
   return {
     settle,
 
-    async tap(control, shows, mostRoundTrips) {
+    async tap(control, shows, maxRoundTrips) {
       await control.waitFor()
       await settle()
-      await page.evaluate(watchFor, { source: shows.source, flags: shows.flags, mostRoundTrips, fromTap: true })
+      await page.evaluate(watchFor, { source: shows.source, flags: shows.flags, maxRoundTrips, fromTap: true })
       await control.click()
       return result(shows)
     },
 
-    async launch(shows, mostRoundTrips) {
-      const script = await page.addInitScript(watchFor, { source: shows.source, flags: shows.flags, mostRoundTrips })
+    async launch(shows, maxRoundTrips) {
+      const script = await page.addInitScript(watchFor, { source: shows.source, flags: shows.flags, maxRoundTrips })
       await page.goto('/', { waitUntil: 'commit' })
       return result(shows).finally(() => script.dispose())
     },

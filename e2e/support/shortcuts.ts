@@ -116,14 +116,13 @@ export const shortcutsFor = (url) => {
         })
       }
       if (status === 'approved' || status === 'rejected') {
-        await api.post(`/reviews/${renter.id}/${status === 'approved' ? 'approve' : 'reject'}`, await staff('agent'), {
-          reason,
-        })
+        const decision = status === 'approved' ? 'approve' : 'reject'
+        await api.post(`/reviews/${renter.id}/${decision}`, await staff('agent'), { reason })
       }
       return { ...(await api.get('/me', renter)), token: renter.token }
     },
 
-    /** The Axio at Stabroek Market on the Standard plan, for 48 hours from two hours on. With both extras it costs 33,630. */
+    /** The Axio at Stabroek Market on the Standard plan, for 48 hours from two hours on: 33,630 with both extras. */
     async order(who, { withExtras = false, ...changes } = {}) {
       const [cars, plans, extras] = await Promise.all([
         list('/admin/cars', await staff('fleet')),

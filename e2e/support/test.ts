@@ -12,7 +12,7 @@ export { CARD, minutesOn, NOW, PASSWORD } from './shortcuts'
 export const test = base.extend({
   optimiseWasm: [false, { option: true }],
 
-  /** What went wrong behind the screens. Anything left in it fails the test. */
+  /** Page errors, outside requests and the server's logged errors. Anything left in it fails the test. */
   faults: async ({ browserName: _ }, use) => {
     const faults = []
     await use(faults)

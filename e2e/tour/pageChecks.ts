@@ -23,11 +23,15 @@ export const faultyControls = (leastPx) => {
 
 /** The words and controls that reach past a side of the screen. A map and a row that scrolls sideways may. */
 export const sidewaysOverflow = () => {
-  const pans = (element) =>
-    element &&
-    (getComputedStyle(element).overflowX === 'clip' ||
-      (getComputedStyle(element).overflowX === 'auto' && getComputedStyle(element).overflowY === 'hidden') ||
-      pans(element.parentElement))
+  const pans = (element) => {
+    if (!element) {
+      return false
+    }
+    const { overflowX, overflowY } = getComputedStyle(element)
+    const isMap = overflowX === 'clip'
+    const scrollsSideways = overflowX === 'auto' && overflowY === 'hidden'
+    return isMap || scrollsSideways || pans(element.parentElement)
+  }
 
   return [...document.querySelectorAll('[dir=auto], input, textarea, img, [role=button]')]
     .filter((element) => {
@@ -37,7 +41,7 @@ export const sidewaysOverflow = () => {
     .map((element) => `"${element.ariaLabel ?? element.textContent}" overflows`)
 }
 
-/** Scales text alone, as a phone's font size does. The web build drops a Text's limits on that, so they are read from React. */
+/** Scales text as a phone's font setting does. The web build drops a Text's limits, so they are read from React. */
 export const scaleText = (scale) => {
   const limitOf = (element) => {
     let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))]
