@@ -15,8 +15,10 @@ const BACKEND_LAYERS = [
   ['jobs'],
   ['controllers'],
   ['services'],
+  ['queries'],
   ['payment', 'gateways'],
   ['models'],
+  ['db'],
   ['lang', 'config', 'utils'],
 ]
 const MOBILE_LAYERS = [

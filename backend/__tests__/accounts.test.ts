@@ -1,6 +1,6 @@
 import { jest } from '@jest/globals'
 import { outbox } from '../src/models/outbox'
-import { tallies } from '../src/models/users'
+import { throttles } from '../src/models/throttles'
 import { mailTo, signUp, signUpBody } from './support/accounts'
 import { addUser, PASSWORD } from './support/fixtures'
 import { minutesOn, useWorld } from './support/world'
@@ -93,7 +93,7 @@ describe('sign-in', () => {
     await world.setClock(minutesOn(15))
     expect((await signIn(renter)).status).toBe(200)
     await world.setClock(minutesOn(31))
-    expect(await world.db.$count(tallies)).toBe(0)
+    expect(await world.db.$count(throttles)).toBe(0)
   })
 
   test('answers only ten of many guesses sent at once, and all right passwords', async () => {

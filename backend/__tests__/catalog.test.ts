@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm'
 import { bookings, slots } from '../src/models/bookings'
-import { protectionPlans } from '../src/models/catalog'
+import { protectionPlans } from '../src/models/protectionPlans'
 import { newId } from '../src/utils/ids'
 import { addCar, addFleet, addStation, addUser, book, tryToBook } from './support/fixtures'
 import { CARDS } from './support/money'

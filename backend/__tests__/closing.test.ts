@@ -1,12 +1,12 @@
 import { sum } from '@rental/rules'
 import { eq } from 'drizzle-orm'
 import { bookings, slots } from '../src/models/bookings'
-import { cars } from '../src/models/catalog'
-import { lockCommands } from '../src/models/rentals'
+import { cars } from '../src/models/cars'
+import { lockCommands } from '../src/models/commands'
 import { users } from '../src/models/users'
-import { lockBooking } from '../src/services/bookingChanges'
-import { closeBooking, refundPart } from '../src/services/closing'
-import { readEntries } from '../src/services/money/ledger'
+import { bookingForUpdate } from '../src/queries/bookings'
+import { listLedgerEntries } from '../src/queries/ledger'
+import { closeBooking, refundPart } from '../src/services/bookings/closing'
 import { mailTo } from './support/accounts'
 import { addCar, addUser, book, CARD } from './support/fixtures'
 import { bookingRow, CARDS, driveOff, handBack, keyed, moved, standing, useShop } from './support/money'
@@ -20,7 +20,7 @@ const END = 120 + 48 * 60
 const booked = (card = CARD) => book(world, shop.renter, shop.order(), { card })
 const cancel = ({ id }, body) => world.post(`/bookings/${id}/cancel`, shop.renter, body)
 const receiptOf = async ({ id }) => (await world.get(`/bookings/${id}/receipt`, shop.renter)).body
-const withLocked = ({ id }, work) => world.deps.transaction(async (tx) => work(tx, await lockBooking(tx, id)))
+const withLocked = ({ id }, work) => world.deps.transaction(async (tx) => work(tx, await bookingForUpdate(tx, id)))
 
 const completed = async ({ minutesLate = 0, km = 100, card } = {}) => {
   const booking = await booked(card)
@@ -33,7 +33,7 @@ const completed = async ({ minutesLate = 0, km = 100, card } = {}) => {
 const expectClosedAt = async (booking, finalTotal, balanceDue = 0) => {
   await world.jobs.runDue()
   const receipt = await receiptOf(booking)
-  const entries = (await readEntries(world.deps, booking.id)).filter(({ state }) => state === 'succeeded')
+  const entries = (await listLedgerEntries(world.deps, booking.id)).filter(({ state }) => state === 'succeeded')
   const signs = { charge: 1, capture: 1, refund: -1, hold: 0, release: 0 }
   expect(await bookingRow(world, booking)).toMatchObject({ finalTotal, balanceDue, depositState: 'released' })
   expect([receipt.total, receipt.subtotal + receipt.tax, sum(receipt.lines.map((line) => line.amount))]).toEqual([

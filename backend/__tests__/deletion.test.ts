@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals'
 import { sql } from 'drizzle-orm'
 import { slots } from '../src/models/bookings'
-import { attachPhotos } from '../src/services/attachments'
+import { attachPhotos } from '../src/services/photos/attachments'
 import { addApplicant, mailTo, signUp, submitPapers, upload } from './support/accounts'
 import { addFleet, addUser, book, PASSWORD, tryToBook } from './support/fixtures'
 import { CARDS, driveOff, handBack, standing } from './support/money'
@@ -82,7 +82,9 @@ test('after deletion no table, photo or log holds the person, and the email can 
   await world.jobs.runDue()
   await upload(world, person)
   const inspectionPhoto = await upload(world, person)
-  await world.deps.transaction((tx) => attachPhotos(tx, person.id, 'inspection', [['photo', inspectionPhoto]]))
+  await world.deps.transaction((tx) =>
+    attachPhotos(tx, person.id, 'inspection', [{ field: 'photo', imageKey: inspectionPhoto }]),
+  )
 
   const details = [
     'Deletable',

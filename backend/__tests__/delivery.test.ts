@@ -1,15 +1,16 @@
 import { jest } from '@jest/globals'
+import { eq } from 'drizzle-orm'
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { eq } from 'drizzle-orm'
 import { startInboxes } from '../demo/inboxes'
 import { smtpMailer } from '../src/gateways/mail'
 import { mailDelivery } from '../src/jobs/delivery'
 import { createJobRunner } from '../src/jobs/runner'
 import { outbox } from '../src/models/outbox'
-import { pushTokens, users } from '../src/models/users'
-import { queueMail, queuePush } from '../src/services/outbox'
+import { pushTokens } from '../src/models/sessions'
+import { users } from '../src/models/users'
+import { queueEmail, queuePush } from '../src/services/emails/outbox'
 import { addApplicant, mailTo, pushesTo, upload } from './support/accounts'
 import { addUser, PASSWORD } from './support/fixtures'
 import { minutesOn, useWorld } from './support/world'
@@ -17,7 +18,7 @@ import { minutesOn, useWorld } from './support/world'
 const world = useWorld()
 
 const [PHONE, TABLET] = ['ExponentPushToken[phone]', 'ExponentPushToken[tablet]']
-const LETTER = { subject: 'A subject', heading: 'A heading', paragraphs: ['Some words.'] }
+const EMAIL = { subject: 'A subject', heading: 'A heading', paragraphs: ['Some words.'] }
 
 let renter, agent
 beforeEach(async () => {
@@ -25,7 +26,7 @@ beforeEach(async () => {
   agent = await addUser(world, { role: 'agent' })
 })
 
-const mail = ({ id }, changes = {}) => world.deps.transaction((tx) => queueMail(tx, id, { ...LETTER, ...changes }))
+const mail = ({ id }, changes = {}) => world.deps.transaction((tx) => queueEmail(tx, id, { ...EMAIL, ...changes }))
 const push = ({ id }) =>
   world.deps.transaction((tx) => queuePush(tx, id, { title: 'A title', body: 'A body', bookingId: 'b1' }))
 const register = (who, token) => world.post('/me/push-tokens', who, { token })

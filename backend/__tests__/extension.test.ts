@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import request from 'supertest'
 import { bookingExtras, bookings, slots } from '../src/models/bookings'
-import { cars } from '../src/models/catalog'
+import { cars } from '../src/models/cars'
 import { users } from '../src/models/users'
 import { addUser, book, tryToBook } from './support/fixtures'
 import { bookingRow, CARDS, driveOff, handBack, keyed, moved, standing, useShop } from './support/money'

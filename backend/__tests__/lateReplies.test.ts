@@ -1,4 +1,4 @@
-import { hearReply } from '../src/services/carReplies'
+import { handleCarReply } from '../src/services/cars/replies'
 import { handBack } from './support/money'
 import { addRental, alertKinds, openAlerts } from './support/rentals'
 import { useTraccar } from './support/traccarBackend'
@@ -28,7 +28,7 @@ const moves = (tracker) => tracker.moves.map(({ action }) => action)
 
 /** A reply that arrives apart from any tracker, as one that was held up somewhere would. */
 const hear = (rental, action, id, at = world.clock.now()) =>
-  hearReply(world.deps, { deviceId: rental.car.deviceId, id, at, text: 'Done', fits: [action] })
+  handleCarReply(world.deps, { deviceId: rental.car.deviceId, id, at, text: 'Done', fits: [action] })
 
 test('a whole rental, with every reply reaching a process other than the one polled', async () => {
   const { rental, tracker } = await atTheCar({ delayMs: 150 })

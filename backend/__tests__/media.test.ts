@@ -2,8 +2,8 @@ import { jest } from '@jest/globals'
 import { crc32 } from 'node:zlib'
 import sharp from 'sharp'
 import { strayPhotos, uploads } from '../src/models/uploads'
-import { attachPhotos } from '../src/services/attachments'
-import { storeCarPhoto } from '../src/services/photoFiles'
+import { attachPhotos } from '../src/services/photos/attachments'
+import { storeCarPhoto } from '../src/services/photos/files'
 import { addApplicant, tryToUpload, upload } from './support/accounts'
 import { addUser } from './support/fixtures'
 import { anyPhoto, drawCard } from './support/pictures'
@@ -165,7 +165,9 @@ describe('an upload', () => {
       )
     const answers = await Promise.all([1, 2, 3].map(() => tryToUpload(world, renter, photo)))
     expect([answers.map(({ status }) => status).sort(), world.storedPhotos.size]).toEqual([[201, 429, 429], 2])
-    await world.deps.transaction((tx) => attachPhotos(tx, renter.id, 'inspection', [['photo', 'unused0']]))
+    await world.deps.transaction((tx) =>
+      attachPhotos(tx, renter.id, 'inspection', [{ field: 'photo', imageKey: 'unused0' }]),
+    )
     expect((await tryToUpload(world, renter, photo)).status).toBe(201)
   })
 })
@@ -177,7 +179,7 @@ describe('who sees a photo', () => {
       [{}, { role: 'agent' }, { role: 'agent', status: 'suspended' }].map((changes) => addUser(world, changes)),
     )
     expect(await statusesOf(imageKey, [renter, agent, other])).toEqual([200, 404, 404])
-    await world.deps.transaction((tx) => attachPhotos(tx, renter.id, use, [['photo', imageKey]]))
+    await world.deps.transaction((tx) => attachPhotos(tx, renter.id, use, [{ field: 'photo', imageKey: imageKey }]))
     expect(await statusesOf(imageKey, [renter, agent, other, suspended, null])).toEqual([200, 200, 404, 404, 401])
     expect(await statusesOf('unknown', [renter, null])).toEqual([404, 401])
   })

@@ -156,6 +156,19 @@ describe('the previous renter still has the car', () => {
     expect((await next.cancel()).body.finalTotal).toBe(0)
   })
 
+  test('a car whose renter ended the rental in time is not overdue while they check out, and excuses nobody yet', async () => {
+    const { first, next } = await twoInARow(10)
+    await first.atEnd(-5)
+    expect((await first.end()).status).toBe(200)
+    await next.atStart(-5)
+    expect(await next.startCheckIn()).toMatchObject(
+      refusedAs('car_not_back', { message: expect.stringContaining('If it is not back by 11:10 AM') }),
+    )
+    expect((await next.read()).excused).toBe(false)
+    await next.atStart(0)
+    expect((await next.read()).excused).toBe(true)
+  })
+
   test('a car that is not yet due, and comes back in time, excuses nobody', async () => {
     const { first, next } = await twoInARow(0)
     await next.atStart(-10)

@@ -1,4 +1,5 @@
-import { cars, holidays } from '../src/models/catalog'
+import { cars } from '../src/models/cars'
+import { holidays } from '../src/models/holidays'
 import { addApplicant } from './support/accounts'
 import { addCar, addFleet, addStation, addUser, book, tryToBook } from './support/fixtures'
 import { CARDS, keyed, standing } from './support/money'

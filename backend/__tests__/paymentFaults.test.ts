@@ -55,8 +55,8 @@ const killedAt = async (instant, work) => {
 const instants = (count) => Array.from({ length: count }, (_none, index) => index)
 
 describe('the server is killed', () => {
-  // Two transactions and three calls to the processor, between which are only single statements.
-  const CONFIRM_INSTANTS = 10
+  // Three transactions and three calls to the processor, between which are only single statements.
+  const CONFIRM_INSTANTS = 12
   const BEFORE_THE_TOKEN_IS_KEPT = 4
 
   test('and every instant of Confirm is among those tried', async () => {

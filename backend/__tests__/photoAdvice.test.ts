@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { decodePhoto } from '../src/services/photoDecoding'
+import { decodePhoto } from '../src/services/photos/decoding'
 import { drawCard } from './support/pictures'
 
 // sharp applies its operations in an order of its own, so each stage is rendered before the next.

@@ -1,4 +1,4 @@
-import { holidays } from '../src/models/catalog'
+import { holidays } from '../src/models/holidays'
 import { addApplicant, mailTo, papersOf, pushesTo, signUp, submitPapers } from './support/accounts'
 import { addUser } from './support/fixtures'
 import { minutesOn, NOW, useWorld } from './support/world'

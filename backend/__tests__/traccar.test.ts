@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import request from 'supertest'
 import { traccar } from '../src/gateways/traccar'
-import { cars } from '../src/models/catalog'
+import { cars } from '../src/models/cars'
 import { positionNear } from './support/fixtures'
 import { addRental, alertKinds } from './support/rentals'
 import { useTraccar } from './support/traccarBackend'

@@ -1,10 +1,10 @@
 import { jest } from '@jest/globals'
 import { eq } from 'drizzle-orm'
-import { readBookingFile } from '../src/controllers/office/bookingFile'
+import { getBookingFileReply } from '../src/services/office/bookingFile'
 import { bookings } from '../src/models/bookings'
 import { users } from '../src/models/users'
-import { lockScene } from '../src/services/carScene'
-import { dispatchCommand, openCommandIn } from '../src/services/commands'
+import { dispatchCommand, openCommand } from '../src/services/cars/commands'
+import { rentalForUpdate } from '../src/services/rentals/rental'
 import { addUser, positionNear } from './support/fixtures'
 import { moved } from './support/money'
 import { addRental, alertKinds, refusedAs } from './support/rentals'
@@ -220,7 +220,7 @@ describe('commands from the office', () => {
   const openFromOffice = async (rental, action) => {
     const manager = await addUser(world, { role: 'fleet', lastName: 'Manager' })
     return world.deps.transaction(async (tx) =>
-      openCommandIn(tx, await lockScene(tx, rental.booking), { action, sentBy: manager.id, position: null }),
+      openCommand(tx, await rentalForUpdate(tx, rental.booking), { action, sentBy: manager.id, position: null }),
     )
   }
 
@@ -263,7 +263,7 @@ describe('commands from the office', () => {
     await rental.wait(20)
     await rental.setCar({ responding: true })
     await sendFromOffice(rental, 'unlock')
-    expect((await readBookingFile(world.deps, rental.booking.id)).commands).toMatchObject([
+    expect((await getBookingFileReply(world.deps, rental.booking.id)).commands).toMatchObject([
       {
         action: 'unlock',
         state: 'failed',
@@ -282,7 +282,7 @@ describe('commands from the office', () => {
       },
     ])
     await world.db.delete(users).where(eq(users.id, rental.renter.id))
-    expect((await readBookingFile(world.deps, rental.booking.id)).commands[0]).toMatchObject({
+    expect((await getBookingFileReply(world.deps, rental.booking.id)).commands[0]).toMatchObject({
       state: 'failed',
       sentBy: null,
       position: null,

@@ -7,8 +7,8 @@ import { assembleDemo } from '../demo/assemble'
 import { openEmbeddedDatabase } from '../demo/embeddedDatabase'
 import { demoSettings } from '../demo/settings'
 import { inBackend } from '../src/config/paths'
-import { MIGRATIONS } from '../src/gateways/database'
-import { startSession } from '../src/services/sessions'
+import { MIGRATIONS } from '../src/db/database'
+import { startSession } from '../src/services/accounts/sessions'
 import { createLog } from '../src/utils/log'
 
 // Each file holds the tables that a release wrote over a few days of rentals, and what that release then answered.

@@ -5,12 +5,12 @@ import cors from 'cors'
 import express, { type RequestHandler } from 'express'
 import { rateLimit } from 'express-rate-limit'
 import helmet from 'helmet'
-import { answerErrors } from './middlewares/errors'
+import { handleErrors } from './middlewares/errors'
 import { logRequests } from './middlewares/requestLog'
-import { createDoorkeeper } from './middlewares/session'
+import { createAuthenticator } from './middlewares/session'
 import { routes } from './routes'
-import { carReports } from './routes/carReports'
-import { challengePages } from './routes/payments'
+import { carReportRoutes } from './routes/carReports'
+import { challengePages } from './routes/challenges'
 import type { Dependencies } from './services/dependencies'
 import { notFound, refuse } from './utils/refusal'
 
@@ -24,7 +24,7 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
     app.use(cors({ origin: settings.webOrigins, exposedHeaders: [SERVER_TIME_HEADER] }))
   }
   // A whole fleet reports from one address, so its reports come before the limit.
-  app.use('/car-reports', carReports(deps))
+  app.use('/car-reports', carReportRoutes(deps))
   if (settings.requestsPerMinute !== null) {
     app.use(
       rateLimit({
@@ -37,13 +37,13 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
     )
   }
 
-  const admit = createDoorkeeper(deps)
+  const authenticate = createAuthenticator(deps)
   for (const { endpoint, handler } of routes) {
-    app[endpoint.method](endpoint.path, handler(deps, admit))
+    app[endpoint.method](endpoint.path, handler(deps, authenticate))
   }
 
   app.use(challengePages(deps), ...pages)
   app.use((_request, _response, next) => next(notFound()))
-  app.use(answerErrors(deps.log))
+  app.use(handleErrors(deps.log))
   return app
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { connectPostgres } from '../../backend/src/gateways/postgres'
+import { connectPostgres } from '../../backend/src/db/postgres'
 import { createLog } from '../../backend/src/utils/log'
 import { startScratchPostgres } from '../scratchPostgres'
 
@@ -20,9 +20,15 @@ afterAll(async () => {
   await postgres.remove()
 })
 
-test('reads that are made at once share one connection', async () => {
-  const answers = await Promise.all([1, 2, 3].map(() => send(database.db, 'select pg_backend_pid() as process')))
-  expect(new Set(answers.map(([{ process }]) => process)).size).toBe(1)
+test('a read is not held up by a slow one that began in the same instant', async () => {
+  let slow
+  // The slow read cannot end until the quick one has, so a shared connection would wait for ever.
+  await database.transaction(async (db) => {
+    await send(db, 'select pg_advisory_xact_lock(1)')
+    slow = send(database.db, 'select pg_advisory_xact_lock(1)')
+    expect(await send(database.db, 'select 1 as answer')).toEqual([{ answer: 1 }])
+  })
+  await slow
 })
 
 test('PostgreSQL compiles no query', async () => {
@@ -35,7 +41,7 @@ test.each([
   'with changed as (update counts set count = 1 returning count) select count from changed',
 ])('no read waits behind "%s" while that waits for a row', async (statement) => {
   let waiting
-  await database.transaction(async ({ db }) => {
+  await database.transaction(async (db) => {
     await send(db, 'select from counts for update')
     waiting = send(database.db, statement)
     expect(await send(database.db, 'select 1 as answer')).toEqual([{ answer: 1 }])
@@ -44,17 +50,17 @@ test.each([
 })
 
 test('a transaction whose failed statement was overlooked is not reported as committed', async () => {
-  await expect(database.transaction(({ db }) => send(db, 'select 1 / 0').catch(() => undefined))).rejects.toThrow(
+  await expect(database.transaction((db) => send(db, 'select 1 / 0').catch(() => undefined))).rejects.toThrow(
     'rolled back',
   )
 })
 
 test('reads and transactions fail while the database is down, and give their connections back', async () => {
   const tryBoth = () =>
-    Promise.allSettled([send(database.db, 'select 1'), database.transaction(({ db }) => send(db, 'select 1'))])
+    Promise.allSettled([send(database.db, 'select 1'), database.transaction((db) => send(db, 'select 1'))])
   const underWay = Promise.allSettled([
     send(database.db, 'select pg_sleep(60)'),
-    database.transaction(({ db }) => send(db, 'select pg_sleep(60)')),
+    database.transaction((db) => send(db, 'select pg_sleep(60)')),
   ])
   await postgres.stop('immediate')
   const whileDown = await underWay

@@ -13,13 +13,13 @@ export const GUARDS = {
   },
   // A movement whose answer was lost is sent again without asking the processor what became of it.
   'look-up': {
-    file: 'backend/src/services/money/settling.ts',
+    file: 'backend/src/services/payments/movements.ts',
     text: 'await processor.lookUp(instruction)',
     replacement: "instruction.original ? 'absent' : await processor.lookUp(instruction)",
   },
   // A refused payment keeps what it had already held or taken.
   undo: {
-    file: 'backend/src/services/money/attempts.ts',
+    file: 'backend/src/services/payments/attempts.ts',
     text: 'of bookingIdsOf(attempt)',
     replacement: 'of []',
   },
@@ -30,8 +30,8 @@ export const GUARDS = {
   },
   // A car that opens after its booking has closed is not locked again.
   relock: {
-    file: 'backend/src/services/automaticLocks.ts',
-    text: '!owed || inFlight',
+    file: 'backend/src/services/cars/owedLocks.ts',
+    text: '!owed || commandInFlight',
     replacement: 'true',
   },
 } satisfies Record<string, Guard>

@@ -3,12 +3,12 @@ import { isNotNull } from 'drizzle-orm'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Settings } from '../../backend/src/config/settings'
-import { connectPostgres } from '../../backend/src/gateways/postgres'
-import { attemptIsOpen, attempts } from '../../backend/src/models/attempts'
+import { connectPostgres } from '../../backend/src/db/postgres'
+import { attempts, isAttemptOpenSql } from '../../backend/src/models/attempts'
 import { slots } from '../../backend/src/models/bookings'
+import { owedLocks } from '../../backend/src/models/commands'
 import { unsettled } from '../../backend/src/models/ledger'
 import { outbox } from '../../backend/src/models/outbox'
-import { owedLocks } from '../../backend/src/models/rentals'
 import { createLog } from '../../backend/src/utils/log'
 import type { ScratchPostgres } from '../scratchPostgres'
 import { PROCESSOR_TIMEOUT_SECONDS, startChaos, type Chaos } from './chaos'
@@ -89,7 +89,7 @@ const drain = async ({ context: { db }, clock, fakes, findings }: Simulation) =>
     await clock.actor(clock.nextJump)
     const left = Object.entries({
       movements: await db.$count(unsettled),
-      payments: await db.$count(attempts, attemptIsOpen),
+      payments: await db.$count(attempts, isAttemptOpenSql),
       slots: await db.$count(slots),
       messages: await db.$count(outbox, isNotNull(outbox.dueAt)),
       locks: await db.$count(owedLocks),

@@ -1,7 +1,10 @@
-import { cars, extras, protectionPlans, stations } from '../../src/models/catalog'
+import { cars } from '../../src/models/cars'
+import { extras } from '../../src/models/extras'
+import { protectionPlans } from '../../src/models/protectionPlans'
+import { stations } from '../../src/models/stations'
 import { users } from '../../src/models/users'
-import { hashPassword } from '../../src/services/passwords'
-import { startSession } from '../../src/services/sessions'
+import { hashPassword } from '../../src/services/accounts/passwords'
+import { startSession } from '../../src/services/accounts/sessions'
 import { newId } from '../../src/utils/ids'
 import { minutesOn } from './world'
 

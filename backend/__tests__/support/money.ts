@@ -2,9 +2,9 @@ import { sum } from '@rental/rules'
 import { eq, isNull } from 'drizzle-orm'
 import { alerts } from '../../src/models/alerts'
 import { bookings } from '../../src/models/bookings'
-import { changeBooking, lockBooking } from '../../src/services/bookingChanges'
-import { closeBooking } from '../../src/services/closing'
-import { settleBooking } from '../../src/services/money/settling'
+import { bookingForUpdate, updateBooking } from '../../src/queries/bookings'
+import { closeBooking } from '../../src/services/bookings/closing'
+import { settleBooking } from '../../src/services/payments/movements'
 import { newId } from '../../src/utils/ids'
 import { addFleet, addUser, CARD } from './fixtures'
 
@@ -47,7 +47,10 @@ export const driveOff = (world, { id }) =>
 
 export const handBack = async (world, { id }, { at, km }) => {
   await world.deps.transaction(async (tx) => {
-    const returned = await changeBooking(tx, await lockBooking(tx, id), { actualEndAt: new Date(at), kmEnd: 1000 + km })
+    const returned = await updateBooking(tx, await bookingForUpdate(tx, id), {
+      actualEndAt: new Date(at),
+      kmEnd: 1000 + km,
+    })
     await closeBooking(tx, returned, { status: 'completed' })
   })
   await settleBooking(world.deps, id)

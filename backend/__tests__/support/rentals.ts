@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { alerts } from '../../src/models/alerts'
-import { lockCommands } from '../../src/models/rentals'
+import { lockCommands } from '../../src/models/commands'
 import { uploads } from '../../src/models/uploads'
 import { newId } from '../../src/utils/ids'
 import { mailTo, pushesTo } from './accounts'

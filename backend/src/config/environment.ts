@@ -102,7 +102,7 @@ type Name = keyof typeof variables.shape
 
 export const SETTING_NAMES = Object.keys(variables.shape)
 
-const GO_TOGETHER: Name[][] = [
+const SET_TOGETHER: Name[][] = [
   ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['SMTP_USER', 'SMTP_PASSWORD'],
 ]
@@ -111,7 +111,7 @@ const GO_TOGETHER: Name[][] = [
 export const serverEnvironment = variables.superRefine(
   (given, context) => {
     const complain = (name: Name, message: string) => context.addIssue({ code: 'custom', path: [name], message })
-    for (const group of GO_TOGETHER) {
+    for (const group of SET_TOGETHER) {
       const present = group.find((name) => given[name] !== undefined)
       group
         .filter((name) => present && given[name] === undefined)

@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@rental/rules'
-
 /** What the app needs to know. Each entry point fills it in its own way. */
 export interface Settings {
   /** Signs tokens. */
@@ -20,6 +18,3 @@ export interface Settings {
 }
 
 export const BCRYPT_COST = 11
-
-/** Longer than a proxy or a client keeps an idle connection, so that the server never closes one as a request sets out on it. */
-export const KEEP_ALIVE_MS = 2 * MINUTE_MS

@@ -1,52 +1,112 @@
 import type { api } from '@rental/contract'
-import { BOOKING_STATUSES, isOpen } from '@rental/rules'
-import { and, eq, sql } from 'drizzle-orm'
-import { prepared } from '../gateways/database'
-import { bookings } from '../models/bookings'
-import { cars, stations } from '../models/catalog'
 import {
-  beforeCursor,
-  latestFirst,
-  listedBookingColumns,
-  readBookingCursor,
-  toBookingPage,
-} from '../services/bookingLists'
-import { itsCar, itsStation, ownedBy, readBooking } from '../services/bookingViews'
+  BOOKING_STATUSES,
+  cancellationOutcome,
+  formatMoney,
+  isOpen,
+  periodProblem,
+  priceRental,
+  renterCanCancel,
+} from '@rental/rules'
+import { t } from '../lang/i18n'
+import { bookingForUpdate } from '../queries/bookings'
+import { listBookingViews } from '../queries/bookingViews'
+import { hasCommandInFlight } from '../queries/commands'
+import type { Caller } from '../queries/sessions'
+import { getOwnBooking, ownedBy } from '../services/bookings/access'
+import { closeBooking } from '../services/bookings/closing'
+import { proposeBooking } from '../services/bookings/creation'
+import { findLatestEnd, priceExtension, proposeExtension } from '../services/bookings/extension'
+import { getOffer, refusePeriod } from '../services/bookings/offers'
+import { getReceiptReply } from '../services/bookings/receipts'
+import { getBookingReply, pageBookings } from '../services/bookings/replies'
+import type { Dependencies } from '../services/dependencies'
+import { proposeDeposit } from '../services/payments/deposits'
+import { settleBooking } from '../services/payments/movements'
+import type { PaymentRequest } from '../services/payments/opening'
+import { pay } from '../services/payments/pay'
+import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
 
-const { placeholder } = sql
-
-const bookingsOfRenter = prepared('bookings_of_renter', (db) =>
-  db
-    .select(listedBookingColumns({}))
-    .from(bookings)
-    .innerJoin(cars, itsCar)
-    .innerJoin(stations, itsStation)
-    .where(
-      and(
-        eq(bookings.userId, placeholder('userId')),
-        sql`${bookings.status} = any(${placeholder('statuses')})`,
-        beforeCursor,
-      ),
-    )
-    .orderBy(...latestFirst)
-    .limit(placeholder('take')),
-)
-
-export const listBookings: Controller<typeof api.bookings> = async (
-  deps,
-  caller,
-  { query: { group, cursor, limit } },
-) => {
+export const list: Controller<typeof api.bookings> = (deps, caller, { query }) => {
+  const { group } = query
   const statuses = BOOKING_STATUSES.filter((status) => !group || isOpen(status) === (group === 'open'))
-  const rows = await bookingsOfRenter(deps, {
-    userId: caller.id,
-    statuses,
-    ...readBookingCursor(cursor),
-    take: limit + 1,
-  })
-  return toBookingPage(rows, limit)
+  return pageBookings(query, (range) => listBookingViews(deps, { userId: caller.id, statuses, ...range }))
 }
 
-export const showBooking: Controller<typeof api.booking> = async (deps, caller, { params }) =>
-  ownedBy(caller, await readBooking(deps, params.id))
+export const show: Controller<typeof api.booking> = async (deps, caller, { params }) =>
+  ownedBy(caller, await getBookingReply(deps, params.id))
+
+export const quote: Controller<typeof api.quote> = async (deps, _caller, { body }) => {
+  refusePeriod(periodProblem(body, deps.clock.now()))
+  const { terms } = await getOffer(deps, body)
+  return priceRental(terms, body)
+}
+
+const payForBooking = (deps: Dependencies, caller: Caller, request: PaymentRequest) =>
+  pay(deps, caller, request, (bookingId) => getBookingReply(deps, bookingId))
+
+export const create: Controller<typeof api.book> = (deps, caller, { body, idempotencyKey }) => {
+  const { carId, protectionPlanId, startAt, endAt, expectedTotal, card, validUntil } = body
+  const chosen = body.extras.filter(({ qty }) => qty > 0)
+  const extras = chosen.map(({ extraId, qty }) => `${extraId} ${qty}`).sort()
+  return payForBooking(deps, caller, {
+    key: idempotencyKey,
+    subject: ['booking', carId, protectionPlanId, startAt, endAt, extras, expectedTotal],
+    card,
+    validUntil,
+    propose: (tx) => proposeBooking(tx, caller, body),
+  })
+}
+
+export const cancel: Controller<typeof api.cancel> = async (deps, caller, { params, body }) => {
+  await deps.transaction(async (tx) => {
+    const booking = ownedBy(caller, await bookingForUpdate(tx, params.id))
+    if (booking.status === 'cancelled') {
+      return
+    }
+    const now = tx.clock.now()
+    if (!renterCanCancel(booking, now)) {
+      throw conflict('wrong_state', { message: t('payments.cannotCancel') })
+    }
+    if (await hasCommandInFlight(tx, booking.id)) {
+      throw conflict('command_in_flight')
+    }
+    const { kept, refund } = cancellationOutcome(booking, now)
+    if (refund < (body.expectedRefund ?? 0)) {
+      throw conflict('refund_changed', { values: { refund: formatMoney(refund) }, details: { refund } })
+    }
+    await closeBooking(tx, booking, { status: 'cancelled', fee: kept > 0, why: t('payments.closed.byRenter') })
+  })
+  await settleBooking(deps, params.id)
+  return getBookingReply(deps, params.id)
+}
+
+export const showExtensionLimit: Controller<typeof api.extensionLimit> = async (deps, caller, { params }) => {
+  const booking = await getOwnBooking(deps, caller, params.id)
+  return { latestEndAt: await findLatestEnd(deps, caller, booking) }
+}
+
+export const quoteExtension: Controller<typeof api.extensionQuote> = async (deps, caller, { params, body }) =>
+  priceExtension(deps, await getOwnBooking(deps, caller, params.id), body.endAt)
+
+export const extend: Controller<typeof api.extend> = (deps, caller, { params, body, idempotencyKey }) =>
+  payForBooking(deps, caller, {
+    key: idempotencyKey,
+    subject: ['extension', params.id, body.endAt, body.expectedTotal],
+    card: body.card,
+    validUntil: body.validUntil,
+    propose: async (tx) => proposeExtension(tx, caller, await getOwnBooking(tx, caller, params.id), body),
+  })
+
+export const approveDeposit: Controller<typeof api.approveDeposit> = (deps, caller, { params, body, idempotencyKey }) =>
+  payForBooking(deps, caller, {
+    key: idempotencyKey,
+    subject: ['deposit', params.id],
+    card: body.card,
+    validUntil: body.validUntil,
+    propose: async (tx) => proposeDeposit(await getOwnBooking(tx, caller, params.id)),
+  })
+
+export const showReceipt: Controller<typeof api.receipt> = async (deps, caller, { params }) =>
+  getReceiptReply(deps, await getOwnBooking(deps, caller, params.id))

@@ -1,7 +1,7 @@
-import type { Endpoint, OnServer, OnWire, Params } from '@rental/contract'
+import type { Endpoint, OnServer, Params } from '@rental/contract'
+import type { Caller } from '../queries/sessions'
 import type { Dependencies } from '../services/dependencies'
-import type { Caller } from '../services/sessions'
-import type { Accepted, FileReply, JsonReply } from '../utils/replies'
+import type { Accepted, FileReply } from '../utils/replies'
 
 type CallerOf<E> = E extends { access: 'public' } ? null : E extends { access: 'anyone' } ? Caller | null : Caller
 
@@ -13,11 +13,20 @@ export interface Input<E extends Endpoint> {
   file: E extends { upload: true } ? Buffer : undefined
 }
 
+/** A reply may give an instant as a Date, or as text that PostgreSQL has written already. */
+type WithTextInstants<Value> = Value extends Date
+  ? Date | string
+  : Value extends object
+    ? { [Name in keyof Value]: WithTextInstants<Value[Name]> }
+    : Value
+
+type Body<E extends Endpoint> = WithTextInstants<OnServer<E, 'reply'>>
+
 type Reply<E extends Endpoint> = E extends { file: string }
   ? FileReply
   : E extends { accepted: unknown }
-    ? OnServer<E, 'reply'> | Accepted<OnServer<E, 'accepted'>>
-    : OnServer<E, 'reply'> | JsonReply<OnWire<E, 'reply'>>
+    ? Body<E> | Accepted<OnServer<E, 'accepted'>>
+    : Body<E>
 
 type Answer<E extends Endpoint> = E extends { reply: unknown } | { file: string } ? Promise<Reply<E>> : Promise<void>
 

@@ -1,10 +1,10 @@
 import type { api } from '@rental/contract'
-import { sql } from 'drizzle-orm'
+import { pingDatabase } from '../queries/health'
 import { FileReply } from '../utils/replies'
 import type { Controller } from './controller'
 
-export const showHealth: Controller<typeof api.health> = async ({ db }) => {
-  await db.execute(sql`select 1`)
+export const showHealth: Controller<typeof api.health> = async (deps) => {
+  await pingDatabase(deps)
   return { ready: true }
 }
 
@@ -16,5 +16,7 @@ export const showOperator: Controller<typeof api.operator> = async ({ settings: 
 })
 
 // Loaded on first use, as most servers are never asked for it.
-export const showOpenApi: Controller<typeof api.openApi> = async () =>
-  new FileReply((await import('../services/openApi')).openApiDocument)
+export const showOpenApi: Controller<typeof api.openApi> = async () => {
+  const { openApiDocument } = await import('../services/openApi')
+  return new FileReply(openApiDocument)
+}

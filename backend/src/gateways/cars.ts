@@ -14,7 +14,7 @@ export interface CarReport {
 /** A car's answer to a command. It does not say which command. */
 export interface CarReply {
   deviceId: string
-  /** The same each time this reply is heard. */
+  /** The same each time this reply is received. */
   id: string
   at: Date
   text: string

@@ -1,17 +1,17 @@
 import type { Dependencies } from '../services/dependencies'
 import { describeError } from '../utils/log'
 
-/** A sweep over rows that are due. Several processes may run it at once, so it checks each row again under a lock. */
+/** A sweep over rows that are due. Several processes may run it at once, so it reads each row again for update. */
 export interface Job {
   name: string
   everyMs: number
-  /** It runs again at once after dealing with this many rows, as more may be due. Left out, after any. */
-  hurriesAfter?: number
-  /** Answers how many rows it dealt with. A row that it dealt with must not be due again at once. */
+  /** It runs again at once after handling this many rows, as more may be due. Left out, after any. */
+  rerunAfterRows?: number
+  /** Answers how many rows it handled. A row that it handled must not be due again at once. */
   run(deps: Dependencies): Promise<number>
 }
 
-/** Deals with each row in turn, and counts those for which `handle` does not answer false. One that fails holds up no other. */
+/** Handles the rows one by one, and counts those for which `handle` does not answer false. A failure stops no other. */
 export const sweep = async <Row extends { id: string }>(
   { log }: Dependencies,
   rows: Row[],
@@ -20,7 +20,9 @@ export const sweep = async <Row extends { id: string }>(
   let handled = 0
   for (const row of rows) {
     try {
-      handled += (await handle(row)) === false ? 0 : 1
+      if ((await handle(row)) !== false) {
+        handled += 1
+      }
     } catch (error) {
       log.error('A due row could not be dealt with', { id: row.id, ...describeError(error) })
     }

@@ -1,31 +1,32 @@
-import { isBefore } from '@rental/rules'
-import { and, asc, lte } from 'drizzle-orm'
-import { attemptIsOpen, attempts } from '../models/attempts'
-import { bookings } from '../models/bookings'
-import { lockBooking } from '../services/bookingChanges'
-import { isUnderWay, lapseAttempt, lockAttempt } from '../services/money/attempts'
-import { holdDeposit } from '../services/money/bookingMoney'
-import { settleDue } from '../services/money/settling'
+import { isAttemptOpen, isBefore } from '@rental/rules'
+import { findAttemptForUpdate, listLapsedAttempts } from '../queries/attempts'
+import { bookingForUpdate, listDepositsDue } from '../queries/bookings'
+import type { Transaction } from '../services/dependencies'
+import { lapseAttempt } from '../services/payments/attempts'
+import { holdDeposit } from '../services/payments/deposits'
+import { processDueMovements } from '../services/payments/movements'
 import { sweep, type Job } from './job'
 
 const BATCH = 100
 
-const lapseClaims: Job = {
-  name: 'lapse claims',
+const lapseIfStillOpen = async (tx: Transaction, id: string) => {
+  const attempt = await findAttemptForUpdate(tx, id)
+  return attempt !== undefined && isAttemptOpen(attempt) && lapseAttempt(tx, attempt)
+}
+
+const lapseReservations: Job = {
+  name: 'lapse reservations',
   everyMs: 500,
   async run(deps) {
-    const lapsed = await deps.db
-      .select({ id: attempts.id })
-      .from(attempts)
-      .where(and(attemptIsOpen, lte(attempts.lapsesAt, deps.clock.now())))
-      .limit(BATCH)
-    return sweep(deps, lapsed, ({ id }) =>
-      deps.transaction(async (tx) => {
-        const attempt = await lockAttempt(tx, id)
-        return attempt !== undefined && isUnderWay(attempt) && lapseAttempt(tx, attempt)
-      }),
-    )
+    const lapsed = await listLapsedAttempts(deps, deps.clock.now(), BATCH)
+    return sweep(deps, lapsed, ({ id }) => deps.transaction((tx) => lapseIfStillOpen(tx, id)))
   },
+}
+
+const holdIfStillDue = async (tx: Transaction, id: string, now: Date) => {
+  const booking = await bookingForUpdate(tx, id)
+  const due = booking.depositDueAt !== null && !isBefore(now, booking.depositDueAt)
+  return due && holdDeposit(tx, booking)
 }
 
 const holdDeposits: Job = {
@@ -33,21 +34,11 @@ const holdDeposits: Job = {
   everyMs: 1000,
   async run(deps) {
     const now = deps.clock.now()
-    const due = await deps.db
-      .select({ id: bookings.id })
-      .from(bookings)
-      .where(lte(bookings.depositDueAt, now))
-      .orderBy(asc(bookings.depositDueAt))
-      .limit(BATCH)
-    return sweep(deps, due, ({ id }) =>
-      deps.transaction(async (tx) => {
-        const booking = await lockBooking(tx, id)
-        return booking.depositDueAt !== null && !isBefore(now, booking.depositDueAt) && holdDeposit(tx, booking)
-      }),
-    )
+    const due = await listDepositsDue(deps, now, BATCH)
+    return sweep(deps, due, ({ id }) => deps.transaction((tx) => holdIfStillDue(tx, id, now)))
   },
 }
 
-const settleMovements: Job = { name: 'settle movements', everyMs: 250, run: (deps) => settleDue(deps) }
+const settleMovements: Job = { name: 'settle movements', everyMs: 250, run: (deps) => processDueMovements(deps) }
 
-export const paymentJobs = [lapseClaims, holdDeposits, settleMovements]
+export const paymentJobs = [lapseReservations, holdDeposits, settleMovements]

@@ -4,13 +4,14 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import pLimit from 'p-limit'
 import type { Dependencies } from '../services/dependencies'
 import { describeError } from '../utils/log'
-import { accountJobs } from './accounts'
+import { cleanUpJobs } from './cleanUp'
+import { deliveryJobs } from './delivery'
 import type { Job } from './job'
 import { paymentJobs } from './payments'
 import { rentalJobs } from './rentals'
 
 /** Causes before effects: a failed unlock excuses a no-show, a no-show refunds, and a refund is mailed. */
-export const JOBS: Job[] = [...rentalJobs, ...paymentJobs, ...accountJobs]
+export const JOBS: Job[] = [...rentalJobs, ...paymentJobs, ...deliveryJobs, ...cleanUpJobs]
 
 const MAX_ROUNDS = 50
 
@@ -32,9 +33,9 @@ export const createJobRunner = (deps: Dependencies) => {
   return {
     /** Each job has a loop of its own, so a slow mail server delays no refund. */
     start() {
-      loops = jobs.map(async ({ everyMs, hurriesAfter = 1, run }) => {
+      loops = jobs.map(async ({ everyMs, rerunAfterRows = 1, run }) => {
         while (!stopping.signal.aborted) {
-          if ((await run()) < hurriesAfter) {
+          if ((await run()) < rerunAfterRows) {
             await sleep(everyMs, undefined, { signal: stopping.signal }).catch(() => undefined)
           }
         }

@@ -17,7 +17,7 @@ const asRefusal = (error: unknown) => {
 }
 
 /** The one place where an error becomes a response. */
-export const answerErrors =
+export const handleErrors =
   (log: Log): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
     const refusal = asRefusal(error)

@@ -99,7 +99,7 @@ const readParams = ({ params }: Request) => {
   return params
 }
 
-/** Reads only what the endpoint declares, after the caller has been admitted. */
+/** Reads only what the endpoint declares, after the caller has been authenticated. */
 export const readInput = async (endpoint: Endpoint, request: Request, response: Response) => ({
   params: readParams(request),
   query: endpoint.query && parse(endpoint.query, request.query),

@@ -1,18 +1,21 @@
 import type { Access } from '@rental/contract'
-import { isStaff } from '@rental/rules'
 import type { Request } from 'express'
+import type { Caller } from '../queries/sessions'
+import { createCallerFinder } from '../services/accounts/sessions'
+import { actsAsStaff } from '../services/accounts/users'
 import type { Context } from '../services/dependencies'
-import { createCallerFinder, type Caller } from '../services/sessions'
 import { refuse } from '../utils/refusal'
 
-const mayCall = (caller: Caller, access: Access) =>
-  access === 'staff' || access === 'fleet'
-    ? caller.status !== 'suspended' && (access === 'staff' ? isStaff(caller) : caller.role === 'fleet')
-    : true
+const mayCall = (caller: Caller, access: Access) => {
+  if (access === 'fleet') {
+    return actsAsStaff(caller) && caller.role === 'fleet'
+  }
+  return access !== 'staff' || actsAsStaff(caller)
+}
 
-/** Finds who is calling, and refuses those whom the endpoint does not admit. */
-export const createDoorkeeper = (context: Context) => {
-  const findCaller = createCallerFinder(context)
+/** Finds who is calling, and refuses those whom the endpoint does not allow. */
+export const createAuthenticator = (context: Context) => {
+  const findCallerOfToken = createCallerFinder(context)
 
   return async (request: Request, access: Access = 'signedIn') => {
     const { authorization } = request.headers
@@ -20,7 +23,7 @@ export const createDoorkeeper = (context: Context) => {
       return null
     }
     const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1]
-    const caller = token ? await findCaller(token) : null
+    const caller = token ? await findCallerOfToken(token) : null
     if (!caller) {
       throw refuse(401, 'signed_out')
     }
@@ -31,4 +34,4 @@ export const createDoorkeeper = (context: Context) => {
   }
 }
 
-export type Doorkeeper = ReturnType<typeof createDoorkeeper>
+export type Authenticate = ReturnType<typeof createAuthenticator>

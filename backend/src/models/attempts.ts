@@ -1,5 +1,5 @@
 import type { RefusalBody, SavedCard } from '@rental/contract'
-import type { Terms } from '@rental/rules'
+import { ATTEMPT_STATES, OPEN_ATTEMPT_STATES, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { index, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core'
 import { id, instant } from './columns'
@@ -30,9 +30,10 @@ export interface Step {
   bookingId: string
 }
 
-export const attemptIsOpen = sql`state in ('running', 'challenge')`
+/** The SQL twin of `isAttemptOpen`. It is here because an index uses it. */
+export const isAttemptOpenSql = sql`state in ${OPEN_ATTEMPT_STATES}`.inlineParams()
 
-/** One request to pay, under its Idempotency-Key. If it claims a slot, the slot has the same id. */
+/** One request to pay, under its Idempotency-Key. If it reserves a slot, the slot has the same id. */
 export const attempts = pgTable(
   'attempts',
   {
@@ -43,7 +44,7 @@ export const attempts = pgTable(
     key: text().notNull(),
     /** A digest of what was asked for, without the card. */
     fingerprint: text().notNull(),
-    state: text({ enum: ['running', 'challenge', 'succeeded', 'refused'] }).notNull(),
+    state: text({ enum: ATTEMPT_STATES }).notNull(),
     /** Null if it was refused from the start. */
     intent: jsonb().$type<Intent>(),
     steps: jsonb().$type<Step[]>().notNull(),
@@ -52,7 +53,7 @@ export const attempts = pgTable(
     refusal: jsonb().$type<{ status: number; body: RefusalBody }>(),
     lapsesAt: instant().notNull(),
   },
-  (table) => [unique().on(table.userId, table.key), index('attempts_open').on(table.userId).where(attemptIsOpen)],
+  (table) => [unique().on(table.userId, table.key), index('attempts_open').on(table.userId).where(isAttemptOpenSql)],
 )
 
 export type AttemptRow = typeof attempts.$inferSelect

@@ -1,8 +1,11 @@
 import { BOOKING_STATUSES, DEPOSIT_STATES, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core'
-import { cars, extras, protectionPlans, stations } from './catalog'
+import { cars } from './cars'
 import { id, instant, money } from './columns'
+import { extras } from './extras'
+import { protectionPlans } from './protectionPlans'
+import { stations } from './stations'
 import { users } from './users'
 
 export const bookings = pgTable(
@@ -86,8 +89,8 @@ export const bookingExtras = pgTable(
 )
 
 /**
- * The time for which a car is taken, by an open booking or by a claim that waits for its payment. Rows go when
- * the booking closes, so the table stays small. The first migration adds the constraint that refuses an overlap.
+ * The time for which a car is taken, by an open booking or by a reservation that waits for its payment. Rows go
+ * when the booking closes, so the table stays small. The first migration adds the constraint that refuses an overlap.
  */
 export const slots = pgTable(
   'slots',
@@ -98,7 +101,7 @@ export const slots = pgTable(
       .references(() => cars.id),
     startAt: instant().notNull(),
     endAt: instant().notNull(),
-    /** Null on a claim. */
+    /** Null on a reservation. */
     bookingId: text().references(() => bookings.id),
   },
   (table) => [index().on(table.bookingId), index().on(table.carId, table.endAt, table.startAt)],

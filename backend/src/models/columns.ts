@@ -1,4 +1,4 @@
-import { bigint, text, timestamp } from 'drizzle-orm/pg-core'
+import { bigint, boolean, text, timestamp } from 'drizzle-orm/pg-core'
 
 export const id = () => text().primaryKey()
 
@@ -10,3 +10,6 @@ export const money = () => bigint({ mode: 'number' })
 
 /** Order of arrival, which instants cannot give when two are equal. */
 export const sequence = () => bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity()
+
+/** For stations, cars, plans and extras. An archived record has left every list, and stays for its bookings. */
+export const catalogRecord = () => ({ id: id(), seq: sequence(), archived: boolean().notNull().default(false) })

@@ -1,9 +1,9 @@
-import { MOVEMENT_KINDS, MOVEMENT_PURPOSES, type LedgerEntry } from '@rental/rules'
+import { MOVEMENT_KINDS, MOVEMENT_PURPOSES, type MovementState } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, money, sequence } from './columns'
 
-/** Every movement of money, written before the processor hears of it. A trigger refuses changes and deletions. */
+/** Every movement of money, written before the processor is called. A trigger refuses changes and deletions. */
 export const ledger = pgTable(
   'ledger',
   {
@@ -33,11 +33,9 @@ export const ledgerOutcomes = pgTable('ledger_outcomes', {
 })
 
 /** For a query of `ledger` that is left-joined to its outcomes. */
-export const movementState = sql<
-  LedgerEntry['state']
->`case ${ledgerOutcomes.succeeded} when true then 'succeeded' when false then 'failed' else 'pending' end`
+export const movementState = sql<MovementState>`case ${ledgerOutcomes.succeeded} when true then 'succeeded' when false then 'failed' else 'pending' end`
 
-/** The movements that have no outcome yet, and whose turn it is to see to each. Its times are steady time. */
+/** The movements that have no outcome yet, each with its lease. Its times are steady time. */
 export const unsettled = pgTable(
   'unsettled',
   {
@@ -45,9 +43,9 @@ export const unsettled = pgTable(
     bookingId: text().notNull(),
     attemptId: text(),
     instruction: jsonb().notNull(),
-    /** Goes up each time that someone takes the movement, so that whoever had it before can no longer send it or give it up. */
-    turn: integer().notNull(),
-    /** When anyone may take it. Null while the renter is with their bank. */
+    /** Goes up with each new lease, so that whoever had the last one can no longer send the movement or give it up. */
+    lease: integer('turn').notNull(),
+    /** When anyone may lease it. Null while the renter is with their bank. */
     dueAt: instant(),
     /** When a call that may still be on its way was made. */
     sentAt: instant(),

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm'
 import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, sequence } from './columns'
-import { pushTokens, users } from './users'
+import { pushTokens } from './sessions'
+import { users } from './users'
 
 /** An email's words, all plain text. The greeting, the layout and the support number are added when it is sent. */
-export interface Letter {
+export interface EmailContent {
   subject: string
   heading: string
   /** Puts a badge above the heading. */
@@ -18,7 +19,7 @@ export interface Letter {
   photos?: { label: string; imageKey: string }[]
 }
 
-export interface PushNote {
+export interface PushContent {
   title: string
   body: string
   /** The booking that a tap opens. */
@@ -34,8 +35,8 @@ export const outbox = pgTable(
     userId: text()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    letter: jsonb().$type<Letter>(),
-    push: jsonb().$type<PushNote>(),
+    email: jsonb('letter').$type<EmailContent>(),
+    push: jsonb().$type<PushContent>(),
     /** A push has a row for each phone, so a retry reaches only the one that missed it. */
     pushToken: text().references(() => pushTokens.token, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
@@ -55,7 +56,7 @@ export const outbox = pgTable(
       .where(sql`${table.pushToken} is not null`),
     index('outbox_mail_due')
       .on(table.dueAt, table.seq)
-      .where(sql`${table.letter} is not null`),
+      .where(sql`${table.email} is not null`),
     index('outbox_push_due')
       .on(table.dueAt, table.seq)
       .where(sql`${table.push} is not null`),

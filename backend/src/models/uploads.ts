@@ -24,7 +24,7 @@ export const uploads = pgTable(
   ],
 )
 
-/** Files that no upload accounts for: about to be written, or still to be removed. So a crash leaves no file unlisted. */
+/** Files that belong to no upload: about to be written, or still to be removed. So a crash forgets no file. */
 export const strayPhotos = pgTable(
   'stray_photos',
   {

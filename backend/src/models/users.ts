@@ -1,7 +1,7 @@
 import type { SavedCard } from '@rental/contract'
 import { USER_ROLES, USER_STATUSES } from '@rental/rules'
 import { boolean, date, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
-import { id, instant, sequence } from './columns'
+import { id, instant } from './columns'
 
 export const users = pgTable(
   'users',
@@ -32,31 +32,6 @@ export const users = pgTable(
   (table) => [index().on(table.role)],
 )
 
-export const sessions = pgTable(
-  'sessions',
-  {
-    id: id(),
-    userId: text()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
-  },
-  (table) => [index().on(table.userId)],
-)
-
-/** A phone's address for pushes. It ends with the session that last registered it. */
-export const pushTokens = pgTable(
-  'push_tokens',
-  {
-    token: text().primaryKey(),
-    seq: sequence(),
-    sessionId: text()
-      .notNull()
-      .references(() => sessions.id, { onDelete: 'cascade' }),
-  },
-  (table) => [index().on(table.sessionId)],
-)
-
 export const resetCodes = pgTable('reset_codes', {
   userId: text()
     .primaryKey()
@@ -64,17 +39,5 @@ export const resetCodes = pgTable('reset_codes', {
   digest: text().notNull(),
   expiresAt: instant().notNull(),
 })
-
-/** Recent tries of one kind on one email address, which `id` names by a keyed digest. */
-export const tallies = pgTable(
-  'tallies',
-  {
-    id: id(),
-    /** For each try, the millisecond at which it stops counting. */
-    lapses: jsonb().$type<number[]>().notNull(),
-    expiresAt: instant().notNull(),
-  },
-  (table) => [index().on(table.expiresAt)],
-)
 
 export type UserRow = typeof users.$inferSelect

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { t } from '../lang/i18n'
 import { connectPowerTranz, DEFAULT_TIMEOUT_MS, type Answer, type PowerTranzOptions } from './powerTranzWire'
-import { APPROVED, type CardProcessor, type Declined, type Fleeting, type Instruction, type Outcome } from './processor'
+import {
+  APPROVED,
+  type CardProcessor,
+  type Declined,
+  type Instruction,
+  type Outcome,
+  type TransientData,
+} from './processor'
 
 const GYD = '328'
 const TRANSACTION_TYPES = { hold: 1, charge: 2 }
@@ -54,7 +61,11 @@ const requireMatch = (answer: Answer, { id, kind, amount }: Instruction) => {
   return APPROVED
 }
 
-const openingRequest = ({ id, amount, token, cardholder }: Instruction, { cvv }: Fleeting, challenged: boolean) => ({
+const openingRequest = (
+  { id, amount, token, cardholder }: Instruction,
+  { cvv }: TransientData,
+  challenged: boolean,
+) => ({
   TransactionIdentifier: id,
   OrderIdentifier: id,
   TotalAmount: amount,
@@ -87,14 +98,14 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
     return { result: 'declined', message: t('payments.partlyApproved') }
   }
 
-  const open = async (instruction: Instruction, fleeting: Fleeting) => {
+  const open = async (instruction: Instruction, transient: TransientData) => {
     const { id, kind, cardholder, challengeReference } = instruction
     const challenged = threeDSecure && cardholder !== undefined
     const answer = challengeReference
       ? await gateway.post('/spi/payment', challengeReference)
       : await gateway.post(
           `${challenged ? '/spi' : ''}/${kind === 'hold' ? 'auth' : 'sale'}`,
-          openingRequest(instruction, fleeting, challenged),
+          openingRequest(instruction, transient, challenged),
         )
     if (answer.isoresponsecode === CODE.started && answer.spitoken && answer.redirectdata) {
       return { result: 'challenge', reference: answer.spitoken, page: answer.redirectdata } as const
@@ -169,8 +180,8 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
       return { result: 'saved', token: answer.pantoken }
     },
 
-    send: (instruction, fleeting = {}) =>
-      instruction.original ? followUp(instruction, instruction.original) : open(instruction, fleeting),
+    send: (instruction, transient = {}) =>
+      instruction.original ? followUp(instruction, instruction.original) : open(instruction, transient),
 
     async lookUp(instruction) {
       const { id, kind, amount, original } = instruction

@@ -26,7 +26,7 @@ export interface Instruction {
 }
 
 /** What only a request in progress knows, and nothing stores. */
-export interface Fleeting {
+export interface TransientData {
   cvv?: string
   /** What the browser posted after a challenge. Anyone can forge it. */
   posted?: Record<string, unknown>
@@ -54,7 +54,7 @@ export interface CardProcessor {
   inFlightMs: number
   saveCard(card: CardDetails): Promise<{ result: 'saved'; token: string } | Declined>
   /** Acts at most once on the id of a hold or a charge. */
-  send(instruction: Instruction, fleeting?: Fleeting): Promise<Outcome | Challenge>
+  send(instruction: Instruction, transient?: TransientData): Promise<Outcome | Challenge>
   /** `absent`: it has not been acted on. `stranded`: it waits for a challenge whose reference never reached us. */
   lookUp(instruction: Instruction): Promise<Outcome | 'absent' | 'stranded'>
 }

@@ -4,13 +4,13 @@ import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import type { Controller } from '../controllers/controller'
 import { readInput } from '../middlewares/input'
-import type { Doorkeeper } from '../middlewares/session'
+import type { Authenticate } from '../middlewares/session'
 import type { Dependencies } from '../services/dependencies'
 import { Accepted, FileReply } from '../utils/replies'
 
 export interface Route {
   endpoint: Endpoint
-  handler(deps: Dependencies, admit: Doorkeeper): RequestHandler
+  handler(deps: Dependencies, authenticate: Authenticate): RequestHandler
 }
 
 const send = async (endpoint: Endpoint, response: Response, reply: unknown) => {
@@ -26,10 +26,10 @@ const send = async (endpoint: Endpoint, response: Response, reply: unknown) => {
 
 export const bind = <E extends Endpoint>(endpoint: E, controller: NoInfer<Controller<E>>): Route => ({
   endpoint,
-  handler: (deps, admit) => async (request, response) => {
+  handler: (deps, authenticate) => async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
     const answer = async () => {
-      const caller = await admit(request, endpoint.access)
+      const caller = await authenticate(request, endpoint.access)
       const input = await readInput(endpoint, request, response)
       // The endpoint's own access and schemas produced both, which the compiler cannot follow through a generic.
       return controller(deps, caller as never, input as never)
@@ -38,3 +38,16 @@ export const bind = <E extends Endpoint>(endpoint: E, controller: NoInfer<Contro
     await send(endpoint, response, reply)
   },
 })
+
+type AdminAction = 'list' | 'create' | 'edit' | 'remove'
+
+/** Binds the four Admin endpoints of a resource to the controllers of the same names. */
+export const bindAdmin = <Api extends Record<AdminAction, Endpoint>>(
+  endpoints: Api,
+  controllers: NoInfer<{ [Action in AdminAction]: Controller<Api[Action]> }>,
+) => [
+  bind<Api['list']>(endpoints.list, controllers.list),
+  bind<Api['create']>(endpoints.create, controllers.create),
+  bind<Api['edit']>(endpoints.edit, controllers.edit),
+  bind<Api['remove']>(endpoints.remove, controllers.remove),
+]

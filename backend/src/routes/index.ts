@@ -1,24 +1,42 @@
-import { accountRoutes } from './accounts'
-import { adminRoutes } from './admin'
+import { attentionRoutes } from './attention'
+import { authRoutes } from './auth'
 import { bookingRoutes } from './bookings'
-import { catalogRoutes } from './catalog'
+import { carRoutes } from './cars'
+import { commandRoutes } from './commands'
+import { extraRoutes } from './extras'
+import { holidayRoutes } from './holidays'
+import { inspectionRoutes } from './inspections'
+import { ledgerRoutes } from './ledger'
 import { mediaRoutes } from './media'
-import { officeRoutes } from './office'
+import { outboxRoutes } from './outbox'
 import { paymentRoutes } from './payments'
+import { protectionPlanRoutes } from './protectionPlans'
 import { rentalRoutes } from './rentals'
 import { reviewRoutes } from './reviews'
 import { serviceRoutes } from './service'
+import { staffBookingRoutes } from './staffBookings'
+import { stationRoutes } from './stations'
+import { userRoutes } from './users'
 
 /** Express tries routes in order, so the busiest come first. */
 export const routes = [
-  ...catalogRoutes,
+  ...userRoutes,
   ...bookingRoutes,
-  ...accountRoutes,
+  ...carRoutes,
+  ...stationRoutes,
+  ...commandRoutes,
   ...serviceRoutes,
+  ...protectionPlanRoutes,
+  ...extraRoutes,
   ...paymentRoutes,
   ...rentalRoutes,
+  ...inspectionRoutes,
   ...mediaRoutes,
+  ...authRoutes,
   ...reviewRoutes,
-  ...officeRoutes,
-  ...adminRoutes,
+  ...attentionRoutes,
+  ...staffBookingRoutes,
+  ...outboxRoutes,
+  ...ledgerRoutes,
+  ...holidayRoutes,
 ]

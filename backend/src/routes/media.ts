@@ -1,5 +1,5 @@
 import { api } from '@rental/contract'
-import { showPhoto, uploadPhoto } from '../controllers/media'
+import * as media from '../controllers/media'
 import { bind } from './bind'
 
-export const mediaRoutes = [bind(api.photo, showPhoto), bind(api.uploadPhoto, uploadPhoto)]
+export const mediaRoutes = [bind(api.photo, media.show), bind(api.uploadPhoto, media.upload)]

@@ -1,13 +1,10 @@
 import { api } from '@rental/contract'
-import { approve, listReviews, reject, showReview } from '../controllers/reviews'
-import { listUndelivered, resend } from '../controllers/undelivered'
+import * as reviews from '../controllers/reviews'
 import { bind } from './bind'
 
 export const reviewRoutes = [
-  bind(api.reviewQueue, listReviews),
-  bind(api.review, showReview),
-  bind(api.approve, approve),
-  bind(api.reject, reject),
-  bind(api.undelivered, listUndelivered),
-  bind(api.resend, resend),
+  bind(api.reviewQueue, reviews.list),
+  bind(api.review, reviews.show),
+  bind(api.approve, reviews.approve),
+  bind(api.reject, reviews.reject),
 ]

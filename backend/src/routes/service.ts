@@ -1,9 +1,9 @@
 import { api } from '@rental/contract'
-import { showHealth, showOpenApi, showOperator } from '../controllers/service'
+import * as service from '../controllers/service'
 import { bind } from './bind'
 
 export const serviceRoutes = [
-  bind(api.health, showHealth),
-  bind(api.operator, showOperator),
-  bind(api.openApi, showOpenApi),
+  bind(api.health, service.showHealth),
+  bind(api.operator, service.showOperator),
+  bind(api.openApi, service.showOpenApi),
 ]

@@ -1,7 +1,7 @@
 import type { Settings } from '../config/settings'
+import type { Database, Db, TransactionScope } from '../db/database'
 import type { CarGateway } from '../gateways/cars'
 import type { Clock } from '../gateways/clock'
-import type { Database, Db, OpenTransaction } from '../gateways/database'
 import type { Mailer } from '../gateways/mail'
 import type { PhotoStore } from '../gateways/photoStore'
 import type { Pusher } from '../gateways/push'
@@ -16,8 +16,8 @@ export interface Context {
   log: Log
 }
 
-/** Has no gateways, so nothing outside is called while rows are locked. Lock in this order: user, car, booking. */
-export type Transaction = Context & OpenTransaction
+/** Has no gateways, so nothing outside is called while rows are held. Take rows in this order: user, car, booking. */
+export type Transaction = Context & TransactionScope
 
 export interface Gateways {
   processor: CardProcessor
@@ -28,11 +28,11 @@ export interface Gateways {
 }
 
 export interface Dependencies extends Context, Gateways, Pick<Database, 'purge'> {
-  /** Inside, query through `tx` only: the embedded database has one connection, so any other query would wait for ever. */
+  /** Inside, query through `tx` only. The embedded database has one connection, so any other query waits for ever. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
 }
 
-export const gatherDependencies = (
+export const createDependencies = (
   database: Database,
   gateways: Gateways,
   basics: Omit<Context, 'db'>,
@@ -41,5 +41,5 @@ export const gatherDependencies = (
   ...gateways,
   db: database.db,
   purge: database.purge,
-  transaction: (work) => database.transaction(({ db, sendAhead }) => work({ db, sendAhead, ...basics })),
+  transaction: (work) => database.transaction((db) => work({ db, inTransaction: true, ...basics })),
 })

@@ -19,30 +19,34 @@ const WHO_MAY_CALL = {
   fleet: 'For fleet managers.',
 }
 
-const describeRequest = ({ path, query, body, upload, idempotency }: Endpoint): RouteConfig['request'] => ({
-  params: z.object(Object.fromEntries([...path.matchAll(PARAMETER)].map(([, name]) => [name, z.string()]))),
-  query,
-  headers:
-    idempotency && z.object({ [IDEMPOTENCY_HEADER]: idempotency === 'required' ? z.string() : z.string().optional() }),
-  body: upload
-    ? { content: { 'multipart/form-data': { schema: z.object({ file: z.string().meta({ format: 'binary' }) }) } } }
-    : body && { content: asJson(body) },
-})
+const uploadBody = {
+  content: { 'multipart/form-data': { schema: z.object({ file: z.string().meta({ format: 'binary' }) }) } },
+}
+
+const describeRequest = ({ path, query, body, upload, idempotency }: Endpoint): RouteConfig['request'] => {
+  const params = [...path.matchAll(PARAMETER)].map(([, name]) => [name, z.string()])
+  const key = idempotency === 'required' ? z.string() : z.string().optional()
+  return {
+    params: z.object(Object.fromEntries(params)),
+    query,
+    headers: idempotency && z.object({ [IDEMPOTENCY_HEADER]: key }),
+    body: upload ? uploadBody : body && { content: asJson(body) },
+  }
+}
 
 const describeResponses = (endpoint: Endpoint): RouteConfig['responses'] => {
   const { reply, file, accepted, refusals = {} } = endpoint
+  const content: ResponseConfig['content'] = file
+    ? { [file]: { schema: { type: 'string', format: 'binary' } } }
+    : reply && asJson(reply)
+  const ownRefusals = Object.entries(refusals).map(([status, codes]) => [
+    status,
+    refused(codes.map((code) => `\`${code}\``).join(', ')),
+  ])
   return {
-    [successStatus(endpoint)]: {
-      description: 'Done',
-      content: file ? { [file]: { schema: { type: 'string', format: 'binary' } } } : reply && asJson(reply),
-    },
+    [successStatus(endpoint)]: { description: 'Done', content },
     ...(accepted && { 202: { description: 'The bank asks for 3-D Secure', content: asJson(accepted) } }),
-    ...Object.fromEntries(
-      Object.entries(refusals).map(([status, codes]) => [
-        status,
-        refused(codes.map((code) => `\`${code}\``).join(', ')),
-      ]),
-    ),
+    ...Object.fromEntries(ownRefusals),
     default: refused(
       '400 `invalid`, 401 `signed_out`, 403 `forbidden`, 404 `not_found`, 413 `too_large`, 429 `too_many` or 500 `server_error`',
     ),

@@ -1,14 +1,13 @@
 import { oneOf, signUpForm } from '@rental/contract'
 import { USER_ROLES } from '@rental/rules'
-import { eq } from 'drizzle-orm'
 import { databaseEnvironment, readEnvironment, SetupError } from '../config/environment'
 import { BCRYPT_COST } from '../config/settings'
 import { systemClock } from '../gateways/clock'
-import { sessions, users } from '../models/users'
-import { hashPassword } from '../services/passwords'
+import { deleteSessionsOfUser } from '../queries/sessions'
+import { upsertUserRole } from '../queries/users'
+import { hashPassword } from '../services/accounts/passwords'
 import { newId } from '../utils/ids'
 import { createLog } from '../utils/log'
-import { found } from '../utils/refusal'
 import { openMigratedDatabase } from './database'
 
 const staffForm = signUpForm.omit({ password: true }).extend({ role: oneOf(USER_ROLES) })
@@ -35,23 +34,15 @@ export const addStaff = async (environment: NodeJS.ProcessEnv, options: unknown)
     readEnvironment(databaseEnvironment, environment).DATABASE_URL,
     createLog('warn'),
   )
-  await database
-    .transaction(async ({ db }) => {
-      const { id } = found(
-        await db
-          .insert(users)
-          .values({
-            ...account,
-            id: newId(),
-            status: account.role === 'renter' ? 'draft' : 'approved',
-            createdAt: systemClock.now(),
-          })
-          .onConflictDoUpdate({ target: users.email, set: { role: account.role, passwordHash: account.passwordHash } })
-          .returning({ id: users.id }),
-      )
-      await db.delete(sessions).where(eq(sessions.userId, id))
+  const status = account.role === 'renter' ? 'draft' : 'approved'
+  try {
+    await database.transaction(async (db) => {
+      const userId = await upsertUserRole({ db }, { ...account, id: newId(), status, createdAt: systemClock.now() })
+      await deleteSessionsOfUser({ db }, userId)
     })
-    .finally(database.close)
+  } finally {
+    await database.close()
+  }
 
   return `${account.email} has the role ${account.role}. This password is shown only once: ${password}`
 }

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm'
 import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { databaseEnvironment, readEnvironment, SetupError } from '../config/environment'
-import { MIGRATIONS, type Database } from '../gateways/database'
-import { connectPostgres } from '../gateways/postgres'
+import { MIGRATIONS, type Database } from '../db/database'
+import { connectPostgres } from '../db/postgres'
 import { createLog, describeError, type Log } from '../utils/log'
 
 const UNDEFINED_TABLE = '42P01'

@@ -1,4 +1,5 @@
-import type * as z from 'zod'
+import type { pageQuery } from '@rental/contract'
+import * as z from 'zod'
 import { t } from '../lang/i18n'
 import { invalid } from './refusal'
 
@@ -26,4 +27,28 @@ export const toPage = <Row, Item>(
     items: rows.slice(0, limit).map(toItem),
     next: last === undefined ? null : Buffer.from(JSON.stringify(keyOf(last))).toString('base64url'),
   }
+}
+
+export type PageQuery = z.output<typeof pageQuery>
+
+/** Up to `take` rows whose `seq` is above `after`. */
+export interface PageRange {
+  after: number
+  take: number
+}
+
+const sequenceKey = z.int()
+
+/** Pages rows in the order in which they were made. */
+export const pageBySequence = async <Row extends { seq: number }>(
+  { cursor, limit }: PageQuery,
+  read: (range: PageRange) => Promise<Row[]>,
+) => {
+  const rows = await read({ after: readCursor(cursor, sequenceKey) ?? 0, take: limit + 1 })
+  return toPage(
+    rows,
+    limit,
+    (row) => row.seq,
+    ({ seq: _seq, ...item }) => item,
+  )
 }

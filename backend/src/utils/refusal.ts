@@ -1,5 +1,6 @@
 import type { RefusalBody } from '@rental/contract'
 import type { TextValues } from '@rental/i18n'
+import { isBefore } from '@rental/rules'
 import type { en } from '../lang/en'
 import { t } from '../lang/i18n'
 
@@ -15,7 +16,7 @@ export class Refusal extends Error {
   }
 }
 
-interface Particulars {
+interface RefusalOptions {
   /** Fill the code's own sentence. */
   values?: TextValues
   /** Stands in place of the code's own sentence. */
@@ -24,20 +25,19 @@ interface Particulars {
   details?: Record<string, unknown>
 }
 
-export const refuse = (status: number, code: RefusalCode, { values, message, details }: Particulars = {}) =>
+export const refuse = (status: number, code: RefusalCode, { values, message, details }: RefusalOptions = {}) =>
   new Refusal(status, { code, message: message ?? t(`refusals.${code}`, values), ...details })
 
-export const conflict = (code: RefusalCode, particulars?: Particulars) => refuse(409, code, particulars)
+export const conflict = (code: RefusalCode, particulars?: RefusalOptions) => refuse(409, code, particulars)
 
 export const notFound = () => refuse(404, 'not_found')
 
 export const invalid = (fields: Record<string, string>) =>
   refuse(400, 'invalid', { message: Object.values(fields)[0], details: { fields } })
 
-/** The first row, or 404. */
-export const found = <Row>([row]: (Row | undefined)[]): Row => {
-  if (row === undefined) {
-    throw notFound()
+/** For a request that was held up on a weak signal until its sender had stopped waiting. */
+export const refuseIfExpired = (validUntil: Date | undefined, now: Date) => {
+  if (validUntil && isBefore(validUntil, now)) {
+    throw conflict('request_expired')
   }
-  return row
 }

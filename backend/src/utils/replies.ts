@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream'
-import type { JsonText } from './jsonText'
 
 /** An endpoint's second outcome, answered with 202. */
 export class Accepted<Body> {
@@ -12,11 +11,4 @@ export class FileReply {
     readonly content: Buffer | string | Readable,
     readonly headers: Record<string, string> = {},
   ) {}
-}
-
-/** An answer that is already written as JSON. */
-export class JsonReply<Body> extends FileReply {
-  constructor(override readonly content: JsonText<Body>) {
-    super(content, { 'Content-Type': 'application/json' })
-  }
 }

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import type { Db } from '../../../backend/src/gateways/database'
+import type { Db } from '../../../backend/src/db/database'
 import { bookings } from '../../../backend/src/models/bookings'
 import { ledger, ledgerOutcomes } from '../../../backend/src/models/ledger'
 import { receipts } from '../../../backend/src/models/receipts'

@@ -32,7 +32,7 @@ export const texts = {
   photoTooManyPixels: 'A photo can have at most %{megapixels} megapixels.',
   tooManyPhotos: 'You have %{count} photos that were uploaded and never used, which is the limit. Call support.',
   phoneOf: 'Phone of %{email}',
-  letter: {
+  email: {
     greeting: 'Hello %{name},',
     steps: 'What to do next',
     support: 'Need help? Call us at any hour.',

@@ -94,7 +94,7 @@ export const texts = {
       body: 'Send the photos and lock the %{model} to complete your rental.',
     },
   },
-  overdueLetter: {
+  overdueEmail: {
     subject: 'Your %{model} is running late',
     news: 'The previous renter is late with the %{model} that you booked for %{time}. Our staff know, and may move you to another car at the same price.',
     choices: 'If the car is not back at your start time, you can wait for it or cancel in the app for a full refund.',

@@ -1,0 +1,121 @@
+import {
+  addMs,
+  ATTEMPT_STATES,
+  attemptLapsed,
+  barePlate,
+  BOOKING_STATUSES,
+  CAR_SILENT_MS,
+  COMMAND_MS,
+  fullName,
+  hasTimedOut,
+  isAttemptOpen,
+  isCarBack,
+  isDriving,
+  isOpen,
+  isOverdue,
+  isSilent,
+} from '@rental/rules'
+import { sql } from 'drizzle-orm'
+import { attempts, isAttemptOpenSql } from '../src/models/attempts'
+import { bookings } from '../src/models/bookings'
+import { barePlateSql, cars } from '../src/models/cars'
+import { lockCommands } from '../src/models/commands'
+import { users } from '../src/models/users'
+import {
+  attemptLapsedSql,
+  hasTimedOutSql,
+  isCarBackSql,
+  isDrivingSql,
+  isOpenSql,
+  isOverdueSql,
+  isSilentSql,
+} from '../src/queries/rules'
+import { fullNameSql } from '../src/queries/users'
+import { newId } from '../src/utils/ids'
+import { addCar, addFleet, addStation, addUser } from './support/fixtures'
+import { NOW, useWorld } from './support/world'
+
+const world = useWorld()
+
+/** A millisecond before, at and after each of these distances from now. */
+const around = (...offsetsMs) => offsetsMs.flatMap((ms) => [-1, 0, 1].map((nudge) => addMs(NOW, ms + nudge)))
+
+const combinations = (choices) =>
+  Object.entries(choices).reduce(
+    (rows, [name, values]) => rows.flatMap((row) => values.map((value) => ({ ...row, [name]: value }))),
+    [{}],
+  )
+
+/** The SQL must choose the same rows as the function, and the rows must include both outcomes. */
+const expectAgreement = async (table, condition, rule) => {
+  const all = await world.db.select().from(table).orderBy(table.id)
+  const chosen = await world.db.select().from(table).where(condition).orderBy(table.id)
+  const others = await world.db
+    .select()
+    .from(table)
+    .where(sql`not (${condition})`)
+  expect(chosen).toEqual(all.filter((row) => rule(row, all)))
+  expect([chosen.length > 0, others.length > 0, chosen.length + others.length]).toEqual([true, true, all.length])
+}
+
+describe('of bookings', () => {
+  // Each state has a car of its own, on which another booking waits.
+  beforeEach(async () => {
+    const { station, plan } = await addFleet(world)
+    const common = { stationId: station.id, protectionPlanId: plan.id, terms: {}, quotedTotal: 0, depositState: 'none' }
+    const times = { startAt: new Date(0), endAt: NOW, createdAt: NOW }
+    for (const state of combinations({ status: BOOKING_STATUSES, endAt: around(0), actualEndAt: [null, NOW] })) {
+      const { id: carId } = await addCar(world, station)
+      await world.db.insert(bookings).values([
+        { ...common, ...times, id: newId(), carId, ...state },
+        { ...common, ...times, id: newId(), carId, status: 'confirmed' },
+      ])
+    }
+  })
+
+  const activeOn = ({ carId }, all) => all.find((other) => other.carId === carId && other.status === 'active') ?? null
+
+  test.each([
+    ['open', isOpenSql, (booking) => isOpen(booking.status)],
+    ['driving', isDrivingSql, isDriving],
+    ['overdue', isOverdueSql(NOW), (booking) => isOverdue(booking, NOW)],
+    ['the car is back', isCarBackSql, (booking, all) => isCarBack(booking, activeOn(booking, all))],
+  ])('%s', (_rule, condition, rule) => expectAgreement(bookings, condition, rule))
+})
+
+test('a silent car', async () => {
+  const station = await addStation(world)
+  for (const reportedAt of [null, ...around(-CAR_SILENT_MS, 0, CAR_SILENT_MS)]) {
+    await addCar(world, station, { reportedAt })
+  }
+  await expectAgreement(cars, isSilentSql(NOW), (car) => isSilent(car.reportedAt, NOW))
+})
+
+test('a command that has timed out, or is dated ahead of a clock that was set back', async () => {
+  const { car } = await addFleet(world)
+  const command = (sentAt) => ({ id: newId(), carId: car.id, action: 'lock', state: 'failed', sentAt })
+  await world.db.insert(lockCommands).values(around(-COMMAND_MS, 0, COMMAND_MS).map(command))
+  await expectAgreement(lockCommands, hasTimedOutSql(NOW), ({ sentAt }) => hasTimedOut(sentAt, NOW))
+})
+
+test('an attempt that is open, and one that has lapsed', async () => {
+  const { id: userId } = await addUser(world)
+  const attempt = (state) => ({ id: newId(), userId, key: newId(), fingerprint: '', steps: [], ...state })
+  await world.db.insert(attempts).values(combinations({ state: ATTEMPT_STATES, lapsesAt: around(0) }).map(attempt))
+  await expectAgreement(attempts, isAttemptOpenSql, isAttemptOpen)
+  await expectAgreement(attempts, attemptLapsedSql(NOW), (row) => attemptLapsed(row, NOW))
+})
+
+test('the spelling of a plate', async () => {
+  const station = await addStation(world)
+  for (const plate of ['PAB 1234', 'PAC-12-34', 'PAD1234', 'H - 1 2', 'CD.7/É']) {
+    await addCar(world, station, { plate })
+  }
+  const rows = await world.db.select({ plate: cars.plate, bare: barePlateSql(cars.plate) }).from(cars)
+  expect(rows.map(({ bare }) => bare)).toEqual(rows.map(({ plate }) => barePlate(plate)))
+})
+
+test('a full name', async () => {
+  const user = await addUser(world, { firstName: 'Zoë Ann', lastName: "d'Andrade" })
+  expect(await world.db.select({ name: fullNameSql }).from(users)).toEqual([{ name: fullName(user) }])
+})

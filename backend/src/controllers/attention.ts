@@ -1,0 +1,84 @@
+import type { api, AttentionItem } from '@rental/contract'
+import { formatInstant, formatMoney, inGuyana, isBefore, reviewTarget, type Instant } from '@rental/rules'
+import { t } from '../lang/i18n'
+import { dismissAlertById } from '../queries/alerts'
+import { getAttention, type Attention } from '../queries/attention'
+import type { Controller } from './controller'
+
+type Item = Omit<AttentionItem, 'since'> & { since: Instant | null }
+
+const DECEMBER = 11
+
+/** An item about a state of affairs, which goes by itself when that is mended. */
+const stateItem = (kind: string, place: Item['place'], message: string, more: Partial<Item> = {}): Item => ({
+  id: kind,
+  kind,
+  message,
+  place,
+  bookingId: null,
+  since: null,
+  dismissible: false,
+  ...more,
+})
+
+const bookingItems = (attention: Attention, kind: 'renter_waiting' | 'car_overdue' | 'car_withdrawn' | 'balance_due') =>
+  attention[kind].map(({ id, plate, startAt, endAt, balanceDue }) => {
+    const time = formatInstant(kind === 'car_overdue' ? endAt : startAt)
+    const message = t(`office.attention.${kind}`, { plate, time, amount: formatMoney(balanceDue) })
+    return stateItem(kind, 'booking', message, { id: `${kind}-${id}`, bookingId: id })
+  })
+
+const openCarItems = ({ openCars }: Attention) =>
+  openCars.map(({ id, plate }) =>
+    stateItem('car_open', 'cars', t('office.attention.car_open', { plate }), { id: `car_open-${id}` }),
+  )
+
+const alertItems = ({ alerts }: Attention) =>
+  alerts.map((alert): Item => ({ ...alert, place: alert.bookingId ? 'booking' : 'cars', dismissible: true }))
+
+const silentCarItems = ({ silentCars: { plates: named, count } }: Attention) => {
+  const plates = named.join(', ') + (count > named.length ? ', …' : '')
+  return count > 0 ? [stateItem('cars_silent', 'cars', t('office.attention.cars_silent', { count, plates }))] : []
+}
+
+const overdueReviewItems = ({ reviews, holidayDates }: Attention, now: Date) => {
+  const daysOff = new Set(holidayDates)
+  const recentlyOverdue = reviews.recent.filter(({ submittedAt }) => isBefore(reviewTarget(submittedAt, daysOff), now))
+  const count = reviews.olderThanADay + recentlyOverdue.length
+  return count > 0 ? [stateItem('reviews_overdue', 'reviews', t('office.attention.reviews_overdue', { count }))] : []
+}
+
+/** From December, next year's are wanted too. */
+const missingHolidayItems = ({ holidayDates }: Attention, now: Date) => {
+  const today = inGuyana(now)
+  const years = today.month() === DECEMBER ? [today.year(), today.year() + 1] : [today.year()]
+  return years
+    .filter((year) => !holidayDates.some((date) => date.startsWith(`${year}-`)))
+    .map((year) =>
+      stateItem('no_holidays', 'holidays', t('office.attention.no_holidays', { year }), { id: `no_holidays-${year}` }),
+    )
+}
+
+const undeliveredItems = ({ undelivered: { since, count } }: Attention) =>
+  count > 0 ? [stateItem('undelivered', 'undelivered', t('office.attention.undelivered', { count }), { since })] : []
+
+export const list: Controller<typeof api.attention> = async (deps) => {
+  const now = deps.clock.now()
+  const attention = await getAttention(deps, now)
+  const mostUrgentFirst = [
+    ...bookingItems(attention, 'renter_waiting'),
+    ...openCarItems(attention),
+    ...alertItems(attention),
+    ...bookingItems(attention, 'car_overdue'),
+    ...bookingItems(attention, 'car_withdrawn'),
+    ...silentCarItems(attention),
+    ...overdueReviewItems(attention, now),
+    ...missingHolidayItems(attention, now),
+    ...undeliveredItems(attention),
+    ...bookingItems(attention, 'balance_due'),
+  ]
+  return { items: mostUrgentFirst, next: null }
+}
+
+export const dismiss: Controller<typeof api.dismissAlert> = (deps, _caller, { params }) =>
+  dismissAlertById(deps, params.id, deps.clock.now())

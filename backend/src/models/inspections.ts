@@ -1,0 +1,42 @@
+import type { Damage, Inspection } from '@rental/contract'
+import { INSPECTION_PHASES } from '@rental/rules'
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
+import { bookings } from './bookings'
+import { cars } from './cars'
+import { id, instant, sequence } from './columns'
+
+export const inspections = pgTable(
+  'inspections',
+  {
+    id: id(),
+    seq: sequence(),
+    bookingId: text()
+      .notNull()
+      .references(() => bookings.id),
+    /** A booking can be moved to another car; its inspection stays with this one. */
+    carId: text()
+      .notNull()
+      .references(() => cars.id),
+    phase: text({ enum: INSPECTION_PHASES }).notNull(),
+    photoKeys: text().array().notNull(),
+    fuelPercent: integer().notNull(),
+    odometer: integer().notNull(),
+    damages: jsonb().$type<Damage[]>().notNull(),
+    /** Only ever added to. */
+    corrections: jsonb().$type<Inspection['corrections']>().notNull().default([]),
+    /** The car reported its odometer, so the typed figure is not the one billed. */
+    carReported: boolean().notNull().default(false),
+    /** A check-out after which the car left the station again. */
+    voided: boolean().notNull().default(false),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.bookingId),
+    index('inspections_with_damage')
+      .on(table.carId, table.seq)
+      .where(sql`${table.damages} <> '[]' or ${table.corrections} <> '[]'`),
+  ],
+)
+
+export type InspectionRow = typeof inspections.$inferSelect

@@ -1,0 +1,105 @@
+import { addMs, CHECK_IN_OPENS_MS, DAY_MS } from '@rental/rules'
+import { and, count, desc, eq, gt, isNull, lt, lte, not, notInArray, sql, type SQL } from 'drizzle-orm'
+import type { Db, DbScope } from '../db/database'
+import { jsonArray, jsonObject } from '../db/json'
+import { alerts } from '../models/alerts'
+import { bookings } from '../models/bookings'
+import { cars } from '../models/cars'
+import { holidays } from '../models/holidays'
+import { outbox } from '../models/outbox'
+import { submissions } from '../models/submissions'
+import { users } from '../models/users'
+import { found } from '../utils/rows'
+import { carInService } from './availability'
+import { bookingCar } from './bookingViews'
+import { hasFailedDelivery } from './outbox'
+import { isActiveSql, isConfirmedSql, isOverdueSql, isSilentSql } from './rules'
+import { inReviewQueue } from './submissions'
+
+const MOST_OF_A_KIND = 50
+const PLATES_NAMED = 5
+
+const bookingsWhere = (db: Db, condition: SQL | undefined) => {
+  const { id, startAt, endAt, balanceDue } = bookings
+  // A bare column in the order would tempt the planner to walk every booking by its start.
+  const earliestFirst = sql`${startAt} + interval '0'`
+  return db
+    .select({ item: jsonObject({ id, startAt, endAt, balanceDue, plate: cars.plate }) })
+    .from(bookings)
+    .innerJoin(cars, bookingCar)
+    .where(condition)
+    .orderBy(earliestFirst)
+    .limit(MOST_OF_A_KIND)
+}
+
+const openAlerts = (db: Db) => {
+  const { id, kind, message, bookingId, createdAt } = alerts
+  return db
+    .select({ item: jsonObject({ id, kind, message, bookingId, since: createdAt }) })
+    .from(alerts)
+    .where(isNull(alerts.dismissedAt))
+    .orderBy(desc(alerts.seq))
+    .limit(MOST_OF_A_KIND)
+}
+
+const unlockedIdleCars = (db: Db) => {
+  const rented = db.select({ id: bookings.carId }).from(bookings).where(isActiveSql)
+  return db
+    .select({ item: jsonObject({ id: cars.id, plate: cars.plate }) })
+    .from(cars)
+    .where(and(not(cars.locked), not(cars.archived), notInArray(cars.id, rented)))
+    .limit(MOST_OF_A_KIND)
+}
+
+const silentCars = (db: Db, now: Date) => {
+  const silent = and(carInService, isSilentSql(now))
+  const plates = db.select({ item: cars.plate }).from(cars).where(silent).orderBy(cars.seq).limit(PLATES_NAMED)
+  return { plates: jsonArray(plates), count: db.$count(cars, silent) }
+}
+
+/** No review target is more than a day off, so only the last day's submissions need working out one by one. */
+const waitingReviews = (db: Db, now: Date) => {
+  const isOld = lt(submissions.submittedAt, addMs(now, -DAY_MS))
+  const inQueue = <Item>(item: SQL<Item>, condition: SQL) =>
+    db
+      .select({ item })
+      .from(submissions)
+      .innerJoin(users, eq(users.id, submissions.userId))
+      .where(and(inReviewQueue, condition))
+  return {
+    olderThanADay: sql`${inQueue(count(), isOld)}`.mapWith(Number),
+    recent: jsonArray(inQueue(jsonObject({ submittedAt: submissions.submittedAt }), not(isOld))),
+  }
+}
+
+const undelivered = (db: Db) => {
+  const oldest = db
+    .select({ since: sql`min(${outbox.createdAt})` })
+    .from(outbox)
+    .where(hasFailedDelivery)
+  const since: SQL<Date | null> = sql`${oldest}`.mapWith(outbox.createdAt)
+  return { since, count: db.$count(outbox, hasFailedDelivery) }
+}
+
+/** One statement, so that the page takes one connection from the renters and not a dozen. */
+export const getAttention = async ({ db }: DbScope, now: Date) => {
+  const checkInOpen = lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS))
+  const carWithdrawn = sql`(not (${carInService}) or ${cars.stationId} <> ${bookings.stationId})`
+  const rows = await db
+    .select({
+      renter_waiting: jsonArray(bookingsWhere(db, and(isConfirmedSql, eq(bookings.excused, true), checkInOpen))),
+      car_overdue: jsonArray(bookingsWhere(db, isOverdueSql(now))),
+      car_withdrawn: jsonArray(bookingsWhere(db, and(isConfirmedSql, carWithdrawn))),
+      balance_due: jsonArray(bookingsWhere(db, gt(bookings.balanceDue, 0))),
+      alerts: jsonArray(openAlerts(db)),
+      openCars: jsonArray(unlockedIdleCars(db)),
+      silentCars: silentCars(db, now),
+      reviews: waitingReviews(db, now),
+      holidayDates: jsonArray(db.select({ item: holidays.date }).from(holidays)),
+      undelivered: undelivered(db),
+    })
+    .from(sql`(select) once`)
+  return found(rows)
+}
+
+export type Attention = Awaited<ReturnType<typeof getAttention>>

@@ -1,0 +1,193 @@
+import { canBecome, type BookingStatus, type Quote } from '@rental/rules'
+import { and, eq, exists, gt, inArray, lte, or, sql } from 'drizzle-orm'
+import type { DbScope, TransactionScope } from '../db/database'
+import { prepared, type Placeholders } from '../db/prepared'
+import { bookingExtras, bookings, slots, type BookingRow } from '../models/bookings'
+import { cars } from '../models/cars'
+import { reminders } from '../models/reminders'
+import { conflict } from '../utils/refusal'
+import { first, found } from '../utils/rows'
+import { isActiveSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
+
+/** Enough to take a booking's row locks in order: its car's first, then its own. */
+export type BookingRef = Pick<BookingRow, 'id' | 'carId'>
+
+const bookingRef = { id: bookings.id, carId: bookings.carId }
+
+export const getBooking = async ({ db }: DbScope, id: string) =>
+  found(await db.select().from(bookings).where(eq(bookings.id, id)))
+
+/** Every change to a booking starts here, so that two changes never interleave. */
+export const bookingForUpdate = async ({ db }: TransactionScope, id: string) =>
+  found(await db.select().from(bookings).where(eq(bookings.id, id)).for('no key update'))
+
+export const bookingsOfUserForUpdate = ({ db }: TransactionScope, userId: string) =>
+  db
+    .select({ status: bookings.status, balanceDue: bookings.balanceDue })
+    .from(bookings)
+    .where(eq(bookings.userId, userId))
+    .orderBy(bookings.id)
+    .for('no key update')
+
+/** The car's confirmed bookings that start by `startsBy`, or whose renters were told that it was overdue. */
+export const nextBookingsForUpdate = ({ db }: TransactionScope, carId: string, startsBy: Date) => {
+  const warning = db
+    .select({ kind: reminders.kind })
+    .from(reminders)
+    .where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
+  // A car has few slots, while its bookings are its whole history.
+  const openIds = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, carId))
+  return db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        sql`${bookings.id} = any(array${openIds})`,
+        isConfirmedSql,
+        or(lte(bookings.startAt, startsBy), exists(warning)),
+      ),
+    )
+    .for('no key update')
+}
+
+export const findActiveBooking = async ({ db }: DbScope, carId: string) =>
+  first(
+    await db
+      .select()
+      .from(bookings)
+      .where(and(eq(bookings.carId, carId), isActiveSql)),
+  ) ?? null
+
+export const listConfirmedBookings = ({ db }: DbScope, userId: string) =>
+  db
+    .select(bookingRef)
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), isConfirmedSql))
+
+export const countOpenBookings = ({ db }: DbScope, userId: string) =>
+  db.$count(bookings, and(eq(bookings.userId, userId), isOpenSql))
+
+export const listBalancesDue = ({ db }: DbScope, userId: string) =>
+  db
+    .select({ bookingId: bookings.id, amount: bookings.balanceDue })
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), gt(bookings.balanceDue, 0)))
+    .orderBy(bookings.id)
+
+export const listDepositsDue = ({ db }: DbScope, now: Date, take: number) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(lte(bookings.depositDueAt, now))
+    .orderBy(bookings.depositDueAt)
+    .limit(take)
+
+/** Confirmed bookings whose start has passed, each with what may keep its renter from the car. */
+export const listStartedBookings = ({ db }: DbScope, now: Date) =>
+  db
+    .select({
+      ...bookingRef,
+      status: bookings.status,
+      startAt: bookings.startAt,
+      endAt: bookings.endAt,
+      checkInStartedAt: bookings.checkInStartedAt,
+      excused: bookings.excused,
+      carBack: isCarBackSql,
+      inMaintenance: cars.inMaintenance,
+    })
+    .from(bookings)
+    .innerJoin(cars, eq(cars.id, bookings.carId))
+    .where(and(isConfirmedSql, lte(bookings.startAt, now)))
+
+/** Bookings that wait for staff to confirm the odometer, of cars whose next booking starts by `startsBy`. */
+export const listDoubtfulReturns = ({ db }: DbScope, startsBy: Date) => {
+  const wantedCars = db
+    .select({ id: bookings.carId })
+    .from(bookings)
+    .where(and(isConfirmedSql, lte(bookings.startAt, startsBy)))
+  return db
+    .select(bookingRef)
+    .from(bookings)
+    .where(and(isActiveSql, eq(bookings.odometerInDoubt, true), inArray(bookings.carId, wantedCars)))
+}
+
+export type NewBooking = Pick<
+  BookingRow,
+  | 'id'
+  | 'userId'
+  | 'carId'
+  | 'stationId'
+  | 'protectionPlanId'
+  | 'startAt'
+  | 'endAt'
+  | 'terms'
+  | 'createdAt'
+  | 'quotedTotal'
+  | 'paymentId'
+  | 'depositHoldId'
+  | 'depositState'
+  | 'depositDueAt'
+>
+
+export const insertBooking = prepared('insert_booking', (db, booking: Placeholders<NewBooking>) =>
+  db.insert(bookings).values({
+    id: booking.id,
+    status: 'confirmed',
+    userId: booking.userId,
+    carId: booking.carId,
+    stationId: booking.stationId,
+    protectionPlanId: booking.protectionPlanId,
+    startAt: booking.startAt,
+    endAt: booking.endAt,
+    terms: booking.terms,
+    createdAt: booking.createdAt,
+    quotedTotal: booking.quotedTotal,
+    paymentId: booking.paymentId,
+    depositHoldId: booking.depositHoldId,
+    depositState: booking.depositState,
+    depositDueAt: booking.depositDueAt,
+  }),
+)
+
+const upsertExtras = prepared(
+  'save_booking_extras',
+  (db, args: Placeholders<{ bookingId: string; linesJson: string }>) =>
+    db
+      .insert(bookingExtras)
+      .select(
+        sql`select ${args.bookingId}::text, *
+        from json_to_recordset(${args.linesJson}::json) as line("extraId" text, qty integer, "lineTotal" bigint)`,
+      )
+      .onConflictDoUpdate({
+        target: [bookingExtras.bookingId, bookingExtras.extraId],
+        set: { lineTotal: sql`excluded.line_total` },
+      }),
+)
+
+export const saveBookingExtras = async (scope: DbScope, bookingId: string, lines: Quote['extras']) => {
+  if (lines.length > 0) {
+    await upsertExtras(scope, { bookingId, linesJson: JSON.stringify(lines) })
+  }
+}
+
+export type BookingChanges = Partial<Omit<BookingRow, 'id' | 'status'>>
+
+const writeBooking = async ({ db }: TransactionScope, id: string, changes: Partial<BookingRow>) =>
+  found(await db.update(bookings).set(changes).where(eq(bookings.id, id)).returning())
+
+/** Takes a booking that was read for update, and answers it as changed. */
+export const updateBooking = (tx: TransactionScope, booking: BookingRow, changes: BookingChanges) =>
+  writeBooking(tx, booking.id, changes)
+
+/** The only way to change a status, so that none escapes the booking's state table. */
+export const updateBookingStatus = (
+  tx: TransactionScope,
+  booking: BookingRow,
+  status: BookingStatus,
+  changes: BookingChanges,
+) => {
+  if (!canBecome(booking.status, status)) {
+    throw conflict('wrong_state')
+  }
+  return writeBooking(tx, booking.id, { ...changes, status })
+}

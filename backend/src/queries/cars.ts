@@ -1,0 +1,168 @@
+import type { Car } from '@rental/contract'
+import { and, eq, gt, not, sql } from 'drizzle-orm'
+import type { DbScope, TransactionScope } from '../db/database'
+import { limitFrom, prepared, type Placeholders } from '../db/prepared'
+import { bookings, slots } from '../models/bookings'
+import { cars } from '../models/cars'
+import { stations } from '../models/stations'
+import { newId } from '../utils/ids'
+import type { PageRange } from '../utils/paging'
+import { first, found } from '../utils/rows'
+import {
+  carBlockedAsOverdue,
+  carFree,
+  carInService,
+  carOnSale,
+  stationOpen,
+  type AvailabilityArgs,
+  type CarSearch,
+} from './availability'
+import { archiveRecord, liveRecord, liveRecordsAfter } from './catalogRecords'
+
+type NewCar = Omit<typeof cars.$inferInsert, 'id'>
+
+export const carSummaryFields = {
+  plate: cars.plate,
+  model: cars.model,
+  seats: cars.seats,
+  transmission: cars.transmission,
+  fuel: cars.fuel,
+  photoKey: cars.photoKey,
+}
+
+export const rateFields = {
+  hourlyRate: cars.hourlyRate,
+  dailyRate: cars.dailyRate,
+  kmPerDayIncluded: cars.kmPerDayIncluded,
+  extraKmRate: cars.extraKmRate,
+}
+
+// Without the order, the planner takes the exclusion constraint's index, which is several times slower to search.
+const carStatus = sql<Car['status']>`case
+  when ${cars}.in_maintenance then 'maintenance'
+  when (
+    select driven.car_id from ${bookings} driven where driven.car_id = ${cars}.id and driven.status = 'active'
+  ) is not null then 'in_use'
+  when (
+    select sold.car_id from ${slots} sold
+    where sold.car_id = ${cars}.id and sold.booking_id is not null order by sold.end_at limit 1
+  ) is not null then 'reserved'
+  else 'available'
+end`
+
+/** What a renter may know of a car. */
+const carFields = { id: cars.id, stationId: cars.stationId, ...carSummaryFields, ...rateFields, status: carStatus }
+
+const adminFields = {
+  ...carFields,
+  deviceId: cars.deviceId,
+  lastLat: cars.lastLat,
+  lastLng: cars.lastLng,
+  reportedAt: cars.reportedAt,
+}
+
+export type StationSearch = CarSearch & PageRange & { stationId: string }
+
+const atOpenStation = ({ stationId, after }: Placeholders<StationSearch>) =>
+  and(
+    sql`${cars.stationId} = (select ${stations.id} from ${stations} where ${stations.id} = ${stationId} and ${stationOpen})`,
+    gt(cars.seq, after),
+    carInService,
+  )
+
+export const listFreeCars = prepared('free_cars', (db, search: Placeholders<StationSearch>) =>
+  db
+    .select({ ...carFields, seq: cars.seq })
+    .from(cars)
+    .where(and(atOpenStation(search), carFree(search)))
+    .orderBy(cars.seq)
+    .limit(limitFrom(search)),
+)
+
+// A gap always opens at the end of some slot: the first end after which nothing begins too soon.
+const nextFreeAt = (search: Placeholders<StationSearch>) =>
+  sql`case when not ${carBlockedAsOverdue(search)} then (
+    select gap.end_at from ${slots} gap
+    where gap.car_id = ${cars}.id and gap.end_at > ${search.startAt} and not exists (
+      select from ${slots} later
+      where later.car_id = gap.car_id and later.end_at > gap.end_at
+        and later.start_at < gap.end_at + (${search.endAt}::timestamptz - ${search.startAt}::timestamptz)
+    ) order by gap.end_at limit 1
+  ) end`.mapWith(slots.endAt)
+
+export const listTakenCars = prepared('taken_cars', (db, search: Placeholders<StationSearch>) =>
+  db
+    .select({ ...carFields, seq: cars.seq, nextFreeAt: nextFreeAt(search) })
+    .from(cars)
+    .where(and(atOpenStation(search), sql`not (${carFree(search)})`))
+    .orderBy(cars.seq)
+    .limit(limitFrom(search)),
+)
+
+export const listAllCars = ({ db }: DbScope, { after, take }: PageRange) =>
+  db
+    .select({ ...adminFields, seq: cars.seq })
+    .from(cars)
+    .where(liveRecordsAfter(cars, after))
+    .orderBy(cars.seq)
+    .limit(take)
+
+/** A car to which a booking might be moved, and whether it could be sold for the booking's times. */
+export const findReplacementCar = async ({ db }: DbScope, id: string, args: AvailabilityArgs) =>
+  first(
+    await db
+      .select({
+        model: cars.model,
+        plate: cars.plate,
+        station: { id: stations.id, name: stations.name, address: stations.address },
+        usable: sql<boolean>`${carOnSale} and not ${carBlockedAsOverdue(args)}`,
+      })
+      .from(cars)
+      .innerJoin(stations, eq(stations.id, cars.stationId))
+      .where(liveRecord(cars, id)),
+  )
+
+export const countCarsAtStation = ({ db }: DbScope, stationId: string) =>
+  db.$count(cars, and(eq(cars.stationId, stationId), not(cars.archived)))
+
+export const countCarsWithPhoto = ({ db }: DbScope, photoKey: string) => db.$count(cars, eq(cars.photoKey, photoKey))
+
+/** Whether the tracker belongs to a removed car that still has a slot. */
+export const isDeviceStillBooked = async ({ db }: DbScope, deviceId: string) => {
+  const booked = await db
+    .select({ id: cars.id })
+    .from(cars)
+    .innerJoin(slots, eq(slots.carId, cars.id))
+    .where(and(eq(cars.deviceId, deviceId), eq(cars.archived, true)))
+    .limit(1)
+  return booked.length > 0
+}
+
+export const carForUpdate = async ({ db }: TransactionScope, id: string) =>
+  found(await db.select().from(cars).where(eq(cars.id, id)).for('no key update'))
+
+/** Always in one order, so that two transactions never wait for each other. */
+export const carsForUpdate = async (tx: TransactionScope, ids: string[]) => {
+  for (const id of [...new Set(ids)].sort()) {
+    await carForUpdate(tx, id)
+  }
+}
+
+export const insertCar = async ({ db }: DbScope, car: NewCar) =>
+  found(
+    await db
+      .insert(cars)
+      .values({ ...car, id: newId() })
+      .returning(adminFields),
+  )
+
+export const updateCar = async ({ db }: DbScope, id: string, changes: Partial<NewCar>) =>
+  found(
+    await db
+      .update(cars)
+      .set({ ...changes, id })
+      .where(eq(cars.id, id))
+      .returning(adminFields),
+  )
+
+export const archiveCar = (scope: DbScope, id: string) => archiveRecord(scope, cars, id)

@@ -1,0 +1,100 @@
+import { GUYANA_OFFSET_MINUTES } from '@rental/rules'
+import { and, eq, lt, sql } from 'drizzle-orm'
+import type { DbScope, TransactionScope } from '../db/database'
+import { prepared, type Placeholders } from '../db/prepared'
+import { attempts } from '../models/attempts'
+import { bookings } from '../models/bookings'
+import { cars } from '../models/cars'
+import { ledger, ledgerOutcomes, movementState, unsettled } from '../models/ledger'
+import { receipts } from '../models/receipts'
+import { hasRows } from '../utils/rows'
+import type { Movement } from './unsettled'
+import { fullNameOf } from './users'
+
+type NewMovement = Omit<typeof ledger.$inferSelect, 'seq'> & Movement
+
+/** The only writer of the ledger. The movement is unsettled until it has an outcome. */
+export const insertMovement = prepared('insert_movement', (db, movement: Placeholders<NewMovement>) => {
+  const { id, bookingId, attemptId } = movement
+  const { kind, purpose, amount, parentId, createdAt } = movement
+  const { instruction, lease, dueAt, sentAt } = movement
+  const entry = db.insert(ledger).values({ id, bookingId, attemptId, kind, purpose, amount, parentId, createdAt })
+  return db
+    .with(db.$with('entry').as(entry))
+    .insert(unsettled)
+    .values({ id, bookingId, attemptId, instruction, lease, dueAt, sentAt })
+})
+
+type NewOutcome = typeof ledgerOutcomes.$inferSelect & { lease: number | null }
+
+const settleMovement = prepared('insert_outcome', (db, args: Placeholders<NewOutcome>) => {
+  const sameLease = sql`${unsettled.lease} = coalesce(${args.lease}, ${unsettled.lease})`
+  const settled = db
+    .delete(unsettled)
+    .where(and(eq(unsettled.id, args.movementId), sameLease))
+    .returning({ id: unsettled.id })
+  return db
+    .with(db.$with('settled').as(settled))
+    .insert(ledgerOutcomes)
+    .select(
+      sql`select id, ${args.succeeded}::boolean, ${args.message}::text, ${args.settledAt}::timestamptz from settled`,
+    )
+    .returning({ id: ledgerOutcomes.movementId })
+})
+
+/** False if the movement has an outcome already or, when a `lease` is given, if someone has taken a newer one. */
+export const insertOutcome = async (tx: TransactionScope, outcome: NewOutcome) =>
+  hasRows(await settleMovement(tx, outcome))
+
+/** Oldest first. */
+export const listLedgerEntries = ({ db }: DbScope, bookingId: string) =>
+  db
+    .select({
+      id: ledger.id,
+      kind: ledger.kind,
+      purpose: ledger.purpose,
+      amount: ledger.amount,
+      parentId: ledger.parentId,
+      attemptId: ledger.attemptId,
+      state: movementState,
+      /** An attempt's money counts towards the booking only once the attempt has succeeded. */
+      belongsToBooking: sql<boolean>`coalesce(${attempts.state} = 'succeeded', true)`,
+    })
+    .from(ledger)
+    .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
+    .leftJoin(attempts, eq(attempts.id, ledger.attemptId))
+    .where(eq(ledger.bookingId, bookingId))
+    .orderBy(ledger.seq)
+
+/** Where a batch of the export begins: after this instant and place in the ledger. */
+export type LedgerPosition = Pick<typeof ledger.$inferSelect, 'createdAt' | 'seq'>
+
+export const listLedgerForExport = ({ db }: DbScope, after: LedgerPosition, until: Date, take: number) =>
+  db
+    .select({
+      seq: ledger.seq,
+      createdAt: ledger.createdAt,
+      time: sql<string>`to_char(
+        ${ledger.createdAt} at time zone make_interval(mins => ${GUYANA_OFFSET_MINUTES}), 'YYYY-MM-DD HH24:MI:SS'
+      )`,
+      kind: ledger.kind,
+      purpose: ledger.purpose,
+      amount: ledger.amount,
+      state: movementState,
+      invoice: receipts.number,
+      renter: sql<string | null>`coalesce(${receipts.renterName}, ${fullNameOf(bookings.userId)})`,
+      plate: cars.plate,
+      booking: bookings.id,
+      movement: ledger.id,
+      message: ledgerOutcomes.message,
+    })
+    .from(ledger)
+    .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
+    .leftJoin(bookings, eq(bookings.id, ledger.bookingId))
+    .leftJoin(receipts, eq(receipts.bookingId, ledger.bookingId))
+    .leftJoin(cars, eq(cars.id, bookings.carId))
+    .where(
+      and(sql`(${ledger.createdAt}, ${ledger.seq}) > (${after.createdAt}, ${after.seq})`, lt(ledger.createdAt, until)),
+    )
+    .orderBy(ledger.createdAt, ledger.seq)
+    .limit(take)

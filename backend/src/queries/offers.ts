@@ -1,0 +1,58 @@
+import { and, eq, sql } from 'drizzle-orm'
+import type { DbScope } from '../db/database'
+import { jsonArray, jsonObject } from '../db/json'
+import { prepared, type Placeholders } from '../db/prepared'
+import { cars } from '../models/cars'
+import { extras } from '../models/extras'
+import { protectionPlans } from '../models/protectionPlans'
+import { stations } from '../models/stations'
+import { first } from '../utils/rows'
+import { carBlockedAsOverdue, carOnSale, type AvailabilityArgs } from './availability'
+import { rateFields } from './cars'
+import { extraFields } from './extras'
+import { planFields, planOnSale } from './protectionPlans'
+
+interface OfferArgs extends AvailabilityArgs {
+  carId: string
+  protectionPlanId: string
+  extraIds: string[]
+}
+
+/** Everything that prices an order, in one row. There is none for an unknown car. */
+export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) => {
+  const { name, pricePerDay, deductible, deposit } = planFields
+  const chosenExtras = db
+    .select({ item: jsonObject(extraFields) })
+    .from(extras)
+    .where(sql`${extras.id} = any(${args.extraIds}::text[]) and not ${extras.archived}`)
+  return db
+    .select({
+      stationId: cars.stationId,
+      rates: rateFields,
+      plan: { name, pricePerDay, deductible, deposit },
+      extras: jsonArray(chosenExtras),
+      onSale: carOnSale,
+      overdue: carBlockedAsOverdue(args),
+    })
+    .from(cars)
+    .innerJoin(stations, eq(stations.id, cars.stationId))
+    .leftJoin(protectionPlans, and(eq(protectionPlans.id, args.protectionPlanId), planOnSale))
+    .where(eq(cars.id, args.carId))
+})
+
+const selectPickUp = prepared('pick_up', (db, args: Placeholders<{ carId: string; stationId: string }>) =>
+  db
+    .select({
+      car: { model: cars.model, plate: cars.plate },
+      station: { name: stations.name, address: stations.address },
+    })
+    .from(cars)
+    .innerJoin(stations, eq(stations.id, cars.stationId))
+    .where(and(eq(cars.id, args.carId), eq(stations.id, args.stationId), carOnSale)),
+)
+
+/** Undefined if the car is no longer on sale at that station. */
+export const findPickUp = async (scope: DbScope, carId: string, stationId: string) =>
+  first(await selectPickUp(scope, { carId, stationId }))
+
+export type PickUp = NonNullable<Awaited<ReturnType<typeof findPickUp>>>

@@ -1,0 +1,71 @@
+import { addMs, CHECK_IN_OPENS_MS, MINUTE_MS, OVERDUE_BLOCK_MS, UNFINISHED_RETURN_MS } from '@rental/rules'
+import { and, eq, gt, gte, isNull, lt, lte, not, notExists, sql, type SQL } from 'drizzle-orm'
+import type { DbScope } from '../db/database'
+import { bookings, type BookingRow } from '../models/bookings'
+import { cars } from '../models/cars'
+import { reminders, type ReminderKind } from '../models/reminders'
+import { hasRows } from '../utils/rows'
+import { overdueCarIds } from './availability'
+import { isActiveSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOverdueSql } from './rules'
+
+const ENDING_SOON_MS = 30 * MINUTE_MS
+
+interface Schedule {
+  /** The instant that the reminder is about. If that moves, the reminder is sent again. */
+  about: 'startAt' | 'endAt' | 'actualEndAt'
+  isDue(now: Date): SQL | undefined
+}
+
+const SCHEDULES: Record<ReminderKind, Schedule> = {
+  check_in_open: {
+    about: 'startAt',
+    isDue: (now) =>
+      and(
+        isConfirmedSql,
+        lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS)),
+        gte(bookings.startAt, now),
+        isNull(bookings.checkInStartedAt),
+        isCarBackSql,
+      ),
+  },
+  ending: {
+    about: 'endAt',
+    isDue: (now) => and(isDrivingSql, lte(bookings.endAt, addMs(now, ENDING_SOON_MS)), gt(bookings.endAt, now)),
+  },
+  late: { about: 'endAt', isDue: isOverdueSql },
+  car_overdue: {
+    about: 'startAt',
+    isDue: (now) =>
+      and(
+        isConfirmedSql,
+        lt(bookings.startAt, addMs(now, OVERDUE_BLOCK_MS)),
+        sql`${bookings.carId} in ${overdueCarIds(now)}`,
+      ),
+  },
+  unfinished_return: {
+    about: 'actualEndAt',
+    isDue: (now) =>
+      and(isActiveSql, not(bookings.odometerInDoubt), lte(bookings.actualEndAt, addMs(now, -UNFINISHED_RETURN_MS))),
+  },
+}
+
+export const listRemindersDue = ({ db }: DbScope, kind: ReminderKind, now: Date) => {
+  const { about, isDue } = SCHEDULES[kind]
+  const sent = db
+    .select({ kind: reminders.kind })
+    .from(reminders)
+    .where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, kind), eq(reminders.about, bookings[about])))
+  return db
+    .select({ id: bookings.id, booking: bookings, car: { model: cars.model, plate: cars.plate } })
+    .from(bookings)
+    .innerJoin(cars, eq(cars.id, bookings.carId))
+    .where(and(isDue(now), notExists(sent)))
+}
+
+/** False if the reminder is recorded already. */
+export const insertReminder = async ({ db }: DbScope, kind: ReminderKind, booking: BookingRow) => {
+  const about = booking[SCHEDULES[kind].about] ?? booking.endAt
+  return hasRows(
+    await db.insert(reminders).values({ bookingId: booking.id, kind, about }).onConflictDoNothing().returning(),
+  )
+}

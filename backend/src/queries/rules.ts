@@ -1,0 +1,35 @@
+import { addMs, CAR_SILENT_MS, COMMAND_MS, OPEN_STATUSES } from '@rental/rules'
+import { gte, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import type { OrPlaceholder } from '../db/prepared'
+import { attempts } from '../models/attempts'
+import { bookings } from '../models/bookings'
+import { cars } from '../models/cars'
+import { lockCommands } from '../models/commands'
+
+// The rules that a query needs in SQL. Each is named for its twin in @rental/rules, and ruleTwins.test.ts checks that
+// the two agree. Statuses are written into the SQL, so that a prepared statement can use the partial indexes.
+
+type Now = OrPlaceholder<Date>
+
+export const isOpenSql = inArray(bookings.status, OPEN_STATUSES).inlineParams()
+
+export const isConfirmedSql = sql`${bookings.status} = 'confirmed'`
+
+export const isActiveSql = sql`${bookings.status} = 'active'`
+
+export const isDrivingSql = sql`(${isActiveSql} and ${bookings.actualEndAt} is null)`
+
+export const isOverdueSql = (now: Now) => sql`(${isDrivingSql} and ${lt(bookings.endAt, now)})`
+
+export const isCarBackSql = sql<boolean>`((
+  select other.id from ${bookings} other
+  where other.car_id = ${bookings}.car_id and other.status = 'active' and other.id <> ${bookings}.id
+) is null)`
+
+export const isSilentSql = (now: Date) =>
+  sql`(${isNull(cars.reportedAt)} or ${lte(cars.reportedAt, addMs(now, -CAR_SILENT_MS))})`
+
+export const hasTimedOutSql = (now: Date) =>
+  or(lte(lockCommands.sentAt, addMs(now, -COMMAND_MS)), gte(lockCommands.sentAt, addMs(now, COMMAND_MS)))
+
+export const attemptLapsedSql = (now: Date) => lte(attempts.lapsesAt, now)

@@ -1,0 +1,41 @@
+import { and, eq } from 'drizzle-orm'
+import type { DbScope, TransactionScope } from '../db/database'
+import { prepared, type Placeholders } from '../db/prepared'
+import { sessions } from '../models/sessions'
+import { users } from '../models/users'
+import { first } from '../utils/rows'
+import { accountFields, type Account } from './users'
+
+export type Caller = Account & { sessionId: string }
+
+export interface SessionRef {
+  sessionId: string
+  userId: string
+}
+
+const selectCaller = prepared('caller_of_session', (db, { sessionId, userId }: Placeholders<SessionRef>) =>
+  db
+    .select({ ...accountFields, sessionId: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sessionId), eq(users.id, userId))),
+)
+
+export const findCaller = async (scope: DbScope, session: SessionRef) =>
+  first<Caller>(await selectCaller(scope, session))
+
+/** Keeps the session from ending until the transaction does. Undefined if it has ended already. */
+export const findSessionForShare = async ({ db }: TransactionScope, id: string) =>
+  first(await db.select().from(sessions).where(eq(sessions.id, id)).for('key share'))
+
+export const insertSession = async ({ db }: DbScope, session: typeof sessions.$inferInsert) => {
+  await db.insert(sessions).values(session)
+}
+
+export const deleteSession = async ({ db }: DbScope, id: string) => {
+  await db.delete(sessions).where(eq(sessions.id, id))
+}
+
+export const deleteSessionsOfUser = async ({ db }: DbScope, userId: string) => {
+  await db.delete(sessions).where(eq(sessions.userId, userId))
+}

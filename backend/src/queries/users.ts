@@ -1,0 +1,95 @@
+import type { SavedCard } from '@rental/contract'
+import { isStaff, USER_ROLES } from '@rental/rules'
+import { eq, getTableColumns, inArray, sql, type SQLWrapper } from 'drizzle-orm'
+import type { DbScope, TransactionScope } from '../db/database'
+import { prepared, type Placeholders } from '../db/prepared'
+import { bookings } from '../models/bookings'
+import { users, type UserRow } from '../models/users'
+import { first, found, hasRows } from '../utils/rows'
+
+/** The SQL twin of `fullName`. */
+export const fullNameSql = sql<string | null>`${users}.first_name || ' ' || ${users}.last_name`
+
+export const fullNameOf = (userId: SQLWrapper | string | null) =>
+  sql`(select ${fullNameSql} from ${users} where ${users.id} = ${userId})`
+
+const { passwordHash: _passwordHash, ...userColumns } = getTableColumns(users)
+
+/** A user as the use cases see one: with what they owe, and without the password hash. No reply holds it whole. */
+export const accountFields = {
+  ...userColumns,
+  balanceDue: sql`(
+    select coalesce(sum(owing.balance_due), 0) from ${bookings} owing
+    where owing.user_id = ${users}.id and owing.balance_due > 0
+  )`.mapWith(Number),
+}
+
+export const getAccount = async ({ db }: DbScope, id: string) =>
+  found(await db.select(accountFields).from(users).where(eq(users.id, id)))
+
+export type Account = Awaited<ReturnType<typeof getAccount>>
+
+const credentials = { id: users.id, passwordHash: users.passwordHash }
+
+export const findCredentials = async ({ db }: DbScope, email: string) =>
+  first(await db.select(credentials).from(users).where(eq(users.email, email)))
+
+export const findCredentialsForUpdate = async ({ db }: TransactionScope, email: string) =>
+  first(await db.select(credentials).from(users).where(eq(users.email, email)).for('no key update'))
+
+const selectForUpdate = prepared('user_for_update', (db, { id }: Placeholders<{ id: string }>) =>
+  db.select().from(users).where(eq(users.id, id)).for('no key update'),
+)
+
+/** Every change to an account starts here, so that two changes never interleave. */
+export const userForUpdate = async (tx: TransactionScope, id: string) => found(await selectForUpdate(tx, { id }))
+
+/** The processor's token for the user's saved card. */
+export const findCardToken = async ({ db }: DbScope, id: string) => {
+  const [user] = await db.select({ token: users.paymentCustomerId }).from(users).where(eq(users.id, id))
+  return user?.token ?? undefined
+}
+
+export const listStaff = ({ db }: DbScope) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      inArray(
+        users.role,
+        USER_ROLES.filter((role) => isStaff({ role })),
+      ),
+    )
+
+/** False if the email is taken. */
+export const insertUser = async ({ db }: DbScope, user: typeof users.$inferInsert) =>
+  hasRows(await db.insert(users).values(user).onConflictDoNothing().returning({ id: users.id }))
+
+/** An account that has the email already gets only the role and the password. Answers the account's id. */
+export const upsertUserRole = async ({ db }: DbScope, user: typeof users.$inferInsert) => {
+  const saved = await db
+    .insert(users)
+    .values(user)
+    .onConflictDoUpdate({ target: users.email, set: { role: user.role, passwordHash: user.passwordHash } })
+    .returning({ id: users.id })
+  return found(saved).id
+}
+
+export const updateUser = async ({ db }: DbScope, id: string, changes: Partial<UserRow>) =>
+  found(
+    await db
+      .update(users)
+      .set({ ...changes, id })
+      .where(eq(users.id, id))
+      .returning(accountFields),
+  )
+
+export const saveCard = prepared(
+  'save_card',
+  (db, args: Placeholders<{ userId: string; card: SavedCard | null; token: string | null }>) =>
+    db.update(users).set({ card: args.card, paymentCustomerId: args.token }).where(eq(users.id, args.userId)),
+)
+
+export const deleteUser = async ({ db }: DbScope, id: string) => {
+  await db.delete(users).where(eq(users.id, id))
+}

@@ -1,0 +1,33 @@
+import { id } from '@rental/contract'
+import express, { Router, type Request, type RequestHandler } from 'express'
+import * as challenges from '../controllers/challenges'
+import type { Dependencies } from '../services/dependencies'
+import { CHALLENGE_PATH } from '../services/payments/attempts'
+import { notFound } from '../utils/refusal'
+
+/** The bank's page runs its own scripts and is framed by the app. The sandbox keeps it out of our origin. */
+const asForeignPage: RequestHandler = (_request, response, next) => {
+  response.set({ 'Content-Security-Policy': 'sandbox allow-forms allow-scripts', 'Cache-Control': 'no-store' })
+  response.removeHeader('X-Frame-Options')
+  // Browsers refuse to show a sandboxed page that has an opener policy.
+  response.removeHeader('Cross-Origin-Opener-Policy')
+  next()
+}
+
+const attemptIdOf = ({ params }: Request) => {
+  const { data } = id.safeParse(params.id)
+  if (!data) {
+    throw notFound()
+  }
+  return data
+}
+
+/** The pages that a browser passes through in 3-D Secure. */
+export const challengePages = (deps: Dependencies) =>
+  Router()
+    .get(`${CHALLENGE_PATH}/:id`, asForeignPage, async (request, response) => {
+      response.send(await challenges.show(deps, attemptIdOf(request)))
+    })
+    .post(`${CHALLENGE_PATH}/:id`, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
+      response.send(await challenges.finish(deps, attemptIdOf(request), request.body ?? {}))
+    })

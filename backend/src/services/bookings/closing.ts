@@ -1,0 +1,87 @@
+import { formatMoney, oneHourFee, priceRental, returnCharge, type Instant } from '@rental/rules'
+import { t } from '../../lang/i18n'
+import type { BookingRow } from '../../models/bookings'
+import type { ReceiptRow } from '../../models/receipts'
+import { updateBooking, updateBookingStatus } from '../../queries/bookings'
+import { findReceipt } from '../../queries/receipts'
+import { deleteSlotsOfBooking } from '../../queries/slots'
+import { conflict, invalid } from '../../utils/refusal'
+import type { Transaction } from '../dependencies'
+import { invoiceEmail, refundEmail } from '../emails/bookingEmails'
+import { queueEmail } from '../emails/outbox'
+import { withdrawHoldAlert } from '../payments/deposits'
+import { reconcile } from '../payments/reconcile'
+import { creditReceipt, issueReceipt, totalsOf, type Bill } from './receipts'
+
+/** `why` is a sentence for the renter's email. */
+type Closure = { status: 'cancelled'; fee: boolean; why: string } | { status: 'no_show' } | { status: 'completed' }
+
+const rentalBill = (booking: BookingRow, now: Instant): Bill => {
+  const { terms, kmStart, kmEnd } = booking
+  const quote = priceRental(terms, booking)
+  const kmDriven = kmStart === null || kmEnd === null ? 0 : kmEnd - kmStart
+  const charge = returnCharge(booking, booking.actualEndAt ?? now, kmDriven)
+  const lines = [
+    { label: t('payments.invoice.rental'), qty: quote.hours, amount: quote.base },
+    { label: t('payments.invoice.protection', terms.plan), qty: quote.days, amount: quote.protection },
+    ...terms.extras.map(({ label, qty }, index) => ({ label, qty, amount: quote.extras[index]?.lineTotal ?? 0 })),
+    { label: t('payments.invoice.late'), qty: charge.lateHours, amount: charge.lateFee },
+    { label: t('payments.invoice.extraKm'), qty: charge.extraKm, amount: charge.extraKmFee },
+  ]
+  return { lines: lines.filter((line) => line.qty > 0), parts: [quote, charge] }
+}
+
+const billFor = (booking: BookingRow, closure: Closure, now: Instant): Bill => {
+  if (closure.status === 'completed') {
+    return rentalBill(booking, now)
+  }
+  if (closure.status === 'cancelled' && !closure.fee) {
+    return { lines: [], parts: [] }
+  }
+  const fee = oneHourFee(booking.terms.rates)
+  return { lines: [{ label: t(`payments.invoice.${closure.status}`), qty: 1, amount: fee.subtotal }], parts: [fee] }
+}
+
+const closingEmail = (booking: BookingRow, closure: Closure, receipt: ReceiptRow) => {
+  if (closure.status === 'completed') {
+    return invoiceEmail(receipt, t('payments.invoice.completed'))
+  }
+  const why = closure.status === 'cancelled' ? closure.why : t('payments.closed.missed')
+  return refundEmail(booking, closure.status, why, receipt)
+}
+
+/** The one way in which a booking ends. Its money moves after the commit: see `settleBooking`. */
+export const closeBooking = async (tx: Transaction, booking: BookingRow, closure: Closure) => {
+  const bill = billFor(booking, closure, tx.clock.now())
+  const finalTotal = totalsOf(bill).total
+  const closed = await updateBookingStatus(tx, booking, closure.status, { finalTotal, depositDueAt: null })
+  await deleteSlotsOfBooking(tx, booking.id)
+  await withdrawHoldAlert(tx, booking)
+  const reconciled = await reconcile(tx, closed)
+  const receipt = await issueReceipt(tx, closed, bill)
+  await queueEmail(tx, booking.userId, closingEmail(closed, closure, receipt))
+  return reconciled.booking
+}
+
+/** Takes `amount`, VAT included, off a closed booking, and off any balance due first. False if `key` has done so. */
+export const refundPart = async (tx: Transaction, booking: BookingRow, amount: number, key: string) => {
+  const receipt = await findReceipt(tx, booking.id)
+  if (!receipt) {
+    throw conflict('wrong_state')
+  }
+  const earlier = receipt.refunds.find((refund) => refund.key === key)
+  if (earlier) {
+    if (earlier.amount !== amount) {
+      throw conflict('key_reused')
+    }
+    return false
+  }
+  if (amount > receipt.total) {
+    throw invalid({ amount: t('payments.refundTooLarge', { amount: formatMoney(receipt.total) }) })
+  }
+  const credited = await creditReceipt(tx, receipt, amount, key)
+  await reconcile(tx, await updateBooking(tx, booking, { finalTotal: credited.total }))
+  const intro = t('payments.invoice.amended', { amount: formatMoney(amount) })
+  await queueEmail(tx, booking.userId, invoiceEmail(credited, intro))
+  return true
+}

@@ -1,0 +1,91 @@
+import { addMs, DEFERRED_HOLD_LEAD_MS, deferredHoldAt, periodProblem, priceRental } from '@rental/rules'
+import { pipelined } from '../../db/pipelined'
+import type { BookingIntent } from '../../models/attempts'
+import { setAttemptState, type Attempt } from '../../queries/attempts'
+import { insertBooking, saveBookingExtras, type NewBooking } from '../../queries/bookings'
+import { findPickUp } from '../../queries/offers'
+import { assignReservation } from '../../queries/slots'
+import type { Account } from '../../queries/users'
+import { newId } from '../../utils/ids'
+import { conflict } from '../../utils/refusal'
+import type { Transaction } from '../dependencies'
+import { confirmationEmail } from '../emails/bookingEmails'
+import { queueEmail } from '../emails/outbox'
+import { stepIdOf, type Proposal } from '../payments/attempts'
+import { heldDeposit } from '../payments/deposits'
+import { getOffer, refusePeriod, requireEligible, requireTotal, type OrderForm } from './offers'
+
+// A booking is made in two halves, with the payment between them. The second may run in a job, after a crash.
+
+/** Checks and prices an order, and says what to reserve and take for it. */
+export const proposeBooking = async (
+  tx: Transaction,
+  renter: Account,
+  order: OrderForm & { expectedTotal: number },
+): Promise<Proposal> => {
+  const { carId, protectionPlanId, startAt, endAt } = order
+  const now = tx.clock.now()
+  refusePeriod(periodProblem(order, now))
+  requireEligible(renter, endAt)
+  const { terms, stationId, overdue } = await getOffer(tx, order)
+  if (overdue) {
+    throw conflict('car_unavailable')
+  }
+  const quote = priceRental(terms, order)
+  requireTotal(quote.total, order.expectedTotal, { quote, terms })
+
+  const bookingId = newId()
+  const period = { startAt: startAt.toISOString(), endAt: endAt.toISOString() }
+  const depositNow = deferredHoldAt(startAt, now, tx.settings.holdDays) ? 0 : quote.deposit
+  return {
+    intent: { purpose: 'booking', bookingId, carId, stationId, protectionPlanId, terms, ...period },
+    steps: [
+      { kind: 'hold', amount: depositNow, bookingId },
+      { kind: 'charge', amount: quote.total, bookingId },
+    ],
+    reservation: { carId, startAt, endAt },
+  }
+}
+
+const depositOf = (tx: Transaction, { terms, startAt }: BookingIntent, depositHoldId: string | null) => {
+  if (depositHoldId) {
+    return heldDeposit(tx, depositHoldId)
+  }
+  return terms.plan.deposit > 0
+    ? ({ depositHoldId, depositState: 'scheduled', depositDueAt: addMs(startAt, -DEFERRED_HOLD_LEAD_MS) } as const)
+    : ({ depositHoldId, depositState: 'none', depositDueAt: null } as const)
+}
+
+/** Turns a paid reservation into a booking. Staff may have changed the renter or the car while the bank was asked. */
+export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: BookingIntent) => {
+  if (attempt.userStatus !== 'approved') {
+    throw conflict('not_approved')
+  }
+  const pickUp = await findPickUp(tx, intent.carId, intent.stationId)
+  if (!pickUp) {
+    throw conflict('car_unavailable')
+  }
+  const quote = priceRental(intent.terms, intent)
+  const booking: NewBooking = {
+    id: intent.bookingId,
+    userId: attempt.userId,
+    carId: intent.carId,
+    stationId: intent.stationId,
+    protectionPlanId: intent.protectionPlanId,
+    startAt: new Date(intent.startAt),
+    endAt: new Date(intent.endAt),
+    terms: intent.terms,
+    createdAt: tx.clock.now(),
+    quotedTotal: quote.total,
+    paymentId: stepIdOf(attempt, 'charge'),
+    ...depositOf(tx, intent, stepIdOf(attempt, 'hold')),
+  }
+  const email = confirmationEmail(booking, pickUp, quote)
+  await pipelined(
+    insertBooking(tx, booking),
+    saveBookingExtras(tx, booking.id, quote.extras),
+    assignReservation(tx, { id: attempt.id, bookingId: booking.id }),
+    setAttemptState(tx, attempt, 'succeeded'),
+    queueEmail(tx, attempt.userId, email),
+  )
+}

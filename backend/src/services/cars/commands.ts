@@ -1,0 +1,88 @@
+import { addMs, COMMAND_MS, isCarBack, msBetween, SECOND_MS, type LockAction, type Position } from '@rental/rules'
+import type { Delivery } from '../../gateways/cars'
+import { t } from '../../lang/i18n'
+import type { CarRow } from '../../models/cars'
+import type { CommandRow } from '../../models/commands'
+import { insertCommand, insertCommandSender, updateUnansweredCommand } from '../../queries/commands'
+import { newId } from '../../utils/ids'
+import { conflict } from '../../utils/refusal'
+import type { Dependencies, Transaction } from '../dependencies'
+import { alertStaff } from '../office/alerts'
+import type { Rental } from '../rentals/rental'
+
+/** How long after a command is sent the gateway is first asked for a reply that we missed. */
+export const FIRST_ASK_MS = 2 * SECOND_MS
+
+// The rest of a command's time is left for the car to act and answer.
+const SEND_WITHIN_MS = COMMAND_MS / 2
+
+interface OpenCommand extends CommandRow {
+  car: CarRow
+  /** It was in flight already, so it is not sent again. */
+  repeated: boolean
+}
+
+interface CommandRequest {
+  action: LockAction
+  /** A user's id. */
+  sentBy: string
+  position: Position | null
+}
+
+/** The car must have been read for update, with nothing in flight. */
+export const recordCommand = async (
+  tx: Transaction,
+  car: CarRow,
+  command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'>,
+): Promise<OpenCommand> => {
+  const timing = { sentAt: tx.clock.now(), askAt: addMs(tx.clock.steady(), FIRST_ASK_MS) }
+  const row = await insertCommand(tx, { ...command, ...timing, id: newId(), carId: car.id, state: 'sent' })
+  return { ...row, car, repeated: false }
+}
+
+/** Records a person's command for `dispatchCommand` to send. While the same one is in flight, that one is answered. */
+export const openCommand = async (tx: Transaction, rental: Rental, request: CommandRequest): Promise<OpenCommand> => {
+  const { car, booking, activeBooking, commandInFlight } = rental
+  const { action, sentBy, position } = request
+  if (!isCarBack(booking, activeBooking)) {
+    throw conflict('car_not_back', { message: t('rentals.carRentedToAnother') })
+  }
+  if (commandInFlight?.bookingId === booking.id && commandInFlight.action === action) {
+    return { ...commandInFlight, car, repeated: true }
+  }
+  if (commandInFlight) {
+    throw conflict('command_in_flight')
+  }
+  const command = await recordCommand(tx, car, { bookingId: booking.id, action, automatic: false })
+  await insertCommandSender(tx, { commandId: command.id, userId: sentBy, position })
+  return command
+}
+
+const recordFailedDelivery = async (
+  tx: Transaction,
+  command: OpenCommand,
+  { outcome, why }: Extract<Delivery, { why: string }>,
+) => {
+  const neverLeft = outcome === 'not_sent' && { mayArrive: false, askAt: null }
+  await updateUnansweredCommand(tx, command.id, { outcome: why, ...neverLeft })
+  if (outcome === 'queued') {
+    const message = t('rentals.alerts.queued', { plate: command.car.plate, action: command.action })
+    await alertStaff(tx, { kind: 'command_queued', subject: command.id, message, bookingId: command.bookingId })
+  }
+}
+
+/** After the commit. It is tried once and by this process only: if that dies first, the command fails unsent. */
+export const dispatchCommand = async (deps: Dependencies, command: OpenCommand) => {
+  if (command.repeated) {
+    return
+  }
+  const withinMs = SEND_WITHIN_MS - Math.max(0, msBetween(command.sentAt, deps.clock.now()))
+  const delivery: Delivery =
+    withinMs > 0
+      ? await deps.cars.send(command.car.deviceId, command.action, withinMs)
+      : { outcome: 'not_sent', why: t('rentals.tooLateToSend') }
+  if (delivery.outcome !== 'sent') {
+    deps.log.warn('A command was not handed to its car', { commandId: command.id, ...delivery })
+    await deps.transaction((tx) => recordFailedDelivery(tx, command, delivery))
+  }
+}

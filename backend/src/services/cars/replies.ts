@@ -1,0 +1,159 @@
+import { findAnsweredCommand, mustLockAgain } from '@rental/rules'
+import type { CarReply } from '../../gateways/cars'
+import { t } from '../../lang/i18n'
+import type { BookingRow } from '../../models/bookings'
+import type { CarRow } from '../../models/cars'
+import type { CommandRow } from '../../models/commands'
+import { bookingForUpdate, updateBookingStatus } from '../../queries/bookings'
+import { doorsMovedBetween, findCarOfDevice, insertCarReply } from '../../queries/carReports'
+import { updateCar } from '../../queries/cars'
+import { listRecentCommands, updateCommand } from '../../queries/commands'
+import { markCarReported } from '../../queries/inspections'
+import { deleteOwedLock, saveOwedLock } from '../../queries/owedLocks'
+import type { Dependencies, Transaction } from '../dependencies'
+import { pushToRenter, rentalPush } from '../emails/outbox'
+import { alertStaff } from '../office/alerts'
+import { settleBooking } from '../payments/movements'
+import { applyDeadlines } from '../rentals/deadlines'
+import { finishReturn } from '../rentals/returns'
+import { failTimedOutCommand, withdrawFailureAlert } from './commandFailures'
+import { sendOwedLock } from './owedLocks'
+import { notAfter } from './reports'
+import { carStateForUpdate, reportedOdometer, type CarState } from './state'
+
+const COMMANDS_REMEMBERED = 20
+
+interface AfterCommit {
+  completedBookingId?: string
+  lockAgain?: boolean
+}
+
+/** A reply that says that the doors moved, with what it is taken to answer. */
+interface MatchedReply extends CarState {
+  reply: CarReply
+  /** As it was before the reply. Undefined when the car acted on no command that we know of. */
+  command: CommandRow | undefined
+  newestCommand: CommandRow | undefined
+  /** The command's booking, unless it has since moved to another car. */
+  booking: BookingRow | null
+  /** The doors have moved again since, so this reply does not tell how they are now. */
+  outdated: boolean
+}
+
+const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
+  const now = tx.clock.now()
+  const reported = reportedOdometer(car, now)
+  if (reported !== null) {
+    await markCarReported(tx, booking)
+  }
+  return updateBookingStatus(tx, booking, 'active', { unlockedAt: now, kmStart: reported ?? booking.kmStart })
+}
+
+/** An unlock starts a confirmed booking, unless its deadline has closed it or another booking has the car. */
+const bookingAfterUnlock = async (tx: Transaction, matched: MatchedReply) => {
+  if (!matched.booking) {
+    return null
+  }
+  const booking = await applyDeadlines(tx, { ...matched, booking: matched.booking })
+  return booking.status === 'confirmed' && !matched.activeBooking ? startRental(tx, matched.car, booking) : booking
+}
+
+const handleUnlocked = async (tx: Transaction, matched: MatchedReply): Promise<AfterCommit> => {
+  const { car, activeBooking, command, newestCommand, reply } = matched
+  const booking = await bookingAfterUnlock(tx, matched)
+  if (matched.outdated) {
+    return {}
+  }
+
+  const awaited = command?.state === 'sent'
+  const ownRental = booking?.status === 'active' ? booking : null
+  const rental = ownRental ?? activeBooking
+  const lockAgain = mustLockAgain({ lastAsked: newestCommand?.action, rented: rental !== null, awaited })
+  const bookingId = command?.bookingId ?? null
+  const owed = { carId: car.id, dueAt: tx.clock.steady() }
+  await updateCar(tx, car.id, { locked: false })
+  if (lockAgain) {
+    await saveOwedLock(tx, { ...owed, bookingId, onClosing: false })
+  } else if (rental) {
+    await saveOwedLock(tx, { ...owed, bookingId: rental.id, onClosing: true })
+  } else {
+    // Staff opened an idle car, and are left to lock it.
+    await deleteOwedLock(tx, car.id)
+  }
+
+  const isNewsToRenter = !awaited && (lockAgain || car.locked || !activeBooking)
+  if (ownRental && isNewsToRenter) {
+    await pushToRenter(tx, ownRental, rentalPush(lockAgain ? 'lockedAgain' : 'openedLate'))
+  } else if (!ownRental && lockAgain) {
+    const message = t('rentals.alerts.openedLate', { plate: car.plate })
+    await alertStaff(tx, { kind: 'opened_late', subject: `${car.id}:${reply.id}`, message, bookingId })
+  }
+  return { lockAgain }
+}
+
+const handleLocked = async (
+  tx: Transaction,
+  { car, booking, newestCommand, outdated }: MatchedReply,
+): Promise<AfterCommit> => {
+  if (outdated) {
+    return {}
+  }
+  await updateCar(tx, car.id, { locked: true })
+  await deleteOwedLock(tx, car.id)
+  // A renter who has since asked for an unlock may have gone back for something.
+  const completed = booking && newestCommand?.action === 'lock' && (await finishReturn(tx, car, booking))
+  return completed ? { completedBookingId: booking.id } : {}
+}
+
+const recordReply = async (tx: Transaction, carId: string, received: CarReply): Promise<AfterCommit> => {
+  const state = await failTimedOutCommand(tx, await carStateForUpdate(tx, carId))
+  const now = tx.clock.now()
+  const reply = notAfter(now, received)
+  const moved = reply.fits.length > 0
+  if (!(await insertCarReply(tx, { carId, replyId: reply.id, text: reply.text, moved, at: reply.at }))) {
+    return {}
+  }
+  if (!moved) {
+    // It may answer something else altogether, so a command in flight keeps its 20 seconds.
+    if (state.commandInFlight) {
+      await updateCommand(tx, state.commandInFlight.id, { outcome: t('rentals.unexpectedReply', { text: reply.text }) })
+    }
+    return {}
+  }
+
+  const recent = await listRecentCommands(tx, carId, COMMANDS_REMEMBERED)
+  const command = findAnsweredCommand(recent, reply, now)
+  const booking = command?.bookingId ? await bookingForUpdate(tx, command.bookingId) : null
+  if (command) {
+    await withdrawFailureAlert(tx, command)
+    await updateCommand(tx, command.id, { state: 'acked', outcome: reply.text, answeredAt: reply.at, askAt: null })
+  }
+  const matched: MatchedReply = {
+    ...state,
+    reply,
+    command,
+    newestCommand: recent[0],
+    booking: booking?.carId === carId ? booking : null,
+    outdated: await doorsMovedBetween(tx, carId, reply.at, now),
+  }
+  if (command?.action === 'lock') {
+    return handleLocked(tx, matched)
+  }
+  const unlocked = command !== undefined || !reply.fits.includes('lock')
+  return unlocked ? handleUnlocked(tx, matched) : {}
+}
+
+/** Safe to call again with the same reply, from any process. */
+export const handleCarReply = async (deps: Dependencies, reply: CarReply) => {
+  const car = await findCarOfDevice(deps, reply.deviceId)
+  if (!car) {
+    return
+  }
+  const { completedBookingId, lockAgain } = await deps.transaction((tx) => recordReply(tx, car.id, reply))
+  if (lockAgain) {
+    await sendOwedLock(deps, car.id)
+  }
+  if (completedBookingId) {
+    await settleBooking(deps, completedBookingId)
+  }
+}

@@ -1,0 +1,76 @@
+import { formatPhone } from '@rental/contract'
+import Handlebars from 'handlebars'
+import { LRUCache } from 'lru-cache'
+import type { Mail } from '../../gateways/mail'
+import { t } from '../../lang/i18n'
+import type { EmailContent } from '../../models/outbox'
+import type { Dependencies } from '../dependencies'
+import { photoFileName } from '../photos/files'
+import { HTML_TEMPLATE, TEXT_TEMPLATE } from './templates'
+
+const templates = Handlebars.create()
+templates.registerHelper('lines', (text: string) => {
+  const escaped = templates.escapeExpression(text)
+  return new templates.SafeString(escaped.replace(/\r?\n/g, '<br>'))
+})
+
+const asHtml = templates.compile(HTML_TEMPLATE)
+
+const asText = templates.compile(TEXT_TEMPLATE, { noEscape: true })
+
+const formattedPhones = new LRUCache<string, string>({ max: 1, memoMethod: (number) => formatPhone(number) })
+
+/** Thumbnails travel inside the mail, since the photos are private and a link would need a sign-in. */
+const loadPictures = async ({ photos }: Pick<Dependencies, 'photos'>, content: EmailContent, domain: string) => {
+  const pictures = await Promise.all(
+    (content.photos ?? []).map(async ({ label, imageKey }) => {
+      const content = await photos.get(photoFileName(imageKey, 'thumb'))
+      return content ? [{ label, cid: `${imageKey}@${domain}`, filename: `${label}.jpg`, content }] : []
+    }),
+  )
+  return pictures.flat()
+}
+
+const inPairs = <Item>(items: Item[]) =>
+  items.flatMap((_item, index) => (index % 2 === 0 ? [items.slice(index, index + 2)] : []))
+
+interface Envelope {
+  id: string
+  to: string
+  firstName: string
+}
+
+export const composeEmail = async (
+  deps: Pick<Dependencies, 'photos' | 'settings'>,
+  { id, to, firstName }: Envelope,
+  content: EmailContent,
+): Promise<Mail> => {
+  const { operator, publicUrl } = deps.settings
+  const domain = new URL(publicUrl).hostname
+  const pictures = await loadPictures(deps, content, domain)
+  const view = {
+    ...content,
+    good: content.tone === 'good',
+    warning: content.tone === 'warning',
+    preview: content.paragraphs[0],
+    greeting: t('accounts.email.greeting', { name: firstName }),
+    steps: content.steps?.map((text, index) => ({ number: index + 1, text })),
+    photoRows: inPairs(pictures),
+    operator,
+    supportPhone: formattedPhones.memo(operator.supportPhone),
+    words: {
+      steps: t('accounts.email.steps'),
+      support: t('accounts.email.support'),
+      why: t('accounts.email.why', { operator: operator.name }),
+    },
+  }
+  return {
+    messageId: `<${id}@${domain}>`,
+    senderName: operator.name,
+    to,
+    subject: content.subject,
+    text: asText(view),
+    html: asHtml(view),
+    pictures,
+  }
+}

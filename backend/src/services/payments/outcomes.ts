@@ -1,0 +1,95 @@
+import { formatMoney, isOpen } from '@rental/rules'
+import { pipelined } from '../../db/pipelined'
+import { t } from '../../lang/i18n'
+import type { Challenge, Outcome } from '../../payment/processor'
+import { findAttemptForUpdate, setAttemptState } from '../../queries/attempts'
+import { bookingForUpdate } from '../../queries/bookings'
+import { listLedgerEntries } from '../../queries/ledger'
+import { pauseForChallenge, type Movement } from '../../queries/unsettled'
+import type { Transaction } from '../dependencies'
+import { alertStaff, withdrawAlert } from '../office/alerts'
+import { ABANDONED } from './attempts'
+import { adoptHold, askForDepositApproval } from './deposits'
+import { FIRST_LEASE } from './leases'
+import { writeOutcome } from './ledger'
+import { reconcile } from './reconcile'
+import { advanceAttempt, type FollowUp } from './steps'
+
+const alertAbout = (trouble: 'stuck' | 'contradicted', { id, instruction, attemptId, bookingId }: Movement) => ({
+  kind: `movement_${trouble}`,
+  subject: id,
+  // An attempt's booking may never have come to exist.
+  bookingId: attemptId ? null : bookingId,
+  message: t(`payments.alerts.${trouble}`, {
+    kind: instruction.kind,
+    amount: formatMoney(instruction.amount),
+    id: instruction.original?.id ?? id,
+  }),
+})
+
+export const reportStuck = (tx: Transaction, movement: Movement) => alertStaff(tx, alertAbout('stuck', movement))
+
+/** False if the movement has an outcome already. */
+const recordOutcome = async (tx: Transaction, movement: Movement, outcome: Outcome) => {
+  // The processor's answer is true whoever got it. Giving up is our own decision, so it needs the current lease.
+  const leaseNeeded = outcome === ABANDONED ? movement.lease : null
+  if (await writeOutcome(tx, movement.id, outcome, leaseNeeded)) {
+    if (movement.lease > FIRST_LEASE) {
+      await withdrawAlert(tx, alertAbout('stuck', movement))
+    }
+    return true
+  }
+  if (outcome.result === 'approved') {
+    const recorded = (await listLedgerEntries(tx, movement.bookingId)).find(({ id }) => id === movement.id)
+    if (recorded?.state === 'failed') {
+      await alertStaff(tx, alertAbout('contradicted', movement))
+    }
+  }
+  return false
+}
+
+/** False if the attempt has ended, so that nobody is left to take the challenge. */
+const startChallenge = async (tx: Transaction, movement: Movement, attemptId: string, challenge: Challenge) => {
+  const attempt = await findAttemptForUpdate(tx, attemptId)
+  if (!attempt || attempt.state === 'refused') {
+    return false
+  }
+  if (await pauseForChallenge(tx, movement, challenge)) {
+    await setAttemptState(tx, attempt, 'challenge')
+  }
+  return true
+}
+
+const NOTHING: FollowUp = { written: [] }
+
+/** For a movement that no renter is waiting on: a deferred hold, a check-out charge, a refund or a release. */
+const recordForBooking = async (tx: Transaction, movement: Movement, outcome: Outcome): Promise<FollowUp> => {
+  let booking = await bookingForUpdate(tx, movement.bookingId)
+  if (!(await recordOutcome(tx, movement, outcome))) {
+    return NOTHING
+  }
+  if (movement.instruction.kind === 'hold' && isOpen(booking.status)) {
+    const held = outcome.result === 'approved'
+    booking = held ? await adoptHold(tx, booking, movement.id) : await askForDepositApproval(tx, booking)
+  }
+  const { written } = await reconcile(tx, booking)
+  return { written }
+}
+
+/** Writes the processor's answer and all that follows from it, in one transaction. */
+export const recordAnswer = async (
+  tx: Transaction,
+  movement: Movement,
+  answer: Outcome | Challenge,
+): Promise<FollowUp> => {
+  const { attemptId } = movement
+  const outcome = answer.result === 'challenge' ? ABANDONED : answer
+  if (!attemptId) {
+    return recordForBooking(tx, movement, outcome)
+  }
+  if (answer.result === 'challenge' && (await startChallenge(tx, movement, attemptId, answer))) {
+    return NOTHING
+  }
+  const [attempt, recorded] = await pipelined(findAttemptForUpdate(tx, attemptId), recordOutcome(tx, movement, outcome))
+  return recorded && attempt ? advanceAttempt(tx, attempt, movement, outcome) : NOTHING
+}

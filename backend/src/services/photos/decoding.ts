@@ -1,0 +1,74 @@
+import { MAX_PHOTO_PIXELS } from '@rental/rules'
+import pLimit from 'p-limit'
+import sharp, { type Metadata } from 'sharp'
+import { t } from '../../lang/i18n'
+import { heavyWork } from '../../utils/heavyWork'
+import { invalid, refuse } from '../../utils/refusal'
+import { adviseOn } from './advice'
+
+// No photo is decoded twice, so a cache would only hold memory, and so would a thread for each core.
+sharp.cache(false)
+sharp.concurrency(1)
+
+const FULL_PIXELS = 2048
+const THUMB_PIXELS = 640
+
+// Enough for a colour photo with the most pixels allowed, even a progressive one.
+const MAX_DECODING_BYTES = 220_000_000
+
+// One of each size at a time: that bounds the memory, and the app's photos never wait for a large one.
+const SMALL_PIXELS = 8_000_000
+const SMALL_BYTES = 16_000_000
+const lanes = { small: pLimit(1), large: pLimit(1) }
+
+// About as many rows as libvips has in hand while it scales a picture down, however few the picture has.
+const WORKING_ROWS = 1000
+
+// Checked here so that sharp's other decoders, SVG's among them, never see a stranger's file.
+const SIGNATURES = [Buffer.from('ffd8ff', 'hex'), Buffer.from('89504e470d0a1a0a', 'hex')]
+
+const unreadable = (): never => {
+  throw invalid({ file: t('accounts.photoUnreadable') })
+}
+
+/** A progressive JPEG or an interlaced PNG is held whole. The JPEG takes two bytes a sample, and subsampling halves its samples. */
+const bytesToDecode = ({ format, width, height, channels, depth, isProgressive, chromaSubsampling }: Metadata) => {
+  const rowBytes = width * channels * (depth === 'ushort' ? 2 : 1)
+  const wholeBytes = rowBytes * height * (format === 'jpeg' && chromaSubsampling !== '4:2:0' ? 2 : 1)
+  return rowBytes * WORKING_ROWS + (isProgressive ? wholeBytes : 0)
+}
+
+const fitting = (pixels: number) =>
+  ({ width: pixels, height: pixels, fit: 'inside', withoutEnlargement: true }) as const
+
+const reencode = async (file: Buffer) => {
+  // Some phones write JPEGs that raise harmless warnings. Metadata is dropped unless sharp is asked to keep it.
+  const full = await sharp(file, { failOn: 'error', autoOrient: true })
+    .resize(fitting(FULL_PIXELS))
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 80 })
+    .toBuffer()
+    .catch(unreadable)
+  const thumb = await sharp(full).resize(fitting(THUMB_PIXELS)).jpeg({ quality: 72 }).toBuffer()
+  const { data, info } = await sharp(thumb).greyscale().raw().toBuffer({ resolveWithObject: true })
+  return { full, thumb, advice: adviseOn({ pixels: data, width: info.width, height: info.height }) }
+}
+
+/** An upright JPEG with no metadata, its thumbnail and advice on it. One that is too large is refused from the header alone. */
+export const decodePhoto = async (file: Buffer) => {
+  if (!SIGNATURES.some((signature) => file.subarray(0, signature.length).equals(signature))) {
+    unreadable()
+  }
+  const header = await sharp(file, { failOn: 'error', limitInputPixels: false }).metadata().catch(unreadable)
+  const pixels = header.width * header.height
+  if (pixels > MAX_PHOTO_PIXELS) {
+    throw refuse(413, 'too_large', {
+      message: t('accounts.photoTooManyPixels', { megapixels: MAX_PHOTO_PIXELS / 1e6 }),
+    })
+  }
+  const bytes = bytesToDecode(header)
+  if (bytes > MAX_DECODING_BYTES) {
+    throw refuse(413, 'too_large', { message: t('accounts.photoTooCostly') })
+  }
+  return lanes[pixels > SMALL_PIXELS || bytes > SMALL_BYTES ? 'large' : 'small'](() => heavyWork(() => reencode(file)))
+}
