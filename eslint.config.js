@@ -55,13 +55,18 @@ const NO_HTTP = {
   message: 'A use case takes values and gives a reply. Requests belong to routes/ and middlewares/.',
 }
 
+const NO_SQL = { allowTypeImports: true, regex: '^drizzle-orm|/models/', message: 'SQL lives in queries/.' }
+
 const alsoBarredOnThePhone = (folder) => [
   folder !== 'device' && NO_HARDWARE,
   folder === 'services' && NO_REACT,
   folder === 'components' && NO_SERVICES,
   ['screens', 'hooks', 'components'].includes(folder) && NO_FETCHING,
 ]
-const alsoBarredOnTheServer = (folder) => [['jobs', 'controllers', 'services', 'models'].includes(folder) && NO_HTTP]
+const alsoBarredOnTheServer = (folder) => [
+  ['jobs', 'controllers', 'services', 'queries', 'models'].includes(folder) && NO_HTTP,
+  ['routes', 'middlewares', 'jobs', 'controllers', 'services'].includes(folder) && NO_SQL,
+]
 
 const barImports = (files, patterns) => ({
   files,
@@ -120,6 +125,9 @@ export default defineConfig(
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      // Prettier wraps code. This catches the comments and SQL that it leaves alone.
+      '@stylistic/max-len': ['error', { code: 120, ignoreStrings: true, ignoreRegExpLiterals: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

@@ -61,9 +61,8 @@ test('whatever a tracker does, by its own record the car ends locked and only a 
       const openings = tracker.moves.filter(({ action }) => action === 'unlock')
       expect(tracker.locked).toBe(true)
       expect(openings.length).toBeLessThanOrEqual(unlocks.length)
-      expect(
-        unlocks.length === 0 ? ['no_show'] : openings.length === 0 ? ['cancelled'] : ['cancelled', 'completed'],
-      ).toContain(status)
+      const afterAnUnlock = openings.length === 0 ? ['cancelled'] : ['cancelled', 'completed']
+      expect(unlocks.length === 0 ? ['no_show'] : afterAnUnlock).toContain(status)
       expect(finalTotal).toBe({ no_show: 2280, cancelled: 0, completed: 33_630 }[status])
       expect(standing(world)).toEqual({ paid: before.paid + finalTotal, held: 0 })
     }),

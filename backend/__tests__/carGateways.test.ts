@@ -62,19 +62,19 @@ describe.each([
     reports = []
     link = await start(car, {
       reply: async (reply) => void replies.push(reply),
-      reports: async (heard) => void reports.push(...heard),
+      reports: async (received) => void reports.push(...received),
     })
   })
 
   afterEach(() => link.stop())
 
   const operate = async (action) => {
-    const heard = replies.length
+    const received = replies.length
     expect(await link.gateway.send(deviceId, action, 10_000)).toEqual({ outcome: 'sent' })
-    await eventually(() => expect(replies).toHaveLength(heard + 1))
+    await eventually(() => expect(replies).toHaveLength(received + 1))
   }
 
-  test('moves the doors, and each reply is heard once under an id of its own', async () => {
+  test('moves the doors, and each reply is received once under an id of its own', async () => {
     await operate('unlock')
     expect(await link.isLocked()).toBe(false)
     await operate('lock')
@@ -99,7 +99,7 @@ describe.each([
     expect(await link.gateway.repliesSince('unknown', NOW)).toEqual([])
   })
 
-  test('gives past replies again, as they were heard', async () => {
+  test('gives past replies again, as they were received', async () => {
     await operate('unlock')
     world.clock.set(new Date(minutesOn(5)), false)
     await operate('lock')

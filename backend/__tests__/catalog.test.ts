@@ -47,7 +47,7 @@ test('a taken car tells the first start at which it is free for that long', asyn
   expect(await carsFor(300, 360, 'taken-cars')).toEqual([])
 })
 
-test("a claim left at the bank's challenge takes the car from everyone but its own renter", async () => {
+test("a reservation left at the bank's challenge takes the car from everyone but its own renter", async () => {
   const other = await addUser(world)
   expect((await tryToBook(world, renter, fleet.order(between(30, 90)), { card: CARDS.challenges })).status).toBe(202)
   expect(await items('/stations')).toMatchObject([{ availableCars: 1 }])

@@ -74,7 +74,7 @@ test('abandoned, others can book in 10 minutes', async () => {
   expect((await shop.confirm({}, keyed(), other)).status).toBe(201)
 })
 
-test('finished after its claim lapsed, it takes no money, even if no job has run', async () => {
+test('finished after its reservation lapsed, it takes no money, even if no job has run', async () => {
   const url = await challenge()
   world.clock.set(new Date(world.clock.now().getTime() + 600_000), false)
   expect((await answer(url, true)).text).toContain('Payment not completed')
@@ -109,7 +109,7 @@ test('a rate edited or a plan withdrawn meanwhile does not change what was agree
   expect((await repeat()).body).toMatchObject({ quotedTotal: 33_630, terms: { rates: { dailyRate: 12_000 } } })
 })
 
-test('deleting the account frees the claim and ends the challenge', async () => {
+test('deleting the account frees the reservation and ends the challenge', async () => {
   const url = await challenge()
   expect((await world.delete('/me', shop.renter)).status).toBe(204)
   expect((await request(url).post('').send({ pass: true })).status).toBe(404)

@@ -20,7 +20,7 @@ const END = 120 + 48 * 60
 const booked = (card = CARD) => book(world, shop.renter, shop.order(), { card })
 const cancel = ({ id }, body) => world.post(`/bookings/${id}/cancel`, shop.renter, body)
 const receiptOf = async ({ id }) => (await world.get(`/bookings/${id}/receipt`, shop.renter)).body
-const withLocked = ({ id }, work) => world.deps.transaction(async (tx) => work(tx, await bookingForUpdate(tx, id)))
+const withRowHeld = ({ id }, work) => world.deps.transaction(async (tx) => work(tx, await bookingForUpdate(tx, id)))
 
 const completed = async ({ minutesLate = 0, km = 100, card } = {}) => {
   const booking = await booked(card)
@@ -114,7 +114,7 @@ describe('cancelling', () => {
 test('a no-show keeps one hour, at the rate that was sold', async () => {
   const booking = await booked()
   await world.db.update(cars).set({ hourlyRate: 9000 })
-  await withLocked(booking, (tx, locked) => closeBooking(tx, locked, { status: 'no_show' }))
+  await withRowHeld(booking, (tx, locked) => closeBooking(tx, locked, { status: 'no_show' }))
   await expectClosedAt(booking, 2280)
 })
 
@@ -205,7 +205,7 @@ describe('the check-out charge', () => {
 })
 
 describe('a refund by staff', () => {
-  const refund = (booking, amount, key) => withLocked(booking, (tx, locked) => refundPart(tx, locked, amount, key))
+  const refund = (booking, amount, key) => withRowHeld(booking, (tx, locked) => refundPart(tx, locked, amount, key))
 
   test('is made once for each key, across the capture and the charge, down to nothing', async () => {
     const booking = await completed({ minutesLate: 61, km: 480 })
@@ -249,7 +249,7 @@ describe('a receipt', () => {
       )
     }
     await expect(
-      withLocked(all[0], async (tx, locked) => {
+      withRowHeld(all[0], async (tx, locked) => {
         await closeBooking(tx, locked, { status: 'no_show' })
         throw new Error('rolled back')
       }),

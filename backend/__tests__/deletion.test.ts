@@ -153,7 +153,7 @@ describe('with a booking on its way', () => {
     expect([refusal.body.code, await statusOf(renter)]).toEqual(['in_progress', 200])
   })
 
-  test('deletion frees an abandoned 3-D Secure claim, and finishing it takes no money', async () => {
+  test('deletion frees an abandoned 3-D Secure reservation, and finishing it takes no money', async () => {
     const { challengeUrl } = (await tryToBook(world, renter, fleet.order(), { card: CARDS.challenges })).body
     expect((await remove(renter)).status).toBe(204)
     await world.post(new URL(challengeUrl).pathname, null, { pass: true })

@@ -153,7 +153,7 @@ describe('mail', () => {
     ])
   })
 
-  test('keeps users’ text as text in every part of a letter', async () => {
+  test('keeps users’ text as text in every part of an email', async () => {
     const typed = '<b>x</b> & {{operator.address}} %{name}'
     const victim = await addUser(world, { firstName: typed })
     await mail(victim, {

@@ -27,7 +27,7 @@ const timeOut = async (rental, action) => {
 const moves = (tracker) => tracker.moves.map(({ action }) => action)
 
 /** A reply that arrives apart from any tracker, as one that was held up somewhere would. */
-const hear = (rental, action, id, at = world.clock.now()) =>
+const receive = (rental, action, id, at = world.clock.now()) =>
   handleCarReply(world.deps, { deviceId: rental.car.deviceId, id, at, text: 'Done', fits: [action] })
 
 test('a whole rental, with every reply reaching a process other than the one polled', async () => {
@@ -52,10 +52,10 @@ test('an unlock acked after 25 s starts the rental, and the renter is told', asy
   expect(await rental.pushes()).toContain('The car is unlocked')
 })
 
-test('one reply heard five times at once starts the rental once', async () => {
+test('one reply received five times at once starts the rental once', async () => {
   const { rental } = await atTheCar({ stalled: true })
   await timeOut(rental, 'unlock')
-  await Promise.all([1, 2, 3, 4, 5].map(() => hear(rental, 'unlock', 'the one reply')))
+  await Promise.all([1, 2, 3, 4, 5].map(() => receive(rental, 'unlock', 'the one reply')))
   expect([
     (await rental.read()).status,
     (await rental.pushes()).filter((title) => title === 'The car is unlocked').length,
@@ -90,7 +90,7 @@ test('a car that cannot be locked again at once is tried until it is', async () 
   await timeOut(rental, 'unlock')
   await rental.cancel()
   Object.assign(tracker, { online: false, stalled: false, waiting: [], locked: false })
-  await hear(rental, 'unlock', 'late')
+  await receive(rental, 'unlock', 'late')
   await rental.wait(61)
   await rental.wait(61)
   expect(await alertKinds(world)).toEqual(['opened_late', 'unlock_failed'])
@@ -141,7 +141,7 @@ test('a car that answers everything twice starts and ends one rental, and ends l
   expect([moves(tracker), await alertKinds(world)]).toEqual([['unlock', 'lock'], []])
 })
 
-test('an old reply heard again answers no newer command', async () => {
+test('an old reply received again answers no newer command', async () => {
   const { rental, tracker } = await atTheCar()
   await rental.operate('unlock')
   await rental.operate('lock')
@@ -160,7 +160,7 @@ test("a late unlock's reply is not taken for the lock in flight", async () => {
   await rental.inspect('check_out')
   tracker.stalled = true
   const lock = await rental.ask('lock')
-  await hear(rental, 'unlock', 'late')
+  await receive(rental, 'unlock', 'late')
   expect([await rental.stateOf(lock), (await rental.read()).status]).toEqual(['sent', 'active'])
 })
 
@@ -187,7 +187,7 @@ describe('out of order', () => {
 
   test('a reply that was only held up is recorded, and changes nothing', async () => {
     const { rental, tracker, stalled } = await lockedAfterAStalledUnlock()
-    await hear(rental, 'unlock', 'held up', rental.fromStart(0.1))
+    await receive(rental, 'unlock', 'held up', rental.fromStart(0.1))
     expect([await rental.stateOf(stalled), moves(tracker), (await rental.read()).carState.locked]).toEqual([
       'acked',
       ['unlock', 'lock'],

@@ -70,7 +70,10 @@ describe('with a long history', () => {
 
   const numbered = (count) => Array.from({ length: count }, (_, index) => index + 1)
 
-  /** Booking `n` is the nth latest. It is of renter `n % RENTERS` and of the car PAZ `100 + n % CARS`, and every hundredth is a no-show. */
+  /**
+   * Booking `n` is the nth latest. It is of renter `n % RENTERS` and of the car PAZ `100 + n % CARS`, and every
+   * hundredth is a no-show.
+   */
   beforeEach(async () => {
     const fleet = await addFleet(world)
     const { id } = await book(
@@ -86,7 +89,8 @@ describe('with a long history', () => {
     const copies = (table, original, count, changes) =>
       world.db.execute(
         sql.raw(`
-      insert into ${table} select copy.* from ${table} original, generate_series(1, ${count}) n, jsonb_populate_record(original, jsonb_build_object(${changes})) copy
+      insert into ${table} select copy.* from ${table} original, generate_series(1, ${count}) n,
+        jsonb_populate_record(original, jsonb_build_object(${changes})) copy
       where original.id = '${original}'`),
       )
     await copies(
@@ -100,7 +104,8 @@ describe('with a long history', () => {
       id,
       BOOKINGS,
       `'id', 'past' || n, 'user_id', 'user' || n % ${RENTERS}, 'car_id', 'car' || n % ${CARS}, 'deposit_due_at', null,
-      'start_at', timestamptz '${minutesOn(0)}' - n * interval '1 hour', 'status', case n % 100 when 0 then 'no_show' else 'completed' end`,
+      'start_at', timestamptz '${minutesOn(0)}' - n * interval '1 hour',
+      'status', case n % 100 when 0 then 'no_show' else 'completed' end`,
     )
     await world.db.execute(sql`analyze`)
   })
@@ -146,7 +151,8 @@ describe('with a long history', () => {
   test('the ledger is exported whole and in order across its batches, though its movements share an instant', async () => {
     await world.db.execute(sql`
       insert into ledger (id, kind, purpose, amount, booking_id, created_at)
-      select 'movement' || n, 'charge', 'booking', n, 'past' || n, '2027-01-01T00:00:00.123-04:00' from generate_series(1, 2500) n`)
+      select 'movement' || n, 'charge', 'booking', n, 'past' || n, '2027-01-01T00:00:00.123-04:00'
+      from generate_series(1, 2500) n`)
     const lines = (await world.get('/admin/ledger.csv?to=2027-01-01', manager)).text.split('\r\n').slice(1, -1)
     expect(lines).toEqual(
       numbered(2500).map(

@@ -197,10 +197,9 @@ describe('files', () => {
     await world.setClock(minutesOn(WEEK_MINUTES - 1))
     expect((await fetchPhoto(unused)).status).toBe(200)
     await world.setClock(minutesOn(WEEK_MINUTES))
-    expect([
-      (await fetchPhoto(unused)).status,
-      (await fetchPhoto(applicant.papers.selfieKey, applicant)).status,
-    ]).toEqual([404, 200])
+    expect([(await fetchPhoto(unused)).status, (await fetchPhoto(applicant.form.selfieKey, applicant)).status]).toEqual(
+      [404, 200],
+    )
     expect(world.storedPhotos.size).toBe(6)
   })
 

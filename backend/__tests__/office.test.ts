@@ -14,7 +14,7 @@ beforeEach(async () => {
   await world.db.insert(holidays).values({ date: '2027-02-23', name: 'Republic Day' })
 })
 
-const rescue = ({ booking }, action, body = {}, headers) =>
+const staffAction = ({ booking }, action, body = {}, headers) =>
   world.post(`/admin/bookings/${booking.id}/${action}`, manager, { reason: 'The renter called', ...body }, headers)
 const fileOf = async ({ booking }) => (await world.get(`/admin/bookings/${booking.id}`, manager)).body
 const attention = async () => (await world.get('/staff/attention', manager)).body.items
@@ -81,18 +81,18 @@ test("a booking's file has both inspections, the commands, the ledger and the re
   })
 })
 
-describe('rescues', () => {
+describe('staff actions', () => {
   test('cancelling refunds in full even at the last minute, needs a reason, and is recorded', async () => {
     const rental = await addRental(world)
     await rental.atStart(10)
-    expect((await rescue(rental, 'cancel', { reason: '  ' })).body.fields).toHaveProperty('reason')
-    expect((await rescue(rental, 'cancel')).body).toMatchObject({
+    expect((await staffAction(rental, 'cancel', { reason: '  ' })).body.fields).toHaveProperty('reason')
+    expect((await staffAction(rental, 'cancel')).body).toMatchObject({
       status: 'cancelled',
       finalTotal: 0,
       actions: [{ action: 'cancel', reason: 'The renter called', by: 'Fleet Manager' }],
     })
     expect(standing(world)).toEqual({ paid: 0, held: 0 })
-    expect(await rescue(rental, 'cancel')).toMatchObject(refusedAs('wrong_state'))
+    expect(await staffAction(rental, 'cancel')).toMatchObject(refusedAs('wrong_state'))
     expect((await fileOf(rental)).actions).toHaveLength(1)
   })
 
@@ -103,8 +103,8 @@ describe('rescues', () => {
     await rental.checkIn()
     await rental.setCar({ responding: false })
     await rental.ask('unlock')
-    expect(await rescue(rental, 'cancel')).toMatchObject(refusedAs('command_in_flight'))
-    expect(await rescue(rental, 'move', { carId: other.id })).toMatchObject(refusedAs('command_in_flight'))
+    expect(await staffAction(rental, 'cancel')).toMatchObject(refusedAs('command_in_flight'))
+    expect(await staffAction(rental, 'move', { carId: other.id })).toMatchObject(refusedAs('command_in_flight'))
     expect(await world.post(`/admin/users/${rental.renter.id}/suspend`, manager, { reason: 'Fraud' })).toMatchObject(
       refusedAs('command_in_flight'),
     )
@@ -112,13 +112,13 @@ describe('rescues', () => {
 
   test("staff open a car for its renter within the booking's time only", async () => {
     const rental = await addRental(world)
-    expect(await rescue(rental, 'command', { action: 'unlock' })).toMatchObject(refusedAs('wrong_state'))
+    expect(await staffAction(rental, 'command', { action: 'unlock' })).toMatchObject(refusedAs('wrong_state'))
     await rental.atStart()
-    expect((await rescue(rental, 'command', { action: 'unlock' })).body.commands).toMatchObject([
+    expect((await staffAction(rental, 'command', { action: 'unlock' })).body.commands).toMatchObject([
       { sentBy: 'Fleet Manager', position: null },
     ])
     await eventually(async () => expect((await rental.read()).status).toBe('active'))
-    await rescue(rental, 'command', { action: 'lock' })
+    await staffAction(rental, 'command', { action: 'lock' })
     await eventually(async () => expect((await fileOf(rental)).commands[1].state).toBe('acked'))
     expect((await rental.simulated()).locked).toBe(true)
   })
@@ -127,12 +127,12 @@ describe('rescues', () => {
     const rental = await addRental(world)
     await rental.begin()
     await rental.finish()
-    await rescue(rental, 'command', { action: 'unlock' })
+    await staffAction(rental, 'command', { action: 'unlock' })
     await eventually(async () => expect(await attentionKinds()).toEqual(['car_open']))
-    await rescue(rental, 'command', { action: 'lock' })
+    await staffAction(rental, 'command', { action: 'lock' })
     await eventually(async () => expect(await attentionKinds()).toEqual([]))
     await (await addRental(world, { fleet: rental.fleet, startAt: minutesOn(200), endAt: minutesOn(260) })).begin()
-    expect(await rescue(rental, 'command', { action: 'unlock' })).toMatchObject(refusedAs('car_not_back'))
+    expect(await staffAction(rental, 'command', { action: 'unlock' })).toMatchObject(refusedAs('car_not_back'))
   })
 
   test('a move keeps the price, frees the first car, asks for a new check-in and tells the renter', async () => {
@@ -141,7 +141,7 @@ describe('rescues', () => {
     const other = await addCar(world, station, { dailyRate: 30_000, plate: 'PAE 77' })
     await rental.atStart(-15)
     await rental.checkIn()
-    expect((await rescue(rental, 'move', { carId: other.id })).body).toMatchObject({
+    expect((await staffAction(rental, 'move', { carId: other.id })).body).toMatchObject({
       carId: other.id,
       stationId: station.id,
       quotedTotal: 33_630,
@@ -162,22 +162,22 @@ describe('rescues', () => {
     const taken = await addCar(world, rental.station)
     await book(world, await addUser(world), rental.fleet.order({ carId: taken.id }))
     for (const car of [taken, await addCar(world, rental.station, { inMaintenance: true })]) {
-      expect(await rescue(rental, 'move', { carId: car.id })).toMatchObject(refusedAs('car_unavailable'))
+      expect(await staffAction(rental, 'move', { carId: car.id })).toMatchObject(refusedAs('car_unavailable'))
     }
     for (const carId of ['unknown', rental.car.id]) {
-      expect((await rescue(rental, 'move', { carId })).body.fields).toHaveProperty('carId')
+      expect((await staffAction(rental, 'move', { carId })).body.fields).toHaveProperty('carId')
     }
     expect(await fileOf(rental)).toMatchObject({ carId: rental.car.id, actions: [] })
   })
 
   test('completing charges the time and the kilometres that staff confirm', async () => {
     const rental = await addRental(world)
-    expect(await rescue(rental, 'complete')).toMatchObject(refusedAs('wrong_state'))
+    expect(await staffAction(rental, 'complete')).toMatchObject(refusedAs('wrong_state'))
     await rental.setCar({ odometer: 20_000 })
     await rental.begin()
     await rental.atEnd(61)
-    expect((await rescue(rental, 'complete', { kmEnd: 19_999 })).body.fields).toHaveProperty('kmEnd')
-    expect((await rescue(rental, 'complete', { kmEnd: 20_480 })).body).toMatchObject({
+    expect((await staffAction(rental, 'complete', { kmEnd: 19_999 })).body.fields).toHaveProperty('kmEnd')
+    expect((await staffAction(rental, 'complete', { kmEnd: 20_480 })).body).toMatchObject({
       status: 'completed',
       finalTotal: 40_926,
     })
@@ -191,7 +191,7 @@ describe('rescues', () => {
     await rental.end()
     await rental.inspect('check_out', { odometer: 20_480 })
     await world.db.update(cars).set({ odometer: null })
-    expect((await rescue(rental, 'complete')).body.fields).toHaveProperty('kmEnd')
+    expect((await staffAction(rental, 'complete')).body.fields).toHaveProperty('kmEnd')
   })
 
   test('a part is refunded once for each key, and never more than was paid', async () => {
@@ -199,13 +199,13 @@ describe('rescues', () => {
     await rental.begin()
     await rental.finish()
     const key = keyed()
-    await rescue(rental, 'refund', { amount: 5700 }, key)
-    expect((await rescue(rental, 'refund', { amount: 5700 }, key)).body).toMatchObject({
+    await staffAction(rental, 'refund', { amount: 5700 }, key)
+    expect((await staffAction(rental, 'refund', { amount: 5700 }, key)).body).toMatchObject({
       finalTotal: 27_930,
       receipt: { total: 27_930 },
       actions: [{ action: 'refund' }],
     })
-    expect((await rescue(rental, 'refund', { amount: 27_931 }, keyed())).body.fields).toHaveProperty('amount')
+    expect((await staffAction(rental, 'refund', { amount: 27_931 }, keyed())).body.fields).toHaveProperty('amount')
     expect(standing(world).paid).toBe(27_930)
   })
 

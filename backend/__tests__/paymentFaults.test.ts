@@ -190,7 +190,7 @@ describe('the processor', () => {
     expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
   })
 
-  test('charges and then stays down past the claim: the car is freed, and the charge refunded once it is known', async () => {
+  test('charges and then stays down past the reservation: the car is freed, and the charge refunded once it is known', async () => {
     Object.assign(world.sandbox.switches, { timeOutAfter: ['charge'], lookUpsFail: true })
     expect((await shop.confirm({}, keyed('slow'))).body.code).toBe('in_progress')
     expect((await world.delete('/me', shop.renter)).body.code).toBe('in_progress')
@@ -248,7 +248,7 @@ describe('the processor', () => {
     expect(await openAlerts(world)).toEqual(['movement_contradicted'])
   })
 
-  test('approves the hold only after the claim has lapsed: the charge is never sent', async () => {
+  test('approves the hold only after the reservation has lapsed: the charge is never sent', async () => {
     const real = world.deps.processor.send
     jest.spyOn(world.deps.processor, 'send').mockImplementationOnce((instruction) => {
       world.clock.set(new Date(minutesOn(10)), false)
@@ -258,7 +258,7 @@ describe('the processor', () => {
     expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
   })
 
-  test('is so slow that a job takes the turn: still one booking and one charge', async () => {
+  test('is so slow that a job takes the lease: still one booking and one charge', async () => {
     const real = world.deps.processor.send
     const overtaken = async (instruction) => {
       const answer = await real(instruction)

@@ -1,5 +1,5 @@
 import { holidays } from '../src/models/holidays'
-import { addApplicant, mailTo, papersOf, pushesTo, signUp, submitPapers } from './support/accounts'
+import { addApplicant, mailTo, documentsForm, pushesTo, signUp, submitPapers } from './support/accounts'
 import { addUser } from './support/fixtures'
 import { minutesOn, NOW, useWorld } from './support/world'
 
@@ -41,36 +41,36 @@ describe('submitting documents', () => {
 
   test.each([
     ['a missing selfie', () => ({ selfieKey: undefined }), 'selfieKey'],
-    ['one photo in two slots', (papers) => ({ selfieKey: papers.idCardKey }), 'selfieKey'],
+    ['one photo in two slots', (form) => ({ selfieKey: form.idCardKey }), 'selfieKey'],
     ["another renter's photo", (_papers, others) => ({ licenseKey: others.licenseKey }), 'licenseKey'],
     ['an unknown photo', () => ({ idCardKey: 'nothing' }), 'idCardKey'],
     ['a blank licence number', () => ({ licenseNumber: '  ' }), 'licenseNumber'],
     ['an expiry that is no date', () => ({ licenseExpiry: '2030-02-30' }), 'licenseExpiry'],
   ])('with %s is refused, and uses up no photo', async (_what, spoil, field) => {
     const [renter, other] = [await signUp(world), await signUp(world)]
-    const [papers, others] = [await papersOf(world, renter), await papersOf(world, other)]
-    const { status, body } = await world.post('/me/documents', renter, { ...papers, ...spoil(papers, others) })
+    const [form, others] = [await documentsForm(world, renter), await documentsForm(world, other)]
+    const { status, body } = await world.post('/me/documents', renter, { ...form, ...spoil(form, others) })
     expect([status, Object.keys(body.fields)]).toEqual([400, [field]])
     expect(await me(renter)).toMatchObject({ status: 'draft' })
-    expect((await world.post('/me/documents', renter, papers)).status).toBe(200)
+    expect((await world.post('/me/documents', renter, form)).status).toBe(200)
     expect((await world.post('/me/documents', other, others)).status).toBe(200)
   })
 
-  test('again after a lost answer changes nothing, but other papers must wait', async () => {
+  test('again after a lost answer changes nothing, but other documents must wait', async () => {
     const renter = await signUp(world)
-    const papers = await papersOf(world, renter)
-    const twice = await Promise.all([1, 2].map(() => world.post('/me/documents', renter, papers)))
+    const form = await documentsForm(world, renter)
+    const twice = await Promise.all([1, 2].map(() => world.post('/me/documents', renter, form)))
     expect(twice.map(({ status }) => status)).toEqual([200, 200])
     await world.setClock(minutesOn(5))
-    expect((await world.post('/me/documents', renter, papers)).body.submittedAt).toBe(NOW.toISOString())
-    expect((await world.post('/me/documents', renter, { ...papers, licenseExpiry: '2040-01-01' })).status).toBe(409)
-    expect((await world.post('/me/documents', renter, await papersOf(world, renter))).status).toBe(409)
+    expect((await world.post('/me/documents', renter, form)).body.submittedAt).toBe(NOW.toISOString())
+    expect((await world.post('/me/documents', renter, { ...form, licenseExpiry: '2040-01-01' })).status).toBe(409)
+    expect((await world.post('/me/documents', renter, await documentsForm(world, renter))).status).toBe(409)
     expect((await queue()).items).toHaveLength(1)
   })
 
   test('does not lift a suspension', async () => {
     const renter = await addUser(world, { status: 'suspended' })
-    expect((await world.post('/me/documents', renter, await papersOf(world, renter))).body).toMatchObject({
+    expect((await world.post('/me/documents', renter, await documentsForm(world, renter))).body).toMatchObject({
       code: 'wrong_state',
     })
   })
@@ -125,9 +125,9 @@ describe('the queue', () => {
     expect(await review(renter)).toMatchObject({
       flags: [],
       documents: [
-        { kind: 'id_card', imageKey: renter.papers.idCardKey },
-        { kind: 'license', imageKey: renter.papers.licenseKey, licenseNumber: 'DL 1', licenseExpiry: '2027-01-12' },
-        { kind: 'selfie', imageKey: renter.papers.selfieKey },
+        { kind: 'id_card', imageKey: renter.form.idCardKey },
+        { kind: 'license', imageKey: renter.form.licenseKey, licenseNumber: 'DL 1', licenseExpiry: '2027-01-12' },
+        { kind: 'selfie', imageKey: renter.form.selfieKey },
       ],
     })
     expect(await review(await signUp(world))).toMatchObject({ flags: [], documents: [], submissionId: null })
@@ -182,12 +182,12 @@ describe('a decision', () => {
     })
     expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('The selfie is too dark.') }])
 
-    expect((await world.post('/me/documents', renter, renter.papers)).status).toBe(400)
+    expect((await world.post('/me/documents', renter, renter.form)).status).toBe(400)
     const again = await submitPapers(world, renter, { licenseNumber: 'DL 7' })
     expect(again).toMatchObject({ status: 'pending', rejectReason: null })
     expect(await review(renter)).toMatchObject({
       flags: ['rejected_before'],
-      documents: [{ imageKey: again.papers.idCardKey }, {}, {}],
+      documents: [{ imageKey: again.form.idCardKey }, {}, {}],
     })
   })
 

@@ -1,9 +1,9 @@
 import { jest } from '@jest/globals'
 import { eq } from 'drizzle-orm'
-import { getBookingFileReply } from '../src/services/office/bookingFile'
 import { bookings } from '../src/models/bookings'
 import { users } from '../src/models/users'
 import { dispatchCommand, openCommand } from '../src/services/cars/commands'
+import { getBookingFileReply } from '../src/services/office/bookingFile'
 import { rentalForUpdate } from '../src/services/rentals/rental'
 import { addUser, positionNear } from './support/fixtures'
 import { moved } from './support/money'
@@ -278,7 +278,7 @@ describe('commands from the office', () => {
         sentBy: 'Test Manager',
         position: null,
         outcome: 'unlock done',
-        answeredAt: world.clock.now(),
+        answeredAt: world.clock.now().toISOString(),
       },
     ])
     await world.db.delete(users).where(eq(users.id, rental.renter.id))

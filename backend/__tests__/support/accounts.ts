@@ -38,16 +38,16 @@ export const upload = async (world, who, file) => {
 }
 
 /** The body of `POST /me/documents`, with three fresh uploads. */
-export const papersOf = async (world, who, changes = {}) => {
+export const documentsForm = async (world, who, changes = {}) => {
   const [idCardKey, licenseKey, selfieKey] = await Promise.all([1, 2, 3].map(() => upload(world, who)))
   return { idCardKey, licenseKey, selfieKey, licenseNumber: `DL-${newId()}`, licenseExpiry: '2035-01-01', ...changes }
 }
 
 export const submitPapers = async (world, who, changes = {}) => {
-  const papers = await papersOf(world, who, changes)
-  const { status, body } = await world.post('/me/documents', who, papers)
+  const form = await documentsForm(world, who, changes)
+  const { status, body } = await world.post('/me/documents', who, form)
   expect(status).toBe(200)
-  return { ...body, token: who.token, papers }
+  return { ...body, token: who.token, form }
 }
 
 export const addApplicant = async (world, changes = {}, paperChanges = {}) =>

@@ -29,10 +29,10 @@ const failWith = (response, status, exception) =>
 /**
  * A Traccar server with Teltonika trackers, written from Traccar's source. It needs no test runner.
  *
- * Switches on the fake: `version`, `forwardTo` (the backend's address, or a function giving one; null loses the webhooks),
- * `queuesAnyway`, `sendStatus` (answered after the command went out), `onCommand` (hears each command first, and may set its
- * tracker's switches). On a tracker: `online`, `delayMs`, `replies` (how many times it answers; 0 for never), `stalled` (commands
- * wait in its link until `resume`). Its own record is `locked` and `moves`.
+ * Switches on the fake: `version`, `forwardTo` (the backend's address, or a function giving one; null loses the
+ * webhooks), `queuesAnyway`, `sendStatus` (answered after the command went out), `onCommand` (is given each command
+ * first, and may set its tracker's switches). On a tracker: `online`, `delayMs`, `replies` (how many times it answers;
+ * 0 for never), `stalled` (commands wait in its link until `resume`). Its own record is `locked` and `moves`.
  */
 export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}) => {
   const trackers = new Map()

@@ -6,7 +6,8 @@ export const drawCard = ({ table = '#6b4f3a', card = '#e8eef2', ink = '#1c2833',
     Buffer.from(`
   <svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}" viewBox="0 0 1600 1200">
     <rect width="1600" height="1200" fill="${table}"/>
-    <g transform="translate(800 600) rotate(-2) scale(${scale}) translate(-640 -400)" font-family="sans-serif" fill="${ink}">
+    <g transform="translate(800 600) rotate(-2) scale(${scale}) translate(-640 -400)"
+      font-family="sans-serif" fill="${ink}">
       <rect width="1280" height="800" rx="40" fill="${card}"/>
       <text x="60" y="110" font-size="64" font-weight="bold">DRIVER'S LICENCE</text>
       <rect x="60" y="180" width="320" height="420" fill="#9db4c4"/>

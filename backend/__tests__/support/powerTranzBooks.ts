@@ -2,7 +2,9 @@ import { randomBytes, randomUUID } from 'node:crypto'
 
 // What PowerTranz does with each call, from second-hand accounts of its API. GUESS marks what no account establishes.
 
-/** From the gateway's list of test cards, but for the last. Any other number passes 3-D Secure unasked, and is approved. */
+/**
+ * From the gateway's list of test cards, but for the last. Any other number passes 3-D Secure unasked, and is approved.
+ */
 export const GATEWAY_CARDS = {
   frictionless: '4012000000020071',
   challenged: '4012000000020006',
@@ -78,7 +80,8 @@ export const createBooks = (switches) => {
 
   const followUp = (type, act) => (body) => {
     const order = orders.get(body.TransactionIdentifier)
-    const refusal = hasMoney(order) ? act(order, body) : order?.voided && type === 'void' ? duplicate() : coded('12')
+    const refuse = () => (order?.voided && type === 'void' ? duplicate() : coded('12'))
+    const refusal = hasMoney(order) ? act(order, body) : refuse()
     return {
       TransactionType: TYPES[type],
       TransactionIdentifier: randomUUID(),

@@ -23,7 +23,9 @@ const formOf = (page) => ({
 export const submit = async ({ action, fields }) =>
   (await fetch(action, { method: 'POST', body: new URLSearchParams(fields) })).text()
 
-/** Does what a renter's browser does with `RedirectData`, and answers the form that it would post back to the merchant. */
+/**
+ * Does what a renter's browser does with `RedirectData`, and answers the form that it would post back to the merchant.
+ */
 export const visitBank = async (page, password = CHALLENGE_PASSWORD) => {
   const form = formOf(await submit(formOf(page)))
   return 'Password' in form.fields

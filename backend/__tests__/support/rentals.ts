@@ -27,7 +27,9 @@ export const alertKinds = async (world) => (await openAlerts(world)).map((alert)
 
 export const refusedAs = (code, more = {}) => ({ status: 409, body: { code, ...more } })
 
-/** A renter with a booking (the manual's 48 hours unless told otherwise), and everything that they can do at its car. */
+/**
+ * A renter with a booking (the manual's 48 hours unless told otherwise), and everything that they can do at its car.
+ */
 export const addRental = async (world, { fleet, card, ...changes } = {}) => {
   fleet ??= await addFleet(world)
   const { station, car } = fleet

@@ -78,7 +78,7 @@ const inspectAtCheckIn = async (tx: Transaction, rental: Rental, renterId: strin
   return inspection
 }
 
-/** The typed figure is compared with the renter's own at check-in. One that the car itself gives is never questioned. */
+/** Compares the typed figure with the renter's own at check-in. One that the car gives too is never questioned. */
 const refuseUnlikelyOdometer = ({ car, booking }: Rental, checkIn: InspectionRow | null, typed: number, now: Date) => {
   const reported = reportedOdometer(car, now)
   const kmStart = checkIn && reported !== null ? correctedReadings(checkIn).odometer : booking.kmStart

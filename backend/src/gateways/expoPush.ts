@@ -20,7 +20,7 @@ export const expoPusher = ({ accessToken, timeoutMs = 15 * SECOND_MS }: ExpoOpti
 
   return {
     async send(push) {
-      // One a request: the relay refuses a whole batch that mixes the tokens of two projects.
+      // Each push is a request of its own: the relay refuses a whole batch that mixes the tokens of two projects.
       const [ticket] = Expo.isExpoPushToken(push.to)
         ? await expo.sendPushNotificationsAsync([{ ...push, sound: 'default', priority: 'high' }])
         : []

@@ -24,7 +24,10 @@ export interface Mailer {
 export interface SmtpOptions {
   host: string
   port: number
-  /** `tls` from the first byte (port 465), `starttls` required before anything is sent (587), or `none` for a relay on this machine. */
+  /**
+   * `tls` from the first byte (port 465), `starttls` required before anything is sent (587), or `none` for a relay on
+   * this machine.
+   */
   security: 'tls' | 'starttls' | 'none'
   auth?: { user: string; pass: string }
   /** The sender's address. */

@@ -14,7 +14,7 @@ export interface PhotoStore {
 export const folderPhotoStore = (folder: string): PhotoStore => {
   mkdirSync(folder, { recursive: true, mode: 0o700 })
   return {
-    // Nothing reads a name before its `put` ends. A temporary file would outlive a crash under a name that no sweep knows.
+    // Written in place, as nothing reads it until `put` ends. A temporary file left by a crash would never be swept.
     put: (name, bytes) => writeFile(join(folder, name), bytes, { mode: 0o600, flush: true }),
     get: (name) =>
       readFile(join(folder, name)).catch((error: NodeJS.ErrnoException) =>

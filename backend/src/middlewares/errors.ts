@@ -4,12 +4,15 @@ import { describeError, type Log } from '../utils/log'
 import { invalid, Refusal, refuse } from '../utils/refusal'
 import { bodyTooLarge } from './input'
 
-// Express and its body parser mark what the client got wrong with a status. Their messages quote the body, so none is passed on.
+// Express and its body parser mark what the client got wrong with a status. Their messages quote the body, so none is
+// passed on.
 const asRefusal = (error: unknown) => {
   if (error instanceof Refusal) {
     return error
   }
-  const status = error instanceof Error && 'status' in error && !('isAxiosError' in error) ? Number(error.status) : 500
+  // An axios error's status is another server's answer to us, and says nothing of this request.
+  const hasOwnStatus = error instanceof Error && 'status' in error && !('isAxiosError' in error)
+  const status = hasOwnStatus ? Number(error.status) : 500
   if (status === 413) {
     return bodyTooLarge()
   }

@@ -27,13 +27,15 @@ const readUpTo = (
     void parser(request, response, (error?: unknown) => (error ? reject(error) : resolve()))
     let received = 0
     request.on('data', (chunk: Buffer) => {
-      if (received <= maxBytes && (received += chunk.length) > maxBytes) {
+      const wasWithinLimit = received <= maxBytes
+      received += chunk.length
+      if (wasWithinLimit && received > maxBytes) {
         reject(tooLarge())
       }
     })
   })
 
-/** For a field whose schema has no words of its own. The library's speak of types, and are not fit to show. */
+/** For a field whose schema has no message of its own. Zod's messages name types, and are not fit to show. */
 const inPlainWords: z.core.$ZodErrorMap = (issue) => {
   if (issue.code === 'too_big') {
     return t('common.tooMuch', { max: Number(issue.maximum) })
@@ -65,13 +67,12 @@ const readBody = async (schema: z.ZodType, request: Request, response: Response)
 }
 
 const readPhoto = async (request: Request, response: Response) => {
-  await readUpTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge, multipart, request, response).catch(
-    (error: unknown) => {
-      throw error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
-        ? photoTooLarge()
-        : photoMissing()
-    },
-  )
+  try {
+    await readUpTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge, multipart, request, response)
+  } catch (error) {
+    const tooLarge = error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
+    throw tooLarge ? photoTooLarge() : photoMissing()
+  }
   if (!request.file) {
     throw photoMissing()
   }
@@ -82,18 +83,19 @@ const KEY_SHAPE = /^[ -~]{1,200}$/
 
 const readKey = ({ idempotency }: Endpoint, request: Request) => {
   const key = idempotency && request.get(IDEMPOTENCY_HEADER)
-  if (key === undefined ? idempotency === 'required' : !KEY_SHAPE.test(key)) {
+  const missing = key === undefined && idempotency === 'required'
+  const malformed = key !== undefined && !KEY_SHAPE.test(key)
+  if (missing || malformed) {
     throw invalid({ [IDEMPOTENCY_HEADER]: t('common.idempotencyKey') })
   }
   return key
 }
 
+const isValidParam = ([name, value]: [string, unknown]) =>
+  name === 'key' ? KEY_SHAPE.test(String(value)) : id.safeParse(value).success
+
 const readParams = ({ params }: Request) => {
-  if (
-    !Object.entries(params).every(([name, value]) =>
-      name === 'key' ? KEY_SHAPE.test(String(value)) : id.safeParse(value).success,
-    )
-  ) {
+  if (!Object.entries(params).every(isValidParam)) {
     throw notFound()
   }
   return params

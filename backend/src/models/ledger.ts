@@ -33,7 +33,9 @@ export const ledgerOutcomes = pgTable('ledger_outcomes', {
 })
 
 /** For a query of `ledger` that is left-joined to its outcomes. */
-export const movementState = sql<MovementState>`case ${ledgerOutcomes.succeeded} when true then 'succeeded' when false then 'failed' else 'pending' end`
+export const movementState = sql<MovementState>`case ${ledgerOutcomes.succeeded}
+  when true then 'succeeded' when false then 'failed' else 'pending'
+end`
 
 /** The movements that have no outcome yet, each with its lease. Its times are steady time. */
 export const unsettled = pgTable(

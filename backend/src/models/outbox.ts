@@ -69,7 +69,10 @@ export const outbox = pgTable(
   ],
 )
 
-/** Pushes that the relay accepted. Only its receipt, ready some minutes later, tells whether the phone still has the app. */
+/**
+ * Pushes that the relay accepted. Only its receipt, ready some minutes later, tells whether the phone still has the
+ * app.
+ */
 export const pushTickets = pgTable(
   'push_tickets',
   {

@@ -83,7 +83,10 @@ const openingRequest = (
     }),
 })
 
-/** PowerTranz, written from second-hand accounts of its API. docs/payments.md lists what must be confirmed before it goes live. */
+/**
+ * PowerTranz, written from second-hand accounts of its API. docs/payments.md lists what must be confirmed before it
+ * goes live.
+ */
 export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
   const { threeDSecure = true, timeoutMs = DEFAULT_TIMEOUT_MS } = options
   const gateway = connectPowerTranz(options)
@@ -101,12 +104,11 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
   const open = async (instruction: Instruction, transient: TransientData) => {
     const { id, kind, cardholder, challengeReference } = instruction
     const challenged = threeDSecure && cardholder !== undefined
+    const operation = kind === 'hold' ? '/auth' : '/sale'
+    const path = challenged ? `/spi${operation}` : operation
     const answer = challengeReference
       ? await gateway.post('/spi/payment', challengeReference)
-      : await gateway.post(
-          `${challenged ? '/spi' : ''}/${kind === 'hold' ? 'auth' : 'sale'}`,
-          openingRequest(instruction, transient, challenged),
-        )
+      : await gateway.post(path, openingRequest(instruction, transient, challenged))
     if (answer.isoresponsecode === CODE.started && answer.spitoken && answer.redirectdata) {
       return { result: 'challenge', reference: answer.spitoken, page: answer.redirectdata } as const
     }

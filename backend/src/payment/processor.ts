@@ -8,7 +8,7 @@ export interface CardDetails {
   name: string
 }
 
-/** One movement of money. It is stored until its outcome is known, so it never holds a card's number or security code. */
+/** One movement of money. It is stored until its outcome is known, so it never holds a card number or CVV. */
 export interface Instruction {
   /** The ledger row's id, a GUID. It stays the same however often the instruction is sent. */
   id: string

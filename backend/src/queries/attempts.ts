@@ -48,7 +48,7 @@ const selectForUpdate = prepared('attempt_for_update', (db, { id }: Placeholders
     .for('no key update'),
 )
 
-/** Takes its user's row too, so that an attempt never interleaves with another of theirs, a suspension or a deletion. */
+/** Takes its user's row too, so that it never interleaves with another attempt, a suspension or a deletion. */
 export const findAttemptForUpdate = async (tx: TransactionScope, id: string) => first(await selectForUpdate(tx, { id }))
 
 export type Attempt = AttemptRow & { userStatus: UserStatus }

@@ -28,7 +28,7 @@ const FEW_RENTERS = 1000
 const FEW_CARS = 5
 
 // The same expression as the trigram index that the first migration makes.
-const searchableUser = sql`(${users.firstName} || ' ' || ${users.lastName} || ' ' || ${users.email} || ' ' || ${users.phone})`
+const searchableUser = sql`(${fullNameSql} || ' ' || ${users.email} || ' ' || ${users.phone})`
 
 const isPhoneNumber = (text: string) => /^[\d\s()+.-]*\d[\d\s()+.-]*$/.test(text)
 
@@ -44,7 +44,7 @@ const latest = (condition: SQL | undefined, take: number) => sql`(
   where ${condition} order by ${sql.join(latestFirst, sql`, `)} limit ${take}
 )`
 
-/** When few renters and cars match, their bookings are looked up. When many do, the latest bookings soon fill a page. */
+/** If few renters and cars match, their bookings are looked up. If many do, the latest bookings soon fill a page. */
 const latestMatching = (text: string, filters: SQL | undefined, take: number) => {
   const words = wordsOf(text)
   const hasEveryWord = sql`${searchableUser} ilike all(${sql.param(words.map(containing))}::text[])`

@@ -65,7 +65,9 @@ export type StationSearch = CarSearch & PageRange & { stationId: string }
 
 const atOpenStation = ({ stationId, after }: Placeholders<StationSearch>) =>
   and(
-    sql`${cars.stationId} = (select ${stations.id} from ${stations} where ${stations.id} = ${stationId} and ${stationOpen})`,
+    sql`${cars.stationId} = (
+      select ${stations.id} from ${stations} where ${stations.id} = ${stationId} and ${stationOpen}
+    )`,
     gt(cars.seq, after),
     carInService,
   )

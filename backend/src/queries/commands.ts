@@ -84,7 +84,8 @@ export const takeCommandsToAsk = ({ db }: DbScope, now: Date, take: number, sche
     .orderBy(askAt)
     .limit(take)
     .for('no key update', { skipLocked: true })
-  const wait = sql`interval '1 millisecond' * ${schedule.firstMs}::int * power(${schedule.backoff}::float8, ${timesAsked})`
+  const waitMs = sql`${schedule.firstMs}::int * power(${schedule.backoff}::float8, ${timesAsked})`
+  const wait = sql`interval '1 millisecond' * ${waitMs}`
   return db
     .update(lockCommands)
     .set({

@@ -87,7 +87,7 @@ export const listMovementsLackingCard = ({ db }: DbScope, ofAttemptId: string): 
     .from(unsettled)
     .where(and(eq(attemptId, ofAttemptId), lacksCard))
 
-/** Sets a movement aside until the renter is back from their bank. False if it has an outcome or a challenge already. */
+/** Sets a movement aside while the renter is at their bank. False if it has an outcome or a challenge already. */
 export const pauseForChallenge = async (
   { db }: TransactionScope,
   movement: Movement,

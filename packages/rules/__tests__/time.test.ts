@@ -35,7 +35,10 @@ const ANSWERS = `
   const by = (submitted) => rules.formatInstant(rules.reviewTarget(submitted, new Set(['2027-02-23'])))
   console.log(JSON.stringify({
     offset: new Date('2027-01-12').getTimezoneOffset(),
-    targets: ['2027-01-09T10:00-04:00', '2027-01-12T09:00-04:00', '2027-01-12T18:00-04:00', '2027-02-23T09:00-04:00', '2027-03-13T10:00-04:00'].map(by),
+    targets: [
+      '2027-01-09T10:00-04:00', '2027-01-12T09:00-04:00', '2027-01-12T18:00-04:00',
+      '2027-02-23T09:00-04:00', '2027-03-13T10:00-04:00',
+    ].map(by),
     oldEnough: ['2006-01-12', '2006-01-13'].map((birthDate) => rules.isOldEnough(birthDate, '2027-01-12T23:00-04:00')),
     expired: rules.licenseExpired('2027-01-12', '2027-01-12T23:00-04:00'),
     date: rules.formatDate('2027-01-12'),

@@ -75,6 +75,7 @@ export const correctionProblem = (booking: Correctable, now: Instant) => {
   return tooLate ? ({ code: 'too_late' } as const) : null
 }
 
+/** Its twin in SQL is `isSilentSql`. */
 export const isSilent = (reportedAt: Instant | null, now: Instant) =>
   reportedAt === null || msBetween(reportedAt, now) >= CAR_SILENT_MS
 

@@ -44,6 +44,8 @@ export const statusPastDeadline = (booking: BookingState, now: Instant) => {
 export const renterCanCancel = (booking: BookingState, now: Instant) =>
   booking.status === 'confirmed' && (booking.excused || isBefore(now, booking.startAt))
 
+// The server's sweeps need `isOpen` and the rules below in SQL too. Their twins are in backend/src/queries/rules.ts.
+
 export interface RentalState {
   status: BookingStatus
   endAt: Instant

@@ -4,7 +4,8 @@ export interface Spot {
   y: number
 }
 
-// The first area that holds a spot names it. Each is [from x, from y, to x, to y], then the spot that stands for the part.
+// The first area that holds a spot names it. Each is [from x, from y, to x, to y], then the spot that stands for the
+// part.
 const AREAS = {
   frontBumper: [0, 0, 1, 0.1, { x: 0.5, y: 0.05 }],
   rearBumper: [0, 0.92, 1, 1, { x: 0.5, y: 0.95 }],

@@ -14,7 +14,7 @@ interface Command {
   mayArrive: boolean
 }
 
-/** A clock that was set back must not leave a command in flight until it catches up. */
+/** A clock that was set back must not leave a command in flight until it catches up. In SQL: `hasTimedOutSql`. */
 export const hasTimedOut = (sentAt: Instant, now: Instant) => Math.abs(msBetween(sentAt, now)) >= COMMAND_MS
 
 // A reply is stamped by another machine, which may keep whole seconds only.

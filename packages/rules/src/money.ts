@@ -16,7 +16,10 @@ export const taxed = (subtotal: number): Totals => {
   return { subtotal, tax, total: subtotal + tax }
 }
 
-/** The price of one km, hour or day as a renter is shown it. Rounded up, so that no number of them bills for more than it suggests. */
+/**
+ * The price of one km, hour or day as a renter is shown it. Rounded up, so that no number of them bills for more than
+ * it suggests.
+ */
 export const rateWithVat = (net: number) => Math.ceil((net * (100 + VAT_PERCENT)) / 100)
 
 const thousands = new Intl.NumberFormat('en-US')

@@ -9,7 +9,7 @@ export type AttemptState = (typeof ATTEMPT_STATES)[number]
 
 export const isAttemptOpen = ({ state }: { state: AttemptState }) => OPEN_ATTEMPT_STATES.some((open) => open === state)
 
-/** A payment attempt has as long as its reservation lasts. After that it takes no money. */
+/** A payment attempt has as long as its reservation lasts. After that it takes no money. In SQL: `attemptLapsedSql`. */
 export const attemptLapsed = ({ lapsesAt }: { lapsesAt: Instant }, now: Instant) => !isBefore(now, lapsesAt)
 
 /** A card is good through the month of its expiry, which is given as `MM/YY`. */

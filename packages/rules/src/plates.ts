@@ -1,2 +1,2 @@
-/** A plate without the case, spaces and dashes in which two spellings of it may differ. */
+/** A plate without the case, spaces and dashes in which two spellings of it may differ. In SQL: `barePlateSql`. */
 export const barePlate = (plate: string) => plate.replace(/[\s-]/g, '').toUpperCase()

@@ -13,7 +13,10 @@ export interface TraccarOptions {
   token: string
   /** What Traccar sends as `Authorization: Bearer` when it forwards positions and events. */
   reportSecret: string
-  /** These depend on how the cars are wired, and a wrong guess would open a car that was asked to lock, so there is no default. */
+  /**
+   * These depend on how the cars are wired, and a wrong guess would open a car that was asked to lock, so there is no
+   * default.
+   */
   commands: DoorCommands
 }
 
@@ -75,7 +78,8 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
     async send(deviceId, action, withinMs) {
       const signal = AbortSignal.timeout(withinMs)
       try {
-        // Asked each time: a remembered answer would be wrong after a downgrade, or would open another car after a renumbering.
+        // Asked each time: a remembered answer would be wrong after a downgrade, or would open another car after a
+        // renumbering.
         const [about, found] = await Promise.all([http.get('/server', { signal }), findDevice(deviceId, signal)])
         const version = server.parse(about.data).version ?? '?'
         if (!honoursNoQueue(version)) {

@@ -23,7 +23,8 @@ const position = z.object({
   latitude,
   longitude,
   attributes: z.object({
-    // The dashboard's figure, in metres; 0 is no reading. The plain `odometer` is the tracker's own counter, which no renter can check.
+    // The dashboard's figure, in metres; 0 is no reading. The plain `odometer` is the tracker's own counter, which no
+    // renter can check.
     obdOdometer: z
       .number()
       .positive()
@@ -48,34 +49,41 @@ export const event = z.object({
 export const forwardedPosition = z.object({ position, device })
 export const forwardedEvent = z.object({ event, device })
 
-/** A reply is forwarded as a position too. That only copies the last fix, and from Traccar 6.10 nothing but its `result` says so. */
-export const toReports = ({ position, device }: z.output<typeof forwardedPosition>): CarReport[] =>
-  position.attributes.result === undefined
-    ? [
-        {
-          deviceId: device.uniqueId,
-          at: position.fixTime,
-          position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
-          odometer: position.attributes.obdOdometer,
-          fuelPercent: position.attributes.fuelLevel ?? position.attributes.fuelLevelPercentage,
-        },
-      ]
-    : []
+/**
+ * A reply is forwarded as a position too. That only copies the last fix, and from Traccar 6.10 nothing but its `result`
+ * says so.
+ */
+export const toReports = ({ position, device }: z.output<typeof forwardedPosition>): CarReport[] => {
+  const { result, obdOdometer, fuelLevel, fuelLevelPercentage } = position.attributes
+  if (result !== undefined) {
+    return []
+  }
+  const report = {
+    deviceId: device.uniqueId,
+    at: position.fixTime,
+    position: position.valid ? { lat: position.latitude, lng: position.longitude } : undefined,
+    odometer: obdOdometer,
+    fuelPercent: fuelLevel ?? fuelLevelPercentage,
+  }
+  return [report]
+}
 
 const LONGEST_REPLY = 300
 
-export const toReplies = (commands: DoorCommands, deviceId: string, events: z.output<typeof event>[]): CarReply[] =>
-  events.flatMap(({ id, type, eventTime, attributes: { result } }) =>
-    type === 'commandResult' && result !== undefined
-      ? [
-          {
-            deviceId,
-            // Ids start again when Traccar's database does, and an event that it could not save has id 0.
-            id: `${id} ${eventTime.toISOString().slice(0, id === 0 ? undefined : 10)}`,
-            at: eventTime,
-            text: result.slice(0, LONGEST_REPLY),
-            fits: LOCK_ACTIONS.filter((action) => result.search(commands[action].reply) >= 0),
-          },
-        ]
-      : [],
-  )
+type TraccarEvent = z.output<typeof event>
+
+/** Ids start again when Traccar's database does, so the day is added. An event that it could not save has id 0. */
+const replyIdOf = ({ id, eventTime }: TraccarEvent) => {
+  const time = eventTime.toISOString()
+  return id === 0 ? `0 ${time}` : `${id} ${time.slice(0, 10)}`
+}
+
+export const toReplies = (commands: DoorCommands, deviceId: string, events: TraccarEvent[]): CarReply[] =>
+  events.flatMap((each) => {
+    const { result } = each.attributes
+    if (each.type !== 'commandResult' || result === undefined) {
+      return []
+    }
+    const fits = LOCK_ACTIONS.filter((action) => result.search(commands[action].reply) >= 0)
+    return [{ deviceId, id: replyIdOf(each), at: each.eventTime, text: result.slice(0, LONGEST_REPLY), fits }]
+  })

@@ -6,7 +6,7 @@ import { insertEmail, insertPushes } from '../../queries/outbox'
 import { newId } from '../../utils/ids'
 import type { Transaction } from '../dependencies'
 
-/** Written in the transaction of its cause, so that neither exists without the other. A deleted account gets nothing. */
+/** Written in the transaction of its cause, so neither exists without the other. A deleted account gets nothing. */
 export const queueEmail = async (tx: Transaction, userId: string | null, email: EmailContent) => {
   await insertEmail(tx, { id: newId(), userId, email, createdAt: tx.clock.now() })
 }

@@ -7,10 +7,63 @@ const BODY = `${FONT};font-size:16px;line-height:24px;color:#212121;overflow-wra
 const SOFT = `${FONT};font-size:14px;line-height:20px;color:#676767`
 const CELL = 'padding:11px 0;border-top:1px solid #d9d8d9;vertical-align:top'
 
+const BADGE = `${FONT};font-size:28px;line-height:56px;font-weight:700;border-radius:28px`
+
 const badge = (tone: string, sign: string, colours: string) => `
   <table ${TABLE} aria-hidden="true" style="margin:0 0 15px"><tr>
-    <td class="${tone}" width="56" height="56" align="center" style="${FONT};font-size:28px;line-height:56px;font-weight:700;border-radius:28px;${colours}">${sign}</td>
+    <td class="${tone}" width="56" height="56" align="center" style="${BADGE};${colours}">${sign}</td>
   </tr></table>`
+
+const BAR_TEXT = `${FONT};padding:18px 35px;font-size:18px;line-height:24px;font-weight:700;color:#ffffff`
+const BAR_SHAPE = 'background:#b84a08;border-bottom:5px solid #f37022;border-radius:10px 10px 0 0'
+
+const CALLOUT_BOX = 'padding:15px 20px;background:#feeee4;border-radius:10px'
+const LARGE_CODE = 'font-size:36px;line-height:44px;font-weight:700;letter-spacing:6px'
+
+const CALLOUT = `
+  <table ${TABLE} width="100%" style="margin:5px 0 20px"><tr>
+  <td class="wash" style="${CALLOUT_BOX}{{#if large}};text-align:center{{/if}}">
+    <div class="brand" style="${SOFT};font-weight:700;color:#9a4200">{{label}}</div>
+    <div class="text" style="${BODY};padding-top:5px{{#if large}};${LARGE_CODE}{{/if}}">{{lines text}}</div>
+  </td></tr></table>`
+
+const LABEL_WEIGHT = '{{#if strong}}font-weight:700{{else}}font-weight:400;color:#676767{{/if}}'
+
+const ROWS = `
+  <table cellpadding="0" cellspacing="0" border="0" width="100%" class="rule"
+    style="margin:5px 0 20px;border-bottom:1px solid #d9d8d9">
+    {{#each rows}}<tr>
+      <th scope="row" align="left" class="rule {{#if strong}}text{{else}}soft{{/if}}"
+        style="${BODY};${CELL};min-width:90px;padding-right:15px;${LABEL_WEIGHT}">{{label}}</th>
+      <td align="right" class="rule text"
+        style="${BODY};${CELL};min-width:110px{{#if strong}};font-weight:700{{/if}}">{{lines value}}</td>
+    </tr>{{/each}}
+  </table>`
+
+const STEP_DIGIT = `${FONT};width:30px;font-size:15px;line-height:30px;font-weight:700;text-align:center`
+
+const STEPS = `
+  <h2 class="text" style="${BODY};margin:25px 0 15px;font-size:20px;line-height:26px">{{words.steps}}</h2>
+  <table ${TABLE} width="100%" style="margin:0 0 5px">
+    {{#each steps}}<tr>
+      <td width="45" style="vertical-align:top;padding:0 0 15px"><div class="wash brand"
+        style="${STEP_DIGIT};color:#9a4200;background:#feeee4;border-radius:15px">{{number}}</div></td>
+      <td class="text" style="${BODY};vertical-align:top;padding:3px 0 15px">{{text}}</td>
+    </tr>{{/each}}
+  </table>`
+
+const PHOTOS = `
+  <table ${TABLE} width="100%" style="margin:0 0 5px;table-layout:fixed">
+    {{#each photoRows}}<tr>{{#each this}}
+      <td width="50%" class="soft"
+        style="${SOFT};vertical-align:top;padding:{{#if @first}}0 5px 15px 0{{else}}0 0 15px 5px{{/if}}">
+        <img src="cid:{{cid}}" alt="{{label}}" width="240"
+          style="display:block;width:100%;height:auto;margin:0 0 5px;border-radius:5px">{{label}}
+      </td>
+    {{/each}}</tr>{{/each}}
+  </table>`
+
+const PHONE_LINK = `${FONT};display:inline-block;font-size:22px;line-height:44px;font-weight:700`
 
 export const HTML_TEMPLATE = `<!doctype html>
 <html lang="en">
@@ -42,55 +95,30 @@ export const HTML_TEMPLATE = `<!doctype html>
 </head>
 <body class="page" style="margin:0;padding:0;background:#f5f5f5;-webkit-text-size-adjust:100%">
 <div style="display:none;max-height:0;overflow:hidden;mso-hide:all">{{preview}}</div>
-<table ${TABLE} width="100%" class="page" style="background:#f5f5f5"><tr><td class="frame" align="center" style="padding:30px 15px">
+<table ${TABLE} width="100%" class="page" style="background:#f5f5f5"><tr>
+<td class="frame" align="center" style="padding:30px 15px">
 <!--[if mso]><table ${TABLE} width="560"><tr><td><![endif]-->
 <table ${TABLE} width="100%" style="max-width:560px;text-align:left">
-<tr><td class="bar inset" style="${FONT};padding:18px 35px;font-size:18px;line-height:24px;font-weight:700;color:#ffffff;background:#b84a08;border-bottom:5px solid #f37022;border-radius:10px 10px 0 0">{{operator.name}}</td></tr>
+<tr><td class="bar inset" style="${BAR_TEXT};${BAR_SHAPE}">{{operator.name}}</td></tr>
 <tr><td class="card inset" style="padding:30px 35px 15px;background:#ffffff">
   {{#if good}}${badge('good', '&#10003;', 'color:#1b6b3f;background:#cdecda')}{{/if}}
   {{#if warning}}${badge('warning', '!', 'color:#9a4200;background:#fbdcc2')}{{/if}}
   <h1 class="text" style="${BODY};margin:0 0 20px;font-size:27px;line-height:33px">{{heading}}</h1>
   <p class="text" style="${BODY};margin:0 0 10px">{{greeting}}</p>
   {{#each paragraphs}}<p class="text" style="${BODY};margin:0 0 15px">{{lines this}}</p>{{/each}}
-  {{#with callout}}
-  <table ${TABLE} width="100%" style="margin:5px 0 20px"><tr><td class="wash" style="padding:15px 20px;background:#feeee4;border-radius:10px{{#if large}};text-align:center{{/if}}">
-    <div class="brand" style="${SOFT};font-weight:700;color:#9a4200">{{label}}</div>
-    <div class="text" style="${BODY};padding-top:5px{{#if large}};font-size:36px;line-height:44px;font-weight:700;letter-spacing:6px{{/if}}">{{lines text}}</div>
-  </td></tr></table>
-  {{/with}}
-  {{#if rows}}
-  <table cellpadding="0" cellspacing="0" border="0" width="100%" class="rule" style="margin:5px 0 20px;border-bottom:1px solid #d9d8d9">
-    {{#each rows}}<tr>
-      <th scope="row" align="left" class="rule {{#if strong}}text{{else}}soft{{/if}}" style="${BODY};${CELL};min-width:90px;padding-right:15px;{{#if strong}}font-weight:700{{else}}font-weight:400;color:#676767{{/if}}">{{label}}</th>
-      <td align="right" class="rule text" style="${BODY};${CELL};min-width:110px{{#if strong}};font-weight:700{{/if}}">{{lines value}}</td>
-    </tr>{{/each}}
-  </table>
-  {{/if}}
-  {{#if steps}}
-  <h2 class="text" style="${BODY};margin:25px 0 15px;font-size:20px;line-height:26px">{{words.steps}}</h2>
-  <table ${TABLE} width="100%" style="margin:0 0 5px">
-    {{#each steps}}<tr>
-      <td width="45" style="vertical-align:top;padding:0 0 15px"><div class="wash brand" style="${FONT};width:30px;font-size:15px;line-height:30px;font-weight:700;text-align:center;color:#9a4200;background:#feeee4;border-radius:15px">{{number}}</div></td>
-      <td class="text" style="${BODY};vertical-align:top;padding:3px 0 15px">{{text}}</td>
-    </tr>{{/each}}
-  </table>
-  {{/if}}
-  {{#if photoRows}}
-  <table ${TABLE} width="100%" style="margin:0 0 5px;table-layout:fixed">
-    {{#each photoRows}}<tr>{{#each this}}
-      <td width="50%" class="soft" style="${SOFT};vertical-align:top;padding:{{#if @first}}0 5px 15px 0{{else}}0 0 15px 5px{{/if}}">
-        <img src="cid:{{cid}}" alt="{{label}}" width="240" style="display:block;width:100%;height:auto;margin:0 0 5px;border-radius:5px">{{label}}
-      </td>
-    {{/each}}</tr>{{/each}}
-  </table>
-  {{/if}}
+  {{#with callout}}${CALLOUT}{{/with}}
+  {{#if rows}}${ROWS}{{/if}}
+  {{#if steps}}${STEPS}{{/if}}
+  {{#if photoRows}}${PHOTOS}{{/if}}
   {{#each afterword}}<p class="soft" style="${SOFT};margin:0 0 15px">{{lines this}}</p>{{/each}}
 </td></tr>
 <tr><td class="help inset wash" style="padding:20px 35px 10px;background:#feeee4;border-radius:0 0 10px 10px">
   <div class="text" style="${BODY}">{{words.support}}</div>
-  <a class="brand" href="tel:{{operator.supportPhone}}" style="${FONT};display:inline-block;font-size:22px;line-height:44px;font-weight:700;color:#9a4200;text-decoration:underline">{{supportPhone}}</a>
+  <a class="brand" href="tel:{{operator.supportPhone}}"
+    style="${PHONE_LINK};color:#9a4200;text-decoration:underline">{{supportPhone}}</a>
 </td></tr>
-<tr><td class="inset soft" style="${SOFT};padding:20px 35px 0;font-size:13px">{{words.why}}<br>{{operator.address}}</td></tr>
+<tr><td class="inset soft"
+  style="${SOFT};padding:20px 35px 0;font-size:13px">{{words.why}}<br>{{operator.address}}</td></tr>
 </table>
 <!--[if mso]></td></tr></table><![endif]-->
 </td></tr></table>

@@ -38,7 +38,9 @@ const levelAt = (share: number, { pixels, width }: GreyPicture, { left, top, rig
   return counts.findIndex((count) => (remaining -= count) <= 0)
 }
 
-/** Judges by the extremes and not the average, so that a lit card on a black table, or print on a white page, passes. */
+/**
+ * Judges by the extremes and not the average, so that a lit card on a black table, or print on a white page, passes.
+ */
 export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
   const { width, height } = picture
   const regionOf = (columns: number, rows: number, left = 0, top = 0) => ({
@@ -59,7 +61,8 @@ export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
   // The change of brightness over a step, at the strongest edges. A longer step meets an edge from more pixels.
   const climb = (dx: number, dy: number) =>
     levelAt(1 - (dx + dy) / 2000, picture, regionOf(width - dx, height - dy), dy * width + dx)
-  // A sharp edge does most of its climb in two pixels, whatever the light. Shake smears one direction only, so both are tried.
+  // A sharp edge does most of its climb in two pixels, whatever the light. Shake smears one direction only, so both are
+  // tried.
   const smeared = (dx: number, dy: number) => {
     const whole = climb(dx * FAR_PIXELS, dy * FAR_PIXELS)
     return whole < FLAT_BELOW || climb(dx * NEAR_PIXELS, dy * NEAR_PIXELS) < SHARP_FROM * whole

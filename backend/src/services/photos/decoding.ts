@@ -31,7 +31,10 @@ const unreadable = (): never => {
   throw invalid({ file: t('accounts.photoUnreadable') })
 }
 
-/** A progressive JPEG or an interlaced PNG is held whole. The JPEG takes two bytes a sample, and subsampling halves its samples. */
+/**
+ * A progressive JPEG or an interlaced PNG is held whole. The JPEG takes two bytes a sample, and subsampling halves its
+ * samples.
+ */
 const bytesToDecode = ({ format, width, height, channels, depth, isProgressive, chromaSubsampling }: Metadata) => {
   const rowBytes = width * channels * (depth === 'ushort' ? 2 : 1)
   const wholeBytes = rowBytes * height * (format === 'jpeg' && chromaSubsampling !== '4:2:0' ? 2 : 1)
@@ -54,7 +57,10 @@ const reencode = async (file: Buffer) => {
   return { full, thumb, advice: adviseOn({ pixels: data, width: info.width, height: info.height }) }
 }
 
-/** An upright JPEG with no metadata, its thumbnail and advice on it. One that is too large is refused from the header alone. */
+/**
+ * An upright JPEG with no metadata, its thumbnail and advice on it. One that is too large is refused from the header
+ * alone.
+ */
 export const decodePhoto = async (file: Buffer) => {
   if (!SIGNATURES.some((signature) => file.subarray(0, signature.length).equals(signature))) {
     unreadable()
