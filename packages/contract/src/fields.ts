@@ -5,6 +5,12 @@ import { t } from './lang/i18n'
 // Control characters other than line breaks and tabs, and halves of surrogate pairs. PostgreSQL refuses some.
 const UNPRINTABLE = /[^\P{Cc}\n\r\t]|\p{Cs}/u
 
+/**
+ * Copying from a contact card, a chat or an email often brings invisible characters along. Names keep theirs, as some
+ * scripts are spelled with joiners, and so do passwords.
+ */
+export const withoutInvisibles = (pasted: string) => pasted.replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+
 /** Trimmed, and may be empty. */
 export const paragraph = (max: number) =>
   z
@@ -13,13 +19,18 @@ export const paragraph = (max: number) =>
     .max(max, t('tooLong', { max }))
     .refine((value) => !UNPRINTABLE.test(value), t('notText'))
 
+const isVisible = (text: string) => withoutInvisibles(text).trim() !== ''
+
 /** One line that is not blank, with its spacing tidied. */
 export const line = (max: number) =>
   paragraph(max)
     .overwrite((value) => value.replace(/\s+/g, ' ').normalize())
-    .min(1, t('required'))
+    .refine(isVisible, t('required'))
 
-export const reason = paragraph(500).min(1, t('required'))
+/** A line that identifies something, such as a licence number or a plate, so nothing in it may be invisible. */
+export const identifier = (max: number) => z.string(t('required')).overwrite(withoutInvisibles).pipe(line(max))
+
+export const reason = paragraph(500).refine(isVisible, t('required'))
 
 export const id = z.string(t('required')).regex(/^[\w-]{1,64}$/, t('id'))
 
@@ -57,6 +68,7 @@ const inThisEra = (iso: string) => iso >= '1900' && iso < '2200'
 
 export const calendarDate = z
   .string(t('required'))
+  .overwrite(withoutInvisibles)
   .trim()
   .check(z.iso.date(t('date')))
   .refine(inThisEra, t('date'))
@@ -96,6 +108,8 @@ export const refusal = z.looseObject({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
   distanceM: z.number().optional(),
+  /** With `second_step_setup`: what an authenticator app needs, as a key to type and as a link to open. */
+  authenticator: z.object({ key: z.string(), link: z.string() }).optional(),
 })
 
 export type RefusalBody = z.input<typeof refusal>

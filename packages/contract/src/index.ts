@@ -5,6 +5,7 @@ import { bookingsApi } from './endpoints/bookings'
 import { catalogApi } from './endpoints/catalog'
 import { mediaApi } from './endpoints/media'
 import { officeApi } from './endpoints/office'
+import { pagesApi } from './endpoints/pages'
 import { paymentsApi } from './endpoints/payments'
 import { rentalsApi } from './endpoints/rentals'
 import { reviewsApi } from './endpoints/reviews'
@@ -25,6 +26,7 @@ export * from './fields'
 
 export const api = {
   ...serviceApi,
+  ...pagesApi,
   ...accountsApi,
   ...mediaApi,
   ...reviewsApi,

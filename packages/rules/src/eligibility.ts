@@ -1,6 +1,7 @@
-import { DAY_MS, MAX_LEAD_MS, MAX_RENTAL_MS, MIN_AGE, MIN_LEAD_MS, MINUTE_MS } from './limits'
+import { DAY_MS, LICENSE_REMINDER_DAYS, MAX_LEAD_MS, MAX_RENTAL_MS, MIN_AGE, MIN_LEAD_MS, MINUTE_MS } from './limits'
 import {
   addMs,
+  guyanaDate,
   guyanaInstant,
   inGuyana,
   isBefore,
@@ -30,6 +31,16 @@ export const licenseCovers = (expiry: CalendarDate | null, until: Instant) =>
   expiry !== null && !isBefore(licenseEndsAt(expiry), until)
 
 export const licenseExpired = (expiry: CalendarDate, now: Instant) => !isBefore(now, licenseEndsAt(expiry))
+
+/** A licence that expires on or before this date is due for renewal. */
+export const licenseReminderDate = (now: Instant) => guyanaDate(addMs(now, LICENSE_REMINDER_DAYS * DAY_MS))
+
+export const licenseExpiresSoon = (expiry: CalendarDate, now: Instant) =>
+  expiry <= licenseReminderDate(now) && !licenseExpired(expiry, now)
+
+/** Once an agent has compared it with the ID, it is fixed. */
+export const mayChangeBirthDate = ({ status }: { status: UserStatus }) =>
+  status !== 'approved' && status !== 'suspended'
 
 interface Renter {
   status: UserStatus

@@ -8,6 +8,10 @@ export const LATE_SURCHARGE_PERCENT = 15
 
 export const MIN_AGE = 21
 export const MIN_PASSWORD_LENGTH = 8
+export const LICENSE_REMINDER_DAYS = 30
+export const RESET_CODE_MS = 30 * MINUTE_MS
+export const EMAIL_CODE_MS = DAY_MS
+export const STAFF_SESSION_MS = 30 * DAY_MS
 
 export const MIN_LEAD_MS = 15 * MINUTE_MS
 export const MAX_LEAD_MS = 180 * DAY_MS

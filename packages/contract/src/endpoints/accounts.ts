@@ -2,13 +2,14 @@ import { MIN_PASSWORD_LENGTH, USER_ROLES, USER_STATUSES } from '@rental/rules'
 import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { amount, calendarDate, id, instant, line } from '../fields'
+import { amount, calendarDate, id, identifier, instant, line, withoutInvisibles } from '../fields'
 import { t } from '../lang/i18n'
 
 const MAX_PASSWORD_LENGTH = 200
 
 export const email = z
   .string(t('required'))
+  .overwrite(withoutInvisibles)
   .trim()
   .toLowerCase()
   .min(1, t('required'))
@@ -25,7 +26,7 @@ const isPossibleAbroad = (reading: PhoneNumber | undefined) =>
   reading?.countryCallingCode !== '592' && reading?.isPossible()
 
 /** Takes a number as people type it, and gives E.164. */
-export const phone = line(40).transform((typed, context) => {
+export const phone = identifier(40).transform((typed, context) => {
   // The library knows Guyana's own prefix for calls abroad, 001. Visitors write 00 or 011.
   const readings = [typed.replace(/^(00|011)/, '+'), typed].map((text) => parsePhoneNumberFromString(text, 'GY'))
   const number = readings.find((reading) => reading?.isValid()) ?? readings.find(isPossibleAbroad)
@@ -44,22 +45,44 @@ export const profileForm = z.object({ firstName: line(80), lastName: line(80), p
 /** The age limit needs the clock, so the server and the form add `isOldEnough`. */
 export const signUpForm = z.object({ email, password: newPassword, ...profileForm.shape, birthDate: calendarDate })
 
-export const signInForm = z.object({ email, password: z.string(t('required')).min(1, t('required')).max(1000) })
+const currentPassword = z.string(t('required')).min(1, t('required')).max(1000)
 
-export const resetPasswordForm = z.object({
-  email,
-  code: z
-    .string(t('resetCode'))
-    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, t('resetCode')),
-  password: newPassword,
-})
+export const signInForm = z.object({ email, password: currentPassword })
 
-export const licenseForm = z.object({ licenseNumber: line(40), licenseExpiry: calendarDate })
+const sixDigits = (message: string) =>
+  z
+    .string(message)
+    .overwrite((typed) => withoutInvisibles(typed).replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, message)
+
+export const emailCodeForm = z.object({ code: sixDigits(t('emailCode')) })
+
+export const secondStepForm = z.object({ secondStepCode: sixDigits(t('secondStepCode')) })
+
+export const resetPasswordForm = z.object({ email, ...emailCodeForm.shape, password: newPassword })
+
+export const changeEmailForm = z.object({ email, password: currentPassword })
+
+export const changePasswordForm = z.object({ password: currentPassword, newPassword })
+
+/**
+ * A random secret that the app makes once and keeps. Tries from an install on which the account has been signed in are
+ * counted apart from everyone else's, so a stranger cannot lock its owner out.
+ */
+const install = z.object({ installId: z.string(t('required')).regex(/^[\w-]{20,64}$/, t('id')) })
+
+const fromInstall = install.partial().shape
+
+/** Staff give `secondStepCode` after one of these refusals. */
+const secondStep = secondStepForm.partial().shape
+const SECOND_STEP_CODES = ['second_step_setup', 'second_step_needed'] as const
+
+export const licenseForm = z.object({ licenseNumber: identifier(40), licenseExpiry: calendarDate })
 
 export const user = z.object({
   id,
   email: z.string(),
+  emailConfirmed: z.boolean(),
   firstName: z.string(),
   lastName: z.string(),
   phone: z.string(),
@@ -77,7 +100,12 @@ export const user = z.object({
 
 export const savedCard = z.object({ brand: z.string(), last4: z.string(), expiry: z.string() })
 
-export const me = user.extend({ card: savedCard.nullable(), balanceDue: amount })
+export const me = user.extend({
+  card: savedCard.nullable(),
+  balanceDue: amount,
+  /** A new address that waits for its code. The confirmed one stays in use until then. */
+  pendingEmail: z.string().nullable(),
+})
 
 const session = z.object({ token: z.string(), user: me })
 
@@ -90,8 +118,8 @@ export const accountsApi = {
     method: 'post',
     path: '/auth/signup',
     access: 'public',
-    summary: 'Create a draft renter',
-    body: signUpForm,
+    summary: 'Create a draft renter, who accepts the terms and the privacy notice, and email them a code',
+    body: signUpForm.extend(fromInstall),
     status: 201,
     reply: session,
     refusals: { 409: ['email_taken'] },
@@ -101,9 +129,9 @@ export const accountsApi = {
     path: '/auth/signin',
     access: 'public',
     summary: 'Sign in',
-    body: signInForm,
+    body: signInForm.extend({ ...fromInstall, ...secondStep }),
     reply: session,
-    refusals: { 401: ['wrong_password'] },
+    refusals: { 401: ['wrong_password'], 409: SECOND_STEP_CODES },
   }),
   signOut: endpoint({
     method: 'post',
@@ -115,29 +143,78 @@ export const accountsApi = {
     path: '/auth/reset-code',
     access: 'public',
     summary: 'Email a password reset code, if the account exists',
-    body: z.object({ email }),
+    body: z.object({ email, ...fromInstall }),
   }),
   resetPassword: endpoint({
     method: 'post',
     path: '/auth/reset-password',
     access: 'public',
-    summary: 'Set a new password, end every token and sign in',
-    body: resetPasswordForm,
+    summary: 'Set a new password, end every token and sign in. An unconfirmed address needs `phone` too',
+    body: resetPasswordForm.extend({ phone: phone.optional(), ...fromInstall, ...secondStep }),
     reply: session,
+    refusals: { 409: ['phone_needed', ...SECOND_STEP_CODES] },
   }),
   me: endpoint({ method: 'get', path: '/me', summary: 'The signed-in user', reply: me }),
   editProfile: endpoint({
     method: 'patch',
     path: '/me',
-    summary: 'Change name or phone',
-    body: profileForm.partial(),
+    summary: 'Change name or phone, or the date of birth until the account is approved',
+    body: profileForm.extend({ birthDate: calendarDate }).partial(),
     reply: me,
+    refusals: { 409: ['wrong_state'] },
+  }),
+  changeEmail: endpoint({
+    method: 'post',
+    path: '/me/email',
+    summary:
+      'Email a code to a new address. It replaces an unconfirmed one at once, and a confirmed one once confirmed',
+    body: changeEmailForm,
+    reply: me,
+    refusals: { 409: ['email_taken'] },
+  }),
+  cancelEmailChange: endpoint({
+    method: 'delete',
+    path: '/me/email',
+    summary: 'Forget the new address that waits for its code',
+    reply: me,
+  }),
+  requestEmailCode: endpoint({
+    method: 'post',
+    path: '/me/email/code',
+    summary: 'Email a new code to the address that waits for one, if any',
+    reply: me,
+  }),
+  confirmEmail: endpoint({
+    method: 'post',
+    path: '/me/email/confirm',
+    summary: 'Confirm the address with its code. Safe to repeat',
+    body: emailCodeForm,
+    reply: me,
+    refusals: { 409: ['email_taken'] },
+  }),
+  changePassword: endpoint({
+    method: 'post',
+    path: '/me/password',
+    summary: 'Change the password, and end every other token. Safe to repeat',
+    body: changePasswordForm.extend(fromInstall),
+  }),
+  addInstall: endpoint({
+    method: 'post',
+    path: '/me/installs',
+    summary: "Note this install as the user's own",
+    body: install,
+  }),
+  exportAccount: endpoint({
+    method: 'get',
+    path: '/me/export',
+    summary: 'Everything that is held on the user, as a JSON file',
+    file: 'application/json',
   }),
   deleteAccount: endpoint({
     method: 'delete',
     path: '/me',
     summary: 'Delete the account',
-    refusals: { 409: ['open_bookings', 'balance_due', 'in_progress'] },
+    refusals: { 409: ['open_bookings', 'balance_due', 'in_progress', 'last_fleet_manager'] },
   }),
   submitDocuments: endpoint({
     method: 'post',

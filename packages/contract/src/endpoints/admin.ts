@@ -3,6 +3,7 @@ import { endpoint } from '../endpoint'
 import {
   calendarDate,
   id,
+  identifier,
   instant,
   latitude,
   line,
@@ -26,7 +27,7 @@ export const stationForm = z.object({
 
 export const carForm = z.object({
   stationId: id,
-  plate: line(20).toUpperCase(),
+  plate: identifier(20).transform((plate) => plate.toUpperCase()),
   model: line(80),
   seats: wholeNumber(1, 30),
   transmission: oneOf(TRANSMISSIONS),
@@ -36,7 +37,7 @@ export const carForm = z.object({
   dailyRate: price,
   kmPerDayIncluded: wholeNumber(0, 100_000),
   extraKmRate: wholeNumber(0, 10_000),
-  deviceId: line(64),
+  deviceId: identifier(64),
   /** Only `maintenance` is set by hand. Any other status puts the car back in service. */
   status: oneOf(CAR_STATUSES).optional(),
 })
@@ -62,6 +63,7 @@ export const extraForm = z.object({
 export const holidayForm = z.object({ date: calendarDate, name: line(80) })
 
 const fleetCar = car.extend({
+  plate: z.string(),
   deviceId: z.string(),
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),

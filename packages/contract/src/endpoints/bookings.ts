@@ -45,6 +45,8 @@ export const booking = z.object({
   createdAt: instant,
 
   terms,
+  /** Of the rental terms that Confirm accepted, at `/terms?version=`. Null on a booking made before there were any. */
+  termsVersion: z.string().nullable(),
   extras: z.array(extraLine),
   kmAllowed: z.int(),
   balanceDue: amount,
@@ -63,6 +65,8 @@ export const booking = z.object({
 
   car: carSummary,
   station,
+  /** Where the key is in the unlocked car, in the operator's words. Null on a closed booking. */
+  keyHint: z.string().nullable(),
   /** False while another booking of the car is active. */
   carBack: z.boolean(),
   /** What the car last reported. Null on a closed booking, and while someone else has the car. */
@@ -127,6 +131,7 @@ export const bookingsApi = {
   quote: endpoint({
     method: 'post',
     path: '/quotes',
+    access: 'anyone',
     summary: 'Price an order',
     body: order,
     reply: quote,

@@ -28,8 +28,15 @@ export const carSummary = z.object({
   photoKey: id.nullable(),
 })
 
-/** As a renter sees it: without its position or device. */
-export const car = z.object({ id, stationId: id, ...carSummary.shape, ...rates.shape, status: z.enum(CAR_STATUSES) })
+/** As a renter sees it: without its position or device. A visitor, who is not signed in, gets no plate either. */
+export const car = z.object({
+  id,
+  stationId: id,
+  ...carSummary.shape,
+  plate: z.string().optional(),
+  ...rates.shape,
+  status: z.enum(CAR_STATUSES),
+})
 
 /** `nextFreeAt` is the first start at which the car is free for the length asked, when that is known. */
 const takenCar = car.extend({ nextFreeAt: instant.nullable() })
@@ -69,6 +76,7 @@ export const catalogApi = {
   stations: endpoint({
     method: 'get',
     path: '/stations',
+    access: 'anyone',
     summary: 'Stations, with the cars that can be booked for the earliest hour',
     query: pageQuery,
     reply: pageOf(stationPin),
@@ -76,6 +84,7 @@ export const catalogApi = {
   freeCars: endpoint({
     method: 'get',
     path: '/stations/:id/cars',
+    access: 'anyone',
     summary: 'The cars that are free for a time',
     query: periodQuery,
     reply: pageOf(car),
@@ -83,6 +92,7 @@ export const catalogApi = {
   takenCars: endpoint({
     method: 'get',
     path: '/stations/:id/taken-cars',
+    access: 'anyone',
     summary: 'The cars that are taken for a time, and when each is next free',
     query: periodQuery,
     reply: pageOf(takenCar),
@@ -90,6 +100,7 @@ export const catalogApi = {
   protectionPlans: endpoint({
     method: 'get',
     path: '/protection-plans',
+    access: 'anyone',
     summary: 'Protection plans on sale',
     query: pageQuery,
     reply: pageOf(protectionPlan),
@@ -97,6 +108,7 @@ export const catalogApi = {
   extras: endpoint({
     method: 'get',
     path: '/extras',
+    access: 'anyone',
     summary: 'Extras on sale',
     query: pageQuery,
     reply: pageOf(extra),

@@ -6,6 +6,8 @@ import { user } from './accounts'
 export const DOCUMENT_KINDS = ['id_card', 'license', 'selfie'] as const
 export const REVIEW_FLAGS = [
   'license_expired',
+  'license_shortened',
+  'license_suspended',
   'license_on_other_account',
   'rejected_before',
   'renewal',
@@ -85,7 +87,7 @@ export const reviewsApi = {
     summary: 'Approve, and send the confirmation email and push',
     body: seen,
     reply: user,
-    refusals: decisionRefusals,
+    refusals: { ...decisionRefusals, 409: [...decisionRefusals[409], 'license_unusable'] },
   }),
   reject: endpoint({
     method: 'post',

@@ -4,8 +4,6 @@ import { endpoint, HEALTH_PATH } from '../endpoint'
 const operator = z.object({
   name: z.string(),
   supportPhone: z.string(),
-  /** Where the key is in an unlocked car, in the operator's words. */
-  keyHint: z.string(),
   /** How long banks keep a hold. */
   holdDays: z.int(),
 })
@@ -21,6 +19,7 @@ export const serviceApi = {
   operator: endpoint({
     method: 'get',
     path: '/operator',
+    access: 'public',
     summary: "The operator's name, support number and settings that renters see",
     reply: operator,
   }),
