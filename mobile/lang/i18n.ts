@@ -5,5 +5,6 @@ import { common } from './en/common'
 import { office } from './en/office'
 import { rental } from './en/rental'
 import { renter } from './en/renter'
+import { visitor } from './en/visitor'
 
-export const t = createTranslator({ common, account, booking, rental, renter, office })
+export const t = createTranslator({ common, account, booking, rental, renter, office, visitor })

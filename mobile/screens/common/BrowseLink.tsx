@@ -1,0 +1,21 @@
+import Card from '@/components/Card'
+import Row from '@/components/Row'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
+import { t } from '@/lang/i18n'
+
+/** Leads an account that is not approved yet to the map. */
+const BrowseLink = () => {
+  const navigation = useAppNavigation()
+  return (
+    <Card>
+      <Row
+        icon="map"
+        title={t('visitor.browse')}
+        detail={t('visitor.browseDetail')}
+        onPress={() => navigation.navigate('Home')}
+      />
+    </Card>
+  )
+}
+
+export default BrowseLink
