@@ -28,7 +28,9 @@ program
 
 program
   .command('add-staff')
-  .description('make a staff account, or change the role of an account, and print its new password')
+  .description(
+    'make a staff account, or change the role of an account, and print its new password. Its second step is reset',
+  )
   .option('--role <role>', 'agent or fleet; renter takes a role away')
   .option('--email <email>')
   .option('--first-name <name>')
@@ -38,6 +40,12 @@ program
   .action(async (options: unknown) =>
     console.log(await (await import('./src/setup/addStaff')).addStaff(process.env, options)),
   )
+
+program
+  .command('pages')
+  .description('write the default terms, privacy notice and other public pages to a folder, to be edited')
+  .argument('<folder>')
+  .action(async (folder: string) => console.log((await import('./src/setup/pages')).writeDefaultPages(folder)))
 
 program
   .command('demo')

@@ -2,7 +2,7 @@ import { jest } from '@jest/globals'
 import { sql } from 'drizzle-orm'
 import { slots } from '../src/models/bookings'
 import { attachPhotos } from '../src/services/photos/attachments'
-import { addApplicant, mailTo, signUp, submitPapers, upload } from './support/accounts'
+import { addApplicant, mailTo, signUp, submitDocuments, upload } from './support/accounts'
 import { addFleet, addUser, book, PASSWORD, tryToBook } from './support/fixtures'
 import { CARDS, driveOff, handBack, standing } from './support/money'
 import { minutesOn, useWorld } from './support/world'
@@ -69,7 +69,7 @@ test('after deletion no table, photo or log holds the person, and the email can 
   const person = await addApplicant(world, PERSON, { licenseNumber: 'LIC-FIRST' })
   await world.post('/me/push-tokens', person, { token: 'ExponentPushToken[theirs]' })
   await world.post(`/reviews/${person.id}/reject`, agent, { reason: 'Testsubject is cut off.' })
-  await submitPapers(world, person, { licenseNumber: 'LIC-SECOND' })
+  await submitDocuments(world, person, { licenseNumber: 'LIC-SECOND' })
   await world.post(`/reviews/${person.id}/approve`, agent)
   await world.jobs.runDue()
 

@@ -1,5 +1,5 @@
 import { holidays } from '../src/models/holidays'
-import { addApplicant, mailTo, documentsForm, pushesTo, signUp, submitPapers } from './support/accounts'
+import { addApplicant, mailTo, documentsForm, pushesTo, signUp, submitDocuments } from './support/accounts'
 import { addUser } from './support/fixtures'
 import { minutesOn, NOW, useWorld } from './support/world'
 
@@ -92,7 +92,7 @@ describe('the queue', () => {
   test('names the photos that wait, and not those sent before', async () => {
     const applicant = await addApplicant(world)
     await reject(applicant, 'Too dark.')
-    await submitPapers(world, applicant)
+    await submitDocuments(world, applicant)
     const { documents } = await review(applicant)
 
     expect(documents).toHaveLength(3)
@@ -183,7 +183,7 @@ describe('a decision', () => {
     expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('The selfie is too dark.') }])
 
     expect((await world.post('/me/documents', renter, renter.form)).status).toBe(400)
-    const again = await submitPapers(world, renter, { licenseNumber: 'DL 7' })
+    const again = await submitDocuments(world, renter, { licenseNumber: 'DL 7' })
     expect(again).toMatchObject({ status: 'pending', rejectReason: null })
     expect(await review(renter)).toMatchObject({
       flags: ['rejected_before'],
@@ -208,12 +208,12 @@ describe('a decision', () => {
 
   test('is refused on a draft, and on the agent’s own account', async () => {
     expect((await approve(await signUp(world))).status).toBe(409)
-    await submitPapers(world, agent)
+    await submitDocuments(world, agent)
     expect((await approve(agent)).body.code).toBe('own_account')
   })
 
   test.each([
-    ['documents', (renter) => reject(renter).then(() => submitPapers(world, renter))],
+    ['documents', (renter) => reject(renter).then(() => submitDocuments(world, renter))],
     ['name', (renter) => world.patch('/me', renter, { lastName: 'Other' })],
   ])('is refused when the %s changed after the agent looked', async (_what, change) => {
     const renter = await addApplicant(world)
@@ -238,7 +238,7 @@ describe('a decision', () => {
 describe('a renewed licence', () => {
   let renter
   beforeEach(async () => {
-    renter = await submitPapers(world, await addUser(world, { licenseExpiry: '2027-03-01' }), {
+    renter = await submitDocuments(world, await addUser(world, { licenseExpiry: '2027-03-01' }), {
       licenseExpiry: '2032-03-01',
     })
   })

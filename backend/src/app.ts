@@ -11,6 +11,7 @@ import { createAuthenticator } from './middlewares/session'
 import { routes } from './routes'
 import { carReportRoutes } from './routes/carReports'
 import { challengePages } from './routes/challenges'
+import { deletionFormRoute } from './routes/pages'
 import type { Dependencies } from './services/dependencies'
 import { notFound, refuse } from './utils/refusal'
 
@@ -42,7 +43,7 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
     app[endpoint.method](endpoint.path, handler(deps, authenticate))
   }
 
-  app.use(challengePages(deps), ...pages)
+  app.use(challengePages(deps), deletionFormRoute(deps), ...pages)
   app.use((_request, _response, next) => next(notFound()))
   app.use(handleErrors(deps.log))
   return app

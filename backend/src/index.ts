@@ -10,8 +10,10 @@ import { systemClock } from './gateways/clock'
 import { createHttpServer } from './httpServer'
 import { createJobRunner } from './jobs/runner'
 import { createDependencies } from './services/dependencies'
+import { publishPages } from './services/pages/texts'
 import { openMigratedDatabase } from './setup/database'
 import { realGateways } from './setup/gateways'
+import { readPageTexts } from './setup/pages'
 import { createLog, describeError } from './utils/log'
 
 const STOP_WITHIN_MS = 30 * SECOND_MS
@@ -26,7 +28,9 @@ export const settingsOf = (env: Environment): Settings => ({
     supportPhone: env.SUPPORT_PHONE,
     keyHint: env.KEY_HINT,
   },
+  pageTexts: env.PAGES_DIR ? readPageTexts(env.PAGES_DIR) : {},
   holdDays: env.HOLD_DAYS,
+  staffSecondStep: true,
   bcryptCost: BCRYPT_COST,
   trustedProxies: env.TRUSTED_PROXIES,
   requestsPerMinute: env.REQUESTS_PER_MINUTE,
@@ -52,6 +56,8 @@ export const serve = async (environment: NodeJS.ProcessEnv, openGateways = realG
     settings: settingsOf(env),
     log,
   })
+
+  await publishPages(deps)
 
   // Node's own report would print the whole error, with any request or query values that it holds.
   process.on('uncaughtException', (error) => {

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
 import sharp from 'sharp'
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../backend/demo/accounts'
@@ -11,6 +12,8 @@ export const minutesOn = (minutes, from = NOW) => new Date(new Date(from).getTim
 export const PASSWORD = DEMO_PASSWORD
 
 export const CARD = { number: '4242 4242 4242 4242', expiry: '12/35', cvv: '123', name: 'Test Renter' }
+
+const CODE = /Your code: (\d{6})/
 
 const drawNoise = () =>
   sharp({
@@ -87,8 +90,16 @@ export const shortcutsFor = (url) => {
         }),
       ),
 
-    /** A new renter who is `draft`, `pending`, `rejected` or, unless told otherwise, `approved`. */
+    /** Waits for an email to this address that has a code, and answers the newest such code. */
+    async codeSentTo(address) {
+      const newest = async () => (await demo.mail(address)).findLast(({ text }) => CODE.test(text))?.text.match(CODE)[1]
+      await expect.poll(newest, { intervals: [50] }).toBeDefined()
+      return newest()
+    },
+
+    /** A new renter who is `draft`, `pending`, `rejected` or, unless told otherwise, `approved` and confirmed. */
     async addRenter({
+      emailConfirmed = true,
       status = 'approved',
       licenseExpiry = '2035-01-01',
       reason = 'The licence photo is blurred.',
@@ -105,6 +116,9 @@ export const shortcutsFor = (url) => {
           ...profile,
         }),
       )
+      if (emailConfirmed) {
+        await api.post('/me/email/confirm', renter, { code: await demo.codeSentTo(renter.email) })
+      }
       if (status !== 'draft') {
         const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
         await api.post('/me/documents', renter, {

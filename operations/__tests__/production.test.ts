@@ -6,7 +6,15 @@ import sharp from 'sharp'
 import { addApplicant, signUp, tryToUpload } from '../../backend/__tests__/support/accounts'
 import { PASSWORD, tryToBook } from '../../backend/__tests__/support/fixtures'
 import { eventually } from '../../backend/__tests__/support/rentals'
-import { addCarAndRenter, addStaff, deployServer, rentACar, RENTER, RENTER_CARD } from './support/deployment'
+import {
+  addCarAndRenter,
+  addStaff,
+  deployServer,
+  signInStaff,
+  rentACar,
+  RENTER,
+  RENTER_CARD,
+} from './support/deployment'
 import { BUILT_COMMAND, makeStorage, query, runToEnd, startFakes } from './support/production'
 
 let storage, fakes, settings, server
@@ -104,10 +112,15 @@ test('a role given to an existing account shuts out whoever held it', async () =
   const credentials = await addStaff(settings, ' Agent@Example.test', 'agent')
   expect((await server.get('/reviews', squatter)).status).toBe(401)
   expect((await server.post('/auth/signin', null, { email: squatter.email, password: PASSWORD })).status).toBe(401)
-  expect((await server.post('/auth/signin', null, credentials)).body.user).toMatchObject({
-    id: squatter.id,
-    role: 'agent',
-  })
+  const agent = await signInStaff(server, credentials)
+  expect(agent.user).toMatchObject({ id: squatter.id, role: 'agent', emailConfirmed: true })
+  expect((await server.post('/auth/signin', null, credentials)).body.code).toBe('second_step_needed')
+
+  // For an agent who has lost their phone.
+  const again = await signInStaff(server, await addStaff(settings, squatter.email, 'agent'))
+  expect([(await server.get('/reviews', agent)).status, (await server.get('/reviews', again)).status]).toEqual([
+    401, 200,
+  ])
   expect((await runToEnd(command('add-staff', '--role', 'boss'), settings)).output).toMatch(
     /--first-name: .*[^]*--role: Choose one of/,
   )

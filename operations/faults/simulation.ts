@@ -85,11 +85,12 @@ export const addPerson = async (
     ...profile,
     id,
     email,
+    emailConfirmed: true,
     role,
     status: role === 'fleet' ? 'approved' : 'draft',
     createdAt: context.clock.now(),
   })
-  return { id, email, call: network.clientFor(await startSession(context, id)) }
+  return { id, email, call: network.clientFor(await startSession(context, id, { afterSecondStep: role === 'fleet' })) }
 }
 
 export const createSimulation = async (harness: Harness): Promise<Simulation> => {

@@ -43,20 +43,29 @@ export const documentsForm = async (world, who, changes = {}) => {
   return { idCardKey, licenseKey, selfieKey, licenseNumber: `DL-${newId()}`, licenseExpiry: '2035-01-01', ...changes }
 }
 
-export const submitPapers = async (world, who, changes = {}) => {
+export const submitDocuments = async (world, who, changes = {}) => {
   const form = await documentsForm(world, who, changes)
   const { status, body } = await world.post('/me/documents', who, form)
   expect(status).toBe(200)
   return { ...body, token: who.token, form }
 }
 
-export const addApplicant = async (world, changes = {}, paperChanges = {}) =>
-  submitPapers(world, await signUp(world, changes), paperChanges)
+export const addApplicant = async (world, changes = {}, formChanges = {}) =>
+  submitDocuments(world, await signUp(world, changes), formChanges)
 
 /** Delivers what is due, then reads an inbox. */
 export const mailTo = async (world, { email }) => {
   await world.jobs.runDue()
   return (await world.get(`/demo/mail?to=${email}`)).body.items
+}
+
+/** The code in the newest email to an address. */
+export const codeSentTo = async (world, who) => (await mailTo(world, who)).at(-1).text.match(/\d{6}/)[0]
+
+export const confirmAddress = async (world, who) => {
+  const { status, body } = await world.post('/me/email/confirm', who, { code: await codeSentTo(world, who) })
+  expect(status).toBe(200)
+  return { ...who, ...body }
 }
 
 export const pushesTo = async (world, token) => {

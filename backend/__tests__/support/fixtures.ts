@@ -24,6 +24,7 @@ const insert = async (world, table, values) =>
 export const addUser = async (world, changes = {}) => {
   const user = await insert(world, users, {
     email: `${newId()}@example.test`,
+    emailConfirmed: true,
     passwordHash: await hashPassword(world.deps, PASSWORD),
     firstName: 'Test',
     lastName: 'Renter',

@@ -64,6 +64,7 @@ const variables = databaseEnvironment.extend({
   OPERATOR_VAT_NUMBER: text,
   SUPPORT_PHONE: as(phone, 'must be a phone number such as 600 1234'),
   KEY_HINT: text,
+  PAGES_DIR: text.optional(),
 
   PHOTO_KEY: text.regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits. Make one with: openssl rand -hex 32'),
   PHOTO_DIR: text.optional(),

@@ -1,3 +1,7 @@
+export const PAGE_NAMES = ['terms', 'privacy', 'support', 'delete-account'] as const
+
+export type PageName = (typeof PAGE_NAMES)[number]
+
 /** What the app needs to know. Each entry point fills it in its own way. */
 export interface Settings {
   /** Signs tokens. */
@@ -5,7 +9,11 @@ export interface Settings {
   /** Where phones reach this server, with no trailing slash. */
   publicUrl: string
   operator: { name: string; address: string; vatNumber: string; supportPhone: string; keyHint: string }
+  /** The operator's own Markdown, in place of a public page's default text. */
+  pageTexts?: Partial<Record<PageName, string>>
   holdDays: number
+  /** Staff sign in with a code from an authenticator app, and their sessions end after 30 days. */
+  staffSecondStep: boolean
   bcryptCost: number
   /** How many proxies of ours stand in front. With 0, forwarding headers are ignored. */
   trustedProxies: number

@@ -1,5 +1,5 @@
 import type { api, AttentionItem } from '@rental/contract'
-import { formatInstant, formatMoney, inGuyana, isBefore, reviewTarget, type Instant } from '@rental/rules'
+import { formatInstant, formatMoney, inGuyana, type Instant } from '@rental/rules'
 import { t } from '../lang/i18n'
 import { dismissAlertById } from '../queries/alerts'
 import { getAttention, type Attention } from '../queries/attention'
@@ -41,12 +41,8 @@ const silentCarItems = ({ silentCars: { plates: named, count } }: Attention) => 
   return count > 0 ? [stateItem('cars_silent', 'cars', t('office.attention.cars_silent', { count, plates }))] : []
 }
 
-const overdueReviewItems = ({ reviews, holidayDates }: Attention, now: Date) => {
-  const daysOff = new Set(holidayDates)
-  const recentlyOverdue = reviews.recent.filter(({ submittedAt }) => isBefore(reviewTarget(submittedAt, daysOff), now))
-  const count = reviews.olderThanADay + recentlyOverdue.length
-  return count > 0 ? [stateItem('reviews_overdue', 'reviews', t('office.attention.reviews_overdue', { count }))] : []
-}
+const overdueReviewItems = ({ overdueReviews: count }: Attention) =>
+  count > 0 ? [stateItem('reviews_overdue', 'reviews', t('office.attention.reviews_overdue', { count }))] : []
 
 /** From December, next year's are wanted too. */
 const missingHolidayItems = ({ holidayDates }: Attention, now: Date) => {
@@ -72,7 +68,7 @@ export const list: Controller<typeof api.attention> = async (deps) => {
     ...bookingItems(attention, 'car_overdue'),
     ...bookingItems(attention, 'car_withdrawn'),
     ...silentCarItems(attention),
-    ...overdueReviewItems(attention, now),
+    ...overdueReviewItems(attention),
     ...missingHolidayItems(attention, now),
     ...undeliveredItems(attention),
     ...bookingItems(attention, 'balance_due'),

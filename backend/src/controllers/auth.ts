@@ -1,109 +1,119 @@
 import type { api } from '@rental/contract'
-import { addMs, isOldEnough, MIN_AGE, MINUTE_MS } from '@rental/rules'
-import { customAlphabet } from 'nanoid'
 import { t } from '../lang/i18n'
-import { saveResetCode, spendResetCode } from '../queries/resetCodes'
-import { deleteSession, deleteSessionsOfUser } from '../queries/sessions'
-import { findCredentials, findCredentialsForUpdate, insertUser, updateUser } from '../queries/users'
-import { hashPassword, passwordMatches } from '../services/accounts/passwords'
+import { deleteSession } from '../queries/sessions'
+import { findUserByEmail, findUserByEmailForUpdate, insertUser, updateUser, userForUpdate } from '../queries/users'
+import { isResetCode, sendEmailCode, sendResetCode, wrongCode } from '../services/accounts/codes'
+import { ownPassword, revokeAccess, withPassword } from '../services/accounts/credentials'
+import { isOwnInstall, rememberInstall } from '../services/accounts/installs'
+import { hashPassword } from '../services/accounts/passwords'
+import { checkSecondStep } from '../services/accounts/secondStep'
 import { signInAs } from '../services/accounts/sessions'
-import { checkThrottle, clearThrottles, enterThrottle } from '../services/accounts/throttles'
-import type { Context, Dependencies } from '../services/dependencies'
-import { resetCodeEmail } from '../services/emails/accountEmails'
+import {
+  checkThrottle,
+  clearThrottles,
+  commitThenRefuse,
+  enterThrottle,
+  type Throttle,
+} from '../services/accounts/throttles'
+import { requireOldEnough } from '../services/accounts/users'
+import { securityEmail } from '../services/emails/accountEmails'
 import { queueEmail } from '../services/emails/outbox'
+import { recordAcceptance } from '../services/pages/texts'
 import { newId } from '../utils/ids'
 import { conflict, invalid, refuse } from '../utils/refusal'
-import { keyedDigest } from '../utils/secrets'
 import type { Controller } from './controller'
 
-export const signUp: Controller<typeof api.signUp> = async (deps, _caller, { body: { password, ...profile } }) => {
-  const createdAt = deps.clock.now()
-  if (!isOldEnough(profile.birthDate, createdAt)) {
-    throw invalid({ birthDate: t('accounts.tooYoung', { age: MIN_AGE }) })
-  }
+export const signUp: Controller<typeof api.signUp> = async (deps, _caller, { body }) => {
+  const { password, installId, ...profile } = body
+  requireOldEnough(deps, profile.birthDate)
   const id = newId()
   const passwordHash = await hashPassword(deps, password)
   return deps.transaction(async (tx) => {
+    const createdAt = tx.clock.now()
     if (!(await insertUser(tx, { ...profile, id, passwordHash, role: 'renter', status: 'draft', createdAt }))) {
       throw conflict('email_taken')
     }
-    return signInAs(tx, id)
+    await recordAcceptance(tx, id, 'sign_up', 'terms')
+    await recordAcceptance(tx, id, 'sign_up', 'privacy')
+    // An address that has had too many codes gets none now, which must not stop the sign-up.
+    await sendEmailCode(tx, id, profile.email)
+    return signInAs(tx, { id, role: 'renter' }, installId)
   })
 }
 
-const isRightPassword = async (deps: Dependencies, password: string, hash: string | undefined) => {
-  if (hash !== undefined) {
-    return passwordMatches(password, hash)
-  }
-  // An unknown address costs a hash too, so the time taken tells nothing.
-  await hashPassword(deps, password)
-  return false
-}
-
-export const signIn: Controller<typeof api.signIn> = async (deps, _caller, { body: { email, password } }) => {
-  await checkThrottle(deps, 'signIn', email)
-  const checkedHash = (await findCredentials(deps, email))?.passwordHash
-  const matches = await isRightPassword(deps, password, checkedHash)
-
-  const session = await deps.transaction(async (tx) => {
-    // Read again, as a reset or a deletion may have come while the password was being hashed.
-    const user = await findCredentialsForUpdate(tx, email)
-    const throttle = await enterThrottle(tx, 'signIn', email)
-    if (matches && user && user.passwordHash === checkedHash) {
-      return signInAs(tx, user.id)
-    }
-    // The refusal comes after the commit, so that the try stays counted.
-    await throttle.countTry()
-    return null
+export const signIn: Controller<typeof api.signIn> = async (deps, _caller, { body }) => {
+  const { email, password, installId, secondStepCode } = body
+  const own = await isOwnInstall(deps, await findUserByEmail(deps, email), installId)
+  const check = { email, passwords: [password], own, wrong: refuse(401, 'wrong_password') }
+  return withPassword(deps, check, async (tx, user) => {
+    const refusal = await checkSecondStep(tx, user, secondStepCode)
+    return refusal ?? signInAs(tx, user, installId)
   })
-  if (!session) {
-    throw refuse(401, 'wrong_password')
-  }
-  return session
 }
 
 export const signOut: Controller<typeof api.signOut> = (deps, caller) => deleteSession(deps, caller.sessionId)
 
-const CODE_MINUTES = 30
-
-const newCode = customAlphabet('0123456789', 6)
-
-const digestOf = ({ settings }: Context, userId: string, code: string) =>
-  keyedDigest(settings.secret, 'reset', userId, code)
-
-/** Answers the same whether or not the account exists. A new code replaces the last. */
-export const requestResetCode: Controller<typeof api.requestResetCode> = (deps, _caller, { body: { email } }) =>
+/** Answers the same whether or not the account exists. */
+export const requestResetCode: Controller<typeof api.requestResetCode> = (deps, _caller, { body }) =>
   deps.transaction(async (tx) => {
-    const user = await findCredentialsForUpdate(tx, email)
-    const throttle = await enterThrottle(tx, 'codeRequest', email)
-    await throttle.countTry()
+    const user = await findUserByEmailForUpdate(tx, body.email)
+    // Whoever signed up with an unconfirmed address may not own it, so they get no codes beyond its limit.
+    const own = user?.emailConfirmed && (await isOwnInstall(tx, user, body.installId))
+    const requests = await enterThrottle(tx, { kind: 'codeRequest', subject: body.email, own })
+    await requests.countTry()
     if (user) {
-      const code = newCode()
-      const expiresAt = addMs(tx.clock.now(), CODE_MINUTES * MINUTE_MS)
-      await saveResetCode(tx, { userId: user.id, digest: digestOf(tx, user.id, code), expiresAt })
-      await queueEmail(tx, user.id, resetCodeEmail(code, CODE_MINUTES))
+      await sendResetCode(tx, user)
     }
   })
 
 export const resetPassword: Controller<typeof api.resetPassword> = async (deps, _caller, { body }) => {
-  const { email, code, password } = body
-  await checkThrottle(deps, 'codeGuess', email)
-  const passwordHash = await hashPassword(deps, password)
+  const { email, code, phone, installId } = body
+  const own = await isOwnInstall(deps, await findUserByEmail(deps, email), installId)
+  const throttle: Throttle = { kind: 'codeGuess', subject: email, own }
+  await checkThrottle(deps, throttle)
+  const passwordHash = await hashPassword(deps, body.password)
 
-  const session = await deps.transaction(async (tx) => {
-    const user = await findCredentialsForUpdate(tx, email)
-    const throttle = await enterThrottle(tx, 'codeGuess', email)
-    if (!user || !(await spendResetCode(tx, user.id, digestOf(tx, user.id, code), tx.clock.now()))) {
-      await throttle.countTry()
-      return null
+  return commitThenRefuse(deps, async (tx) => {
+    const user = await findUserByEmailForUpdate(tx, email)
+    const guesses = await enterThrottle(tx, throttle)
+    if (!user || !(await isResetCode(tx, user.id, code))) {
+      return guesses.countWrong(wrongCode())
+    }
+    // The code shows only that they read this inbox, which may be a stranger's.
+    if (!user.emailConfirmed && phone !== user.phone) {
+      return phone ? guesses.countWrong(invalid({ phone: t('accounts.wrongPhone') })) : conflict('phone_needed')
+    }
+    const refusal = await checkSecondStep(tx, user, body.secondStepCode)
+    if (refusal) {
+      return refusal
     }
     await updateUser(tx, user.id, { passwordHash })
-    await deleteSessionsOfUser(tx, user.id)
-    await clearThrottles(tx, email)
-    return signInAs(tx, user.id)
+    await revokeAccess(tx, user.id)
+    await clearThrottles(tx, email, ['signIn', 'codeGuess'])
+    return signInAs(tx, user, installId)
   })
-  if (!session) {
-    throw invalid({ code: t('accounts.wrongCode') })
+}
+
+export const changePassword: Controller<typeof api.changePassword> = async (deps, caller, { body }) => {
+  const { password, newPassword, installId } = body
+  const passwordHash = await hashPassword(deps, newPassword)
+  // After a lost answer the new password is the right one already.
+  await withPassword(deps, ownPassword(caller, password, newPassword), async (tx, user, matched) => {
+    await updateUser(tx, user.id, { passwordHash })
+    await revokeAccess(tx, user.id, caller.sessionId)
+    await rememberInstall(tx, user.id, installId)
+    if (user.emailConfirmed && matched === password) {
+      await queueEmail(tx, user.id, securityEmail('passwordChanged'))
+    }
+  })
+}
+
+export const addInstall: Controller<typeof api.addInstall> = async (deps, caller, { body: { installId } }) => {
+  // The app sends this at every start, and nearly always it is known.
+  if (!(await isOwnInstall(deps, caller, installId))) {
+    await deps.transaction(async (tx) => {
+      await userForUpdate(tx, caller.id)
+      await rememberInstall(tx, caller.id, installId)
+    })
   }
-  return session
 }

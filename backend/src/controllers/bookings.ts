@@ -31,7 +31,7 @@ import type { Controller } from './controller'
 export const list: Controller<typeof api.bookings> = (deps, caller, { query }) => {
   const { group } = query
   const statuses = BOOKING_STATUSES.filter((status) => !group || isOpen(status) === (group === 'open'))
-  return pageBookings(query, (range) => listBookingViews(deps, { userId: caller.id, statuses, ...range }))
+  return pageBookings(deps, query, (range) => listBookingViews(deps, { userId: caller.id, statuses, ...range }))
 }
 
 export const show: Controller<typeof api.booking> = async (deps, caller, { params }) =>

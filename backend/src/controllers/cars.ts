@@ -26,18 +26,19 @@ import type { Controller, Input } from './controller'
 type Admin = typeof adminApi.cars
 type Changes = OnServer<Admin['edit'], 'body'>
 
-const pageCarsAtStation = async <Row extends { seq: number }>(
+/** A visitor is not told the plates. */
+const pageCarsAtStation = async <Row extends { seq: number; plate: string }>(
   context: Context,
-  caller: Caller,
+  caller: Caller | null,
   { params, query }: Input<typeof api.freeCars>,
   read: (context: Context, search: StationSearch) => Promise<Row[]>,
 ) => {
-  const search = { stationId: params.id, userId: caller.id, ...searchPeriod(context.clock.now(), query) }
+  const search = { stationId: params.id, userId: caller?.id ?? null, ...searchPeriod(context.clock.now(), query) }
   const page = await pageBySequence(query, (range) => read(context, { ...range, ...search }))
   if (page.items.length === 0 && !(await isStationOpen(context, params.id))) {
     throw notFound()
   }
-  return page
+  return caller ? page : { ...page, items: page.items.map((car) => ({ ...car, plate: undefined })) }
 }
 
 export const listFree: Controller<typeof api.freeCars> = (deps, caller, input) =>

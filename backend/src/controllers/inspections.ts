@@ -11,7 +11,7 @@ import { isDeepStrictEqual } from 'node:util'
 import { t } from '../lang/i18n'
 import type { InspectionRow } from '../models/inspections'
 import { updateBooking } from '../queries/bookings'
-import { insertInspection, updateCorrections } from '../queries/inspections'
+import { insertInspection, updateInspection } from '../queries/inspections'
 import { getOwnBooking } from '../services/bookings/access'
 import { reportedOdometer } from '../services/cars/state'
 import type { Transaction } from '../services/dependencies'
@@ -149,7 +149,7 @@ export const correct: Controller<typeof api.correctInspection> = (deps, caller, 
     }
 
     const correction = { ...change, createdAt: now.toISOString() }
-    const corrected = await updateCorrections(tx, checkIn.id, [...checkIn.corrections, correction])
+    const corrected = await updateInspection(tx, checkIn.id, { corrections: [...checkIn.corrections, correction] })
     if (change.odometer !== null && !checkIn.carReported) {
       await updateBooking(tx, booking, { kmStart: change.odometer })
     }

@@ -11,7 +11,6 @@ export const showHealth: Controller<typeof api.health> = async (deps) => {
 export const showOperator: Controller<typeof api.operator> = async ({ settings: { operator, holdDays } }) => ({
   name: operator.name,
   supportPhone: operator.supportPhone,
-  keyHint: operator.keyHint,
   holdDays,
 })
 

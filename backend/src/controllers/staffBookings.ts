@@ -22,7 +22,7 @@ import type { Controller } from './controller'
 export const search: Controller<typeof api.searchBookings> = (deps, _caller, { query }) => {
   const { q: text = '', carId, status } = query
   const statuses = status === 'open' ? OPEN_STATUSES : status && [status]
-  return pageBookings(query, (range) => searchBookingViews(deps, { text, carId, statuses, ...range }))
+  return pageBookings(deps, query, (range) => searchBookingViews(deps, { text, carId, statuses, ...range }))
 }
 
 export const showFile: Controller<typeof api.bookingFile> = (deps, _caller, { params }) =>

@@ -10,7 +10,7 @@ type Admin = typeof adminApi.stations
 
 export const listPins: Controller<typeof api.stations> = (deps, caller, { query }) => {
   const period = searchPeriod(deps.clock.now())
-  return pageBySequence(query, (range) => listStationPins(deps, { userId: caller.id, ...range, ...period }))
+  return pageBySequence(query, (range) => listStationPins(deps, { userId: caller?.id ?? null, ...range, ...period }))
 }
 
 export const list: Controller<Admin['list']> = (deps, _caller, { query }) =>

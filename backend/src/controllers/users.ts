@@ -1,46 +1,52 @@
 import type { api } from '@rental/contract'
-import { fullName, isOpen } from '@rental/rules'
+import { fullName, mayChangeBirthDate } from '@rental/rules'
 import { t } from '../lang/i18n'
-import { bookingsOfUserForUpdate, listConfirmedBookings } from '../queries/bookings'
+import { listConfirmedBookings } from '../queries/bookings'
 import { carsForUpdate } from '../queries/cars'
 import { deleteOldPushTokens, findPushToken, savePushToken } from '../queries/pushTokens'
-import { anonymiseReceipts } from '../queries/receipts'
 import { findSessionForShare } from '../queries/sessions'
 import { findLastSuspension, insertStaffAction } from '../queries/staffActions'
 import { updateWaitingSubmission } from '../queries/submissions'
-import { deletePersonalUploads } from '../queries/uploads'
-import { deleteUser, updateUser, userForUpdate } from '../queries/users'
+import { updateUser, userForUpdate } from '../queries/users'
+import { deleteAccountOf } from '../services/accounts/deletion'
+import { exportPersonalData } from '../services/accounts/export'
 import { submitForReview } from '../services/accounts/submissions'
-import { clearThrottles } from '../services/accounts/throttles'
-import { awaitsReview, toMe } from '../services/accounts/users'
+import { awaitsReview, requireOldEnough, toMe } from '../services/accounts/users'
 import type { Transaction } from '../services/dependencies'
 import { suspensionEmail } from '../services/emails/accountEmails'
 import { queueEmail } from '../services/emails/outbox'
 import { cancelWithFullRefund, idleRentalForUpdate } from '../services/office/bookingActions'
-import { endPaymentsOfUser } from '../services/payments/attempts'
-import { removeStrayPhotos } from '../services/photos/files'
 import type { Rental } from '../services/rentals/rental'
 import { newId } from '../utils/ids'
 import { conflict, refuse } from '../utils/refusal'
+import { FileReply } from '../utils/replies'
 import type { Controller } from './controller'
 
 const MAX_PHONES = 10
 
-export const showMe: Controller<typeof api.me> = (deps, caller) => toMe(deps, caller)
+export const showMe: Controller<typeof api.me> = async (_deps, caller) => toMe(caller)
 
 export const editProfile: Controller<typeof api.editProfile> = (deps, caller, { body }) =>
   deps.transaction(async (tx) => {
     const before = await userForUpdate(tx, caller.id)
+    const { birthDate = before.birthDate } = body
+    const newBirthDate = birthDate !== before.birthDate
+    if (newBirthDate) {
+      if (!mayChangeBirthDate(before)) {
+        throw conflict('wrong_state', { message: t('accounts.birthDateFixed') })
+      }
+      requireOldEnough(tx, birthDate)
+    }
     const after = await updateUser(tx, caller.id, body)
-    // A new id keeps an agent who has the old name on screen from validating the new one unseen.
-    if (awaitsReview(after) && fullName(after) !== fullName(before)) {
+    // A new id keeps an agent who has the old details on screen from validating the new ones unseen.
+    if (awaitsReview(after) && (newBirthDate || fullName(after) !== fullName(before))) {
       await updateWaitingSubmission(tx, caller.id, { id: newId() })
     }
-    return toMe(tx, after)
+    return toMe(after)
   })
 
 export const submitDocuments: Controller<typeof api.submitDocuments> = (deps, caller, { body }) =>
-  deps.transaction(async (tx) => toMe(tx, await submitForReview(tx, caller.id, body)))
+  deps.transaction(async (tx) => toMe(await submitForReview(tx, caller.id, body)))
 
 export const addPushToken: Controller<typeof api.addPushToken> = async (deps, caller, { body: { token } }) => {
   // The app registers at every start, and nearly always nothing has changed.
@@ -57,28 +63,12 @@ export const addPushToken: Controller<typeof api.addPushToken> = async (deps, ca
   })
 }
 
-/** What is personal refers to the user's row, and goes with it. Bookings, receipts and inspections stay, unnamed. */
-export const deleteAccount: Controller<typeof api.deleteAccount> = async (deps, { id }) => {
-  const imageKeys = await deps.transaction(async (tx) => {
-    // A payment takes this row as it starts and ends, so no booking can appear after the checks below.
-    const { email } = await userForUpdate(tx, id)
-    const ownBookings = await bookingsOfUserForUpdate(tx, id)
-    if (ownBookings.some(({ status }) => isOpen(status))) {
-      throw conflict('open_bookings')
-    }
-    if (ownBookings.some(({ balanceDue }) => balanceDue > 0)) {
-      throw conflict('balance_due')
-    }
-    await endPaymentsOfUser(tx, id)
-    await anonymiseReceipts(tx, id)
-    const deletedKeys = await deletePersonalUploads(tx, id, tx.clock.steady())
-    await clearThrottles(tx, email)
-    await deleteUser(tx, id)
-    return deletedKeys
-  })
-  await removeStrayPhotos(deps, imageKeys)
-  await deps.purge?.()
+export const exportAccount: Controller<typeof api.exportAccount> = async (deps, caller) => {
+  const file = JSON.stringify(await exportPersonalData(deps, caller), null, 2)
+  return new FileReply(file, { 'Content-Disposition': 'attachment; filename="my-data.json"' })
 }
+
+export const deleteAccount: Controller<typeof api.deleteAccount> = (deps, caller) => deleteAccountOf(deps, caller)
 
 const cancelConfirmedBookings = async (tx: Transaction, userId: string) => {
   const confirmed = await listConfirmedBookings(tx, userId)

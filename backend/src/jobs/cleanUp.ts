@@ -1,7 +1,9 @@
 import { addMs, DAY_MS, MINUTE_MS, UNATTACHED_PHOTO_MS } from '@rental/rules'
 import { deleteGivenUpMessages } from '../queries/outbox'
+import { deleteEndedStaffSessions } from '../queries/sessions'
 import { deleteExpiredThrottles } from '../queries/throttles'
 import { deleteUnattachedUploads, listStraysDue } from '../queries/uploads'
+import { staffSessionsEndedBy } from '../services/accounts/sessions'
 import { removeStrayPhotos } from '../services/photos/files'
 import type { Job } from './job'
 
@@ -34,6 +36,9 @@ const dropExpiredRecords: Job = {
   async run(deps) {
     await deleteExpiredThrottles(deps, deps.clock.steady())
     await deleteGivenUpMessages(deps, addMs(deps.clock.now(), -UNDELIVERED_KEPT_MS))
+    if (deps.settings.staffSecondStep) {
+      await deleteEndedStaffSessions(deps, staffSessionsEndedBy(deps))
+    }
     return 0
   },
 }

@@ -7,11 +7,12 @@ import { describeError } from '../utils/log'
 import { cleanUpJobs } from './cleanUp'
 import { deliveryJobs } from './delivery'
 import type { Job } from './job'
+import { remindOfLicenses } from './licenses'
 import { paymentJobs } from './payments'
 import { rentalJobs } from './rentals'
 
 /** Causes before effects: a failed unlock excuses a no-show, a no-show refunds, and a refund is mailed. */
-export const JOBS: Job[] = [...rentalJobs, ...paymentJobs, ...deliveryJobs, ...cleanUpJobs]
+export const JOBS: Job[] = [...rentalJobs, ...paymentJobs, remindOfLicenses, ...deliveryJobs, ...cleanUpJobs]
 
 const MAX_ROUNDS = 50
 

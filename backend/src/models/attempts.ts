@@ -14,6 +14,8 @@ export interface BookingIntent {
   startAt: string
   endAt: string
   terms: Terms
+  /** Missing from an attempt that was stored before there were rental terms. */
+  termsVersion?: string
 }
 
 /** What the renter gets once every step has succeeded. */

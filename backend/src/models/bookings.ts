@@ -27,6 +27,8 @@ export const bookings = pgTable(
     endAt: instant().notNull(),
     status: text({ enum: BOOKING_STATUSES }).notNull(),
     terms: jsonb().$type<Terms>().notNull(),
+    /** Of the rental terms that Confirm accepted. */
+    termsVersion: text(),
     createdAt: instant().notNull(),
 
     quotedTotal: money().notNull(),

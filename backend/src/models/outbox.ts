@@ -17,6 +17,10 @@ export interface EmailContent {
   steps?: string[]
   afterword?: string[]
   photos?: { label: string; imageKey: string }[]
+  /** It tells a stranger nothing. Without this, an unconfirmed address is told only that there is news in the app. */
+  forAnyAddress?: true
+  /** A first name that an agent has seen, by which an unconfirmed address may be greeted. */
+  reviewedFirstName?: string
 }
 
 export interface PushContent {
@@ -36,6 +40,8 @@ export const outbox = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     email: jsonb('letter').$type<EmailContent>(),
+    /** Null sends the email to whatever address the account has when it goes. */
+    address: text(),
     push: jsonb().$type<PushContent>(),
     /** A push has a row for each phone, so a retry reaches only the one that missed it. */
     pushToken: text().references(() => pushTokens.token, { onDelete: 'cascade' }),

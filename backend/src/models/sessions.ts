@@ -10,6 +10,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
+    /** When a staff member passed the second step for it, in steady time. */
+    secondStepAt: instant(),
   },
   (table) => [index().on(table.userId)],
 )

@@ -57,3 +57,6 @@ export const identityDocuments = pgTable(
     index('identity_documents_license').on(bareLicenseNumber(table.licenseNumber)),
   ],
 )
+
+/** Keyed digests of the licence numbers of suspended renters who deleted their accounts. */
+export const suspendedLicenses = pgTable('suspended_licenses', { digest: text().primaryKey() })

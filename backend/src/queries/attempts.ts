@@ -1,4 +1,4 @@
-import type { AttemptState, UserStatus } from '@rental/rules'
+import type { AttemptState, CalendarDate, UserStatus } from '@rental/rules'
 import { and, eq, getTableColumns, or } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
@@ -41,7 +41,7 @@ export const listLapsedAttempts = ({ db }: DbScope, now: Date, take: number) =>
 
 const selectForUpdate = prepared('attempt_for_update', (db, { id }: Placeholders<{ id: string }>) =>
   db
-    .select({ userStatus: users.status, ...getTableColumns(attempts) })
+    .select({ userStatus: users.status, userLicenseExpiry: users.licenseExpiry, ...getTableColumns(attempts) })
     .from(users)
     .innerJoin(attempts, eq(attempts.userId, users.id))
     .where(eq(attempts.id, id))
@@ -51,7 +51,7 @@ const selectForUpdate = prepared('attempt_for_update', (db, { id }: Placeholders
 /** Takes its user's row too, so that it never interleaves with another attempt, a suspension or a deletion. */
 export const findAttemptForUpdate = async (tx: TransactionScope, id: string) => first(await selectForUpdate(tx, { id }))
 
-export type Attempt = AttemptRow & { userStatus: UserStatus }
+export type Attempt = AttemptRow & { userStatus: UserStatus; userLicenseExpiry: CalendarDate | null }
 
 const insertRow = prepared(
   'insert_attempt',

@@ -1,4 +1,4 @@
-import { addMs, CHECK_IN_OPENS_MS, DAY_MS } from '@rental/rules'
+import { addMs, CHECK_IN_OPENS_MS } from '@rental/rules'
 import { and, count, desc, eq, gt, isNull, lt, lte, not, notInArray, sql, type SQL } from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
@@ -57,20 +57,12 @@ const silentCars = (db: Db, now: Date) => {
   return { plates: jsonArray(plates), count: db.$count(cars, silent) }
 }
 
-/** No review target is more than a day off, so only the last day's submissions need working out one by one. */
-const waitingReviews = (db: Db, now: Date) => {
-  const isOld = lt(submissions.submittedAt, addMs(now, -DAY_MS))
-  const inQueue = <Item>(item: SQL<Item>, condition: SQL) =>
-    db
-      .select({ item })
-      .from(submissions)
-      .innerJoin(users, eq(users.id, submissions.userId))
-      .where(and(inReviewQueue, condition))
-  return {
-    olderThanADay: sql`${inQueue(count(), isOld)}`.mapWith(Number),
-    recent: jsonArray(inQueue(jsonObject({ submittedAt: submissions.submittedAt }), not(isOld))),
-  }
-}
+const overdueReviews = (db: Db, now: Date) =>
+  db
+    .select({ count: count() })
+    .from(submissions)
+    .innerJoin(users, eq(users.id, submissions.userId))
+    .where(and(inReviewQueue, lt(users.reviewBy, now)))
 
 const undelivered = (db: Db) => {
   const oldest = db
@@ -94,7 +86,7 @@ export const getAttention = async ({ db }: DbScope, now: Date) => {
       alerts: jsonArray(openAlerts(db)),
       openCars: jsonArray(unlockedIdleCars(db)),
       silentCars: silentCars(db, now),
-      reviews: waitingReviews(db, now),
+      overdueReviews: sql`${overdueReviews(db, now)}`.mapWith(Number),
       holidayDates: jsonArray(db.select({ item: holidays.date }).from(holidays)),
       undelivered: undelivered(db),
     })

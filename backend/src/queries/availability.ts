@@ -49,7 +49,8 @@ export const slotBlocks = (
   select own.id from ${attempts} own where own.user_id = ${userId} and own.state = 'challenge'
 ))`
 
-export type CarSearch = AvailabilityArgs & { userId: string }
+/** A visitor has no `userId`. */
+export type CarSearch = AvailabilityArgs & { userId: string | null }
 
 const slotOverlaps = ({ startAt, endAt, userId }: Given<CarSearch>) =>
   sql`${slots.endAt} > ${startAt} and ${slots.startAt} < ${endAt} and ${slotBlocks(userId)}`

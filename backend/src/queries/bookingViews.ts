@@ -39,6 +39,7 @@ export const bookingFields = {
   endAt: bookings.endAt,
   status: bookings.status,
   terms: bookings.terms,
+  termsVersion: bookings.termsVersion,
   createdAt: bookings.createdAt,
   quotedTotal: bookings.quotedTotal,
   finalTotal: bookings.finalTotal,

@@ -1,5 +1,5 @@
 import { canBecome, type BookingStatus, type Quote } from '@rental/rules'
-import { and, eq, exists, gt, inArray, lte, or, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, gt, inArray, lte, or, sql } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
 import { bookingExtras, bookings, slots, type BookingRow } from '../models/bookings'
@@ -67,6 +67,17 @@ export const listConfirmedBookings = ({ db }: DbScope, userId: string) =>
 export const countOpenBookings = ({ db }: DbScope, userId: string) =>
   db.$count(bookings, and(eq(bookings.userId, userId), isOpenSql))
 
+/** When the last of the user's open bookings ends. */
+export const findLastOpenEnd = async ({ db }: DbScope, userId: string) => {
+  const [last] = await db
+    .select({ endAt: bookings.endAt })
+    .from(bookings)
+    .where(and(eq(bookings.userId, userId), isOpenSql))
+    .orderBy(desc(bookings.endAt))
+    .limit(1)
+  return last?.endAt
+}
+
 export const listBalancesDue = ({ db }: DbScope, userId: string) =>
   db
     .select({ bookingId: bookings.id, amount: bookings.balanceDue })
@@ -121,6 +132,7 @@ export type NewBooking = Pick<
   | 'startAt'
   | 'endAt'
   | 'terms'
+  | 'termsVersion'
   | 'createdAt'
   | 'quotedTotal'
   | 'paymentId'
@@ -140,6 +152,7 @@ export const insertBooking = prepared('insert_booking', (db, booking: Placeholde
     startAt: booking.startAt,
     endAt: booking.endAt,
     terms: booking.terms,
+    termsVersion: booking.termsVersion,
     createdAt: booking.createdAt,
     quotedTotal: booking.quotedTotal,
     paymentId: booking.paymentId,

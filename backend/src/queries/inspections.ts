@@ -20,8 +20,11 @@ export const listValidInspections = ({ db }: DbScope, booking: BookingRef) =>
 export const insertInspection = async ({ db }: DbScope, inspection: typeof inspections.$inferInsert) =>
   found(await db.insert(inspections).values(inspection).returning())
 
-export const updateCorrections = async ({ db }: DbScope, id: string, corrections: InspectionRow['corrections']) =>
-  found(await db.update(inspections).set({ corrections }).where(eq(inspections.id, id)).returning())
+export const updateInspection = async (
+  { db }: DbScope,
+  id: string,
+  changes: Partial<Pick<InspectionRow, 'damages' | 'corrections'>>,
+) => found(await db.update(inspections).set(changes).where(eq(inspections.id, id)).returning())
 
 export const markCarReported = async ({ db }: DbScope, booking: BookingRef) => {
   await db.update(inspections).set({ carReported: true }).where(validFor(booking))

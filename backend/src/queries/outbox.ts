@@ -17,10 +17,11 @@ interface NewMessage {
 
 export const insertEmail = prepared(
   'insert_email',
-  (db, args: Placeholders<NewMessage & { id: string; email: EmailContent }>) => {
+  (db, args: Placeholders<NewMessage & { id: string; email: EmailContent; address: string | null }>) => {
     const queued = db.$with('queued', {}).as(sql`
-    insert into ${outbox} (id, user_id, letter, created_at)
-    select ${args.id}, id, ${args.email}, ${args.createdAt} from ${users} where id = ${args.userId} for key share
+    insert into ${outbox} (id, user_id, letter, address, created_at)
+    select ${args.id}, id, ${args.email}, ${args.address}, ${args.createdAt}
+    from ${users} where id = ${args.userId} for key share
     returning id`)
     return db
       .with(queued)
@@ -43,6 +44,10 @@ export const insertPushes = async (
     where owner.id = ${userId} for key share of owner, phone`)
 }
 
+const recipient = sql<string>`coalesce(${outbox}.address, ${users}.email)`
+
+const toConfirmedAddress = sql<boolean>`(${users}.email_confirmed and ${recipient} = ${users}.email)`
+
 export type Channel = 'email' | 'push'
 
 export const DELIVERY_BATCH = 10
@@ -61,7 +66,12 @@ const leaseStatement = (channel: Channel) =>
       .set({ leasedUntil })
       .from(users)
       .where(and(sql`${outbox.id} = any(array${due})`, eq(users.id, outbox.userId)))
-      .returning({ ...getTableColumns(outbox), to: users.email, firstName: users.firstName })
+      .returning({
+        ...getTableColumns(outbox),
+        to: recipient,
+        confirmed: toConfirmedAddress,
+        firstName: users.firstName,
+      })
   })
 
 /** For each channel, leases a batch of the messages that are due. */
@@ -101,7 +111,7 @@ export const hasFailedDelivery = isNotNull(outbox.lastError)
 
 export const listUndelivered = ({ db }: DbScope, { after, take }: PageRange) =>
   db
-    .select({ ...getTableColumns(outbox), to: users.email })
+    .select({ ...getTableColumns(outbox), to: recipient })
     .from(outbox)
     .innerJoin(users, eq(users.id, outbox.userId))
     .where(and(hasFailedDelivery, gt(outbox.seq, after)))

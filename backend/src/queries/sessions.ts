@@ -1,12 +1,12 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, inArray, isNull, lte, ne, or } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
 import { sessions } from '../models/sessions'
 import { users } from '../models/users'
 import { first } from '../utils/rows'
-import { accountFields, type Account } from './users'
+import { accountFields, isStaffSql, type Account } from './users'
 
-export type Caller = Account & { sessionId: string }
+export type Caller = Account & { sessionId: string; secondStepAt: Date | null }
 
 export interface SessionRef {
   sessionId: string
@@ -15,7 +15,7 @@ export interface SessionRef {
 
 const selectCaller = prepared('caller_of_session', (db, { sessionId, userId }: Placeholders<SessionRef>) =>
   db
-    .select({ ...accountFields, sessionId: sessions.id })
+    .select({ ...accountFields, sessionId: sessions.id, secondStepAt: sessions.secondStepAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.id, sessionId), eq(users.id, userId))),
@@ -36,6 +36,13 @@ export const deleteSession = async ({ db }: DbScope, id: string) => {
   await db.delete(sessions).where(eq(sessions.id, id))
 }
 
-export const deleteSessionsOfUser = async ({ db }: DbScope, userId: string) => {
-  await db.delete(sessions).where(eq(sessions.userId, userId))
+export const deleteSessionsOfUser = async ({ db }: DbScope, userId: string, keepId?: string) => {
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), keepId ? ne(sessions.id, keepId) : undefined))
+}
+
+/** Those with no second step since `endedBy`. Their push tokens go with them. */
+export const deleteEndedStaffSessions = async ({ db }: DbScope, endedBy: Date) => {
+  const staffIds = db.select({ id: users.id }).from(users).where(isStaffSql)
+  const ended = or(isNull(sessions.secondStepAt), lte(sessions.secondStepAt, endedBy))
+  await db.delete(sessions).where(and(inArray(sessions.userId, staffIds), ended))
 }

@@ -1,7 +1,7 @@
 import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
 import { jsonArray } from '../db/json'
-import { bareLicenseNumber, identityDocuments, submissions } from '../models/submissions'
+import { identityDocuments, submissions } from '../models/submissions'
 import { users } from '../models/users'
 import { newId } from '../utils/ids'
 import { fullNameSql } from './users'
@@ -46,9 +46,9 @@ export const listReviewQueue = ({ db }: DbScope, after: [submittedAt: Date, seq:
 
 /** Newest first, each with the name of the agent who decided on it. */
 export const listSubmissions = ({ db }: DbScope, userId: string) => {
-  const { id, approved, reason, decidedAt } = submissions
+  const { id, submittedAt, approved, reason, decidedAt } = submissions
   return db
-    .select({ id, approved, reason, decidedAt, decidedBy: fullNameSql })
+    .select({ id, submittedAt, approved, reason, decidedAt, decidedBy: fullNameSql })
     .from(submissions)
     .leftJoin(users, eq(users.id, submissions.decidedBy))
     .where(eq(submissions.userId, userId))
@@ -64,11 +64,6 @@ export const listWaitingDocuments = ({ db }: DbScope, userId: string) =>
     .from(submissions)
     .innerJoin(identityDocuments, eq(identityDocuments.submissionId, submissions.id))
     .where(waitingSubmissionOf(userId))
-
-export const isLicenseOnOtherAccount = async ({ db }: DbScope, licenseNumber: string, userId: string) => {
-  const sameNumber = eq(bareLicenseNumber(identityDocuments.licenseNumber), bareLicenseNumber(licenseNumber))
-  return (await db.$count(identityDocuments, and(sameNumber, ne(identityDocuments.userId, userId)))) > 0
-}
 
 type NewDocument = Pick<typeof identityDocuments.$inferInsert, 'kind' | 'imageKey' | 'licenseNumber' | 'licenseExpiry'>
 

@@ -29,13 +29,14 @@ export const getAccount = async ({ db }: DbScope, id: string) =>
 
 export type Account = Awaited<ReturnType<typeof getAccount>>
 
-const credentials = { id: users.id, passwordHash: users.passwordHash }
+export const findUserByEmail = async ({ db }: DbScope, email: string) =>
+  first(await db.select().from(users).where(eq(users.email, email)))
 
-export const findCredentials = async ({ db }: DbScope, email: string) =>
-  first(await db.select(credentials).from(users).where(eq(users.email, email)))
+export const findUserByEmailForUpdate = async ({ db }: TransactionScope, email: string) =>
+  first(await db.select().from(users).where(eq(users.email, email)).for('no key update'))
 
-export const findCredentialsForUpdate = async ({ db }: TransactionScope, email: string) =>
-  first(await db.select(credentials).from(users).where(eq(users.email, email)).for('no key update'))
+export const fleetManagersForUpdate = ({ db }: TransactionScope) =>
+  db.select().from(users).where(eq(users.role, 'fleet')).orderBy(users.id).for('no key update')
 
 const selectForUpdate = prepared('user_for_update', (db, { id }: Placeholders<{ id: string }>) =>
   db.select().from(users).where(eq(users.id, id)).for('no key update'),
@@ -50,27 +51,23 @@ export const findCardToken = async ({ db }: DbScope, id: string) => {
   return user?.token ?? undefined
 }
 
-export const listStaff = ({ db }: DbScope) =>
-  db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      inArray(
-        users.role,
-        USER_ROLES.filter((role) => isStaff({ role })),
-      ),
-    )
+export const isStaffSql = inArray(
+  users.role,
+  USER_ROLES.filter((role) => isStaff({ role })),
+)
+
+export const listStaff = ({ db }: DbScope) => db.select({ id: users.id }).from(users).where(isStaffSql)
 
 /** False if the email is taken. */
 export const insertUser = async ({ db }: DbScope, user: typeof users.$inferInsert) =>
   hasRows(await db.insert(users).values(user).onConflictDoNothing().returning({ id: users.id }))
 
-/** An account that has the email already gets only the role and the password. Answers the account's id. */
-export const upsertUserRole = async ({ db }: DbScope, user: typeof users.$inferInsert) => {
+/** An account that has the email already gets only `changes`. Answers the account's id. */
+export const upsertUser = async ({ db }: DbScope, user: typeof users.$inferInsert, changes: Partial<UserRow>) => {
   const saved = await db
     .insert(users)
-    .values(user)
-    .onConflictDoUpdate({ target: users.email, set: { role: user.role, passwordHash: user.passwordHash } })
+    .values({ ...user, ...changes })
+    .onConflictDoUpdate({ target: users.email, set: changes })
     .returning({ id: users.id })
   return found(saved).id
 }

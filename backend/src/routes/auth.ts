@@ -8,4 +8,6 @@ export const authRoutes = [
   bind(api.signOut, auth.signOut),
   bind(api.requestResetCode, auth.requestResetCode),
   bind(api.resetPassword, auth.resetPassword),
+  bind(api.changePassword, auth.changePassword),
+  bind(api.addInstall, auth.addInstall),
 ]

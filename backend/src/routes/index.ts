@@ -3,12 +3,14 @@ import { authRoutes } from './auth'
 import { bookingRoutes } from './bookings'
 import { carRoutes } from './cars'
 import { commandRoutes } from './commands'
+import { emailAddressRoutes } from './emailAddresses'
 import { extraRoutes } from './extras'
 import { holidayRoutes } from './holidays'
 import { inspectionRoutes } from './inspections'
 import { ledgerRoutes } from './ledger'
 import { mediaRoutes } from './media'
 import { outboxRoutes } from './outbox'
+import { pageRoutes } from './pages'
 import { paymentRoutes } from './payments'
 import { protectionPlanRoutes } from './protectionPlans'
 import { rentalRoutes } from './rentals'
@@ -33,6 +35,8 @@ export const routes = [
   ...inspectionRoutes,
   ...mediaRoutes,
   ...authRoutes,
+  ...emailAddressRoutes,
+  ...pageRoutes,
   ...reviewRoutes,
   ...attentionRoutes,
   ...staffBookingRoutes,

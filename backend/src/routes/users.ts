@@ -7,6 +7,7 @@ export const userRoutes = [
   bind(api.editProfile, users.editProfile),
   bind(api.submitDocuments, users.submitDocuments),
   bind(api.addPushToken, users.addPushToken),
+  bind(api.exportAccount, users.exportAccount),
   bind(api.deleteAccount, users.deleteAccount),
   bind(api.suspendUser, users.suspendUser),
   bind(api.reinstateUser, users.reinstateUser),

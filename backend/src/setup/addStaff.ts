@@ -1,10 +1,10 @@
 import { oneOf, signUpForm } from '@rental/contract'
-import { USER_ROLES } from '@rental/rules'
+import { isStaff, USER_ROLES } from '@rental/rules'
 import { databaseEnvironment, readEnvironment, SetupError } from '../config/environment'
 import { BCRYPT_COST } from '../config/settings'
 import { systemClock } from '../gateways/clock'
-import { deleteSessionsOfUser } from '../queries/sessions'
-import { upsertUserRole } from '../queries/users'
+import { upsertUser } from '../queries/users'
+import { revokeAccess } from '../services/accounts/credentials'
 import { hashPassword } from '../services/accounts/passwords'
 import { newId } from '../utils/ids'
 import { createLog } from '../utils/log'
@@ -17,7 +17,8 @@ const asOption = (field: PropertyKey | undefined) =>
 
 /**
  * Makes an account with a role, or gives the role to the account that has the email. Either way it gets a new
- * password and its tokens end: anyone can sign up with any email, so whoever held the account is not trusted.
+ * password, and loses its tokens and its authenticator: anyone can sign up with any email, so whoever held the account
+ * is not trusted.
  */
 export const addStaff = async (environment: NodeJS.ProcessEnv, options: unknown) => {
   const form = staffForm.safeParse(options)
@@ -35,10 +36,15 @@ export const addStaff = async (environment: NodeJS.ProcessEnv, options: unknown)
     createLog('warn'),
   )
   const status = account.role === 'renter' ? 'draft' : 'approved'
+  const { role, passwordHash } = account
+  // The operator vouches for a staff member's address.
+  const emailConfirmed = isStaff(account) || undefined
+  const access = { role, passwordHash, emailConfirmed, totpSeed: null, totpLastStep: null }
   try {
     await database.transaction(async (db) => {
-      const userId = await upsertUserRole({ db }, { ...account, id: newId(), status, createdAt: systemClock.now() })
-      await deleteSessionsOfUser({ db }, userId)
+      const tx = { db, inTransaction: true } as const
+      const userId = await upsertUser(tx, { ...account, id: newId(), status, createdAt: systemClock.now() }, access)
+      await revokeAccess(tx, userId)
     })
   } finally {
     await database.close()

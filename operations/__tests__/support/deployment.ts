@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
+import { URI } from 'otpauth'
 import { addApplicant, upload } from '../../../backend/__tests__/support/accounts'
 import { CARD, positionNear, tryToBook } from '../../../backend/__tests__/support/fixtures'
 import { GATEWAY_CARDS } from '../../../backend/__tests__/support/powerTranzBooks'
@@ -46,13 +47,21 @@ export const addStaff = async (settings, email, role = 'fleet', command = BUILT_
   return { email, password: result.output.split(' ').at(-1) }
 }
 
+/** A staff member's first sign-in, which sets up their authenticator. */
+export const signInStaff = async (server, credentials) => {
+  const { body } = await server.post('/auth/signin', null, credentials)
+  expect(body.code).toBe('second_step_setup')
+  const secondStepCode = URI.parse(body.authenticator.link).generate()
+  return bodyOf(server.post('/auth/signin', null, { ...credentials, secondStepCode }))
+}
+
 /** What the manual tells an operator to do, up to a running server with a signed-in fleet manager. */
 export const deployServer = async (settings, command = BUILT_COMMAND) => {
   expect(await runToEnd([...command, 'migrate'], settings)).toMatchObject({ code: 0 })
   const credentials = await addStaff(settings, 'fleet@example.test', 'fleet', command)
   const started = await startServer(settings, command)
   const server = { ...started, ...clientOf(started.url) }
-  return { ...server, manager: await bodyOf(server.post('/auth/signin', null, credentials)) }
+  return { ...server, manager: await signInStaff(server, credentials) }
 }
 
 export const addCarAndRenter = async (server, { traccar }) => {

@@ -1,6 +1,7 @@
 import * as accounts from './accounts'
 import * as common from './common'
 import * as office from './office'
+import * as pages from './pages'
 import * as payments from './payments'
 import * as rentals from './rentals'
 
@@ -11,4 +12,5 @@ export const en = {
   payments: payments.texts,
   rentals: rentals.texts,
   office: office.texts,
+  pages: pages.texts,
 }

@@ -1,9 +1,12 @@
-import { HOUR_MS } from '@rental/rules'
+import { addMs, HOUR_MS, isBefore, STAFF_SESSION_MS } from '@rental/rules'
 import { jwtVerify, SignJWT } from 'jose'
 import { LRUCache } from 'lru-cache'
-import { findCaller, insertSession, type SessionRef } from '../../queries/sessions'
+import type { UserRow } from '../../models/users'
+import { findCaller, insertSession, type Caller, type SessionRef } from '../../queries/sessions'
 import { newId } from '../../utils/ids'
-import type { Context } from '../dependencies'
+import type { Context, Transaction } from '../dependencies'
+import { rememberInstall } from './installs'
+import { needsSecondStep } from './secondStep'
 import { getMe } from './users'
 
 // Long, as a token that ran out mid-rental would sign a renter out beside the car. Deleting its session ends it.
@@ -12,9 +15,10 @@ const TOKEN_LIFE = '365d'
 const keyOf = ({ settings }: Context) => new TextEncoder().encode(settings.secret)
 
 /** Answers the session's token. */
-export const startSession = async (context: Context, userId: string) => {
+export const startSession = async (context: Context, userId: string, { afterSecondStep = false } = {}) => {
   const id = newId()
-  await insertSession(context, { id, userId, createdAt: context.clock.now() })
+  const secondStepAt = afterSecondStep ? context.clock.steady() : null
+  await insertSession(context, { id, userId, secondStepAt, createdAt: context.clock.now() })
   return new SignJWT()
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
@@ -23,11 +27,20 @@ export const startSession = async (context: Context, userId: string) => {
     .sign(keyOf(context))
 }
 
-/** What a phone is given when it signs in. */
-export const signInAs = async (context: Context, userId: string) => ({
-  token: await startSession(context, userId),
-  user: await getMe(context, userId),
-})
+/** What a phone is given when it signs in. Staff must have passed `checkSecondStep`. */
+export const signInAs = async (tx: Transaction, user: Pick<UserRow, 'id' | 'role'>, installId: string | undefined) => {
+  await rememberInstall(tx, user.id, installId)
+  const token = await startSession(tx, user.id, { afterSecondStep: needsSecondStep(tx, user) })
+  return { token, user: await getMe(tx, user.id) }
+}
+
+/** A staff session whose second step was at this instant, or before it, has ended. */
+export const staffSessionsEndedBy = ({ clock }: Context) => addMs(clock.steady(), -STAFF_SESSION_MS)
+
+const hasEnded = (context: Context, caller: Caller) => {
+  const { secondStepAt } = caller
+  return needsSecondStep(context, caller) && !(secondStepAt && isBefore(staffSessionsEndedBy(context), secondStepAt))
+}
 
 /** Signatures are remembered for a while. The session, role and status are read on every call. */
 export const createCallerFinder = (context: Context) => {
@@ -43,6 +56,7 @@ export const createCallerFinder = (context: Context) => {
 
   return async (token: string) => {
     const session = verifiedTokens.get(token) ?? (await verifiedTokens.fetch(token))
-    return session && findCaller(context, session)
+    const caller = session && (await findCaller(context, session))
+    return caller && !hasEnded(context, caller) ? caller : undefined
   }
 }

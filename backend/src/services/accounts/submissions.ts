@@ -1,13 +1,16 @@
 import { DOCUMENT_KINDS, type api, type OnServer } from '@rental/contract'
-import { fullName } from '@rental/rules'
+import { fullName, reviewTarget } from '@rental/rules'
 import { t } from '../../lang/i18n'
+import { getHolidayDates } from '../../queries/holidays'
 import { insertSubmission, listWaitingDocuments, updateWaitingSubmission } from '../../queries/submissions'
 import { getAccount, updateUser, userForUpdate } from '../../queries/users'
-import { conflict, refuse } from '../../utils/refusal'
+import { conflict, invalid, refuse } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
 import { approvalNotice, rejectionNotice } from '../emails/accountEmails'
 import { queueEmail, queuePush } from '../emails/outbox'
+import { recordAcceptance } from '../pages/texts'
 import { attachPhotos } from '../photos/attachments'
+import { findLicenseProblem } from './licenses'
 import { awaitsReview } from './users'
 
 type DocumentsForm = OnServer<typeof api.submitDocuments, 'body'>
@@ -36,6 +39,10 @@ export const submitForReview = async (tx: Transaction, userId: string, form: Doc
   }
 
   const { licenseNumber, licenseExpiry } = form
+  const problem = await findLicenseProblem(tx, userId, licenseExpiry)
+  if (problem) {
+    throw invalid({ licenseExpiry: problem })
+  }
   const submittedAt = tx.clock.now()
   const photos = Object.values(KEY_FIELDS).map((field) => ({ field, imageKey: form[field] }))
   const documents = DOCUMENT_KINDS.map((kind) => ({
@@ -45,9 +52,11 @@ export const submitForReview = async (tx: Transaction, userId: string, form: Doc
   }))
   await attachPhotos(tx, userId, 'document', photos)
   await insertSubmission(tx, userId, submittedAt, documents)
+  await recordAcceptance(tx, userId, 'documents', 'privacy')
 
   const inReview = user.status === 'approved' ? { renewing: true } : { status: 'pending' as const, licenseExpiry }
-  return updateUser(tx, userId, { submittedAt, rejectReason: null, ...inReview })
+  const reviewBy = reviewTarget(submittedAt, await getHolidayDates(tx))
+  return updateUser(tx, userId, { submittedAt, reviewBy, rejectReason: null, ...inReview })
 }
 
 export interface Decision {
@@ -76,10 +85,14 @@ export const decideOnSubmission = async (tx: Transaction, { userId, agentId, sub
   const approved = reason === undefined
   const reviewedAt = tx.clock.now()
   const { licenseExpiry } = license
+  const problem = approved && (await findLicenseProblem(tx, userId, licenseExpiry))
+  if (problem) {
+    throw conflict('license_unusable', { values: { problem } })
+  }
   await updateWaitingSubmission(tx, userId, { approved, reason, decidedBy: agentId, decidedAt: reviewedAt })
 
   const renewal = user.status === 'approved'
-  const notice = approved ? approvalNotice(renewal, fullName(user), licenseExpiry) : rejectionNotice(renewal, reason)
+  const notice = approved ? approvalNotice(user, renewal, licenseExpiry) : rejectionNotice(user, renewal, reason)
   await queueEmail(tx, userId, notice.email)
   await queuePush(tx, userId, notice.push)
 

@@ -1,51 +1,97 @@
 import { addMs, HOUR_MS, MINUTE_MS } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import { deleteThrottles, findThrottle, throttleForUpdate, updateThrottle } from '../../queries/throttles'
-import { refuse } from '../../utils/refusal'
+import { Refusal, refuse } from '../../utils/refusal'
 import { keyedDigest } from '../../utils/secrets'
-import type { Context, Transaction } from '../dependencies'
+import type { Context, Dependencies, Transaction } from '../dependencies'
 
 const LIMITS = {
   signIn: { tries: 10, withinMs: 15 * MINUTE_MS },
+  /** Codes of any kind that go to one address. */
   codeRequest: { tries: 5, withinMs: HOUR_MS },
   codeGuess: { tries: 5, withinMs: HOUR_MS },
+  emailCodeGuess: { tries: 5, withinMs: HOUR_MS },
+  secondStep: { tries: 5, withinMs: HOUR_MS },
+  emailChange: { tries: 10, withinMs: HOUR_MS },
 }
 
-type Kind = keyof typeof LIMITS
+export interface Throttle {
+  kind: keyof typeof LIMITS
+  /** An email address, or a user's id. */
+  subject: string
+  /** Tries from the account's own phones are counted apart, so that a stranger cannot use them up. */
+  own?: boolean
+}
 
 // The word "tally" is part of the stored ids.
-const idOf = ({ settings }: Context, kind: string, email: string) => keyedDigest(settings.secret, 'tally', kind, email)
+const idOf = ({ settings }: Context, { kind, subject, own }: Throttle) =>
+  keyedDigest(settings.secret, 'tally', own ? `own ${kind}` : kind, subject)
 
-/** Refuses when the tries that still count have reached the limit, and otherwise answers their expiries. */
-const requireBelowLimit = ({ clock }: Context, kind: Kind, expiries: number[] = []) => {
+/** The tries that still count, with a refusal if they have reached the limit. */
+const countTries = ({ clock }: Context, { kind }: Throttle, expiries: number[] = []) => {
   const now = clock.steady().getTime()
   const counted = expiries.filter((expiry) => expiry > now)
-  if (counted.length >= LIMITS[kind].tries) {
-    const minutes = Math.ceil((Math.min(...counted) - now) / MINUTE_MS)
-    throw refuse(429, 'too_many', { message: t(`accounts.waitBefore.${kind}`, { count: minutes }) })
+  if (counted.length < LIMITS[kind].tries) {
+    return { counted, refusal: null }
   }
-  return counted
+  const minutes = Math.ceil((Math.min(...counted) - now) / MINUTE_MS)
+  return {
+    counted,
+    refusal: refuse(429, 'too_many', { message: t(`accounts.waitBefore.${kind}`, { count: minutes }) }),
+  }
 }
 
 /** A quick check before costly work. Only `enterThrottle` enforces the limit. */
-export const checkThrottle = async (context: Context, kind: Kind, email: string) => {
-  const throttle = await findThrottle(context, idOf(context, kind, email))
-  requireBelowLimit(context, kind, throttle?.expiries)
+export const checkThrottle = async (context: Context, throttle: Throttle) => {
+  const stored = await findThrottle(context, idOf(context, throttle))
+  const { refusal } = countTries(context, throttle, stored?.expiries)
+  if (refusal) {
+    throw refusal
+  }
 }
 
 /**
- * Refuses an address that is at its limit. Right and wrong guesses wait for the same row, so of any number sent at
- * once, to any number of processes, only as many as the limit get an answer.
+ * Right and wrong guesses wait for the same row, so of any number sent at once, to any number of processes, only as
+ * many as the limit get an answer.
  */
-export const enterThrottle = async (tx: Transaction, kind: Kind, email: string) => {
-  const id = idOf(tx, kind, email)
-  const expiresAt = addMs(tx.clock.steady(), LIMITS[kind].withinMs)
+export const openThrottle = async (tx: Transaction, throttle: Throttle) => {
+  const id = idOf(tx, throttle)
+  const expiresAt = addMs(tx.clock.steady(), LIMITS[throttle.kind].withinMs)
   const { expiries } = await throttleForUpdate(tx, id, expiresAt)
-  const counted = requireBelowLimit(tx, kind, expiries)
-  return { countTry: () => updateThrottle(tx, id, [...counted, expiresAt.getTime()]) }
+  const { counted, refusal } = countTries(tx, throttle, expiries)
+  return {
+    refusal,
+    countTry: () => updateThrottle(tx, id, [...counted, expiresAt.getTime()]),
+    /** Counts a wrong guess, and answers its refusal for `commitThenRefuse`. */
+    async countWrong(wrong: Refusal) {
+      await this.countTry()
+      return wrong
+    },
+  }
 }
 
-export const clearThrottles = (tx: Transaction, email: string) => {
-  const ids = Object.keys(LIMITS).map((kind) => idOf(tx, kind, email))
+/** `openThrottle`, which refuses at the limit. */
+export const enterThrottle = async (tx: Transaction, throttle: Throttle) => {
+  const opened = await openThrottle(tx, throttle)
+  if (opened.refusal) {
+    throw opened.refusal
+  }
+  return opened
+}
+
+export const clearThrottles = (tx: Transaction, subject: string, kinds: Throttle['kind'][]) => {
+  const ids = kinds.flatMap((kind) => [idOf(tx, { kind, subject }), idOf(tx, { kind, subject, own: true })])
   return deleteThrottles(tx, ids)
+}
+
+/** A transaction whose work may answer a refusal. That is thrown after the commit, so a wrong guess stays counted. */
+export const commitThenRefuse = async <Result>(
+  deps: Dependencies,
+  work: (tx: Transaction) => Promise<Result | Refusal>,
+) => {
+  const result = await deps.transaction(work)
+  if (result instanceof Refusal) {
+    throw result
+  }
+  return result
 }

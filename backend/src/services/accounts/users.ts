@@ -1,7 +1,8 @@
-import { isStaff, reviewTarget, type CalendarDate } from '@rental/rules'
+import { isOldEnough, isStaff, MIN_AGE, type CalendarDate } from '@rental/rules'
+import { t } from '../../lang/i18n'
 import type { UserRow } from '../../models/users'
-import { getHolidayDates } from '../../queries/holidays'
 import { getAccount, type Account } from '../../queries/users'
+import { invalid } from '../../utils/refusal'
 import type { Context } from '../dependencies'
 
 type Profile = Omit<UserRow, 'passwordHash'>
@@ -9,9 +10,10 @@ type Profile = Omit<UserRow, 'passwordHash'>
 export const awaitsReview = ({ status, renewing }: Profile) =>
   status === 'pending' || (status === 'approved' && renewing)
 
-export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({
+export const toUser = (user: Profile) => ({
   id: user.id,
   email: user.email,
+  emailConfirmed: user.emailConfirmed,
   firstName: user.firstName,
   lastName: user.lastName,
   phone: user.phone,
@@ -22,21 +24,24 @@ export const toUser = (user: Profile, daysOff: ReadonlySet<CalendarDate>) => ({
   submittedAt: user.submittedAt,
   reviewedAt: user.reviewedAt,
   createdAt: user.createdAt,
-  reviewBy: awaitsReview(user) && user.submittedAt ? reviewTarget(user.submittedAt, daysOff) : null,
+  reviewBy: awaitsReview(user) ? user.reviewBy : null,
   licenseExpiry: user.licenseExpiry,
 })
 
-/** Reads the holidays only for someone who waits for review. */
-export const describeUser = async (context: Context, user: Profile) =>
-  toUser(user, awaitsReview(user) ? await getHolidayDates(context) : new Set())
-
-export const toMe = async (context: Context, account: Account) => ({
+export const toMe = (account: Account) => ({
   card: account.card,
   balanceDue: account.balanceDue,
-  ...(await describeUser(context, account)),
+  pendingEmail: account.pendingEmail,
+  ...toUser(account),
 })
 
-export const getMe = async (context: Context, userId: string) => toMe(context, await getAccount(context, userId))
+export const getMe = async (context: Context, userId: string) => toMe(await getAccount(context, userId))
 
 /** A suspended agent or fleet manager keeps the role, and loses what it allows. */
 export const actsAsStaff = (user: Pick<UserRow, 'role' | 'status'>) => isStaff(user) && user.status !== 'suspended'
+
+export const requireOldEnough = ({ clock }: Context, birthDate: CalendarDate) => {
+  if (!isOldEnough(birthDate, clock.now())) {
+    throw invalid({ birthDate: t('accounts.tooYoung', { age: MIN_AGE }) })
+  }
+}

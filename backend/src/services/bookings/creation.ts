@@ -11,9 +11,10 @@ import { conflict } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
 import { confirmationEmail } from '../emails/bookingEmails'
 import { queueEmail } from '../emails/outbox'
+import { currentPage } from '../pages/texts'
 import { stepIdOf, type Proposal } from '../payments/attempts'
 import { heldDeposit } from '../payments/deposits'
-import { getOffer, refusePeriod, requireEligible, requireTotal, type OrderForm } from './offers'
+import { getOffer, refusePeriod, requireEligible, requireStillLicensed, requireTotal, type OrderForm } from './offers'
 
 // A booking is made in two halves, with the payment between them. The second may run in a job, after a crash.
 
@@ -36,9 +37,10 @@ export const proposeBooking = async (
 
   const bookingId = newId()
   const period = { startAt: startAt.toISOString(), endAt: endAt.toISOString() }
+  const termsVersion = currentPage(tx, 'terms').version
   const depositNow = deferredHoldAt(startAt, now, tx.settings.holdDays) ? 0 : quote.deposit
   return {
-    intent: { purpose: 'booking', bookingId, carId, stationId, protectionPlanId, terms, ...period },
+    intent: { purpose: 'booking', bookingId, carId, stationId, protectionPlanId, terms, termsVersion, ...period },
     steps: [
       { kind: 'hold', amount: depositNow, bookingId },
       { kind: 'charge', amount: quote.total, bookingId },
@@ -61,6 +63,7 @@ export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: 
   if (attempt.userStatus !== 'approved') {
     throw conflict('not_approved')
   }
+  requireStillLicensed(attempt, intent.endAt)
   const pickUp = await findPickUp(tx, intent.carId, intent.stationId)
   if (!pickUp) {
     throw conflict('car_unavailable')
@@ -75,6 +78,7 @@ export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: 
     startAt: new Date(intent.startAt),
     endAt: new Date(intent.endAt),
     terms: intent.terms,
+    termsVersion: intent.termsVersion ?? null,
     createdAt: tx.clock.now(),
     quotedTotal: quote.total,
     paymentId: stepIdOf(attempt, 'charge'),

@@ -21,7 +21,7 @@ import type { Context, Transaction } from '../dependencies'
 import { extensionEmail } from '../emails/bookingEmails'
 import { queueEmail } from '../emails/outbox'
 import type { Proposal } from '../payments/attempts'
-import { refusePeriod, requireEligible, requireTotal } from './offers'
+import { refusePeriod, requireEligible, requireStillLicensed, requireTotal } from './offers'
 
 const cannotExtend = () => conflict('wrong_state', { message: t('payments.cannotExtend') })
 
@@ -75,6 +75,7 @@ export const confirmExtension = async (tx: Transaction, attempt: Attempt, bookin
   if (!isDriving(booking)) {
     throw cannotExtend()
   }
+  requireStillLicensed(attempt, endAt)
   const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
   await updateBooking(tx, booking, { endAt: new Date(endAt), quotedTotal: quote.total })
   await saveBookingExtras(tx, bookingId, quote.extras)

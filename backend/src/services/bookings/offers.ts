@@ -4,6 +4,7 @@ import {
   formatMoney,
   HOUR_MS,
   lengthProblem,
+  licenseCovers,
   MIN_LEAD_MS,
   renterProblem,
   termsOf,
@@ -11,6 +12,7 @@ import {
   type periodProblem,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
+import type { Attempt } from '../../queries/attempts'
 import { availabilityArgs } from '../../queries/availability'
 import { listOffers } from '../../queries/offers'
 import type { Account } from '../../queries/users'
@@ -76,5 +78,12 @@ export const requireEligible = (renter: Account, endAt: Instant) => {
 export const requireTotal = (total: number, expected: number, details: Record<string, unknown>) => {
   if (total !== expected) {
     throw conflict('price_changed', { values: { total: formatMoney(total) }, details })
+  }
+}
+
+/** An agent may have approved a shorter licence while the bank was asked. */
+export const requireStillLicensed = (attempt: Attempt, endAt: Instant) => {
+  if (!licenseCovers(attempt.userLicenseExpiry, endAt)) {
+    throw conflict('license_expires')
   }
 }

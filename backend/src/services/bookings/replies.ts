@@ -1,17 +1,19 @@
 import { id, instant } from '@rental/contract'
-import { priceRental } from '@rental/rules'
+import { isOpen, priceRental } from '@rental/rules'
 import * as z from 'zod'
 import { getBookingView, type BookingRange, type BookingView } from '../../queries/bookingViews'
 import { readCursor, toPage, type PageQuery } from '../../utils/paging'
 import type { Context } from '../dependencies'
 
-/** Adds what follows from the booking's terms. */
-export const toBookingReply = <View extends BookingView>(view: View) => {
+/** Adds what follows from the booking's terms and, while it is open, where the key is kept. */
+export const toBookingReply = <View extends BookingView>({ settings }: Context, view: View) => {
   const { extras, kmAllowed } = priceRental(view.terms, view)
-  return Object.assign(view, { extras, kmAllowed })
+  const keyHint = isOpen(view.status) ? settings.operator.keyHint : null
+  return Object.assign(view, { extras, kmAllowed, keyHint })
 }
 
-export const getBookingReply = async (context: Context, id: string) => toBookingReply(await getBookingView(context, id))
+export const getBookingReply = async (context: Context, id: string) =>
+  toBookingReply(context, await getBookingView(context, id))
 
 const cursorKey = z.tuple([instant, id])
 
@@ -19,6 +21,7 @@ const AFTER_EVERY_START = new Date('9999-01-01')
 
 /** Pages bookings, latest start first. */
 export const pageBookings = async <View extends BookingView>(
+  context: Context,
   { cursor, limit }: PageQuery,
   read: (range: BookingRange) => Promise<{ view: View }[]>,
 ) => {
@@ -28,6 +31,6 @@ export const pageBookings = async <View extends BookingView>(
     rows,
     limit,
     ({ view }) => [view.startAt, view.id],
-    ({ view }) => toBookingReply(view),
+    ({ view }) => toBookingReply(context, view),
   )
 }

@@ -6,6 +6,7 @@ import { t } from '../../lang/i18n'
 import type { EmailContent } from '../../models/outbox'
 import type { Dependencies } from '../dependencies'
 import { photoFileName } from '../photos/files'
+import { newsEmail } from './accountEmails'
 import { HTML_TEMPLATE, TEXT_TEMPLATE } from './templates'
 
 const templates = Handlebars.create()
@@ -37,23 +38,27 @@ const inPairs = <Item>(items: Item[]) =>
 interface Envelope {
   id: string
   to: string
+  /** Whether `to` is the account's confirmed address. Any other may be a stranger's. */
+  confirmed: boolean
   firstName: string
 }
 
 export const composeEmail = async (
   deps: Pick<Dependencies, 'photos' | 'settings'>,
-  { id, to, firstName }: Envelope,
-  content: EmailContent,
+  { id, to, confirmed, firstName }: Envelope,
+  queued: EmailContent,
 ): Promise<Mail> => {
   const { operator, publicUrl } = deps.settings
   const domain = new URL(publicUrl).hostname
+  const content = confirmed || queued.forAnyAddress ? queued : newsEmail()
+  const name = confirmed ? firstName : content.reviewedFirstName
   const pictures = await loadPictures(deps, content, domain)
   const view = {
     ...content,
     good: content.tone === 'good',
     warning: content.tone === 'warning',
     preview: content.paragraphs[0],
-    greeting: t('accounts.email.greeting', { name: firstName }),
+    greeting: name ? t('accounts.email.greeting', { name }) : t('accounts.email.namelessGreeting'),
     steps: content.steps?.map((text, index) => ({ number: index + 1, text })),
     photoRows: inPairs(pictures),
     operator,
@@ -61,7 +66,7 @@ export const composeEmail = async (
     words: {
       steps: t('accounts.email.steps'),
       support: t('accounts.email.support'),
-      why: t('accounts.email.why', { operator: operator.name }),
+      why: t(confirmed ? 'accounts.email.why' : 'accounts.email.whyUnconfirmed', { operator: operator.name }),
     },
   }
   return {

@@ -6,9 +6,17 @@ import { insertEmail, insertPushes } from '../../queries/outbox'
 import { newId } from '../../utils/ids'
 import type { Transaction } from '../dependencies'
 
-/** Written in the transaction of its cause, so neither exists without the other. A deleted account gets nothing. */
-export const queueEmail = async (tx: Transaction, userId: string | null, email: EmailContent) => {
-  await insertEmail(tx, { id: newId(), userId, email, createdAt: tx.clock.now() })
+/**
+ * Written in the transaction of its cause, so neither exists without the other. A deleted account gets nothing.
+ * Give `address` for an email that is meant for that address, and must not follow the account to another.
+ */
+export const queueEmail = async (
+  tx: Transaction,
+  userId: string | null,
+  email: EmailContent,
+  address: string | null = null,
+) => {
+  await insertEmail(tx, { id: newId(), userId, email, address, createdAt: tx.clock.now() })
 }
 
 /** Goes to every phone on which the user is signed in. */

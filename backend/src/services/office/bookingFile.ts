@@ -12,7 +12,7 @@ export const getBookingFileReply = async (context: Context, id: string) => {
     sentBy: automatic ? t('rentals.automatic') : sender,
   }))
   return {
-    ...toBookingReply(file.view),
+    ...toBookingReply(context, file.view),
     renterName: file.renterName,
     renter: file.renter,
     condition: toConditionReport(file.condition),

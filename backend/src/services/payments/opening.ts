@@ -106,7 +106,8 @@ export const openAttempt = async (
   const token = card ? undefined : (payer.paymentCustomerId ?? undefined)
   const [firstStep] = attempt.steps
   if (!firstStep) {
-    return { id, ...(await finishAttempt(tx, { ...attempt, userStatus: payer.status }, intent, { token })) }
+    const withPayer = { ...attempt, userStatus: payer.status, userLicenseExpiry: payer.licenseExpiry }
+    return { id, ...(await finishAttempt(tx, withPayer, intent, { token })) }
   }
   const { email, phone } = caller
   const cardholder = { name: card?.name ?? fullName(caller), email, phone, returnUrl: challengeUrlOf(tx, id) }

@@ -1,0 +1,89 @@
+import type { api } from '@rental/contract'
+import { brokenConstraint } from '../db/database'
+import { t } from '../lang/i18n'
+import type { UserRow } from '../models/users'
+import { deleteResetCode } from '../queries/codes'
+import { findUserByEmail, updateUser, userForUpdate } from '../queries/users'
+import { isEmailCode, sendEmailCode, wrongCode } from '../services/accounts/codes'
+import { ownPassword, withPassword } from '../services/accounts/credentials'
+import { clearThrottles, commitThenRefuse, enterThrottle } from '../services/accounts/throttles'
+import { getMe, toMe } from '../services/accounts/users'
+import type { Transaction } from '../services/dependencies'
+import { securityEmail } from '../services/emails/accountEmails'
+import { queueEmail } from '../services/emails/outbox'
+import { conflict } from '../utils/refusal'
+import type { Controller } from './controller'
+
+const emailTaken = () => conflict('email_taken', { message: t('accounts.emailOnOtherAccount') })
+
+/** Null when the account's address is confirmed and no other waits. */
+const addressToConfirm = ({ email, emailConfirmed, pendingEmail }: UserRow) => (emailConfirmed ? pendingEmail : email)
+
+const requireCodeSent = async (tx: Transaction, userId: string, address: string) => {
+  const refusal = await sendEmailCode(tx, userId, address)
+  if (refusal) {
+    throw refusal
+  }
+}
+
+/** A reset code that went to the old address must not open the account afterwards. */
+const replaceAddress = async (tx: Transaction, userId: string, email: string, emailConfirmed: boolean) => {
+  await deleteResetCode(tx, userId)
+  return updateUser(tx, userId, { email, emailConfirmed, pendingEmail: null }).catch((error: unknown) => {
+    throw brokenConstraint(error) === 'users_email_unique' ? emailTaken() : error
+  })
+}
+
+export const change: Controller<typeof api.changeEmail> = (deps, caller, { body: { email, password } }) =>
+  withPassword(deps, ownPassword(caller, password), async (tx, user) => {
+    if (user.emailConfirmed && email === user.email) {
+      return toMe(await updateUser(tx, user.id, { pendingEmail: null }))
+    }
+    // Counted even when the address is taken, so that this is no way to list who has an account.
+    const changes = await enterThrottle(tx, { kind: 'emailChange', subject: user.id })
+    await changes.countTry()
+    if (email !== user.email && (await findUserByEmail(tx, email))) {
+      return emailTaken()
+    }
+    await requireCodeSent(tx, user.id, email)
+    if (!user.emailConfirmed) {
+      return toMe(await replaceAddress(tx, user.id, email, false))
+    }
+    if (email !== user.pendingEmail) {
+      await queueEmail(tx, user.id, securityEmail('emailChangeAsked'), user.email)
+    }
+    return toMe(await updateUser(tx, user.id, { pendingEmail: email }))
+  })
+
+export const cancelChange: Controller<typeof api.cancelEmailChange> = async (deps, caller) =>
+  toMe(await updateUser(deps, caller.id, { pendingEmail: null }))
+
+export const requestCode: Controller<typeof api.requestEmailCode> = (deps, caller) =>
+  deps.transaction(async (tx) => {
+    const address = addressToConfirm(await userForUpdate(tx, caller.id))
+    if (address) {
+      await requireCodeSent(tx, caller.id, address)
+    }
+    return getMe(tx, caller.id)
+  })
+
+export const confirm: Controller<typeof api.confirmEmail> = (deps, caller, { body: { code } }) =>
+  commitThenRefuse(deps, async (tx) => {
+    const user = await userForUpdate(tx, caller.id)
+    const waiting = addressToConfirm(user)
+    // With nothing waiting, the code that confirmed the address is still right, as when its answer was lost.
+    const address = waiting ?? user.email
+    const guesses = await enterThrottle(tx, { kind: 'emailCodeGuess', subject: address })
+    if (!(await isEmailCode(tx, user.id, address, code))) {
+      return guesses.countWrong(wrongCode())
+    }
+    if (!waiting) {
+      return getMe(tx, user.id)
+    }
+    if (user.emailConfirmed) {
+      await queueEmail(tx, user.id, securityEmail('emailChanged'), user.email)
+    }
+    // The codes so far went to someone who wanted them.
+    await clearThrottles(tx, address, ['codeRequest'])
+    return toMe(await replaceAddress(tx, user.id, address, true))
+  })
