@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals'
 import { outbox } from '../src/models/outbox'
 import { throttles } from '../src/models/throttles'
-import { mailTo, signUp, signUpBody } from './support/accounts'
+import { countStatuses, mailTo, otherThan, signUp, signUpBody } from './support/accounts'
 import { addUser, PASSWORD } from './support/fixtures'
 import { minutesOn, useWorld } from './support/world'
 
@@ -10,14 +10,6 @@ const world = useWorld()
 const tryToSignUp = (changes) => world.post('/auth/signup', null, signUpBody(changes))
 const signIn = ({ email }, password = PASSWORD) => world.post('/auth/signin', null, { email, password })
 const statusOf = async (who) => (await world.get('/me', who)).status
-
-const countStatuses = async (times, call) => {
-  const counts = {}
-  for (const { status } of await Promise.all(Array.from({ length: times }, call))) {
-    counts[status] = (counts[status] ?? 0) + 1
-  }
-  return counts
-}
 
 describe('sign-up', () => {
   test('makes a draft renter whatever else the body holds', async () => {
@@ -83,7 +75,7 @@ describe('sign-in', () => {
   })
 
   test('is refused after ten failures in 15 minutes, for that account only, until the oldest lapses', async () => {
-    const [renter, other] = [await signUp(world), await signUp(world)]
+    const [renter, other] = [await addUser(world), await addUser(world)]
     await signIn(renter, 'wrong')
     await world.setClock(minutesOn(10))
     expect(await countStatuses(9, () => signIn(renter, 'wrong'))).toEqual({ 401: 9 })
@@ -113,7 +105,7 @@ describe('sign-in', () => {
 describe('a forgotten password', () => {
   let renter
   beforeEach(async () => {
-    renter = await signUp(world)
+    renter = await addUser(world)
   })
 
   const ask = ({ email }) => world.post('/auth/reset-code', null, { email })
@@ -123,7 +115,6 @@ describe('a forgotten password', () => {
   }
   const reset = (code, { email } = renter) =>
     world.post('/auth/reset-password', null, { email, code, password: 'a new password' })
-  const otherThan = (code) => (code === '000000' ? '000001' : '000000')
 
   test('is replaced with the emailed code, which ends every token and any lock-out, and works once', async () => {
     await countStatuses(10, () => signIn(renter, 'wrong'))

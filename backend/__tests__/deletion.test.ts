@@ -5,6 +5,7 @@ import { attachPhotos } from '../src/services/photos/attachments'
 import { addApplicant, mailTo, signUp, submitDocuments, upload } from './support/accounts'
 import { addFleet, addUser, book, PASSWORD, tryToBook } from './support/fixtures'
 import { CARDS, driveOff, handBack, standing } from './support/money'
+import { addRental } from './support/rentals'
 import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
@@ -178,5 +179,90 @@ describe('with a booking on its way', () => {
       booked += Number(booking.status === 201)
     }
     expect([await world.db.$count(slots), standing(world).paid]).toEqual([booked, booked * 6840])
+  })
+})
+
+describe('what others typed about the person', () => {
+  let manager
+  beforeEach(async () => {
+    manager = await addUser(world, { role: 'fleet' })
+  })
+
+  const fileOf = async ({ id }) => (await world.get(`/admin/bookings/${id}`, manager)).body
+  const cancel = ({ id }, reason) => world.post(`/admin/bookings/${id}/cancel`, manager, { reason })
+
+  test('loses every name that they went by, with their email and phone, and keeps the rest', async () => {
+    const rental = await addRental(world, { fleet })
+    const person = rental.renter
+    await world.patch('/me', person, { firstName: 'José', lastName: 'D’Aguiar', phone: '611 7788' })
+    await rental.begin({ damages: [{ x: 0.5, y: 0.5, note: 'Dent, seen by Jose' }] })
+    await rental.correct({ damages: [{ x: 0.2, y: 0.5, note: 'Crack. José D’Aguiar' }] })
+    await cancel(rental.booking, `JOSE d'aguiar rang from +592 611-7788 (${person.email}): flat tyre`)
+    await world.patch('/me', person, { lastName: 'Married' })
+
+    expect((await remove(person)).status).toBe(204)
+
+    const { actions, condition } = await fileOf(rental.booking)
+    expect(actions[0].reason).toBe('[removed] rang from [removed] ([removed]): flat tyre')
+    expect(condition.checkIn).toMatchObject({
+      damages: [{ note: 'Dent, seen by [removed]' }],
+      corrections: [{ damages: [{ note: 'Crack. [removed]' }] }],
+    })
+  })
+
+  test("loses their whole name on another's booking, where a first name alone may be someone else's", async () => {
+    const person = await addUser(world, { firstName: 'Deletable', lastName: 'Testsubject' })
+    const booking = await book(world, renter, fleet.order())
+    await cancel(booking, 'deletable testsubject kept the car. Deletable Other will fetch it.')
+    await remove(person)
+    expect((await fileOf(booking)).actions[0].reason).toBe('[removed] kept the car. Deletable Other will fetch it.')
+  })
+})
+
+describe('a suspended renter', () => {
+  const flagsOf = async (licenseNumber) => {
+    const applicant = await addApplicant(world, {}, { licenseNumber })
+    return (await world.get(`/reviews/${applicant.id}`, agent)).body.flags
+  }
+
+  let person
+  beforeEach(async () => {
+    person = await addApplicant(world, PERSON, { licenseNumber: 'LIC-4471/09' })
+  })
+
+  const suspend = async () =>
+    world.post(`/admin/users/${person.id}/suspend`, await addUser(world, { role: 'fleet' }), {
+      reason: 'Testsubject lied',
+    })
+
+  test('leaves only a digest of the licence number, which flags a new sign-up however it is typed', async () => {
+    await suspend()
+    expect((await remove(person)).status).toBe(204)
+    expect(await everyTable()).not.toMatch(/4471.?09|Testsubject|gone\.soon/i)
+    expect([await flagsOf('lic 4471 09'), await flagsOf('LIC-4471/10')]).toEqual([['license_suspended'], []])
+  })
+
+  test('flags it too while their account still stands', async () => {
+    await suspend()
+    expect(await flagsOf('LIC447109')).toEqual(['license_suspended', 'license_on_other_account'])
+  })
+
+  test('is the only kind that leaves one', async () => {
+    await remove(person)
+    expect(await flagsOf('LIC-4471/09')).toEqual([])
+  })
+})
+
+describe('the last fleet manager', () => {
+  test('cannot leave, even beside a suspended one', async () => {
+    await addUser(world, { role: 'fleet', status: 'suspended' })
+    const last = await addUser(world, { role: 'fleet' })
+    expect([(await remove(last)).body.code, await statusOf(last)]).toEqual(['last_fleet_manager', 200])
+  })
+
+  test('is whichever comes second of two who leave at once', async () => {
+    const both = [await addUser(world, { role: 'fleet' }), await addUser(world, { role: 'fleet' })]
+    const answers = await Promise.all(both.map(remove))
+    expect(answers.map(({ status }) => status).sort()).toEqual([204, 409])
   })
 })

@@ -11,7 +11,7 @@ import { outbox } from '../src/models/outbox'
 import { pushTokens } from '../src/models/sessions'
 import { users } from '../src/models/users'
 import { queueEmail, queuePush } from '../src/services/emails/outbox'
-import { addApplicant, mailTo, pushesTo, upload } from './support/accounts'
+import { mailTo, pushesTo, submitDocuments, upload } from './support/accounts'
 import { addUser, PASSWORD } from './support/fixtures'
 import { minutesOn, useWorld } from './support/world'
 
@@ -34,7 +34,7 @@ const undelivered = async () => (await world.get('/staff/undelivered', agent)).b
 
 describe('mail', () => {
   test('held up by SMTP arrives once after a restart, and the approval does not wait for it', async () => {
-    const applicant = await addApplicant(world)
+    const applicant = await submitDocuments(world, await addUser(world, { status: 'draft' }))
     await world.patch('/demo/mail', null, { down: true })
     expect((await world.post(`/reviews/${applicant.id}/approve`, agent)).body.status).toBe('approved')
     expect(await mailTo(world, applicant)).toEqual([])

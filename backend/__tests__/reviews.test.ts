@@ -1,5 +1,13 @@
 import { holidays } from '../src/models/holidays'
-import { addApplicant, mailTo, documentsForm, pushesTo, signUp, submitDocuments } from './support/accounts'
+import {
+  addApplicant,
+  confirmAddress,
+  newsTo,
+  documentsForm,
+  pushesTo,
+  signUp,
+  submitDocuments,
+} from './support/accounts'
 import { addUser } from './support/fixtures'
 import { minutesOn, NOW, useWorld } from './support/world'
 
@@ -136,14 +144,15 @@ describe('the queue', () => {
 
   test('flags an expired licence, and a number that another account typed differently', async () => {
     await addApplicant(world, {}, { licenseNumber: 'DL-4471/09' })
-    const renter = await addApplicant(world, {}, { licenseNumber: 'dl 4471 09', licenseExpiry: '2027-01-11' })
+    const renter = await addApplicant(world, {}, { licenseNumber: 'dl 4471 09', licenseExpiry: '2027-01-12' })
+    await world.setClock(minutesOn(15 * 60))
     expect((await review(renter)).flags).toEqual(['license_expired', 'license_on_other_account'])
   })
 })
 
 describe('a decision', () => {
   test('to approve sends one email and one push, and is recorded', async () => {
-    const renter = await addApplicant(world, { firstName: 'Ánh' })
+    const renter = await confirmAddress(world, await addApplicant(world, { firstName: 'Ánh' }))
     await world.post('/me/push-tokens', renter, { token: PHONE })
     expect((await approve(renter)).body).toMatchObject({
       status: 'approved',
@@ -151,7 +160,7 @@ describe('a decision', () => {
       reviewBy: null,
     })
 
-    const mails = await mailTo(world, renter)
+    const mails = await newsTo(world, renter)
     expect(mails).toMatchObject([{ subject: expect.stringContaining('validated'), copies: 1 }])
     for (const words of ['Hello Ánh,', 'What to do next', '+592 200 0000', '1 Jan 2035']) {
       expect(mails[0].text).toContain(words)
@@ -180,7 +189,7 @@ describe('a decision', () => {
       rejectReason: 'The selfie is too dark.',
       reviewBy: null,
     })
-    expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('The selfie is too dark.') }])
+    expect(await newsTo(world, renter)).toMatchObject([{ text: expect.stringContaining('The selfie is too dark.') }])
 
     expect((await world.post('/me/documents', renter, renter.form)).status).toBe(400)
     const again = await submitDocuments(world, renter, { licenseNumber: 'DL 7' })
@@ -203,7 +212,7 @@ describe('a decision', () => {
     const [won, ...lost] = answers.sort((one, other) => one.status - other.status)
     expect(lost.map(({ body }) => body.code)).toEqual(['already_decided', 'already_decided', 'already_decided'])
     expect((await me(renter)).status).toBe(won.body.status)
-    expect(await mailTo(world, renter)).toMatchObject([{ copies: 1 }])
+    expect(await newsTo(world, renter)).toMatchObject([{ copies: 1 }])
   })
 
   test('is refused on a draft, and on the agent’s own account', async () => {
@@ -214,6 +223,7 @@ describe('a decision', () => {
 
   test.each([
     ['documents', (renter) => reject(renter).then(() => submitDocuments(world, renter))],
+    ['date of birth', (renter) => world.patch('/me', renter, { birthDate: '1991-05-26' })],
     ['name', (renter) => world.patch('/me', renter, { lastName: 'Other' })],
   ])('is refused when the %s changed after the agent looked', async (_what, change) => {
     const renter = await addApplicant(world)
@@ -252,7 +262,7 @@ describe('a renewed licence', () => {
   test('counts once it is approved', async () => {
     await approve(renter)
     expect(await me(renter)).toMatchObject({ status: 'approved', licenseExpiry: '2032-03-01', reviewBy: null })
-    expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('1 Mar 2032') }])
+    expect(await newsTo(world, renter)).toMatchObject([{ text: expect.stringContaining('1 Mar 2032') }])
   })
 
   test('that is rejected leaves the old one in force', async () => {
@@ -263,6 +273,6 @@ describe('a renewed licence', () => {
       reviewBy: null,
       rejectReason: 'It is cut off.',
     })
-    expect(await mailTo(world, renter)).toMatchObject([{ text: expect.stringContaining('stays approved') }])
+    expect(await newsTo(world, renter)).toMatchObject([{ text: expect.stringContaining('stays approved') }])
   })
 })

@@ -33,7 +33,12 @@ test('every endpoint of the contract is bound once', () => {
 })
 
 test('a route needs a token unless it is one of the few open ones', async () => {
-  const needsToken = ({ path }) => !/^\/(health|openapi\.json|auth\/.*|media\/:imageKey)$/.test(path)
+  const openPaths = [
+    /^\/(health|openapi\.json|operator|auth\/.*|media\/:imageKey)$/,
+    /^\/(terms|privacy|support|delete-account)$/,
+    /^\/(stations|stations\/:id\/(cars|taken-cars)|protection-plans|extras|quotes)$/,
+  ]
+  const needsToken = ({ path }) => !openPaths.some((open) => open.test(path))
   expect(await answeredOtherwise(needsToken, null, [401])).toEqual([])
 })
 

@@ -6,7 +6,9 @@ import {
   BOOKING_STATUSES,
   CAR_SILENT_MS,
   COMMAND_MS,
+  DAY_MS,
   fullName,
+  guyanaDate,
   hasTimedOut,
   isAttemptOpen,
   isCarBack,
@@ -14,6 +16,7 @@ import {
   isOpen,
   isOverdue,
   isSilent,
+  licenseExpiresSoon,
 } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { attempts, isAttemptOpenSql } from '../src/models/attempts'
@@ -21,6 +24,7 @@ import { bookings } from '../src/models/bookings'
 import { barePlateSql, cars } from '../src/models/cars'
 import { lockCommands } from '../src/models/commands'
 import { users } from '../src/models/users'
+import { licenseExpiresSoonSql } from '../src/queries/licenses'
 import {
   attemptLapsedSql,
   hasTimedOutSql,
@@ -104,6 +108,13 @@ test('an attempt that is open, and one that has lapsed', async () => {
   await world.db.insert(attempts).values(combinations({ state: ATTEMPT_STATES, lapsesAt: around(0) }).map(attempt))
   await expectAgreement(attempts, isAttemptOpenSql, isAttemptOpen)
   await expectAgreement(attempts, attemptLapsedSql(NOW), (row) => attemptLapsed(row, NOW))
+})
+
+test('a licence that expires soon', async () => {
+  for (const days of [-1, 0, 1, 29, 30, 31]) {
+    await addUser(world, { licenseExpiry: guyanaDate(addMs(NOW, days * DAY_MS)) })
+  }
+  await expectAgreement(users, licenseExpiresSoonSql(NOW), (user) => licenseExpiresSoon(user.licenseExpiry, NOW))
 })
 
 test('the spelling of a plate', async () => {

@@ -1,3 +1,4 @@
+import { addMs, MINUTE_MS, reviewTarget } from '@rental/rules'
 import { migrate } from 'drizzle-orm/pglite/migrator'
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
@@ -79,6 +80,14 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
     }
   })
 
+  test('has the addresses of staff confirmed, and no others', async () => {
+    const { rows } = await database.engine.query('select distinct role, email_confirmed from users order by role')
+    expect(rows.map((row) => [row.role, row.email_confirmed])).toEqual([
+      ['fleet', true],
+      ['renter', false],
+    ])
+  })
+
   test.each(answers)('answers $path with all that it did', async ({ userId, path, answer }) => {
     const { body, text } = await request(demo.app)
       .get(path)
@@ -86,4 +95,29 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
       .expect(200)
     expect({ answer: typeof answer === 'string' ? text : body }).toMatchObject({ answer })
   })
+})
+
+test('a review that was waiting keeps the deadline that it had, at any hour of a fortnight with holidays', async () => {
+  const daysOff = ['2027-01-13', '2027-01-18']
+  const instants = Array.from({ length: 14 * 48 }, (_none, index) =>
+    addMs('2027-01-09T00:00:00-04:00', index * 30 * MINUTE_MS),
+  )
+  const database = await openEmbeddedDatabase({})
+  await applyFirstMigrations(database, 2)
+  const { engine } = database
+  await engine.query("insert into holidays select unnest($1::date[]), 'Holiday'", [daysOff])
+  await engine.query(
+    `insert into users (id, email, password_hash, first_name, last_name, phone, birth_date, role, status,
+      submitted_at, created_at)
+    select sent, sent, '', '', '', '', '1990-01-01', 'renter', 'pending', sent::timestamptz, now()
+    from unnest($1::text[]) sent`,
+    [instants.map((instant) => instant.toISOString())],
+  )
+  await engine.query('insert into submissions (id, user_id, submitted_at) select id, id, submitted_at from users')
+
+  await database.migrate()
+
+  const { rows } = await engine.query('select review_by from users order by submitted_at')
+  await database.close()
+  expect(rows.map((row) => row.review_by)).toEqual(instants.map((instant) => reviewTarget(instant, new Set(daysOff))))
 })

@@ -59,6 +59,10 @@ export const mailTo = async (world, { email }) => {
   return (await world.get(`/demo/mail?to=${email}`)).body.items
 }
 
+/** What an address has received besides its confirmation codes. */
+export const newsTo = async (world, who) =>
+  (await mailTo(world, who)).filter(({ subject }) => subject !== 'Confirm your email address')
+
 /** The code in the newest email to an address. */
 export const codeSentTo = async (world, who) => (await mailTo(world, who)).at(-1).text.match(/\d{6}/)[0]
 
@@ -72,3 +76,13 @@ export const pushesTo = async (world, token) => {
   await world.jobs.runDue()
   return (await world.get(`/demo/push?token=${token}`)).body.items
 }
+
+export const countStatuses = async (times, call) => {
+  const counts = {}
+  for (const { status } of await Promise.all(Array.from({ length: times }, call))) {
+    counts[status] = (counts[status] ?? 0) + 1
+  }
+  return counts
+}
+
+export const otherThan = (code) => (code === '000000' ? '000001' : '000000')
