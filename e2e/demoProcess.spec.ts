@@ -17,6 +17,8 @@ const test = base.extend({
   },
 })
 
+test.use({ ownDemoProcess: true })
+
 const expectRefusal = async (server, message) => {
   expect(await server.exited).toBe(1)
   expect(server.printed.stderr.trim().split('\n')).toEqual([expect.stringContaining(message)])

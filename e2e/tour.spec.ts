@@ -12,7 +12,9 @@ const WEEK = 7 * 24 * 60
 
 const navigatorRoutes = () =>
   readdirSync(inProject('mobile/navigation'))
-    .flatMap((file) => [...readFileSync(inProject(`mobile/navigation/${file}`), 'utf8').matchAll(/\bscreen\('(\w+)'/g)])
+    .flatMap((file) => [
+      ...readFileSync(inProject(`mobile/navigation/${file}`), 'utf8').matchAll(/\bscreen\(\s*'(\w+)'/g),
+    ])
     .map(([, route]) => route)
 
 test('every screen is accessible in light and dark, and fits a small phone and large text', async ({

@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test'
 import { cpSync, rmSync } from 'node:fs'
 import { inProject } from '../../scripts/steps.js'
-import { demoCommand, scratchFolder, SEEDED_FOLDER, spawnDemo } from './demoProcess'
+import { startDemoHost } from './demoHost'
+import { scratchFolder, SEEDED_FOLDER, startDemoProcess } from './demoProcess'
 import { watchPages } from './phone'
 import { shortcutsFor } from './shortcuts'
 
@@ -10,7 +11,8 @@ export { openApp, positionNear, standAt } from './phone'
 export { CARD, minutesOn, NOW, PASSWORD } from './shortcuts'
 
 export const test = base.extend({
-  optimiseWasm: [false, { option: true }],
+  /** Whether `demo` gets a new process, in place of the one that its worker's tests share. */
+  ownDemoProcess: [false, { option: true }],
 
   /** Page errors, outside requests and the server's logged errors. Anything left in it fails the test. */
   faults: async ({ browserName: _ }, use) => {
@@ -28,11 +30,19 @@ export const test = base.extend({
     rmSync(folder, { recursive: true, maxRetries: 3 })
   },
 
-  demo: async ({ dataFolder, faults, optimiseWasm }, use) => {
-    const server = spawnDemo({ DATA_DIR: dataFolder }, demoCommand({ optimiseWasm }))
-    await use(shortcutsFor(await server.ready))
-    await server.stop('SIGKILL')
-    faults.push(...server.printed.stdout.split('\n').filter((line) => line.includes('"level":"error"')))
+  demoHost: [
+    async ({ browserName: _ }, use) => {
+      const host = startDemoHost()
+      await use(host)
+      await host.close()
+    },
+    { scope: 'worker' },
+  ],
+
+  demo: async ({ demoHost, ownDemoProcess, dataFolder, faults }, use) => {
+    const { url, stop } = await (ownDemoProcess ? startDemoProcess(dataFolder) : demoHost.startDemo(dataFolder))
+    await use(shortcutsFor(url))
+    faults.push(...(await stop()))
   },
 
   // The built-in `baseURL` would start a demo for tests that open no page.
