@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal as PaperModal } from 'react-native-paper'
 import { column, sizes, themed, useTheme } from '@/config/theme'
 import { KeyboardAvoidingView } from '@/device/keyboard'
 import { t } from '@/lang/i18n'
 import Button, { type ButtonProps } from './Button'
+import RevealArea from './RevealArea'
 import Text from './Text'
 
 interface DialogProps {
@@ -29,6 +30,7 @@ const Dialog = ({
 }: DialogProps) => {
   const styles = useStyles()
   const { colors } = useTheme()
+  const scroll = useRef<ScrollView>(null)
   const dismiss = () => (confirm?.busy ? undefined : onDismiss())
   const dismissButton = <Button variant="link" label={dismissLabel} onPress={dismiss} />
   if (!visible) {
@@ -46,10 +48,10 @@ const Dialog = ({
             style={styles.margin}
             contentContainerStyle={styles.sheet}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text variant="heading">{title}</Text>
               {message ? <Text>{message}</Text> : null}
-              {children}
+              <RevealArea scroll={scroll}>{children}</RevealArea>
               {confirm && (
                 <View style={styles.actions}>
                   <Button {...confirm} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native'
 import { sizes, themed, typeScale } from '@/config/theme'
+import { useReveal } from './RevealArea'
 import Text from './Text'
 
 export interface FieldProps {
@@ -24,9 +25,10 @@ const FieldFrame = ({ label, hint, error, focused, noteId, style, children }: Fi
   const halfLine = (Math.min(useWindowDimensions().fontScale, LARGEST_LABEL) * typeScale.caption.lineHeight) / 2
   const normalColor = focused ? 'primary' : 'soft'
   const textColor = error ? 'error' : normalColor
+  const view = useReveal(error, focused)
 
   return (
-    <View style={style}>
+    <View ref={view} collapsable={false} style={style}>
       <View aria-hidden style={[styles.notch, { marginBottom: -halfLine - 1 }]}>
         <View style={[styles.gap, { bottom: halfLine - 1 }]} />
         <Text variant="caption" color={textColor} maxFontSizeMultiplier={LARGEST_LABEL} style={styles.label}>

@@ -1,6 +1,7 @@
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import Choices from './Choices'
+import { useReveal } from './RevealArea'
 import Text from './Text'
 
 interface FormChoicesProps<Input extends FieldValues, Output> {
@@ -22,8 +23,9 @@ const FormChoices = <Input extends FieldValues, Output>({
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name })
+  const view = useReveal(error)
   return (
-    <View style={styles.field}>
+    <View ref={view} collapsable={false} style={styles.field}>
       <Text aria-hidden variant="label" color={error ? 'error' : 'soft'}>
         {label}
       </Text>

@@ -4,6 +4,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import { column, sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import IconButton from './IconButton'
+import { RevealContext } from './RevealArea'
 import Text from './Text'
 import Toasts from './Toasts'
 
@@ -32,7 +33,8 @@ const MediaSheet = ({ title, detail, onClose, children }: MediaSheetProps) => {
               </Text>
             ) : null}
           </View>
-          {children}
+          {/* A notice in here must not scroll the page underneath. */}
+          <RevealContext value={null}>{children}</RevealContext>
         </SafeAreaView>
         <Toasts />
       </SafeAreaProvider>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { sizes, useTheme } from '@/config/theme'
 import Icon, { type IconName } from './Icon'
+import { useReveal } from './RevealArea'
 import Text from './Text'
 import Touchable from './Touchable'
 
@@ -24,11 +25,14 @@ interface NoticeProps {
 const Notice = ({ tone = 'info', icon = ICONS[tone], title, message, action }: NoticeProps) => {
   const { textColor, fill } = useTheme().tones[tone]
   const textStyle = { color: textColor }
+  // A warning may count metres or minutes, so only its arrival scrolls the page.
+  const view = useReveal(tone === 'danger' ? message : tone === 'warning' && Boolean(message))
   if (!message) {
     return null
   }
   return (
     <View
+      ref={view}
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: fill }]}

@@ -1,9 +1,10 @@
-import { useRef, useState, type ReactNode } from 'react'
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, sizes, themed } from '@/config/theme'
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/device/keyboard'
 import PullToRefresh from './PullToRefresh'
+import RevealArea from './RevealArea'
 
 interface ScreenProps {
   /** The main action. It stays under the thumb, and above the keyboard. */
@@ -17,6 +18,7 @@ interface ScreenProps {
 const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  const pageScroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
   const footerScroll = useRef<ScrollView>(null)
   const [footerHeight, setFooterHeight] = useState(0)
 
@@ -24,13 +26,16 @@ const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => 
     <View style={styles.screen}>
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={pageScroll}
           bottomOffset={(footer ? footerHeight : 0) + 40}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           tabIndex={0}
           contentContainerStyle={[styles.content, !footer && { paddingBottom: sizes.gutter + bottom }]}
         >
-          {children}
+          <RevealArea scroll={pageScroll} underKeyboard>
+            {children}
+          </RevealArea>
         </KeyboardAwareScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
