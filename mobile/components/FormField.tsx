@@ -1,3 +1,4 @@
+import { withoutInvisibles } from '@rental/contract'
 import type { ComponentType } from 'react'
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import TextField, { type TextFieldProps } from './TextField'
@@ -7,7 +8,7 @@ interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldPro
   name: Path<Input>
   /** A kind of text field, such as `DateField`. */
   as?: ComponentType<TextFieldProps>
-  /** Reshapes the text as it is typed. */
+  /** Reshapes the text as it is typed. It is given no invisible characters. */
   format?: (typed: string) => string
 }
 
@@ -26,7 +27,7 @@ const FormField = <Input extends FieldValues, Output>({
     <Field
       ref={ref}
       value={value ?? ''}
-      onChangeText={(typed) => onChange(format ? format(typed) : typed)}
+      onChangeText={(typed) => onChange(format ? format(withoutInvisibles(typed)) : typed)}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...rest}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form'
 import type * as z from 'zod'
 import { ApiError, messageOf } from '@/services/apiError'
@@ -11,6 +11,8 @@ export const useValidatedForm = <Input extends FieldValues, Output>(
 ) => {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues, mode: 'onTouched' })
   const [refusal, setRefusal] = useState<string>()
+  // A second tap can come before the render that shows `busy`.
+  const sending = useRef(false)
   const busy = form.formState.isSubmitting
 
   const showRefusal = (error: unknown) => {
@@ -23,9 +25,15 @@ export const useValidatedForm = <Input extends FieldValues, Output>(
   }
 
   const submit = (send: (values: Output) => Promise<unknown>) => async () => {
-    if (!busy) {
-      setRefusal(undefined)
+    if (sending.current) {
+      return
+    }
+    sending.current = true
+    setRefusal(undefined)
+    try {
       await form.handleSubmit((values) => send(values).catch(showRefusal))()
+    } finally {
+      sending.current = false
     }
   }
 

@@ -28,6 +28,10 @@ export const common = {
   hidePassword: 'Hide password',
   datePattern: 'DD/MM/YYYY',
   dateOrder: 'Day, then month, then year',
+  dateAmbiguity: {
+    monthFirst: 'Put the day before the month, as in 26/05/1990.',
+    shortYear: 'Write all four digits of the year, as in 26/05/1990.',
+  },
   more: 'More: %{label}',
   fewer: 'Fewer: %{label}',
   step: 'Step %{number} of %{count}: %{name}',
