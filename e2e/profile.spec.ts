@@ -1,4 +1,5 @@
-import { button, field, signIn } from './screens/account'
+import { json } from 'node:stream/consumers'
+import { button, field, row, signIn } from './screens/account'
 import { confirmDialog, entry, fillFields, openBookingFile, openTab, visibleText } from './screens/office'
 import { CARD, expect, minutesOn, openApp, test } from './support/test'
 
@@ -174,4 +175,45 @@ test('a suspended renter cannot reach the map, and can still reach the active re
   await expect(page.getByRole('tab')).toHaveCount(0)
   await entry(page, 'Toyota').click()
   await expect(button(page, 'End rental')).toBeVisible()
+})
+
+test('a save sends only what was edited, and the date of birth is fixed once approved', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await openApp(page, renter)
+  await openTab(page, 'Profile')
+  await field(page, 'First name').fill('Zoë')
+  await expect(field(page, 'Date of birth')).toBeHidden()
+  await demo.patch('/me', renter, { phone: '611 2233' })
+
+  await button(page, 'Save').click()
+
+  await expect(field(page, 'Phone')).toHaveValue('+592 611 2233')
+  await expect(button(page, 'Save')).toBeHidden()
+  expect(await demo.get('/me', renter)).toMatchObject({ firstName: 'Zoë', phone: '+5926112233' })
+})
+
+test('Profile downloads what is held on the user, and opens the public pages', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await openApp(page, renter)
+  await openTab(page, 'Profile')
+
+  await page.route('**/me/export', (route) => route.fulfill({ body: '<p>Sign in to the Wi-Fi</p>' }), { times: 1 })
+  await row(page, 'Download my data').click()
+  await expect(page.getByRole('alert')).toContainText('could not reach the server')
+
+  const downloading = page.waitForEvent('download')
+  await row(page, 'Download my data').click()
+  const download = await downloading
+  expect(download.suggestedFilename()).toBe('my-data-2027-01-12.json')
+  expect(JSON.stringify(await json(await download.createReadStream()))).toContain(renter.email)
+
+  for (const [name, path] of [
+    ['Rental terms', '/terms'],
+    ['Privacy notice', '/privacy'],
+    ['Help and support', '/support'],
+  ]) {
+    const opening = page.context().waitForEvent('page')
+    await row(page, name).click()
+    await expect(await opening).toHaveURL(demo.url + path)
+  }
 })

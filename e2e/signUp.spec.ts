@@ -10,7 +10,7 @@ test('each error shows beside its field on leaving it, and Enter goes to the nex
   for (const [label, typed, error] of [
     ['First name', ' ', 'This is required.'],
     ['Last name', '', 'This is required.'],
-    ['Date of birth', '05/26/1990', 'Enter a real date.'],
+    ['Date of birth', '05/26/1990', 'Put the day before the month, as in 26/05/1990.'],
     ['Phone', '123', /Enter a phone number/],
     ['Email', 'new.renter@', /Enter an email address/],
   ]) {
@@ -75,6 +75,7 @@ test('a taken email leads to Sign in, a wrong password shows its message, and an
   await signUp(page, { email: ` ${email.toUpperCase()} `, password: 'another-password' })
   await expect(field(page, 'Email')).toHaveAccessibleDescription(/already exists/)
 
+  await expect(button(page, 'Sign in with this email')).toBeInViewport({ ratio: 1 })
   await button(page, 'Sign in with this email').click()
   await field(page, 'Password').fill('a-wrong-guess')
   await button(page, 'Sign in').click()
@@ -82,8 +83,8 @@ test('a taken email leads to Sign in, a wrong password shows its message, and an
 
   await button(page, 'Forgot your password?').click()
   await button(page, 'Email me a code').click()
-  await expect.poll(() => demo.mail(email)).toHaveLength(1)
-  const [, code] = /Your code: (\d{6})/.exec((await demo.mail(email))[0].text)
+  await expect.poll(() => demo.mail(email)).toHaveLength(2)
+  const code = await demo.codeSentTo(email)
 
   // The phone closed the app while the mail was being read.
   await page.reload()
@@ -125,3 +126,73 @@ for (const status of ['draft', 'pending', 'rejected']) {
     await expect(demo.post('/auth/signin', null, { email: renter.email, password: PASSWORD })).rejects.toThrow('401')
   })
 }
+
+test('a birth date is read in any clear spelling, and one that could be read two ways says why not', async ({
+  page,
+}) => {
+  await openApp(page)
+  await button(page, 'Sign up').click()
+  const birthDate = field(page, 'Date of birth')
+
+  for (const [typed, said] of [
+    ['1990-05-26', '26 May 1990'],
+    ['2001-05-26', '26 May 2001'],
+    ['26th May 1990', '26 May 1990'],
+    ['26/05/90', /all four digits of the year/],
+  ]) {
+    await birthDate.clear()
+    await birthDate.pressSequentially(typed)
+    await birthDate.blur()
+    await expect(birthDate).toHaveValue(typed)
+    await expect(birthDate).toHaveAccessibleDescription(said)
+  }
+})
+
+test('pasted fields are accepted with their invisible characters', async ({ page, demo }) => {
+  await openApp(page)
+  await signUp(page, {
+    birthDate: '\u200E1990-05-26\uFE0D',
+    phone: '\u202A+592 600\uFE0D 1234\u202C',
+    email: `\u200B${NEWCOMER.email}`,
+  })
+  await expect(onDocuments(page)).toBeVisible()
+
+  const { user } = await demo.post('/auth/signin', null, { email: NEWCOMER.email, password: PASSWORD })
+  expect(user).toMatchObject({ birthDate: '1990-05-26', phone: '+5926001234' })
+})
+
+test('an error at either end of the form is scrolled into view', async ({ page }) => {
+  await openApp(page)
+  await signUp(page, { password: 'short' })
+  await expect(page.getByText('Use at least 8 characters.')).toBeInViewport({ ratio: 1 })
+
+  await page.setViewportSize({ width: 390, height: 500 })
+  await fillDetails(page, { firstName: ' ', password: PASSWORD })
+  await button(page, 'Create account').click()
+  await expect(page.getByText('This is required.')).toBeInViewport({ ratio: 1 })
+
+  await fillDetails(page, { firstName: 'New', password: 'short' })
+  await field(page, 'First name').hover()
+  await button(page, 'Create account').click()
+  await expect(page.getByText('Use at least 8 characters.')).toBeInViewport({ ratio: 1 })
+})
+
+test('the terms stand above Create account and above Submit, and the support number on the way in', async ({
+  page,
+}) => {
+  const link = (name) => page.getByRole('link', { name }).filter({ visible: true })
+  await openApp(page)
+  await button(page, 'Sign in').click()
+  await expect(link(/\+592/)).toBeVisible()
+  await button(page, 'Forgot your password?').click()
+  await expect(link(/\+592/)).toBeVisible()
+
+  await openApp(page)
+  await button(page, 'Sign up').click()
+  await expect(link(/\+592/)).toBeVisible()
+  await expect(link(/terms/i)).toBeInViewport()
+  await fillDetails(page, NEWCOMER)
+  await button(page, 'Create account').click()
+  await expect(onDocuments(page)).toBeVisible()
+  await expect(link(/privacy/i)).toBeInViewport()
+})

@@ -21,6 +21,9 @@ const LABELS = {
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
 
+/** A row's name has its detail after its title. */
+export const row = (page, title) => page.getByRole('button', { name: title })
+
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true })
 
 export const fillDetails = async (page, details) => {
@@ -88,4 +91,25 @@ export const approve = async (page, name = `${NEWCOMER.firstName} ${NEWCOMER.las
   await openReview(page, name)
   await button(page, 'Approve').click()
   await expect(page.getByText(`${name} is approved.`)).toBeVisible()
+}
+
+/** From Welcome to the code field. */
+export const askForResetCode = async (page, email) => {
+  await button(page, 'Sign in').click()
+  await fillDetails(page, { email })
+  await button(page, 'Forgot your password?').click()
+  await button(page, 'Email me a code').click()
+  await expect(page.getByText('Check your email')).toBeVisible()
+}
+
+export const setPassword = async (page, code, password) => {
+  await field(page, 'Code from the email').fill(code)
+  await field(page, 'New password').fill(password)
+  await button(page, 'Set password').click()
+}
+
+/** On Pending, or on Confirm email. */
+export const confirmEmail = async (page, code) => {
+  await field(page, 'Code from the email').fill(code)
+  await button(page, 'Confirm email').click()
 }

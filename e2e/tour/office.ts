@@ -8,9 +8,9 @@ export const office = async ({ page, checkScreen, openThroughFailures }, demo, n
   const back = () => button(page, 'Back').click()
   const renter = await demo.addRenter({ firstName: 'Returned' })
   await demo.finishRental(renter, await demo.startRental(renter, { startAt: minutesOn(120, now) }))
-  await demo.patch('/demo/mail', null, { down: true })
-  await demo.addRenter({ status: 'rejected' })
   await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
+  await demo.patch('/demo/mail', null, { down: true })
+  await demo.addRenter({ status: 'rejected', emailConfirmed: false })
   const fleet = await demo.signIn('fleet')
   await expect
     .poll(() => demo.list('/staff/attention', fleet), { timeout: 60_000 })

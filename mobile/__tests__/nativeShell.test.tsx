@@ -20,7 +20,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((folder, name) => ({ uri: `${folder}/${name}`, write: jest.fn() })),
+  Directory: jest.fn((parent, name) => ({ uri: `${parent}/${name}`, create: jest.fn() })),
+  File: jest.fn((folder, name) => ({ uri: `${folder.uri}/${name}`, write: jest.fn() })),
 }))
 jest.mock('@/components/Icon', () => () => null)
 
@@ -100,7 +101,10 @@ test('the ledger is written to a file and handed to the share sheet', async () =
   await shareCsv('ledger.csv', 'a,b')
 
   expect(File.mock.results[0].value.write).toHaveBeenCalledWith('a,b')
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/ledger.csv', expect.objectContaining({ mimeType: 'text/csv' }))
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///cache/shared/ledger.csv',
+    expect.objectContaining({ mimeType: 'text/csv' }),
+  )
 })
 
 test("the settings link opens the app's own settings", async () => {

@@ -1,6 +1,8 @@
 import type { Me } from '@rental/contract'
 import { useEffect, useRef } from 'react'
+import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
+import { addInstall } from '@/queries/account'
 import { usePushes } from '@/queries/pushes'
 import { photoQueue } from '@/services/photoQueue'
 import { toast } from '@/utils/toast'
@@ -16,6 +18,16 @@ const AccountEffects = ({ user }: AccountEffectsProps) => {
   useEffect(() => {
     void photoQueue.open(user.id)
   }, [user.id])
+
+  const online = useOnline()
+  const installAdded = useRef(false)
+
+  useEffect(() => {
+    if (online && !installAdded.current) {
+      installAdded.current = true
+      addInstall().catch(() => (installAdded.current = false))
+    }
+  }, [online])
 
   const lastStatus = useRef(user.status)
 

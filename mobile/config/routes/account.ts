@@ -7,6 +7,11 @@ export type AccountRoutes = {
   Pending: undefined
   Rejected: undefined
   RenewLicense: undefined
+  EditDetails: { focus: 'name' | 'birthDate' } | undefined
+  ConfirmEmail: undefined
+  /** `returnsToCode` when the screen underneath has the code field. */
+  ChangeEmail: { returnsToCode: boolean } | undefined
+  ChangePassword: undefined
   ReviewQueue: undefined
   ReviewDetail: { userId: string }
   Undelivered: undefined

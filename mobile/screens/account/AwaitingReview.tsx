@@ -4,7 +4,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Divider from '@/components/Divider'
 import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
 import StatusPill from '@/components/StatusPill'
@@ -22,12 +21,15 @@ import Milestone from './Milestone'
 interface AwaitingReviewProps {
   /** Shown above the card with the review deadline. */
   children: ReactNode
+  /** Something to do while waiting, shown right under the deadline. */
+  meanwhile?: ReactNode
+  below?: ReactNode
 }
 
 // For a phone that gets no pushes.
 const POLL_MS = 10 * SECOND_MS
 
-const AwaitingReview = ({ children }: AwaitingReviewProps) => {
+const AwaitingReview = ({ children, meanwhile, below }: AwaitingReviewProps) => {
   const { email, submittedAt, reviewBy } = useMe()
   const { refetch } = usePolledMe(POLL_MS)
   const now = useNow(MINUTE_MS)
@@ -68,8 +70,10 @@ const AwaitingReview = ({ children }: AwaitingReviewProps) => {
         </View>
         <Notice tone="warning" message={overdue && t('account.pending.overdue')} />
         {overdue && <CallSupport small />}
-        <Divider />
-        <View style={styles.milestones}>
+      </Card>
+      {meanwhile}
+      <Card>
+        <View>
           <Milestone
             state="done"
             title={t('account.pending.received')}
@@ -83,6 +87,7 @@ const AwaitingReview = ({ children }: AwaitingReviewProps) => {
           />
         </View>
       </Card>
+      {below}
     </Screen>
   )
 }
@@ -95,7 +100,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: -5,
   },
-  milestones: { marginTop: 5 },
 })
 
 export default AwaitingReview

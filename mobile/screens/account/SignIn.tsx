@@ -8,8 +8,11 @@ import { useFormDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
 import { signIn } from '@/queries/account'
 import FormFooter from '../common/FormFooter'
+import SupportLine from '../common/SupportLine'
 import { EMAIL, returnKeyFocuses, PASSWORD, returnKeySubmits } from './fieldProps'
 import Intro from './Intro'
+import SecondStep from './SecondStep'
+import { useSecondStep } from './useSecondStep'
 
 const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
   const { form, control, submit, busy, refusal } = useValidatedForm(signInForm, {
@@ -17,8 +20,12 @@ const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
     password: '',
   })
   useFormDraft('sign-in', form, ['email'])
-  const send = submit(signIn)
+  const { secondStep, attempt } = useSecondStep()
+  const send = submit((values) => attempt((secondStepCode) => signIn({ ...values, secondStepCode })))
 
+  if (secondStep) {
+    return <SecondStep {...secondStep} />
+  }
   return (
     <Screen footer={<FormFooter label={t('account.signIn.title')} busy={busy} refusal={refusal} onPress={send} />}>
       <Intro heading={t('account.signIn.heading')} lead={t('account.signIn.lead')} />
@@ -29,6 +36,7 @@ const SignIn = ({ navigation, route }: ScreenProps<'SignIn'>) => {
         label={t('account.signIn.forgot')}
         onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
       />
+      <SupportLine />
     </Screen>
   )
 }

@@ -1,10 +1,10 @@
-import { calendarDate, signUpForm } from '@rental/contract'
-import { isOldEnough, MIN_AGE } from '@rental/rules'
+import { signUpForm } from '@rental/contract'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import Button from '@/components/Button'
 import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
+import Reveal from '@/components/Reveal'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
 import { useValidatedForm } from '@/hooks/useValidatedForm'
@@ -13,22 +13,27 @@ import { t } from '@/lang/i18n'
 import { signUp } from '@/queries/account'
 import { hasRefusalCode } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
-import { serverNow } from '@/services/serverTime'
 import FormFooter from '../common/FormFooter'
-import { EMAIL, returnKeyFocuses, NEW_PASSWORD, returnKeySubmits } from './fieldProps'
+import LegalSentence from '../common/LegalSentence'
+import SupportLine from '../common/SupportLine'
+import { adultBirthDate } from './details/adultBirthDate'
+import EmailField from './email/EmailField'
+import {
+  BIRTH_DATE,
+  EMAIL,
+  FIRST_NAME,
+  LAST_NAME,
+  NEW_PASSWORD,
+  PHONE,
+  returnKeyFocuses,
+  returnKeySubmits,
+} from './fieldProps'
 import Intro from './Intro'
 import SignUpSteps from './SignUpSteps'
 
 const DRAFT = 'sign-up'
 
-const schema = signUpForm.extend({
-  birthDate: calendarDate.refine(
-    (date) => isOldEnough(date, serverNow()),
-    t('account.fields.tooYoung', { age: MIN_AGE }),
-  ),
-})
-
-const NAME = { autoCapitalize: 'words', autoCorrect: false } as const
+const schema = signUpForm.extend({ birthDate: adultBirthDate })
 
 const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
   const { form, control, submit, busy, refusal } = useValidatedForm(schema, {
@@ -57,53 +62,32 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
   })
 
   return (
-    <Screen footer={<FormFooter label={t('account.signUp.submit')} busy={busy} refusal={refusal} onPress={send} />}>
+    <Screen
+      footer={
+        <FormFooter label={t('account.signUp.submit')} busy={busy} refusal={refusal} onPress={send}>
+          <LegalSentence occasion="signUp" />
+        </FormFooter>
+      }
+    >
       <SignUpSteps current="details" />
       <Intro heading={t('account.signUp.heading')} lead={t('account.signUp.lead')} />
-      <FormField
-        control={control}
-        name="firstName"
-        label={t('account.fields.firstName')}
-        autoComplete="given-name"
-        {...NAME}
-        {...returnKeyFocuses(form, 'lastName')}
-      />
-      <FormField
-        control={control}
-        name="lastName"
-        label={t('account.fields.lastName')}
-        autoComplete="family-name"
-        {...NAME}
-        {...returnKeyFocuses(form, 'birthDate')}
-      />
-      {/* No autofill: a phone set to American English would put the month first. */}
-      <FormField
-        control={control}
-        name="birthDate"
-        as={DateField}
-        label={t('account.fields.birthDate')}
-        autoComplete="off"
-        {...returnKeyFocuses(form, 'phone')}
-      />
-      <FormField
-        control={control}
-        name="phone"
-        label={t('account.fields.phone')}
-        hint={t('account.fields.phoneHint')}
-        inputMode="tel"
-        autoComplete="tel"
-        {...returnKeyFocuses(form, 'email')}
-      />
-      <FormField control={control} {...EMAIL} {...returnKeyFocuses(form, 'password')} />
+      <FormField control={control} {...FIRST_NAME} {...returnKeyFocuses(form, 'lastName')} />
+      <FormField control={control} {...LAST_NAME} {...returnKeyFocuses(form, 'birthDate')} />
+      <FormField control={control} as={DateField} {...BIRTH_DATE} {...returnKeyFocuses(form, 'phone')} />
+      <FormField control={control} {...PHONE} {...returnKeyFocuses(form, 'email')} />
+      <FormField control={control} as={EmailField} {...EMAIL} {...returnKeyFocuses(form, 'password')} />
       {takenEmail === email && (
-        <Button
-          small
-          variant="secondary"
-          label={t('account.signUp.signInInstead')}
-          onPress={() => navigation.replace('SignIn', { email })}
-        />
+        <Reveal>
+          <Button
+            small
+            variant="secondary"
+            label={t('account.signUp.signInInstead')}
+            onPress={() => navigation.replace('SignIn', { email })}
+          />
+        </Reveal>
       )}
       <FormField control={control} {...NEW_PASSWORD} {...returnKeySubmits(send)} />
+      <SupportLine />
     </Screen>
   )
 }

@@ -1,18 +1,38 @@
-import Notice from '@/components/Notice'
+import Row from '@/components/Row'
 import { useMe } from '@/context/SessionContext'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
-import BalanceNotice from '../booking/payment/BalanceNotice'
+import { addressToConfirm } from '../account/email/addressToConfirm'
+import BookingBlockers from './BookingBlockers'
+import { useLicenseNews } from './useLicenseNews'
 
-/** What stands in the way of a new booking. */
-const AccountNotices = () => (
-  <>
-    <Notice
-      tone="warning"
-      title={t('renter.rentals.suspendedTitle')}
-      message={useMe().status === 'suspended' && t('renter.rentals.suspended')}
-    />
-    <BalanceNotice />
-  </>
-)
+/** On Home: what stops a booking, and quiet reminders of what the account still needs. */
+const AccountNotices = () => {
+  const navigation = useAppNavigation()
+  const address = addressToConfirm(useMe())
+  const license = useLicenseNews()
+
+  return (
+    <>
+      <BookingBlockers />
+      {address && (
+        <Row
+          icon="mark-email-unread"
+          title={t('account.email.heading')}
+          detail={address}
+          onPress={() => navigation.navigate('ConfirmEmail')}
+        />
+      )}
+      {license && (
+        <Row
+          icon="badge"
+          title={license.title}
+          detail={license.advice}
+          onPress={() => navigation.navigate('RenewLicense')}
+        />
+      )}
+    </>
+  )
+}
 
 export default AccountNotices

@@ -1,4 +1,4 @@
-import { formatDate, formatInstant, licenseExpired, MINUTE_MS } from '@rental/rules'
+import { formatDate } from '@rental/rules'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import KeyValue from '@/components/KeyValue'
@@ -7,23 +7,21 @@ import Row from '@/components/Row'
 import StatusPill from '@/components/StatusPill'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
+import { useLicenseNews } from './useLicenseNews'
 
 const LicenseRenewal = () => {
-  const { licenseExpiry, reviewBy, rejectReason } = useMe()
+  const { rejectReason } = useMe()
   const navigation = useAppNavigation()
-  const now = useNow(MINUTE_MS)
+  const news = useLicenseNews()
 
-  if (reviewBy) {
-    return <Notice message={t('renter.profile.renewalWaits', { time: formatInstant(reviewBy) })} />
+  if (news?.inReview) {
+    return <Notice title={news.title} message={news.advice} />
   }
-
-  const expired = licenseExpiry !== null && licenseExpired(licenseExpiry, now)
   return (
     <>
       <Notice tone="warning" title={t('renter.profile.renewalRejected')} message={rejectReason} />
-      <Notice tone="warning" message={expired && t('renter.profile.expired')} />
+      <Notice tone="warning" title={news?.title} message={news?.advice} />
       <Button
         small
         variant="secondary"

@@ -13,7 +13,7 @@ import { t } from '@/lang/i18n'
 import { useOpenBookings, usePastBookings } from '@/queries/bookings'
 import { refreshMe } from '@/queries/me'
 import CallSupport from '../common/CallSupport'
-import AccountNotices from './AccountNotices'
+import BookingBlockers from './BookingBlockers'
 
 const SCREEN_FOR = {
   active: 'Drive',
@@ -92,7 +92,7 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
         renderItem={card}
         onRefresh={refresh}
         empty={canBook && open.data.length === 0 ? firstRental : null}
-        header={<AccountNotices />}
+        header={<BookingBlockers />}
       />
     </Screen>
   )

@@ -1,4 +1,4 @@
-import { fullName, isStaff } from '@rental/rules'
+import { isStaff } from '@rental/rules'
 import { useEffect } from 'react'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
@@ -12,9 +12,11 @@ import { deleteAccount } from '@/queries/profile'
 import { toast } from '@/utils/toast'
 import CallSupport from '../common/CallSupport'
 import ConfirmedAction from '../common/ConfirmedAction'
-import AccountNotices from './AccountNotices'
+import BookingBlockers from './BookingBlockers'
 import DetailsForm from './DetailsForm'
 import DocumentsCard from './DocumentsCard'
+import PrivacyCard from './PrivacyCard'
+import SignInCard from './SignInCard'
 
 const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
   const me = useMe()
@@ -24,10 +26,8 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
 
   return (
     <Screen onRefresh={refreshMe}>
-      <Card>
-        <Row icon="person" title={fullName(me)} detail={me.email} />
-      </Card>
-      <AccountNotices />
+      <SignInCard />
+      <BookingBlockers />
       <DetailsForm />
       {isRenter && <DocumentsCard />}
       {navigation.getState().routeNames.includes('SavedCard') && (
@@ -40,6 +40,7 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
           />
         </Card>
       )}
+      <PrivacyCard />
       <Button small variant="secondary" icon="logout" label={t('common.signOut')} onPress={signOut} />
       <ConfirmedAction
         label={t('renter.profile.delete')}

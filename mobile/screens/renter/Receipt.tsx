@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useReceipt } from '@/queries/profile'
-import AccountNotices from './AccountNotices'
+import BookingBlockers from './BookingBlockers'
 
 const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
   const receipt = useReceipt(params.bookingId)
@@ -17,7 +17,7 @@ const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
 
   return (
     <Screen onRefresh={receipt.refetch}>
-      {Boolean(booking?.balanceDue) && <AccountNotices />}
+      {Boolean(booking?.balanceDue) && <BookingBlockers />}
       {booking && <BookingCard booking={booking} />}
       {receipt.data ? <Invoice receipt={receipt.data} /> : <QueryState query={receipt} />}
       {booking && (

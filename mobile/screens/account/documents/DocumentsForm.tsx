@@ -1,5 +1,5 @@
 import { calendarDate, DOCUMENT_KINDS } from '@rental/contract'
-import { licenseExpired } from '@rental/rules'
+import { formatDate, licenseExpired } from '@rental/rules'
 import { useState, type ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
@@ -9,6 +9,7 @@ import FormField from '@/components/FormField'
 import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
+import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
 import { serverNow } from '@/services/serverTime'
@@ -40,6 +41,9 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
   const { form, control, slotOf, photoOf, submitRequested, cancelSubmit } = submission
   const [shooting, setShooting] = useState<DocumentKind>()
   const expiry = calendarDate.safeParse(useWatch({ control, name: 'licenseExpiry' })).data
+  const expired = expiry !== undefined && licenseExpired(expiry, serverNow())
+  const { status, licenseExpiry: inForce } = useMe()
+  const shortens = status === 'approved' && expiry && inForce && !expired && expiry < inForce
 
   const open = (kind: DocumentKind) => {
     cancelSubmit()
@@ -88,11 +92,10 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
         autoComplete="off"
         returnKeyType="done"
         readOnly={submitRequested}
+        // Said at the last digit, since this is the last field and may never be left.
+        {...(expired && { error: t('account.fields.licenseExpired') })}
       />
-      <Notice
-        tone="warning"
-        message={expiry && licenseExpired(expiry, serverNow()) && t('account.fields.licenseExpired')}
-      />
+      <Notice tone="warning" message={shortens && t('account.renewal.shortens', { date: formatDate(inForce) })} />
       <Camera
         shot={shooting ? shotOf(shooting) : null}
         why={t('account.documents.why')}

@@ -4,6 +4,7 @@ import Button from '@/components/Button'
 import Notice from '@/components/Notice'
 import { t } from '@/lang/i18n'
 import type { QueuedPhoto } from '@/services/photoQueue'
+import LegalSentence from '../../common/LegalSentence'
 import type { Submission } from './useSubmission'
 
 interface SubmitFooterProps {
@@ -46,6 +47,7 @@ const SubmitFooter = ({
       <Notice tone="danger" message={refusal} />
       {/* Submit accepts a photo despite its advice, which may have scrolled out of view. */}
       <Notice tone="warning" message={hasAdvice && !blocker && t('account.documents.adviceAbove')} />
+      <LegalSentence occasion="documents" />
       <Button label={t('account.documents.submit')} busy={sending} disabledReason={blocker} onPress={requestSubmit} />
     </>
   )

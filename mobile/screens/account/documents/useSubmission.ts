@@ -1,4 +1,5 @@
-import { DOCUMENT_KINDS, licenseForm } from '@rental/contract'
+import { calendarDate, DOCUMENT_KINDS, licenseForm } from '@rental/contract'
+import { licenseExpired } from '@rental/rules'
 import { onlineManager } from '@tanstack/react-query'
 import { useEffect, useEffectEvent } from 'react'
 import { useMe } from '@/context/SessionContext'
@@ -11,8 +12,13 @@ import { submitDocuments } from '@/queries/account'
 import { hasRefusalCode } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
 import { photoQueue } from '@/services/photoQueue'
+import { serverNow } from '@/services/serverTime'
 import { toast } from '@/utils/toast'
 import { KEY_FIELDS, type DocumentKind } from './kinds'
+
+const schema = licenseForm.extend({
+  licenseExpiry: calendarDate.refine((date) => !licenseExpired(date, serverNow()), t('account.fields.licenseExpired')),
+})
 
 /**
  * The documents form. Submit saves a request, and the documents are sent as soon as their photos have uploaded, even
@@ -26,7 +32,7 @@ export const useSubmission = () => {
 
   const online = useOnline()
   const queued = usePhotos()
-  const { form, control, submit, busy, refusal } = useValidatedForm(licenseForm, {
+  const { form, control, submit, busy, refusal } = useValidatedForm(schema, {
     licenseNumber: '',
     licenseExpiry: '',
   })

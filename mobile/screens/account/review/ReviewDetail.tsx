@@ -57,7 +57,8 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
   const blockedReason = review.id === me.id ? t('account.review.ownAccount') : offlineReason
   const photosLoaded = review.documents.every(({ imageKey }) => loadedKeys.includes(imageKey))
   const loadingReason = tapGuardOver && !photosLoaded && t('account.review.photosLoading')
-  const whyNoApproval = blockedReason || loadingReason
+  const expiredReason = review.flags.includes('license_expired') && t('account.review.cannotApproveExpired')
+  const whyNoApproval = blockedReason || expiredReason || loadingReason
   const approving = decision.isPending && !rejecting
 
   const choices = (

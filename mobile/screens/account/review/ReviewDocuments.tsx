@@ -18,6 +18,8 @@ interface ReviewDocumentsProps {
 
 const FLAG_TONES = {
   license_expired: 'danger',
+  license_shortened: 'warning',
+  license_suspended: 'danger',
   license_on_other_account: 'danger',
   rejected_before: 'warning',
   name_changed: 'warning',
@@ -30,6 +32,8 @@ const ReviewDocuments = ({ review, onPhotoShown }: ReviewDocumentsProps) => {
   const now = useNow(MINUTE_MS)
   const documentOf = (kind: DocumentKind) => documents.find((document) => document.kind === kind)
   const { licenseNumber, licenseExpiry } = documentOf('license') ?? {}
+  // During a renewal, the account's own date is still the old licence's.
+  const expiryInForce = review.status === 'approved' && reviewBy && review.licenseExpiry
 
   const tile = (kind: DocumentKind) => {
     const imageKey = documentOf(kind)?.imageKey
@@ -73,7 +77,13 @@ const ReviewDocuments = ({ review, onPhotoShown }: ReviewDocumentsProps) => {
       </View>
       <Card>
         {licenseNumber && <KeyValue label={t('account.fields.licenseNumber')} value={licenseNumber} />}
-        {licenseExpiry && <KeyValue label={t('account.review.expires')} value={formatDate(licenseExpiry)} />}
+        {licenseExpiry && (
+          <KeyValue
+            label={t(expiryInForce ? 'account.review.newExpiry' : 'account.review.expires')}
+            value={formatDate(licenseExpiry)}
+          />
+        )}
+        {expiryInForce && <KeyValue label={t('account.review.expiryInForce')} value={formatDate(expiryInForce)} />}
         <KeyValue
           label={t('account.fields.birthDate')}
           value={t('account.review.born', {
@@ -82,6 +92,10 @@ const ReviewDocuments = ({ review, onPhotoShown }: ReviewDocumentsProps) => {
           })}
         />
         <KeyValue label={t('account.fields.email')} value={email} />
+        <KeyValue
+          label={t('account.review.emailState')}
+          value={t(review.emailConfirmed ? 'account.review.emailConfirmed' : 'account.review.emailUnconfirmed')}
+        />
         <KeyValue label={t('account.fields.phone')} value={formatPhone(phone)} />
       </Card>
       {decisions.length > 0 && (

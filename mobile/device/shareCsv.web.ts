@@ -1,5 +1,0 @@
-export const shareCsv = async (name: string, text: string) => {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }))
-  Object.assign(document.createElement('a'), { href, download: name }).click()
-  URL.revokeObjectURL(href)
-}

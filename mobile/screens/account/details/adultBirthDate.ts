@@ -1,0 +1,9 @@
+import { calendarDate } from '@rental/contract'
+import { isOldEnough, MIN_AGE } from '@rental/rules'
+import { t } from '@/lang/i18n'
+import { serverNow } from '@/services/serverTime'
+
+export const adultBirthDate = calendarDate.refine(
+  (date) => isOldEnough(date, serverNow()),
+  t('account.fields.tooYoung', { age: MIN_AGE }),
+)
