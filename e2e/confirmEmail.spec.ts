@@ -82,7 +82,7 @@ test('Home keeps a notice until the address is confirmed', async ({ page, demo }
   await expect(page.getByRole('tab', { name: 'Find a car', selected: true })).toBeVisible()
   await expect(row(page, 'Confirm your email')).toBeHidden()
   await openTab(page, 'Profile')
-  await expect(row(page, 'Change email')).toContainText('Confirmed')
+  await expect(row(page, 'Change email')).toContainText('is confirmed')
 })
 
 test('a confirmed address stays until the new one has its code, and the change can be dropped', async ({
@@ -97,7 +97,7 @@ test('a confirmed address stays until the new one has its code, and the change c
   await expect(field(page, 'New email')).toHaveAccessibleDescription('This is the address that you have now.')
   await changeEmail(page, 'second.thoughts@example.test')
   await button(page, 'Keep my current email').click()
-  await expect(row(page, 'Change email')).toContainText('Confirmed')
+  await expect(row(page, 'Change email')).toContainText('is confirmed')
 
   await row(page, 'Change email').click()
   await changeEmail(page, NEW_EMAIL)
@@ -124,7 +124,7 @@ for (const status of ['draft', 'rejected', 'suspended']) {
     await changeEmail(page, NEW_EMAIL)
     await confirmEmail(page, await demo.codeSentTo(NEW_EMAIL))
 
-    await expect(row(page, 'Change email')).toContainText('Confirmed')
+    await expect(row(page, 'Change email')).toContainText('is confirmed')
     expect(await demo.get('/me', renter)).toMatchObject({ email: NEW_EMAIL, emailConfirmed: true })
   })
 }

@@ -26,7 +26,7 @@ export const renter = {
     inReview: { title: 'Your renewed licence is in review', advice: 'It will be reviewed by %{time}.' },
   },
   profile: {
-    emailConfirmed: 'Confirmed',
+    emailConfirmed: 'Your address is confirmed.',
     emailUnconfirmed: 'This address is not confirmed yet.',
     emailPending: 'Your new address, %{email}, waits for its code.',
     details: 'Your details',

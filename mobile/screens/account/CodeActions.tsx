@@ -1,12 +1,10 @@
 import { SECOND_MS } from '@rental/rules'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button, { type ButtonProps } from '@/components/Button'
 import Notice from '@/components/Notice'
-import { useCooldown } from '@/hooks/useCooldown'
+import { useGuardedAction } from '@/hooks/useGuardedAction'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
-import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
 
 interface CodeActionsProps {
@@ -21,16 +19,10 @@ const COOLDOWN_MS = 2 * SECOND_MS
 /** What to do when an emailed code does not come. */
 const CodeActions = ({ onSendAgain, other }: CodeActionsProps) => {
   const online = useOnline()
-  const { phase, run } = useCooldown(COOLDOWN_MS)
-  const [refusal, setRefusal] = useState<string>()
-
-  const sendAgain = () => {
-    setRefusal(undefined)
-    return onSendAgain().then(
-      () => toast(t('account.code.sentAgain')),
-      (error: unknown) => setRefusal(messageOf(error)),
-    )
-  }
+  const { phase, refusal, run } = useGuardedAction(
+    () => onSendAgain().then(() => toast(t('account.code.sentAgain'))),
+    COOLDOWN_MS,
+  )
 
   return (
     <>
@@ -40,7 +32,7 @@ const CodeActions = ({ onSendAgain, other }: CodeActionsProps) => {
           label={t('account.code.sendAgain')}
           busy={phase === 'running'}
           disabled={phase === 'cooling' || !online}
-          onPress={() => run(sendAgain)}
+          onPress={run}
           style={styles.link}
         />
         <Button variant="link" {...other} style={styles.link} />

@@ -16,10 +16,14 @@ const Pending = () => {
 
   return (
     <AwaitingReview
-      meanwhile={address ? <ConfirmEmailCard key={address} address={address} /> : null}
+      meanwhile={
+        <>
+          {address && <ConfirmEmailCard key={address} address={address} />}
+          <BrowseLink />
+        </>
+      }
       below={
         <>
-          <BrowseLink />
           <DetailsCard />
           <SupportLine />
         </>

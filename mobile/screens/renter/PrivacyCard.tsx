@@ -1,6 +1,6 @@
 import { api } from '@rental/contract'
 import { guyanaDate, SECOND_MS } from '@rental/rules'
-import { Fragment, useState } from 'react'
+import { Fragment } from 'react'
 import { ActivityIndicator } from 'react-native'
 import Card from '@/components/Card'
 import Divider from '@/components/Divider'
@@ -8,10 +8,9 @@ import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import { useTheme } from '@/config/theme'
 import { shareFile } from '@/device/shareFile'
-import { useCooldown } from '@/hooks/useCooldown'
+import { useGuardedAction } from '@/hooks/useGuardedAction'
 import { t } from '@/lang/i18n'
 import { fetchAccountExport } from '@/queries/profile'
-import { messageOf } from '@/services/apiError'
 import { openPage } from '@/services/pages'
 import { serverNow } from '@/services/serverTime'
 
@@ -21,19 +20,12 @@ const PAGES = [
   ['support', 'help-outline', api.supportPage],
 ] as const
 
+const download = async () =>
+  shareFile(`my-data-${guyanaDate(serverNow())}.json`, await fetchAccountExport(), 'application/json')
+
 const DownloadData = () => {
   const { colors } = useTheme()
-  const { phase, run } = useCooldown(SECOND_MS)
-  const [refusal, setRefusal] = useState<string>()
-
-  const download = async () => {
-    setRefusal(undefined)
-    try {
-      await shareFile(`my-data-${guyanaDate(serverNow())}.json`, await fetchAccountExport(), 'application/json')
-    } catch (error) {
-      setRefusal(messageOf(error))
-    }
-  }
+  const { phase, refusal, run } = useGuardedAction(download, SECOND_MS)
 
   return (
     <>
@@ -42,7 +34,7 @@ const DownloadData = () => {
         title={t('renter.profile.download')}
         detail={t('renter.profile.downloadDetail')}
         end={phase === 'running' && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
-        onPress={() => run(download)}
+        onPress={run}
       />
       <Notice tone="danger" message={refusal} />
     </>

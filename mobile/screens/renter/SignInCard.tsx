@@ -2,7 +2,6 @@ import { fullName } from '@rental/rules'
 import Card from '@/components/Card'
 import Divider from '@/components/Divider'
 import Notice from '@/components/Notice'
-import Pill from '@/components/Pill'
 import Row from '@/components/Row'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
@@ -30,7 +29,7 @@ const SignInCard = () => {
       <Row
         icon="alternate-email"
         title={t('account.email.changeTitle')}
-        end={me.emailConfirmed && !address && <Pill tone="success" label={t('renter.profile.emailConfirmed')} />}
+        detail={me.emailConfirmed && !address ? t('renter.profile.emailConfirmed') : null}
         onPress={() => navigation.navigate('ChangeEmail')}
       />
       <Divider />

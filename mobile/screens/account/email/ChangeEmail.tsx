@@ -33,6 +33,7 @@ const ChangeEmail = ({ navigation, route }: ScreenProps<'ChangeEmail'>) => {
   // Only once the session has the new address, as Confirm email closes when there is none to confirm.
   useEffect(() => {
     if (waitsForCode && returnsToCode) {
+      toast(t('account.code.sentAgain'))
       navigation.goBack()
     } else if (waitsForCode) {
       navigation.replace('ConfirmEmail')
@@ -48,7 +49,6 @@ const ChangeEmail = ({ navigation, route }: ScreenProps<'ChangeEmail'>) => {
       }
       return form.setError('email', { message: error.message }, { shouldFocus: true })
     }
-    toast(t('account.email.sentTo', { email: values.email }))
     setSentTo(values.email)
   })
 
