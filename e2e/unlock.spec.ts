@@ -1,5 +1,5 @@
 import { button, press } from './screens/rental'
-import { reachUnlock, SILENT_CAR } from './support/atTheCar'
+import { activeRental, openBooking, reachUnlock, SILENT_CAR } from './support/atTheCar'
 import { expect, standAt, test } from './support/test'
 
 const PAST_COMMAND_TIMEOUT = { timeout: 45_000 }
@@ -121,4 +121,23 @@ test('a booking that staff cancel takes Unlock away', async ({ page, demo }) => 
 
   await expect(page.getByText('This booking was cancelled')).toBeVisible()
   await expect(button(page, 'Unlock')).toBeHidden()
+})
+
+test('an app that was updated with no signal still says where the key is', async ({ page, demo }) => {
+  await openBooking(page, (await activeRental(page, demo)).renter)
+  await page.waitForFunction(() => /"keyHint".*"holdDays"|"holdDays".*"keyHint"/.test(localStorage['saved-queries']))
+
+  // Release 0.1.0 saved the text with the operator, and not with the booking.
+  await page.goto('/health')
+  await page.evaluate(() => {
+    const saved = JSON.parse(localStorage['saved-queries'], (key, value) => (key === 'keyHint' ? undefined : value))
+    saved.clientState.queries.find(({ queryKey }) => queryKey[0] === 'operator').state.data.keyHint = 'In the visor.'
+    localStorage['saved-queries'] = JSON.stringify(saved)
+  })
+  await page.route('**/*', (route) =>
+    ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.fallback(),
+  )
+  await page.goto('/')
+
+  await expect(page.getByText('In the visor.')).toBeVisible()
 })

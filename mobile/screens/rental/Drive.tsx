@@ -47,7 +47,7 @@ const Drive = ({ booking }: RentalScreenProps) => (
     <CarSummary car={booking.car} />
     <LockControls booking={booking} />
     <TripProgress booking={booking} />
-    <KeyHint />
+    <KeyHint booking={booking} />
     <CorrectionLink booking={booking} />
     <Links booking={booking} />
     <CallSupport variant="link" />

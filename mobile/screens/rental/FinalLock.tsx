@@ -7,7 +7,7 @@ import Text from '@/components/Text'
 import { useOnline } from '@/hooks/useOnline'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
-import { useOperator } from '@/queries/operator'
+import { useKeyHint } from '@/queries/operator'
 import CallSupport from '../common/CallSupport'
 import CommandButton from './CommandButton'
 import CommandError from './CommandError'
@@ -19,7 +19,7 @@ import { useCarCommand } from './useCarCommand'
 const FinalLock = ({ booking }: { booking: Booking }) => {
   const location = useLocation()
   const blocker = offlineBlocker(useOnline()) ?? locationBlocker(location)
-  const keyHint = useOperator().data?.keyHint
+  const keyHint = useKeyHint(booking)
   const { attempt, send, failed } = useCarCommand(booking)
 
   return (

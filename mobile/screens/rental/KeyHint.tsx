@@ -1,10 +1,11 @@
+import type { Booking } from '@rental/contract'
 import Card from '@/components/Card'
 import Row from '@/components/Row'
-import { useOperator } from '@/queries/operator'
+import { useKeyHint } from '@/queries/operator'
 
 /** The operator's text on where to find the key. */
-const KeyHint = () => {
-  const hint = useOperator().data?.keyHint
+const KeyHint = ({ booking }: { booking: Booking }) => {
+  const hint = useKeyHint(booking)
   return hint ? (
     <Card>
       <Row icon="key" title={hint} />

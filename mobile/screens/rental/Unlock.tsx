@@ -45,7 +45,7 @@ const Unlocked = ({ booking }: RentalScreenProps) => {
           </Text>
         </View>
       </View>
-      <KeyHint />
+      <KeyHint booking={booking} />
       <CorrectionLink booking={booking} />
       <CallSupport variant="link" />
     </Screen>

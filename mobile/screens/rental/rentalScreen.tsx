@@ -37,7 +37,7 @@ export const rentalScreen = (Content: ComponentType<RentalScreenProps>) =>
     const query = useLiveBooking(route.params.bookingId)
     const booking = query.data
     useDraftCleanUp(route.params.bookingId, booking)
-    // Fetched early, so that the support number and the key hint are there when the signal is lost.
+    // Fetched early, so that the support number is there when the signal is lost.
     useOperator()
 
     if (!booking) {
