@@ -12,7 +12,7 @@ export const zoomAtScale = (scale: number) => Math.log2(scale / 256)
 
 const EQUATOR_M = 40_075_017
 export const CLOSEST_FIT = scaleAtZoom(18)
-const FIT_MARGIN = { x: 60, y: 70 }
+export const FIT_MARGIN = { x: 60, y: 70 }
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180
 

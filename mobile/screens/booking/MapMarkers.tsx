@@ -5,6 +5,11 @@ import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import type { MapMarker } from '@/device/map/canvasProps'
 import { t } from '@/lang/i18n'
+import { FIT_MARGIN } from '@/utils/mercator'
+
+const WIDEST_NAME = 135
+// How far a name may reach from its pin towards the edge of a fitted view.
+const OUTWARD_REACH = FIT_MARGIN.x - 2
 
 interface PinProps {
   icon: IconName
@@ -31,22 +36,30 @@ export const Pin = ({ icon, text, muted }: PinProps) => {
   )
 }
 
-const PinName = ({ name, above }: { name: string; above: boolean }) => {
+interface NamePlacement {
+  side: 'above' | 'below'
+  /** Where the middle of the view is. A name is centred on its pin, and a long one grows only this way. */
+  inward: 'left' | 'right'
+}
+
+const PinName = ({ name, side, inward }: NamePlacement & { name: string }) => {
   const styles = useStyles()
   return (
-    <View style={above && styles.overPin}>
-      <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.name}>
-        {name}
-      </Text>
+    <View style={[styles.nameRoom, styles[inward], side === 'above' && styles.overPin]}>
+      <View style={styles.centred}>
+        <Text variant="caption" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+          {name}
+        </Text>
+      </View>
     </View>
   )
 }
 
-export const nameMarker = ({ id, point }: MapMarker, name: string, side: 'above' | 'below'): MapMarker => ({
-  id: `${id} ${side}`,
+export const nameMarker = ({ id, point }: MapMarker, name: string, { side, inward }: NamePlacement): MapMarker => ({
+  id: `${id} ${side} ${inward}`,
   point,
   anchor: side === 'above' ? 'bottom' : 'top',
-  view: <PinName name={name} above={side === 'above'} />,
+  view: <PinName name={name} side={side} inward={inward} />,
 })
 
 const PositionDot = () => {
@@ -88,8 +101,12 @@ const useStyles = themed(({ colors }) => ({
     transform: [{ rotate: '45deg' }],
   },
   muted: { backgroundColor: colors.muted, borderColor: colors.outline },
+  nameRoom: { width: 2 * (WIDEST_NAME - OUTWARD_REACH) },
+  left: { alignItems: 'flex-end', paddingRight: WIDEST_NAME - 2 * OUTWARD_REACH },
+  right: { alignItems: 'flex-start', paddingLeft: WIDEST_NAME - 2 * OUTWARD_REACH },
+  centred: { minWidth: 2 * OUTWARD_REACH, alignItems: 'center' },
   name: {
-    maxWidth: 135,
+    maxWidth: WIDEST_NAME,
     marginTop: 1,
     paddingHorizontal: 5,
     paddingVertical: 1,

@@ -8,7 +8,7 @@ import type { MapMarker } from '@/device/map/canvasProps'
 import MapCanvas from '@/device/map/MapCanvas'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
-import { CLOSEST_FIT, scaleAtZoom } from '@/utils/mercator'
+import { CLOSEST_FIT, midpoint, scaleAtZoom } from '@/utils/mercator'
 import { groupPins, openingFrame } from '@/utils/stationPins'
 import { nameMarker, Pin, positionMarkers } from '../MapMarkers'
 
@@ -37,6 +37,7 @@ const StationMap = ({ stations, onOpen, onCannotSplit }: StationMapProps) => {
   const zoomToCluster = (cluster: StationPin[]) =>
     groupPins(cluster, CLOSEST_FIT).length > 1 ? show(cluster) : onCannotSplit()
 
+  const middle = midpoint(view.frame)
   const pins = groupPins(stations, scale, position).map(({ point, places, nameSide }) => {
     const only = places.length === 1 ? places[0] : undefined
     const count = sum(places.map(({ availableCars }) => availableCars))
@@ -53,7 +54,8 @@ const StationMap = ({ stations, onOpen, onCannotSplit }: StationMapProps) => {
       onPress: () => (only ? onOpen(only.id) : zoomToCluster(places)),
     }
     const name = only?.name ?? t('booking.home.stations', { count: places.length })
-    return { pin, names: nameSide ? [nameMarker(pin, name, nameSide)] : [] }
+    const inward = point.lng < middle.lng ? 'right' : 'left'
+    return { pin, names: nameSide ? [nameMarker(pin, name, { side: nameSide, inward })] : [] }
   })
 
   return (
