@@ -1,5 +1,5 @@
 import axe from 'axe-core'
-import { signIn, signUp, submitDocuments } from './screens/account'
+import { confirmEmail, signIn, signUp, submitDocuments } from './screens/account'
 import { answerBank, pay, reachPay } from './screens/booking'
 import { button, checkIn, checkOut, press, unlock } from './screens/rental'
 import { DESKTOP, openDesk } from './support/desk'
@@ -17,6 +17,7 @@ test('with no camera and no location, the desk leads a newcomer through a whole 
   await press(step, 'Use the stand-in camera')
   await submitDocuments(app)
 
+  await expect(page.getByRole('note')).toContainText('confirm your address')
   await press(step, 'Approve New Renter')
   await expect(page.getByRole('status').getByRole('button', { name: /Your account is approved/ })).toBeVisible()
   await card('Inbox')
@@ -48,6 +49,24 @@ test('with no camera and no location, the desk leads a newcomer through a whole 
   await expect(lock).toHaveText('Locked')
   await expect(step).toContainText('Read your receipt')
   await expect(card('Bank')).toContainText('Deposit released GY$50,000')
+})
+
+test('the guide tells of the code in the inbox, until the address is confirmed', async ({ page, demo }) => {
+  const renter = await demo.addRenter({ status: 'pending', emailConfirmed: false })
+  await openApp(page, renter)
+  const { app, step, card } = await openDesk(page)
+  await expect(page.getByRole('note')).toContainText(`A code for ${renter.email} is in the inbox`)
+  await expect(step).toContainText('Get approved')
+
+  await press(card('Inbox'), /Confirm your email address/)
+  const code = await page
+    .getByTitle('The email')
+    .contentFrame()
+    .getByText(/^\d{6}$/)
+    .textContent()
+  await press(page.getByRole('dialog'), 'Close')
+  await confirmEmail(app, code)
+  await expect(page.getByRole('note')).toHaveCount(0)
 })
 
 test('the stand-in camera is off until it is switched on, and can be switched off again', async ({ page, demo }) => {
@@ -103,7 +122,7 @@ test("a rejection needs a reason, and a stranger's words stay text on the desk",
   await press(step, 'Reject')
   await expect(app.getByText('<b>Blurred</b>')).toBeVisible()
 
-  await card('Inbox').getByRole('button').click()
+  await press(card('Inbox'), /We could not validate/)
   await expect(page.getByTitle('The email')).toHaveAttribute('sandbox', '')
   await expect(page.getByTitle('The email').contentFrame().getByText('<b>Blurred</b>')).toBeVisible()
 })
@@ -129,7 +148,7 @@ test('the desk sets the clock in Guyana time, and mutes the chosen car', async (
 })
 
 test('the desk fits narrow windows, and axe finds nothing serious on it', async ({ page, demo }) => {
-  await openApp(page, await demo.addRenter({ status: 'pending' }))
+  await openApp(page, await demo.addRenter({ status: 'pending', emailConfirmed: false }))
   const { step, card } = await openDesk(page)
   await expect(button(step, 'Reject')).toBeVisible()
   await expect(card('Cars').getByRole('status')).toBeVisible()

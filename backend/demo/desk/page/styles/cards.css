@@ -70,6 +70,15 @@
   font-weight: 700;
 }
 
+.optional {
+  display: grid;
+  gap: 5px;
+  padding: 10px 15px;
+  border-radius: 5px;
+  background: var(--wash);
+  overflow-wrap: anywhere;
+}
+
 .documents {
   display: grid;
   grid-template-columns: repeat(3, 1fr);
