@@ -256,3 +256,23 @@ test('a licence that ends during the rental stops the booking before the card is
   await expect(exactText(page, /licence runs out on 13 Jan 2027/)).toBeVisible()
   await expect(button(page, 'Continue')).toBeDisabled()
 })
+
+test('a renewal that is in review is not asked for again, and its approval lets the booking go on', async ({
+  page,
+  demo,
+}) => {
+  const renter = await demo.addRenter({ licenseExpiry: '2027-01-13' })
+  const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
+  const license = { licenseNumber: 'GY-123456', licenseExpiry: '2032-01-13' }
+  await demo.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, ...license })
+  await openApp(page, renter)
+  await openStation(page)
+  await chooseCar(page, TWO_DAYS)
+
+  await expect(exactText(page, /in review\. Expect our answer by Tue 12 Jan, 5:00\sPM/)).toBeVisible()
+  await expect(button(page, 'Add a renewed licence')).toHaveCount(0)
+  await expect(button(page, 'Continue')).toBeDisabled()
+
+  await demo.post(`/reviews/${renter.id}/approve`, await demo.signIn('agent'), {})
+  await expect(button(page, 'Continue')).toBeEnabled()
+})

@@ -10,6 +10,7 @@ import Root from '@/navigation/Root'
 import { watchConnection } from '@/services/connection'
 import { restoreLastScreen } from '@/services/lastScreen'
 import { queryClient } from '@/services/queryClient'
+import { restoreChoice } from '@/services/savedChoice'
 import { restoreServerTime } from '@/services/serverTime'
 import { restoreSession } from '@/services/session'
 
@@ -20,7 +21,9 @@ const App = () => {
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
-    void Promise.allSettled([restoreServerTime(), restoreSession(), restoreLastScreen()]).then(() => setRestored(true))
+    void Promise.allSettled([restoreServerTime(), restoreSession(), restoreLastScreen(), restoreChoice()]).then(() =>
+      setRestored(true),
+    )
   }, [])
 
   return (

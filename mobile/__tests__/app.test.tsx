@@ -12,6 +12,8 @@ jest.mock('react-native-webview', () => ({ WebView: () => null }))
 jest.mock('@react-native-community/datetimepicker', () => () => null)
 jest.mock('@/components/Icon', () => () => null)
 jest.mock('@/navigation/AccountEffects', () => () => null)
+// The real watch runs on for some seconds after its last screen, which would outlast the tests.
+jest.mock('@/hooks/useLocation', () => ({ useLocation: () => ({ access: 'denied', position: null }) }))
 
 const SLOW = { timeout: 30_000 }
 
@@ -43,6 +45,23 @@ test('a new phone opens on Welcome', async () => {
   render(<App />)
 
   expect(await screen.findByRole('button', { name: 'Sign up' }, SLOW)).toBeTruthy()
+})
+
+test('a visitor sees the support number and reaches the map, with no token', async () => {
+  const paths = []
+  network.answer = (request) => {
+    const { pathname } = new URL(request.url)
+    paths.push(pathname)
+    respond(request, 200, pathname === '/operator' ? { supportPhone: '+5926000000' } : { items: [], next: null })
+  }
+  render(<App />)
+  await screen.findByRole('link', { name: /\+592\s600\s0000/ }, SLOW)
+
+  fireEvent.press(screen.getByRole('button', { name: 'See cars and prices' }))
+
+  expect(await screen.findByText('No stations yet', {}, SLOW)).toBeTruthy()
+  expect(paths).toEqual(expect.not.arrayContaining(['/me']))
+  expect(paths).toEqual(expect.not.arrayContaining(['/bookings']))
 })
 
 test('a suspended renter lands on My rentals, and reaches Profile', async () => {

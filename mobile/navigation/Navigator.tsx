@@ -24,6 +24,14 @@ const profileButton = () => (
   />
 )
 
+// Pending has a link to the map among its content. The steps before it keep theirs out of the way.
+const mapAndProfileButtons = () => (
+  <>
+    <IconButton icon="map" label={t('visitor.browse')} color="onBar" onPress={() => openScreen('Home')} />
+    {profileButton()}
+  </>
+)
+
 interface NavigatorProps {
   userGroup: UserGroup
   screens: ScreenEntry[]
@@ -41,7 +49,10 @@ const Navigator = ({ userGroup, screens }: NavigatorProps) => {
     if (hasTabs) {
       return isTab(name) ? { animation: 'none', headerBackVisible: false } : {}
     }
-    return name === first && userGroup !== 'signedOut' ? { headerRight: profileButton } : {}
+    if (name !== first || userGroup === 'signedOut') {
+      return {}
+    }
+    return { headerRight: userGroup === 'draft' || userGroup === 'rejected' ? mapAndProfileButtons : profileButton }
   }
 
   return (

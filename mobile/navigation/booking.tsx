@@ -8,13 +8,12 @@ import Pay from '@/screens/booking/Pay'
 import PayBalance from '@/screens/booking/PayBalance'
 import SavedCard from '@/screens/booking/SavedCard'
 import Station from '@/screens/booking/Station'
+import { browsingScreens } from './browsing'
 import { WITH_RENTALS } from './userGroups'
 import { screen, type ScreenEntry } from './screen'
 
 export const bookingScreens: ScreenEntry[] = [
-  screen('Home', Home, ['approved'], { title: t('common.tabs.Home') }),
-  screen('Station', Station, ['approved'], { title: t('booking.station.title') }),
-  screen('Configure', Configure, ['approved'], { title: t('booking.configure.title') }),
+  ...browsingScreens({ Home, Station, Configure }),
   screen('Pay', Pay, ['approved'], { title: t('booking.pay.title') }),
   screen('BookingDetail', BookingDetail, WITH_RENTALS, { title: t('booking.detail.title') }),
   screen('Extend', Extend, WITH_RENTALS, { title: t('booking.extend.title') }),

@@ -21,13 +21,14 @@ const screensQuery = queryOptions({
 client.mount()
 void client.prefetchQuery(screensQuery)
 
-export const lazyComponent: typeof onPhone = (pick) =>
+export const lazyComponent: typeof onPhone = (pick, options) =>
   function LazyComponent(props) {
     const query = useQuery(screensQuery, client)
+    if (query.data) {
+      return createElement(pick(query.data), props)
+    }
     // Retry reloads the page, because a newer release may have replaced the script with one of another name.
-    return query.data ? (
-      createElement(pick(query.data), props)
-    ) : (
+    return options?.quiet ? null : (
       <Screen>
         <QueryState query={{ ...query, refetch: () => location.reload() }} />
       </Screen>

@@ -25,5 +25,6 @@ export const FIRST_SCREEN: Record<UserGroup, RouteName> = {
 
 /** A suspended renter books nothing new, and can still finish a rental and pay what is owed. */
 export const WITH_RENTALS: UserGroup[] = ['approved', 'suspended']
+export const MAY_BROWSE: UserGroup[] = ['signedOut', 'draft', 'pending', 'rejected', 'approved']
 export const STAFF: UserGroup[] = ['agent', 'fleet']
 export const SIGNED_IN: UserGroup[] = ['draft', 'pending', 'rejected', ...WITH_RENTALS, ...STAFF]

@@ -1,9 +1,10 @@
 import { api, type Car, type TakenCar } from '@rental/contract'
 import { MINUTE_MS } from '@rental/rules'
-import { queryOptions, useQuery } from '@tanstack/react-query'
+import { queryOptions, useQuery, type QueryKey } from '@tanstack/react-query'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { serverNow } from '@/services/serverTime'
+import { credentials } from '@/services/session'
 import { FIRST_CHOICE, timesOf, type TimeChoice } from '@/utils/rentalTimes'
 import { fetchAllPages } from './paging'
 
@@ -33,7 +34,10 @@ const optionsQuery = queryOptions({
   meta: { persist: true },
 })
 
-const carsKey = (stationId: string) => [ROOT, 'cars', stationId]
+const isVisitor = () => credentials.get() === null
+
+// The server answers a visitor with less than a renter, so their lists are kept apart.
+const carsKey = (stationId: string) => [ROOT, isVisitor() ? 'visitorCars' : 'cars', stationId]
 
 /** `onPartial` gets the start of the full list, in which taken cars come after all the free ones. */
 const fetchCars = async (
@@ -59,9 +63,9 @@ const fetchCars = async (
 const carsQuery = (stationId: string, choice: TimeChoice) => {
   const isFirstChoice = choice.startAt === FIRST_CHOICE.startAt && choice.lengthMs === FIRST_CHOICE.lengthMs
   // Only the default times are saved. Otherwise a list for every time ever tried would pile up on the phone.
-  const cacheOptions = isFirstChoice ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }
+  const cacheOptions = isFirstChoice && !isVisitor() ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }
   return queryOptions({
-    queryKey: [...carsKey(stationId), choice],
+    queryKey: [...carsKey(stationId), choice] as QueryKey,
     queryFn: ({ queryKey, signal }) => {
       // On a refetch, the old list stays until the new one is complete.
       const isFirstRead = !queryClient.getQueryData(queryKey)
@@ -73,7 +77,9 @@ const carsQuery = (stationId: string, choice: TimeChoice) => {
 
 export const useStations = (refetchInterval: number | false = false) => useQuery({ ...stationsQuery, refetchInterval })
 
-export const useRentalOptions = () => useQuery(optionsQuery)
+/** With `recheck`, even a recent answer is fetched again. */
+export const useRentalOptions = (recheck = false) =>
+  useQuery({ ...optionsQuery, refetchOnMount: recheck ? 'always' : true })
 
 /** While another time loads, the last list stays, marked by `isPlaceholderData`. */
 export const useStationCars = (stationId: string, choice: TimeChoice, enabled: boolean) =>
@@ -82,10 +88,9 @@ export const useStationCars = (stationId: string, choice: TimeChoice, enabled: b
 const findCar = (cars: StationCars | undefined, carId: string) =>
   [...(cars?.free ?? []), ...(cars?.taken ?? [])].find(({ id }) => id === carId)
 
-/** The car as the Station screen last showed it, with no round trip. Null once it is off the station's lists. */
-export const useCar = (stationId: string, carId: string) =>
-  useQuery({
-    queryKey: [...carsKey(stationId), carId],
+const lastListedQuery = (stationId: string, carId: string) =>
+  queryOptions({
+    queryKey: [...carsKey(stationId), { carId }] as QueryKey,
     queryFn: ({ signal }) => fetchCars(stationId, FIRST_CHOICE, signal),
     initialData: () =>
       queryClient
@@ -94,7 +99,16 @@ export const useCar = (stationId: string, carId: string) =>
         .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
         .map(({ state }) => state.data as StationCars | undefined)
         .find((cars) => findCar(cars, carId)),
-    select: (cars): Car | null => findCar(cars, carId) ?? null,
     staleTime: Infinity,
     gcTime: 0,
+  })
+
+/**
+ * The car as the Station screen last showed it, with no round trip, or else as the server lists it for `checkFor`. Null
+ * once it is off the station's lists.
+ */
+export const useCar = (stationId: string, carId: string, checkFor?: TimeChoice) =>
+  useQuery({
+    ...(checkFor ? carsQuery(stationId, checkFor) : lastListedQuery(stationId, carId)),
+    select: (cars): Car | TakenCar | null => findCar(cars, carId) ?? null,
   })

@@ -11,13 +11,17 @@ import {
   type PaymentPurpose,
 } from '@/services/payment'
 import { queryClient } from '@/services/queryClient'
+import { forgetChoice } from '@/services/savedChoice'
 import { storeBooking } from './bookings'
 import { storeMe } from './me'
 
 // These are not mutation hooks, because the query client would keep their variables, which include the card.
 
 /** A payment changes many queries, and a refusal means that something on screen is out of date. */
-const refetchAll = (outcome: PaymentOutcome | null) => {
+const applyOutcome = (outcome: PaymentOutcome | null) => {
+  if (outcome?.step === 'paid' && outcome.payment.purpose === 'booking') {
+    void forgetChoice()
+  }
   if (outcome) {
     void queryClient.invalidateQueries()
   }
@@ -39,7 +43,7 @@ const storeResult = (answer: PaymentReply) => {
 }
 
 const pay = (purpose: PaymentPurpose, request: (payment: Payment) => Promise<PaymentReply>) =>
-  startPayment(purpose, (payment) => request(payment).then(storeResult)).then(refetchAll)
+  startPayment(purpose, (payment) => request(payment).then(storeResult)).then(applyOutcome)
 
 /** In each of these, the saved card pays when `card` is left out. */
 export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) =>
@@ -64,7 +68,7 @@ export const payBalance = (expectedTotal: number, card?: CardForm) =>
 
 /** The one payment that is under way or just ended, which may have begun before the app last closed. */
 export const usePaymentState = () => {
-  useEffect(() => void resumePayment().then(refetchAll), [])
+  useEffect(() => void resumePayment().then(applyOutcome), [])
   return useSyncExternalStore(paymentState.subscribe, paymentState.get)
 }
 
@@ -75,8 +79,10 @@ export const removeCard = () => call(api.removeCard).then(storeMe)
 export const cancelBooking = (id: string, expectedRefund: number) =>
   call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)
 
-export const useExtensionLimit = (id: string) =>
+/** The licence is one of the limits, so a newly approved one is asked about afresh. */
+export const useExtensionLimit = (id: string, licenseExpiry: string | null) =>
   useQuery({
-    queryKey: ['extensionLimit', id],
+    queryKey: ['extensionLimit', id, licenseExpiry],
     queryFn: ({ signal }) => call(api.extensionLimit, { params: { id }, signal }),
+    placeholderData: (previous) => previous,
   })

@@ -36,6 +36,8 @@ export const timesOf = ({ startAt, lengthMs }: TimeChoice, now: Instant): Times 
   return { startAt: start, endAt: addMs(start, lengthMs).toISOString() }
 }
 
+export const choiceOf = ({ startAt, endAt }: Times): TimeChoice => ({ startAt, lengthMs: msBetween(startAt, endAt) })
+
 /** Friday 6 PM to Sunday 6 PM: what is left of this one while that is a day or more, and otherwise the next. */
 export const weekendChoice = (now: Instant): TimeChoice => {
   const soonest = soonestStart(now)

@@ -32,6 +32,11 @@ export const booking = {
     payBalance: 'Pay balance',
     license: 'Your licence runs out on %{date}, before this rental ends.',
     renewLicense: 'Add a renewed licence',
+    inReview: 'Your renewed licence is in review. %{due} Until then, a rental must end by %{date}.',
+  },
+  review: {
+    due: 'Expect our answer by %{time}.',
+    overdue: 'Our answer was due by %{time}, and we are sorry that it is late.',
   },
   when: {
     startsIn: 'Starts in %{duration}',
@@ -190,6 +195,7 @@ export const booking = {
     approveDeposit: 'Your bank did not allow the deposit hold. Approve it, so that the car can unlock.',
     receipt: 'View receipt',
     condition: 'Condition report',
+    terms: 'Rental terms that you accepted',
     finalTotal: 'Final total',
     refunded: 'Refund',
     booked: 'Price as booked',

@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Button from '@/components/Button'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
-import { column, dusk, SHORT_SCREEN, themed } from '@/config/theme'
+import { column, dusk, SHORT_SCREEN, sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import WelcomeIllustration from './art/WelcomeIllustration'
 
@@ -17,7 +18,11 @@ const FEATURES = [
 // As a share of the screen's height. Any wider, and the picture would be cropped to the car's wheels.
 const WIDEST_PICTURE = 0.8
 
-const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
+interface WelcomeProps extends ScreenProps<'Welcome'> {
+  supportLine: ReactNode
+}
+
+const Welcome = ({ navigation, supportLine }: WelcomeProps) => {
   const styles = useStyles()
   const { top, bottom } = useSafeAreaInsets()
   const { height } = useWindowDimensions()
@@ -52,9 +57,13 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
           </View>
         </View>
       </ScrollView>
-      <View style={[styles.actions, { paddingBottom: bottom + 20 }]}>
+      <View style={[styles.actions, { paddingBottom: bottom + 5 }]}>
         <Button label={t('account.signUp.title')} onPress={() => navigation.navigate('SignUp')} />
         <Button variant="secondary" label={t('account.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
+        <View style={styles.links}>
+          <Button variant="link" icon="map" label={t('visitor.browse')} onPress={() => navigation.navigate('Home')} />
+          <View style={styles.support}>{supportLine}</View>
+        </View>
       </View>
     </View>
   )
@@ -66,7 +75,7 @@ const useStyles = themed(({ colors }) => ({
   picture: {
     flexGrow: 1,
     width: '100%',
-    minHeight: 260,
+    minHeight: 230,
     alignSelf: 'center',
     overflow: 'hidden',
     backgroundColor: dusk.zenith,
@@ -79,6 +88,9 @@ const useStyles = themed(({ colors }) => ({
   feature: { flexDirection: 'row', gap: 10 },
   featureText: { flex: 1 },
   actions: { ...column, gap: 10, padding: 20 },
+  links: { marginTop: -5 },
+  // The number arrives later, and the buttons must not move under a thumb when it does.
+  support: { minHeight: sizes.touch },
 }))
 
 export default Welcome

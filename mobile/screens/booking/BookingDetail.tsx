@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import { api } from '@rental/contract'
 import { formatMoney, isOpen, SECOND_MS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -16,6 +17,7 @@ import { useNow } from '@/hooks/useNow'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
+import { openPage } from '@/services/pages'
 import NextStep from '../rental/NextStep'
 import CallSupport from '../common/CallSupport'
 import Breakdown from './Breakdown'
@@ -105,6 +107,15 @@ const BookingDetail = ({ navigation, route }: ScreenProps<'BookingDetail'>) => {
             icon="fact-check"
             title={t('booking.detail.condition')}
             onPress={() => navigation.navigate('ConditionReport', { bookingId })}
+          />
+        </Card>
+      )}
+      {booking.termsVersion && (
+        <Card>
+          <Row
+            icon="description"
+            title={t('booking.detail.terms')}
+            onPress={() => openPage(api.termsPage, booking.termsVersion)}
           />
         </Card>
       )}

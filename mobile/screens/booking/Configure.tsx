@@ -1,69 +1,60 @@
-import { formatDate, formatMoney, formatNumber, priceRental, renterProblem, rateWithVat } from '@rental/rules'
+import { formatMoney, formatNumber, priceRental, rateWithVat } from '@rental/rules'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Button from '@/components/Button'
 import Card from '@/components/Card'
-import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import Stepper from '@/components/Stepper'
 import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
-import { useMe } from '@/context/SessionContext'
-import { useOfflineReason } from '@/hooks/useOnline'
+import { useOptionalMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
+import { savedChoice } from '@/services/savedChoice'
+import { choiceOf, timesOf } from '@/utils/rentalTimes'
+import SupportLine from '../common/SupportLine'
 import Breakdown from './Breakdown'
+import ChoiceChanges from './offer/ChoiceChanges'
+import ContinueBar from './offer/ContinueBar'
 import PlanCard from './offer/PlanCard'
+import TakenNotice from './offer/TakenNotice'
 import TripCard from './offer/TripCard'
 import { useOffer } from './offer/useOffer'
-import BalanceNotice from './payment/BalanceNotice'
+
+/** The saved plan and extras also go with another car or time at that station, as when the saved car is taken. */
+const savedOptionsAt = (stationId: string) => {
+  const choice = savedChoice.get()
+  return choice?.stationId === stationId ? choice : undefined
+}
 
 const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) => {
-  const me = useMe()
-  const offlineReason = useOfflineReason()
-  const [protectionPlanId, setProtectionPlanId] = useState<string>()
-  const [quantities, setQuantities] = useState<Record<string, number>>({})
-  const problem = renterProblem(me, params.endAt)
-  const { offer, fallback } = useOffer({ ...params, protectionPlanId, quantities })
+  const { stationId, carId, startAt, endAt, reopened, missedStartAt } = params
+  const me = useOptionalMe()
+  const [protectionPlanId, setProtectionPlanId] = useState(savedOptionsAt(stationId)?.protectionPlanId)
+  const [quantities, setQuantities] = useState(savedOptionsAt(stationId)?.quantities ?? {})
+  const wanted = { stationId, carId, protectionPlanId, quantities }
+  const { offer, fallback } = useOffer(wanted, reopened ? choiceOf(params) : undefined)
   if (!offer) {
     return fallback
   }
 
-  const { car, plans, extras, plan, terms } = offer
+  const { car, taken, stationName, plans, extras, plan, terms } = offer
   const quote = priceRental(terms, params)
-  const blockingExpiry = problem === 'license_expires' ? me.licenseExpiry : null
-  const licenseWarning = blockingExpiry && t('booking.blocked.license', { date: formatDate(blockingExpiry) })
-  const footer = (
-    <>
-      <BalanceNotice />
-      <Notice
-        tone="warning"
-        message={licenseWarning}
-        action={{ label: t('booking.blocked.renewLicense'), onPress: () => navigation.navigate('RenewLicense') }}
-      />
-      <View style={styles.bar}>
-        <View>
-          <Text variant="price" color="money">
-            {formatMoney(quote.total)}
-          </Text>
-          <Text variant="caption" color="soft">
-            {t('booking.configure.total')}
-          </Text>
-        </View>
-        <Button
-          label={t('common.continue')}
-          disabled={problem !== null}
-          disabledReason={offlineReason}
-          onPress={() => navigation.navigate('Pay', { ...params, protectionPlanId: plan.id, quantities })}
-          style={styles.next}
-        />
-      </View>
-    </>
+  const onOffer = Object.fromEntries(extras.map(({ id, qty }) => [id, qty]))
+  const order = { stationId, carId, startAt, endAt, protectionPlanId: plan.id, quantities: onOffer }
+
+  const moveTo = (start: string) =>
+    navigation.setParams({ ...timesOf({ ...choiceOf(params), startAt: start }, start), missedStartAt: undefined })
+
+  const footer = taken ? (
+    <TakenNotice car={taken} onMoveTo={moveTo} onOtherCar={() => navigation.goBack()} />
+  ) : (
+    <ContinueBar choice={{ ...order, model: car.model, stationName }} total={quote.total} />
   )
 
   return (
     <Screen footer={footer}>
-      <TripCard car={car} stationName={offer.stationName} times={params} />
+      <ChoiceChanges wanted={wanted} offer={offer} missedStartAt={missedStartAt} />
+      <TripCard car={car} stationName={stationName} times={params} />
       <View>
         <Text variant="heading">{t('booking.configure.protection')}</Text>
         <Text variant="small" color="soft">
@@ -93,7 +84,7 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
                 label={label}
                 value={qty}
                 max={maxQty}
-                onChange={(wanted) => setQuantities({ ...quantities, [id]: wanted })}
+                onChange={(count) => setQuantities({ ...onOffer, [id]: count })}
               />
             }
           />
@@ -108,14 +99,13 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
       <Card title={t('booking.price.title')}>
         <Breakdown terms={terms} times={params} />
       </Card>
+      {!me && <SupportLine />}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   plans: { gap: 10 },
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 20, rowGap: 5 },
-  next: { flexGrow: 1, maxWidth: '100%' },
 })
 
 export default Configure

@@ -7,6 +7,8 @@ import {
   formatNumber,
   HOUR_MS,
   isBefore,
+  licenseCovers,
+  MINUTE_MS,
   msBetween,
   priceRental,
 } from '@rental/rules'
@@ -19,14 +21,24 @@ import KeyValue from '@/components/KeyValue'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
+import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { payForExtension, useExtensionLimit } from '@/queries/payments'
 import { formatDuration } from '@/utils/duration'
 import Breakdown from './Breakdown'
 import PaymentScreen from './payment/PaymentScreen'
+import RenewalInReview from './RenewalInReview'
 
 const STEPS_MS = [HOUR_MS, 3 * HOUR_MS, DAY_MS]
+
+/** Shown when the old licence is what keeps the rental from going past `endAt`. */
+const LicenseLimit = ({ endAt }: { endAt: string }) => {
+  const { licenseExpiry, reviewBy } = useMe()
+  return licenseExpiry && reviewBy && !licenseCovers(licenseExpiry, addMs(endAt, MINUTE_MS)) ? (
+    <RenewalInReview expiry={licenseExpiry} reviewBy={reviewBy} />
+  ) : null
+}
 
 interface ExtensionProps {
   booking: Booking
@@ -53,6 +65,7 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
 
   const summary = (
     <>
+      <LicenseLimit endAt={latestEndAt} />
       <Card>
         <KeyValue label={t('booking.extend.dueBack')} value={range.from} />
         <KeyValue label={t('booking.extend.latest')} value={range.to} />
@@ -94,7 +107,7 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
 const Extend = ({ route }: ScreenProps<'Extend'>) => {
   const { bookingId } = route.params
   const booking = useBooking(bookingId)
-  const limit = useExtensionLimit(bookingId)
+  const limit = useExtensionLimit(bookingId, useMe().licenseExpiry)
   if (!booking.data || !limit.data) {
     return (
       <Screen>
@@ -106,6 +119,7 @@ const Extend = ({ route }: ScreenProps<'Extend'>) => {
     <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} />
   ) : (
     <Screen>
+      <LicenseLimit endAt={booking.data.endAt} />
       <EmptyState
         icon="event-busy"
         title={t('booking.extend.closedTitle')}

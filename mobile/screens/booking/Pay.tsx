@@ -10,6 +10,7 @@ import { useOperator } from '@/queries/operator'
 import { payForBooking } from '@/queries/payments'
 import { clearPaymentOutcome } from '@/services/payment'
 import { moveToSoonestStart, startIsStale, type Times } from '@/utils/rentalTimes'
+import LegalSentence from '../common/LegalSentence'
 import Breakdown from './Breakdown'
 import DepositRow from './DepositRow'
 import LaterCharges from './offer/LaterCharges'
@@ -82,6 +83,7 @@ const Checkout = ({ params, offer }: CheckoutProps) => {
     <PaymentScreen
       label={t('booking.pay.confirm', { amount: formatMoney(total) })}
       note={terms.plan.deposit > 0 && t('booking.pay.plusDeposit', { amount: formatMoney(terms.plan.deposit) })}
+      agreement={<LegalSentence occasion="booking" />}
       pay={pay}
       onPaid={showBooking}
       advice={advice}

@@ -30,7 +30,7 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
   const now = useNow(MINUTE_MS / 4)
   const offlineReason = useOfflineReason()
   const { position } = useLocation()
-  const [choice, setChoice] = useState(FIRST_CHOICE)
+  const [choice, setChoice] = useState(route.params.choice ?? FIRST_CHOICE)
   const { startAt, endAt } = timesOf(choice, now)
   const problem = periodProblem({ startAt, endAt }, now)
 

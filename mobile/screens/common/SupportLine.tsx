@@ -1,3 +1,4 @@
+import { formatPhone } from '@rental/contract'
 import { StyleSheet } from 'react-native'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
@@ -14,8 +15,8 @@ const SupportLine = () => {
   return phone ? (
     <Touchable role="link" onPress={() => dial(phone)} style={styles.line}>
       <Icon name="call" size={16} color="soft" />
-      <Text variant="small" color="soft" center style={styles.text}>
-        {t('visitor.support', { phone: keepWhole(phone) })}
+      <Text variant="small" color="soft" center maxFontSizeMultiplier={1.5} style={styles.text}>
+        {t('visitor.support', { phone: keepWhole(formatPhone(phone)) })}
       </Text>
     </Touchable>
   ) : null

@@ -1,23 +1,24 @@
 import type { Booking, StationPin } from '@rental/contract'
 import { formatDistance, formatInstant, isDriving, SECOND_MS } from '@rental/rules'
-import { ScrollView } from 'react-native'
 import Row from '@/components/Row'
-import { column, sizes, themed } from '@/config/theme'
-import { useMe } from '@/context/SessionContext'
+import { useOptionalMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
 import { useLocation } from '@/hooks/useLocation'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
+import { useSavedChoice } from '@/hooks/useSavedChoice'
 import { t } from '@/lang/i18n'
 import { useOpenBookings } from '@/queries/bookings'
-import { usePaymentState } from '@/queries/payments'
 import { byDistance } from '@/utils/stationPins'
+import SupportLine from '../../common/SupportLine'
+import AccountNotices from '../../renter/AccountNotices'
 import { countdown } from '../detail/countdown'
-import BalanceNotice from '../payment/BalanceNotice'
 import PaymentStatus from '../payment/PaymentStatus'
+import PanelFrame from './PanelFrame'
+import SavedChoiceRow from './SavedChoiceRow'
 
 interface HomePanelProps {
-  /** The nearest of these with a free car is offered when there is no rental. */
+  /** The nearest of these with a free car is offered when there is no rental and no saved choice. */
   stations: StationPin[]
   onOpenStation: (stationId: string) => void
 }
@@ -38,49 +39,50 @@ const NextRental = ({ booking }: { booking: Booking }) => {
   )
 }
 
-/** Under the map: whatever the renter most likely came for. */
-const HomePanel = ({ stations, onOpenStation }: HomePanelProps) => {
-  const styles = useStyles()
-  const { balanceDue } = useMe()
-  const payment = usePaymentState()
+const NearestCars = ({ stations, onOpenStation }: HomePanelProps) => {
   const { position } = useLocation()
-  const bookings = useOpenBookings()
-  useRefetchOnReturn(bookings.refetch)
-
-  const rental = bookings.data?.find(({ status }) => status === 'active') ?? bookings.data?.[0]
   const nearest = byDistance(stations, position).find(({ place, metres }) => place.availableCars > 0 && metres !== null)
-  const hasContent = rental || nearest || payment || balanceDue !== 0
-  if (!hasContent) {
-    return null
-  }
+  return nearest ? (
+    <Row
+      icon="near-me"
+      title={t('booking.home.nearest', { distance: formatDistance(nearest.metres ?? 0) })}
+      detail={`${nearest.place.name} · ${t('booking.home.cars', { count: nearest.place.availableCars })}`}
+      onPress={() => onOpenStation(nearest.place.id)}
+    />
+  ) : null
+}
 
+const RenterRows = (props: HomePanelProps) => {
+  const choice = useSavedChoice()
+  const { data: bookings = [], refetch } = useOpenBookings()
+  useRefetchOnReturn(refetch)
+
+  const rental = bookings.find(({ status }) => status === 'active') ?? bookings[0]
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+    <>
       <PaymentStatus recovered />
-      <BalanceNotice />
+      <AccountNotices />
       {rental && <NextRental booking={rental} />}
-      {!rental && nearest && (
-        <Row
-          icon="near-me"
-          title={t('booking.home.nearest', { distance: formatDistance(nearest.metres ?? 0) })}
-          detail={`${nearest.place.name} · ${t('booking.home.cars', { count: nearest.place.availableCars })}`}
-          onPress={() => onOpenStation(nearest.place.id)}
-        />
-      )}
-    </ScrollView>
+      {choice && <SavedChoiceRow choice={choice} />}
+      {!rental && !choice && <NearestCars {...props} />}
+    </>
   )
 }
 
-const useStyles = themed(({ colors }) => ({
-  panel: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '50%',
-    backgroundColor: colors.card,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
-  },
-  content: { ...column, gap: 10, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
-}))
+const BrowsingRow = (props: HomePanelProps) => {
+  const choice = useSavedChoice()
+  return choice ? <SavedChoiceRow choice={choice} /> : <NearestCars {...props} />
+}
+
+/** Under the map: whatever the user most likely came for. */
+const HomePanel = (props: HomePanelProps) => {
+  const me = useOptionalMe()
+  return (
+    <PanelFrame>
+      {me?.status === 'approved' ? <RenterRows {...props} /> : <BrowsingRow {...props} />}
+      {!me && <SupportLine />}
+    </PanelFrame>
+  )
+}
 
 export default HomePanel

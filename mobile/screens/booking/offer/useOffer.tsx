@@ -1,4 +1,4 @@
-import type { Car, Extra, ProtectionPlan } from '@rental/contract'
+import type { Car, Extra, ProtectionPlan, TakenCar } from '@rental/contract'
 import { termsOf, type Terms } from '@rental/rules'
 import type { ReactElement } from 'react'
 import EmptyState from '@/components/EmptyState'
@@ -6,9 +6,12 @@ import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import { t } from '@/lang/i18n'
 import { useCar, useRentalOptions, useStations } from '@/queries/catalog'
+import type { TimeChoice } from '@/utils/rentalTimes'
 
 export interface Offer {
   car: Car
+  /** The same car, when it was checked and someone else has it for the time. */
+  taken: TakenCar | null
   stationName: string
   plans: ProtectionPlan[]
   extras: (Extra & { qty: number })[]
@@ -16,7 +19,7 @@ export interface Offer {
   terms: Terms
 }
 
-interface OfferSelection {
+export interface OfferSelection {
   stationId: string
   carId: string
   /** The cheapest plan stands in when this is left out, or is no longer sold. */
@@ -24,27 +27,33 @@ interface OfferSelection {
   quantities: Record<string, number>
 }
 
-/** Turns the ids that Configure and Pay are given into records and terms, from what Station already fetched. */
-export const useOffer = ({
-  stationId,
-  carId,
-  protectionPlanId,
-  quantities,
-}: OfferSelection): { offer?: Offer; fallback?: ReactElement } => {
-  const car = useCar(stationId, carId)
-  const options = useRentalOptions()
-  const station = useStations().data?.find(({ id }) => id === stationId)
-  if (car.data === undefined || !options.data) {
+/**
+ * Turns the ids that Configure and Pay are given into records and terms, from what Station already fetched. With
+ * `checkFor`, the server is asked whether the car is still free then, and what is still on sale.
+ */
+export const useOffer = (
+  { stationId, carId, protectionPlanId, quantities }: OfferSelection,
+  checkFor?: TimeChoice,
+): { offer?: Offer; fallback?: ReactElement } => {
+  const car = useCar(stationId, carId, checkFor)
+  const options = useRentalOptions(checkFor !== undefined)
+  const stations = useStations()
+  const station = stations.data?.find(({ id }) => id === stationId)
+  // A closed station's cars cannot be read, which is no failure to retry.
+  const closed = stations.data && !station
+  // A long list arrives in parts, and the car may be in a later one.
+  const carUnknown = car.data === undefined || (car.data === null && car.isFetching)
+  if (!closed && (carUnknown || !options.data || !stations.data)) {
     return {
       fallback: (
         <Screen>
-          <QueryState query={[car, options]} />
+          <QueryState query={[car, options, stations]} />
         </Screen>
       ),
     }
   }
 
-  const { plans, extras } = options.data
+  const { plans = [], extras = [] } = options.data ?? {}
   const plan = plans.find(({ id }) => id === protectionPlanId) ?? plans[0]
   if (!car.data || !plan || !station) {
     return {
@@ -63,6 +72,7 @@ export const useOffer = ({
   return {
     offer: {
       car: car.data,
+      taken: checkFor && 'nextFreeAt' in car.data ? car.data : null,
       stationName: station.name,
       plans,
       extras: chosen,

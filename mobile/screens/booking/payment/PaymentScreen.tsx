@@ -27,6 +27,8 @@ interface PaymentScreenProps {
   cardTitle?: string
   /** What must be read before paying, even by someone who does not scroll. */
   note?: string | false
+  /** What the button agrees to. It stands right above it. */
+  agreement?: ReactNode
   /** Given no card, the saved one pays. */
   pay: (card?: CardForm) => Promise<PaymentOutcome | null>
   /** When left out, the screen shows a toast and goes back. */
@@ -45,6 +47,7 @@ const PaymentScreen = ({
   label,
   cardTitle = t('booking.card.title'),
   note,
+  agreement,
   pay,
   onPaid,
   advice,
@@ -93,6 +96,7 @@ const PaymentScreen = ({
     <>
       {neededConsent && <Notice tone="warning" icon="schedule" message={neededConsent.message} />}
       {!neededConsent && <PaymentStatus advice={advice} />}
+      {!neededConsent && agreement}
       {neededConsent ? (
         <Button variant="secondary" label={neededConsent.label} onPress={neededConsent.onPress} />
       ) : (

@@ -1,10 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
 import Notice from '@/components/Notice'
+import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { usePaymentState } from '@/queries/payments'
 import { clearPaymentOutcome, showChallenge } from '@/services/payment'
+import RenewalInReview from '../RenewalInReview'
 import BankCheck from './BankCheck'
 
 /** By refusal code: a message to replace the server's, or an action to offer. */
@@ -18,6 +20,7 @@ interface PaymentStatusProps {
 
 const PaymentStatus = ({ advice, recovered }: PaymentStatusProps) => {
   const navigation = useAppNavigation()
+  const { licenseExpiry, reviewBy } = useMe()
   const online = useOnline()
   const focused = useIsFocused()
   const state = usePaymentState()
@@ -56,6 +59,10 @@ const PaymentStatus = ({ advice, recovered }: PaymentStatusProps) => {
       )
     case 'refused': {
       const { code, message, fields } = state.refusal
+      // The server's message would tell the renter to renew a licence that they have renewed.
+      if (code === 'license_expires' && licenseExpiry && reviewBy) {
+        return <RenewalInReview expiry={licenseExpiry} reviewBy={reviewBy} />
+      }
       const title = t(`booking.payment.refused.${state.payment.purpose}`)
       return (
         <Notice
