@@ -6,5 +6,5 @@ export default defineConfig(tests, {
   globalSetup: '../support/globalSetup.ts',
   workers: 1,
   timeout: 300_000,
-  use: { deviceScaleFactor: 1.5 },
+  use: { deviceScaleFactor: 1.5, fullBrowserOnly: true },
 })

@@ -1,4 +1,4 @@
-import { systemChromium } from '../../scripts/browser.js'
+import { systemChromium, systemHeadlessShell } from '../../scripts/browser.js'
 
 export const launchOptions = {
   executablePath: systemChromium(),
@@ -32,4 +32,17 @@ const DISABLED_BY_PLAYWRIGHT = [
 export const quickLaunchOptions = {
   ...launchOptions,
   args: [...launchOptions.args, `--disable-features=${[...ADDRESS_BAR_POPUPS, ...DISABLED_BY_PLAYWRIGHT].join()}`],
+}
+
+const headlessShell = systemHeadlessShell()
+
+/** A third cheaper than the full browser, where it is installed. It always allows the camera. */
+export const headlessShellOptions = headlessShell && {
+  executablePath: headlessShell,
+  args: [
+    ...launchOptions.args,
+    '--use-fake-ui-for-media-stream',
+    // A test's page closes too soon to gain from optimised JavaScript.
+    '--js-flags=--no-turbofan --no-maglev',
+  ],
 }

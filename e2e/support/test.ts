@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test'
 import { cpSync, rmSync } from 'node:fs'
 import { inProject } from '../../scripts/steps.js'
+import { headlessShellOptions } from './browser'
 import { startDemoHost } from './demoHost'
 import { scratchFolder, SEEDED_FOLDER, startDemoProcess } from './demoProcess'
 import { watchPages } from './phone'
@@ -13,6 +14,21 @@ export { CARD, minutesOn, NOW, PASSWORD } from './shortcuts'
 export const test = base.extend({
   /** Whether `demo` gets a new process, in place of the one that its worker's tests share. */
   ownDemoProcess: [false, { option: true }],
+
+  /** Whether every phone opens in the full browser, even where the headless shell is installed. */
+  fullBrowserOnly: [false, { option: true, scope: 'worker' }],
+
+  quickBrowser: [
+    async ({ playwright, browser, headless, fullBrowserOnly }, use) => {
+      if (!headlessShellOptions || !headless || fullBrowserOnly) {
+        return use(browser)
+      }
+      const shell = await playwright.chromium.launch(headlessShellOptions)
+      await use(shell)
+      await shell.close()
+    },
+    { scope: 'worker' },
+  ],
 
   /** Page errors, outside requests and the server's logged errors. Anything left in it fails the test. */
   faults: async ({ browserName: _ }, use) => {
@@ -50,11 +66,18 @@ export const test = base.extend({
   page: async ({ context }, use) => use(context.pages()[0]),
 
   /** Makes a further phone with storage of its own, and answers its page. */
-  newPhone: async ({ browser, demo, faults }, use) => {
+  newPhone: async ({ browser, quickBrowser, permissions, demo, faults }, use) => {
     const contexts = []
     await use(async (options = {}) => {
-      const context = await browser.newContext({ baseURL: demo.url, ...options })
+      // Only the full browser can deny the camera.
+      const allowsCamera = (options.permissions ?? permissions).includes('camera')
+      const phoneBrowser = allowsCamera ? quickBrowser : browser
+      const context = await phoneBrowser.newContext({ baseURL: demo.url, ...options })
       contexts.push(context)
+      if (phoneBrowser !== browser) {
+        // The shell's `navigator.connection` misses `setOffline`. Without it, NetInfo uses `online` events.
+        await context.addInitScript(() => delete Navigator.prototype.connection)
+      }
       await watchPages(context, demo.url, faults)
       return context.newPage()
     })

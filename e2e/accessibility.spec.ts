@@ -17,6 +17,7 @@ const navigatorRoutes = () =>
     ])
     .map(([, route]) => route)
 
+// The longest test. Files start in alphabetical order, so this file's name keeps it from holding up the end of a run.
 test('every screen is accessible in light and dark, and fits a small phone and large text', async ({
   newPhone,
   demo,
