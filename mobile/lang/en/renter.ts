@@ -21,7 +21,7 @@ export const renter = {
     condition: 'Photos and condition',
   },
   license: {
-    expiresSoon: { title: 'Your licence expires on %{date}', advice: 'Send the renewed one to book past that day.' },
+    expiresSoon: { title: 'Your licence expires on %{date}', advice: 'Renew it to book past that day.' },
     expired: { title: 'Your licence has expired', advice: 'Send the renewed one to book again.' },
     inReview: { title: 'Your renewed licence is in review', advice: 'It will be reviewed by %{time}.' },
   },

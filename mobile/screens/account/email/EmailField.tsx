@@ -60,7 +60,7 @@ const useStyles = themed(({ tones }) => ({
     backgroundColor: tones.info.fill,
   },
   ink: { color: tones.info.textColor },
-  question: { flex: 1, textDecorationLine: 'underline' },
+  question: { flex: 1, minWidth: 0, textDecorationLine: 'underline' },
 }))
 
 export default EmailField
