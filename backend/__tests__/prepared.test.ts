@@ -62,8 +62,11 @@ test('an update changes just the columns that it is given', async () => {
   const { id } = await addUser(world, { rejectReason: 'Blurred' })
 
   const changed = await updateUser(world, id, { reviewedAt: NOW, rejectReason: undefined })
-  expect(changed).toMatchObject({ reviewedAt: NOW, rejectReason: 'Blurred' })
-  expect(await updateUser(world, id, { rejectReason: null })).toMatchObject({ reviewedAt: NOW, rejectReason: null })
+  expect(changed).toMatchObject({ reviewedAt: NOW.toISOString(), rejectReason: 'Blurred' })
+  expect(await updateUser(world, id, { rejectReason: null })).toMatchObject({
+    reviewedAt: NOW.toISOString(),
+    rejectReason: null,
+  })
 })
 
 test('an insert keeps arrays, JSON and defaults, and a JSON read gives them back', async () => {

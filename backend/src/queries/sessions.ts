@@ -1,12 +1,14 @@
+import type { Instant } from '@rental/rules'
 import { and, eq, inArray, isNull, lte, ne, or } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
+import { jsonObject } from '../db/json'
 import { prepared, type Placeholders } from '../db/prepared'
 import { sessions } from '../models/sessions'
 import { users } from '../models/users'
 import { first } from '../utils/rows'
 import { accountFields, isStaffSql, type Account } from './users'
 
-export type Caller = Account & { sessionId: string; secondStepAt: Date | null }
+export type Caller = Account & { sessionId: string; secondStepAt: Instant | null }
 
 export interface SessionRef {
   sessionId: string
@@ -15,14 +17,14 @@ export interface SessionRef {
 
 const selectCaller = prepared('caller_of_session', (db, { sessionId, userId }: Placeholders<SessionRef>) =>
   db
-    .select({ ...accountFields, sessionId: sessions.id, secondStepAt: sessions.secondStepAt })
+    .select({ caller: jsonObject({ ...accountFields, sessionId: sessions.id, secondStepAt: sessions.secondStepAt }) })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.id, sessionId), eq(users.id, userId))),
 )
 
-export const findCaller = async (scope: DbScope, session: SessionRef) =>
-  first<Caller>(await selectCaller(scope, session))
+export const findCaller = async (scope: DbScope, session: SessionRef): Promise<Caller | undefined> =>
+  first(await selectCaller(scope, session))?.caller
 
 /** Keeps the session from ending until the transaction does. Undefined if it has ended already. */
 export const findSessionForShare = async ({ db }: TransactionScope, id: string) =>

@@ -1,10 +1,10 @@
 import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
-import { jsonArray } from '../db/json'
+import { jsonArray, jsonObject } from '../db/json'
 import { identityDocuments, submissions } from '../models/submissions'
 import { users } from '../models/users'
 import { newId } from '../utils/ids'
-import { fullNameSql } from './users'
+import { fullNameSql, profileFields } from './users'
 
 const waitingSubmissionOf = (userId: string) => and(eq(submissions.userId, userId), isNull(submissions.approved))
 
@@ -32,7 +32,7 @@ export const listReviewQueue = ({ db }: DbScope, after: [submittedAt: Date, seq:
     : undefined
   return db
     .select({
-      user: users,
+      user: jsonObject(profileFields),
       submittedAt: submissions.submittedAt,
       seq: submissions.seq,
       photoKeys: jsonArray(imageKeys),

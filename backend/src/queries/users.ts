@@ -1,7 +1,8 @@
 import type { SavedCard } from '@rental/contract'
 import { isStaff, USER_ROLES } from '@rental/rules'
-import { eq, getTableColumns, inArray, sql, type SQLWrapper } from 'drizzle-orm'
+import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
+import { jsonObject } from '../db/json'
 import { prepared, type Placeholders } from '../db/prepared'
 import { bookings } from '../models/bookings'
 import { users, type UserRow } from '../models/users'
@@ -13,20 +14,44 @@ export const fullNameSql = sql<string | null>`${users}.first_name || ' ' || ${us
 export const fullNameOf = (userId: SQLWrapper | string | null) =>
   sql`(select ${fullNameSql} from ${users} where ${users.id} = ${userId})`
 
-const { passwordHash: _passwordHash, ...userColumns } = getTableColumns(users)
-
-/** A user as the use cases see one: with what they owe, and without the password hash. No reply holds it whole. */
-export const accountFields = {
-  ...userColumns,
-  balanceDue: sql`(
-    select coalesce(sum(owing.balance_due), 0) from ${bookings} owing
-    where owing.user_id = ${users}.id and owing.balance_due > 0
-  )`.mapWith(Number),
+/** What the use cases know of a user. It has no secret: neither the password's hash nor the processor's token. */
+export const profileFields = {
+  id: users.id,
+  email: users.email,
+  emailConfirmed: users.emailConfirmed,
+  firstName: users.firstName,
+  lastName: users.lastName,
+  phone: users.phone,
+  birthDate: users.birthDate,
+  role: users.role,
+  status: users.status,
+  rejectReason: users.rejectReason,
+  submittedAt: users.submittedAt,
+  reviewBy: users.reviewBy,
+  reviewedAt: users.reviewedAt,
+  renewing: users.renewing,
+  licenseExpiry: users.licenseExpiry,
+  createdAt: users.createdAt,
 }
 
-export const getAccount = async ({ db }: DbScope, id: string) =>
-  found(await db.select(accountFields).from(users).where(eq(users.id, id)))
+export const accountFields = {
+  ...profileFields,
+  pendingEmail: users.pendingEmail,
+  validatedName: users.validatedName,
+  card: users.card,
+  balanceDue: sql<number>`(
+    select coalesce(sum(owing.balance_due), 0) from ${bookings} owing
+    where owing.user_id = ${users}.id and owing.balance_due > 0
+  )`,
+}
 
+// Every signed-in request reads an account, and one JSON value is read faster than a column for each field.
+const account = jsonObject(accountFields)
+
+export const getAccount = async ({ db }: DbScope, id: string) =>
+  found(await db.select({ account }).from(users).where(eq(users.id, id))).account
+
+export type Profile = Pick<Account, keyof typeof profileFields>
 export type Account = Awaited<ReturnType<typeof getAccount>>
 
 export const findUserByEmail = async ({ db }: DbScope, email: string) =>
@@ -72,14 +97,15 @@ export const upsertUser = async ({ db }: DbScope, user: typeof users.$inferInser
   return found(saved).id
 }
 
-export const updateUser = async ({ db }: DbScope, id: string, changes: Partial<UserRow>) =>
-  found(
-    await db
-      .update(users)
-      .set({ ...changes, id })
-      .where(eq(users.id, id))
-      .returning(accountFields),
-  )
+/** Answers the account as changed. */
+export const updateUser = async ({ db }: DbScope, id: string, changes: Partial<UserRow>) => {
+  const changed = await db
+    .update(users)
+    .set({ ...changes, id })
+    .where(eq(users.id, id))
+    .returning({ account })
+  return found(changed).account
+}
 
 export const saveCard = prepared(
   'save_card',

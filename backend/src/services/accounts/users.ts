@@ -1,13 +1,11 @@
 import { isOldEnough, isStaff, MIN_AGE, type CalendarDate } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { UserRow } from '../../models/users'
-import { getAccount, type Account } from '../../queries/users'
+import { getAccount, type Account, type Profile } from '../../queries/users'
 import { invalid } from '../../utils/refusal'
 import type { Context } from '../dependencies'
 
-type Profile = Omit<UserRow, 'passwordHash'>
-
-export const awaitsReview = ({ status, renewing }: Profile) =>
+export const awaitsReview = ({ status, renewing }: Pick<Profile, 'status' | 'renewing'>) =>
   status === 'pending' || (status === 'approved' && renewing)
 
 export const toUser = (user: Profile) => ({
