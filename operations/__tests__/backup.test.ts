@@ -35,7 +35,7 @@ test('a running server backed up and restored into an empty one has the same row
   cleanUps.push(server.stop)
   const { renter, booking } = await rentACar(server, fakes)
   await eventually(async () => expect(await query(first.settings.DATABASE_URL, 'select from outbox')).toEqual([]))
-  const selfiePath = `/media/${renter.papers.selfieKey}`
+  const selfiePath = `/media/${renter.form.selfieKey}`
   const selfie = (await server.get(selfiePath, renter)).body
 
   const backup = join(first.folder, 'backup')

@@ -66,7 +66,7 @@ test('a car is rented through the real adapters, and the log and the photo folde
     { kind: 'hold', amount: 50_000 },
     { kind: 'charge', amount: 3420 },
   ])
-  await eventually(() => expect(fakes.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(3))
+  await eventually(() => expect(fakes.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(4))
 
   const { headers } = await server.get(`/admin/bookings?q=${RENTER.lastName}`, server.manager)
   await eventually(() =>
@@ -79,7 +79,7 @@ test('a car is rented through the real adapters, and the log and the photo folde
     ...Object.values(RENTER),
     RENTER_CARD.number,
     renter.token,
-    renter.papers.licenseNumber,
+    renter.form.licenseNumber,
     String(position.lng),
     PASSWORD,
   ]

@@ -3,6 +3,7 @@ import { URI } from 'otpauth'
 import { addApplicant, upload } from '../../../backend/__tests__/support/accounts'
 import { CARD, positionNear, tryToBook } from '../../../backend/__tests__/support/fixtures'
 import { GATEWAY_CARDS } from '../../../backend/__tests__/support/powerTranzBooks'
+import { eventually } from '../../../backend/__tests__/support/rentals'
 import { clientOf } from '../../../backend/__tests__/support/world'
 import { BUILT_COMMAND, runToEnd, startServer } from './production'
 
@@ -64,7 +65,7 @@ export const deployServer = async (settings, command = BUILT_COMMAND) => {
   return { ...server, manager: await signInStaff(server, credentials) }
 }
 
-export const addCarAndRenter = async (server, { traccar }) => {
+export const addCarAndRenter = async (server, { traccar, mail }) => {
   const create = (resource, body) => bodyOf(server.post(`/admin/${resource}`, server.manager, body))
   const station = await create('stations', STATION)
   const car = await create('cars', { ...CAR, stationId: station.id })
@@ -73,7 +74,10 @@ export const addCarAndRenter = async (server, { traccar }) => {
   const tracker = traccar.addTracker(car.deviceId, { lat: station.lat, lng: station.lng })
   await traccar.report(tracker)
 
+  mail.length = 0
   const renter = await addApplicant(server, RENTER)
+  const code = await eventually(() => mail.findLast(({ to }) => to === RENTER.email).text.match(/\d{6}/)[0])
+  await bodyOf(server.post('/me/email/confirm', renter, { code }))
   await bodyOf(server.post(`/reviews/${renter.id}/approve`, server.manager))
 
   /** An hour for 3,420, whose check-in opens in three seconds. */
