@@ -109,7 +109,7 @@ const LITERAL_TEXT = [
 ].map((selector) => ({ selector, message: 'Text lives in lang/, and is read with t().' }))
 
 const LATE_IMPORT = {
-  selector: "ImportExpression[source.value!='./pastWelcome']",
+  selector: "ImportExpression[source.value!='./lazyScreens']",
   message: 'A further script could be missing at the car, with no signal to fetch it.',
 }
 

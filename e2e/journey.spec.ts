@@ -20,7 +20,7 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await signUp(page)
     await submitDocuments(page)
     await expect(page.getByText(/5:00\sPM/)).toBeVisible()
-    expect(await demo.mail(NEWCOMER.email)).toEqual([])
+    await expect.poll(() => demo.mail(NEWCOMER.email)).toMatchObject([{ subject: 'Confirm your email address' }])
   })
 
   await test.step('an agent approves, and the email says so', async () => {
@@ -29,13 +29,15 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await signIn(office, 'agent@demo.test')
     await approve(office)
 
-    await expect.poll(() => demo.mail(NEWCOMER.email)).toHaveLength(1)
-    const [mail] = await demo.mail(NEWCOMER.email)
+    await expect.poll(() => demo.mail(NEWCOMER.email)).toHaveLength(2)
+    const [, mail] = await demo.mail(NEWCOMER.email)
     expect(mail.subject).toBe('Your account is validated: you can book a car')
-    for (const words of ['Hello New,', 'your account is approved', '31 Dec 2034']) {
+    for (const words of ['Hello New,', 'your account is approved', 'To confirm this address']) {
       expect(mail.text).toContain(words)
       expect(mail.html).toContain(words)
     }
+    // No code was typed, so the address is told nothing of the licence.
+    expect(mail.text + mail.html).not.toContain('2034')
     await page.reload()
   })
 

@@ -10,7 +10,7 @@ import { kilobytes, record } from './support/figures'
 import { expect, openApp, test } from './support/test'
 import { screenMeter } from './support/screenMeter'
 
-const SECOND_SCRIPT = '**/pastWelcome-*.js'
+const SECOND_SCRIPT = '**/lazyScreens-*.js'
 
 // `fetch` would unpack the answer.
 const bytesOnWire = async (url, encoding) => {

@@ -10,7 +10,7 @@ import DateTimeField from '@/components/DateTimeField'
 import { themes } from '@/config/theme'
 import { startCrashReports } from '@/device/crashReports'
 import { openSettings } from '@/device/settings'
-import { shareCsv } from '@/device/shareCsv'
+import { shareFile } from '@/device/shareFile'
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -98,7 +98,7 @@ describe('in a release build with Firebase', () => {
 })
 
 test('the ledger is written to a file and handed to the share sheet', async () => {
-  await shareCsv('ledger.csv', 'a,b')
+  await shareFile('ledger.csv', 'a,b', 'text/csv')
 
   expect(File.mock.results[0].value.write).toHaveBeenCalledWith('a,b')
   expect(shareAsync).toHaveBeenCalledWith(

@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react'
-import * as screens from './pastWelcome'
+import * as screens from './lazyScreens'
 
 interface Options {
   /** For a part of a screen, which shows nothing while it loads. */

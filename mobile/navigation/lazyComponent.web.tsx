@@ -9,7 +9,7 @@ const client = new QueryClient()
 
 const screensQuery = queryOptions({
   queryKey: ['screens'],
-  queryFn: () => import('./pastWelcome'),
+  queryFn: () => import('./lazyScreens'),
   // The browser may have the script cached. If not, the download resumes once it is online.
   networkMode: 'offlineFirst',
   retry: 3,

@@ -5,7 +5,7 @@ import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
-import { shareCsv } from '@/device/shareCsv'
+import { shareFile } from '@/device/shareFile'
 import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 import { fetchLedgerCsv } from '@/queries/office'
@@ -34,7 +34,7 @@ const Ledger = () => {
 
   const exportCsv = submit(async (period) => {
     const name = ['ledger', period.from, period.to].filter(Boolean).join('_')
-    await shareCsv(`${name}.csv`, BYTE_ORDER_MARK + (await fetchLedgerCsv(period)))
+    await shareFile(`${name}.csv`, BYTE_ORDER_MARK + (await fetchLedgerCsv(period)), 'text/csv')
   })
 
   return (
