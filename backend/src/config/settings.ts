@@ -2,6 +2,11 @@ export const PAGE_NAMES = ['terms', 'privacy', 'support', 'delete-account'] as c
 
 export type PageName = (typeof PAGE_NAMES)[number]
 
+/** The pages that a user accepts. Each text of them is kept. */
+export const VERSIONED_PAGES = ['terms', 'privacy'] as const
+
+export type VersionedPage = (typeof VERSIONED_PAGES)[number]
+
 /** What the app needs to know. Each entry point fills it in its own way. */
 export interface Settings {
   /** Signs tokens. */

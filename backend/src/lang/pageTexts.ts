@@ -3,9 +3,9 @@ import type { PageName } from '../config/settings'
 // The public pages' default texts, in Markdown. A name between double braces is filled from the rules or the settings.
 
 const terms = `
-These terms are the agreement between you and {{operatorName}}, of {{operatorAddress}} (VAT number {{vatNumber}}).
-You accept them when you create an account, and again with each booking. A booking keeps the version that was in force
-when you confirmed it.
+These terms are the agreement between you and {{operatorName}}, of {{operatorAddress}} (VAT number {{vatNumber}}). You
+accept them when you create an account, and again with each booking. A booking keeps the version that was in force when
+you confirmed it.
 
 ## Who can rent
 
@@ -16,8 +16,8 @@ when you confirmed it.
 
 ## Booking and price
 
-- A rental starts between {{minLeadMinutes}} minutes and {{maxLeadDays}} days ahead, and lasts at most
-  {{maxRentalDays}} days. Times are Guyana's.
+- A rental starts between {{minLeadMinutes}} minutes and {{maxLeadDays}} days ahead, and lasts at most {{maxRentalDays}}
+  days. Times are Guyana's.
 - Every started hour counts. Each 24 hours from the start cost their hours at the hourly rate, or the daily rate if that
   is less. Protection is priced by the day, and extras as the app shows.
 - Prices are in Guyanese dollars, with VAT at {{vatPercent}}%. You see the whole price before you confirm, and we charge
@@ -60,14 +60,15 @@ all of it.
 
 - Check-in opens {{checkInOpensMinutes}} minutes before the start. To check in, lock or unlock, you need a charged phone
   with a signal and its location on, within {{reachMetres}} metres of the car.
-- Photograph the car and mark any damage before you drive. You can add to that report until {{correctionMinutes}} minutes
-  after the first unlock. It is the record against which later damage is judged.
-- Bring the car back to its station, end the rental there, take the photos, put the key back and lock the car in the app.
+- Photograph the car and mark any damage before you drive. You can add to that report until {{correctionMinutes}}
+  minutes after the first unlock. It is the record against which later damage is judged.
+- Bring the car back to its station, end the rental there, take the photos, put the key back and lock the car in the
+  app.
 
 ## Using the car
 
-- Carry your licence, obey the law and lock the car whenever you leave it. Traffic and parking fines for the time of your
-  rental are yours to settle.
+- Carry your licence, obey the law and lock the car whenever you leave it. Traffic and parking fines for the time of
+  your rental are yours to settle.
 - Do not drive after alcohol or drugs, race, tow, carry passengers or goods for pay, or take the car out of Guyana.
 - Do not interfere with the car's tracker, which tells us where the car is.
 - After an accident, stop, call 913 if anyone is hurt, and tell the police on 911. After an accident, a theft or a
@@ -93,16 +94,16 @@ request, call {{supportPhone}} or write to that address.
 
 - **Your name, email, phone number and date of birth**, to run your account, check that you are at least {{minAge}}, and
   reach you. We keep your password only in a form from which it cannot be read.
-- **Photos of your ID and licence, the licence's number and expiry date, and your selfie**, to check that you are who you
-  say and may drive. A member of our staff compares the selfie with the ID. We use no face recognition. You consent to
-  this when you submit them, and can withdraw by deleting your account.
-- **Your card's brand, last four digits and expiry**, and a token from our payment processor, to take payments. The card's
-  number and security code pass through our server to the processor, and we store neither.
+- **Photos of your ID and licence, the licence's number and expiry date, and your selfie**, to check that you are who
+  you say and may drive. A member of our staff compares the selfie with the ID. We use no face recognition. You consent
+  to this when you submit them, and can withdraw by deleting your account.
+- **Your card's brand, last four digits and expiry**, and a token from our payment processor, to take payments. The
+  card's number and security code pass through our server to the processor, and we store neither.
 - **Your bookings, payments and receipts**, and the photos, readings and notes of each check-in and check-out, to carry
   out the rental, settle any dispute and keep our tax records.
-- **Your phone's position when you lock or unlock a car**, to show who opened it and from where. Your position also shows
-  nearby stations, and is checked at check-in and return, and we do not store those. We never follow your phone in the
-  background.
+- **Your phone's position when you lock or unlock a car**, to show who opened it and from where. Your position also
+  shows nearby stations, and is checked at check-in and return, and we do not store those. We never follow your phone in
+  the background.
 - **The car's position, odometer and fuel level**, from its tracker, to check returns, bill distance and find a missing
   car. We keep the latest position, and no route.
 - **Your sign-ins, a random code for each phone that you use, and its address for notifications**, to keep your account
@@ -127,8 +128,8 @@ We keep your account until you delete it. A photo that you upload and never use 
 
 Deletion removes your profile, document photos, saved card, recorded positions and unsent messages at once. These stay:
 
-- Bookings, payments, receipts and inspections, without your name, as our accounts and the cars' history. Your name, email
-  and phone number are also taken out of the notes and reasons on them.
+- Bookings, payments, receipts and inspections, without your name, as our accounts and the cars' history. Your name,
+  email and phone number are also taken out of the notes and reasons on them.
 - If your account was suspended: a keyed digest of your licence number. The number cannot be read from it. It only tells
   our agents when the same licence is used to sign up again.
 - Backups, until newer ones replace them.
@@ -140,8 +141,8 @@ Deletion removes your profile, document photos, saved card, recorded positions a
 - **Delete it.** Use Profile in the app, or [this page](delete-account).
 - **Object or complain.** Call or write to us. You can also go to Guyana's Data Protection Commissioner.
 
-Photos are stored encrypted, and only you and our staff can open yours. When this notice changes, the new version appears
-here, and the earlier ones stay readable.
+Photos are stored encrypted, and only you and our staff can open yours. When this notice changes, the new version
+appears here, and the earlier ones stay readable.
 `
 
 const support = `
@@ -150,9 +151,9 @@ ambulance on 913.
 
 ## The car does not unlock
 
-Stand within {{reachMetres}} metres of it, with location on, and try again. A car has {{commandSeconds}} seconds to answer.
-If it still does not, call us: we can try from the office, or move you to another car. You can also cancel in the app for
-a full refund.
+Stand within {{reachMetres}} metres of it, with location on, and try again. A car has {{commandSeconds}} seconds to
+answer. If it still does not, call us: we can try from the office, or move you to another car. You can also cancel in
+the app for a full refund.
 
 ## The car is not there
 
@@ -161,8 +162,8 @@ full refund.
 
 ## An accident or a breakdown
 
-Stop somewhere safe. After an accident, tell the police, photograph the scene, and note the other drivers, their plates and
-any witnesses. Then call us. Do not arrange repairs or towing yourself.
+Stop somewhere safe. After an accident, tell the police, photograph the scene, and note the other drivers, their plates
+and any witnesses. Then call us. Do not arrange repairs or towing yourself.
 
 ## I typed the wrong email address
 
@@ -170,28 +171,29 @@ Change it in the app, with your password. If someone else has signed up with you
 
 ## I forgot my password
 
-Tap "Forgot your password?" on the sign-in screen, and we email you a code. If you never confirmed your address, we also ask
-for the account's phone number. We never ask for a code by phone.
+Tap "Forgot your password?" on the sign-in screen, and we email you a code. If you never confirmed your address, we also
+ask for the account's phone number. We never ask for a code by phone.
 
 ## My licence is about to expire
 
-We remind you {{licenceReminderDays}} days ahead. Send the new one from Profile. You can still book on the old one while we
-look at it.
+We remind you {{licenceReminderDays}} days ahead. Send the new one from Profile. You can still book on the old one while
+we look at it.
 
 ## A charge looks wrong
 
-Each receipt is under My rentals, and the [terms](terms) list every charge. A deposit is a hold and not a charge, though a
-bank may take some days to show its release. Call us with the receipt's number.
+Each receipt is under My rentals, and the [terms](terms) list every charge. A deposit is a hold and not a charge, though
+a bank may take some days to show its release. Call us with the receipt's number.
 `
 
 const deleteAccount = `
-This deletes your account with {{operatorName}} at once, and cannot be undone. You can also do it in the app, under Profile.
+This deletes your account with {{operatorName}} at once, and cannot be undone. You can also do it in the app, under
+Profile.
 
 - **Removed:** your profile, the photos of your documents, your selfie, your saved card and your recorded positions.
 - **Kept, without your name:** receipts and the cars' inspection reports. The [privacy notice](privacy) has the details.
 
-You must first finish or cancel any booking, and pay any balance. If you have forgotten your password and no longer have the
-app, call us on {{supportPhone}}.
+You must first finish or cancel any booking, and pay any balance. If you have forgotten your password and no longer have
+the app, call us on {{supportPhone}}.
 `
 
 export const DEFAULT_PAGE_TEXTS: Record<PageName, string> = { terms, privacy, support, 'delete-account': deleteAccount }

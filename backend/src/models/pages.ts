@@ -1,10 +1,7 @@
 import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
+import { VERSIONED_PAGES } from '../config/settings'
 import { id, instant, sequence } from './columns'
 import { users } from './users'
-
-export const VERSIONED_PAGES = ['terms', 'privacy'] as const
-
-export type VersionedPage = (typeof VERSIONED_PAGES)[number]
 
 /** Every text of the terms and the privacy notice that has been in force. */
 export const pageVersions = pgTable(

@@ -1,6 +1,7 @@
 import { eq, or } from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
+import { prepared, type Placeholders } from '../db/prepared'
 import { bookings } from '../models/bookings'
 import { cars } from '../models/cars'
 import { commandSenders, lockCommands } from '../models/commands'
@@ -51,9 +52,9 @@ const staffActionsOfBooking = (db: Db) => {
 }
 
 /** One statement, so that its parts are of the same moment. */
-export const getBookingFile = async ({ db }: DbScope, id: string) => {
+const selectFile = prepared('booking_file', (db, { id }: Placeholders<{ id: string }>) => {
   const { email, phone, status, validatedName } = users
-  const rows = await db
+  return db
     .select({
       view: jsonObject(bookingFields),
       renterName: fullNameSql,
@@ -70,5 +71,6 @@ export const getBookingFile = async ({ db }: DbScope, id: string) => {
     .leftJoin(users, eq(users.id, bookings.userId))
     .leftJoin(receipts, eq(receipts.bookingId, bookings.id))
     .where(eq(bookings.id, id))
-  return found(rows)
-}
+})
+
+export const getBookingFile = async (scope: DbScope, id: string) => found(await selectFile(scope, { id }))

@@ -1,6 +1,7 @@
 import { and, desc, eq, lt, ne, not, sql } from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
+import { prepared, type Placeholders } from '../db/prepared'
 import { bookings } from '../models/bookings'
 import { inspections, type InspectionRow } from '../models/inspections'
 import { found } from '../utils/rows'
@@ -78,7 +79,11 @@ export const conditionFields = (db: Db) => ({
   earlier: jsonArray(earlierInspections(db)),
 })
 
-export const getCondition = async ({ db }: DbScope, bookingId: string) =>
-  found(await db.select(conditionFields(db)).from(bookings).where(eq(bookings.id, bookingId)))
+const selectCondition = prepared('condition', (db, { bookingId }: Placeholders<{ bookingId: string }>) =>
+  db.select(conditionFields(db)).from(bookings).where(eq(bookings.id, bookingId)),
+)
+
+export const getCondition = async (scope: DbScope, bookingId: string) =>
+  found(await selectCondition(scope, { bookingId }))
 
 export type Condition = Awaited<ReturnType<typeof getCondition>>

@@ -1,6 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm'
+import type { VersionedPage } from '../config/settings'
 import type { DbScope } from '../db/database'
-import { acceptances, pageVersions, type VersionedPage } from '../models/pages'
+import { acceptances, pageVersions } from '../models/pages'
 import { newId } from '../utils/ids'
 import { found } from '../utils/rows'
 

@@ -19,7 +19,7 @@ interface Notice {
 
 type Reviewed = Pick<UserRow, 'firstName' | 'lastName' | 'emailConfirmed'>
 
-/** An unconfirmed address gets a decision too, with the first name that the agent saw and nothing else of the person. */
+/** An unconfirmed address gets a decision too, with the first name that the agent saw and no other detail. */
 const decisionFor = (user: Reviewed, email: EmailContent): EmailContent => {
   if (user.emailConfirmed) {
     return email
