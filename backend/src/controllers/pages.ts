@@ -1,7 +1,7 @@
 import { formatPhone, signInForm, type api } from '@rental/contract'
 import { formatDate, guyanaDate } from '@rental/rules'
-import { t } from '../lang/i18n'
 import type { VersionedPage } from '../config/settings'
+import { t } from '../lang/i18n'
 import { getPageVersion, listPageVersions } from '../queries/pages'
 import { withPassword } from '../services/accounts/credentials'
 import { deleteAccountOf } from '../services/accounts/deletion'
