@@ -5,6 +5,8 @@ import { expect, openApp, test } from './support/test'
 const openList = async (page, demo, name) => {
   const fleet = await demo.signIn('fleet')
   await openApp(page, fleet)
+  // This answer moves the lists when it arrives, and a tap at that moment would miss.
+  await expect(page.getByText('Nothing needs attention.')).toBeVisible()
   await entry(page, name).click()
   return async (path, match) => (await demo.list(`/admin/${path}?limit=200`, fleet)).find(match)
 }
