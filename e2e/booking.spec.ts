@@ -262,9 +262,7 @@ test('a renewal that is in review is not asked for again, and its approval lets 
   demo,
 }) => {
   const renter = await demo.addRenter({ licenseExpiry: '2027-01-13' })
-  const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
-  const license = { licenseNumber: 'GY-123456', licenseExpiry: '2032-01-13' }
-  await demo.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, ...license })
+  await demo.sendDocuments(renter, '2032-01-13')
   await openApp(page, renter)
   await openStation(page)
   await chooseCar(page, TWO_DAYS)

@@ -82,6 +82,26 @@ test('Extend shows the latest possible end and the price, then charges the diffe
   expect((await demo.payments()).at(-1)).toMatchObject({ kind: 'charge', amount: 3990 })
 })
 
+test('Extend says when a renewal in review is what limits it, and goes further once that is approved', async ({
+  page,
+  demo,
+}) => {
+  const renter = await demo.addRenter({ licenseExpiry: '2027-01-14' })
+  await demo.startRental(renter)
+  await demo.sendDocuments(renter, '2032-01-14')
+  await openApp(page, renter)
+  await button(page, /Due back in/).click()
+  await button(page, 'Extend').click()
+
+  const notice = exactText(page, /in review\..*a rental must end by 14 Jan 2027/)
+  await expect(notice).toBeVisible()
+  await expect(page.getByRole('radio', { name: '+ 1 day' })).toHaveCount(0)
+
+  await demo.post(`/reviews/${renter.id}/approve`, await demo.signIn('agent'), {})
+  await expect(page.getByRole('radio', { name: '+ 1 day' })).toBeVisible()
+  await expect(notice).toBeHidden()
+})
+
 test('a deposit that the bank refused is approved in the app', async ({ page, demo }) => {
   const renter = await demo.signIn('renter')
   const booking = await demo.book(renter, { startAt: minutesOn(10 * 24 * 60) })

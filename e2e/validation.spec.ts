@@ -313,9 +313,7 @@ test.describe('the review', () => {
     const suspended = await demo.addRenter()
     await demo.post(`/admin/users/${suspended.id}/suspend`, await demo.signIn('fleet'), { reason: 'Unpaid damage' })
     const renter = await demo.addRenter({ firstName: 'Renewing', emailConfirmed: false })
-    const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
-    const license = { licenseNumber: 'GY-123456', licenseExpiry: '2032-02-01' }
-    await demo.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, ...license })
+    await demo.sendDocuments(renter, '2032-02-01')
     await openApp(page, await demo.signIn('agent'))
     await openReview(page, 'Renewing Renter')
 

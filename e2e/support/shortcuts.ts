@@ -97,6 +97,12 @@ export const shortcutsFor = (url) => {
       return newest()
     },
 
+    async sendDocuments(renter, licenseExpiry) {
+      const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
+      const license = { licenseNumber: 'GY-123456', licenseExpiry }
+      await api.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, ...license })
+    },
+
     /** A new renter who is `draft`, `pending`, `rejected` or, unless told otherwise, `approved` and confirmed. */
     async addRenter({
       emailConfirmed = true,
@@ -120,14 +126,7 @@ export const shortcutsFor = (url) => {
         await api.post('/me/email/confirm', renter, { code: await demo.codeSentTo(renter.email) })
       }
       if (status !== 'draft') {
-        const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
-        await api.post('/me/documents', renter, {
-          idCardKey,
-          licenseKey,
-          selfieKey,
-          licenseNumber: 'GY-123456',
-          licenseExpiry,
-        })
+        await demo.sendDocuments(renter, licenseExpiry)
       }
       if (status === 'approved' || status === 'rejected') {
         const decision = status === 'approved' ? 'approve' : 'reject'

@@ -33,9 +33,7 @@ export const browsing = async ({ page, checkScreen }, demo, now) => {
   await checkScreen('Configure', 'taken', 'is now taken')
   await demo.post(`/bookings/${id}/cancel`, other, {})
 
-  const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
-  const license = { licenseNumber: 'GY-123456', licenseExpiry: '2035-01-01' }
-  await demo.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, ...license })
+  await demo.sendDocuments(renter, '2035-01-01')
   await page.reload()
   await openStation(page)
   await chooseCar(page, { end: `${minutesOn(12 * 24 * 60, now).slice(0, 10)}T12:00` })

@@ -9,9 +9,7 @@ export const office = async ({ page, checkScreen, openThroughFailures }, demo, n
   const renter = await demo.addRenter({ firstName: 'Returned' })
   await demo.finishRental(renter, await demo.startRental(renter, { startAt: minutesOn(120, now) }))
   await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
-  const [idCardKey, licenseKey, selfieKey] = await demo.uploadPhotos(renter, 3)
-  const license = { licenseNumber: 'GY-123456', licenseExpiry: '2032-02-01' }
-  await demo.post('/me/documents', renter, { idCardKey, licenseKey, selfieKey, ...license })
+  await demo.sendDocuments(renter, '2032-02-01')
   await demo.patch('/demo/mail', null, { down: true })
   await demo.addRenter({ status: 'rejected', emailConfirmed: false })
   const fleet = await demo.signIn('fleet')
