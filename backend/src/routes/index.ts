@@ -2,9 +2,11 @@ import { attentionRoutes } from './attention'
 import { authRoutes } from './auth'
 import { bookingRoutes } from './bookings'
 import { carRoutes } from './cars'
+import { changeRoutes } from './changes'
 import { commandRoutes } from './commands'
 import { emailAddressRoutes } from './emailAddresses'
 import { extraRoutes } from './extras'
+import { helpRoutes } from './help'
 import { holidayRoutes } from './holidays'
 import { inspectionRoutes } from './inspections'
 import { ledgerRoutes } from './ledger'
@@ -33,6 +35,8 @@ export const routes = [
   ...paymentRoutes,
   ...rentalRoutes,
   ...inspectionRoutes,
+  ...changeRoutes,
+  ...helpRoutes,
   ...mediaRoutes,
   ...authRoutes,
   ...emailAddressRoutes,

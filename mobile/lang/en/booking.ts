@@ -1,4 +1,7 @@
+import { bookingDetail } from './bookingDetail'
+
 export const booking = {
+  ...bookingDetail,
   units: {
     days: { one: '1 day', other: '%{count} days' },
     hours: { one: '1 hour', other: '%{count} hours' },
@@ -179,38 +182,6 @@ export const booking = {
     bankTitle: 'Confirm with your bank',
     bankWaiting: 'Your bank has not approved the payment, so nothing is charged.',
     bankReopen: "Open the bank's check",
-  },
-  detail: {
-    title: 'Your booking',
-    mapLabel: 'Map of the way to the car',
-    carHere: 'Your car',
-    walk: '%{distance} away, about %{duration} on foot',
-    straightLine: '%{distance} away in a straight line',
-    beside: 'You are beside the car',
-    finding: 'Finding your position',
-    rough: 'Your position is too rough to give a distance.',
-    noLocation: 'Allow location to see the way to the car.',
-    circle: 'Check in within %{distance} of the car.',
-    carOut: 'The line leads to the station until the car is back.',
-    approveDeposit: 'Your bank did not allow the deposit hold. Approve it, so that the car can unlock.',
-    receipt: 'View receipt',
-    condition: 'Condition report',
-    terms: 'Rental terms that you accepted',
-    finalTotal: 'Final total',
-    refunded: 'Refund',
-    booked: 'Price as booked',
-  },
-  cancel: {
-    button: 'Cancel booking',
-    excusedButton: 'Cancel for a full refund',
-    freeUntil: 'Free until %{time}',
-    title: 'Cancel this booking?',
-    fee: 'Late cancellation fee',
-    refund: 'Refund to your card',
-    depositToo: 'The deposit hold is released too.',
-    confirm: 'Cancel and refund %{amount}',
-    keep: 'Keep booking',
-    done: 'Cancelled. %{amount} goes back to your card.',
   },
   extend: {
     title: 'Extend rental',

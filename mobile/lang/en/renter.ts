@@ -1,25 +1,7 @@
+import { myRentals } from './myRentals'
+
 export const renter = {
-  rentals: {
-    active: 'Active',
-    upcoming: 'Upcoming',
-    past: 'Past',
-    from: 'From',
-    until: 'Until',
-    emptyTitle: 'No rentals yet',
-    emptyAdvice: 'Pick a station on the map, and your booking will show here.',
-    suspendedTitle: 'Your account is suspended',
-    suspended: 'You can finish an active rental, but you cannot book another. Call support to talk about it.',
-  },
-  receipt: {
-    title: 'Receipt',
-    number: 'Number',
-    date: 'Date',
-    billedTo: 'Billed to',
-    noName: 'Deleted account',
-    vatNumber: 'VAT number %{number}',
-    booking: 'Booking details',
-    condition: 'Photos and condition',
-  },
+  ...myRentals,
   license: {
     expiresSoon: { title: 'Your licence expires on %{date}', advice: 'Renew it to book past that day.' },
     expired: { title: 'Your licence has expired', advice: 'Send the renewed one to book again.' },

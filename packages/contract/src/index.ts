@@ -3,6 +3,9 @@ import { accountsApi } from './endpoints/accounts'
 import { adminApi } from './endpoints/admin'
 import { bookingsApi } from './endpoints/bookings'
 import { catalogApi } from './endpoints/catalog'
+import { changesApi } from './endpoints/changes'
+import { helpApi } from './endpoints/help'
+import { inspectionsApi } from './endpoints/inspections'
 import { mediaApi } from './endpoints/media'
 import { officeApi } from './endpoints/office'
 import { pagesApi } from './endpoints/pages'
@@ -16,6 +19,9 @@ export * from './endpoints/accounts'
 export * from './endpoints/admin'
 export * from './endpoints/bookings'
 export * from './endpoints/catalog'
+export * from './endpoints/changes'
+export * from './endpoints/help'
+export * from './endpoints/inspections'
 export * from './endpoints/media'
 export * from './endpoints/office'
 export * from './endpoints/payments'
@@ -34,6 +40,9 @@ export const api = {
   ...bookingsApi,
   ...paymentsApi,
   ...rentalsApi,
+  ...changesApi,
+  ...helpApi,
+  ...inspectionsApi,
   ...officeApi,
 }
 

@@ -1,15 +1,30 @@
 import * as accounts from './accounts'
+import * as bookings from './bookings'
+import * as cars from './cars'
 import * as common from './common'
+import * as inspections from './inspections'
 import * as office from './office'
 import * as pages from './pages'
 import * as payments from './payments'
 import * as rentals from './rentals'
 
 export const en = {
-  refusals: { ...common.refusals, ...accounts.refusals, ...payments.refusals, ...rentals.refusals, ...office.refusals },
+  refusals: {
+    ...common.refusals,
+    ...accounts.refusals,
+    ...bookings.refusals,
+    ...payments.refusals,
+    ...cars.refusals,
+    ...inspections.refusals,
+    ...rentals.refusals,
+    ...office.refusals,
+  },
   common: common.texts,
   accounts: accounts.texts,
+  bookings: bookings.texts,
   payments: payments.texts,
+  cars: cars.texts,
+  inspections: inspections.texts,
   rentals: rentals.texts,
   office: office.texts,
   pages: pages.texts,

@@ -3,7 +3,8 @@ import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { amount, calendarDate, id, instant, oneOf, pageOf, pageQuery, paragraph, reason, wholeNumber } from '../fields'
 import { booking, receipt } from './bookings'
-import { auditedCommand, conditionReport, odometer } from './rentals'
+import { conditionReport, odometer } from './inspections'
+import { auditedCommand } from './rentals'
 
 export const STAFF_ACTIONS = ['lock', 'unlock', 'move', 'cancel', 'complete', 'refund', 'suspend', 'reinstate'] as const
 

@@ -1,0 +1,3 @@
+import type { Route } from './bind'
+
+export const helpRoutes: Route[] = []

@@ -1,0 +1,83 @@
+import { INSPECTION_PHASES, INSPECTION_SHOTS } from '@rental/rules'
+import * as z from 'zod'
+import { endpoint } from '../endpoint'
+import { allDifferent, id, instant, oneOf, paragraph, wholeNumber } from '../fields'
+import { t } from '../lang/i18n'
+
+export { carPartNames } from '../lang/carParts'
+
+const onOutline = z.number(t('offOutline')).min(0, t('offOutline')).max(1, t('offOutline'))
+
+/** On the car seen from above: `x` from its left side to its right, `y` from its front to its rear. */
+export const damage = z.object({ x: onOutline, y: onOutline, note: paragraph(300) })
+
+const damages = z.array(damage).max(50)
+
+export const odometer = wholeNumber(0, 9_999_999)
+
+export const readingsForm = z.object({ fuelPercent: wholeNumber(0, 100), odometer })
+
+const correction = z.object({
+  fuelPercent: z.int().nullable(),
+  odometer: z.int().nullable(),
+  damages,
+  createdAt: instant,
+})
+
+export const inspection = z.object({
+  id,
+  bookingId: id,
+  phase: z.enum(INSPECTION_PHASES),
+  photoKeys: z.array(id),
+  ...readingsForm.shape,
+  damages,
+  createdAt: instant,
+  corrections: z.array(correction),
+})
+
+export const conditionReport = z.object({
+  /** Marked in earlier rentals of the car. */
+  earlierDamages: z.array(damage),
+  checkIn: inspection.nullable(),
+  checkOut: inspection.nullable(),
+})
+
+export type Damage = z.input<typeof damage>
+export type Inspection = z.input<typeof inspection>
+export type ConditionReport = z.input<typeof conditionReport>
+
+export const inspectionsApi = {
+  conditionReport: endpoint({
+    method: 'get',
+    path: '/bookings/:id/condition',
+    summary: 'Earlier damage, and the inspections of this booking',
+    reply: conditionReport,
+  }),
+  inspect: endpoint({
+    method: 'post',
+    path: '/bookings/:id/inspections',
+    summary: 'Record an inspection. Sent again with the same photos, it answers the first',
+    body: readingsForm.extend({
+      phase: oneOf(INSPECTION_PHASES),
+      photoKeys: z
+        .array(id, t('photoCount'))
+        .length(INSPECTION_SHOTS.length, t('photoCount'))
+        .refine(allDifferent, t('photoRepeated')),
+      damages: damages.default([]),
+      /** The renter was asked again about an odometer figure that looks wrong, and stands by it. */
+      odometerConfirmed: z.boolean().default(false),
+    }),
+    status: 201,
+    reply: inspection,
+    refusals: { 409: ['wrong_state'] },
+  }),
+  correctInspection: endpoint({
+    method: 'post',
+    path: '/bookings/:id/corrections',
+    summary: 'Add to the check-in record, until 15 minutes after the first unlock',
+    body: readingsForm.partial().extend({ damages: damages.default([]) }),
+    status: 201,
+    reply: inspection,
+    refusals: { 409: ['wrong_state', 'too_late'] },
+  }),
+}
