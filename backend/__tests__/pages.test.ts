@@ -42,7 +42,7 @@ test('the terms give the figures of the rules and the settings', async () => {
     'VAT at 14%',
     'plus 15%',
     'free until 60 minutes',
-    'about 7 days',
+    'about 5 days',
     'DEMO-000000',
   ]) {
     expect(terms).toContain(words)
@@ -53,12 +53,12 @@ test('the terms give the figures of the rules and the settings', async () => {
 test('a changed figure makes a new version, and the old one stays readable', async () => {
   const before = await world.get('/terms')
   await world.setClock(minutesOn(48 * 60))
-  const server = await restartWith({ holdDays: 5 })
+  const server = await restartWith({ holdDays: 9 })
 
   const [now, old] = [await server.get('/terms'), await server.get(`/terms?version=${versionIn(before)}`)]
 
-  expect(wordsOf(now)).toMatch(/published on 14 Jan 2027.*about 5 days/)
-  expect(wordsOf(old)).toMatch(/no longer in force.*about 7 days/)
+  expect(wordsOf(now)).toMatch(/published on 14 Jan 2027.*about 9 days/)
+  expect(wordsOf(old)).toMatch(/no longer in force.*about 5 days/)
   expect(now.text).toContain(`?version=${versionIn(before)}`)
   expect(versionIn(await server.get('/privacy'))).toBe(versionIn(await world.get('/privacy')))
   expect((await server.get('/terms?version=unknown')).status).toBe(404)
@@ -76,7 +76,7 @@ test('sign-up, Submit and Confirm each record the version that was accepted, and
     { occasion: 'sign_up', page: 'privacy', version: privacy, acceptedAt },
     { occasion: 'documents', page: 'privacy', version: privacy, acceptedAt },
   ])
-  const later = await restartWith({ holdDays: 5 })
+  const later = await restartWith({ holdDays: 9 })
   const { body } = await later.get(`/bookings/${booking.id}`).auth(renter.token, { type: 'bearer' })
   expect(body).toMatchObject({ termsVersion: terms, createdAt: acceptedAt })
 })

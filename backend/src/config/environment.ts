@@ -1,5 +1,6 @@
 import { email, phone } from '@rental/contract'
 import * as z from 'zod'
+import { DEFAULT_HOLD_DAYS } from './settings'
 
 const NOT_SET = 'is not set'
 
@@ -88,7 +89,7 @@ const variables = databaseEnvironment.extend({
   POWERTRANZ_GATEWAY_KEY: text.optional(),
   POWERTRANZ_3DS: oneOf('on', 'off').default('on'),
   POWERTRANZ_TIMEOUT_SECONDS: whole(1, 120).optional(),
-  HOLD_DAYS: whole(3, 60).default(7),
+  HOLD_DAYS: whole(3, 60).default(DEFAULT_HOLD_DAYS),
 
   TRACCAR_URL: webAddress,
   TRACCAR_TOKEN: text,

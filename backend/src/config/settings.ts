@@ -31,3 +31,6 @@ export interface Settings {
 }
 
 export const BCRYPT_COST = 11
+
+/** Under Visa's rules, a hold that the merchant places lasts this long. */
+export const DEFAULT_HOLD_DAYS = 5
