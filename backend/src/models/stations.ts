@@ -5,6 +5,7 @@ export const stations = pgTable('stations', {
   ...catalogRecord(),
   name: text().notNull(),
   address: text().notNull(),
+  bayNote: text(),
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   returnRadiusM: integer().notNull().default(100),

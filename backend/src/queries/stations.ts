@@ -13,6 +13,7 @@ export const stationFields = {
   id: stations.id,
   name: stations.name,
   address: stations.address,
+  bayNote: stations.bayNote,
   lat: stations.lat,
   lng: stations.lng,
   returnRadiusM: stations.returnRadiusM,

@@ -11,6 +11,8 @@ export const station = z.object({
   id,
   name: z.string(),
   address: z.string(),
+  /** How to find the bays on arrival. It is public, so it never says where a key is kept. */
+  bayNote: z.string().nullable(),
   lat: z.number(),
   lng: z.number(),
   returnRadiusM: z.int(),

@@ -1,0 +1,1 @@
+ALTER TABLE "stations" ADD COLUMN "bay_note" text;
