@@ -1,6 +1,15 @@
 import type { adminApi, api } from '@rental/contract'
+import { distanceM, soonestStart } from '@rental/rules'
 import { countCarsAtStation } from '../queries/cars'
-import { archiveStation, insertStation, listAllStations, listStationPins, updateStation } from '../queries/stations'
+import {
+  archiveStation,
+  getStation,
+  insertStation,
+  listAllStations,
+  listNearestWithFreeCars,
+  listStationPins,
+  updateStation,
+} from '../queries/stations'
 import { searchPeriod } from '../services/bookings/offers'
 import { pageBySequence } from '../utils/paging'
 import { conflict } from '../utils/refusal'
@@ -8,9 +17,20 @@ import type { Controller } from './controller'
 
 type Admin = typeof adminApi.stations
 
+const NEARBY_STATIONS = 5
+
 export const listPins: Controller<typeof api.stations> = (deps, caller, { query }) => {
-  const period = searchPeriod(deps.clock.now())
-  return pageBySequence(query, (range) => listStationPins(deps, { userId: caller?.id ?? null, ...range, ...period }))
+  const now = deps.clock.now()
+  const period = searchPeriod(now, { startAt: query.from && soonestStart(now) })
+  const search = { userId: caller?.id ?? null, changing: null, ...period }
+  return pageBySequence(query, (range) => listStationPins(deps, { ...range, ...search }))
+}
+
+export const listNearby: Controller<typeof api.nearbyStations> = async (deps, caller, { params, query }) => {
+  const search = { userId: caller?.id ?? null, changing: query.changing, ...searchPeriod(deps.clock.now(), query) }
+  const origin = await getStation(deps, params.id)
+  const nearest = await listNearestWithFreeCars(deps, origin, search, NEARBY_STATIONS)
+  return { items: nearest.map((station) => ({ ...station, distanceM: distanceM(origin, station) })), next: null }
 }
 
 export const list: Controller<Admin['list']> = (deps, _caller, { query }) =>

@@ -1,5 +1,6 @@
-import { and, count, eq, gt, sql } from 'drizzle-orm'
-import type { DbScope, TransactionScope } from '../db/database'
+import type { Point } from '@rental/rules'
+import { and, count, eq, gt, ne, sql } from 'drizzle-orm'
+import type { Db, DbScope, TransactionScope } from '../db/database'
 import { limitFrom, prepared, type Placeholders } from '../db/prepared'
 import { cars } from '../models/cars'
 import { stations } from '../models/stations'
@@ -22,14 +23,17 @@ export const stationFields = {
 
 type NewStation = Omit<typeof stations.$inferInsert, 'id'>
 
-export const listStationPins = prepared('station_pins', (db, args: Placeholders<CarSearch & PageRange>) => {
-  // Counted in one pass. Asked station by station, the planner may read the whole fleet for each.
-  const free = db
+// Counted in one pass. Asked station by station, the planner may read the whole fleet for each.
+const freeCarCounts = (db: Db, search: CarSearch | Placeholders<CarSearch>) =>
+  db
     .select({ stationId: cars.stationId, total: count().as('total') })
     .from(cars)
-    .where(and(carInService, carFreeInFleet(args)))
+    .where(and(carInService, carFreeInFleet(search)))
     .groupBy(cars.stationId)
     .as('free')
+
+export const listStationPins = prepared('station_pins', (db, args: Placeholders<CarSearch & PageRange>) => {
+  const free = freeCarCounts(db, args)
   return db
     .select({ ...stationFields, seq: stations.seq, availableCars: sql`coalesce(${free.total}, 0)`.mapWith(Number) })
     .from(stations)
@@ -38,6 +42,26 @@ export const listStationPins = prepared('station_pins', (db, args: Placeholders<
     .orderBy(stations.seq)
     .limit(limitFrom(args))
 })
+
+/** Grows with the distance over the globe, so it sorts as `distanceM` does. */
+const haversine = ({ lat, lng }: Point) => sql`sind((${stations.lat} - ${lat}) / 2) ^ 2
+  + cosd(${stations.lat}) * cosd(${lat}) * sind((${stations.lng} - ${lng}) / 2) ^ 2`
+
+export const listNearestWithFreeCars = (
+  { db }: DbScope,
+  origin: Point & { id: string },
+  search: CarSearch,
+  take: number,
+) => {
+  const free = freeCarCounts(db, search)
+  return db
+    .select({ ...stationFields, availableCars: free.total })
+    .from(stations)
+    .innerJoin(free, eq(free.stationId, stations.id))
+    .where(and(stationOpen, ne(stations.id, origin.id)))
+    .orderBy(haversine(origin), stations.seq)
+    .limit(take)
+}
 
 export const listAllStations = ({ db }: DbScope, { after, take }: PageRange) =>
   db

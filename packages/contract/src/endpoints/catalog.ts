@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { amount, id, instant, pageOf, pageQuery } from '../fields'
+import { amount, id, instant, oneOf, pageOf, pageQuery } from '../fields'
 
 export const TRANSMISSIONS = ['manual', 'auto'] as const
 export const FUELS = ['petrol', 'diesel', 'hybrid', 'electric'] as const
@@ -64,15 +64,26 @@ export const extra = z.object({
 
 const stationPin = station.extend({ availableCars: z.int() })
 
+/** `distanceM` is from the station that was asked about, in a straight line. */
+const nearbyStation = stationPin.extend({ distanceM: z.int() })
+
 export type Station = z.input<typeof station>
 export type StationPin = z.input<typeof stationPin>
+export type NearbyStation = z.input<typeof nearbyStation>
 export type Car = z.input<typeof car>
 export type TakenCar = z.input<typeof takenCar>
 export type ProtectionPlan = z.input<typeof protectionPlan>
 export type Extra = z.input<typeof extra>
 
 /** With no times: the earliest possible hour. */
-const periodQuery = pageQuery.extend({ startAt: instant.optional(), endAt: instant.optional() })
+const search = z.object({
+  startAt: instant.optional(),
+  endAt: instant.optional(),
+  /** A booking that the caller is changing. Its own slot does not count as taken. */
+  changing: id.optional(),
+})
+
+const periodQuery = pageQuery.extend(search.shape)
 
 export const catalogApi = {
   stations: endpoint({
@@ -80,8 +91,19 @@ export const catalogApi = {
     path: '/stations',
     access: 'anyone',
     summary: 'Stations, with the cars that can be booked for the earliest hour',
-    query: pageQuery,
+    query: pageQuery.extend({
+      /** `soonest` counts the hour from the five-minute mark that the app offers first. */
+      from: oneOf(['soonest']).optional(),
+    }),
     reply: pageOf(stationPin),
+  }),
+  nearbyStations: endpoint({
+    method: 'get',
+    path: '/stations/:id/nearby',
+    access: 'anyone',
+    summary: 'The five nearest other stations that have a car free for a time, nearest first',
+    query: search,
+    reply: pageOf(nearbyStation),
   }),
   freeCars: endpoint({
     method: 'get',
