@@ -161,7 +161,12 @@ export default defineConfig(
   },
   barImports(
     ['packages/rules/src/**'],
-    [{ regex: '^(?!\\./|moment$)', message: 'The rules are pure: they import only each other and moment.' }],
+    [
+      {
+        regex: '^(?!\\./|moment$|@noble/hashes/)',
+        message: 'The rules are pure: they import only each other, moment and a hash.',
+      },
+    ],
   ),
   barImports(
     ['packages/{contract,i18n}/src/**'],
