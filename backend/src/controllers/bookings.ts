@@ -7,6 +7,7 @@ import {
   periodProblem,
   priceRental,
   renterCanCancel,
+  termsDigest,
 } from '@rental/rules'
 import { t } from '../lang/i18n'
 import { bookingForUpdate } from '../queries/bookings'
@@ -39,8 +40,8 @@ export const show: Controller<typeof api.booking> = async (deps, caller, { param
 
 export const quote: Controller<typeof api.quote> = async (deps, _caller, { body }) => {
   refusePeriod(periodProblem(body, deps.clock.now()))
-  const { terms } = await getOffer(deps, body)
-  return priceRental(terms, body)
+  const offer = await getOffer(deps, body)
+  return { ...priceRental(offer.terms, body), termsDigest: termsDigest(offer) }
 }
 
 const payForBooking = (deps: Dependencies, caller: Caller, request: PaymentRequest) =>
@@ -84,7 +85,7 @@ export const cancel: Controller<typeof api.cancel> = async (deps, caller, { para
 
 export const showExtensionLimit: Controller<typeof api.extensionLimit> = async (deps, caller, { params }) => {
   const booking = await getOwnBooking(deps, caller, params.id)
-  return { latestEndAt: await findLatestEnd(deps, caller, booking) }
+  return { latestEndAt: await findLatestEnd(deps, caller, booking), limitedBy: 'other' }
 }
 
 export const quoteExtension: Controller<typeof api.extensionQuote> = async (deps, caller, { params, body }) =>

@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES, DEPOSIT_STATES, type Terms } from '@rental/rules'
+import { BOOKING_STATUSES, CAR_PROBLEMS, DEPOSIT_STATES, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core'
 import { cars } from './cars'
@@ -38,6 +38,10 @@ export const bookings = pgTable(
     depositHoldId: text(),
     depositState: text({ enum: DEPOSIT_STATES }).notNull(),
     depositDueAt: instant(),
+    /** Staff made the rental free. */
+    waived: boolean().notNull().default(false),
+    freeCancellationOver: boolean().notNull().default(false),
+    timesLate: integer().notNull().default(0),
 
     checkInStartedAt: instant(),
     checkedInAt: instant(),
@@ -46,7 +50,13 @@ export const bookings = pgTable(
     checkedOutAt: instant(),
     kmStart: integer(),
     kmEnd: integer(),
+    /** The excuse that lasts. A renter is also excused for as long as their car cannot serve them. */
     excused: boolean().notNull().default(false),
+    unlockFailed: boolean().notNull().default(false),
+    carReplaced: boolean().notNull().default(false),
+    returnsUndone: integer().notNull().default(0),
+    /** What the renter was last told is wrong with their car. */
+    toldProblem: text({ enum: CAR_PROBLEMS }),
     odometerInDoubt: boolean().notNull().default(false),
   },
   (table) => [

@@ -49,11 +49,17 @@ export const slotBlocks = (
   select own.id from ${attempts} own where own.user_id = ${userId} and own.state = 'challenge'
 ))`
 
-/** A visitor has no `userId`. */
-export type CarSearch = AvailabilityArgs & { userId: string | null }
+export interface CarSearch extends AvailabilityArgs {
+  /** A visitor has none. */
+  userId: string | null
+  /** A booking that the user is changing, which is not in their own way either. */
+  changing?: string | null
+}
 
-const slotOverlaps = ({ startAt, endAt, userId }: Given<CarSearch>) =>
-  sql`${slots.endAt} > ${startAt} and ${slots.startAt} < ${endAt} and ${slotBlocks(userId)}`
+const slotOverlaps = ({ startAt, endAt, userId, changing = null }: Given<CarSearch>) =>
+  sql`${slots.endAt} > ${startAt} and ${slots.startAt} < ${endAt} and ${slotBlocks(userId)} and (${slots.bookingId} = (
+    select own.id from ${bookings} own where own.id = ${changing} and own.user_id = ${userId}
+  )) is not true`
 
 /** Looks up each car's own slots, which suits one station. */
 export const carFree = (search: Given<CarSearch>) => sql`not ${carBlockedAsOverdue(search)} and (

@@ -1,19 +1,47 @@
 import type { Booking } from '@rental/contract'
-import type { BookingStatus } from '@rental/rules'
+import type { BookingStatus, CarFacts } from '@rental/rules'
 import { and, desc, eq, sql } from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { jsonObject } from '../db/json'
 import { limitFrom, prepared, type Placeholders } from '../db/prepared'
+import { attempts } from '../models/attempts'
 import { bookings } from '../models/bookings'
 import { cars } from '../models/cars'
+import { ledger, ledgerOutcomes } from '../models/ledger'
 import { stations } from '../models/stations'
 import { found } from '../utils/rows'
+import { stationOpen } from './availability'
 import { carSummaryFields } from './cars'
 import { isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 import { stationFields } from './stations'
 
-// The API's `carBack` is about a renter who waits for the car, so it is true of any booking that is not confirmed.
-const carBack = sql<boolean>`(not ${isConfirmedSql} or ${isCarBackSql})`
+const carFactsFields = {
+  stationId: cars.stationId,
+  archived: cars.archived,
+  inMaintenance: cars.inMaintenance,
+  awaySince: sql`null`,
+  stationOpen,
+  activeBooking: sql`(
+    select json_build_object('id', id, 'status', status, 'endAt', end_at, 'actualEndAt', actual_end_at)
+    from ${bookings} other where other.car_id = ${cars}.id and other.status = 'active'
+  )`,
+}
+
+// Only a renter who waits for the car can be let down by it.
+const carFacts = sql<CarFacts | null>`case when ${isConfirmedSql} then ${jsonObject(carFactsFields)} end`
+
+// What a refused attempt took and gave back is no part of the booking, so it counts in neither sum.
+const paidTotal = sql<number>`(
+  select coalesce(sum(taken.amount), 0) from ${ledger} taken
+  where taken.booking_id = ${bookings}.id and taken.kind in ('charge', 'capture')
+    and (select succeeded from ${ledgerOutcomes} where movement_id = taken.id)
+    and coalesce((select state = 'succeeded' from ${attempts} where id = taken.attempt_id), true)
+)`
+
+const refundedTotal = sql<number>`(
+  select coalesce(sum(back.amount), 0) from ${ledger} back
+  where back.booking_id = ${bookings}.id and back.kind = 'refund' and back.attempt_id is null
+)`
 
 const lastReport = jsonObject({
   position: {
@@ -25,10 +53,9 @@ const lastReport = jsonObject({
   locked: cars.locked,
 })
 
-/** Where the car is shows only on an open booking, and never while someone else has it. */
-const carState = sql<Booking['carState']>`case when ${isOpenSql} and ${carBack} then ${lastReport} end`
+const carState = sql<Booking['carState']>`case when ${isOpenSql} then ${lastReport} end`
 
-/** What a renter may know of their booking. The query must join `bookingCar` and `bookingStation`. */
+/** What `toBookingReply` makes a renter's booking from. The query must join `bookingCar` and `bookingStation`. */
 export const bookingFields = {
   id: bookings.id,
   userId: bookings.userId,
@@ -43,7 +70,12 @@ export const bookingFields = {
   createdAt: bookings.createdAt,
   quotedTotal: bookings.quotedTotal,
   finalTotal: bookings.finalTotal,
+  paidTotal,
+  refundedTotal,
   balanceDue: bookings.balanceDue,
+  waived: bookings.waived,
+  freeCancellationOver: bookings.freeCancellationOver,
+  timesLate: bookings.timesLate,
   paymentId: bookings.paymentId,
   depositHoldId: bookings.depositHoldId,
   depositState: bookings.depositState,
@@ -56,10 +88,14 @@ export const bookingFields = {
   kmStart: bookings.kmStart,
   kmEnd: bookings.kmEnd,
   excused: bookings.excused,
+  unlockFailed: bookings.unlockFailed,
+  carReplaced: bookings.carReplaced,
+  returnsUndone: bookings.returnsUndone,
   odometerInDoubt: bookings.odometerInDoubt,
   car: carSummaryFields,
   station: stationFields,
-  carBack,
+  carBack: sql<boolean>`(not ${isConfirmedSql} or ${isCarBackSql})`,
+  carFacts,
   carState,
 }
 

@@ -5,6 +5,7 @@ import { prepared, type Placeholders } from '../db/prepared'
 import { bookingExtras, bookings, slots, type BookingRow } from '../models/bookings'
 import { cars } from '../models/cars'
 import { reminders } from '../models/reminders'
+import { stations } from '../models/stations'
 import { conflict } from '../utils/refusal'
 import { first, found } from '../utils/rows'
 import { isActiveSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
@@ -20,6 +21,17 @@ export const getBooking = async ({ db }: DbScope, id: string) =>
 /** Every change to a booking starts here, so that two changes never interleave. */
 export const bookingForUpdate = async ({ db }: TransactionScope, id: string) =>
   found(await db.select().from(bookings).where(eq(bookings.id, id)).for('no key update'))
+
+export const bookingWithStationForUpdate = async ({ db }: TransactionScope, id: string) =>
+  found(
+    await db
+      .select({ booking: bookings, station: stations })
+      .from(bookings)
+      // A left join keeps the row if the booking changed its station while this waited for it.
+      .leftJoin(stations, eq(stations.id, bookings.stationId))
+      .where(eq(bookings.id, id))
+      .for('no key update', { of: bookings }),
+  )
 
 export const bookingsOfUserForUpdate = ({ db }: TransactionScope, userId: string) =>
   db

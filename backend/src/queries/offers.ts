@@ -8,9 +8,10 @@ import { protectionPlans } from '../models/protectionPlans'
 import { stations } from '../models/stations'
 import { first } from '../utils/rows'
 import { carBlockedAsOverdue, carOnSale, type AvailabilityArgs } from './availability'
-import { rateFields } from './cars'
+import { carSummaryFields, rateFields } from './cars'
 import { extraFields } from './extras'
 import { planFields, planOnSale } from './protectionPlans'
+import { stationFields } from './stations'
 
 interface OfferArgs extends AvailabilityArgs {
   carId: string
@@ -27,7 +28,8 @@ export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) 
     .where(sql`${extras.id} = any(${args.extraIds}::text[]) and not ${extras.archived}`)
   return db
     .select({
-      stationId: cars.stationId,
+      car: carSummaryFields,
+      station: stationFields,
       rates: rateFields,
       plan: { name, pricePerDay, deductible, deposit },
       extras: jsonArray(chosenExtras),

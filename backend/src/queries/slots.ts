@@ -1,4 +1,5 @@
-import { and, eq, gt, sql, type SQL } from 'drizzle-orm'
+import { timeOutside, type Period } from '@rental/rules'
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm'
 import { brokenConstraint, type DbScope, type TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
 import { slots, type BookingRow } from '../models/bookings'
@@ -7,16 +8,45 @@ import { conflict } from '../utils/refusal'
 import { first, hasRows } from '../utils/rows'
 import { carInService, slotBlocks } from './availability'
 
-type Reservation = Omit<typeof slots.$inferSelect, 'bookingId'>
+interface Slot extends Period {
+  id: string
+  carId: string
+  bookingId: string | null
+}
+
+export interface Reservation extends Period {
+  carId: string
+  /** The time for which the booking that is being changed has this car already. */
+  except?: Period
+}
 
 // Plain inserts that overlap can deadlock on the exclusion constraint. With this clause the loser simply gets no row.
-const insertSlot = prepared('insert_reservation', (db, { id, carId, startAt, endAt }: Placeholders<Reservation>) =>
-  db.insert(slots).values({ id, carId, startAt, endAt }).onConflictDoNothing().returning({ id: slots.id }),
+const insertSlot = prepared('insert_slot', (db, { id, carId, startAt, endAt, bookingId }: Placeholders<Slot>) =>
+  db.insert(slots).values({ id, carId, startAt, endAt, bookingId }).onConflictDoNothing().returning({ id: slots.id }),
 )
 
+/** A change that adds time both before and after its booking needs a second slot. */
+const secondSlotId = (id: string) => `${id}+`
+
+export const deleteReservation = async ({ db }: DbScope, id: string) => {
+  await db.delete(slots).where(inArray(slots.id, [id, secondSlotId(id)]))
+}
+
 /** False if the car is taken for some of that time. */
-export const insertReservation = async (scope: DbScope, reservation: Reservation) =>
-  hasRows(await insertSlot(scope, reservation))
+export const insertReservation = async (scope: DbScope, reservation: Reservation & { id: string }) => {
+  const { id, carId, except } = reservation
+  const parts = except ? timeOutside(reservation, except) : [reservation]
+  for (const [index, { startAt, endAt }] of parts.entries()) {
+    const slot = { id: index === 0 ? id : secondSlotId(id), carId, startAt, endAt, bookingId: null }
+    if (!hasRows(await insertSlot(scope, slot))) {
+      if (index > 0) {
+        await deleteReservation(scope, id)
+      }
+      return false
+    }
+  }
+  return true
+}
 
 /** The reservation becomes the booking's slot, so the car is never free in between. */
 export const assignReservation = prepared(
@@ -24,10 +54,6 @@ export const assignReservation = prepared(
   (db, { id, bookingId }: Placeholders<{ id: string; bookingId: string }>) =>
     db.update(slots).set({ bookingId }).where(eq(slots.id, id)),
 )
-
-export const deleteReservation = async ({ db }: DbScope, id: string) => {
-  await db.delete(slots).where(eq(slots.id, id))
-}
 
 export const deleteSlotsOfBooking = async ({ db }: DbScope, bookingId: string) => {
   await db.delete(slots).where(eq(slots.bookingId, bookingId))

@@ -23,7 +23,7 @@ export const OPEN_STATUSES = BOOKING_STATUSES.filter(isOpen)
 export interface BookingState extends Period {
   status: BookingStatus
   checkInStartedAt: Instant | null
-  /** We let the renter down: an unlock failed, or the car was not back at the start. */
+  /** We let the renter down: an unlock failed, or the car could not serve them. */
   excused: boolean
 }
 
@@ -58,7 +58,8 @@ export const isDriving = ({ status, actualEndAt }: Omit<RentalState, 'endAt'>) =
 
 export const isOverdue = (booking: RentalState, now: Instant) => isDriving(booking) && isBefore(booking.endAt, now)
 
-export const mayExtend = (booking: RentalState, now: Instant) => isDriving(booking) && !isOverdue(booking, now)
+export const mayExtend = (booking: RentalState & { waived?: boolean }, now: Instant) =>
+  isDriving(booking) && !isOverdue(booking, now) && !booking.waived
 
 /** Whether no other booking has the car. `activeBooking` is the car's active booking, if it has one. */
 export const isCarBack = (booking: { id: string }, activeBooking: { id: string } | null) =>

@@ -1,3 +1,5 @@
+import { sha256 } from '@noble/hashes/sha2'
+import { bytesToHex } from '@noble/hashes/utils'
 import { HOUR_MS } from './limits'
 import { sum, taxed, type Totals } from './money'
 import { msBetween, type Instant, type Period } from './time'
@@ -23,6 +25,10 @@ export interface Terms {
   rates: Rates
   plan: { name: string; pricePerDay: number; deductible: number; deposit: number }
   extras: ChosenExtra[]
+  /** After a renter takes a replacement car, hours beyond those paid for are at that car's rates. Earliest first. */
+  laterRates?: { afterHours: number; rates: Rates }[]
+  /** What had been paid, before VAT, at a change that came too late for a refund. The price never falls below it. */
+  minSubtotal?: number
 }
 
 export interface Quote extends Totals {
@@ -31,6 +37,8 @@ export interface Quote extends Totals {
   base: number
   protection: number
   extras: { extraId: string; qty: number; lineTotal: number }[]
+  /** The line that brings the subtotal up to `minSubtotal`. Left out when there is none. */
+  notRefunded?: number
   deposit: number
   kmAllowed: number
 }
@@ -42,16 +50,36 @@ const blockPrice = (rates: Rates, hours: number) => Math.min(hours * rates.hourl
 export const basePrice = (rates: Rates, hours: number) =>
   Math.floor(hours / 24) * blockPrice(rates, 24) + blockPrice(rates, hours % 24)
 
-export const priceRental = ({ rates, plan, extras }: Terms, { startAt, endAt }: Period): Quote => {
+const daysOf = (hours: number) => Math.ceil(hours / 24)
+
+/** Adds up something that grows with the hours, each stretch of them at its own rates. */
+const overStretches = (
+  { rates, laterRates = [] }: Terms,
+  hours: number,
+  upTo: (rates: Rates, hours: number) => number,
+) => {
+  const stretches = [{ afterHours: 0, rates }, ...laterRates].filter(({ afterHours }) => afterHours < hours)
+  return sum(
+    stretches.map(
+      (stretch, index) =>
+        upTo(stretch.rates, stretches[index + 1]?.afterHours ?? hours) - upTo(stretch.rates, stretch.afterHours),
+    ),
+  )
+}
+
+export const priceRental = (terms: Terms, { startAt, endAt }: Period): Quote => {
+  const { plan, extras, minSubtotal = 0 } = terms
   const hours = startedHours(startAt, endAt)
-  const days = Math.max(1, Math.ceil(hours / 24))
-  const base = basePrice(rates, hours)
+  const days = Math.max(1, daysOf(hours))
+  const base = overStretches(terms, hours, basePrice)
   const protection = plan.pricePerDay * days
   const lines = extras.map(({ extraId, qty, unitPrice, perDay }) => ({
     extraId,
     qty,
     lineTotal: unitPrice * qty * (perDay ? days : 1),
   }))
+  const net = base + protection + sum(lines.map((line) => line.lineTotal))
+  const kmIncluded = overStretches(terms, Math.max(1, hours), (rates, upTo) => rates.kmPerDayIncluded * daysOf(upTo))
 
   return {
     hours,
@@ -59,9 +87,10 @@ export const priceRental = ({ rates, plan, extras }: Terms, { startAt, endAt }: 
     base,
     protection,
     extras: lines,
-    ...taxed(base + protection + sum(lines.map((line) => line.lineTotal))),
+    ...(net < minSubtotal && { notRefunded: minSubtotal - net }),
+    ...taxed(Math.max(net, minSubtotal)),
     deposit: plan.deposit,
-    kmAllowed: rates.kmPerDayIncluded * days + sum(extras.map((extra) => extra.qty * (extra.kmPerUnit ?? 0))),
+    kmAllowed: kmIncluded + sum(extras.map((extra) => extra.qty * (extra.kmPerUnit ?? 0))),
   }
 }
 
@@ -84,3 +113,28 @@ export const termsOf = (
       kmPerUnit,
     })),
 })
+
+/** All that a renter is shown before they pay, but for the times, which they choose. */
+export interface Shown {
+  terms: Terms
+  car: { model: string; seats: number; transmission: string; fuel: string }
+  station: { id: string; name: string; address: string; lat: number; lng: number }
+}
+
+const DIGEST_BYTES = 16
+
+// The database gives an object's keys back in an order of its own.
+const inKeyOrder = (_key: string, value: unknown) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([one], [other]) => (one < other ? -1 : 1)))
+    : value
+
+/** The app digests what it drew and the server what it would sell. Nothing is sold unless the two agree. */
+export const termsDigest = ({ terms, car, station }: Shown) => {
+  const shown = [
+    { ...terms, extras: Object.fromEntries(terms.extras.map((extra) => [extra.extraId, extra])) },
+    [car.model, car.seats, car.transmission, car.fuel],
+    [station.id, station.name, station.address, station.lat, station.lng],
+  ]
+  return bytesToHex(sha256(JSON.stringify(shown, inKeyOrder)).slice(0, DIGEST_BYTES))
+}

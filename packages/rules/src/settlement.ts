@@ -8,16 +8,23 @@ export const oneHourFee = (rates: Rates): Totals => taxed(basePrice(rates, 1))
 
 export const freeCancellationUntil = (startAt: Instant) => addMs(startAt, -FREE_CANCELLATION_MS)
 
-interface Cancellable {
+interface Refundable {
   startAt: Instant
+  /** It had ended when the booking was changed, so a later start does not bring it back. */
+  freeCancellationOver?: boolean
+}
+
+export const hasFreeCancellation = ({ startAt, freeCancellationOver }: Refundable, now: Instant) =>
+  !freeCancellationOver && !isBefore(freeCancellationUntil(startAt), now)
+
+interface Cancellable extends Refundable {
   terms: Terms
   quotedTotal: number
   excused: boolean
 }
 
 export const cancellationOutcome = (booking: Cancellable, now: Instant) => {
-  const free = booking.excused || !isBefore(freeCancellationUntil(booking.startAt), now)
-  const kept = free ? 0 : oneHourFee(booking.terms.rates).total
+  const kept = booking.excused || hasFreeCancellation(booking, now) ? 0 : oneHourFee(booking.terms.rates).total
   return { kept, refund: booking.quotedTotal - kept }
 }
 
@@ -34,15 +41,15 @@ export interface ReturnCharge extends Totals {
   extraKmFee: number
 }
 
-/** What is owed at check-out, on top of what was paid. */
+/** What is owed at check-out, on top of what was paid. Nothing, on a rental that staff made free. */
 export const returnCharge = (
-  booking: Period & { terms: Terms },
+  booking: Period & { terms: Terms; waived?: boolean },
   returnedAt: Instant,
   kmDriven: number,
 ): ReturnCharge => {
   const { rates } = booking.terms
-  const lateHours = startedHours(booking.endAt, returnedAt)
-  const extraKm = Math.max(0, kmDriven - priceRental(booking.terms, booking).kmAllowed)
+  const lateHours = booking.waived ? 0 : startedHours(booking.endAt, returnedAt)
+  const extraKm = booking.waived ? 0 : Math.max(0, kmDriven - priceRental(booking.terms, booking).kmAllowed)
   const fees = { lateFee: lateFee(rates, lateHours), extraKmFee: extraKm * rates.extraKmRate }
   return { lateHours, extraKm, ...fees, ...taxed(fees.lateFee + fees.extraKmFee) }
 }

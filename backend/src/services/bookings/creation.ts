@@ -28,7 +28,8 @@ export const proposeBooking = async (
   const now = tx.clock.now()
   refusePeriod(periodProblem(order, now))
   requireEligible(renter, endAt)
-  const { terms, stationId, overdue } = await getOffer(tx, order)
+  const { terms, station, overdue } = await getOffer(tx, order)
+  const stationId = station.id
   if (overdue) {
     throw conflict('car_unavailable')
   }

@@ -13,7 +13,7 @@ import {
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { Attempt } from '../../queries/attempts'
-import { availabilityArgs } from '../../queries/availability'
+import { availabilityArgs, type CarSearch } from '../../queries/availability'
 import { listOffers } from '../../queries/offers'
 import type { Account } from '../../queries/users'
 import { conflict, invalid } from '../../utils/refusal'
@@ -28,10 +28,10 @@ export const refusePeriod = (problem: ReturnType<typeof periodProblem>) => {
 }
 
 /** With no times given, the earliest hour that can be booked. */
-export const searchPeriod = (now: Date, given: { startAt?: Date; endAt?: Date } = {}) => {
+export const searchPeriod = (now: Date, given: { startAt?: Date; endAt?: Date; changing?: string } = {}): Omit<CarSearch, 'userId'> => {
   const { startAt = addMs(now, MIN_LEAD_MS), endAt = addMs(startAt, HOUR_MS) } = given
   refusePeriod(lengthProblem({ startAt, endAt }))
-  return availabilityArgs({ startAt, endAt }, now)
+  return { ...availabilityArgs({ startAt, endAt }, now), changing: given.changing ?? null }
 }
 
 const chooseExtras = (order: OrderForm, onSale: Extra[]) =>
@@ -56,7 +56,7 @@ export const getOffer = async (context: Context, order: OrderForm) => {
   if (!offer) {
     throw invalid({ carId: t('payments.order.unknownCar') })
   }
-  const { stationId, rates, plan, overdue } = offer
+  const { car, station, rates, plan, overdue } = offer
   if (!plan) {
     throw invalid({ protectionPlanId: t('payments.order.planNotOnSale') })
   }
@@ -64,7 +64,7 @@ export const getOffer = async (context: Context, order: OrderForm) => {
   if (!offer.onSale) {
     throw conflict('car_unavailable')
   }
-  return { stationId, overdue, terms: termsOf(rates, plan, chosen) }
+  return { car, station, overdue, terms: termsOf(rates, plan, chosen) }
 }
 
 export const requireEligible = (renter: Account, endAt: Instant) => {

@@ -1,15 +1,17 @@
 import { id, instant } from '@rental/contract'
-import { isOpen, priceRental } from '@rental/rules'
+import { isOpen, priceRental, standingWithCar } from '@rental/rules'
 import * as z from 'zod'
 import { getBookingView, type BookingRange, type BookingView } from '../../queries/bookingViews'
 import { readCursor, toPage, type PageQuery } from '../../utils/paging'
 import type { Context } from '../dependencies'
 
-/** Adds what follows from the booking's terms and, while it is open, where the key is kept. */
-export const toBookingReply = <View extends BookingView>({ settings }: Context, view: View) => {
+/** Adds what follows from the booking's terms and its car. Where the car is shows only while it is this renter's. */
+export const toBookingReply = <View extends BookingView>({ clock, settings }: Context, { carFacts, ...view }: View) => {
   const { extras, kmAllowed } = priceRental(view.terms, view)
+  const standing = standingWithCar(view, carFacts, clock.now())
+  const carState = standing.carBack && !standing.carProblem ? view.carState : null
   const keyHint = isOpen(view.status) ? settings.operator.keyHint : null
-  return Object.assign(view, { extras, kmAllowed, keyHint })
+  return Object.assign(view, standing, { extras, kmAllowed, keyHint, carState })
 }
 
 export const getBookingReply = async (context: Context, id: string) =>

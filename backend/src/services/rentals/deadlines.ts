@@ -8,7 +8,7 @@ import { alertStaff } from '../office/alerts'
 import { hasOwnCommandInFlight, rentalForUpdate, withCarBack, type Rental } from './rental'
 
 /** Whether a renter who is asking for the car is turned away through no fault of theirs. */
-const isTurnedAway = (rental: Rental, now: Date) => {
+const isTurnedAway = (rental: Omit<Rental, 'station'>, now: Date) => {
   const { booking, activeBooking } = rental
   const problem = checkInStateProblem(withCarBack(rental), now)
   if (problem) {
@@ -18,7 +18,7 @@ const isTurnedAway = (rental: Rental, now: Date) => {
   return readyToUnlock && booking.depositState === 'scheduled'
 }
 
-const excuseIfLetDown = async (tx: Transaction, rental: Rental, renterPresent: boolean) => {
+const excuseIfLetDown = async (tx: Transaction, rental: Omit<Rental, 'station'>, renterPresent: boolean) => {
   const { booking, activeBooking, car } = rental
   const now = tx.clock.now()
   const started = !isBefore(now, booking.startAt)
@@ -40,7 +40,11 @@ const excuseIfLetDown = async (tx: Transaction, rental: Rental, renterPresent: b
 }
 
 /** Excuses a renter whom we let down, and closes a confirmed booking past its deadline. Answers the booking. */
-export const applyDeadlines = async (tx: Transaction, rental: Rental, { renterPresent = false } = {}) => {
+export const applyDeadlines = async (
+  tx: Transaction,
+  rental: Omit<Rental, 'station'>,
+  { renterPresent = false } = {},
+) => {
   if (rental.booking.status !== 'confirmed') {
     return rental.booking
   }

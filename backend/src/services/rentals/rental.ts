@@ -1,35 +1,56 @@
-import { isCarBack } from '@rental/rules'
+import { isCarBack, standingWithCar } from '@rental/rules'
 import type { BookingRow } from '../../models/bookings'
-import { bookingForUpdate, type BookingRef } from '../../queries/bookings'
+import type { StationRow } from '../../models/stations'
+import { bookingWithStationForUpdate, type BookingRef } from '../../queries/bookings'
 import { getStation } from '../../queries/stations'
 import { conflict } from '../../utils/refusal'
 import { failTimedOutCommand } from '../cars/commandFailures'
 import { carStateForUpdate, lastPosition, type CarState } from '../cars/state'
 import type { Context, Transaction } from '../dependencies'
 
-/** A booking with its car, both read for update. */
+/** A booking with its car, both read for update, and the booking's station. */
 export interface Rental extends CarState {
   booking: BookingRow
+  station: StationRow
 }
 
 /** Refuses if the booking has been moved to another car since `ref` was read. */
 export const rentalForUpdate = async (tx: Transaction, ref: BookingRef): Promise<Rental> => {
   // The job that fails timed-out commands may not have run yet, and no rule should wait for it.
   const state = await failTimedOutCommand(tx, await carStateForUpdate(tx, ref.carId))
-  const booking = await bookingForUpdate(tx, ref.id)
+  const { booking, station } = await bookingWithStationForUpdate(tx, ref.id)
   if (booking.carId !== ref.carId) {
     throw conflict('wrong_state')
   }
-  return { ...state, booking }
+  return { ...state, booking, station: station ?? (await getStation(tx, booking.stationId)) }
 }
 
-/** The booking as the rules for check-in and unlocking take it. */
-export const withCarBack = ({ booking, activeBooking }: Rental) => ({
+/** The booking as the rules take it: with whether its car is back and can serve it, and any excuse that this gives. */
+export const bookingAtCar = ({ booking, car, station, activeBooking }: Rental, now: Date) => ({
+  ...booking,
+  ...standingWithCar(
+    booking,
+    { ...car, awaySince: null, activeBooking, stationOpen: station.active && !station.archived },
+    now,
+  ),
+})
+
+export const withCarBack = ({ booking, activeBooking }: Omit<Rental, 'station'>) => ({
   ...booking,
   carBack: isCarBack(booking, activeBooking),
 })
 
-export const hasOwnCommandInFlight = ({ booking, commandInFlight }: Rental) => commandInFlight?.bookingId === booking.id
+export const hasOwnCommandInFlight = ({ booking, commandInFlight }: Omit<Rental, 'station'>) =>
+  commandInFlight?.bookingId === booking.id
+
+/** For a booking that is about to be closed, changed or moved, which cannot be done while its car may be opening. */
+export const idleRentalForUpdate = async (tx: Transaction, ref: BookingRef) => {
+  const rental = await rentalForUpdate(tx, ref)
+  if (hasOwnCommandInFlight(rental)) {
+    throw conflict('command_in_flight')
+  }
+  return rental
+}
 
 /** Where the car last reported, or its station if it never has. */
 export const getCarPosition = async (context: Context, { car, booking }: Rental) =>

@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES, DEPOSIT_STATES } from '@rental/rules'
+import { BOOKING_STATUSES, CAR_PROBLEMS, DEPOSIT_STATES } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { allDifferent, amount, id, instant, oneOf, pageOf, pageQuery, point, wholeNumber } from '../fields'
@@ -21,6 +21,10 @@ export const terms = z.object({
       kmPerUnit: z.int().nullable(),
     }),
   ),
+  /** After a replacement car was taken: hours beyond `afterHours` are at that car's rates. */
+  laterRates: z.array(z.object({ afterHours: z.int(), rates })).optional(),
+  /** After a change that came too late for a refund: the subtotal never falls below this. */
+  minSubtotal: amount.optional(),
 })
 
 export const extraLine = z.object({ extraId: id, qty: z.int(), lineTotal: amount })
@@ -49,7 +53,17 @@ export const booking = z.object({
   termsVersion: z.string().nullable(),
   extras: z.array(extraLine),
   kmAllowed: z.int(),
+  /** All that was taken from the card for this booking, before any refund. */
+  paidTotal: amount,
+  /** All that has been sent back, or is on its way. */
+  refundedTotal: amount,
   balanceDue: amount,
+  /** Staff made the rental free. It stays open until the car is back, and then everything is refunded. */
+  waived: z.boolean(),
+  /** Free cancellation had ended when the booking was changed, and does not come back. */
+  freeCancellationOver: z.boolean(),
+  /** How often "I'm running late" has moved the start. */
+  timesLate: z.int(),
   depositState: z.enum(DEPOSIT_STATES),
   /** When a scheduled deposit is held, or a held one renewed. */
   depositDueAt: instant.nullable(),
@@ -58,8 +72,14 @@ export const booking = z.object({
   checkedInAt: instant.nullable(),
   unlockedAt: instant.nullable(),
   checkedOutAt: instant.nullable(),
-  /** An unlock failed or the car was not back: never a no-show, and cancelling is free at any time. */
+  /** We let the renter down: never a no-show, and cancelling is free at any time. */
   excused: z.boolean(),
+  /** A first unlock of the present car has failed. */
+  unlockFailed: z.boolean(),
+  /** Staff moved the booking to this car, or the renter took it as a replacement. */
+  carReplaced: z.boolean(),
+  /** How often End rental was taken back or voided. */
+  returnsUndone: z.int(),
   /** The car is returned and locked, and staff must confirm the odometer before the final charge. */
   odometerInDoubt: z.boolean(),
 
@@ -69,7 +89,9 @@ export const booking = z.object({
   keyHint: z.string().nullable(),
   /** False while another booking of the car is active. */
   carBack: z.boolean(),
-  /** What the car last reported. Null on a closed booking, and while someone else has the car. */
+  /** Why the car cannot serve this booking. Null if it can, and on any booking that is not confirmed. */
+  carProblem: z.enum(CAR_PROBLEMS).nullable(),
+  /** What the car last reported. Null on a closed booking, while someone else has the car, and with a `carProblem`. */
   carState: z
     .object({ position: point, odometer: z.int().nullable(), fuelPercent: z.int().nullable(), locked: z.boolean() })
     .nullable(),
@@ -93,11 +115,30 @@ export const quote = z.object({
   base: amount,
   protection: amount,
   extras: z.array(extraLine),
+  /** The line that brings the subtotal up to the terms' `minSubtotal`, if one is needed. */
+  notRefunded: amount.optional(),
   subtotal: amount,
   tax: amount,
   total: amount,
   deposit: amount,
   kmAllowed: z.int(),
+})
+
+export const orderQuote = quote.extend({ termsDigest: z.string() })
+
+export const purchase = order.extend({
+  expectedTotal,
+  /** The quote's. With it, nothing is sold if any term has changed, the car's station included. */
+  termsDigest: id.optional(),
+  ...payWith.shape,
+})
+
+/** What `price_changed` carries for an order: all that would be sold now, with `due` for a change. */
+export const newOffer = z.object({
+  quote: orderQuote.extend({ due: amount.optional() }),
+  terms,
+  car: carSummary,
+  station,
 })
 
 export const receipt = z.object({
@@ -107,6 +148,8 @@ export const receipt = z.object({
   issuedAt: instant,
   operator: z.object({ name: z.string(), address: z.string(), vatNumber: z.string() }),
   renterName: z.string().nullable(),
+  /** When the car was due and when it came back, if that was charged for. */
+  lateReturn: z.object({ dueAt: instant, returnedAt: instant }).optional(),
   lines: z.array(z.object({ label: z.string(), qty: z.int(), amount })),
   subtotal: amount,
   tax: amount,
@@ -117,7 +160,10 @@ export type Booking = z.input<typeof booking>
 export type Order = z.input<typeof order>
 export type Receipt = z.input<typeof receipt>
 
-const RENTER_CODES = ['not_approved', 'license_expires', 'balance_due'] as const
+const RENTER_CODES = ['not_approved', 'license_expires', 'balance_due', 'own_overlap'] as const
+
+/** `own_overlap` and `extend_instead` carry the other booking's `bookingId`. */
+export const ORDER_CODES = ['car_unavailable', 'price_changed', 'extend_instead', ...RENTER_CODES] as const
 
 export const bookingsApi = {
   bookings: endpoint({
@@ -134,18 +180,17 @@ export const bookingsApi = {
     access: 'anyone',
     summary: 'Price an order',
     body: order,
-    reply: quote,
+    reply: orderQuote,
     refusals: { 409: ['car_unavailable'] },
   }),
   book: endpoint({
     method: 'post',
     path: '/bookings',
-    summary:
-      'Reserve the slot, hold the deposit, charge and confirm. `price_changed` carries the new `quote` and `terms`',
-    body: order.extend({ expectedTotal, ...payWith.shape }),
+    summary: 'Reserve, pay and confirm. `price_changed` carries the new `quote`, `terms`, `car` and `station`',
+    body: purchase,
     status: 201,
     reply: booking,
-    ...paying('car_unavailable', 'price_changed', ...RENTER_CODES),
+    ...paying(...ORDER_CODES),
   }),
   cancel: endpoint({
     method: 'post',
@@ -159,7 +204,11 @@ export const bookingsApi = {
     method: 'get',
     path: '/bookings/:id/extension-limit',
     summary: 'The latest end to which the rental can be extended, if any',
-    reply: z.object({ latestEndAt: instant.nullable() }),
+    reply: z.object({
+      latestEndAt: instant.nullable(),
+      /** `next_booking` is the car's, and `own_booking` the renter's. */
+      limitedBy: z.enum(['next_booking', 'own_booking', 'license', 'length', 'other']),
+    }),
   }),
   extensionQuote: endpoint({
     method: 'post',
