@@ -28,7 +28,10 @@ export const refusePeriod = (problem: ReturnType<typeof periodProblem>) => {
 }
 
 /** With no times given, the earliest hour that can be booked. */
-export const searchPeriod = (now: Date, given: { startAt?: Date; endAt?: Date; changing?: string } = {}): Omit<CarSearch, 'userId'> => {
+export const searchPeriod = (
+  now: Date,
+  given: { startAt?: Date; endAt?: Date; changing?: string } = {},
+): Omit<CarSearch, 'userId'> => {
   const { startAt = addMs(now, MIN_LEAD_MS), endAt = addMs(startAt, HOUR_MS) } = given
   refusePeriod(lengthProblem({ startAt, endAt }))
   return { ...availabilityArgs({ startAt, endAt }, now), changing: given.changing ?? null }
