@@ -18,9 +18,17 @@ export interface BookingIntent {
   termsVersion?: string
 }
 
+export interface ChangeIntent extends Omit<BookingIntent, 'purpose'> {
+  purpose: 'change'
+  /** Tells whether the booking was altered while the bank was asked. */
+  basis: string
+  freeCancellationOver: boolean
+}
+
 /** What the renter gets once every step has succeeded. */
 export type Intent =
   | BookingIntent
+  | ChangeIntent
   | { purpose: 'extension'; bookingId: string; endAt: string }
   | { purpose: 'deposit' | 'balance'; bookingId: string }
 

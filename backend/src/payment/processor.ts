@@ -25,6 +25,9 @@ export interface Instruction {
   original?: { id: string; amount: number; refundedBefore: number }
 }
 
+/** Without a token it was never sent, and only a request that brings the card can send it. */
+export const lacksCard = ({ token, original }: Instruction) => !token && !original
+
 /** What only a request in progress knows, and nothing stores. */
 export interface TransientData {
   cvv?: string

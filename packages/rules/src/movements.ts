@@ -2,7 +2,7 @@ import { sum } from './money'
 
 export const MOVEMENT_KINDS = ['hold', 'release', 'charge', 'capture', 'refund'] as const
 export const MOVEMENT_STATES = ['pending', 'succeeded', 'failed'] as const
-export const MOVEMENT_PURPOSES = ['booking', 'extension', 'deposit', 'return', 'balance', 'refund'] as const
+export const MOVEMENT_PURPOSES = ['booking', 'change', 'extension', 'deposit', 'return', 'balance', 'refund'] as const
 
 export type MovementKind = (typeof MOVEMENT_KINDS)[number]
 export type MovementState = (typeof MOVEMENT_STATES)[number]

@@ -17,3 +17,14 @@ export const cardExpired = (expiry: string, now: Instant) => {
   const [month, year] = expiry.split('/')
   return `20${year}-${month}` < inGuyana(now).format('YYYY-MM')
 }
+
+/**
+ * What a card runs out before: the deposit's deferred hold, or else the rental's end, when it may be charged again.
+ * It is a warning and no refusal, as the renter can save their new card in time.
+ */
+export const cardExpiresBefore = (expiry: string, { holdAt, endAt }: { holdAt: Instant | null; endAt: Instant }) => {
+  if (holdAt !== null && cardExpired(expiry, holdAt)) {
+    return 'hold'
+  }
+  return cardExpired(expiry, endAt) ? 'end' : null
+}

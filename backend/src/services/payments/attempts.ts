@@ -4,7 +4,7 @@ import type { AttemptRow, Intent, Step } from '../../models/attempts'
 import type { Declined } from '../../payment/processor'
 import { listAttempts, setAttemptRefused } from '../../queries/attempts'
 import { listLedgerEntries } from '../../queries/ledger'
-import { deleteReservation } from '../../queries/slots'
+import { deleteReservation, type insertReservation } from '../../queries/slots'
 import { findMovementAtChallenge, isBeingCharged, type Movement } from '../../queries/unsettled'
 import { conflict, type Refusal } from '../../utils/refusal'
 import type { Context, Transaction } from '../dependencies'
@@ -15,7 +15,7 @@ export interface Proposal {
   intent: Intent
   /** Those with no amount are left out. */
   steps: Omit<Step, 'id'>[]
-  reservation?: { carId: string; startAt: Date; endAt: Date }
+  reservation?: Omit<Parameters<typeof insertReservation>[1], 'id'>
 }
 
 /** The outcome of a movement that we gave up on, as opposed to one that the bank declined. */

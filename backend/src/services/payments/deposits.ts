@@ -8,7 +8,7 @@ import { bookingForUpdate, updateBooking } from '../../queries/bookings'
 import { conflict } from '../../utils/refusal'
 import type { Context, Transaction } from '../dependencies'
 import { alertStaff, withdrawAlert } from '../office/alerts'
-import { stepIdOf, type Proposal } from './attempts'
+import type { Proposal } from './attempts'
 import { writeMovement } from './ledger'
 import { reconcile, savedTokenFor, warnRenter } from './reconcile'
 
@@ -23,6 +23,10 @@ export const withdrawHoldAlert = async (tx: Transaction, booking: BookingRow) =>
 /** A booking's deposit fields once a hold has been placed. */
 export const heldDeposit = ({ clock, settings }: Context, depositHoldId: string) =>
   ({ depositHoldId, depositState: 'held', depositDueAt: holdRenewalAt(clock.now(), settings.holdDays) }) as const
+
+/** A change may have altered, placed or put off the deposit while the job's hold was on its way. */
+export const awaitsHold = ({ status, depositDueAt, terms }: BookingRow, amount: number) =>
+  isOpen(status) && depositDueAt === null && amount === terms.plan.deposit
 
 /** Makes a hold the booking's deposit. Reconciling then releases the one before it. */
 export const adoptHold = async (tx: Transaction, booking: BookingRow, holdId: string) => {
@@ -63,11 +67,11 @@ export const proposeDeposit = ({ id: bookingId, depositState, terms }: BookingRo
 /** Answers the movements that it wrote. */
 export const confirmDeposit = async (tx: Transaction, attempt: Attempt, bookingId: string) => {
   const booking = await bookingForUpdate(tx, bookingId)
-  const holdId = stepIdOf(attempt, 'hold')
-  if (!holdId || !isOpen(booking.status)) {
+  const [hold] = attempt.steps
+  if (!hold || booking.depositState !== 'needs_approval' || !awaitsHold(booking, hold.amount)) {
     throw nothingToApprove()
   }
   await setAttemptState(tx, attempt, 'succeeded')
-  const { written } = await reconcile(tx, await adoptHold(tx, booking, holdId))
+  const { written } = await reconcile(tx, await adoptHold(tx, booking, hold.id))
   return written
 }

@@ -1,6 +1,6 @@
 import { addMs, attemptLapsed, isBefore, SECOND_MS } from '@rental/rules'
 import type { Intent } from '../../models/attempts'
-import type { Instruction, TransientData } from '../../payment/processor'
+import { lacksCard, type Instruction, type TransientData } from '../../payment/processor'
 import { findAttempt } from '../../queries/attempts'
 import { NO_LEASE, type Movement } from '../../queries/unsettled'
 import { describeError } from '../../utils/log'
@@ -33,15 +33,14 @@ const waitsUntil = ({ clock }: Dependencies, { sentAt }: Movement, ms: number) =
 const lookUpOrResend = async (deps: Dependencies, movement: Movement) => {
   const { processor } = deps
   const { instruction } = movement
-  // Without a token it was never sent, and only a request that brings the card again can send it.
-  const lacksCard = !instruction.token && !instruction.original
+  const unsent = lacksCard(instruction)
   // Worked out first: only a look-up that begins after this wait proves that the last call will never take effect.
-  const inDoubtUntil = waitsUntil(deps, movement, lacksCard ? AWAIT_CARD_MS : processor.inFlightMs)
-  const known = lacksCard ? 'absent' : await processor.lookUp(instruction)
+  const inDoubtUntil = waitsUntil(deps, movement, unsent ? AWAIT_CARD_MS : processor.inFlightMs)
+  const known = unsent ? 'absent' : await processor.lookUp(instruction)
   if (known !== 'absent') {
     return known === 'stranded' ? ABANDONED : known
   }
-  const wanted = !lacksCard && (await isStillWanted(deps, movement))
+  const wanted = !unsent && (await isStillWanted(deps, movement))
   const safeToRepeat = !instruction.original && !instruction.challengeReference
   if (inDoubtUntil && !(wanted && safeToRepeat)) {
     await retryAt(deps, movement, inDoubtUntil)

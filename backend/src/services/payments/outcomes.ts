@@ -1,4 +1,4 @@
-import { formatMoney, isOpen } from '@rental/rules'
+import { formatMoney } from '@rental/rules'
 import { pipelined } from '../../db/pipelined'
 import { t } from '../../lang/i18n'
 import type { Challenge, Outcome } from '../../payment/processor'
@@ -9,7 +9,7 @@ import { pauseForChallenge, type Movement } from '../../queries/unsettled'
 import type { Transaction } from '../dependencies'
 import { alertStaff, withdrawAlert } from '../office/alerts'
 import { ABANDONED } from './attempts'
-import { adoptHold, askForDepositApproval } from './deposits'
+import { adoptHold, askForDepositApproval, awaitsHold } from './deposits'
 import { FIRST_LEASE } from './leases'
 import { writeOutcome } from './ledger'
 import { reconcile } from './reconcile'
@@ -68,7 +68,7 @@ const recordForBooking = async (tx: Transaction, movement: Movement, outcome: Ou
   if (!(await recordOutcome(tx, movement, outcome))) {
     return NOTHING
   }
-  if (movement.instruction.kind === 'hold' && isOpen(booking.status)) {
+  if (movement.instruction.kind === 'hold' && awaitsHold(booking, movement.instruction.amount)) {
     const held = outcome.result === 'approved'
     booking = held ? await adoptHold(tx, booking, movement.id) : await askForDepositApproval(tx, booking)
   }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { CardDetails } from '../../payment/processor'
+import { lacksCard, type CardDetails } from '../../payment/processor'
 import { findAttempt, findAttemptForUpdate } from '../../queries/attempts'
 import type { Caller } from '../../queries/sessions'
 import { leaseWithToken, type Movement } from '../../queries/unsettled'
@@ -59,7 +59,7 @@ export const pay = async <Reply>(
   const { id, ...opened } = await deps.transaction((tx) => openAttempt(tx, caller, request))
   const [firstStep] = opened.written
   const paidFor =
-    firstStep && request.card
+    firstStep && lacksCard(firstStep.instruction) && request.card
       ? await startWithNewCard(deps, id, firstStep, request.card)
       : await processFollowUp(deps, opened)
   if (paidFor) {

@@ -42,6 +42,8 @@ const confirmPurchase = async (tx: Transaction, attempt: Attempt, intent: Intent
     case 'booking':
       await confirmBooking(tx, attempt, intent)
       return []
+    case 'change':
+      throw new Error('Nothing proposes a change yet')
     case 'extension':
       await confirmExtension(tx, attempt, intent.bookingId, intent.endAt)
       return []
