@@ -5,4 +5,30 @@ ALTER TABLE "bookings" ADD COLUMN "unlock_failed" boolean DEFAULT false NOT NULL
 ALTER TABLE "bookings" ADD COLUMN "car_replaced" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "returns_undone" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "told_problem" text;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "key_hint" text;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "position_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "fix_id" text;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "previous_lat" double precision;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "previous_lng" double precision;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "previous_position_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "odometer_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "odometer_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "odometer_left_out" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "fuel_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "ignition" boolean;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "ignition_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "motion" boolean;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "speed_kmh" integer;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "alarms" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "moved_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "parked_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "away_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "suspected_since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "theft_signs" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "staff_use" text;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "locked_by" text;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "starter" text DEFAULT 'free' NOT NULL;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "starter_sent_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "lock_commands" ADD COLUMN "by_staff" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "lock_commands" ADD COLUMN "awaits_starter" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "stations" ADD COLUMN "bay_note" text;

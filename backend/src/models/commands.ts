@@ -20,6 +20,9 @@ export const lockCommands = pgTable(
     sentAt: instant().notNull(),
     /** Sent by the server itself, to close a car that nobody wanted open. */
     automatic: boolean().notNull().default(false),
+    byStaff: boolean().notNull().default(false),
+    /** An unlock that is kept back until the car says that its starter is free. */
+    awaitsStarter: boolean().notNull().default(false),
     /** False when the command is known not to have left for the car. */
     mayArrive: boolean().notNull().default(true),
     /** The car's reply, or why the command did not reach it. */

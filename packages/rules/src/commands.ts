@@ -3,6 +3,7 @@ import { isBefore, msBetween, type Instant } from './time'
 
 export const LOCK_ACTIONS = ['lock', 'unlock'] as const
 export const COMMAND_STATES = ['sent', 'acked', 'failed'] as const
+export const COMMAND_SENDERS = ['renter', 'staff', 'server'] as const
 
 export type LockAction = (typeof LOCK_ACTIONS)[number]
 
