@@ -1,3 +1,4 @@
+ALTER TABLE "alerts" ADD COLUMN "user_id" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "waived" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "free_cancellation_over" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "times_late" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -31,4 +32,6 @@ ALTER TABLE "cars" ADD COLUMN "starter" text DEFAULT 'free' NOT NULL;--> stateme
 ALTER TABLE "cars" ADD COLUMN "starter_sent_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD COLUMN "by_staff" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD COLUMN "awaits_starter" boolean DEFAULT false NOT NULL;--> statement-breakpoint
-ALTER TABLE "stations" ADD COLUMN "bay_note" text;
+ALTER TABLE "stations" ADD COLUMN "bay_note" text;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE "alerts"."user_id" is not null;

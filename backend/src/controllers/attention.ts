@@ -34,7 +34,17 @@ const openCarItems = ({ openCars }: Attention) =>
   )
 
 const alertItems = ({ alerts }: Attention) =>
-  alerts.map((alert): Item => ({ ...alert, place: alert.bookingId ? 'booking' : 'cars', dismissible: true }))
+  alerts.map(({ name, email, ...alert }): Item => {
+    const item = { ...alert, dismissible: true }
+    if (name && email) {
+      return {
+        ...item,
+        place: 'account',
+        message: t('office.attention.ofAccount', { event: alert.message, name, email }),
+      }
+    }
+    return { ...item, place: alert.bookingId ? 'booking' : 'cars' }
+  })
 
 const silentCarItems = ({ silentCars: { plates: named, count } }: Attention) => {
   const plates = named.join(', ') + (count > named.length ? ', …' : '')

@@ -15,6 +15,7 @@ import { bookingCar } from './bookingViews'
 import { hasFailedDelivery } from './outbox'
 import { isActiveSql, isConfirmedSql, isOverdueSql, isSilentSql } from './rules'
 import { inReviewQueue } from './submissions'
+import { fullNameSql } from './users'
 
 const MOST_OF_A_KIND = 50
 const PLATES_NAMED = 5
@@ -35,8 +36,11 @@ const bookingsWhere = (db: Db, condition: SQL | undefined) => {
 const openAlerts = (db: Db) => {
   const { id, kind, message, bookingId, createdAt } = alerts
   return db
-    .select({ item: jsonObject({ id, kind, message, bookingId, since: createdAt }) })
+    .select({
+      item: jsonObject({ id, kind, message, bookingId, since: createdAt, name: fullNameSql, email: users.email }),
+    })
     .from(alerts)
+    .leftJoin(users, eq(users.id, alerts.userId))
     .where(isNull(alerts.dismissedAt))
     .orderBy(desc(alerts.seq))
     .limit(MOST_OF_A_KIND)

@@ -35,7 +35,7 @@ const NeedsAttention = ({ items }: NeedsAttentionProps) => {
     if (place === 'booking') {
       return isFleet && bookingId && (() => navigation.navigate('BookingFile', { bookingId }))
     }
-    return isFleet && (() => navigation.navigate('AdminList', { resource: place }))
+    return isFleet && place !== 'account' && (() => navigation.navigate('AdminList', { resource: place }))
   }
 
   const dismiss = (id: string) => dismissal.mutate(id, { onError: (error) => toast(messageOf(error), 'danger') })

@@ -51,6 +51,7 @@ export const texts = {
   },
   attention: {
     renter_waiting: 'The renter of %{plate} from %{time} may be waiting for a car that did not open or is not back.',
+    ofAccount: '%{event} The account: %{name}, %{email}.',
     car_overdue: '%{plate} was due back on %{time}.',
     car_withdrawn:
       '%{plate} is booked from %{time}, but is out of service or at another station. Move or cancel the booking.',
@@ -76,6 +77,7 @@ export const texts = {
     booking: 'Booking',
     movement: 'Processor reference',
     message: 'Processor message',
+    verdict: '3-D Secure',
     backwards: 'The last date must not be before the first.',
   },
 }

@@ -43,7 +43,7 @@ const attentionItem = z.object({
   kind: z.string(),
   message: z.string(),
   /** Where staff go to deal with it. */
-  place: z.enum(['booking', 'reviews', 'undelivered', 'cars', 'holidays']),
+  place: z.enum(['booking', 'account', 'reviews', 'undelivered', 'cars', 'holidays']),
   bookingId: id.nullable(),
   since: instant.nullable(),
   /** An event stays until someone dismisses it. A state of affairs goes when it is mended. */
