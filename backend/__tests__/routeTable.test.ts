@@ -19,7 +19,7 @@ const answeredOtherwise = async (picks, who, expected, { filler = 'x', body = {}
       endpoint.path.replace(/:\w+/g, filler),
       who,
       endpoint.body && body,
-      { 'Idempotency-Key': 'key' },
+      { 'Idempotency-Key': nameOf(endpoint) },
     )
     if (!expected.includes(status)) {
       others.push(`${nameOf(endpoint)}: ${status}`)

@@ -33,7 +33,7 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
         limit: settings.requestsPerMinute,
         legacyHeaders: false,
         validate: false,
-        handler: (_request, _response, next) => next(refuse(429, 'too_many')),
+        handler: (_request, _response, next) => next(refuse(429, 'too_many', { details: { unread: true } })),
       }),
     )
   }

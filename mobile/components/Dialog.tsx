@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react'
+import { use, useRef, type ReactNode } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal as PaperModal } from 'react-native-paper'
 import { column, sizes, themed, useTheme } from '@/config/theme'
@@ -7,6 +7,7 @@ import { t } from '@/lang/i18n'
 import Button, { type ButtonProps } from './Button'
 import RevealArea from './RevealArea'
 import Text from './Text'
+import UnknownOutcome, { OverdueWrites } from './UnknownOutcome'
 
 interface DialogProps {
   visible?: boolean
@@ -31,8 +32,13 @@ const Dialog = ({
   const styles = useStyles()
   const { colors } = useTheme()
   const scroll = useRef<ScrollView>(null)
-  const dismiss = () => (confirm?.busy ? undefined : onDismiss())
-  const dismissButton = <Button variant="link" label={dismissLabel} onPress={dismiss} />
+  const overdue = use(OverdueWrites)
+  const held = confirm?.busy && overdue.length === 0
+  const dismiss = () => (held ? undefined : onDismiss())
+  // What was sent cannot be taken back, so the button must not offer to.
+  const dismissButton = (
+    <Button variant="link" label={confirm?.busy ? t('common.close') : dismissLabel} disabled={held} onPress={dismiss} />
+  )
   if (!visible) {
     return null
   }
@@ -51,7 +57,10 @@ const Dialog = ({
             <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Text variant="heading">{title}</Text>
               {message ? <Text>{message}</Text> : null}
-              <RevealArea scroll={scroll}>{children}</RevealArea>
+              <RevealArea scroll={scroll}>
+                {children}
+                {confirm?.busy && overdue.map(({ key, name }) => <UnknownOutcome key={key} name={name} />)}
+              </RevealArea>
               {confirm && (
                 <View style={styles.actions}>
                   <Button {...confirm} />

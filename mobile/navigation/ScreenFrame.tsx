@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useMemo, useSyncExternalStore, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import CrashBoundary from '@/components/CrashBoundary'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
-import { themed } from '@/config/theme'
+import { OverdueWrites } from '@/components/UnknownOutcome'
+import { column, themed } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
+import { writeNotices } from '@/services/writes'
+import WriteNotices from './WriteNotices'
 
 interface ScreenFrameProps {
   name: string
@@ -15,12 +19,17 @@ interface ScreenFrameProps {
   children: ReactNode
 }
 
-/** What surrounds every screen: the offline banner above it, and the tab bar below. */
+/** What surrounds every screen: the offline banner and overdue answers above it, and the tab bar below. */
 const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const online = useOnline()
-  const remaining = { ...insets, top: hasHeader || !online ? 0 : insets.top, bottom: tabBar ? 0 : insets.bottom }
+  const focused = useIsFocused()
+  const notices = useSyncExternalStore(writeNotices.subscribe, writeNotices.get)
+  const overdue = useMemo(() => notices.filter(({ refusal }) => !refusal), [notices])
+  const hasNotices = notices.length > 0 && focused
+  const top = hasHeader || !online ? 0 : insets.top
+  const remaining = { ...insets, top: hasNotices ? 0 : top, bottom: tabBar ? 0 : insets.bottom }
 
   return (
     <View testID={name} style={styles.fill}>
@@ -32,9 +41,16 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
           </Text>
         </View>
       )}
+      {hasNotices && (
+        <View style={[styles.notices, { marginTop: top }]}>
+          <WriteNotices notices={notices} />
+        </View>
+      )}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remaining}>
-          <CrashBoundary>{children}</CrashBoundary>
+          <OverdueWrites value={overdue}>
+            <CrashBoundary>{children}</CrashBoundary>
+          </OverdueWrites>
         </SafeAreaInsetsContext>
       </View>
       {tabBar}
@@ -53,6 +69,7 @@ const useStyles = themed(({ tones }) => ({
     paddingVertical: 8,
     backgroundColor: tones.neutral.fill,
   },
+  notices: { ...column, padding: 10 },
   textColor: { color: tones.neutral.textColor },
   textBlock: { flexShrink: 1 },
 }))

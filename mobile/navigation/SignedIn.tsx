@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import Button from '@/components/Button'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
@@ -6,6 +7,7 @@ import { SessionContext } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { meQuery, signOut } from '@/queries/me'
 import { useOperator } from '@/queries/operator'
+import { resumeWrites } from '@/services/writes'
 import { accountScreens } from './account'
 import AccountEffects from './AccountEffects'
 import { userGroupOf } from './userGroups'
@@ -21,6 +23,7 @@ const SignedIn = () => {
   const query = useQuery(meQuery)
   // Fetched early, so that the support number is on the phone before the signal is lost.
   useOperator()
+  useEffect(() => void resumeWrites(), [])
 
   if (!query.data) {
     return (

@@ -27,20 +27,24 @@ interface Transport {
   /** Makes a write safe to send again, so it is retried like a read. */
   idempotencyKey?: string
   retries?: number
+  /** In place of the session's, for a request that outlives its session. */
+  token?: string
   timeoutMs?: number
   signal?: AbortSignal
   /** The share of the body that has been sent, from 0 to 1. */
   onProgress?: (share: number) => void
 }
 
-type Input<E extends Endpoint> = Transport &
-  ([keyof Params<E>] extends [never] ? unknown : { params: Params<E> }) &
+export type Request<E extends Endpoint> = ([keyof Params<E>] extends [never] ? unknown : { params: Params<E> }) &
   (E extends { query: object } ? { query?: OnWire<E, 'query'> } : unknown) &
   (E extends { body: object } ? { body: OnWire<E, 'body'> } : unknown) &
-  (E extends { upload: true } ? { body: FormData } : unknown) &
+  (E extends { upload: true } ? { body: FormData } : unknown)
+
+type Input<E extends Endpoint> = Transport &
+  Request<E> &
   (E extends { idempotency: 'required' } ? { idempotencyKey: string } : unknown)
 
-type Arguments<E extends Endpoint> = Transport extends Input<E> ? [input?: Input<E>] : [input: Input<E>]
+export type Arguments<E extends Endpoint> = Transport extends Input<E> ? [input?: Input<E>] : [input: Input<E>]
 
 type FileBody<Type> = Type extends `image/${string}` ? ArrayBuffer : string
 
@@ -69,6 +73,8 @@ const unreachableError = () => {
   return new ApiError(null, { code: 'unreachable', message: t('common.unreachable') })
 }
 
+export const signedOutError = () => new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })
+
 const toApiError = ({ response }: AxiosError, token: string | undefined) => {
   syncServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
   const body = refusal.safeParse(response?.data).data
@@ -88,7 +94,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     query?: object
     body?: unknown
   }
-  const token = endpoint.access === 'public' ? undefined : credentials.get()?.token
+  const token = input?.token ?? (endpoint.access === 'public' ? undefined : credentials.get()?.token)
   const safeToRepeat = endpoint.method === 'get' || Boolean(idempotencyKey)
 
   const response = await http
@@ -116,8 +122,8 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     throw unreachableError()
   }
   // A reply that arrives after sign-out must not reach the next account's cache.
-  if (token && !isCurrent(token)) {
-    throw new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })
+  if (token && !input?.token && !isCurrent(token)) {
+    throw signedOutError()
   }
   return response.data
 }

@@ -1,4 +1,4 @@
-import { allEndpoints, refusal, successStatus } from '@rental/contract'
+import { allEndpoints, refusal, refusalsOf, successStatus } from '@rental/contract'
 
 const ANY_ROUTE_CODES = ['invalid', 'signed_out', 'forbidden', 'not_found', 'too_large', 'too_many', 'server_error']
 
@@ -15,7 +15,7 @@ export const checkAgainstContract = (method, url, { status, body }) => {
     return
   }
   if (status >= 400) {
-    expect([...ANY_ROUTE_CODES, ...(endpoint.refusals?.[status] ?? [])]).toContain(refusal.parse(body).code)
+    expect([...ANY_ROUTE_CODES, ...(refusalsOf(endpoint)[status] ?? [])]).toContain(refusal.parse(body).code)
     return
   }
   const accepted = status === 202 && endpoint.accepted

@@ -55,8 +55,8 @@ export const change: Controller<typeof api.changeEmail> = (deps, caller, { body:
     return toMe(await updateUser(tx, user.id, { pendingEmail: email }))
   })
 
-export const cancelChange: Controller<typeof api.cancelEmailChange> = async (deps, caller) =>
-  toMe(await updateUser(deps, caller.id, { pendingEmail: null }))
+export const cancelChange: Controller<typeof api.cancelEmailChange> = (deps, caller) =>
+  deps.transaction(async (tx) => toMe(await updateUser(tx, caller.id, { pendingEmail: null })))
 
 export const requestCode: Controller<typeof api.requestEmailCode> = (deps, caller) =>
   deps.transaction(async (tx) => {

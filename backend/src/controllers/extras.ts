@@ -26,4 +26,5 @@ export const create: Controller<Admin['create']> = (deps, _caller, { body }) =>
 export const edit: Controller<Admin['edit']> = (deps, _caller, { params, body }) =>
   deps.transaction(async (tx) => requireKmToMatchKind(await updateExtra(tx, params.id, body)))
 
-export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) => archiveExtra(deps, params.id)
+export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) =>
+  deps.transaction((tx) => archiveExtra(tx, params.id))

@@ -26,9 +26,10 @@ export const list: Controller<Admin['list']> = async (deps, _caller, { query: { 
 }
 
 export const create: Controller<Admin['create']> = (deps, _caller, { body }) =>
-  insertHoliday(deps, body).catch(refuseDuplicate)
+  deps.transaction((tx) => insertHoliday(tx, body)).catch(refuseDuplicate)
 
 export const edit: Controller<Admin['edit']> = (deps, _caller, { params, body }) =>
-  updateHoliday(deps, dateOf(params), body).catch(refuseDuplicate)
+  deps.transaction((tx) => updateHoliday(tx, dateOf(params), body)).catch(refuseDuplicate)
 
-export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) => deleteHoliday(deps, dateOf(params))
+export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) =>
+  deps.transaction((tx) => deleteHoliday(tx, dateOf(params)))

@@ -28,4 +28,4 @@ export const listFailed: Controller<typeof api.undelivered> = async (deps, _call
 }
 
 export const resend: Controller<typeof api.resend> = (deps, _caller, { params }) =>
-  retryMessage(deps, params.id, deps.clock.steady())
+  deps.transaction((tx) => retryMessage(tx, params.id, tx.clock.steady()))

@@ -11,8 +11,11 @@ export const listOnSale: Controller<typeof api.protectionPlans> = (deps, _caller
 export const list: Controller<Admin['list']> = (deps, _caller, { query }) =>
   pageBySequence(query, (range) => listAllPlans(deps, range))
 
-export const create: Controller<Admin['create']> = (deps, _caller, { body }) => insertPlan(deps, body)
+export const create: Controller<Admin['create']> = (deps, _caller, { body }) =>
+  deps.transaction((tx) => insertPlan(tx, body))
 
-export const edit: Controller<Admin['edit']> = (deps, _caller, { params, body }) => updatePlan(deps, params.id, body)
+export const edit: Controller<Admin['edit']> = (deps, _caller, { params, body }) =>
+  deps.transaction((tx) => updatePlan(tx, params.id, body))
 
-export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) => archivePlan(deps, params.id)
+export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) =>
+  deps.transaction((tx) => archivePlan(tx, params.id))

@@ -1,10 +1,12 @@
 import { addMs, DAY_MS, MINUTE_MS, UNATTACHED_PHOTO_MS } from '@rental/rules'
 import { deleteGivenUpMessages } from '../queries/outbox'
+import { deleteOutcomes } from '../queries/outcomes'
 import { deleteEndedStaffSessions } from '../queries/sessions'
 import { deleteExpiredThrottles } from '../queries/throttles'
 import { deleteUnattachedUploads, listStraysDue } from '../queries/uploads'
 import { staffSessionsEndedBy } from '../services/accounts/sessions'
 import { removeStrayPhotos } from '../services/photos/files'
+import { KEY_KEPT_MS } from '../services/repeats/outcomes'
 import type { Job } from './job'
 
 const BATCH = 100
@@ -35,6 +37,7 @@ const dropExpiredRecords: Job = {
   everyMs: 10 * MINUTE_MS,
   async run(deps) {
     await deleteExpiredThrottles(deps, deps.clock.steady())
+    await deleteOutcomes(deps, addMs(deps.clock.steady(), -KEY_KEPT_MS))
     await deleteGivenUpMessages(deps, addMs(deps.clock.now(), -UNDELIVERED_KEPT_MS))
     if (deps.settings.staffSecondStep) {
       await deleteEndedStaffSessions(deps, staffSessionsEndedBy(deps))

@@ -1,4 +1,4 @@
-import { id, IDEMPOTENCY_HEADER, type Endpoint } from '@rental/contract'
+import { id, IDEMPOTENCY_HEADER, repeatSafety, type Endpoint } from '@rental/contract'
 import { MAX_PHOTO_BYTES } from '@rental/rules'
 import express, { type Request, type RequestHandler, type Response } from 'express'
 import multer, { MulterError } from 'multer'
@@ -81,9 +81,9 @@ const readPhoto = async (request: Request, response: Response) => {
 
 const KEY_SHAPE = /^[ -~]{1,200}$/
 
-const readKey = ({ idempotency }: Endpoint, request: Request) => {
-  const key = idempotency && request.get(IDEMPOTENCY_HEADER)
-  const missing = key === undefined && idempotency === 'required'
+const readKey = (endpoint: Endpoint, request: Request) => {
+  const key = repeatSafety(endpoint) === 'read' ? undefined : request.get(IDEMPOTENCY_HEADER)
+  const missing = key === undefined && endpoint.idempotency === 'required'
   const malformed = key !== undefined && !KEY_SHAPE.test(key)
   if (missing || malformed) {
     throw invalid({ [IDEMPOTENCY_HEADER]: t('common.idempotencyKey') })

@@ -1,4 +1,4 @@
-import { SERVER_TIME_HEADER, successStatus, type Endpoint } from '@rental/contract'
+import { repeatSafety, SERVER_TIME_HEADER, successStatus, type Endpoint } from '@rental/contract'
 import type { RequestHandler, Response } from 'express'
 import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
@@ -6,6 +6,8 @@ import type { Controller } from '../controllers/controller'
 import { readInput } from '../middlewares/input'
 import type { Authenticate } from '../middlewares/session'
 import type { Dependencies } from '../services/dependencies'
+import { runOnce } from '../services/repeats/once'
+import type { Outcome } from '../services/repeats/outcomes'
 import { Accepted, FileReply } from '../utils/replies'
 
 export interface Route {
@@ -13,18 +15,31 @@ export interface Route {
   handler(deps: Dependencies, authenticate: Authenticate): RequestHandler
 }
 
-const send = async (endpoint: Endpoint, response: Response, reply: unknown) => {
-  if (reply instanceof FileReply) {
-    response.type(endpoint.file ?? 'bin').set(reply.headers)
-    await (reply.content instanceof Readable ? pipeline(reply.content, response) : response.send(reply.content))
-  } else if (reply instanceof Accepted) {
-    response.status(202).json(reply.accepted)
+interface BindOptions<E extends Endpoint> {
+  /** For a write that makes its reply after its one transaction. This answers a repeat, and changes nothing. */
+  answerRepeat?: Controller<E>
+}
+
+const outcomeOf = (endpoint: Endpoint, reply: unknown): Outcome =>
+  reply instanceof Accepted ? { status: 202, body: reply.accepted } : { status: successStatus(endpoint), body: reply }
+
+const send = async (endpoint: Endpoint, response: Response, { status, body }: Outcome) => {
+  if (body instanceof FileReply) {
+    response.type(endpoint.file ?? 'bin').set(body.headers)
+    await (body.content instanceof Readable ? pipeline(body.content, response) : response.send(body.content))
   } else {
-    response.status(successStatus(endpoint)).json(reply)
+    response.status(status).json(body)
   }
 }
 
-export const bind = <E extends Endpoint>(endpoint: E, controller: NoInfer<Controller<E>>): Route => ({
+/** With no token, keys are per email address. */
+const addressIn = (body: unknown) => `address ${body instanceof Object && 'email' in body ? String(body.email) : ''}`
+
+export const bind = <E extends Endpoint>(
+  endpoint: E,
+  controller: NoInfer<Controller<E>>,
+  { answerRepeat }: NoInfer<BindOptions<E>> = {},
+): Route => ({
   endpoint,
   handler: (deps, authenticate) => async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
@@ -32,10 +47,21 @@ export const bind = <E extends Endpoint>(endpoint: E, controller: NoInfer<Contro
       const caller = await authenticate(request, endpoint.access)
       const input = await readInput(endpoint, request, response)
       // The endpoint's own access and schemas produced both, which the compiler cannot follow through a generic.
-      return controller(deps, caller as never, input as never)
+      const call = async (useCase: Controller<E>, on = deps) => useCase(on, caller as never, input as never)
+      if (input.idempotencyKey === undefined || repeatSafety(endpoint) === 'ownKey') {
+        return outcomeOf(endpoint, await call(controller))
+      }
+      return runOnce(deps, {
+        endpoint,
+        sender: caller?.id ?? addressIn(input.body),
+        key: input.idempotencyKey,
+        request: [input.params, input.query, input.body],
+        run: (keyed) => call(controller, keyed),
+        answerRepeat: answerRepeat && (() => call(answerRepeat)),
+      })
     }
-    const reply = await answer().finally(() => response.setHeader(SERVER_TIME_HEADER, deps.clock.now().toISOString()))
-    await send(endpoint, response, reply)
+    const outcome = await answer().finally(() => response.setHeader(SERVER_TIME_HEADER, deps.clock.now().toISOString()))
+    await send(endpoint, response, outcome)
   },
 })
 

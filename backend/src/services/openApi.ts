@@ -1,5 +1,13 @@
 import { OpenApiGeneratorV31, type ResponseConfig, type RouteConfig } from '@asteasolutions/zod-to-openapi'
-import { allEndpoints, IDEMPOTENCY_HEADER, refusal, successStatus, type Endpoint } from '@rental/contract'
+import {
+  allEndpoints,
+  IDEMPOTENCY_HEADER,
+  refusal,
+  refusalsOf,
+  repeatSafety,
+  successStatus,
+  type Endpoint,
+} from '@rental/contract'
 import * as z from 'zod'
 import manifest from '../../../package.json'
 
@@ -19,27 +27,35 @@ const WHO_MAY_CALL = {
   fleet: 'For fleet managers.',
 }
 
+const WHEN_REPEATED = {
+  read: 'Changes nothing.',
+  key: 'Sent again with the same `Idempotency-Key`, it gets the first outcome.',
+  nature: 'Safe to send again, with or without an `Idempotency-Key`.',
+  ownKey: 'Sent again with the same `Idempotency-Key`, it is carried out once.',
+}
+
 const uploadBody = {
   content: { 'multipart/form-data': { schema: z.object({ file: z.string().meta({ format: 'binary' }) }) } },
 }
 
-const describeRequest = ({ path, query, body, upload, idempotency }: Endpoint): RouteConfig['request'] => {
+const describeRequest = (endpoint: Endpoint): RouteConfig['request'] => {
+  const { path, query, body, upload, idempotency } = endpoint
   const params = [...path.matchAll(PARAMETER)].map(([, name]) => [name, z.string()])
   const key = idempotency === 'required' ? z.string() : z.string().optional()
   return {
     params: z.object(Object.fromEntries(params)),
     query,
-    headers: idempotency && z.object({ [IDEMPOTENCY_HEADER]: key }),
+    headers: repeatSafety(endpoint) === 'read' ? undefined : z.object({ [IDEMPOTENCY_HEADER]: key }),
     body: upload ? uploadBody : body && { content: asJson(body) },
   }
 }
 
 const describeResponses = (endpoint: Endpoint): RouteConfig['responses'] => {
-  const { reply, file, accepted, refusals = {} } = endpoint
+  const { reply, file, accepted } = endpoint
   const content: ResponseConfig['content'] = file
     ? { [file]: { schema: { type: 'string', format: 'binary' } } }
     : reply && asJson(reply)
-  const ownRefusals = Object.entries(refusals).map(([status, codes]) => [
+  const ownRefusals = Object.entries(refusalsOf(endpoint)).map(([status, codes]) => [
     status,
     refused(codes.map((code) => `\`${code}\``).join(', ')),
   ])
@@ -59,7 +75,7 @@ const describe = (endpoint: Endpoint): RouteConfig => {
     method,
     path: path.replace(PARAMETER, '{$1}'),
     summary,
-    description: WHO_MAY_CALL[access],
+    description: `${WHO_MAY_CALL[access]} ${WHEN_REPEATED[repeatSafety(endpoint)]}`,
     security: access === 'public' ? [] : [{ bearer: [] }, ...(access === 'anyone' ? [{}] : [])],
     request: describeRequest(endpoint),
     responses: describeResponses(endpoint),

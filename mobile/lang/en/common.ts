@@ -43,6 +43,15 @@ export const common = {
   subtotal: 'Subtotal',
   vat: 'VAT %{percent}%',
   total: 'Total',
+  write: {
+    unknown: 'No answer yet: %{name}',
+    unknownAdvice: 'It may have gone through. We keep asking, and it will not be done twice.',
+    done: 'Done: %{name}',
+    refused: 'Not done: %{name}',
+    dismiss: 'Dismiss',
+    waitForFirst: 'This was not sent, as we are still waiting for the answer to “%{name}”.',
+    neverAnswered: 'No answer came, so we cannot tell whether that went through. Try again, or sign in.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -13,8 +13,10 @@ export interface Endpoint {
   body?: z.ZodType
   /** Takes one photo as the multipart field `file`. */
   upload?: true
-  /** Takes an `Idempotency-Key` header, which makes it safe to send again. */
+  /** Every write takes an `Idempotency-Key` header. This one is refused without it. */
   idempotency?: 'required' | 'optional'
+  /** Left out, `repeatSafety` works it out. */
+  repeat?: 'read' | 'nature'
   /** 200 when left out, or 204 when nothing is answered. */
   status?: 201 | 202
   reply?: z.ZodType
@@ -29,6 +31,28 @@ export interface Endpoint {
 export const endpoint = <const E extends Endpoint>(definition: E) => definition
 
 export const successStatus = ({ status, reply, file }: Endpoint) => status ?? (reply || file ? 200 : 204)
+
+/**
+ * Why a request is safe to send again.
+ * - `read`: it changes nothing.
+ * - `key`: its key and its outcome are stored in the transaction that makes the change.
+ * - `nature`: doing it twice leaves things as doing it once does. A key still gets the first outcome.
+ * - `ownKey`: a payment or an upload, which keeps its key in its own table.
+ */
+export const repeatSafety = ({ method, repeat, accepted, upload }: Endpoint) => {
+  if (method === 'get') {
+    return 'read'
+  }
+  return repeat ?? (accepted || upload ? 'ownKey' : 'key')
+}
+
+/** An endpoint's own refusal codes by status, with those that its key can bring. */
+export const refusalsOf = (endpoint: Endpoint): NonNullable<Endpoint['refusals']> => {
+  const { refusals = {} } = endpoint
+  return repeatSafety(endpoint) === 'read' || endpoint.upload
+    ? refusals
+    : { ...refusals, 409: [...new Set([...(refusals[409] ?? []), 'key_reused', 'request_expired'])] }
+}
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>

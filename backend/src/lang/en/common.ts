@@ -20,6 +20,8 @@ export const texts = {
   badRequest: 'The request could not be read. Send JSON in UTF-8.',
   bodyTooLarge: 'A request can be at most %{kilobytes} KB.',
   idempotencyKey: 'Send an Idempotency-Key header of up to 200 letters, digits or punctuation marks.',
+  neverArrived: 'It did not reach us, so nothing was changed. Try again.',
+  outcomeErased: 'This was answered before. The account that it was about has since been deleted.',
   missing: 'This is required.',
   unreadable: 'This is not in a form that we can read.',
   tooMuch: 'That is past the limit of %{max}.',

@@ -5,6 +5,7 @@ import { t } from '../../lang/i18n'
 import type { UserRow } from '../../models/users'
 import { bookingsOfUserForUpdate } from '../../queries/bookings'
 import { updateInspection } from '../../queries/inspections'
+import { eraseOutcomesMentioning } from '../../queries/outcomes'
 import {
   listMarksOfUser,
   listNamesOnReceipts,
@@ -77,6 +78,7 @@ export const deleteAccountOf = async (deps: Dependencies, { id, role }: Pick<Use
     }
     await redactPerson(tx, user)
     await anonymiseReceipts(tx, id)
+    await eraseOutcomesMentioning(tx, [id, ...ownBookings.map((booking) => booking.id)])
     const deletedKeys = await deletePersonalUploads(tx, id, tx.clock.steady())
     // The count of codes stays, or deleting and signing up again would send a stranger any number of them.
     await clearThrottles(tx, user.email, ['signIn', 'codeGuess'])

@@ -137,6 +137,7 @@ export const accountsApi = {
     method: 'post',
     path: '/me/signout',
     summary: 'Revoke this token, and the push token registered with it',
+    repeat: 'nature',
   }),
   requestResetCode: endpoint({
     method: 'post',
@@ -187,7 +188,7 @@ export const accountsApi = {
   confirmEmail: endpoint({
     method: 'post',
     path: '/me/email/confirm',
-    summary: 'Confirm the address with its code. Safe to repeat',
+    summary: 'Confirm the address with its code',
     body: emailCodeForm,
     reply: me,
     refusals: { 409: ['email_taken'] },
@@ -195,7 +196,7 @@ export const accountsApi = {
   changePassword: endpoint({
     method: 'post',
     path: '/me/password',
-    summary: 'Change the password, and end every other token. Safe to repeat',
+    summary: 'Change the password, and end every other token',
     body: changePasswordForm.extend(fromInstall),
   }),
   addInstall: endpoint({
@@ -203,6 +204,7 @@ export const accountsApi = {
     path: '/me/installs',
     summary: "Note this install as the user's own",
     body: install,
+    repeat: 'nature',
   }),
   exportAccount: endpoint({
     method: 'get',
@@ -229,5 +231,6 @@ export const accountsApi = {
     path: '/me/push-tokens',
     summary: "Register this phone's Expo push token",
     body: z.object({ token: line(200) }),
+    repeat: 'nature',
   }),
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { endpoint, HEALTH_PATH } from '../endpoint'
+import { refusal } from '../fields'
 
 const operator = z.object({
   name: z.string(),
@@ -22,6 +23,14 @@ export const serviceApi = {
     access: 'public',
     summary: "The operator's name, support number and settings that renters see",
     reply: operator,
+  }),
+  settleKey: endpoint({
+    method: 'post',
+    path: '/me/keys/:key/settle',
+    summary:
+      'Learn the outcome of a write, other than a payment or an upload, from its key. One that has not arrived is refused from now on',
+    repeat: 'nature',
+    reply: z.object({ status: z.int(), refusal: refusal.nullable() }),
   }),
   openApi: endpoint({
     method: 'get',

@@ -1,0 +1,21 @@
+import Notice from '@/components/Notice'
+import UnknownOutcome from '@/components/UnknownOutcome'
+import { t } from '@/lang/i18n'
+import { dismissRefusal, type WriteNotice } from '@/services/writes'
+
+const WriteNotices = ({ notices }: { notices: WriteNotice[] }) =>
+  notices.map(({ key, name, refusal }) =>
+    refusal ? (
+      <Notice
+        key={key}
+        tone="danger"
+        title={refusal.status === null ? name : t('common.write.refused', { name })}
+        message={refusal.message}
+        action={{ label: t('common.write.dismiss'), onPress: () => dismissRefusal(refusal) }}
+      />
+    ) : (
+      <UnknownOutcome key={key} name={name} />
+    ),
+  )
+
+export default WriteNotices

@@ -1,0 +1,175 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { api, type Endpoint } from '@rental/contract'
+import { MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { randomUUID } from 'expo-crypto'
+import * as z from 'zod'
+import { t } from '@/lang/i18n'
+import { createStore } from '@/utils/store'
+import { toast } from '@/utils/toast'
+import { call, signedOutError, type Arguments, type Reply, type Request } from './api'
+import { ApiError, hasRefusalCode, wasRefused } from './apiError'
+import { askUntilKnown } from './askUntilKnown'
+import { queryClient } from './queryClient'
+import { credentials, wipeAtSignOut } from './session'
+
+const STORAGE_KEY = 'unanswered-writes'
+/** How long a button only spins, before the wait is put into words. */
+const PATIENCE_MS = 5 * SECOND_MS
+/** After this a write is no longer sent, only asked about, so that nothing is carried out long after the tap. */
+const RESEND_MS = 10 * MINUTE_MS
+const MAX_SERVER_FAULTS = 3
+
+const namedKeys = z.array(z.object({ key: z.string(), name: z.string() }))
+
+type NamedKey = z.infer<typeof namedKeys>[number]
+
+type Outcome<Answer> = { answer: Answer } | { refusal: ApiError }
+
+export interface WriteNotice extends NamedKey {
+  /** Unset while the outcome is not known. */
+  refusal?: ApiError
+}
+
+/** The writes whose answer is overdue, and the late refusals that no screen has shown. */
+export const writeNotices = createStore<WriteNotice[]>([])
+
+const noticesBut = (key: string) => writeNotices.get().filter((notice) => notice.key !== key)
+
+const hasNotice = ({ key }: NamedKey) => writeNotices.get().some((notice) => notice.key === key)
+
+const showUnknown = (named: NamedKey) => {
+  if (!hasNotice(named)) {
+    writeNotices.set([...writeNotices.get(), named])
+  }
+}
+
+/** Whoever was told that there is no answer yet may have left the screen, so the outcome is told by name too. */
+const showOutcome = (named: NamedKey, outcome: Outcome<unknown>) => {
+  if (!hasNotice(named)) {
+    return
+  }
+  if ('refusal' in outcome) {
+    writeNotices.set([...noticesBut(named.key), { ...named, ...outcome }])
+  } else {
+    writeNotices.set(noticesBut(named.key))
+    toast(t('common.write.done', { name: named.name }))
+  }
+}
+
+export const dismissRefusal = (error: unknown) =>
+  writeNotices.set(writeNotices.get().filter(({ refusal }) => !refusal || refusal !== error))
+
+/** By key. Only these and their names are saved, as a request can hold a password. */
+const unanswered = new Map<string, NamedKey>()
+
+const saveUnanswered = () =>
+  void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify([...unanswered.values()])).catch(() => undefined)
+
+/** Asks until the outcome is known, or until it is no longer this account's to know. */
+const follow = async <Answer>(named: NamedKey, ask: () => Promise<Outcome<Answer> | undefined>) => {
+  const session = credentials.get()
+  const isCurrent = () => credentials.get() === session
+  const sayOverdue = () => isCurrent() && showUnknown(named)
+  if (session) {
+    unanswered.set(named.key, named)
+    saveUnanswered()
+  }
+  const timer = setTimeout(sayOverdue, PATIENCE_MS)
+  const outcome = await askUntilKnown(async () => {
+    const found = isCurrent() ? await ask() : { refusal: signedOutError() }
+    if (!found) {
+      sayOverdue()
+    }
+    return found
+  })
+  clearTimeout(timer)
+  if (unanswered.delete(named.key)) {
+    saveUnanswered()
+  }
+  showOutcome(named, outcome)
+  return outcome
+}
+
+/** Learns an outcome from its key alone. A request that has not arrived by now never counts. */
+const settleKey = async (key: string): Promise<Outcome<null> | undefined> => {
+  const settled = await call(api.settleKey, { params: { key } }).catch(() => undefined)
+  return settled && (settled.refusal ? { refusal: new ApiError(settled.status, settled.refusal) } : { answer: null })
+}
+
+const isRefusalOf = ({ refusals }: Endpoint, error: unknown): error is ApiError =>
+  hasRefusalCode(error, ...(refusals?.[503] ?? [])) || wasRefused(error)
+
+const createSender = <E extends Endpoint>(endpoint: E, request: Request<E>, idempotencyKey: string) => {
+  const sendUntil = Date.now() + RESEND_MS
+  let serverFaults = 0
+
+  return async (): Promise<Outcome<Reply<E>> | undefined> => {
+    if (Date.now() > sendUntil || serverFaults >= MAX_SERVER_FAULTS) {
+      // With no account there is nobody to ask as. Signing in tells whether a sign-up or a new password took.
+      if (endpoint.access === 'public') {
+        return { refusal: new ApiError(null, { code: 'unreachable', message: t('common.write.neverAnswered') }) }
+      }
+      const settled = await settleKey(idempotencyKey)
+      if (!settled || 'refusal' in settled) {
+        return settled
+      }
+    }
+    try {
+      return { answer: await call(endpoint, ...([{ ...request, idempotencyKey, retries: 0 }] as Arguments<E>)) }
+    } catch (error) {
+      serverFaults += Number(hasRefusalCode(error, 'server_error'))
+      return isRefusalOf(endpoint, error) ? { refusal: error } : undefined
+    }
+  }
+}
+
+/** By method and address. */
+const underWay = new Map<string, { name: string; content: string; outcome: Promise<Outcome<unknown>> }>()
+
+/**
+ * Makes a change on the server, once. It resolves when the change is done, and rejects when it was refused. While
+ * neither is known it stays pending, sends the request again under the same key, and says so on every screen.
+ * `name` tells the user which change is meant, as in "Cancel your booking of the Toyota Axio".
+ */
+export const write = async <E extends Endpoint>(endpoint: E, request: Request<E> & { name: string }) => {
+  const { name, params, body } = request as { name: string; params?: object; body?: unknown }
+  const target = JSON.stringify([endpoint.method, endpoint.path, params])
+  const content = JSON.stringify(body)
+
+  let running = underWay.get(target)
+  if (!running) {
+    const key = randomUUID()
+    const outcome = follow({ key, name }, createSender(endpoint, request, key)).finally(() => underWay.delete(target))
+    running = { name, content, outcome }
+    underWay.set(target, running)
+  }
+  // Sent now, a corrected request could be carried out as well as the first, or before it.
+  if (running.content !== content) {
+    throw new ApiError(409, { code: 'in_progress', message: t('common.write.waitForFirst', { name: running.name }) })
+  }
+  const outcome = await running.outcome
+  if ('refusal' in outcome) {
+    throw outcome.refusal
+  }
+  return outcome.answer as Reply<E>
+}
+
+/** Tells the outcome of each write that had none when the app was closed. */
+export const resumeWrites = async () => {
+  const saved = await AsyncStorage.getItem(STORAGE_KEY)
+    .then((text) => namedKeys.parse(JSON.parse(text ?? '[]')))
+    .catch(() => [])
+  const resume = async (named: NamedKey) => {
+    showUnknown(named)
+    await follow(named, () => settleKey(named.key))
+    await queryClient.invalidateQueries()
+  }
+  await Promise.all(saved.filter(({ key }) => !unanswered.has(key)).map(resume))
+}
+
+wipeAtSignOut(() => {
+  unanswered.clear()
+  underWay.clear()
+  writeNotices.set([])
+  return AsyncStorage.removeItem(STORAGE_KEY)
+})
