@@ -1,3 +1,12 @@
+CREATE TABLE "outcomes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"fingerprint" text,
+	"sealed" text,
+	"mentions" text[] NOT NULL,
+	"mismatches" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "user_id" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "waived" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "free_cancellation_over" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -33,5 +42,7 @@ ALTER TABLE "cars" ADD COLUMN "starter_sent_at" timestamp (3) with time zone;-->
 ALTER TABLE "lock_commands" ADD COLUMN "by_staff" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD COLUMN "awaits_starter" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "stations" ADD COLUMN "bay_note" text;--> statement-breakpoint
+CREATE INDEX "outcomes_created_at_index" ON "outcomes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "outcomes_mentions_index" ON "outcomes" USING gin ("mentions");--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE "alerts"."user_id" is not null;

@@ -99,7 +99,7 @@ const settleKey = async (key: string): Promise<Outcome<null> | undefined> => {
 const isRefusalOf = ({ refusals }: Endpoint, error: unknown): error is ApiError =>
   hasRefusalCode(error, ...(refusals?.[503] ?? [])) || wasRefused(error)
 
-const createSender = <E extends Endpoint>(endpoint: E, request: Request<E>, idempotencyKey: string) => {
+const createSender = <E extends Endpoint>(endpoint: E, request: object, idempotencyKey: string) => {
   const sendUntil = Date.now() + RESEND_MS
   let serverFaults = 0
 

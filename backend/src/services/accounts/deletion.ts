@@ -7,6 +7,7 @@ import { bookingsOfUserForUpdate } from '../../queries/bookings'
 import { updateInspection } from '../../queries/inspections'
 import { eraseOutcomesMentioning } from '../../queries/outcomes'
 import {
+  listBookingIds,
   listMarksOfUser,
   listNamesOnReceipts,
   reasonsAboutUserForUpdate,
@@ -78,7 +79,7 @@ export const deleteAccountOf = async (deps: Dependencies, { id, role }: Pick<Use
     }
     await redactPerson(tx, user)
     await anonymiseReceipts(tx, id)
-    await eraseOutcomesMentioning(tx, [id, ...ownBookings.map((booking) => booking.id)])
+    await eraseOutcomesMentioning(tx, [id, ...(await listBookingIds(tx, id))])
     const deletedKeys = await deletePersonalUploads(tx, id, tx.clock.steady())
     // The count of codes stays, or deleting and signing up again would send a stranger any number of them.
     await clearThrottles(tx, user.email, ['signIn', 'codeGuess'])
