@@ -13,6 +13,7 @@ import { queryClient } from '@/services/queryClient'
 import { restoreChoice } from '@/services/savedChoice'
 import { restoreServerTime } from '@/services/serverTime'
 import { restoreSession } from '@/services/session'
+import { workQueue } from '@/services/workQueue'
 
 startCrashReports()
 watchConnection()
@@ -21,7 +22,8 @@ const App = () => {
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
-    void Promise.allSettled([restoreServerTime(), restoreSession(), restoreLastScreen(), restoreChoice()]).then(() =>
+    const account = restoreSession().then(workQueue.restore)
+    void Promise.allSettled([restoreServerTime(), account, restoreLastScreen(), restoreChoice()]).then(() =>
       setRestored(true),
     )
   }, [])

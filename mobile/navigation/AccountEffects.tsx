@@ -4,6 +4,7 @@ import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { addInstall } from '@/queries/account'
 import { usePushes } from '@/queries/pushes'
+import { startSendingWork } from '@/queries/workSender'
 import { photoQueue } from '@/services/photoQueue'
 import { toast } from '@/utils/toast'
 
@@ -14,6 +15,7 @@ interface AccountEffectsProps {
 /** What runs on every screen while someone is signed in. */
 const AccountEffects = ({ user }: AccountEffectsProps) => {
   usePushes(user)
+  useEffect(() => startSendingWork(), [])
 
   useEffect(() => {
     void photoQueue.open(user.id)

@@ -15,13 +15,21 @@ const conditionQuery = (id: string) =>
 export const useConditionReport = (bookingId: string, enabled = true) =>
   useQuery({ ...conditionQuery(bookingId), enabled })
 
-const storeInspection = (inspection: Inspection) => {
+export const cachedBooking = (id: string) => queryClient.getQueryData<Booking>(['bookings', 'one', id])
+
+export const storeInspection = (inspection: Inspection, carId?: string) => {
   const query = conditionQuery(inspection.bookingId)
   queryClient.setQueryData(
     query.queryKey,
     (report) => report && { ...report, [inspection.phase === 'check_in' ? 'checkIn' : 'checkOut']: inspection },
   )
   void queryClient.invalidateQueries(query)
+  // The next screen need not wait for the booking to be read again.
+  const booking = cachedBooking(inspection.bookingId)
+  const recordedAt = inspection.phase === 'check_in' ? 'checkedInAt' : 'checkedOutAt'
+  if (booking?.carId === carId) {
+    storeBooking({ ...booking, [recordedAt]: booking[recordedAt] ?? inspection.createdAt })
+  }
 }
 
 export const startCheckIn = async (id: string, position: Position) =>

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { photoQueue } from './photoQueue'
 import { wipeAtSignOut } from './session'
 
 const PREFIX = 'draft:'
@@ -10,6 +11,18 @@ export const writeDraft = (name: string, draft: unknown) => AsyncStorage.setItem
 
 export const dropDraft = (name: string) => AsyncStorage.removeItem(PREFIX + name)
 
-wipeAtSignOut(async () =>
-  AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX))),
-)
+export const listDrafts = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX)).map((key) => key.slice(PREFIX.length))
+
+/** Where the photo queue keeps one of a draft's photos. */
+export const slotIn = (draftName: string, photoName: string) => `${draftName}:${photoName}`
+
+export const draftOfSlot = (slot: string) => slot.slice(0, slot.lastIndexOf(':'))
+
+export const discardWithPhotos = (name: string) =>
+  Promise.all([
+    dropDraft(name),
+    photoQueue.remove(Object.keys(photoQueue.snapshot()).filter((slot) => draftOfSlot(slot) === name)),
+  ])
+
+wipeAtSignOut(async () => Promise.all((await listDrafts()).map(dropDraft)))

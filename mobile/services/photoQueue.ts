@@ -63,6 +63,8 @@ export class PhotoQueue {
 
   snapshot = (): QueuedPhotos => this.photos
 
+  isOpen = () => this.owner !== null
+
   /** Resumes this account's saved uploads. Another account's photos are deleted. */
   open = (owner: string) =>
     this.runInOrder(async () => {
@@ -97,6 +99,11 @@ export class PhotoQueue {
   remove = (slots: readonly string[]) =>
     this.runInOrder(() =>
       this.commit(Object.fromEntries(Object.entries(this.photos).filter(([slot]) => !slots.includes(slot)))),
+    )
+
+  renameSlots = (rename: (slot: string) => string) =>
+    this.runInOrder(() =>
+      this.commit(Object.fromEntries(Object.entries(this.photos).map(([slot, photo]) => [rename(slot), photo]))),
     )
 
   /** Queues a failed photo again, with its retries reset. */

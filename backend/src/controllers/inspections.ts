@@ -1,11 +1,14 @@
-import type { api, OnServer } from '@rental/contract'
+import type { api, Damage, OnServer } from '@rental/contract'
 import {
-  checkInStateProblem,
   correctedReadings,
   correctionProblem,
   formatNumber,
   hasTheCar,
+  HOUR_MS,
+  isBefore,
+  msBetween,
   odometerDoubt,
+  statusPastDeadline,
 } from '@rental/rules'
 import { isDeepStrictEqual } from 'node:util'
 import { t } from '../lang/i18n'
@@ -17,9 +20,9 @@ import { reportedOdometer } from '../services/cars/state'
 import type { Transaction } from '../services/dependencies'
 import { conditionEmail } from '../services/emails/conditionEmail'
 import { queueEmail } from '../services/emails/outbox'
-import { attachPhotos } from '../services/photos/attachments'
+import { attachPhotos, namedPhotos } from '../services/photos/attachments'
 import { withOwnRental } from '../services/rentals/access'
-import { getConditionReport, getInspections, toInspection } from '../services/rentals/inspections'
+import { getConditionReport, getInspections, refuseOtherCar, toInspection } from '../services/rentals/inspections'
 import { refuseProblem, wrongStage } from '../services/rentals/refusals'
 import type { Rental } from '../services/rentals/rental'
 import { newId } from '../utils/ids'
@@ -30,23 +33,66 @@ type Form = OnServer<typeof api.inspect, 'body'>
 
 const MOST_CORRECTIONS = 20
 
-const outOfOrder = (why: 'startCheckIn' | 'checkedIn' | 'endRental' | 'checkedOut' | 'nothingToCorrect') =>
-  conflict('wrong_state', { message: t(`rentals.inspection.${why}`) })
+// Long enough to find a signal, and too short for a day's dents to be passed off as found at check-in.
+const CORRECTION_DELAY_MS = HOUR_MS
 
-const saveInspection = async (tx: Transaction, { car, booking }: Rental, renterId: string, form: Form) => {
-  const { phase, photoKeys, fuelPercent, odometer, damages } = form
+const outOfOrder = (why: 'startCheckIn' | 'checkedIn' | 'endRental' | 'checkedOut' | 'nothingToCorrect' | 'outdated') =>
+  conflict('wrong_state', { message: t(`inspections.${why}`) })
+
+/** The time by which an addition to the check-in record is judged: the phone's, unless it took too long to arrive. */
+const judgedAt = (at: Date | undefined, now: Date) =>
+  at && isBefore(at, now) && msBetween(at, now) <= CORRECTION_DELAY_MS ? at : now
+
+const closeUpsOf = (damages: Damage[]) =>
+  damages.flatMap(({ photoKey }, index) => (photoKey ? { field: `damages.${index}.photoKey`, imageKey: photoKey } : []))
+
+const photosOf = ({ photoKeys, damages }: Pick<Form, 'photoKeys' | 'damages'>) => [
+  ...namedPhotos(photoKeys),
+  ...closeUpsOf(damages),
+]
+
+const contentOf = ({ phase, photoKeys, fuelPercent, odometer, damages, damageAsked }: Form | InspectionRow) => ({
+  phase,
+  photoKeys,
+  fuelPercent,
+  odometer,
+  damages,
+  damageAsked: damageAsked || phase === 'check_in' || damages.length > 0,
+})
+
+/** A changed repeat, as when the first answer was lost and the renter went back, as opposed to a second inspection. */
+const requireRevisionOf = (earlier: InspectionRow, { phase, photoKeys, revision }: Form) => {
+  const ahead = revision === undefined ? 0 : revision - (earlier.revision ?? 0)
+  if (ahead < 0) {
+    throw outOfOrder('outdated')
+  }
+  if (ahead === 0 && !photoKeys.some((key) => earlier.photoKeys.includes(key))) {
+    throw outOfOrder(phase === 'check_in' ? 'checkedIn' : 'checkedOut')
+  }
+}
+
+/** The one that it replaces is kept, voided, and hands on its photos and corrections. */
+const saveInspection = async (
+  tx: Transaction,
+  { car, booking }: Rental,
+  renterId: string,
+  form: Form,
+  replaced: InspectionRow | null,
+) => {
   const createdAt = tx.clock.now()
-  const photos = photoKeys.map((imageKey, index) => ({ field: `photoKeys.${index}`, imageKey }))
-  await attachPhotos(tx, renterId, 'inspection', photos)
+  const attached = replaced ? photosOf(replaced).map(({ imageKey }) => imageKey) : []
+  const newPhotos = photosOf(form).filter(({ imageKey }) => !attached.includes(imageKey))
+  await attachPhotos(tx, renterId, 'inspection', newPhotos)
+  if (replaced) {
+    await updateInspection(tx, replaced.id, { voided: true })
+  }
   return insertInspection(tx, {
     id: newId(),
     bookingId: booking.id,
     carId: car.id,
-    phase,
-    photoKeys,
-    fuelPercent,
-    odometer,
-    damages,
+    ...contentOf(form),
+    revision: form.revision,
+    corrections: replaced?.corrections,
     carReported: reportedOdometer(car, createdAt) !== null,
     createdAt,
   })
@@ -57,23 +103,29 @@ const emailConditionReport = async (tx: Transaction, { car, booking }: Rental, i
   await queueEmail(tx, booking.userId, conditionEmail(car, inspection, earlierDamages))
 }
 
-const inspectAtCheckIn = async (tx: Transaction, rental: Rental, renterId: string, form: Form) => {
+const inspectAtCheckIn = async (
+  tx: Transaction,
+  rental: Rental,
+  renterId: string,
+  form: Form,
+  replaced: InspectionRow | null,
+) => {
   const { car, booking } = rental
   const now = tx.clock.now()
-  if (!booking.checkInStartedAt || booking.checkedInAt) {
-    throw outOfOrder(booking.checkedInAt ? 'checkedIn' : 'startCheckIn')
-  }
-  // Staff may have opened the car while the photos were still on their way.
+  // The car may have been opened while the photos were still on their way.
   const problem = hasTheCar(booking)
-    ? correctionProblem(booking, now)
-    : checkInStateProblem({ ...booking, carBack: true }, now)
+    ? correctionProblem(booking, judgedAt(form.at, now))
+    : booking.status !== 'confirmed' || !isBefore(now, booking.endAt) || statusPastDeadline(booking, now)
   if (problem) {
     throw wrongStage(booking, now)
   }
-  const inspection = await saveInspection(tx, rental, renterId, form)
+  if (!booking.checkInStartedAt) {
+    throw outOfOrder('startCheckIn')
+  }
+  const inspection = await saveInspection(tx, rental, renterId, form, replaced)
   const kmAtUnlock = booking.unlockedAt && booking.kmStart
   const kmStart = kmAtUnlock ?? reportedOdometer(car, now) ?? form.odometer
-  await updateBooking(tx, booking, { checkedInAt: now, kmStart })
+  await updateBooking(tx, booking, { checkedInAt: booking.checkedInAt ?? now, kmStart })
   await emailConditionReport(tx, rental, inspection)
   return inspection
 }
@@ -86,7 +138,7 @@ const refuseUnlikelyOdometer = ({ car, booking }: Rental, checkIn: InspectionRow
   if (doubt === 'below_start' || (doubt && reported === null)) {
     const start = kmStart ?? 0
     const figures = { start: formatNumber(start), km: formatNumber(typed - start) }
-    throw invalid({ odometer: t(`rentals.inspection.${doubt}`, figures) })
+    throw invalid({ odometer: t(`inspections.${doubt}`, figures) })
   }
 }
 
@@ -95,6 +147,7 @@ const inspectAtCheckOut = async (
   rental: Rental,
   renterId: string,
   form: Form,
+  replaced: InspectionRow | null,
   checkIn: InspectionRow | null,
 ) => {
   const { car, booking } = rental
@@ -102,28 +155,36 @@ const inspectAtCheckOut = async (
   if (!hasTheCar(booking)) {
     throw wrongStage(booking, now)
   }
-  if (!booking.actualEndAt || booking.checkedOutAt) {
-    throw outOfOrder(booking.checkedOutAt ? 'checkedOut' : 'endRental')
+  if (!booking.actualEndAt) {
+    throw outOfOrder('endRental')
   }
   if (!form.odometerConfirmed) {
     refuseUnlikelyOdometer(rental, checkIn, form.odometer, now)
   }
-  const inspection = await saveInspection(tx, rental, renterId, form)
-  await updateBooking(tx, booking, { checkedOutAt: now, kmEnd: reportedOdometer(car, now) ?? form.odometer })
+  const inspection = await saveInspection(tx, rental, renterId, form, replaced)
+  await updateBooking(tx, booking, {
+    checkedOutAt: booking.checkedOutAt ?? now,
+    kmEnd: reportedOdometer(car, now) ?? form.odometer,
+  })
   return inspection
 }
 
 export const create: Controller<typeof api.inspect> = (deps, caller, { params, body }) =>
   withOwnRental(deps, caller, params.id, async (tx, rental) => {
+    refuseOtherCar(rental.booking, body.carId)
     const { checkIn, checkOut } = await getInspections(tx, rental.booking)
     const isCheckIn = body.phase === 'check_in'
-    const earlier = isCheckIn ? checkIn : checkOut
-    if (earlier && isDeepStrictEqual(earlier.photoKeys, body.photoKeys)) {
+    // A booking that moved to another car and back has a check-in of this car that no longer counts.
+    const earlier = isCheckIn ? rental.booking.checkedInAt && checkIn : checkOut
+    if (earlier && isDeepStrictEqual(contentOf(earlier), contentOf(body))) {
       return toInspection(earlier)
     }
+    if (earlier) {
+      requireRevisionOf(earlier, body)
+    }
     const inspection = isCheckIn
-      ? await inspectAtCheckIn(tx, rental, caller.id, body)
-      : await inspectAtCheckOut(tx, rental, caller.id, body, checkIn)
+      ? await inspectAtCheckIn(tx, rental, caller.id, body, earlier)
+      : await inspectAtCheckOut(tx, rental, caller.id, body, earlier, checkIn)
     return toInspection(inspection)
   })
 
@@ -131,24 +192,28 @@ export const correct: Controller<typeof api.correctInspection> = (deps, caller, 
   withOwnRental(deps, caller, params.id, async (tx, rental) => {
     const { booking } = rental
     const now = tx.clock.now()
+    refuseOtherCar(booking, body.carId)
     const change = { fuelPercent: body.fuelPercent ?? null, odometer: body.odometer ?? null, damages: body.damages }
     const { checkIn } = await getInspections(tx, booking)
     if (!checkIn) {
       throw outOfOrder('nothingToCorrect')
     }
-    const { createdAt: _createdAt, ...lastChange } = checkIn.corrections.at(-1) ?? {}
+    const { createdAt: _createdAt, madeAt: _madeAt, ...lastChange } = checkIn.corrections.at(-1) ?? {}
     if (isDeepStrictEqual(lastChange, change)) {
       return toInspection(checkIn)
     }
-    refuseProblem(correctionProblem(booking, now), booking, now)
+    const madeAt = judgedAt(body.at, now)
+    refuseProblem(correctionProblem(booking, madeAt), booking, now)
     if (change.fuelPercent === null && change.odometer === null && change.damages.length === 0) {
-      throw invalid({ body: t('rentals.inspection.emptyCorrection') })
+      throw invalid({ body: t('inspections.emptyCorrection') })
     }
     if (checkIn.corrections.length >= MOST_CORRECTIONS) {
-      throw invalid({ body: t('rentals.inspection.tooManyCorrections', { most: MOST_CORRECTIONS }) })
+      throw invalid({ body: t('inspections.tooManyCorrections', { most: MOST_CORRECTIONS }) })
     }
 
-    const correction = { ...change, createdAt: now.toISOString() }
+    await attachPhotos(tx, caller.id, 'inspection', closeUpsOf(change.damages))
+    const delay = correctionProblem(booking, now) && { madeAt: madeAt.toISOString() }
+    const correction = { ...change, ...delay, createdAt: now.toISOString() }
     const corrected = await updateInspection(tx, checkIn.id, { corrections: [...checkIn.corrections, correction] })
     if (change.odometer !== null && !checkIn.carReported) {
       await updateBooking(tx, booking, { kmStart: change.odometer })

@@ -23,11 +23,15 @@ export const inspections = pgTable(
     fuelPercent: integer().notNull(),
     odometer: integer().notNull(),
     damages: jsonb().$type<Damage[]>().notNull(),
+    /** Without it, an empty `damages` says nothing about the car. */
+    damageAsked: boolean().notNull().default(false),
+    /** How many times the renter had confirmed it, if their app says. */
+    revision: integer(),
     /** Only ever added to. */
     corrections: jsonb().$type<Inspection['corrections']>().notNull().default([]),
     /** The car reported its odometer, so the typed figure is not the one billed. */
     carReported: boolean().notNull().default(false),
-    /** A check-out after which the car left the station again. */
+    /** One that a changed repeat replaced, or a check-out after which the car left the station again. */
     voided: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },

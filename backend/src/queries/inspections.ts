@@ -24,7 +24,7 @@ export const insertInspection = async ({ db }: DbScope, inspection: typeof inspe
 export const updateInspection = async (
   { db }: DbScope,
   id: string,
-  changes: Partial<Pick<InspectionRow, 'damages' | 'corrections'>>,
+  changes: Partial<Pick<InspectionRow, 'damages' | 'corrections' | 'voided'>>,
 ) => found(await db.update(inspections).set(changes).where(eq(inspections.id, id)).returning())
 
 export const markCarReported = async ({ db }: DbScope, booking: BookingRef) => {
@@ -42,7 +42,7 @@ const ownInspections = (db: Db) => {
   const { id, bookingId, phase, photoKeys, fuelPercent, odometer, damages, createdAt, corrections } = inspections
   const fields = { id, bookingId, phase, photoKeys, fuelPercent, odometer, damages, createdAt, corrections }
   return db
-    .select({ item: jsonObject(fields) })
+    .select({ item: jsonObject({ ...fields, damageAsked: inspections.damageAsked }) })
     .from(inspections)
     .where(validFor(bookings))
     .orderBy(desc(inspections.seq))

@@ -55,9 +55,13 @@ const deleteUploads = async (tx: TransactionScope, which: SQL | undefined, remov
   return imageKeys
 }
 
-/** The owner's documents, and whatever they never attached. */
+/** The owner's documents, the photos of their help reports, and whatever they never attached. */
 export const deletePersonalUploads = (tx: TransactionScope, ownerId: string, removeAt: Date) =>
-  deleteUploads(tx, and(eq(uploads.ownerId, ownerId), or(unattached, eq(uploads.usedAs, 'document'))), removeAt)
+  deleteUploads(
+    tx,
+    and(eq(uploads.ownerId, ownerId), or(unattached, inArray(uploads.usedAs, ['document', 'help']))),
+    removeAt,
+  )
 
 export const deleteUnattachedUploads = (tx: TransactionScope, uploadedBy: Date, take: number, removeAt: Date) => {
   const old = tx.db

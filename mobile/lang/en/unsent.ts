@@ -1,1 +1,64 @@
-export const unsent = {}
+export const unsent = {
+  waiting: {
+    documents: { title: 'Your documents are not sent yet', meaning: 'The review starts when they arrive.' },
+    checkInStart: {
+      title: 'The start of check-in is not sent yet',
+      meaning: 'It counts only if it reaches us before the no-show deadline.',
+    },
+    checkIn: { title: 'Your check-in is not sent yet', meaning: 'It is saved on this phone.' },
+    correction: {
+      title: 'Your correction is not sent yet',
+      meaning: 'It counts if it reaches us within an hour of when you made it.',
+    },
+    endRental: {
+      title: 'End rental is not sent yet',
+      meaning: 'The rental is not over, and this does not lock the car.',
+    },
+    resumeRental: {
+      title: 'Taking back End rental is not sent yet',
+      meaning: 'Until it arrives, we think that you have returned the car.',
+    },
+    checkOut: { title: 'Your check-out is not sent yet', meaning: 'Once it arrives, you still need to lock the car.' },
+    help: { title: 'Your report is not sent yet', meaning: 'If it is urgent, call us.' },
+    helpPhotos: { title: 'Your report’s photos are not sent yet', meaning: 'Our staff have the report itself.' },
+  },
+  unconfirmed: {
+    documents: 'Checking that your documents arrived',
+    checkInStart: 'Checking that the start of check-in arrived',
+    checkIn: 'Checking that your check-in arrived',
+    correction: 'Checking that your correction arrived',
+    endRental: 'Checking that End rental arrived',
+    resumeRental: 'Checking that End rental was taken back',
+    checkOut: 'Checking that your check-out arrived',
+    help: 'Checking that your report arrived',
+    helpPhotos: 'Checking that your report’s photos arrived',
+  },
+  refused: {
+    documents: 'Your documents were not accepted',
+    checkInStart: 'Check-in did not start',
+    checkIn: 'Your check-in was not recorded',
+    correction: 'Your correction was not added',
+    endRental: 'End rental was not accepted',
+    resumeRental: 'End rental was not taken back',
+    checkOut: 'Your check-out was not recorded',
+    help: 'Your report did not reach our staff',
+    helpPhotos: 'The photos were not added to your report',
+  },
+  sending: '%{meaning} Keep the app open while we send it.',
+  offline: '%{meaning} It goes by itself when the app is open with a signal.',
+  photoFailed: 'A photo would not upload.',
+  tryPhotoAgain: 'Try the photo again',
+  leavePhotoOut: 'Send without the photo',
+  dismiss: 'Dismiss',
+  openDocuments: 'Open the documents',
+  notSaved: 'This phone is too full to save that. Keep the app open until it has been sent.',
+  signOut: {
+    title: 'Sign out?',
+    work: 'Signing out deletes what this phone has not sent yet.',
+    photos: { one: '1 photo is not sent yet', other: '%{count} photos are not sent yet' },
+    offline:
+      'You are offline. This phone forgets your account now, and its notifications stop once the app is open with a signal.',
+    anyway: 'Sign out anyway',
+    stay: 'Stay signed in',
+  },
+}

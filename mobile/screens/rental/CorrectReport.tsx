@@ -18,7 +18,7 @@ import { dropDraft } from '@/services/drafts'
 import { toast } from '@/utils/toast'
 import CallSupport from '../common/CallSupport'
 import DamageEditor from './guide/DamageEditor'
-import { toTypedReadings, parseReadings } from './guide/readings'
+import { toTypedReadings, parseReadings } from '@/utils/readings'
 import ReadingsFields from './guide/ReadingsFields'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 

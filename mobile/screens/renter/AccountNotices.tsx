@@ -3,10 +3,11 @@ import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
 import { addressToConfirm } from '../account/email/addressToConfirm'
+import UnsentWork from '../common/UnsentWork'
 import BookingBlockers from './BookingBlockers'
 import { useLicenseNews } from './useLicenseNews'
 
-/** On Home: what stops a booking, and quiet reminders of what the account still needs. */
+/** On Home: what is unsent, what stops a booking, and quiet reminders of what the account still needs. */
 const AccountNotices = () => {
   const navigation = useAppNavigation()
   const address = addressToConfirm(useMe())
@@ -14,6 +15,7 @@ const AccountNotices = () => {
 
   return (
     <>
+      <UnsentWork />
       <BookingBlockers />
       {address && (
         <Row

@@ -1,17 +1,18 @@
 import { isStaff } from '@rental/rules'
 import { useEffect } from 'react'
-import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
-import { refreshMe, signOut } from '@/queries/me'
+import { refreshMe } from '@/queries/me'
 import { deleteAccount } from '@/queries/profile'
 import { toast } from '@/utils/toast'
 import CallSupport from '../common/CallSupport'
 import ConfirmedAction from '../common/ConfirmedAction'
+import SignOutButton from '../common/SignOutButton'
+import UnsentWork from '../common/UnsentWork'
 import BookingBlockers from './BookingBlockers'
 import DetailsForm from './DetailsForm'
 import DocumentsCard from './DocumentsCard'
@@ -26,6 +27,7 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
 
   return (
     <Screen onRefresh={refreshMe}>
+      <UnsentWork />
       <SignInCard />
       <BookingBlockers />
       <DetailsForm />
@@ -41,7 +43,7 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
         </Card>
       )}
       <PrivacyCard />
-      <Button small variant="secondary" icon="logout" label={t('common.signOut')} onPress={signOut} />
+      <SignOutButton />
       <ConfirmedAction
         label={t('renter.profile.delete')}
         title={t('renter.profile.deleteTitle')}

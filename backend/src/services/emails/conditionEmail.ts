@@ -6,15 +6,22 @@ import type { InspectionRow } from '../../models/inspections'
 import type { EmailContent } from '../../models/outbox'
 import { allDamage } from '../rentals/inspections'
 
-const describeMark = (mark: Damage) => [t(`rentals.parts.${partAt(mark)}`), mark.note].filter(Boolean).join(': ')
+const partName = (mark: Damage) => t(`inspections.parts.${partAt(mark)}`)
+
+const describeMark = (mark: Damage) => [partName(mark), mark.note].filter(Boolean).join(': ')
 
 const damageRows = (label: string, marks: Damage[]) =>
   marks.length === 0
-    ? [{ label, value: t('rentals.report.none') }]
+    ? [{ label, value: t('inspections.report.none') }]
     : marks.map((mark) => ({ label, value: describeMark(mark) }))
 
 const photosOf = ({ photoKeys }: InspectionRow) =>
-  INSPECTION_SHOTS.map((shot, index) => ({ label: t(`rentals.shots.${shot}`), imageKey: photoKeys[index] ?? '' }))
+  INSPECTION_SHOTS.map((shot, index) => ({ label: t(`inspections.shots.${shot}`), imageKey: photoKeys[index] ?? '' }))
+
+const closeUpsOf = (marks: Damage[]) =>
+  marks.flatMap((mark) =>
+    mark.photoKey ? { label: t('inspections.report.closeUp', { part: partName(mark) }), imageKey: mark.photoKey } : [],
+  )
 
 /** The renter's own copy of the check-in, sent again whenever it is corrected. */
 export const conditionEmail = (
@@ -24,18 +31,19 @@ export const conditionEmail = (
 ): EmailContent => {
   const { odometer, fuelPercent } = correctedReadings(inspection)
   const version = inspection.corrections.length > 0 ? 'corrected' : 'first'
+  const { damages: latestMarks } = inspection.corrections.at(-1) ?? inspection
   return {
-    subject: t(`rentals.report.${version}.subject`, { model, plate }),
-    heading: t('rentals.report.heading'),
-    paragraphs: [t(`rentals.report.${version}.opening`, { model, plate })],
+    subject: t(`inspections.report.${version}.subject`, { model, plate }),
+    heading: t('inspections.report.heading'),
+    paragraphs: [t(`inspections.report.${version}.opening`, { model, plate })],
     rows: [
-      { label: t('rentals.report.checkedIn'), value: formatInstant(inspection.createdAt) },
-      { label: t('rentals.report.fuel'), value: `${fuelPercent}%` },
-      { label: t('rentals.report.odometer'), value: t('rentals.report.km', { km: formatNumber(odometer) }) },
-      ...damageRows(t('rentals.report.marked'), allDamage(inspection)),
-      ...damageRows(t('rentals.report.earlier'), earlier),
+      { label: t('inspections.report.checkedIn'), value: formatInstant(inspection.createdAt) },
+      { label: t('inspections.report.fuel'), value: `${fuelPercent}%` },
+      { label: t('inspections.report.odometer'), value: t('inspections.report.km', { km: formatNumber(odometer) }) },
+      ...damageRows(t('inspections.report.marked'), allDamage(inspection)),
+      ...damageRows(t('inspections.report.earlier'), earlier),
     ],
-    photos: version === 'first' ? photosOf(inspection) : [],
-    afterword: [t('rentals.report.afterword')],
+    photos: [...(version === 'first' ? photosOf(inspection) : []), ...closeUpsOf(latestMarks)],
+    afterword: [t('inspections.report.afterword')],
   }
 }

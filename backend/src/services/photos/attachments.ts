@@ -10,6 +10,9 @@ interface NamedPhoto {
   imageKey: string
 }
 
+export const namedPhotos = (photoKeys: string[]): NamedPhoto[] =>
+  photoKeys.map((imageKey, index) => ({ field: `photoKeys.${index}`, imageKey }))
+
 /** Refuses, by its field, a photo that is unknown, another user's, or used already. */
 export const attachPhotos = async (tx: Transaction, ownerId: string, usedAs: PhotoUse, photos: NamedPhoto[]) => {
   const imageKeys = photos.map(({ imageKey }) => imageKey)

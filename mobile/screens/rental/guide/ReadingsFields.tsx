@@ -4,7 +4,7 @@ import TextField from '@/components/TextField'
 import { t } from '@/lang/i18n'
 import { readWholeNumber } from '@/utils/typedNumber'
 import FuelGauge from './FuelGauge'
-import type { TypedReadings } from './readings'
+import type { TypedReadings } from '@/utils/readings'
 
 interface ReadingsFieldsProps {
   typed: TypedReadings

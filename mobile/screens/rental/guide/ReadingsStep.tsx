@@ -4,7 +4,7 @@ import Dialog from '@/components/Dialog'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
-import { parseReadings } from './readings'
+import { parseReadings } from '@/utils/readings'
 import ReadingsFields from './ReadingsFields'
 import StepFrame, { type StepProps } from './StepFrame'
 

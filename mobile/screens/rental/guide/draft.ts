@@ -2,7 +2,7 @@ import type { Damage } from '@rental/contract'
 import { INSPECTION_SHOTS, type InspectionPhase, type InspectionShot } from '@rental/rules'
 import { dropDraft } from '@/services/drafts'
 import { photoQueue } from '@/services/photoQueue'
-import type { TypedReadings } from './readings'
+import type { TypedReadings } from '@/utils/readings'
 
 export const STEPS = {
   check_in: ['photos', 'readings', 'damage', 'confirm'],

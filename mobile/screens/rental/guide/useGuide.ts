@@ -3,7 +3,7 @@ import { INSPECTION_SHOTS, type InspectionPhase } from '@rental/rules'
 import { useDraft } from '@/hooks/useDraft'
 import { usePhotos } from '@/hooks/usePhotos'
 import { draftName, NEW_DRAFT, slotName, STEPS, type InspectionDraft, type StepName } from './draft'
-import { toTypedReadings } from './readings'
+import { toTypedReadings } from '@/utils/readings'
 
 /** The state that the inspection's steps share. Undefined while the saved draft loads. */
 export const useGuide = (booking: Booking, phase: InspectionPhase) => {

@@ -3,7 +3,7 @@ import { sendInspection } from '@/queries/rentals'
 import { wasRefused } from '@/services/apiError'
 import { photoQueue } from '@/services/photoQueue'
 import { useSendWithRetry } from '../useSendWithRetry'
-import { parseReadings } from './readings'
+import { parseReadings } from '@/utils/readings'
 import type { Guide } from './useGuide'
 
 /** Sends a confirmed inspection once its photos have uploaded. A refusal opens the step that can fix it. */

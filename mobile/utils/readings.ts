@@ -1,6 +1,6 @@
 import { readingsForm } from '@rental/contract'
 import { formatNumber } from '@rental/rules'
-import { readWholeNumber } from '@/utils/typedNumber'
+import { readWholeNumber } from './typedNumber'
 
 type Reading = keyof typeof readingsForm.shape
 

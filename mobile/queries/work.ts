@@ -1,0 +1,55 @@
+import type { Booking } from '@rental/contract'
+import type { Position } from '@rental/rules'
+import { randomUUID } from 'expo-crypto'
+import { writeSecret } from '@/device/secrets'
+import { credentials, endSession } from '@/services/session'
+import { returnsUndoneAfter, unsentFor, type QueuedWork, type Work } from '@/services/work'
+import { workQueue } from '@/services/workQueue'
+
+const unsentOf = (booking: Booking) => unsentFor(workQueue.snapshot(), booking)
+
+const atCar = ({ id, carId }: Booking) => ({ bookingId: id, carId })
+
+const ofThisReturn = (booking: Booking) => ({
+  ...atCar(booking),
+  returnsUndone: returnsUndoneAfter(workQueue.snapshot(), booking),
+})
+
+/** The first tap counts while it waits, and a new one replaces one that was refused. */
+const queueOnce = async (work: Work, earlier: QueuedWork | undefined) => {
+  if (!earlier || earlier.refusal) {
+    await workQueue.add(work, ({ id }) => id === earlier?.id)
+  }
+}
+
+export const queueCheckInStart = (booking: Booking, position: Position) =>
+  queueOnce({ kind: 'checkInStart', ...atCar(booking), position }, unsentOf(booking).checkInStart)
+
+export const queueEndRental = (booking: Booking, position: Position) =>
+  queueOnce({ kind: 'endRental', ...ofThisReturn(booking), position }, unsentOf(booking).endRental)
+
+/** An End that never left the phone is simply dropped. One that the server has, or may have, is taken back there. */
+export const takeBackEndRental = async (booking: Booking) => {
+  const { endRental, resumeRental, checkOut } = unsentOf(booking)
+  const mayHaveArrived = endRental?.tried && !endRental.refusal
+  const dropped = [checkOut?.id, !mayHaveArrived && endRental?.id]
+  await workQueue.remove(({ id }) => dropped.includes(id))
+  if (mayHaveArrived || booking.actualEndAt) {
+    const earlier = mayHaveArrived ? resumeRental : unsentOf(booking).resumeRental
+    await queueOnce({ kind: 'resumeRental', ...ofThisReturn(booking) }, earlier)
+  }
+}
+
+/** The phone forgets the account at once. Its token is kept only until the server has revoked it and its pushes. */
+export const signOut = async () => {
+  const token = credentials.get()?.token
+  const secretKey = `sign-out-${randomUUID()}`
+  try {
+    if (token) {
+      await writeSecret(secretKey, token)
+      await workQueue.add({ kind: 'signOut', secretKey }, ({ owner }) => owner !== null)
+    }
+  } finally {
+    await endSession()
+  }
+}
