@@ -1,3 +1,16 @@
+CREATE TABLE "help_reports" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "help_reports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" text NOT NULL,
+	"user_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"note" text NOT NULL,
+	"photo_keys" text[] NOT NULL,
+	"position" jsonb,
+	"made_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "outcomes" (
 	"id" text PRIMARY KEY NOT NULL,
 	"fingerprint" text,
@@ -41,7 +54,13 @@ ALTER TABLE "cars" ADD COLUMN "starter" text DEFAULT 'free' NOT NULL;--> stateme
 ALTER TABLE "cars" ADD COLUMN "starter_sent_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD COLUMN "by_staff" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "lock_commands" ADD COLUMN "awaits_starter" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "inspections" ADD COLUMN "damage_asked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "inspections" ADD COLUMN "revision" integer;--> statement-breakpoint
 ALTER TABLE "stations" ADD COLUMN "bay_note" text;--> statement-breakpoint
+ALTER TABLE "help_reports" ADD CONSTRAINT "help_reports_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "help_reports" ADD CONSTRAINT "help_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "help_reports_booking_id_index" ON "help_reports" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "help_reports_user_id_index" ON "help_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outcomes_created_at_index" ON "outcomes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "outcomes_mentions_index" ON "outcomes" USING gin ("mentions");--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -27,7 +27,7 @@ export const storeInspection = (inspection: Inspection, carId?: string) => {
   // The next screen need not wait for the booking to be read again.
   const booking = cachedBooking(inspection.bookingId)
   const recordedAt = inspection.phase === 'check_in' ? 'checkedInAt' : 'checkedOutAt'
-  if (booking?.carId === carId) {
+  if (booking && booking.carId === carId) {
     storeBooking({ ...booking, [recordedAt]: booking[recordedAt] ?? inspection.createdAt })
   }
 }
