@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { startScratchPostgres } from '../scratchPostgres'
 import { bundleServer } from './bundle'
-import { createFindings, INVARIANTS, REQUIRED, type Findings } from './findings'
+import { createFindings, INVARIANTS, unmetIn, type Findings } from './findings'
 import { GUARDS, type GuardName } from './guards'
 import { run, setUp } from './run'
 
@@ -34,7 +34,8 @@ const options = new Command('npm run faults --')
 const elapsed = () => `${Math.round(performance.now() / SECOND_MS)} s`
 
 /** Returns whether the run passed. */
-const report = ({ counts, violations }: Findings) => {
+const report = (findings: Findings) => {
+  const { counts, violations } = findings
   Object.entries(counts).forEach(([name, count]) => console.log(`${formatNumber(count).padStart(8)}  ${name}`))
   console.log()
   for (const invariant of INVARIANTS) {
@@ -43,7 +44,7 @@ const report = ({ counts, violations }: Findings) => {
     console.log(verdict)
     broken.slice(0, EXAMPLES).forEach(({ detail }) => console.log(`            ${detail}`))
   }
-  const missing = REQUIRED.filter((name) => counts[name] === 0)
+  const missing = unmetIn(findings)
   missing.forEach((name) => console.log(`   NEVER  ${name}`))
   const bookings = formatNumber(counts.bookings)
   console.log(`\nSeed ${options.seed}: ${violations.length} violations in ${bookings} bookings, after ${elapsed()}.`)

@@ -13,7 +13,7 @@ export const INVARIANTS = [
 
 export type Invariant = (typeof INVARIANTS)[number]
 
-/** A run in which one of these never happened has proved nothing about it, and fails. */
+/** A run goes on until each of these has happened. If one never does, it has proved nothing about it, and fails. */
 export const REQUIRED = [
   'accounts validated',
   'bookings',
@@ -71,3 +71,7 @@ export const createFindings = () => {
 }
 
 export type Findings = ReturnType<typeof createFindings>
+
+/** What is required, and none of these findings has counted. */
+export const unmetIn = (...findings: Findings[]) =>
+  REQUIRED.filter((name) => findings.every(({ counts }) => counts[name] === 0))

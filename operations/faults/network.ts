@@ -42,6 +42,10 @@ export const retryUntilAnswered = async <Result>(tap: () => Promise<Result>): Pr
   }
 }
 
+/** Repeats a query of the run's own until the database is back. */
+export const despiteOutage = <Result>(query: () => Promise<Result>) =>
+  retryUntilAnswered(() => query().catch(() => Promise.reject(new NoAnswer())))
+
 /** In real time. */
 export interface ServerError {
   route: string

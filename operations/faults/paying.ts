@@ -14,9 +14,10 @@ const POLL_MS = SECOND_MS
 // The clock waits this long for a payment with no answer, so some recover and others find their reservation lapsed.
 const POLLS_BEFORE_JUMP = 5
 
-/** How a renter pays, with the weight of each case. `saved` sends no card. */
+/** How a renter pays, with the weight of each case. `saved` and `losesSignal` send no card. */
 export const PAYMENT_CASES = {
-  saved: 45,
+  saved: 43,
+  losesSignal: 2,
   frictionless: 6,
   challenged: 8,
   wrongPassword: 1,
@@ -30,8 +31,10 @@ export const PAYMENT_CASES = {
 
 export type PaymentCase = keyof typeof PAYMENT_CASES
 
+export const usesSavedCard = (paymentCase: PaymentCase) => paymentCase === 'saved' || paymentCase === 'losesSignal'
+
 const cardFor = (paymentCase: PaymentCase) => {
-  if (paymentCase === 'saved') {
+  if (usesSavedCard(paymentCase)) {
     return undefined
   }
   // The cases with no test card of their own go wrong at the challenge.
@@ -111,6 +114,9 @@ export const pay = async (renter: Renter, paymentCase: PaymentCase, send: Send):
     (answer) => ('challengeUrl' in answer ? answer : { paid: true, id: answer.id }),
     progressAfterError,
   )
+  if (paymentCase === 'losesSignal') {
+    progress = null
+  }
   if (!progress) {
     findings.count('payments polled after a lost answer')
   }

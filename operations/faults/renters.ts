@@ -1,7 +1,7 @@
 import { addMs, DAY_MS, MINUTE_MS, NO_SHOW_MS } from '@rental/rules'
 import { awaitClosing, book, cancel } from './booking'
 import { drive } from './driving'
-import { PAYMENT_CASES } from './paying'
+import { PAYMENT_CASES, usesSavedCard } from './paying'
 import { seededRandom } from './random'
 import { getValidated, type BookingRecord, type Person, type Renter, type Simulation } from './simulation'
 
@@ -33,18 +33,16 @@ const timesFor = ({ random }: Renter, plan: Plan) => {
   return [leadMs, minutes(45, 90) + (plan === 'driveForDays' ? HOLD_DAYS * DAY_MS : 0)] as const
 }
 
-/** Every renter keeps booking while `shouldContinue` is true. Resolves when each of their bookings has closed. */
-export const runRenters = async (
-  simulation: Simulation,
-  people: Person[],
-  seed: number,
-  shouldContinue: () => boolean,
-) => {
+/** Returns a round: every renter keeps booking while `shouldContinue` is true, and sees each booking to its close. */
+export const createRounds = (simulation: Simulation, people: Person[], seed: number) => {
   const { clock, findings } = simulation
   const planRandom = seededRandom(`${seed} plans`)
   const nextPlan = planRandom.deck(PLANS)
   const nextPaymentCase = planRandom.deck(PAYMENT_CASES)
   const longBookings = new Set<Promise<void>>()
+  const renters = people.map((person) => ({ ...person, simulation, random: seededRandom(`${seed} ${person.email}`) }))
+  const validated = new Set<Renter>()
+  const withCard = new Set<Renter>()
 
   const runActor = (steps: () => Promise<void>) =>
     clock
@@ -62,22 +60,27 @@ export const runRenters = async (
     await awaitClosing(renter, record)
   }
 
-  const runRenter = async (renter: Renter) => {
-    await getValidated(renter)
+  const runRenter = async (renter: Renter, shouldContinue: () => boolean) => {
+    if (!validated.has(renter)) {
+      await getValidated(renter)
+      validated.add(renter)
+    }
     await clock.until(addMs(clock.now(), renter.random.between(-20, 60) * MINUTE_MS))
-    for (let hasCard = false; shouldContinue();) {
+    while (shouldContinue()) {
       const drawn = nextPlan()
       const plan = LONG_PLANS.includes(drawn) && longBookings.size >= MAX_LONG_BOOKINGS ? 'drive' : drawn
       const paymentCase = nextPaymentCase()
-      const record: BookingRecord | null = await book(
+      const record = await book(
         renter,
-        paymentCase === 'saved' && !hasCard ? 'frictionless' : paymentCase,
+        usesSavedCard(paymentCase) && !withCard.has(renter) ? 'frictionless' : paymentCase,
         ...timesFor(renter, plan),
       )
-      hasCard ||= record !== null
       if (!record) {
         await clock.nextJump()
-      } else if (LONG_PLANS.includes(plan)) {
+        continue
+      }
+      withCard.add(renter)
+      if (LONG_PLANS.includes(plan)) {
         const ownRandom = seededRandom(String(renter.random.fraction()))
         const running = runActor(() => followPlan({ ...renter, random: ownRandom }, record, plan)).finally(() =>
           longBookings.delete(running),
@@ -89,10 +92,8 @@ export const runRenters = async (
     }
   }
 
-  await Promise.all(
-    people.map((person) =>
-      runActor(() => runRenter({ ...person, simulation, random: seededRandom(`${seed} ${person.email}`) })),
-    ),
-  )
-  await Promise.all(longBookings)
+  return async (shouldContinue: () => boolean) => {
+    await Promise.all(renters.map((renter) => runActor(() => runRenter(renter, shouldContinue))))
+    await Promise.all(longBookings)
+  }
 }

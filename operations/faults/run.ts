@@ -16,12 +16,12 @@ import { checkDoors, checkOverlaps } from './checks/cars'
 import { checkErrors } from './checks/errors'
 import { checkMail } from './checks/mail'
 import { checkMoney } from './checks/money'
-import { readStoredData } from './checks/storedData'
+import { readStoredData, type StoredData } from './checks/storedData'
 import { createJumpingClock } from './clock'
-import type { Counted, Findings } from './findings'
-import { createNetwork } from './network'
+import { createFindings, unmetIn, type Counted, type Findings } from './findings'
+import { createNetwork, despiteOutage } from './network'
 import { seededRandom } from './random'
-import { HOLD_DAYS, runRenters } from './renters'
+import { createRounds, HOLD_DAYS } from './renters'
 import { superviseServers, type Servers } from './servers'
 import { addPerson, createSimulation, type Person, type Simulation } from './simulation'
 import { runToEnd, startFakes } from './testSupport'
@@ -30,7 +30,11 @@ const RENTERS = 200
 const STRAGGLERS = 15
 const STUCK_AFTER_MS = 4 * MINUTE_MS
 
-/** However few rentals are asked for, renters go on until each of these has happened. */
+// Each further round deals every plan and payment case again. Only a path that is broken outlasts them all.
+const FURTHER_ROUNDS = 20
+const FURTHER_BOOKINGS = 100
+
+/** These come by the wall clock, so however fast the machine, a round goes on until each has happened. */
 const INFREQUENT_FAULTS: Counted[] = ['servers killed', 'database restarts']
 
 export interface RunSetup {
@@ -106,13 +110,13 @@ const drain = async ({ context: { db }, clock, fakes, findings }: Simulation) =>
   }
 }
 
-const checkInvariants = async (
-  { context, findings, fakes, network, clock, cars, records }: Simulation,
+const checkInvariants = (
+  { findings, fakes, network, clock, cars, records }: Simulation,
+  stored: StoredData,
   people: Person[],
   servers: Servers,
   chaos: Chaos,
 ) => {
-  const stored = await readStoredData(context.db)
   checkMoney(findings, stored, fakes.bank.statement(), records)
   checkMail(
     findings,
@@ -153,19 +157,35 @@ export const run = async (
   )
 
   const chaos = startChaos(harness, servers, postgres, seed)
-  const shouldContinue = () =>
-    !enough() ||
+  const faultsAwaited = () =>
     INFREQUENT_FAULTS.some((name) => findings.counts[name] === 0) ||
     Object.values(harness.fakes.bank.mishaps).includes(0)
+  const playRound = createRounds(simulation, people, seed)
+  const playUntilAllMet = async () => {
+    await playRound(() => !enough() || faultsAwaited())
+    for (let round = 0; round < FURTHER_ROUNDS && findings.violations.length === 0; round += 1) {
+      // The checks do some of the counting. Their verdicts mean nothing while the servers still have work.
+      const soFar = createFindings()
+      const stored = await despiteOutage(() => readStoredData(harness.context.db))
+      checkInvariants({ ...simulation, findings: soFar }, stored, people, servers, chaos)
+      const unmet = unmetIn(findings, soFar)
+      if (unmet.length === 0) {
+        return
+      }
+      console.log(`Going on, to meet: ${unmet.join('; ')}`)
+      const target = findings.counts.bookings + FURTHER_BOOKINGS
+      await playRound(() => findings.counts.bookings < target)
+    }
+  }
   const progress = () =>
     simulation.records.length + simulation.records.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
   await Promise.race([
-    runRenters(simulation, people, seed, shouldContinue),
+    playUntilAllMet(),
     standstill(progress).then(() => findings.violate('nothing stuck', 'no booking was made or closed for minutes')),
     chaos.running,
   ])
   chaos.stop()
   await chaos.running
   await drain(simulation)
-  await checkInvariants(simulation, people, servers, chaos)
+  checkInvariants(simulation, await readStoredData(harness.context.db), people, servers, chaos)
 }

@@ -9,7 +9,7 @@ import type { Context } from '../../backend/src/services/dependencies'
 import { newId } from '../../backend/src/utils/ids'
 import type { JumpingClock } from './clock'
 import type { Findings } from './findings'
-import { NoAnswer, Refused, retryUntilAnswered, type ApiClient, type Network } from './network'
+import { despiteOutage, Refused, retryUntilAnswered, type ApiClient, type Network } from './network'
 import type { Random } from './random'
 import { anyPhoto, type Fakes, type Tracker } from './testSupport'
 
@@ -130,13 +130,7 @@ export const takePhotos = async ({ id, simulation: { context }, random, call }: 
     )
   }
   const rows = keys.map((imageKey) => ({ imageKey, ownerId: id, createdAt: context.clock.now() }))
-  await retryUntilAnswered(() =>
-    context.db
-      .insert(uploads)
-      .values(rows)
-      .onConflictDoNothing()
-      .catch(() => Promise.reject(new NoAnswer())),
-  )
+  await despiteOutage(() => context.db.insert(uploads).values(rows).onConflictDoNothing())
   return keys
 }
 

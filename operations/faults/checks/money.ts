@@ -70,7 +70,10 @@ export const checkMoney = (
     }
     count('rentals driven and returned', Number(booking.status === 'completed'))
     count('no-shows', Number(booking.status === 'no_show'))
-    count(netCharged === 0 ? 'free cancellations' : 'late cancellations', Number(booking.status === 'cancelled'))
+    count(
+      booking.finalTotal === 0 ? 'free cancellations' : 'late cancellations',
+      Number(booking.status === 'cancelled'),
+    )
     count('charges at return', Number(done.some(({ purpose }) => purpose === 'return')))
     count('deposits held later', done.filter(({ kind, attemptId }) => kind === 'hold' && attemptId === null).length)
   }
