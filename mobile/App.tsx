@@ -6,6 +6,7 @@ import CrashBoundary from '@/components/CrashBoundary'
 import Toasts from '@/components/Toasts'
 import { startCrashReports } from '@/device/crashReports'
 import { KeyboardProvider } from '@/device/keyboard'
+import { lazyComponent } from '@/navigation/lazyComponent'
 import Root from '@/navigation/Root'
 import { watchConnection } from '@/services/connection'
 import { restoreLastScreen } from '@/services/lastScreen'
@@ -17,6 +18,8 @@ import { workQueue } from '@/services/workQueue'
 
 startCrashReports()
 watchConnection()
+
+const QueuedWorkSender = lazyComponent((screens) => screens.QueuedWorkSender, { quiet: true })
 
 const App = () => {
   const [restored, setRestored] = useState(false)
@@ -34,6 +37,7 @@ const App = () => {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           <CrashBoundary>{restored && <Root />}</CrashBoundary>
+          {restored && <QueuedWorkSender />}
           <Toasts />
         </QueryClientProvider>
       </KeyboardProvider>

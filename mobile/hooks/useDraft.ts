@@ -1,13 +1,16 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form'
-import { readDraft, writeDraft } from '@/services/drafts'
+import { draftsOpened, readDraft, writeDraft } from '@/services/drafts'
 
 /** State that survives a restart, until `dropDraft(name)` or sign-out. It is undefined while it loads. */
 export const useDraft = <Draft>(name: string, initial: Draft) => {
   const [loaded, setLoaded] = useState<{ name: string; draft: Draft | null }>()
 
   useEffect(() => {
-    void readDraft<Draft>(name).then((draft) => setLoaded((newer) => (newer?.name === name ? newer : { name, draft })))
+    void draftsOpened
+      .get()
+      .then(() => readDraft<Draft>(name))
+      .then((draft) => setLoaded((newer) => (newer?.name === name ? newer : { name, draft })))
   }, [name])
 
   const save = useCallback(

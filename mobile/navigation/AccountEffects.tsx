@@ -3,9 +3,8 @@ import { useEffect, useRef } from 'react'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { addInstall } from '@/queries/account'
+import { useAccountDrafts } from '@/queries/drafts'
 import { usePushes } from '@/queries/pushes'
-import { startSendingWork } from '@/queries/workSender'
-import { photoQueue } from '@/services/photoQueue'
 import { toast } from '@/utils/toast'
 
 interface AccountEffectsProps {
@@ -15,11 +14,7 @@ interface AccountEffectsProps {
 /** What runs on every screen while someone is signed in. */
 const AccountEffects = ({ user }: AccountEffectsProps) => {
   usePushes(user)
-  useEffect(() => startSendingWork(), [])
-
-  useEffect(() => {
-    void photoQueue.open(user.id)
-  }, [user.id])
+  useAccountDrafts(user)
 
   const online = useOnline()
   const installAdded = useRef(false)

@@ -1,4 +1,7 @@
 import { t } from '@/lang/i18n'
+import Help from '@/screens/help/Help'
+import HelpReport from '@/screens/help/HelpReport'
+import LeftSomething from '@/screens/help/LeftSomething'
 import CheckIn from '@/screens/rental/CheckIn'
 import CheckOut from '@/screens/rental/CheckOut'
 import ConditionReport from '@/screens/rental/ConditionReport'
@@ -15,4 +18,7 @@ export const rentalScreens = [
   screen('CheckOut', CheckOut, WITH_RENTALS, { title: t('rental.titles.checkOut') }),
   screen('ConditionReport', ConditionReport, WITH_RENTALS, { title: t('rental.titles.report') }),
   screen('CorrectReport', CorrectReport, WITH_RENTALS, { title: t('rental.titles.correct') }),
+  screen('Help', Help, WITH_RENTALS, { title: t('help.title') }),
+  screen('HelpReport', HelpReport, WITH_RENTALS, { title: t('help.title') }),
+  screen('LeftSomething', LeftSomething, WITH_RENTALS, { title: t('help.kinds.left_item') }),
 ]

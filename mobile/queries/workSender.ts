@@ -1,6 +1,7 @@
 import { api } from '@rental/contract'
 import { INSPECTION_SHOTS, type InspectionPhase } from '@rental/rules'
 import { readSecret, removeSecret } from '@/device/secrets'
+import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { wasRefused } from '@/services/apiError'
 import { discardWithPhotos, slotIn } from '@/services/drafts'
@@ -8,6 +9,7 @@ import { photoQueue } from '@/services/photoQueue'
 import { bookingIdOf, type Mark, type QueuedWork, type WorkKind } from '@/services/work'
 import { workQueue } from '@/services/workQueue'
 import { createStore } from '@/utils/store'
+import { toast } from '@/utils/toast'
 import { refreshBooking, storeBooking } from './bookings'
 import { storeHelpReport } from './help'
 import { refreshMe, storeMe } from './me'
@@ -47,7 +49,12 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
       licenseKey: draftPhotoKey(draftName, 'license'),
       selfieKey: draftPhotoKey(draftName, 'selfie'),
     }
-    storeMe(await call(api.submitDocuments, { ...once(work), body }))
+    const me = await call(api.submitDocuments, { ...once(work), body }).catch((error: unknown) => {
+      // Nothing polls the account, and its status may show that the documents did arrive.
+      void refreshMe()
+      throw error
+    })
+    storeMe(me)
   },
   checkInStart: async (work) => {
     const { position, at, carId } = work
@@ -58,6 +65,7 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
     const { carId, at, fuelPercent, odometer } = work
     const body = { carId, at, fuelPercent, odometer, damages: toDamages(work.marks) }
     storeInspection(await call(api.correctInspection, { ...onBooking(work), body }), carId)
+    toast(t('rental.report.saved'))
   },
   endRental: async (work) => {
     const { position, at, returnsUndone } = work
@@ -70,6 +78,7 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
     const { bookingId, topic, note, position, at, photoSlots } = work
     const report = await call(api.askForHelp, { ...onBooking(work), body: { kind: topic, note, position, at } })
     storeHelpReport(report)
+    toast(t('help.form.sent'))
     if (photoSlots.length > 0) {
       await workQueue.add(
         { kind: 'helpPhotos', bookingId, reportId: report.id, slots: photoSlots },
@@ -85,7 +94,7 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
     const token = await readSecret(secretKey)
     if (token) {
       // A refusal means that the token is already revoked.
-      await call(api.signOut, { ...{ token }, retries: 0 }).catch((error) => wasRefused(error) || Promise.reject(error))
+      await call(api.signOut, { token, retries: 0 }).catch((error) => wasRefused(error) || Promise.reject(error))
     }
     await removeSecret(secretKey)
   },

@@ -5,7 +5,7 @@ import { wipeAtSignOut } from './session'
 const STORAGE_KEY = 'last-place'
 
 // A phone that is low on memory may kill the app while the camera is open. These screens reopen after a restart.
-const RESTORED_SCREENS = ['CheckIn', 'Unlock', 'Drive', 'CorrectReport', 'CheckOut']
+const RESTORED_SCREENS = ['CheckIn', 'Unlock', 'Drive', 'CorrectReport', 'CheckOut', 'HelpReport']
 
 const clearLastScreen = () => AsyncStorage.removeItem(STORAGE_KEY)
 

@@ -1,4 +1,6 @@
+import type { HelpKind } from '@rental/contract'
+
 export type RentalRoutes = Record<
-  'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport' | 'CorrectReport',
+  'CheckIn' | 'Unlock' | 'Drive' | 'CheckOut' | 'ConditionReport' | 'CorrectReport' | 'Help' | 'LeftSomething',
   { bookingId: string }
->
+> & { HelpReport: { bookingId: string; kind: Exclude<HelpKind, 'left_item'> } }

@@ -1,1 +1,56 @@
-export const help = {}
+export const help = {
+  title: 'Help',
+  emergency: {
+    title: 'Is anyone hurt or in danger?',
+    police: 'Police',
+    fire: 'Fire',
+    ambulance: 'Ambulance',
+    call: 'Call %{service}, %{number}',
+  },
+  choose: 'What has happened?',
+  kinds: { breakdown: 'Breakdown', accident: 'Accident', other: 'Something else', left_item: 'Left in the car' },
+  examples: {
+    breakdown: 'A flat tyre, a warning light, or it will not start',
+    accident: 'Any collision, however small',
+    other: 'A lost key, a break-in, a police stop',
+  },
+  stepsTitle: 'What to do',
+  steps: {
+    pullOver: 'Pull off the road to the left, and turn on the hazard lights.',
+    waitSafely: 'Wait where you are safe from traffic.',
+    stop: 'Stop, and turn on the hazard lights. If anyone is hurt, call 913.',
+    tellPolice: 'Tell the police at once, on 911.',
+    takeDetails: 'Note each driver’s name, plate and insurer, and any witnesses. Photograph the cars and the road.',
+    park: 'Park somewhere safe before you use your phone.',
+    tellUs: 'Call us, and send the report below.',
+    noRepairs: 'Do not arrange a tow or a repair yourself.',
+  },
+  form: {
+    title: 'Report it to us',
+    note: 'What happened?',
+    noteNeeded: 'Say what happened first.',
+    photo: 'Photo %{number}',
+    addPhoto: 'Add a photo',
+    removePhoto: 'Remove photo %{number}',
+    photoHint: 'Only if you can stand somewhere safe.',
+    why: 'The camera is needed to show our staff what has happened.',
+    withPosition: 'Your position goes with the report.',
+    noPosition: 'This phone does not know where it is, so say where you are.',
+    send: 'Send the report',
+    sent: 'Your report has reached our staff.',
+  },
+  report: {
+    sent: 'Sent %{time}',
+    delayed: 'Made %{made}, and received %{time}',
+    received: 'Our staff have been alerted. If it is urgent, call us too.',
+    position: 'The phone was within %{accuracy} of %{lat}, %{lng}',
+  },
+  leftItem: {
+    heading: 'Left something in the car?',
+    intro:
+      'The app cannot open the car once a rental is over, but our staff can. Tell us what you left, and we will call you to arrange it.',
+    note: 'What did you leave, and where?',
+    noteNeeded: 'Say what you left first.',
+    send: 'Tell our staff',
+  },
+}

@@ -1,9 +1,11 @@
 export const inspection = {
   guide: {
     steps: { photos: 'Photos', readings: 'Readings', damage: 'Damage', confirm: 'Confirm' },
+    alreadyRecorded: 'We already have a report. To change it, go on to Confirm again.',
+    keepRecorded: 'Keep it as it is',
+    notBegun: 'Check-in has not started. The note at the top says why.',
+    tryAgain: 'Try again',
     previous: 'Previous step',
-    notStarted:
-      'Carry on: everything is saved on this phone. Get a signal before %{time}, or the booking counts as a no-show.',
   },
   photos: {
     title: 'Walk around the car',
@@ -41,8 +43,14 @@ export const inspection = {
     confirm: 'It is right',
   },
   damage: {
-    title: 'Any damage?',
-    intro: 'Tap the car wherever you see a scratch, a dent or a crack.',
+    check_in: { title: 'Any damage?', intro: 'Tap the car wherever you see a scratch, a dent or a crack.' },
+    check_out: { title: 'Any new damage?', intro: 'Tap the car wherever something has happened to it since check-in.' },
+    closeUp: 'Close-up',
+    closeUpOf: 'Close-up of mark %{number}',
+    closeUpHint: 'About an arm’s length away, with the damage in the middle.',
+    removeCloseUp: 'Remove the close-up',
+    notChecked: 'Not checked yet',
+    notAsked: 'We did not ask about new damage.',
     moving: 'Tap the new place for mark %{number}.',
     stopMoving: 'Leave it where it is',
     outline: 'The car from above, with its front at the top',
@@ -77,7 +85,7 @@ export const inspection = {
     uploading: 'Sending photos: %{count} of %{total} done',
     sending: 'Sending the report',
     waiting: 'Waiting for a signal',
-    saved: 'Everything is saved on this phone. It finishes by itself on this screen.',
+    saved: 'Everything is saved on this phone. It goes by itself while the app is open.',
     retake: 'A photo could not be sent. Take it again to finish.',
     seePhotos: 'Go to the photos',
     estimate: 'Extra to pay',
@@ -86,6 +94,7 @@ export const inspection = {
     check_in: 'At check-in',
     check_out: 'At check-out',
     added: 'Added at %{time}',
+    addedLate: 'Added on the phone at %{made}, and received at %{time}',
     noneTitle: 'No report yet',
     none: 'It appears here once you have checked in at the car.',
     correct: 'Add a correction',

@@ -4,17 +4,26 @@ import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import EnlargeablePhoto from './EnlargeablePhoto'
 
-const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => (
+export const PhotoGrid = ({ photos }: { photos: { imageKey: string | undefined; label: string }[] }) => (
   <View style={styles.grid}>
-    {INSPECTION_SHOTS.map((shot) => t(`rental.shots.${shot}.name`)).map((label, index) => (
+    {photos.map(({ imageKey, label }) => (
       <View key={label} style={styles.tile}>
-        <EnlargeablePhoto imageKey={photoKeys[index]} label={label} contentFit="cover" style={styles.thumb} />
+        <EnlargeablePhoto imageKey={imageKey} label={label} contentFit="cover" style={styles.thumb} />
         <Text aria-hidden variant="caption" color="soft" maxFontSizeMultiplier={1.4}>
           {label}
         </Text>
       </View>
     ))}
   </View>
+)
+
+const InspectionPhotos = ({ photoKeys }: { photoKeys: string[] }) => (
+  <PhotoGrid
+    photos={INSPECTION_SHOTS.map((shot, index) => ({
+      imageKey: photoKeys[index],
+      label: t(`rental.shots.${shot}.name`),
+    }))}
+  />
 )
 
 const styles = StyleSheet.create({

@@ -2,12 +2,13 @@ import type { Damage, Inspection } from '@rental/contract'
 import { formatInstant, formatNumber, formatTime, sum } from '@rental/rules'
 import { Fragment } from 'react'
 import Card from '@/components/Card'
-import DamageList from '@/components/DamageList'
+import DamageList, { CLOSE_UP_SIZE } from '@/components/DamageList'
 import DamageOutline from '@/components/DamageOutline'
 import Divider from '@/components/Divider'
 import KeyValue from '@/components/KeyValue'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
+import EnlargeablePhoto from './EnlargeablePhoto'
 import InspectionPhotos from './InspectionPhotos'
 
 interface InspectionViewProps {
@@ -16,6 +17,9 @@ interface InspectionViewProps {
 }
 
 const marksIn = (entries: { damages: Damage[] }[]) => sum(entries.map(({ damages }) => damages.length))
+
+const closeUp = ({ photoKey }: Damage, label: string) =>
+  photoKey && <EnlargeablePhoto imageKey={photoKey} label={label} contentFit="cover" style={CLOSE_UP_SIZE} />
 
 const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null; odometer: number | null }) => (
   <>
@@ -32,6 +36,7 @@ const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null; odome
 const InspectionView = ({ inspection, earlierDamages = [] }: InspectionViewProps) => {
   const entries = [inspection, ...inspection.corrections]
   const marks = entries.flatMap(({ damages }) => damages)
+  const asked = inspection.damageAsked || inspection.phase === 'check_in'
 
   return (
     <Card title={t(`rental.report.${inspection.phase}`)}>
@@ -42,16 +47,23 @@ const InspectionView = ({ inspection, earlierDamages = [] }: InspectionViewProps
       <Readings {...inspection} />
       <Divider />
       {marks.length + earlierDamages.length > 0 && <DamageOutline damages={marks} earlier={earlierDamages} />}
-      {marks.length === 0 && <Text color="soft">{t('rental.damage.nothingNew')}</Text>}
-      <DamageList damages={inspection.damages} />
+      {marks.length === 0 && (
+        <Text color="soft">{t(asked ? 'rental.damage.nothingNew' : 'rental.damage.notAsked')}</Text>
+      )}
+      <DamageList damages={inspection.damages} closeUp={closeUp} />
       {inspection.corrections.map((correction, index) => (
         <Fragment key={index}>
           <Divider />
           <Text variant="label" color="soft">
-            {t('rental.report.added', { time: formatTime(correction.createdAt) })}
+            {correction.madeAt
+              ? t('rental.report.addedLate', {
+                  made: formatTime(correction.madeAt),
+                  time: formatTime(correction.createdAt),
+                })
+              : t('rental.report.added', { time: formatTime(correction.createdAt) })}
           </Text>
           <Readings {...correction} />
-          <DamageList damages={correction.damages} after={marksIn(entries.slice(0, index + 1))} />
+          <DamageList damages={correction.damages} closeUp={closeUp} after={marksIn(entries.slice(0, index + 1))} />
         </Fragment>
       ))}
       {earlierDamages.length > 0 && (

@@ -1,71 +1,67 @@
-import { checkInStateProblem, formatTime, noShowAt } from '@rental/rules'
-import { useEffect, useState } from 'react'
+import { checkInStateProblem } from '@rental/rules'
+import { useEffect } from 'react'
+import Loading from '@/components/Loading'
 import Notice from '@/components/Notice'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useNow } from '@/hooks/useNow'
-import { useOnline } from '@/hooks/useOnline'
 import { useLocation } from '@/hooks/useLocation'
+import { useNow } from '@/hooks/useNow'
+import { useUnsent } from '@/hooks/useUnsent'
 import { t } from '@/lang/i18n'
-import { startCheckIn } from '@/queries/rentals'
-import { wasRefused } from '@/services/apiError'
-import CancelBooking from '../booking/CancelBooking'
-import InspectionGuide from './guide/InspectionGuide'
-import { bookingBlocker, distanceBlocker } from './blockers'
+import { queueCheckInStart } from '@/queries/work'
+import { workQueue } from '@/services/workQueue'
+import UnsentWork from '../common/UnsentWork'
 import BlockerAction from './BlockerAction'
+import { distanceBlocker } from './blockers'
+import InspectionGuide from './guide/InspectionGuide'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
-import { useSendWithRetry } from './useSendWithRetry'
 
 const CLOCK_MS = 5000
 
-/**
- * Reports the start of check-in in the background, retrying until the server answers, so that the guide works offline.
- * Returns what blocks check-in, if anything.
- */
-const useStartCheckIn = ({ booking }: RentalScreenProps) => {
-  const now = useNow(CLOCK_MS)
-  const started = booking.checkInStartedAt !== null
-  const location = useLocation()
-  const [refusal, setRefusal] = useState<string>()
-  const stateBlocker = bookingBlocker(checkInStateProblem(booking, now), booking, now)
-  const blocker = stateBlocker ?? (started ? null : distanceBlocker(location, booking))
-  const { position } = location
-
-  useSendWithRetry(
-    !started && !blocker,
-    async () => position && startCheckIn(booking.id, position),
-    (error) => setRefusal(wasRefused(error) ? error.message : undefined),
-  )
-
-  const serverBlocker = refusal && !started ? { message: refusal } : null
-  return blocker ?? serverBlocker
+const OpenUnlock = ({ bookingId }: { bookingId: string }) => {
+  const navigation = useAppNavigation()
+  useEffect(() => navigation.replace('Unlock', { bookingId }), [bookingId, navigation])
+  return <Loading />
 }
 
+/** The start is queued the moment that the renter is at the car. After that they may walk off to find a signal. */
 const CheckIn = ({ booking }: RentalScreenProps) => {
-  const navigation = useAppNavigation()
-  const online = useOnline()
-  const blocker = useStartCheckIn({ booking })
-  const { id, checkedInAt, checkInStartedAt } = booking
-  const deadline = checkInStartedAt ? null : noShowAt(booking)
+  const now = useNow(CLOCK_MS)
+  const location = useLocation()
+  const start = useUnsent(booking).checkInStart
+  const begun = booking.checkInStartedAt !== null || start?.refusal === null
+  const mayStart = !begun && !checkInStateProblem(booking, now)
+  const blocker = mayStart ? distanceBlocker(location, booking) : null
+  const startFrom = mayStart && !blocker && !start ? location.position : null
 
   useEffect(() => {
-    if (checkedInAt) {
-      navigation.replace('Unlock', { bookingId: id })
+    if (startFrom) {
+      void queueCheckInStart(booking, startFrom)
     }
-  }, [checkedInAt, id, navigation])
+  }, [booking, startFrom])
 
   const notice = (
     <>
       <Notice tone="warning" message={blocker?.message} />
-      <BlockerAction blocker={blocker} bookingId={id} />
-      {booking.excused && !booking.carBack && <CancelBooking booking={booking} />}
+      <BlockerAction blocker={blocker} bookingId={booking.id} />
       <Notice
-        tone="warning"
-        icon="cloud-off"
-        message={!online && deadline && t('rental.guide.notStarted', { time: formatTime(deadline) })}
+        tone="danger"
+        title={t('unsent.refused.checkInStart')}
+        message={start?.refusal?.message}
+        action={{ label: t('rental.guide.tryAgain'), onPress: () => workQueue.remove(({ id }) => id === start?.id) }}
       />
+      <UnsentWork bookingId={booking.id} except={start?.refusal ? ['checkIn', 'checkInStart'] : ['checkIn']} />
     </>
   )
-  return <InspectionGuide booking={booking} phase="check_in" notice={notice} />
+  return (
+    <InspectionGuide
+      key={booking.carId}
+      booking={booking}
+      phase="check_in"
+      notice={notice}
+      confirmBlocker={!begun && t('rental.guide.notBegun')}
+      whenDone={<OpenUnlock bookingId={booking.id} />}
+    />
+  )
 }
 
 export default rentalScreen(CheckIn)

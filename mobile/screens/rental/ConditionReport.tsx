@@ -9,6 +9,7 @@ import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useConditionReport } from '@/queries/rentals'
 import InspectionView from '../common/InspectionView'
+import UnsentWork from '../common/UnsentWork'
 
 const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'ConditionReport'>) => {
   const query = useConditionReport(params.bookingId)
@@ -26,6 +27,7 @@ const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'Conditi
   if (!report.checkIn) {
     return (
       <Screen>
+        <UnsentWork bookingId={params.bookingId} />
         <EmptyState icon="fact-check" title={t('rental.report.noneTitle')} message={t('rental.report.none')} />
       </Screen>
     )
@@ -38,6 +40,7 @@ const ConditionReport = ({ route: { params }, navigation }: ScreenProps<'Conditi
       onRefresh={query.refetch}
       footer={mayCorrect && <Button icon="edit-note" label={t('rental.report.correct')} onPress={correct} />}
     >
+      <UnsentWork bookingId={params.bookingId} />
       <InspectionView inspection={report.checkIn} earlierDamages={report.earlierDamages} />
       {report.checkOut && <InspectionView inspection={report.checkOut} />}
     </Screen>

@@ -1,6 +1,5 @@
-import type { Booking, Damage, Inspection } from '@rental/contract'
+import { allDamage, type Booking, type Damage, type Inspection } from '@rental/contract'
 import { correctedReadings, correctionProblem, correctionsCloseAt, formatTime } from '@rental/rules'
-import { useMutation } from '@tanstack/react-query'
 import Button from '@/components/Button'
 import Loading from '@/components/Loading'
 import Notice from '@/components/Notice'
@@ -10,15 +9,17 @@ import Text from '@/components/Text'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useDraft } from '@/hooks/useDraft'
 import { useNow } from '@/hooks/useNow'
-import { useOfflineReason } from '@/hooks/useOnline'
+import { useQueuedWork } from '@/hooks/useUnsent'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { sendCorrection, useConditionReport } from '@/queries/rentals'
-import { messageOf } from '@/services/apiError'
+import { useConditionReport } from '@/queries/rentals'
 import { dropDraft } from '@/services/drafts'
-import { toast } from '@/utils/toast'
+import { closeUpSlots, draftNamesOf } from '@/services/inspectionDraft'
+import type { Mark, Work } from '@/services/work'
+import { workQueue } from '@/services/workQueue'
+import { parseReadings, toTypedReadings } from '@/utils/readings'
 import CallSupport from '../common/CallSupport'
 import DamageEditor from './guide/DamageEditor'
-import { toTypedReadings, parseReadings } from '@/utils/readings'
 import ReadingsFields from './guide/ReadingsFields'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
 
@@ -35,15 +36,23 @@ const introFor = ({ unlockedAt }: Booking) =>
 
 const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormProps) => {
   const navigation = useAppNavigation()
-  const offlineReason = useOfflineReason()
+  const queue = useQueuedWork()
   const mayCorrect = !correctionProblem(booking, useNow())
-  const recorded = correctedReadings(inspection)
-  // The name counts the corrections, so one that was saved though its reply was lost leaves no stale draft.
-  const name = `correction:${booking.id}:${inspection.corrections.length}`
-  const [draft, save] = useDraft(name, { typed: toTypedReadings(recorded), damages: [] as Damage[] })
-  const correct = useMutation({
-    mutationFn: (body: Parameters<typeof sendCorrection>[1]) =>
-      sendCorrection(inspection, body).then(() => dropDraft(name)),
+  const waiting = queue
+    .filter((work) => work.kind === 'correction')
+    .filter(({ bookingId, refusal }) => bookingId === booking.id && !refusal)
+    .map(({ fuelPercent = null, odometer = null, marks, at }) => ({
+      fuelPercent,
+      odometer,
+      damages: marks,
+      createdAt: at,
+    }))
+  const soFar = { ...inspection, corrections: [...inspection.corrections, ...waiting] }
+  const recorded = correctedReadings(soFar)
+  const name = draftNamesOf(booking, queue).correction
+  const [draft, save] = useDraft(name, { typed: toTypedReadings(recorded), damages: [] as Mark[] })
+  const correct = useWrite((work: Work<'correction'>) => workQueue.add(work).then(() => dropDraft(name)), {
+    onDone: () => navigation.goBack(),
   })
   if (!draft) {
     return <Loading />
@@ -52,25 +61,25 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
   const { readings, errors } = parseReadings(draft.typed)
   const changed = (reading: keyof typeof recorded) =>
     readings?.[reading] === recorded[reading] ? undefined : readings?.[reading]
-  const body = { fuelPercent: changed('fuelPercent'), odometer: changed('odometer'), damages: draft.damages }
-  const unchanged = body.fuelPercent === undefined && body.odometer === undefined && body.damages.length === 0
-  const formProblem = readings ? unchanged && t('rental.report.unchanged') : t('rental.report.checkFigures')
-  const recordedDamages = [inspection, ...inspection.corrections].flatMap(({ damages }) => damages)
-  const onSuccess = () => {
-    toast(t('rental.report.saved'))
-    navigation.goBack()
+  const work: Work<'correction'> = {
+    kind: 'correction',
+    bookingId: booking.id,
+    carId: booking.carId,
+    fuelPercent: changed('fuelPercent'),
+    odometer: changed('odometer'),
+    marks: draft.damages,
+    slots: closeUpSlots(draft.damages),
   }
+  const unchanged = work.fuelPercent === undefined && work.odometer === undefined && work.marks.length === 0
+  const formProblem = readings ? unchanged && t('rental.report.unchanged') : t('rental.report.checkFigures')
 
   const footer = mayCorrect ? (
-    <>
-      <Notice tone="danger" message={correct.error && messageOf(correct.error)} />
-      <Button
-        label={t('rental.report.save')}
-        busy={correct.isPending}
-        disabledReason={offlineReason ?? formProblem}
-        onPress={() => correct.mutate(body, { onSuccess })}
-      />
-    </>
+    <Button
+      label={t('rental.report.save')}
+      busy={correct.busy}
+      disabledReason={formProblem}
+      onPress={() => correct.run(work)}
+    />
   ) : (
     <>
       <Notice tone="warning" message={t('rental.report.closed')} />
@@ -87,10 +96,11 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
         electric={booking.car.fuel === 'electric'}
         onChange={(typed) => save({ ...draft, typed })}
       />
-      <Text color="soft">{t('rental.damage.intro')}</Text>
+      <Text color="soft">{t('rental.damage.check_in.intro')}</Text>
       <DamageEditor
+        draftName={name}
         damages={draft.damages}
-        earlier={[...earlierDamages, ...recordedDamages]}
+        earlier={[...earlierDamages, ...allDamage(soFar)]}
         onChange={(damages) => save({ ...draft, damages })}
       />
     </Screen>

@@ -1,10 +1,9 @@
-import type { Damage } from '@rental/contract'
+import { allDamage, type Damage } from '@rental/contract'
 import { correctedReadings, formatInstant, formatNumber, INSPECTION_SHOTS, partAt } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { CarRow } from '../../models/cars'
 import type { InspectionRow } from '../../models/inspections'
 import type { EmailContent } from '../../models/outbox'
-import { allDamage } from '../rentals/inspections'
 
 const partName = (mark: Damage) => t(`inspections.parts.${partAt(mark)}`)
 

@@ -1,4 +1,4 @@
-import type { Damage } from '@rental/contract'
+import { allDamage } from '@rental/contract'
 import type { InspectionPhase } from '@rental/rules'
 import type { InspectionRow } from '../../models/inspections'
 import type { BookingRef } from '../../queries/bookings'
@@ -22,11 +22,6 @@ export const getInspections = async (context: Context, booking: BookingRef) =>
   latestOfEachPhase(await listValidInspections(context, booking))
 
 type Marked = Pick<InspectionRow, 'damages' | 'corrections'>
-
-export const allDamage = ({ damages, corrections }: Marked): Damage[] => [
-  ...damages,
-  ...corrections.flatMap((correction) => correction.damages),
-]
 
 /** A close-up is for its own renter and staff, so it is left out. */
 const distinctMarks = (newestFirst: Marked[]) => {

@@ -13,6 +13,7 @@ import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
 import { serverNow } from '@/services/serverTime'
+import { toast } from '@/utils/toast'
 import PhotoSlot from '../../common/PhotoSlot'
 import DocumentSketch from '../art/DocumentSketch'
 import { CardOverlay, FaceOverlay } from '../art/cameraOverlays'
@@ -46,7 +47,10 @@ const DocumentsForm = ({ children }: DocumentsFormProps) => {
   const shortens = status === 'approved' && expiry && inForce && !expired && expiry < inForce
 
   const open = (kind: DocumentKind) => {
-    cancelSubmit()
+    if (submission.sending) {
+      return toast(t('unsent.unconfirmed.documents'), 'info')
+    }
+    void cancelSubmit()
     setShooting(kind)
   }
 

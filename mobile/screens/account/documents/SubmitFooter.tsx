@@ -2,9 +2,11 @@ import { DOCUMENT_KINDS } from '@rental/contract'
 import { useWatch } from 'react-hook-form'
 import Button from '@/components/Button'
 import Notice from '@/components/Notice'
+import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import type { QueuedPhoto } from '@/services/photoQueue'
 import LegalSentence from '../../common/LegalSentence'
+import UnsentWork from '../../common/UnsentWork'
 import type { Submission } from './useSubmission'
 
 interface SubmitFooterProps {
@@ -23,8 +25,9 @@ const whyIncomplete = (photos: (QueuedPhoto | undefined)[], licenseFields: strin
 }
 
 const SubmitFooter = ({
-  submission: { control, photoOf, online, submitRequested, sending, refusal, requestSubmit, cancelSubmit },
+  submission: { control, photoOf, submitRequested, sending, refusal, requestSubmit, cancelSubmit },
 }: SubmitFooterProps) => {
+  const online = useOnline()
   const license = useWatch({ control, name: ['licenseNumber', 'licenseExpiry'] })
   const photos = DOCUMENT_KINDS.map(photoOf)
   const hasAdvice = photos.some((photo) => photo?.advice)
@@ -45,6 +48,7 @@ const SubmitFooter = ({
   return (
     <>
       <Notice tone="danger" message={refusal} />
+      {sending && <UnsentWork />}
       {/* Submit accepts a photo despite its advice, which may have scrolled out of view. */}
       <Notice tone="warning" message={hasAdvice && !blocker && t('account.documents.adviceAbove')} />
       <LegalSentence occasion="documents" />

@@ -1,106 +1,88 @@
 import { calendarDate, DOCUMENT_KINDS, licenseForm } from '@rental/contract'
 import { licenseExpired } from '@rental/rules'
-import { onlineManager } from '@tanstack/react-query'
-import { useEffect, useEffectEvent } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react'
 import { useMe } from '@/context/SessionContext'
-import { useValidatedForm } from '@/hooks/useValidatedForm'
-import { useDraft, useFormDraft } from '@/hooks/useDraft'
-import { useOnline } from '@/hooks/useOnline'
+import { useFormDraft } from '@/hooks/useDraft'
 import { usePhotos } from '@/hooks/usePhotos'
+import { useQueuedWork } from '@/hooks/useUnsent'
+import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
-import { submitDocuments } from '@/queries/account'
-import { hasRefusalCode } from '@/services/apiError'
-import { dropDraft } from '@/services/drafts'
+import { documentsOnScreen } from '@/queries/workSender'
+import { documentsDraftName, slotIn } from '@/services/drafts'
 import { photoQueue } from '@/services/photoQueue'
 import { serverNow } from '@/services/serverTime'
+import type { QueuedWork } from '@/services/work'
+import { workQueue } from '@/services/workQueue'
 import { toast } from '@/utils/toast'
 import { KEY_FIELDS, type DocumentKind } from './kinds'
+
+const LICENSE_FIELDS = ['licenseNumber', 'licenseExpiry'] as const
 
 const schema = licenseForm.extend({
   licenseExpiry: calendarDate.refine((date) => !licenseExpired(date, serverNow()), t('account.fields.licenseExpired')),
 })
 
-/**
- * The documents form. Submit saves a request, and the documents are sent as soon as their photos have uploaded, even
- * after a restart.
- */
+const isDocuments = (work: QueuedWork) => work.kind === 'documents'
+
+const cancelSubmit = () => workQueue.remove(isDocuments)
+
+/** The documents form. Submit hands them to the queue, which sends them as soon as their photos have uploaded. */
 export const useSubmission = () => {
-  // Named after the last submission, so that a resubmission or a renewal starts with empty slots.
-  const draftName = `documents:${useMe().submittedAt ?? 'first'}`
-  const slotOf = (kind: DocumentKind) => `${draftName}:${kind}`
+  const draftName = documentsDraftName(useMe())
+  const slotOf = (kind: DocumentKind) => slotIn(draftName, kind)
   const slots = DOCUMENT_KINDS.map(slotOf)
 
-  const online = useOnline()
-  const queued = usePhotos()
-  const { form, control, submit, busy, refusal } = useValidatedForm(schema, {
-    licenseNumber: '',
-    licenseExpiry: '',
-  })
-  const restored = useFormDraft(draftName, form, ['licenseNumber', 'licenseExpiry'])
-  const [submitRequested = false, setSubmitRequested] = useDraft<boolean>(`${draftName}:submit`, false)
+  const photos = usePhotos()
+  const work = useQueuedWork().find((other) => isDocuments(other) && other.draftName === draftName)
+  const { form, control, submit } = useValidatedForm(schema, { licenseNumber: '', licenseExpiry: '' })
+  const restored = useFormDraft(draftName, form, LICENSE_FIELDS)
+  const focused = useIsFocused()
 
-  const photoOf = (kind: DocumentKind) => queued[slotOf(kind)]
-  const keyOf = (kind: DocumentKind) => photoOf(kind)?.imageKey ?? ''
+  useLayoutEffect(() => {
+    documentsOnScreen.set(focused)
+    return () => documentsOnScreen.set(false)
+  }, [focused])
 
-  const send = submit(async (license) => {
-    try {
-      await submitDocuments({
-        ...license,
-        idCardKey: keyOf('id_card'),
-        licenseKey: keyOf('license'),
-        selfieKey: keyOf('selfie'),
-      })
-    } catch (error) {
-      // The server drops an upload that has gone unused for a week.
-      const fields = hasRefusalCode(error, 'invalid') ? error.fields : {}
-      const expired = DOCUMENT_KINDS.filter((kind) => KEY_FIELDS[kind] in fields)
-      if (expired.length === 0) {
-        throw error
-      }
+  const refusedFields = work?.refusal?.fields
+
+  const showBesideFields = useEffectEvent((fields: Record<string, string>) => {
+    LICENSE_FIELDS.filter((name) => name in fields).forEach((name) =>
+      form.setError(name, { message: fields[name] }, { shouldFocus: true }),
+    )
+    // The server drops an upload that has gone unused for a week.
+    const expired = DOCUMENT_KINDS.filter((kind) => KEY_FIELDS[kind] in fields)
+    if (expired.length > 0) {
       toast(t('account.documents.photosExpired'), 'danger')
-      return photoQueue.remove(expired.map(slotOf))
+      void photoQueue.remove(expired.map(slotOf))
     }
-    await Promise.all([photoQueue.remove(slots), dropDraft(draftName)])
+    void cancelSubmit()
   })
-
-  const sendRequested = useEffectEvent(async () => {
-    try {
-      await send()
-    } finally {
-      // After a try that lost the connection the request stands, and is sent again once the phone is online.
-      if (onlineManager.isOnline()) {
-        setSubmitRequested(false)
-      }
-    }
-  })
-  const photosReady = DOCUMENT_KINDS.every((kind) => keyOf(kind) && !photoOf(kind)?.advice)
-  const ready = submitRequested && restored && online && photosReady
 
   useEffect(() => {
-    if (ready) {
-      void sendRequested()
+    if (refusedFields && restored && focused) {
+      showBesideFields(refusedFields)
     }
-  }, [ready])
+  }, [refusedFields, restored, focused])
 
-  // Pressing Submit dismisses the quality advice on screen. Advice that arrives later holds the submission up.
-  const requestSubmit = async () => {
-    if (await form.trigger(undefined, { shouldFocus: true })) {
-      await Promise.all(slots.map((slot) => photoQueue.dismissAdvice(slot)))
-      setSubmitRequested(true)
-    }
-  }
+  // Pressing Submit dismisses the quality advice on screen.
+  const requestSubmit = submit(async (license) => {
+    await Promise.all(slots.map((slot) => photoQueue.dismissAdvice(slot)))
+    await workQueue.add({ kind: 'documents', draftName, slots, ...license }, isDocuments)
+  })
 
+  const submitRequested = work?.refusal === null
   return {
     form,
     control,
     slotOf,
-    photoOf,
-    online,
+    photoOf: (kind: DocumentKind) => photos[slotOf(kind)],
     submitRequested,
-    sending: busy || ready,
-    refusal,
+    /** The server may have them already, so it is too late for changes. */
+    sending: submitRequested && work.tried,
+    refusal: refusedFields ? undefined : work?.refusal?.message,
     requestSubmit,
-    cancelSubmit: () => setSubmitRequested(false),
+    cancelSubmit,
   }
 }
 

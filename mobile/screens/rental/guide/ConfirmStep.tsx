@@ -1,36 +1,44 @@
 import { formatNumber, formatTime, returnCharge, sum } from '@rental/rules'
 import Card from '@/components/Card'
-import DamageList from '@/components/DamageList'
 import Divider from '@/components/Divider'
 import ProgressBar from '@/components/ProgressBar'
 import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { useOnline } from '@/hooks/useOnline'
+import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
+import { closeUpSlots } from '@/services/inspectionDraft'
+import { parseReadings } from '@/utils/readings'
 import ReturnChargeLines from '../ReturnChargeLines'
+import MarkList from './MarkList'
 import PhotoStrip from './PhotoStrip'
 import StepFrame, { type StepProps } from './StepFrame'
-import { useSendInspection } from './useSendInspection'
 
-const ConfirmStep = ({ guide, notice }: StepProps) => {
+const ConfirmStep = ({ guide, notice, confirmBlocker }: StepProps) => {
   const { booking, phase, draft, shots, goTo } = guide
   const online = useOnline()
-  const { uploaded, readings } = useSendInspection(guide)
-  const counts = { count: uploaded, total: shots.length }
-  const needsRetake = shots.some(({ photo }) => !photo || photo.state === 'failed')
+  const { readings } = parseReadings(guide.typedReadings)
+  const queued = usePhotos()
+  const closeUps = closeUpSlots(draft.damages).flatMap((slot) => queued[slot] ?? [])
+  const photos = [...shots.map(({ photo }) => photo), ...closeUps]
+  const uploaded = photos.filter((photo) => photo?.imageKey).length
+  const counts = { count: uploaded, total: photos.length }
+  const shotFailed = shots.some(({ photo }) => !photo || photo.state === 'failed')
+  const needsRetake = shotFailed || closeUps.some(({ state }) => state === 'failed')
+  const noMarks = t(draft.damageAsked ? 'rental.damage.nothingNew' : 'rental.damage.notChecked')
   const endedAt = phase === 'check_out' ? booking.actualEndAt : null
   const kmEnd = booking.carState?.odometer ?? readings?.odometer ?? 0
 
-  const activity = uploaded < shots.length ? t('rental.confirm.uploading', counts) : t('rental.confirm.sending')
-  const progress = draft.confirmed && (
+  const activity = uploaded < photos.length ? t('rental.confirm.uploading', counts) : t('rental.confirm.sending')
+  const progress = guide.waiting && (
     <>
       <Text variant="strong" aria-live="polite">
         {online ? activity : t('rental.confirm.waiting')}
       </Text>
       <ProgressBar
         label={t('rental.guide.steps.photos')}
-        share={sum(shots.map(({ photo }) => photo?.progress ?? 0)) / shots.length}
+        share={sum(photos.map((photo) => photo?.progress ?? 0)) / photos.length}
       />
       <Text variant="small" color="soft">
         {t('rental.confirm.saved')}
@@ -38,11 +46,12 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
     </>
   )
 
-  const seePhotos = { label: t('rental.confirm.seePhotos'), onPress: () => goTo('photos') }
+  const seePhotos = { label: t('rental.confirm.seePhotos'), onPress: () => goTo(shotFailed ? 'photos' : 'damage') }
   const confirm = {
     label: t('rental.confirm.action'),
-    busy: draft.confirmed,
-    onPress: () => guide.change({ confirmed: true, refusal: null }),
+    disabledReason: confirmBlocker,
+    busy: guide.waiting,
+    onPress: guide.confirm,
   }
 
   return (
@@ -72,22 +81,14 @@ const ConfirmStep = ({ guide, notice }: StepProps) => {
           }
           onPress={() => goTo('readings')}
         />
-        {phase === 'check_in' && (
-          <>
-            <Divider />
-            <Row
-              icon="car-crash"
-              title={t('rental.guide.steps.damage')}
-              detail={
-                draft.damages.length > 0
-                  ? t('rental.damage.marks', { count: draft.damages.length })
-                  : t('rental.damage.nothingNew')
-              }
-              onPress={() => goTo('damage')}
-            />
-            <DamageList damages={draft.damages} />
-          </>
-        )}
+        <Divider />
+        <Row
+          icon="car-crash"
+          title={t('rental.guide.steps.damage')}
+          detail={draft.damages.length > 0 ? t('rental.damage.marks', { count: draft.damages.length }) : noMarks}
+          onPress={() => goTo('damage')}
+        />
+        <MarkList marks={draft.damages} />
       </Card>
       {endedAt && (
         <ReturnChargeLines

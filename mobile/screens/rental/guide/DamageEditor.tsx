@@ -12,21 +12,27 @@ import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { hapticTick } from '@/device/haptics'
 import { t } from '@/lang/i18n'
+import { closeUpSlots } from '@/services/inspectionDraft'
+import { photoQueue } from '@/services/photoQueue'
+import type { Mark } from '@/services/work'
 import { toast } from '@/utils/toast'
 import MarkForm from './MarkForm'
+import MarkList from './MarkList'
 
 const partName = (part: CarPart) => t(`rental.parts.${part}`)
 
 const LISTED_PARTS = [...CAR_PARTS].sort((one, other) => partName(one).localeCompare(partName(other)))
 
 interface DamageEditorProps {
-  damages: Damage[]
+  /** The draft with which close-ups are kept. */
+  draftName: string
+  damages: Mark[]
   /** Undefined while it has not arrived. */
   earlier: Damage[] | undefined
-  onChange: (damages: Damage[]) => void
+  onChange: (damages: Mark[]) => void
 }
 
-const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
+const DamageEditor = ({ draftName, damages, earlier, onChange }: DamageEditorProps) => {
   const [open, setOpen] = useState<number | null>(null)
   const [moving, setMoving] = useState<number | null>(null)
   const [listing, setListing] = useState(false)
@@ -37,16 +43,24 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
     setListing(false)
   }
 
-  const updateDamage = (index: number, changes: Partial<Damage>) =>
-    onChange(damages.map((damage, at) => (at === index ? { ...damage, ...changes } : damage)))
+  const change = (next: Mark[]) => {
+    const dropped = closeUpSlots(damages).filter((slot) => !closeUpSlots(next).includes(slot))
+    onChange(next)
+    if (dropped.length > 0) {
+      void photoQueue.remove(dropped)
+    }
+  }
+
+  const updateDamage = (index: number, changes: Partial<Mark>) =>
+    change(damages.map((damage, at) => (at === index ? { ...damage, ...changes } : damage)))
 
   const startMoving = (index: number) => {
     setMoving(index)
     close()
   }
 
-  const remove = (removed: Damage) => {
-    onChange(damages.filter((damage) => damage !== removed))
+  const remove = (removed: Mark) => {
+    change(damages.filter((damage) => damage !== removed))
     close()
   }
 
@@ -78,7 +92,7 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
       )}
       <Card>
         <DamageOutline damages={damages} earlier={earlier ?? []} onPick={pick} onOpen={onOpen} />
-        <DamageList damages={damages} onOpen={onOpen} />
+        <MarkList marks={damages} onOpen={onOpen} />
         <Button variant="link" icon="list" label={t('rental.damage.fromList')} onPress={() => setListing(true)} />
       </Card>
       {!earlier && (
@@ -108,7 +122,8 @@ const DamageEditor = ({ damages, earlier, onChange }: DamageEditorProps) => {
         {opened && (
           <MarkForm
             damage={opened.damage}
-            onNote={(note) => updateDamage(opened.index, { note })}
+            draftName={draftName}
+            onChange={(changes) => updateDamage(opened.index, changes)}
             onMove={() => startMoving(opened.index)}
             onRemove={() => remove(opened.damage)}
             onClose={close}

@@ -1,24 +1,28 @@
-import { damage as damageSchema, type Damage } from '@rental/contract'
+import { damage as damageSchema } from '@rental/contract'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Choices from '@/components/Choices'
 import TextField from '@/components/TextField'
 import { t } from '@/lang/i18n'
+import type { Mark } from '@/services/work'
+import CloseUp from './CloseUp'
 
 const KINDS = (['scratch', 'dent', 'chip', 'crack'] as const)
   .map((kind) => t(`rental.damage.kinds.${kind}`))
   .map((label) => ({ label, value: label }))
 
 interface MarkFormProps {
-  damage: Damage
-  onNote: (note: string) => void
+  draftName: string
+  damage: Mark
+  onChange: (changes: Partial<Mark>) => void
   onMove: () => void
   onRemove: () => void
   onClose: () => void
 }
 
 /** Each change is kept as it is made, so there is nothing to cancel. */
-const MarkForm = ({ damage, onNote, onMove, onRemove, onClose }: MarkFormProps) => {
+const MarkForm = ({ draftName, damage, onChange, onMove, onRemove, onClose }: MarkFormProps) => {
+  const onNote = (note: string) => onChange({ note })
   const kind = KINDS.find(({ value }) => damage.note.startsWith(value))?.value
   const chooseKind = (chosen: string) =>
     onNote(kind ? chosen + damage.note.slice(kind.length) : `${chosen} ${damage.note}`.trim())
@@ -34,6 +38,7 @@ const MarkForm = ({ damage, onNote, onMove, onRemove, onClose }: MarkFormProps) 
         onChangeText={onNote}
         onSubmitEditing={onClose}
       />
+      <CloseUp draftName={draftName} slot={damage.photoSlot} onChange={(photoSlot) => onChange({ photoSlot })} />
       <View style={styles.actions}>
         <Button
           small

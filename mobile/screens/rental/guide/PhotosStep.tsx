@@ -23,6 +23,7 @@ const PhotosStep = ({ guide, notice }: StepProps) => {
   const shoot = (shot: InspectionShot | undefined) => change({ shooting: shot ?? null, refusal: null })
 
   const accept = async (taken: { shot: InspectionShot; slot: string }, uri: string) => {
+    await guide.withdraw()
     await photoQueue.add(taken.slot, uri)
     shoot(missing.find((shot) => shot !== taken.shot))
   }

@@ -48,7 +48,7 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
         typed={typed}
         errors={tried ? errors : {}}
         electric={booking.car.fuel === 'electric'}
-        onChange={(next) => guide.change({ readings: next, refusal: null })}
+        onChange={(next) => guide.edit({ readings: next })}
       />
       {doubtful && (
         <Dialog

@@ -8,12 +8,15 @@ import Steps from '@/components/Steps'
 import Text from '@/components/Text'
 import { sizes } from '@/config/theme'
 import { t } from '@/lang/i18n'
+import { STEPS } from '@/services/inspectionDraft'
 import type { Guide } from './useGuide'
 
 export interface StepProps {
   guide: Guide
   /** A notice from the parent screen, shown on every step. */
   notice?: ReactNode
+  /** Why Confirm cannot be tapped yet. */
+  confirmBlocker?: string | false
 }
 
 interface StepFrameProps extends StepProps {
@@ -26,7 +29,7 @@ interface StepFrameProps extends StepProps {
 }
 
 const StepFrame = ({
-  guide: { steps, draft, goTo },
+  guide: { draft, recorded, change, goTo },
   notice,
   title,
   intro,
@@ -34,7 +37,7 @@ const StepFrame = ({
   status,
   children,
 }: StepFrameProps) => {
-  const previous = steps[steps.indexOf(draft.step) - 1]
+  const previous = STEPS[STEPS.indexOf(draft.step) - 1]
   const footer = (
     <>
       {status}
@@ -55,13 +58,17 @@ const StepFrame = ({
   return (
     <Screen footer={footer}>
       <Steps
-        steps={steps}
+        steps={STEPS}
         current={draft.step}
         nameOf={(step) => t(`rental.guide.steps.${step}`)}
         onReturn={(step) => goTo(step)}
       />
       {notice}
       <Notice tone="danger" message={draft.refusal} />
+      <Notice
+        message={recorded && draft.reopened && t('rental.guide.alreadyRecorded')}
+        action={{ label: t('rental.guide.keepRecorded'), onPress: () => change({ reopened: false }) }}
+      />
       <View style={styles.textBlock}>
         <Text variant="heading" aria-live="polite">
           {title}

@@ -39,7 +39,6 @@ export const helpApi = {
     method: 'post',
     path: '/bookings/:id/help-reports',
     summary: 'Report a breakdown, an accident, another problem or something left in the car, which alerts staff',
-    idempotency: 'optional',
     body: z.object({
       kind: oneOf(HELP_KINDS),
       note: helpNote.default(''),

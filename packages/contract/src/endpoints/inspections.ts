@@ -64,6 +64,10 @@ export type Damage = z.input<typeof damage>
 export type Inspection = z.input<typeof inspection>
 export type ConditionReport = z.input<typeof conditionReport>
 
+/** An inspection's marks, and those of its corrections. */
+export const allDamage = (marked: Pick<Inspection, 'damages' | 'corrections'>): Damage[] =>
+  [marked, ...marked.corrections].flatMap((entry) => entry.damages)
+
 export const inspectionsApi = {
   conditionReport: endpoint({
     method: 'get',

@@ -12,7 +12,6 @@ export const mediaApi = {
     path: '/media',
     summary: 'Upload a JPEG or PNG. Sent again with the same key, it is stored once',
     upload: true,
-    idempotency: 'optional',
     status: 201,
     reply: z.object({ imageKey: id, advice: z.enum(PHOTO_ADVICE).nullable() }),
   }),
