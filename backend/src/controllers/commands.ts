@@ -1,5 +1,5 @@
 import type { api } from '@rental/contract'
-import { commandStateProblem, hasTimedOut, reachProblem } from '@rental/rules'
+import { commandStateProblem, hasTimedOut, lastPosition, reachProblem } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { CommandRow } from '../models/commands'
 import { getCommand } from '../queries/commands'
@@ -8,8 +8,9 @@ import { failTimedOutCommandOf } from '../services/cars/commandFailures'
 import { dispatchCommand, openCommand } from '../services/cars/commands'
 import type { Dependencies } from '../services/dependencies'
 import { withOwnRental } from '../services/rentals/access'
+import { refuseOtherCar } from '../services/rentals/inspections'
 import { refuseProblem } from '../services/rentals/refusals'
-import { getCarPosition, withCarBack } from '../services/rentals/rental'
+import { bookingAtCar } from '../services/rentals/rental'
 import { refuseIfExpired } from '../utils/refusal'
 import type { Controller } from './controller'
 
@@ -26,12 +27,14 @@ const toCommandReply = ({ id, bookingId, carId, action, state, sentAt }: Command
 })
 
 export const send: Controller<typeof api.sendCommand> = async (deps, caller, { body }) => {
-  const { bookingId, action, position, validUntil } = body
+  const { bookingId, carId, action, position, validUntil } = body
   const command = await withOwnRental(deps, caller, bookingId, async (tx, rental) => {
     const now = tx.clock.now()
+    const booking = bookingAtCar(rental, now)
     refuseIfExpired(validUntil, now)
-    refuseProblem(commandStateProblem(withCarBack(rental), action, now), rental.booking, now)
-    refuseProblem(reachProblem(position, await getCarPosition(tx, rental)), rental.booking, now)
+    refuseOtherCar(booking, carId)
+    refuseProblem(commandStateProblem(booking, action, now), booking, now)
+    refuseProblem(reachProblem(position, lastPosition(rental.car) ?? rental.station), booking, now)
     return openCommand(tx, rental, { action, sentBy: caller.id, position })
   })
   await dispatchCommand(deps, command)

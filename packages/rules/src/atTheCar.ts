@@ -1,8 +1,9 @@
 import { checkInOpensAt, statusPastDeadline, type BookingState } from './bookingState'
+import type { CarProblem } from './carService'
 import type { LockAction } from './commands'
 import { isDepositReady, type DepositState } from './deposit'
 import { distanceM, isAccurate, reachProblem, type Point, type Position } from './distance'
-import { CAR_SILENT_MS, CORRECTION_MS } from './limits'
+import { CAR_SILENT_MS, CORRECTION_MS, SECOND_MS } from './limits'
 import { addMs, isBefore, msBetween, type Instant } from './time'
 
 export const INSPECTION_PHASES = ['check_in', 'check_out'] as const
@@ -14,15 +15,20 @@ export type InspectionShot = (typeof INSPECTION_SHOTS)[number]
 interface BookingBeforeCheckIn extends BookingState {
   /** False while another booking of the car is active. */
   carBack: boolean
+  carProblem?: CarProblem | null
 }
 
-interface BookingAtTheCar extends BookingBeforeCheckIn {
+export interface BookingAtTheCar extends BookingBeforeCheckIn {
   checkedInAt: Instant | null
   depositState: DepositState
   odometerInDoubt: boolean
 }
 
 const WRONG_STATE = { code: 'wrong_state' } as const
+const TOO_EARLY = { code: 'too_early' } as const
+
+// The phone learns the time from the server's answers, so it is behind by as long as one took to arrive.
+const PHONE_DRIFT_MS = 30 * SECOND_MS
 
 /** What stands in the way of check-in wherever the renter is. */
 export const checkInStateProblem = (booking: BookingBeforeCheckIn, now: Instant) => {
@@ -30,16 +36,31 @@ export const checkInStateProblem = (booking: BookingBeforeCheckIn, now: Instant)
     return WRONG_STATE
   }
   if (isBefore(now, checkInOpensAt(booking.startAt))) {
-    return { code: 'too_early' } as const
+    return TOO_EARLY
   }
-  if (!booking.carBack) {
+  if (booking.carProblem === 'withdrawn') {
+    return { code: 'car_withdrawn' } as const
+  }
+  if (booking.carProblem || !booking.carBack) {
     return { code: 'car_not_back' } as const
   }
   return statusPastDeadline(booking, now) ? WRONG_STATE : null
 }
 
-export const checkInProblem = (booking: BookingBeforeCheckIn, now: Instant, position: Position, car: Point) =>
-  checkInStateProblem(booking, now) ?? reachProblem(position, car)
+/** When the phone says that the renter tapped, but never later than now. */
+export const tappedAt = (at: Date | undefined, now: Date) => (at && isBefore(at, now) ? at : now)
+
+/** A start that was tapped `at` an earlier time must have been allowed then, and must still be when it arrives. */
+export const checkInProblem = (
+  booking: BookingBeforeCheckIn,
+  now: Instant,
+  position: Position,
+  car: Point,
+  at: Instant = now,
+) => {
+  const tappedEarly = msBetween(at, checkInOpensAt(booking.startAt)) > PHONE_DRIFT_MS
+  return checkInStateProblem(booking, now) ?? (tappedEarly ? TOO_EARLY : reachProblem(position, car))
+}
 
 /** A booking whose odometer is in doubt is still active, but its car has been handed back. */
 export const hasTheCar = (booking: Pick<BookingAtTheCar, 'status' | 'odometerInDoubt'>) =>

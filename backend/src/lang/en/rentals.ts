@@ -1,9 +1,10 @@
-import { carPartNames } from '@rental/contract'
-
 export const refusals = {
   too_early: 'Check-in opens at %{time}.',
   car_not_back:
-    'The previous renter has not brought the car back. You can wait for it, or cancel now for a full refund.',
+    'The previous renter has not brought the car back. You can wait for it, take another car, or cancel for a full refund.',
+  car_withdrawn:
+    'Our staff have withdrawn this car, so it will not open. You can take another car, or cancel for a full refund.',
+  end_taken_back: 'That End rental was taken back, or the car left the station after it. End the rental again.',
   too_far: 'You are %{distance} from the car. Come within 150 m of it.',
   poor_accuracy:
     'Your phone cannot tell closely enough where you are. Step into the open, wait a moment and try again.',
@@ -18,6 +19,8 @@ export const refusals = {
 export const texts = {
   carNotBackYet:
     'The previous renter still has the car. If it is not back by %{time}, you can cancel for a full refund.',
+  carAway: 'This car is not at its station. You can take another car, or cancel for a full refund.',
+  tooLateToResume: 'Your check-out is confirmed, so the rental cannot go on. Lock the car to finish.',
   carRentedToAnother: 'Another renter has this car.',
   neverStarted: 'We could not get you into the car, so your booking was cancelled and costs you nothing.',
   automatic: 'Automatic',
@@ -39,17 +42,6 @@ export const texts = {
     cancelled: 'This booking was cancelled.',
     no_show: 'This booking closed because the car was not picked up in time.',
     completed: 'This rental has ended.',
-  },
-  inspection: {
-    startCheckIn: 'Start check-in at the car first.',
-    checkedIn: 'Check-in is already complete. You can add to it from the condition report.',
-    endRental: 'End the rental at the station first.',
-    checkedOut: 'Check-out is already recorded. Lock the car to finish.',
-    nothingToCorrect: 'Complete check-in first.',
-    emptyCorrection: 'Give a fuel level, an odometer figure or a damage mark.',
-    tooManyCorrections: 'A report takes at most %{most} corrections. Call support to add more.',
-    below_start: 'That is below the %{start} km at check-in. Check the odometer again.',
-    too_high: 'That would be %{km} km since check-in at %{start} km. Check the odometer again.',
   },
   push: {
     checkInOpen: {
@@ -122,28 +114,4 @@ export const texts = {
       notLocked: 'The rental of %{plate} ended over 30 minutes ago, and the car has not been locked.',
     },
   },
-  report: {
-    first: {
-      subject: 'Condition report for your %{model}, %{plate}',
-      opening:
-        'This is the %{model}, %{plate}, as you found it. Keep this email: it shows what was there before you drove.',
-    },
-    corrected: {
-      subject: 'Corrected condition report for your %{model}, %{plate}',
-      opening:
-        'Your correction has been added to the report for the %{model}, %{plate}. The photos are in the first email.',
-    },
-    heading: 'Condition report',
-    checkedIn: 'Checked in',
-    fuel: 'Fuel',
-    odometer: 'Odometer',
-    km: '%{km} km',
-    marked: 'Damage you marked',
-    earlier: 'Earlier damage',
-    none: 'None',
-    afterword:
-      'Until 15 minutes after you first unlock the car, you can correct the fuel and odometer and add damage in the app.',
-  },
-  shots: { front: 'Front', right: 'Right side', rear: 'Rear', left: 'Left side', dashboard: 'Dashboard' },
-  parts: carPartNames,
 }

@@ -6,6 +6,7 @@ import {
   guyanaDate,
   isBefore,
   statusPastDeadline,
+  type CarProblem,
   type commandStateProblem,
   type correctionProblem,
   type ReachProblem,
@@ -32,7 +33,11 @@ type Problem =
   | ReturnType<typeof correctionProblem>
   | ReachProblem
 
-export const refuseProblem = (problem: Problem, booking: BookingRow, now: Date) => {
+export const refuseProblem = (
+  problem: Problem,
+  booking: BookingRow & { carProblem?: CarProblem | null },
+  now: Date,
+) => {
   if (!problem) {
     return
   }
@@ -45,6 +50,9 @@ export const refuseProblem = (problem: Problem, booking: BookingRow, now: Date) 
       throw conflict('too_early', { values: { time } })
     }
     case 'car_not_back': {
+      if (booking.carProblem === 'away') {
+        throw conflict('car_not_back', { message: t('rentals.carAway') })
+      }
       const notYet = t('rentals.carNotBackYet', { time: formatTime(booking.startAt) })
       throw conflict('car_not_back', booking.excused ? {} : { message: notYet })
     }

@@ -1,7 +1,7 @@
 import { COMMAND_MS, COMMAND_STATES, LOCK_ACTIONS } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { id, instant, oneOf, position, queryNumber } from '../fields'
+import { id, instant, oneOf, position, queryNumber, wholeNumber } from '../fields'
 import { booking } from './bookings'
 
 export const lockCommand = z.object({
@@ -23,14 +23,34 @@ export const auditedCommand = lockCommand.extend({
 
 export type LockCommand = z.input<typeof lockCommand>
 
-const AT_THE_CAR_CODES = ['wrong_state', 'too_early', 'car_not_back', 'too_far', 'poor_accuracy'] as const
+const AT_THE_CAR_CODES = [
+  'wrong_state',
+  'too_early',
+  'car_not_back',
+  'car_withdrawn',
+  'car_changed',
+  'too_far',
+  'poor_accuracy',
+] as const
+
+const atTheCar = z.object({
+  position,
+  /** The car that the renter meant. If the booking has moved to another, this is refused with `car_changed`. */
+  carId: id.optional(),
+})
+
+/** These may be tapped with no signal and sent later. `at` and `position` are those of the tap. */
+const tap = atTheCar.extend({ at: instant.optional() })
+
+/** The booking's `returnsUndone` when End rental was tapped, which tells one End rental from the next. */
+const returnsUndone = wholeNumber(0, 1_000_000).optional()
 
 export const rentalsApi = {
   startCheckIn: endpoint({
     method: 'post',
     path: '/bookings/:id/check-in',
-    summary: 'Start check-in at the car. Safe to repeat',
-    body: z.object({ position }),
+    summary: 'Start check-in at the car. It counts only if it arrives before the no-show deadline. Safe to repeat',
+    body: tap,
     reply: booking,
     refusals: { 409: AT_THE_CAR_CODES },
   }),
@@ -38,10 +58,9 @@ export const rentalsApi = {
     method: 'post',
     path: '/lock/commands',
     summary: 'Lock or unlock. While the same command is in flight, that one is answered',
-    body: z.object({
+    body: atTheCar.extend({
       bookingId: id,
       action: oneOf(LOCK_ACTIONS),
-      position,
       /** A request that arrives after this, held up on a weak signal, is refused with `request_expired`. */
       validUntil: instant.optional(),
     }),
@@ -61,9 +80,18 @@ export const rentalsApi = {
   endRental: endpoint({
     method: 'post',
     path: '/bookings/:id/end',
-    summary: 'End the rental at its station, which stops the late clock. Safe to repeat',
-    body: z.object({ position }),
+    summary:
+      "End the rental at its station. The late clock stops at `at` if the car's reports bear it out, or else now",
+    body: tap.extend({ returnsUndone }),
     reply: booking,
-    refusals: { 409: ['wrong_state', 'outside_station', 'poor_accuracy'] },
+    refusals: { 409: ['wrong_state', 'outside_station', 'poor_accuracy', 'car_changed', 'end_taken_back'] },
+  }),
+  resumeRental: endpoint({
+    method: 'post',
+    path: '/bookings/:id/resume',
+    summary: 'Take End rental back, until the check-out is confirmed. The late clock runs as if it had never stopped',
+    body: z.object({ returnsUndone }),
+    reply: booking,
+    refusals: { 409: ['wrong_state'] },
   }),
 }
