@@ -26,6 +26,7 @@ import { refuseOtherCar } from '../services/rentals/inspections'
 import { refuseProblem, wrongStage } from '../services/rentals/refusals'
 import { bookingAtCar, type Rental } from '../services/rentals/rental'
 import { returnSubject } from '../services/rentals/returns'
+import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
 
 export const startCheckIn: Controller<typeof api.startCheckIn> = (deps, caller, { params, body }) =>

@@ -37,6 +37,7 @@ export const bookingBlocker = (
           : t('rental.blocker.opensOn', { time: formatInstant(opens) }),
       }
     }
+    case 'car_withdrawn':
     case 'car_not_back':
       return {
         message: booking.excused

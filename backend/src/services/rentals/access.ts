@@ -14,7 +14,7 @@ export const withOwnRental = async <Result>(
   work: (tx: Transaction, rental: Rental) => Promise<Result>,
 ) => {
   const view = ownedBy(caller, await getBookingView(deps, bookingId))
-  const mayBeLetDown = view.carProblem !== null || !view.carBack || view.depositState === 'scheduled'
+  const mayBeLetDown = !view.carBack || view.depositState === 'scheduled'
   // Applies the no-show rule first, as the job may not have run yet.
   if (view.status === 'confirmed' && (mayBeLetDown || statusPastDeadline(view, deps.clock.now()))) {
     await applyDeadlinesTo(deps, view, { renterPresent: true })
