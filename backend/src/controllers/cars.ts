@@ -99,4 +99,5 @@ export const edit: Controller<Admin['edit']> = (deps, caller, { params, body }) 
     return updateCar(tx, params.id, { ...toColumns(body), ...(newTracker && UNREPORTED) }).catch(refuseDuplicate)
   })
 
-export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) => archiveCar(deps, params.id)
+export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) =>
+  deps.transaction((tx) => archiveCar(tx, params.id))

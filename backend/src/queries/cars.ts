@@ -51,11 +51,18 @@ const carStatus = sql<Car['status']>`case
 end`
 
 /** What a renter may know of a car. */
-const carFields = { id: cars.id, stationId: cars.stationId, ...carSummaryFields, ...rateFields, status: carStatus }
+export const carFields = {
+  id: cars.id,
+  stationId: cars.stationId,
+  ...carSummaryFields,
+  ...rateFields,
+  status: carStatus,
+}
 
 const adminFields = {
   ...carFields,
   deviceId: cars.deviceId,
+  keyHint: cars.keyHint,
   lastLat: cars.lastLat,
   lastLng: cars.lastLng,
   reportedAt: cars.reportedAt,
