@@ -1,5 +1,5 @@
-import { button, exactText, openStation } from './screens/booking'
-import { expect, openApp, standAt, test } from './support/test'
+import { button, exactText, openStation, pickTimes } from './screens/booking'
+import { expect, minutesOn, openApp, standAt, test } from './support/test'
 
 const STABROEK_PIN = 'Stabroek Market, 5 cars free'
 const LINDEN = { lat: 6.00815, lng: -58.30724 }
@@ -152,4 +152,33 @@ test('after a failed refetch and a restart offline, stations and bookings are st
   await button(page, 'Back').click()
   await button(page, 'Ogle Airport, 3 cars free').click()
   await expect(button(page, 'Choose Toyota RAV4')).toBeDisabled()
+  await expect(exactText(page, /were free when you were last online/)).toBeVisible()
+
+  await pickTimes(page, { quick: '1 day' })
+  await expect(exactText(page, 'Availability is not known')).toBeVisible()
+  await expect(button(page, /^Choose/)).toHaveCount(0)
+})
+
+test("a station opens on its pin's cars, and with none free leads to the nearest that has some", async ({
+  page,
+  demo,
+}) => {
+  const { id } = (await demo.list('/stations')).find(({ name }) => name === 'Linden')
+  const cars = await demo.list(`/stations/${id}/cars`)
+  // The soonest hour is 9:20 to 10:20. One car is taken just inside it, and one straight after it.
+  for (const [index, minutes] of [75, 80].entries()) {
+    await demo.book(await demo.addRenter(), { carId: cars[index].id, startAt: minutesOn(minutes) })
+  }
+  await standAt(page, LINDEN, 400)
+  await openApp(page, await demo.signIn('renter'))
+  await button(page, 'Linden, 1 car free').click()
+  await expect(button(page, /^Choose/)).toHaveText([`Choose ${cars[1].model}`])
+
+  await pickTimes(page, { quick: '1 day' })
+  await expect(exactText(page, /Every car here is taken/)).toBeVisible()
+  const nearest = button(page, 'from this station').first()
+  await expect(nearest).toContainText(/Cheddi Jagan Airport.*54\.8 km/)
+  await nearest.click()
+  await expect(exactText(page, 'Timehri, East Bank Demerara')).toBeVisible()
+  await expect(exactText(page, 'for 1 day').first()).toBeVisible()
 })

@@ -11,7 +11,7 @@ export const openStation = async (page, name = 'Stabroek Market') => {
 }
 
 /** `start` and `end` are Guyana's wall clock, such as 2027-01-12T11:00. `quick` is a quick choice's label. */
-export const chooseCar = async (page, { model = 'Toyota Axio', quick, start, end } = {}) => {
+export const pickTimes = async (page, { quick, start, end } = {}) => {
   if (quick) {
     await page.getByRole('checkbox', { name: quick }).click()
   }
@@ -19,13 +19,19 @@ export const chooseCar = async (page, { model = 'Toyota Axio', quick, start, end
     ['Start', start],
     ['End', end],
   ].filter(([, given]) => given)) {
-    await page.getByLabel(label, { exact: true }).fill(time)
+    await page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(time)
   }
+}
+
+export const chooseCar = async (page, { model = 'Toyota Axio', ...times } = {}) => {
+  await pickTimes(page, times)
   await button(page, `Choose ${model}`).click()
 }
 
 export const pickOptions = async (page, { plan = 'Standard', extras = [] } = {}) => {
-  await page.getByRole('radio', { name: plan }).click()
+  if (plan) {
+    await page.getByRole('radio', { name: plan }).click()
+  }
   for (const extra of extras) {
     await button(page, `More: ${extra}`).click()
   }
@@ -59,3 +65,17 @@ export const reachPay = async (page, { plan, extras, ...car } = {}) => {
 
 export const answerBank = (page, answer) =>
   page.getByTitle('Confirm with your bank').contentFrame().getByRole('button', { name: answer }).click()
+
+export const confirmChangeButton = (page) => button(page, /^Confirm change/)
+
+/** From Booking detail to the screen that confirms the change. Whatever is not given is kept. */
+export const changeBooking = async (page, { plan, extras, model, ...times } = {}) => {
+  await button(page, 'Change booking').click()
+  await pickTimes(page, times)
+  await button(page, model ? `Choose ${model}` : /^Keep /).click()
+  await configure(page, { plan: plan ?? null, extras })
+}
+
+/** A line of "What changes" or "New terms". */
+export const difference = (page, label, before, after) =>
+  page.getByRole('group', { name: `${label}: was ${before}, now ${after}` })

@@ -34,6 +34,15 @@ export const booking = async ({ page, checkScreen, offline, openThroughFailures 
   await button(page, 'Cancel booking').click()
   await checkScreen('BookingDetail', 'cancelling', 'Cancel this booking?')
   await button(page, 'Keep booking').click()
+  await button(page, 'Change booking').click()
+  await checkScreen('Station', 'changing', 'Keep Toyota Axio')
+  await button(page, 'Keep Toyota Axio').click()
+  await pickOptions(page, { extras: ['50 km pack'] })
+  await button(page, 'Continue').click()
+  await checkScreen('Pay', 'change', 'What changes')
+  for (let screens = 3; screens > 0; screens -= 1) {
+    await button(page, 'Back').click()
+  }
   await button(page, 'Back').click()
   await checkScreen('Home', 'booked', 'Starts in')
 

@@ -7,12 +7,14 @@ import {
   HOUR_MS,
   msBetween,
   periodProblem,
+  termsDigest,
 } from '@rental/rules'
 import fc from 'fast-check'
 import { brandOf, slashedExpiry, spacedNumber } from '@/utils/cardTyping'
 import { fitView, project, roundLength, scaleAtZoom } from '@/utils/mercator'
 import { FIRST_CHOICE, moveToSoonestStart, startIsStale, timesOf, weekendChoice } from '@/utils/rentalTimes'
 import { byDistance, groupPins, openingFrame } from '@/utils/stationPins'
+import { termChanges } from '@/utils/termChanges'
 
 const SEEDED = { seed: 592, numRuns: 200 }
 const PHONE = { width: 320, height: 400 }
@@ -133,5 +135,42 @@ describe('typing a card', () => {
     ['3/2029', '3/2029'],
   ])('expiry %p', (typed, shown) => {
     expect(slashedExpiry(typed)).toBe(shown)
+  })
+})
+
+describe('terms that change with Pay open', () => {
+  const shown = {
+    startAt: '2027-01-12T15:00:00.000Z',
+    endAt: '2027-01-14T15:00:00.000Z',
+    car: { model: 'Toyota Axio', seats: 5, transmission: 'auto', fuel: 'petrol' },
+    station: { name: 'Stabroek Market', address: 'Water Street', ...STABROEK },
+    terms: {
+      rates: { hourlyRate: 2000, dailyRate: 12_000, kmPerDayIncluded: 200, extraKmRate: 60 },
+      plan: { name: 'Standard', pricePerDay: 1000, deductible: 50_000, deposit: 50_000 },
+      extras: [{ label: '50 km pack', qty: 1, unitPrice: 2500, perDay: false, kmPerUnit: 50 }],
+    },
+  }
+  const pathsIn = (value, path) =>
+    typeof value === 'object' ? Object.keys(value).flatMap((key) => pathsIn(value[key], `${path}.${key}`)) : [path]
+  const another = (value) =>
+    ({ auto: 'manual', petrol: 'diesel' })[value] ?? (typeof value === 'boolean' ? !value : value + 1)
+
+  test.each(['car', 'station', 'terms'].flatMap((part) => pathsIn(shown[part], part)))(
+    '%s stops the sale, and is named',
+    (path) => {
+      const onSale = JSON.parse(JSON.stringify(shown))
+      const keys = path.split('.')
+      const last = keys.pop()
+      const holder = keys.reduce((value, key) => value[key], onSale)
+      holder[last] = another(holder[last])
+
+      expect(termsDigest(onSale)).not.toBe(termsDigest(shown))
+      expect(termChanges(shown, onSale)).not.toEqual([])
+    },
+  )
+
+  test('only what changed is named', () => {
+    const onSale = { ...shown, terms: { ...shown.terms, plan: { ...shown.terms.plan, deductible: 200_000 } } }
+    expect(termChanges(shown, onSale)).toEqual([{ label: 'Deductible', before: 'GY$50,000', after: 'GY$200,000' }])
   })
 })

@@ -1,16 +1,39 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { call } from '@/services/api'
 import { ApiError } from '@/services/apiError'
-import { paymentState, resumePayment, showChallenge, startPayment } from '@/services/payment'
+import { closeChallenge, dismissOutcomes, payments, resumePayments, startPayment } from '@/services/payment'
 import { endSession } from '@/services/session'
 
 jest.mock('@/services/api', () => ({ call: jest.fn() }))
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 
-const failWith = (status, code) => () => Promise.reject(new ApiError(status, { code, message: code }))
+const STORAGE_KEY = 'payment-under-way'
+const AXIO = { purpose: 'booking', subject: 'axio', name: 'Toyota Axio' }
+const FIT = { purpose: 'booking', subject: 'fit', name: 'Honda Fit' }
+const AT_BANK = { state: 'challenge', challengeUrl: 'price' }
+const SUCCEEDED = { state: 'succeeded', bookingId: 'booked' }
+
+const failWith = (status, code, more) => () => Promise.reject(new ApiError(status, { code, message: code, ...more }))
 const noAnswer = failWith(null, 'unreachable')
+const notFound = failWith(404, 'not_found')
 const paid = async () => ({ bookingId: 'booked' })
-const stored = async () => JSON.parse(await AsyncStorage.getItem('payment-under-way'))
+const after = (ms, answer) => () => new Promise((resolve) => setTimeout(resolve, ms)).then(answer)
+const stored = async () => JSON.parse(await AsyncStorage.getItem(STORAGE_KEY))
+const pass = (ms) => jest.advanceTimersByTimeAsync(ms)
+const steps = () => payments.get().map(({ payment, step }) => `${payment.subject} ${step}`)
+
+const openAndCloseBank = async () => {
+  void startPayment(AXIO, async () => ({ challengeUrl: 'price' }))
+  await pass(300)
+  closeChallenge(payments.get()[0].payment.key)
+}
+
+const restartWith = async (saved) => {
+  await endSession()
+  await pass(2000)
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(saved))
+  await resumePayments(() => {})
+}
 
 beforeEach(async () => {
   jest.useFakeTimers()
@@ -20,22 +43,36 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers())
 
-test('the key is on the phone before the request leaves, and gone after its outcome', async () => {
+test('the key is on the phone before the request leaves, and the outcome until it has been seen', async () => {
   let atSending
-  const outcome = await startPayment('booking', async () => {
+  const { payment } = await startPayment(AXIO, async () => {
     atSending = await stored()
     return paid()
   })
+  expect(atSending).toEqual([
+    { step: 'sending', payment: { ...AXIO, key: payment.key, validUntil: expect.any(String) } },
+  ])
 
-  expect(atSending).toEqual({ purpose: 'booking', key: outcome.payment.key, validUntil: expect.any(String) })
-  expect(await stored()).toBeNull()
+  await restartWith(await stored())
+  expect(steps()).toEqual(['axio paid'])
+  dismissOutcomes(({ bookingId }) => bookingId === 'booked')
+  expect(await stored()).toEqual([])
+})
+
+test('a payment that the previous release left under way is looked up', async () => {
+  call.mockResolvedValue(SUCCEEDED)
+  await restartWith({ purpose: 'booking', key: 'old', validUntil: '2027-01-12T13:00:45.000Z' })
+
+  expect(payments.get()).toMatchObject([
+    { step: 'paid', payment: { key: 'old', bookingId: 'booked', name: 'Your last payment' } },
+  ])
 })
 
 test('nothing is sent when the key cannot be stored', async () => {
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'))
   const send = jest.fn(paid)
 
-  expect(await startPayment('booking', send)).toMatchObject({ step: 'refused', refusal: { code: 'not_stored' } })
+  expect(await startPayment(AXIO, send)).toMatchObject({ step: 'refused', refusal: { code: 'not_stored' } })
   expect(send).not.toHaveBeenCalled()
 })
 
@@ -44,48 +81,86 @@ test.each([
   [409, 'in_progress'],
   [500, 'internal'],
 ])('after %p %s the outcome is looked up, and no other payment can start', async (status, code) => {
-  call
-    .mockImplementationOnce(noAnswer)
-    .mockResolvedValueOnce({ state: 'running' })
-    .mockResolvedValue({ state: 'succeeded', bookingId: 'booked' })
-  const outcome = startPayment('booking', failWith(status, code))
-  await jest.advanceTimersByTimeAsync(500)
-  expect(await startPayment('booking', paid)).toBeNull()
+  call.mockImplementationOnce(noAnswer).mockResolvedValueOnce({ state: 'running' }).mockResolvedValue(SUCCEEDED)
+  const outcome = startPayment(AXIO, failWith(status, code))
+  await pass(500)
+  expect(await startPayment(FIT, paid)).toBeNull()
 
-  await jest.advanceTimersByTimeAsync(2000)
+  await pass(2000)
   expect(await outcome).toMatchObject({ step: 'paid', bookingId: 'booked' })
 })
 
-test('a request that has not arrived is given up only once the server would refuse it', async () => {
-  call.mockImplementation(failWith(404, 'not_found'))
-  const outcome = startPayment('booking', noAnswer)
-  await jest.advanceTimersByTimeAsync(45_000)
-  expect(paymentState.get().step).toBe('checking')
+test("another phone's payment is a refusal, and the next payment leaves that outcome to be seen", async () => {
+  await startPayment(AXIO, failWith(409, 'in_progress', { otherPayment: true }))
+  await startPayment(FIT, paid)
+  expect(steps()).toEqual(['axio refused', 'fit paid'])
+})
 
-  await jest.advanceTimersByTimeAsync(10_000)
+test('a request that has not arrived is sent again while it is valid, and then given up', async () => {
+  call.mockImplementation(notFound)
+  const send = jest.fn(noAnswer)
+  const outcome = startPayment(AXIO, send)
+  await pass(45_000)
+  expect(steps()).toEqual(['axio checking'])
+  expect(send.mock.calls[1]).toEqual(send.mock.calls[0])
+
+  send.mockClear()
+  await pass(10_000)
   expect(await outcome).toMatchObject({ step: 'refused', refusal: { code: 'request_expired' } })
+  expect(send).not.toHaveBeenCalled()
+})
+
+test('a "not arrived" that is itself a minute late proves nothing', async () => {
+  call.mockImplementationOnce(after(60_000, notFound)).mockResolvedValue(SUCCEEDED)
+  void startPayment(AXIO, noAnswer)
+  await pass(65_000)
+  expect(steps()).toEqual(['axio paid'])
+})
+
+test("once the bank's page is closed, only an answer asked for since says that the bank still waits", async () => {
+  call.mockImplementationOnce(after(500, () => AT_BANK)).mockImplementation(after(5000, () => AT_BANK))
+  await openAndCloseBank()
+  await pass(3000)
+  expect(steps()).toEqual(['axio checking'])
+
+  await pass(4000)
+  expect(steps()).toEqual(['axio unapproved'])
+  call.mockImplementation(noAnswer)
+  await pass(10_000)
+  expect(steps()).toEqual(['axio checking'])
 })
 
 test("a challenge that was closed stays closed, and the bank's second page opens", async () => {
-  call.mockResolvedValue({ state: 'challenge', challengeUrl: 'hold' })
-  void startPayment('booking', async () => ({ challengeUrl: 'hold' }))
-  await jest.advanceTimersByTimeAsync(100)
-  showChallenge(false)
-  await jest.advanceTimersByTimeAsync(10_000)
-  expect(paymentState.get()).toMatchObject({ url: 'hold', open: false })
+  call.mockResolvedValue(AT_BANK)
+  await openAndCloseBank()
+  await pass(10_000)
+  expect(steps()).toEqual(['axio unapproved'])
 
-  call.mockResolvedValue({ state: 'challenge', challengeUrl: 'charge' })
-  await jest.advanceTimersByTimeAsync(5000)
-  expect(paymentState.get()).toMatchObject({ url: 'charge', open: true })
+  call.mockResolvedValueOnce({ state: 'running' }).mockResolvedValue({ state: 'challenge', challengeUrl: 'hold' })
+  await pass(5000)
+  expect(payments.get()).toMatchObject([{ step: 'challenge', url: 'hold', firstUrl: 'price' }])
+})
+
+test.each([
+  [{ state: 'refused', refusal: { code: 'claim_lapsed' } }, ['fit paid']],
+  [SUCCEEDED, ['axio paid', 'fit paid']],
+])('a payment left at the bank and replaced is told only if it was paid: %j', async (attempt, told) => {
+  call.mockResolvedValue(AT_BANK)
+  await openAndCloseBank()
+  await pass(3000)
+  await startPayment(FIT, paid)
+  call.mockResolvedValue(attempt)
+  await pass(3000)
+
+  expect(steps()).toEqual(told)
 })
 
 test('signing out ends the watch, and leaves nothing for the next account', async () => {
   call.mockImplementation(noAnswer)
-  const outcome = startPayment('booking', noAnswer)
-  await jest.advanceTimersByTimeAsync(100)
+  const outcome = startPayment(AXIO, noAnswer)
+  await pass(100)
   await endSession()
-  await jest.advanceTimersByTimeAsync(5000)
+  await pass(5000)
 
-  expect(await outcome).toBeNull()
-  expect(await resumePayment()).toBeNull()
+  expect([await outcome, await stored(), payments.get()]).toEqual([null, null, []])
 })

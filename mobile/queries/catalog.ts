@@ -5,7 +5,7 @@ import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { serverNow } from '@/services/serverTime'
 import { credentials } from '@/services/session'
-import { FIRST_CHOICE, timesOf, type TimeChoice } from '@/utils/rentalTimes'
+import { FIRST_CHOICE, timesOf, TWO_HOURS_MS, type TimeChoice } from '@/utils/rentalTimes'
 import { fetchAllPages } from './paging'
 
 const ROOT = 'catalog'
@@ -15,9 +15,16 @@ export interface StationCars {
   taken: TakenCar[]
 }
 
+/** `changing` is a booking whose own slot does not count as taken. */
+export interface CarSearch {
+  stationId: string
+  choice: TimeChoice
+  changing?: string
+}
+
 const stationsQuery = queryOptions({
   queryKey: [ROOT, 'stations'],
-  queryFn: ({ signal }) => fetchAllPages((query) => call(api.stations, { query, signal })),
+  queryFn: ({ signal }) => fetchAllPages((page) => call(api.stations, { query: { ...page, from: 'soonest' }, signal })),
   meta: { persist: true },
 })
 
@@ -39,15 +46,16 @@ const isVisitor = () => credentials.get() === null
 // The server answers a visitor with less than a renter, so their lists are kept apart.
 const carsKey = (stationId: string) => [ROOT, isVisitor() ? 'visitorCars' : 'cars', stationId]
 
+const searchQuery = ({ choice, changing }: CarSearch) => ({ ...timesOf(choice, serverNow()), changing })
+
 /** `onPartial` gets the start of the full list, in which taken cars come after all the free ones. */
 const fetchCars = async (
-  id: string,
-  choice: TimeChoice,
+  search: CarSearch,
   signal: AbortSignal,
   onPartial?: (part: StationCars) => void,
 ): Promise<StationCars> => {
-  const times = timesOf(choice, serverNow())
-  const request = (page: object) => ({ params: { id }, query: { ...page, ...times }, signal })
+  const query = searchQuery(search)
+  const request = (page: object) => ({ params: { id: search.stationId }, query: { ...page, ...query }, signal })
   const allFree = fetchAllPages(
     (page) => call(api.freeCars, request(page)),
     (free) => onPartial?.({ free, taken: [] }),
@@ -60,16 +68,17 @@ const fetchCars = async (
   return { free, taken }
 }
 
-const carsQuery = (stationId: string, choice: TimeChoice) => {
-  const isFirstChoice = choice.startAt === FIRST_CHOICE.startAt && choice.lengthMs === FIRST_CHOICE.lengthMs
-  // Only the default times are saved. Otherwise a list for every time ever tried would pile up on the phone.
-  const cacheOptions = isFirstChoice && !isVisitor() ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }
+const carsQuery = (search: CarSearch) => {
+  const { stationId, choice, changing } = search
+  const isSoon = choice.startAt === null && choice.lengthMs <= TWO_HOURS_MS && !changing
+  // Only the first choices are saved. Otherwise a list for every time ever tried would pile up on the phone.
+  const cacheOptions = isSoon && !isVisitor() ? { meta: { persist: true } } : { gcTime: 30 * MINUTE_MS }
   return queryOptions({
-    queryKey: [...carsKey(stationId), choice] as QueryKey,
+    queryKey: [...carsKey(stationId), { ...choice, changing }] as QueryKey,
     queryFn: ({ queryKey, signal }) => {
       // On a refetch, the old list stays until the new one is complete.
       const isFirstRead = !queryClient.getQueryData(queryKey)
-      return fetchCars(stationId, choice, signal, (part) => isFirstRead && queryClient.setQueryData(queryKey, part))
+      return fetchCars(search, signal, (part) => isFirstRead && queryClient.setQueryData(queryKey, part))
     },
     ...cacheOptions,
   })
@@ -81,9 +90,18 @@ export const useStations = (refetchInterval: number | false = false) => useQuery
 export const useRentalOptions = (recheck = false) =>
   useQuery({ ...optionsQuery, refetchOnMount: recheck ? 'always' : true })
 
-/** While another time loads, the last list stays, marked by `isPlaceholderData`. */
-export const useStationCars = (stationId: string, choice: TimeChoice, enabled: boolean) =>
-  useQuery({ ...carsQuery(stationId, choice), enabled, placeholderData: (previous) => previous })
+/** While another time loads, the last list stays, marked by `isPlaceholderData`. It says nothing of what is free. */
+export const useStationCars = (search: CarSearch, enabled: boolean) =>
+  useQuery({ ...carsQuery(search), enabled, placeholderData: (previous) => previous })
+
+export const useNearbyStations = (search: CarSearch, enabled: boolean) =>
+  useQuery({
+    queryKey: [ROOT, 'nearby', search],
+    queryFn: async ({ signal }) =>
+      (await call(api.nearbyStations, { params: { id: search.stationId }, query: searchQuery(search), signal })).items,
+    enabled,
+    gcTime: 0,
+  })
 
 const findCar = (cars: StationCars | undefined, carId: string) =>
   [...(cars?.free ?? []), ...(cars?.taken ?? [])].find(({ id }) => id === carId)
@@ -91,7 +109,7 @@ const findCar = (cars: StationCars | undefined, carId: string) =>
 const lastListedQuery = (stationId: string, carId: string) =>
   queryOptions({
     queryKey: [...carsKey(stationId), { carId }] as QueryKey,
-    queryFn: ({ signal }) => fetchCars(stationId, FIRST_CHOICE, signal),
+    queryFn: ({ signal }) => fetchCars({ stationId, choice: FIRST_CHOICE }, signal),
     initialData: () =>
       queryClient
         .getQueryCache()
@@ -109,6 +127,6 @@ const lastListedQuery = (stationId: string, carId: string) =>
  */
 export const useCar = (stationId: string, carId: string, checkFor?: TimeChoice) =>
   useQuery({
-    ...(checkFor ? carsQuery(stationId, checkFor) : lastListedQuery(stationId, carId)),
+    ...(checkFor ? carsQuery({ stationId, choice: checkFor }) : lastListedQuery(stationId, carId)),
     select: (cars): Car | TakenCar | null => findCar(cars, carId) ?? null,
   })

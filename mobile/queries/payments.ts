@@ -1,17 +1,14 @@
-import { api, type Booking, type CardForm, type Me, type Order } from '@rental/contract'
+import { api, type Booking, type CardForm, type Me, type OnWire } from '@rental/contract'
+import { formatInstant, formatMoney } from '@rental/rules'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useSyncExternalStore } from 'react'
+import type { Routes } from '@/config/routes'
+import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
-import {
-  paymentState,
-  resumePayment,
-  startPayment,
-  type Payment,
-  type PaymentOutcome,
-  type PaymentPurpose,
-} from '@/services/payment'
+import { payments, resumePayments, startPayment, type Payment, type PaymentOutcome } from '@/services/payment'
 import { queryClient } from '@/services/queryClient'
 import { forgetChoice } from '@/services/savedChoice'
+import { write } from '@/services/writes'
 import { storeBooking } from './bookings'
 import { storeMe } from './me'
 
@@ -42,39 +39,69 @@ const storeResult = (answer: PaymentReply) => {
   return { bookingId: null }
 }
 
-const pay = (purpose: PaymentPurpose, request: (payment: Payment) => Promise<PaymentReply>) =>
-  startPayment(purpose, (payment) => request(payment).then(storeResult)).then(applyOutcome)
+const pay = (about: Parameters<typeof startPayment>[0], request: (payment: Payment) => Promise<PaymentReply>) =>
+  startPayment(about, (payment) => request(payment).then(storeResult)).then(applyOutcome)
 
-/** In each of these, the saved card pays when `card` is left out. */
-export const payForBooking = (order: Order, expectedTotal: number, card?: CardForm) =>
-  pay('booking', ({ key, validUntil }) =>
-    call(api.book, { body: { ...order, expectedTotal, card, validUntil }, idempotencyKey: key }),
-  )
-
-export const payForExtension = (id: string, endAt: string, expectedTotal: number, card?: CardForm) =>
-  pay('extension', ({ key, validUntil }) =>
-    call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }),
-  )
-
-export const approveDeposit = (id: string, card?: CardForm) =>
-  pay('deposit', ({ key, validUntil }) =>
-    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }),
-  )
-
-export const payBalance = (expectedTotal: number, card?: CardForm) =>
-  pay('balance', ({ key, validUntil }) =>
-    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }),
-  )
-
-/** The one payment that is under way or just ended, which may have begun before the app last closed. */
-export const usePaymentState = () => {
-  useEffect(() => void resumePayment().then(applyOutcome), [])
-  return useSyncExternalStore(paymentState.subscribe, paymentState.get)
+export const subjectOf = {
+  order: ({ carId, startAt, endAt, changing }: Routes['Configure']) =>
+    ['order', carId, startAt, endAt, changing].join(),
+  extension: (bookingId: string) => `extension,${bookingId}`,
+  deposit: (bookingId: string) => `deposit,${bookingId}`,
+  balance: () => 'balance',
 }
 
-export const replaceCard = (card: CardForm) => call(api.replaceCard, { body: { card } }).then(storeMe)
+interface NamedOrder {
+  subject: string
+  model: string
+}
 
-export const removeCard = () => call(api.removeCard).then(storeMe)
+const aboutOrder = ({ subject, model }: NamedOrder, startAt: string) => ({
+  subject,
+  name: t('booking.payment.carFrom', { model, time: formatInstant(startAt) }),
+})
+
+/** In each of these, the saved card pays when `card` is left out. */
+export const payForBooking = (order: NamedOrder, body: OnWire<typeof api.book, 'body'>) =>
+  pay({ purpose: 'booking', ...aboutOrder(order, body.startAt) }, ({ key, validUntil }) =>
+    call(api.book, { body: { ...body, validUntil }, idempotencyKey: key }),
+  )
+
+export const payForChange = (id: string, order: NamedOrder, body: OnWire<typeof api.change, 'body'>) =>
+  pay({ purpose: 'change', bookingId: id, ...aboutOrder(order, body.startAt) }, ({ key, validUntil }) =>
+    call(api.change, { params: { id }, body: { ...body, validUntil }, idempotencyKey: key }),
+  )
+
+export const payForExtension = ({ id, car }: Booking, endAt: string, expectedTotal: number, card?: CardForm) => {
+  const name = t('booking.payment.carUntil', { model: car.model, time: formatInstant(endAt) })
+  return pay({ purpose: 'extension', bookingId: id, subject: subjectOf.extension(id), name }, ({ key, validUntil }) =>
+    call(api.extend, { params: { id }, body: { endAt, expectedTotal, card, validUntil }, idempotencyKey: key }),
+  )
+}
+
+export const approveDeposit = ({ id, car, startAt }: Booking, card?: CardForm) => {
+  const about = aboutOrder({ subject: subjectOf.deposit(id), model: car.model }, startAt)
+  return pay({ purpose: 'deposit', bookingId: id, ...about }, ({ key, validUntil }) =>
+    call(api.approveDeposit, { params: { id }, body: { card, validUntil }, idempotencyKey: key }),
+  )
+}
+
+export const payBalance = (expectedTotal: number, card?: CardForm) => {
+  const name = t('booking.payment.balanceOf', { amount: formatMoney(expectedTotal) })
+  return pay({ purpose: 'balance', subject: subjectOf.balance(), name }, ({ key, validUntil }) =>
+    call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }),
+  )
+}
+
+/** The payments that are under way or have just ended, which may have begun before the app last closed. */
+export const usePayments = () => {
+  useEffect(() => void resumePayments(applyOutcome), [])
+  return useSyncExternalStore(payments.subscribe, payments.get).filter(({ replaced }) => !replaced)
+}
+
+export const replaceCard = (card: CardForm) =>
+  write(api.replaceCard, { name: t('booking.savedCard.save'), body: { card } }).then(storeMe)
+
+export const removeCard = () => write(api.removeCard, { name: t('booking.savedCard.remove') }).then(storeMe)
 
 export const cancelBooking = (id: string, expectedRefund: number) =>
   call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)

@@ -23,7 +23,9 @@ export interface Times {
 }
 
 export const TWO_HOURS_MS = 2 * HOUR_MS
-export const FIRST_CHOICE: TimeChoice = { startAt: null, lengthMs: TWO_HOURS_MS }
+
+/** The hour for which a pin counts its cars, so that Station opens on the cars that the pin promised. */
+export const FIRST_CHOICE: TimeChoice = { startAt: null, lengthMs: HOUR_MS }
 
 const FRIDAY = 5
 const WEEKEND_STARTS_AT_HOUR = 18
@@ -37,6 +39,19 @@ export const timesOf = ({ startAt, lengthMs }: TimeChoice, now: Instant): Times 
 }
 
 export const choiceOf = ({ startAt, endAt }: Times): TimeChoice => ({ startAt, lengthMs: msBetween(startAt, endAt) })
+
+/** An end that was picked stays while it is after the new start. Otherwise the length does. */
+export const withStart = (choice: TimeChoice, startAt: string | null, pickedEnd: string | null, now: Instant) => {
+  const moved = { ...choice, startAt }
+  const start = timesOf(moved, now).startAt
+  return pickedEnd && isBefore(start, pickedEnd) ? choiceOf({ startAt: start, endAt: pickedEnd }) : moved
+}
+
+/** From the earlier start to the later end. */
+export const spanOf = (one: Times, other: Times): Times => ({
+  startAt: isBefore(one.startAt, other.startAt) ? one.startAt : other.startAt,
+  endAt: isBefore(one.endAt, other.endAt) ? other.endAt : one.endAt,
+})
 
 /** Friday 6 PM to Sunday 6 PM: what is left of this one while that is a day or more, and otherwise the next. */
 export const weekendChoice = (now: Instant): TimeChoice => {

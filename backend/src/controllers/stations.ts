@@ -36,9 +36,11 @@ export const listNearby: Controller<typeof api.nearbyStations> = async (deps, ca
 export const list: Controller<Admin['list']> = (deps, _caller, { query }) =>
   pageBySequence(query, (range) => listAllStations(deps, range))
 
-export const create: Controller<Admin['create']> = (deps, _caller, { body }) => insertStation(deps, body)
+export const create: Controller<Admin['create']> = (deps, _caller, { body }) =>
+  deps.transaction((tx) => insertStation(tx, body))
 
-export const edit: Controller<Admin['edit']> = (deps, _caller, { params, body }) => updateStation(deps, params.id, body)
+export const edit: Controller<Admin['edit']> = (deps, _caller, { params, body }) =>
+  deps.transaction((tx) => updateStation(tx, params.id, body))
 
 export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) =>
   deps.transaction(async (tx) => {

@@ -13,7 +13,7 @@ export type BookingRoutes = {
   /** `quantities` goes from an extra's id to how many. */
   Pay: CarAndTimes & { protectionPlanId: string; quantities: Record<string, number> }
   BookingDetail: { bookingId: string; justPaid?: boolean }
-  Extend: { bookingId: string }
+  Extend: { bookingId: string; endAt?: string }
   ApproveDeposit: { bookingId: string }
   PayBalance: undefined
   SavedCard: undefined

@@ -7,7 +7,7 @@ import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
-import { approveDeposit } from '@/queries/payments'
+import { approveDeposit, subjectOf } from '@/queries/payments'
 import TripCard from './offer/TripCard'
 import PaymentScreen from './payment/PaymentScreen'
 
@@ -45,10 +45,12 @@ const ApproveDeposit = ({ route }: ScreenProps<'ApproveDeposit'>) => {
   )
   return (
     <PaymentScreen
+      subject={subjectOf.deposit(bookingId)}
+      laterUse={{ endAt: booking.data.endAt }}
       label={t('booking.approveDeposit.confirm', { amount })}
       cardTitle={t('booking.approveDeposit.cardTitle')}
       summary={summary}
-      pay={(card) => approveDeposit(bookingId, card)}
+      pay={(card) => approveDeposit(booking.data, card)}
     />
   )
 }

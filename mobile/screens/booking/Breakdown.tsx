@@ -1,7 +1,7 @@
-import { msBetween, priceRental, type Terms } from '@rental/rules'
+import { priceRental, type Terms } from '@rental/rules'
 import PriceLines from '@/components/PriceLines'
 import { t } from '@/lang/i18n'
-import { formatDuration } from '@/utils/duration'
+import { formatChargedLength, formatLength } from '@/utils/duration'
 import type { Times } from '@/utils/rentalTimes'
 
 interface BreakdownProps {
@@ -12,9 +12,13 @@ interface BreakdownProps {
 
 const Breakdown = ({ terms, times, totalLabel }: BreakdownProps) => {
   const quote = priceRental(terms, times)
+  const duration = formatLength(times)
+  const chargedAs = formatChargedLength(times)
   const lines = [
     {
-      label: t('booking.price.base', { duration: formatDuration(msBetween(times.startAt, times.endAt)) }),
+      label: chargedAs
+        ? t('booking.price.baseRounded', { duration, chargedAs })
+        : t('booking.price.base', { duration }),
       amount: quote.base,
     },
     { label: t('booking.price.protection', { plan: terms.plan.name }), amount: quote.protection },
@@ -22,6 +26,7 @@ const Breakdown = ({ terms, times, totalLabel }: BreakdownProps) => {
       label: t('booking.price.extra', { label, qty }),
       amount: quote.extras[index]?.lineTotal ?? 0,
     })),
+    ...(quote.notRefunded ? [{ label: t('booking.price.notRefunded'), amount: quote.notRefunded }] : []),
   ]
   return <PriceLines lines={lines} totals={quote} totalLabel={totalLabel} />
 }

@@ -1,3 +1,4 @@
+import type { Booking } from '@rental/contract'
 import { formatMoney, formatNumber, priceRental, rateWithVat } from '@rental/rules'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -9,16 +10,22 @@ import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
 import { useOptionalMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
+import { subjectOf, usePayments } from '@/queries/payments'
+import { keepInOrderDraft, orderDraft } from '@/services/orderDraft'
+import type { Payment } from '@/services/payment'
 import { savedChoice } from '@/services/savedChoice'
 import { choiceOf, timesOf } from '@/utils/rentalTimes'
 import SupportLine from '../common/SupportLine'
 import Breakdown from './Breakdown'
+import WithChangedBooking from './change/WithChangedBooking'
+import { optionsOf } from './offer/bookedOptions'
 import ChoiceChanges from './offer/ChoiceChanges'
 import ContinueBar from './offer/ContinueBar'
 import PlanCard from './offer/PlanCard'
 import TakenNotice from './offer/TakenNotice'
 import TripCard from './offer/TripCard'
 import { useOffer } from './offer/useOffer'
+import PaymentNotices from './payment/PaymentNotices'
 
 /** The saved plan and extras also go with another car or time at that station, as when the saved car is taken. */
 const savedOptionsAt = (stationId: string) => {
@@ -26,29 +33,51 @@ const savedOptionsAt = (stationId: string) => {
   return choice?.stationId === stationId ? choice : undefined
 }
 
-const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) => {
-  const { stationId, carId, startAt, endAt, reopened, missedStartAt } = params
+const Options = ({ navigation, route: { params }, booking }: ScreenProps<'Configure'> & { booking?: Booking }) => {
+  const { stationId, carId, startAt, endAt, changing, reopened, missedStartAt } = params
   const me = useOptionalMe()
-  const [protectionPlanId, setProtectionPlanId] = useState(savedOptionsAt(stationId)?.protectionPlanId)
-  const [quantities, setQuantities] = useState(savedOptionsAt(stationId)?.quantities ?? {})
-  const wanted = { stationId, carId, protectionPlanId, quantities }
-  const { offer, fallback } = useOffer(wanted, reopened ? choiceOf(params) : undefined)
+  const payments = usePayments()
+  const [chosen, setChosen] = useState(
+    () => orderDraft().options ?? (booking ? optionsOf(booking) : savedOptionsAt(stationId)),
+  )
+  const wanted = { stationId, carId, protectionPlanId: chosen?.protectionPlanId, quantities: chosen?.quantities ?? {} }
+  const { offer, fallback } = useOffer(wanted, { checkFor: reopened ? choiceOf(params) : undefined, booking })
   if (!offer) {
     return fallback
   }
+  // The plan that is shown as selected counts as chosen, so that its withdrawal is told like any other's.
+  if (!chosen) {
+    setChosen({ protectionPlanId: offer.plan.id, quantities: {} })
+  }
 
-  const { car, taken, stationName, plans, extras, plan, terms } = offer
+  const { car, taken, station, plans, extras, plan, terms } = offer
+  const stationName = station.name
   const quote = priceRental(terms, params)
   const onOffer = Object.fromEntries(extras.map(({ id, qty }) => [id, qty]))
-  const order = { stationId, carId, startAt, endAt, protectionPlanId: plan.id, quantities: onOffer }
+  const options = { protectionPlanId: plan.id, quantities: onOffer }
+  const order = { stationId, carId, startAt, endAt, changing, ...options }
+
+  const choose = (change: Partial<typeof options>) => {
+    const next = { ...(chosen ?? options), ...change }
+    setChosen(next)
+    keepInOrderDraft({ options: next })
+  }
 
   const moveTo = (start: string) =>
     navigation.setParams({ ...timesOf({ ...choiceOf(params), startAt: start }, start), missedStartAt: undefined })
 
-  const footer = taken ? (
+  const nextStep = taken ? (
     <TakenNotice car={taken} onMoveTo={moveTo} onOtherCar={() => navigation.goBack()} />
   ) : (
-    <ContinueBar choice={{ ...order, model: car.model, stationName }} total={quote.total} />
+    <ContinueBar choice={{ ...order, model: car.model, stationName }} total={quote.total} booking={booking} />
+  )
+
+  const isThisOrder = ({ subject }: Payment) => subject === subjectOf.order(params)
+  const footer = (
+    <>
+      <PaymentNotices only={isThisOrder} />
+      {!payments.some(({ step, payment }) => step === 'paid' && isThisOrder(payment)) && nextStep}
+    </>
   )
 
   return (
@@ -67,7 +96,7 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
             key={each.id}
             plan={each}
             selected={each.id === plan.id}
-            onPress={() => setProtectionPlanId(each.id)}
+            onPress={() => choose({ protectionPlanId: each.id })}
           />
         ))}
       </View>
@@ -84,7 +113,7 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
                 label={label}
                 value={qty}
                 max={maxQty}
-                onChange={(count) => setQuantities({ ...onOffer, [id]: count })}
+                onChange={(count) => choose({ quantities: { ...onOffer, [id]: count } })}
               />
             }
           />
@@ -103,6 +132,12 @@ const Configure = ({ navigation, route: { params } }: ScreenProps<'Configure'>) 
     </Screen>
   )
 }
+
+const Configure = (props: ScreenProps<'Configure'>) => (
+  <WithChangedBooking id={props.route.params.changing}>
+    {(booking) => <Options {...props} booking={booking} />}
+  </WithChangedBooking>
+)
 
 const styles = StyleSheet.create({
   plans: { gap: 10 },

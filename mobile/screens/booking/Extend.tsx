@@ -24,11 +24,13 @@ import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
-import { payForExtension, useExtensionLimit } from '@/queries/payments'
+import { payForExtension, subjectOf, useExtensionLimit } from '@/queries/payments'
 import { formatDuration } from '@/utils/duration'
+import { toast } from '@/utils/toast'
 import Breakdown from './Breakdown'
 import PaymentScreen from './payment/PaymentScreen'
 import RenewalInReview from './RenewalInReview'
+import { useShowBooking } from './useShowBooking'
 
 const STEPS_MS = [HOUR_MS, 3 * HOUR_MS, DAY_MS]
 
@@ -43,12 +45,14 @@ const LicenseLimit = ({ endAt }: { endAt: string }) => {
 interface ExtensionProps {
   booking: Booking
   latestEndAt: string
+  wantedEndAt: string | undefined
 }
 
-const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
+const Extension = ({ booking, latestEndAt, wantedEndAt }: ExtensionProps) => {
+  const showBooking = useShowBooking()
   const roomMs = msBetween(booking.endAt, latestEndAt)
   // Holds the new end and not a length, so that repeating a request that went through cannot extend twice.
-  const [endAt, setEndAt] = useState(() => addMs(booking.endAt, Math.min(HOUR_MS, roomMs)).toISOString())
+  const [endAt, setEndAt] = useState(() => wantedEndAt ?? addMs(booking.endAt, Math.min(HOUR_MS, roomMs)).toISOString())
   const possible = isBefore(booking.endAt, endAt) && !isBefore(latestEndAt, endAt)
   const times = { startAt: booking.startAt, endAt }
   const { total, kmAllowed } = priceRental(booking.terms, times)
@@ -92,14 +96,23 @@ const Extension = ({ booking, latestEndAt }: ExtensionProps) => {
     </>
   )
 
+  // Going back would lead to the second booking that this extension stands in for.
+  const leaveOrder = (bookingId: string) => {
+    toast(t('booking.payment.paid.extension'))
+    showBooking({ bookingId })
+  }
+
   const noChargeLabel = t(possible ? 'booking.extend.confirmFree' : 'booking.extend.title')
   const label = toPay > 0 ? t('booking.extend.confirm', { amount: formatMoney(toPay) }) : noChargeLabel
   return (
     <PaymentScreen
+      subject={subjectOf.extension(booking.id)}
+      laterUse={{ endAt }}
       label={label}
       disabled={!possible}
       summary={summary}
-      pay={(card) => payForExtension(booking.id, endAt, total, card)}
+      onPaid={wantedEndAt ? leaveOrder : undefined}
+      pay={(card) => payForExtension(booking, endAt, total, card)}
     />
   )
 }
@@ -116,7 +129,7 @@ const Extend = ({ route }: ScreenProps<'Extend'>) => {
     )
   }
   return limit.data.latestEndAt ? (
-    <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} />
+    <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} wantedEndAt={route.params.endAt} />
   ) : (
     <Screen>
       <LicenseLimit endAt={booking.data.endAt} />

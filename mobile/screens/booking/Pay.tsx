@@ -1,114 +1,182 @@
-import { terms as termsSchema, type CardForm } from '@rental/contract'
-import { deferredHoldAt, formatMoney, formatTime, priceRental } from '@rental/rules'
+import { newOffer, type Booking, type CardForm } from '@rental/contract'
+import { formatMoney, formatTime, hasFreeCancellation, msBetween, priceRental, termsDigest } from '@rental/rules'
 import { useState } from 'react'
 import Card from '@/components/Card'
+import KeyValue from '@/components/KeyValue'
+import Notice from '@/components/Notice'
+import QueryState from '@/components/QueryState'
+import Screen from '@/components/Screen'
 import type { Routes, ScreenProps } from '@/config/routes'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
+import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useOperator } from '@/queries/operator'
-import { payForBooking } from '@/queries/payments'
-import { clearPaymentOutcome } from '@/services/payment'
-import { moveToSoonestStart, startIsStale, type Times } from '@/utils/rentalTimes'
+import { payForBooking, payForChange, subjectOf } from '@/queries/payments'
+import { moveToSoonestStart, startIsStale } from '@/utils/rentalTimes'
+import { bookingChanges, termChanges, type Difference, type Sale } from '@/utils/termChanges'
+import { toast } from '@/utils/toast'
 import LegalSentence from '../common/LegalSentence'
 import Breakdown from './Breakdown'
+import { directionOf } from './change/describeDue'
+import WithChangedBooking from './change/WithChangedBooking'
 import DepositRow from './DepositRow'
+import ChoiceChanges from './offer/ChoiceChanges'
+import { describeDeposit } from './offer/describeDeposit'
+import Differences from './offer/Differences'
 import LaterCharges from './offer/LaterCharges'
 import TripCard from './offer/TripCard'
 import { useOffer, type Offer } from './offer/useOffer'
+import { useOwnBookingAdvice } from './offer/useOwnBookingAdvice'
 import PaymentScreen from './payment/PaymentScreen'
-import type { RefusalAdvice } from './payment/PaymentStatus'
+import type { RefusalAdvice } from './payment/PaymentNotice'
+import { useShowBooking } from './useShowBooking'
 
 interface CheckoutProps {
   params: Routes['Pay']
-  offer: Offer
+  /** The booking that is being changed. */
+  booking: Booking | undefined
 }
 
-const Checkout = ({ params, offer }: CheckoutProps) => {
+const Checkout = ({ params, booking, offer, holdDays }: CheckoutProps & { offer: Offer; holdDays: number }) => {
   const navigation = useAppNavigation()
+  const showBooking = useShowBooking()
   const now = useNow()
-  const holdDays = useOperator().data?.holdDays
-  const [terms, setTerms] = useState(offer.terms)
-  const [oldTotal, setOldTotal] = useState(0)
-  const [times, setTimes] = useState<Times>({ startAt: params.startAt, endAt: params.endAt })
-  const { total } = priceRental(terms, times)
+  const [sale, setSale] = useState<Sale>({ ...offer, startAt: params.startAt, endAt: params.endAt })
+  const [paid, setPaid] = useState(booking?.quotedTotal ?? 0)
+  const [newTerms, setNewTerms] = useState<Difference[]>([])
+  const { terms, car, station } = sale
+  const times = { startAt: sale.startAt, endAt: sale.endAt }
+  const { total, notRefunded } = priceRental(terms, times)
+  const due = total - paid
+  const amount = formatMoney(Math.abs(due))
+  const deposit = describeDeposit(sale, booking, now, holdDays)
+  const subject = subjectOf.order(params)
 
   const pay = async (card?: CardForm) => {
-    const extras = terms.extras.map(({ extraId, qty }) => ({ extraId, qty }))
-    const outcome = await payForBooking(
-      { carId: params.carId, protectionPlanId: offer.plan.id, extras, ...times },
-      total,
+    const body = {
+      carId: params.carId,
+      protectionPlanId: offer.plan.id,
+      extras: terms.extras.map(({ extraId, qty }) => ({ extraId, qty })),
+      ...times,
+      expectedTotal: total,
+      termsDigest: termsDigest(sale),
       card,
-    )
-    const newTerms = outcome?.step === 'refused' && termsSchema.safeParse(outcome.refusal.terms).data
-    if (newTerms) {
-      setOldTotal(total)
-      setTerms(newTerms)
+    }
+    const order = { subject, model: car.model }
+    const outcome = await (booking
+      ? payForChange(booking.id, order, { ...body, expectedDue: due })
+      : payForBooking(order, body))
+    const onSale = outcome?.step === 'refused' && newOffer.safeParse(outcome.refusal).data
+    if (onSale) {
+      const { quote, ...changed } = onSale
+      setNewTerms(termChanges(sale, { ...sale, ...changed }))
+      setSale({ ...sale, ...changed })
+      setPaid(quote.total - (quote.due ?? quote.total))
     }
     return outcome
   }
 
+  const ownBooking = useOwnBookingAdvice({ ...params, ...times })
   const advice: RefusalAdvice = {
-    price_changed: {
-      message: t('booking.pay.priceChanged', { old: formatMoney(oldTotal), amount: formatMoney(total) }),
-    },
+    price_changed: { message: t(newTerms.length > 0 ? 'booking.pay.termsChanged' : 'booking.pay.priceChanged') },
+    own_overlap: ownBooking,
+    extend_instead: ownBooking,
     car_unavailable: {
       action: {
         label: t('booking.pay.otherCar'),
-        onPress: () => navigation.popTo('Station', { stationId: params.stationId }),
+        onPress: () => navigation.popTo('Station', { stationId: params.stationId }, { merge: true }),
       },
     },
   }
 
+  const keepsStart = booking && msBetween(booking.startAt, times.startAt) === 0
   const moved = moveToSoonestStart(times, now)
   const startTimes = { old: formatTime(times.startAt), time: formatTime(moved.startAt) }
   const moveStart = {
     message: t('booking.pay.stale', startTimes),
     label: t('booking.pay.moveStart', startTimes),
-    onPress: () => {
-      clearPaymentOutcome()
-      setTimes(moved)
-    },
+    onPress: () => setSale({ ...sale, ...moved }),
   }
 
-  const showBooking = (bookingId: string | null) => {
-    const home = { name: 'Home' } as const
-    const detail = bookingId && ({ name: 'BookingDetail', params: { bookingId, justPaid: true } } as const)
-    navigation.reset({ routes: detail ? [home, detail] : [home] })
-  }
-
-  const holdAt = holdDays === undefined ? null : deferredHoldAt(times.startAt, now, holdDays)
+  const summary = (
+    <>
+      <ChoiceChanges wanted={params} offer={offer} />
+      <Differences urgent title={t('booking.pay.newTerms')} differences={newTerms} />
+      <TripCard car={car} stationName={station.name} times={times} />
+      {booking && <Differences title={t('booking.change.what')} differences={bookingChanges(booking, sale)} />}
+      <Notice icon="schedule" message={Boolean(notRefunded) && t('booking.change.noRefund')} />
+    </>
+  )
 
   return (
     <PaymentScreen
-      label={t('booking.pay.confirm', { amount: formatMoney(total) })}
-      note={terms.plan.deposit > 0 && t('booking.pay.plusDeposit', { amount: formatMoney(terms.plan.deposit) })}
+      subject={subject}
+      label={t(booking ? `booking.change.confirm.${directionOf(due)}` : 'booking.pay.confirm', { amount })}
+      note={deposit.note}
       agreement={<LegalSentence occasion="booking" />}
+      needsCard={!booking || due > 0 || deposit.row.state === 'now'}
+      laterUse={{ holdAt: deposit.row.dueAt, endAt: times.endAt }}
       pay={pay}
-      onPaid={showBooking}
+      onPaid={(bookingId) => {
+        if (booking) {
+          toast(t(due < 0 ? 'booking.change.refunded' : 'booking.payment.paid.change', { amount }))
+        }
+        showBooking({ bookingId, justPaid: !booking })
+      }}
       advice={advice}
-      consent={startIsStale(times, now) ? moveStart : undefined}
-      summary={<TripCard car={offer.car} stationName={offer.stationName} times={times} />}
+      consent={!keepsStart && startIsStale(times, now) ? moveStart : undefined}
+      summary={summary}
     >
       <Card title={t('booking.price.title')}>
-        <Breakdown terms={terms} times={times} />
+        <Breakdown terms={terms} times={times} totalLabel={booking && t('booking.extend.newTotal')} />
+        {booking && <KeyValue label={t('booking.extend.alreadyPaid')} value={formatMoney(-paid)} />}
+        {booking && (
+          <KeyValue strong label={t(due < 0 ? 'booking.change.back' : 'booking.extend.toPay')} value={amount} />
+        )}
       </Card>
       <Card>
-        <DepositRow amount={terms.plan.deposit} state={holdAt ? 'scheduled' : 'now'} dueAt={holdAt} />
+        <DepositRow {...deposit.row} />
       </Card>
-      <LaterCharges terms={terms} times={times} now={now} />
+      <LaterCharges
+        terms={terms}
+        times={times}
+        now={now}
+        freeCancellationOver={booking !== undefined && !hasFreeCancellation(booking, now)}
+      />
     </PaymentScreen>
   )
 }
 
-const Pay = ({ route: { params } }: ScreenProps<'Pay'>) => {
-  const { offer, fallback } = useOffer(params)
+const FrozenOffer = ({ params, booking }: CheckoutProps) => {
+  const { offer, fallback } = useOffer(params, { booking })
+  const operator = useOperator()
   // Frozen, so that a refetch cannot change the price as the renter taps Pay. Only a `price_changed` refusal can.
   const [frozenOffer, setFrozenOffer] = useState(offer)
   if (offer && !frozenOffer) {
     setFrozenOffer(offer)
   }
-  return frozenOffer ? <Checkout params={params} offer={frozenOffer} /> : fallback
+  if (!operator.data) {
+    return (
+      <Screen>
+        <QueryState query={operator} />
+      </Screen>
+    )
+  }
+  return frozenOffer ? (
+    <Checkout params={params} booking={booking} offer={frozenOffer} holdDays={operator.data.holdDays} />
+  ) : (
+    fallback
+  )
+}
+
+const Pay = ({ route: { params } }: ScreenProps<'Pay'>) => {
+  useTitle(t(params.changing ? 'booking.change.title' : 'booking.pay.title'))
+  return (
+    <WithChangedBooking id={params.changing}>
+      {(booking) => <FrozenOffer params={params} booking={booking} />}
+    </WithChangedBooking>
+  )
 }
 
 export default Pay

@@ -5,7 +5,7 @@ import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
-import { payBalance } from '@/queries/payments'
+import { payBalance, subjectOf } from '@/queries/payments'
 import PaymentScreen from './payment/PaymentScreen'
 
 const PayBalance = () => {
@@ -29,6 +29,7 @@ const PayBalance = () => {
   )
   return (
     <PaymentScreen
+      subject={subjectOf.balance()}
       label={t('booking.balance.confirm', { amount })}
       summary={summary}
       pay={(card) => payBalance(balanceDue, card)}

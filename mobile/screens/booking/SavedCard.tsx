@@ -1,6 +1,7 @@
 import type { CardForm } from '@rental/contract'
 import Card from '@/components/Card'
 import DiscardGuard from '@/components/DiscardGuard'
+import Notice from '@/components/Notice'
 import Screen from '@/components/Screen'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
@@ -13,7 +14,8 @@ import SavedCardRow from './payment/SavedCardRow'
 import { useCardForm } from './payment/useCardForm'
 
 const SavedCard = () => {
-  const { card } = useMe()
+  const { card, status } = useMe()
+  const mayAdd = status === 'approved'
   const { form, control, submit, busy, refusal } = useCardForm()
 
   const save = async (typed: CardForm) => {
@@ -24,7 +26,11 @@ const SavedCard = () => {
 
   return (
     <Screen
-      footer={<FormFooter label={t('booking.savedCard.save')} busy={busy} refusal={refusal} onPress={submit(save)} />}
+      footer={
+        mayAdd && (
+          <FormFooter label={t('booking.savedCard.save')} busy={busy} refusal={refusal} onPress={submit(save)} />
+        )
+      }
     >
       <DiscardGuard when={form.formState.isDirty} />
       {card && (
@@ -39,9 +45,13 @@ const SavedCard = () => {
           />
         </Card>
       )}
-      <Card title={t(card ? 'booking.savedCard.replace' : 'booking.savedCard.add')}>
-        <CardFields control={control} />
-      </Card>
+      {mayAdd ? (
+        <Card title={t(card ? 'booking.savedCard.replace' : 'booking.savedCard.add')}>
+          <CardFields control={control} />
+        </Card>
+      ) : (
+        <Notice message={t('booking.savedCard.notApproved')} />
+      )}
     </Screen>
   )
 }

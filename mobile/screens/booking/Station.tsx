@@ -1,7 +1,7 @@
-import type { Car, TakenCar } from '@rental/contract'
-import { distanceM, formatDistance, MINUTE_MS, periodProblem } from '@rental/rules'
+import type { Booking, Car, TakenCar } from '@rental/contract'
+import { changePeriodProblem, distanceM, formatDistance, MINUTE_MS, periodProblem } from '@rental/rules'
 import { useIsFocused } from '@react-navigation/native'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/EmptyState'
 import List from '@/components/List'
@@ -19,33 +19,46 @@ import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { useRentalOptions, useStationCars, useStations } from '@/queries/catalog'
 import { isLoadingMore } from '@/queries/paging'
-import { FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
+import { openOrderDraft } from '@/services/orderDraft'
+import { choiceOf, FIRST_CHOICE, timesOf } from '@/utils/rentalTimes'
+import BookingInChange from './change/BookingInChange'
+import WithChangedBooking from './change/WithChangedBooking'
+import PaymentNotices from './payment/PaymentNotices'
 import CarCard from './station/CarCard'
 import CarCardOutline from './station/CarCardOutline'
+import NearbyStations from './station/NearbyStations'
 import TakenCarCard from './station/TakenCarCard'
 import TimePicker from './station/TimePicker'
 
-const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
-  const { stationId } = route.params
+const StationCars = ({ navigation, route, booking }: ScreenProps<'Station'> & { booking?: Booking }) => {
+  const { stationId, changing } = route.params
   const now = useNow(MINUTE_MS / 4)
   const offlineReason = useOfflineReason()
   const { position } = useLocation()
-  const [choice, setChoice] = useState(route.params.choice ?? FIRST_CHOICE)
+  const [choice, setChoice] = useState(route.params.choice ?? (booking ? choiceOf(booking) : FIRST_CHOICE))
   const { startAt, endAt } = timesOf(choice, now)
-  const problem = periodProblem({ startAt, endAt }, now)
+  const problem = booking
+    ? changePeriodProblem(booking, { startAt, endAt }, now)
+    : periodProblem({ startAt, endAt }, now)
 
+  const search = { stationId, choice, changing }
   const stations = useStations()
   const options = useRentalOptions()
   // Enabled only in focus, so that returning to the screen refetches the list.
-  const cars = useStationCars(stationId, choice, useIsFocused() && !problem)
+  const cars = useStationCars(search, useIsFocused() && !problem)
 
   const station = stations.data?.find(({ id }) => id === stationId)
   useTitle(station?.name ?? t('booking.station.title'))
 
-  const shown = !problem && options.data && cars.data
-  const listed = useMemo(() => (shown ? [...shown.free, ...shown.taken] : []), [shown])
+  const checking = cars.isPlaceholderData
+  const unknown = Boolean(offlineReason) && (checking || !cars.data)
+  const shown = !problem && !unknown && options.data && cars.data
+  const bookedCarId = booking?.carId
+  const listed = useMemo(() => {
+    const all = shown ? [...shown.free, ...shown.taken] : []
+    return [...all.filter(({ id }) => id === bookedCarId), ...all.filter(({ id }) => id !== bookedCarId)]
+  }, [shown, bookedCarId])
   const cheapestPlan = options.data?.plans[0]
-  const checking = cars.isPlaceholderData && !offlineReason
 
   // Memoized, or every clock tick and new position would redraw each visible car.
   const card = useCallback(
@@ -59,13 +72,14 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
         <CarCard
           car={car}
           plan={cheapestPlan}
+          booking={booking}
           times={{ startAt, endAt }}
           checking={checking}
           disabledReason={offlineReason}
-          onChoose={() => navigation.navigate('Configure', { stationId, carId: car.id, startAt, endAt })}
+          onChoose={() => navigation.navigate('Configure', { stationId, carId: car.id, startAt, endAt, changing })}
         />
       ),
-    [cheapestPlan, startAt, endAt, checking, offlineReason, navigation, stationId],
+    [cheapestPlan, booking, changing, startAt, endAt, checking, offlineReason, navigation, stationId],
   )
 
   if (!stations.data) {
@@ -87,9 +101,12 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
     )
   }
 
-  const allTaken = shown && shown.free.length === 0 && shown.taken.length > 0
+  const noneFree = Boolean(shown && !checking && shown.free.length === 0)
+  const nearby = <NearbyStations search={search} />
   const header = (
     <>
+      <PaymentNotices only={({ purpose }) => purpose === (booking ? 'change' : 'booking')} />
+      {booking && <BookingInChange booking={booking} />}
       <View style={styles.place}>
         <Text variant="strong">{station.address}</Text>
         <View style={styles.facts}>
@@ -101,8 +118,13 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
           )}
         </View>
       </View>
-      <TimePicker choice={choice} now={now} onChange={setChoice} />
-      <Notice tone="warning" message={allTaken && t('booking.station.noneFree')} />
+      <TimePicker choice={choice} now={now} problem={problem} bookedStart={booking?.startAt} onChange={setChoice} />
+      <Notice tone="neutral" icon="cloud-off" message={shown && offlineReason && t('booking.station.lastSeen')} />
+      <Notice
+        tone="warning"
+        message={noneFree && t(listed.length > 0 ? 'booking.station.noneFree' : 'booking.station.noCars')}
+      />
+      {noneFree && nearby}
     </>
   )
 
@@ -116,11 +138,17 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
         />
       )
     }
-    return shown ? (
-      <EmptyState icon="no-crash" title={t('booking.station.emptyTitle')} message={t('booking.station.emptyAdvice')} />
-    ) : (
-      <QueryState query={[cars, options]} outline={<CarCardOutline />} />
-    )
+    if (unknown) {
+      return (
+        <EmptyState
+          icon="cloud-off"
+          tone="neutral"
+          title={t('booking.station.unknownTitle')}
+          message={t('booking.station.unknownAdvice')}
+        />
+      )
+    }
+    return shown ? <></> : <QueryState query={[cars, options]} outline={<CarCardOutline />} />
   }
 
   return (
@@ -130,13 +158,27 @@ const Station = ({ navigation, route }: ScreenProps<'Station'>) => {
         keyOf={({ id }) => id}
         header={header}
         footer={
-          shown && <ListEnd query={cars} loadingMore={isLoadingMore(cars, listed.length)} onRetry={cars.refetch} />
+          shown && (
+            <>
+              <ListEnd query={cars} loadingMore={isLoadingMore(cars, listed.length)} onRetry={cars.refetch} />
+              {booking && !noneFree && nearby}
+            </>
+          )
         }
         empty={whyEmpty()}
         onRefresh={problem ? undefined : cars.refetch}
         renderItem={card}
       />
     </Screen>
+  )
+}
+
+const Station = (props: ScreenProps<'Station'>) => {
+  useEffect(openOrderDraft, [])
+  return (
+    <WithChangedBooking id={props.route.params.changing}>
+      {(booking) => <StationCars {...props} booking={booking} />}
+    </WithChangedBooking>
   )
 }
 

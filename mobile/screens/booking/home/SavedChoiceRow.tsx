@@ -9,7 +9,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { forgetChoice, type SavedChoice } from '@/services/savedChoice'
-import { formatDuration } from '@/utils/duration'
+import { formatLength } from '@/utils/duration'
 import { choiceOf, moveToSoonestStart, startIsStale } from '@/utils/rentalTimes'
 
 /** Reopens the saved choice on Configure, with its station behind it, where another car or time is one Back away. */
@@ -39,7 +39,7 @@ const SavedChoiceRow = ({ choice }: { choice: SavedChoice }) => {
   }
 
   const when = t(missed ? 'visitor.choice.fromSoonest' : 'visitor.choice.from', {
-    duration: formatDuration(timeChoice.lengthMs),
+    duration: formatLength(choice),
     time: formatInstant(startAt),
   })
 

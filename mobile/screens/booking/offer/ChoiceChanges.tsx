@@ -6,7 +6,7 @@ import type { Offer, OfferSelection } from './useOffer'
 interface ChoiceChangesProps {
   wanted: OfferSelection
   offer: Offer
-  missedStartAt: string | undefined
+  missedStartAt?: string
 }
 
 /** Where what is on offer now differs from what was chosen, so that nothing is swapped in silence. */

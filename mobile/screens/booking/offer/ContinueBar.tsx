@@ -1,9 +1,11 @@
+import type { Booking } from '@rental/contract'
 import { formatMoney, renterProblem } from '@rental/rules'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Button from '@/components/Button'
+import Button, { type ButtonProps } from '@/components/Button'
+import Notice from '@/components/Notice'
 import Text from '@/components/Text'
-import { useOptionalMe } from '@/context/SessionContext'
+import { useMe, useOptionalMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
@@ -11,13 +13,18 @@ import { meQuery } from '@/queries/me'
 import { queryClient } from '@/services/queryClient'
 import { saveChoice, type SavedChoice } from '@/services/savedChoice'
 import { toast } from '@/utils/toast'
+import { describeDue } from '../change/describeDue'
 import BalanceNotice from '../payment/BalanceNotice'
 import AwaitApproval from './AwaitApproval'
+import { changesNothing } from './bookedOptions'
 import LicenseNotice from './LicenseNotice'
+import { useOwnBookingAdvice } from './useOwnBookingAdvice'
 
 interface ContinueBarProps {
   choice: SavedChoice
   total: number
+  /** The booking that is being changed. */
+  booking?: Booking
 }
 
 /** An agent's decision replaces every open screen, and must not take a half-made choice with it. */
@@ -31,21 +38,50 @@ const useSaveAtDecision = (choice: SavedChoice, pending: boolean) => {
   useEffect(() => () => saveIfDecided(), [])
 }
 
-/** Configure's footer. Continue leads to Pay, or saves the choice and leads to whatever has to come first. */
-const ContinueBar = ({ choice, total }: ContinueBarProps) => {
+const Bar = ({ total, booking, ...button }: Omit<ContinueBarProps, 'choice'> & Omit<ButtonProps, 'label'>) => (
+  <View style={styles.bar}>
+    <View>
+      <Text variant="price" color="money">
+        {formatMoney(total)}
+      </Text>
+      <Text variant={booking ? 'label' : 'caption'} color="soft">
+        {booking ? describeDue(total - booking.quotedTotal) : t('booking.configure.total')}
+      </Text>
+    </View>
+    <Button label={t('common.continue')} style={styles.next} {...button} />
+  </View>
+)
+
+const ToPay = ({ choice, total, booking }: ContinueBarProps) => {
+  const navigation = useAppNavigation()
+  const me = useMe()
+  const offlineReason = useOfflineReason()
+  const { model, stationName, ...order } = choice
+  const ownBooking = useOwnBookingAdvice(order)
+  return (
+    <>
+      <BalanceNotice />
+      <LicenseNotice endAt={order.endAt} />
+      {ownBooking && <Notice tone="warning" {...ownBooking} />}
+      <Bar
+        total={total}
+        booking={booking}
+        disabled={renterProblem(me, order.endAt) !== null || ownBooking !== null}
+        disabledReason={offlineReason ?? (booking && changesNothing(booking, order) && t('booking.change.nothingYet'))}
+        onPress={() => navigation.navigate('Pay', order)}
+      />
+    </>
+  )
+}
+
+const ToApproval = ({ choice, total }: ContinueBarProps) => {
   const navigation = useAppNavigation()
   const me = useOptionalMe()
-  const offlineReason = useOfflineReason()
   const [awaiting, setAwaiting] = useState(false)
-  const approved = me?.status === 'approved'
   const pending = me?.status === 'pending'
   useSaveAtDecision(choice, pending)
 
   const goOn = () => {
-    if (approved) {
-      const { model, stationName, ...order } = choice
-      return navigation.navigate('Pay', order)
-    }
     saveChoice(choice)
     if (!me) {
       navigation.navigate('SignUp')
@@ -59,34 +95,18 @@ const ContinueBar = ({ choice, total }: ContinueBarProps) => {
 
   return (
     <>
-      {approved && <BalanceNotice />}
-      {approved && <LicenseNotice endAt={choice.endAt} />}
-      <View style={styles.bar}>
-        <View>
-          <Text variant="price" color="money">
-            {formatMoney(total)}
-          </Text>
-          <Text variant="caption" color="soft">
-            {t('booking.configure.total')}
-          </Text>
-        </View>
-        <Button
-          label={t('common.continue')}
-          disabled={approved && renterProblem(me, choice.endAt) !== null}
-          disabledReason={approved && offlineReason}
-          onPress={goOn}
-          style={styles.next}
-        />
-      </View>
-      {!approved && (
-        <Text variant="caption" color="soft" center>
-          {t(me ? 'visitor.next.approval' : 'visitor.next.account')}
-        </Text>
-      )}
+      <Bar total={total} onPress={goOn} />
+      <Text variant="caption" color="soft" center>
+        {t(me ? 'visitor.next.approval' : 'visitor.next.account')}
+      </Text>
       {awaiting && <AwaitApproval startAt={choice.startAt} onDismiss={() => setAwaiting(false)} />}
     </>
   )
 }
+
+/** Configure's footer. Continue leads to Pay, or saves the choice and leads to whatever has to come first. */
+const ContinueBar = (props: ContinueBarProps) =>
+  useOptionalMe()?.status === 'approved' ? <ToPay {...props} /> : <ToApproval {...props} />
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 20, rowGap: 5 },

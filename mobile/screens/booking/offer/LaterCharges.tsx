@@ -20,19 +20,23 @@ interface LaterChargesProps {
   terms: Terms
   times: Times
   now: Date
+  /** A change does not bring it back. */
+  freeCancellationOver: boolean
 }
 
-const LaterCharges = ({ terms, times, now }: LaterChargesProps) => {
+const LaterCharges = ({ terms, times, now, freeCancellationOver }: LaterChargesProps) => {
   const { rates, plan } = terms
   const amount = formatMoney(oneHourFee(rates).total)
   const freeUntil = freeCancellationUntil(times.startAt)
   const km = formatNumber(priceRental(terms, times).kmAllowed)
+  const inGoodTime = freeCancellationOver ? 'cancelOver' : 'cancelFree'
+  const cancelling = isBefore(freeUntil, now) ? 'cancelFee' : inGoodTime
 
   return (
     <Card title={t('booking.later.title')}>
       <Row
         title={t('booking.later.cancel')}
-        detail={t(isBefore(freeUntil, now) ? 'booking.later.cancelFee' : 'booking.later.cancelFree', {
+        detail={t(`booking.later.${cancelling}`, {
           amount,
           time: formatInstant(freeUntil),
         })}

@@ -1,13 +1,13 @@
-import type { ProtectionPlan } from '@rental/contract'
 import { formatMoney, rateWithVat } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
+import type { OfferedPlan } from './bookedOptions'
 
 interface PlanCardProps {
-  plan: ProtectionPlan
+  plan: OfferedPlan
   selected: boolean
   onPress: () => void
 }

@@ -1,21 +1,23 @@
-import type { Car, Extra, ProtectionPlan, TakenCar } from '@rental/contract'
-import { termsOf, type Terms } from '@rental/rules'
+import type { Booking, Car, Station, TakenCar } from '@rental/contract'
+import { changedTerms, termsOf, type Terms } from '@rental/rules'
 import type { ReactElement } from 'react'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import { t } from '@/lang/i18n'
 import { useCar, useRentalOptions, useStations } from '@/queries/catalog'
+import { serverNow } from '@/services/serverTime'
 import type { TimeChoice } from '@/utils/rentalTimes'
+import { withBookedOptions, type OfferedExtra, type OfferedPlan } from './bookedOptions'
 
 export interface Offer {
   car: Car
   /** The same car, when it was checked and someone else has it for the time. */
   taken: TakenCar | null
-  stationName: string
-  plans: ProtectionPlan[]
-  extras: (Extra & { qty: number })[]
-  plan: ProtectionPlan
+  station: Station
+  plans: OfferedPlan[]
+  extras: (OfferedExtra & { qty: number })[]
+  plan: OfferedPlan
   terms: Terms
 }
 
@@ -29,11 +31,12 @@ export interface OfferSelection {
 
 /**
  * Turns the ids that Configure and Pay are given into records and terms, from what Station already fetched. With
- * `checkFor`, the server is asked whether the car is still free then, and what is still on sale.
+ * `checkFor`, the server is asked whether the car is still free then, and what is still on sale. With the
+ * `booking` that is being changed, what is kept is offered as it was sold.
  */
 export const useOffer = (
   { stationId, carId, protectionPlanId, quantities }: OfferSelection,
-  checkFor?: TimeChoice,
+  { checkFor, booking }: { checkFor?: TimeChoice; booking?: Booking },
 ): { offer?: Offer; fallback?: ReactElement } => {
   const car = useCar(stationId, carId, checkFor)
   const options = useRentalOptions(checkFor !== undefined)
@@ -53,7 +56,8 @@ export const useOffer = (
     }
   }
 
-  const { plans = [], extras = [] } = options.data ?? {}
+  const onSale = options.data ?? { plans: [], extras: [] }
+  const { plans, extras } = booking ? withBookedOptions(onSale, booking) : onSale
   const plan = plans.find(({ id }) => id === protectionPlanId) ?? plans[0]
   if (!car.data || !plan || !station) {
     return {
@@ -69,15 +73,16 @@ export const useOffer = (
     }
   }
   const chosen = extras.map((extra) => ({ ...extra, qty: Math.min(quantities[extra.id] ?? 0, extra.maxQty) }))
+  const today = termsOf(car.data, plan, chosen)
   return {
     offer: {
       car: car.data,
       taken: checkFor && 'nextFreeAt' in car.data ? car.data : null,
-      stationName: station.name,
+      station,
       plans,
       extras: chosen,
       plan,
-      terms: termsOf(car.data, plan, chosen),
+      terms: booking ? changedTerms(booking, { carId, protectionPlanId: plan.id }, today, serverNow()) : today,
     },
   }
 }

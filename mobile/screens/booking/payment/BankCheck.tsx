@@ -2,6 +2,7 @@ import { Modal, View } from 'react-native'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
+import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import BankPage from '@/device/BankPage'
@@ -9,11 +10,13 @@ import { t } from '@/lang/i18n'
 
 interface BankCheckProps {
   url: string
+  /** The bank has already asked once in this payment. */
+  again: boolean
   onClose: () => void
 }
 
 /** 3-D Secure, over the screen that pays, so that the form is still there after a refusal. */
-const BankCheck = ({ url, onClose }: BankCheckProps) => {
+const BankCheck = ({ url, again, onClose }: BankCheckProps) => {
   const styles = useStyles()
   const title = t('booking.payment.bankTitle')
   return (
@@ -27,6 +30,7 @@ const BankCheck = ({ url, onClose }: BankCheckProps) => {
             </Text>
             <IconButton icon="close" label={t('common.close')} color="text" onPress={onClose} />
           </View>
+          <Notice message={again && t('booking.payment.bankAgain')} />
           <BankPage url={url} title={title} />
         </SafeAreaView>
       </SafeAreaProvider>

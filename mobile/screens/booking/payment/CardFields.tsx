@@ -1,3 +1,4 @@
+import { cardForm } from '@rental/contract'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import FormField from '@/components/FormField'
@@ -10,7 +11,9 @@ import type { useCardForm } from './useCardForm'
 const DIGITS = { keyboardType: 'number-pad', autoCorrect: false } as const
 
 const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>) => {
-  const brand = brandOf(useWatch({ control, name: 'number' }))
+  const number = useWatch({ control, name: 'number' })
+  const brand = brandOf(number)
+  const last4 = cardForm.shape.number.safeParse(number).data?.slice(-4)
   return (
     <>
       <FormField
@@ -54,7 +57,7 @@ const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>
         autoCorrect={false}
       />
       <Text variant="small" color="soft">
-        {t('booking.card.kept')}
+        {last4 ? t('booking.card.consentFor', { last4 }) : t('booking.card.consent')} {t('booking.card.consentTerms')}
       </Text>
     </>
   )

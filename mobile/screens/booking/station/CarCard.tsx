@@ -1,5 +1,5 @@
-import type { Car, ProtectionPlan } from '@rental/contract'
-import { formatMoney, formatNumber, msBetween, priceRental, termsOf, rateWithVat } from '@rental/rules'
+import type { Booking, Car, ProtectionPlan } from '@rental/contract'
+import { changedTerms, formatMoney, formatNumber, priceRental, termsOf, rateWithVat } from '@rental/rules'
 import { View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
@@ -8,8 +8,10 @@ import CarImage from '@/components/CarImage'
 import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import { formatDuration } from '@/utils/duration'
+import { serverNow } from '@/services/serverTime'
+import { formatChargedLength, formatLength } from '@/utils/duration'
 import type { Times } from '@/utils/rentalTimes'
+import { describeDue } from '../change/describeDue'
 
 export const CAR_PHOTO_HEIGHT = 120
 
@@ -19,6 +21,8 @@ interface CarCardProps {
   car: Car
   /** The cheapest plan. A plan is required, so the total includes it. */
   plan: ProtectionPlan | undefined
+  /** The booking that is being changed, whose own plan and extras the total then includes. */
+  booking: Booking | undefined
   times: Times
   /** The list on screen is still that of the time chosen before. */
   checking: boolean
@@ -26,9 +30,14 @@ interface CarCardProps {
   onChoose: () => void
 }
 
-const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCardProps) => {
+const CarCard = ({ car, plan, booking, times, checking, disabledReason, onChoose }: CarCardProps) => {
   const styles = useStyles()
-  const quote = priceRental(termsOf(car, plan ?? NO_PLAN, []), times)
+  const today = termsOf(car, plan ?? NO_PLAN, [])
+  const terms = booking
+    ? changedTerms(booking, { ...booking, carId: car.id }, { ...today, extras: booking.terms.extras }, serverNow())
+    : today
+  const quote = priceRental(terms, times)
+  const chargedAs = formatChargedLength(times)
   const features: [IconName, string][] = [
     ['person', t('booking.car.seats', { count: car.seats })],
     ['account-tree', t(`common.transmission.${car.transmission}`)],
@@ -36,7 +45,8 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
   ]
   const inclusions = [
     t('booking.car.kmIncluded', { km: formatNumber(quote.kmAllowed) }),
-    ...(plan ? [t('booking.price.protection', { plan: plan.name })] : []),
+    ...(terms.plan.name ? [t('booking.price.protection', { plan: terms.plan.name })] : []),
+    ...terms.extras.map(({ label, qty }) => t('booking.price.extra', { label, qty })),
   ]
 
   return (
@@ -64,10 +74,10 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
       <View style={[styles.row, styles.prices]}>
         <View>
           <Text variant="small" color="soft">
-            {t('booking.car.perHour', { amount: formatMoney(rateWithVat(car.hourlyRate)) })}
+            {t('booking.car.perHour', { amount: formatMoney(rateWithVat(terms.rates.hourlyRate)) })}
           </Text>
           <Text variant="small" color="soft">
-            {t('booking.car.perDay', { amount: formatMoney(rateWithVat(car.dailyRate)) })}
+            {t('booking.car.perDay', { amount: formatMoney(rateWithVat(terms.rates.dailyRate)) })}
           </Text>
           <Text variant="caption" color="soft">
             {t('booking.car.includesVat')}
@@ -76,12 +86,22 @@ const CarCard = ({ car, plan, times, checking, disabledReason, onChoose }: CarCa
         <View style={styles.total}>
           <Text variant="price">{formatMoney(quote.total)}</Text>
           <Text variant="small" color="soft">
-            {t('booking.car.total', { duration: formatDuration(msBetween(times.startAt, times.endAt)) })}
+            {t('booking.car.total', { duration: formatLength(times) })}
           </Text>
+          {chargedAs && (
+            <Text variant="caption" color="soft">
+              {t('booking.car.chargedAs', { chargedAs })}
+            </Text>
+          )}
+          {booking && (
+            <Text variant="label" color="money">
+              {describeDue(quote.total - booking.quotedTotal)}
+            </Text>
+          )}
         </View>
       </View>
       <Button
-        label={t('booking.car.choose', { model: car.model })}
+        label={t(booking?.carId === car.id ? 'booking.change.keepCar' : 'booking.car.choose', { model: car.model })}
         busy={checking}
         disabledReason={disabledReason}
         onPress={onChoose}

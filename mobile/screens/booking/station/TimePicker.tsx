@@ -1,29 +1,56 @@
-import { addMs, DAY_MS, MAX_LEAD_MS, MAX_RENTAL_MS, msBetween, periodProblem, soonestStart } from '@rental/rules'
+import {
+  addMs,
+  DAY_MS,
+  HOUR_MS,
+  isBefore,
+  MAX_LEAD_MS,
+  MAX_RENTAL_MS,
+  msBetween,
+  soonestStart,
+  type changePeriodProblem,
+} from '@rental/rules'
+import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import Chip from '@/components/Chip'
 import DateTimeField from '@/components/DateTimeField'
 import { sizes } from '@/config/theme'
 import { t } from '@/lang/i18n'
-import { formatDuration } from '@/utils/duration'
-import { timesOf, TWO_HOURS_MS, weekendChoice, type TimeChoice } from '@/utils/rentalTimes'
+import { formatDuration, formatLength } from '@/utils/duration'
+import { timesOf, TWO_HOURS_MS, weekendChoice, withStart, type TimeChoice } from '@/utils/rentalTimes'
 
 interface TimePickerProps {
   choice: TimeChoice
   now: Date
+  problem: ReturnType<typeof changePeriodProblem>
+  /** The start of a booking that is being changed, which may be kept however near it is. */
+  bookedStart?: string
   onChange: (choice: TimeChoice) => void
 }
 
-const TimePicker = ({ choice, now, onChange }: TimePickerProps) => {
+const TimePicker = ({ choice, now, problem, bookedStart, onChange }: TimePickerProps) => {
   const { startAt, endAt } = timesOf(choice, now)
-  const problem = periodProblem({ startAt, endAt }, now)
+  // Someone who picked an end means that end. Someone who picked a length means that length.
+  const [endPicked, setEndPicked] = useState(choice.startAt !== null)
   const errorOf = (field: 'startAt' | 'endAt') =>
     problem?.field === field ? t(`booking.station.problem.${problem.code}`) : undefined
 
-  const quick: { label: string; change: Partial<TimeChoice> }[] = [
-    { label: t('booking.station.soonest'), change: { startAt: null } },
-    ...[TWO_HOURS_MS, DAY_MS].map((lengthMs) => ({ label: formatDuration(lengthMs), change: { lengthMs } })),
-    { label: t('booking.station.weekend'), change: weekendChoice(now) },
+  const startingAt = (start: string | null) => withStart(choice, start, endPicked ? endAt : null, now)
+
+  const pick = (next: TimeChoice, picksEnd: boolean) => {
+    setEndPicked(picksEnd)
+    onChange(next)
+  }
+
+  const quick = [
+    { label: t('booking.station.soonest'), next: startingAt(null), picksEnd: endPicked },
+    ...[HOUR_MS, TWO_HOURS_MS, DAY_MS].map((lengthMs) => ({
+      label: formatDuration(lengthMs),
+      next: { ...choice, lengthMs },
+      picksEnd: false,
+    })),
+    { label: t('booking.station.weekend'), next: weekendChoice(now), picksEnd: true },
   ]
+  const soonest = soonestStart(now)
 
   return (
     <View style={styles.picker}>
@@ -35,29 +62,30 @@ const TimePicker = ({ choice, now, onChange }: TimePickerProps) => {
         style={styles.bleed}
         contentContainerStyle={styles.chips}
       >
-        {quick.map(({ label, change }) => {
-          const next = { ...choice, ...change }
+        {quick.map(({ label, next, picksEnd }) => {
           const selected = next.startAt === choice.startAt && next.lengthMs === choice.lengthMs
-          return <Chip key={label} role="checkbox" label={label} selected={selected} onPress={() => onChange(next)} />
+          return (
+            <Chip key={label} role="checkbox" label={label} selected={selected} onPress={() => pick(next, picksEnd)} />
+          )
         })}
       </ScrollView>
       <DateTimeField
         label={t('booking.station.start')}
         value={startAt}
-        min={soonestStart(now)}
+        min={bookedStart && isBefore(bookedStart, soonest) ? bookedStart : soonest}
         max={addMs(now, MAX_LEAD_MS)}
         error={errorOf('startAt')}
-        onChange={(start) => onChange({ ...choice, startAt: start.toISOString() })}
+        onChange={(start) => onChange(startingAt(start.toISOString()))}
       />
       <DateTimeField
         label={t('booking.station.end')}
         value={endAt}
         min={startAt}
         max={addMs(startAt, MAX_RENTAL_MS)}
-        hint={problem ? undefined : t('booking.station.length', { duration: formatDuration(choice.lengthMs) })}
+        hint={problem ? undefined : t('booking.station.length', { duration: formatLength({ startAt, endAt }) })}
         error={errorOf('endAt')}
         // An end that was picked must stay put, so the start stops following the clock.
-        onChange={(end) => onChange({ startAt, lengthMs: msBetween(startAt, end) })}
+        onChange={(end) => pick({ startAt, lengthMs: msBetween(startAt, end) }, true)}
       />
     </View>
   )
