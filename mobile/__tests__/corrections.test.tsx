@@ -1,16 +1,17 @@
-import { api } from '@rental/contract'
 import { QueryClientProvider } from '@tanstack/react-query'
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import ConditionReport from '@/screens/rental/ConditionReport'
 import CorrectionLink from '@/screens/rental/CorrectionLink'
 import CorrectReport from '@/screens/rental/CorrectReport'
-import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
+import { workQueue } from '@/services/workQueue'
 
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true, useNavigation: () => ({}) }))
+jest.mock('@react-navigation/native', () => ({
+  useIsFocused: () => true,
+  useNavigation: () => ({ goBack: jest.fn() }),
+}))
 jest.mock('@/components/Icon', () => () => null)
 jest.mock('@/screens/common/InspectionView', () => () => null)
-jest.mock('@/screens/rental/guide/draft', () => ({ discardInspection: jest.fn() }))
 jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
 
 // 11:10 AM in Guyana.
@@ -74,17 +75,15 @@ test.each([
 test.each([
   ['until 15 minutes after you unlock', CHECKED_IN],
   ['until 11:15 AM', DRIVING],
-])('the form is open %s, and sends what changed', async (deadline, booking) => {
-  call.mockClear()
+])('the form is open %s, and queues what changed', async (deadline, booking) => {
+  await workQueue.remove(() => true)
   show(<CorrectReport route={ROUTE} />, booking)
   await screen.findByText(`You can add to the report ${deadline}. What you first recorded stays in it.`)
 
   fireEvent.changeText(screen.getByLabelText('Fuel'), '60')
-  fireEvent.press(screen.getByRole('button', { name: 'Add to the report' }))
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Add to the report' })))
 
-  await screen.findByRole('button', { name: 'Add to the report', busy: true })
-  expect(call).toHaveBeenCalledWith(api.correctInspection, {
-    params: { id: 'booking' },
-    body: { fuelPercent: 60, damages: [] },
-  })
+  expect(workQueue.snapshot()).toMatchObject([
+    { kind: 'correction', bookingId: 'booking', fuelPercent: 60, odometer: undefined, marks: [] },
+  ])
 })

@@ -58,7 +58,7 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
   },
   checkInStart: async (work) => {
     const { position, at, carId } = work
-    storeBooking(await call(api.startCheckIn, { ...onBooking(work), body: { position, ...{ at, carId } } }))
+    storeBooking(await call(api.startCheckIn, { ...onBooking(work), body: { position, at, carId } }))
   },
   checkIn: sendInspection('check_in'),
   correction: async (work) => {
@@ -68,10 +68,11 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
     toast(t('rental.report.saved'))
   },
   endRental: async (work) => {
-    const { position, at, returnsUndone } = work
-    storeBooking(await call(api.endRental, { ...onBooking(work), body: { position, ...{ at, returnsUndone } } }))
+    const { position, at, carId, returnsUndone } = work
+    storeBooking(await call(api.endRental, { ...onBooking(work), body: { position, at, carId, returnsUndone } }))
   },
-  resumeRental: async (work) => refreshBooking(work.bookingId),
+  resumeRental: async (work) =>
+    storeBooking(await call(api.resumeRental, { ...onBooking(work), body: { returnsUndone: work.returnsUndone } })),
   checkOut: sendInspection('check_out'),
   // Staff hear of a report at once, and its photos follow.
   help: async (work) => {

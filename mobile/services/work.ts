@@ -113,7 +113,8 @@ export const unsentFor = (queue: readonly QueuedWork[], booking: Pick<Booking, '
 /** How many Ends the server will have seen undone once the queue is sent. */
 export const returnsUndoneAfter = (queue: readonly QueuedWork[], booking: Pick<Booking, 'id' | 'returnsUndone'>) =>
   Math.max(
-    booking.returnsUndone,
+    // Missing from a booking that release 0.1.0 saved on the phone.
+    booking.returnsUndone ?? 0,
     ...queue.flatMap((work) =>
       work.kind === 'resumeRental' && work.bookingId === booking.id && !work.refusal ? work.returnsUndone + 1 : [],
     ),

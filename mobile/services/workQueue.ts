@@ -120,7 +120,7 @@ export class WorkQueue {
       if (!this.snapshot().some(isThis)) {
         return
       }
-      if (wasRefused(error)) {
+      if (wasRefused(error) && error.code !== 'in_progress') {
         await this.update(isThis, { refusal: error.body })
         sender.onSettled({ ...work, refusal: error.body })
       } else if (this.sender) {
