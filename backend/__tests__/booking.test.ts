@@ -4,7 +4,7 @@ import { bookingExtras, bookings, slots } from '../src/models/bookings'
 import { cars } from '../src/models/cars'
 import { ledger, ledgerOutcomes } from '../src/models/ledger'
 import { protectionPlans } from '../src/models/protectionPlans'
-import { addUser, book, CARD, tryToBook } from './support/fixtures'
+import { addCar, addUser, book, CARD, tryToBook } from './support/fixtures'
 import { CARDS, keyed, moved, useShop } from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
@@ -25,6 +25,7 @@ test('a quote gives the worked figures', async () => {
     total: 33_630,
     deposit: 50_000,
     kmAllowed: 450,
+    termsDigest: expect.stringMatching(/^[0-9a-f]{32}$/),
     extras: [
       { extraId: shop.babySeat.id, qty: 1, lineTotal: 1000 },
       { extraId: shop.kmPack.id, qty: 1, lineTotal: 2500 },
@@ -55,7 +56,8 @@ test('Confirm holds the deposit, charges the total, books and saves the card', a
 
 test('the saved card pays when none is sent, and a booking may start as another ends', async () => {
   const first = await book(world, shop.renter, shop.order())
-  const next = await confirm({ card: undefined, startAt: first.endAt, endAt: minutesOn(120 + 96 * 60) })
+  const { id: carId } = await addCar(world, shop.station)
+  const next = await confirm({ carId, card: undefined, startAt: first.endAt, endAt: minutesOn(120 + 96 * 60) })
   expect(next.status).toBe(201)
 })
 

@@ -107,7 +107,7 @@ test('lists are paged, and a made-up cursor or limit is refused', async () => {
 })
 
 test('a renter sees their own bookings only, latest first, open or past', async () => {
-  const mine = [await bookBetween(120, 180), await bookBetween(180, 240), await bookBetween(240, 300)].map(
+  const mine = [await bookBetween(120, 180), await bookBetween(240, 300), await bookBetween(360, 420)].map(
     (booking) => booking.id,
   )
   const other = await bookBetween(300, 360, await addUser(world))
@@ -140,5 +140,10 @@ test('a booking keeps what it was sold with through edits and removals in Admin'
   ]) {
     expect((await world.delete(`/admin/${path}`, manager)).status).toBe(204)
   }
-  expect((await world.get(`/bookings/${booking.id}`, renter)).body).toEqual(booking)
+  expect((await world.get(`/bookings/${booking.id}`, renter)).body).toEqual({
+    ...booking,
+    carProblem: 'withdrawn',
+    excused: true,
+    carState: null,
+  })
 })

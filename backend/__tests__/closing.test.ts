@@ -8,7 +8,7 @@ import { bookingForUpdate } from '../src/queries/bookings'
 import { listLedgerEntries } from '../src/queries/ledger'
 import { closeBooking, refundPart } from '../src/services/bookings/closing'
 import { mailTo } from './support/accounts'
-import { addCar, addUser, book, CARD } from './support/fixtures'
+import { addUser, book, CARD } from './support/fixtures'
 import { bookingRow, CARDS, driveOff, handBack, keyed, moved, standing, useShop } from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
@@ -191,12 +191,17 @@ describe('the check-out charge', () => {
   })
 
   test('one payment clears the balances of two bookings', async () => {
-    const second = await book(world, shop.renter, shop.order({ carId: (await addCar(world, shop.station)).id }), {
-      card: CARDS.bookingOnly,
-    })
+    const second = await book(
+      world,
+      shop.renter,
+      shop.order({ startAt: minutesOn(END + 120), endAt: minutesOn(2 * END) }),
+      {
+        card: CARDS.bookingOnly,
+      },
+    )
     await completed({ minutesLate: 1, card: CARDS.bookingOnly })
     await driveOff(world, second)
-    await handBack(world, second, { at: minutesOn(END + 1), km: 0 })
+    await handBack(world, second, { at: minutesOn(2 * END + 1), km: 0 })
     expect(
       (await world.post('/me/balance', shop.renter, { expectedTotal: 5244, card: CARD }, keyed())).body.balanceDue,
     ).toBe(0)

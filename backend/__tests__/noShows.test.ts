@@ -23,7 +23,7 @@ describe('no-shows', () => {
       status: 'maintenance',
     })
     await rental.atStart()
-    expect(await rental.pushes()).toContain('Your car is in maintenance')
+    expect(await rental.pushes()).toContain('Your car is not available')
     await rental.atStart(120)
     expect((await rental.cancel()).body).toMatchObject({ status: 'cancelled', finalTotal: 0 })
   })

@@ -26,6 +26,7 @@ ALTER TABLE "bookings" ADD COLUMN "free_cancellation_over" boolean DEFAULT false
 ALTER TABLE "bookings" ADD COLUMN "times_late" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "unlock_failed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "car_replaced" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "bookings" ADD COLUMN "seats_booked" integer;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "returns_undone" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "told_problem" text;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "key_hint" text;--> statement-breakpoint
@@ -64,4 +65,5 @@ CREATE INDEX "help_reports_user_id_index" ON "help_reports" USING btree ("user_i
 CREATE INDEX "outcomes_created_at_index" ON "outcomes" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "outcomes_mentions_index" ON "outcomes" USING gin ("mentions");--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE "alerts"."user_id" is not null;
+CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE "alerts"."user_id" is not null;--> statement-breakpoint
+UPDATE "inspections" SET "damage_asked" = true WHERE "phase" = 'check_in' OR "damages" <> '[]';

@@ -7,18 +7,15 @@ import {
   periodProblem,
   priceRental,
   renterCanCancel,
-  termsDigest,
 } from '@rental/rules'
 import { t } from '../lang/i18n'
-import { bookingForUpdate } from '../queries/bookings'
 import { listBookingViews } from '../queries/bookingViews'
-import { hasCommandInFlight } from '../queries/commands'
 import type { Caller } from '../queries/sessions'
-import { getOwnBooking, ownedBy } from '../services/bookings/access'
+import { getOwnBooking, getOwnBookingReply } from '../services/bookings/access'
 import { closeBooking } from '../services/bookings/closing'
 import { proposeBooking } from '../services/bookings/creation'
-import { findLatestEnd, priceExtension, proposeExtension } from '../services/bookings/extension'
-import { getOffer, refusePeriod } from '../services/bookings/offers'
+import { findExtensionLimit, priceExtension, proposeExtension } from '../services/bookings/extension'
+import { getOffer, purchaseSubject, refusePeriod, withDigest } from '../services/bookings/offers'
 import { getReceiptReply } from '../services/bookings/receipts'
 import { getBookingReply, pageBookings } from '../services/bookings/replies'
 import type { Dependencies } from '../services/dependencies'
@@ -26,6 +23,7 @@ import { proposeDeposit } from '../services/payments/deposits'
 import { settleBooking } from '../services/payments/movements'
 import type { PaymentRequest } from '../services/payments/opening'
 import { pay } from '../services/payments/pay'
+import { bookingAtCar, hasOwnCommandInFlight, rentalForUpdate } from '../services/rentals/rental'
 import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
 
@@ -35,42 +33,40 @@ export const list: Controller<typeof api.bookings> = (deps, caller, { query }) =
   return pageBookings(deps, query, (range) => listBookingViews(deps, { userId: caller.id, statuses, ...range }))
 }
 
-export const show: Controller<typeof api.booking> = async (deps, caller, { params }) =>
-  ownedBy(caller, await getBookingReply(deps, params.id))
+export const show: Controller<typeof api.booking> = (deps, caller, { params }) =>
+  getOwnBookingReply(deps, caller, params.id)
 
 export const quote: Controller<typeof api.quote> = async (deps, _caller, { body }) => {
   refusePeriod(periodProblem(body, deps.clock.now()))
-  const offer = await getOffer(deps, body)
-  return { ...priceRental(offer.terms, body), termsDigest: termsDigest(offer) }
+  const offer = await getOffer(deps, body, null)
+  return withDigest(priceRental(offer.terms, body), offer)
 }
 
 const payForBooking = (deps: Dependencies, caller: Caller, request: PaymentRequest) =>
   pay(deps, caller, request, (bookingId) => getBookingReply(deps, bookingId))
 
-export const create: Controller<typeof api.book> = (deps, caller, { body, idempotencyKey }) => {
-  const { carId, protectionPlanId, startAt, endAt, expectedTotal, card, validUntil } = body
-  const chosen = body.extras.filter(({ qty }) => qty > 0)
-  const extras = chosen.map(({ extraId, qty }) => `${extraId} ${qty}`).sort()
-  return payForBooking(deps, caller, {
+export const create: Controller<typeof api.book> = (deps, caller, { body, idempotencyKey }) =>
+  payForBooking(deps, caller, {
     key: idempotencyKey,
-    subject: ['booking', carId, protectionPlanId, startAt, endAt, extras, expectedTotal],
-    card,
-    validUntil,
+    subject: ['booking', ...purchaseSubject(body)],
+    card: body.card,
+    validUntil: body.validUntil,
     propose: (tx) => proposeBooking(tx, caller, body),
   })
-}
 
 export const cancel: Controller<typeof api.cancel> = async (deps, caller, { params, body }) => {
+  const ref = await getOwnBooking(deps, caller, params.id)
   await deps.transaction(async (tx) => {
-    const booking = ownedBy(caller, await bookingForUpdate(tx, params.id))
+    const now = tx.clock.now()
+    const rental = await rentalForUpdate(tx, ref)
+    const booking = bookingAtCar(rental, now)
     if (booking.status === 'cancelled') {
       return
     }
-    const now = tx.clock.now()
     if (!renterCanCancel(booking, now)) {
       throw conflict('wrong_state', { message: t('payments.cannotCancel') })
     }
-    if (await hasCommandInFlight(tx, booking.id)) {
+    if (hasOwnCommandInFlight(rental)) {
       throw conflict('command_in_flight')
     }
     const { kept, refund } = cancellationOutcome(booking, now)
@@ -83,10 +79,8 @@ export const cancel: Controller<typeof api.cancel> = async (deps, caller, { para
   return getBookingReply(deps, params.id)
 }
 
-export const showExtensionLimit: Controller<typeof api.extensionLimit> = async (deps, caller, { params }) => {
-  const booking = await getOwnBooking(deps, caller, params.id)
-  return { latestEndAt: await findLatestEnd(deps, caller, booking), limitedBy: 'other' }
-}
+export const showExtensionLimit: Controller<typeof api.extensionLimit> = async (deps, caller, { params }) =>
+  findExtensionLimit(deps, caller, await getOwnBooking(deps, caller, params.id))
 
 export const quoteExtension: Controller<typeof api.extensionQuote> = async (deps, caller, { params, body }) =>
   priceExtension(deps, await getOwnBooking(deps, caller, params.id), body.endAt)

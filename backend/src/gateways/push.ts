@@ -2,7 +2,9 @@ export interface Push {
   to: string
   title: string
   body: string
-  data: { bookingId?: string }
+  data: { bookingId?: string; action?: string }
+  /** Names the buttons that the app has registered for it. */
+  categoryId?: string
 }
 
 export interface Pusher {

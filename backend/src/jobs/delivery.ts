@@ -107,8 +107,8 @@ const pushDelivery = deliveryJob('deliver pushes', {
     if (!push || !token) {
       return
     }
-    const { title, body, bookingId } = push
-    const ticket = await deps.pusher.send({ to: token, title, body, data: { bookingId } })
+    const { title, body, bookingId, action } = push
+    const ticket = await deps.pusher.send({ to: token, title, body, data: { bookingId, action }, categoryId: action })
     if (ticket === null) {
       await deletePushTokens(deps, [token])
     } else {

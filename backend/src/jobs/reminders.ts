@@ -1,10 +1,19 @@
-import { addMs, formatInstant, formatMoney, formatTime, lateRateWithVat, NO_SHOW_MS, SECOND_MS } from '@rental/rules'
+import {
+  addMs,
+  formatMoney,
+  formatTime,
+  lateRateWithVat,
+  NO_SHOW_MS,
+  oneHourFee,
+  runningLate,
+  SECOND_MS,
+} from '@rental/rules'
 import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
 import type { ReminderKind } from '../models/reminders'
 import { insertReminder, listRemindersDue } from '../queries/reminders'
 import type { Transaction } from '../services/dependencies'
-import { pushToRenter, queueEmail, rentalPush } from '../services/emails/outbox'
+import { pushToRenter, rentalPush } from '../services/emails/outbox'
 import { alertStaff } from '../services/office/alerts'
 import { returnSubject } from '../services/rentals/returns'
 import { sweep, type Job } from './job'
@@ -19,21 +28,18 @@ const sendCheckInOpen: Send = (tx, booking, car) => {
 const sendEnding: Send = (tx, booking) =>
   pushToRenter(tx, booking, rentalPush('ending', { time: formatTime(booking.endAt) }))
 
-const sendLate: Send = (tx, booking) => {
-  const fee = formatMoney(lateRateWithVat(booking.terms.rates))
-  return pushToRenter(tx, booking, rentalPush('late', { time: formatTime(booking.endAt), fee }))
+const sendNotArrived: Send = (tx, booking) => {
+  const time = formatTime(addMs(booking.startAt, NO_SHOW_MS))
+  const body = t('bookings.notArrived.body', { time, fee: formatMoney(oneHourFee(booking.terms.rates).total) })
+  const push = { title: t('bookings.notArrived.title'), body }
+  const withOffer = { ...push, body: `${body} ${t('bookings.notArrived.offer')}`, action: 'running_late' } as const
+  return pushToRenter(tx, booking, runningLate(booking, tx.clock.now()) ? withOffer : push)
 }
 
-const sendCarOverdue: Send = async (tx, booking, car) => {
-  const values = { ...car, time: formatInstant(booking.startAt) }
-  await pushToRenter(tx, booking, rentalPush('carOverdue', values))
-  await queueEmail(tx, booking.userId, {
-    subject: t('rentals.overdueEmail.subject', values),
-    heading: t('rentals.push.carOverdue.title'),
-    paragraphs: [t('rentals.overdueEmail.news', values), t('rentals.overdueEmail.choices')],
-  })
-  const message = t('rentals.alerts.nextRenter', values)
-  await alertStaff(tx, { kind: 'next_renter_at_risk', subject: booking.id, message, bookingId: booking.id })
+const sendLate: Send = async (tx, booking, car) => {
+  const values = { ...car, time: formatTime(booking.endAt), fee: formatMoney(lateRateWithVat(booking.terms.rates)) }
+  const push = rentalPush('late', values)
+  await pushToRenter(tx, booking, booking.waived ? { ...push, body: t('bookings.lateButFree', values) } : push)
 }
 
 const sendUnfinishedReturn: Send = async (tx, booking, car) => {
@@ -60,8 +66,8 @@ const reminderJob = (kind: ReminderKind, send: Send): Job => ({
 
 export const reminderJobs = [
   reminderJob('check_in_open', sendCheckInOpen),
+  reminderJob('not_arrived', sendNotArrived),
   reminderJob('ending', sendEnding),
   reminderJob('late', sendLate),
-  reminderJob('car_overdue', sendCarOverdue),
   reminderJob('unfinished_return', sendUnfinishedReturn),
 ]

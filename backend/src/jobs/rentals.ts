@@ -1,6 +1,7 @@
 import { addMs, CHECK_IN_OPENS_MS, SECOND_MS, statusPastDeadline } from '@rental/rules'
 import { t } from '../lang/i18n'
-import { listDoubtfulReturns, listStartedBookings, type BookingRef } from '../queries/bookings'
+import { listDoubtfulReturns, listWatchedBookings, type BookingRef } from '../queries/bookings'
+import { carNews } from '../services/bookings/carNews'
 import type { Transaction } from '../services/dependencies'
 import { alertStaff } from '../services/office/alerts'
 import { applyDeadlinesTo } from '../services/rentals/deadlines'
@@ -10,15 +11,13 @@ import { failTimedOutCommands, fetchMissedReplies, lockOpenCars } from './comman
 import { sweep, type Job } from './job'
 import { reminderJobs } from './reminders'
 
-const applyDeadlinesToStarted: Job = {
-  name: 'excuse renters and close no-shows',
+const watchBookings: Job = {
+  name: 'tell renters of their cars, and close no-shows',
   everyMs: SECOND_MS / 2,
   async run(deps) {
     const now = deps.clock.now()
-    const due = (await listStartedBookings(deps, now)).filter((booking) => {
-      const letDown = !booking.carBack || booking.inMaintenance
-      return (letDown && !booking.excused) || statusPastDeadline(booking, now)
-    })
+    const watched = await listWatchedBookings(deps, now)
+    const due = watched.filter((booking) => carNews(booking, booking, now) ?? statusPastDeadline(booking, now))
     return sweep(deps, due, (booking) => applyDeadlinesTo(deps, booking))
   },
 }
@@ -48,7 +47,7 @@ export const rentalJobs: Job[] = [
   fetchMissedReplies,
   failTimedOutCommands,
   completeDoubtfulReturns,
-  applyDeadlinesToStarted,
+  watchBookings,
   lockOpenCars,
   ...reminderJobs,
 ]

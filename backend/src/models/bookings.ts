@@ -54,6 +54,8 @@ export const bookings = pgTable(
     excused: boolean().notNull().default(false),
     unlockFailed: boolean().notNull().default(false),
     carReplaced: boolean().notNull().default(false),
+    /** Of the car that the renter chose, once it has been replaced. */
+    seatsBooked: integer(),
     returnsUndone: integer().notNull().default(0),
     /** What the renter was last told is wrong with their car. */
     toldProblem: text({ enum: CAR_PROBLEMS }),

@@ -28,6 +28,8 @@ export interface PushContent {
   body: string
   /** The booking that a tap opens. */
   bookingId?: string
+  /** The button that the phone puts on the push. */
+  action?: 'running_late'
 }
 
 /** Messages still to be delivered. A row goes as soon as it is sent. */

@@ -8,7 +8,7 @@ export const reminders = pgTable(
     bookingId: text()
       .notNull()
       .references(() => bookings.id),
-    kind: text({ enum: ['check_in_open', 'ending', 'late', 'car_overdue', 'unfinished_return'] }).notNull(),
+    kind: text({ enum: ['check_in_open', 'not_arrived', 'ending', 'late', 'unfinished_return'] }).notNull(),
     /** The start or end that it was about, so that an extended rental is reminded again. */
     about: instant().notNull(),
   },

@@ -1,18 +1,18 @@
-import { addMs, isBefore, OVERDUE_BLOCK_MS, type Instant, type Period } from '@rental/rules'
-import { sql } from 'drizzle-orm'
+import { addMs, OVERDUE_BLOCK_MS, startsSoon, type CarProblem, type Instant, type Period } from '@rental/rules'
+import { sql, type SQLWrapper } from 'drizzle-orm'
 import type { OrPlaceholder, Placeholders } from '../db/prepared'
 import { attempts } from '../models/attempts'
 import { bookings, slots } from '../models/bookings'
 import { cars } from '../models/cars'
 import { stations } from '../models/stations'
-import { isOverdueSql } from './rules'
+import { isActiveSql, isOverdueSql } from './rules'
 
 /** What the conditions below need to know. */
 export interface AvailabilityArgs {
   startAt: Instant
   endAt: Instant
   now: Date
-  /** Whether the start is so near that an overdue car may not be back for it. */
+  /** Whether the start is so near that a missing car may not be back for it. */
   startsSoon: boolean
 }
 
@@ -22,7 +22,7 @@ export const availabilityArgs = ({ startAt, endAt }: Period, now: Date): Availab
   startAt,
   endAt,
   now,
-  startsSoon: isBefore(startAt, addMs(now, OVERDUE_BLOCK_MS)),
+  startsSoon: startsSoon(startAt, now),
 })
 
 export const stationOpen = sql`${stations}.active and not ${stations}.archived`
@@ -32,15 +32,36 @@ export const carInService = sql`not ${cars}.archived and not ${cars}.in_maintena
 /** For a query of cars that is joined to their stations. */
 export const carOnSale = sql<boolean>`${carInService} and ${stationOpen}`
 
-export const overdueCarIds = (now: OrPlaceholder<Date>) =>
-  sql`(select ${bookings.carId} from ${bookings} where ${isOverdueSql(now)})`
+const rentedCarIds = sql`(select ${bookings.carId} from ${bookings} where ${isActiveSql})`
+
+const carAway = sql`(${cars}.suspected_since is not null
+  or (${cars}.away_since is not null and ${cars}.id not in ${rentedCarIds}))`
+
+const carOverdue = (now: OrPlaceholder<Date>) =>
+  sql`${cars}.id in (select ${bookings.carId} from ${bookings} where ${isOverdueSql(now)})`
 
 /**
- * Nobody knows when an overdue car will be back, so it is kept from starts in the next 24 hours. The subselect hides
- * `startsSoon` from the planner, which would otherwise plan a prepared statement afresh for every call.
+ * For a query that is joined to a car and a station. By default it judges a confirmed booking's own car. The searches
+ * put the same parts together as `carOnSale` and `carMissing`, in a form that a prepared statement plans well.
  */
-export const carBlockedAsOverdue = ({ startsSoon, now }: Given<AvailabilityArgs>) =>
-  sql<boolean>`((select ${startsSoon}::boolean) and ${cars}.id in ${overdueCarIds(now)})`
+export const carProblemSql = (
+  now: Date,
+  { stationId, startAt }: { stationId: SQLWrapper; startAt: SQLWrapper | Date } = bookings,
+) => sql<CarProblem | null>`(case
+  when not (${carOnSale}) or ${cars}.station_id <> ${stationId} then 'withdrawn'
+  when ${startAt}::timestamptz >= ${addMs(now, OVERDUE_BLOCK_MS)} then null
+  when ${carAway} then 'away'
+  when ${carOverdue(now)} or (${startAt}::timestamptz <= ${now} and ${cars}.id in ${rentedCarIds}) then 'not_back'
+end)`
+
+/**
+ * Away or not back, for a start that is still ahead. The subselect hides `startsSoon` from the planner, which would
+ * otherwise plan a prepared statement afresh for every call.
+ */
+export const carMissing = (args: Given<AvailabilityArgs>) =>
+  sql<boolean>`((select ${args.startsSoon}::boolean) and (${carAway} or ${carOverdue(args.now)}))`
+
+export const carBlockedAsOverdue = carMissing
 
 /** A reservation that the renter left at 3-D Secure is not in their own way, as their next attempt replaces it. */
 export const slotBlocks = (
@@ -62,10 +83,10 @@ const slotOverlaps = ({ startAt, endAt, userId, changing = null }: Given<CarSear
   )) is not true`
 
 /** Looks up each car's own slots, which suits one station. */
-export const carFree = (search: Given<CarSearch>) => sql`not ${carBlockedAsOverdue(search)} and (
+export const carFree = (search: Given<CarSearch>) => sql`not ${carMissing(search)} and (
   select ${slots.endAt} from ${slots} where ${slotOverlaps(search)} and ${slots.carId} = ${cars.id} limit 1
 ) is null`
 
 /** The same from one pass over the slots, which suits the whole fleet. */
-export const carFreeInFleet = (search: Given<CarSearch>) => sql`not ${carBlockedAsOverdue(search)}
+export const carFreeInFleet = (search: Given<CarSearch>) => sql`not ${carMissing(search)}
   and ${cars.id} not in (select ${slots.carId} from ${slots} where ${slotOverlaps(search)})`

@@ -19,7 +19,8 @@ const carFactsFields = {
   stationId: cars.stationId,
   archived: cars.archived,
   inMaintenance: cars.inMaintenance,
-  awaySince: sql`null`,
+  awaySince: cars.awaySince,
+  suspectedSince: cars.suspectedSince,
   stationOpen,
   activeBooking: sql`(
     select json_build_object('id', id, 'status', status, 'endAt', end_at, 'actualEndAt', actual_end_at)
@@ -95,6 +96,7 @@ export const bookingFields = {
   car: carSummaryFields,
   station: stationFields,
   carBack: sql<boolean>`(not ${isConfirmedSql} or ${isCarBackSql})`,
+  keyHint: cars.keyHint,
   carFacts,
   carState,
 }

@@ -1,13 +1,15 @@
 import { canBecome, type BookingStatus, type Quote } from '@rental/rules'
-import { and, desc, eq, exists, gt, inArray, lte, or, sql } from 'drizzle-orm'
-import type { DbScope, TransactionScope } from '../db/database'
-import { prepared, type Placeholders } from '../db/prepared'
+import { and, desc, eq, exists, gt, inArray, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import type { Db, DbScope, TransactionScope } from '../db/database'
+import { jsonArray, jsonObject } from '../db/json'
+import { prepared, type OrPlaceholder, type Placeholders } from '../db/prepared'
 import { bookingExtras, bookings, slots, type BookingRow } from '../models/bookings'
 import { cars } from '../models/cars'
 import { reminders } from '../models/reminders'
 import { stations } from '../models/stations'
 import { conflict } from '../utils/refusal'
 import { first, found } from '../utils/rows'
+import { carProblemSql } from './availability'
 import { isActiveSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 
 /** Enough to take a booking's row locks in order: its car's first, then its own. */
@@ -41,12 +43,22 @@ export const bookingsOfUserForUpdate = ({ db }: TransactionScope, userId: string
     .orderBy(bookings.id)
     .for('no key update')
 
+/** Excuses those of the car's renters whose start has passed, as the job may not have seen them wait. */
+export const excuseWaitingRenters = async ({ db }: TransactionScope, carId: string, now: Date) => {
+  // A car has few slots, while its bookings are its whole history.
+  const openIds = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, carId))
+  await db
+    .update(bookings)
+    .set({ excused: true, toldProblem: sql`coalesce(${bookings.toldProblem}, 'not_back')` })
+    .where(and(sql`${bookings.id} = any(array${openIds})`, isConfirmedSql, lt(bookings.startAt, now)))
+}
+
 /** The car's confirmed bookings that start by `startsBy`, or whose renters were told that it was overdue. */
 export const nextBookingsForUpdate = ({ db }: TransactionScope, carId: string, startsBy: Date) => {
   const warning = db
     .select({ kind: reminders.kind })
     .from(reminders)
-    .where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, 'car_overdue')))
+    .where(and(eq(reminders.bookingId, bookings.id), sql`${reminders.kind} = 'car_overdue'`))
   // A car has few slots, while its bookings are its whole history.
   const openIds = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, carId))
   return db
@@ -75,6 +87,20 @@ export const listConfirmedBookings = ({ db }: DbScope, userId: string) =>
     .select(bookingRef)
     .from(bookings)
     .where(and(eq(bookings.userId, userId), isConfirmedSql))
+
+/** A field that lists the bookings for which a renter has, or will have, a car. */
+export const ownBookingsOf = (db: Db, userId: OrPlaceholder<string | null>) => {
+  const { id, carId, status, startAt, endAt, actualEndAt } = bookings
+  return jsonArray(
+    db
+      .select({ item: jsonObject({ id, carId, status, startAt, endAt, actualEndAt, model: cars.model }) })
+      .from(bookings)
+      .innerJoin(cars, eq(cars.id, carId))
+      .where(and(sql`${bookings.userId} = ${userId}`, isOpenSql, isNull(bookings.checkedOutAt))),
+  )
+}
+
+export type OwnBooking = ReturnType<typeof ownBookingsOf>['_']['type'][number]
 
 export const countOpenBookings = ({ db }: DbScope, userId: string) =>
   db.$count(bookings, and(eq(bookings.userId, userId), isOpenSql))
@@ -105,8 +131,8 @@ export const listDepositsDue = ({ db }: DbScope, now: Date, take: number) =>
     .orderBy(bookings.depositDueAt)
     .limit(take)
 
-/** Confirmed bookings whose start has passed, each with what may keep its renter from the car. */
-export const listStartedBookings = ({ db }: DbScope, now: Date) =>
+/** Confirmed bookings whose start has passed, whose car cannot serve them, or whose renter was last told so. */
+export const listWatchedBookings = ({ db }: DbScope, now: Date) =>
   db
     .select({
       ...bookingRef,
@@ -115,12 +141,19 @@ export const listStartedBookings = ({ db }: DbScope, now: Date) =>
       endAt: bookings.endAt,
       checkInStartedAt: bookings.checkInStartedAt,
       excused: bookings.excused,
+      toldProblem: bookings.toldProblem,
       carBack: isCarBackSql,
-      inMaintenance: cars.inMaintenance,
+      carProblem: carProblemSql(now),
     })
     .from(bookings)
     .innerJoin(cars, eq(cars.id, bookings.carId))
-    .where(and(isConfirmedSql, lte(bookings.startAt, now)))
+    .innerJoin(stations, eq(stations.id, bookings.stationId))
+    .where(
+      and(
+        isConfirmedSql,
+        or(lte(bookings.startAt, now), isNotNull(bookings.toldProblem), isNotNull(carProblemSql(now))),
+      ),
+    )
 
 /** Bookings that wait for staff to confirm the odometer, of cars whose next booking starts by `startsBy`. */
 export const listDoubtfulReturns = ({ db }: DbScope, startsBy: Date) => {
@@ -193,6 +226,11 @@ export const saveBookingExtras = async (scope: DbScope, bookingId: string, lines
   if (lines.length > 0) {
     await upsertExtras(scope, { bookingId, linesJson: JSON.stringify(lines) })
   }
+}
+
+export const replaceBookingExtras = async (tx: TransactionScope, bookingId: string, lines: Quote['extras']) => {
+  await tx.db.delete(bookingExtras).where(eq(bookingExtras.bookingId, bookingId))
+  await saveBookingExtras(tx, bookingId, lines)
 }
 
 export type BookingChanges = Partial<Omit<BookingRow, 'id' | 'status'>>

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, not, sql } from 'drizzle-orm'
 import type { DbScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
 import { prepared, type Placeholders } from '../db/prepared'
@@ -7,13 +7,16 @@ import { extras } from '../models/extras'
 import { protectionPlans } from '../models/protectionPlans'
 import { stations } from '../models/stations'
 import { first } from '../utils/rows'
-import { carBlockedAsOverdue, carOnSale, type AvailabilityArgs } from './availability'
+import { carMissing, carOnSale, type AvailabilityArgs } from './availability'
+import { ownBookingsOf } from './bookings'
 import { carSummaryFields, rateFields } from './cars'
 import { extraFields } from './extras'
 import { planFields, planOnSale } from './protectionPlans'
 import { stationFields } from './stations'
 
 interface OfferArgs extends AvailabilityArgs {
+  /** A quote has none. */
+  userId: string | null
   carId: string
   protectionPlanId: string
   extraIds: string[]
@@ -34,7 +37,8 @@ export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) 
       plan: { name, pricePerDay, deductible, deposit },
       extras: jsonArray(chosenExtras),
       onSale: carOnSale,
-      overdue: carBlockedAsOverdue(args),
+      missing: carMissing(args),
+      ownBookings: ownBookingsOf(db, args.userId),
     })
     .from(cars)
     .innerJoin(stations, eq(stations.id, cars.stationId))
@@ -42,19 +46,25 @@ export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) 
     .where(eq(cars.id, args.carId))
 })
 
-const selectPickUp = prepared('pick_up', (db, args: Placeholders<{ carId: string; stationId: string }>) =>
+interface PickUpArgs extends AvailabilityArgs {
+  userId: string
+  carId: string
+  stationId: string
+}
+
+const selectPickUp = prepared('pick_up', (db, args: Placeholders<PickUpArgs>) =>
   db
     .select({
       car: { model: cars.model, plate: cars.plate },
       station: { name: stations.name, address: stations.address },
+      ownBookings: ownBookingsOf(db, args.userId),
     })
     .from(cars)
     .innerJoin(stations, eq(stations.id, cars.stationId))
-    .where(and(eq(cars.id, args.carId), eq(stations.id, args.stationId), carOnSale)),
+    .where(and(eq(cars.id, args.carId), eq(stations.id, args.stationId), carOnSale, not(carMissing(args)))),
 )
 
-/** Undefined if the car is no longer on sale at that station. */
-export const findPickUp = async (scope: DbScope, carId: string, stationId: string) =>
-  first(await selectPickUp(scope, { carId, stationId }))
+/** Undefined if the car can no longer serve that time at that station. */
+export const findPickUp = async (scope: DbScope, args: PickUpArgs) => first(await selectPickUp(scope, args))
 
-export type PickUp = NonNullable<Awaited<ReturnType<typeof findPickUp>>>
+export type PickUp = Omit<NonNullable<Awaited<ReturnType<typeof findPickUp>>>, 'ownBookings'>

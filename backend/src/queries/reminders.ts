@@ -1,14 +1,19 @@
-import { addMs, CHECK_IN_OPENS_MS, MINUTE_MS, OVERDUE_BLOCK_MS, UNFINISHED_RETURN_MS } from '@rental/rules'
-import { and, eq, gt, gte, isNull, lt, lte, not, notExists, sql, type SQL } from 'drizzle-orm'
+import { addMs, CHECK_IN_OPENS_MS, MINUTE_MS, NO_SHOW_MS, UNFINISHED_RETURN_MS } from '@rental/rules'
+import { and, eq, gt, gte, isNull, lte, not, notExists, type SQL } from 'drizzle-orm'
 import type { DbScope } from '../db/database'
 import { bookings, type BookingRow } from '../models/bookings'
 import { cars } from '../models/cars'
 import { reminders, type ReminderKind } from '../models/reminders'
+import { stations } from '../models/stations'
 import { hasRows } from '../utils/rows'
-import { overdueCarIds } from './availability'
+import { carProblemSql } from './availability'
 import { isActiveSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOverdueSql } from './rules'
 
 const ENDING_SOON_MS = 30 * MINUTE_MS
+const NOT_ARRIVED_MS = 10 * MINUTE_MS
+
+const carAwaitsRenter = (now: Date) =>
+  and(isConfirmedSql, isNull(bookings.checkInStartedAt), isCarBackSql, isNull(carProblemSql(now)))
 
 interface Schedule {
   /** The instant that the reminder is about. If that moves, the reminder is sent again. */
@@ -20,12 +25,17 @@ const SCHEDULES: Record<ReminderKind, Schedule> = {
   check_in_open: {
     about: 'startAt',
     isDue: (now) =>
+      and(carAwaitsRenter(now), lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS)), gte(bookings.startAt, now)),
+  },
+  not_arrived: {
+    about: 'startAt',
+    isDue: (now) =>
       and(
-        isConfirmedSql,
-        lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS)),
-        gte(bookings.startAt, now),
-        isNull(bookings.checkInStartedAt),
-        isCarBackSql,
+        carAwaitsRenter(now),
+        not(bookings.excused),
+        lte(bookings.startAt, addMs(now, -NOT_ARRIVED_MS)),
+        gt(bookings.startAt, addMs(now, -NO_SHOW_MS)),
+        gt(bookings.endAt, now),
       ),
   },
   ending: {
@@ -33,15 +43,6 @@ const SCHEDULES: Record<ReminderKind, Schedule> = {
     isDue: (now) => and(isDrivingSql, lte(bookings.endAt, addMs(now, ENDING_SOON_MS)), gt(bookings.endAt, now)),
   },
   late: { about: 'endAt', isDue: isOverdueSql },
-  car_overdue: {
-    about: 'startAt',
-    isDue: (now) =>
-      and(
-        isConfirmedSql,
-        lt(bookings.startAt, addMs(now, OVERDUE_BLOCK_MS)),
-        sql`${bookings.carId} in ${overdueCarIds(now)}`,
-      ),
-  },
   unfinished_return: {
     about: 'actualEndAt',
     isDue: (now) =>
@@ -59,6 +60,7 @@ export const listRemindersDue = ({ db }: DbScope, kind: ReminderKind, now: Date)
     .select({ id: bookings.id, booking: bookings, car: { model: cars.model, plate: cars.plate } })
     .from(bookings)
     .innerJoin(cars, eq(cars.id, bookings.carId))
+    .innerJoin(stations, eq(stations.id, bookings.stationId))
     .where(and(isDue(now), notExists(sent)))
 }
 

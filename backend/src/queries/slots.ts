@@ -7,6 +7,7 @@ import { cars } from '../models/cars'
 import { conflict } from '../utils/refusal'
 import { first, hasRows } from '../utils/rows'
 import { carInService, slotBlocks } from './availability'
+import { ownBookingsOf } from './bookings'
 
 interface Slot extends Period {
   id: string
@@ -59,6 +60,14 @@ export const deleteSlotsOfBooking = async ({ db }: DbScope, bookingId: string) =
   await db.delete(slots).where(eq(slots.bookingId, bookingId))
 }
 
+/** Gives a changed booking one slot for its whole time, all of which it or its reservation holds already. */
+export const replaceSlots = async (tx: TransactionScope, booking: BookingRow, reservationId: string) => {
+  const { id: bookingId, carId, startAt, endAt } = booking
+  await deleteSlotsOfBooking(tx, bookingId)
+  await deleteReservation(tx, reservationId)
+  await tx.db.insert(slots).values({ id: reservationId, carId, startAt, endAt, bookingId })
+}
+
 /** Refuses, and so fails the transaction, if the other car is taken. */
 export const moveSlots = async ({ db }: TransactionScope, bookingId: string, carId: string) => {
   try {
@@ -68,7 +77,7 @@ export const moveSlots = async ({ db }: TransactionScope, bookingId: string, car
   }
 }
 
-/** When the booking's car is next taken after it, if ever. Undefined if the car is out of service. */
+/** When the booking's car is next taken after it, and the renter's bookings. Undefined for a car out of service. */
 export const findNextUse = async ({ db }: DbScope, { carId, endAt, userId }: BookingRow) => {
   const nextStart = db
     .select({ startAt: sql`min(${slots.startAt})` })
@@ -77,7 +86,7 @@ export const findNextUse = async ({ db }: DbScope, { carId, endAt, userId }: Boo
   const startAt: SQL<Date | null> = sql`${nextStart}`.mapWith(slots.startAt)
   return first(
     await db
-      .select({ startAt })
+      .select({ startAt, ownBookings: ownBookingsOf(db, userId) })
       .from(cars)
       .where(and(eq(cars.id, carId), carInService)),
   )

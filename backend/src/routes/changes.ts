@@ -1,3 +1,10 @@
-import type { Route } from './bind'
+import { api } from '@rental/contract'
+import * as changes from '../controllers/changes'
+import { bind } from './bind'
 
-export const changeRoutes: Route[] = []
+export const changeRoutes = [
+  bind(api.changeQuote, changes.quote),
+  bind(api.change, changes.change),
+  bind(api.replacements, changes.showReplacements),
+  bind(api.replace, changes.replace, { answerRepeat: changes.showReplaced }),
+]

@@ -6,7 +6,7 @@ import { addMs, isBefore, type Instant, type Period } from './time'
 
 /**
  * `withdrawn`: staff removed the car, put it in maintenance, moved it to another station or switched its station off.
- * `away`: it left its station with no rental. `not_back`: the previous renter still has it.
+ * `away`: it left its station with no rental, or may be stolen. `not_back`: the previous renter still has it.
  */
 export const CAR_PROBLEMS = ['withdrawn', 'away', 'not_back'] as const
 
@@ -17,7 +17,10 @@ export interface CarFacts {
   stationOpen: boolean
   archived: boolean
   inMaintenance: boolean
+  /** Since when it has been outside its station, with or without a rental. */
   awaySince: Instant | null
+  /** Since when it may have been stolen. */
+  suspectedSince: Instant | null
   activeBooking: (RentalState & { id: string }) | null
 }
 
@@ -36,10 +39,10 @@ export const carProblem = (
   if (!startsSoon(startAt, now)) {
     return null
   }
-  if (car.awaySince) {
+  const { activeBooking } = car
+  if (car.suspectedSince || (car.awaySince && !activeBooking)) {
     return 'away'
   }
-  const { activeBooking } = car
   return activeBooking && (isOverdue(activeBooking, now) || !isBefore(now, startAt)) ? 'not_back' : null
 }
 

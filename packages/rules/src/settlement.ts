@@ -34,6 +34,12 @@ const lateFee = (rates: Rates, lateHours: number) =>
 export const lateRateWithVat = (rates: Rates) =>
   rateWithVat(Math.ceil((rates.hourlyRate * (100 + LATE_SURCHARGE_PERCENT)) / 100))
 
+/** When the car was due and when it came back, if the difference is charged for. */
+export const lateReturnOf = <At extends Instant>(booking: { endAt: At; actualEndAt: At | null; waived: boolean }) =>
+  booking.actualEndAt && isBefore(booking.endAt, booking.actualEndAt) && !booking.waived
+    ? { dueAt: booking.endAt, returnedAt: booking.actualEndAt }
+    : undefined
+
 export interface ReturnCharge extends Totals {
   lateHours: number
   lateFee: number

@@ -2,6 +2,7 @@ import { getBooking } from '../../queries/bookings'
 import type { Caller } from '../../queries/sessions'
 import { notFound } from '../../utils/refusal'
 import type { Context } from '../dependencies'
+import { getBookingReply } from './replies'
 
 /** Someone else's booking is answered like one that does not exist. */
 export const ownedBy = <Booking extends { userId: string | null }>(caller: { id: string }, booking: Booking) => {
@@ -13,3 +14,6 @@ export const ownedBy = <Booking extends { userId: string | null }>(caller: { id:
 
 export const getOwnBooking = async (context: Context, caller: Caller, id: string) =>
   ownedBy(caller, await getBooking(context, id))
+
+export const getOwnBookingReply = async (context: Context, caller: Caller, id: string) =>
+  ownedBy(caller, await getBookingReply(context, id))

@@ -7,10 +7,11 @@ import { findReceipt } from '../../queries/receipts'
 import { deleteSlotsOfBooking } from '../../queries/slots'
 import { conflict, invalid } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
-import { invoiceEmail, refundEmail } from '../emails/bookingEmails'
-import { queueEmail } from '../emails/outbox'
+import { completionEmail, invoiceEmail, refundEmail } from '../emails/bookingEmails'
+import { pushToRenter, queueEmail } from '../emails/outbox'
 import { withdrawHoldAlert } from '../payments/deposits'
 import { reconcile } from '../payments/reconcile'
+import { withdrawWaitingAlert } from './carNews'
 import { creditReceipt, issueReceipt, totalsOf, type Bill } from './receipts'
 
 /** `why` is a sentence for the renter's email. */
@@ -25,6 +26,7 @@ const rentalBill = (booking: BookingRow, now: Instant): Bill => {
     { label: t('payments.invoice.rental'), qty: quote.hours, amount: quote.base },
     { label: t('payments.invoice.protection', terms.plan), qty: quote.days, amount: quote.protection },
     ...terms.extras.map(({ label, qty }, index) => ({ label, qty, amount: quote.extras[index]?.lineTotal ?? 0 })),
+    { label: t('bookings.notRefunded'), qty: quote.notRefunded ? 1 : 0, amount: quote.notRefunded ?? 0 },
     { label: t('payments.invoice.late'), qty: charge.lateHours, amount: charge.lateFee },
     { label: t('payments.invoice.extraKm'), qty: charge.extraKm, amount: charge.extraKmFee },
   ]
@@ -32,11 +34,11 @@ const rentalBill = (booking: BookingRow, now: Instant): Bill => {
 }
 
 const billFor = (booking: BookingRow, closure: Closure, now: Instant): Bill => {
+  if (booking.waived || (closure.status === 'cancelled' && !closure.fee)) {
+    return { lines: [], parts: [] }
+  }
   if (closure.status === 'completed') {
     return rentalBill(booking, now)
-  }
-  if (closure.status === 'cancelled' && !closure.fee) {
-    return { lines: [], parts: [] }
   }
   const fee = oneHourFee(booking.terms.rates)
   return { lines: [{ label: t(`payments.invoice.${closure.status}`), qty: 1, amount: fee.subtotal }], parts: [fee] }
@@ -44,10 +46,15 @@ const billFor = (booking: BookingRow, closure: Closure, now: Instant): Bill => {
 
 const closingEmail = (booking: BookingRow, closure: Closure, receipt: ReceiptRow) => {
   if (closure.status === 'completed') {
-    return invoiceEmail(receipt, t('payments.invoice.completed'))
+    return completionEmail(booking, receipt)
   }
   const why = closure.status === 'cancelled' ? closure.why : t('payments.closed.missed')
   return refundEmail(booking, closure.status, why, receipt)
+}
+
+const noShowPush = ({ quotedTotal }: BookingRow, fee: number) => {
+  const figures = { paid: formatMoney(quotedTotal), fee: formatMoney(fee), refund: formatMoney(quotedTotal - fee) }
+  return { title: t('payments.closed.no_show.heading'), body: t('bookings.noShow', figures) }
 }
 
 /** The one way in which a booking ends. Its money moves after the commit: see `settleBooking`. */
@@ -57,6 +64,10 @@ export const closeBooking = async (tx: Transaction, booking: BookingRow, closure
   const closed = await updateBookingStatus(tx, booking, closure.status, { finalTotal, depositDueAt: null })
   await deleteSlotsOfBooking(tx, booking.id)
   await withdrawHoldAlert(tx, booking)
+  await withdrawWaitingAlert(tx, booking)
+  if (closure.status === 'no_show') {
+    await pushToRenter(tx, booking, noShowPush(booking, finalTotal))
+  }
   const reconciled = await reconcile(tx, closed)
   const receipt = await issueReceipt(tx, closed, bill)
   await queueEmail(tx, booking.userId, closingEmail(closed, closure, receipt))

@@ -1,7 +1,16 @@
-import { addMs, DEFERRED_HOLD_LEAD_MS, deferredHoldAt, periodProblem, priceRental } from '@rental/rules'
+import type { api, OnServer } from '@rental/contract'
+import {
+  addMs,
+  DEFERRED_HOLD_LEAD_MS,
+  deferredHoldAt,
+  ownBookingProblem,
+  periodProblem,
+  priceRental,
+} from '@rental/rules'
 import { pipelined } from '../../db/pipelined'
-import type { BookingIntent } from '../../models/attempts'
+import type { BookingIntent, ChangeIntent } from '../../models/attempts'
 import { setAttemptState, type Attempt } from '../../queries/attempts'
+import { availabilityArgs } from '../../queries/availability'
 import { insertBooking, saveBookingExtras, type NewBooking } from '../../queries/bookings'
 import { findPickUp } from '../../queries/offers'
 import { assignReservation } from '../../queries/slots'
@@ -14,7 +23,14 @@ import { queueEmail } from '../emails/outbox'
 import { currentPage } from '../pages/texts'
 import { stepIdOf, type Proposal } from '../payments/attempts'
 import { heldDeposit } from '../payments/deposits'
-import { getOffer, refusePeriod, requireEligible, requireStillLicensed, requireTotal, type OrderForm } from './offers'
+import {
+  getOffer,
+  refuseOwnBooking,
+  refusePeriod,
+  requireAsShown,
+  requireEligible,
+  requireStillLicensed,
+} from './offers'
 
 // A booking is made in two halves, with the payment between them. The second may run in a job, after a crash.
 
@@ -22,20 +38,22 @@ import { getOffer, refusePeriod, requireEligible, requireStillLicensed, requireT
 export const proposeBooking = async (
   tx: Transaction,
   renter: Account,
-  order: OrderForm & { expectedTotal: number },
+  order: OnServer<typeof api.book, 'body'>,
 ): Promise<Proposal> => {
   const { carId, protectionPlanId, startAt, endAt } = order
   const now = tx.clock.now()
   refusePeriod(periodProblem(order, now))
   requireEligible(renter, endAt)
-  const { terms, station, overdue } = await getOffer(tx, order)
-  const stationId = station.id
-  if (overdue) {
+  const offer = await getOffer(tx, order, renter.id)
+  refuseOwnBooking(ownBookingProblem(offer.ownBookings, order, now))
+  if (offer.missing) {
     throw conflict('car_unavailable')
   }
+  const { terms } = offer
   const quote = priceRental(terms, order)
-  requireTotal(quote.total, order.expectedTotal, { quote, terms })
+  requireAsShown(order, quote, offer)
 
+  const stationId = offer.station.id
   const bookingId = newId()
   const period = { startAt: startAt.toISOString(), endAt: endAt.toISOString() }
   const termsVersion = currentPage(tx, 'terms').version
@@ -50,7 +68,9 @@ export const proposeBooking = async (
   }
 }
 
-const depositOf = (tx: Transaction, { terms, startAt }: BookingIntent, depositHoldId: string | null) => {
+type Sale = BookingIntent | ChangeIntent
+
+export const depositOf = (tx: Transaction, { terms, startAt }: Sale, depositHoldId: string | null) => {
   if (depositHoldId) {
     return heldDeposit(tx, depositHoldId)
   }
@@ -59,16 +79,25 @@ const depositOf = (tx: Transaction, { terms, startAt }: BookingIntent, depositHo
     : ({ depositHoldId, depositState: 'none', depositDueAt: null } as const)
 }
 
-/** Turns a paid reservation into a booking. Staff may have changed the renter or the car while the bank was asked. */
-export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: BookingIntent) => {
+/** Checks again, as the renter, their other bookings or the car may have changed while the bank was asked. */
+export const getPickUp = async (tx: Transaction, attempt: Attempt, sale: Sale) => {
   if (attempt.userStatus !== 'approved') {
     throw conflict('not_approved')
   }
-  requireStillLicensed(attempt, intent.endAt)
-  const pickUp = await findPickUp(tx, intent.carId, intent.stationId)
+  requireStillLicensed(attempt, sale.endAt)
+  const { carId, stationId } = sale
+  const availability = availabilityArgs(sale, tx.clock.now())
+  const pickUp = await findPickUp(tx, { userId: attempt.userId, carId, stationId, ...availability })
   if (!pickUp) {
     throw conflict('car_unavailable')
   }
+  return pickUp
+}
+
+/** Turns a paid reservation into a booking. */
+export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: BookingIntent) => {
+  const pickUp = await getPickUp(tx, attempt, intent)
+  refuseOwnBooking(ownBookingProblem(pickUp.ownBookings, intent, tx.clock.now()))
   const quote = priceRental(intent.terms, intent)
   const booking: NewBooking = {
     id: intent.bookingId,
@@ -85,7 +114,7 @@ export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: 
     paymentId: stepIdOf(attempt, 'charge'),
     ...depositOf(tx, intent, stepIdOf(attempt, 'hold')),
   }
-  const email = confirmationEmail(booking, pickUp, quote)
+  const email = confirmationEmail(booking, pickUp, booking.createdAt)
   await pipelined(
     insertBooking(tx, booking),
     saveBookingExtras(tx, booking.id, quote.extras),

@@ -6,14 +6,15 @@ import {
   licenseEndsAt,
   MAX_RENTAL_MS,
   mayExtend,
-  millis,
   priceRental,
+  ownBookingProblem,
   renterProblem,
+  type Instant,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import { setAttemptState, type Attempt } from '../../queries/attempts'
-import { bookingForUpdate, saveBookingExtras, updateBooking } from '../../queries/bookings'
+import { bookingForUpdate, saveBookingExtras, updateBooking, type OwnBooking } from '../../queries/bookings'
 import { assignReservation, findNextUse } from '../../queries/slots'
 import type { Account } from '../../queries/users'
 import { conflict, invalid } from '../../utils/refusal'
@@ -21,7 +22,7 @@ import type { Context, Transaction } from '../dependencies'
 import { extensionEmail } from '../emails/bookingEmails'
 import { queueEmail } from '../emails/outbox'
 import type { Proposal } from '../payments/attempts'
-import { refusePeriod, requireEligible, requireStillLicensed, requireTotal } from './offers'
+import { refuseOwnBooking, refusePeriod, requireEligible, requireStillLicensed, requireTotal } from './offers'
 
 const cannotExtend = () => conflict('wrong_state', { message: t('payments.cannotExtend') })
 
@@ -38,16 +39,33 @@ export const priceExtension = ({ clock }: Context, booking: BookingRow, endAt: D
   return priceRental(booking.terms, period)
 }
 
-/** Null if the rental cannot be extended at all. */
-export const findLatestEnd = async (context: Context, renter: Account, booking: BookingRow) => {
+const otherCars = (ownBookings: OwnBooking[], { carId }: BookingRow) => ownBookings.filter((own) => own.carId !== carId)
+
+/** `latestEndAt` is null if the rental cannot be extended at all. */
+export const findExtensionLimit = async (context: Context, renter: Account, booking: BookingRow) => {
   const nextUse = await findNextUse(context, booking)
   const allowed = mayExtend(booking, context.clock.now()) && !renterProblem(renter, booking.endAt)
   if (!nextUse || !allowed || !renter.licenseExpiry) {
-    return null
+    return { latestEndAt: null, limitedBy: 'other' } as const
   }
-  const limits = [addMs(booking.startAt, MAX_RENTAL_MS), licenseEndsAt(renter.licenseExpiry), nextUse.startAt]
-  const latest = new Date(Math.min(...limits.filter((limit) => limit !== null).map(millis)))
-  return isBefore(booking.endAt, latest) ? latest : null
+  const ownLater = otherCars(nextUse.ownBookings, booking).filter((own) => isBefore(booking.endAt, own.endAt))
+  const { at, limitedBy } = [
+    ...(nextUse.startAt ? [{ at: nextUse.startAt, limitedBy: 'next_booking' } as const] : []),
+    ...ownLater.map((own) => ({ at: new Date(own.startAt), limitedBy: 'own_booking' }) as const),
+    { at: licenseEndsAt(renter.licenseExpiry), limitedBy: 'license' } as const,
+    { at: addMs(booking.startAt, MAX_RENTAL_MS), limitedBy: 'length' } as const,
+  ].reduce((earliest, limit) => (isBefore(limit.at, earliest.at) ? limit : earliest))
+  return { latestEndAt: isBefore(booking.endAt, at) ? at : null, limitedBy }
+}
+
+/** The car must be in service, and the renter must have no other for the added time. */
+const requireRoom = async (tx: Transaction, booking: BookingRow, endAt: Instant) => {
+  const nextUse = await findNextUse(tx, booking)
+  if (!nextUse) {
+    throw conflict('car_unavailable')
+  }
+  const added = { carId: booking.carId, startAt: booking.endAt, endAt }
+  refuseOwnBooking(ownBookingProblem(otherCars(nextUse.ownBookings, booking), added, tx.clock.now()))
 }
 
 export const proposeExtension = async (
@@ -59,9 +77,7 @@ export const proposeExtension = async (
   const quote = priceExtension(tx, booking, endAt)
   requireEligible(renter, endAt)
   requireTotal(quote.total, expectedTotal, { quote, terms: booking.terms })
-  if (!(await findNextUse(tx, booking))) {
-    throw conflict('car_unavailable')
-  }
+  await requireRoom(tx, booking, endAt)
   return {
     intent: { purpose: 'extension', bookingId: booking.id, endAt: endAt.toISOString() },
     steps: [{ kind: 'charge', amount: quote.total - booking.quotedTotal, bookingId: booking.id }],
@@ -72,10 +88,11 @@ export const proposeExtension = async (
 /** It was asked for in time, so it stands even if the old end has passed while the bank was asked. */
 export const confirmExtension = async (tx: Transaction, attempt: Attempt, bookingId: string, endAt: string) => {
   const booking = await bookingForUpdate(tx, bookingId)
-  if (!isDriving(booking)) {
+  if (!isDriving(booking) || booking.waived) {
     throw cannotExtend()
   }
   requireStillLicensed(attempt, endAt)
+  await requireRoom(tx, booking, endAt)
   const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
   await updateBooking(tx, booking, { endAt: new Date(endAt), quotedTotal: quote.total })
   await saveBookingExtras(tx, bookingId, quote.extras)

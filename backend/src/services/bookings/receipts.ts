@@ -1,4 +1,4 @@
-import { sum, type Totals } from '@rental/rules'
+import { lateReturnOf, sum, type Totals } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import type { ReceiptRow } from '../../models/receipts'
@@ -44,7 +44,7 @@ export const getReceiptReply = async (context: Context, booking: BookingRow) => 
   if (!receipt) {
     throw conflict('not_closed')
   }
-  return toReceipt(receipt)
+  return { ...toReceipt(receipt), lateReturn: lateReturnOf(booking) }
 }
 
 /** `amount` includes VAT, which comes off in proportion, so refunding everything leaves no VAT behind. */

@@ -6,11 +6,12 @@ import {
   formatNumber,
   freeCancellationUntil,
   guyanaDate,
-  isBefore,
+  hasFreeCancellation,
+  lateReturnOf,
   oneHourFee,
+  priceRental,
   VAT_PERCENT,
   type Instant,
-  type Quote,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
@@ -29,20 +30,28 @@ const depositWords = ({ terms, depositState, depositDueAt }: NewBooking) => {
   return depositState === 'held' ? [t('payments.confirmed.depositHeld', { amount })] : []
 }
 
-export const confirmationEmail = (booking: NewBooking, { car, station }: PickUp, quote: Quote): EmailContent => {
+const tripRows = ({ startAt, endAt }: NewBooking, { car, station }: PickUp) => [
+  { label: t('payments.fields.car'), value: t('payments.car', { model: car.model, plate: car.plate }) },
+  {
+    label: t('payments.fields.station'),
+    value: t('payments.station', { name: station.name, address: station.address }),
+  },
+  { label: t('payments.fields.start'), value: formatInstant(startAt) },
+  { label: t('payments.fields.end'), value: formatInstant(endAt) },
+]
+
+export const confirmationEmail = (booking: NewBooking, pickUp: PickUp, now: Instant): EmailContent => {
+  const quote = priceRental(booking.terms, booking)
   const start = formatInstant(booking.startAt)
   const freeUntil = freeCancellationUntil(booking.startAt)
   const fee = formatMoney(oneHourFee(booking.terms.rates).total)
   return {
-    subject: t('payments.confirmed.subject', { model: car.model, start }),
+    subject: t('payments.confirmed.subject', { model: pickUp.car.model, start }),
     heading: t('payments.confirmed.heading'),
     tone: 'good',
     paragraphs: [t('payments.confirmed.intro')],
     rows: [
-      { label: t('payments.fields.car'), value: t('payments.car', car) },
-      { label: t('payments.fields.station'), value: t('payments.station', station) },
-      { label: t('payments.fields.start'), value: start },
-      { label: t('payments.fields.end'), value: formatInstant(booking.endAt) },
+      ...tripRows(booking, pickUp),
       { label: t('payments.fields.kmAllowed'), value: t('payments.km', { km: formatNumber(quote.kmAllowed) }) },
       { label: t('payments.fields.paid'), value: formatMoney(quote.total), strong: true },
     ],
@@ -53,12 +62,33 @@ export const confirmationEmail = (booking: NewBooking, { car, station }: PickUp,
     ],
     afterword: [
       ...depositWords(booking),
-      isBefore(booking.createdAt, freeUntil)
+      hasFreeCancellation(booking, now)
         ? t('payments.confirmed.freeUntil', { time: formatInstant(freeUntil), fee })
         : t('payments.confirmed.feeApplies', { fee }),
     ],
   }
 }
+
+const differenceWords = (due: number) => {
+  if (due < 0) {
+    return t('payments.closed.refund', { refund: formatMoney(-due) })
+  }
+  return due > 0 ? t('bookings.changed.charged', { amount: formatMoney(due) }) : t('bookings.changed.samePrice')
+}
+
+export const changeEmail = (booking: BookingRow, pickUp: PickUp, due: number, now: Instant): EmailContent => ({
+  ...confirmationEmail(booking, pickUp, now),
+  subject: t('bookings.changed.subject', { model: pickUp.car.model, start: formatInstant(booking.startAt) }),
+  heading: t('bookings.changed.heading'),
+  paragraphs: [differenceWords(due)],
+})
+
+export const replacementEmail = (booking: BookingRow, pickUp: PickUp, why: string): EmailContent => ({
+  subject: t('bookings.moved.title'),
+  heading: t('bookings.moved.title'),
+  paragraphs: [why, t('bookings.moved.mayCancel')],
+  rows: tripRows(booking, pickUp),
+})
 
 export const extensionEmail = (endAt: Instant, charged: number): EmailContent => {
   const values = { end: formatInstant(endAt), amount: formatMoney(charged) }
@@ -86,12 +116,22 @@ const invoiceParts = (receipt: ReceiptRow) => ({
   ],
 })
 
-export const invoiceEmail = (receipt: ReceiptRow, intro: string): EmailContent => ({
+export const invoiceEmail = (receipt: ReceiptRow, ...paragraphs: string[]): EmailContent => ({
   subject: t('payments.invoice.subject', { number: receipt.number }),
   heading: t('payments.invoice.title'),
-  paragraphs: [intro],
+  paragraphs,
   ...invoiceParts(receipt),
 })
+
+export const completionEmail = (booking: BookingRow, receipt: ReceiptRow) => {
+  if (booking.waived) {
+    const refund = formatMoney(booking.quotedTotal)
+    return invoiceEmail(receipt, t('bookings.wasFree'), t('payments.closed.refund', { refund }))
+  }
+  const late = lateReturnOf(booking)
+  const times = late && { due: formatInstant(late.dueAt), returned: formatInstant(late.returnedAt) }
+  return invoiceEmail(receipt, t('payments.invoice.completed'), ...(times ? [t('bookings.returnedLate', times)] : []))
+}
 
 /** For a cancellation or a no-show. It carries the invoice, so that one event sends one email. */
 export const refundEmail = (

@@ -1,54 +1,35 @@
-import { checkInStateProblem, isBefore, isCarBack, isOverdue, statusPastDeadline } from '@rental/rules'
+import { checkInOpensAt, isBefore, statusPastDeadline } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import { updateBooking, type BookingRef } from '../../queries/bookings'
+import { getStation } from '../../queries/stations'
+import { tellCarNews } from '../bookings/carNews'
 import { closeBooking } from '../bookings/closing'
 import type { Dependencies, Transaction } from '../dependencies'
-import { pushToRenter, rentalPush } from '../emails/outbox'
-import { alertStaff } from '../office/alerts'
-import { hasOwnCommandInFlight, rentalForUpdate, withCarBack, type Rental } from './rental'
+import { bookingAtCar, hasOwnCommandInFlight, rentalForUpdate, type Rental } from './rental'
 
-/** Whether a renter who is asking for the car is turned away through no fault of theirs. */
-const isTurnedAway = (rental: Omit<Rental, 'station'>, now: Date) => {
-  const { booking, activeBooking } = rental
-  const problem = checkInStateProblem(withCarBack(rental), now)
-  if (problem) {
-    return problem.code === 'car_not_back' && activeBooking !== null && isOverdue(activeBooking, now)
-  }
-  const readyToUnlock = booking.checkedInAt !== null && !isBefore(now, booking.startAt)
-  return readyToUnlock && booking.depositState === 'scheduled'
-}
-
-const excuseIfLetDown = async (tx: Transaction, rental: Omit<Rental, 'station'>, renterPresent: boolean) => {
-  const { booking, activeBooking, car } = rental
+/** For a renter who is asking for the car. One who is turned away through our fault stays excused. */
+const noteTurnedAway = async (tx: Transaction, rental: Rental) => {
+  const { booking } = rental
   const now = tx.clock.now()
-  const started = !isBefore(now, booking.startAt)
-  const excuse = () => updateBooking(tx, booking, { excused: true })
-  if (booking.excused) {
+  if (isBefore(now, checkInOpensAt(booking.startAt)) || statusPastDeadline(booking, now)) {
     return booking
   }
-  if (started && !isCarBack(booking, activeBooking)) {
-    const message = t('rentals.alerts.renterWaiting', { plate: car.plate })
-    await pushToRenter(tx, booking, rentalPush('notBack'))
-    await alertStaff(tx, { kind: 'next_renter_at_risk', subject: booking.id, message, bookingId: booking.id })
-    return excuse()
+  const { carBack, carProblem } = bookingAtCar(rental, now)
+  const readyToUnlock = booking.checkedInAt !== null && !isBefore(now, booking.startAt)
+  if (carProblem || (readyToUnlock && booking.depositState === 'scheduled')) {
+    return updateBooking(tx, booking, { excused: true })
   }
-  if (started && car.inMaintenance) {
-    await pushToRenter(tx, booking, rentalPush('offTheRoad'))
-    return excuse()
-  }
-  return renterPresent && isTurnedAway(rental, now) ? excuse() : booking
+  // The refusal says that the car is not back, so they are told when it is.
+  return carBack ? booking : updateBooking(tx, booking, { toldProblem: 'not_back' })
 }
 
-/** Excuses a renter whom we let down, and closes a confirmed booking past its deadline. Answers the booking. */
-export const applyDeadlines = async (
-  tx: Transaction,
-  rental: Omit<Rental, 'station'>,
-  { renterPresent = false } = {},
-) => {
+/** Tells and excuses a renter whom we let down, and closes a confirmed booking past its deadline. */
+const bringUpToDate = async (tx: Transaction, rental: Rental, { renterPresent = false } = {}) => {
   if (rental.booking.status !== 'confirmed') {
     return rental.booking
   }
-  const booking = await excuseIfLetDown(tx, rental, renterPresent)
+  const told = await tellCarNews(tx, rental)
+  const booking = renterPresent ? await noteTurnedAway(tx, { ...rental, booking: told }) : told
   const status = statusPastDeadline(booking, tx.clock.now())
   // An unlock in flight decides: its ack starts the rental, and its failure excuses the renter.
   if (!status || hasOwnCommandInFlight(rental)) {
@@ -60,12 +41,18 @@ export const applyDeadlines = async (
   return closeBooking(tx, booking, { status, fee: false, why: t('rentals.neverStarted') })
 }
 
+/** Closes a confirmed booking that is past its deadline, as the job may not have run yet. Answers the booking. */
+export const applyDeadlines = async (tx: Transaction, rental: Omit<Rental, 'station'>) =>
+  statusPastDeadline(rental.booking, tx.clock.now())
+    ? bringUpToDate(tx, { ...rental, station: await getStation(tx, rental.booking.stationId) })
+    : rental.booking
+
 /**
- * The same in a transaction of its own, which stands even if the request that follows is refused. Answers whether
+ * All of it in a transaction of its own, which stands even if the request that follows is refused. Answers whether
  * anything changed. Any refund is left to its job, so a slow processor holds up neither a renter nor the next no-show.
  */
 export const applyDeadlinesTo = (deps: Dependencies, ref: BookingRef, options?: { renterPresent: boolean }) =>
   deps.transaction(async (tx) => {
     const rental = await rentalForUpdate(tx, ref)
-    return (await applyDeadlines(tx, rental, options)) !== rental.booking
+    return (await bringUpToDate(tx, rental, options)) !== rental.booking
   })

@@ -28,11 +28,7 @@ export const rentalForUpdate = async (tx: Transaction, ref: BookingRef): Promise
 /** The booking as the rules take it: with whether its car is back and can serve it, and any excuse that this gives. */
 export const bookingAtCar = ({ booking, car, station, activeBooking }: Rental, now: Date) => ({
   ...booking,
-  ...standingWithCar(
-    booking,
-    { ...car, awaySince: null, activeBooking, stationOpen: station.active && !station.archived },
-    now,
-  ),
+  ...standingWithCar(booking, { ...car, activeBooking, stationOpen: station.active && !station.archived }, now),
 })
 
 export const withCarBack = ({ booking, activeBooking }: Omit<Rental, 'station'>) => ({

@@ -16,6 +16,7 @@ export const changesApi = {
     path: '/bookings/:id/change-quote',
     summary: 'Price a booking as it would be after a change. `due` is to be paid, or refunded when negative',
     body: order,
+    repeat: 'read',
     reply: orderQuote.extend({ due: amount }),
     refusals: { 409: ['wrong_state', 'car_unavailable'] },
   }),
