@@ -1,7 +1,8 @@
 import type { CardForm } from '@rental/contract'
+import type { Routes } from '@/config/routes'
 
 interface OrderDraft {
-  options?: { protectionPlanId: string; quantities: Record<string, number> }
+  options?: Pick<Routes['Pay'], 'protectionPlanId' | 'quantities' | 'changing'>
   card?: CardForm
 }
 

@@ -9,6 +9,7 @@ import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { approveDeposit, subjectOf } from '@/queries/payments'
 import TripCard from './offer/TripCard'
+import PaymentNotices from './payment/PaymentNotices'
 import PaymentScreen from './payment/PaymentScreen'
 
 const ApproveDeposit = ({ route }: ScreenProps<'ApproveDeposit'>) => {
@@ -24,6 +25,7 @@ const ApproveDeposit = ({ route }: ScreenProps<'ApproveDeposit'>) => {
   if (booking.data.depositState !== 'needs_approval') {
     return (
       <Screen>
+        <PaymentNotices only={({ subject }) => subject === subjectOf.deposit(bookingId)} />
         <EmptyState icon="check" tone="success" title={t('booking.approveDeposit.doneTitle')} />
       </Screen>
     )

@@ -27,8 +27,15 @@ import TripCard from './offer/TripCard'
 import { useOffer } from './offer/useOffer'
 import PaymentNotices from './payment/PaymentNotices'
 
-/** The saved plan and extras also go with another car or time at that station, as when the saved car is taken. */
-const savedOptionsAt = (stationId: string) => {
+/** The plan and extras go along to another car: those just chosen, or else the booking's or the saved choice's. */
+const openingOptions = (stationId: string, booking: Booking | undefined) => {
+  const { options } = orderDraft()
+  if (options && options.changing === booking?.id) {
+    return options
+  }
+  if (booking) {
+    return optionsOf(booking)
+  }
   const choice = savedChoice.get()
   return choice?.stationId === stationId ? choice : undefined
 }
@@ -37,9 +44,7 @@ const Options = ({ navigation, route: { params }, booking }: ScreenProps<'Config
   const { stationId, carId, startAt, endAt, changing, reopened, missedStartAt } = params
   const me = useOptionalMe()
   const payments = usePayments()
-  const [chosen, setChosen] = useState(
-    () => orderDraft().options ?? (booking ? optionsOf(booking) : savedOptionsAt(stationId)),
-  )
+  const [chosen, setChosen] = useState(() => openingOptions(stationId, booking))
   const wanted = { stationId, carId, protectionPlanId: chosen?.protectionPlanId, quantities: chosen?.quantities ?? {} }
   const { offer, fallback } = useOffer(wanted, { checkFor: reopened ? choiceOf(params) : undefined, booking })
   if (!offer) {
@@ -60,7 +65,7 @@ const Options = ({ navigation, route: { params }, booking }: ScreenProps<'Config
   const choose = (change: Partial<typeof options>) => {
     const next = { ...(chosen ?? options), ...change }
     setChosen(next)
-    keepInOrderDraft({ options: next })
+    keepInOrderDraft({ options: { ...next, changing } })
   }
 
   const moveTo = (start: string) =>

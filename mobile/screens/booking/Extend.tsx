@@ -28,6 +28,7 @@ import { payForExtension, subjectOf, useExtensionLimit } from '@/queries/payment
 import { formatDuration } from '@/utils/duration'
 import { toast } from '@/utils/toast'
 import Breakdown from './Breakdown'
+import PaymentNotices from './payment/PaymentNotices'
 import PaymentScreen from './payment/PaymentScreen'
 import RenewalInReview from './RenewalInReview'
 import { useShowBooking } from './useShowBooking'
@@ -132,6 +133,7 @@ const Extend = ({ route }: ScreenProps<'Extend'>) => {
     <Extension booking={booking.data} latestEndAt={limit.data.latestEndAt} wantedEndAt={route.params.endAt} />
   ) : (
     <Screen>
+      <PaymentNotices only={({ subject }) => subject === subjectOf.extension(bookingId)} />
       <LicenseLimit endAt={booking.data.endAt} />
       <EmptyState
         icon="event-busy"

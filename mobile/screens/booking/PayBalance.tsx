@@ -6,6 +6,7 @@ import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { payBalance, subjectOf } from '@/queries/payments'
+import PaymentNotices from './payment/PaymentNotices'
 import PaymentScreen from './payment/PaymentScreen'
 
 const PayBalance = () => {
@@ -13,6 +14,7 @@ const PayBalance = () => {
   if (balanceDue === 0) {
     return (
       <Screen>
+        <PaymentNotices only={({ subject }) => subject === subjectOf.balance()} />
         <EmptyState icon="check" tone="success" title={t('booking.balance.noneTitle')} />
       </Screen>
     )

@@ -82,6 +82,8 @@ const StationCars = ({ navigation, route, booking }: ScreenProps<'Station'> & { 
     [cheapestPlan, booking, changing, startAt, endAt, checking, offlineReason, navigation, stationId],
   )
 
+  const nearby = <NearbyStations search={search} />
+
   if (!stations.data) {
     return (
       <Screen>
@@ -97,12 +99,12 @@ const StationCars = ({ navigation, route, booking }: ScreenProps<'Station'> & { 
           title={t('booking.station.goneTitle')}
           message={t('booking.station.goneAdvice')}
         />
+        {!problem && nearby}
       </Screen>
     )
   }
 
   const noneFree = Boolean(shown && !checking && shown.free.length === 0)
-  const nearby = <NearbyStations search={search} />
   const header = (
     <>
       <PaymentNotices only={({ purpose }) => purpose === (booking ? 'change' : 'booking')} />

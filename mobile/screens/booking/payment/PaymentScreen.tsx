@@ -85,9 +85,9 @@ const PaymentScreen = ({
   const usesSavedCard = saved && !enteringCard
   const usesTypedCard = needsCard && !usesSavedCard
 
-  // An outcome that was shown here is not shown again on Home.
+  // An outcome that was shown here goes when the screen is left, so that Home does not show it again.
   const dismissOwn = useCallback(() => dismissOutcomes((payment) => payment.subject === subject), [subject])
-  useFocusEffect(useCallback(() => dismissOwn, [dismissOwn]))
+  useFocusEffect(useCallback(() => () => void (navigation.isFocused() || dismissOwn()), [navigation, dismissOwn]))
 
   const payWith = async (card?: CardForm) => {
     Keyboard.dismiss()
