@@ -1,5 +1,6 @@
 import fc from 'fast-check'
-import { toRequestBody, changedFields, toFormValues } from '@/screens/office/admin/fields'
+import { toRequestBody, toFormValues } from '@/screens/office/admin/fields'
+import { editedValues } from '@/utils/editedValues'
 import { getResource } from '@/screens/office/admin/resources'
 import { suggestEmail } from '@/utils/emailSuggestion'
 import { matchesSearch } from '@/utils/matchesSearch'
@@ -166,7 +167,8 @@ test('an Admin edit sends what changed, and empties a field that no longer appli
   })
   const after = { ...before, kind: 'baby_seat', unitPrice: '2,500' }
 
-  expect(changedFields(toRequestBody(fields, before), toRequestBody(fields, after))).toEqual({
+  const body = toRequestBody(fields, after)
+  expect(editedValues(toRequestBody(fields, before), body, body)).toEqual({
     kind: 'baby_seat',
     kmPerUnit: null,
   })

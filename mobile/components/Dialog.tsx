@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from '@/device/keyboard'
 import { t } from '@/lang/i18n'
 import Button, { type ButtonProps } from './Button'
 import RevealArea from './RevealArea'
+import TapShield from './TapShield'
 import Text from './Text'
 import UnknownOutcome, { OverdueWrites } from './UnknownOutcome'
 
@@ -72,6 +73,7 @@ const Dialog = ({
           </PaperModal>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   )
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Choices from './Choices'
 import { useReveal } from './RevealArea'
 import Text from './Text'
+import { useAnswerOverdue } from './useAnswerOverdue'
 
 interface FormChoicesProps<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>
@@ -24,12 +25,13 @@ const FormChoices = <Input extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name })
   const view = useReveal(error)
+  const locked = useAnswerOverdue(control)
   return (
     <View ref={view} collapsable={false} style={styles.field}>
       <Text aria-hidden variant="label" color={error ? 'error' : 'soft'}>
         {label}
       </Text>
-      <Choices label={label} options={options} value={value} onChange={onChange} />
+      <Choices label={label} options={options} value={value} onChange={(chosen) => !locked && onChange(chosen)} />
       {error && (
         <Text role="alert" variant="small" color="error">
           {error.message}

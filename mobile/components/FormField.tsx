@@ -2,6 +2,7 @@ import { withoutInvisibles } from '@rental/contract'
 import type { ComponentType } from 'react'
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import TextField, { type TextFieldProps } from './TextField'
+import { useAnswerOverdue } from './useAnswerOverdue'
 
 interface FormFieldProps<Input extends FieldValues, Output> extends TextFieldProps {
   control: Control<Input, unknown, Output>
@@ -30,6 +31,7 @@ const FormField = <Input extends FieldValues, Output>({
       onChangeText={(typed) => onChange(format ? format(withoutInvisibles(typed)) : typed)}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      readOnly={useAnswerOverdue(control)}
       {...rest}
     />
   )

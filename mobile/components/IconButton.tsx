@@ -9,14 +9,16 @@ interface IconButtonProps {
   onPress: () => void
   color?: ColorName
   disabled?: boolean
+  repeatable?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-const IconButton = ({ icon, label, onPress, color = 'primary', disabled, style }: IconButtonProps) => (
+const IconButton = ({ icon, label, onPress, color = 'primary', disabled, repeatable, style }: IconButtonProps) => (
   <Touchable
     aria-label={label}
     onPress={onPress}
     disabled={disabled}
+    repeatable={repeatable}
     style={[styles.button, disabled && styles.disabled, style]}
   >
     <Icon name={icon} size={24} color={disabled ? 'soft' : color} />

@@ -5,6 +5,7 @@ import { column, sizes, themed } from '@/config/theme'
 import { t } from '@/lang/i18n'
 import IconButton from './IconButton'
 import { RevealContext } from './RevealArea'
+import TapShield from './TapShield'
 import Text from './Text'
 import Toasts from './Toasts'
 
@@ -37,6 +38,7 @@ const MediaSheet = ({ title, detail, onClose, children }: MediaSheetProps) => {
           <RevealContext value={null}>{children}</RevealContext>
         </SafeAreaView>
         <Toasts />
+        <TapShield />
       </SafeAreaProvider>
     </Modal>
   )

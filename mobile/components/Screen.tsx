@@ -5,6 +5,7 @@ import { column, sizes, themed } from '@/config/theme'
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/device/keyboard'
 import PullToRefresh from './PullToRefresh'
 import RevealArea from './RevealArea'
+import { useShieldOnArrival } from './TapShield'
 
 interface ScreenProps {
   /** The main action. It stays under the thumb, and above the keyboard. */
@@ -21,6 +22,7 @@ const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => 
   const pageScroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
   const footerScroll = useRef<ScrollView>(null)
   const [footerHeight, setFooterHeight] = useState(0)
+  useShieldOnArrival()
 
   return (
     <View style={styles.screen}>

@@ -18,6 +18,7 @@ const Stepper = ({ label, value, onChange, min = 0, max }: StepperProps) => {
   return (
     <View role="group" aria-label={label} style={styles.stepper}>
       <IconButton
+        repeatable
         icon="remove"
         label={t('common.fewer', { label })}
         disabled={value <= min}
@@ -28,6 +29,7 @@ const Stepper = ({ label, value, onChange, min = 0, max }: StepperProps) => {
         {value}
       </Text>
       <IconButton
+        repeatable
         icon="add"
         label={t('common.more', { label })}
         disabled={value >= max}

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react'
+import TapShield from '@/components/TapShield'
 import { credentials } from '@/services/session'
 import { lazyComponent } from './lazyComponent'
 import Navigator from './Navigator'
@@ -8,7 +9,12 @@ const SignedIn = lazyComponent((screens) => screens.SignedIn)
 
 const Root = () => {
   const session = useSyncExternalStore(credentials.subscribe, credentials.get)
-  return session ? <SignedIn key={session.token} /> : <Navigator userGroup="signedOut" screens={signedOutScreens} />
+  return (
+    <>
+      {session ? <SignedIn key={session.token} /> : <Navigator userGroup="signedOut" screens={signedOutScreens} />}
+      <TapShield />
+    </>
+  )
 }
 
 export default Root

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import Button from '@/components/Button'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import { SessionContext } from '@/context/SessionContext'
-import { t } from '@/lang/i18n'
-import { meQuery, signOut } from '@/queries/me'
+import { meQuery } from '@/queries/me'
 import { useOperator } from '@/queries/operator'
+import SignOutButton from '@/screens/common/SignOutButton'
 import { resumeWrites } from '@/services/writes'
 import { accountScreens } from './account'
 import AccountEffects from './AccountEffects'
@@ -27,7 +26,7 @@ const SignedIn = () => {
 
   if (!query.data) {
     return (
-      <Screen footer={<Button variant="link" label={t('common.signOut')} onPress={signOut} />}>
+      <Screen footer={<SignOutButton variant="link" />}>
         <QueryState query={query} />
       </Screen>
     )

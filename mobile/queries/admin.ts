@@ -1,8 +1,10 @@
 import { adminApi, type OnWire } from '@rental/contract'
 import { queryOptions, useQuery } from '@tanstack/react-query'
 import type { ResourceName } from '@/config/routes/office'
+import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
+import { write } from '@/services/writes'
 import { fetchAllPages, type Page } from './paging'
 
 export type AdminRecord<Name extends ResourceName = ResourceName> =
@@ -33,17 +35,22 @@ const updateList = (name: ResourceName, change: (records: AdminRecord[]) => Admi
 }
 
 /** `values` has passed the resource's own schema. The cast is needed as one form serves all five resources. */
-export const saveRecord = async (name: ResourceName, id: string | undefined, values: object) => {
-  const body = values as never
+export const saveRecord = async (name: ResourceName, id: string | undefined, values: object, title: string) => {
+  const request = {
+    body: values as never,
+    name: t(id ? 'office.form.writes.save' : 'office.form.writes.add', { title }),
+  }
   const saved: AdminRecord = await (id
-    ? call(adminApi[name].edit, { params: { id }, body })
-    : call(adminApi[name].create, { body }))
+    ? write(adminApi[name].edit, { ...request, params: { id } })
+    : write(adminApi[name].create, request))
+  // After a late answer, the list may have the new record already.
+  const isSaved = (record: AdminRecord) => record.id === (id ?? saved.id)
   updateList(name, (records) =>
-    id ? records.map((record) => (record.id === id ? saved : record)) : [...records, saved],
+    id || records.some(isSaved) ? records.map((record) => (isSaved(record) ? saved : record)) : [...records, saved],
   )
 }
 
-export const removeRecord = async (name: ResourceName, id: string) => {
-  await call(adminApi[name].remove, { params: { id } })
+export const removeRecord = async (name: ResourceName, id: string, title: string) => {
+  await write(adminApi[name].remove, { params: { id }, name: t('office.form.writes.remove', { title }) })
   updateList(name, (records) => records.filter((record) => record.id !== id))
 }

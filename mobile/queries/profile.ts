@@ -4,13 +4,11 @@ import { useQuery } from '@tanstack/react-query'
 import { removeSharedFiles } from '@/device/shareFile'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
-import { ApiError, wasRefused } from '@/services/apiError'
+import { ApiError } from '@/services/apiError'
 import { endSession, wipeAtSignOut } from '@/services/session'
+import { write } from '@/services/writes'
 import { fromInstall, type Body } from './account'
 import { refreshMe, storeMe } from './me'
-
-// For requests that are safe to repeat. One that sends a code is never among them.
-const RETRIES = 2
 
 /** Stores the account that a change answers with. A failure may mean that it changed elsewhere, so it is read again. */
 const changeAccount = async (request: Promise<Me>) => {
@@ -25,26 +23,21 @@ const changeAccount = async (request: Promise<Me>) => {
 }
 
 export const editProfile = (body: Body<'editProfile'>) =>
-  changeAccount(call(api.editProfile, { body, retries: RETRIES }))
+  changeAccount(write(api.editProfile, { body, name: t('account.writes.saveDetails') }))
 
-/** If no answer comes, the account shows whether the address was taken in, so that no second code has to be sent. */
 export const changeEmail = (body: Body<'changeEmail'>) =>
-  changeAccount(
-    call(api.changeEmail, { body }).catch(async (error: unknown) => {
-      const me = wasRefused(error) ? null : await call(api.me).catch(() => null)
-      return me && (me.pendingEmail ?? me.email) === body.email ? me : Promise.reject(error)
-    }),
-  )
+  changeAccount(write(api.changeEmail, { body, name: t('account.writes.changeEmail') }))
 
-export const cancelEmailChange = () => changeAccount(call(api.cancelEmailChange, { retries: RETRIES }))
+export const cancelEmailChange = () =>
+  changeAccount(write(api.cancelEmailChange, { name: t('account.writes.keepEmail') }))
 
-export const requestEmailCode = () => changeAccount(call(api.requestEmailCode))
+export const requestEmailCode = () => changeAccount(write(api.requestEmailCode, { name: t('account.writes.sendCode') }))
 
 export const confirmEmail = (body: Body<'confirmEmail'>) =>
-  changeAccount(call(api.confirmEmail, { body, retries: RETRIES }))
+  changeAccount(write(api.confirmEmail, { body, name: t('account.writes.confirmEmail') }))
 
 export const changePassword = async (body: Body<'changePassword'>) =>
-  call(api.changePassword, { body: await fromInstall(body), retries: RETRIES })
+  write(api.changePassword, { body: await fromInstall(body), name: t('account.writes.setPassword') })
 
 /** The file's text, indented for a person to read. */
 export const fetchAccountExport = async () => {
@@ -59,7 +52,7 @@ export const fetchAccountExport = async () => {
 wipeAtSignOut(removeSharedFiles)
 
 export const deleteAccount = async () => {
-  await call(api.deleteAccount)
+  await write(api.deleteAccount, { name: t('account.writes.deleteAccount') })
   await endSession()
 }
 

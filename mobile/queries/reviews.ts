@@ -1,22 +1,38 @@
-import { api, type Review } from '@rental/contract'
-import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
+import { api, type Review, type Undelivered } from '@rental/contract'
+import { fullName } from '@rental/rules'
+import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { hasRefusalCode } from '@/services/apiError'
 import { queryClient } from '@/services/queryClient'
+import { write } from '@/services/writes'
 import { pagedQuery } from './paging'
 import { prefetchThumbnails } from './photos'
 
 const queueQuery = pagedQuery(['reviews', 'queue'], (query) => call(api.reviewQueue, { query }))
 
+/** Null once the applicant has deleted their account. */
 const reviewQuery = (userId: string) =>
   queryOptions({
     queryKey: ['reviews', 'one', userId],
-    queryFn: () => call(api.review, { params: { userId } }),
+    queryFn: () =>
+      call(api.review, { params: { userId } }).catch((error: unknown) => {
+        if (!hasRefusalCode(error, 'not_found')) {
+          throw error
+        }
+        removeFromQueue(userId)
+        return null
+      }),
   })
 
 export const useReviewQueue = () => useInfiniteQuery(queueQuery)
 
-export const useReview = (userId: string) => useQuery(reviewQuery(userId))
+/** A copy read before `readSince` is not shown, as its photos may have been replaced. */
+export const useReview = (userId: string, readSince: number) => {
+  const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery(reviewQuery(userId))
+  const fresh = dataUpdatedAt >= readSince ? data : undefined
+  return { data: fresh, error, fetchStatus, refetch }
+}
 
 const cachedQueue = () => queryClient.getQueryData(queueQuery.queryKey)?.pages.flatMap((page) => page.items) ?? []
 
@@ -43,13 +59,19 @@ const removeFromQueue = (userId: string) => {
 }
 
 /** Approves, or rejects when given a reason. The decision holds only for the documents that were shown. */
-export const decideReview = async ({ id: userId, submissionId }: Review, reason?: string) => {
+export const decideReview = async (review: Review, reason?: string) => {
+  const { id: userId, submissionId } = review
   const params = { userId }
+  const applicant = { name: fullName(review) }
   const submission = { submissionId: submissionId ?? undefined }
   try {
     await (reason === undefined
-      ? call(api.approve, { params, body: submission })
-      : call(api.reject, { params, body: { ...submission, reason } }))
+      ? write(api.approve, { params, body: submission, name: t('account.review.writes.approve', applicant) })
+      : write(api.reject, {
+          params,
+          body: { ...submission, reason },
+          name: t('account.review.writes.reject', applicant),
+        }))
     removeFromQueue(userId)
     void queryClient.invalidateQueries({ ...reviewQuery(userId), refetchType: 'none' })
   } catch (error) {
@@ -68,8 +90,7 @@ const DELIVERY_POLL_MS = 5000
 /** Polled, as a message that was sent again leaves the list only once it is delivered. */
 export const useUndelivered = () => useInfiniteQuery({ ...undeliveredQuery, refetchInterval: DELIVERY_POLL_MS })
 
-export const useResend = () =>
-  useMutation({
-    mutationFn: (id: string) => call(api.resend, { params: { id } }),
-    onSettled: () => queryClient.invalidateQueries(undeliveredQuery),
-  })
+export const resendMessage = ({ id, subject }: Pick<Undelivered, 'id' | 'subject'>) =>
+  write(api.resend, { params: { id }, name: t('account.review.writes.resend', { subject }) }).finally(
+    () => void queryClient.invalidateQueries(undeliveredQuery),
+  )

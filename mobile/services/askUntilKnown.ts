@@ -17,8 +17,11 @@ const pause = (ms: number) =>
   })
 
 /** Calls `ask`, with growing pauses, until it answers something other than undefined. */
-export const askUntilKnown = async <Outcome>(ask: () => Promise<Outcome | undefined>) => {
-  for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, LONGEST_PAUSE_MS)) {
+export const askUntilKnown = async <Outcome>(
+  ask: () => Promise<Outcome | undefined>,
+  longestPauseMs = LONGEST_PAUSE_MS,
+) => {
+  for (let pauseMs = FIRST_PAUSE_MS; ; pauseMs = Math.min(2 * pauseMs, longestPauseMs)) {
     const outcome = await ask()
     if (outcome !== undefined) {
       return outcome

@@ -54,6 +54,8 @@ const showOutcome = (named: NamedKey, outcome: Outcome<unknown>) => {
     writeNotices.set(noticesBut(named.key))
     toast(t('common.write.done', { name: named.name }))
   }
+  // A late answer tells how things stood then. This waits for the caller to have stored it.
+  setTimeout(() => void queryClient.refetchQueries({ type: 'active', stale: true }))
 }
 
 export const dismissRefusal = (error: unknown) =>
@@ -86,7 +88,11 @@ const follow = async <Answer>(named: NamedKey, ask: () => Promise<Outcome<Answer
   if (unanswered.delete(named.key)) {
     saveUnanswered()
   }
-  showOutcome(named, outcome)
+  if (isCurrent()) {
+    showOutcome(named, outcome)
+  } else {
+    writeNotices.set(noticesBut(named.key))
+  }
   return outcome
 }
 
@@ -123,6 +129,27 @@ const createSender = <E extends Endpoint>(endpoint: E, request: object, idempote
   }
 }
 
+const sendUntilKnown = <E extends Endpoint>(endpoint: E, request: { name: string }, key: string = randomUUID()) =>
+  follow({ key, name: request.name }, createSender(endpoint, request, key))
+
+/**
+ * With no account, a restarted app cannot ask about a key. It keeps the key for when the same thing is typed again,
+ * so that a code that was spent by the first try still counts.
+ */
+const sendSignedOut = async <E extends Endpoint>(
+  endpoint: E,
+  request: { name: string },
+): Promise<Outcome<Reply<E>>> => {
+  const slot = `${STORAGE_KEY}:${endpoint.path}`
+  const earlierKey = await AsyncStorage.getItem(slot).catch(() => null)
+  const key = earlierKey ?? randomUUID()
+  void AsyncStorage.setItem(slot, key).catch(() => undefined)
+  const outcome = await sendUntilKnown(endpoint, request, key)
+  await AsyncStorage.removeItem(slot).catch(() => undefined)
+  const differs = 'refusal' in outcome && outcome.refusal.code === 'key_reused'
+  return differs ? sendUntilKnown(endpoint, request) : outcome
+}
+
 /** By method and address. */
 const underWay = new Map<string, { name: string; content: string; outcome: Promise<Outcome<unknown>> }>()
 
@@ -138,9 +165,8 @@ export const write = async <E extends Endpoint>(endpoint: E, request: Request<E>
 
   let running = underWay.get(target)
   if (!running) {
-    const key = randomUUID()
-    const outcome = follow({ key, name }, createSender(endpoint, request, key)).finally(() => underWay.delete(target))
-    running = { name, content, outcome }
+    const send = endpoint.access === 'public' ? sendSignedOut : sendUntilKnown
+    running = { name, content, outcome: send(endpoint, request).finally(() => underWay.delete(target)) }
     underWay.set(target, running)
   }
   // Sent now, a corrected request could be carried out as well as the first, or before it.
@@ -162,7 +188,6 @@ export const resumeWrites = async () => {
   const resume = async (named: NamedKey) => {
     showUnknown(named)
     await follow(named, () => settleKey(named.key))
-    await queryClient.invalidateQueries()
   }
   await Promise.all(saved.filter(({ key }) => !unanswered.has(key)).map(resume))
 }

@@ -51,7 +51,8 @@ export const signIn: Controller<typeof api.signIn> = async (deps, _caller, { bod
   })
 }
 
-export const signOut: Controller<typeof api.signOut> = (deps, caller) => deleteSession(deps, caller.sessionId)
+export const signOut: Controller<typeof api.signOut> = (deps, caller) =>
+  deps.transaction((tx) => deleteSession(tx, caller.sessionId))
 
 /** Answers the same whether or not the account exists. */
 export const requestResetCode: Controller<typeof api.requestResetCode> = (deps, _caller, { body }) =>

@@ -1,7 +1,7 @@
 import type { Access } from '@rental/contract'
 import type { Request } from 'express'
 import type { Caller } from '../queries/sessions'
-import { createCallerFinder } from '../services/accounts/sessions'
+import { createTokenReader, findActiveCaller } from '../services/accounts/sessions'
 import { actsAsStaff } from '../services/accounts/users'
 import type { Context } from '../services/dependencies'
 import { refuse } from '../utils/refusal'
@@ -15,15 +15,19 @@ const mayCall = (caller: Caller, access: Access) => {
 
 /** Finds who is calling, and refuses those whom the endpoint does not allow. */
 export const createAuthenticator = (context: Context) => {
-  const findCallerOfToken = createCallerFinder(context)
+  const readToken = createTokenReader(context)
 
-  return async (request: Request, access: Access = 'signedIn') => {
-    const { authorization } = request.headers
-    if (access === 'public' || (access === 'anyone' && !authorization)) {
+  const sessionOf = async (request: Request) => {
+    const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
+    return token ? readToken(token) : undefined
+  }
+
+  const callerOf = async (request: Request, access: Access = 'signedIn') => {
+    if (access === 'public' || (access === 'anyone' && !request.headers.authorization)) {
       return null
     }
-    const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1]
-    const caller = token ? await findCallerOfToken(token) : null
+    const session = await sessionOf(request)
+    const caller = session && (await findActiveCaller(context, session))
     if (!caller) {
       throw refuse(401, 'signed_out')
     }
@@ -32,6 +36,8 @@ export const createAuthenticator = (context: Context) => {
     }
     return caller
   }
+
+  return { sessionOf, callerOf }
 }
 
-export type Authenticate = ReturnType<typeof createAuthenticator>
+export type Authenticator = ReturnType<typeof createAuthenticator>

@@ -4,15 +4,16 @@ import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import type { Controller } from '../controllers/controller'
 import { readInput } from '../middlewares/input'
-import type { Authenticate } from '../middlewares/session'
+import type { Authenticator } from '../middlewares/session'
 import type { Dependencies } from '../services/dependencies'
-import { runOnce } from '../services/repeats/once'
+import { findFirstOutcome, runOnce } from '../services/repeats/once'
 import type { Outcome } from '../services/repeats/outcomes'
+import { Refusal } from '../utils/refusal'
 import { Accepted, FileReply } from '../utils/replies'
 
 export interface Route {
   endpoint: Endpoint
-  handler(deps: Dependencies, authenticate: Authenticate): RequestHandler
+  handler(deps: Dependencies, authenticator: Authenticator): RequestHandler
 }
 
 interface BindOptions<E extends Endpoint> {
@@ -41,10 +42,10 @@ export const bind = <E extends Endpoint>(
   { answerRepeat }: NoInfer<BindOptions<E>> = {},
 ): Route => ({
   endpoint,
-  handler: (deps, authenticate) => async (request, response) => {
+  handler: (deps, authenticator) => async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
     const answer = async () => {
-      const caller = await authenticate(request, endpoint.access)
+      const caller = await authenticator.callerOf(request, endpoint.access)
       const input = await readInput(endpoint, request, response)
       // The endpoint's own access and schemas produced both, which the compiler cannot follow through a generic.
       const call = async (useCase: Controller<E>, on = deps) => useCase(on, caller as never, input as never)
@@ -55,12 +56,24 @@ export const bind = <E extends Endpoint>(
         endpoint,
         sender: caller?.id ?? addressIn(input.body),
         key: input.idempotencyKey,
-        request: [input.params, input.query, input.body],
+        input,
         run: (keyed) => call(controller, keyed),
         answerRepeat: answerRepeat && (() => call(answerRepeat)),
       })
     }
-    const outcome = await answer().finally(() => response.setHeader(SERVER_TIME_HEADER, deps.clock.now().toISOString()))
+    const answerEndedSession = async (error: unknown) => {
+      const signedOut = error instanceof Refusal && error.status === 401
+      const session = signedOut && endpoint.endsSession && (await authenticator.sessionOf(request))
+      if (!session) {
+        throw error
+      }
+      const { idempotencyKey: key, ...input } = await readInput(endpoint, request, response)
+      const first = key && (await findFirstOutcome(deps, { endpoint, sender: session.userId, key, input }))
+      return first || Promise.reject(error)
+    }
+    const outcome = await answer()
+      .catch(answerEndedSession)
+      .finally(() => response.setHeader(SERVER_TIME_HEADER, deps.clock.now().toISOString()))
     await send(endpoint, response, outcome)
   },
 })

@@ -9,6 +9,7 @@ export const admin = {
   fields: {
     name: 'Name',
     address: 'Address',
+    bayNote: 'How to find the bays',
     lat: 'Latitude',
     lng: 'Longitude',
     returnRadiusM: 'Return radius in metres',
@@ -26,6 +27,7 @@ export const admin = {
     kmPerDayIncluded: 'Km included a day',
     extraKmRate: 'Price of an extra km',
     deviceId: 'Tracker id',
+    keyHint: 'Where the key is',
     deductible: 'Deductible',
     pricePerDay: 'Price a day',
     deposit: 'Deposit',
@@ -38,6 +40,7 @@ export const admin = {
     date: 'Date',
   },
   form: {
+    writes: { add: 'Add %{title}', save: 'Save %{title}', remove: 'Delete %{title}' },
     yes: 'Yes',
     no: 'No',
     inService: 'In service',
@@ -48,6 +51,8 @@ export const admin = {
     latHint: 'Such as 6.8013',
     lngHint: 'West is negative, such as -58.1551',
     depositHint: 'Left empty, it is the same as the deductible',
+    bayNoteHint: 'Optional. Renters read it on their way to the car',
+    keyHintHint: 'Left empty, renters get the usual hint for your fleet',
     noStations: 'Add a station first.',
     replacePhoto: 'Take a new photo',
     removePhoto: 'Remove photo',
@@ -59,7 +64,8 @@ export const admin = {
     removeMessage: 'It leaves every list. Bookings that already use it are not changed.',
     removed: 'Deleted.',
     affected: 'Open bookings of this car',
-    affectedAdvice: 'Saving does not change them. Open each one to move it to another car or cancel it.',
+    affectedAdvice:
+      'Once you save, their renters are told, and can take another car or cancel for free. Open one to move or cancel it yourself.',
     noneAffected: 'This car has no open bookings.',
     showMore: 'Show more',
   },

@@ -16,6 +16,7 @@ import { usePolledMe } from '@/queries/me'
 import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
 import Milestone from './Milestone'
 
 interface AwaitingReviewProps {
@@ -56,6 +57,7 @@ const AwaitingReview = ({ children, meanwhile, below }: AwaitingReviewProps) => 
         />
       }
     >
+      <UnsentWork />
       {children}
       <Card>
         <View style={styles.top}>

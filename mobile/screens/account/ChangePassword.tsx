@@ -16,13 +16,10 @@ const ChangePassword = ({ navigation }: ScreenProps<'ChangePassword'>) => {
     newPassword: '',
   })
 
-  const send = submit(async (values) => {
-    await changePassword(values)
-    toast(t('account.password.changed'))
-    if (navigation.isFocused()) {
-      navigation.goBack()
-    }
-  })
+  const send = submit(
+    (values) => changePassword(values).then(() => toast(t('account.password.changed'))),
+    () => navigation.isFocused() && navigation.goBack(),
+  )
 
   return (
     <Screen footer={<FormFooter label={t('account.reset.submit')} busy={busy} refusal={refusal} onPress={send} />}>

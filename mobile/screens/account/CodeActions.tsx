@@ -19,7 +19,7 @@ const COOLDOWN_MS = 2 * SECOND_MS
 /** What to do when an emailed code does not come. */
 const CodeActions = ({ onSendAgain, other }: CodeActionsProps) => {
   const online = useOnline()
-  const { phase, refusal, run } = useGuardedAction(
+  const { busy, cooling, refusal, run } = useGuardedAction(
     () => onSendAgain().then(() => toast(t('account.code.sentAgain'))),
     COOLDOWN_MS,
   )
@@ -30,8 +30,8 @@ const CodeActions = ({ onSendAgain, other }: CodeActionsProps) => {
         <Button
           variant="link"
           label={t('account.code.sendAgain')}
-          busy={phase === 'running'}
-          disabled={phase === 'cooling' || !online}
+          busy={busy}
+          disabled={cooling || !online}
           onPress={run}
           style={styles.link}
         />

@@ -10,6 +10,7 @@ import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
 import DocumentsIllustration from './art/DocumentsIllustration'
 import DetailsCard from './details/DetailsCard'
 import { reasonTopics } from './details/reasonTopics'
@@ -25,6 +26,7 @@ const Rejected = ({ navigation }: ScreenProps<'Rejected'>) => {
 
   return (
     <Screen footer={<Button label={t('account.rejected.resubmit')} onPress={() => navigation.navigate('Documents')} />}>
+      <UnsentWork />
       <DocumentsIllustration outcome="refused" />
       <Intro
         center

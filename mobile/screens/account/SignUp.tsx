@@ -6,13 +6,14 @@ import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
 import Reveal from '@/components/Reveal'
 import Screen from '@/components/Screen'
+import { useAnswerOverdue } from '@/components/useAnswerOverdue'
 import type { ScreenProps } from '@/config/routes'
 import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useFormDraft } from '@/hooks/useDraft'
 import { t } from '@/lang/i18n'
-import { signUp } from '@/queries/account'
 import { hasRefusalCode } from '@/services/apiError'
 import { dropDraft } from '@/services/drafts'
+import { toast } from '@/utils/toast'
 import FormFooter from '../common/FormFooter'
 import LegalSentence from '../common/LegalSentence'
 import SupportLine from '../common/SupportLine'
@@ -30,6 +31,7 @@ import {
 } from './fieldProps'
 import Intro from './Intro'
 import SignUpSteps from './SignUpSteps'
+import { signUpWithCorrections } from './signUpWithCorrections'
 
 const DRAFT = 'sign-up'
 
@@ -47,10 +49,12 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
   useFormDraft(DRAFT, form, ['firstName', 'lastName', 'birthDate', 'phone', 'email'])
   const email = useWatch({ control, name: 'email' })
   const [takenEmail, setTakenEmail] = useState<string>()
+  const overdue = useAnswerOverdue(control)
+  const correctable = { control, readOnly: false }
 
   const send = submit(async (values) => {
     try {
-      await signUp(values)
+      await signUpWithCorrections(values, form.getValues)
       await dropDraft(DRAFT)
     } catch (error) {
       if (!hasRefusalCode(error, 'email_taken')) {
@@ -61,20 +65,27 @@ const SignUp = ({ navigation }: ScreenProps<'SignUp'>) => {
     }
   })
 
+  const checkCorrection = async () => (await form.trigger()) && toast(t('account.signUp.correctionWaits'), 'info')
+
   return (
     <Screen
       footer={
-        <FormFooter label={t('account.signUp.submit')} busy={busy} refusal={refusal} onPress={send}>
+        <FormFooter
+          label={t('account.signUp.submit')}
+          busy={busy && !overdue}
+          refusal={refusal}
+          onPress={overdue ? checkCorrection : send}
+        >
           <LegalSentence occasion="signUp" />
         </FormFooter>
       }
     >
       <SignUpSteps current="details" />
       <Intro heading={t('account.signUp.heading')} lead={t('account.signUp.lead')} />
-      <FormField control={control} {...FIRST_NAME} {...returnKeyFocuses(form, 'lastName')} />
-      <FormField control={control} {...LAST_NAME} {...returnKeyFocuses(form, 'birthDate')} />
-      <FormField control={control} as={DateField} {...BIRTH_DATE} {...returnKeyFocuses(form, 'phone')} />
-      <FormField control={control} {...PHONE} {...returnKeyFocuses(form, 'email')} />
+      <FormField {...correctable} {...FIRST_NAME} {...returnKeyFocuses(form, 'lastName')} />
+      <FormField {...correctable} {...LAST_NAME} {...returnKeyFocuses(form, 'birthDate')} />
+      <FormField {...correctable} as={DateField} {...BIRTH_DATE} {...returnKeyFocuses(form, 'phone')} />
+      <FormField {...correctable} {...PHONE} {...returnKeyFocuses(form, 'email')} />
       <FormField control={control} as={EmailField} {...EMAIL} {...returnKeyFocuses(form, 'password')} />
       {takenEmail === email && (
         <Reveal>

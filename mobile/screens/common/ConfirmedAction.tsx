@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import Button from '@/components/Button'
 import Dialog from '@/components/Dialog'
 import Notice from '@/components/Notice'
 import { useOfflineReason } from '@/hooks/useOnline'
-import { messageOf } from '@/services/apiError'
+import { useWrite } from '@/hooks/useWrite'
 
 interface ConfirmedActionProps {
   label: string
@@ -17,10 +16,10 @@ interface ConfirmedActionProps {
 /** A button for something that cannot be undone. It asks first, and shows a refusal in the same dialog. */
 const ConfirmedAction = ({ label, title, message, confirmLabel, action }: ConfirmedActionProps) => {
   const [asking, setAsking] = useState(false)
-  const { mutate, reset, isPending, error } = useMutation({ mutationFn: action, onSuccess: () => setAsking(false) })
+  const { run, clearRefusal, busy, refusal } = useWrite(action, { onDone: () => setAsking(false) })
 
   const ask = () => {
-    reset()
+    clearRefusal()
     setAsking(true)
   }
 
@@ -32,9 +31,9 @@ const ConfirmedAction = ({ label, title, message, confirmLabel, action }: Confir
         title={title}
         message={message}
         onDismiss={() => setAsking(false)}
-        confirm={{ label: confirmLabel, variant: 'danger', busy: isPending, onPress: mutate }}
+        confirm={{ label: confirmLabel, variant: 'danger', busy, onPress: run }}
       >
-        <Notice tone="danger" message={error && messageOf(error)} />
+        <Notice tone="danger" message={refusal} />
       </Dialog>
     </>
   )

@@ -17,7 +17,7 @@ const DetailsForm = () => {
       <DetailsFields details={details} />
       <Notice tone="danger" message={refusal} />
       {isDirty && <Button label={t('common.save')} onPress={save} busy={busy} disabledReason={offlineReason} />}
-      <DiscardGuard when={isDirty} />
+      <DiscardGuard when={isDirty && !busy} />
     </Card>
   )
 }

@@ -25,7 +25,7 @@ const download = async () =>
 
 const DownloadData = () => {
   const { colors } = useTheme()
-  const { phase, refusal, run } = useGuardedAction(download, SECOND_MS)
+  const { busy, refusal, run } = useGuardedAction(download, SECOND_MS)
 
   return (
     <>
@@ -33,7 +33,7 @@ const DownloadData = () => {
         icon="download"
         title={t('renter.profile.download')}
         detail={t('renter.profile.downloadDetail')}
-        end={phase === 'running' && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+        end={busy && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
         onPress={run}
       />
       <Notice tone="danger" message={refusal} />

@@ -17,6 +17,8 @@ export interface Endpoint {
   idempotency?: 'required' | 'optional'
   /** Left out, `repeatSafety` works it out. */
   repeat?: 'read' | 'nature'
+  /** It ends the caller's token. A repeat with that token and the same key still gets the first outcome. */
+  endsSession?: true
   /** 200 when left out, or 204 when nothing is answered. */
   status?: 201 | 202
   reply?: z.ZodType

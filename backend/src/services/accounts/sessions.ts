@@ -42,8 +42,14 @@ const hasEnded = (context: Context, caller: Caller) => {
   return needsSecondStep(context, caller) && !(secondStepAt && isBefore(staffSessionsEndedBy(context), secondStepAt))
 }
 
-/** Signatures are remembered for a while. The session, role and status are read on every call. */
-export const createCallerFinder = (context: Context) => {
+/** The session, role and status are read on every call. */
+export const findActiveCaller = async (context: Context, session: SessionRef) => {
+  const caller = await findCaller(context, session)
+  return caller && !hasEnded(context, caller) ? caller : undefined
+}
+
+/** Answers the session that a token was signed for, ended or not. Signatures are remembered for a while. */
+export const createTokenReader = (context: Context) => {
   // Given plain bytes, jose would import them again for every token.
   const key = crypto.subtle.importKey('raw', keyOf(context), { name: 'HMAC', hash: 'SHA-256' }, false, ['verify'])
 
@@ -54,9 +60,5 @@ export const createCallerFinder = (context: Context) => {
   }
   const verifiedTokens = new LRUCache<string, SessionRef>({ max: 20_000, ttl: HOUR_MS, fetchMethod: verify })
 
-  return async (token: string) => {
-    const session = verifiedTokens.get(token) ?? (await verifiedTokens.fetch(token))
-    const caller = session && (await findCaller(context, session))
-    return caller && !hasEnded(context, caller) ? caller : undefined
-  }
+  return async (token: string) => verifiedTokens.get(token) ?? verifiedTokens.fetch(token)
 }

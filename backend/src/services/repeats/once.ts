@@ -7,13 +7,13 @@ import { openKey, type Outcome } from './outcomes'
 /** Past this a key answers nothing, or whoever guessed a sign-in's key could try passwords against it. */
 const MAX_MISMATCHES = 10
 
-export interface KeyedWrite {
+interface KeyedWrite {
   endpoint: Endpoint
   /** Keys are per sender. */
   sender: string
   key: string
   /** What a repeat must match. */
-  request: unknown
+  input: { params: unknown; query: unknown; body: unknown }
   run(deps: Dependencies): Promise<unknown>
   /** Makes the reply of a write that was committed without one. */
   answerRepeat?(): Promise<unknown>
@@ -38,26 +38,36 @@ const outcomeOfTransaction = ({ endpoint, answerRepeat }: KeyedWrite, result: un
 /** A limit or a fault passes, so the same request may be tried again. */
 const isFinal = ({ status }: Outcome) => status !== 429 && status < 500
 
+const identify = (context: Context, { endpoint, input, ...write }: Omit<KeyedWrite, 'run'>) => {
+  const key = openKey(context, write.sender, write.key)
+  const request = [endpoint.method, endpoint.path, input.params, input.query, input.body]
+  return { key, fingerprint: key.fingerprintOf(request) }
+}
+
+/** What a repeat is answered. Undefined if the key is new. */
+export const findFirstOutcome = async (
+  context: Context,
+  write: Omit<KeyedWrite, 'run'>,
+): Promise<Outcome | undefined> => {
+  const { key, fingerprint } = identify(context, write)
+  const row = await findOutcomeForRequest(context, key.id, fingerprint)
+  if (!row) {
+    return undefined
+  }
+  if (row.fingerprint !== null && (row.fingerprint !== fingerprint || row.mismatches > MAX_MISMATCHES)) {
+    return conflict('key_reused')
+  }
+  const { status, body } = key.read(row)
+  return { status, body: body ?? (await write.answerRepeat?.()) }
+}
+
 /**
  * Carries a write out once, and gives every repeat its first outcome. The outcome is stored by the transaction that
  * makes the change, so a crash leaves both or neither, and of two processes only one can commit.
  */
 export const runOnce = async (deps: Dependencies, write: KeyedWrite): Promise<Outcome> => {
   const { endpoint } = write
-  const key = openKey(deps, write.sender, write.key)
-  const fingerprint = key.fingerprintOf([endpoint.method, endpoint.path, write.request])
-
-  const findFirstOutcome = async () => {
-    const row = await findOutcomeForRequest(deps, key.id, fingerprint)
-    if (!row) {
-      return undefined
-    }
-    if (row.fingerprint !== null && (row.fingerprint !== fingerprint || row.mismatches > MAX_MISMATCHES)) {
-      return conflict('key_reused')
-    }
-    const { status, body } = key.read(row)
-    return { status, body: body ?? (await write.answerRepeat?.()) }
-  }
+  const { key, fingerprint } = identify(deps, write)
 
   const store = async (context: Context, outcome: Outcome | undefined) => {
     if (!outcome || !isFinal(outcome)) {
@@ -95,7 +105,7 @@ export const runOnce = async (deps: Dependencies, write: KeyedWrite): Promise<Ou
   }
 
   return (
-    (await findFirstOutcome()) ??
+    (await findFirstOutcome(deps, write)) ??
     runAndStore().catch((error: unknown) => (error instanceof Overtaken ? runOnce(deps, write) : Promise.reject(error)))
   )
 }

@@ -28,7 +28,7 @@ const EditDetails = ({ navigation, route }: ScreenProps<'EditDetails'>) => {
       <Intro heading={t('account.details.heading')} lead={t('account.details.lead')} />
       <Notice tone="warning" title={t('account.rejected.reason')} message={status === 'rejected' && rejectReason} />
       <DetailsFields details={details} focus={route.params?.focus} />
-      <DiscardGuard when={isDirty && !saved} />
+      <DiscardGuard when={isDirty && !busy && !saved} />
     </Screen>
   )
 }

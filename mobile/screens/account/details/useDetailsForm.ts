@@ -1,18 +1,18 @@
 import { formatPhone, profileForm, type Me } from '@rental/contract'
 import { mayChangeBirthDate } from '@rental/rules'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import * as z from 'zod'
 import { useMe } from '@/context/SessionContext'
 import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 import { editProfile } from '@/queries/profile'
+import { editedValues } from '@/utils/editedValues'
 import { toast } from '@/utils/toast'
-import { adultBirthDate } from './adultBirthDate'
+import { detailsForm } from './adultBirthDate'
 
-const withBirthDate = profileForm.extend({ birthDate: adultBirthDate })
 const withFixedBirthDate = profileForm.extend({ birthDate: z.string() })
 
-type Details = z.input<typeof withBirthDate>
+type Details = z.input<typeof detailsForm>
 
 const detailsOf = ({ firstName, lastName, birthDate, phone }: Pick<Me, keyof Details>) => ({
   firstName,
@@ -26,25 +26,33 @@ export const useDetailsForm = (onSaved?: () => void) => {
   const me = useMe()
   const birthDateEditable = mayChangeBirthDate(me)
   const { form, control, submit, busy, refusal } = useValidatedForm(
-    birthDateEditable ? withBirthDate : withFixedBirthDate,
+    birthDateEditable ? detailsForm : withFixedBirthDate,
     detailsOf(me),
   )
-  const { reset } = form
-  const { isDirty, dirtyFields } = form.formState
+  const { reset, getValues } = form
+  const { isDirty, defaultValues } = form.formState
   const { firstName, lastName, birthDate, phone } = me
+  const unedited = { ...detailsOf(me), ...defaultValues }
 
-  // A change made on another phone shows in the fields that have not been edited here.
+  /** Shows the account's details, but for the fields that have been edited `since`. */
+  const show = (details: Details, since: Details) => {
+    const edits = editedValues(since, getValues(), getValues())
+    reset(details, { keepErrors: true })
+    reset({ ...details, ...edits }, { keepErrors: true, keepDefaultValues: true })
+  }
+
+  const showChangeFromElsewhere = useEffectEvent((details: Details) => show(details, unedited))
+
   useEffect(
-    () => reset(detailsOf({ firstName, lastName, birthDate, phone }), { keepDirtyValues: true, keepErrors: true }),
-    [reset, firstName, lastName, birthDate, phone],
+    () => showChangeFromElsewhere(detailsOf({ firstName, lastName, birthDate, phone })),
+    [firstName, lastName, birthDate, phone],
   )
 
   const save = submit(async (details) => {
-    const changes = Object.entries(details).filter(([name]) => dirtyFields[name as keyof Details])
-    reset(detailsOf(await editProfile(Object.fromEntries(changes))))
+    const typed = getValues()
+    show(detailsOf(await editProfile(editedValues(unedited, typed, details))), typed)
     toast(t('common.saved'))
-    onSaved?.()
-  })
+  }, onSaved)
 
   return { form, control, birthDateEditable, isDirty, busy, refusal, save }
 }

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
@@ -11,6 +10,7 @@ import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOfflineReason } from '@/hooks/useOnline'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { cancelEmailChange } from '@/queries/profile'
 import { messageOf } from '@/services/apiError'
@@ -24,11 +24,10 @@ import { useEmailCode } from './useEmailCode'
 const KeepCurrentEmail = () => {
   const { email } = useMe()
   const offlineReason = useOfflineReason()
-  const { mutate, isPending } = useMutation({
-    mutationFn: cancelEmailChange,
-    onSuccess: (me) => toast(t('account.email.kept', { email: me.email })),
-    onError: (error) => toast(messageOf(error), 'danger'),
-  })
+  const { run, busy } = useWrite(
+    () => cancelEmailChange().then((me) => toast(t('account.email.kept', { email: me.email }))),
+    { onRefused: (error) => toast(messageOf(error), 'danger') },
+  )
 
   return (
     <Card>
@@ -37,9 +36,9 @@ const KeepCurrentEmail = () => {
         small
         variant="secondary"
         label={t('account.email.keep')}
-        busy={isPending}
+        busy={busy}
         disabledReason={offlineReason}
-        onPress={mutate}
+        onPress={run}
       />
     </Card>
   )

@@ -13,7 +13,7 @@ import Intro from '../Intro'
 interface AskForCodeProps {
   email: string
   onSend: (email: string) => Promise<unknown>
-  /** For a code that came though its answer was lost, or when no more may be sent this hour. */
+  /** For a code that was asked for on another phone, or when no more may be sent this hour. */
   onHasCode: (email: string) => void
 }
 

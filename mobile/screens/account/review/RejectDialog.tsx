@@ -11,13 +11,14 @@ import { t } from '@/lang/i18n'
 interface RejectDialogProps {
   visible: boolean
   onReject: (reason: string) => Promise<unknown>
+  onRejected: () => void
   onDismiss: () => void
 }
 
 const COMMON_REASONS = ['blurred', 'mismatch', 'expired', 'details', 'wrongDocument'] as const
 
 /** Stays mounted while hidden, so that a reason outlasts another look at the photos. */
-const RejectDialog = ({ visible, onReject, onDismiss }: RejectDialogProps) => {
+const RejectDialog = ({ visible, onReject, onRejected, onDismiss }: RejectDialogProps) => {
   const { form, control, submit, busy, refusal } = useValidatedForm(rejectForm, { reason: '' })
   const typed = useWatch({ control, name: 'reason' })
 
@@ -34,7 +35,7 @@ const RejectDialog = ({ visible, onReject, onDismiss }: RejectDialogProps) => {
         label: t('account.review.reject'),
         variant: 'danger',
         busy,
-        onPress: submit(({ reason }) => onReject(reason)),
+        onPress: submit(({ reason }) => onReject(reason), onRejected),
       }}
       onDismiss={onDismiss}
     >

@@ -1,9 +1,9 @@
 import type { Review } from '@rental/contract'
-import { fullName } from '@rental/rules'
-import { useMutation } from '@tanstack/react-query'
+import { fullName, SECOND_MS } from '@rental/rules'
 import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
+import EmptyState from '@/components/EmptyState'
 import Notice from '@/components/Notice'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
@@ -11,6 +11,7 @@ import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
 import { useMe } from '@/context/SessionContext'
 import { useOfflineReason } from '@/hooks/useOnline'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { decideReview, nextToReview, prefetchReview, useReview } from '@/queries/reviews'
 import { hasRefusalCode, messageOf } from '@/services/apiError'
@@ -21,33 +22,36 @@ import ReviewDocuments from './ReviewDocuments'
 interface DecisionProps {
   review: Review
   onRefresh: () => unknown
+  onDeciding: () => void
   onNext: () => void
 }
 
-// A double tap on Approve must not reach the next person.
-const TAP_GUARD_MS = 700
+/** The next file is read while a decision is sent, and shown at once if that was this recently. */
+const JUST_READ_MS = 3 * SECOND_MS
 
-const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
+const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
   const me = useMe()
   const offlineReason = useOfflineReason()
   const [rejecting, setRejecting] = useState(false)
   const [loadedKeys, setLoadedKeys] = useState<string[]>([])
-  const [tapGuardOver, setTapGuardOver] = useState(false)
   const [reloads, setReloads] = useState(0)
+  const [refusal, setRefusal] = useState<string>()
 
-  useEffect(() => {
-    const timer = setTimeout(() => setTapGuardOver(true), TAP_GUARD_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const decide = async (reason?: string) => {
+    setRefusal(undefined)
+    onDeciding()
+    await decideReview(review, reason).catch((error: unknown) => {
+      // The file itself has changed, so that is what to look at.
+      if (reason === undefined || hasRefusalCode(error, 'already_decided', 'documents_replaced')) {
+        setRejecting(false)
+        setRefusal(messageOf(error))
+      }
+      throw error
+    })
+    toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: fullName(review) }))
+  }
 
-  const decision = useMutation({
-    mutationFn: (reason?: string) => decideReview(review, reason),
-    onSuccess: (_nothing, reason) => {
-      toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: fullName(review) }))
-      onNext()
-    },
-    onError: (error) => hasRefusalCode(error, 'already_decided', 'documents_replaced') && setRejecting(false),
-  })
+  const { run: approve, busy: approving } = useWrite(() => decide(), { onDone: onNext })
 
   const reload = () => {
     setReloads(reloads + 1)
@@ -56,10 +60,9 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
 
   const blockedReason = review.id === me.id ? t('account.review.ownAccount') : offlineReason
   const photosLoaded = review.documents.every(({ imageKey }) => loadedKeys.includes(imageKey))
-  const loadingReason = tapGuardOver && !photosLoaded && t('account.review.photosLoading')
+  const loadingReason = !photosLoaded && t('account.review.photosLoading')
   const expiredReason = review.flags.includes('license_expired') && t('account.review.cannotApproveExpired')
   const whyNoApproval = blockedReason || expiredReason || loadingReason
-  const approving = decision.isPending && !rejecting
 
   const choices = (
     <>
@@ -73,9 +76,9 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
         />
         <Button
           label={t('account.review.approve')}
-          disabled={Boolean(whyNoApproval) || !tapGuardOver}
+          disabled={Boolean(whyNoApproval)}
           busy={approving}
-          onPress={() => decision.mutate(undefined)}
+          onPress={approve}
           style={styles.choice}
         />
       </View>
@@ -89,8 +92,8 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
 
   const footer = (
     <>
-      <Notice tone="danger" message={decision.error && !rejecting && messageOf(decision.error)} />
-      <Notice tone="neutral" message={!review.reviewBy && !decision.error && t('account.review.notWaiting')} />
+      <Notice tone="danger" message={!rejecting && refusal} />
+      <Notice tone="neutral" message={!review.reviewBy && !refusal && !approving && t('account.review.notWaiting')} />
       {review.reviewBy ? choices : <Button label={t('account.review.next')} onPress={onNext} />}
     </>
   )
@@ -102,14 +105,22 @@ const Decision = ({ review, onRefresh, onNext }: DecisionProps) => {
         review={review}
         onPhotoShown={(imageKey) => setLoadedKeys((keys) => [...keys, imageKey])}
       />
-      <RejectDialog visible={rejecting} onReject={decision.mutateAsync} onDismiss={() => setRejecting(false)} />
+      <RejectDialog visible={rejecting} onReject={decide} onRejected={onNext} onDismiss={() => setRejecting(false)} />
     </Screen>
   )
 }
 
+const prefetchNext = (userId: string, agentId: string) => {
+  const next = nextToReview(userId, agentId)
+  if (next) {
+    prefetchReview(next)
+  }
+}
+
 const ReviewDetail = ({ navigation, route }: ScreenProps<'ReviewDetail'>) => {
   const { userId } = route.params
-  const query = useReview(userId)
+  const [readSince, setReadSince] = useState(Date.now)
+  const query = useReview(userId, readSince)
   const agentId = useMe().id
   const isShown = Boolean(query.data)
 
@@ -117,21 +128,39 @@ const ReviewDetail = ({ navigation, route }: ScreenProps<'ReviewDetail'>) => {
 
   // Prefetches the next review only after this one has loaded, so that they do not compete for bandwidth.
   useEffect(() => {
-    const next = isShown && nextToReview(userId, agentId)
-    if (next) {
-      prefetchReview(next)
+    if (isShown) {
+      prefetchNext(userId, agentId)
     }
   }, [isShown, userId, agentId])
 
   const openNext = () => {
     const next = nextToReview(userId, agentId)
     if (navigation.isFocused()) {
+      setReadSince(Date.now() - JUST_READ_MS)
       return next ? navigation.setParams({ userId: next }) : navigation.goBack()
     }
   }
 
+  if (query.data === null) {
+    return (
+      <Screen footer={<Button label={t('account.review.next')} onPress={openNext} />}>
+        <EmptyState
+          icon="person-off"
+          tone="neutral"
+          title={t('account.review.goneTitle')}
+          message={t('account.review.goneAdvice')}
+        />
+      </Screen>
+    )
+  }
   return query.data ? (
-    <Decision key={userId} review={query.data} onRefresh={query.refetch} onNext={openNext} />
+    <Decision
+      key={userId}
+      review={query.data}
+      onRefresh={query.refetch}
+      onDeciding={() => prefetchNext(userId, agentId)}
+      onNext={openNext}
+    />
   ) : (
     <Screen>
       <QueryState query={query} />

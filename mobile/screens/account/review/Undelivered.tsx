@@ -1,3 +1,4 @@
+import type { Undelivered as Message } from '@rental/contract'
 import { formatInstant } from '@rental/rules'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
@@ -6,21 +7,32 @@ import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { useOfflineReason } from '@/hooks/useOnline'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { useResend, useUndelivered } from '@/queries/reviews'
+import { resendMessage, useUndelivered } from '@/queries/reviews'
 import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
 
+const ResendButton = (message: Pick<Message, 'id' | 'subject'>) => {
+  const { run, busy } = useWrite(() => resendMessage(message), {
+    onDone: () => toast(t('account.review.undelivered.resent'), 'info'),
+    onRefused: (error) => toast(messageOf(error), 'danger'),
+  })
+  return (
+    <Button
+      small
+      variant="secondary"
+      icon="send"
+      label={t('account.review.undelivered.resend')}
+      busy={busy}
+      disabledReason={useOfflineReason()}
+      onPress={run}
+    />
+  )
+}
+
 const Undelivered = () => {
   const messages = useUndelivered()
-  const resend = useResend()
-  const offlineReason = useOfflineReason()
-
-  const sendAgain = (id: string) =>
-    resend.mutateAsync(id).then(
-      () => toast(t('account.review.undelivered.resent'), 'info'),
-      (error) => toast(messageOf(error), 'danger'),
-    )
 
   return (
     <Screen scroll={false}>
@@ -45,15 +57,7 @@ const Undelivered = () => {
             <Text variant="small" color="error" selectable>
               {lastError}
             </Text>
-            <Button
-              small
-              variant="secondary"
-              icon="send"
-              label={t('account.review.undelivered.resend')}
-              busy={resend.isPending && resend.variables === id}
-              disabledReason={offlineReason}
-              onPress={() => sendAgain(id)}
-            />
+            <ResendButton id={id} subject={subject} />
           </Card>
         )}
       />

@@ -9,12 +9,13 @@ import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import { getCachedRecord, removeRecord, saveRecord } from '@/queries/admin'
+import { editedValues } from '@/utils/editedValues'
 import { toast } from '@/utils/toast'
 import ConfirmedAction from '../../common/ConfirmedAction'
 import FormFooter from '../../common/FormFooter'
 import AffectedBookings from './AffectedBookings'
 import FieldInput from './FieldInput'
-import { toRequestBody, changedFields, shownFields, toFormValues, type FormValues } from './fields'
+import { toRequestBody, shownFields, toFormValues, type FormValues } from './fields'
 import { getResource } from './resources'
 
 const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
@@ -47,7 +48,8 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
   }
 
   const save = submit(async (body) => {
-    await saveRecord(resource, id, id ? changedFields(toRequestBody(fields, initial), body) : body)
+    const edits = editedValues(toRequestBody(fields, initial), toRequestBody(fields, form.getValues()), body)
+    await saveRecord(resource, id, id ? edits : body, String(body.name ?? body.label ?? body.plate))
     finish(t('common.saved'))
   })
 
@@ -77,10 +79,12 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
           title={t('office.form.removeTitle', { name: summary(record).title })}
           message={t('office.form.removeMessage')}
           confirmLabel={t('office.form.remove')}
-          action={() => removeRecord(resource, record.id).then(() => finish(t('office.form.removed')))}
+          action={() =>
+            removeRecord(resource, record.id, summary(record).title).then(() => finish(t('office.form.removed')))
+          }
         />
       )}
-      <DiscardGuard when={isDirty && !finished} />
+      <DiscardGuard when={isDirty && !busy && !finished} />
     </Screen>
   )
 }

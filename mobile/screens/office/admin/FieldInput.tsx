@@ -75,6 +75,8 @@ const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, on
       return <FormField {...controlProps} inputMode="numeric" hint={priceHint(readWholeNumber(value))} />
     case 'whole':
       return <FormField {...controlProps} inputMode="numeric" hint={hint} />
+    case 'paragraph':
+      return <FormField {...controlProps} multiline hint={hint} />
     // Degrees get the full keyboard, as iOS's number pads have no minus sign.
     case 'degrees':
     case 'text':

@@ -7,7 +7,7 @@ export type FormValues = Record<string, string>
 export interface Field {
   name: keyof typeof office.fields
   /** A `price` is before VAT, and shown to renters with it. */
-  kind: 'text' | 'whole' | 'price' | 'degrees' | 'date' | 'yesNo' | 'choice' | 'station' | 'photo'
+  kind: 'text' | 'paragraph' | 'whole' | 'price' | 'degrees' | 'date' | 'yesNo' | 'choice' | 'station' | 'photo'
   options?: { value: string; label: string }[]
   hint?: string
   /** For a new record. */
@@ -42,7 +42,3 @@ export const toRequestBody = (fields: Field[], values: FormValues): Record<strin
       return [name, PARSERS[kind]?.(text) ?? (text || undefined)]
     }),
   )
-
-/** Only what was changed is sent, so that an edit does not undo what a colleague saved meanwhile. */
-export const changedFields = (before: Record<string, unknown>, after: Record<string, unknown>) =>
-  Object.fromEntries(Object.entries(after).filter(([name, value]) => value !== before[name]))

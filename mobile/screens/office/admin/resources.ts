@@ -26,6 +26,7 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
     fields: [
       { name: 'name', kind: 'text' },
       { name: 'address', kind: 'text' },
+      { name: 'bayNote', kind: 'paragraph', optional: true, hint: t('office.form.bayNoteHint') },
       { name: 'lat', kind: 'degrees', hint: t('office.form.latHint') },
       { name: 'lng', kind: 'degrees', hint: t('office.form.lngHint') },
       { name: 'returnRadiusM', kind: 'whole', initial: '100' },
@@ -75,6 +76,7 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
       { name: 'kmPerDayIncluded', kind: 'whole' },
       { name: 'extraKmRate', kind: 'price' },
       { name: 'deviceId', kind: 'text' },
+      { name: 'keyHint', kind: 'text', optional: true, hint: t('office.form.keyHintHint') },
     ],
   },
   protectionPlans: {

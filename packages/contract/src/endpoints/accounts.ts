@@ -137,7 +137,7 @@ export const accountsApi = {
     method: 'post',
     path: '/me/signout',
     summary: 'Revoke this token, and the push token registered with it',
-    repeat: 'nature',
+    endsSession: true,
   }),
   requestResetCode: endpoint({
     method: 'post',
@@ -216,6 +216,7 @@ export const accountsApi = {
     method: 'delete',
     path: '/me',
     summary: 'Delete the account',
+    endsSession: true,
     refusals: { 409: ['open_bookings', 'balance_due', 'in_progress', 'last_fleet_manager'] },
   }),
   submitDocuments: endpoint({

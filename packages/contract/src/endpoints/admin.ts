@@ -11,14 +11,22 @@ import {
   oneOf,
   pageOf,
   pageQuery,
+  paragraph,
   price,
   wholeNumber,
 } from '../fields'
 import { car, CAR_STATUSES, extra, EXTRA_KINDS, FUELS, protectionPlan, station, TRANSMISSIONS } from './catalog'
 
+const optionalNote = (max: number) =>
+  paragraph(max)
+    .transform((text) => text || null)
+    .nullish()
+
 export const stationForm = z.object({
   name: line(80),
   address: line(200),
+  /** How to find the bays. */
+  bayNote: optionalNote(300),
   lat: latitude,
   lng: longitude,
   returnRadiusM: wholeNumber(10, 5000).optional(),
@@ -38,6 +46,8 @@ export const carForm = z.object({
   kmPerDayIncluded: wholeNumber(0, 100_000),
   extraKmRate: wholeNumber(0, 10_000),
   deviceId: identifier(64),
+  /** Where the key is. Without one, renters get the operator's. */
+  keyHint: optionalNote(200),
   /** Only `maintenance` is set by hand. Any other status puts the car back in service. */
   status: oneOf(CAR_STATUSES).optional(),
 })
@@ -65,6 +75,7 @@ export const holidayForm = z.object({ date: calendarDate, name: line(80) })
 const fleetCar = car.extend({
   plate: z.string(),
   deviceId: z.string(),
+  keyHint: z.string().nullish(),
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),
   reportedAt: instant.nullable(),
