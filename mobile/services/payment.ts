@@ -153,7 +153,7 @@ const follow = (key: string, send?: SendPayment) =>
     const next = advance(asked, state, found)
     update(key, next)
     return next === null || isOutcome(next) ? next : undefined
-  })
+  }, SECOND_MS)
 
 export const startPayment = async (about: Omit<Payment, 'key' | 'validUntil'>, send: SendPayment) => {
   if (payments.get().some(blocksPaying)) {

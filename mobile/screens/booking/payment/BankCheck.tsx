@@ -3,6 +3,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
 import Notice from '@/components/Notice'
+import TapShield from '@/components/TapShield'
 import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import BankPage from '@/device/BankPage'
@@ -34,6 +35,7 @@ const BankCheck = ({ url, again, onClose }: BankCheckProps) => {
           <BankPage url={url} title={title} />
         </SafeAreaView>
       </SafeAreaProvider>
+      <TapShield />
     </Modal>
   )
 }
