@@ -128,6 +128,7 @@ describe('the check-out charge', () => {
       number: 1,
       renterName: 'Test Renter',
       tax: 5026,
+      lateReturn: { dueAt: minutesOn(END), returnedAt: minutesOn(END + 61) },
       operator: { vatNumber: 'DEMO-000000' },
     })
     expect((await receiptOf(booking)).lines.map(({ qty, amount }) => [qty, amount])).toEqual([
@@ -139,7 +140,7 @@ describe('the check-out charge', () => {
       [30, 1800],
     ])
     expect((await mailTo(world, shop.renter)).find(({ subject }) => subject === 'Tax Invoice 1').text).toMatch(
-      /GY\$40,926[^]*DEMO-000000/,
+      /returned on Thu 14 Jan, 12:01 PM[^]*GY\$40,926[^]*DEMO-000000/,
     )
   })
 
@@ -209,6 +210,19 @@ describe('the check-out charge', () => {
   })
 })
 
+test('a rental that staff made free cannot be extended, and costs nothing however late and far it went', async () => {
+  const booking = await booked()
+  await driveOff(world, booking)
+  await world.db.update(bookings).set({ waived: true })
+  const longer = await world.post(`/bookings/${booking.id}/extension-quote`, shop.renter, { endAt: minutesOn(2 * END) })
+  expect(longer.body.code).toBe('wrong_state')
+  await handBack(world, booking, { at: minutesOn(END + 600), km: 2000 })
+  await expectClosedAt(booking, 0)
+  expect((await mailTo(world, shop.renter)).find(({ subject }) => subject === 'Tax Invoice 1').text).toMatch(
+    /made this rental free[^]*GY\$33,630/,
+  )
+})
+
 describe('a refund by staff', () => {
   const refund = (booking, amount, key) => withRowHeld(booking, (tx, locked) => refundPart(tx, locked, amount, key))
 
@@ -225,6 +239,17 @@ describe('a refund by staff', () => {
     await refund(booking, 30_925, 'c')
     await expectClosedAt(booking, 0)
     expect((await receiptOf(booking)).tax).toBe(0)
+  })
+
+  test('of 3,000 and then 5,000, after late fees, shows on the booking as 8,000', async () => {
+    const booking = await completed({ minutesLate: 61, km: 480 })
+    await refund(booking, 3000, 'a')
+    await refund(booking, 5000, 'b')
+    await expectClosedAt(booking, 32_926)
+    expect((await world.get(`/bookings/${booking.id}`, shop.renter)).body).toMatchObject({
+      paidTotal: 40_926,
+      refundedTotal: 8000,
+    })
   })
 
   test('comes off a balance due first', async () => {

@@ -3,7 +3,7 @@ import request from 'supertest'
 import { bookingExtras, bookings, slots } from '../src/models/bookings'
 import { cars } from '../src/models/cars'
 import { users } from '../src/models/users'
-import { addUser, book, tryToBook } from './support/fixtures'
+import { addCar, addUser, book, tryToBook } from './support/fixtures'
 import { bookingRow, CARDS, driveOff, handBack, keyed, moved, standing, useShop } from './support/money'
 import { minutesOn, useWorld } from './support/world'
 
@@ -23,7 +23,8 @@ beforeEach(async () => {
 const quote = (hours) => world.post(`/bookings/${booking.id}/extension-quote`, shop.renter, { endAt: hoursIn(hours) })
 const extend = (hours, expectedTotal, more = {}, key = keyed()) =>
   world.post(`/bookings/${booking.id}/extend`, shop.renter, { endAt: hoursIn(hours), expectedTotal, ...more }, key)
-const limit = async () => (await world.get(`/bookings/${booking.id}/extension-limit`, shop.renter)).body.latestEndAt
+const limitReply = async () => (await world.get(`/bookings/${booking.id}/extension-limit`, shop.renter)).body
+const limit = async () => (await limitReply()).latestEndAt
 const follow = async (hours) =>
   tryToBook(world, await addUser(world), shop.order({ startAt: hoursIn(hours), endAt: hoursIn(hours + 1) }))
 
@@ -57,7 +58,15 @@ test('it can run up to a following booking, and not into it', async () => {
   expect(await limit()).toBe(hoursIn(24))
   expect((await extend(25, 22_230)).body.code).toBe('car_unavailable')
   expect((await extend(24, 18_240)).status).toBe(200)
-  expect(await limit()).toBeNull()
+  expect(await limitReply()).toEqual({ latestEndAt: null, limitedBy: 'next_booking' })
+})
+
+test("it can run up to the renter's own booking of another car, and not into it", async () => {
+  const { id: carId } = await addCar(world, shop.station)
+  const next = await book(world, shop.renter, shop.order({ carId, startAt: hoursIn(24) }))
+  expect(await limitReply()).toEqual({ latestEndAt: hoursIn(24), limitedBy: 'own_booking' })
+  expect((await extend(25, 22_230)).body).toMatchObject({ code: 'own_overlap', bookingId: next.id })
+  expect((await extend(24, 18_240)).status).toBe(200)
 })
 
 test('it races fairly with a booking of the same time', async () => {

@@ -5,6 +5,8 @@ import {
   barePlate,
   BOOKING_STATUSES,
   CAR_SILENT_MS,
+  CAR_PROBLEMS,
+  carProblem,
   COMMAND_MS,
   DAY_MS,
   fullName,
@@ -18,12 +20,14 @@ import {
   isSilent,
   licenseExpiresSoon,
 } from '@rental/rules'
-import { sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { attempts, isAttemptOpenSql } from '../src/models/attempts'
 import { bookings } from '../src/models/bookings'
 import { barePlateSql, cars } from '../src/models/cars'
 import { lockCommands } from '../src/models/commands'
+import { stations } from '../src/models/stations'
 import { users } from '../src/models/users'
+import { availabilityArgs, carMissing, carOnSale, carProblemSql } from '../src/queries/availability'
 import { licenseExpiresSoonSql } from '../src/queries/licenses'
 import {
   attemptLapsedSql,
@@ -85,6 +89,58 @@ describe('of bookings', () => {
     ['overdue', isOverdueSql(NOW), (booking) => isOverdue(booking, NOW)],
     ['the car is back', isCarBackSql, (booking, all) => isCarBack(booking, activeOn(booking, all))],
   ])('%s', (_rule, condition, rule) => expectAgreement(bookings, condition, rule))
+})
+
+test('whether a car can serve a booking, and whether it is offered for the same start', async () => {
+  const { station: open, plan } = await addFleet(world)
+  const closed = await addStation(world, { active: false })
+  const common = { protectionPlanId: plan.id, terms: {}, quotedTotal: 0, depositState: 'none', createdAt: NOW }
+  const rentals = combinations({ status: ['active'], endAt: around(0), actualEndAt: [null, NOW] })
+  const states = [
+    {},
+    { archived: true },
+    { inMaintenance: true },
+    { stationId: closed.id },
+    { awaySince: NOW },
+    { suspectedSince: NOW },
+  ]
+  const wanted = combinations({ stationId: [open.id, closed.id], startAt: around(0, DAY_MS) })
+  const facts = new Map()
+  for (const { state, rental } of combinations({ state: states, rental: [null, ...rentals] })) {
+    const car = await addCar(world, open, state)
+    const row = (more) => ({
+      ...common,
+      id: newId(),
+      carId: car.id,
+      status: 'confirmed',
+      endAt: addMs(NOW, 2 * DAY_MS),
+      ...more,
+    })
+    const activeBooking = rental && row({ stationId: open.id, startAt: new Date(0), ...rental })
+    await world.db.insert(bookings).values([...wanted.map(row), ...(activeBooking ? [activeBooking] : [])])
+    facts.set(car.id, { ...car, stationOpen: car.stationId === open.id, activeBooking })
+  }
+
+  const judged = await world.db
+    .select({ booking: bookings, problem: carProblemSql(NOW) })
+    .from(bookings)
+    .innerJoin(cars, eq(cars.id, bookings.carId))
+    .innerJoin(stations, eq(stations.id, bookings.stationId))
+    .where(eq(bookings.status, 'confirmed'))
+  const problems = judged.map(({ problem }) => problem)
+  expect(problems).toEqual(judged.map(({ booking }) => carProblem(facts.get(booking.carId), booking, NOW)))
+  expect(new Set(problems)).toEqual(new Set([null, ...CAR_PROBLEMS]))
+
+  for (const startAt of [addMs(NOW, 1), ...around(DAY_MS)]) {
+    const offered = await world.db
+      .select({ id: cars.id })
+      .from(cars)
+      .innerJoin(stations, eq(stations.id, cars.stationId))
+      .where(sql`${carOnSale} and not ${carMissing(availabilityArgs({ startAt }, NOW))}`)
+      .orderBy(cars.seq)
+    const fit = [...facts.values()].filter((car) => !carProblem(car, { stationId: car.stationId, startAt }, NOW))
+    expect(offered.filter(({ id }) => facts.has(id))).toEqual(fit.map(({ id }) => ({ id })))
+  }
 })
 
 test('a silent car', async () => {

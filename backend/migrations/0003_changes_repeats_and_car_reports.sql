@@ -20,10 +20,12 @@ CREATE TABLE "outcomes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+DROP INDEX "bookings_one_active";--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "user_id" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "waived" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "free_cancellation_over" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "times_late" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "bookings" ADD COLUMN "odometers" jsonb DEFAULT '{"typedStart":null,"typedEnd":null,"carStart":null,"carEnd":null,"carLast":null}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "unlock_failed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "car_replaced" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "seats_booked" integer;--> statement-breakpoint
@@ -66,4 +68,5 @@ CREATE INDEX "outcomes_created_at_index" ON "outcomes" USING btree ("created_at"
 CREATE INDEX "outcomes_mentions_index" ON "outcomes" USING gin ("mentions");--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE "alerts"."user_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("car_id") WHERE "bookings"."status" = 'active' and not "bookings"."odometer_in_doubt";--> statement-breakpoint
 UPDATE "inspections" SET "damage_asked" = true WHERE "phase" = 'check_in' OR "damages" <> '[]';

@@ -58,6 +58,7 @@ export const addRental = async (world, { fleet, card, ...changes } = {}) => {
     read: () => ok(world.get(path, renter), 200),
     condition: () => ok(world.get(`${path}/condition`, renter), 200),
     pushes: async () => (await pushesTo(world, pushToken)).map((push) => push.title),
+    lastPush: async () => (await pushesTo(world, pushToken)).at(-1),
     mail: () => mailTo(world, renter),
     simulated: () => ok(world.get(`/demo/cars/${car.id}`), 200),
     setCar: (state) => ok(world.patch(`/demo/cars/${car.id}`, null, state), 200),

@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES, CAR_PROBLEMS, DEPOSIT_STATES, type Terms } from '@rental/rules'
+import { BOOKING_STATUSES, CAR_PROBLEMS, DEPOSIT_STATES, NO_ODOMETERS, type Odometers, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core'
 import { cars } from './cars'
@@ -50,6 +50,7 @@ export const bookings = pgTable(
     checkedOutAt: instant(),
     kmStart: integer(),
     kmEnd: integer(),
+    odometers: jsonb().$type<Odometers>().notNull().default(NO_ODOMETERS),
     /** The excuse that lasts. A renter is also excused for as long as their car cannot serve them. */
     excused: boolean().notNull().default(false),
     unlockFailed: boolean().notNull().default(false),
@@ -83,7 +84,7 @@ export const bookings = pgTable(
       .where(sql`${table.depositDueAt} is not null`),
     uniqueIndex('bookings_one_active')
       .on(table.carId)
-      .where(sql`${table.status} = 'active'`),
+      .where(sql`${table.status} = 'active' and not ${table.odometerInDoubt}`),
   ],
 )
 

@@ -5,7 +5,7 @@ import { attempts } from '../models/attempts'
 import { bookings, slots } from '../models/bookings'
 import { cars } from '../models/cars'
 import { stations } from '../models/stations'
-import { isActiveSql, isOverdueSql } from './rules'
+import { hasTheCarSql, isOverdueSql } from './rules'
 
 /** What the conditions below need to know. */
 export interface AvailabilityArgs {
@@ -32,7 +32,7 @@ export const carInService = sql`not ${cars}.archived and not ${cars}.in_maintena
 /** For a query of cars that is joined to their stations. */
 export const carOnSale = sql<boolean>`${carInService} and ${stationOpen}`
 
-const rentedCarIds = sql`(select ${bookings.carId} from ${bookings} where ${isActiveSql})`
+const rentedCarIds = sql`(select ${bookings.carId} from ${bookings} where ${hasTheCarSql})`
 
 const carAway = sql`(${cars}.suspected_since is not null
   or (${cars}.away_since is not null and ${cars}.id not in ${rentedCarIds}))`

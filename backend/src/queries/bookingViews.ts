@@ -24,7 +24,7 @@ const carFactsFields = {
   stationOpen,
   activeBooking: sql`(
     select json_build_object('id', id, 'status', status, 'endAt', end_at, 'actualEndAt', actual_end_at)
-    from ${bookings} other where other.car_id = ${cars}.id and other.status = 'active'
+    from ${bookings} other where other.car_id = ${cars}.id and other.status = 'active' and not other.odometer_in_doubt
   )`,
 }
 
@@ -49,12 +49,20 @@ const lastReport = jsonObject({
     lat: sql`coalesce(${cars.lastLat}, ${stations.lat})`,
     lng: sql`coalesce(${cars.lastLng}, ${stations.lng})`,
   },
+  positionAt: cars.positionAt,
   odometer: cars.odometer,
+  odometerAt: cars.odometerAt,
+  odometerLeftOut: cars.odometerLeftOut,
   fuelPercent: cars.fuelPercent,
+  fuelAt: cars.fuelAt,
+  reportedAt: cars.reportedAt,
   locked: cars.locked,
+  lockedBy: cars.lockedBy,
 })
 
-const carState = sql<Booking['carState']>`case when ${isOpenSql} then ${lastReport} end`
+const carState = sql<Booking['carState']>`case
+  when ${isOpenSql} and not ${bookings.odometerInDoubt} then ${lastReport}
+end`
 
 /** What `toBookingReply` makes a renter's booking from. The query must join `bookingCar` and `bookingStation`. */
 export const bookingFields = {
@@ -88,6 +96,7 @@ export const bookingFields = {
   checkedOutAt: bookings.checkedOutAt,
   kmStart: bookings.kmStart,
   kmEnd: bookings.kmEnd,
+  odometers: bookings.odometers,
   excused: bookings.excused,
   unlockFailed: bookings.unlockFailed,
   carReplaced: bookings.carReplaced,

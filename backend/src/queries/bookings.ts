@@ -1,5 +1,5 @@
 import { canBecome, type BookingStatus, type Quote } from '@rental/rules'
-import { and, desc, eq, exists, gt, inArray, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import { and, desc, eq, exists, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
 import type { Db, DbScope, TransactionScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
 import { prepared, type OrPlaceholder, type Placeholders } from '../db/prepared'
@@ -10,7 +10,7 @@ import { stations } from '../models/stations'
 import { conflict } from '../utils/refusal'
 import { first, found } from '../utils/rows'
 import { carProblemSql } from './availability'
-import { isActiveSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
+import { hasTheCarSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 
 /** Enough to take a booking's row locks in order: its car's first, then its own. */
 export type BookingRef = Pick<BookingRow, 'id' | 'carId'>
@@ -79,7 +79,7 @@ export const findActiveBooking = async ({ db }: DbScope, carId: string) =>
     await db
       .select()
       .from(bookings)
-      .where(and(eq(bookings.carId, carId), isActiveSql)),
+      .where(and(eq(bookings.carId, carId), hasTheCarSql)),
   ) ?? null
 
 export const listConfirmedBookings = ({ db }: DbScope, userId: string) =>
@@ -154,18 +154,6 @@ export const listWatchedBookings = ({ db }: DbScope, now: Date) =>
         or(lte(bookings.startAt, now), isNotNull(bookings.toldProblem), isNotNull(carProblemSql(now))),
       ),
     )
-
-/** Bookings that wait for staff to confirm the odometer, of cars whose next booking starts by `startsBy`. */
-export const listDoubtfulReturns = ({ db }: DbScope, startsBy: Date) => {
-  const wantedCars = db
-    .select({ id: bookings.carId })
-    .from(bookings)
-    .where(and(isConfirmedSql, lte(bookings.startAt, startsBy)))
-  return db
-    .select(bookingRef)
-    .from(bookings)
-    .where(and(isActiveSql, eq(bookings.odometerInDoubt, true), inArray(bookings.carId, wantedCars)))
-}
 
 export type NewBooking = Pick<
   BookingRow,

@@ -7,7 +7,7 @@ import { reminders, type ReminderKind } from '../models/reminders'
 import { stations } from '../models/stations'
 import { hasRows } from '../utils/rows'
 import { carProblemSql } from './availability'
-import { isActiveSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOverdueSql } from './rules'
+import { hasTheCarSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOverdueSql } from './rules'
 
 const ENDING_SOON_MS = 30 * MINUTE_MS
 const NOT_ARRIVED_MS = 10 * MINUTE_MS
@@ -45,8 +45,7 @@ const SCHEDULES: Record<ReminderKind, Schedule> = {
   late: { about: 'endAt', isDue: isOverdueSql },
   unfinished_return: {
     about: 'actualEndAt',
-    isDue: (now) =>
-      and(isActiveSql, not(bookings.odometerInDoubt), lte(bookings.actualEndAt, addMs(now, -UNFINISHED_RETURN_MS))),
+    isDue: (now) => and(hasTheCarSql, lte(bookings.actualEndAt, addMs(now, -UNFINISHED_RETURN_MS))),
   },
 }
 

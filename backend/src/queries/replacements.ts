@@ -6,18 +6,10 @@ import { lockCommands } from '../models/commands'
 import { stations } from '../models/stations'
 import { found } from '../utils/rows'
 import { carProblemSql } from './availability'
-import { carSummaryFields, rateFields } from './cars'
+import { carFields, rateFields } from './cars'
 import { stationFields } from './stations'
 
 // Each query here is of cars, joined to their own stations and to the one booking that might move.
-
-const carFields = {
-  id: cars.id,
-  stationId: cars.stationId,
-  ...carSummaryFields,
-  ...rateFields,
-  status: sql<'available'>`'available'`,
-}
 
 const ownStation = eq(stations.id, cars.stationId)
 

@@ -17,13 +17,16 @@ export const isConfirmedSql = sql`${bookings.status} = 'confirmed'`
 
 export const isActiveSql = sql`${bookings.status} = 'active'`
 
-export const isDrivingSql = sql`(${isActiveSql} and ${bookings.actualEndAt} is null)`
+export const hasTheCarSql = sql`(${isActiveSql} and not ${bookings.odometerInDoubt})`
+
+export const isDrivingSql = sql`(${hasTheCarSql} and ${bookings.actualEndAt} is null)`
 
 export const isOverdueSql = (now: Now) => sql`(${isDrivingSql} and ${lt(bookings.endAt, now)})`
 
 export const isCarBackSql = sql<boolean>`((
   select other.id from ${bookings} other
-  where other.car_id = ${bookings}.car_id and other.status = 'active' and other.id <> ${bookings}.id
+  where other.car_id = ${bookings}.car_id and other.status = 'active' and not other.odometer_in_doubt
+    and other.id <> ${bookings}.id
 ) is null)`
 
 export const isSilentSql = (now: Date) =>

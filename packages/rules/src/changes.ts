@@ -1,7 +1,7 @@
 import { isOverdue, statusPastDeadline, type BookingState, type RentalState } from './bookingState'
 import { deferredHoldAt, type DepositState } from './deposit'
 import { lengthProblem, periodProblem } from './eligibility'
-import { DEFERRED_HOLD_LEAD_MS, HOUR_MS } from './limits'
+import { DEFERRED_HOLD_LEAD_MS, HOUR_MS, NO_SHOW_MS } from './limits'
 import { priceRental, type Terms } from './pricing'
 import { hasFreeCancellation } from './settlement'
 import { addMs, isBefore, msBetween, type Instant, type Period } from './time'
@@ -27,9 +27,9 @@ export interface SoldBooking extends Period, Choice {
 export const mayChange = (booking: BookingState, now: Instant) =>
   booking.status === 'confirmed' && !booking.checkInStartedAt && !statusPastDeadline(booking, now)
 
-/** A start that is kept may be near or past. */
+/** A start that is kept may be near or past, but not so long past that the renter, no longer excused, is a no-show. */
 export const changePeriodProblem = (booking: Period, times: Period, now: Instant) => {
-  if (msBetween(booking.startAt, times.startAt) !== 0) {
+  if (msBetween(booking.startAt, times.startAt) !== 0 || !isBefore(now, addMs(times.startAt, NO_SHOW_MS))) {
     return periodProblem(times, now)
   }
   return lengthProblem(times) ?? (isBefore(now, times.endAt) ? null : ({ field: 'endAt', code: 'end_passed' } as const))

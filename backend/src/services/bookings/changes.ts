@@ -126,7 +126,8 @@ const NO_EXCUSE = { excused: false, unlockFailed: false, carReplaced: false, sea
 /** Answers the movements that it wrote: any refund, and the release of a hold that is no longer wanted. */
 export const confirmChange = async (tx: Transaction, attempt: Attempt, intent: ChangeIntent) => {
   const { booking } = await idleRentalForUpdate(tx, await getBooking(tx, intent.bookingId))
-  if (booking.status !== 'confirmed' || booking.checkInStartedAt) {
+  // It was asked for in time, so it is judged by the deadline that it brings and not by the old one.
+  if (!mayChange({ ...booking, ...intent, ...NO_EXCUSE }, tx.clock.now())) {
     throw cannotChange()
   }
   if (basisOf(booking) !== intent.basis) {
@@ -156,6 +157,9 @@ export const confirmChange = async (tx: Transaction, attempt: Attempt, intent: C
   await replaceSlots(tx, changed, attempt.id)
   await withdrawWaitingAlert(tx, booking)
   await setAttemptState(tx, attempt, 'succeeded')
-  await queueEmail(tx, attempt.userId, changeEmail(changed, pickUp, quote.due, tx.clock.now()))
+  // A second tap changes nothing, and is no news.
+  if (basisOf(changed) !== intent.basis) {
+    await queueEmail(tx, attempt.userId, changeEmail(changed, pickUp, quote.due, tx.clock.now()))
+  }
   return (await reconcile(tx, changed)).written
 }

@@ -1,4 +1,4 @@
-import { mayReplace, replacementTerms } from '@rental/rules'
+import { mayReplace, NO_ODOMETERS, replacementTerms } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import { updateBooking, type BookingRef } from '../../queries/bookings'
 import { carsForUpdate } from '../../queries/cars'
@@ -24,6 +24,7 @@ const AT_NEW_CAR = {
   checkInStartedAt: null,
   checkedInAt: null,
   kmStart: null,
+  odometers: NO_ODOMETERS,
   excused: true,
   carReplaced: true,
   unlockFailed: false,

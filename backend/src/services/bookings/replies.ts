@@ -10,7 +10,7 @@ export const toBookingReply = <View extends BookingView>({ clock, settings }: Co
   const { extras, kmAllowed } = priceRental(view.terms, view)
   const standing = standingWithCar(view, carFacts, clock.now())
   const carState = standing.carBack && !standing.carProblem ? view.carState : null
-  const keyHint = isOpen(view.status) ? (view.keyHint ?? settings.operator.keyHint) : null
+  const keyHint = isOpen(view.status) && !view.odometerInDoubt ? (view.keyHint ?? settings.operator.keyHint) : null
   return Object.assign(view, standing, { extras, kmAllowed, keyHint, carState })
 }
 

@@ -5,8 +5,8 @@ import { bookingWithStationForUpdate, type BookingRef } from '../../queries/book
 import { getStation } from '../../queries/stations'
 import { conflict } from '../../utils/refusal'
 import { failTimedOutCommand } from '../cars/commandFailures'
-import { carStateForUpdate, lastPosition, type CarState } from '../cars/state'
-import type { Context, Transaction } from '../dependencies'
+import { carStateForUpdate, type CarState } from '../cars/state'
+import type { Transaction } from '../dependencies'
 
 /** A booking with its car, both read for update, and the booking's station. */
 export interface Rental extends CarState {
@@ -47,7 +47,3 @@ export const idleRentalForUpdate = async (tx: Transaction, ref: BookingRef) => {
   }
   return rental
 }
-
-/** Where the car last reported, or its station if it never has. */
-export const getCarPosition = async (context: Context, { car, booking }: Rental) =>
-  lastPosition(car) ?? getStation(context, booking.stationId)

@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES, CAR_PROBLEMS, DEPOSIT_STATES } from '@rental/rules'
+import { BOOKING_STATUSES, CAR_PROBLEMS, COMMAND_SENDERS, DEPOSIT_STATES } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { allDifferent, amount, id, instant, oneOf, pageOf, pageQuery, point, wholeNumber } from '../fields'
@@ -29,6 +29,8 @@ export const terms = z.object({
 
 export const extraLine = z.object({ extraId: id, qty: z.int(), lineTotal: amount })
 
+const km = z.int().nullable()
+
 export const booking = z.object({
   id,
   userId: id.nullable(),
@@ -42,8 +44,8 @@ export const booking = z.object({
   finalTotal: amount.nullable(),
   depositHoldId: z.string().nullable(),
   paymentId: z.string().nullable(),
-  kmStart: z.int().nullable(),
-  kmEnd: z.int().nullable(),
+  kmStart: km,
+  kmEnd: km,
   /** When End rental was accepted. */
   actualEndAt: instant.nullable(),
   createdAt: instant,
@@ -82,6 +84,8 @@ export const booking = z.object({
   returnsUndone: z.int(),
   /** The car is returned and locked, and staff must confirm the odometer before the final charge. */
   odometerInDoubt: z.boolean(),
+  /** Every odometer figure of the rental, as the renter typed it and as the car gave it. */
+  odometers: z.object({ typedStart: km, typedEnd: km, carStart: km, carEnd: km, carLast: km }),
 
   car: carSummary,
   station,
@@ -93,7 +97,20 @@ export const booking = z.object({
   carProblem: z.enum(CAR_PROBLEMS).nullable(),
   /** What the car last reported. Null on a closed booking, while someone else has the car, and with a `carProblem`. */
   carState: z
-    .object({ position: point, odometer: z.int().nullable(), fuelPercent: z.int().nullable(), locked: z.boolean() })
+    .object({
+      position: point,
+      positionAt: instant.nullable(),
+      odometer: km,
+      odometerAt: instant.nullable(),
+      /** The newest report had no odometer. */
+      odometerLeftOut: z.boolean(),
+      fuelPercent: z.int().nullable(),
+      fuelAt: instant.nullable(),
+      /** When the car was last heard. */
+      reportedAt: instant.nullable(),
+      locked: z.boolean(),
+      lockedBy: z.enum(COMMAND_SENDERS).nullable(),
+    })
     .nullable(),
 })
 
