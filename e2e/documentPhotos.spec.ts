@@ -197,7 +197,7 @@ test('photos that the server dropped after a week are asked for again, and the l
   await expect(field(page, 'Licence number')).toHaveValue('GY-765432')
 })
 
-test("renter A signs out offline and renter B signs in: nothing of A's is shown or uploaded, offline either", async ({
+test("renter A is warned, signs out offline, and renter B signs in: nothing of A's is shown or uploaded, offline either", async ({
   page,
   demo,
 }) => {
@@ -210,6 +210,8 @@ test("renter A signs out offline and renter B signs in: nothing of A's is shown 
   await enterLicense(page, 'GY-OF-A')
   await button(page, 'Profile').click()
   await button(page, 'Sign out').click()
+  await expect(page.getByText('3 photos are not sent yet')).toBeVisible()
+  await button(page, 'Sign out anyway').click()
   await expect(button(page, 'Sign up')).toBeVisible()
 
   const uploads = watchUploads(page)

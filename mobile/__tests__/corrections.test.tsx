@@ -23,6 +23,8 @@ const CHECKED_IN = {
   id: 'booking',
   status: 'confirmed',
   car: { fuel: 'petrol' },
+  carState: null,
+  odometers: { carStart: null },
   checkedInAt: '2027-01-12T14:50:00Z',
   unlockedAt: null,
   actualEndAt: null,
@@ -86,4 +88,13 @@ test.each([
   expect(workQueue.snapshot()).toMatchObject([
     { kind: 'correction', bookingId: 'booking', fuelPercent: 60, odometer: undefined, marks: [] },
   ])
+})
+
+test.each([
+  [850, /We bill by the car’s own figure, 850 km/],
+  [null, /so we bill by what you type/],
+])('with the car’s figure %p at the start, the form says which is billed', async (carStart, sentence) => {
+  show(<CorrectReport route={ROUTE} />, { ...DRIVING, odometers: { carStart } })
+
+  expect(await screen.findByText(sentence)).toBeTruthy()
 })

@@ -2,7 +2,7 @@ import { api, type Me } from '@rental/contract'
 import { queryOptions, useQuery } from '@tanstack/react-query'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
-import { beginSession, endSession } from '@/services/session'
+import { beginSession } from '@/services/session'
 
 export const meQuery = queryOptions({ queryKey: ['me'], queryFn: () => call(api.me) })
 
@@ -21,9 +21,3 @@ export const refreshMe = () => queryClient.invalidateQueries(meQuery)
 /** Takes the reply to a sign-up, a sign-in or a password reset. */
 export const startSession = ({ token, user }: { token: string; user: Me }) =>
   beginSession({ token, userId: user.id }, () => storeMe(user))
-
-export const signOut = () => {
-  // The phone forgets the account even when the server cannot be told.
-  call(api.signOut).catch(() => undefined)
-  return endSession()
-}

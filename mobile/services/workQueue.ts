@@ -174,4 +174,11 @@ export class WorkQueue {
 
 export const workQueue = new WorkQueue()
 
-wipeAtSignOut(() => workQueue.remove(({ owner }) => owner !== null))
+// A user who signs out is warned first. This is for a session that the server ended.
+wipeAtSignOut(async () => {
+  const losesWork = workQueue.snapshot().some(({ owner, refusal }) => owner !== null && !refusal)
+  await workQueue.remove(({ owner }) => owner !== null)
+  if (losesWork) {
+    toast(t('unsent.signOut.lost'), 'danger')
+  }
+})

@@ -33,6 +33,13 @@ export const inspection = {
     fuelUnit: '%',
     odometerUnit: 'km',
     odometerHint: 'The total distance, not the trip meter.',
+    billed: {
+      check_in:
+        'We bill by the car’s own figure, %{km} km. What you type is kept in the report, and is billed only if the car stops reporting.',
+      check_out: 'We bill by the car’s own figure, %{km} km. What you type is kept in the report.',
+      typedForNow: 'We have no fresh figure from the car. Unless it sends one, we bill by what you type.',
+      typed: 'The car gave no figure at the start, so we bill by what you type.',
+    },
     levels: { empty: 'Empty', quarter: '¼', half: '½', threeQuarters: '¾', full: 'Full' },
     level: 'Level on the gauge',
     askAgain: 'Is the odometer right?',

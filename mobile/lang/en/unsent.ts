@@ -58,6 +58,7 @@ export const unsent = {
     photos: { one: '1 photo is not sent yet', other: '%{count} photos are not sent yet' },
     offline:
       'You are offline. This phone forgets your account now, and its notifications stop once the app is open with a signal.',
+    lost: 'You were signed out before everything on this phone was sent. Sign in, and check what is missing.',
     anyway: 'Sign out anyway',
     stay: 'Stay signed in',
   },

@@ -93,7 +93,8 @@ const CorrectionForm = ({ booking, inspection, earlierDamages }: CorrectionFormP
       <ReadingsFields
         typed={draft.typed}
         errors={errors}
-        electric={booking.car.fuel === 'electric'}
+        booking={booking}
+        phase="check_in"
         onChange={(typed) => save({ ...draft, typed })}
       />
       <Text color="soft">{t('rental.damage.check_in.intro')}</Text>

@@ -5,6 +5,7 @@ import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
 import { serverNow } from '@/services/serverTime'
 import { parseReadings } from '@/utils/readings'
+import { freshReadings } from './carFigures'
 import ReadingsFields from './ReadingsFields'
 import StepFrame, { type StepProps } from './StepFrame'
 
@@ -13,7 +14,7 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
   const [tried, setTried] = useState(false)
   const [doubtful, setDoubtful] = useState<{ km: number; question: string }>()
   const { readings, errors } = parseReadings(typed)
-  const reported = booking.carState?.odometer ?? null
+  const reported = freshReadings(booking).odometer
 
   const questionAbout = (km: number) => {
     if (phase === 'check_in' || km === reported || km === draft.vouchedKm) {
@@ -47,7 +48,8 @@ const ReadingsStep = ({ guide, notice }: StepProps) => {
       <ReadingsFields
         typed={typed}
         errors={tried ? errors : {}}
-        electric={booking.car.fuel === 'electric'}
+        booking={booking}
+        phase={phase}
         onChange={(next) => guide.edit({ readings: next })}
       />
       {doubtful && (

@@ -18,6 +18,7 @@ import { photoQueue } from '@/services/photoQueue'
 import { unsentFor, type QueuedWork } from '@/services/work'
 import { workQueue } from '@/services/workQueue'
 import { toTypedReadings } from '@/utils/readings'
+import { freshReadings } from './carFigures'
 
 type InspectionWork = QueuedWork<'checkIn' | 'checkOut'>
 
@@ -77,7 +78,7 @@ export const useGuide = (booking: Booking, phase: InspectionPhase) => {
     /** The server has an inspection, though perhaps not the renter's latest. */
     recorded,
     finished: recorded && !draft.reopened && (!work || (waiting && work.revision === 1)),
-    typedReadings: draft.readings ?? toTypedReadings(booking.carState),
+    typedReadings: draft.readings ?? toTypedReadings(freshReadings(booking)),
     shots: INSPECTION_SHOTS.map((shot) => {
       const slot = slotIn(name, shot)
       return { shot, slot, photo: photos[slot] }
