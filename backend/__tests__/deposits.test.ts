@@ -31,8 +31,11 @@ const refuseHoldsAt = async (day) => {
   world.sandbox.switches.decline = []
 }
 
-test('a start 6 days ahead is held at once', async () => {
-  expect((await bookFrom(6)).depositState).toBe('held')
+test.each([
+  [4, 'held'],
+  [4.01, 'scheduled'],
+])('a start %s days ahead is %s', async (days, state) => {
+  expect((await bookFrom(days)).depositState).toBe(state)
 })
 
 test('a later start is held 24 hours before it, once, even if the clock goes back and forth', async () => {
@@ -89,11 +92,13 @@ test('with no saved card left, the renter is asked too, and cancelling withdraws
 })
 
 test('in a long rental each hold is replaced before the bank drops it, and the last is captured', async () => {
-  const booking = await bookFrom(1, 15)
+  const booking = await bookFrom(1, 11)
   await driveOff(world, booking)
-  await world.setClock(daysOn(6.5))
-  await world.setClock(daysOn(13))
-  await handBack(world, booking, { at: daysOn(16.01), km: 0 })
+  await world.setClock(daysOn(4.49))
+  expect(await moved(world)).toHaveLength(2)
+  await world.setClock(daysOn(4.5))
+  await world.setClock(daysOn(9))
+  await handBack(world, booking, { at: daysOn(12.01), km: 0 })
   expect((await moved(world)).slice(2)).toEqual([
     'hold 50000',
     'release 50000',
@@ -107,12 +112,12 @@ test('in a long rental each hold is replaced before the bank drops it, and the l
 test('a refused renewal keeps the old hold until a new one is approved', async () => {
   const booking = await bookFrom(1, 15)
   await driveOff(world, booking)
-  await refuseHoldsAt(6.5)
+  await refuseHoldsAt(4.5)
   expect(await bookingRow(world, booking)).toMatchObject({
     depositState: 'needs_approval',
     depositHoldId: booking.depositHoldId,
   })
-  expect((await approve(booking)).body.depositDueAt).toBe(daysOn(13))
+  expect((await approve(booking)).body.depositDueAt).toBe(daysOn(9))
   expect((await moved(world)).slice(2)).toEqual(['hold 50000', 'release 50000'])
 })
 

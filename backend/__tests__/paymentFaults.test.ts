@@ -19,7 +19,7 @@ import { minutesOn, useWorld } from './support/world'
 const world = useWorld()
 const shop = useShop(world)
 
-const PAID = ['hold 50000', 'charge 33630']
+const PAID = ['charge 33630', 'hold 50000']
 
 const counts = async () => ({
   bookings: await world.db.$count(bookings),
@@ -110,11 +110,12 @@ describe('the server is killed', () => {
   )
 
   test.each(instants(14).slice(4))(
-    'at instant %i of a Confirm whose charge is declined: the hold is released',
+    'at instant %i of a Confirm whose hold is declined: the charge is given back',
     async (instant) => {
-      expect(await killedAt(instant, () => shop.confirm({ card: CARDS.holdsOnly }))).toBe(true)
+      world.sandbox.switches.decline = ['hold']
+      expect(await killedAt(instant, shop.confirm)).toBe(true)
       await letPass(world, 4)
-      expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
+      expect(await moved(world)).toEqual(['charge 33630', 'refund 33630'])
       expect(await counts()).toEqual({ bookings: 0, slots: 0, unsettled: 0 })
     },
   )
@@ -145,14 +146,14 @@ describe('the processor', () => {
     expect(send).toHaveBeenCalledTimes(2)
   })
 
-  test('never gets the charge: it is sent again under the same id', async () => {
+  test('never gets the hold: it is sent again under the same id', async () => {
     const real = world.deps.processor.send
     const send = jest
       .spyOn(world.deps.processor, 'send')
       .mockImplementationOnce(real)
       .mockRejectedValueOnce(new Error('timed out'))
     const { body } = await shop.confirm()
-    expect(send.mock.calls.map(([{ id }]) => id)).toEqual([body.depositHoldId, body.paymentId, body.paymentId])
+    expect(send.mock.calls.map(([{ id }]) => id)).toEqual([body.paymentId, body.depositHoldId, body.depositHoldId])
     expect(await moved(world)).toEqual(PAID)
   })
 
@@ -166,7 +167,7 @@ describe('the processor', () => {
 
   test('fails over a new card that a repeat of the request has meanwhile saved: the payment is not given up', async () => {
     const key = keyed()
-    world.sandbox.switches.timeOutAfter = ['hold']
+    world.sandbox.switches.timeOutAfter = ['charge']
     world.sandbox.switches.lookUpsFail = true
     let repeat
     jest.spyOn(world.deps.processor, 'saveCard').mockImplementationOnce(async () => {
@@ -238,7 +239,7 @@ describe('the processor', () => {
     expect(standing(world).paid).toBe(2280)
   })
 
-  test('approves a hold long after it was given up: staff are told', async () => {
+  test('approves a charge long after it was given up: staff are told', async () => {
     const real = world.deps.processor.send
     jest.spyOn(world.deps.processor, 'send').mockImplementationOnce(async (instruction) => {
       await letPass(world, 601)
@@ -248,14 +249,14 @@ describe('the processor', () => {
     expect(await openAlerts(world)).toEqual(['movement_contradicted'])
   })
 
-  test('approves the hold only after the reservation has lapsed: the charge is never sent', async () => {
+  test('approves the charge only after the reservation has lapsed: the hold is never sent', async () => {
     const real = world.deps.processor.send
     jest.spyOn(world.deps.processor, 'send').mockImplementationOnce((instruction) => {
       world.clock.set(new Date(minutesOn(10)), false)
       return real(instruction)
     })
     expect((await shop.confirm()).body.code).toBe('claim_lapsed')
-    expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
+    expect(await moved(world)).toEqual(['charge 33630', 'refund 33630'])
   })
 
   test('is so slow that a job takes the lease: still one booking and one charge', async () => {

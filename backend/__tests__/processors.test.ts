@@ -154,9 +154,10 @@ describe.each([
     const hold = await opening('hold', 500, 'challenged', { cardholder })
     const { reference, page } = await rig.processor.send(hold)
     const posted = await rig.answerChallenge(page, pass)
-    const completion = { ...hold, challengeReference: reference }
+    const completion = { ...hold, challengeReference: reference, verdict: rig.processor.readVerdict(posted, hold) }
+    expect(completion.verdict).toBe(pass ? 'passed' : 'failed')
     expect([moved(), await rig.processor.lookUp(completion)]).toEqual([[], 'absent'])
-    expect(await rig.processor.send(completion, { posted })).toEqual(outcome)
+    expect(await rig.processor.send(completion)).toEqual(outcome)
     expect([moved(), await rig.processor.lookUp(completion)]).toEqual([statement, outcome])
   })
 })
@@ -185,10 +186,64 @@ describe('PowerTranz in particular', () => {
     rig = await onPowerTranz()
   })
 
-  test('host trouble is left open, and the look-up decides', async () => {
+  test('host trouble with nothing to void is not taken for a clear decline', async () => {
     const charge = await opening('charge', 500, 'hostTrouble')
     await expect(rig.processor.send(charge)).rejects.toThrow('98')
-    expect(await rig.processor.lookUp(charge)).toEqual(DECLINED)
+    expect(await rig.processor.lookUp(charge)).toEqual({ ...DECLINED, unclear: 'unconfirmed' })
+  })
+
+  const takenInDoubt = async (code, kind = 'charge') => {
+    const instruction = await opening(kind, 500)
+    rig.switches.codeAfterTaking = code
+    await expect(rig.processor.send(instruction)).rejects.toThrow(code)
+    return instruction
+  }
+  const VOIDED = { ...DECLINED, unclear: 'voided' }
+
+  test.each(['06', '09', '68', '89', '91', '94', '96', '98', '99'])('code %s is voided, once', async (code) => {
+    const [charge, hold] = [await takenInDoubt(code), await takenInDoubt(code, 'hold')]
+    for (const instruction of [charge, hold, charge, hold]) {
+      expect(await rig.processor.lookUp(instruction)).toEqual(VOIDED)
+    }
+    expect(moved()).toEqual(['charge 500', 'hold 500', 'refund 500', 'release 500'])
+  })
+
+  test.each(['calls', 'answers'])('code 91 stays open while the %s of its void are lost', async (lost) => {
+    const charge = await takenInDoubt('91')
+    rig.lose(lost)
+    await expect(rig.processor.lookUp(charge)).rejects.toThrow()
+    rig.lose('nothing')
+    expect([await rig.processor.lookUp(charge), moved()]).toEqual([VOIDED, ['charge 500', 'refund 500']])
+  })
+
+  test('code 91 on a charge that has settled meanwhile is refunded, once', async () => {
+    const charge = await takenInDoubt('91')
+    rig.closeAll()
+    expect([await rig.processor.lookUp(charge), await rig.processor.lookUp(charge)]).toEqual([VOIDED, VOIDED])
+    expect(moved()).toEqual(['charge 500', 'refund 500'])
+  })
+
+  const withStatus = (AuthenticationStatus) => ({
+    IsoResponseCode: '3D0',
+    RiskManagement: { ThreeDSecure: { AuthenticationStatus } },
+  })
+
+  test.each([
+    [withStatus('Y'), 'passed'],
+    [withStatus('A'), 'attempted'],
+    [withStatus('U'), 'unavailable'],
+    [{ IsoResponseCode: '3D1' }, 'unavailable'],
+    [withStatus('N'), 'failed'],
+    [withStatus('R'), 'failed'],
+    [withStatus('C'), 'failed'],
+    [withStatus('constructor'), 'failed'],
+    [{ IsoResponseCode: '3D3' }, 'failed'],
+    [{ ...withStatus('Y'), TransactionIdentifier: 'another' }, 'unreported'],
+    [{ RiskManagement: 7 }, 'unreported'],
+    [{}, 'unreported'],
+  ])('the result %j is the verdict %s, in a form or as JSON', (result, verdict) => {
+    const posts = [{ Response: JSON.stringify(result) }, result]
+    expect(posts.map((posted) => rig.processor.readVerdict(posted, { id: 'one' }))).toEqual([verdict, verdict])
   })
 
   test.each(['nothing', 'answers'])('a partial approval is voided and declined, with %s lost', async (lost) => {

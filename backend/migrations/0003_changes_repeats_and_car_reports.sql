@@ -1,3 +1,12 @@
+CREATE TABLE "card_consents" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"attempt_id" text,
+	"card" jsonb NOT NULL,
+	"terms_version" text NOT NULL,
+	"given_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "help_reports" (
 	"id" text PRIMARY KEY NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "help_reports_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -22,6 +31,7 @@ CREATE TABLE "outcomes" (
 --> statement-breakpoint
 DROP INDEX "bookings_one_active";--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "user_id" text;--> statement-breakpoint
+ALTER TABLE "attempts" ADD COLUMN "challenged_step" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "waived" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "free_cancellation_over" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "times_late" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
@@ -59,9 +69,12 @@ ALTER TABLE "lock_commands" ADD COLUMN "by_staff" boolean DEFAULT false NOT NULL
 ALTER TABLE "lock_commands" ADD COLUMN "awaits_starter" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "inspections" ADD COLUMN "damage_asked" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "inspections" ADD COLUMN "revision" integer;--> statement-breakpoint
+ALTER TABLE "ledger_outcomes" ADD COLUMN "verdict" text;--> statement-breakpoint
 ALTER TABLE "stations" ADD COLUMN "bay_note" text;--> statement-breakpoint
+ALTER TABLE "card_consents" ADD CONSTRAINT "card_consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "help_reports" ADD CONSTRAINT "help_reports_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "help_reports" ADD CONSTRAINT "help_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "card_consents_user_id_given_at_index" ON "card_consents" USING btree ("user_id","given_at");--> statement-breakpoint
 CREATE INDEX "help_reports_booking_id_index" ON "help_reports" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "help_reports_user_id_index" ON "help_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "outcomes_created_at_index" ON "outcomes" USING btree ("created_at");--> statement-breakpoint

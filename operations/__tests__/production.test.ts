@@ -63,8 +63,8 @@ test('a car is rented through the real adapters, and the log and the photo folde
   const { tracker, renter, position } = await rentACar(server, fakes)
   expect(tracker.locked).toBe(false)
   expect(fakes.bank.statement()).toMatchObject([
-    { kind: 'hold', amount: 50_000 },
     { kind: 'charge', amount: 3420 },
+    { kind: 'hold', amount: 50_000 },
   ])
   await eventually(() => expect(fakes.mail.filter((mail) => mail.to === RENTER.email)).toHaveLength(4))
 

@@ -2,6 +2,7 @@ import { sum } from '@rental/rules'
 import { eq, isNull } from 'drizzle-orm'
 import { alerts } from '../../src/models/alerts'
 import { bookings } from '../../src/models/bookings'
+import { ledger, ledgerOutcomes } from '../../src/models/ledger'
 import { bookingForUpdate, updateBooking } from '../../src/queries/bookings'
 import { closeBooking } from '../../src/services/bookings/closing'
 import { settleBooking } from '../../src/services/payments/movements'
@@ -34,6 +35,19 @@ export const standing = (world, processor = world.sandbox) => {
     )
   return { paid: total('charge') - total('refund'), held: total('hold') - total('release') }
 }
+
+/** The ledger's settled rows, each with its 3-D Secure verdict, as `'charge made passed'` and so on. */
+export const verdicts = async (world) =>
+  (
+    await world.db
+      .select()
+      .from(ledger)
+      .innerJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
+      .orderBy(ledger.seq)
+  ).map(
+    ({ ledger: { kind }, ledger_outcomes: { succeeded, verdict } }) =>
+      `${kind} ${succeeded ? 'made' : 'refused'} ${verdict}`,
+  )
 
 export const bookingRow = async (world, { id }) =>
   (await world.db.select().from(bookings).where(eq(bookings.id, id)))[0]

@@ -3,15 +3,20 @@ import { randomBytes, randomUUID } from 'node:crypto'
 // What PowerTranz does with each call, from second-hand accounts of its API. GUESS marks what no account establishes.
 
 /**
- * From the gateway's list of test cards, but for the last. Any other number passes 3-D Secure unasked, and is approved.
+ * From the gateway's list of test cards, but for the last two. Any other number passes 3-D Secure unasked, and is
+ * approved. On `takenInDoubt` the bank takes the money, and its answer never reaches the gateway.
  */
 export const GATEWAY_CARDS = {
   frictionless: '4012000000020071',
   challenged: '4012000000020006',
   failsAuthentication: '4012000000020121',
+  rejected: '5100270000000072',
+  attempted: '4012000000020089',
+  no3ds: '4333333333332222',
   declined: '5555666666662222',
   hostTrouble: '4111111111119999',
   partlyApproved: '4000000000000101',
+  takenInDoubt: '4000000000000119',
 }
 
 export const CHALLENGE_PASSWORD = '3ds2'
@@ -22,12 +27,21 @@ const MESSAGES = {
   '05': 'Transaction is declined',
   10: 'Partial approval',
   12: 'Invalid transaction',
+  91: 'Issuer or switch inoperative',
   98: 'Host unreachable',
 }
 const ISSUER_CODES = {
   [GATEWAY_CARDS.declined]: '05',
   [GATEWAY_CARDS.hostTrouble]: '98',
   [GATEWAY_CARDS.partlyApproved]: '10',
+  [GATEWAY_CARDS.takenInDoubt]: '91',
+}
+const AUTHENTICATION_STATUSES = {
+  [GATEWAY_CARDS.failsAuthentication]: 'N',
+  [GATEWAY_CARDS.rejected]: 'R',
+  [GATEWAY_CARDS.attempted]: 'A',
+  [GATEWAY_CARDS.hostTrouble]: 'A',
+  [GATEWAY_CARDS.declined]: 'U',
 }
 const SPI_TOKEN_MS = 5 * 60_000
 
@@ -54,16 +68,17 @@ export const createBooks = (switches) => {
     TotalAmount: order.amount,
     CurrencyCode: '328',
   })
-  const hasMoney = (order) => ['00', '10'].includes(order?.code) && !order.voided
+  const hasMoney = (order) => order?.taken && !order.voided
 
   const authorise = (order, code = ISSUER_CODES[order.pan] ?? '00') => {
-    order.code = code
+    order.taken = ['00', '10', '91'].includes(code)
+    order.code = (code === '00' && switches.codeAfterTaking) || code
     if (hasMoney(order)) {
       order.amount = code === '10' ? Math.floor(order.amount / 2) : order.amount
       order.captured = order.type === 'sale' ? order.amount : 0
       note(order.type === 'sale' ? 'charge' : 'hold', order.amount, order)
     }
-    return { ...echo(order), ...coded(code) }
+    return { ...echo(order), ...coded(order.code) }
   }
 
   const invalidField = (body, spi) =>
@@ -72,7 +87,8 @@ export const createBooks = (switches) => {
       TotalAmount: typeof body.TotalAmount === 'number' && body.TotalAmount > 0,
       CurrencyCode: body.CurrencyCode === '328',
       Token: cards.has(body.Source?.Token),
-      ThreeDSecure: body.ThreeDSecure === spi,
+      // GUESS: how an account that demands 3-D Secure refuses a call without it.
+      ThreeDSecure: body.ThreeDSecure === spi && (spi || !switches.demand3ds),
       MerchantResponseUrl: !spi || body.ExtendedData?.MerchantResponseUrl,
       CardholderName: !spi || /^.{2,45}$/.test(body.Source?.CardholderName ?? ''),
       PhoneNumber: !spi || /^\d+$/.test(body.BillingAddress?.PhoneNumber),
@@ -90,7 +106,13 @@ export const createBooks = (switches) => {
     }
   }
 
+  // GUESS: a bank heeds "no challenge wanted", unless the switch says that it does not.
+  const asksPassword = ({ pan, request }) =>
+    pan === GATEWAY_CARDS.challenged &&
+    (switches.challengeEveryStep || request.ExtendedData.ThreeDSecure?.ChallengeIndicator !== '02')
+
   return {
+    asksPassword,
     statement,
     orders,
     bySpiToken,
@@ -120,6 +142,7 @@ export const createBooks = (switches) => {
         type,
         amount: body.TotalAmount,
         pan: cards.get(body.Source.Token),
+        request: { ...body, Source: undefined },
         code: 'SP4',
         captured: 0,
         credited: 0,
@@ -143,16 +166,15 @@ export const createBooks = (switches) => {
     },
 
     authenticate(order, password) {
-      const passed =
-        order.pan === GATEWAY_CARDS.challenged
-          ? password === CHALLENGE_PASSWORD
-          : order.pan !== GATEWAY_CARDS.failsAuthentication
-      Object.assign(order, { authenticated: passed, code: order.completed ? order.code : '3D0' })
+      const guessed = asksPassword(order) && password !== CHALLENGE_PASSWORD
+      const status = guessed ? 'N' : (AUTHENTICATION_STATUSES[order.pan] ?? 'Y')
+      const code = order.pan === GATEWAY_CARDS.no3ds ? '3D1' : '3D0'
+      Object.assign(order, { authenticated: !['N', 'R'].includes(status), code: order.completed ? order.code : code })
       return {
         ...echo(order),
         Approved: false,
-        IsoResponseCode: '3D0',
-        RiskManagement: { ThreeDSecure: { AuthenticationStatus: passed ? 'Y' : 'N' } },
+        IsoResponseCode: code,
+        ...(code === '3D0' && { RiskManagement: { ThreeDSecure: { AuthenticationStatus: status } } }),
       }
     },
 

@@ -2,7 +2,7 @@ import express from 'express'
 import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
-import { CHALLENGE_PASSWORD, createBooks, GATEWAY_CARDS } from './powerTranzBooks'
+import { CHALLENGE_PASSWORD, createBooks } from './powerTranzBooks'
 
 export const MERCHANT = { merchantId: '88800001', password: 'a gateway password' }
 
@@ -46,6 +46,11 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
     loseLookUps: 0,
     /** A lost call gets silence until the caller gives up, where it would have had its connection cut. */
     silent: false,
+    /** The kind of merchant account that refuses every hold and charge without 3-D Secure. */
+    demand3ds: false,
+    challengeEveryStep: false,
+    /** The code, such as 91, that is answered and recorded for a hold or charge that the bank did make. */
+    codeAfterTaking: null,
     refuseTokenCharges: false,
     refuseEarlyRefunds: false,
     /** Fields that replace those of each answer. */
@@ -105,7 +110,7 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
   app.post('/api/spi/Conductor', ({ body: { SpiToken, Password } }, response) => {
     const order = books.bySpiToken.get(SpiToken)
     response.send(
-      order.pan === GATEWAY_CARDS.challenged && Password === undefined
+      books.asksPassword(order) && Password === undefined
         ? formPage(conductor, { SpiToken, Password: '' }, false)
         : formPage(order.returnUrl, {
             Response: JSON.stringify(books.authenticate(order, Password)),
@@ -132,6 +137,8 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
     /** How often each switch has struck. */
     mishaps,
     statement: () => books.statement,
+    /** The body of each hold and charge, without the card. */
+    requests: () => [...books.orders.values()].map(({ request }) => request),
     closeAll: books.closeAll,
     stop() {
       server.close()

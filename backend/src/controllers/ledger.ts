@@ -23,6 +23,7 @@ const COLUMNS = [
   'booking',
   'movement',
   'message',
+  'verdict',
 ] as const
 
 async function* csvChunks(context: Context, from: Date, until: Date) {

@@ -1,14 +1,19 @@
 import type { api } from '@rental/contract'
+import { looksLikeCard } from '@rental/rules'
+import { t } from '../lang/i18n'
 import { findAttemptByKey } from '../queries/attempts'
 import { countOpenBookings } from '../queries/bookings'
-import { saveCard } from '../queries/users'
+import { deleteCardConsent } from '../queries/cardConsents'
+import { saveCard, userForUpdate } from '../queries/users'
+import { commitThenRefuse } from '../services/accounts/throttles'
 import { getMe } from '../services/accounts/users'
 import { challengeUrlOf } from '../services/payments/attempts'
 import { proposeBalancePayment } from '../services/payments/balances'
 import { summariseCard, tokenise } from '../services/payments/cards'
+import { cardLimitRefusal, listRecentCardTries, recordCardConsent } from '../services/payments/newCards'
 import type { PaymentRequest } from '../services/payments/opening'
 import { pay } from '../services/payments/pay'
-import { conflict, notFound } from '../utils/refusal'
+import { conflict, notFound, type Refusal } from '../utils/refusal'
 import type { Controller } from './controller'
 
 export const showAttempt: Controller<typeof api.paymentAttempt> = async (deps, caller, { params }) => {
@@ -16,10 +21,10 @@ export const showAttempt: Controller<typeof api.paymentAttempt> = async (deps, c
   if (!attempt) {
     throw notFound()
   }
-  const { id, state, intent, refusal } = attempt
+  const { id, state, intent, refusal, challengedStep } = attempt
   return {
     state,
-    challengeUrl: state === 'challenge' ? challengeUrlOf(deps, id) : null,
+    challengeUrl: state === 'challenge' ? challengeUrlOf(deps, id, challengedStep) : null,
     bookingId: state === 'succeeded' && intent ? intent.bookingId : null,
     refusal: refusal?.body ?? null,
   }
@@ -38,8 +43,28 @@ export const payBalance: Controller<typeof api.payBalance> = (deps, caller, { bo
 
 export const replaceCard: Controller<typeof api.replaceCard> = async (deps, caller, { body }) => {
   const card = summariseCard(deps, body.card)
-  const token = await tokenise(deps, body.card)
-  await saveCard(deps, { userId: caller.id, card, token })
+  const consentId = await commitThenRefuse(deps, async (tx) => {
+    const user = await userForUpdate(tx, caller.id)
+    if (user.status !== 'approved') {
+      throw conflict('not_approved', { message: t('payments.cardNeedsApproval') })
+    }
+    const recent = await listRecentCardTries(tx, user.id)
+    // Retyping the saved card mends a token that the processor has lost. Once a day is enough for that.
+    if (looksLikeCard(card, user.card) && recent.length > 0) {
+      return null
+    }
+    return (await cardLimitRefusal(tx, user.id, card, recent)) ?? recordCardConsent(tx, user.id, card, null)
+  })
+  if (consentId) {
+    const token = await tokenise(deps, body.card).catch(async (refusal: Refusal) => {
+      // A failure of ours does not count against the renter.
+      if (refusal.body.code === 'processor_unavailable') {
+        await deleteCardConsent(deps, consentId)
+      }
+      throw refusal
+    })
+    await saveCard(deps, { userId: caller.id, card, token })
+  }
   return getMe(deps, caller.id)
 }
 

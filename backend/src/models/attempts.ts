@@ -1,7 +1,7 @@
 import type { RefusalBody, SavedCard } from '@rental/contract'
 import { ATTEMPT_STATES, OPEN_ATTEMPT_STATES, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
-import { index, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core'
+import { index, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core'
 import { id, instant } from './columns'
 import { users } from './users'
 
@@ -58,6 +58,8 @@ export const attempts = pgTable(
     /** Null if it was refused from the start. */
     intent: jsonb().$type<Intent>(),
     steps: jsonb().$type<Step[]>().notNull(),
+    /** The place in `steps` of the one that was challenged last. */
+    challengedStep: integer().notNull().default(0),
     /** A new card, which is saved if the attempt succeeds. */
     card: jsonb().$type<SavedCard>(),
     refusal: jsonb().$type<{ status: number; body: RefusalBody }>(),

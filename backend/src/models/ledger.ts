@@ -1,4 +1,4 @@
-import { MOVEMENT_KINDS, MOVEMENT_PURPOSES, type MovementState } from '@rental/rules'
+import { MOVEMENT_KINDS, MOVEMENT_PURPOSES, VERDICTS, type MovementState } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, money, sequence } from './columns'
@@ -30,6 +30,8 @@ export const ledgerOutcomes = pgTable('ledger_outcomes', {
   succeeded: boolean().notNull(),
   message: text(),
   settledAt: instant().notNull(),
+  /** Null if the renter did not come back from 3-D Secure, or was never sent there. */
+  verdict: text({ enum: VERDICTS }),
 })
 
 /** For a query of `ledger` that is left-joined to its outcomes. */

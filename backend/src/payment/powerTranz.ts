@@ -1,6 +1,27 @@
 import { randomUUID } from 'node:crypto'
 import { t } from '../lang/i18n'
-import { connectPowerTranz, DEFAULT_TIMEOUT_MS, type Answer, type PowerTranzOptions } from './powerTranzWire'
+import {
+  AWAITING_COMPLETION_CODES,
+  CLOSED_ERROR,
+  CODE,
+  declinedBy,
+  DOUBTFUL_CODES,
+  GYD,
+  hasError,
+  isApproved,
+  isVoided,
+  requireDecline,
+  requireMatch,
+  unknown,
+  verdictOf,
+} from './powerTranzAnswers'
+import {
+  connectPowerTranz,
+  DEFAULT_TIMEOUT_MS,
+  readPosted,
+  type Answer,
+  type PowerTranzOptions,
+} from './powerTranzWire'
 import {
   APPROVED,
   type CardProcessor,
@@ -10,59 +31,18 @@ import {
   type TransientData,
 } from './processor'
 
-const GYD = '328'
-const TRANSACTION_TYPES = { hold: 1, charge: 2 }
 const FULL_SCREEN = 5
 const LONGEST_NAME = 45
+const CHALLENGE = { noPreference: '01', notWanted: '02' }
 
-const CODE = { approved: '00', inProgress: '09', partlyApproved: '10', started: 'SP4', tokenised: 'TK0' }
-/** Host or issuer trouble, after which money may have moved all the same. */
-const DOUBTFUL_CODES = ['06', '09', '68', '89', '91', '94', '96', '98', '99']
-const AWAITING_COMPLETION_CODES = ['SP4', 'SP1', '3D0', '3D1', '3D3']
-const DUPLICATE_ERRORS = ['387', '787', '788']
-const CLOSED_ERROR = '386'
-
-const hasError = (answer: Answer, codes: string[]) => answer.errors?.some(({ code }) => codes.includes(code)) ?? false
-
-const isApproved = (answer: Answer) => answer.approved === true && answer.isoresponsecode === CODE.approved
-
-// A date that was never set may read as the year 1.
-const isVoided = ({ ordersummary }: Answer) => (ordersummary?.voiddatetime ?? '') > '1900'
-
-const unknown = ({ isoresponsecode, errors }: Answer) =>
-  new Error(
-    `PowerTranz left the outcome open: ${[isoresponsecode, ...(errors?.map(({ code }) => code) ?? [])].join(' ')}`,
-  )
-
-const declinedBy = ({ errors, responsemessage }: Answer): Declined => ({
+const calledOff = (unclear: Declined['unclear']): Declined => ({
   result: 'declined',
-  message: errors?.[0]?.message || responsemessage || t('refusals.card_declined'),
+  message: t('payments.noClearAnswer'),
+  unclear,
 })
 
-/** For an answer that is not an approval. */
-const requireDecline = (answer: Answer) => {
-  const code = answer.isoresponsecode
-  const refused = code ? ![CODE.approved, ...DOUBTFUL_CODES].includes(code) : Boolean(answer.errors?.length)
-  if (!refused || answer.approved || hasError(answer, DUPLICATE_ERRORS)) {
-    throw unknown(answer)
-  }
-  return declinedBy(answer)
-}
-
-const requireMatch = (answer: Answer, { id, kind, amount }: Instruction) => {
-  const matches =
-    answer.transactionidentifier?.toLowerCase() === id &&
-    answer.transactiontype === TRANSACTION_TYPES[kind === 'hold' ? 'hold' : 'charge'] &&
-    answer.totalamount === amount &&
-    answer.currencycode === GYD
-  if (!matches) {
-    throw new Error('PowerTranz approved something other than what was asked')
-  }
-  return APPROVED
-}
-
 const openingRequest = (
-  { id, amount, token, cardholder }: Instruction,
+  { id, amount, token, cardholder, storesCard = false }: Instruction,
   { cvv }: TransientData,
   challenged: boolean,
 ) => ({
@@ -71,14 +51,18 @@ const openingRequest = (
   TotalAmount: amount,
   CurrencyCode: GYD,
   ThreeDSecure: challenged,
-  CardOnFile: !challenged,
+  RecurringInitial: storesCard,
+  CardOnFile: !storesCard,
   Source: { Token: token, CardCvv: cvv, CardholderName: cardholder?.name.slice(0, LONGEST_NAME) },
   ...(cardholder &&
     challenged && {
       BillingAddress: { EmailAddress: cardholder.email, PhoneNumber: cardholder.phone.replace('+', '') },
       ExtendedData: {
         MerchantResponseUrl: cardholder.returnUrl,
-        ThreeDSecure: { ChallengeWindowSize: FULL_SCREEN, ChallengeIndicator: '01' },
+        ThreeDSecure: {
+          ChallengeWindowSize: FULL_SCREEN,
+          ChallengeIndicator: cardholder.justSeen ? CHALLENGE.notWanted : CHALLENGE.noPreference,
+        },
       },
     }),
 })
@@ -99,6 +83,28 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
       throw unknown(record)
     }
     return { result: 'declined', message: t('payments.partlyApproved') }
+  }
+
+  const makeRefund = (id: string, amount: number) =>
+    gateway.post('/refund', { TransactionIdentifier: id, TotalAmount: amount, CurrencyCode: GYD, Refund: true })
+
+  /** For a record that is as unclear as its answer was. Only undoing it makes the outcome certain. */
+  const callOff = async (id: string, record: Answer): Promise<Declined> => {
+    const taken = record.ordersummary?.totalcaptureamount ?? 0
+    const refunded = taken > 0 && (record.ordersummary?.totalcreditamount ?? 0) >= taken
+    if (refunded) {
+      return calledOff('voided')
+    }
+    const answer = await makeVoid(id)
+    const settled = taken > 0 && hasError(answer, [CLOSED_ERROR])
+    if (isApproved(settled ? await makeRefund(id, taken) : answer)) {
+      return calledOff('voided')
+    }
+    if (taken > 0 || record.isoresponsecode === CODE.inProgress) {
+      throw unknown(record)
+    }
+    requireDecline(answer)
+    return calledOff('unconfirmed')
   }
 
   const open = async (instruction: Instruction, transient: TransientData) => {
@@ -122,9 +128,8 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
     { kind, amount }: Instruction,
     original: NonNullable<Instruction['original']>,
   ): Promise<Outcome> => {
-    const request = { TransactionIdentifier: original.id, TotalAmount: amount }
     if (kind === 'capture') {
-      const answer = await gateway.post('/capture', request)
+      const answer = await gateway.post('/capture', { TransactionIdentifier: original.id, TotalAmount: amount })
       return isApproved(answer) ? APPROVED : requireDecline(answer)
     }
     // Until the bank settles a charge, voiding it is the sure way to give all of it back.
@@ -136,13 +141,13 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
         return outcome
       }
     }
-    const answer = await gateway.post('/refund', { ...request, CurrencyCode: GYD, Refund: true })
+    const answer = await makeRefund(original.id, amount)
     return isApproved(answer) ? APPROVED : requireDecline(answer)
   }
 
   const lookUpOpening = async (instruction: Instruction, record: Answer) => {
     const code = record.isoresponsecode
-    if (!code || code === CODE.inProgress) {
+    if (!code) {
       throw unknown(record)
     }
     if (AWAITING_COMPLETION_CODES.includes(code)) {
@@ -150,6 +155,12 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
     }
     if (code === CODE.partlyApproved) {
       return undoPartialApproval(instruction.id, record)
+    }
+    if (isVoided(record)) {
+      return calledOff('voided')
+    }
+    if (DOUBTFUL_CODES.includes(code)) {
+      return callOff(instruction.id, record)
     }
     return code === CODE.approved ? requireMatch(record, instruction) : declinedBy(record)
   }
@@ -166,6 +177,7 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
         CurrencyCode: GYD,
         ThreeDSecure: false,
         Tokenize: true,
+        RecurringInitial: true,
         Source: {
           CardPan: number,
           CardCvv: cvv,
@@ -184,6 +196,12 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
 
     send: (instruction, transient = {}) =>
       instruction.original ? followUp(instruction, instruction.original) : open(instruction, transient),
+
+    readVerdict(posted, { id }) {
+      const result = readPosted(posted)
+      const isAnother = result.transactionidentifier && result.transactionidentifier.toLowerCase() !== id
+      return isAnother ? 'unreported' : verdictOf(result)
+    },
 
     async lookUp(instruction) {
       const { id, kind, amount, original } = instruction

@@ -28,6 +28,7 @@ const answerShape = z.object({
   pantoken: text,
   spitoken: text,
   redirectdata: text,
+  riskmanagement: z.object({ threedsecure: z.object({ authenticationstatus: text }).nullish() }).nullish(),
   errors: z.array(z.object({ code: z.coerce.string(), message: text })).nullish(),
   ordersummary: z.object({ totalcaptureamount: figure, totalcreditamount: figure, voiddatetime: text }).nullish(),
 })
@@ -46,6 +47,15 @@ const read = (body: string) => {
   } catch {
     // The parser's own message would quote the body.
     throw new Error('PowerTranz gave an answer that could not be read')
+  }
+}
+
+/** The result that the browser brings back: a form's field `Response`, or else the whole body. Empty if unreadable. */
+export const readPosted = (posted: Record<string, unknown>): Answer => {
+  try {
+    return read(typeof posted.Response === 'string' ? posted.Response : JSON.stringify(posted))
+  } catch {
+    return {}
   }
 }
 

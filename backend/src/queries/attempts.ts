@@ -80,6 +80,10 @@ const updateState = prepared('set_attempt_state', (db, { id, state }: Placeholde
 export const setAttemptState = (tx: TransactionScope, { id }: AttemptRow, state: AttemptState) =>
   updateState(tx, { id, state })
 
+export const setAttemptChallenged = async ({ db }: TransactionScope, { id }: AttemptRow, challengedStep: number) => {
+  await db.update(attempts).set({ state: 'challenge', challengedStep }).where(eq(attempts.id, id))
+}
+
 export const setAttemptRefused = async ({ db }: TransactionScope, { id }: AttemptRow, { status, body }: Refusal) => {
   await db.update(attempts).set({ state: 'refused', refusal: { status, body } }).where(eq(attempts.id, id))
 }

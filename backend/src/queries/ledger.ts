@@ -25,19 +25,20 @@ export const insertMovement = prepared('insert_movement', (db, movement: Placeho
     .values({ id, bookingId, attemptId, instruction, lease, dueAt, sentAt })
 })
 
-type NewOutcome = typeof ledgerOutcomes.$inferSelect & { lease: number | null }
+type NewOutcome = Omit<typeof ledgerOutcomes.$inferSelect, 'verdict'> & { lease: number | null }
 
 const settleMovement = prepared('insert_outcome', (db, args: Placeholders<NewOutcome>) => {
   const sameLease = sql`${unsettled.lease} = coalesce(${args.lease}, ${unsettled.lease})`
   const settled = db
     .delete(unsettled)
     .where(and(eq(unsettled.id, args.movementId), sameLease))
-    .returning({ id: unsettled.id })
+    .returning({ id: unsettled.id, instruction: unsettled.instruction })
   return db
     .with(db.$with('settled').as(settled))
     .insert(ledgerOutcomes)
     .select(
-      sql`select id, ${args.succeeded}::boolean, ${args.message}::text, ${args.settledAt}::timestamptz from settled`,
+      sql`select id, ${args.succeeded}::boolean, ${args.message}::text, ${args.settledAt}::timestamptz,
+        instruction ->> 'verdict' from settled`,
     )
     .returning({ id: ledgerOutcomes.movementId })
 })
@@ -87,6 +88,7 @@ export const listLedgerForExport = ({ db }: DbScope, after: LedgerPosition, unti
       booking: bookings.id,
       movement: ledger.id,
       message: ledgerOutcomes.message,
+      verdict: ledgerOutcomes.verdict,
     })
     .from(ledger)
     .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))

@@ -1,3 +1,4 @@
+import type { Verdict } from '@rental/rules'
 import { and, eq, inArray, isNull, lte, or, sql } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
@@ -5,7 +6,7 @@ import { attempts } from '../models/attempts'
 import { bookings } from '../models/bookings'
 import { unsettled } from '../models/ledger'
 import type { Challenge, Instruction } from '../payment/processor'
-import { first, hasRows } from '../utils/rows'
+import { first, found, hasRows } from '../utils/rows'
 
 /** A movement that has no outcome yet, as it stood when it was written or leased. */
 export interface Movement extends Omit<typeof unsettled.$inferSelect, 'instruction' | 'challengePage'> {
@@ -103,18 +104,24 @@ export const pauseForChallenge = async (
 }
 
 export const findMovementAtChallenge = async ({ db }: DbScope, ofAttemptId: string) =>
-  first(await db.select({ id, page: unsettled.challengePage }).from(unsettled).where(atChallenge(ofAttemptId)))
+  first(
+    await db.select({ id, instruction, page: unsettled.challengePage }).from(unsettled).where(atChallenge(ofAttemptId)),
+  )
 
-export const leaseAfterChallenge = (
+/** The verdict is stored with the instruction, so that it reaches the ledger whichever process settles that. */
+export const leaseAfterChallenge = async (
   { db }: TransactionScope,
   ofAttemptId: string,
+  verdict: Verdict,
   times: LeaseTimes,
-): Promise<Movement[]> =>
-  db
-    .update(unsettled)
-    .set({ ...times, lease: nextLease })
-    .where(atChallenge(ofAttemptId))
-    .returning(movementFields)
+) =>
+  found<Movement>(
+    await db
+      .update(unsettled)
+      .set({ ...times, lease: nextLease, instruction: sql`${instruction} || ${JSON.stringify({ verdict })}::jsonb` })
+      .where(atChallenge(ofAttemptId))
+      .returning(movementFields),
+  )
 
 /** False, with nothing changed, if someone has taken a newer lease. */
 export const updateLeasedMovement = async (

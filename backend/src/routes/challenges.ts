@@ -1,5 +1,6 @@
 import { id } from '@rental/contract'
 import express, { Router, type Request, type RequestHandler } from 'express'
+import * as z from 'zod'
 import * as challenges from '../controllers/challenges'
 import type { Dependencies } from '../services/dependencies'
 import { CHALLENGE_PATH } from '../services/payments/attempts'
@@ -14,8 +15,12 @@ const asForeignPage: RequestHandler = (_request, response, next) => {
   next()
 }
 
-const attemptIdOf = ({ params }: Request) => {
-  const { data } = id.safeParse(params.id)
+const PATH = `${CHALLENGE_PATH}/:id{/:step}`
+
+const pathParams = z.object({ id, step: z.coerce.number().int().min(0).default(0) })
+
+const challengeOf = ({ params }: Request) => {
+  const { data } = pathParams.safeParse(params)
   if (!data) {
     throw notFound()
   }
@@ -25,9 +30,9 @@ const attemptIdOf = ({ params }: Request) => {
 /** The pages that a browser passes through in 3-D Secure. */
 export const challengePages = (deps: Dependencies) =>
   Router()
-    .get(`${CHALLENGE_PATH}/:id`, asForeignPage, async (request, response) => {
-      response.send(await challenges.show(deps, attemptIdOf(request)))
+    .get(PATH, asForeignPage, async (request, response) => {
+      response.send(await challenges.show(deps, challengeOf(request)))
     })
-    .post(`${CHALLENGE_PATH}/:id`, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
-      response.send(await challenges.finish(deps, attemptIdOf(request), request.body ?? {}))
+    .post(PATH, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
+      response.send(await challenges.finish(deps, challengeOf(request), request.body ?? {}))
     })

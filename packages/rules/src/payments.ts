@@ -28,3 +28,40 @@ export const cardExpiresBefore = (expiry: string, { holdAt, endAt }: { holdAt: I
   }
   return cardExpired(expiry, endAt) ? 'end' : null
 }
+
+/** Refused or newly saved, for one account in 24 hours. */
+export const NEW_CARDS_PER_DAY = 10
+
+interface CardSummary {
+  brand: string
+  last4: string
+  expiry: string
+}
+
+const labelOf = ({ brand, last4, expiry }: CardSummary) => `${brand} ${last4} ${expiry}`
+
+/** The number is kept nowhere, so this is all that can be compared. */
+export const looksLikeCard = (one: CardSummary, other: CardSummary | null) =>
+  other !== null && labelOf(one) === labelOf(other)
+
+export interface CardTry {
+  card: CardSummary
+  /** The card was refused or saved, as opposed to left at 3-D Secure or lost in a failure of ours. */
+  decided: boolean
+}
+
+/** Each decided try counts. A card with none counts once, as the bank's page alone tells a thief that it is real. */
+export const mayTryCard = (card: CardSummary, recent: CardTry[]) => {
+  const tries = [...recent, { card, decided: true }]
+  const decided = tries.filter((each) => each.decided)
+  const cardsIn = (some: CardTry[]) => new Set(some.map((each) => labelOf(each.card))).size
+  return decided.length + cardsIn(tries) - cardsIn(decided) <= NEW_CARDS_PER_DAY
+}
+
+/**
+ * What the bank made of the renter at 3-D Secure. `attempted`: the card's scheme answered for the bank. `unavailable`:
+ * the card has no 3-D Secure, or it was down. `unreported`: the browser came back without a result.
+ */
+export const VERDICTS = ['passed', 'attempted', 'unavailable', 'unreported', 'failed'] as const
+
+export type Verdict = (typeof VERDICTS)[number]

@@ -28,6 +28,16 @@ export const texts = {
   nothingOwed: 'You have no balance due.',
   refundTooLarge: 'At most %{amount} can be refunded.',
   abandoned: 'Not completed.',
+  noClearAnswer: 'The bank gave no clear answer, so it was called off.',
+  calledOff:
+    'We could not complete the payment, so nothing was bought. Anything that your bank took is being given back. Try again.',
+  depositRefused: 'Your bank would not hold the deposit, so what you paid is being given back. %{reason}',
+  notAuthenticated: 'Your bank could not confirm that it was you.',
+  otherPayment: 'Another payment of yours is still going through, so this one was not made. Try again in a moment.',
+  replaced:
+    'You began another payment, so this one was called off. Anything that your bank set aside is being given back.',
+  cardNeedsApproval: 'You can save a card once your account is approved.',
+  tooManyCards: 'Too many cards were tried on this account. A saved card still works, or try again tomorrow.',
   partlyApproved: 'Your bank approved only part of the amount, so nothing was taken. Try another card.',
   vat: 'VAT %{percent}%',
   fields: {
@@ -97,6 +107,11 @@ export const texts = {
   alerts: {
     holdRefused: "A deposit hold of %{amount} was refused. The renter's approval has been asked for.",
     stuck: 'A %{kind} of %{amount} has not gone through, and is being tried again. Its id at the processor is %{id}.',
+    cardTesting: 'An account tried more than %{limit} new cards in a day, and may be testing stolen ones.',
+    unconfirmed:
+      'The bank gave no clear answer to a %{kind} of %{amount}, and the processor found nothing to void. Check that nothing was taken. Its id at the processor is %{id}.',
+    voided:
+      'A %{kind} of %{amount} was voided after it had been recorded as made. Collect it by hand. Its id at the processor is %{id}.',
     contradicted:
       'The processor approved a %{kind} of %{amount} after it had been given up. Reverse it by hand. Its id at the processor is %{id}.',
   },

@@ -13,7 +13,7 @@ import { writeOutcome, writePlannedMovements } from './ledger'
 /** What a payment is for, what it takes from the card, and the slot that it reserves meanwhile. */
 export interface Proposal {
   intent: Intent
-  /** Those with no amount are left out. */
+  /** Those with no amount are left out, and charges go before holds. */
   steps: Omit<Step, 'id'>[]
   reservation?: Omit<Parameters<typeof insertReservation>[1], 'id'>
 }
@@ -23,9 +23,12 @@ export const ABANDONED: Declined = { result: 'declined', message: t('payments.ab
 
 export const CHALLENGE_PATH = '/payment-challenges'
 
-/** The id is known only to the renter, and stands in for their token in the bank's browser. */
-export const challengeUrlOf = ({ settings }: Context, attemptId: string) =>
-  `${settings.publicUrl}${CHALLENGE_PATH}/${attemptId}`
+/** Each step has its own. The id is known only to the renter, and stands in for their token in the bank's browser. */
+export const challengeUrlOf = ({ settings }: Context, attemptId: string, step: number) =>
+  `${settings.publicUrl}${CHALLENGE_PATH}/${attemptId}${step === 0 ? '' : `/${step}`}`
+
+export const stepIndexOf = ({ steps }: AttemptRow, movement: Movement) =>
+  steps.findIndex(({ id }) => id === movement.id)
 
 export const bookingIdsOf = (attempt: AttemptRow) => [...new Set(attempt.steps.map((step) => step.bookingId))]
 

@@ -17,7 +17,7 @@ export const summariseCard = ({ clock }: Context, { number, expiry }: CardDetail
 
 export const cardDeclined = (message: string) => refuse(402, 'card_declined', { message })
 
-export const processorUnavailable = () => refuse(503, 'processor_unavailable')
+export const processorUnavailable = (message?: string) => refuse(503, 'processor_unavailable', { message })
 
 /** Swaps a card for the processor's token. No money moves, so an answer that never comes is simply a refusal. */
 export const tokenise = async ({ processor, log }: Dependencies, card: CardDetails) => {

@@ -2,20 +2,22 @@ import { formatMoney } from '@rental/rules'
 import { pipelined } from '../../db/pipelined'
 import { t } from '../../lang/i18n'
 import type { Challenge, Outcome } from '../../payment/processor'
-import { findAttemptForUpdate, setAttemptState } from '../../queries/attempts'
+import { findAttemptForUpdate, setAttemptChallenged } from '../../queries/attempts'
 import { bookingForUpdate } from '../../queries/bookings'
 import { listLedgerEntries } from '../../queries/ledger'
 import { pauseForChallenge, type Movement } from '../../queries/unsettled'
 import type { Transaction } from '../dependencies'
 import { alertStaff, withdrawAlert } from '../office/alerts'
-import { ABANDONED } from './attempts'
+import { ABANDONED, stepIndexOf } from './attempts'
 import { adoptHold, askForDepositApproval, awaitsHold } from './deposits'
 import { FIRST_LEASE } from './leases'
 import { writeOutcome } from './ledger'
 import { reconcile } from './reconcile'
 import { advanceAttempt, type FollowUp } from './steps'
 
-const alertAbout = (trouble: 'stuck' | 'contradicted', { id, instruction, attemptId, bookingId }: Movement) => ({
+type Trouble = 'stuck' | 'contradicted' | 'unconfirmed' | 'voided'
+
+const alertAbout = (trouble: Trouble, { id, instruction, attemptId, bookingId }: Movement) => ({
   kind: `movement_${trouble}`,
   subject: id,
   // An attempt's booking may never have come to exist.
@@ -33,17 +35,23 @@ export const reportStuck = (tx: Transaction, movement: Movement) => alertStaff(t
 const recordOutcome = async (tx: Transaction, movement: Movement, outcome: Outcome) => {
   // The processor's answer is true whoever got it. Giving up is our own decision, so it needs the current lease.
   const leaseNeeded = outcome === ABANDONED ? movement.lease : null
+  const unclear = outcome.result === 'declined' && outcome.unclear
   if (await writeOutcome(tx, movement.id, outcome, leaseNeeded)) {
     if (movement.lease > FIRST_LEASE) {
       await withdrawAlert(tx, alertAbout('stuck', movement))
     }
+    if (unclear === 'unconfirmed') {
+      await alertStaff(tx, alertAbout('unconfirmed', movement))
+    }
     return true
   }
-  if (outcome.result === 'approved') {
-    const recorded = (await listLedgerEntries(tx, movement.bookingId)).find(({ id }) => id === movement.id)
-    if (recorded?.state === 'failed') {
-      await alertStaff(tx, alertAbout('contradicted', movement))
-    }
+  const entries = await listLedgerEntries(tx, movement.bookingId)
+  const recorded = entries.find(({ id }) => id === movement.id)
+  const undoneInLedger = entries.some(({ parentId }) => parentId === movement.id)
+  if (outcome.result === 'approved' && recorded?.state === 'failed') {
+    await alertStaff(tx, alertAbout('contradicted', movement))
+  } else if (unclear === 'voided' && recorded?.state === 'succeeded' && !undoneInLedger) {
+    await alertStaff(tx, alertAbout('voided', movement))
   }
   return false
 }
@@ -55,7 +63,7 @@ const startChallenge = async (tx: Transaction, movement: Movement, attemptId: st
     return false
   }
   if (await pauseForChallenge(tx, movement, challenge)) {
-    await setAttemptState(tx, attempt, 'challenge')
+    await setAttemptChallenged(tx, attempt, stepIndexOf(attempt, movement))
   }
   return true
 }

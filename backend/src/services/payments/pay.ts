@@ -71,7 +71,7 @@ export const pay = async <Reply>(
     return reply(attempt.intent.bookingId)
   }
   if (attempt?.state === 'challenge') {
-    return new Accepted({ challengeUrl: challengeUrlOf(deps, id) })
+    return new Accepted({ challengeUrl: challengeUrlOf(deps, id, attempt.challengedStep) })
   }
   throw attempt?.refusal ? new Refusal(attempt.refusal.status, attempt.refusal.body) : conflict('in_progress')
 }

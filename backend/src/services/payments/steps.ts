@@ -1,20 +1,20 @@
 import { attemptLapsed, isAttemptOpen } from '@rental/rules'
-import type { Intent, Step } from '../../models/attempts'
-import type { Instruction, Outcome } from '../../payment/processor'
+import { t } from '../../lang/i18n'
+import type { Intent } from '../../models/attempts'
+import type { Cardholder, Declined, Instruction, Outcome } from '../../payment/processor'
 import type { Attempt } from '../../queries/attempts'
 import type { Movement } from '../../queries/unsettled'
 import { saveCard } from '../../queries/users'
 import { Refusal } from '../../utils/refusal'
+import { confirmChange } from '../bookings/changes'
 import { confirmBooking } from '../bookings/creation'
 import { confirmExtension } from '../bookings/extension'
 import type { Transaction } from '../dependencies'
-import { ABANDONED, lapseAttempt, refuseAttempt, undoAttempt } from './attempts'
+import { ABANDONED, challengeUrlOf, lapseAttempt, refuseAttempt, stepIndexOf, undoAttempt } from './attempts'
 import { confirmBalancePayment } from './balances'
 import { cardDeclined, processorUnavailable } from './cards'
 import { confirmDeposit } from './deposits'
 import { writeMovement } from './ledger'
-
-type Payer = Pick<Instruction, 'token' | 'cardholder'>
 
 /** What a transaction leaves for its caller. */
 export interface FollowUp {
@@ -24,16 +24,10 @@ export interface FollowUp {
   paidFor?: Intent
 }
 
-/** Writes a step to the ledger, for the caller to send. */
-export const writeStep = async (
-  tx: Transaction,
-  attemptId: string,
-  intent: Intent,
-  { bookingId, ...step }: Step,
-  payer: Payer,
-): Promise<FollowUp> => {
-  const purpose = step.kind === 'hold' ? 'deposit' : intent.purpose
-  return { written: [await writeMovement(tx, { purpose, ...step, ...payer }, { bookingId, attemptId, leased: true })] }
+/** Who pays, as each step tells the processor. */
+interface Payer extends Pick<Instruction, 'token' | 'storesCard'> {
+  /** Missing from a later step that an earlier release wrote. */
+  cardholder?: Omit<Cardholder, 'returnUrl'>
 }
 
 /** Each of these marks the attempt as succeeded or, before it writes anything, refuses. */
@@ -43,7 +37,7 @@ const confirmPurchase = async (tx: Transaction, attempt: Attempt, intent: Intent
       await confirmBooking(tx, attempt, intent)
       return []
     case 'change':
-      throw new Error('Nothing proposes a change yet')
+      return confirmChange(tx, attempt, intent)
     case 'extension':
       await confirmExtension(tx, attempt, intent.bookingId, intent.endAt)
       return []
@@ -55,7 +49,7 @@ const confirmPurchase = async (tx: Transaction, attempt: Attempt, intent: Intent
 }
 
 /** For an attempt that has no step left. Gives the renter what they paid for, or their money back. */
-export const finishAttempt = async (
+const finishAttempt = async (
   tx: Transaction,
   attempt: Attempt,
   intent: Intent,
@@ -75,6 +69,35 @@ export const finishAttempt = async (
   }
 }
 
+/** Writes the step at `index` to the ledger, for the caller to send. Past the last step, it finishes the attempt. */
+export const takeStep = async (
+  tx: Transaction,
+  attempt: Attempt,
+  intent: Intent,
+  index: number,
+  payer: Payer,
+): Promise<FollowUp> => {
+  const step = attempt.steps[index]
+  if (!step) {
+    return finishAttempt(tx, attempt, intent, payer)
+  }
+  const { bookingId, ...movement } = step
+  const purpose = step.kind === 'hold' ? 'deposit' : intent.purpose
+  const cardholder = payer.cardholder && { ...payer.cardholder, returnUrl: challengeUrlOf(tx, attempt.id, index) }
+  const instruction: Instruction = { purpose, ...movement, ...payer, cardholder }
+  return { written: [await writeMovement(tx, instruction, { bookingId, attemptId: attempt.id, leased: true })] }
+}
+
+/** The renter is never told that nothing was charged while their bank may show that something was. */
+const refusalFor = ({ steps }: Attempt, index: number, outcome: Declined) => {
+  const charged = steps.slice(0, index).some(({ kind }) => kind === 'charge')
+  if (outcome === ABANDONED || outcome.unclear) {
+    return processorUnavailable(charged || outcome.unclear ? t('payments.calledOff') : undefined)
+  }
+  const depositRefused = charged && steps[index]?.kind === 'hold'
+  return cardDeclined(depositRefused ? t('payments.depositRefused', { reason: outcome.message }) : outcome.message)
+}
+
 /** What follows from the outcome of one of an attempt's movements. */
 export const advanceAttempt = async (
   tx: Transaction,
@@ -82,19 +105,20 @@ export const advanceAttempt = async (
   movement: Movement,
   outcome: Outcome,
 ): Promise<FollowUp> => {
-  const { intent, steps } = attempt
+  const { intent } = attempt
   if (!isAttemptOpen(attempt) || !intent) {
     return { written: await undoAttempt(tx, attempt) }
   }
   if (attemptLapsed(attempt, tx.clock.now())) {
     return { written: await lapseAttempt(tx, attempt) }
   }
+  const index = stepIndexOf(attempt, movement)
   if (outcome.result === 'declined') {
-    const refusal = outcome === ABANDONED ? processorUnavailable() : cardDeclined(outcome.message)
-    return { written: await refuseAttempt(tx, attempt, refusal) }
+    return { written: await refuseAttempt(tx, attempt, refusalFor(attempt, index, outcome)) }
   }
-  // The bank has had its chance to challenge the renter, so later steps name no cardholder.
-  const payer = { token: movement.instruction.token }
-  const next = steps[steps.findIndex((step) => step.id === movement.id) + 1]
-  return next ? writeStep(tx, attempt.id, intent, next, payer) : finishAttempt(tx, attempt, intent, payer)
+  const { token, cardholder } = movement.instruction
+  return takeStep(tx, attempt, intent, index + 1, {
+    token,
+    cardholder: cardholder && { ...cardholder, justSeen: true },
+  })
 }

@@ -33,6 +33,7 @@ export const cardForm = z.object({
   name: line(45).min(2, t('card.name')),
 })
 
+/** Each step of a payment can be challenged, and each challenge has its own address. */
 const challenge = z.object({ challengeUrl: z.string() })
 
 const attempt = z.object({
@@ -47,7 +48,7 @@ export type CardForm = z.input<typeof cardForm>
 export const expectedTotal = wholeNumber(0, 2_000_000_000)
 
 export const payWith = z.object({
-  /** Left out, the saved card pays. */
+  /** Sending a card is the renter's consent to store it. Left out, the saved card pays. */
   card: cardForm.optional(),
   /** A request that arrives after this, held up on a weak signal, is refused with `request_expired`. */
   validUntil: instant.optional(),
@@ -86,7 +87,8 @@ export const paymentsApi = {
     summary: 'Save a card in place of the saved one',
     body: z.object({ card: cardForm }),
     reply: me,
-    refusals: { 402: ['card_declined'], 503: ['processor_unavailable'] },
+    repeat: 'nature',
+    refusals: { 402: ['card_declined'], 409: ['not_approved'], 503: ['processor_unavailable'] },
   }),
   removeCard: endpoint({
     method: 'delete',
