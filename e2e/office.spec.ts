@@ -70,6 +70,34 @@ test('staff lock a car, complete its rental and refund a part, once even if the 
     .toEqual([1140])
 })
 
+test('staff see the figures and the charge before Complete, and are warned before cancelling on the road', async ({
+  page,
+  demo,
+}) => {
+  const renter = await demo.addRenter()
+  const booking = await demo.startRental(renter)
+  const { lat, odometer } = await demo.car(booking.carId)
+  await demo.setCar(booking.carId, { lat: lat - 0.225 })
+  await openOffice(page, demo)
+  await openBookingFile(page)
+  const dialog = page.getByRole('dialog')
+
+  await runStaffAction(page, 'Complete', { 'Odometer at return': odometer * 10, Reason: 'Phone died' })
+  await expect(dialog).toContainText(`From the car${odometer.toLocaleString('en')}`)
+  await expect(dialog).toContainText('which no car covers in this time')
+  await fillFields(page, { 'Odometer at return': odometer + 500 })
+  await expect(dialog).toContainText('GY$6,840 will be charged')
+  await button(dialog, 'Close').click()
+
+  await button(page, 'Cancel with a full refund').click()
+  await expect(dialog).toContainText('The car is 25 km from')
+  await button(dialog, 'Make it free instead').click()
+  await fillFields(page, { Reason: 'The air conditioning failed' })
+  await confirmDialog(page, 'Make it free')
+  await expect(visibleText(page, 'This rental was made free')).toBeVisible()
+  expect(await demo.get(`/bookings/${booking.id}`, renter)).toMatchObject({ status: 'active', waived: true })
+})
+
 test('staff unlock the car for a renter whose phone cannot, which starts the rental', async ({ page, demo }) => {
   const renter = await demo.addRenter()
   const booking = await demo.book(renter)

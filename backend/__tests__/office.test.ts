@@ -1,4 +1,3 @@
-import { cars } from '../src/models/cars'
 import { holidays } from '../src/models/holidays'
 import { addApplicant } from './support/accounts'
 import { addCar, addFleet, addStation, addUser, book, tryToBook } from './support/fixtures'
@@ -187,11 +186,53 @@ describe('staff actions', () => {
   test('kilometres that only the renter gave are neither dropped nor charged unseen', async () => {
     const rental = await addRental(world)
     await rental.begin()
+    await rental.setCar({ odometer: null })
     await rental.atEnd()
     await rental.end()
     await rental.inspect('check_out', { odometer: 20_480 })
-    await world.db.update(cars).set({ odometer: null })
     expect((await staffAction(rental, 'complete')).body.fields).toHaveProperty('kmEnd')
+  })
+
+  test('completing refuses an impossible figure, and a charge that staff were not shown', async () => {
+    const rental = await addRental(world)
+    await rental.setCar({ odometer: 20_000 })
+    await rental.begin()
+    await rental.atEnd(1)
+    expect((await staffAction(rental, 'complete', { kmEnd: 202_600 })).body.fields.kmEnd).toContain('182,600 km')
+    expect(await staffAction(rental, 'complete', { kmEnd: 20_260, expectedCharge: 0 })).toMatchObject(
+      refusedAs('price_changed', { message: expect.stringContaining('GY$2,622') }),
+    )
+    expect(standing(world).paid).toBe(33_630)
+    await staffAction(rental, 'complete', { kmEnd: 20_260, expectedCharge: 2622 })
+    expect(standing(world)).toEqual({ paid: 36_252, held: 0 })
+  })
+
+  test('a rental that is made free stays open to its renter, and costs nothing however it comes back', async () => {
+    const rental = await addRental(world)
+    await rental.setCar({ odometer: 20_000 })
+    expect(await staffAction(rental, 'waive')).toMatchObject(refusedAs('wrong_state'))
+    await rental.begin()
+    await rental.moveCar(25_000)
+    expect(await staffAction(rental, 'cancel', { expectedStatus: 'confirmed' })).toMatchObject(refusedAs('wrong_state'))
+
+    expect((await staffAction(rental, 'waive')).body).toMatchObject({ status: 'active', waived: true })
+    expect(await rental.pushes()).toContain('This rental is now free')
+    await rental.operate('lock')
+    await rental.operate('unlock')
+
+    await rental.atEnd(90)
+    await rental.moveCar(0)
+    await rental.setCar({ odometer: 21_000 })
+    expect(await rental.finish({ odometer: 21_000 })).toMatchObject({ status: 'completed', finalTotal: 0 })
+    expect(standing(world)).toEqual({ paid: 0, held: 0 })
+  })
+
+  test('an unlock that was held up on its way is not sent', async () => {
+    const rental = await addRental(world)
+    await rental.atStart()
+    const late = await staffAction(rental, 'command', { action: 'unlock', validUntil: rental.fromStart(-1) })
+    expect(late).toMatchObject(refusedAs('request_expired'))
+    expect(await rental.commands()).toEqual([])
   })
 
   test('a part is refunded once for each key, and never more than was paid', async () => {
@@ -259,7 +300,7 @@ describe('needs attention', () => {
     }
   })
 
-  test('shows a silent car, and the renter for whom it did not open', async () => {
+  test('shows a silent car, and the renter for whom it did not open until they have another', async () => {
     const rental = await addRental(world)
     await rental.atStart()
     await rental.checkIn()
@@ -267,6 +308,9 @@ describe('needs attention', () => {
     await rental.ask('unlock')
     await rental.wait(600)
     expect(await attentionKinds()).toEqual(expect.arrayContaining(['renter_waiting', 'cars_silent']))
+
+    await staffAction(rental, 'move', { carId: (await addCar(world, rental.station)).id })
+    expect(await attentionKinds()).not.toContain('renter_waiting')
   })
 
   test('shows an overdue car, and then the balance that its return left', async () => {

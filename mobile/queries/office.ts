@@ -1,20 +1,28 @@
-import { api, type BookingFile, type OnWire } from '@rental/contract'
+import { api, type AttentionItem, type BookingFile, type OnWire } from '@rental/contract'
 import { MINUTE_MS, SECOND_MS } from '@rental/rules'
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
+import { write } from '@/services/writes'
 import { pagedQuery } from './paging'
 
-const ATTENTION = ['office', 'attention']
+const attentionQuery = queryOptions({
+  queryKey: ['office', 'attention'],
+  queryFn: () => call(api.attention),
+  refetchInterval: MINUTE_MS,
+})
 
-export const useAttention = () =>
-  useQuery({ queryKey: ATTENTION, queryFn: () => call(api.attention), refetchInterval: MINUTE_MS })
+export const useAttention = () => useQuery(attentionQuery)
 
-export const useDismissAlert = () =>
-  useMutation({
-    mutationFn: (id: string) => call(api.dismissAlert, { params: { id } }),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ATTENTION }),
-  })
+export const dismissAlert = async ({ id, message }: AttentionItem) => {
+  await write(api.dismissAlert, { params: { id }, name: t('office.attention.dismissNamed', { message }) })
+  queryClient.setQueryData(
+    attentionQuery.queryKey,
+    (list) => list && { ...list, items: list.items.filter((item) => item.id !== id) },
+  )
+  void queryClient.invalidateQueries(attentionQuery)
+}
 
 type BookingSearch = Pick<OnWire<typeof api.searchBookings, 'query'>, 'q' | 'carId' | 'status'>
 
@@ -27,9 +35,13 @@ export const useBookingSearch = (search: BookingSearch) =>
 const hasPendingWork = (file?: BookingFile) =>
   file?.commands.some(({ state }) => state === 'sent') || file?.ledger.some(({ state }) => state === 'pending')
 
+const fileKey = (id: string) => ['office', 'file', id]
+
+export const storeBookingFile = (file: BookingFile) => queryClient.setQueryData(fileKey(file.id), file)
+
 export const useBookingFile = (id: string) =>
   useQuery({
-    queryKey: ['office', 'file', id],
+    queryKey: fileKey(id),
     queryFn: () => call(api.bookingFile, { params: { id } }),
     refetchInterval: ({ state }) => (hasPendingWork(state.data) ? 2 * SECOND_MS : false),
   })

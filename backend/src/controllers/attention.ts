@@ -21,7 +21,9 @@ const stateItem = (kind: string, place: Item['place'], message: string, more: Pa
   ...more,
 })
 
-const bookingItems = (attention: Attention, kind: 'renter_waiting' | 'car_overdue' | 'car_withdrawn' | 'balance_due') =>
+type BookingKind = 'renter_waiting' | 'car_overdue' | 'car_withdrawn' | 'car_away' | 'balance_due'
+
+const bookingItems = (attention: Attention, kind: BookingKind) =>
   attention[kind].map(({ id, plate, startAt, endAt, balanceDue }) => {
     const time = formatInstant(kind === 'car_overdue' ? endAt : startAt)
     const message = t(`office.attention.${kind}`, { plate, time, amount: formatMoney(balanceDue) })
@@ -77,6 +79,7 @@ export const list: Controller<typeof api.attention> = async (deps) => {
     ...alertItems(attention),
     ...bookingItems(attention, 'car_overdue'),
     ...bookingItems(attention, 'car_withdrawn'),
+    ...bookingItems(attention, 'car_away'),
     ...silentCarItems(attention),
     ...overdueReviewItems(attention),
     ...missingHolidayItems(attention, now),
@@ -87,4 +90,4 @@ export const list: Controller<typeof api.attention> = async (deps) => {
 }
 
 export const dismiss: Controller<typeof api.dismissAlert> = (deps, _caller, { params }) =>
-  dismissAlertById(deps, params.id, deps.clock.now())
+  deps.transaction((tx) => dismissAlertById(tx, params.id, tx.clock.now()))

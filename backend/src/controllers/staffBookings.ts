@@ -1,5 +1,5 @@
-import type { api, STAFF_ACTIONS } from '@rental/contract'
-import { checkInStateProblem, formatNumber, isDepositReady, OPEN_STATUSES } from '@rental/rules'
+import { staffOdometerMessage, type api, type STAFF_ACTIONS } from '@rental/contract'
+import { checkInStateProblem, formatMoney, isDepositReady, OPEN_STATUSES, staffCompletion } from '@rental/rules'
 import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
 import { bookingForUpdate, getBooking, updateBooking } from '../queries/bookings'
@@ -8,15 +8,16 @@ import type { Caller } from '../queries/sessions'
 import { insertStaffAction } from '../queries/staffActions'
 import { refundPart } from '../services/bookings/closing'
 import { getReceiptReply } from '../services/bookings/receipts'
+import { moveToCar } from '../services/bookings/replacement'
 import { pageBookings } from '../services/bookings/replies'
 import { dispatchCommand, openCommand } from '../services/cars/commands'
 import type { Dependencies, Transaction } from '../services/dependencies'
-import { cancelWithFullRefund, idleRentalForUpdate, moveToCar } from '../services/office/bookingActions'
+import { cancelWithFullRefund, waiveRental } from '../services/office/bookingActions'
 import { getBookingFileReply } from '../services/office/bookingFile'
 import { settleBooking } from '../services/payments/movements'
-import { rentalForUpdate, withCarBack, type Rental } from '../services/rentals/rental'
+import { bookingAtCar, idleRentalForUpdate, rentalForUpdate, type Rental } from '../services/rentals/rental'
 import { completeRental } from '../services/rentals/returns'
-import { conflict, invalid } from '../utils/refusal'
+import { conflict, invalid, refuseIfExpired } from '../utils/refusal'
 import type { Controller } from './controller'
 
 export const search: Controller<typeof api.searchBookings> = (deps, _caller, { query }) => {
@@ -25,7 +26,7 @@ export const search: Controller<typeof api.searchBookings> = (deps, _caller, { q
   return pageBookings(deps, query, (range) => searchBookingViews(deps, { text, carId, statuses, ...range }))
 }
 
-export const showFile: Controller<typeof api.bookingFile> = (deps, _caller, { params }) =>
+export const showFile = (deps: Dependencies, _caller: Caller, { params }: Pick<ActionInput, 'params'>) =>
   getBookingFileReply(deps, params.id)
 
 export const showReceipt: Controller<typeof api.staffReceipt> = async (deps, _caller, { params }) =>
@@ -67,7 +68,10 @@ const settleAndShowFile = async (deps: Dependencies, bookingId: string) => {
 
 /** Unlocking a confirmed booking starts its rental, so it must be the booking's time, with its deposit held. */
 const requireMayStart = (rental: Rental, now: Date) => {
-  const problem = checkInStateProblem(withCarBack(rental), now)
+  const problem = checkInStateProblem(bookingAtCar(rental, now), now)
+  if (problem?.code === 'car_withdrawn') {
+    throw conflict('car_withdrawn', { message: t('office.unlockWithdrawn') })
+  }
   if (problem && problem.code !== 'car_not_back') {
     throw conflict('wrong_state', { message: t('office.unlockOutsideBooking') })
   }
@@ -78,9 +82,10 @@ const requireMayStart = (rental: Rental, now: Date) => {
 
 /** A closed booking's car can be opened too, for something that was left in it. */
 export const sendCommand: Controller<typeof api.staffCommand> = async (deps, caller, input) => {
-  const { action } = input.body
+  const { action, validUntil } = input.body
   const command = await withAuditRecord(deps, caller, input, action, async (tx, before) => {
     const rental = await rentalForUpdate(tx, before)
+    refuseIfExpired(validUntil, tx.clock.now())
     if (action === 'unlock' && rental.booking.status === 'confirmed') {
       requireMayStart(rental, tx.clock.now())
     }
@@ -91,43 +96,53 @@ export const sendCommand: Controller<typeof api.staffCommand> = async (deps, cal
 }
 
 export const move: Controller<typeof api.moveBooking> = async (deps, caller, input) => {
-  await withAuditRecord(deps, caller, input, 'move', (tx, before) => moveToCar(tx, before, input.body.carId))
+  await withAuditRecord(deps, caller, input, 'move', (tx, before) =>
+    moveToCar(tx, before, { by: 'staff', carId: input.body.carId }),
+  )
   return getBookingFileReply(deps, input.params.id)
 }
 
 export const cancel: Controller<typeof api.staffCancel> = async (deps, caller, input) => {
   await withAuditRecord(deps, caller, input, 'cancel', async (tx, before) => {
     const { booking } = await idleRentalForUpdate(tx, before)
+    const { expectedStatus = booking.status } = input.body
+    if (expectedStatus !== booking.status) {
+      throw conflict('wrong_state', { message: t('office.changedMeanwhile') })
+    }
     await cancelWithFullRefund(tx, booking, t('office.cancelled.byStaff'))
   })
   return settleAndShowFile(deps, input.params.id)
 }
 
-/** A figure that is in doubt, or that only the renter gave, is charged once staff type it. */
-const kmToBill = ({ booking, car }: Rental, typed: number | undefined) => {
-  if (typed === undefined) {
-    const onlyFromRenter = car.odometer === null && booking.checkedOutAt !== null
-    if (booking.odometerInDoubt || onlyFromRenter) {
-      throw invalid({ kmEnd: t('office.confirmOdometer') })
-    }
-    return car.odometer
+const activeRentalForUpdate = async (tx: Transaction, before: BookingRow) => {
+  const rental = await idleRentalForUpdate(tx, before)
+  if (rental.booking.status !== 'active') {
+    throw conflict('wrong_state', { message: t('office.notUnderWay') })
   }
-  const kmStart = booking.kmStart ?? 0
-  if (typed < kmStart) {
-    throw invalid({ kmEnd: t('office.odometerBelowStart', { start: formatNumber(kmStart) }) })
-  }
-  return typed
+  return rental
+}
+
+export const waive: Controller<typeof api.waiveRental> = async (deps, caller, input) => {
+  await withAuditRecord(deps, caller, input, 'waive', async (tx, before) =>
+    waiveRental(tx, (await activeRentalForUpdate(tx, before)).booking),
+  )
+  return settleAndShowFile(deps, input.params.id)
 }
 
 export const complete: Controller<typeof api.staffComplete> = async (deps, caller, input) => {
   await withAuditRecord(deps, caller, input, 'complete', async (tx, before) => {
-    const rental = await idleRentalForUpdate(tx, before)
-    const { booking } = rental
-    if (booking.status !== 'active') {
-      throw conflict('wrong_state', { message: t('office.onlyActiveCompletes') })
+    const { booking, car } = await activeRentalForUpdate(tx, before)
+    const now = tx.clock.now()
+    const bill = staffCompletion(booking, car, input.body, now)
+    if (bill.problem) {
+      throw invalid({ kmEnd: staffOdometerMessage(bill) })
     }
-    const ended = await updateBooking(tx, booking, { actualEndAt: booking.actualEndAt ?? tx.clock.now() })
-    await completeRental(tx, ended, kmToBill(rental, input.body.kmEnd))
+    const { charge, odometers, kmStart, kmEnd } = bill
+    if (charge.total !== (input.body.expectedCharge ?? charge.total)) {
+      throw conflict('price_changed', { message: t('office.chargeChanged', { amount: formatMoney(charge.total) }) })
+    }
+    const ended = await updateBooking(tx, booking, { actualEndAt: booking.actualEndAt ?? now, odometers, kmStart })
+    await completeRental(tx, ended, kmEnd)
   })
   return settleAndShowFile(deps, input.params.id)
 }

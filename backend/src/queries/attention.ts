@@ -1,5 +1,21 @@
 import { addMs, CHECK_IN_OPENS_MS } from '@rental/rules'
-import { and, count, desc, eq, gt, isNull, lt, lte, not, notInArray, sql, type SQL } from 'drizzle-orm'
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  ne,
+  not,
+  notInArray,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
 import { alerts } from '../models/alerts'
@@ -7,13 +23,14 @@ import { bookings } from '../models/bookings'
 import { cars } from '../models/cars'
 import { holidays } from '../models/holidays'
 import { outbox } from '../models/outbox'
+import { stations } from '../models/stations'
 import { submissions } from '../models/submissions'
 import { users } from '../models/users'
 import { found } from '../utils/rows'
-import { carInService } from './availability'
-import { bookingCar } from './bookingViews'
+import { carInService, carProblemSql } from './availability'
+import { bookingCar, bookingStation } from './bookingViews'
 import { hasFailedDelivery } from './outbox'
-import { isActiveSql, isConfirmedSql, isOverdueSql, isSilentSql } from './rules'
+import { hasTheCarSql, isConfirmedSql, isOverdueSql, isSilentSql } from './rules'
 import { inReviewQueue } from './submissions'
 import { fullNameSql } from './users'
 
@@ -28,11 +45,13 @@ const bookingsWhere = (db: Db, condition: SQL | undefined) => {
     .select({ item: jsonObject({ id, startAt, endAt, balanceDue, plate: cars.plate }) })
     .from(bookings)
     .innerJoin(cars, bookingCar)
+    .innerJoin(stations, bookingStation)
     .where(condition)
     .orderBy(earliestFirst)
     .limit(MOST_OF_A_KIND)
 }
 
+/** An overdue car's alert is only for its push. The car itself is listed for as long as it is overdue. */
 const openAlerts = (db: Db) => {
   const { id, kind, message, bookingId, createdAt } = alerts
   return db
@@ -41,13 +60,13 @@ const openAlerts = (db: Db) => {
     })
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.userId))
-    .where(isNull(alerts.dismissedAt))
+    .where(and(isNull(alerts.dismissedAt), ne(alerts.kind, 'overdue')))
     .orderBy(desc(alerts.seq))
     .limit(MOST_OF_A_KIND)
 }
 
 const unlockedIdleCars = (db: Db) => {
-  const rented = db.select({ id: bookings.carId }).from(bookings).where(isActiveSql)
+  const rented = db.select({ id: bookings.carId }).from(bookings).where(hasTheCarSql)
   return db
     .select({ item: jsonObject({ id: cars.id, plate: cars.plate }) })
     .from(cars)
@@ -80,12 +99,14 @@ const undelivered = (db: Db) => {
 /** One statement, so that the page takes one connection from the renters and not a dozen. */
 export const getAttention = async ({ db }: DbScope, now: Date) => {
   const checkInOpen = lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS))
-  const carWithdrawn = sql`(not (${carInService}) or ${cars.stationId} <> ${bookings.stationId})`
+  const problem = carProblemSql(now)
+  const withoutCar = or(eq(bookings.unlockFailed, true), isNotNull(problem))
   const rows = await db
     .select({
-      renter_waiting: jsonArray(bookingsWhere(db, and(isConfirmedSql, eq(bookings.excused, true), checkInOpen))),
+      renter_waiting: jsonArray(bookingsWhere(db, and(isConfirmedSql, withoutCar, checkInOpen))),
       car_overdue: jsonArray(bookingsWhere(db, isOverdueSql(now))),
-      car_withdrawn: jsonArray(bookingsWhere(db, and(isConfirmedSql, carWithdrawn))),
+      car_withdrawn: jsonArray(bookingsWhere(db, and(isConfirmedSql, eq(problem, 'withdrawn')))),
+      car_away: jsonArray(bookingsWhere(db, and(isConfirmedSql, eq(problem, 'away')))),
       balance_due: jsonArray(bookingsWhere(db, gt(bookings.balanceDue, 0))),
       alerts: jsonArray(openAlerts(db)),
       openCars: jsonArray(unlockedIdleCars(db)),

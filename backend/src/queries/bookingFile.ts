@@ -12,6 +12,7 @@ import { stations } from '../models/stations'
 import { users } from '../models/users'
 import { found } from '../utils/rows'
 import { bookingCar, bookingFields, bookingStation } from './bookingViews'
+import { helpReportsOfBooking } from './help'
 import { conditionFields } from './inspections'
 import { fullNameSql } from './users'
 
@@ -60,6 +61,7 @@ const selectFile = prepared('booking_file', (db, { id }: Placeholders<{ id: stri
       renterName: fullNameSql,
       renter: { id: users.id, email, phone, status, validatedName },
       condition: conditionFields(db),
+      helpReports: helpReportsOfBooking(db),
       commands: jsonArray(commandsOfBooking(db)),
       ledger: jsonArray(movementsOfBooking(db)),
       receipt: receipts,

@@ -10,12 +10,19 @@ import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useOnline } from '@/hooks/useOnline'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { useDismissAlert } from '@/queries/office'
+import { dismissAlert } from '@/queries/office'
 import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
 
 const SHOWN_AT_FIRST = 5
+
+const DismissButton = ({ item }: { item: AttentionItem }) => {
+  const online = useOnline()
+  const { run, busy } = useWrite(() => dismissAlert(item), { onRefused: (error) => toast(messageOf(error), 'danger') })
+  return <Button variant="link" label={t('office.attention.dismiss')} disabled={!online} busy={busy} onPress={run} />
+}
 
 interface NeedsAttentionProps {
   items: AttentionItem[]
@@ -24,8 +31,6 @@ interface NeedsAttentionProps {
 const NeedsAttention = ({ items }: NeedsAttentionProps) => {
   const navigation = useAppNavigation()
   const isFleet = useMe().role === 'fleet'
-  const online = useOnline()
-  const dismissal = useDismissAlert()
   const [showsAll, setShowsAll] = useState(false)
 
   const opener = ({ place, bookingId }: AttentionItem) => {
@@ -37,8 +42,6 @@ const NeedsAttention = ({ items }: NeedsAttentionProps) => {
     }
     return isFleet && place !== 'account' && (() => navigation.navigate('AdminList', { resource: place }))
   }
-
-  const dismiss = (id: string) => dismissal.mutate(id, { onError: (error) => toast(messageOf(error), 'danger') })
 
   return (
     <Card title={t('office.attention.title')}>
@@ -53,15 +56,7 @@ const NeedsAttention = ({ items }: NeedsAttentionProps) => {
               <Text variant="small" color="soft" style={styles.since}>
                 {item.since && t('office.attention.since', { time: formatInstant(item.since) })}
               </Text>
-              {item.dismissible && (
-                <Button
-                  variant="link"
-                  label={t('office.attention.dismiss')}
-                  disabled={!online}
-                  busy={dismissal.isPending && dismissal.variables === item.id}
-                  onPress={() => dismiss(item.id)}
-                />
-              )}
+              {item.dismissible && <DismissButton item={item} />}
               {open && <Button variant="link" label={t('office.attention.open')} onPress={open} />}
             </View>
           </View>

@@ -18,9 +18,10 @@ export const texts = {
 
   chooseAnotherCar: 'Choose another car from the list.',
   onlyConfirmedMoves: 'Only a booking that has not begun can be moved.',
-  onlyActiveCompletes: 'Only a rental that is under way can be completed. Cancel one that has not begun.',
-  confirmOdometer: 'The car has not confirmed its odometer. Enter the figure in the dashboard photo.',
-  odometerBelowStart: 'The odometer read %{start} km at check-in, so it cannot be lower now.',
+  notUnderWay: 'This is only for a rental that is under way. Cancel one that has not begun.',
+  changedMeanwhile: 'The booking has changed since you opened it, so nothing was done. Look at it again.',
+  chargeChanged: 'The charge is now %{amount}, so nothing was done. Check it and confirm again.',
+  unlockWithdrawn: 'This car was taken out of service. Put it back in service, or move the booking to another car.',
   unlockOutsideBooking: 'The car can be unlocked from 15 minutes before the booking starts.',
   unlockNeedsDeposit: 'No deposit is held. Ask the renter to approve the hold in the app first.',
   cannotSuspendSelf: 'You cannot suspend your own account.',
@@ -31,6 +32,10 @@ export const texts = {
     title: 'Your booking was cancelled',
     byStaff: 'We had to cancel your booking, and are refunding it in full. We are sorry.',
     bySuspension: 'Your account is suspended, so we have cancelled this booking and are refunding it in full.',
+  },
+  waived: {
+    title: 'This rental is now free',
+    body: 'Bring the car back and check out as usual. Then everything that you paid is refunded.',
   },
   moved: {
     subject: 'Your booking has a different car',
@@ -50,11 +55,12 @@ export const texts = {
     body: 'We have lifted the suspension of your account.',
   },
   attention: {
-    renter_waiting: 'The renter of %{plate} from %{time} may be waiting for a car that did not open or is not back.',
+    renter_waiting: 'The renter of %{plate} from %{time} may be waiting for a car that did not open or is not there.',
     ofAccount: '%{event} The account: %{name}, %{email}.',
     car_overdue: '%{plate} was due back on %{time}.',
     car_withdrawn:
       '%{plate} is booked from %{time}, but is out of service or at another station. Move or cancel the booking.',
+    car_away: '%{plate} is booked from %{time}, but has left its station with no rental. Move or cancel the booking.',
     balance_due: '%{amount} is due on the rental of %{plate} from %{time}.',
     reviews_overdue: { one: '1 review is past its target.', other: '%{count} reviews are past their target.' },
     cars_silent: {

@@ -16,6 +16,7 @@ export const getBookingFileReply = async (context: Context, id: string) => {
     renterName: file.renterName,
     renter: file.renter,
     condition: toConditionReport(file.condition),
+    helpReports: file.helpReports,
     commands,
     ledger: file.ledger,
     receipt: file.receipt && toReceipt(file.receipt),

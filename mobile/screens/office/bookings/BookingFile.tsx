@@ -12,8 +12,10 @@ import StatusPill from '@/components/StatusPill'
 import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBookingFile } from '@/queries/office'
+import HelpReportCard from '../../help/HelpReportCard'
 import History from './History'
 import Inspections from './Inspections'
+import OdometerFigures from './OdometerFigures'
 import StaffActions from './StaffActions'
 
 const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
@@ -31,6 +33,7 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
   return (
     <Screen onRefresh={query.refetch}>
       <Notice tone="warning" message={file.odometerInDoubt && t('office.file.odometerInDoubt')} />
+      <Notice tone="info" message={file.waived && file.status === 'active' && t('office.file.waived')} />
       <BookingCard booking={file} />
       <Card>
         <Row
@@ -50,6 +53,17 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
         <KeyValue label={t('office.file.id')} value={file.id} />
       </Card>
       <StaffActions file={file} />
+      {file.helpReports.map((report) => (
+        <HelpReportCard key={report.id} report={report} forStaff />
+      ))}
+      {file.unlockedAt && (
+        <Card title={t('office.odometer.title')}>
+          <OdometerFigures booking={file} />
+          {file.status === 'completed' && file.kmStart !== null && file.kmEnd !== null && (
+            <KeyValue label={t('office.odometer.billed')} value={formatNumber(file.kmEnd - file.kmStart)} />
+          )}
+        </Card>
+      )}
       <Inspections condition={file.condition} />
       <History file={file} />
       {file.receipt && <Invoice receipt={file.receipt} />}

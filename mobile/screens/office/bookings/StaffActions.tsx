@@ -10,12 +10,13 @@ import { t } from '@/lang/i18n'
 import type { StaffAction } from '@/queries/staffActions'
 import StaffActionDialog from './StaffActionDialog'
 
-const allowedActions = ({ status, renter, finalTotal }: BookingFile): Record<StaffAction, boolean> => ({
+const allowedActions = ({ status, renter, finalTotal, waived }: BookingFile): Record<StaffAction, boolean> => ({
   // Allowed for a closed booking too, as a renter may have left something in the car.
   lock: true,
   unlock: true,
   move: status === 'confirmed',
   cancel: canBecome(status, 'cancelled'),
+  waive: status === 'active' && !waived,
   complete: canBecome(status, 'completed'),
   refund: Boolean(finalTotal),
   suspend: renter?.status === 'approved',
@@ -48,7 +49,7 @@ const StaffActions = ({ file }: StaffActionsProps) => {
           {t('common.needsConnection')}
         </Text>
       )}
-      {chosen && <StaffActionDialog action={chosen} file={file} onClose={() => setChosen(null)} />}
+      {chosen && <StaffActionDialog action={chosen} file={file} onChoose={setChosen} />}
     </Card>
   )
 }

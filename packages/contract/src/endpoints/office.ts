@@ -1,12 +1,33 @@
-import { BOOKING_STATUSES, LOCK_ACTIONS, MOVEMENT_KINDS, MOVEMENT_STATES, USER_STATUSES } from '@rental/rules'
+import {
+  BOOKING_STATUSES,
+  formatNumber,
+  LOCK_ACTIONS,
+  MOVEMENT_KINDS,
+  MOVEMENT_STATES,
+  USER_STATUSES,
+  type staffCompletion,
+} from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { amount, calendarDate, id, instant, oneOf, pageOf, pageQuery, paragraph, reason, wholeNumber } from '../fields'
+import { t } from '../lang/i18n'
 import { booking, receipt } from './bookings'
+import { helpReport } from './help'
 import { conditionReport, odometer } from './inspections'
+import { expectedTotal } from './payments'
 import { auditedCommand } from './rentals'
 
-export const STAFF_ACTIONS = ['lock', 'unlock', 'move', 'cancel', 'complete', 'refund', 'suspend', 'reinstate'] as const
+export const STAFF_ACTIONS = [
+  'lock',
+  'unlock',
+  'move',
+  'cancel',
+  'waive',
+  'complete',
+  'refund',
+  'suspend',
+  'reinstate',
+] as const
 
 const staffBooking = booking.extend({ renterName: z.string().nullable() })
 
@@ -30,6 +51,7 @@ const bookingFile = staffBooking.extend({
     })
     .nullable(),
   condition: conditionReport,
+  helpReports: z.array(helpReport),
   commands: z.array(auditedCommand),
   ledger: z.array(ledgerEntry),
   receipt: receipt.nullable(),
@@ -55,6 +77,12 @@ export type BookingFile = z.input<typeof bookingFile>
 export type AttentionItem = z.input<typeof attentionItem>
 
 export const reasonForm = z.object({ reason })
+
+export const staffOdometerMessage = ({
+  problem,
+  km,
+}: Extract<ReturnType<typeof staffCompletion>, { problem: string }>) =>
+  t(`staffOdometer.${problem}`, { km: formatNumber(km) })
 
 const bookingAction = <const Action extends string, Shape extends z.ZodRawShape>(
   action: Action,
@@ -113,22 +141,29 @@ export const officeApi = {
     reply: receipt,
     refusals: { 409: ['not_closed'] },
   }),
-  staffCommand: bookingAction('command', 'Lock or unlock the car from the office', { action: oneOf(LOCK_ACTIONS) }, [
-    'car_not_back',
-  ]),
+  staffCommand: bookingAction(
+    'command',
+    'Lock or unlock the car from the office',
+    { action: oneOf(LOCK_ACTIONS), validUntil: instant.optional() },
+    ['car_not_back'],
+  ),
   moveBooking: bookingAction(
     'move',
     'Move a confirmed booking to another car, at the price that it was sold for',
     { carId: id },
     ['car_unavailable'],
   ),
-  staffCancel: bookingAction('cancel', 'Cancel with a full refund', {}),
+  staffCancel: bookingAction(
+    'cancel',
+    'Cancel with a full refund, and lock the car where it is. With `expectedStatus`, another status is refused',
+    { expectedStatus: oneOf(BOOKING_STATUSES).optional() },
+  ),
+  waiveRental: bookingAction('waive', 'Make an active rental free. It stays open until the car is back', {}),
   staffComplete: bookingAction(
     'complete',
-    'Complete an active rental. `kmEnd` confirms or replaces the odometer figure',
-    {
-      kmEnd: odometer.optional(),
-    },
+    'Complete a rental. `kmStart` and `kmEnd` replace its figures. With `expectedCharge`, another charge is refused',
+    { kmStart: odometer.optional(), kmEnd: odometer.optional(), expectedCharge: expectedTotal.optional() },
+    ['price_changed'],
   ),
   refundPart: {
     ...bookingAction(

@@ -23,4 +23,9 @@ export const en = {
   photoCount: 'Five photos are needed: front, right, rear, left and dashboard.',
   photoRepeated: 'Each photo can be used only once.',
   offOutline: 'A damage mark must be on the outline of the car.',
+  staffOdometer: {
+    missing: 'The car has not confirmed its odometer. Enter the figure on its dashboard.',
+    below_start: 'The odometer read %{km} km at check-in, so it cannot be lower now.',
+    impossible: 'That would be %{km} km, which no car covers in this time. Check both figures.',
+  },
 }
