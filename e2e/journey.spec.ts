@@ -54,10 +54,10 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
       quotedTotal: 33_630,
       startAt: '2027-01-12T15:00:00.000Z',
     })
-    expect(await ledgerOf(demo, booked)).toEqual(['hold 50000 succeeded', 'charge 33630 succeeded'])
+    expect(await ledgerOf(demo, booked)).toEqual(['charge 33630 succeeded', 'hold 50000 succeeded'])
     expect(await demo.payments()).toMatchObject([
-      { kind: 'hold', amount: 50_000 },
       { kind: 'charge', amount: 33_630 },
+      { kind: 'hold', amount: 50_000 },
     ])
     return booked
   })
@@ -89,6 +89,6 @@ test('a newcomer signs up, is approved, books, pays, checks in, unlocks and retu
     await expect(page.getByText('GY$35,682').last()).toBeVisible()
     await expect
       .poll(() => ledgerOf(demo, booking))
-      .toEqual(['hold 50000 succeeded', 'charge 33630 succeeded', 'capture 2052 succeeded'])
+      .toEqual(['charge 33630 succeeded', 'hold 50000 succeeded', 'capture 2052 succeeded'])
   })
 })

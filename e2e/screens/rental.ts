@@ -25,10 +25,7 @@ export const markDamage = async (page, part, kind) => {
 /** From Booking detail, at the car, to the Unlock screen. */
 export const checkIn = async (page) => {
   await press(page, 'Start check-in')
-  await takeCarPhotos(page)
-  await expect(page.getByRole('heading', { name: 'Fuel and odometer' })).toBeVisible()
-  await press(page, 'Continue')
-  await press(page, 'No new damage')
+  await inspectCar(page)
   await press(page, 'Confirm')
   await expect(button(page, 'Unlock')).toBeVisible()
 }
@@ -40,12 +37,23 @@ export const unlock = async (page) => {
   await expect(button(page, 'End rental')).toBeVisible()
 }
 
-/** From Drive, at the station, to the final charge. 'See the receipt' leads on. */
-export const checkOut = async (page) => {
+export const endRental = async (page) => {
   await press(page, 'End rental')
+  await press(page, 'Yes, end it')
+}
+
+/** From the guide's first step to its last, with the figures that the car gave. */
+export const inspectCar = async (page) => {
   await takeCarPhotos(page)
   await expect(page.getByRole('heading', { name: 'Fuel and odometer' })).toBeVisible()
   await press(page, 'Continue')
+  await press(page, 'No new damage')
+}
+
+/** From Drive, at the station, to the final charge. 'See the receipt' leads on. */
+export const checkOut = async (page) => {
+  await endRental(page)
+  await inspectCar(page)
   await press(page, 'Confirm')
   await press(page, 'Lock')
   await expect(page.getByRole('heading', { name: 'Final charge' })).toBeVisible()

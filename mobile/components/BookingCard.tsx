@@ -1,5 +1,6 @@
 import type { Booking } from '@rental/contract'
 import { formatInstant, formatMoney } from '@rental/rules'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { t } from '@/lang/i18n'
 import Card from './Card'
@@ -14,12 +15,15 @@ interface BookingCardProps {
   /** For staff. Null once the account is deleted. */
   renterName?: string | null
   onPress?: () => void
+  /** What comes next. */
+  children?: ReactNode
 }
 
 const BookingCard = ({
   booking: { car, station, startAt, endAt, status, finalTotal, quotedTotal },
   renterName,
   onPress,
+  children,
 }: BookingCardProps) => (
   <Card onPress={onPress}>
     <View style={styles.row}>
@@ -41,6 +45,7 @@ const BookingCard = ({
       <KeyValue label={t('renter.rentals.from')} value={formatInstant(startAt)} />
       <KeyValue label={t('renter.rentals.until')} value={formatInstant(endAt)} />
     </View>
+    {children}
     <Divider />
     <View style={[styles.row, styles.foot]}>
       <StatusPill status={status} />

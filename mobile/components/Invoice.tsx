@@ -1,5 +1,5 @@
 import type { Receipt } from '@rental/contract'
-import { formatDate, guyanaDate } from '@rental/rules'
+import { formatDate, formatInstant, guyanaDate } from '@rental/rules'
 import { View } from 'react-native'
 import { t } from '@/lang/i18n'
 import Card from './Card'
@@ -27,6 +27,12 @@ const Invoice = ({ receipt }: InvoiceProps) => (
     <KeyValue label={t('renter.receipt.number')} value={String(receipt.number)} />
     <KeyValue label={t('renter.receipt.date')} value={formatDate(guyanaDate(receipt.issuedAt))} />
     <KeyValue label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
+    {receipt.lateReturn && (
+      <>
+        <KeyValue label={t('renter.receipt.dueBack')} value={formatInstant(receipt.lateReturn.dueAt)} />
+        <KeyValue label={t('renter.receipt.returned')} value={formatInstant(receipt.lateReturn.returnedAt)} />
+      </>
+    )}
     <Divider />
     <PriceLines
       lines={receipt.lines.map(({ label, qty, amount }) => ({

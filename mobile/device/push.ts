@@ -3,8 +3,12 @@ import { t } from '@/lang/i18n'
 
 export interface PushListeners {
   onArrive: (bookingId?: string) => void
-  onTap: (bookingId?: string) => void
+  /** `action` is set if the tap was on that button of the push. */
+  onTap: (bookingId?: string, action?: typeof RUNNING_LATE) => void
 }
+
+/** Names the button, and the category by which the server asks for it. */
+const RUNNING_LATE = 'running_late'
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -22,6 +26,9 @@ export const pushToken = async ({ ask }: { ask: boolean }): Promise<string | nul
     name: t('account.pushChannel'),
     importance: Notifications.AndroidImportance.HIGH,
   })
+  await Notifications.setNotificationCategoryAsync(RUNNING_LATE, [
+    { identifier: RUNNING_LATE, buttonTitle: t('booking.runningLate.button'), options: { opensAppToForeground: true } },
+  ])
   const current = await Notifications.getPermissionsAsync()
   // Android 13 says "denied" before it has ever asked, so the status cannot decide this.
   const shouldAsk = ask && !current.granted && current.canAskAgain
@@ -39,7 +46,12 @@ export const listenForPushes = ({ onArrive, onTap }: PushListeners) => {
   const open = (response: Notifications.NotificationResponse | null) => {
     if (response) {
       Notifications.clearLastNotificationResponse()
-      onTap(bookingOf(response.notification))
+      const action = response.actionIdentifier === RUNNING_LATE ? RUNNING_LATE : undefined
+      if (action) {
+        // Android leaves a push in the tray after a tap on one of its buttons.
+        void Notifications.dismissNotificationAsync(response.notification.request.identifier)
+      }
+      onTap(bookingOf(response.notification), action)
     }
   }
   open(Notifications.getLastNotificationResponse())

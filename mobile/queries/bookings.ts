@@ -1,8 +1,11 @@
-import { api, type Booking } from '@rental/contract'
-import { isOpen } from '@rental/rules'
+import { api, type Booking, type Replacement } from '@rental/contract'
+import { formatMoney, isOpen } from '@rental/rules'
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
+import { write } from '@/services/writes'
+import { toast } from '@/utils/toast'
 import { refreshMe } from './me'
 import { fetchAllPages, pagedQuery } from './paging'
 
@@ -71,3 +74,36 @@ export const storeBooking = (booking: Booking) => {
 }
 
 export const refreshBooking = (id: string) => queryClient.invalidateQueries({ queryKey: bookingQuery(id).queryKey })
+
+/** A refusal means that the booking on screen is out of date. */
+const storeOutcome = async (id: string, outcome: Promise<Booking>) => {
+  try {
+    const booking = await outcome
+    storeBooking(booking)
+    return booking
+  } catch (error) {
+    void refreshBooking(id)
+    throw error
+  }
+}
+
+export const cancelBooking = async ({ id, car }: Booking, expectedRefund: number) => {
+  const name = t('booking.cancel.name', { model: car.model })
+  const { quotedTotal, finalTotal } = await storeOutcome(
+    id,
+    write(api.cancel, { name, params: { id }, body: { expectedRefund } }),
+  )
+  toast(t('booking.cancel.done', { amount: formatMoney(quotedTotal - (finalTotal ?? 0)) }))
+}
+
+// Dropped with its screen, so that cars that were free some time ago are never shown as free.
+export const useReplacements = ({ id, carId }: Booking) =>
+  useInfiniteQuery({
+    ...pagedQuery(['replacements', id, carId], (query) => call(api.replacements, { params: { id }, query })),
+    gcTime: 0,
+  })
+
+export const takeReplacement = ({ id }: Booking, { id: carId, stationId, model }: Replacement) => {
+  const name = t('rental.anotherCar.take', { model })
+  return storeOutcome(id, write(api.replace, { name, params: { id }, body: { carId, stationId } }))
+}

@@ -6,6 +6,7 @@ import { call } from '@/services/api'
 import { openScreen } from '@/services/navigationRef'
 import { refreshBooking } from './bookings'
 import { refreshMe } from './me'
+import { moveStartFromPush } from './runningLate'
 
 const refresh = (bookingId?: string) => void (bookingId ? refreshBooking(bookingId) : refreshMe())
 
@@ -42,10 +43,13 @@ export const usePushes = ({ id, status }: Me) => {
     () =>
       listenForPushes({
         onArrive: refresh,
-        onTap: (bookingId) => {
+        onTap: (bookingId, action) => {
           refresh(bookingId)
           if (bookingId) {
             openScreen('BookingDetail', { bookingId })
+          }
+          if (bookingId && action === 'running_late') {
+            void moveStartFromPush(bookingId)
           }
         },
       }),

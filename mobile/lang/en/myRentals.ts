@@ -15,6 +15,8 @@ export const myRentals = {
     number: 'Number',
     date: 'Date',
     billedTo: 'Billed to',
+    dueBack: 'Due back',
+    returned: 'Returned',
     noName: 'Deleted account',
     vatNumber: 'VAT number %{number}',
     booking: 'Booking details',

@@ -1,6 +1,9 @@
 import { carPartNames } from '@rental/contract/carParts'
 import { inspection } from './inspection'
 
+const NO_SHOW_COST = 'After that it is a no-show, which costs %{cost}.'
+const WAYS_OUT = 'You can take another car at the same price, or cancel for a full refund.'
+
 export const rental = {
   ...inspection,
   titles: {
@@ -10,6 +13,7 @@ export const rental = {
     checkOut: 'Check-out',
     report: 'Condition report',
     correct: 'Correct the report',
+    anotherCar: 'Another car',
   },
   percent: '%{percent}%',
   plate: 'Number plate %{plate}',
@@ -20,19 +24,80 @@ export const rental = {
     drive: 'Open your rental',
     checkOut: 'Continue check-out',
     returned: 'See your return',
-    approveDeposit: 'Approve the deposit',
+    approveDeposit: 'Approve deposit',
+    chooseCar: 'Take another car',
+    receipt: 'View receipt',
     arrived: 'You are at the car. Check-in takes about two minutes.',
+  },
+  headline: {
+    startsIn: 'Starts in %{duration}',
+    missed: 'The time to pick up has passed',
+    return: 'Due back in %{duration}',
+    late_hour: 'Late by %{duration}',
+    bringBack: 'Bring the car back',
+    check_out: 'Finish check-out',
+    lock: 'Lock the car to finish',
+    wait_for_staff: 'Returned. We are checking the odometer',
+  },
+  deadline: {
+    check_in: { due: 'Start check-in by %{time}', cost: NO_SHOW_COST },
+    unlock: { due: 'Unlock by %{time}', cost: NO_SHOW_COST },
+    pick_up: { due: 'Pick up by %{time}', cost: 'If you do not, you pay nothing.' },
+    return: { due: 'Return by %{time}', cost: 'After that, each hour that starts costs %{cost} with VAT.' },
+    late_hour: { due: 'The next late hour starts at %{time}', cost: 'It adds %{cost} with VAT.' },
+  },
+  warning: {
+    withdrawn: {
+      title: 'Your %{model} was withdrawn',
+      message: `Our staff took it out of service at %{station}, so it will not open. ${WAYS_OUT}`,
+    },
+    away: {
+      title: 'Your %{model} is not at its station',
+      message: `We will tell you if it comes back to %{station}. ${WAYS_OUT}`,
+    },
+    not_back: {
+      title: 'The previous renter has not brought the car back',
+      message: `We will tell you when it is back. ${WAYS_OUT}`,
+    },
+    car_out: {
+      title: 'The previous renter still has the car',
+      message: 'If it is not back by %{start}, you can take another car or cancel for a full refund.',
+    },
+    unlock_failed: { title: 'We are sorry that the car did not open', message: WAYS_OUT },
+    car_replaced: {
+      title: 'Your booking has moved to another car',
+      message: 'It is now the %{model}, %{plate}, at %{station}, at the same price. Check in afresh at that car.',
+    },
+    deposit_refused: {
+      title: 'The deposit needs your approval',
+      message: 'Your bank did not allow the hold. The car cannot unlock without it.',
+    },
+    renewal_refused: {
+      title: 'The deposit needs your approval',
+      message: 'Your bank did not let us renew the hold. Your rental goes on meanwhile.',
+    },
+    overdue: { title: 'The car is overdue', message: 'The late fee so far is %{fee} with VAT.' },
+    waived: {
+      title: 'This rental is free',
+      message: 'Everything is refunded once you have returned the car to %{station}.',
+    },
+  },
+  anotherCar: {
+    intro: 'Any of these is yours for the %{price} that you paid, at the same times. The nearest comes first.',
+    sameStation: 'At the same station',
+    away: '%{distance} from your station',
+    take: 'Take the %{model}',
+    laterRate: 'Time that you add later costs %{rate} an hour with VAT.',
+    noneTitle: 'No other car is free',
+    none: 'None with enough seats is free for your times. Look again later, or cancel for a full refund.',
+    lookAgain: 'Look again',
   },
   blocker: {
     opensAt: 'Check-in opens at %{time}.',
     opensOn: 'Check-in opens on %{time}.',
     over: 'The time for check-in has passed.',
-    checkInFirst: 'Finish check-in first.',
-    notBack:
-      'The previous renter has not brought the car back yet. If it is not back by %{time}, you can cancel for a full refund.',
-    notBackRefund:
-      'The previous renter has not brought the car back. You can wait for it, or cancel for a full refund.',
-    deposit: 'The deposit must be held on your card before the car opens.',
+    notBack: 'Check-in opens when the car is back.',
+    deposit: 'We are still placing the deposit hold. The car opens once that is done.',
     denied: 'Allow location, so that we can tell that you are at the car.',
     off: 'Location is switched off. Turn it on, so that we can tell that you are at the car.',
     approximate: 'Turn on precise location, so that we can tell that you are at the car.',
@@ -50,6 +115,8 @@ export const rental = {
     progress: 'Waiting for the car',
     secondsLeft: 'Waiting for the car, up to %{seconds} s',
     timedOut: 'Car did not respond. Retry or call support',
+    notSentTitle: 'Your tap did not reach us',
+    notSent: 'Nothing was sent to the car. Find a better signal, and tap Retry.',
     connectionLostTitle: 'The signal dropped before we heard back',
     connectionLost: 'Try the door. We are still checking, and nothing is sent again unless you tap Retry.',
   },
@@ -63,44 +130,90 @@ export const rental = {
     correctUntil: 'Correct the report until %{time}.',
     correctSoon: 'Correct the report within 15 minutes of unlocking.',
     drive: 'Start driving',
-    ourFault: 'We are sorry. If you give up, you pay nothing.',
   },
   drive: {
     locked: 'The car is locked',
+    lockedBy: {
+      staff: 'Our support team locked it. Your rental goes on, and you can unlock it.',
+      server: 'We locked it to keep it safe. Your rental goes on, and you can unlock it.',
+    },
     timeUsed: 'Time used',
     timeLeft: 'Time left',
     late: 'Late by',
     stopped: 'The clock stopped at %{time}.',
     days: '%{days} d %{clock}',
     returnBy: 'Return by %{time}',
-    lateFee: 'The late fee so far is %{fee} with VAT. It grows with each hour that starts.',
+    stopsIf: 'The clock stops at %{time} if the car itself reports that it was parked at the station by then.',
     distance: 'Distance',
     used: '%{used} of %{allowed} km',
     allowed: '%{allowed} km allowed',
-    unreported: 'This car does not report its odometer. It read %{start} km at check-in.',
+    unreported: 'The car has not reported its distance. The odometer read %{start} km at check-in.',
+    asOf: 'That is as of %{time}, the last figure that we have from the car.',
     extraRate: 'Each km beyond that costs %{rate} with VAT.',
     extend: 'Extend',
     extendHint: 'See the price before you decide.',
     returnTo: 'Return to %{station}',
-    end: 'End rental',
+    noRoom: {
+      title: 'No more time can be added',
+      next_booking: 'Someone has booked this car from the end of your rental.',
+      own_booking: 'Your own next booking starts when this one ends.',
+      length: 'This rental is already as long as one can be.',
+    },
+    helpHint: 'A breakdown, an accident or something else.',
+  },
+  end: {
+    button: 'End rental',
+    tooFar: 'You are %{distance} from the station. Park at %{station} to end the rental.',
+    title: 'End the rental?',
+    message:
+      'Next you photograph the car, leave the key and lock it. You can take this back until you confirm the photos.',
+    early: 'Time that you have not used is not refunded.',
+    offline:
+      'You can take the photos with no signal. But the rental is not over, and the car is not locked, until you have a signal and lock it.',
+    confirm: 'Yes, end it',
+    notYet: 'Not yet',
+  },
+  resume: {
+    button: 'Keep driving instead',
+    title: 'Take End rental back?',
+    message: 'The clock runs on as if it had never stopped. You take new photos when you return the car.',
+    late: 'The rental is past its end, so the late fee would be %{fee} so far.',
+    confirm: 'Keep driving',
+  },
+  preview: {
+    title: 'Extra to pay',
+    estimate: 'Extra to pay, not final',
+    car: 'You drove %{km} km by the car’s own odometer, which is the one that counts.',
+    typed: 'You drove %{km} km by the figures that you typed. They count, as the car did not report both of its own.',
+    disputed:
+      'The car’s own odometer counts, and it gives %{km} km. Your figures give %{typed} km. Our staff see both.',
+    notFinal: {
+      staff: 'The odometer figures look wrong, so our staff will check your photos before anything more is charged.',
+      unsent: 'This may change once you have a signal, as the car itself must confirm the time and the distance.',
+      unreported: 'This may change if the car reports its odometer before you lock it.',
+    },
   },
   checkOut: {
     voidedTitle: 'Your rental is running again',
     voided:
-      'The car left the station after you ended the rental, so the clock has started again. Park at %{station} and end the rental once more.',
+      'End rental was taken back, or the car left the station after it, so the clock is running. Park at %{station} and end the rental once more.',
     backToDrive: 'Back to your rental',
     leaveKey: 'Leave the key, then lock',
     keyBack: 'Put the key back where you found it',
     belongings: 'Take your things and shut every door',
-    noWayBack: 'After this you cannot open the car again.',
+    noWayBack: 'This lock ends the rental. After it you cannot open the car again.',
+    lockForGood: 'Lock and finish',
     doubtTitle: 'The car is returned and locked',
     doubt:
       'Our staff are comparing the odometer figure with your photo. Nothing more is charged until they have, and then we email your receipt.',
     doneTitle: 'The car is returned',
     done: 'Thank you. We are emailing your receipt.',
     finalCharge: 'Final charge',
-    nothingExtra: 'Nothing more to pay',
-    onTime: 'Back on time and within your distance.',
+    nothing: {
+      final: { title: 'Nothing more to pay', detail: 'Back on time and within your distance.' },
+      estimate: { title: 'Nothing extra so far', detail: 'By the figures that we have now.' },
+      waived: { title: 'This rental is free', detail: 'Everything that you paid goes back to your card.' },
+    },
     lateFee: { one: 'Late return, 1 hour', other: 'Late return, %{count} hours' },
     extraKm: 'Extra distance, %{km} km',
     extraTotal: 'Extra at return',

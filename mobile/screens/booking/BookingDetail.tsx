@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
-import { api } from '@rental/contract'
-import { formatMoney, isOpen, SECOND_MS } from '@rental/rules'
+import { api, type Booking } from '@rental/contract'
+import { isOpen, mayChange, SECOND_MS, type NextAction } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
-import Button from '@/components/Button'
 import Card from '@/components/Card'
-import KeyValue from '@/components/KeyValue'
+import Divider from '@/components/Divider'
 import Notice from '@/components/Notice'
 import NumberPlate from '@/components/NumberPlate'
 import QueryState from '@/components/QueryState'
@@ -13,69 +12,74 @@ import Screen from '@/components/Screen'
 import StatusPill from '@/components/StatusPill'
 import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
-import { useNow } from '@/hooks/useNow'
+import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
-import { useBooking } from '@/queries/bookings'
+import { refreshBooking, useBooking } from '@/queries/bookings'
+import { runningLateSubject } from '@/queries/runningLate'
 import { openPage } from '@/services/pages'
-import NextStep from '../rental/NextStep'
+import type { Payment } from '@/services/payment'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
+import NextStepButton from '../rental/NextStepButton'
+import Settlement from '../rental/Settlement'
+import StepWarnings from '../rental/StepWarnings'
+import { stepWords } from '../rental/stepWords'
+import { useNextStep } from '../rental/useNextStep'
 import Breakdown from './Breakdown'
 import CancelBooking from './CancelBooking'
 import CarHeading from './CarHeading'
 import DepositRow from './DepositRow'
-import { countdown } from './detail/countdown'
+import RunningLate from './detail/RunningLate'
 import WayToCar from './detail/WayToCar'
 import BalanceNotice from './payment/BalanceNotice'
+import PaymentNotices from './payment/PaymentNotices'
 import TripTimes from './TripTimes'
 
-const BookingDetail = ({ navigation, route }: ScreenProps<'BookingDetail'>) => {
-  const { bookingId, justPaid } = route.params
-  const now = useNow(5 * SECOND_MS)
-  const query = useBooking(bookingId, { refetchInterval: useIsFocused() && 20 * SECOND_MS })
-  useRefetchOnReturn(query.refetch)
+const NOWHERE_TO_GO: NextAction[] = ['choose_car', 'missed', 'wait_for_staff']
 
-  const booking = query.data
-  if (!booking) {
-    return (
-      <Screen>
-        <QueryState query={query} />
-      </Screen>
-    )
-  }
+interface DetailsProps {
+  booking: Booking
+  justPaid?: boolean
+}
 
-  const { car, terms, finalTotal, quotedTotal } = booking
+const Details = ({ booking, justPaid }: DetailsProps) => {
+  const { id: bookingId, car, terms } = booking
+  const navigation = useAppNavigation()
+  const step = useNextStep(booking, 5 * SECOND_MS)
+  const { headline, stakes } = stepWords(booking, step)
   const open = isOpen(booking.status)
-  const footer = open ? (
-    <NextStep booking={booking} />
-  ) : (
-    <Button label={t('booking.detail.receipt')} onPress={() => navigation.navigate('Receipt', { bookingId })} />
-  )
+  const isOwnPayment = (payment: Payment) =>
+    payment.bookingId === bookingId &&
+    payment.purpose !== 'booking' &&
+    payment.subject !== runningLateSubject(bookingId)
 
   return (
-    <Screen footer={footer} onRefresh={query.refetch}>
+    <Screen footer={<NextStepButton booking={booking} />} onRefresh={() => refreshBooking(bookingId)}>
       <Notice
         tone="success"
-        message={justPaid && booking.status === 'confirmed' && t('booking.payment.paid.booking')}
+        message={
+          justPaid && booking.status === 'confirmed' && step.warnings.length === 0 && t('booking.payment.paid.booking')
+        }
       />
-      <Notice
-        tone="warning"
-        message={booking.depositState === 'needs_approval' && t('booking.detail.approveDeposit')}
-        action={{
-          label: t('booking.approveDeposit.title'),
-          onPress: () => navigation.navigate('ApproveDeposit', { bookingId }),
-        }}
-      />
+      <PaymentNotices only={isOwnPayment} />
+      <UnsentWork bookingId={bookingId} />
+      <StepWarnings booking={booking} warnings={step.warnings} mainAction={step.action} />
       {booking.balanceDue > 0 && <BalanceNotice />}
       <Card>
         <View style={styles.status}>
           <StatusPill status={booking.status} />
           {open && (
             <Text variant="strong" color="primary" role="timer" style={styles.countdown}>
-              {countdown(booking, now)}
+              {headline}
             </Text>
           )}
         </View>
+        {stakes && (
+          <Text variant="small" color="soft">
+            {stakes}
+          </Text>
+        )}
         <CarHeading car={car}>
           <NumberPlate plate={car.plate} />
           {!open && (
@@ -85,16 +89,23 @@ const BookingDetail = ({ navigation, route }: ScreenProps<'BookingDetail'>) => {
           )}
         </CarHeading>
         <TripTimes times={booking} />
+        <RunningLate booking={booking} now={step.now} />
+        {mayChange(booking, step.now) && step.action !== 'finish_check_in' && (
+          <>
+            <Divider />
+            <Row
+              icon="edit-calendar"
+              title={t('booking.detail.change')}
+              detail={t('booking.detail.changeHint')}
+              onPress={() => navigation.navigate('Station', { stationId: booking.stationId, changing: bookingId })}
+            />
+          </>
+        )}
       </Card>
-      {open && <WayToCar booking={booking} now={now} />}
-      {finalTotal !== null && (
-        <Card>
-          {finalTotal < quotedTotal && (
-            <KeyValue label={t('booking.detail.refunded')} value={formatMoney(quotedTotal - finalTotal)} />
-          )}
-          <KeyValue strong label={t('booking.detail.finalTotal')} value={formatMoney(finalTotal)} />
-        </Card>
+      {open && !NOWHERE_TO_GO.includes(step.action) && (
+        <WayToCar booking={booking} settingsOffered={step.action === 'start_check_in'} />
       )}
+      <Settlement booking={booking} />
       <Card>
         <DepositRow amount={terms.plan.deposit} state={booking.depositState} dueAt={booking.depositDueAt} />
       </Card>
@@ -121,6 +132,18 @@ const BookingDetail = ({ navigation, route }: ScreenProps<'BookingDetail'>) => {
       )}
       <CancelBooking booking={booking} />
       <CallSupport variant="link" />
+    </Screen>
+  )
+}
+
+const BookingDetail = ({ route: { params } }: ScreenProps<'BookingDetail'>) => {
+  const query = useBooking(params.bookingId, { refetchInterval: useIsFocused() && 20 * SECOND_MS })
+  useRefetchOnReturn(query.refetch)
+  return query.data ? (
+    <Details booking={query.data} justPaid={params.justPaid} />
+  ) : (
+    <Screen>
+      <QueryState query={query} />
     </Screen>
   )
 }

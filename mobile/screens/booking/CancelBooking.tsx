@@ -1,6 +1,12 @@
 import type { Booking } from '@rental/contract'
-import { cancellationOutcome, formatInstant, formatMoney, freeCancellationUntil, renterCanCancel } from '@rental/rules'
-import { useMutation } from '@tanstack/react-query'
+import {
+  cancellationOutcome,
+  formatInstant,
+  formatMoney,
+  formatTime,
+  freeCancellationUntil,
+  renterCanCancel,
+} from '@rental/rules'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -11,14 +17,12 @@ import Notice from '@/components/Notice'
 import Text from '@/components/Text'
 import { useNow } from '@/hooks/useNow'
 import { useOfflineReason } from '@/hooks/useOnline'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { refreshBooking } from '@/queries/bookings'
-import { cancelBooking } from '@/queries/payments'
-import { messageOf } from '@/services/apiError'
+import { cancelBooking } from '@/queries/bookings'
 import { serverNow } from '@/services/serverTime'
-import { toast } from '@/utils/toast'
 
-/** The button and its dialog. Renders nothing for a booking that its renter cannot cancel. */
+/** The button and its dialog, which stays open to say why if the chance to cancel goes meanwhile. */
 const CancelBooking = ({ booking }: { booking: Booking }) => {
   const now = useNow()
   const offlineReason = useOfflineReason()
@@ -26,33 +30,26 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
   const [askedAt, setAskedAt] = useState<Date | null>(null)
   const { kept, refund } = cancellationOutcome(booking, askedAt ?? now)
   const amount = formatMoney(refund)
-
-  const cancel = useMutation({
-    mutationFn: async () => {
-      await cancelBooking(booking.id, refund)
-      toast(t('booking.cancel.done', { amount }))
-    },
-    onError: () => {
-      setAskedAt(serverNow())
-      void refreshBooking(booking.id)
-    },
-  })
+  const cancel = useWrite(() => cancelBooking(booking, refund), { onRefused: () => setAskedAt(serverNow()) })
 
   const ask = () => {
-    cancel.reset()
+    cancel.clearRefusal()
     setAskedAt(serverNow())
   }
 
-  if (!renterCanCancel(booking, now)) {
+  if (booking.status === 'cancelled' || (booking.status !== 'confirmed' && !askedAt)) {
     return null
   }
 
+  const tooLate = !renterCanCancel(booking, now) && t('booking.cancel.tooLate', { time: formatTime(booking.startAt) })
+  const dialog = { visible: askedAt !== null, onDismiss: () => setAskedAt(null) }
   return (
     <View style={styles.block}>
       <Button
         variant="danger"
         label={t(booking.excused ? 'booking.cancel.excusedButton' : 'booking.cancel.button')}
-        disabledReason={offlineReason}
+        busy={cancel.busy}
+        disabledReason={tooLate || offlineReason}
         onPress={ask}
       />
       {kept === 0 && !booking.excused && (
@@ -60,30 +57,33 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
           {t('booking.cancel.freeUntil', { time: formatInstant(freeCancellationUntil(booking.startAt)) })}
         </Text>
       )}
-      <Dialog
-        visible={askedAt !== null}
-        title={t('booking.cancel.title')}
-        confirm={{
-          label: t('booking.cancel.confirm', { amount }),
-          variant: 'danger',
-          busy: cancel.isPending,
-          disabledReason: offlineReason,
-          onPress: () => cancel.mutate(),
-        }}
-        dismissLabel={t('booking.cancel.keep')}
-        onDismiss={() => setAskedAt(null)}
-      >
-        <KeyValue label={t('booking.price.paid')} value={formatMoney(booking.quotedTotal)} />
-        {kept > 0 && <KeyValue label={t('booking.cancel.fee')} value={formatMoney(-kept)} />}
-        <Divider />
-        <KeyValue strong label={t('booking.cancel.refund')} value={amount} />
-        {booking.depositState === 'held' && (
-          <Text variant="small" color="soft">
-            {t('booking.cancel.depositToo')}
-          </Text>
-        )}
-        <Notice tone="danger" message={cancel.error && messageOf(cancel.error)} />
-      </Dialog>
+      {tooLate && !cancel.busy ? (
+        <Dialog {...dialog} title={t('booking.cancel.refusedTitle')} message={tooLate} />
+      ) : (
+        <Dialog
+          {...dialog}
+          title={t('booking.cancel.title')}
+          confirm={{
+            label: t('booking.cancel.confirm', { amount }),
+            variant: 'danger',
+            busy: cancel.busy,
+            disabledReason: offlineReason,
+            onPress: cancel.run,
+          }}
+          dismissLabel={t('booking.cancel.keep')}
+        >
+          <KeyValue label={t('booking.price.paid')} value={formatMoney(booking.quotedTotal)} />
+          {kept > 0 && <KeyValue label={t('booking.cancel.fee')} value={formatMoney(-kept)} />}
+          <Divider />
+          <KeyValue strong label={t('booking.cancel.refund')} value={amount} />
+          {booking.depositState === 'held' && (
+            <Text variant="small" color="soft">
+              {t('booking.cancel.depositToo')}
+            </Text>
+          )}
+          <Notice tone="danger" message={cancel.refusal} />
+        </Dialog>
+      )}
     </View>
   )
 }

@@ -6,11 +6,13 @@ import Screen from '@/components/Screen'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
+import Settlement from './Settlement'
 
 /** A booking that was cancelled or lapsed while the renter was on one of its screens. */
 const ClosedBooking = ({ booking }: { booking: Booking }) => {
   const navigation = useAppNavigation()
-  const refund = booking.quotedTotal - (booking.finalTotal ?? booking.quotedTotal)
+  const refund = booking.refundedTotal
   return (
     <Screen
       footer={
@@ -20,6 +22,7 @@ const ClosedBooking = ({ booking }: { booking: Booking }) => {
         />
       }
     >
+      <UnsentWork bookingId={booking.id} />
       <EmptyState
         icon="event-busy"
         tone="neutral"
@@ -28,6 +31,7 @@ const ClosedBooking = ({ booking }: { booking: Booking }) => {
       >
         <CallSupport variant="link" />
       </EmptyState>
+      <Settlement booking={booking} />
     </Screen>
   )
 }

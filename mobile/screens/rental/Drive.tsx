@@ -8,30 +8,38 @@ import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { refreshBooking } from '@/queries/bookings'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
 import CarSummary from './CarSummary'
 import CorrectionLink from './CorrectionLink'
 import EndRental from './EndRental'
+import ExtendRow from './ExtendRow'
 import KeyHint from './KeyHint'
 import LockControls from './LockControls'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
+import StepWarnings from './StepWarnings'
 import TripProgress from './TripProgress'
+import { useNextStep, useWithUnsent } from './useNextStep'
 
 const Links = ({ booking }: RentalScreenProps) => {
   const { id: bookingId, station } = booking
   const navigation = useAppNavigation()
-  const extendable = mayExtend(booking, useNow())
+  const extendable = mayExtend(useWithUnsent(booking), useNow())
   return (
     <Card>
-      {extendable && (
-        <Row
-          icon="more-time"
-          title={t('rental.drive.extend')}
-          detail={t('rental.drive.extendHint')}
-          onPress={() => navigation.navigate('Extend', { bookingId })}
-        />
-      )}
+      <Row
+        icon="support"
+        title={t('help.title')}
+        detail={t('rental.drive.helpHint')}
+        onPress={() => navigation.navigate('Help', { bookingId })}
+      />
+      <Divider />
+      {extendable && <ExtendRow booking={booking} />}
       {extendable && <Divider />}
-      <Row icon="place" title={t('rental.drive.returnTo', { station: station.name })} detail={station.address} />
+      <Row
+        icon="place"
+        title={t('rental.drive.returnTo', { station: station.name })}
+        detail={[station.address, station.bayNote].filter(Boolean).join('\n')}
+      />
       <Divider />
       <Row
         icon="fact-check"
@@ -42,14 +50,20 @@ const Links = ({ booking }: RentalScreenProps) => {
   )
 }
 
+const Warnings = ({ booking }: RentalScreenProps) => (
+  <StepWarnings booking={booking} warnings={useNextStep(booking).warnings} />
+)
+
 const Drive = ({ booking }: RentalScreenProps) => (
   <Screen footer={<EndRental booking={booking} />} onRefresh={() => refreshBooking(booking.id)}>
+    <UnsentWork bookingId={booking.id} />
+    <Warnings booking={booking} />
     <CarSummary car={booking.car} />
     <LockControls booking={booking} />
     <TripProgress booking={booking} />
-    <KeyHint booking={booking} />
     <CorrectionLink booking={booking} />
     <Links booking={booking} />
+    <KeyHint booking={booking} />
     <CallSupport variant="link" />
   </Screen>
 )

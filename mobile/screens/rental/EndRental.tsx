@@ -1,44 +1,70 @@
 import type { Booking } from '@rental/contract'
-import type { Position } from '@rental/rules'
-import { useMutation } from '@tanstack/react-query'
+import { formatDistance, isBefore, outsideStationM, type Position } from '@rental/rules'
+import { useState } from 'react'
 import Button from '@/components/Button'
+import Dialog from '@/components/Dialog'
 import Notice from '@/components/Notice'
+import Text from '@/components/Text'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useOfflineReason } from '@/hooks/useOnline'
+import { useOnline } from '@/hooks/useOnline'
 import { useLocation } from '@/hooks/useLocation'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
-import { endRental } from '@/queries/rentals'
-import { messageOf } from '@/services/apiError'
-import { discardInspection } from './guide/draft'
+import { queueEndRental } from '@/queries/work'
+import { serverNow } from '@/services/serverTime'
 import { locationBlocker } from './blockers'
+import KeepDriving from './KeepDriving'
+import { useWithUnsent } from './useNextStep'
 
+/** The phone's own distance is checked here, so that it is refused at once with no signal too. */
 const EndRental = ({ booking }: { booking: Booking }) => {
+  const { station } = booking
   const navigation = useAppNavigation()
+  const online = useOnline()
   const location = useLocation()
-  const reason = useOfflineReason() ?? locationBlocker(location)?.message
+  const { actualEndAt } = useWithUnsent(booking)
+  const [shown, setShown] = useState<'question' | 'distance'>()
   const checkOut = () => navigation.replace('CheckOut', { bookingId: booking.id })
-  const end = useMutation({
-    mutationFn: async (position: Position) => {
-      // If an earlier return was voided, its photos are out of date.
-      await discardInspection(booking.id, 'check_out')
-      await endRental(booking.id, position)
-    },
-  })
+  const end = useWrite((position: Position) => queueEndRental(booking, position), { onDone: checkOut })
 
-  if (booking.actualEndAt && !end.isPending) {
-    return <Button label={t('rental.next.checkOut')} onPress={checkOut} />
+  const noFix = locationBlocker(location)?.message
+  const metres = location.position && !noFix ? outsideStationM(station, [location.position]) : null
+  const tooFar = metres !== null && t('rental.end.tooFar', { distance: formatDistance(metres), station: station.name })
+
+  if (actualEndAt && !end.busy) {
+    return (
+      <>
+        <Button label={t('rental.next.checkOut')} onPress={checkOut} />
+        <KeepDriving booking={booking} />
+      </>
+    )
   }
   return (
     <>
-      <Notice tone="danger" message={end.error && messageOf(end.error)} />
+      <Notice tone="danger" message={shown === 'distance' && tooFar} />
       <Button
         variant="secondary"
         icon="flag"
-        label={t('rental.drive.end')}
-        busy={end.isPending}
-        disabledReason={reason}
-        onPress={() => location.position && end.mutate(location.position, { onSuccess: checkOut })}
+        label={t('rental.end.button')}
+        disabledReason={noFix}
+        onPress={() => setShown(tooFar ? 'distance' : 'question')}
       />
+      <Dialog
+        visible={shown === 'question'}
+        title={t('rental.end.title')}
+        message={t('rental.end.message')}
+        confirm={{
+          label: t('rental.end.confirm'),
+          busy: end.busy,
+          disabledReason: noFix ?? tooFar,
+          onPress: () => location.position && end.run(location.position),
+        }}
+        dismissLabel={t('rental.end.notYet')}
+        onDismiss={() => setShown(undefined)}
+      >
+        {!booking.waived && isBefore(serverNow(), booking.endAt) && <Text color="soft">{t('rental.end.early')}</Text>}
+        <Notice tone="warning" icon="cloud-off" message={!online && t('rental.end.offline')} />
+      </Dialog>
     </>
   )
 }

@@ -1,46 +1,55 @@
 import type { Booking } from '@rental/contract'
 import { StyleSheet, View } from 'react-native'
+import Button from '@/components/Button'
 import Card from '@/components/Card'
+import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
-import Text from '@/components/Text'
-import { useOnline } from '@/hooks/useOnline'
-import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import { useKeyHint } from '@/queries/operator'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
+import BlockerAction from './BlockerAction'
+import ChargePreview from './ChargePreview'
 import CommandButton from './CommandButton'
 import CommandError from './CommandError'
-import { locationBlocker, offlineBlocker } from './blockers'
-import BlockerAction from './BlockerAction'
-import { useCarCommand } from './useCarCommand'
+import { useDoors } from './useDoors'
 
-/** The lock that completes the rental. */
+/** The lock that completes the rental. A renter who locked the car before End rental can open it to leave the key. */
 const FinalLock = ({ booking }: { booking: Booking }) => {
-  const location = useLocation()
-  const blocker = offlineBlocker(useOnline()) ?? locationBlocker(location)
   const keyHint = useKeyHint(booking)
-  const { attempt, send, failed } = useCarCommand(booking)
+  const { attempt, failed, locked, waitingFor, blocker, operate } = useDoors(booking)
 
   return (
     <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
+      <UnsentWork bookingId={booking.id} />
       <CommandError attempt={attempt} />
       <Card title={t('rental.checkOut.leaveKey')}>
         <Row icon="key" title={t('rental.checkOut.keyBack')} detail={keyHint} />
         <Row icon="luggage" title={t('rental.checkOut.belongings')} />
-        <Text variant="small" color="soft">
-          {t('rental.checkOut.noWayBack')}
-        </Text>
+        {locked && (
+          <Button
+            small
+            variant="secondary"
+            icon="lock-open"
+            label={t('rental.command.unlock')}
+            busy={waitingFor === 'unlock'}
+            disabled={Boolean(blocker ?? waitingFor)}
+            onPress={() => operate('unlock')}
+          />
+        )}
+        <Notice tone="warning" message={t('rental.checkOut.noWayBack')} />
       </Card>
       <View style={styles.stage}>
         <CommandButton
           action="lock"
-          attempt={attempt}
-          disabledReason={blocker?.message}
-          onPress={() => location.position && void send('lock', location.position)}
+          attempt={attempt?.action === 'lock' ? attempt : undefined}
+          disabledReason={waitingFor === 'unlock' ? t('rental.command.progress') : blocker?.message}
+          onPress={() => operate('lock')}
         />
       </View>
-      <BlockerAction blocker={blocker} bookingId={booking.id} />
+      <BlockerAction blocker={blocker} />
+      <ChargePreview booking={booking} />
     </Screen>
   )
 }

@@ -1,33 +1,39 @@
 import type { Booking } from '@rental/contract'
 import { LOCK_ACTIONS, type LockAction } from '@rental/rules'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
+import Dialog from '@/components/Dialog'
 import Text from '@/components/Text'
-import { useOnline } from '@/hooks/useOnline'
-import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
 import CallSupport from '../common/CallSupport'
 import CommandError from './CommandError'
-import { locationBlocker, offlineBlocker } from './blockers'
 import BlockerAction from './BlockerAction'
-import { useCarCommand } from './useCarCommand'
+import { useDoors } from './useDoors'
+import { useWithUnsent } from './useNextStep'
 
-// Only the server checks the distance, because the phone's copy of a moving car's position is often out of date.
 const LockControls = ({ booking }: { booking: Booking }) => {
-  const location = useLocation()
-  const blocker = offlineBlocker(useOnline()) ?? locationBlocker(location)
-  const { attempt, send, failed } = useCarCommand(booking)
-  const waitingFor = attempt?.state === 'waiting' && attempt.action
-  const locked = attempt?.state === 'acked' ? attempt.action === 'lock' : booking.carState?.locked
+  const { attempt, failed, locked, waitingFor, blocker, operate } = useDoors(booking)
+  // A check-out that is still on its way may arrive first, and make this lock the last.
+  const mayBeLast = useWithUnsent(booking).checkOutConfirmed
+  const [warning, setWarning] = useState(false)
   const likelyAction = locked ? 'unlock' : 'lock'
-  const command = (action: LockAction) => location.position && send(action, location.position)
+  const lockedBy = locked && attempt?.state !== 'acked' ? booking.carState?.lockedBy : null
+  const command = (action: LockAction) => (action === 'lock' && mayBeLast ? setWarning(true) : operate(action))
+  const lockForGood = () => {
+    setWarning(false)
+    operate('lock')
+  }
 
   return (
     <Card>
       <Text variant="strong" aria-live="polite">
         {t(locked ? 'rental.drive.locked' : 'rental.unlock.open')}
       </Text>
+      {(lockedBy === 'staff' || lockedBy === 'server') && (
+        <Text color="soft">{t(`rental.drive.lockedBy.${lockedBy}`)}</Text>
+      )}
       <View style={styles.pair}>
         {LOCK_ACTIONS.map((action) => (
           <Button
@@ -47,7 +53,7 @@ const LockControls = ({ booking }: { booking: Booking }) => {
           {waitingFor ? t('rental.command.progress') : blocker?.message}
         </Text>
       )}
-      <BlockerAction blocker={blocker} bookingId={booking.id} />
+      <BlockerAction blocker={blocker} />
       <CommandError attempt={attempt} />
       {failed && attempt && (
         <Button
@@ -59,6 +65,13 @@ const LockControls = ({ booking }: { booking: Booking }) => {
         />
       )}
       {failed && <CallSupport />}
+      <Dialog
+        visible={warning}
+        title={t('rental.checkOut.leaveKey')}
+        message={t('rental.checkOut.noWayBack')}
+        confirm={{ label: t('rental.checkOut.lockForGood'), disabledReason: blocker?.message, onPress: lockForGood }}
+        onDismiss={() => setWarning(false)}
+      />
     </Card>
   )
 }

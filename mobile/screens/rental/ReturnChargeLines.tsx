@@ -8,10 +8,12 @@ import { t } from '@/lang/i18n'
 interface ReturnChargeLinesProps {
   title: string
   charge: ReturnCharge
+  /** Decides how a charge of nothing is put. */
+  basis?: 'final' | 'estimate' | 'waived'
   children?: ReactNode
 }
 
-const ReturnChargeLines = ({ title, charge, children }: ReturnChargeLinesProps) => {
+const ReturnChargeLines = ({ title, charge, basis = 'final', children }: ReturnChargeLinesProps) => {
   const lines = [
     { label: t('rental.checkOut.lateFee', { count: charge.lateHours }), amount: charge.lateFee },
     { label: t('rental.checkOut.extraKm', { km: formatNumber(charge.extraKm) }), amount: charge.extraKmFee },
@@ -22,7 +24,11 @@ const ReturnChargeLines = ({ title, charge, children }: ReturnChargeLinesProps) 
       {lines.length > 0 ? (
         <PriceLines lines={lines} totals={charge} totalLabel={t('rental.checkOut.extraTotal')} />
       ) : (
-        <Row icon="check" title={t('rental.checkOut.nothingExtra')} detail={t('rental.checkOut.onTime')} />
+        <Row
+          icon={basis === 'estimate' ? 'hourglass-top' : 'check'}
+          title={t(`rental.checkOut.nothing.${basis}.title`)}
+          detail={t(`rental.checkOut.nothing.${basis}.detail`)}
+        />
       )}
       {children}
     </Card>

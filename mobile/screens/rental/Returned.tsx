@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { formatMoney, returnCharge } from '@rental/rules'
+import { formatInstant, formatMoney, returnCharge } from '@rental/rules'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import KeyValue from '@/components/KeyValue'
@@ -24,6 +24,11 @@ const Returned = ({ booking }: { booking: Booking }) => {
           title={t('rental.checkOut.doubtTitle')}
           message={t('rental.checkOut.doubt')}
         >
+          <Button
+            variant="link"
+            label={t('help.kinds.left_item')}
+            onPress={() => navigation.navigate('LeftSomething', { bookingId: id })}
+          />
           <CallSupport variant="link" />
         </EmptyState>
       </Screen>
@@ -51,7 +56,9 @@ const Returned = ({ booking }: { booking: Booking }) => {
       <ReturnChargeLines
         title={t('rental.checkOut.finalCharge')}
         charge={returnCharge(booking, actualEndAt ?? endAt, kmDriven)}
+        basis={booking.waived ? 'waived' : 'final'}
       >
+        {actualEndAt && <KeyValue label={t('renter.receipt.returned')} value={formatInstant(actualEndAt)} />}
         <KeyValue label={t('rental.checkOut.wholeRental')} value={formatMoney(finalTotal)} />
       </ReturnChargeLines>
     </Screen>

@@ -1,25 +1,16 @@
 import type { Booking } from '@rental/contract'
-import {
-  DAY_MS,
-  formatInstant,
-  formatMoney,
-  formatNumber,
-  formatTime,
-  isOverdue,
-  msBetween,
-  returnCharge,
-  rateWithVat,
-} from '@rental/rules'
+import { DAY_MS, formatMoney, formatNumber, formatTime, mileage, msBetween, rateWithVat } from '@rental/rules'
 import moment from 'moment'
 import { StyleSheet } from 'react-native'
 import Card from '@/components/Card'
 import Divider from '@/components/Divider'
 import KeyValue from '@/components/KeyValue'
 import ProgressBar from '@/components/ProgressBar'
-import Notice from '@/components/Notice'
 import Text from '@/components/Text'
-import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
+import { serverNow } from '@/services/serverTime'
+import { deadlineWords, formatWhen } from './stepWords'
+import { useNextStep, useWithUnsent } from './useNextStep'
 
 const formatClock = (ms: number) => {
   const clock = moment.utc(ms).format('H:mm:ss')
@@ -27,13 +18,13 @@ const formatClock = (ms: number) => {
 }
 
 const Timer = ({ booking }: { booking: Booking }) => {
-  const { startAt, endAt, actualEndAt } = booking
-  const now = useNow()
+  const { startAt, endAt, actualEndAt, endUnsent } = useWithUnsent(booking)
+  const { deadline, now } = useNextStep(booking)
   const at = actualEndAt ?? now
   const leftMs = msBetween(at, endAt)
   // Unlike `isOverdue`, this stays true after a late return, when the clock has stopped.
   const late = leftMs < 0
-  const lateFee = formatMoney(returnCharge(booking, now, 0).total)
+  const words = deadline && deadlineWords(deadline, now)
   return (
     <>
       <Text variant="label" color={late ? 'error' : 'soft'}>
@@ -44,25 +35,26 @@ const Timer = ({ booking }: { booking: Booking }) => {
       </Text>
       <ProgressBar label={t('rental.drive.timeUsed')} share={msBetween(startAt, at) / msBetween(startAt, endAt)} />
       <Text variant="small" color="soft">
-        {actualEndAt
-          ? t('rental.drive.stopped', { time: formatTime(actualEndAt) })
-          : t('rental.drive.returnBy', { time: formatInstant(endAt) })}
+        {words
+          ? `${words.due}. ${words.cost}`
+          : t(endUnsent ? 'rental.drive.stopsIf' : 'rental.drive.stopped', { time: formatTime(at) })}
       </Text>
-      <Notice tone="warning" message={isOverdue(booking, now) && t('rental.drive.lateFee', { fee: lateFee })} />
+      <Divider />
     </>
   )
 }
 
 const TripProgress = ({ booking }: { booking: Booking }) => {
   const { kmStart, kmAllowed, carState, terms } = booking
-  const odometer = carState?.odometer ?? null
-  const used = odometer === null || kmStart === null ? null : Math.max(0, odometer - kmStart)
+  const now = serverNow()
+  const { carStart, carEnd, carLast } = mileage(booking, carState, now).odometers
+  const used = carStart === null || carLast === null ? null : Math.max(0, carLast - carStart)
+  const staleSince = used !== null && carEnd === null && carState?.odometerAt
   const allowed = formatNumber(kmAllowed)
 
   return (
     <Card>
-      <Timer booking={booking} />
-      <Divider />
+      {!booking.waived && <Timer booking={booking} />}
       <KeyValue
         label={t('rental.drive.distance')}
         value={
@@ -78,9 +70,16 @@ const TripProgress = ({ booking }: { booking: Booking }) => {
       ) : (
         <ProgressBar label={t('rental.drive.distance')} share={used / Math.max(1, kmAllowed)} />
       )}
-      <Text variant="small" color="soft">
-        {t('rental.drive.extraRate', { rate: formatMoney(rateWithVat(terms.rates.extraKmRate)) })}
-      </Text>
+      {staleSince && (
+        <Text variant="small" color="soft">
+          {t('rental.drive.asOf', { time: formatWhen(staleSince, now) })}
+        </Text>
+      )}
+      {!booking.waived && (
+        <Text variant="small" color="soft">
+          {t('rental.drive.extraRate', { rate: formatMoney(rateWithVat(terms.rates.extraKmRate)) })}
+        </Text>
+      )}
     </Card>
   )
 }

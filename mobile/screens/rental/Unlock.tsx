@@ -1,4 +1,4 @@
-import { commandStateProblem, formatInstant } from '@rental/rules'
+import { formatInstant, type NextAction } from '@rental/rules'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Button from '@/components/Button'
 import IconBadge from '@/components/IconBadge'
@@ -6,21 +6,22 @@ import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { SHORT_SCREEN } from '@/config/theme'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useNow } from '@/hooks/useNow'
-import { useOnline } from '@/hooks/useOnline'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
-import CancelBooking from '../booking/CancelBooking'
 import CallSupport from '../common/CallSupport'
+import UnsentWork from '../common/UnsentWork'
 import CarSummary from './CarSummary'
 import CommandButton from './CommandButton'
 import CommandError from './CommandError'
 import CorrectionLink from './CorrectionLink'
 import KeyHint from './KeyHint'
-import { bookingBlocker, distanceBlocker, offlineBlocker } from './blockers'
+import { distanceBlocker, stepBlocker } from './blockers'
 import BlockerAction from './BlockerAction'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
-import { useCarCommand } from './useCarCommand'
+import Redirect from './Redirect'
+import StepNotices from './StepNotices'
+import { useDoors } from './useDoors'
+import { useNextStep } from './useNextStep'
 
 const Unlocked = ({ booking }: RentalScreenProps) => {
   const navigation = useAppNavigation()
@@ -52,27 +53,32 @@ const Unlocked = ({ booking }: RentalScreenProps) => {
   )
 }
 
+const OWN_STEPS: NextAction[] = ['unlock', 'wait_for_deposit', 'missed']
+
 const Unlock = ({ booking }: RentalScreenProps) => {
-  const now = useNow()
-  const online = useOnline()
+  const step = useNextStep(booking)
   const { height } = useWindowDimensions()
   const location = useLocation()
-  const { attempt, send, failed } = useCarCommand(booking)
+  const { attempt, failed, locked, waitingFor, operate, ...doors } = useDoors(booking)
 
   if (booking.status === 'active' || attempt?.state === 'acked') {
-    return <Unlocked booking={booking} />
+    return locked || booking.actualEndAt ? (
+      <Redirect to="Drive" bookingId={booking.id} />
+    ) : (
+      <Unlocked booking={booking} />
+    )
+  }
+  if (!OWN_STEPS.includes(step.action)) {
+    return <Redirect to="BookingDetail" bookingId={booking.id} />
   }
 
-  const { position } = location
-  const blocker =
-    bookingBlocker(commandStateProblem(booking, 'unlock', now), booking, now) ??
-    offlineBlocker(online) ??
-    distanceBlocker(location, booking)
-  const waiting = attempt?.state === 'waiting'
+  const blocker = stepBlocker(booking, step) ?? doors.blocker ?? distanceBlocker(location, booking)
+  const waiting = waitingFor !== null
   const idleHint = blocker?.message ?? t('rental.unlock.readyHint')
 
   return (
     <Screen footer={<CallSupport variant={failed ? 'secondary' : 'link'} />}>
+      <UnsentWork bookingId={booking.id} />
       {(!failed || height >= SHORT_SCREEN) && <CarSummary car={booking.car} />}
       <View style={styles.stage}>
         {failed && (
@@ -95,18 +101,11 @@ const Unlock = ({ booking }: RentalScreenProps) => {
           attempt={attempt}
           disabledReason={blocker?.message}
           reasonShownAbove={!failed}
-          onPress={() => position && void send('unlock', position)}
+          onPress={() => operate('unlock')}
         />
       </View>
-      <BlockerAction blocker={blocker} bookingId={booking.id} />
-      {booking.excused && !waiting && (
-        <View style={styles.cancel}>
-          <Text color="soft" center>
-            {t('rental.unlock.ourFault')}
-          </Text>
-          <CancelBooking booking={booking} />
-        </View>
-      )}
+      <BlockerAction blocker={blocker} />
+      {!(waiting && booking.excused) && <StepNotices booking={booking} />}
     </Screen>
   )
 }
@@ -114,7 +113,6 @@ const Unlock = ({ booking }: RentalScreenProps) => {
 const styles = StyleSheet.create({
   stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20 },
   textBlock: { gap: 5 },
-  cancel: { gap: 10 },
   wide: { alignSelf: 'stretch' },
 })
 

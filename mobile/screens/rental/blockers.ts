@@ -1,55 +1,32 @@
 import type { Booking } from '@rental/contract'
-import {
-  checkInOpensAt,
-  formatDistance,
-  formatInstant,
-  formatTime,
-  guyanaDate,
-  isAccurate,
-  REACH_M,
-  reachProblem,
-  type commandStateProblem,
-  type Instant,
-} from '@rental/rules'
+import { checkInOpensAt, formatDistance, isAccurate, REACH_M, reachProblem } from '@rental/rules'
 import { t } from '@/lang/i18n'
 import type { LocationState } from '@/services/location'
+import { formatWhen, isToday } from './stepWords'
+import type { LiveStep } from './useNextStep'
 
 /** Why a button at the car is disabled, and what the renter can do about it. The server checks again. */
 export interface Blocker {
   message: string
-  action?: 'settings' | 'deposit'
+  action?: 'settings'
 }
 
-export const bookingBlocker = (
-  problem: ReturnType<typeof commandStateProblem>,
-  booking: Booking,
-  now: Instant,
-): Blocker | null => {
-  switch (problem?.code) {
-    case undefined:
-      return null
-    case 'too_early': {
+/** What a step that cannot be taken yet is waiting for. */
+export const stepBlocker = (booking: Booking, { action, now }: LiveStep): Blocker | null => {
+  switch (action) {
+    case 'wait_for_check_in': {
       const opens = checkInOpensAt(booking.startAt)
-      const today = guyanaDate(opens) === guyanaDate(now)
-      return {
-        message: today
-          ? t('rental.blocker.opensAt', { time: formatTime(opens) })
-          : t('rental.blocker.opensOn', { time: formatInstant(opens) }),
-      }
+      const time = formatWhen(opens, now)
+      return { message: t(isToday(opens, now) ? 'rental.blocker.opensAt' : 'rental.blocker.opensOn', { time }) }
     }
-    case 'car_withdrawn':
-    case 'car_not_back':
-      return {
-        message: booking.excused
-          ? t('rental.blocker.notBackRefund')
-          : t('rental.blocker.notBack', { time: formatTime(booking.startAt) }),
-      }
-    case 'deposit_needed':
-      return { message: t('rental.blocker.deposit'), action: 'deposit' }
-    case 'check_in_incomplete':
-      return { message: t('rental.blocker.checkInFirst') }
-    case 'wrong_state':
+    case 'wait_for_car':
+      return { message: t('rental.blocker.notBack') }
+    case 'wait_for_deposit':
+      return { message: t('rental.blocker.deposit') }
+    case 'missed':
       return { message: t('rental.blocker.over') }
+    default:
+      return null
   }
 }
 

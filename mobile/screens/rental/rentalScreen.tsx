@@ -1,31 +1,16 @@
 import type { Booking } from '@rental/contract'
 import { isOpen } from '@rental/rules'
-import { useEffect, type ComponentType } from 'react'
+import type { ComponentType } from 'react'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import { useOperator } from '@/queries/operator'
 import ClosedBooking from './ClosedBooking'
-import { discardInspection } from './guide/draft'
 import { isReturned } from './isReturned'
 import Returned from './Returned'
 import { useLiveBooking } from './useLiveBooking'
 
 export interface RentalScreenProps {
   booking: Booking
-}
-
-const useDraftCleanUp = (id: string, booking: Booking | undefined) => {
-  const closed = booking && !isOpen(booking.status)
-  const checkInOver = Boolean(closed || booking?.checkedInAt)
-  const checkOutOver = Boolean(closed || booking?.checkedOutAt)
-  useEffect(() => {
-    if (checkInOver) {
-      void discardInspection(id, 'check_in')
-    }
-    if (checkOutOver) {
-      void discardInspection(id, 'check_out')
-    }
-  }, [id, checkInOver, checkOutOver])
 }
 
 /**
@@ -36,7 +21,6 @@ export const rentalScreen = (Content: ComponentType<RentalScreenProps>) =>
   function RentalScreen({ route }: { route: { params: { bookingId: string } } }) {
     const query = useLiveBooking(route.params.bookingId)
     const booking = query.data
-    useDraftCleanUp(route.params.bookingId, booking)
     // Fetched early, so that the support number is there when the signal is lost.
     useOperator()
 
@@ -50,5 +34,9 @@ export const rentalScreen = (Content: ComponentType<RentalScreenProps>) =>
     if (isReturned(booking)) {
       return <Returned booking={booking} />
     }
-    return isOpen(booking.status) ? <Content key={booking.id} booking={booking} /> : <ClosedBooking booking={booking} />
+    return isOpen(booking.status) ? (
+      <Content key={booking.id + booking.carId} booking={booking} />
+    ) : (
+      <ClosedBooking booking={booking} />
+    )
   }

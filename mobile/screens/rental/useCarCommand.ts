@@ -1,12 +1,12 @@
 import type { Booking } from '@rental/contract'
-import { COMMAND_MS, hasTheCar, MINUTE_MS, type LockAction, type Position } from '@rental/rules'
+import { hasTheCar, MINUTE_MS, type LockAction, type Position } from '@rental/rules'
 import { useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { hapticFailure, hapticSuccess } from '@/device/haptics'
 import { t } from '@/lang/i18n'
 import { refreshBooking, useBooking } from '@/queries/bookings'
 import { messageOf } from '@/services/apiError'
-import { sendCarCommand, DELIVERY_MS, type CommandOutcome } from '@/services/carCommand'
+import { sendCarCommand, type CommandOutcome } from '@/services/carCommand'
 import { isReturned } from './isReturned'
 import { useLiveBooking } from './useLiveBooking'
 
@@ -16,13 +16,16 @@ const FAST_POLL_WINDOW_MS = 2 * MINUTE_MS
 /** Times are on the phone's clock, so that a correction to server time cannot change the wait. */
 export interface CommandAttempt {
   action: LockAction
-  state: 'waiting' | 'refused' | CommandOutcome
+  /** `connectionLost`: the car may have acted, and the server is being asked. */
+  state: 'waiting' | 'connectionLost' | 'refused' | CommandOutcome
   startedAt: number
   endedAt?: number
   refusal?: string
   /** The car was already in the requested state, so the booking cannot show whether it answered. */
   doneBeforeSending: boolean
 }
+
+const mayReachCar = ({ state }: CommandAttempt) => state !== 'refused' && state !== 'notSent'
 
 const showsActionDone = (booking: Booking, action: LockAction) => {
   if (action === 'unlock') {
@@ -33,17 +36,13 @@ const showsActionDone = (booking: Booking, action: LockAction) => {
 
 /** Updates an attempt from the latest booking. Returns undefined once the booking alone shows the outcome. */
 const reconcileAttempt = (booking: Booking, fetchedAt: number, attempt: CommandAttempt): CommandAttempt | undefined => {
-  const { action, state, startedAt, endedAt = Infinity, doneBeforeSending } = attempt
+  const { action, state, endedAt = Infinity, doneBeforeSending } = attempt
   if (state === 'acked') {
     // A booking fetched after the ack already shows its effect.
     return fetchedAt > endedAt ? undefined : attempt
   }
-  const ackedLate = state !== 'refused' && !doneBeforeSending && showsActionDone(booking, action)
-  if (ackedLate) {
-    return { ...attempt, state: 'acked', endedAt: fetchedAt }
-  }
-  const tooLateToArrive = fetchedAt > startedAt + DELIVERY_MS + COMMAND_MS
-  return state === 'connectionLost' && tooLateToArrive ? { ...attempt, state: 'timedOut' } : attempt
+  const ackedLate = mayReachCar(attempt) && !doneBeforeSending && showsActionDone(booking, action)
+  return ackedLate ? { ...attempt, state: 'acked', endedAt: fetchedAt } : attempt
 }
 
 /** Vibrates and announces the outcome, as the renter is looking at the car and not at the phone. */
@@ -53,9 +52,11 @@ const useOutcomeFeedback = (attempt: CommandAttempt | undefined) => {
     if (state === 'acked') {
       hapticSuccess()
       AccessibilityInfo.announceForAccessibility(t(action === 'lock' ? 'rental.drive.locked' : 'rental.unlock.open'))
-    } else if (state === 'timedOut' || state === 'refused') {
+    } else if (state === 'timedOut' || state === 'notSent' || state === 'refused') {
       hapticFailure()
-      AccessibilityInfo.announceForAccessibility(refusal ?? t('rental.command.timedOut'))
+      AccessibilityInfo.announceForAccessibility(
+        refusal ?? t(state === 'notSent' ? 'rental.command.notSentTitle' : 'rental.command.timedOut'),
+      )
     }
   }, [action, state, refusal])
 }
@@ -70,7 +71,7 @@ export const useCarCommand = (booking: Booking) => {
   }
   const state = attempt?.state
 
-  const mayStillAnswer = attempt && state !== 'refused' && fetchedAt < attempt.startedAt + FAST_POLL_WINDOW_MS
+  const mayStillAnswer = attempt && mayReachCar(attempt) && fetchedAt < attempt.startedAt + FAST_POLL_WINDOW_MS
   useLiveBooking(booking.id, mayStillAnswer ? 'fast' : 'off')
   useOutcomeFeedback(attempt)
 
@@ -92,14 +93,18 @@ export const useCarCommand = (booking: Booking) => {
       doneBeforeSending: showsActionDone(booking, action),
     }
     setSaved(sent)
-    const result = await sendCarCommand({ bookingId: booking.id, action, position }).then(
+    const update = (change: Partial<CommandAttempt>) =>
+      setSaved((latest) =>
+        latest?.startedAt === sent.startedAt && !latest.endedAt ? { ...latest, ...change } : latest,
+      )
+    const request = { bookingId: booking.id, carId: booking.carId, action, position }
+    const result = await sendCarCommand(request, () => update({ state: 'connectionLost' })).then(
       (outcome) => ({ state: outcome }),
       (error: unknown) => ({ state: 'refused', refusal: messageOf(error) }) as const,
     )
-    const ended = { ...sent, ...result, endedAt: Date.now() }
-    setSaved((latest) => (latest === sent ? ended : latest))
+    update({ ...result, endedAt: Date.now() })
     void refreshBooking(booking.id)
   }
 
-  return { attempt, send, failed: state === 'timedOut' || state === 'connectionLost' || state === 'refused' }
+  return { attempt, send, failed: state !== undefined && state !== 'waiting' && state !== 'acked' }
 }

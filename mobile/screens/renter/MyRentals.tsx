@@ -1,4 +1,5 @@
 import type { Booking } from '@rental/contract'
+import { isOpen } from '@rental/rules'
 import { useCallback, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import BookingCard from '@/components/BookingCard'
@@ -13,15 +14,8 @@ import { t } from '@/lang/i18n'
 import { useOpenBookings, usePastBookings } from '@/queries/bookings'
 import { refreshMe } from '@/queries/me'
 import CallSupport from '../common/CallSupport'
+import { OpenRentalCard } from '../rental/OpenRental'
 import BookingBlockers from './BookingBlockers'
-
-const SCREEN_FOR = {
-  active: 'Drive',
-  confirmed: 'BookingDetail',
-  completed: 'Receipt',
-  cancelled: 'Receipt',
-  no_show: 'Receipt',
-} as const
 
 const activeFirst = (openBookings: Booking[]) => [
   ...openBookings.filter(({ status }) => status === 'active'),
@@ -60,10 +54,11 @@ const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
               {t(`renter.rentals.${section}`)}
             </Text>
           )}
-          <BookingCard
-            booking={booking}
-            onPress={() => navigation.navigate(SCREEN_FOR[booking.status], { bookingId: booking.id })}
-          />
+          {isOpen(booking.status) ? (
+            <OpenRentalCard booking={booking} />
+          ) : (
+            <BookingCard booking={booking} onPress={() => navigation.navigate('Receipt', { bookingId: booking.id })} />
+          )}
         </>
       )
     },

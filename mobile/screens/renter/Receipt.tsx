@@ -9,16 +9,18 @@ import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useReceipt } from '@/queries/profile'
+import Settlement from '../rental/Settlement'
 import BookingBlockers from './BookingBlockers'
 
 const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
   const receipt = useReceipt(params.bookingId)
-  const booking = useBooking(params.bookingId).data
+  const { data: booking, refetch } = useBooking(params.bookingId)
 
   return (
-    <Screen onRefresh={receipt.refetch}>
+    <Screen onRefresh={() => Promise.all([receipt.refetch(), refetch()])}>
       {Boolean(booking?.balanceDue) && <BookingBlockers />}
       {booking && <BookingCard booking={booking} />}
+      {booking && <Settlement booking={booking} />}
       {receipt.data ? <Invoice receipt={receipt.data} /> : <QueryState query={receipt} />}
       {booking && (
         <Card>
@@ -34,6 +36,16 @@ const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
                 icon="photo-library"
                 title={t('renter.receipt.condition')}
                 onPress={() => navigation.navigate('ConditionReport', params)}
+              />
+            </>
+          )}
+          {booking.unlockedAt && (
+            <>
+              <Divider />
+              <Row
+                icon="luggage"
+                title={t('help.kinds.left_item')}
+                onPress={() => navigation.navigate('LeftSomething', params)}
               />
             </>
           )}

@@ -51,6 +51,8 @@ export interface BookingWithCar extends BookingAtTheCar {
   unlockFailed: boolean
   carReplaced: boolean
   waived: boolean
+  /** Check-in was started on the phone. That moves no deadline until it reaches the server. */
+  startUnsent?: boolean
 }
 
 const present = (...warnings: (StepWarning | false | null)[]) => warnings.filter((warning) => !!warning)
@@ -86,7 +88,7 @@ const pickUpAction = (booking: BookingWithCar, now: Instant): NextAction => {
     return problem.code === 'too_early' ? 'wait_for_check_in' : 'wait_for_car'
   }
   if (!booking.checkedInAt) {
-    return booking.checkInStartedAt ? 'finish_check_in' : 'start_check_in'
+    return booking.checkInStartedAt || booking.startUnsent ? 'finish_check_in' : 'start_check_in'
   }
   return isDepositReady(booking.depositState) ? 'unlock' : 'wait_for_deposit'
 }

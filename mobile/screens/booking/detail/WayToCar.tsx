@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { checkInStateProblem, distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
+import { distanceM, formatDistance, isAccurate, MINUTE_MS, REACH_M } from '@rental/rules'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/Button'
@@ -20,9 +20,9 @@ const LONGEST_WALK_M = 3000
 const LONGEST_LINE_M = 300_000
 const WALKED_M_A_MINUTE = 75
 
-const describeDistance = (metres: number) => {
+const describeDistance = (metres: number, toCar: boolean) => {
   if (metres <= BESIDE_M) {
-    return t('booking.detail.beside')
+    return t(toCar ? 'booking.detail.beside' : 'booking.detail.atStation')
   }
   const details = {
     distance: formatDistance(metres),
@@ -40,10 +40,11 @@ const whyNoDistance = ({ access, position }: LocationState) => {
 
 interface WayToCarProps {
   booking: Booking
-  now: Date
+  /** The screen's main action needs the location too, and so offers Settings itself. */
+  settingsOffered: boolean
 }
 
-const WayToCar = ({ booking, now }: WayToCarProps) => {
+const WayToCar = ({ booking, settingsOffered }: WayToCarProps) => {
   const { station, carState, carBack } = booking
   const { position, access } = useLocation()
   const { lat, lng } = carState?.position ?? station
@@ -51,9 +52,7 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
   const metres = position && isAccurate(position) ? distanceM(position, car) : null
   const from = metres !== null && metres <= LONGEST_LINE_M ? position : null
   const frame = useMemo(() => [...squareAround(car, REACH_M), ...(from ? [from] : [])], [from, car])
-  const awaitsCheckIn = booking.checkInStartedAt === null && !checkInStateProblem(booking, now)
-  // While check-in waits to be started, the screen's main action offers Settings itself.
-  const offerSettings = isLocationRefused(access) && !awaitsCheckIn
+  const offerSettings = isLocationRefused(access) && !settingsOffered
 
   return (
     <Card style={styles.card}>
@@ -78,10 +77,13 @@ const WayToCar = ({ booking, now }: WayToCarProps) => {
       </View>
       <View style={styles.details}>
         <Row icon="place" title={station.name} detail={station.address} />
+        {station.bayNote ? (
+          <Row icon="local-parking" title={t('booking.detail.bays')} detail={station.bayNote} />
+        ) : null}
         <Row
           icon={metres === null ? 'location-searching' : 'directions-walk'}
-          title={metres === null ? whyNoDistance({ access, position }) : describeDistance(metres)}
-          detail={t('booking.detail.circle', { distance: formatDistance(REACH_M) })}
+          title={metres === null ? whyNoDistance({ access, position }) : describeDistance(metres, carState !== null)}
+          detail={booking.checkedInAt ? null : t('booking.detail.circle', { distance: formatDistance(REACH_M) })}
         />
         {!carBack && (
           <Text variant="small" color="soft">

@@ -1,9 +1,7 @@
-import type { Booking, StationPin } from '@rental/contract'
-import { formatDistance, formatInstant, isDriving, SECOND_MS } from '@rental/rules'
+import type { StationPin } from '@rental/contract'
+import { formatDistance, hasTheCar } from '@rental/rules'
 import Row from '@/components/Row'
 import { useOptionalMe } from '@/context/SessionContext'
-import { useAppNavigation } from '@/hooks/useAppNavigation'
-import { useNow } from '@/hooks/useNow'
 import { useLocation } from '@/hooks/useLocation'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { useSavedChoice } from '@/hooks/useSavedChoice'
@@ -12,8 +10,8 @@ import { useOpenBookings } from '@/queries/bookings'
 import { byDistance } from '@/utils/stationPins'
 import SupportLine from '../../common/SupportLine'
 import AccountNotices from '../../renter/AccountNotices'
-import { countdown } from '../detail/countdown'
-import PaymentStatus from '../payment/PaymentStatus'
+import { OpenRentalRow } from '../../rental/OpenRental'
+import PaymentNotices from '../payment/PaymentNotices'
 import PanelFrame from './PanelFrame'
 import SavedChoiceRow from './SavedChoiceRow'
 
@@ -21,22 +19,6 @@ interface HomePanelProps {
   /** The nearest of these with a free car is offered when there is no rental and no saved choice. */
   stations: StationPin[]
   onOpenStation: (stationId: string) => void
-}
-
-const NextRental = ({ booking }: { booking: Booking }) => {
-  const navigation = useAppNavigation()
-  const now = useNow(15 * SECOND_MS)
-  const active = booking.status === 'active'
-  const { id: bookingId, car, station } = booking
-  const time = formatInstant(active ? booking.endAt : booking.startAt)
-  return (
-    <Row
-      icon={active ? 'vpn-key' : 'event-available'}
-      title={countdown(booking, now)}
-      detail={`${car.model} · ${station.name}\n${time}`}
-      onPress={() => navigation.navigate(isDriving(booking) ? 'Drive' : 'BookingDetail', { bookingId })}
-    />
-  )
 }
 
 const NearestCars = ({ stations, onOpenStation }: HomePanelProps) => {
@@ -57,12 +39,14 @@ const RenterRows = (props: HomePanelProps) => {
   const { data: bookings = [], refetch } = useOpenBookings()
   useRefetchOnReturn(refetch)
 
-  const rental = bookings.find(({ status }) => status === 'active') ?? bookings[0]
+  const rental = bookings.find(hasTheCar) ?? bookings.find(({ status }) => status === 'confirmed') ?? bookings[0]
   return (
     <>
-      <PaymentStatus recovered />
+      <PaymentNotices />
       <AccountNotices />
-      {rental && <NextRental booking={rental} />}
+      {bookings.map((booking) => (
+        <OpenRentalRow key={booking.id} booking={booking} next={booking === rental} />
+      ))}
       {choice && <SavedChoiceRow choice={choice} />}
       {!rental && !choice && <NearestCars {...props} />}
     </>
