@@ -220,6 +220,7 @@ export const rental = {
     wholeRental: 'Whole rental',
     receipt: 'See the receipt',
   },
+  settlement: { paid: 'Paid', refunded: 'Refunded', due: 'Still to pay', total: 'Final total' },
   closed: {
     cancelled: 'This booking was cancelled',
     no_show: 'This booking became a no-show',
