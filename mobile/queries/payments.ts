@@ -103,9 +103,6 @@ export const replaceCard = (card: CardForm) =>
 
 export const removeCard = () => write(api.removeCard, { name: t('booking.savedCard.remove') }).then(storeMe)
 
-export const cancelBooking = (id: string, expectedRefund: number) =>
-  call(api.cancel, { params: { id }, body: { expectedRefund } }).then(storeBooking)
-
 /** The licence is one of the limits, so a newly approved one is asked about afresh. */
 export const useExtensionLimit = (id: string, licenseExpiry: string | null) =>
   useQuery({

@@ -41,13 +41,6 @@ export const booking = {
     due: 'Expect our answer by %{time}.',
     overdue: 'Our answer was due by %{time}, and we are sorry that it is late.',
   },
-  when: {
-    startsIn: 'Starts in %{duration}',
-    ready: 'Time to pick up',
-    dueIn: 'Due back in %{duration}',
-    late: 'Late by %{duration}',
-    returning: 'Returned. Finish check-out',
-  },
   station: {
     title: 'Station',
     open: 'Open 24/7',
