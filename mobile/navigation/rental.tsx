@@ -2,6 +2,7 @@ import { t } from '@/lang/i18n'
 import Help from '@/screens/help/Help'
 import HelpReport from '@/screens/help/HelpReport'
 import LeftSomething from '@/screens/help/LeftSomething'
+import AnotherCar from '@/screens/rental/AnotherCar'
 import CheckIn from '@/screens/rental/CheckIn'
 import CheckOut from '@/screens/rental/CheckOut'
 import ConditionReport from '@/screens/rental/ConditionReport'
@@ -18,6 +19,7 @@ export const rentalScreens = [
   screen('CheckOut', CheckOut, WITH_RENTALS, { title: t('rental.titles.checkOut') }),
   screen('ConditionReport', ConditionReport, WITH_RENTALS, { title: t('rental.titles.report') }),
   screen('CorrectReport', CorrectReport, WITH_RENTALS, { title: t('rental.titles.correct') }),
+  screen('AnotherCar', AnotherCar, WITH_RENTALS, { title: t('rental.titles.anotherCar') }),
   screen('Help', Help, WITH_RENTALS, { title: t('help.title') }),
   screen('HelpReport', HelpReport, WITH_RENTALS, { title: t('help.title') }),
   screen('LeftSomething', LeftSomething, WITH_RENTALS, { title: t('help.kinds.left_item') }),

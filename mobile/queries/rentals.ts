@@ -1,5 +1,4 @@
 import { api, type Booking, type Inspection } from '@rental/contract'
-import type { Position } from '@rental/rules'
 import { notifyManager, queryOptions, useQuery } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
 import { call } from '@/services/api'
@@ -42,6 +41,3 @@ export const storeInspection = (inspection: Inspection, carId: string) => {
     storeBooking({ ...booking, [recordedAt]: booking[recordedAt] ?? inspection.createdAt })
   }
 }
-
-export const endRental = async (id: string, position: Position) =>
-  storeBooking(await call(api.endRental, { params: { id }, body: { position } }))

@@ -85,7 +85,7 @@ export const inspection = {
     title: 'Does this look right?',
     check_in:
       'This becomes the condition report, and we email you a copy. You can add to it for 15 minutes after you unlock.',
-    check_out: 'The clock stopped at %{time}. Next you leave the key and lock the car.',
+    check_out: 'After this you cannot take End rental back. Next you leave the key and lock the car.',
     action: 'Confirm',
     uploaded: '%{count} of %{total} sent',
     readings: '%{percent}% and %{km} km',
@@ -95,7 +95,6 @@ export const inspection = {
     saved: 'Everything is saved on this phone. It goes by itself while the app is open.',
     retake: 'A photo could not be sent. Take it again to finish.',
     seePhotos: 'Go to the photos',
-    estimate: 'Extra to pay',
   },
   report: {
     check_in: 'At check-in',

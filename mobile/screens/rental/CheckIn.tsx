@@ -1,8 +1,6 @@
 import { checkInStateProblem } from '@rental/rules'
 import { useEffect } from 'react'
-import Loading from '@/components/Loading'
 import Notice from '@/components/Notice'
-import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useLocation } from '@/hooks/useLocation'
 import { useNow } from '@/hooks/useNow'
 import { useUnsent } from '@/hooks/useUnsent'
@@ -13,15 +11,11 @@ import UnsentWork from '../common/UnsentWork'
 import BlockerAction from './BlockerAction'
 import { distanceBlocker } from './blockers'
 import InspectionGuide from './guide/InspectionGuide'
+import Redirect from './Redirect'
 import { rentalScreen, type RentalScreenProps } from './rentalScreen'
+import StepNotices from './StepNotices'
 
 const CLOCK_MS = 5000
-
-const OpenUnlock = ({ bookingId }: { bookingId: string }) => {
-  const navigation = useAppNavigation()
-  useEffect(() => navigation.replace('Unlock', { bookingId }), [bookingId, navigation])
-  return <Loading />
-}
 
 /** The start is queued the moment that the renter is at the car. After that they may walk off to find a signal. */
 const CheckIn = ({ booking }: RentalScreenProps) => {
@@ -41,8 +35,9 @@ const CheckIn = ({ booking }: RentalScreenProps) => {
 
   const notice = (
     <>
+      <StepNotices booking={booking} />
       <Notice tone="warning" message={blocker?.message} />
-      <BlockerAction blocker={blocker} bookingId={booking.id} />
+      <BlockerAction blocker={blocker} />
       <Notice
         tone="danger"
         title={t('unsent.refused.checkInStart')}
@@ -59,7 +54,7 @@ const CheckIn = ({ booking }: RentalScreenProps) => {
       phase="check_in"
       notice={notice}
       confirmBlocker={!begun && t('rental.guide.notBegun')}
-      whenDone={<OpenUnlock bookingId={booking.id} />}
+      whenDone={<Redirect to="Unlock" bookingId={booking.id} />}
     />
   )
 }

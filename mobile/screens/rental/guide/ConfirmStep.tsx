@@ -1,4 +1,4 @@
-import { formatNumber, formatTime, returnCharge, sum } from '@rental/rules'
+import { formatNumber, sum } from '@rental/rules'
 import Card from '@/components/Card'
 import Divider from '@/components/Divider'
 import ProgressBar from '@/components/ProgressBar'
@@ -10,7 +10,7 @@ import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { closeUpSlots } from '@/services/inspectionDraft'
 import { parseReadings } from '@/utils/readings'
-import ReturnChargeLines from '../ReturnChargeLines'
+import ChargePreview from '../ChargePreview'
 import MarkList from './MarkList'
 import PhotoStrip from './PhotoStrip'
 import StepFrame, { type StepProps } from './StepFrame'
@@ -27,8 +27,6 @@ const ConfirmStep = ({ guide, notice, confirmBlocker }: StepProps) => {
   const shotFailed = shots.some(({ photo }) => !photo || photo.state === 'failed')
   const needsRetake = shotFailed || closeUps.some(({ state }) => state === 'failed')
   const noMarks = t(draft.damageAsked ? 'rental.damage.nothingNew' : 'rental.damage.notChecked')
-  const endedAt = phase === 'check_out' ? booking.actualEndAt : null
-  const kmEnd = booking.carState?.odometer ?? readings?.odometer ?? 0
 
   const activity = uploaded < photos.length ? t('rental.confirm.uploading', counts) : t('rental.confirm.sending')
   const progress = guide.waiting && (
@@ -59,7 +57,7 @@ const ConfirmStep = ({ guide, notice, confirmBlocker }: StepProps) => {
       guide={guide}
       notice={notice}
       title={t('rental.confirm.title')}
-      intro={endedAt ? t('rental.confirm.check_out', { time: formatTime(endedAt) }) : t('rental.confirm.check_in')}
+      intro={t(`rental.confirm.${phase}`)}
       status={needsRetake ? <Notice tone="danger" message={t('rental.confirm.retake')} /> : progress}
       action={needsRetake ? seePhotos : confirm}
     >
@@ -90,12 +88,7 @@ const ConfirmStep = ({ guide, notice, confirmBlocker }: StepProps) => {
         />
         <MarkList marks={draft.damages} />
       </Card>
-      {endedAt && (
-        <ReturnChargeLines
-          title={t('rental.confirm.estimate')}
-          charge={returnCharge(booking, endedAt, kmEnd - (booking.kmStart ?? kmEnd))}
-        />
-      )}
+      {phase === 'check_out' && <ChargePreview booking={booking} typedKm={readings?.odometer} />}
     </StepFrame>
   )
 }
