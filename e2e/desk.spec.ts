@@ -37,8 +37,10 @@ test('with no camera and no location, the desk leads a newcomer through a whole 
   await press(step, 'Stand at the car')
   await checkIn(app)
   await expect(lock).toHaveText('Locked')
+  await expect(card('Cars')).toContainText('Starter blocked')
   await unlock(app)
   await expect(lock).toHaveText('Unlocked')
+  await expect(card('Cars')).toContainText('Starter free')
 
   await press(step, 'Drive 25 km')
   await expect(app.getByText('25 of 200 km')).toBeVisible()
@@ -127,7 +129,7 @@ test("a rejection needs a reason, and a stranger's words stay text on the desk",
   await expect(page.getByTitle('The email').contentFrame().getByText('<b>Blurred</b>')).toBeVisible()
 })
 
-test('the desk sets the clock in Guyana time, and mutes the chosen car', async ({ page, demo }) => {
+test('the desk sets the clock in Guyana time, and steals and mutes the chosen car', async ({ page, demo }) => {
   const { card } = await openDesk(page)
   const clock = () => demo.get('/demo/clock')
 
@@ -141,6 +143,11 @@ test('the desk sets the clock in Guyana time, and mutes the chosen car', async (
   await expect.poll(clock).toMatchObject({ running: true })
 
   const [carId] = await card('Cars').getByRole('combobox').selectOption({ label: 'Nissan Leaf, PAG 615 (locked)' })
+  await card('Cars').getByText('Faults and theft').click()
+  await press(card('Cars'), 'Take it to the Suriname ferry')
+  await expect(card('Cars')).toContainText(/\d+ km from/)
+  await page.getByRole('switch', { name: 'Tracker power cut' }).click()
+  await expect.poll(() => demo.get(`/demo/cars/${carId}`)).toMatchObject({ powerCut: true, lat: 5.75 })
   await page.getByRole('switch', { name: 'Muted' }).click()
   await expect
     .poll(async () => (await demo.list('/demo/cars')).filter((car) => !car.responding))

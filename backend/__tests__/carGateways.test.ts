@@ -7,7 +7,7 @@ import request from 'supertest'
 import { createSimulatedCars } from '../demo/cars'
 import { traccar } from '../src/gateways/traccar'
 import { cars } from '../src/models/cars'
-import { startFakeTraccar } from './support/fakeTraccar'
+import { STARTER_RELAY, startFakeTraccar } from './support/fakeTraccar'
 import { addCar, addStation } from './support/fixtures'
 import { eventually } from './support/rentals'
 import { minutesOn, NOW, useWorld } from './support/world'
@@ -22,7 +22,7 @@ const simulator = async (car, listener) => {
   await change({ ackDelayMs: 0 })
   return {
     gateway: simulated.gateway,
-    isLocked: async () => (await request(app).get(`/cars/${car.id}`)).body.locked,
+    state: async () => (await request(app).get(`/cars/${car.id}`)).body,
     setReachable: (responding) => change({ responding }),
     drive: change,
     stop: simulated.stop,
@@ -31,16 +31,17 @@ const simulator = async (car, listener) => {
 
 const adapter = async (car, listener) => {
   const fake = await startFakeTraccar({ now: world.clock.now })
-  const gateway = traccar(fake.options)
+  const gateway = traccar({ ...fake.options, commands: { ...fake.options.commands, ...STARTER_RELAY } })
   const server = express().use('/car-reports', gateway.listen(listener)).listen(0, '127.0.0.1')
   await once(server, 'listening')
   fake.forwardTo = `http://127.0.0.1:${server.address().port}`
   const tracker = fake.addTracker(car.deviceId, { lat: 6.8, lng: -58.1 })
   return {
     gateway,
-    isLocked: async () => tracker.locked,
+    state: async () => tracker,
     setReachable: async (online) => (online ? fake.resume(tracker) : Object.assign(tracker, { online })),
-    drive: ({ odometer, ...state }) => fake.report(Object.assign(tracker, state, { odometerM: odometer * 1000 })),
+    drive: ({ odometer, ...state }) =>
+      fake.report(Object.assign(tracker, state, { odometerM: odometer && odometer * 1000 })),
     async stop() {
       await fake.stop()
       server.close()
@@ -76,14 +77,22 @@ describe.each([
 
   test('moves the doors, and each reply is received once under an id of its own', async () => {
     await operate('unlock')
-    expect(await link.isLocked()).toBe(false)
+    expect((await link.state()).locked).toBe(false)
     await operate('lock')
-    expect(await link.isLocked()).toBe(true)
+    expect((await link.state()).locked).toBe(true)
     expect(replies).toMatchObject([
       { deviceId, at: NOW, fits: ['unlock'] },
       { deviceId, at: NOW, fits: ['lock'] },
     ])
     expect(replies[0].id).not.toBe(replies[1].id)
+  })
+
+  test('blocks and frees the starter, and leaves the doors alone', async () => {
+    await operate('block')
+    expect(await link.state()).toMatchObject({ starterBlocked: true, locked: true })
+    await operate('unblock')
+    expect(await link.state()).toMatchObject({ starterBlocked: false, locked: true })
+    expect(replies.map(({ fits }) => fits)).toEqual([['block'], ['unblock']])
   })
 
   test('never keeps a command for a car that cannot be reached', async () => {
@@ -115,7 +124,18 @@ describe.each([
       position: { lat: 6.5, lng: -58.25 },
       odometer: 42_480,
       fuelPercent: 35,
+      id: expect.any(String),
+      speedKmh: 0,
+      ignition: false,
+      motion: false,
+      alarms: [],
     })
+  })
+
+  test('leaves out a missing figure, and the position of a sleeping tracker', async () => {
+    await link.drive({ odometer: null, fuelPercent: null, sleeping: true, powerCut: true })
+    const heard = { deviceId, id: expect.any(String), at: NOW }
+    expect(reports.at(-1)).toEqual({ ...heard, ignition: false, motion: false, alarms: ['powerCut'] })
   })
 })
 

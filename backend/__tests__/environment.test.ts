@@ -60,6 +60,15 @@ test('settings that go together are asked for together', () => {
   )
 })
 
+test("the starter block needs all its settings, and texts other than the doors'", () => {
+  expect(complaintsAbout({ ...COMPLETE_SETTINGS, STARTER_BLOCK_COMMAND: COMPLETE_SETTINGS.UNLOCK_COMMAND })).toEqual([
+    'STARTER_BLOCK_REPLY',
+    'STARTER_UNBLOCK_COMMAND',
+    'STARTER_UNBLOCK_REPLY',
+    'STARTER_BLOCK_COMMAND',
+  ])
+})
+
 test('a refusal never quotes a value', () => {
   expect(() => read({ SECRET: 'hunter2', DATABASE_URL: 'hunter2' })).toThrow(
     expect.objectContaining({ message: expect.not.stringContaining('hunter2') }),

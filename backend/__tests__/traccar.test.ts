@@ -5,7 +5,7 @@ import { cars } from '../src/models/cars'
 import { positionNear } from './support/fixtures'
 import { addRental, alertKinds } from './support/rentals'
 import { useTraccar } from './support/traccarBackend'
-import { useWorld } from './support/world'
+import { NOW, useWorld } from './support/world'
 
 const world = useWorld()
 const link = useTraccar(world)
@@ -129,12 +129,67 @@ describe('reports', () => {
     expect(await stored()).toMatchObject({ odometer: null, fuelPercent: null })
   })
 
-  test('a record with no satellites moves nothing, and does not end a silence', async () => {
+  test.each([
+    ['with no satellites', { lat: 1, lng: 1, sleeping: true }],
+    ['at 0,0', { lat: 0, lng: 0 }],
+  ])('a record %s leaves the car connected, where it last was', async (_name, record) => {
+    const { rental, tracker, stored } = await tracked(record)
+    await rental.atStart()
+    await link.fake.report(tracker)
+    await link.fake.report(tracker, { attributes: { fuelLevelPercentage: 12 } })
+    expect(await stored()).toMatchObject({
+      lastLat: rental.station.lat,
+      positionAt: NOW,
+      reportedAt: world.clock.now(),
+      fuelPercent: 12,
+    })
+    expect((await rental.startCheckIn()).status).toBe(200)
+  })
+
+  test('each figure keeps the time of the newest record that carried it', async () => {
     const { rental, tracker, stored } = await tracked()
-    const { reportedAt } = await stored()
-    await rental.wait(900)
-    await link.fake.report({ ...tracker, lat: 0, lng: 0 }, { valid: false, attributes: { fuelLevelPercentage: 12 } })
-    expect(await stored()).toMatchObject({ lastLat: rental.station.lat, reportedAt, fuelPercent: 12 })
+    const at = rental.fromStart
+    await rental.atStart()
+    await link.fake.report(tracker, { at: at(-10), valid: false, attributes: {} })
+    await link.fake.report(tracker, { at: at(-20), attributes: {} })
+    await link.fake.report({ ...tracker, fuelPercent: null }, { at: at(-30) })
+    await link.fake.report(tracker, { at: at(-40) })
+    expect(await stored()).toMatchObject({
+      reportedAt: at(-10),
+      positionAt: at(-20),
+      odometerAt: at(-30),
+      fuelAt: at(-40),
+    })
+  })
+
+  test('ignition, motion, speed and the alarms that we know are kept', async () => {
+    const { tracker, stored } = await tracked({ speedKmh: 54 })
+    await link.fake.report(tracker, { attributes: { ignition: true, motion: true, alarm: 'hardBraking,jamming,tow' } })
+    expect(await stored()).toMatchObject({ ignition: true, motion: true, speedKmh: 54, alarms: ['tow', 'jamming'] })
+  })
+
+  test('with no model set, a power cut still shows in the voltage', async () => {
+    const { tracker } = await tracked({ model: null, powerCut: true })
+    await link.fake.report(tracker)
+    expect(await alertKinds(world)).toEqual(['theft'])
+  })
+
+  test('an alarm counts though a newer record overtook it', async () => {
+    const { rental, tracker } = await tracked()
+    await rental.atStart(-30)
+    await link.fake.report(tracker)
+    await link.fake.report({ ...tracker, towed: true }, { at: rental.fromStart(-31) })
+    expect(await alertKinds(world)).toEqual(['theft'])
+  })
+
+  test('a stray fix that is forwarded twice is not two in a row', async () => {
+    const { rental, tracker, stored } = await tracked({ lat: 6 })
+    await link.fake.report(tracker)
+    await link.fake.report(tracker)
+    expect(await stored()).toMatchObject({ lastLat: 6, awaySince: null })
+    await rental.wait(60)
+    await link.fake.report(tracker)
+    expect((await stored()).awaySince).toEqual(world.clock.now())
   })
 
   test("a tracker's clock that runs ahead does not shut out later records", async () => {
@@ -171,6 +226,9 @@ describe('reports', () => {
     expect((await rental.end()).status).toBe(200)
     const onTheRoad = { ...tracker, ...positionNear(rental.station, 2000) }
     await link.fake.report(onTheRoad, { at: rental.fromStart(50) })
+    await link.fake.report(onTheRoad, { at: rental.fromStart(51) })
+    await rental.atStart(64)
+    await link.fake.report(onTheRoad)
     expect((await rental.read()).actualEndAt).not.toBeNull()
     await rental.atStart(65)
     await link.fake.report(onTheRoad)

@@ -11,7 +11,17 @@ const RELAYS = {
   unlock: { text: 'setdigout ?1 ? 1', reply: /DOUT2:(ON|1)/ },
 }
 
+/** A third relay, in the starter's circuit. */
+export const STARTER_RELAY = {
+  block: { text: 'setdigout ??1', reply: /DOUT3:(ON|1)/ },
+  unblock: { text: 'setdigout ??0', reply: /DOUT3:(OFF|0)/ },
+}
+
 const TRACKER_COMMANDS = {
+  'setdigout ??1': ['block', 'DOUT1:IGNORED DOUT2:IGNORED DOUT3:ON Timeout:INFINITY'],
+  'setdigout ??0': ['unblock', 'DOUT1:IGNORED DOUT2:IGNORED DOUT3:OFF Timeout:INFINITY'],
+  lvcanblockengine: ['block', 'Command executed'],
+  lvcanunblockengine: ['unblock', 'Command executed'],
   'setdigout 1? 1': ['lock', 'DOUT1:ON Timeout:1s DOUT2:IGNORED'],
   'setdigout ?1 ? 1': ['unlock', 'DOUT1:IGNORED DOUT2:ON Timeout:1s'],
   lvcanclosealldoors: ['lock', 'Command executed'],
@@ -19,6 +29,24 @@ const TRACKER_COMMANDS = {
 }
 
 const javaDate = (date) => date.toISOString().replace('Z', '+00:00')
+
+const KMH_A_KNOT = 1.852
+
+/** Traccar sets an attribute only if the record carries it. Without a model it leaves some undecoded. */
+const attributesOf = ({ model, odometerM, fuelPercent, ignition, speedKmh, sleeping, powerCut, towed }) => {
+  const alarm = [powerCut && 'powerCut', towed && 'tow'].filter(Boolean).join() || null
+  const decoded = model
+    ? { obdOdometer: odometerM, fuelLevel: fuelPercent, alarm, sleepMode: sleeping ? 3 : 0 }
+    : { io87: odometerM, io89: fuelPercent, io252: Number(powerCut), io246: Number(towed), io200: sleeping ? 3 : 0 }
+  const all = {
+    ignition,
+    motion: speedKmh > 0 || towed,
+    power: powerCut ? 0 : 12.6,
+    sat: sleeping ? 0 : 11,
+    ...decoded,
+  }
+  return Object.fromEntries(Object.entries(all).filter(([_name, value]) => value !== null))
+}
 
 const failWith = (response, status, exception) =>
   response
@@ -32,7 +60,11 @@ const failWith = (response, status, exception) =>
  * Switches on the fake: `version`, `forwardTo` (the backend's address, or a function giving one; null loses the
  * webhooks), `queuesAnyway`, `sendStatus` (answered after the command went out), `onCommand` (is given each command
  * first, and may set its tracker's switches). On a tracker: `online`, `delayMs`, `replies` (how many times it answers;
- * 0 for never), `stalled` (commands wait in its link until `resume`). Its own record is `locked` and `moves`.
+ * 0 for never), `stalled` (commands wait in its link until `resume`). Its own record is `locked`, `moves`,
+ * `starterBlocked` and `starterMoves`.
+ *
+ * A tracker reports `lat`, `lng`, `odometerM` and `fuelPercent` (null leaves either out), `ignition`, `speedKmh`,
+ * `sleeping` (no satellites), `powerCut` and `towed`.
  */
 export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}) => {
   const trackers = new Map()
@@ -107,7 +139,10 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
     const { delayMs, replies } = tracker
     await sleep(delayMs)
     const [action, result] = TRACKER_COMMANDS[text] ?? [null, 'unknown command or invalid format']
-    if (action) {
+    if (action === 'block' || action === 'unblock') {
+      tracker.starterBlocked = action === 'block'
+      tracker.starterMoves.push({ action, at: now(), ignition: tracker.ignition, speedKmh: tracker.speedKmh })
+    } else if (action) {
       tracker.locked = action === 'lock'
       tracker.moves.push({ action, at: now() })
     }
@@ -189,8 +224,15 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
         model: 'FMC130',
         odometerM: 20_000_000,
         fuelPercent: 80,
+        ignition: false,
+        speedKmh: 0,
+        sleeping: false,
+        powerCut: false,
+        towed: false,
         locked: true,
         moves: [],
+        starterBlocked: false,
+        starterMoves: [],
         ...behaviour,
         ...changes,
       }
@@ -198,20 +240,18 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
       return tracker
     },
 
-    /** A record of where the tracker is. Without a model, Traccar leaves the car's own figures undecoded. */
+    /** Sends a record of the tracker as it is. */
     report(tracker, changes = {}) {
-      const figures = tracker.model
-        ? { obdOdometer: tracker.odometerM, fuelLevel: tracker.fuelPercent }
-        : { io87: tracker.odometerM, io89: tracker.fuelPercent }
       tracker.lastFix = {
         latitude: tracker.lat,
         longitude: tracker.lng,
-        valid: changes.valid ?? true,
+        valid: changes.valid ?? !tracker.sleeping,
+        speed: tracker.speedKmh / KMH_A_KNOT,
         fixTime: javaDate(changes.at ?? now()),
       }
       const position = toPosition(
         tracker,
-        { odometer: 1_234_000, totalDistance: 999_000, ...(changes.attributes ?? figures) },
+        { odometer: 1_234_000, totalDistance: 999_000, ...(changes.attributes ?? attributesOf(tracker)) },
         tracker.lastFix.fixTime,
       )
       return forward('positions', { position, device: toDevice(tracker) })

@@ -98,6 +98,10 @@ const variables = databaseEnvironment.extend({
   UNLOCK_REPLY: pattern,
   LOCK_COMMAND: text,
   LOCK_REPLY: pattern,
+  STARTER_BLOCK_COMMAND: text.optional(),
+  STARTER_BLOCK_REPLY: pattern.optional(),
+  STARTER_UNBLOCK_COMMAND: text.optional(),
+  STARTER_UNBLOCK_REPLY: pattern.optional(),
 })
 
 type Name = keyof typeof variables.shape
@@ -107,7 +111,10 @@ export const SETTING_NAMES = Object.keys(variables.shape)
 const SET_TOGETHER: Name[][] = [
   ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
   ['SMTP_USER', 'SMTP_PASSWORD'],
+  ['STARTER_BLOCK_COMMAND', 'STARTER_BLOCK_REPLY', 'STARTER_UNBLOCK_COMMAND', 'STARTER_UNBLOCK_REPLY'],
 ]
+
+const CAR_COMMANDS: Name[] = ['UNLOCK_COMMAND', 'LOCK_COMMAND', 'STARTER_UNBLOCK_COMMAND', 'STARTER_BLOCK_COMMAND']
 
 // Runs beside the checks of single settings, so that one start lists everything.
 export const serverEnvironment = variables.superRefine(
@@ -122,8 +129,11 @@ export const serverEnvironment = variables.superRefine(
     if ((given.PHOTO_DIR === undefined) === (given.S3_ENDPOINT === undefined)) {
       complain('PHOTO_DIR', 'or S3_ENDPOINT must be set, and not both')
     }
-    if (given.LOCK_COMMAND !== undefined && given.LOCK_COMMAND === given.UNLOCK_COMMAND) {
-      complain('LOCK_COMMAND', 'must differ from UNLOCK_COMMAND')
+    for (const name of CAR_COMMANDS) {
+      const firstAlike = CAR_COMMANDS.find((other) => given[other] === given[name])
+      if (given[name] !== undefined && firstAlike !== name) {
+        complain(name, `must differ from ${firstAlike}`)
+      }
     }
   },
   { when: () => true },

@@ -85,7 +85,23 @@ export const create: Controller<Admin['create']> = (deps, caller, { body }) =>
   })
 
 // What the old tracker reported says nothing of the new one.
-const UNREPORTED = { lastLat: null, lastLng: null, odometer: null, fuelPercent: null, reportedAt: null }
+const UNREPORTED = {
+  reportedAt: null,
+  lastLat: null,
+  lastLng: null,
+  positionAt: null,
+  odometer: null,
+  odometerAt: null,
+  fuelPercent: null,
+  fuelAt: null,
+  ignition: null,
+  ignitionAt: null,
+  alarms: [],
+  parkedSince: null,
+  awaySince: null,
+  suspectedSince: null,
+  theftSigns: [],
+}
 
 export const edit: Controller<Admin['edit']> = (deps, caller, { params, body }) =>
   deps.transaction(async (tx) => {

@@ -1,14 +1,22 @@
-import type { LockAction, Point } from '@rental/rules'
+import type { CarAlarm, LockAction, Point, StarterAction } from '@rental/rules'
 import type { RequestHandler } from 'express'
 
-/** What is left out keeps its last value. Null says that the car has no such figure. */
+export type CarAction = LockAction | StarterAction
+
+/** One record of a tracker. A figure that it does not carry is left out, and keeps its last value and its age. */
 export interface CarReport {
   deviceId: string
+  /** The same each time this record is received. */
+  id: string
   at: Date
   position?: Point
+  speedKmh?: number
   /** The dashboard's own figure, in km. */
-  odometer?: number | null
-  fuelPercent?: number | null
+  odometer?: number
+  fuelPercent?: number
+  ignition?: boolean
+  motion?: boolean
+  alarms: CarAlarm[]
 }
 
 /** A car's answer to a command. It does not say which command. */
@@ -18,8 +26,8 @@ export interface CarReply {
   id: string
   at: Date
   text: string
-  /** The actions whose success is worded this way: none for a refusal, both if the tracker words them alike. */
-  fits: LockAction[]
+  /** The actions whose success is worded this way: none for a refusal, several if the tracker words them alike. */
+  fits: CarAction[]
 }
 
 export interface CarListener {
@@ -36,7 +44,7 @@ export interface CarGateway {
   /** Answers the routes, if any, at which cars report over HTTP. */
   listen(listener: CarListener): RequestHandler
   /** Gives up after `withinMs`, and never throws. A car that cannot be reached now must never get the command. */
-  send(deviceId: string, action: LockAction, withinMs: number): Promise<Delivery>
+  send(deviceId: string, action: CarAction, withinMs: number): Promise<Delivery>
   /** Oldest first. Finds the replies that were lost on their way to the listener. */
   repliesSince(deviceId: string, since: Date): Promise<CarReply[]>
 }

@@ -9,7 +9,7 @@ import { newId } from '../utils/ids'
 import type { PageRange } from '../utils/paging'
 import { first, found } from '../utils/rows'
 import {
-  carBlockedAsOverdue,
+  carMissing,
   carFree,
   carInService,
   carOnSale,
@@ -42,6 +42,7 @@ const carStatus = sql<Car['status']>`case
   when ${cars}.in_maintenance then 'maintenance'
   when (
     select driven.car_id from ${bookings} driven where driven.car_id = ${cars}.id and driven.status = 'active'
+      and not driven.odometer_in_doubt
   ) is not null then 'in_use'
   when (
     select sold.car_id from ${slots} sold
@@ -90,7 +91,7 @@ export const listFreeCars = prepared('free_cars', (db, search: Placeholders<Stat
 
 // A gap always opens at the end of some slot: the first end after which nothing begins too soon.
 const nextFreeAt = (search: Placeholders<StationSearch>) =>
-  sql`case when not ${carBlockedAsOverdue(search)} then (
+  sql`case when not ${carMissing(search)} then (
     select gap.end_at from ${slots} gap
     where gap.car_id = ${cars}.id and gap.end_at > ${search.startAt} and not exists (
       select from ${slots} later
@@ -124,7 +125,7 @@ export const findReplacementCar = async ({ db }: DbScope, id: string, args: Avai
         model: cars.model,
         plate: cars.plate,
         station: { id: stations.id, name: stations.name, address: stations.address },
-        usable: sql<boolean>`${carOnSale} and not ${carBlockedAsOverdue(args)}`,
+        usable: sql<boolean>`${carOnSale} and not ${carMissing(args)}`,
       })
       .from(cars)
       .innerJoin(stations, eq(stations.id, cars.stationId))

@@ -29,6 +29,7 @@ export const deleteOwedLock = async ({ db }: DbScope, carId: string) => {
 const bookingStillOpen = sql`exists (
   select from ${bookings}
   where ${bookings.id} = ${owedLocks.bookingId} and ${bookings.carId} = ${owedLocks.carId} and ${isOpenSql}
+    and not ${bookings.odometerInDoubt}
 )`
 
 /** Of one car, or of all. */

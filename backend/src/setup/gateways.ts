@@ -43,6 +43,8 @@ const openPhotoStore = async (env: Environment) => {
   }
 }
 
+const commandIfSet = (text?: string, reply?: RegExp) => (text && reply ? { text, reply } : undefined)
+
 /** Mail, the processor and the cars are not contacted here: with one of them down, the rest must still start. */
 export const realGateways = async (env: Environment): Promise<Gateways> => ({
   photos: await openPhotoStore(env),
@@ -69,6 +71,8 @@ export const realGateways = async (env: Environment): Promise<Gateways> => ({
     commands: {
       unlock: { text: env.UNLOCK_COMMAND, reply: env.UNLOCK_REPLY },
       lock: { text: env.LOCK_COMMAND, reply: env.LOCK_REPLY },
+      block: commandIfSet(env.STARTER_BLOCK_COMMAND, env.STARTER_BLOCK_REPLY),
+      unblock: commandIfSet(env.STARTER_UNBLOCK_COMMAND, env.STARTER_UNBLOCK_REPLY),
     },
   }),
 })

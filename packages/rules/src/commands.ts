@@ -25,16 +25,20 @@ const STALL_MS = 15 * MINUTE_MS
 
 interface Reply {
   /** The actions whose success the car words this way. */
-  fits: LockAction[]
+  fits: readonly string[]
   at: Instant
+}
+
+/** Whether a command was sent before a reply was given. */
+export const couldAnswer = (sentAt: Instant, repliedAt: Instant, now: Instant) => {
+  const clockWasSetBack = isBefore(now, sentAt)
+  return msBetween(repliedAt, sentAt) <= CLOCK_SKEW_MS || clockWasSetBack
 }
 
 const mayBeAnswerTo = ({ state, mayArrive, action, sentAt }: Command, reply: Reply, now: Instant) => {
   const unanswered = state !== 'acked' && mayArrive
-  const clockWasSetBack = isBefore(now, sentAt)
-  const sentBeforeReply = msBetween(reply.at, sentAt) <= CLOCK_SKEW_MS || clockWasSetBack
   const recentEnough = reply.fits.length === 1 || msBetween(sentAt, reply.at) < STALL_MS
-  return unanswered && reply.fits.includes(action) && sentBeforeReply && recentEnough
+  return unanswered && reply.fits.includes(action) && couldAnswer(sentAt, reply.at, now) && recentEnough
 }
 
 /**

@@ -69,6 +69,22 @@ export interface MeasuredRental extends RentalTimes {
   odometerInDoubt: boolean
 }
 
+/**
+ * A parked car may give no odometer until its ignition is on. The figure that it then gives is the start, if it has not
+ * changed since before the unlock, or if it comes at once and shows the typed one to be too high.
+ */
+export const lateStartOdometer = (
+  { unlockedAt, odometers }: Pick<MeasuredRental, 'unlockedAt' | 'odometers'>,
+  car: CarOdometer & { odometerSince: Instant | null },
+) => {
+  if (odometers.carStart !== null || !unlockedAt || !car.odometerAt || isBefore(car.odometerAt, unlockedAt)) {
+    return null
+  }
+  const fresh = freshOdometer(car, unlockedAt)
+  const typedTooHigh = fresh !== null && fresh + SLACK_KM < (odometers.typedStart ?? 0)
+  return typedTooHigh || isBefore(car.odometerSince ?? unlockedAt, unlockedAt) ? car.odometer : null
+}
+
 const withCarsEnd = (rental: MeasuredRental, figures: Odometers, car: CarOdometer, endedAt: Instant): Odometers => {
   const givenSince = (at: Instant | null) =>
     at && car.odometerAt && isBefore(at, car.odometerAt) ? car.odometer : null

@@ -9,6 +9,8 @@ export const STARTER_STATES = ['free', 'blocking', 'blocked', 'unblocking'] as c
 export type StarterAction = (typeof STARTER_ACTIONS)[number]
 export type StarterState = (typeof STARTER_STATES)[number]
 
+export const isStarterAction = (action: string): action is StarterAction => action === 'block' || action === 'unblock'
+
 export const STARTER_AWAITS = { block: 'blocking', unblock: 'unblocking' } as const
 
 const SEND_AGAIN_MS = { block: 5 * MINUTE_MS, unblock: COMMAND_MS }

@@ -1,10 +1,10 @@
-import { addMs, DAY_MS, SECOND_MS, type LockAction } from '@rental/rules'
+import { addMs, DAY_MS, SECOND_MS } from '@rental/rules'
 import axios, { isAxiosError } from 'axios'
 import * as z from 'zod'
 import { t } from '../../lang/i18n'
 import type { CarGateway, Delivery } from '../cars'
 import { webhooks } from './webhooks'
-import { device, event, toReplies, type DoorCommands } from './wire'
+import { device, event, toReplies, type TrackerCommands } from './wire'
 
 export interface TraccarOptions {
   /** Of the server, without `/api`. */
@@ -17,7 +17,7 @@ export interface TraccarOptions {
    * These depend on how the cars are wired, and a wrong guess would open a car that was asked to lock, so there is no
    * default.
    */
-  commands: DoorCommands
+  commands: TrackerCommands
 }
 
 const LOOK_UP_MS = 5 * SECOND_MS
@@ -55,13 +55,9 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
       .parse((await http.get('/devices', { params: { uniqueId }, signal })).data)
       .find((found) => found.uniqueId === uniqueId)
 
-  const post = (deviceId: number, action: LockAction, signal: AbortSignal) =>
+  const post = (deviceId: number, text: string, signal: AbortSignal) =>
     http
-      .post(
-        '/commands/send',
-        { deviceId, type: 'custom', attributes: { data: commands[action].text, noQueue: true } },
-        { signal },
-      )
+      .post('/commands/send', { deviceId, type: 'custom', attributes: { data: text, noQueue: true } }, { signal })
       .then(
         ({ status }): Delivery =>
           status === 202 ? { outcome: 'queued', why: t('rentals.traccar.queued') } : { outcome: 'sent' },
@@ -76,6 +72,10 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
     listen: (listener) => webhooks(reportSecret, commands, listener),
 
     async send(deviceId, action, withinMs) {
+      const command = commands[action]
+      if (!command) {
+        return { outcome: 'not_sent', why: t('cars.noCommandText') }
+      }
       const signal = AbortSignal.timeout(withinMs)
       try {
         // Asked each time: a remembered answer would be wrong after a downgrade, or would open another car after a
@@ -86,7 +86,7 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
           return { outcome: 'not_sent', why: t('rentals.traccar.tooOld', { version }) }
         }
         return found
-          ? await post(found.id, action, signal)
+          ? await post(found.id, command.text, signal)
           : { outcome: 'not_sent', why: t('rentals.traccar.unknownDevice') }
       } catch (error) {
         return { outcome: 'not_sent', why: whyItFailed(error) }

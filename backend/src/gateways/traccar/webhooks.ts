@@ -4,7 +4,7 @@ import type * as z from 'zod'
 import { t } from '../../lang/i18n'
 import { invalid, refuse } from '../../utils/refusal'
 import type { CarListener } from '../cars'
-import { forwardedEvent, forwardedPosition, toReplies, toReports, type DoorCommands } from './wire'
+import { forwardedEvent, forwardedPosition, toReplies, toReports, type TrackerCommands } from './wire'
 
 const digest = (text: string) => createHash('sha256').update(text).digest()
 
@@ -17,7 +17,7 @@ const read = <Schema extends z.ZodType>(schema: Schema, body: unknown) => {
 }
 
 /** Traccar signs nothing; it sends the header that it was configured with. It is answered once the news is stored. */
-export const webhooks = (secret: string, commands: DoorCommands, listener: CarListener) =>
+export const webhooks = (secret: string, commands: TrackerCommands, listener: CarListener) =>
   Router()
     .use((request, _response, next) =>
       next(

@@ -1,4 +1,4 @@
-import { hasTimedOut } from '@rental/rules'
+import { hasTheCar, hasTimedOut } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { CarRow } from '../../models/cars'
 import type { CommandRow } from '../../models/commands'
@@ -30,7 +30,7 @@ const handleFailedUnlock = async (tx: Transaction, car: CarRow, { bookingId, may
   if (mayArrive || !car.locked) {
     const owed = { carId: car.id, bookingId, onClosing: true, dueAt: tx.clock.steady() }
     // Only a renter who has the car can put off a lock that is owed already.
-    await (booking?.status === 'active' ? saveOwedLock(tx, owed) : saveOwedLockIfNone(tx, owed))
+    await (booking && hasTheCar(booking) ? saveOwedLock(tx, owed) : saveOwedLockIfNone(tx, owed))
   }
 }
 

@@ -3,12 +3,14 @@ import type { Delivery } from '../../gateways/cars'
 import { t } from '../../lang/i18n'
 import type { CarRow } from '../../models/cars'
 import type { CommandRow } from '../../models/commands'
-import { insertCommand, insertCommandSender, updateUnansweredCommand } from '../../queries/commands'
+import { insertCommand, insertCommandSender, updateCommand, updateUnansweredCommand } from '../../queries/commands'
 import { newId } from '../../utils/ids'
 import { conflict } from '../../utils/refusal'
 import type { Dependencies, Transaction } from '../dependencies'
 import { alertStaff } from '../office/alerts'
 import type { Rental } from '../rentals/rental'
+import { recordStarterCommand } from './starter'
+import type { CarState } from './state'
 
 /** How long after a command is sent the gateway is first asked for a reply that we missed. */
 export const FIRST_ASK_MS = 2 * SECOND_MS
@@ -16,7 +18,7 @@ export const FIRST_ASK_MS = 2 * SECOND_MS
 // The rest of a command's time is left for the car to act and answer.
 const SEND_WITHIN_MS = COMMAND_MS / 2
 
-interface OpenCommand extends CommandRow {
+export interface OpenCommand extends CommandRow {
   car: CarRow
   /** It was in flight already, so it is not sent again. */
   repeated: boolean
@@ -26,6 +28,7 @@ interface CommandRequest {
   action: LockAction
   /** A user's id. */
   sentBy: string
+  /** Null from staff, who are not at the car. */
   position: Position | null
 }
 
@@ -33,7 +36,7 @@ interface CommandRequest {
 export const recordCommand = async (
   tx: Transaction,
   car: CarRow,
-  command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'>,
+  command: Pick<CommandRow, 'bookingId' | 'action' | 'automatic'> & Partial<CommandRow>,
 ): Promise<OpenCommand> => {
   const timing = { sentAt: tx.clock.now(), askAt: addMs(tx.clock.steady(), FIRST_ASK_MS) }
   const row = await insertCommand(tx, { ...command, ...timing, id: newId(), carId: car.id, state: 'sent' })
@@ -53,9 +56,33 @@ export const openCommand = async (tx: Transaction, rental: Rental, request: Comm
   if (commandInFlight) {
     throw conflict('command_in_flight')
   }
-  const command = await recordCommand(tx, car, { bookingId: booking.id, action, automatic: false })
+  const awaitsStarter = action === 'unlock' && !activeBooking && tx.settings.starterBlock && car.starter !== 'free'
+  if (awaitsStarter) {
+    await recordStarterCommand(tx, car.id, 'unblock')
+  }
+  const command = await recordCommand(tx, car, {
+    bookingId: booking.id,
+    action,
+    automatic: false,
+    byStaff: position === null,
+    ...(awaitsStarter && { awaitsStarter, mayArrive: false, outcome: t('cars.starterNotLifted') }),
+  })
   await insertCommandSender(tx, { commandId: command.id, userId: sentBy, position })
   return command
+}
+
+const msLeftToSend = ({ sentAt }: CommandRow, now: Date) => SEND_WITHIN_MS - Math.max(0, msBetween(sentAt, now))
+
+/** For a car whose starter is now free. Answers the unlock that was kept back for that, if it can still be sent. */
+export const releaseUnlock = async (tx: Transaction, state: CarState): Promise<OpenCommand | undefined> => {
+  const { car, commandInFlight: command } = state
+  if (!command?.awaitsStarter || msLeftToSend(command, tx.clock.now()) <= 0) {
+    return undefined
+  }
+  const askAt = addMs(tx.clock.steady(), FIRST_ASK_MS)
+  const released = { awaitsStarter: false, mayArrive: true, outcome: null, askAt, timesAsked: 0 }
+  await updateCommand(tx, command.id, released)
+  return { ...command, ...released, car, repeated: false }
 }
 
 const recordFailedDelivery = async (
@@ -76,10 +103,10 @@ export const dispatchCommand = async (deps: Dependencies, command: OpenCommand) 
   if (command.repeated) {
     return
   }
-  const withinMs = SEND_WITHIN_MS - Math.max(0, msBetween(command.sentAt, deps.clock.now()))
+  const withinMs = msLeftToSend(command, deps.clock.now())
   const delivery: Delivery =
     withinMs > 0
-      ? await deps.cars.send(command.car.deviceId, command.action, withinMs)
+      ? await deps.cars.send(command.car.deviceId, command.awaitsStarter ? 'unblock' : command.action, withinMs)
       : { outcome: 'not_sent', why: t('rentals.tooLateToSend') }
   if (delivery.outcome !== 'sent') {
     deps.log.warn('A command was not handed to its car', { commandId: command.id, ...delivery })

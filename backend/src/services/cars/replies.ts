@@ -1,4 +1,4 @@
-import { findAnsweredCommand, mustLockAgain } from '@rental/rules'
+import { findAnsweredCommand, hasTheCar, mustLockAgain } from '@rental/rules'
 import type { CarReply } from '../../gateways/cars'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
@@ -8,7 +8,6 @@ import { bookingForUpdate, updateBookingStatus } from '../../queries/bookings'
 import { doorsMovedBetween, findCarOfDevice, insertCarReply } from '../../queries/carReports'
 import { updateCar } from '../../queries/cars'
 import { listRecentCommands, updateCommand } from '../../queries/commands'
-import { markCarReported } from '../../queries/inspections'
 import { deleteOwedLock, saveOwedLock } from '../../queries/owedLocks'
 import type { Dependencies, Transaction } from '../dependencies'
 import { pushToRenter, rentalPush } from '../emails/outbox'
@@ -17,15 +16,21 @@ import { settleBooking } from '../payments/movements'
 import { applyDeadlines } from '../rentals/deadlines'
 import { finishReturn } from '../rentals/returns'
 import { failTimedOutCommand, withdrawFailureAlert } from './commandFailures'
+import { dispatchCommand, releaseUnlock, type OpenCommand } from './commands'
+import { startFigures } from './odometer'
 import { sendOwedLock } from './owedLocks'
-import { notAfter } from './reports'
-import { carStateForUpdate, reportedOdometer, type CarState } from './state'
+import { actOnReports, notAfter } from './reports'
+import { isStarterReply, recordStarterReply } from './starter'
+import { carStateForUpdate, type CarState } from './state'
 
 const COMMANDS_REMEMBERED = 20
 
 interface AfterCommit {
   completedBookingId?: string
   lockAgain?: boolean
+  releasedUnlock?: OpenCommand
+  /** The car has changed hands or its starter is in question, so its last reports may now call for something. */
+  judgeAgain?: boolean
 }
 
 /** A reply that says that the doors moved, with what it is taken to answer. */
@@ -42,11 +47,8 @@ interface MatchedReply extends CarState {
 
 const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
   const now = tx.clock.now()
-  const reported = reportedOdometer(car, now)
-  if (reported !== null) {
-    await markCarReported(tx, booking)
-  }
-  return updateBookingStatus(tx, booking, 'active', { unlockedAt: now, kmStart: reported ?? booking.kmStart })
+  const figures = startFigures({ car, booking }, booking.odometers.typedStart, now)
+  return updateBookingStatus(tx, booking, 'active', { unlockedAt: now, ...figures })
 }
 
 /** An unlock starts a confirmed booking, unless its deadline has closed it or another booking has the car. */
@@ -66,12 +68,12 @@ const handleUnlocked = async (tx: Transaction, matched: MatchedReply): Promise<A
   }
 
   const awaited = command?.state === 'sent'
-  const ownRental = booking?.status === 'active' ? booking : null
+  const ownRental = booking && hasTheCar(booking) ? booking : null
   const rental = ownRental ?? activeBooking
   const lockAgain = mustLockAgain({ lastAsked: newestCommand?.action, rented: rental !== null, awaited })
   const bookingId = command?.bookingId ?? null
   const owed = { carId: car.id, dueAt: tx.clock.steady() }
-  await updateCar(tx, car.id, { locked: false })
+  await updateCar(tx, car.id, { locked: false, lockedBy: null })
   if (lockAgain) {
     await saveOwedLock(tx, { ...owed, bookingId, onClosing: false })
   } else if (rental) {
@@ -79,6 +81,7 @@ const handleUnlocked = async (tx: Transaction, matched: MatchedReply): Promise<A
   } else {
     // Staff opened an idle car, and are left to lock it.
     await deleteOwedLock(tx, car.id)
+    await updateCar(tx, car.id, { staffUse: car.awaySince ? 'out' : 'opened' })
   }
 
   const isNewsToRenter = !awaited && (lockAgain || car.locked || !activeBooking)
@@ -88,30 +91,45 @@ const handleUnlocked = async (tx: Transaction, matched: MatchedReply): Promise<A
     const message = t('rentals.alerts.openedLate', { plate: car.plate })
     await alertStaff(tx, { kind: 'opened_late', subject: `${car.id}:${reply.id}`, message, bookingId })
   }
-  return { lockAgain }
+  return { lockAgain, judgeAgain: car.starter !== 'free' }
+}
+
+const senderOf = ({ automatic, byStaff }: CommandRow) => {
+  if (automatic) {
+    return 'server'
+  }
+  return byStaff ? 'staff' : 'renter'
 }
 
 const handleLocked = async (
   tx: Transaction,
-  { car, booking, newestCommand, outdated }: MatchedReply,
+  { car, booking, activeBooking, newestCommand, outdated }: MatchedReply,
+  command: CommandRow,
 ): Promise<AfterCommit> => {
   if (outdated) {
     return {}
   }
-  await updateCar(tx, car.id, { locked: true })
+  // Staff who lock a car that they never took away are done with it.
+  const staffUse = car.staffUse === 'out' ? 'out' : null
+  await updateCar(tx, car.id, { locked: true, lockedBy: senderOf(command), staffUse })
   await deleteOwedLock(tx, car.id)
   // A renter who has since asked for an unlock may have gone back for something.
   const completed = booking && newestCommand?.action === 'lock' && (await finishReturn(tx, car, booking))
-  return completed ? { completedBookingId: booking.id } : {}
+  return completed ? { completedBookingId: booking.id, judgeAgain: true } : { judgeAgain: !activeBooking }
 }
 
 const recordReply = async (tx: Transaction, carId: string, received: CarReply): Promise<AfterCommit> => {
   const state = await failTimedOutCommand(tx, await carStateForUpdate(tx, carId))
   const now = tx.clock.now()
   const reply = notAfter(now, received)
-  const moved = reply.fits.length > 0
+  const fromStarter = isStarterReply(state.car, reply)
+  const moved = !fromStarter && reply.fits.length > 0
   if (!(await insertCarReply(tx, { carId, replyId: reply.id, text: reply.text, moved, at: reply.at }))) {
     return {}
+  }
+  if (fromStarter) {
+    const starter = await recordStarterReply(tx, state.car, reply)
+    return starter === 'free' ? { releasedUnlock: await releaseUnlock(tx, state) } : { judgeAgain: true }
   }
   if (!moved) {
     // It may answer something else altogether, so a command in flight keeps its 20 seconds.
@@ -137,7 +155,7 @@ const recordReply = async (tx: Transaction, carId: string, received: CarReply): 
     outdated: await doorsMovedBetween(tx, carId, reply.at, now),
   }
   if (command?.action === 'lock') {
-    return handleLocked(tx, matched)
+    return handleLocked(tx, matched, command)
   }
   const unlocked = command !== undefined || !reply.fits.includes('lock')
   return unlocked ? handleUnlocked(tx, matched) : {}
@@ -149,11 +167,17 @@ export const handleCarReply = async (deps: Dependencies, reply: CarReply) => {
   if (!car) {
     return
   }
-  const { completedBookingId, lockAgain } = await deps.transaction((tx) => recordReply(tx, car.id, reply))
-  if (lockAgain) {
+  const next = await deps.transaction((tx) => recordReply(tx, car.id, reply))
+  if (next.releasedUnlock) {
+    await dispatchCommand(deps, next.releasedUnlock)
+  }
+  if (next.lockAgain) {
     await sendOwedLock(deps, car.id)
   }
-  if (completedBookingId) {
-    await settleBooking(deps, completedBookingId)
+  if (next.completedBookingId) {
+    await settleBooking(deps, next.completedBookingId)
+  }
+  if (next.judgeAgain) {
+    await actOnReports(deps, car.id)
   }
 }

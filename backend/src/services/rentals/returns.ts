@@ -1,14 +1,24 @@
-import { addMs, CHECK_IN_OPENS_MS, formatNumber, hasTheCar, isBefore, odometerDoubt } from '@rental/rules'
+import {
+  formatDistance,
+  formatInstant,
+  hasTheCar,
+  lastPosition,
+  mileage,
+  outsideStationM,
+  type ReturnArea,
+} from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import type { CarRow } from '../../models/cars'
-import { nextBookingsForUpdate, updateBooking } from '../../queries/bookings'
+import { excuseWaitingRenters, updateBooking } from '../../queries/bookings'
+import { updateCar } from '../../queries/cars'
 import { voidCheckOuts } from '../../queries/inspections'
+import { deleteSlotsOfBooking } from '../../queries/slots'
 import { closeBooking } from '../bookings/closing'
+import { billedFigures, tellOfDispute, tellOfDoubt, withStart } from '../cars/odometer'
 import type { Transaction } from '../dependencies'
 import { pushToRenter, rentalPush } from '../emails/outbox'
 import { alertStaff, withdrawAlert } from '../office/alerts'
-import { getInspections } from './inspections'
 
 /** The subject of an alert about one End rental. Another End rental, after this was voided, gets alerts of its own. */
 export const returnSubject = ({ id, actualEndAt }: Pick<BookingRow, 'id' | 'actualEndAt'>) =>
@@ -17,53 +27,83 @@ export const returnSubject = ({ id, actualEndAt }: Pick<BookingRow, 'id' | 'actu
 const withdrawUnfinishedAlert = (tx: Transaction, booking: BookingRow) =>
   withdrawAlert(tx, { kind: 'unfinished_return', subject: returnSubject(booking) })
 
-/** Undoes End rental and its inspection, for a car that has left the station again. */
-export const voidReturn = async (tx: Transaction, booking: BookingRow) => {
-  if (!hasTheCar(booking)) {
-    return
+export const alertOverdue = (tx: Transaction, booking: BookingRow, { plate }: Pick<CarRow, 'plate'>) => {
+  const message = t('cars.alerts.overdue', { plate, time: formatInstant(booking.endAt) })
+  return alertStaff(tx, { kind: 'overdue', subject: booking.id, message, bookingId: booking.id })
+}
+
+/** For a silent car. Its position from the road would put the last lock out of reach, and mislead the next renter. */
+export const assumeParkedAtStation = async (tx: Transaction, car: CarRow, booking: BookingRow, station: ReturnArea) => {
+  const last = lastPosition(car)
+  const sentences = [t('rentals.alerts.silentReturn', { plate: car.plate })]
+  const metres = last && outsideStationM(station, [last])
+  if (metres !== null) {
+    await updateCar(tx, car.id, { lastLat: null, lastLng: null })
+    sentences.push(t('rentals.alerts.lastHeard', { distance: formatDistance(metres) }))
   }
+  // Dated now, so that the journey which the tracker sends afterwards is not taken for a theft.
+  await updateCar(tx, car.id, { positionAt: tx.clock.now(), awaySince: null })
+  const message = sentences.join(' ')
+  await alertStaff(tx, { kind: 'silent_return', subject: returnSubject(booking), message, bookingId: booking.id })
+}
+
+/** Undoes End rental and its inspection. */
+export const undoReturn = async (tx: Transaction, booking: BookingRow) => {
   await voidCheckOuts(tx, booking.id)
-  await updateBooking(tx, booking, { actualEndAt: null, checkedOutAt: null, kmEnd: null })
   await withdrawUnfinishedAlert(tx, booking)
+  await withdrawAlert(tx, { kind: 'silent_return', subject: returnSubject(booking) })
+  return updateBooking(tx, booking, {
+    ...withStart({ ...booking.odometers, typedEnd: null, carEnd: null, carLast: null }),
+    actualEndAt: null,
+    checkedOutAt: null,
+    kmEnd: null,
+    returnsUndone: booking.returnsUndone + 1,
+  })
+}
+
+/** The same, for a car that has left the station again. */
+export const voidReturn = async (tx: Transaction, booking: BookingRow) => {
+  await undoReturn(tx, booking)
   await pushToRenter(tx, booking, rentalPush('voided'))
 }
 
-/** Tells those who were warned that the car was overdue, or whose check-in is open. A passed start excuses them. */
-const tellNextRenters = async (tx: Transaction, carId: string) => {
-  const now = tx.clock.now()
-  for (const next of await nextBookingsForUpdate(tx, carId, addMs(now, CHECK_IN_OPENS_MS))) {
-    await updateBooking(tx, next, { excused: next.excused || isBefore(next.startAt, now) })
-    await withdrawAlert(tx, { kind: 'next_renter_at_risk', subject: next.id })
-    await pushToRenter(tx, next, rentalPush('carBack'))
-  }
+const handCarBack = async (tx: Transaction, booking: BookingRow) => {
+  await withdrawUnfinishedAlert(tx, booking)
+  await withdrawAlert(tx, { kind: 'overdue', subject: booking.id })
+  await excuseWaitingRenters(tx, booking.carId, tx.clock.now())
 }
 
 /** The booking is closed last, as that takes the receipt's serial number. */
 export const completeRental = async (tx: Transaction, booking: BookingRow, kmEnd: number | null) => {
-  await withdrawUnfinishedAlert(tx, booking)
-  await withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
-  await tellNextRenters(tx, booking.carId)
+  await (booking.odometerInDoubt
+    ? withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
+    : handCarBack(tx, booking))
   const measured = await updateBooking(tx, booking, { kmEnd, odometerInDoubt: false })
   await closeBooking(tx, measured, { status: 'completed' })
 }
 
+/** The booking stays open, with its deposit held, until staff settle it. Its car is free meanwhile. */
+const leaveWithStaff = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
+  await updateBooking(tx, booking, { odometerInDoubt: true })
+  await deleteSlotsOfBooking(tx, booking.id)
+  await handCarBack(tx, booking)
+  await tellOfDoubt(tx, { car, booking })
+}
+
 /** For a car that has just locked. Answers whether its booking is now completed. */
-export const finishReturn = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
-  if (!hasTheCar(booking) || !booking.checkedOutAt) {
+export const finishReturn = async (tx: Transaction, car: CarRow, returned: BookingRow) => {
+  if (!hasTheCar(returned) || !returned.checkedOutAt) {
     return false
   }
-  const { checkIn, checkOut } = await getInspections(tx, booking)
-  const kmEnd = car.odometer ?? checkOut?.odometer ?? null
-  const doubt = kmEnd === null ? null : odometerDoubt(booking, kmEnd, tx.clock.now())
-  const bothFromTheCar = car.odometer !== null && checkIn?.carReported !== false
-  if (kmEnd === null || !doubt || (doubt === 'too_high' && bothFromTheCar)) {
-    await completeRental(tx, booking, kmEnd)
-    return true
+  const measured = mileage(returned, car, tx.clock.now())
+  const booking = await updateBooking(tx, returned, billedFigures(measured))
+  if (!booking.waived) {
+    if (measured.doubt) {
+      await leaveWithStaff(tx, car, booking)
+      return false
+    }
+    await tellOfDispute(tx, { car, booking }, measured)
   }
-  await updateBooking(tx, booking, { kmEnd, odometerInDoubt: true })
-  await withdrawUnfinishedAlert(tx, booking)
-  const figures = { start: formatNumber(booking.kmStart ?? 0), end: formatNumber(kmEnd) }
-  const message = t('rentals.alerts.odometer', { plate: car.plate, ...figures })
-  await alertStaff(tx, { kind: 'odometer_in_doubt', subject: booking.id, message, bookingId: booking.id })
-  return false
+  await completeRental(tx, booking, measured.kmEnd)
+  return true
 }

@@ -109,6 +109,13 @@
   justify-items: start;
   gap: 4px;
 }
+details > .actions {
+  margin-top: 10px;
+}
+summary {
+  padding: 8px 0;
+  cursor: pointer;
+}
 .readings {
   display: flex;
   gap: 20px;
