@@ -12,7 +12,7 @@ const world = useWorld()
 const shop = useShop(world)
 const { confirm } = shop
 
-const PAID = ['hold 50000', 'charge 33630']
+const PAID = ['charge 33630', 'hold 50000']
 
 test('a quote gives the worked figures', async () => {
   expect((await world.post('/quotes', shop.renter, shop.order())).body).toEqual({
@@ -33,7 +33,7 @@ test('a quote gives the worked figures', async () => {
   })
 })
 
-test('Confirm holds the deposit, charges the total, books and saves the card', async () => {
+test('Confirm charges the total, holds the deposit, books and saves the card', async () => {
   const { status, body } = await confirm()
   expect(status).toBe(201)
   expect(body).toMatchObject({
@@ -45,8 +45,8 @@ test('Confirm holds the deposit, charges the total, books and saves the card', a
   })
   expect(await moved(world)).toEqual(PAID)
   expect((await world.db.select().from(ledger).orderBy(ledger.seq)).map((row) => row.id)).toEqual([
-    body.depositHoldId,
     body.paymentId,
+    body.depositHoldId,
   ])
   expect(await world.db.select().from(bookingExtras)).toEqual(
     expect.arrayContaining(body.extras.map((line) => ({ ...line, bookingId: body.id }))),
@@ -129,9 +129,11 @@ test("a declined card gives the processor's message, no booking and no saved car
   expect((await confirm()).status).toBe(201)
 })
 
-test('the hold succeeds and the charge is declined: the hold is released and the slot is free at once', async () => {
-  expect((await confirm({ card: CARDS.holdsOnly })).status).toBe(402)
-  expect(await moved(world)).toEqual(['hold 50000', 'release 50000'])
+test('the charge succeeds and the hold is declined: the charge is refunded and the slot is free at once', async () => {
+  world.sandbox.switches.decline = ['hold']
+  expect((await confirm()).status).toBe(402)
+  expect(await moved(world)).toEqual(['charge 33630', 'refund 33630'])
+  world.sandbox.switches.decline = []
   expect([await world.db.$count(bookings), await world.db.$count(slots)]).toEqual([0, 0])
   expect((await tryToBook(world, await addUser(world), shop.order())).status).toBe(201)
 })

@@ -193,7 +193,7 @@ describe('another car', () => {
     // Should the larger car fail too, those of the size that was booked are offered again.
     expect(await take(far)).toMatchObject({ carId: far.id, stationId: far.stationId })
     await withdraw(far)
-    expect(await offered()).toEqual([here.id, near.id])
+    expect(await offered()).toEqual([near.id, here.id])
   })
 
   test('after a failed unlock is taken once, at the price paid, with a fresh check-in; added time is at its rates', async () => {

@@ -11,6 +11,7 @@ import {
   DAY_MS,
   fullName,
   guyanaDate,
+  hasTheCar,
   hasTimedOut,
   isAttemptOpen,
   isCarBack,
@@ -31,6 +32,7 @@ import { availabilityArgs, carMissing, carOnSale, carProblemSql } from '../src/q
 import { licenseExpiresSoonSql } from '../src/queries/licenses'
 import {
   attemptLapsedSql,
+  hasTheCarSql,
   hasTimedOutSql,
   isCarBackSql,
   isDrivingSql,
@@ -72,7 +74,8 @@ describe('of bookings', () => {
     const { station, plan } = await addFleet(world)
     const common = { stationId: station.id, protectionPlanId: plan.id, terms: {}, quotedTotal: 0, depositState: 'none' }
     const times = { startAt: new Date(0), endAt: NOW, createdAt: NOW }
-    for (const state of combinations({ status: BOOKING_STATUSES, endAt: around(0), actualEndAt: [null, NOW] })) {
+    const states = combinations({ status: BOOKING_STATUSES, endAt: around(0), actualEndAt: [null, NOW] })
+    for (const state of [...states, { status: 'active', actualEndAt: NOW, odometerInDoubt: true }]) {
       const { id: carId } = await addCar(world, station)
       await world.db.insert(bookings).values([
         { ...common, ...times, id: newId(), carId, ...state },
@@ -81,10 +84,11 @@ describe('of bookings', () => {
     }
   })
 
-  const activeOn = ({ carId }, all) => all.find((other) => other.carId === carId && other.status === 'active') ?? null
+  const activeOn = ({ carId }, all) => all.find((other) => other.carId === carId && hasTheCar(other)) ?? null
 
   test.each([
     ['open', isOpenSql, (booking) => isOpen(booking.status)],
+    ['has the car', hasTheCarSql, hasTheCar],
     ['driving', isDrivingSql, isDriving],
     ['overdue', isOverdueSql(NOW), (booking) => isOverdue(booking, NOW)],
     ['the car is back', isCarBackSql, (booking, all) => isCarBack(booking, activeOn(booking, all))],

@@ -15,7 +15,7 @@ import { insertReminder, listRemindersDue } from '../queries/reminders'
 import type { Transaction } from '../services/dependencies'
 import { pushToRenter, rentalPush } from '../services/emails/outbox'
 import { alertStaff } from '../services/office/alerts'
-import { returnSubject } from '../services/rentals/returns'
+import { alertOverdue, returnSubject } from '../services/rentals/returns'
 import { sweep, type Job } from './job'
 
 type Send = (tx: Transaction, booking: BookingRow, car: { model: string; plate: string }) => Promise<void>
@@ -40,6 +40,7 @@ const sendLate: Send = async (tx, booking, car) => {
   const values = { ...car, time: formatTime(booking.endAt), fee: formatMoney(lateRateWithVat(booking.terms.rates)) }
   const push = rentalPush('late', values)
   await pushToRenter(tx, booking, booking.waived ? { ...push, body: t('bookings.lateButFree', values) } : push)
+  await alertOverdue(tx, booking, car)
 }
 
 const sendUnfinishedReturn: Send = async (tx, booking, car) => {

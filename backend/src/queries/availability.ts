@@ -61,8 +61,6 @@ end)`
 export const carMissing = (args: Given<AvailabilityArgs>) =>
   sql<boolean>`((select ${args.startsSoon}::boolean) and (${carAway} or ${carOverdue(args.now)}))`
 
-export const carBlockedAsOverdue = carMissing
-
 /** A reservation that the renter left at 3-D Secure is not in their own way, as their next attempt replaces it. */
 export const slotBlocks = (
   userId: OrPlaceholder<string | null>,

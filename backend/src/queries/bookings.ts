@@ -1,11 +1,10 @@
 import { canBecome, type BookingStatus, type Quote } from '@rental/rules'
-import { and, desc, eq, exists, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import { and, desc, eq, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
 import type { Db, DbScope, TransactionScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
 import { prepared, type OrPlaceholder, type Placeholders } from '../db/prepared'
 import { bookingExtras, bookings, slots, type BookingRow } from '../models/bookings'
 import { cars } from '../models/cars'
-import { reminders } from '../models/reminders'
 import { stations } from '../models/stations'
 import { conflict } from '../utils/refusal'
 import { first, found } from '../utils/rows'
@@ -51,27 +50,6 @@ export const excuseWaitingRenters = async ({ db }: TransactionScope, carId: stri
     .update(bookings)
     .set({ excused: true, toldProblem: sql`coalesce(${bookings.toldProblem}, 'not_back')` })
     .where(and(sql`${bookings.id} = any(array${openIds})`, isConfirmedSql, lt(bookings.startAt, now)))
-}
-
-/** The car's confirmed bookings that start by `startsBy`, or whose renters were told that it was overdue. */
-export const nextBookingsForUpdate = ({ db }: TransactionScope, carId: string, startsBy: Date) => {
-  const warning = db
-    .select({ kind: reminders.kind })
-    .from(reminders)
-    .where(and(eq(reminders.bookingId, bookings.id), sql`${reminders.kind} = 'car_overdue'`))
-  // A car has few slots, while its bookings are its whole history.
-  const openIds = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, carId))
-  return db
-    .select()
-    .from(bookings)
-    .where(
-      and(
-        sql`${bookings.id} = any(array${openIds})`,
-        isConfirmedSql,
-        or(lte(bookings.startAt, startsBy), exists(warning)),
-      ),
-    )
-    .for('no key update')
 }
 
 export const findActiveBooking = async ({ db }: DbScope, carId: string) =>

@@ -55,8 +55,9 @@ export const moveToCar = async (tx: Transaction, ref: BookingRef, { by, carId, s
     throw conflict('car_unavailable')
   }
 
-  const choseNewCar = by === 'renter' && carId !== booking.carId
-  const terms = choseNewCar ? replacementTerms(booking, next.rates) : booking.terms
+  // A renter whom staff move keeps their own rates, unless they have given those up for a car of their choice.
+  const newRates = carId !== booking.carId && (by === 'renter' || booking.terms.laterRates !== undefined)
+  const terms = newRates ? replacementTerms(booking, next.rates) : booking.terms
   const seatsBooked = booking.seatsBooked ?? rental.car.seats
   await moveSlots(tx, booking.id, carId)
   const moved = await updateBooking(tx, booking, { carId, stationId: station.id, terms, seatsBooked, ...AT_NEW_CAR })

@@ -152,14 +152,3 @@ export const refundEmail = (
     ...invoiceParts(receipt),
   }
 }
-
-export const movedEmail = (booking: BookingRow, car: string, station: PickUp['station']): EmailContent => ({
-  subject: t('office.moved.subject'),
-  heading: t('office.moved.subject'),
-  paragraphs: [t('office.moved.why'), t('office.moved.mayCancel')],
-  rows: [
-    { label: t('office.moved.car'), value: car, strong: true },
-    { label: t('office.moved.station'), value: `${station.name}, ${station.address}` },
-    { label: t('office.moved.start'), value: formatInstant(booking.startAt) },
-  ],
-})

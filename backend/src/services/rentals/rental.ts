@@ -1,4 +1,4 @@
-import { isCarBack, standingWithCar } from '@rental/rules'
+import { standingWithCar } from '@rental/rules'
 import type { BookingRow } from '../../models/bookings'
 import type { StationRow } from '../../models/stations'
 import { bookingWithStationForUpdate, type BookingRef } from '../../queries/bookings'
@@ -29,11 +29,6 @@ export const rentalForUpdate = async (tx: Transaction, ref: BookingRef): Promise
 export const bookingAtCar = ({ booking, car, station, activeBooking }: Rental, now: Date) => ({
   ...booking,
   ...standingWithCar(booking, { ...car, activeBooking, stationOpen: station.active && !station.archived }, now),
-})
-
-export const withCarBack = ({ booking, activeBooking }: Omit<Rental, 'station'>) => ({
-  ...booking,
-  carBack: isCarBack(booking, activeBooking),
 })
 
 export const hasOwnCommandInFlight = ({ booking, commandInFlight }: Omit<Rental, 'station'>) =>
