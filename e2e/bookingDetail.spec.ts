@@ -30,15 +30,17 @@ test('Booking detail shows the plate, the countdown, the deposit and the walk', 
   await expect(exactText(page, /too rough to give a distance/)).toBeVisible()
 })
 
-test('Cancel shows the whole refund first, and pays it', async ({ page, demo }) => {
+test('Cancel shows the whole refund first, and pays it once though its answer is lost', async ({ page, demo }) => {
   const renter = await demo.signIn('renter')
   await demo.book(renter, { withExtras: true })
   await openBooking(page, renter)
   await button(page, 'Cancel booking').click()
+  await page.route('**/cancel', (route) => route.fetch().then(() => route.abort()), { times: 1 })
   await button(page, 'Cancel and refund GY$33,630').click()
 
   await expect(exactText(page, 'Cancelled')).toBeVisible()
-  await expect.poll(demo.payments).toContainEqual(expect.objectContaining({ kind: 'refund', amount: 33_630 }))
+  await expect(button(page, 'Keep booking')).toHaveCount(0)
+  expect((await demo.payments()).filter(({ kind }) => kind === 'refund')).toMatchObject([{ amount: 33_630 }])
   await button(page, 'Back').click()
   await expect(button(page, /Starts in/)).toHaveCount(0)
 })
@@ -58,6 +60,34 @@ test('a refund that shrinks while the question is open is shown again before any
   expect(await demo.get(`/bookings/${booking.id}`, renter)).toMatchObject({ status: 'confirmed' })
   await button(page, 'Cancel and refund GY$31,350').click()
   await expect(exactText(page, 'Final totalGY$2,280')).toBeVisible()
+})
+
+test('Cancel says why it is refused just after the start, and "I\'m running late" moves the start twice', async ({
+  page,
+  demo,
+}) => {
+  const renter = await demo.signIn('renter')
+  const booking = await demo.book(renter)
+  const read = () => demo.get(`/bookings/${booking.id}`, renter)
+  await demo.setClock(minutesOn(-2, booking.startAt))
+  await openApp(page, renter)
+  await button(page, /Start check-in by/).click()
+  await button(page, 'Cancel booking').click()
+  await page.route('**/cancel', (route) => demo.setClock(minutesOn(1, booking.startAt)).then(() => route.fallback()))
+  await button(page, /Cancel and refund/).click()
+  await expect(page.getByRole('dialog')).toContainText('only before its start, which was at 11:00 AM')
+  await button(page, 'Close').last().click()
+
+  await button(page, "I'm running late").dblclick()
+  await expect(exactText(page, 'Your booking now starts at 12:00 PM.')).toBeVisible()
+  expect(await read()).toMatchObject({ startAt: minutesOn(60, booking.startAt), endAt: booking.endAt })
+
+  await button(page, 'Close').click()
+  await button(page, "I'm running late").click()
+  await expect(exactText(page, 'Your booking now starts at 1:00 PM.')).toBeVisible()
+  await button(page, 'Close').click()
+  await expect(button(page, "I'm running late")).toHaveCount(0)
+  expect(await read()).toMatchObject({ startAt: minutesOn(120, booking.startAt), quotedTotal: booking.quotedTotal })
 })
 
 test('Extend shows the latest possible end and the price, then charges the difference', async ({ page, demo }) => {

@@ -1,4 +1,4 @@
-import { button, press } from './screens/rental'
+import { button, press, shown } from './screens/rental'
 import { activeRental, openBooking, reachUnlock, SILENT_CAR } from './support/atTheCar'
 import { expect, standAt, test } from './support/test'
 
@@ -72,7 +72,7 @@ test('five taps send one command, which carries its expiry', async ({ page, demo
   expect(sent).toMatchObject([{ action: 'unlock', validUntil: expect.stringMatching(/^2027-01-12T15:0/) }])
 })
 
-test('when the answer is lost though the car opened, the app finds out without sending again', async ({
+test('when the answer is lost though the car opened, the app finds out and no second command is made', async ({
   page,
   demo,
 }) => {
@@ -84,22 +84,42 @@ test('when the answer is lost though the car opened, the app finds out without s
   await expect(page.getByText('The signal dropped before we heard back')).toBeVisible()
   await expect(opened(page)).toBeVisible()
   expect(await commands()).toHaveLength(1)
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
 })
 
-test('a request that is held up on the way opens nothing, and the renter is told', async ({ page, demo }) => {
+test('a tap with no signal is said not to have reached us, beside the deadline, and opens nothing later', async ({
+  page,
+  demo,
+}) => {
   const { renter, booking, commands } = await reachUnlock(page, demo)
   const held = []
   await page.route('**/lock/commands', (route) => {
-    held.push(route.request().postDataJSON())
+    held.push(route.request())
     return route.abort()
   })
   await press(page, 'Unlock')
-  await expect(page.getByText(SILENT_CAR)).toBeVisible(PAST_COMMAND_TIMEOUT)
+  await expect(page.getByText('Your tap did not reach us')).toBeVisible()
+  await expect(shown(page, 'Unlock by 12:30 PM')).toBeInViewport()
+  await expect(page.getByText(SILENT_CAR)).toBeHidden()
 
   expect(held).toHaveLength(1)
-  await expect(demo.post('/lock/commands', renter, held[0])).rejects.toThrow('request_expired')
+  const key = { 'Idempotency-Key': held[0].headers()['idempotency-key'] }
+  await expect(demo.post('/lock/commands', renter, held[0].postDataJSON(), key)).rejects.toThrow('request_expired')
   expect(await commands()).toEqual([])
   expect((await demo.car(booking.carId)).locked).toBe(true)
+})
+
+test('a car that support locks is no longer said to be unlocked', async ({ page, demo }) => {
+  const { booking } = await reachUnlock(page, demo)
+  const fleet = await demo.signIn('fleet')
+  await demo.patch(`/admin/cars/${booking.carId}`, fleet, { keyHint: 'Under the seat.' })
+  await press(page, 'Unlock')
+  await expect(page.getByText('Under the seat.')).toBeVisible()
+
+  await demo.post(`/admin/bookings/${booking.id}/commands`, fleet, { action: 'lock', reason: 'Left open.' })
+  await expect(page.getByText('Our support team locked it')).toBeVisible()
+  await expect(page.getByText('The car is unlocked')).toBeHidden()
+  await expect(button(page, 'Unlock')).toBeEnabled()
 })
 
 test('Unlock is inactive, with the reason, offline and out of reach', async ({ page, demo }) => {
@@ -127,10 +147,11 @@ test('an app that was updated with no signal still says where the key is', async
   await openBooking(page, (await activeRental(page, demo)).renter)
   await page.waitForFunction(() => /"keyHint".*"holdDays"|"holdDays".*"keyHint"/.test(localStorage['saved-queries']))
 
-  // Release 0.1.0 saved the text with the operator, and not with the booking.
+  // Release 0.1.0 saved the text with the operator, and a booking had fewer fields.
   await page.goto('/health')
   await page.evaluate(() => {
-    const saved = JSON.parse(localStorage['saved-queries'], (key, value) => (key === 'keyHint' ? undefined : value))
+    const added = ['keyHint', 'odometers', 'odometerAt', 'paidTotal', 'returnsUndone', 'carProblem', 'bayNote']
+    const saved = JSON.parse(localStorage['saved-queries'], (key, value) => (added.includes(key) ? undefined : value))
     saved.clientState.queries.find(({ queryKey }) => queryKey[0] === 'operator').state.data.keyHint = 'In the visor.'
     localStorage['saved-queries'] = JSON.stringify(saved)
   })

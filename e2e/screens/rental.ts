@@ -3,6 +3,8 @@ import { shoot } from './account'
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
 
+export const shown = (page, text) => page.getByText(text).filter({ visible: true })
+
 export const press = (page, name) => button(page, name).click()
 
 /** From the guide's first step, with no photo taken yet, to the step after it. */

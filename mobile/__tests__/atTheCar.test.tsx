@@ -9,7 +9,7 @@ import { queryClient } from '@/services/queryClient'
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }))
 jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
-jest.mock('@/services/carCommand', () => ({ DELIVERY_MS: 10_000, sendCarCommand: jest.fn() }))
+jest.mock('@/services/carCommand', () => ({ sendCarCommand: jest.fn() }))
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Error: 'error' },
   notificationAsync: jest.fn(async () => {}),

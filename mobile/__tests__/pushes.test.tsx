@@ -11,6 +11,8 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationCategoryAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getExpoPushTokenAsync: jest.fn(),
@@ -113,5 +115,35 @@ describe('a tap on a push', () => {
     onResponse(tapOn({ bookingId: 'booking-2' }))
 
     expect(openScreen.mock.calls).toEqual([['BookingDetail', { bookingId: 'booking-2' }]])
+  })
+})
+
+describe('the push before the no-show deadline', () => {
+  const minutesOn = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString()
+  const terms = { rates: { hourlyRate: 2000, dailyRate: 12_000 }, plan: { pricePerDay: 1000 }, extras: [] }
+
+  /** Answers by how many minutes each change that was sent would move the start. */
+  const tap = async (actionIdentifier, startAt) => {
+    const booking = { id: 'late', carId: 'axio', status: 'confirmed', startAt, endAt: minutesOn(600), terms }
+    network.answer = (request) =>
+      respond(request, 200, JSON.stringify({ ...booking, car: { model: 'Axio' }, quotedTotal: 14_820, timesLate: 0 }))
+    Notifications.getLastNotificationResponse.mockReturnValue({ ...tapOn({ bookingId: 'late' }), actionIdentifier })
+    signedInAs('approved')
+    for (let turn = 0; turn < 20; turn += 1) {
+      await settle()
+    }
+    return network.requests
+      .filter(({ url }) => url.endsWith('/bookings/late/change'))
+      .map(({ body }) => (Date.parse(JSON.parse(body.string).startAt) - Date.parse(startAt)) / 60_000)
+  }
+
+  test('moves the start by an hour from its button', async () => {
+    expect(await tap('running_late', minutesOn(-10))).toEqual([60])
+    expect(openScreen.mock.calls).toEqual([['BookingDetail', { bookingId: 'late' }]])
+  })
+
+  test('moves nothing on a plain tap, or once the start has been moved', async () => {
+    expect(await tap('expo.modules.notifications.actions.DEFAULT', minutesOn(-10))).toEqual([])
+    expect(await tap('running_late', minutesOn(50))).toEqual([])
   })
 })

@@ -31,7 +31,7 @@ const awaitCar = ({ id, state: firstState }: LockCommand, onConnectionLost: () =
     while (state === 'sent' && Date.now() < deadline) {
       state = await poll()
     }
-    if (!state) {
+    if (!state && Date.now() >= deadline) {
       onConnectionLost()
     }
     return state && (state === 'acked' ? 'acked' : 'timedOut')
