@@ -47,7 +47,6 @@ export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) 
 })
 
 interface PickUpArgs extends AvailabilityArgs {
-  userId: string
   carId: string
   stationId: string
 }
@@ -57,7 +56,6 @@ const selectPickUp = prepared('pick_up', (db, args: Placeholders<PickUpArgs>) =>
     .select({
       car: { model: cars.model, plate: cars.plate },
       station: { name: stations.name, address: stations.address },
-      ownBookings: ownBookingsOf(db, args.userId),
     })
     .from(cars)
     .innerJoin(stations, eq(stations.id, cars.stationId))
@@ -67,4 +65,4 @@ const selectPickUp = prepared('pick_up', (db, args: Placeholders<PickUpArgs>) =>
 /** Undefined if the car can no longer serve that time at that station. */
 export const findPickUp = async (scope: DbScope, args: PickUpArgs) => first(await selectPickUp(scope, args))
 
-export type PickUp = Omit<NonNullable<Awaited<ReturnType<typeof findPickUp>>>, 'ownBookings'>
+export type PickUp = NonNullable<Awaited<ReturnType<typeof findPickUp>>>

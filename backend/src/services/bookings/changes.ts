@@ -11,14 +11,13 @@ import {
   ownBookingProblem,
   priceChange,
   timeOutside,
-  type Period,
   type SoldBooking,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { ChangeIntent } from '../../models/attempts'
 import type { BookingRow } from '../../models/bookings'
 import { setAttemptState, type Attempt } from '../../queries/attempts'
-import { getBooking, replaceBookingExtras, updateBooking, type OwnBooking } from '../../queries/bookings'
+import { getBooking, replaceBookingExtras, updateBooking } from '../../queries/bookings'
 import { replaceSlots } from '../../queries/slots'
 import type { Account } from '../../queries/users'
 import { conflict } from '../../utils/refusal'
@@ -30,28 +29,18 @@ import { withdrawHoldAlert } from '../payments/deposits'
 import { reconcile } from '../payments/reconcile'
 import { idleRentalForUpdate } from '../rentals/rental'
 import { withdrawWaitingAlert } from './carNews'
-import { depositOf, getPickUp } from './creation'
+import { depositOf, getPickUp, soldFields } from './creation'
 import { getOffer, refuseOwnBooking, refusePeriod, requireAsShown, requireEligible, type OrderForm } from './offers'
 import type { BookingReply } from './replies'
 
 // Like a booking, a change is made in two halves. The first only reserves what is added, so the booking stays as it
 // was, with its slot and its deposit, until the second half has the money.
 
-type CarTime = Period & { carId: string }
-
 const cannotChange = () => conflict('wrong_state', { message: t('bookings.cannotChange') })
 
 const basisOf = (booking: SoldBooking & { stationId: string }) => {
   const { carId, stationId, protectionPlanId, startAt, endAt, terms } = booking
   return JSON.stringify([carId, stationId, protectionPlanId, millis(startAt), millis(endAt), terms])
-}
-
-const takesMore = (booking: CarTime, order: CarTime) =>
-  order.carId !== booking.carId || timeOutside(order, booking).length > 0
-
-const requireNoOtherCar = (tx: Transaction, bookingId: string, ownBookings: OwnBooking[], order: CarTime) => {
-  const others = ownBookings.filter(({ id }) => id !== bookingId)
-  refuseOwnBooking(ownBookingProblem(others, order, tx.clock.now()))
 }
 
 /** The booking as it would be sold after the change. */
@@ -78,20 +67,21 @@ export const proposeChange = async (
 ): Promise<Proposal> => {
   const { offer, quote, freeCancellationOver } = await getChangeOffer(tx, booking, order)
   const bookingId = booking.id
-  const reserves = takesMore(booking, order)
+  const sameCar = order.carId === booking.carId
+  const reserves = !sameCar || timeOutside(order, booking).length > 0
   // A debt or another car stops a renter from buying more, and not from giving time up.
   if (reserves || quote.due > 0) {
     requireEligible(renter, order.endAt)
   }
   if (reserves) {
-    requireNoOtherCar(tx, bookingId, offer.ownBookings, order)
+    const others = offer.ownBookings.filter(({ id }) => id !== bookingId)
+    refuseOwnBooking(ownBookingProblem(others, order, tx.clock.now()))
   }
   if (offer.missing) {
     throw conflict('car_unavailable')
   }
   requireAsShown(order, quote, offer)
   const { carId, protectionPlanId, startAt, endAt } = order
-  const sameCar = carId === booking.carId
   // Only the digest shows that the renter knows where their car has been moved to.
   if (sameCar && offer.station.id !== booking.stationId && !order.termsDigest) {
     throw conflict('car_unavailable')
@@ -134,18 +124,10 @@ export const confirmChange = async (tx: Transaction, attempt: Attempt, intent: C
     throw conflict('wrong_state', { message: t('bookings.alteredMeanwhile') })
   }
   const pickUp = await getPickUp(tx, attempt, intent)
-  if (takesMore(booking, intent)) {
-    requireNoOtherCar(tx, booking.id, pickUp.ownBookings, intent)
-  }
 
   const quote = priceChange(booking, intent.terms, intent)
   const changed = await updateBooking(tx, booking, {
-    carId: intent.carId,
-    stationId: intent.stationId,
-    protectionPlanId: intent.protectionPlanId,
-    startAt: new Date(intent.startAt),
-    endAt: new Date(intent.endAt),
-    terms: intent.terms,
+    ...soldFields(intent),
     quotedTotal: quote.total,
     paymentId: booking.paymentId ?? stepIdOf(attempt, 'charge'),
     freeCancellationOver: intent.freeCancellationOver,

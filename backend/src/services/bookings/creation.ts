@@ -45,6 +45,7 @@ export const proposeBooking = async (
   refusePeriod(periodProblem(order, now))
   requireEligible(renter, endAt)
   const offer = await getOffer(tx, order, renter.id)
+  // A renter has one reservation at a time, so none of their bookings can grow while the bank is asked.
   refuseOwnBooking(ownBookingProblem(offer.ownBookings, order, now))
   if (offer.missing) {
     throw conflict('car_unavailable')
@@ -70,6 +71,15 @@ export const proposeBooking = async (
 
 type Sale = BookingIntent | ChangeIntent
 
+export const soldFields = ({ carId, stationId, protectionPlanId, startAt, endAt, terms }: Sale) => ({
+  carId,
+  stationId,
+  protectionPlanId,
+  startAt: new Date(startAt),
+  endAt: new Date(endAt),
+  terms,
+})
+
 export const depositOf = (tx: Transaction, { terms, startAt }: Sale, depositHoldId: string | null) => {
   if (depositHoldId) {
     return heldDeposit(tx, depositHoldId)
@@ -79,7 +89,7 @@ export const depositOf = (tx: Transaction, { terms, startAt }: Sale, depositHold
     : ({ depositHoldId, depositState: 'none', depositDueAt: null } as const)
 }
 
-/** Checks again, as the renter, their other bookings or the car may have changed while the bank was asked. */
+/** Checks again, as staff may have changed the renter or the car while the bank was asked. */
 export const getPickUp = async (tx: Transaction, attempt: Attempt, sale: Sale) => {
   if (attempt.userStatus !== 'approved') {
     throw conflict('not_approved')
@@ -87,7 +97,7 @@ export const getPickUp = async (tx: Transaction, attempt: Attempt, sale: Sale) =
   requireStillLicensed(attempt, sale.endAt)
   const { carId, stationId } = sale
   const availability = availabilityArgs(sale, tx.clock.now())
-  const pickUp = await findPickUp(tx, { userId: attempt.userId, carId, stationId, ...availability })
+  const pickUp = await findPickUp(tx, { carId, stationId, ...availability })
   if (!pickUp) {
     throw conflict('car_unavailable')
   }
@@ -97,17 +107,11 @@ export const getPickUp = async (tx: Transaction, attempt: Attempt, sale: Sale) =
 /** Turns a paid reservation into a booking. */
 export const confirmBooking = async (tx: Transaction, attempt: Attempt, intent: BookingIntent) => {
   const pickUp = await getPickUp(tx, attempt, intent)
-  refuseOwnBooking(ownBookingProblem(pickUp.ownBookings, intent, tx.clock.now()))
   const quote = priceRental(intent.terms, intent)
   const booking: NewBooking = {
     id: intent.bookingId,
     userId: attempt.userId,
-    carId: intent.carId,
-    stationId: intent.stationId,
-    protectionPlanId: intent.protectionPlanId,
-    startAt: new Date(intent.startAt),
-    endAt: new Date(intent.endAt),
-    terms: intent.terms,
+    ...soldFields(intent),
     termsVersion: intent.termsVersion ?? null,
     createdAt: tx.clock.now(),
     quotedTotal: quote.total,

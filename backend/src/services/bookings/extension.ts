@@ -92,7 +92,6 @@ export const confirmExtension = async (tx: Transaction, attempt: Attempt, bookin
     throw cannotExtend()
   }
   requireStillLicensed(attempt, endAt)
-  await requireRoom(tx, booking, endAt)
   const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
   await updateBooking(tx, booking, { endAt: new Date(endAt), quotedTotal: quote.total })
   await saveBookingExtras(tx, bookingId, quote.extras)
