@@ -7,17 +7,9 @@ import { cars } from '../models/cars'
 import { stations } from '../models/stations'
 import { newId } from '../utils/ids'
 import type { PageRange } from '../utils/paging'
-import { first, found } from '../utils/rows'
-import {
-  carMissing,
-  carFree,
-  carInService,
-  carOnSale,
-  stationOpen,
-  type AvailabilityArgs,
-  type CarSearch,
-} from './availability'
-import { archiveRecord, liveRecord, liveRecordsAfter } from './catalogRecords'
+import { found } from '../utils/rows'
+import { carMissing, carFree, carInService, stationOpen, type CarSearch } from './availability'
+import { archiveRecord, liveRecordsAfter } from './catalogRecords'
 
 type NewCar = Omit<typeof cars.$inferInsert, 'id'>
 
@@ -116,21 +108,6 @@ export const listAllCars = ({ db }: DbScope, { after, take }: PageRange) =>
     .where(liveRecordsAfter(cars, after))
     .orderBy(cars.seq)
     .limit(take)
-
-/** A car to which a booking might be moved, and whether it could be sold for the booking's times. */
-export const findReplacementCar = async ({ db }: DbScope, id: string, args: AvailabilityArgs) =>
-  first(
-    await db
-      .select({
-        model: cars.model,
-        plate: cars.plate,
-        station: { id: stations.id, name: stations.name, address: stations.address },
-        usable: sql<boolean>`${carOnSale} and not ${carMissing(args)}`,
-      })
-      .from(cars)
-      .innerJoin(stations, eq(stations.id, cars.stationId))
-      .where(liveRecord(cars, id)),
-  )
 
 export const countCarsAtStation = ({ db }: DbScope, stationId: string) =>
   db.$count(cars, and(eq(cars.stationId, stationId), not(cars.archived)))

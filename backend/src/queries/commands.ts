@@ -28,9 +28,6 @@ export const findCommandInFlight = async ({ db }: DbScope, carId: string) =>
       .where(and(eq(lockCommands.carId, carId), inFlight)),
   ) ?? null
 
-export const hasCommandInFlight = async ({ db }: DbScope, bookingId: string) =>
-  (await db.$count(lockCommands, and(eq(lockCommands.bookingId, bookingId), inFlight))) > 0
-
 /** Newest first. */
 export const listRecentCommands = ({ db }: DbScope, carId: string, take: number) =>
   db.select().from(lockCommands).where(eq(lockCommands.carId, carId)).orderBy(desc(lockCommands.seq)).limit(take)

@@ -27,6 +27,12 @@ test.each([
   ['fresh at both ends', { typedEnd: 20_100 }, car(20_480, 9), ['car', 480, 100, null, true]],
   ['differing within the allowance', { typedEnd: 20_100 }, car(20_300), ['car', 300, null, null, true]],
   ['given after End rental', { typedEnd: 20_480 }, car(20_480, -40), ['car', 480, null, null, true]],
+  [
+    'moved in its bay after check-out',
+    { typedEnd: 20_480, carEnd: 20_480 },
+    car(20_481, -5),
+    ['car', 480, null, null, true],
+  ],
   ['stale at the end', { typedEnd: 21_000 }, car(20_200, 10), ['typed', 1000, null, null, false]],
   ['only just lost', { typedEnd: 21_000 }, car(20_200, 1, true), ['typed', 1000, null, null, false]],
   ['left out since parking', { typedEnd: 20_100 }, car(20_480, 1, true), ['car', 480, 100, null, true]],
@@ -44,6 +50,13 @@ test.each([
 ])("the car's odometer, %s", (_name, odometers, state, expected) => {
   const { source, kmDriven, disputedKm, doubt, final } = mileage(rental(odometers), state, END)
   expect([source, kmDriven, disputedKm, doubt, final]).toEqual(expected)
+})
+
+test('a rental that staff made free is never in doubt', () => {
+  expect(mileage(rental({ typedEnd: 20_100 }, { waived: true }), car(202_600), END)).toMatchObject({
+    doubt: null,
+    disputedKm: null,
+  })
 })
 
 test('nothing is final before End rental', () => {

@@ -67,6 +67,8 @@ export interface MeasuredRental extends RentalTimes {
   unlockedAt: Instant | null
   odometers: Odometers
   odometerInDoubt: boolean
+  /** Staff made the rental free, so no figure matters. */
+  waived: boolean
 }
 
 /**
@@ -88,7 +90,10 @@ export const lateStartOdometer = (
 const withCarsEnd = (rental: MeasuredRental, figures: Odometers, car: CarOdometer, endedAt: Instant): Odometers => {
   const givenSince = (at: Instant | null) =>
     at && car.odometerAt && isBefore(at, car.odometerAt) ? car.odometer : null
-  const fresh = freshOdometer(car, endedAt) ?? givenSince(endedAt)
+  const latest = freshOdometer(car, endedAt) ?? givenSince(endedAt)
+  // Straightening the car in its bay does not change the charge that check-out showed.
+  const barelyMoved = latest !== null && figures.carEnd !== null && Math.abs(latest - figures.carEnd) <= SLACK_KM
+  const fresh = barelyMoved ? figures.carEnd : latest
   // A tracker that has only just stopped sending the figure has missed whatever the dashboard shows beyond it.
   const fellBehind = car.odometerLeftOut && fresh !== null && (figures.typedEnd ?? fresh) > fresh + SLACK_KM
   const carLast = figures.carStart === null ? givenSince(rental.unlockedAt) : car.odometer
@@ -144,6 +149,10 @@ export const mileage = (
   }
 
   const km = kmEnd - kmStart
+  const measured = { ...billed, odometers, kmDriven: Math.max(0, km) }
+  if (rental.waived) {
+    return { ...measured, disputedKm: null, doubt: null, final: true }
+  }
   const feeFor = (distance: number) => returnCharge(rental, endedAt, distance).extraKmFee
   const disputedKm = otherKm !== null && feeFor(otherKm) !== feeFor(km) ? otherKm : null
   const unlikely = odometerDoubt({ kmStart, unlockedAt: rental.unlockedAt }, kmEnd, endedAt)
@@ -152,7 +161,7 @@ export const mileage = (
   const doubt = carIsBelieved ? null : (unlikely ?? (contradicted ? 'contradicted' : null))
   // A car that has ever given its odometer may give it again before the last lock.
   const settled = source === 'car' ? rental.actualEndAt !== null : (car?.odometer ?? null) === null
-  return { ...billed, odometers, kmDriven: Math.max(0, km), disputedKm, doubt, final: settled && !doubt }
+  return { ...measured, disputedKm, doubt, final: settled && !doubt }
 }
 
 interface Corrected {

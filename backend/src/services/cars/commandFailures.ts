@@ -24,7 +24,7 @@ const firstOfRepeatedFailures = async (context: Context, { carId, bookingId }: C
 const handleFailedUnlock = async (tx: Transaction, car: CarRow, { bookingId, mayArrive }: CommandRow) => {
   const booking = bookingId === null ? null : await bookingForUpdate(tx, bookingId)
   if (booking?.status === 'confirmed') {
-    await updateBooking(tx, booking, { excused: true })
+    await updateBooking(tx, booking, { excused: true, unlockFailed: true })
   }
   // The doors may have opened with only the reply lost.
   if (mayArrive || !car.locked) {

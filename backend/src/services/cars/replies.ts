@@ -129,7 +129,8 @@ const recordReply = async (tx: Transaction, carId: string, received: CarReply): 
   }
   if (fromStarter) {
     const starter = await recordStarterReply(tx, state.car, reply)
-    return starter === 'free' ? { releasedUnlock: await releaseUnlock(tx, state) } : { judgeAgain: true }
+    const inUse = state.activeBooking !== null || state.car.staffUse !== null
+    return starter === 'free' ? { releasedUnlock: await releaseUnlock(tx, state) } : { judgeAgain: inUse }
   }
   if (!moved) {
     // It may answer something else altogether, so a command in flight keeps its 20 seconds.

@@ -24,8 +24,5 @@ export const carStateForUpdate = async (tx: Transaction, carId: string): Promise
   }
 }
 
-export const lastPosition = ({ lastLat, lastLng }: CarRow) =>
-  lastLat === null || lastLng === null ? null : { lat: lastLat, lng: lastLng }
-
 /** A silent car may have been driven since it gave its figure. */
 export const reportedOdometer = (car: CarRow, now: Date) => (isSilent(car.reportedAt, now) ? null : car.odometer)

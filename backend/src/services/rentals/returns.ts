@@ -97,13 +97,11 @@ export const finishReturn = async (tx: Transaction, car: CarRow, returned: Booki
   }
   const measured = mileage(returned, car, tx.clock.now())
   const booking = await updateBooking(tx, returned, billedFigures(measured))
-  if (!booking.waived) {
-    if (measured.doubt) {
-      await leaveWithStaff(tx, car, booking)
-      return false
-    }
-    await tellOfDispute(tx, { car, booking }, measured)
+  if (measured.doubt) {
+    await leaveWithStaff(tx, car, booking)
+    return false
   }
+  await tellOfDispute(tx, { car, booking }, measured)
   await completeRental(tx, booking, measured.kmEnd)
   return true
 }
