@@ -5,6 +5,7 @@ import { press, takeCarPhotos } from '../screens/rental'
 import { openBooking } from '../support/atTheCar'
 import { openApp, standAt } from '../support/phone'
 import { CARD, minutesOn } from '../support/shortcuts'
+import { gettingHelp, leavingSomething } from './help'
 
 const DAY = 24 * 60
 
@@ -94,6 +95,7 @@ export const renting = async (tools, demo, now) => {
   await checkScreen('Unlock', 'open', 'The car is unlocked')
   await press(page, 'Start driving')
   await driving(tools)
+  await gettingHelp(tools)
 
   await demo.setClock(minutesOn(61, booking.endAt))
   await page.reload()
@@ -115,6 +117,7 @@ export const renting = async (tools, demo, now) => {
   await checkScreen('CheckOut', 'returned', button(page, 'Pay balance'))
   await openThroughFailures('Receipt', () => press(page, 'See the receipt'))
   await checkScreen('Receipt', 'invoice', 'Tax Invoice')
+  await leavingSomething(tools)
 
   await openApp(page, renter)
   await openTab(page, 'My rentals')

@@ -18,7 +18,7 @@ export const refusals = {
 
 export const texts = {
   carNotBackYet:
-    'The previous renter still has the car. If it is not back by %{time}, you can cancel for a full refund.',
+    'The previous renter still has the car. If it is not back by %{time}, you can take another car or cancel for a full refund.',
   carAway: 'This car is not at its station. You can take another car, or cancel for a full refund.',
   tooLateToResume: 'Your check-out is confirmed, so the rental cannot go on. Lock the car to finish.',
   carRentedToAnother: 'Another renter has this car.',
@@ -48,19 +48,6 @@ export const texts = {
       title: 'Check-in is open',
       body: 'Your %{model}, %{plate}, is ready. Start check-in at the car before %{time}.',
     },
-    notBack: {
-      title: 'Your car is not back',
-      body: 'We are sorry. You can wait for it, or cancel at any time for a full refund.',
-    },
-    offTheRoad: {
-      title: 'Your car is in maintenance',
-      body: 'We are sorry. Call us for another car, or cancel at any time for a full refund.',
-    },
-    carOverdue: {
-      title: 'Your car is running late',
-      body: 'The %{model} for %{time} is overdue. If it is not back by then, you can cancel for a full refund.',
-    },
-    carBack: { title: 'Your car is back', body: 'The previous renter has returned it, so your booking can go ahead.' },
     openedLate: {
       title: 'The car is unlocked',
       body: 'It answered late, and is open now. If you have walked away, go back and lock it, or call support.',
@@ -86,11 +73,6 @@ export const texts = {
       body: 'Send the photos and lock the %{model} to complete your rental.',
     },
   },
-  overdueEmail: {
-    subject: 'Your %{model} is running late',
-    news: 'The previous renter is late with the %{model} that you booked for %{time}. Our staff know, and may move you to another car at the same price.',
-    choices: 'If the car is not back at your start time, you can wait for it or cancel in the app for a full refund.',
-  },
   alerts: {
     failed: {
       unlock: '%{plate} has failed to unlock more than once. %{why}',
@@ -102,13 +84,6 @@ export const texts = {
     silentReturn:
       "%{plate} is silent, so its return was judged by the renter's phone alone. Check that it is at its station.",
     lastHeard: 'It was last heard %{distance} from there.',
-    nextRenter: '%{plate} is overdue, and is booked again for %{time}. Consider moving that booking to another car.',
-    renterWaiting:
-      '%{plate} is not back, and its next booking has started. Consider moving that booking to another car.',
-    odometer:
-      '%{plate} went from %{start} km to %{end} km, which is hard to believe. Check the dashboard photos and complete the booking.',
-    odometerWaived:
-      '%{plate} was needed by its next renter before its odometer was confirmed, so no extra km were charged.',
     unfinished: {
       noInspection: 'The rental of %{plate} ended over 30 minutes ago, and its check-out photos have not arrived.',
       notLocked: 'The rental of %{plate} ended over 30 minutes ago, and the car has not been locked.',
