@@ -82,4 +82,30 @@ CREATE INDEX "outcomes_mentions_index" ON "outcomes" USING gin ("mentions");--> 
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "alerts_user_id_index" ON "alerts" USING btree ("user_id") WHERE "alerts"."user_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active" ON "bookings" USING btree ("car_id") WHERE "bookings"."status" = 'active' and not "bookings"."odometer_in_doubt";--> statement-breakpoint
-UPDATE "inspections" SET "damage_asked" = true WHERE "phase" = 'check_in' OR "damages" <> '[]';
+UPDATE "inspections" SET "damage_asked" = true WHERE "phase" = 'check_in' OR "damages" <> '[]';--> statement-breakpoint
+UPDATE "bookings" SET "unlock_failed" = true WHERE "status" = 'confirmed' AND EXISTS (
+  SELECT FROM "lock_commands" c
+  WHERE c."booking_id" = "bookings"."id" AND c."car_id" = "bookings"."car_id" AND c."action" = 'unlock' AND c."state" = 'failed'
+);--> statement-breakpoint
+UPDATE "bookings" SET "told_problem" = 'not_back' WHERE "status" = 'confirmed'
+  AND "id" IN (SELECT "subject" FROM "alerts" WHERE "kind" = 'next_renter_at_risk')
+  AND "car_id" IN (SELECT "car_id" FROM "bookings" WHERE "status" = 'active');--> statement-breakpoint
+-- A stored figure is taken to be as old as its car's last report.
+UPDATE "cars" SET "position_at" = "reported_at",
+  "odometer_at" = CASE WHEN "odometer" IS NOT NULL THEN "reported_at" END,
+  "odometer_since" = CASE WHEN "odometer" IS NOT NULL THEN "reported_at" END,
+  "fuel_at" = CASE WHEN "fuel_percent" IS NOT NULL THEN "reported_at" END;--> statement-breakpoint
+UPDATE "bookings" b SET "odometers" = b."odometers" || jsonb_build_object(
+  'typedStart', coalesce(jsonb_path_query_array(i."corrections", '$[*].odometer ? (@ != null)') -> -1, to_jsonb(i."odometer")),
+  'carStart', CASE WHEN i."car_reported" THEN b."km_start" END
+) FROM "inspections" i
+WHERE i."booking_id" = b."id" AND i."car_id" = b."car_id" AND NOT i."voided" AND i."phase" = 'check_in';--> statement-breakpoint
+UPDATE "bookings" b SET "odometers" = b."odometers" || jsonb_build_object(
+  'typedEnd', i."odometer", 'carEnd', CASE WHEN i."car_reported" THEN b."km_end" END
+) FROM "inspections" i
+WHERE i."booking_id" = b."id" AND i."car_id" = b."car_id" AND NOT i."voided" AND i."phase" = 'check_out';--> statement-breakpoint
+UPDATE "bookings" SET "odometers" = "odometers" || jsonb_build_object('carStart', "km_start")
+WHERE "km_start" IS NOT NULL AND "checked_in_at" IS NULL;--> statement-breakpoint
+-- A rental that waits only for its odometer to be settled no longer takes its car.
+DELETE FROM "slots" WHERE "booking_id" IN (SELECT "id" FROM "bookings" WHERE "status" = 'active' AND "odometer_in_doubt");--> statement-breakpoint
+UPDATE "cars" SET "last_lat" = NULL, "last_lng" = NULL WHERE "last_lat" = 0 AND "last_lng" = 0;

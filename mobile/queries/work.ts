@@ -25,8 +25,14 @@ const queueOnce = async (work: Work, earlier: QueuedWork | undefined) => {
 export const queueCheckInStart = (booking: Booking, position: Position) =>
   queueOnce({ kind: 'checkInStart', ...atCar(booking), position }, unsentOf(booking).checkInStart)
 
-export const queueEndRental = (booking: Booking, position: Position) =>
-  queueOnce({ kind: 'endRental', ...ofThisReturn(booking), position }, unsentOf(booking).endRental)
+/** A check-out that was refused along with the last End is a draft again, and its reason is out of date. */
+export const queueEndRental = async (booking: Booking, position: Position) => {
+  const { endRental, checkOut } = unsentOf(booking)
+  await Promise.all([
+    workQueue.remove(({ id, refusal }) => id === checkOut?.id && refusal !== null),
+    queueOnce({ kind: 'endRental', ...ofThisReturn(booking), position }, endRental),
+  ])
+}
 
 /** An End that never left the phone is simply dropped. One that the server has, or may have, is taken back there. */
 export const takeBackEndRental = async (booking: Booking) => {

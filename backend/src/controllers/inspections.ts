@@ -3,6 +3,7 @@ import {
   correctedReadings,
   correctionProblem,
   formatNumber,
+  freshOdometer,
   hasTheCar,
   HOUR_MS,
   isBefore,
@@ -16,7 +17,7 @@ import type { InspectionRow } from '../models/inspections'
 import { updateBooking } from '../queries/bookings'
 import { insertInspection, updateInspection } from '../queries/inspections'
 import { getOwnBooking } from '../services/bookings/access'
-import { reportedOdometer } from '../services/cars/state'
+import { endFigures, startFigures } from '../services/cars/odometer'
 import type { Transaction } from '../services/dependencies'
 import { conditionEmail } from '../services/emails/conditionEmail'
 import { queueEmail } from '../services/emails/outbox'
@@ -79,7 +80,6 @@ const saveInspection = async (
   form: Form,
   replaced: InspectionRow | null,
 ) => {
-  const createdAt = tx.clock.now()
   const attached = replaced ? photosOf(replaced).map(({ imageKey }) => imageKey) : []
   const newPhotos = photosOf(form).filter(({ imageKey }) => !attached.includes(imageKey))
   await attachPhotos(tx, renterId, 'inspection', newPhotos)
@@ -93,8 +93,7 @@ const saveInspection = async (
     ...contentOf(form),
     revision: form.revision,
     corrections: replaced?.corrections,
-    carReported: reportedOdometer(car, createdAt) !== null,
-    createdAt,
+    createdAt: tx.clock.now(),
   })
 }
 
@@ -110,7 +109,7 @@ const inspectAtCheckIn = async (
   form: Form,
   replaced: InspectionRow | null,
 ) => {
-  const { car, booking } = rental
+  const { booking } = rental
   const now = tx.clock.now()
   // The car may have been opened while the photos were still on their way.
   const problem = hasTheCar(booking)
@@ -123,16 +122,15 @@ const inspectAtCheckIn = async (
     throw outOfOrder('startCheckIn')
   }
   const inspection = await saveInspection(tx, rental, renterId, form, replaced)
-  const kmAtUnlock = booking.unlockedAt && booking.kmStart
-  const kmStart = kmAtUnlock ?? reportedOdometer(car, now) ?? form.odometer
-  await updateBooking(tx, booking, { checkedInAt: booking.checkedInAt ?? now, kmStart })
+  const figures = startFigures(rental, correctedReadings(inspection).odometer, now)
+  await updateBooking(tx, booking, { checkedInAt: booking.checkedInAt ?? now, ...figures })
   await emailConditionReport(tx, rental, inspection)
   return inspection
 }
 
 /** Compares the typed figure with the renter's own at check-in. One that the car gives too is never questioned. */
 const refuseUnlikelyOdometer = ({ car, booking }: Rental, checkIn: InspectionRow | null, typed: number, now: Date) => {
-  const reported = reportedOdometer(car, now)
+  const reported = freshOdometer(car, now)
   const kmStart = checkIn && reported !== null ? correctedReadings(checkIn).odometer : booking.kmStart
   const doubt = typed === reported ? null : odometerDoubt({ ...booking, kmStart }, typed, now)
   if (doubt === 'below_start' || (doubt && reported === null)) {
@@ -150,7 +148,7 @@ const inspectAtCheckOut = async (
   replaced: InspectionRow | null,
   checkIn: InspectionRow | null,
 ) => {
-  const { car, booking } = rental
+  const { booking } = rental
   const now = tx.clock.now()
   if (!hasTheCar(booking)) {
     throw wrongStage(booking, now)
@@ -164,7 +162,7 @@ const inspectAtCheckOut = async (
   const inspection = await saveInspection(tx, rental, renterId, form, replaced)
   await updateBooking(tx, booking, {
     checkedOutAt: booking.checkedOutAt ?? now,
-    kmEnd: reportedOdometer(car, now) ?? form.odometer,
+    ...endFigures(rental, form.odometer, now),
   })
   return inspection
 }
@@ -215,8 +213,8 @@ export const correct: Controller<typeof api.correctInspection> = (deps, caller, 
     const delay = correctionProblem(booking, now) && { madeAt: madeAt.toISOString() }
     const correction = { ...change, ...delay, createdAt: now.toISOString() }
     const corrected = await updateInspection(tx, checkIn.id, { corrections: [...checkIn.corrections, correction] })
-    if (change.odometer !== null && !checkIn.carReported) {
-      await updateBooking(tx, booking, { kmStart: change.odometer })
+    if (change.odometer !== null) {
+      await updateBooking(tx, booking, startFigures(rental, change.odometer, now))
     }
     await emailConditionReport(tx, rental, corrected)
     return toInspection(corrected)

@@ -29,7 +29,7 @@ export const inspections = pgTable(
     revision: integer(),
     /** Only ever added to. */
     corrections: jsonb().$type<Inspection['corrections']>().notNull().default([]),
-    /** The car reported its odometer, so the typed figure is not the one billed. */
+    /** Written by release 0.1.0 only, when the car reported its odometer. The booking's `odometers` now say so. */
     carReported: boolean().notNull().default(false),
     /** One that a changed repeat replaced, or a check-out after which the car left the station again. */
     voided: boolean().notNull().default(false),

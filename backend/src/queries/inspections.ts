@@ -27,10 +27,6 @@ export const updateInspection = async (
   changes: Partial<Pick<InspectionRow, 'damages' | 'corrections' | 'voided'>>,
 ) => found(await db.update(inspections).set(changes).where(eq(inspections.id, id)).returning())
 
-export const markCarReported = async ({ db }: DbScope, booking: BookingRef) => {
-  await db.update(inspections).set({ carReported: true }).where(validFor(booking))
-}
-
 export const voidCheckOuts = async ({ db }: DbScope, bookingId: string) => {
   await db
     .update(inspections)
