@@ -76,7 +76,11 @@ booked(
     await openBooking(page, renter)
     await changeBooking(page, { end: '2027-01-13T11:00' })
     await expect(confirmChangeButton(page)).toHaveText('Confirm change, get GY$15,390 back')
+    await page.context().setOffline(true)
+    await expect(confirmChangeButton(page)).toBeDisabled()
     await demo.setClock(minutesOn(110))
+    await page.context().setOffline(false)
+    await expect(exactText(page, /as the start is under an hour away/)).toBeVisible()
     await confirmChangeButton(page).click()
 
     await expect(difference(page, 'Total', 'GY$18,240', 'GY$33,630')).toBeVisible()

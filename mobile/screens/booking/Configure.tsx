@@ -47,8 +47,15 @@ const Options = ({ navigation, route: { params }, booking }: ScreenProps<'Config
   const [chosen, setChosen] = useState(() => openingOptions(stationId, booking))
   const wanted = { stationId, carId, protectionPlanId: chosen?.protectionPlanId, quantities: chosen?.quantities ?? {} }
   const { offer, fallback } = useOffer(wanted, { checkFor: reopened ? choiceOf(params) : undefined, booking })
+  const isThisOrder = ({ subject }: Payment) => subject === subjectOf.order(params)
+  const paymentNotices = <PaymentNotices only={isThisOrder} />
   if (!offer) {
-    return fallback
+    return (
+      <Screen>
+        {paymentNotices}
+        {fallback}
+      </Screen>
+    )
   }
   // The plan that is shown as selected counts as chosen, so that its withdrawal is told like any other's.
   if (!chosen) {
@@ -77,10 +84,9 @@ const Options = ({ navigation, route: { params }, booking }: ScreenProps<'Config
     <ContinueBar choice={{ ...order, model: car.model, stationName }} total={quote.total} booking={booking} />
   )
 
-  const isThisOrder = ({ subject }: Payment) => subject === subjectOf.order(params)
   const footer = (
     <>
-      <PaymentNotices only={isThisOrder} />
+      {paymentNotices}
       {!payments.some(({ step, payment }) => step === 'paid' && isThisOrder(payment)) && nextStep}
     </>
   )

@@ -156,17 +156,10 @@ const FrozenOffer = ({ params, booking }: CheckoutProps) => {
   if (offer && !frozenOffer) {
     setFrozenOffer(offer)
   }
-  if (!operator.data) {
-    return (
-      <Screen>
-        <QueryState query={operator} />
-      </Screen>
-    )
-  }
-  return frozenOffer ? (
+  return frozenOffer && operator.data ? (
     <Checkout params={params} booking={booking} offer={frozenOffer} holdDays={operator.data.holdDays} />
   ) : (
-    fallback
+    <Screen>{fallback ?? <QueryState query={operator} />}</Screen>
   )
 }
 

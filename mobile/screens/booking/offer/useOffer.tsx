@@ -3,7 +3,6 @@ import { changedTerms, termsOf, type Terms } from '@rental/rules'
 import type { ReactElement } from 'react'
 import EmptyState from '@/components/EmptyState'
 import QueryState from '@/components/QueryState'
-import Screen from '@/components/Screen'
 import { t } from '@/lang/i18n'
 import { useCar, useRentalOptions, useStations } from '@/queries/catalog'
 import { serverNow } from '@/services/serverTime'
@@ -48,11 +47,7 @@ export const useOffer = (
   const carUnknown = car.data === undefined || (car.data === null && car.isFetching)
   if (!closed && (carUnknown || !options.data || !stations.data)) {
     return {
-      fallback: (
-        <Screen>
-          <QueryState query={[car, options, stations]} />
-        </Screen>
-      ),
+      fallback: <QueryState query={[car, options, stations]} />,
     }
   }
 
@@ -62,13 +57,11 @@ export const useOffer = (
   if (!car.data || !plan || !station) {
     return {
       fallback: (
-        <Screen>
-          <EmptyState
-            icon="car-rental"
-            title={t('booking.configure.goneTitle')}
-            message={t('booking.configure.goneAdvice')}
-          />
-        </Screen>
+        <EmptyState
+          icon="car-rental"
+          title={t('booking.configure.goneTitle')}
+          message={t('booking.configure.goneAdvice')}
+        />
       ),
     }
   }

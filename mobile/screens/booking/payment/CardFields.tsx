@@ -1,4 +1,5 @@
 import { cardForm } from '@rental/contract'
+import type { ReactNode } from 'react'
 import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import FormField from '@/components/FormField'
@@ -10,7 +11,11 @@ import type { useCardForm } from './useCardForm'
 
 const DIGITS = { keyboardType: 'number-pad', autoCorrect: false } as const
 
-const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>) => {
+interface CardFieldsProps extends Pick<ReturnType<typeof useCardForm>, 'control'> {
+  expiryNotice?: ReactNode
+}
+
+const CardFields = ({ control, expiryNotice }: CardFieldsProps) => {
   const number = useWatch({ control, name: 'number' })
   const brand = brandOf(number)
   const last4 = cardForm.shape.number.safeParse(number).data?.slice(-4)
@@ -48,6 +53,7 @@ const CardFields = ({ control }: Pick<ReturnType<typeof useCardForm>, 'control'>
           style={styles.half}
         />
       </View>
+      {expiryNotice}
       <FormField
         control={control}
         name="name"

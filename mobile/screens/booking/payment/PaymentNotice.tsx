@@ -105,7 +105,11 @@ const WhileOpen = ({ bookingId, children }: { bookingId: string; children: React
 
 const PaymentNotice = (props: PaymentNoticeProps) => {
   const { bookingId } = props.state.payment
-  const status = useIsFocused() && <Status {...props} />
+  // Mounted only in front, so that each return to a screen reads the booking again.
+  if (!useIsFocused()) {
+    return null
+  }
+  const status = <Status {...props} />
   return bookingId && isOutcome(props.state) ? <WhileOpen bookingId={bookingId}>{status}</WhileOpen> : status
 }
 

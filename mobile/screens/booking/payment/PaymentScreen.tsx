@@ -164,14 +164,16 @@ const PaymentScreen = ({
   )
 
   const expiry = usesTypedCard ? typedExpiry : saved?.expiry
+  const expiryNotice = laterUse && expiry ? <ExpiryNotice expiry={expiry} {...laterUse} /> : null
   return (
     <Screen footer={footer}>
       <DiscardGuard when={usesTypedCard && form.formState.isDirty && !own && !done} />
       {summary}
-      {laterUse && expiry ? <ExpiryNotice expiry={expiry} {...laterUse} /> : null}
+      {!needsCard && expiryNotice}
       {needsCard && (
         <Card title={cardTitle}>
-          {usesSavedCard ? <SavedCardRow card={saved} /> : <CardFields control={control} />}
+          {usesSavedCard ? <SavedCardRow card={saved} /> : <CardFields control={control} expiryNotice={expiryNotice} />}
+          {usesSavedCard && expiryNotice}
           {saved && (
             <Button
               variant="link"

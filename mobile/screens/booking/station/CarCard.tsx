@@ -93,11 +93,7 @@ const CarCard = ({ car, plan, booking, times, checking, disabledReason, onChoose
               {t('booking.car.chargedAs', { chargedAs })}
             </Text>
           )}
-          {booking && (
-            <Text variant="label" color="money">
-              {describeDue(quote.total - booking.quotedTotal)}
-            </Text>
-          )}
+          {booking && <Text variant="label">{describeDue(quote.total - booking.quotedTotal)}</Text>}
         </View>
       </View>
       <Button
