@@ -17,6 +17,12 @@ const RELEASED = inBackend('__tests__/released')
 
 const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'))
 
+/** By heading, so that a column may be added as a field may. No stored cell holds a comma. */
+const csvRecords = (text) => {
+  const [headings, ...rows] = text.split('\r\n').map((line) => line.split(','))
+  return rows.map((cells) => Object.fromEntries(cells.map((cell, index) => [`${index} ${headings[index]}`, cell])))
+}
+
 const applyFirstMigrations = async ({ db }, count) => {
   const migrationsFolder = mkdtempSync(join(tmpdir(), 'rental-migrations-'))
   cpSync(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true })
@@ -93,7 +99,8 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
       .get(path)
       .auth(await startSession(demo.deps, userId), { type: 'bearer' })
       .expect(200)
-    expect({ answer: typeof answer === 'string' ? text : body }).toMatchObject({ answer })
+    const [given, released] = typeof answer === 'string' ? [text, answer].map(csvRecords) : [body, answer]
+    expect(given).toMatchObject(released)
   })
 })
 

@@ -31,8 +31,9 @@ you confirmed it.
 
 ## Your card and the deposit
 
-- We keep your card on file with our payment processor, and may use it for the deposit and the charges below without
-  asking again. You can replace it at any time, and remove it when you have no open booking.
+- By giving us a card you agree that we keep it on file with our payment processor, and may use it for the deposit and
+  the charges below without asking again. A change to that appears in these terms, and counts from your next booking.
+  You can replace the card at any time, and remove it when you have no open booking.
 - Your protection plan names a deposit. It is held on your card, not charged, and is released when the booking ends.
 - A bank drops a hold after about {{holdDays}} days. So for a start that is far off we place it {{deferredHoldHours}}
   hours ahead, and in a long rental we renew it. The car does not open for the first time without it.
