@@ -116,7 +116,7 @@ test('a car that support locks is no longer said to be unlocked', async ({ page,
   await press(page, 'Unlock')
   await expect(page.getByText('Under the seat.')).toBeVisible()
 
-  await demo.post(`/admin/bookings/${booking.id}/commands`, fleet, { action: 'lock', reason: 'Left open.' })
+  await demo.post(`/admin/bookings/${booking.id}/command`, fleet, { action: 'lock', reason: 'Left open.' })
   await expect(page.getByText('Our support team locked it')).toBeVisible()
   await expect(page.getByText('The car is unlocked')).toBeHidden()
   await expect(button(page, 'Unlock')).toBeEnabled()

@@ -26,7 +26,7 @@ const Returned = ({ booking }: { booking: Booking }) => {
         >
           <Button
             variant="link"
-            label={t('help.kinds.left_item')}
+            label={t('help.leftItem.heading')}
             onPress={() => navigation.navigate('LeftSomething', { bookingId: id })}
           />
           <CallSupport variant="link" />

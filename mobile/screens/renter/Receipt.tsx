@@ -44,7 +44,7 @@ const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
               <Divider />
               <Row
                 icon="luggage"
-                title={t('help.kinds.left_item')}
+                title={t('help.leftItem.heading')}
                 onPress={() => navigation.navigate('LeftSomething', params)}
               />
             </>
