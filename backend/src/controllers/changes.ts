@@ -2,14 +2,14 @@ import type { api } from '@rental/contract'
 import { distanceM, isOpen, mayReplace } from '@rental/rules'
 import * as z from 'zod'
 import { listReplacements } from '../queries/replacements'
-import { getOwnBooking, getOwnBookingReply } from '../services/bookings/access'
+import { userForUpdate } from '../queries/users'
+import { getOwnBookingReply } from '../services/bookings/access'
 import { getChangeOffer, proposeChange } from '../services/bookings/changes'
 import { purchaseSubject, withDigest } from '../services/bookings/offers'
 import { moveToCar } from '../services/bookings/replacement'
 import { getBookingReply, type BookingReply } from '../services/bookings/replies'
 import { pay } from '../services/payments/pay'
 import { readCursor, toPage } from '../utils/paging'
-import { Refusal } from '../utils/refusal'
 import type { Controller } from './controller'
 
 export const quote: Controller<typeof api.changeQuote> = async (deps, caller, { params, body }) => {
@@ -58,21 +58,14 @@ export const showReplacements: Controller<typeof api.replacements> = async (deps
 const hasTaken = (booking: BookingReply, carId: string, now: Date) =>
   booking.carId === carId && booking.carReplaced && isOpen(booking.status) && !mayReplace(booking, now)
 
-export const showReplaced: Controller<typeof api.replace> = (deps, caller, { params }) =>
-  getOwnBookingReply(deps, caller, params.id)
-
-/** A repeat, or a second tap, finds the booking at that car already and is answered like the first. */
-export const replace: Controller<typeof api.replace> = async (deps, caller, { params, body }) => {
-  const before = await getOwnBooking(deps, caller, params.id)
-  try {
-    await deps.transaction((tx) => moveToCar(tx, before, { by: 'renter', ...body }))
-  } catch (error) {
-    if (
-      !(error instanceof Refusal) ||
-      !hasTaken(await getBookingReply(deps, params.id), body.carId, deps.clock.now())
-    ) {
-      throw error
+/** A second tap waits for the first, finds the booking at that car already, and is answered the same. */
+export const replace: Controller<typeof api.replace> = (deps, caller, { params, body }) =>
+  deps.transaction(async (tx) => {
+    await userForUpdate(tx, caller.id)
+    const before = await getOwnBookingReply(tx, caller, params.id)
+    if (hasTaken(before, body.carId, tx.clock.now())) {
+      return before
     }
-  }
-  return getBookingReply(deps, params.id)
-}
+    await moveToCar(tx, before, { by: 'renter', ...body })
+    return getBookingReply(tx, params.id)
+  })

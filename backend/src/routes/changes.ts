@@ -6,5 +6,5 @@ export const changeRoutes = [
   bind(api.changeQuote, changes.quote),
   bind(api.change, changes.change),
   bind(api.replacements, changes.showReplacements),
-  bind(api.replace, changes.replace, { answerRepeat: changes.showReplaced }),
+  bind(api.replace, changes.replace),
 ]
