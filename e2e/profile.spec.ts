@@ -217,3 +217,23 @@ test('Profile downloads what is held on the user, and opens the public pages', a
     await expect(await opening).toHaveURL(demo.url + path)
   }
 })
+
+test('only the field that was edited is sent, whenever another phone changes the others', async ({ page, demo }) => {
+  const renter = await demo.addRenter()
+  await openApp(page, renter)
+  await openTab(page, 'Profile')
+  await field(page, 'First name').fill('Ann')
+  await demo.patch('/me', renter, { lastName: 'Persaud' })
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  await expect(field(page, 'Last name')).toHaveValue('Persaud')
+  await expect(field(page, 'First name')).toHaveValue('Ann')
+  await field(page, 'First name').fill('Anna')
+  await demo.patch('/me', renter, { lastName: 'Singh' })
+
+  const sent = page.waitForRequest((request) => request.method() === 'PATCH')
+  await button(page, 'Save').click()
+
+  expect((await sent).postDataJSON()).toEqual({ firstName: 'Anna' })
+  await expect(field(page, 'Last name')).toHaveValue('Singh')
+  await expect(button(page, 'Save')).toBeHidden()
+})

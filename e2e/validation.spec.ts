@@ -393,3 +393,32 @@ test.describe('the review', () => {
     expect(await demo.mail(renter.email)).toHaveLength(2)
   })
 })
+
+test('a file that was resubmitted, or whose applicant is gone, never shows its old photos', async ({ page, demo }) => {
+  const renter = await demo.addRenter({ status: 'pending' })
+  const reopen = async () => {
+    await button(page, 'Back').click()
+    await page.getByRole('button', { name: /Test Renter/ }).click()
+  }
+  await openQueue(page, demo)
+  await page.getByRole('button', { name: /Test Renter/ }).click()
+  await expect(button(page, 'Approve')).toBeEnabled()
+  await demo.post(`/reviews/${renter.id}/reject`, await demo.signIn('fleet'), { reason: 'Blurred' })
+  await demo.sendDocuments(renter, '2036-02-02')
+
+  const heldFile = new Promise((resolve) => page.route(`**/reviews/${renter.id}`, resolve, { times: 1 }))
+  await reopen()
+  await expect(page.getByTestId('ReviewDetail').getByLabel('Loading')).toBeVisible()
+  await expect(button(page, 'Approve')).toHaveCount(0)
+  await (await heldFile).continue()
+  await expect(page.getByText('2 Feb 2036')).toBeVisible()
+  await expect(button(page, 'Approve')).toBeEnabled()
+
+  await page.route(/\/reviews(\?|$)/, () => {})
+  await demo.delete('/me', renter)
+  await reopen()
+  await expect(page.getByText('This account is gone')).toBeVisible()
+  await expect(button(page, 'Approve')).toHaveCount(0)
+  await button(page, 'Next in the queue').click()
+  await expect(page.getByText('Nobody is waiting')).toBeVisible()
+})

@@ -20,6 +20,7 @@ test('the file has the profile, documents, rentals, money, positions and what st
   const { form } = await submitDocuments(world, renter)
   await world.post(`/reviews/${renter.id}/reject`, manager, { reason: 'Glare on the card' })
   await rental.begin()
+  await world.post(`${rental.path}/help-reports`, renter, { kind: 'breakdown', note: 'Flat tyre' })
   await rental.finish()
   await world.post(`/admin/bookings/${booking.id}/refund`, manager, { amount: 1000, reason: 'Dirty seats' }, keyed())
   await world.post(`/admin/users/${renter.id}/suspend`, manager, { reason: 'Smoked in the car' })
@@ -35,10 +36,12 @@ test('the file has the profile, documents, rentals, money, positions and what st
     sessions: [{ pushToken: expect.stringContaining('ExponentPushToken') }],
     submissions: [{ approved: false, reason: 'Glare on the card' }],
     staffActions: [{ action: 'suspend', reason: 'Smoked in the car' }],
+    cardConsents: [expect.anything()],
     paymentAttempts: [{ state: 'succeeded' }],
     bookings: [
       {
         id: booking.id,
+        helpReports: [{ note: 'Flat tyre' }],
         receipt: { total: 32_630 },
         condition: { checkIn: { fuelPercent: 80 }, checkOut: { fuelPercent: 80 } },
         commands: [{ action: 'unlock', position: rental.position }, { action: 'lock' }],
@@ -72,7 +75,10 @@ test('every table that refers to a user is one that the file was written for', a
     select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass order by 1`)
   const exported = [
     'acceptances',
+    'alerts',
     'attempts',
+    'card_consents',
+    'help_reports',
     'bookings',
     'command_senders',
     'identity_documents',

@@ -33,9 +33,14 @@ const Dialog = ({
   const styles = useStyles()
   const { colors } = useTheme()
   const scroll = useRef<ScrollView>(null)
-  const overdue = use(OverdueWrites)
+  const { writes: overdue, onLeave } = use(OverdueWrites)
   const held = confirm?.busy && overdue.length === 0
-  const dismiss = () => (held ? undefined : onDismiss())
+  const dismiss = () => {
+    if (!held) {
+      onLeave?.()
+      onDismiss()
+    }
+  }
   // What was sent cannot be taken back, so the button must not offer to.
   const dismissButton = (
     <Button variant="link" label={confirm?.busy ? t('common.close') : dismissLabel} disabled={held} onPress={dismiss} />

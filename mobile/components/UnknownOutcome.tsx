@@ -2,8 +2,14 @@ import { createContext } from 'react'
 import { t } from '@/lang/i18n'
 import Notice from './Notice'
 
-/** The writes whose answer is overdue, for a dialog that covers the screen's own notices. */
-export const OverdueWrites = createContext<{ key: string; name: string }[]>([])
+interface Overdue {
+  writes: { key: string; name: string }[]
+  /** Their dialog was closed before the answer. */
+  onLeave?: () => void
+}
+
+/** The writes whose answer is overdue, for the forms and dialogs that wait for them. */
+export const OverdueWrites = createContext<Overdue>({ writes: [] })
 
 /** The one way to say that an outcome is not known yet. */
 const UnknownOutcome = ({ name }: { name: string }) => (

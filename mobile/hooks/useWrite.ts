@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import { messageOf } from '@/services/apiError'
-import { dismissRefusal } from '@/services/writes'
+import { announceRefusal } from '@/services/writeNotices'
 
 interface WriteHandlers<Result> {
   onDone?: (result: Result) => unknown
@@ -39,9 +39,10 @@ export const useWrite = <Args extends unknown[], Result>(
       setState({ busy: false })
       whileMounted.current?.onDone?.(outcome.value)
     } else if (whileMounted.current) {
-      dismissRefusal(outcome.reason)
       setState({ busy: false, error: outcome.reason })
       whileMounted.current.onRefused?.(outcome.reason)
+    } else {
+      announceRefusal(outcome.reason)
     }
   }
 

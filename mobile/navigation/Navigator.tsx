@@ -7,6 +7,7 @@ import { useReducedMotion } from '@/device/motion'
 import { t } from '@/lang/i18n'
 import { saveLastScreen } from '@/services/lastScreen'
 import { navigationRef, openScreen, openPendingScreen } from '@/services/navigationRef'
+import { leaveWrites } from '@/services/writeNotices'
 import { FIRST_SCREEN, type UserGroup } from './userGroups'
 import Header from './Header'
 import type { ScreenEntry } from './screen'
@@ -64,6 +65,7 @@ const Navigator = ({ userGroup, screens }: NavigatorProps) => {
     >
       <Stack.Navigator
         initialRouteName={first}
+        screenListeners={{ focus: leaveWrites }}
         screenOptions={({ route }) => ({
           header: (props) => <Header {...props} />,
           animation,

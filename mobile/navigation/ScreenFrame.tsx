@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useMemo, useSyncExternalStore, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 import CrashBoundary from '@/components/CrashBoundary'
 import Icon from '@/components/Icon'
 import Text from '@/components/Text'
 import { OverdueWrites } from '@/components/UnknownOutcome'
-import { column, themed } from '@/config/theme'
+import { column, sizes, themed } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
-import { writeNotices } from '@/services/writes'
+import { leaveWrites, writeNotices } from '@/services/writeNotices'
 import WriteNotices from './WriteNotices'
 
 interface ScreenFrameProps {
@@ -26,7 +26,10 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
   const online = useOnline()
   const focused = useIsFocused()
   const notices = useSyncExternalStore(writeNotices.subscribe, writeNotices.get)
-  const overdue = useMemo(() => notices.filter(({ refusal }) => !refusal), [notices])
+  const overdue = useMemo(
+    () => ({ writes: notices.filter(({ refusal }) => !refusal), onLeave: leaveWrites }),
+    [notices],
+  )
   const hasNotices = notices.length > 0 && focused
   const top = hasHeader || !online ? 0 : insets.top
   const remaining = { ...insets, top: hasNotices ? 0 : top, bottom: tabBar ? 0 : insets.bottom }
@@ -42,9 +45,9 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
         </View>
       )}
       {hasNotices && (
-        <View style={[styles.notices, { marginTop: top }]}>
+        <ScrollView style={[styles.noticeArea, { marginTop: top }]} contentContainerStyle={styles.notices}>
           <WriteNotices notices={notices} />
-        </View>
+        </ScrollView>
       )}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remaining}>
@@ -69,7 +72,8 @@ const useStyles = themed(({ tones }) => ({
     paddingVertical: 8,
     backgroundColor: tones.neutral.fill,
   },
-  notices: { ...column, padding: 10 },
+  noticeArea: { flexGrow: 0, maxHeight: '35%' },
+  notices: { ...column, gap: 10, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
   textColor: { color: tones.neutral.textColor },
   textBlock: { flexShrink: 1 },
 }))

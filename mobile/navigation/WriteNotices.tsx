@@ -1,7 +1,7 @@
 import Notice from '@/components/Notice'
 import UnknownOutcome from '@/components/UnknownOutcome'
 import { t } from '@/lang/i18n'
-import { dismissRefusal, type WriteNotice } from '@/services/writes'
+import { dismissNotice, type WriteNotice } from '@/services/writeNotices'
 
 const WriteNotices = ({ notices }: { notices: WriteNotice[] }) =>
   notices.map(({ key, name, refusal }) =>
@@ -11,7 +11,7 @@ const WriteNotices = ({ notices }: { notices: WriteNotice[] }) =>
         tone="danger"
         title={refusal.status === null ? name : t('common.write.refused', { name })}
         message={refusal.message}
-        action={{ label: t('common.write.dismiss'), onPress: () => dismissRefusal(refusal) }}
+        action={{ label: t('common.write.dismiss'), onPress: () => dismissNotice(key) }}
       />
     ) : (
       <UnknownOutcome key={key} name={name} />

@@ -118,7 +118,8 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
       throw isAxiosError(error) && !isCancel(error) ? toApiError(error, token) : error
     })
   syncServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
-  if (endpoint.reply && typeof response.data !== 'object') {
+  const isOurAnswer = endpoint.reply ? typeof response.data === 'object' : endpoint.file || !response.data
+  if (!isOurAnswer) {
     throw unreachableError()
   }
   // A reply that arrives after sign-out must not reach the next account's cache.

@@ -6,6 +6,7 @@ import {
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client'
+import { readSavedAnswers } from './savedAnswers'
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -22,7 +23,7 @@ export const queryClient = new QueryClient({
   },
 })
 
-// Raise it when a saved answer changes shape, so that an updated app does not read the old one.
+// Raising it drops what is saved. For a field that was added, give it a value in savedAnswers.ts instead.
 const CACHE_VERSION = 1
 
 const withoutFailures = ({ clientState, ...rest }: PersistedClient): PersistedClient => ({
@@ -48,6 +49,7 @@ const persister = createAsyncStoragePersister({
   key: 'saved-queries',
   throttleTime: 250,
   serialize: (client) => JSON.stringify(withoutFailures(client)),
+  deserialize: readSavedAnswers,
 })
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> => data instanceof Object && 'pageParams' in data

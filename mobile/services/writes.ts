@@ -4,13 +4,12 @@ import { MINUTE_MS, SECOND_MS } from '@rental/rules'
 import { randomUUID } from 'expo-crypto'
 import * as z from 'zod'
 import { t } from '@/lang/i18n'
-import { createStore } from '@/utils/store'
-import { toast } from '@/utils/toast'
 import { call, signedOutError, type Arguments, type Reply, type Request } from './api'
 import { ApiError, hasRefusalCode, wasRefused } from './apiError'
 import { askUntilKnown } from './askUntilKnown'
 import { queryClient } from './queryClient'
 import { credentials, wipeAtSignOut } from './session'
+import { createTeller, dismissNotice, leaveWrites } from './writeNotices'
 
 const STORAGE_KEY = 'unanswered-writes'
 /** How long a button only spins, before the wait is put into words. */
@@ -25,42 +24,6 @@ type NamedKey = z.infer<typeof namedKeys>[number]
 
 type Outcome<Answer> = { answer: Answer } | { refusal: ApiError }
 
-export interface WriteNotice extends NamedKey {
-  /** Unset while the outcome is not known. */
-  refusal?: ApiError
-}
-
-/** The writes whose answer is overdue, and the late refusals that no screen has shown. */
-export const writeNotices = createStore<WriteNotice[]>([])
-
-const noticesBut = (key: string) => writeNotices.get().filter((notice) => notice.key !== key)
-
-const hasNotice = ({ key }: NamedKey) => writeNotices.get().some((notice) => notice.key === key)
-
-const showUnknown = (named: NamedKey) => {
-  if (!hasNotice(named)) {
-    writeNotices.set([...writeNotices.get(), named])
-  }
-}
-
-/** Whoever was told that there is no answer yet may have left the screen, so the outcome is told by name too. */
-const showOutcome = (named: NamedKey, outcome: Outcome<unknown>) => {
-  if (!hasNotice(named)) {
-    return
-  }
-  if ('refusal' in outcome) {
-    writeNotices.set([...noticesBut(named.key), { ...named, ...outcome }])
-  } else {
-    writeNotices.set(noticesBut(named.key))
-    toast(t('common.write.done', { name: named.name }))
-  }
-  // A late answer tells how things stood then. This waits for the caller to have stored it.
-  setTimeout(() => void queryClient.refetchQueries({ type: 'active', stale: true }))
-}
-
-export const dismissRefusal = (error: unknown) =>
-  writeNotices.set(writeNotices.get().filter(({ refusal }) => !refusal || refusal !== error))
-
 /** By key. Only these and their names are saved, as a request can hold a password. */
 const unanswered = new Map<string, NamedKey>()
 
@@ -68,15 +31,26 @@ const saveUnanswered = () =>
   void AsyncStorage.setItem(STORAGE_KEY, JSON.stringify([...unanswered.values()])).catch(() => undefined)
 
 /** Asks until the outcome is known, or until it is no longer this account's to know. */
-const follow = async <Answer>(named: NamedKey, ask: () => Promise<Outcome<Answer> | undefined>) => {
+const follow = async <Answer>(
+  named: NamedKey,
+  ask: () => Promise<Outcome<Answer> | undefined>,
+  patienceMs = PATIENCE_MS,
+) => {
   const session = credentials.get()
   const isCurrent = () => credentials.get() === session
-  const sayOverdue = () => isCurrent() && showUnknown(named)
+  const tell = createTeller(named)
+  let overdue = false
+  const sayOverdue = () => {
+    overdue = true
+    if (isCurrent()) {
+      tell.unknown()
+    }
+  }
   if (session) {
     unanswered.set(named.key, named)
     saveUnanswered()
   }
-  const timer = setTimeout(sayOverdue, PATIENCE_MS)
+  const timer = setTimeout(sayOverdue, patienceMs)
   const outcome = await askUntilKnown(async () => {
     const found = isCurrent() ? await ask() : { refusal: signedOutError() }
     if (!found) {
@@ -88,10 +62,16 @@ const follow = async <Answer>(named: NamedKey, ask: () => Promise<Outcome<Answer
   if (unanswered.delete(named.key)) {
     saveUnanswered()
   }
-  if (isCurrent()) {
-    showOutcome(named, outcome)
+  if (!isCurrent()) {
+    dismissNotice(named.key)
+  } else if ('refusal' in outcome) {
+    tell.refused(outcome.refusal)
   } else {
-    writeNotices.set(noticesBut(named.key))
+    tell.done()
+  }
+  if (overdue) {
+    // A late answer tells how things stood then. This waits for the caller to have stored it.
+    setTimeout(() => void queryClient.refetchQueries({ type: 'active', stale: true }))
   }
   return outcome
 }
@@ -185,16 +165,15 @@ export const resumeWrites = async () => {
   const saved = await AsyncStorage.getItem(STORAGE_KEY)
     .then((text) => namedKeys.parse(JSON.parse(text ?? '[]')))
     .catch(() => [])
-  const resume = async (named: NamedKey) => {
-    showUnknown(named)
-    await follow(named, () => settleKey(named.key))
+  for (const named of saved.filter(({ key }) => !unanswered.has(key))) {
+    void follow(named, () => settleKey(named.key), 0)
   }
-  await Promise.all(saved.filter(({ key }) => !unanswered.has(key)).map(resume))
+  // Their forms went when the app was closed.
+  leaveWrites()
 }
 
 wipeAtSignOut(() => {
   unanswered.clear()
   underWay.clear()
-  writeNotices.set([])
   return AsyncStorage.removeItem(STORAGE_KEY)
 })

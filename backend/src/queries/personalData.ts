@@ -1,5 +1,6 @@
 import { eq, inArray, or, sql } from 'drizzle-orm'
 import type { Db, DbScope, TransactionScope } from '../db/database'
+import { alerts } from '../models/alerts'
 import { attempts } from '../models/attempts'
 import { bookings } from '../models/bookings'
 import { inspections } from '../models/inspections'
@@ -70,6 +71,11 @@ export const getAccountRecords = async ({ db }: DbScope, userId: string) => ({
     .from(staffActions)
     .where(eq(staffActions.userId, userId))
     .orderBy(staffActions.seq),
+  staffAlerts: await db
+    .select({ kind: alerts.kind, message: alerts.message, createdAt: alerts.createdAt })
+    .from(alerts)
+    .where(eq(alerts.userId, userId))
+    .orderBy(alerts.seq),
   // Only their subjects: a message may hold a code, which must reach the user by email alone.
   unsentMessages: await db
     .select({

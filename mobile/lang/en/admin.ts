@@ -62,7 +62,8 @@ export const admin = {
     remove: 'Delete',
     removeTitle: 'Delete %{name}?',
     removeMessage: 'It leaves every list. Bookings that already use it are not changed.',
-    removed: 'Deleted.',
+    saved: '%{title} is saved.',
+    removed: '%{title} is deleted.',
     affected: 'Open bookings of this car',
     affectedAdvice:
       'Once you save, their renters are told, and can take another car or cancel for free. Open one to move or cancel it yourself.',

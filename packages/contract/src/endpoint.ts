@@ -14,7 +14,7 @@ export interface Endpoint {
   /** Takes one photo as the multipart field `file`. */
   upload?: true
   /** Every write takes an `Idempotency-Key` header. This one is refused without it. */
-  idempotency?: 'required' | 'optional'
+  idempotency?: 'required'
   /** Left out, `repeatSafety` works it out. */
   repeat?: 'read' | 'nature'
   /** It ends the caller's token. A repeat with that token and the same key still gets the first outcome. */

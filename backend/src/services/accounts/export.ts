@@ -1,4 +1,5 @@
 import { t } from '../../lang/i18n'
+import { listCardConsents } from '../../queries/cardConsents'
 import { countInstalls } from '../../queries/installs'
 import { listAcceptances } from '../../queries/pages'
 import { getAccountRecords, listBookingIds } from '../../queries/personalData'
@@ -45,6 +46,7 @@ export const exportPersonalData = async (deps: Dependencies, account: Account) =
     exportedAt: deps.clock.now(),
     profile: { ...toMe(account), validatedName: account.validatedName },
     acceptances: await listAcceptances(deps, account.id),
+    cardConsents: await listCardConsents(deps, account.id),
     rememberedPhones: await countInstalls(deps, account.id),
     ...(await getAccountRecords(deps, account.id)),
     bookings,

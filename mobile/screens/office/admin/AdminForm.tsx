@@ -49,8 +49,9 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
 
   const save = submit(async (body) => {
     const edits = editedValues(toRequestBody(fields, initial), toRequestBody(fields, form.getValues()), body)
-    await saveRecord(resource, id, id ? edits : body, String(body.name ?? body.label ?? body.plate))
-    finish(t('common.saved'))
+    const title = String(body.name ?? body.label ?? body.plate)
+    await saveRecord(resource, id, id ? edits : body, title)
+    finish(t('office.form.saved', { title }))
   })
 
   const affectsBookings = values.status === 'maintenance' || values.stationId !== initial.stationId
@@ -80,7 +81,9 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
           message={t('office.form.removeMessage')}
           confirmLabel={t('office.form.remove')}
           action={() =>
-            removeRecord(resource, record.id, summary(record).title).then(() => finish(t('office.form.removed')))
+            removeRecord(resource, record.id, summary(record).title).then(() =>
+              finish(t('office.form.removed', { title: summary(record).title })),
+            )
           }
         />
       )}

@@ -75,7 +75,7 @@ export const holidayForm = z.object({ date: calendarDate, name: line(80) })
 const fleetCar = car.extend({
   plate: z.string(),
   deviceId: z.string(),
-  keyHint: z.string().nullish(),
+  keyHint: z.string().nullable(),
   lastLat: z.number().nullable(),
   lastLng: z.number().nullable(),
   reportedAt: instant.nullable(),
