@@ -1,11 +1,8 @@
 import { enterLicense, field, shoot, takeDocuments } from './screens/account'
-import { button, markDamage, press, takeCarPhotos } from './screens/rental'
+import { openTab } from './screens/office'
+import { button, markDamage, press, shown, takeCarPhotos } from './screens/rental'
 import { activeRental, arrive, openBooking } from './support/atTheCar'
 import { expect, minutesOn, openApp, test } from './support/test'
-
-const shown = (page, text) => page.getByText(text).filter({ visible: true })
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click()
 
 /** Keeps the requests to `url` from the server until the returned function is called. */
 const holdBack = async (page, url) => {
@@ -118,6 +115,7 @@ test('moved by staff during check-in, and again after it, the renter is told and
 
   await expect(shown(page, 'nothing was recorded for this one')).toBeVisible()
   expect((await condition()).checkIn).toBeNull()
+  await expect(shown(page, other.plate)).toBeVisible()
   await press(page, 'Dismiss')
   await takeCarPhotos(page)
   await press(page, 'Continue')
@@ -128,7 +126,7 @@ test('moved by staff during check-in, and again after it, the renter is told and
 
   await moveTo(booking.carId)
   await page.reload()
-  await expect(shown(page, /moved/i)).toBeVisible()
+  await expect(shown(page, 'Check in afresh at that car')).toBeVisible()
   await press(page, 'Start check-in')
   await expect(button(page, 'Take the photos')).toBeVisible()
 })

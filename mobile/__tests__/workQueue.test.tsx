@@ -154,6 +154,13 @@ describe('confirmed work', () => {
   })
 })
 
+test('a check-out that still waits from a voided return is not filed for the next', async () => {
+  await workQueue.add({ kind: 'checkOut', bookingId: 'b1', carId: 'c1', draftName: 'check_out:b1:c1:0', slots: [] })
+  await queueEndRental({ ...BOOKING, returnsUndone: 1 }, HERE)
+
+  expect(await savedWork()).toMatchObject([{ kind: 'endRental', returnsUndone: 1 }])
+})
+
 describe('taking back End rental', () => {
   test('that never left the phone sends nothing', async () => {
     await queueEndRental(BOOKING, HERE)
@@ -219,7 +226,6 @@ describe('drafts', () => {
   }
 
   test('of release 0.1.0 get their car, and what they had confirmed is sent', async () => {
-    const { returnsUndone: _, ...released } = BOOKING
     const guide = {
       shooting: null,
       vouchedKm: null,
@@ -227,7 +233,7 @@ describe('drafts', () => {
       readings: { fuelPercent: '50', odometer: '20,004' },
     }
     const correction = { typed: guide.readings, damages: [CRACK] }
-    cacheBooking({ ...released, checkInStartedAt: NOW })
+    cacheBooking({ ...BOOKING, checkInStartedAt: NOW })
     queryClient.setQueryData(['condition', 'b1'], { checkIn: { corrections: [{}] } })
     await writeDraft('check_in:b1', { ...guide, step: 'confirm', damages: [CRACK], confirmed: true })
     await writeDraft('check_out:b1', { ...guide, step: 'readings', damages: [], confirmed: false })

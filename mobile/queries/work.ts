@@ -16,22 +16,19 @@ const ofThisReturn = (booking: Booking) => ({
 })
 
 /** The first tap counts while it waits, and a new one replaces one that was refused. */
-const queueOnce = async (work: Work, earlier: QueuedWork | undefined) => {
+const queueOnce = async (work: Work, earlier: QueuedWork | undefined, outdated?: QueuedWork) => {
   if (!earlier || earlier.refusal) {
-    await workQueue.add(work, ({ id }) => id === earlier?.id)
+    await workQueue.add(work, ({ id }) => id === earlier?.id || id === outdated?.id)
   }
 }
 
 export const queueCheckInStart = (booking: Booking, position: Position) =>
   queueOnce({ kind: 'checkInStart', ...atCar(booking), position }, unsentOf(booking).checkInStart)
 
-/** A check-out that was refused along with the last End is a draft again, and its reason is out of date. */
-export const queueEndRental = async (booking: Booking, position: Position) => {
+/** A check-out left over from an End that was refused or voided is not filed for this one unless confirmed again. */
+export const queueEndRental = (booking: Booking, position: Position) => {
   const { endRental, checkOut } = unsentOf(booking)
-  await Promise.all([
-    workQueue.remove(({ id, refusal }) => id === checkOut?.id && refusal !== null),
-    queueOnce({ kind: 'endRental', ...ofThisReturn(booking), position }, endRental),
-  ])
+  return queueOnce({ kind: 'endRental', ...ofThisReturn(booking), position }, endRental, checkOut)
 }
 
 /** An End that never left the phone is simply dropped. One that the server has, or may have, is taken back there. */

@@ -80,6 +80,9 @@ const GOES_AFTER: Partial<Record<WorkKind, readonly WorkKind[]>> = {
 
 export const bookingIdOf = (work: Work) => ('bookingId' in work ? work.bookingId : null)
 
+/** Such work has no draft to go back to, as the new car starts afresh. */
+export const isForAnotherCar = ({ refusal }: QueuedWork) => refusal?.code === 'car_changed'
+
 /** Every photo that the work needs, now or for what follows from it. */
 export const slotsOf = (work: Work) => {
   if (work.kind === 'help') {
@@ -113,8 +116,7 @@ export const unsentFor = (queue: readonly QueuedWork[], booking: Pick<Booking, '
 /** How many Ends the server will have seen undone once the queue is sent. */
 export const returnsUndoneAfter = (queue: readonly QueuedWork[], booking: Pick<Booking, 'id' | 'returnsUndone'>) =>
   Math.max(
-    // Missing from a booking that release 0.1.0 saved on the phone.
-    booking.returnsUndone ?? 0,
+    booking.returnsUndone,
     ...queue.flatMap((work) =>
       work.kind === 'resumeRental' && work.bookingId === booking.id && !work.refusal ? work.returnsUndone + 1 : [],
     ),

@@ -10,7 +10,7 @@ import { useQueuedWork } from '@/hooks/useUnsent'
 import { t } from '@/lang/i18n'
 import { closeUpSlots } from '@/services/inspectionDraft'
 import { photoQueue } from '@/services/photoQueue'
-import { bookingIdOf, type QueuedWork, type WorkKind } from '@/services/work'
+import { bookingIdOf, isForAnotherCar, type QueuedWork, type WorkKind } from '@/services/work'
 import { workQueue } from '@/services/workQueue'
 
 type ShownWork = QueuedWork<Exclude<WorkKind, 'signOut'>>
@@ -80,7 +80,8 @@ interface UnsentWorkProps {
 const UnsentWork = ({ bookingId, except = [] }: UnsentWorkProps) =>
   useQueuedWork()
     .filter((work) => work.kind !== 'signOut')
-    .filter((work) => !except.includes(work.kind) && (!bookingId || bookingIdOf(work) === bookingId))
+    .filter((work) => !except.includes(work.kind) || isForAnotherCar(work))
+    .filter((work) => !bookingId || bookingIdOf(work) === bookingId)
     .map((work) =>
       work.refusal ? (
         <Refused key={work.id} work={work} reason={work.refusal.message} />

@@ -15,7 +15,7 @@ import {
   type StepName,
 } from '@/services/inspectionDraft'
 import { photoQueue } from '@/services/photoQueue'
-import { unsentFor, type QueuedWork } from '@/services/work'
+import { isForAnotherCar, unsentFor, type QueuedWork } from '@/services/work'
 import { workQueue } from '@/services/workQueue'
 import { toTypedReadings } from '@/utils/readings'
 import { freshReadings } from './carFigures'
@@ -48,7 +48,7 @@ export const useGuide = (booking: Booking, phase: InspectionPhase) => {
 
   // Refused work becomes a draft again, which shows the reason until the renter goes on.
   useEffect(() => {
-    if (draft && work?.refusal) {
+    if (draft && work?.refusal && !isForAnotherCar(work)) {
       const { step, unusable } = remedyFor(work, work.refusal)
       save({ ...draft, ...(work.draftName === name && { step, reopened: true }), refusal: work.refusal.message })
       void photoQueue.remove(unusable)
