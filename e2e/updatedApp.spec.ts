@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
-import { releasedCache } from '../mobile/__tests__/support/releasedCache'
 import { inProject } from '../scripts/steps.js'
 import { button } from './screens/account'
 import { openTab, visibleText } from './screens/office'
+import { releasedCache } from './support/releasedCache'
 import { expect, openApp, test } from './support/test'
 
 test('an app that is updated mid-rental opens what the first release saved, with no signal', async ({ page }) => {
@@ -25,7 +25,6 @@ test('an app that is updated mid-rental opens what the first release saved, with
   for (const index of [0, 1]) {
     await cards.nth(index).click()
     await expect(button(page, 'Back')).toBeVisible()
-    await page.screenshot({ path: `/tmp/writes_${index + 1}.png` })
     await expect(page.locator('body')).not.toContainText(/stopped working|NaN|undefined|Invalid date/)
     await button(page, 'Back').click()
   }

@@ -3,7 +3,7 @@ import { adminApi, api } from '@rental/contract'
 import { openCache, queryClient, wipeCache } from '@/services/queryClient'
 import { readSavedAnswers } from '@/services/savedAnswers'
 import released from '../../backend/__tests__/released/0.1.0.json'
-import { releasedCache } from './support/releasedCache'
+import { releasedCache } from '../../e2e/support/releasedCache'
 
 const saved = (...queryKey) => queryClient.getQueriesData({ queryKey }).map(([, data]) => data)
 const asPage = (items) => ({ items, next: null })
