@@ -1,4 +1,5 @@
 import fc from 'fast-check'
+import { STARTER_RELAY } from './support/fakeTraccar'
 import { standing } from './support/money'
 import { addRental } from './support/rentals'
 import { useTraccar } from './support/traccarBackend'
@@ -12,6 +13,7 @@ const STEPS = {
   lock: (rental) => rental.send('lock'),
   cancel: (rental) => rental.cancel(),
   checkOut: async (rental) => (await rental.end()).status === 200 && rental.inspect('check_out'),
+  report: (_rental, tracker) => link.fake.report(tracker),
   secondsPass: (rental) => rental.wait(25),
   anHourPasses: (rental) => rental.wait(3600),
   stall: (_rental, tracker) => Object.assign(tracker, { stalled: true }),
@@ -28,7 +30,8 @@ const step = fc.constantFrom(...Object.keys(STEPS), 'unlock', 'unlock', 'unlock'
 
 test('whatever a tracker does, by its own record the car ends locked and only a renter who got in pays for the rental', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 14 }), async (steps) => {
+    fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 14 }), fc.boolean(), async (steps, starterBlock) => {
+      await link.useCommands({ ...link.fake.options.commands, ...(starterBlock && STARTER_RELAY) })
       await world.setClock(NOW)
       const before = standing(world)
       const rental = await addRental(world)
@@ -38,6 +41,9 @@ test('whatever a tracker does, by its own record the car ends locked and only a 
         await link.fake.settled()
       }
       await rental.atStart()
+      await link.fake.report(tracker)
+      await link.fake.settled()
+      expect(tracker.starterBlocked).toBe(starterBlock)
       await rental.checkIn()
       for (const name of steps) {
         await STEPS[name](rental, tracker)
@@ -50,6 +56,7 @@ test('whatever a tracker does, by its own record the car ends locked and only a 
         await pass(seconds)
       }
       if ((await rental.read()).status === 'active') {
+        expect(tracker.starterBlocked).toBe(false)
         await STEPS.checkOut(rental)
         await rental.operate('lock')
       }

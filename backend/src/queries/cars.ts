@@ -85,9 +85,11 @@ export const listFreeCars = prepared('free_cars', (db, search: Placeholders<Stat
 const nextFreeAt = (search: Placeholders<StationSearch>) =>
   sql`case when not ${carMissing(search)} then (
     select gap.end_at from ${slots} gap
-    where gap.car_id = ${cars}.id and gap.end_at > ${search.startAt} and not exists (
+    where gap.car_id = ${cars}.id and gap.end_at > ${search.startAt}
+      and (gap.booking_id = ${search.changing}) is not true and not exists (
       select from ${slots} later
       where later.car_id = gap.car_id and later.end_at > gap.end_at
+        and (later.booking_id = ${search.changing}) is not true
         and later.start_at < gap.end_at + (${search.endAt}::timestamptz - ${search.startAt}::timestamptz)
     ) order by gap.end_at limit 1
   ) end`.mapWith(slots.endAt)

@@ -1,4 +1,3 @@
-import { isSilent } from '@rental/rules'
 import type { BookingRow } from '../../models/bookings'
 import type { CarRow } from '../../models/cars'
 import type { CommandRow } from '../../models/commands'
@@ -23,6 +22,3 @@ export const carStateForUpdate = async (tx: Transaction, carId: string): Promise
     commandInFlight: await findCommandInFlight(tx, carId),
   }
 }
-
-/** A silent car may have been driven since it gave its figure. */
-export const reportedOdometer = (car: CarRow, now: Date) => (isSilent(car.reportedAt, now) ? null : car.odometer)

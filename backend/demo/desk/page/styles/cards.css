@@ -109,8 +109,10 @@
   justify-items: start;
   gap: 4px;
 }
-details > .actions {
-  margin-top: 10px;
+.switches > button[role='switch'] {
+  justify-content: space-between;
+  width: 100%;
+  margin: 0;
 }
 summary {
   padding: 8px 0;
