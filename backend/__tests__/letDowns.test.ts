@@ -1,3 +1,4 @@
+import { applyDeadlinesTo } from '../src/services/rentals/deadlines'
 import { addCar, addStation, addUser, book, positionNear, tryToBook } from './support/fixtures'
 import { keyed, moved, standing } from './support/money'
 import { addRental, alertKinds } from './support/rentals'
@@ -226,6 +227,12 @@ describe('another car', () => {
     const extension = { endAt: minutesOn(5 * DAY), expectedTotal: 58_140 }
     expect((await world.post(`${rental.path}/extend`, rental.renter, extension, keyed())).body.kmAllowed).toBe(550)
     expect((await rental.finish()).finalTotal).toBe(58_140)
+  })
+
+  test('taken just after a sweep listed the booking is no failure of that sweep', async () => {
+    await withdraw()
+    await take(await addCar(world, fleet.station))
+    expect(await applyDeadlinesTo(world.deps, rental.booking)).toBe(false)
   })
 
   test('is never the one that failed to open', async () => {

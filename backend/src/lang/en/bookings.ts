@@ -15,6 +15,7 @@ export const texts = {
   lateTooOften: 'The start has been moved by an hour twice already. Change the booking to the times that you need.',
   cannotReplace: 'Another car at the same price is offered only while your own cannot serve this booking.',
   onlyConfirmedMoves: 'Only a booking that has not begun can be moved.',
+  justMoved: 'This booking has just been given another car, so nothing was done. Look at it and try again.',
   chooseAnotherCar: 'Choose another car.',
   notRefunded: 'Not refunded after a late change',
   noShow: 'The car was not picked up in time. You paid %{paid}: the fee is %{fee}, and %{refund} is refunded.',

@@ -5,7 +5,7 @@ import { getStation } from '../../queries/stations'
 import { tellCarNews } from '../bookings/carNews'
 import { closeBooking } from '../bookings/closing'
 import type { Dependencies, Transaction } from '../dependencies'
-import { bookingAtCar, hasOwnCommandInFlight, rentalForUpdate, type Rental } from './rental'
+import { bookingAtCar, findRentalForUpdate, hasOwnCommandInFlight, type Rental } from './rental'
 
 /** For a renter who is asking for the car. One who is turned away through our fault stays excused. */
 const noteTurnedAway = async (tx: Transaction, rental: Rental) => {
@@ -53,6 +53,6 @@ export const applyDeadlines = async (tx: Transaction, rental: Omit<Rental, 'stat
  */
 export const applyDeadlinesTo = (deps: Dependencies, ref: BookingRef, options?: { renterPresent: boolean }) =>
   deps.transaction(async (tx) => {
-    const rental = await rentalForUpdate(tx, ref)
-    return (await bringUpToDate(tx, rental, options)) !== rental.booking
+    const rental = await findRentalForUpdate(tx, ref)
+    return rental !== null && (await bringUpToDate(tx, rental, options)) !== rental.booking
   })

@@ -1,4 +1,5 @@
 import { standingWithCar } from '@rental/rules'
+import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import type { StationRow } from '../../models/stations'
 import { bookingWithStationForUpdate, type BookingRef } from '../../queries/bookings'
@@ -14,15 +15,23 @@ export interface Rental extends CarState {
   station: StationRow
 }
 
-/** Refuses if the booking has been moved to another car since `ref` was read. */
-export const rentalForUpdate = async (tx: Transaction, ref: BookingRef): Promise<Rental> => {
+/** Null if the booking has been moved to another car since `ref` was read. */
+export const findRentalForUpdate = async (tx: Transaction, ref: BookingRef): Promise<Rental | null> => {
   // The job that fails timed-out commands may not have run yet, and no rule should wait for it.
   const state = await failTimedOutCommand(tx, await carStateForUpdate(tx, ref.carId))
   const { booking, station } = await bookingWithStationForUpdate(tx, ref.id)
   if (booking.carId !== ref.carId) {
-    throw conflict('wrong_state')
+    return null
   }
   return { ...state, booking, station: station ?? (await getStation(tx, booking.stationId)) }
+}
+
+export const rentalForUpdate = async (tx: Transaction, ref: BookingRef) => {
+  const rental = await findRentalForUpdate(tx, ref)
+  if (!rental) {
+    throw conflict('wrong_state', { message: t('bookings.justMoved') })
+  }
+  return rental
 }
 
 /** The booking as the rules take it: with whether its car is back and can serve it, and any excuse that this gives. */
