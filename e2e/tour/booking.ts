@@ -34,7 +34,7 @@ export const booking = async ({ page, checkScreen, offline, openThroughFailures 
   await button(page, 'Cancel booking').click()
   await checkScreen('BookingDetail', 'cancelling', 'Cancel this booking?')
   await button(page, 'Keep booking').click()
-  await button(page, 'Change booking').click()
+  await entry(page, 'Change booking').click()
   await checkScreen('Station', 'changing', 'Keep Toyota Axio')
   await button(page, 'Keep Toyota Axio').click()
   await pickOptions(page, { extras: ['50 km pack'] })

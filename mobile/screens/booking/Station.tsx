@@ -51,7 +51,7 @@ const StationCars = ({ navigation, route, booking }: ScreenProps<'Station'> & { 
   useTitle(station?.name ?? t('booking.station.title'))
 
   const checking = cars.isPlaceholderData
-  const unknown = Boolean(offlineReason) && (checking || !cars.data)
+  const unknown = Boolean(offlineReason) && checking
   const shown = !problem && !unknown && options.data && cars.data
   const bookedCarId = booking?.carId
   const listed = useMemo(() => {
