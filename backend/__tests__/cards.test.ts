@@ -118,7 +118,8 @@ test('the consent to store a card is recorded, exported, and deleted with the ac
     card: { brand: 'Visa', last4: '4242', expiry: '12/35' },
     termsVersion: currentPage(world.deps, 'terms').version,
   }
-  expect(await world.db.select().from(cardConsents)).toMatchObject([{ ...consent, givenAt: NOW }])
+  const { body: exported } = await world.get('/me/export', shop.renter)
+  expect(exported.cardConsents).toEqual([{ ...consent, givenAt: NOW.toISOString() }])
 
   await world.post(`/bookings/${booking.id}/cancel`, shop.renter)
   expect([(await world.delete('/me', shop.renter)).status, await world.db.$count(cardConsents)]).toEqual([204, 0])

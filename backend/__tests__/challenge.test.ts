@@ -38,6 +38,14 @@ test('the page can be framed but cannot reach our origin, and nothing moves befo
   expect([await moved(world), (await world.get('/bookings', shop.renter)).body.items]).toEqual([[], []])
 })
 
+test("in the phone's web view the page keeps its origin, and its frames their cookies", async () => {
+  const { headers } = await request(await challenge())
+    .get('')
+    .set('X-Bank-View', '1')
+    .expect(200)
+  expect([headers['content-security-policy'], headers['referrer-policy']]).toEqual([undefined, 'strict-origin'])
+})
+
 test('passing books once, however often it is posted, and saves the card', async () => {
   const url = await challenge()
   const pages = await Promise.all([answer(url, true), request(url).post('').type('form').send('pass=true')])

@@ -239,6 +239,35 @@ describe('the processor', () => {
     expect(standing(world).paid).toBe(2280)
   })
 
+  test.each([
+    ['then acts on the first call: it is paid once', true, 0],
+    ['never gets the first call: it becomes a balance', false, 18_400],
+  ])('turns a repeated charge away unrecorded, and %s', async (_what, firstArrives, balanceDue) => {
+    const booking = await book(world, shop.renter, shop.order())
+    await driveOff(world, booking)
+    const { send } = world.deps.processor
+    const charges = []
+    world.deps.processor.inFlightMs = 60_000
+    jest.spyOn(world.deps.processor, 'send').mockImplementation(async (instruction) => {
+      if (instruction.kind !== 'charge') {
+        return send(instruction)
+      }
+      return charges.push(instruction) === 1
+        ? Promise.reject(new Error('timed out'))
+        : { result: 'declined', message: 'Invalid' }
+    })
+    await handBack(world, booking, { at: booking.endAt, km: 1450 })
+    await letPass(world, 1)
+    expect([charges.length, (await bookingRow(world, booking)).balanceDue]).toEqual([2, 0])
+
+    await (firstArrives && send(charges[0]))
+    await letPass(world, 61)
+    expect([standing(world).paid, (await bookingRow(world, booking)).balanceDue]).toEqual([
+      102_030 - balanceDue,
+      balanceDue,
+    ])
+  })
+
   test('approves a charge long after it was given up: staff are told', async () => {
     const real = world.deps.processor.send
     jest.spyOn(world.deps.processor, 'send').mockImplementationOnce(async (instruction) => {

@@ -1,6 +1,6 @@
 import { addMs, attemptLapsed, isBefore, SECOND_MS } from '@rental/rules'
 import type { Intent } from '../../models/attempts'
-import { lacksCard, type Instruction, type TransientData } from '../../payment/processor'
+import { lacksCard, type Instruction, type Outcome, type TransientData } from '../../payment/processor'
 import { findAttempt } from '../../queries/attempts'
 import { NO_LEASE, type Movement } from '../../queries/unsettled'
 import { describeError } from '../../utils/log'
@@ -16,6 +16,8 @@ const AWAIT_CARD_MS = 30 * SECOND_MS
 
 const givesBack = ({ kind }: Instruction) => kind === 'refund' || kind === 'release'
 
+const asOutcome = (known: Outcome | 'stranded') => (known === 'stranded' ? ABANDONED : known)
+
 /** A step is sent again only while its renter is still waiting for it. */
 const isStillWanted = async (deps: Dependencies, { attemptId, instruction }: Movement) => {
   if (!attemptId || givesBack(instruction)) {
@@ -29,6 +31,19 @@ const isStillWanted = async (deps: Dependencies, { attemptId, instruction }: Mov
 const waitsUntil = ({ clock }: Dependencies, { sentAt }: Movement, ms: number) =>
   sentAt && isBefore(clock.steady(), addMs(sentAt, ms)) ? addMs(sentAt, ms) : null
 
+/**
+ * For a repeat that was refused while an earlier call may still be on its way. A refusal that left no record has not
+ * used up the id, so that call could yet take the money.
+ */
+const confirmRefusal = async (deps: Dependencies, movement: Movement) => {
+  const known = await deps.processor.lookUp(movement.instruction)
+  if (known !== 'absent') {
+    return asOutcome(known)
+  }
+  await retryAt(deps, movement, addMs(deps.clock.steady(), deps.processor.inFlightMs))
+  return null
+}
+
 /** For a movement that may have been sent before. Null when there is nothing to record yet. */
 const lookUpOrResend = async (deps: Dependencies, movement: Movement) => {
   const { processor } = deps
@@ -38,7 +53,7 @@ const lookUpOrResend = async (deps: Dependencies, movement: Movement) => {
   const inDoubtUntil = waitsUntil(deps, movement, unsent ? AWAIT_CARD_MS : processor.inFlightMs)
   const known = unsent ? 'absent' : await processor.lookUp(instruction)
   if (known !== 'absent') {
-    return known === 'stranded' ? ABANDONED : known
+    return asOutcome(known)
   }
   const wanted = !unsent && (await isStillWanted(deps, movement))
   const safeToRepeat = !instruction.original && !instruction.challengeReference
@@ -49,7 +64,8 @@ const lookUpOrResend = async (deps: Dependencies, movement: Movement) => {
   if (!wanted) {
     return ABANDONED
   }
-  return (await markSentAgain(deps, movement)) ? processor.send(instruction) : null
+  const answer = (await markSentAgain(deps, movement)) ? await processor.send(instruction) : null
+  return inDoubtUntil && answer?.result === 'declined' ? confirmRefusal(deps, movement) : answer
 }
 
 /** Null when the outcome is not known yet. The movement then falls due again. */

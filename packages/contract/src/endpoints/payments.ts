@@ -33,6 +33,9 @@ export const cardForm = z.object({
   name: line(45).min(2, t('card.name')),
 })
 
+/** Sent with a `challengeUrl` by the phone's web view, which shares no storage with the web app. */
+export const BANK_VIEW_HEADER = 'X-Bank-View'
+
 /** Each step of a payment can be challenged, and each challenge has its own address. */
 const challenge = z.object({ challengeUrl: z.string() })
 
