@@ -1,18 +1,30 @@
 import { api } from '@rental/contract'
-import { addMs, HOUR_MS, isOpen, MINUTE_MS, type Instant } from '@rental/rules'
+import { addMs, HOUR_MS, isOpen, MINUTE_MS, type Period } from '@rental/rules'
 import { Refused, retryUntilAnswered } from './network'
 import { pay, type PaymentCase } from './paying'
-import type { BookingRecord, Renter } from './simulation'
+import { carOf, type BookingRecord, type Renter, type Sale } from './simulation'
 
 /**
- * Swallows a refusal by a rule, or of a start that a clock jump has made too soon.
+ * Swallows a refusal by a rule, or of a time that a clock jump has made too soon.
  * Any other refusal is a bug in the run or the server.
  */
 export const nullIfRefused = (error: unknown) =>
-  error instanceof Refused && (error.status === 409 || error.body.fields?.startAt) ? null : Promise.reject(error)
+  error instanceof Refused && (error.status === 409 || error.body.fields?.startAt || error.body.fields?.endAt)
+    ? null
+    : Promise.reject(error)
 
 export const refreshBooking = async ({ call }: Renter, record: BookingRecord) =>
   (record.lastSeen = await retryUntilAnswered(() => call(api.booking, { params: { id: record.id } })))
+
+/** For what the renter has just been told. */
+export const saleOf = (
+  { simulation }: Renter,
+  kind: Sale['kind'],
+  { carId, startAt, endAt }: Period & { carId: string },
+): Sale => {
+  const { plate } = carOf(simulation, { carId })
+  return { kind, carId, plate, startAt, endAt, toldAt: simulation.clock.now(), unlockTaps: 0 }
+}
 
 const payBalance = async (renter: Renter) => {
   const { balanceDue } = await retryUntilAnswered(() => renter.call(api.me))
@@ -23,7 +35,7 @@ const payBalance = async (renter: Renter) => {
 }
 
 /** Most renters take a car from the list of free ones. Some go by a list that they loaded long ago. */
-const chooseCar = async ({ simulation, random, call }: Renter, query: { startAt: string; endAt: string }) => {
+export const chooseCar = async ({ simulation, random, call }: Renter, query: { startAt: string; endAt: string }) => {
   const anyCar = random.pick([...simulation.cars.values()])
   if (!anyCar || random.oneIn(8)) {
     return anyCar
@@ -55,17 +67,9 @@ const tryToBook = async (renter: Renter, paymentCase: PaymentCase, leadMs: numbe
     }
     return null
   }
-  const sold = [{ ...period, toldAt: simulation.clock.now() }]
+  const sold = [saleOf(renter, 'booking', order)]
   const lastSeen = await retryUntilAnswered(() => call(api.booking, { params: { id: outcome.id } }))
-  const record: BookingRecord = {
-    id: outcome.id,
-    email,
-    carId: car.id,
-    sold,
-    agreedTotal: total,
-    unlockTaps: 0,
-    lastSeen,
-  }
+  const record: BookingRecord = { id: outcome.id, email, sold, agreedTotal: total, lastSeen }
   simulation.records.push(record)
   simulation.findings.count('bookings')
   simulation.findings.count('bookings with a 3-D Secure challenge', Number(paymentCase === 'challenged'))
@@ -76,6 +80,7 @@ const tryToBook = async (renter: Renter, paymentCase: PaymentCase, leadMs: numbe
 export const book = (...order: Parameters<typeof tryToBook>) => tryToBook(...order).catch(nullIfRefused)
 
 export const cancel = async (renter: Renter, record: BookingRecord) => {
+  record.cancelAskedAt = renter.simulation.clock.now()
   const cancelled = await retryUntilAnswered(() =>
     renter.call(api.cancel, { params: { id: record.id }, body: {} }),
   ).catch(nullIfRefused)
@@ -86,7 +91,7 @@ export const cancel = async (renter: Renter, record: BookingRecord) => {
 export const extend = async (renter: Renter, record: BookingRecord, paymentCase: PaymentCase) => {
   const { simulation, random, call } = renter
   const params = { id: record.id }
-  const startAt: Instant = record.lastSeen.endAt
+  const { carId, endAt: startAt } = record.lastSeen
   const endAt = addMs(startAt, random.between(30 * MINUTE_MS, HOUR_MS)).toISOString()
   const quote = await retryUntilAnswered(() => call(api.extensionQuote, { params, body: { endAt } })).catch(
     nullIfRefused,
@@ -98,7 +103,7 @@ export const extend = async (renter: Renter, record: BookingRecord, paymentCase:
     call(api.extend, { params, key, body: { ...payWith, endAt, expectedTotal: quote.total } }),
   )
   if (paid) {
-    record.sold.push({ startAt, endAt, toldAt: simulation.clock.now() })
+    record.sold.push(saleOf(renter, 'extension', { carId, startAt, endAt }))
     record.agreedTotal = quote.total
     simulation.findings.count('extensions')
     await refreshBooking(renter, record)
@@ -110,6 +115,9 @@ export const approveDeposit = async (renter: Renter, { id }: BookingRecord) => {
     renter.call(api.approveDeposit, { params: { id }, key, body }),
   )
   renter.simulation.findings.count('deposits approved in the app', Number(paid))
+  if (!paid) {
+    await renter.simulation.clock.nextJump()
+  }
 }
 
 export const awaitClosing = async (renter: Renter, record: BookingRecord) => {

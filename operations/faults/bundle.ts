@@ -10,7 +10,7 @@ const CLOCK = 'backend/src/gateways/clock.ts'
 const patchSources = (without: GuardName[]): Plugin => ({
   name: 'fault run',
   setup: (build) =>
-    build.onLoad({ filter: /backend\/src\/.*\.ts$/ }, async ({ path }) => {
+    build.onLoad({ filter: /(backend|rules)\/src\/.*\.ts$/ }, async ({ path }) => {
       const file = relative(inProject('.'), path)
       const source = await readFile(file === CLOCK ? inProject('operations/faults/serverClock.ts') : path, 'utf8')
       return { contents: withoutGuards(without, file, source), loader: 'ts' }

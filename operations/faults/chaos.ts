@@ -1,10 +1,10 @@
-import { COMMAND_MS, SECOND_MS } from '@rental/rules'
+import { COMMAND_MS, HOUR_MS, msBetween, SECOND_MS } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { ScratchPostgres } from '../scratchPostgres'
 import { seededRandom, type Random } from './random'
 import type { Servers } from './servers'
 import type { Harness } from './simulation'
-import type { DoorEvent, Tracker } from './testSupport'
+import type { CarEvent, Tracker } from './testSupport'
 
 export const PROCESSOR_TIMEOUT_SECONDS = 3
 
@@ -19,13 +19,15 @@ const REPLY_COUNTS = { prompt: 1, late: 1, twice: 2, never: 0, offline: 1 }
 const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
 const BOOKINGS_BETWEEN_CRASHES = 40
+// In business time. The cycle does not divide a day, so deferred and renewed holds meet both kinds of account.
+const DEMANDS_3DS = { forMs: 5 * HOUR_MS, everyMs: 15 * HOUR_MS }
 
 const seconds = (random: Random, least: number, most: number) =>
   sleep(random.between(least * SECOND_MS, most * SECOND_MS))
 
 /** Picks a fault, or none, for each command that reaches Traccar. Returns the commands that each car was sent. */
 const injectCarFaults = ({ fakes, clock, findings }: Harness, random: Random, stopped: AbortSignal) => {
-  const received = new Map<Tracker, DoorEvent[]>()
+  const received = new Map<Tracker, CarEvent[]>()
   const busyUntil = new Map<Tracker, number>()
   const nextAnswer = random.deck(CAR_ANSWERS)
   const names = {
@@ -54,6 +56,7 @@ const injectCarFaults = ({ fakes, clock, findings }: Harness, random: Random, st
 /** Machine, mail and processor faults are injected in parallel, so that they also overlap. */
 export const startChaos = (harness: Harness, servers: Servers, postgres: ScratchPostgres, seed: number) => {
   const {
+    clock,
     findings,
     fakes: { bank, smtp },
   } = harness
@@ -108,7 +111,7 @@ export const startChaos = (harness: Harness, servers: Servers, postgres: Scratch
 
   // A look-up can come long after the fault that caused it, so some are lost throughout the run.
   bank.switches.loseLookUps = 0.3
-  const usual = { ...bank.switches }
+  const { demand3ds: _switchedBelow, ...usual } = bank.switches
   const lossy = { loseCalls: 0.2, loseAnswers: 0.2 }
   const processorFaults = {
     cut: [lossy, 3],
@@ -123,11 +126,19 @@ export const startChaos = (harness: Harness, servers: Servers, postgres: Scratch
     Object.assign(bank.switches, usual)
   })
 
+  const switchAccountKinds = async () => {
+    const began = clock.now()
+    while (!stopped.signal.aborted) {
+      bank.switches.demand3ds = msBetween(began, clock.now()) % DEMANDS_3DS.everyMs < DEMANDS_3DS.forMs
+      await sleep(100)
+    }
+  }
+
   return {
     outages,
     commandsReceived: injectCarFaults(harness, seededRandom(`${seed} cars`), stopped.signal),
     /** Rejects if a fault could not be undone. */
-    running: Promise.all([machines, mail, processor]),
+    running: Promise.all([machines, mail, processor, switchAccountKinds()]),
     stop: () => stopped.abort(),
   }
 }

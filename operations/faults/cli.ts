@@ -60,9 +60,8 @@ const interrupted = new Promise<never>((_resolve, reject) => {
 interrupted.catch(() => undefined)
 
 const findings = createFindings()
-let cutShort = false
-process.on('SIGUSR2', () => (cutShort = true))
-const enough = () => cutShort || findings.counts.bookings >= options.rentals
+const cutShort = new AbortController()
+process.on('SIGUSR2', () => cutShort.abort())
 
 const cleanUps: (() => Promise<unknown>)[] = []
 try {
@@ -81,7 +80,7 @@ try {
   const parts = await setUp(setup, options.seed)
   cleanUps.push(() => writeFile(join(folder, 'servers.log'), parts.servers.lines().join('\n')), parts.servers.stop)
   setInterval(() => console.log(`${elapsed()}: ${formatNumber(findings.counts.bookings)} bookings`), 30 * SECOND_MS)
-  await Promise.race([run(setup, parts, options.seed, enough), interrupted])
+  await Promise.race([run(setup, parts, options.seed, options.rentals, cutShort.signal), interrupted])
   process.exitCode = report(findings) ? 0 : 1
 } catch (error) {
   console.error(error)

@@ -34,6 +34,28 @@ export const GUARDS = {
     text: '!owed || commandInFlight',
     replacement: 'true',
   },
+  // A car in maintenance counts as fit for the bookings that it already has.
+  withdrawn: {
+    file: 'packages/rules/src/carService.ts',
+    text: 'car.inMaintenance ||',
+    replacement: '',
+  },
+  // One fix outside the station voids a return.
+  'stray-fix': {
+    file: 'packages/rules/src/carReports.ts',
+    text: 'isOutside(station, lastPosition(car)) && wasOutsideBefore(car, station)',
+    replacement: 'isOutside(station, lastPosition(car))',
+  },
+  'block-rented': {
+    file: 'packages/rules/src/starter.ts',
+    text: 'use.rented ||',
+    replacement: '',
+  },
+  'block-moving': {
+    file: 'packages/rules/src/starter.ts',
+    text: '&& !car.motion && !car.speedKmh',
+    replacement: '',
+  },
 } satisfies Record<string, Guard>
 
 export type GuardName = keyof typeof GUARDS

@@ -1,5 +1,6 @@
 import { IDEMPOTENCY_HEADER, pathTo, type Endpoint, type OnWire, type Params, type RefusalBody } from '@rental/contract'
 import { SECOND_MS } from '@rental/rules'
+import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 import pLimit from 'p-limit'
 import { FormData, request, type Dispatcher } from 'undici'
@@ -40,6 +41,13 @@ export const retryUntilAnswered = async <Result>(tap: () => Promise<Result>): Pr
     }
     await sleep(TAP_AGAIN_MS)
   }
+}
+
+/** The same under one key, for a write that must be neither made twice nor left to arrive later. */
+export const writeOnce = <Result>(send: (key: string) => Promise<Result>) => {
+  const key = randomUUID()
+  const isRunning = (error: unknown) => error instanceof Refused && error.body.code === 'in_progress'
+  return retryUntilAnswered(() => send(key).catch((error) => Promise.reject(isRunning(error) ? new NoAnswer() : error)))
 }
 
 /** Repeats a query of the run's own until the database is back. */

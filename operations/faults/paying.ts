@@ -22,11 +22,13 @@ export const PAYMENT_CASES = {
   challenged: 8,
   wrongPassword: 1,
   walksAway: 1,
+  walksAwayFromDeposit: 1,
   finishesTooLate: 1,
   failsAuthentication: 1,
   declined: 1,
   hostTrouble: 1,
   partlyApproved: 1,
+  takenInDoubt: 1,
 }
 
 export type PaymentCase = keyof typeof PAYMENT_CASES
@@ -53,7 +55,8 @@ type Outcome = { paid: true; id: string } | { paid: false; refusal: RefusalBody 
 type Progress = Outcome | { challengeUrl: string } | null
 
 const answerChallenge = async ({ simulation: { clock, network } }: Renter, paymentCase: PaymentCase, url: string) => {
-  if (paymentCase === 'walksAway') {
+  const isSecondStep = url.endsWith('/1')
+  if (paymentCase === 'walksAway' || (paymentCase === 'walksAwayFromDeposit' && isSecondStep)) {
     return clock.nextJump()
   }
   const page = await retryUntilAnswered(() => network.browser.open(url))
@@ -102,7 +105,8 @@ const progressAfterError = (error: unknown): Progress | Promise<null> => {
   if (!(error instanceof Refused)) {
     return nullIfNoAnswer(error)
   }
-  return error.body.code === 'in_progress' ? null : { paid: false, refusal: error.body }
+  const stillRunning = error.body.code === 'in_progress' && !('otherPayment' in error.body)
+  return stillRunning ? null : { paid: false, refusal: error.body }
 }
 
 /** Pays as the app does: it sends one request, and if the answer is lost it polls until the server has an outcome. */

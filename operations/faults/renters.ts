@@ -1,15 +1,21 @@
-import { addMs, DAY_MS, MINUTE_MS, NO_SHOW_MS } from '@rental/rules'
+import { addMs, DAY_MS, MINUTE_MS, NO_SHOW_MS, RUNNING_LATE_MS } from '@rental/rules'
 import { awaitClosing, book, cancel } from './booking'
-import { drive } from './driving'
+import { change, runLate } from './changing'
+import { drive, TRACKER_CASES } from './driving'
 import { PAYMENT_CASES, usesSavedCard } from './paying'
 import { seededRandom } from './random'
 import { getValidated, type BookingRecord, type Person, type Renter, type Simulation } from './simulation'
+import { REACTIONS, withdrawCar } from './withdrawing'
 
 /** The shortest that the server allows, so that deposits are deferred and renewed within a few days. */
 export const HOLD_DAYS = 3
 
 const PLANS = {
-  drive: 24,
+  drive: 17,
+  changeEarly: 4,
+  changeLate: 2,
+  runLate: 2,
+  carWithdrawn: 4,
   driveAndExtend: 7,
   cancelEarly: 3,
   cancelLate: 3,
@@ -28,9 +34,11 @@ const timesFor = ({ random }: Renter, plan: Plan) => {
   const minutes = (least: number, most: number) => random.between(least, most) * MINUTE_MS
   const leadMs =
     minutes(20, 40) +
-    (plan === 'cancelEarly' ? minutes(90, 120) : 0) +
+    (plan === 'cancelEarly' || plan === 'changeEarly' ? minutes(90, 120) : 0) +
     (plan === 'bookFarAhead' ? (HOLD_DAYS - 1) * DAY_MS : 0)
-  return [leadMs, minutes(45, 90) + (plan === 'driveForDays' ? HOLD_DAYS * DAY_MS : 0)] as const
+  const lengthMs =
+    minutes(45, 90) + (plan === 'runLate' ? RUNNING_LATE_MS : 0) + (plan === 'driveForDays' ? HOLD_DAYS * DAY_MS : 0)
+  return [leadMs, lengthMs] as const
 }
 
 /** Returns a round: every renter keeps booking while `shouldContinue` is true, and sees each booking to its close. */
@@ -39,6 +47,8 @@ export const createRounds = (simulation: Simulation, people: Person[], seed: num
   const planRandom = seededRandom(`${seed} plans`)
   const nextPlan = planRandom.deck(PLANS)
   const nextPaymentCase = planRandom.deck(PAYMENT_CASES)
+  const nextTrackerCase = planRandom.deck(TRACKER_CASES)
+  const nextReaction = planRandom.deck(REACTIONS)
   const longBookings = new Set<Promise<void>>()
   const renters = people.map((person) => ({ ...person, simulation, random: seededRandom(`${seed} ${person.email}`) }))
   const validated = new Set<Renter>()
@@ -50,12 +60,20 @@ export const createRounds = (simulation: Simulation, people: Person[], seed: num
       .catch((error: Error) => findings.violate('no unexplained error', `a renter could not go on: ${error.stack}`))
 
   const followPlan = async (renter: Renter, record: BookingRecord, plan: Plan) => {
+    if (plan === 'changeEarly' || plan === 'changeLate') {
+      await change(renter, record, nextPaymentCase())
+    } else if (plan === 'runLate') {
+      await runLate(renter, record)
+    } else if (plan === 'carWithdrawn') {
+      await withdrawCar(renter, record, nextReaction())
+    }
+
     if (plan === 'cancelEarly' || plan === 'cancelLate') {
       await cancel(renter, record)
     } else if (plan === 'noShow') {
       await clock.until(addMs(record.lastSeen.startAt, NO_SHOW_MS))
     } else {
-      await drive(renter, record, plan === 'driveAndExtend' ? nextPaymentCase() : null)
+      await drive(renter, record, nextTrackerCase(), plan === 'driveAndExtend' ? nextPaymentCase() : null)
     }
     await awaitClosing(renter, record)
   }

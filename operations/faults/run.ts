@@ -12,8 +12,9 @@ import { outbox } from '../../backend/src/models/outbox'
 import { createLog } from '../../backend/src/utils/log'
 import type { ScratchPostgres } from '../scratchPostgres'
 import { PROCESSOR_TIMEOUT_SECONDS, startChaos, type Chaos } from './chaos'
-import { checkDoors, checkOverlaps } from './checks/cars'
+import { checkDoors, checkOverlaps, checkStarter } from './checks/cars'
 import { checkErrors } from './checks/errors'
+import { checkFees } from './checks/fees'
 import { checkMail } from './checks/mail'
 import { checkMoney } from './checks/money'
 import { readStoredData, type StoredData } from './checks/storedData'
@@ -24,14 +25,14 @@ import { seededRandom } from './random'
 import { createRounds, HOLD_DAYS } from './renters'
 import { superviseServers, type Servers } from './servers'
 import { addPerson, createSimulation, type Person, type Simulation } from './simulation'
-import { runToEnd, startFakes } from './testSupport'
+import { runToEnd, STARTER_RELAY, startFakes } from './testSupport'
 
 const RENTERS = 200
 const STRAGGLERS = 15
 const STUCK_AFTER_MS = 4 * MINUTE_MS
 
 // Each further round deals every plan and payment case again. Only a path that is broken outlasts them all.
-const FURTHER_ROUNDS = 20
+const FURTHER_ROUNDS = 10
 const FURTHER_BOOKINGS = 100
 
 /** These come by the wall clock, so however fast the machine, a round goes on until each has happened. */
@@ -57,6 +58,10 @@ export const setUp = async ({ folder, command, postgres, findings }: RunSetup, s
     HOLD_DAYS: String(HOLD_DAYS),
     POWERTRANZ_TIMEOUT_SECONDS: String(PROCESSOR_TIMEOUT_SECONDS),
     REQUESTS_PER_MINUTE: '1000000',
+    STARTER_BLOCK_COMMAND: STARTER_RELAY.block.text,
+    STARTER_BLOCK_REPLY: STARTER_RELAY.block.reply.source,
+    STARTER_UNBLOCK_COMMAND: STARTER_RELAY.unblock.text,
+    STARTER_UNBLOCK_REPLY: STARTER_RELAY.unblock.reply.source,
   }
   const migration = await runToEnd([...command, 'migrate'], settings)
   if (migration.code !== 0) {
@@ -126,15 +131,20 @@ const checkInvariants = (
     records,
   )
   checkErrors(findings, chaos.outages, network.serverErrors, servers.lines())
-  for (const { id, tracker } of cars.values()) {
+  for (const { id, tracker, withdrawn, moving } of cars.values()) {
     const history = {
       id,
+      withdrawn,
+      moving,
       moves: tracker.moves,
+      starterMoves: tracker.starterMoves,
       received: chaos.commandsReceived.get(tracker) ?? [],
-      records: records.filter(({ carId }) => carId === id),
+      records: records.filter(({ sold }) => sold.some(({ carId }) => carId === id)),
     }
     checkOverlaps(findings, stored, history)
     checkDoors(findings, stored, history, clock.realMs)
+    checkStarter(findings, stored, history)
+    checkFees(findings, stored, history)
   }
   const { calls, answers, delays, lookUps } = fakes.bank.mishaps
   findings.count('processor calls lost before acting', calls)
@@ -148,7 +158,8 @@ export const run = async (
   { postgres, findings }: RunSetup,
   { servers, harness }: Awaited<ReturnType<typeof setUp>>,
   seed: number,
-  enough: () => boolean,
+  rentals: number,
+  cutShort: AbortSignal,
 ) => {
   await servers.allListening()
   const simulation = await createSimulation(harness)
@@ -157,24 +168,25 @@ export const run = async (
   )
 
   const chaos = startChaos(harness, servers, postgres, seed)
+  const fewerThan = (target: number) => !cutShort.aborted && findings.counts.bookings < target
   const faultsAwaited = () =>
     INFREQUENT_FAULTS.some((name) => findings.counts[name] === 0) ||
     Object.values(harness.fakes.bank.mishaps).includes(0)
   const playRound = createRounds(simulation, people, seed)
   const playUntilAllMet = async () => {
-    await playRound(() => !enough() || faultsAwaited())
+    await playRound(() => fewerThan(rentals) || faultsAwaited())
     for (let round = 0; round < FURTHER_ROUNDS && findings.violations.length === 0; round += 1) {
       // The checks do some of the counting. Their verdicts mean nothing while the servers still have work.
       const soFar = createFindings()
       const stored = await despiteOutage(() => readStoredData(harness.context.db))
       checkInvariants({ ...simulation, findings: soFar }, stored, people, servers, chaos)
       const unmet = unmetIn(findings, soFar)
-      if (unmet.length === 0) {
+      if (unmet.length === 0 || cutShort.aborted) {
         return
       }
       console.log(`Going on, to meet: ${unmet.join('; ')}`)
       const target = findings.counts.bookings + FURTHER_BOOKINGS
-      await playRound(() => findings.counts.bookings < target)
+      await playRound(() => fewerThan(target))
     }
   }
   const progress = () =>

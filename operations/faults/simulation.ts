@@ -1,5 +1,5 @@
 import { adminApi, api, type Booking } from '@rental/contract'
-import type { Instant, Point } from '@rental/rules'
+import type { Period, Point } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { FormData } from 'undici'
 import { uploads } from '../../backend/src/models/uploads'
@@ -39,16 +39,50 @@ export interface Person {
   call: ApiClient
 }
 
+/** One car and time that a renter was told was theirs. */
+export interface Sale extends Period {
+  kind: 'booking' | 'change' | 'replacement' | 'extension'
+  carId: string
+  plate: string
+  toldAt: Date
+  unlockTaps: number
+  /** A change or a replacement ended it, at some instant between these two. */
+  givenUp?: { askedAt: Date; toldAt: Date; checkedIn: boolean }
+}
+
 /** What a renter was told of one booking, and did with it. */
 export interface BookingRecord {
   id: string
   email: string
-  carId: string
-  /** The time that was sold at first, then that of each extension. */
-  sold: { startAt: Instant; endAt: Instant; toldAt: Date }[]
+  /** Oldest first. */
+  sold: Sale[]
   agreedTotal: number
-  unlockTaps: number
   lastSeen: Booking
+  cancelAskedAt?: Date
+  sawUnlockFail?: boolean
+  /** How far the car really went, and when the renter was first told that the rental had ended. */
+  returned?: { km: number; at: Date }
+  settledByStaff?: boolean
+}
+
+/** It has no `to` while it lasts. */
+export interface Spell {
+  from: Date
+  to?: Date
+}
+
+export interface SimulatedCar {
+  id: string
+  plate: string
+  stationId: string
+  bay: Point
+  tracker: Tracker
+  odometerLost?: boolean
+  /** Set from before the car is withdrawn until after it is back. */
+  spokenFor?: boolean
+  /** From when the server knew that it was in maintenance or towed away. */
+  withdrawn: Spell[]
+  moving: Spell[]
 }
 
 export interface Harness {
@@ -62,7 +96,7 @@ export interface Harness {
 
 export interface Simulation extends Harness {
   manager: Person
-  cars: Map<string, { id: string; stationId: string; tracker: Tracker }>
+  cars: Map<string, SimulatedCar>
   planIds: string[]
   records: BookingRecord[]
 }
@@ -70,6 +104,14 @@ export interface Simulation extends Harness {
 export interface Renter extends Person {
   simulation: Simulation
   random: Random
+}
+
+export const carOf = ({ cars }: Simulation, { carId }: { carId: string }) => {
+  const car = cars.get(carId)
+  if (!car) {
+    throw new Error(`No car has the id ${carId}`)
+  }
+  return car
 }
 
 /** Written straight to the database, since hashing 200 passwords would take longer than a short run's faults. */
@@ -109,9 +151,10 @@ export const createSimulation = async (harness: Harness): Promise<Simulation> =>
         }),
       ),
     )
-    added.forEach(({ id, deviceId }) =>
-      cars.set(id, { id, stationId, tracker: harness.fakes.traccar.addTracker(deviceId, place) }),
-    )
+    added.forEach(({ id, plate, deviceId }) => {
+      const tracker = harness.fakes.traccar.addTracker(deviceId, place)
+      cars.set(id, { id, plate, stationId, bay: place, tracker, withdrawn: [], moving: [] })
+    })
   }
   const plans = await Promise.all(
     PROTECTION_PLANS.map((body) => manager.call(adminApi.protectionPlans.create, { body })),

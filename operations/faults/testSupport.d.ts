@@ -1,13 +1,21 @@
-import type { LockAction, Point } from '@rental/rules'
+import type { LockAction, Point, StarterAction } from '@rental/rules'
 import type { ReceivedMail } from '../../backend/demo/inboxes/smtpInbox'
 
 export type Settings = Record<string, string>
 
 export const CHALLENGE_PASSWORD: string
 export const GATEWAY_CARDS: Record<
-  'frictionless' | 'challenged' | 'failsAuthentication' | 'declined' | 'hostTrouble' | 'partlyApproved',
+  | 'frictionless'
+  | 'challenged'
+  | 'failsAuthentication'
+  | 'declined'
+  | 'hostTrouble'
+  | 'partlyApproved'
+  | 'takenInDoubt',
   string
 >
+
+export const STARTER_RELAY: Record<StarterAction, { text: string; reply: RegExp }>
 
 export function visitBank(page: string, password: string): Promise<{ fields: Record<string, string> }>
 export function anyPhoto(): Promise<Buffer>
@@ -17,6 +25,7 @@ export interface BankEntry {
   kind: 'hold' | 'release' | 'charge' | 'refund'
   amount: number
   id: string
+  demanded3ds: boolean
 }
 
 interface Bank {
@@ -26,31 +35,39 @@ interface Bank {
     loseAnswers: number
     loseLookUps: number
     silent: boolean
+    demand3ds: boolean
     refuseTokenCharges: boolean
   }
   mishaps: Record<'calls' | 'answers' | 'lookUps' | 'delays', number>
   statement(): BankEntry[]
 }
 
-export interface DoorEvent {
-  action: LockAction
+export interface CarEvent {
+  action: LockAction | StarterAction
   at: Date
 }
 
-export interface Tracker {
+export interface Tracker extends Point {
   uniqueId: string
   online: boolean
   delayMs: number
   replies: number
   odometerM: number
-  moves: DoorEvent[]
+  ignition: boolean
+  speedKmh: number
+  towed: boolean
+  moves: CarEvent[]
+  starterMoves: CarEvent[]
 }
 
 interface Traccar {
   forwardTo: () => string | undefined
-  onCommand: (tracker: Tracker, action: LockAction) => void
+  onCommand: (tracker: Tracker, action: CarEvent['action']) => void
   addTracker(uniqueId: string, place: Point): Tracker
-  report(tracker: Tracker): Promise<number | null | undefined>
+  report(
+    tracker: Omit<Tracker, 'odometerM'> & { odometerM: number | null },
+    changes: { at: Date },
+  ): Promise<number | null | undefined>
   settled(): Promise<void>
 }
 

@@ -3,3 +3,4 @@ export { CHALLENGE_PASSWORD, GATEWAY_CARDS } from '../../backend/__tests__/suppo
 export { visitBank } from '../../backend/__tests__/support/powerTranzFake'
 export { anyPhoto } from '../../backend/__tests__/support/pictures'
 export { launch, runToEnd, startFakes } from '../__tests__/support/production'
+export { STARTER_RELAY } from '../../backend/__tests__/support/fakeTraccar'

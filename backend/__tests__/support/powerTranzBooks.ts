@@ -60,7 +60,7 @@ export const createBooks = (switches) => {
   /** Successes, oldest first, as GET /demo/payments gives them, each with the `id` of its hold or charge. */
   const statement = []
 
-  const note = (kind, amount, { id }) => statement.push({ kind, amount, id })
+  const note = (kind, amount, { id, demanded3ds }) => statement.push({ kind, amount, id, demanded3ds })
   const echo = (order) => ({
     TransactionType: TYPES[order.type],
     TransactionIdentifier: order.id,
@@ -143,6 +143,7 @@ export const createBooks = (switches) => {
         amount: body.TotalAmount,
         pan: cards.get(body.Source.Token),
         request: { ...body, Source: undefined },
+        demanded3ds: switches.demand3ds,
         code: 'SP4',
         captured: 0,
         credited: 0,

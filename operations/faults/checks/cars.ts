@@ -1,55 +1,28 @@
-import { checkInOpensAt, millis, SECOND_MS, type Instant } from '@rental/rules'
+import { checkInOpensAt, millis, SECOND_MS } from '@rental/rules'
 import type { JumpingClock } from '../clock'
 import type { Findings } from '../findings'
-import type { BookingRecord } from '../simulation'
-import type { DoorEvent } from '../testSupport'
+import { covers, drivesOf, overlap, salesOf, span, surrounds, type CarHistory } from './carHistory'
 import type { StoredData } from './storedData'
 
 // The server tries again a minute after a lock that was lost, for instance with the process that was sending it.
 const RELOCK_WITHIN_MS = 90 * SECOND_MS
-
-export interface CarHistory {
-  id: string
-  /** The commands that reached Traccar, and what the doors did. */
-  received: DoorEvent[]
-  moves: DoorEvent[]
-  records: BookingRecord[]
-}
-
-interface Span {
-  from: number
-  to: number
-}
-
-const span = (from: Instant, to: Instant | null | undefined): Span => ({
-  from: millis(from),
-  to: to ? millis(to) : Infinity,
-})
-const overlap = (one: Span, other: Span) => Math.max(one.from, other.from) < Math.min(one.to, other.to)
-const covers = ({ from, to }: Span, at: Instant) => from <= millis(at) && millis(at) <= to
 
 const pairsOf = <Item>(items: Item[]) =>
   items.flatMap((one, index) => items.slice(index + 1).map((other) => [one, other] as const))
 
 /** Two renters were never sold the same time at once, and never had the car at once. */
 export const checkOverlaps = ({ violate }: Findings, stored: StoredData, car: CarHistory) => {
-  const sales = car.records.flatMap(({ id, sold }) =>
-    sold.map(({ startAt, endAt, toldAt }) => ({
-      id,
-      period: span(startAt, endAt),
-      stood: span(toldAt, stored.bookings.get(id)?.closedAt),
-    })),
-  )
+  const sales = salesOf(stored, car).map(({ id, startAt, endAt, toldAt, givenUp, freedAt }) => ({
+    id,
+    period: span(startAt, endAt),
+    stood: span(toldAt, givenUp?.askedAt ?? freedAt),
+  }))
   for (const [one, other] of pairsOf(sales)) {
     if (overlap(one.period, other.period) && overlap(one.stood, other.stood)) {
       violate('no overlap', `${one.id} and ${other.id} were sold the same time`)
     }
   }
-  const drives = car.records.flatMap(({ id }) => {
-    const booking = stored.bookings.get(id)
-    return booking?.unlockedAt ? [{ id, ...span(booking.unlockedAt, booking.closedAt) }] : []
-  })
-  for (const [one, other] of pairsOf(drives).filter((pair) => overlap(...pair))) {
+  for (const [one, other] of pairsOf(drivesOf(stored, car)).filter((pair) => overlap(...pair))) {
     violate('no overlap', `${one.id} and ${other.id} had the car at once`)
   }
 }
@@ -60,11 +33,11 @@ export const checkDoors = (
   car: CarHistory,
   realMs: JumpingClock['realMs'],
 ) => {
-  const rentals = car.records
+  const rentals = salesOf(stored, car)
     .filter(({ unlockTaps }) => unlockTaps > 0)
-    .map(({ id, unlockTaps, lastSeen }) => ({
+    .map(({ unlockTaps, startAt, givenUp, freedAt }) => ({
       tapsLeft: unlockTaps,
-      ...span(checkInOpensAt(lastSeen.startAt), stored.bookings.get(id)?.closedAt),
+      ...span(checkInOpensAt(startAt), givenUp?.toldAt ?? freedAt),
     }))
     .sort((one, other) => one.to - other.to)
 
@@ -105,4 +78,30 @@ export const checkDoors = (
       }
     }
   })
+}
+
+/** No block was sent to a car that was moving or rented, and no starter stood blocked during a rental. */
+export const checkStarter = ({ violate, count }: Findings, stored: StoredData, car: CarHistory) => {
+  const blame = (what: string, at: Date) =>
+    violate('no block on a moving or rented car', `car ${car.id} ${what} (${at.toISOString()})`)
+  const drives = drivesOf(stored, car)
+  for (const { at } of car.received.filter(({ action }) => action === 'block')) {
+    if (drives.some((drive) => surrounds(drive, at))) {
+      blame('was sent a block while rented', at)
+    } else if (car.moving.some(({ from, to }) => surrounds(span(from, to), at))) {
+      blame('was sent a block while moving', at)
+    }
+  }
+  car.starterMoves.forEach(({ action, at }, index) => {
+    const lasted = span(at, car.starterMoves[index + 1]?.at)
+    if (action === 'block' && drives.some((drive) => overlap(drive, lasted))) {
+      blame('stood blocked during a rental', at)
+    }
+  })
+  const blocks = car.starterMoves.filter(({ action }) => action === 'block')
+  count('starters blocked', blocks.length)
+  count(
+    'rentals of a car that had been blocked',
+    drives.filter(({ from }) => blocks.some(({ at }) => millis(at) < from)).length,
+  )
 }

@@ -1,7 +1,7 @@
 import { formatInstant, formatMoney } from '@rental/rules'
 import type { ReceivedMail } from '../../../backend/demo/inboxes/smtpInbox'
 import type { Findings } from '../findings'
-import type { BookingRecord } from '../simulation'
+import type { BookingRecord, Sale } from '../simulation'
 import { groupBy, type StoredData } from './storedData'
 
 interface Expected {
@@ -12,24 +12,27 @@ interface Expected {
 /** The emails that follow from a renter's own record. Others, such as the warning of a late car, are not checked. */
 const SUBJECTS = {
   validated: /^Your account is validated/,
-  confirmed: /^Booking confirmed/,
-  extended: /^Rental extended/,
+  booking: /^Booking confirmed/,
+  change: /^Booking changed/,
+  replacement: /^Your booking has a different car/,
+  extension: /^Rental extended/,
   condition: /^Condition report/,
   closed: /^(Tax Invoice|Booking cancelled|Booking missed)/,
 }
 
-const expectedEmails = ({ id, sold, lastSeen }: BookingRecord, stored: StoredData): Expected[] => {
+const wordsOf = ({ kind, plate, startAt, endAt }: Sale) =>
+  kind === 'extension'
+    ? [formatInstant(endAt)]
+    : [plate, `Start: ${formatInstant(startAt)}`, `End: ${formatInstant(endAt)}`]
+
+const expectedEmails = ({ id, sold }: BookingRecord, stored: StoredData): Expected[] => {
   const { invoice, finalTotal, checkedInAt } = stored.bookings.get(id) ?? {}
+  const inspected = sold.filter(
+    ({ kind, givenUp }) => kind !== 'extension' && (givenUp ? givenUp.checkedIn : checkedInAt),
+  )
   return [
-    ...sold.map(({ startAt, endAt }, index) =>
-      index === 0
-        ? {
-            subject: SUBJECTS.confirmed,
-            words: [lastSeen.car.plate, `Start: ${formatInstant(startAt)}`, `End: ${formatInstant(endAt)}`],
-          }
-        : { subject: SUBJECTS.extended, words: [formatInstant(endAt)] },
-    ),
-    ...(checkedInAt ? [{ subject: SUBJECTS.condition, words: [lastSeen.car.plate] }] : []),
+    ...sold.map((sale) => ({ subject: SUBJECTS[sale.kind], words: wordsOf(sale) })),
+    ...inspected.map(({ plate }) => ({ subject: SUBJECTS.condition, words: [plate] })),
     ...(invoice
       ? [{ subject: SUBJECTS.closed, words: [`Tax Invoice ${invoice},`, `Total: ${formatMoney(finalTotal ?? 0)}`] }]
       : []),

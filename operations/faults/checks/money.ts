@@ -39,7 +39,13 @@ export const checkMoney = (
     if (movements.some(({ succeeded }) => succeeded === null)) {
       violate('every ledger balanced', `${id}: a movement has no outcome`)
     }
+    const voided = movements.filter(
+      (each) => !each.succeeded && entries.some((entry) => entry.id === each.id && entry.amount === each.amount),
+    )
+    count('payments voided after an unclear answer', voided.length)
     if (!booking || !record) {
+      const holdFailed = movements.some(({ kind, succeeded }) => kind === 'hold' && !succeeded)
+      count('prices given back as the deposit was not held', Number(charged > 0 && holdFailed))
       if (netCharged !== 0 || held !== 0 || booking || record) {
         const state = `${booking ? 'booked' : 'not booked'}, renter told ${record ? 'yes' : 'no'}`
         violate('no money without a booking', `${id}: ${netCharged} kept and ${held} held, ${state}`)
@@ -69,6 +75,11 @@ export const checkMoney = (
       violate('no hold left on a closed booking', `${id}: ${held} is still held`)
     }
     count('rentals driven and returned', Number(booking.status === 'completed'))
+    const demanded = entries.filter(({ demanded3ds }) => demanded3ds)
+    count(
+      'bookings on an account that demands 3-D Secure',
+      Number(totalOf(demanded, 'charge') > 0 && totalOf(demanded, 'hold') > 0),
+    )
     count('no-shows', Number(booking.status === 'no_show'))
     count(
       booking.finalTotal === 0 ? 'free cancellations' : 'late cancellations',
