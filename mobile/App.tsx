@@ -13,8 +13,7 @@ import { restoreLastScreen } from '@/services/lastScreen'
 import { queryClient } from '@/services/queryClient'
 import { restoreChoice } from '@/services/savedChoice'
 import { restoreServerTime } from '@/services/serverTime'
-import { restoreSession } from '@/services/session'
-import { workQueue } from '@/services/workQueue'
+import { restoreSessionAndWork } from '@/services/workQueue'
 
 startCrashReports()
 watchConnection()
@@ -25,9 +24,8 @@ const App = () => {
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
-    const account = restoreSession().then(workQueue.restore)
-    void Promise.allSettled([restoreServerTime(), account, restoreLastScreen(), restoreChoice()]).then(() =>
-      setRestored(true),
+    void Promise.allSettled([restoreServerTime(), restoreSessionAndWork(), restoreLastScreen(), restoreChoice()]).then(
+      () => setRestored(true),
     )
   }, [])
 

@@ -1,8 +1,7 @@
 import { network, respond } from './support/nativeNetwork'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import * as SecureStore from 'expo-secure-store'
 import App from '../App'
-import { endSession } from '@/services/session'
+import { beginSession, credentials, endSession } from '@/services/session'
 
 jest.mock('react-native-maps', () => {
   const { View } = require('react-native')
@@ -33,7 +32,8 @@ const openAs = async (changes) => {
   const answers = { '/me': { ...someone, ...changes }, '/operator': { supportPhone: '+592 600 0000' } }
   network.answer = (request) =>
     respond(request, 200, answers[new URL(request.url).pathname] ?? { items: [], next: null })
-  await SecureStore.setItemAsync('session', JSON.stringify({ token: 'token', userId: 'one' }))
+  await beginSession({ token: 'token', userId: 'one' }, () => {})
+  credentials.set(null)
   render(<App />)
 }
 

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
 import sharp from 'sharp'
 import { shrinkPhoto } from '@/device/shrinkPhoto'
 
@@ -35,6 +36,12 @@ jest.mock('expo-image-manipulator', () => {
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } }
 })
 
+// Through a 4:3 window. Android gives the whole sensor, and CameraPhotoCapture.swift only what the window showed.
+const FROM_CAMERA = Platform.select({
+  android: { upright: { width: 3000, height: 4000 }, sideways: { width: 800, height: 600 } },
+  ios: { upright: { width: 3000, height: 2250 }, sideways: { width: 450, height: 600 } },
+})
+
 const shrunk = async ({ width, height, grain, aspect }) => {
   const picture = new File(Paths.cache, 'camera.jpg')
   picture.write(
@@ -52,7 +59,7 @@ const shrunk = async ({ width, height, grain, aspect }) => {
 
 describe('shrinking a photo', () => {
   test('a 12-megapixel document keeps what was in view, 1,600 pixels across, and three stay under 1.3 MB', async () => {
-    const photo = await shrunk({ width: 3000, height: 4000, grain: 20, aspect: 4 / 3 })
+    const photo = await shrunk({ ...FROM_CAMERA.upright, grain: 20, aspect: 4 / 3 })
 
     expect(photo).toMatchObject({ format: 'jpeg', width: 1600, height: 1200 })
     expect(3 * photo.bytes).toBeLessThan(1_300_000)
@@ -65,10 +72,7 @@ describe('shrinking a photo', () => {
     expect(Paths.cache.list()).toEqual([])
   })
 
-  test('a picture taken with the phone turned keeps its sides, and a small one is not enlarged', async () => {
-    expect(await shrunk({ width: 640, height: 480, grain: 10, aspect: 3 / 4 })).toMatchObject({
-      width: 640,
-      height: 480,
-    })
+  test('a picture taken with the phone turned is kept whole, and a small one is not enlarged', async () => {
+    expect(await shrunk({ ...FROM_CAMERA.sideways, grain: 10, aspect: 4 / 3 })).toMatchObject(FROM_CAMERA.sideways)
   })
 })

@@ -27,7 +27,7 @@ const CRACK = { x: 0.5, y: 0.3, note: 'Crack' }
 
 let stopSending
 
-const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms))
+const wait = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 const accept = (request) => respond(request, 200, { ...BOOKING, bookingId: 'b1', imageKey: 'key', advice: null })
 

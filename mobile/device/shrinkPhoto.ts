@@ -1,4 +1,5 @@
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator'
+import { Platform } from 'react-native'
 import { photoFiles } from './photoFiles'
 
 /** Five photos stay under 2 MB, and three under 1.3 MB. */
@@ -11,10 +12,14 @@ const STEPS = [
   { longEdge: 800, qualities: [0.5] },
 ]
 
+const heightInView = ({ width, height }: ImageRef, aspect: number) =>
+  // expo-camera has already cut an iPhone's picture to its window, whichever way the phone was held.
+  Platform.OS === 'ios' ? height : Math.min(height, Math.round(width / aspect))
+
 const draw = async (picture: ImageRef, aspect: number, longEdge: number) => {
   // Only top and bottom are trimmed: the sides of a picture taken with the phone turned were in view.
   const { width } = picture
-  const height = Math.min(picture.height, Math.round(width / aspect))
+  const height = heightInView(picture, aspect)
   const context = ImageManipulator.manipulate(picture)
   if (height < picture.height) {
     context.crop({ originX: 0, originY: Math.floor((picture.height - height) / 2), width, height })

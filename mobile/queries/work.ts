@@ -1,10 +1,8 @@
 import type { Booking } from '@rental/contract'
 import type { Position } from '@rental/rules'
-import { randomUUID } from 'expo-crypto'
-import { writeSecret } from '@/device/secrets'
 import { credentials, endSession } from '@/services/session'
 import { returnsUndoneAfter, unsentFor, type QueuedWork, type Work } from '@/services/work'
-import { workQueue } from '@/services/workQueue'
+import { queueSignOut, workQueue } from '@/services/workQueue'
 
 const unsentOf = (booking: Booking) => unsentFor(workQueue.snapshot(), booking)
 
@@ -43,14 +41,12 @@ export const takeBackEndRental = async (booking: Booking) => {
   }
 }
 
-/** The phone forgets the account at once. Its token is kept only until the server has revoked it and its pushes. */
+/** The phone forgets the account at once. Its pushes stop when the server hears of it. */
 export const signOut = async () => {
   const token = credentials.get()?.token
-  const secretKey = `sign-out-${randomUUID()}`
   try {
     if (token) {
-      await writeSecret(secretKey, token)
-      await workQueue.add({ kind: 'signOut', secretKey }, ({ owner }) => owner !== null)
+      await queueSignOut(token)
     }
   } finally {
     await endSession()

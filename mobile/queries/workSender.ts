@@ -1,5 +1,6 @@
 import { api } from '@rental/contract'
 import { INSPECTION_SHOTS, type InspectionPhase } from '@rental/rules'
+import { notifyManager } from '@tanstack/react-query'
 import { readSecret, removeSecret } from '@/device/secrets'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
@@ -101,7 +102,11 @@ const SENDERS: { [Kind in WorkKind]: (work: QueuedWork<Kind>) => Promise<unknown
   },
 }
 
-const send = <Kind extends WorkKind>(work: QueuedWork<Kind>) => SENDERS[work.kind](work)
+const send = async <Kind extends WorkKind>(work: QueuedWork<Kind>) => {
+  await SENDERS[work.kind](work)
+  // Screens hear of a stored answer a tick later. Until then the work must still show as waiting, not as never made.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve))
+}
 
 const isReady = (work: QueuedWork) => {
   if (!('slots' in work)) {

@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { SECOND_MS } from '@rental/rules'
 import { onlineManager } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
+import { writeSecret } from '@/device/secrets'
 import { t } from '@/lang/i18n'
 import { createStore } from '@/utils/store'
 import { toast } from '@/utils/toast'
 import { wasRefused } from './apiError'
 import { serverNow } from './serverTime'
-import { credentials, wipeAtSignOut } from './session'
+import { credentials, restoreSession, wipeAtSignOut } from './session'
 import { waitsForEarlier, type QueuedWork, type QueueEntry, type Work } from './work'
 
 export interface WorkSender {
@@ -173,6 +174,21 @@ export class WorkQueue {
 }
 
 export const workQueue = new WorkQueue()
+
+/** Takes the place of the account's other work. The token waits in the keychain until the server has revoked it. */
+export const queueSignOut = async (token: string) => {
+  const secretKey = `sign-out-${randomUUID()}`
+  await writeSecret(secretKey, token)
+  await workQueue.add({ kind: 'signOut', secretKey }, ({ owner }) => owner !== null)
+}
+
+export const restoreSessionAndWork = async () => {
+  const leftOverToken = await restoreSession()
+  await workQueue.restore()
+  if (leftOverToken) {
+    await queueSignOut(leftOverToken)
+  }
+}
 
 // A user who signs out is warned first. This is for a session that the server ended.
 wipeAtSignOut(async () => {

@@ -7,6 +7,7 @@ import Screen from '@/components/Screen'
 import Steps from '@/components/Steps'
 import Text from '@/components/Text'
 import { sizes } from '@/config/theme'
+import { useAndroidBack } from '@/hooks/useAndroidBack'
 import { t } from '@/lang/i18n'
 import { STEPS } from '@/services/inspectionDraft'
 import type { Guide } from './useGuide'
@@ -29,7 +30,7 @@ interface StepFrameProps extends StepProps {
 }
 
 const StepFrame = ({
-  guide: { draft, recorded, change, goTo },
+  guide: { draft, recorded, waiting, change, goTo },
   notice,
   title,
   intro,
@@ -38,6 +39,9 @@ const StepFrame = ({
   children,
 }: StepFrameProps) => {
   const previous = STEPS[STEPS.indexOf(draft.step) - 1]
+  // After Confirm there is nothing left to do here, so Back leaves.
+  useAndroidBack(previous && !waiting ? () => goTo(previous) : undefined)
+
   const footer = (
     <>
       {status}
