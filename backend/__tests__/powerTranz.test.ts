@@ -1,5 +1,6 @@
 import request from 'supertest'
 import { bookings, slots } from '../src/models/bookings'
+import { protectionPlans } from '../src/models/protectionPlans'
 import { powerTranz } from '../src/payment/powerTranz'
 import { addUser } from './support/fixtures'
 import {
@@ -86,6 +87,23 @@ describe.each([
       body: { message: 'Your bank could not confirm that it was you.' },
     })
     expect([fake.statement(), await verdicts(world)]).toEqual([[], ['charge refused failed']])
+  })
+
+  test.each([
+    ['is made once both are approved', undefined, 200, { paid: 35_910, held: 80_000 }],
+    ['leaves the booking as it was if the second fails', 'wrong', 402, PAID],
+  ])('a change that needs a charge and a larger hold %s', async (_what, password, status, money) => {
+    const { body: booking } = await pass(confirming('challenged'), 2)
+    await world.db.insert(protectionPlans).values({ id: 'other', name: 'Other', deductible: 80_000, pricePerDay: 2000 })
+    const send = posting(
+      `/bookings/${booking.id}/change`,
+      shop.order({ protectionPlanId: 'other', expectedTotal: 35_910 }),
+    )
+    fake.switches.challengeEveryStep = true
+    await pass(send, 1)
+    await submit(await visit(send, password))
+    expect([(await send()).status, standing(world, fake)]).toEqual([status, money])
+    expect(await bookingRow(world, booking)).toMatchObject({ quotedTotal: money.paid, depositState: 'held' })
   })
 
   test('a rental booked far ahead, extended and driven past its deposit is paid in full', async () => {

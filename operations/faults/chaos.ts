@@ -20,7 +20,7 @@ const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
 const BOOKINGS_BETWEEN_CRASHES = 40
 // In business time. The cycle does not divide a day, so deferred and renewed holds meet both kinds of account.
-const DEMANDS_3DS = { forMs: 5 * HOUR_MS, everyMs: 15 * HOUR_MS }
+const DEMANDS_3DS = { forMs: 3 * HOUR_MS, everyMs: 15 * HOUR_MS }
 
 const seconds = (random: Random, least: number, most: number) =>
   sleep(random.between(least * SECOND_MS, most * SECOND_MS))
