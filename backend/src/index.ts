@@ -30,6 +30,7 @@ export const settingsOf = (env: Environment): Settings => ({
   },
   pageTexts: env.PAGES_DIR ? readPageTexts(env.PAGES_DIR) : {},
   holdDays: env.HOLD_DAYS,
+  minAppVersion: env.MIN_APP_VERSION,
   starterBlock: env.STARTER_BLOCK_COMMAND !== undefined,
   staffSecondStep: true,
   bcryptCost: BCRYPT_COST,

@@ -58,6 +58,7 @@ const variables = databaseEnvironment.extend({
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(secureAddress))
     .default([]),
+  MIN_APP_VERSION: text.regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.2.0').optional(),
   LOG_LEVEL: oneOf('error', 'warn', 'info', 'http').default('info'),
 
   OPERATOR_NAME: text,

@@ -17,6 +17,8 @@ export interface Settings {
   /** The operator's own Markdown, in place of a public page's default text. */
   pageTexts?: Partial<Record<PageName, string>>
   holdDays: number
+  /** An older app is asked to update. */
+  minAppVersion?: string
   /** Parked cars have their starters blocked. */
   starterBlock: boolean
   /** Staff sign in with a code from an authenticator app, and their sessions end after 30 days. */
