@@ -2,7 +2,7 @@ import { button, checkIn, press, shown } from './screens/rental'
 import { activeRental, arrive, openBooking, reachUnlock } from './support/atTheCar'
 import { expect, minutesOn, openApp, standAt, test } from './support/test'
 
-const NO_SHOW = 'After that it is a no-show, which costs GY$2,280.'
+const NO_SHOW = 'After that, a no-show costs GY$2,280.'
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click()
 

@@ -56,7 +56,8 @@ const updateLists = (booking: Booking) => {
 }
 
 /** Confirmed and active bookings, soonest first. */
-export const useOpenBookings = () => useQuery(openQuery)
+export const useOpenBookings = (refetchMs: number | false = false) =>
+  useQuery({ ...openQuery, refetchInterval: ({ state }) => Boolean(state.data?.length) && refetchMs })
 
 export const usePastBookings = () => useInfiniteQuery(pastQuery)
 
@@ -74,6 +75,9 @@ export const storeBooking = (booking: Booking) => {
 }
 
 export const refreshBooking = (id: string) => queryClient.invalidateQueries({ queryKey: bookingQuery(id).queryKey })
+
+/** The lists too, as a push may arrive while one of them is on screen. */
+export const refreshBookings = () => queryClient.invalidateQueries({ queryKey: [ROOT] })
 
 /** A refusal means that the booking on screen is out of date. */
 const storeOutcome = async (id: string, outcome: Promise<Booking>) => {

@@ -4,11 +4,11 @@ import { listenForPushes, pushToken } from '@/device/push'
 import { useOnline } from '@/hooks/useOnline'
 import { call } from '@/services/api'
 import { openScreen } from '@/services/navigationRef'
-import { refreshBooking } from './bookings'
+import { refreshBookings } from './bookings'
 import { refreshMe } from './me'
 import { moveStartFromPush } from './runningLate'
 
-const refresh = (bookingId?: string) => void (bookingId ? refreshBooking(bookingId) : refreshMe())
+const refresh = (bookingId?: string) => void (bookingId ? refreshBookings() : refreshMe())
 
 /** Registers the phone's push token in the background, and handles the pushes that arrive. */
 export const usePushes = ({ id, status }: Me) => {

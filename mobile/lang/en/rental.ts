@@ -1,7 +1,7 @@
 import { carPartNames } from '@rental/contract/carParts'
 import { inspection } from './inspection'
 
-const NO_SHOW_COST = 'After that it is a no-show, which costs %{cost}.'
+const NO_SHOW_COST = 'After that, a no-show costs %{cost}.'
 const WAYS_OUT = 'You can take another car at the same price, or cancel for a full refund.'
 
 export const rental = {
@@ -31,6 +31,7 @@ export const rental = {
   },
   headline: {
     startsIn: 'Starts in %{duration}',
+    choose_car: 'Your car is not available',
     missed: 'The time to pick up has passed',
     return: 'Due back in %{duration}',
     late_hour: 'Late by %{duration}',
@@ -87,7 +88,7 @@ export const rental = {
     sameStation: 'At the same station',
     away: '%{distance} from your station',
     take: 'Take the %{model}',
-    laterRate: 'Time that you add later costs %{rate} an hour with VAT.',
+    laterRate: 'Time added later: %{rate} an hour with VAT.',
     noneTitle: 'No other car is free',
     none: 'None with enough seats is free for your times. Look again later, or cancel for a full refund.',
     lookAgain: 'Look again',

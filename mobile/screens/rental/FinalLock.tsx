@@ -27,7 +27,7 @@ const FinalLock = ({ booking }: { booking: Booking }) => {
       <Card title={t('rental.checkOut.leaveKey')}>
         <Row icon="key" title={t('rental.checkOut.keyBack')} detail={keyHint} />
         <Row icon="luggage" title={t('rental.checkOut.belongings')} />
-        {locked && (
+        {locked && attempt?.state !== 'acked' && (
           <Button
             small
             variant="secondary"

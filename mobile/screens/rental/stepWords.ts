@@ -35,6 +35,7 @@ interface StepWords {
 export const stepWords = (booking: Booking, { action, deadline, now }: LiveStep): StepWords => {
   const until = (instant: Instant) => ({ duration: formatDuration(Math.abs(msBetween(now, instant))) })
   switch (action) {
+    case 'choose_car':
     case 'missed':
     case 'check_out':
     case 'lock':

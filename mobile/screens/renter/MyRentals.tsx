@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { Booking } from '@rental/contract'
-import { isOpen } from '@rental/rules'
+import { isOpen, MINUTE_MS } from '@rental/rules'
 import { useCallback, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
 import BookingCard from '@/components/BookingCard'
@@ -24,7 +25,7 @@ const activeFirst = (openBookings: Booking[]) => [
 
 const MyRentals = ({ navigation }: ScreenProps<'MyRentals'>) => {
   const canBook = useMe().status === 'approved'
-  const open = useOpenBookings()
+  const open = useOpenBookings(useIsFocused() && MINUTE_MS)
   const past = usePastBookings()
   const { refetch: refetchOpen } = open
   const { refetch: refetchPast } = past

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import type { StationPin } from '@rental/contract'
-import { formatDistance, hasTheCar } from '@rental/rules'
+import { formatDistance, hasTheCar, MINUTE_MS } from '@rental/rules'
 import Row from '@/components/Row'
 import { useOptionalMe } from '@/context/SessionContext'
 import { useLocation } from '@/hooks/useLocation'
@@ -36,7 +37,7 @@ const NearestCars = ({ stations, onOpenStation }: HomePanelProps) => {
 
 const RenterRows = (props: HomePanelProps) => {
   const choice = useSavedChoice()
-  const { data: bookings = [], refetch } = useOpenBookings()
+  const { data: bookings = [], refetch } = useOpenBookings(useIsFocused() && MINUTE_MS)
   useRefetchOnReturn(refetch)
 
   const rental = bookings.find(hasTheCar) ?? bookings.find(({ status }) => status === 'confirmed') ?? bookings[0]
