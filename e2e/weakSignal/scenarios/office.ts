@@ -1,5 +1,5 @@
 import { button, row } from '../../screens/account'
-import { entry, fillFields, openBookingFile } from '../../screens/office'
+import { entry, fillFields } from '../../screens/office'
 import { minutesOn } from '../../support/test'
 import { askedFirst, asStaff, booked, depositRefused, driving, showsWithout } from './steps'
 
@@ -15,7 +15,10 @@ const deciding = {
 /** An action on a booking's file. Each is kept with its reason, which the file then shows. */
 const staffAction = (label, prepare, { fill = null, ...rest } = {}) => ({
   given: asStaff({}, prepare),
-  open: ({ page }) => openBookingFile(page),
+  async open({ page }) {
+    await entry(page, 'Bookings').click()
+    await row(page, 'Test Renter').click()
+  },
   async reach({ page }) {
     const confirm = await askedFirst(page, label)
     await fill?.(page)
