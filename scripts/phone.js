@@ -1,0 +1,3 @@
+import { buildAndRunDemo } from './ready.js'
+
+await buildAndRunDemo({ forPhones: true })
