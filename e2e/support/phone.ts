@@ -1,5 +1,7 @@
 import { GEORGETOWN } from '@rental/rules'
 
+export const LAPTOP = { width: 1366, height: 768 }
+
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,

@@ -1,6 +1,6 @@
 import axe from 'axe-core'
 import { join } from 'node:path'
-import { PHONE } from '../support/phone'
+import { LAPTOP, PHONE } from '../support/phone'
 import { faultyControls, hiddenHeight, scaleText, seriousViolations, sidewaysOverflow } from './pageChecks'
 
 const MIN_TOUCH_PX = 44
@@ -32,7 +32,7 @@ const lastingProblems = async (page, pageCheck, argument, tries = 4) => {
 }
 
 /** Lists the screen's problems, and leaves it as it was. With TOUR_PICTURES set, it saves pictures in that folder. */
-export const auditScreen = async (page, name) => {
+export const auditScreen = async (page, name, { onLaptop = false } = {}) => {
   const savePicture = async (view, { size = page.viewportSize(), whole = false } = {}) => {
     if (PICTURES) {
       await resize(page, size)
@@ -69,6 +69,14 @@ export const auditScreen = async (page, name) => {
   await page.evaluate(scaleText, 1)
 
   await savePicture('390', { size: PHONE.viewport, whole: true })
+
+  if (onLaptop) {
+    await resize(page, LAPTOP)
+    await check('1366 px', faultyControls, MIN_TOUCH_PX)
+    await check('1366 px', sidewaysOverflow)
+    await check('1366 px', seriousViolations)
+    await savePicture('1366', { whole: true })
+  }
   await resize(page, PHONE.viewport)
   return problems
 }

@@ -2,7 +2,8 @@
 
 /** Says what is wrong with each control in front: no role, no label, or too small for a thumb. */
 export const faultyControls = (leastPx) => {
-  const ROLES = 'input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab], [role=link]'
+  const ROLES =
+    'input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab], [role=link], [role=row]:has([role=button])'
   const front = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document.body
   const pressable = (element) =>
     getComputedStyle(element).cursor === 'pointer' && getComputedStyle(element.parentElement).cursor !== 'pointer'

@@ -11,13 +11,14 @@ const isScreenData = (request) =>
 export const tourTools = (page, visitedRoutes, problems) => {
   const screenOf = (route) => page.getByTestId(route).filter({ visible: true })
 
-  /** Waits for `landmark`, a text or a locator, on the screen of `route`, and audits it. */
+  /** Waits for `landmark`, a text or a locator, on the screen of `route`, and audits it. Staff's are audited wide too. */
   const checkScreen = async (route, state, landmark) => {
     await expect(screenOf(route)).toBeVisible()
     const locator = typeof landmark === 'string' ? page.getByText(landmark) : landmark
     await expect(locator.filter({ visible: true }).first()).toBeVisible(PAST_COMMAND_TIMEOUT)
     visitedRoutes.add(route)
-    problems.push(...(await auditScreen(page, `${route} ${state}`)))
+    const onLaptop = (await page.getByTestId('Office').count()) > 0
+    problems.push(...(await auditScreen(page, `${route} ${state}`, { onLaptop })))
   }
 
   const offline = async (work) => {

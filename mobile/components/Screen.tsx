@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from '@/device/keyboard'
 import PullToRefresh from './PullToRefresh'
 import RevealArea from './RevealArea'
 import { useShieldOnArrival } from './TapShield'
+import { useWide } from './useWide'
 
 interface ScreenProps {
   /** The main action. It stays under the thumb, and above the keyboard. */
@@ -13,11 +14,14 @@ interface ScreenProps {
   onRefresh?: () => unknown
   /** Off for a map, a camera or a list, which then fills the screen edge to edge. */
   scroll?: boolean
+  /** Fills a wide window, as the office's tables do, in place of the centred column. */
+  wide?: boolean
   children: ReactNode
 }
 
-const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => {
+const Screen = ({ footer, onRefresh, scroll = true, wide = false, children }: ScreenProps) => {
   const styles = useStyles()
+  const fills = useWide() && wide
   const { bottom } = useSafeAreaInsets()
   const pageScroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null)
   const footerScroll = useRef<ScrollView>(null)
@@ -33,7 +37,11 @@ const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => 
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           tabIndex={0}
-          contentContainerStyle={[styles.content, !footer && { paddingBottom: sizes.gutter + bottom }]}
+          contentContainerStyle={[
+            styles.content,
+            fills && styles.wide,
+            !footer && { paddingBottom: sizes.gutter + bottom },
+          ]}
         >
           <RevealArea scroll={pageScroll} underKeyboard>
             {children}
@@ -51,7 +59,7 @@ const Screen = ({ footer, onRefresh, scroll = true, children }: ScreenProps) => 
             keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             onContentSizeChange={() => footerScroll.current?.scrollToEnd({ animated: false })}
-            contentContainerStyle={styles.actions}
+            contentContainerStyle={[styles.actions, fills && styles.atRight]}
           >
             {footer}
           </ScrollView>
@@ -65,6 +73,8 @@ const useStyles = themed(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, gap: 15, padding: sizes.gutter },
+  wide: { maxWidth: '100%' },
+  atRight: { alignSelf: 'flex-end' },
   footer: { maxHeight: '65%', backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
   actions: { ...column, gap: 10, paddingHorizontal: sizes.gutter, paddingVertical: 10 },
 }))

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack'
+import type { ComponentType, ReactNode } from 'react'
 import IconButton from '@/components/IconButton'
 import type { Routes } from '@/config/routes'
 import { useTheme } from '@/config/theme'
@@ -33,13 +34,21 @@ const mapAndProfileButtons = () => (
   </>
 )
 
+export interface FrameProps {
+  /** The open screens, the one in front last. */
+  stack: readonly { key: string; name: string; params?: object }[]
+  children: ReactNode
+}
+
 interface NavigatorProps {
   userGroup: UserGroup
   screens: ScreenEntry[]
+  /** Surrounds all the screens, as the office's side menu does. */
+  Frame?: ComponentType<FrameProps>
 }
 
 // There is no `linking`: on the web, screens' paths would collide with the API's.
-const Navigator = ({ userGroup, screens }: NavigatorProps) => {
+const Navigator = ({ userGroup, screens, Frame }: NavigatorProps) => {
   const { dark, colors } = useTheme()
   const animation = useReducedMotion() ? 'none' : 'default'
   const base = dark ? DarkTheme : DefaultTheme
@@ -65,9 +74,10 @@ const Navigator = ({ userGroup, screens }: NavigatorProps) => {
     >
       <Stack.Navigator
         initialRouteName={first}
+        layout={Frame && (({ state, children }) => <Frame stack={state.routes}>{children}</Frame>)}
         screenListeners={{ focus: leaveWrites }}
         screenOptions={({ route }) => ({
-          header: (props) => <Header {...props} />,
+          header: (props) => <Header {...props} framed={Boolean(Frame)} />,
           animation,
           ...optionsFor(route.name),
         })}

@@ -9,10 +9,11 @@ import SignOutButton from '@/screens/common/SignOutButton'
 import { resumeWrites } from '@/services/writes'
 import { accountScreens } from './account'
 import AccountEffects from './AccountEffects'
-import { userGroupOf } from './userGroups'
+import { STAFF, userGroupOf } from './userGroups'
 import { bookingScreens } from './booking'
 import Navigator from './Navigator'
 import { officeScreens } from './office'
+import OfficeFrame from './OfficeFrame'
 import { rentalScreens } from './rental'
 import { renterScreens } from './renter'
 
@@ -35,7 +36,12 @@ const SignedIn = () => {
   return (
     <SessionContext value={query.data}>
       <AccountEffects user={query.data} />
-      <Navigator key={userGroup} userGroup={userGroup} screens={SCREENS} />
+      <Navigator
+        key={userGroup}
+        userGroup={userGroup}
+        screens={SCREENS}
+        Frame={STAFF.includes(userGroup) ? OfficeFrame : undefined}
+      />
     </SessionContext>
   )
 }

@@ -4,10 +4,17 @@ export const office = {
   ...admin,
   title: 'Office',
   reviews: 'Review queue',
-  reviewsDetail: 'Approve or reject new renters',
   undelivered: 'Undelivered mail',
-  undeliveredDetail: 'Send failed messages again',
   admin: 'Admin',
+  menu: { work: 'Daily work', money: 'Money', today: 'Today' },
+  table: {
+    search: 'Search',
+    range: 'Rows %{first} to %{last}',
+    rangeOf: 'Rows %{first} to %{last} of %{total}',
+    previous: 'Previous page',
+    next: 'Next page',
+    more: 'Show more',
+  },
   attention: {
     title: 'Needs attention',
     none: 'Nothing needs attention.',
@@ -19,7 +26,6 @@ export const office = {
   },
   bookings: {
     title: 'Bookings',
-    detail: 'Search, inspect and rescue',
     search: 'Search',
     searchHint: 'A name, email, phone, plate or booking id',
     status: 'Status',
@@ -111,7 +117,6 @@ export const office = {
   },
   ledger: {
     title: 'Ledger',
-    detail: 'Export a CSV file for the accountant',
     about:
       'Every hold, release, charge and refund between two dates in Guyana, both included. Leave a date empty for no limit.',
     from: 'From',
