@@ -7,6 +7,8 @@ import type { PhotoStore } from '../gateways/photoStore'
 import type { Pusher } from '../gateways/push'
 import type { CardProcessor } from '../payment/processor'
 import type { Log } from '../utils/log'
+import { createMonitor, type Monitor } from './monitoring/monitor'
+import { monitoredGateways } from './monitoring/monitoredGateways'
 
 /** What is at hand both inside and outside a transaction. */
 export interface Context {
@@ -28,6 +30,7 @@ export interface Gateways {
 }
 
 export interface Dependencies extends Context, Gateways, Pick<Database, 'purge'> {
+  monitor: Monitor
   /** Inside, query through `tx` only. The embedded database has one connection, so any other query waits for ever. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
 }
@@ -36,9 +39,11 @@ export const createDependencies = (
   database: Database,
   gateways: Gateways,
   basics: Omit<Context, 'db'>,
+  monitor = createMonitor(basics.clock),
 ): Dependencies => ({
   ...basics,
-  ...gateways,
+  ...monitoredGateways(monitor, gateways),
+  monitor,
   db: database.db,
   purge: database.purge,
   transaction: (work) => database.transaction((db) => work({ db, inTransaction: true, ...basics })),

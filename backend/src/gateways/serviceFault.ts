@@ -1,0 +1,5 @@
+/**
+ * A failure that waiting will not mend, such as a refused password or a full disk, so the operator is told at once.
+ * Its message is logged and shown to staff: it says what to mend, and holds no secret and nobody's address.
+ */
+export class ServiceFault extends Error {}
