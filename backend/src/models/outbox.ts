@@ -17,6 +17,8 @@ export interface EmailContent {
   steps?: string[]
   afterword?: string[]
   photos?: { label: string; imageKey: string }[]
+  /** The number of an invoice or credit note, whose PDF is attached. */
+  invoice?: number
   /** It tells a stranger nothing. Without this, an unconfirmed address is told only that there is news in the app. */
   forAnyAddress?: true
   /** A first name that an agent has seen, by which an unconfirmed address may be greeted. */

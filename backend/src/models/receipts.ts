@@ -3,6 +3,7 @@ import { integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings'
 import { instant, money } from './columns'
 
+/** A rental's running statement: its invoice, whose number it bears, less the refunds made since. */
 export const receipts = pgTable('receipts', {
   bookingId: text()
     .primaryKey()

@@ -5,6 +5,7 @@ import { t } from '../../lang/i18n'
 import type { UserRow } from '../../models/users'
 import { bookingsOfUserForUpdate } from '../../queries/bookings'
 import { updateInspection } from '../../queries/inspections'
+import { anonymiseInvoices } from '../../queries/invoices'
 import { eraseOutcomesMentioning } from '../../queries/outcomes'
 import {
   listBookingIds,
@@ -79,6 +80,7 @@ export const deleteAccountOf = async (deps: Dependencies, { id, role }: Pick<Use
     }
     await redactPerson(tx, user)
     await anonymiseReceipts(tx, id)
+    await anonymiseInvoices(tx, id)
     await eraseOutcomesMentioning(tx, [id, ...(await listBookingIds(tx, id))])
     const deletedKeys = await deletePersonalUploads(tx, id, tx.clock.steady())
     // The count of codes stays, or deleting and signing up again would send a stranger any number of them.

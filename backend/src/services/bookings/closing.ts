@@ -1,7 +1,7 @@
 import { formatMoney, oneHourFee, priceRental, returnCharge, type Instant } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
-import type { ReceiptRow } from '../../models/receipts'
+import type { InvoiceRow } from '../../models/invoices'
 import { updateBooking, updateBookingStatus } from '../../queries/bookings'
 import { findReceipt } from '../../queries/receipts'
 import { deleteSlotsOfBooking } from '../../queries/slots'
@@ -12,7 +12,7 @@ import { pushToRenter, queueEmail } from '../emails/outbox'
 import { withdrawHoldAlert } from '../payments/deposits'
 import { reconcile } from '../payments/reconcile'
 import { withdrawWaitingAlert } from './carNews'
-import { creditReceipt, issueReceipt, totalsOf, type Bill } from './receipts'
+import { creditRental, invoiceRental, totalsOf, type Bill } from './receipts'
 
 /** `why` is a sentence for the renter's email. */
 type Closure = { status: 'cancelled'; fee: boolean; why: string } | { status: 'no_show' } | { status: 'completed' }
@@ -44,12 +44,12 @@ const billFor = (booking: BookingRow, closure: Closure, now: Instant): Bill => {
   return { lines: [{ label: t(`payments.invoice.${closure.status}`), qty: 1, amount: fee.subtotal }], parts: [fee] }
 }
 
-const closingEmail = (booking: BookingRow, closure: Closure, receipt: ReceiptRow) => {
+const closingEmail = (booking: BookingRow, closure: Closure, invoice: InvoiceRow) => {
   if (closure.status === 'completed') {
-    return completionEmail(booking, receipt)
+    return completionEmail(booking, invoice)
   }
   const why = closure.status === 'cancelled' ? closure.why : t('payments.closed.missed')
-  return refundEmail(booking, closure.status, why, receipt)
+  return refundEmail(booking, closure.status, why, invoice)
 }
 
 const noShowPush = ({ quotedTotal }: BookingRow, fee: number) => {
@@ -69,8 +69,8 @@ export const closeBooking = async (tx: Transaction, booking: BookingRow, closure
     await pushToRenter(tx, booking, noShowPush(booking, finalTotal))
   }
   const reconciled = await reconcile(tx, closed)
-  const receipt = await issueReceipt(tx, closed, bill)
-  await queueEmail(tx, booking.userId, closingEmail(closed, closure, receipt))
+  const invoice = await invoiceRental(tx, closed, bill)
+  await queueEmail(tx, booking.userId, closingEmail(closed, closure, invoice))
   return reconciled.booking
 }
 
@@ -90,9 +90,9 @@ export const refundPart = async (tx: Transaction, booking: BookingRow, amount: n
   if (amount > receipt.total) {
     throw invalid({ amount: t('payments.refundTooLarge', { amount: formatMoney(receipt.total) }) })
   }
-  const credited = await creditReceipt(tx, receipt, amount, key)
-  await reconcile(tx, await updateBooking(tx, booking, { finalTotal: credited.total }))
+  await reconcile(tx, await updateBooking(tx, booking, { finalTotal: receipt.total - amount }))
+  const note = await creditRental(tx, booking, receipt, { key, amount })
   const intro = t('payments.invoice.amended', { amount: formatMoney(amount) })
-  await queueEmail(tx, booking.userId, invoiceEmail(credited, intro))
+  await queueEmail(tx, booking.userId, invoiceEmail(note, intro))
   return true
 }

@@ -1,10 +1,11 @@
-import { lateReturnOf, sum, type Totals } from '@rental/rules'
+import { lateReturnOf, lessCredits, sum, type Totals } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import type { ReceiptRow } from '../../models/receipts'
 import { findReceipt, insertReceipt, updateReceipt } from '../../queries/receipts'
 import { conflict } from '../../utils/refusal'
 import type { Context, Transaction } from '../dependencies'
+import { issueCreditNote, issueInvoice } from '../invoices/issuing'
 
 export interface Bill {
   lines: ReceiptRow['lines']
@@ -18,12 +19,11 @@ export const totalsOf = ({ parts }: Bill): Totals => ({
   total: sum(parts.map((part) => part.total)),
 })
 
-/** Every other closing waits for the serial number until this transaction ends, so call it late. */
-export const issueReceipt = (tx: Transaction, booking: BookingRow, bill: Bill) => {
-  const { name, address, vatNumber } = tx.settings.operator
-  const operator = { name, address, vatNumber }
-  const receipt = { bookingId: booking.id, issuedAt: tx.clock.now(), operator, lines: bill.lines, ...totalsOf(bill) }
-  return insertReceipt(tx, receipt, booking.userId)
+/** Issues the rental's invoice, and opens its running statement with it. */
+export const invoiceRental = async (tx: Transaction, booking: BookingRow, bill: Bill) => {
+  const invoice = await issueInvoice(tx, booking, { lines: bill.lines, ...totalsOf(bill) })
+  await insertReceipt(tx, invoice)
+  return invoice
 }
 
 export const toReceipt = (receipt: ReceiptRow) => ({
@@ -47,14 +47,19 @@ export const getReceiptReply = async (context: Context, booking: BookingRow) => 
   return { ...toReceipt(receipt), lateReturn: lateReturnOf(booking) }
 }
 
-/** `amount` includes VAT, which comes off in proportion, so refunding everything leaves no VAT behind. */
-export const creditReceipt = (tx: Transaction, receipt: ReceiptRow, amount: number, key: string) => {
-  const net = Math.round((amount * receipt.subtotal) / receipt.total)
-  return updateReceipt(tx, receipt.bookingId, {
-    lines: [...receipt.lines, { label: t('payments.invoice.refund'), qty: 1, amount: -net }],
-    subtotal: receipt.subtotal - net,
-    tax: receipt.tax - (amount - net),
-    total: receipt.total - amount,
-    refunds: [...receipt.refunds, { key, amount }],
+/** Issues a credit note for `amount`, VAT included, and takes it off the statement. */
+export const creditRental = async (
+  tx: Transaction,
+  booking: BookingRow,
+  receipt: ReceiptRow,
+  refund: ReceiptRow['refunds'][number],
+) => {
+  const label = t('payments.invoice.refund')
+  const note = await issueCreditNote(tx, booking, { amount: refund.amount, label })
+  await updateReceipt(tx, receipt.bookingId, {
+    lines: [...receipt.lines, { label, qty: 1, amount: -note.subtotal }],
+    ...lessCredits([{ ...receipt, kind: 'invoice' }, note]),
+    refunds: [...receipt.refunds, refund],
   })
+  return note
 }

@@ -15,8 +15,8 @@ import {
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
+import type { InvoiceRow } from '../../models/invoices'
 import type { EmailContent } from '../../models/outbox'
-import type { ReceiptRow } from '../../models/receipts'
 import type { NewBooking } from '../../queries/bookings'
 import type { PickUp } from '../../queries/offers'
 
@@ -99,38 +99,39 @@ export const extensionEmail = (endAt: Instant, charged: number): EmailContent =>
   }
 }
 
-const invoiceParts = (receipt: ReceiptRow) => ({
+const invoiceParts = (invoice: InvoiceRow) => ({
+  invoice: invoice.number,
   rows: [
-    ...receipt.lines.map(({ label, qty, amount }) => ({
+    ...invoice.lines.map(({ label, qty, amount }) => ({
       label: t('payments.invoice.line', { label, qty: formatNumber(qty) }),
       value: formatMoney(amount),
     })),
-    { label: t('payments.fields.subtotal'), value: formatMoney(receipt.subtotal) },
-    { label: vatLabel, value: formatMoney(receipt.tax) },
-    { label: t('payments.fields.total'), value: formatMoney(receipt.total), strong: true },
+    { label: t('payments.fields.subtotal'), value: formatMoney(invoice.subtotal) },
+    { label: vatLabel, value: formatMoney(invoice.tax) },
+    { label: t('payments.fields.total'), value: formatMoney(invoice.total), strong: true },
   ],
   afterword: [
-    t('payments.invoice.issued', { number: receipt.number, date: formatDate(guyanaDate(receipt.issuedAt)) }),
-    t('payments.invoice.seller', receipt.operator),
-    ...(receipt.renterName ? [t('payments.invoice.buyer', { name: receipt.renterName })] : []),
+    t('payments.invoice.issued', { number: invoice.number, date: formatDate(guyanaDate(invoice.issuedAt)) }),
+    t('payments.invoice.seller', invoice.operator),
+    ...(invoice.renterName ? [t('payments.invoice.buyer', { name: invoice.renterName })] : []),
   ],
 })
 
-export const invoiceEmail = (receipt: ReceiptRow, ...paragraphs: string[]): EmailContent => ({
-  subject: t('payments.invoice.subject', { number: receipt.number }),
+export const invoiceEmail = (invoice: InvoiceRow, ...paragraphs: string[]): EmailContent => ({
+  subject: t('payments.invoice.subject', { number: invoice.number }),
   heading: t('payments.invoice.title'),
   paragraphs,
-  ...invoiceParts(receipt),
+  ...invoiceParts(invoice),
 })
 
-export const completionEmail = (booking: BookingRow, receipt: ReceiptRow) => {
+export const completionEmail = (booking: BookingRow, invoice: InvoiceRow) => {
   if (booking.waived) {
     const refund = formatMoney(booking.quotedTotal)
-    return invoiceEmail(receipt, t('bookings.wasFree'), t('payments.closed.refund', { refund }))
+    return invoiceEmail(invoice, t('bookings.wasFree'), t('payments.closed.refund', { refund }))
   }
   const late = lateReturnOf(booking)
   const times = late && { due: formatInstant(late.dueAt), returned: formatInstant(late.returnedAt) }
-  return invoiceEmail(receipt, t('payments.invoice.completed'), ...(times ? [t('bookings.returnedLate', times)] : []))
+  return invoiceEmail(invoice, t('payments.invoice.completed'), ...(times ? [t('bookings.returnedLate', times)] : []))
 }
 
 /** For a cancellation or a no-show. It carries the invoice, so that one event sends one email. */
@@ -138,9 +139,9 @@ export const refundEmail = (
   booking: BookingRow,
   status: 'cancelled' | 'no_show',
   why: string,
-  receipt: ReceiptRow,
+  invoice: InvoiceRow,
 ): EmailContent => {
-  const refund = booking.quotedTotal - receipt.total
+  const refund = booking.quotedTotal - invoice.total
   return {
     subject: t(`payments.closed.${status}.subject`, { start: formatInstant(booking.startAt) }),
     heading: t(`payments.closed.${status}.heading`),
@@ -149,6 +150,6 @@ export const refundEmail = (
       ...(refund > 0 ? [t('payments.closed.refund', { refund: formatMoney(refund) })] : []),
       ...(booking.depositHoldId ? [t('payments.closed.deposit')] : []),
     ],
-    ...invoiceParts(receipt),
+    ...invoiceParts(invoice),
   }
 }

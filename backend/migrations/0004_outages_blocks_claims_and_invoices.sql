@@ -1,0 +1,38 @@
+CREATE TABLE "companies" (
+	"user_id" text PRIMARY KEY NOT NULL,
+	"details" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"booking_id" text NOT NULL,
+	"claim_id" text,
+	"credits" integer,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"operator" jsonb NOT NULL,
+	"renter_name" text,
+	"company" jsonb,
+	"car_model" text NOT NULL,
+	"car_plate" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"lines" jsonb NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	CONSTRAINT "invoices_add_up" CHECK ("invoices"."subtotal" + "invoices"."tax" = "invoices"."total")
+);
+--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "invoices_issued_at_number_index" ON "invoices" USING btree ("issued_at","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_one_for_each_sale" ON "invoices" USING btree ("booking_id",coalesce("claim_id", '')) WHERE "invoices"."kind" = 'invoice';--> statement-breakpoint
+-- Each stored receipt becomes an invoice as it stands: one that was amended had been sent again under its own number.
+INSERT INTO "invoices" ("number", "kind", "booking_id", "issued_at", "operator", "renter_name", "car_model", "car_plate", "start_at", "end_at", "lines", "subtotal", "tax", "total")
+SELECT r."number", 'invoice', r."booking_id", r."issued_at", r."operator", r."renter_name", c."model", c."plate", b."start_at", b."end_at", r."lines", r."subtotal", r."tax", r."total"
+FROM "receipts" r JOIN "bookings" b ON b."id" = r."booking_id" JOIN "cars" c ON c."id" = b."car_id";--> statement-breakpoint
+CREATE TRIGGER "invoices_stay" BEFORE DELETE ON "invoices" FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();--> statement-breakpoint
+CREATE TRIGGER "invoices_never_change" BEFORE UPDATE ON "invoices" FOR EACH ROW
+WHEN (to_jsonb(NEW) <> to_jsonb(OLD) || '{"renter_name": null, "company": null}') EXECUTE FUNCTION refuse_change();
