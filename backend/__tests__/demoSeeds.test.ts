@@ -32,10 +32,10 @@ test('the samples hold the three accounts, records that Admin would accept, and 
   expect(Object.values(records).map((items) => items.length)).toEqual([8, 24, 3, 2, 33])
 
   for (const { photoKey } of records.cars) {
-    expect(await sharp((await world.get(`/media/${photoKey}`)).body).metadata()).toMatchObject({
-      format: 'jpeg',
-      width: 1000,
-    })
+    const { body, type } = await world.get(`/media/${photoKey}`)
+    const { data, info } = await sharp(body).raw().toBuffer({ resolveWithObject: true })
+    // The corner is transparent, so that a dark screen shows no white box.
+    expect([type, info.width, info.channels, data[3]]).toEqual(['image/webp', 1000, 4, 0])
   }
 })
 

@@ -33,6 +33,7 @@ test.each([
   [{ emailConfirmed: false, pendingEmail: null }, 'old@example.test'],
   [{ emailConfirmed: true, pendingEmail: 'new@example.test' }, 'new@example.test'],
   [{ emailConfirmed: true, pendingEmail: null }, null],
+  [{}, null],
 ])('with %j saved, the address to confirm is %s', (fields, address) => {
   expect(addressToConfirm({ email: 'old@example.test', ...fields })).toBe(address)
 })

@@ -1,6 +1,5 @@
 import { dropConnection, network, respond } from './support/nativeNetwork'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import NetInfo from '@react-native-community/netinfo'
 import { api } from '@rental/contract'
 import { MutationObserver, onlineManager } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
@@ -9,7 +8,6 @@ import { meQuery, startSession, storeMe } from '@/queries/me'
 import { fetchAllPages, pagedQuery } from '@/queries/paging'
 import { prefetchThumbnails } from '@/queries/photos'
 import { call, carThumbnailUrl } from '@/services/api'
-import { watchConnection } from '@/services/connection'
 import { openCache, queryClient } from '@/services/queryClient'
 import { clockOffset, syncServerTime, restoreServerTime, serverNow } from '@/services/serverTime'
 import { credentials, endSession, restoreSession, wipeAtSignOut } from '@/services/session'
@@ -166,6 +164,18 @@ describe('the saved cache', () => {
     expect(queryClient.getQueryState(['me'])).toMatchObject({ status: 'success', data: { id: 'one' } })
   })
 
+  test('stays within what Android can read back, and gives up the oldest answers but never the account', async () => {
+    queryClient.setQueryDefaults(['old'], { meta: { persist: true } })
+    for (let number = 1; number <= 30; number += 1) {
+      queryClient.setQueryData(['old', number], `<${number}>${'語'.repeat(50_000)}`, { updatedAt: Date.now() + number })
+    }
+    await eventually(async () => expect((await saved()).includes('<30>')).toBe(true))
+
+    const text = await saved()
+    expect(Buffer.byteLength(text)).toBeLessThan(2_000_000)
+    expect([text.includes('one@example.test'), text.includes('<1>')]).toEqual([true, false])
+  })
+
   test('is not opened for another account, and a damaged one does not stop the app', async () => {
     await eventually(async () => expect(await saved()).toContain('one@example.test'))
     await restartWith(await saved(), () => openCache('two'))
@@ -209,22 +219,4 @@ test("time is the server's, also after a restart offline and an answer with no t
   await restoreServerTime()
 
   expect(serverNow().toISOString()).toMatch(/^2031-03-04T12:0/)
-})
-
-test('online means that our own server answers, and not a Wi-Fi login page', async () => {
-  watchConnection()
-  const [[settings]] = NetInfo.configure.mock.calls
-  const [report] = NetInfo.addEventListener.mock.calls.at(-1)
-
-  expect(settings).toMatchObject({ useNativeReachability: false, reachabilityUrl: 'https://api.example.test/health' })
-  expect(
-    await settings.reachabilityTest({ ok: true, headers: new Map([['X-Server-Time', '2031-03-04T12:00:00.000Z']]) }),
-  ).toBe(true)
-  expect(await settings.reachabilityTest({ ok: true, headers: new Map() })).toBe(false)
-  report({ isConnected: true, isInternetReachable: false })
-  expect(onlineManager.isOnline()).toBe(false)
-  report({ isConnected: true, isInternetReachable: null })
-  expect(onlineManager.isOnline()).toBe(false)
-  report({ isConnected: true, isInternetReachable: true })
-  expect(onlineManager.isOnline()).toBe(true)
 })

@@ -1,6 +1,7 @@
 import { use, useRef, type ReactNode } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal as PaperModal } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { column, sizes, themed, useTheme } from '@/config/theme'
 import { KeyboardAvoidingView } from '@/device/keyboard'
 import { t } from '@/lang/i18n'
@@ -50,34 +51,37 @@ const Dialog = ({
   }
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View style={styles.area}>
-          <PaperModal
-            visible
-            dismissable={!children}
-            onDismiss={dismiss}
-            theme={{ colors: { backdrop: colors.scrim } }}
-            style={styles.margin}
-            contentContainerStyle={styles.sheet}
-          >
-            <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              <Text variant="heading">{title}</Text>
-              {message ? <Text>{message}</Text> : null}
-              <RevealArea scroll={scroll}>
-                {children}
-                {confirm?.busy && overdue.map(({ key, name }) => <UnknownOutcome key={key} name={name} />)}
-              </RevealArea>
-              {confirm && (
-                <View style={styles.actions}>
-                  <Button {...confirm} />
-                  {dismissButton}
-                </View>
-              )}
-            </ScrollView>
-            {!confirm && <View style={styles.pinned}>{dismissButton}</View>}
-          </PaperModal>
-        </View>
-      </KeyboardAvoidingView>
+      {/* The screen's insets leave out what its header and tabs cover. A dialog lies over those too. */}
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+          <View style={styles.area}>
+            <PaperModal
+              visible
+              dismissable={!children}
+              onDismiss={dismiss}
+              theme={{ colors: { backdrop: colors.scrim } }}
+              style={styles.margin}
+              contentContainerStyle={styles.sheet}
+            >
+              <ScrollView ref={scroll} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <Text variant="heading">{title}</Text>
+                {message ? <Text>{message}</Text> : null}
+                <RevealArea scroll={scroll}>
+                  {children}
+                  {confirm?.busy && overdue.map(({ key, name }) => <UnknownOutcome key={key} name={name} />)}
+                </RevealArea>
+                {confirm && (
+                  <View style={styles.actions}>
+                    <Button {...confirm} />
+                    {dismissButton}
+                  </View>
+                )}
+              </ScrollView>
+              {!confirm && <View style={styles.pinned}>{dismissButton}</View>}
+            </PaperModal>
+          </View>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
       <TapShield />
     </Modal>
   )

@@ -8,8 +8,6 @@ const fixed = {
   /** Over a camera view or a photo, in either scheme. */
   night: '#000000',
   onNight: '#ffffff',
-  /** Car photos have a white ground, so their frame is white in either scheme. */
-  studio: '#ffffff',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.25)',
 }

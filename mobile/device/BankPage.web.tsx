@@ -5,7 +5,7 @@ const BankPage = ({ url, title }: BankPageProps) => (
   <iframe
     src={url}
     title={title}
-    sandbox="allow-forms allow-scripts allow-same-origin"
+    sandbox="allow-forms allow-scripts allow-same-origin allow-popups allow-modals"
     style={{ flex: 1, border: 0 }}
   />
 )

@@ -9,7 +9,9 @@ import { OverdueWrites } from '@/components/UnknownOutcome'
 import { column, sizes, themed } from '@/config/theme'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
+import { updateNeeded } from '@/services/appVersion'
 import { leaveWrites, writeNotices } from '@/services/writeNotices'
+import UpdateNotice from './UpdateNotice'
 import WriteNotices from './WriteNotices'
 
 interface ScreenFrameProps {
@@ -19,7 +21,7 @@ interface ScreenFrameProps {
   children: ReactNode
 }
 
-/** What surrounds every screen: the offline banner and overdue answers above it, and the tab bar below. */
+/** What surrounds every screen: the offline banner and the app's own notices above it, and the tab bar below. */
 const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) => {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -30,7 +32,8 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
     () => ({ writes: notices.filter(({ refusal }) => !refusal), onLeave: leaveWrites }),
     [notices],
   )
-  const hasNotices = notices.length > 0 && focused
+  const tooOld = useSyncExternalStore(updateNeeded.subscribe, updateNeeded.get)
+  const hasNotices = (notices.length > 0 || tooOld) && focused
   const top = hasHeader || !online ? 0 : insets.top
   const remaining = { ...insets, top: hasNotices ? 0 : top, bottom: tabBar ? 0 : insets.bottom }
 
@@ -47,6 +50,7 @@ const ScreenFrame = ({ name, hasHeader, tabBar, children }: ScreenFrameProps) =>
       {hasNotices && (
         <ScrollView style={[styles.noticeArea, { marginTop: top }]} contentContainerStyle={styles.notices}>
           <WriteNotices notices={notices} />
+          {tooOld && <UpdateNotice />}
         </ScrollView>
       )}
       <View style={styles.fill}>

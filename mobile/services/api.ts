@@ -1,5 +1,6 @@
 import {
   api,
+  APP_VERSION_HEADER,
   IDEMPOTENCY_HEADER,
   pathTo,
   refusal,
@@ -12,6 +13,7 @@ import { SECOND_MS } from '@rental/rules'
 import axios, { isAxiosError, isCancel, type AxiosError } from 'axios'
 import axiosRetry, { exponentialDelay } from 'axios-retry'
 import { API_URL } from '@/config/env'
+import { APP_VERSION } from '@/device/appUpdate'
 import { t } from '@/lang/i18n'
 import { toast } from '@/utils/toast'
 import { ApiError } from './apiError'
@@ -105,6 +107,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
       data: body,
       headers: {
         ...bearer(token),
+        [APP_VERSION_HEADER]: APP_VERSION,
         [IDEMPOTENCY_HEADER]: idempotencyKey,
         ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
       },

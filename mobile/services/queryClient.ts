@@ -26,16 +26,39 @@ export const queryClient = new QueryClient({
 // Raising it drops what is saved. For a field that was added, give it a value in savedAnswers.ts instead.
 const CACHE_VERSION = 1
 
-const withoutFailures = ({ clientState, ...rest }: PersistedClient): PersistedClient => ({
-  ...rest,
-  clientState: {
-    ...clientState,
-    queries: clientState.queries.map((query) => ({
-      ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
-    })),
-  },
+type SavedQuery = PersistedClient['clientState']['queries'][number]
+
+// Android cannot read back a value past 2 MB, and the app's 6 MB are shared with its unsent work. A character is at
+// most three bytes.
+const MAX_SAVED_CHARACTERS = 600_000
+const NEEDED_AT_THE_CAR = ['me', 'operator', 'bookings,open']
+
+const isNeeded = ({ queryKey }: SavedQuery) => Number(NEEDED_AT_THE_CAR.includes(queryKey.join()))
+
+/** What a rental needs comes first, and then the newest. */
+const thoseThatFit = (queries: SavedQuery[]) => {
+  let room = MAX_SAVED_CHARACTERS
+  return [...queries]
+    .sort((one, other) => isNeeded(other) - isNeeded(one) || other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .filter((query) => {
+      const size = JSON.stringify(query).length
+      const fits = size <= room
+      room -= fits ? size : 0
+      return fits
+    })
+}
+
+const withoutFailure = (query: SavedQuery): SavedQuery => ({
+  ...query,
+  state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
 })
+
+const serialize = ({ clientState, ...rest }: PersistedClient) => {
+  const textOf = (queries: SavedQuery[]) => JSON.stringify({ ...rest, clientState: { ...clientState, queries } })
+  const queries = clientState.queries.map(withoutFailure)
+  const whole = textOf(queries)
+  return whole.length <= MAX_SAVED_CHARACTERS ? whole : textOf(thoseThatFit(queries))
+}
 
 let stopSaving: (() => void) | undefined
 
@@ -48,7 +71,7 @@ const persister = createAsyncStoragePersister({
   },
   key: 'saved-queries',
   throttleTime: 250,
-  serialize: (client) => JSON.stringify(withoutFailures(client)),
+  serialize,
   deserialize: readSavedAnswers,
 })
 

@@ -1,5 +1,5 @@
 import type { Booking, Inspection, Me, Station } from '@rental/contract'
-import { isOpen, isStaff, NO_ODOMETERS } from '@rental/rules'
+import { isOpen, NO_ODOMETERS } from '@rental/rules'
 import type { InfiniteData } from '@tanstack/react-query'
 import type { PersistedClient } from '@tanstack/react-query-persist-client'
 
@@ -8,7 +8,8 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client'
 
 const withDefaults = <Answer>(saved: Answer, defaults: Partial<Answer>): Answer => ({ ...defaults, ...saved })
 
-const upgradeMe = (me: Me) => withDefaults(me, { emailConfirmed: isStaff(me), pendingEmail: null })
+// `emailConfirmed` stays unset: either value could be untrue, and the screens then say nothing of it.
+const upgradeMe = (me: Me) => withDefaults(me, { pendingEmail: null })
 
 const upgradeStation = (station: Station) => withDefaults(station, { bayNote: null })
 

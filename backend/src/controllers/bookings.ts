@@ -1,4 +1,4 @@
-import type { api } from '@rental/contract'
+import { isOlderVersion, type api } from '@rental/contract'
 import {
   BOOKING_STATUSES,
   cancellationOutcome,
@@ -45,13 +45,19 @@ export const quote: Controller<typeof api.quote> = async (deps, _caller, { body 
 const payForBooking = (deps: Dependencies, caller: Caller, request: PaymentRequest) =>
   pay(deps, caller, request, (bookingId) => getBookingReply(deps, bookingId))
 
-export const create: Controller<typeof api.book> = (deps, caller, { body, idempotencyKey }) =>
+export const create: Controller<typeof api.book> = (deps, caller, { body, idempotencyKey, appVersion }) =>
   payForBooking(deps, caller, {
     key: idempotencyKey,
     subject: ['booking', ...purchaseSubject(body)],
     card: body.card,
     validUntil: body.validUntil,
-    propose: (tx) => proposeBooking(tx, caller, body),
+    propose: (tx) => {
+      // Checked here, so that a repeat of a payment that began before the minimum rose still gets its outcome.
+      if (isOlderVersion(appVersion, deps.settings.minAppVersion)) {
+        throw conflict('update_needed')
+      }
+      return proposeBooking(tx, caller, body)
+    },
   })
 
 export const cancel: Controller<typeof api.cancel> = async (deps, caller, { params, body }) => {

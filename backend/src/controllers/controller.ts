@@ -10,6 +10,7 @@ export interface Input<E extends Endpoint> {
   query: OnServer<E, 'query'>
   body: OnServer<E, 'body'>
   idempotencyKey: E extends { idempotency: 'required' } ? string : string | undefined
+  appVersion?: E extends { needsCurrentApp: true } ? string : never
   file: E extends { upload: true } ? Buffer : undefined
 }
 

@@ -6,6 +6,7 @@ import { countUnattachedUploads, findUpload, findUploadByFingerprint, type Uploa
 import { userForUpdate } from '../queries/users'
 import { actsAsStaff } from '../services/accounts/users'
 import type { Context, Transaction } from '../services/dependencies'
+import { mediaTypeOf } from '../services/photos/decoding'
 import { photoFileName, storePhoto } from '../services/photos/files'
 import { notFound, refuse } from '../utils/refusal'
 import { FileReply } from '../utils/replies'
@@ -59,5 +60,5 @@ export const show: Controller<typeof api.photo> = async (deps, caller, { params:
   if (!bytes) {
     throw notFound()
   }
-  return new FileReply(bytes, isPublic ? PUBLIC_HEADERS : {})
+  return new FileReply(bytes, isPublic ? { ...PUBLIC_HEADERS, 'Content-Type': mediaTypeOf(bytes) } : {})
 }

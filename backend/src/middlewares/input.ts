@@ -1,4 +1,4 @@
-import { id, IDEMPOTENCY_HEADER, repeatSafety, type Endpoint } from '@rental/contract'
+import { APP_VERSION_HEADER, id, IDEMPOTENCY_HEADER, repeatSafety, type Endpoint } from '@rental/contract'
 import { MAX_PHOTO_BYTES } from '@rental/rules'
 import express, { type Request, type RequestHandler, type Response } from 'express'
 import multer, { MulterError } from 'multer'
@@ -106,6 +106,7 @@ export const readInput = async (endpoint: Endpoint, request: Request, response: 
   params: readParams(request),
   query: endpoint.query && parse(endpoint.query, request.query),
   idempotencyKey: readKey(endpoint, request),
+  ...(endpoint.needsCurrentApp && { appVersion: request.get(APP_VERSION_HEADER) }),
   body: endpoint.body && (await readBody(endpoint.body, request, response)),
   file: endpoint.upload && (await readPhoto(request, response)),
 })

@@ -1,4 +1,10 @@
-import { repeatSafety, SERVER_TIME_HEADER, successStatus, type Endpoint } from '@rental/contract'
+import {
+  MIN_APP_VERSION_HEADER,
+  repeatSafety,
+  SERVER_TIME_HEADER,
+  successStatus,
+  type Endpoint,
+} from '@rental/contract'
 import type { RequestHandler, Response } from 'express'
 import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
@@ -44,6 +50,9 @@ export const bind = <E extends Endpoint>(
   endpoint,
   handler: (deps, authenticator) => async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
+    if (deps.settings.minAppVersion) {
+      response.setHeader(MIN_APP_VERSION_HEADER, deps.settings.minAppVersion)
+    }
     const answer = async () => {
       const caller = await authenticator.callerOf(request, endpoint.access)
       const input = await readInput(endpoint, request, response)

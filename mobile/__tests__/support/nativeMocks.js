@@ -3,7 +3,15 @@ process.env.EXPO_PUBLIC_API_URL = 'https://api.example.test'
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 )
-jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+Object.entries({
+  RNCNetInfo: {
+    getCurrentState: jest.fn(() => new Promise(() => {})),
+    configure() {},
+    addListener() {},
+    removeListeners() {},
+  },
+  RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
+}).forEach(([name, value]) => Object.defineProperty(require('react-native').NativeModules, name, { value }))
 jest.mock('@react-native-firebase/app', () => ({ getApps: jest.fn(() => []) }))
 jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: jest.fn(), recordError: jest.fn() }))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))

@@ -1,31 +1,39 @@
 import type { Point } from '@rental/rules'
-import { useEffect, useRef, useState } from 'react'
+import { Fragment, useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps'
 import { useTheme } from '@/config/theme'
 import { fitView, zoomAtScale, type Size } from '@/utils/mercator'
 import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
+import { useMapKey } from './useMapKey'
 
 const ANIMATION_MS = 400
 
 const toLatLng = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng })
 
-const cameraFor = (frame: Point[], size: Size) => {
-  const { centre, scale } = fitView(frame, size)
-  return { center: toLatLng(centre), zoom: zoomAtScale(scale), heading: 0, pitch: 0 }
-}
+type MapViewpoint = ReturnType<typeof fitView>
+
+const cameraAt = ({ centre, scale }: MapViewpoint) => ({
+  center: toLatLng(centre),
+  zoom: zoomAtScale(scale),
+  heading: 0,
+  pitch: 0,
+})
 
 const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale, onUserMove }: MapCanvasProps) => {
   const { colors, dark } = useTheme()
   const map = useRef<MapView>(null)
   const [size, setSize] = useState<Size>()
-  const [ready, setReady] = useState(false)
+  const mapKey = useMapKey()
+  const [readyKey, setReadyKey] = useState<number>()
+  const ready = readyKey === mapKey
+  const [lastView, setLastView] = useState<MapViewpoint>()
   const shownFrame = useRef<Point[]>(null)
 
   useEffect(() => {
     if (ready && size && shownFrame.current !== frame) {
       shownFrame.current = frame
-      const camera = cameraFor(frame, size)
+      const camera = cameraAt(fitView(frame, size))
       void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
         reduced ? map.current?.setCamera(camera) : map.current?.animateCamera(camera, { duration: ANIMATION_MS }),
       )
@@ -33,14 +41,20 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
     }
   }, [frame, size, ready, onScale])
 
-  const onRegionChanged = ({ longitudeDelta }: Region, { isGesture }: Details) => {
+  const onRegionChanged = ({ latitude, longitude, longitudeDelta }: Region, { isGesture }: Details) => {
     if (size && longitudeDelta > 0) {
-      onScale?.((size.width * 360) / longitudeDelta)
+      const scale = (size.width * 360) / longitudeDelta
+      setLastView({ centre: { lat: latitude, lng: longitude }, scale })
+      onScale?.(scale)
     }
     if (isGesture) {
       onUserMove?.()
     }
   }
+
+  // Android's map overwrites the child at an index instead of inserting before it, and React Native orders children by
+  // zIndex. So when any comes or goes, all are replaced, and each is then added at the end.
+  const childrenKey = [Boolean(circle), Boolean(line), ...markers.map(({ id }) => id)].join('|')
 
   return (
     <View
@@ -51,39 +65,43 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
     >
       {size && (
         <MapView
+          key={mapKey}
           ref={map}
           provider={PROVIDER_GOOGLE}
           style={styles.fill}
-          initialCamera={cameraFor(frame, size)}
+          initialCamera={cameraAt(lastView ?? fitView(frame, size))}
           userInterfaceStyle={dark ? 'dark' : 'light'}
           rotateEnabled={false}
           pitchEnabled={false}
           toolbarEnabled={false}
           moveOnMarkerPress={false}
-          onMapReady={() => setReady(true)}
+          onMapReady={() => setReadyKey(mapKey)}
           onRegionChangeComplete={onRegionChanged}
         >
-          {circle && (
-            <Circle
-              center={toLatLng(circle.centre)}
-              radius={circle.radiusM}
-              strokeColor={colors.brand}
-              fillColor={`${colors.brand}1f`}
-            />
-          )}
-          {line && <Polyline coordinates={line.map(toLatLng)} strokeColor={colors.position} strokeWidth={4} />}
-          {markers.map(({ id, point, anchor, view, label: markerLabel, onPress }, index) => (
-            <Marker
-              key={id}
-              coordinate={toLatLng(point)}
-              anchor={{ x: 0.5, y: ANCHOR_Y[anchor] }}
-              zIndex={index}
-              accessibilityLabel={markerLabel}
-              onPress={onPress}
-            >
-              {view}
-            </Marker>
-          ))}
+          <Fragment key={childrenKey}>
+            {circle && (
+              <Circle
+                center={toLatLng(circle.centre)}
+                radius={circle.radiusM}
+                strokeColor={colors.brand}
+                fillColor={`${colors.brand}1f`}
+              />
+            )}
+            {line && <Polyline coordinates={line.map(toLatLng)} strokeColor={colors.position} strokeWidth={4} />}
+            {markers.map(({ id, point, anchor, view, label: markerLabel, onPress }, index) => (
+              <Marker
+                key={id}
+                coordinate={toLatLng(point)}
+                anchor={{ x: 0.5, y: ANCHOR_Y[anchor] }}
+                zIndex={index}
+                accessibilityLabel={markerLabel}
+                onPress={onPress}
+              >
+                {/* Android sizes a marker's picture by its first native child, so that must not be flattened away. */}
+                <View collapsable={false}>{view}</View>
+              </Marker>
+            ))}
+          </Fragment>
         </MapView>
       )}
     </View>

@@ -261,6 +261,9 @@ export const booking = {
     bankTitle: 'Confirm with your bank',
     bankWaiting: 'Your bank has not approved the payment yet. It is not complete until you finish their check.',
     bankAgain: 'Your bank asks once more, this time for the deposit hold. It is not a second charge.',
+    noBankApp: "This phone could not open your bank's app. Open it yourself, or choose another way below.",
+    bankPageFailed: "Your bank's page did not load",
+    bankPageAdvice: 'Check your connection and load it again. That cannot charge you twice.',
     bankReopen: "Open the bank's check",
   },
   extend: {

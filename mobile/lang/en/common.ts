@@ -52,6 +52,11 @@ export const common = {
     waitForFirst: 'This was not sent, as we are still waiting for the answer to “%{name}”.',
     neverAnswered: 'No answer came, so we cannot tell whether that went through. Try again, or sign in.',
   },
+  update: {
+    why: 'This app is too old to book. You can still finish a rental that you have.',
+    action: 'Update',
+    noStore: 'The store did not open. Update the app from there yourself.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

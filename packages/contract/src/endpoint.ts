@@ -19,6 +19,8 @@ export interface Endpoint {
   repeat?: 'read' | 'nature'
   /** It ends the caller's token. A repeat with that token and the same key still gets the first outcome. */
   endsSession?: true
+  /** Reads the `X-App-Version` header, to refuse an app that is too old. */
+  needsCurrentApp?: true
   /** 200 when left out, or 204 when nothing is answered. */
   status?: 201 | 202
   reply?: z.ZodType
@@ -76,6 +78,18 @@ export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
 
 /** On every answer: business time, so that a wrong phone clock changes nothing. */
 export const SERVER_TIME_HEADER = 'X-Server-Time'
+
+export const APP_VERSION_HEADER = 'X-App-Version'
+
+/** On every answer, if the operator has set one. */
+export const MIN_APP_VERSION_HEADER = 'X-Min-App-Version'
+
+/** For versions such as 1.10.2. False if either is unknown. */
+export const isOlderVersion = (version: string | undefined, minimum: string | null | undefined) => {
+  const parts = version?.split('.').map(Number)
+  const gaps = parts && minimum?.split('.').map((least, index) => (parts[index] ?? 0) - Number(least))
+  return (gaps?.find((gap) => gap !== 0) ?? 0) < 0
+}
 
 export const pathTo = <E extends Endpoint>({ path }: E, params: Params<E>) =>
   path.replace(/:(\w+)/g, (_match, name: keyof Params<E>) => encodeURIComponent(params[name]))

@@ -12,6 +12,7 @@ export const refusals = {
   command_in_flight: 'The car is answering another request. Try again in a few seconds.',
   open_bookings: 'You have a booking that is confirmed or under way. Finish or cancel it first.',
   balance_due: 'You have a balance due. Pay it in your profile first.',
+  update_needed: 'This app is too old to book. Update it and try again.',
   car_unavailable: 'car no longer available',
 }
 

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_PIXELS } from '@rental/rules'
 import pLimit from 'p-limit'
-import sharp, { type Metadata } from 'sharp'
+import sharp, { type Metadata, type Sharp } from 'sharp'
 import { t } from '../../lang/i18n'
 import { heavyWork } from '../../utils/heavyWork'
 import { invalid, refuse } from '../../utils/refusal'
@@ -44,24 +44,27 @@ const bytesToDecode = ({ format, width, height, channels, depth, isProgressive, 
 const fitting = (pixels: number) =>
   ({ width: pixels, height: pixels, fit: 'inside', withoutEnlargement: true }) as const
 
-const reencode = async (file: Buffer) => {
+const asJpeg = (picture: Sharp, quality: number) =>
+  picture.flatten({ background: 'white' }).jpeg({ quality }).toBuffer()
+const asWebp = (picture: Sharp, quality: number) => picture.webp({ quality, effort: 1 }).toBuffer()
+
+export const mediaTypeOf = (stored: Buffer) =>
+  stored.toString('latin1', 8, 12) === 'WEBP' ? 'image/webp' : 'image/jpeg'
+
+const reencode = async (file: Buffer, encode: typeof asJpeg) => {
   // Some phones write JPEGs that raise harmless warnings. Metadata is dropped unless sharp is asked to keep it.
-  const full = await sharp(file, { failOn: 'error', autoOrient: true })
-    .resize(fitting(FULL_PIXELS))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
-    .toBuffer()
-    .catch(unreadable)
-  const thumb = await sharp(full).resize(fitting(THUMB_PIXELS)).jpeg({ quality: 72 }).toBuffer()
+  const upright = sharp(file, { failOn: 'error', autoOrient: true })
+  const full = await encode(upright.resize(fitting(FULL_PIXELS)), 80).catch(unreadable)
+  const thumb = await encode(sharp(full).resize(fitting(THUMB_PIXELS)), 72)
   const { data, info } = await sharp(thumb).greyscale().raw().toBuffer({ resolveWithObject: true })
   return { full, thumb, advice: adviseOn({ pixels: data, width: info.width, height: info.height }) }
 }
 
 /**
  * An upright JPEG with no metadata, its thumbnail and advice on it. One that is too large is refused from the header
- * alone.
+ * alone. With `keepCutOut`, a picture with a transparent ground becomes a WebP, and so suits a dark screen too.
  */
-export const decodePhoto = async (file: Buffer) => {
+export const decodePhoto = async (file: Buffer, { keepCutOut = false } = {}) => {
   if (!SIGNATURES.some((signature) => file.subarray(0, signature.length).equals(signature))) {
     unreadable()
   }
@@ -76,5 +79,8 @@ export const decodePhoto = async (file: Buffer) => {
   if (bytes > MAX_DECODING_BYTES) {
     throw refuse(413, 'too_large', { message: t('accounts.photoTooCostly') })
   }
-  return lanes[pixels > SMALL_PIXELS || bytes > SMALL_BYTES ? 'large' : 'small'](() => heavyWork(() => reencode(file)))
+  const encode = keepCutOut && header.hasAlpha ? asWebp : asJpeg
+  return lanes[pixels > SMALL_PIXELS || bytes > SMALL_BYTES ? 'large' : 'small'](() =>
+    heavyWork(() => reencode(file, encode)),
+  )
 }

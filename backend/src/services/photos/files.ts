@@ -44,7 +44,7 @@ export const storePhoto = async (
   upload: NewUpload,
   findExisting?: (tx: Transaction) => Promise<UploadRow | undefined>,
 ) => {
-  const { advice, ...files } = await decodePhoto(file)
+  const { advice, ...files } = await decodePhoto(file, { keepCutOut: upload.usedAs === 'car' })
   const imageKey = newId()
   const removeAt = addMs(deps.clock.steady(), HOUR_MS)
   await markAsStray(deps, [imageKey], removeAt)

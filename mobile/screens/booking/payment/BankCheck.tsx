@@ -1,5 +1,7 @@
+import { useState } from 'react'
 import { Modal, View } from 'react-native'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
+import EmptyState from '@/components/EmptyState'
 import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
 import Notice from '@/components/Notice'
@@ -19,6 +21,7 @@ interface BankCheckProps {
 /** 3-D Secure, over the screen that pays, so that the form is still there after a refusal. */
 const BankCheck = ({ url, again, onClose }: BankCheckProps) => {
   const styles = useStyles()
+  const [problem, setProblem] = useState<'page' | 'app'>()
   const title = t('booking.payment.bankTitle')
   return (
     <Modal aria-label={title} onRequestClose={onClose}>
@@ -32,7 +35,18 @@ const BankCheck = ({ url, again, onClose }: BankCheckProps) => {
             <IconButton icon="close" label={t('common.close')} color="text" onPress={onClose} />
           </View>
           <Notice message={again && t('booking.payment.bankAgain')} />
-          <BankPage url={url} title={title} />
+          <Notice tone="warning" message={problem === 'app' && t('booking.payment.noBankApp')} />
+          {problem === 'page' ? (
+            <EmptyState
+              icon="cloud-off"
+              tone="neutral"
+              title={t('booking.payment.bankPageFailed')}
+              message={t('booking.payment.bankPageAdvice')}
+              action={{ label: t('common.retry'), onPress: () => setProblem(undefined) }}
+            />
+          ) : (
+            <BankPage url={url} title={title} onProblem={setProblem} />
+          )}
         </SafeAreaView>
       </SafeAreaProvider>
       <TapShield />

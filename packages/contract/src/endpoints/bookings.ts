@@ -208,7 +208,8 @@ export const bookingsApi = {
     body: purchase,
     status: 201,
     reply: booking,
-    ...paying(...ORDER_CODES),
+    needsCurrentApp: true,
+    ...paying('update_needed', ...ORDER_CODES),
   }),
   cancel: endpoint({
     method: 'post',
