@@ -24,11 +24,29 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_add_up" CHECK ("invoices"."subtotal" + "invoices"."tax" = "invoices"."total")
 );
 --> statement-breakpoint
+ALTER TABLE "alerts" ADD COLUMN "car_id" text;--> statement-breakpoint
+ALTER TABLE "bookings" ADD COLUMN "car_plate" text;--> statement-breakpoint
+ALTER TABLE "bookings" ADD COLUMN "car_model" text;--> statement-breakpoint
+ALTER TABLE "slots" ADD COLUMN "block_reason" text;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "former_plates" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "insurance_expiry" date;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "fitness_expiry" date;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "revenue_license_expiry" date;--> statement-breakpoint
+ALTER TABLE "cars" ADD COLUMN "warned_expiries" date[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD COLUMN "command_id" text;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_issued_at_number_index" ON "invoices" USING btree ("issued_at","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_for_each_sale" ON "invoices" USING btree ("booking_id",coalesce("claim_id", '')) WHERE "invoices"."kind" = 'invoice';--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_command_id_lock_commands_id_fk" FOREIGN KEY ("command_id") REFERENCES "public"."lock_commands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "staff_actions_command_id_index" ON "staff_actions" USING btree ("command_id");--> statement-breakpoint
+-- Closed bookings keep the plate and model that their car has today.
+UPDATE "bookings" SET "car_plate" = "cars"."plate", "car_model" = "cars"."model" FROM "cars"
+WHERE "cars"."id" = "bookings"."car_id" AND "bookings"."status" NOT IN ('confirmed', 'active');--> statement-breakpoint
+UPDATE "alerts" SET "car_id" = "cars"."id" FROM "cars"
+WHERE "alerts"."kind" IN ('theft', 'opened_late') AND "cars"."id" = split_part("alerts"."subject", ':', 1);--> statement-breakpoint
 -- Each stored receipt becomes an invoice as it stands: one that was amended had been sent again under its own number.
 INSERT INTO "invoices" ("number", "kind", "booking_id", "issued_at", "operator", "renter_name", "car_model", "car_plate", "start_at", "end_at", "lines", "subtotal", "tax", "total")
 SELECT r."number", 'invoice', r."booking_id", r."issued_at", r."operator", r."renter_name", c."model", c."plate", b."start_at", b."end_at", r."lines", r."subtotal", r."tax", r."total"

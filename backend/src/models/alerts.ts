@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 import { index, pgTable, text, unique } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings'
+import { cars } from './cars'
 import { id, instant, sequence } from './columns'
 import { users } from './users'
 
@@ -15,6 +16,8 @@ export const alerts = pgTable(
     subject: text().notNull(),
     message: text().notNull(),
     bookingId: text().references(() => bookings.id),
+    /** For an event about a car, which leads to the car's page unless it has a booking. */
+    carId: text().references(() => cars.id),
     /** For an event about an account. Staff are shown whose it is, and the alert goes with the account. */
     userId: text().references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),

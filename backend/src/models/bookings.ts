@@ -17,6 +17,9 @@ export const bookings = pgTable(
     carId: text()
       .notNull()
       .references(() => cars.id),
+    /** As they were when the booking closed. Null while it is open. */
+    carPlate: text(),
+    carModel: text(),
     stationId: text()
       .notNull()
       .references(() => stations.id),
@@ -104,8 +107,9 @@ export const bookingExtras = pgTable(
 )
 
 /**
- * The time for which a car is taken, by an open booking or by a reservation that waits for its payment. Rows go
- * when the booking closes, so the table stays small. The first migration adds the constraint that refuses an overlap.
+ * The time for which a car is taken: by an open booking, by a reservation that waits for its payment, or by a block.
+ * Rows go when the booking closes, so the table stays small. The first migration adds the constraint that refuses an
+ * overlap.
  */
 export const slots = pgTable(
   'slots',
@@ -116,8 +120,10 @@ export const slots = pgTable(
       .references(() => cars.id),
     startAt: instant().notNull(),
     endAt: instant().notNull(),
-    /** Null on a reservation. */
+    /** Null on a reservation and on a block. */
     bookingId: text().references(() => bookings.id),
+    /** Only a block has one. */
+    blockReason: text(),
   },
   (table) => [index().on(table.bookingId), index().on(table.carId, table.endAt, table.startAt)],
 )

@@ -1,7 +1,7 @@
 import { FUELS, TRANSMISSIONS } from '@rental/contract'
 import { CAR_ALARMS, COMMAND_SENDERS, STAFF_USES, STARTER_STATES, THEFT_SIGNS } from '@rental/rules'
 import { sql, type SQLWrapper } from 'drizzle-orm'
-import { boolean, doublePrecision, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core'
+import { boolean, date, doublePrecision, index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core'
 import { catalogRecord, instant, money } from './columns'
 import { stations } from './stations'
 
@@ -16,6 +16,8 @@ export const cars = pgTable(
       .notNull()
       .references(() => stations.id),
     plate: text().notNull(),
+    /** Its closed bookings may show these, and are found by them. */
+    formerPlates: text().array().notNull().default([]),
     model: text().notNull(),
     seats: integer().notNull(),
     transmission: text({ enum: TRANSMISSIONS }).notNull(),
@@ -30,6 +32,11 @@ export const cars = pgTable(
     inMaintenance: boolean().notNull().default(false),
     /** Where the key is kept in this car, if not where the operator's setting says. */
     keyHint: text(),
+    insuranceExpiry: date(),
+    fitnessExpiry: date(),
+    revenueLicenseExpiry: date(),
+    /** The expiry dates of which staff have been sent a warning. */
+    warnedExpiries: date().array().notNull().default([]),
 
     /** When the tracker was last heard, with or without a fix. Each figure below has a time of its own. */
     reportedAt: instant(),

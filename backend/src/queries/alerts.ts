@@ -4,7 +4,7 @@ import { alerts } from '../models/alerts'
 import { newId } from '../utils/ids'
 import { found, hasRows } from '../utils/rows'
 
-export type Alert = Pick<typeof alerts.$inferInsert, 'kind' | 'subject' | 'message' | 'bookingId' | 'userId'>
+export type Alert = Pick<typeof alerts.$inferInsert, 'kind' | 'subject' | 'message' | 'bookingId' | 'carId' | 'userId'>
 
 /** False if there is one of that kind and subject already. */
 export const insertAlert = async ({ db }: DbScope, alert: Alert, createdAt: Date) =>

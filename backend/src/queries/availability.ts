@@ -5,7 +5,7 @@ import { attempts } from '../models/attempts'
 import { bookings, slots } from '../models/bookings'
 import { cars } from '../models/cars'
 import { stations } from '../models/stations'
-import { hasTheCarSql, isOverdueSql } from './rules'
+import { hasTheCarSql, isOverdueSql, papersCoverSql } from './rules'
 
 /** What the conditions below need to know. */
 export interface AvailabilityArgs {
@@ -32,26 +32,24 @@ export const carInService = sql`not ${cars}.archived and not ${cars}.in_maintena
 /** For a query of cars that is joined to their stations. */
 export const carOnSale = sql<boolean>`${carInService} and ${stationOpen}`
 
-const rentedCarIds = sql`(select ${bookings.carId} from ${bookings} where ${hasTheCarSql})`
+export const rentedCarIds = sql`(select ${bookings.carId} from ${bookings} where ${hasTheCarSql})`
 
-const carAway = sql`(${cars}.suspected_since is not null
+export const carAway = sql`(${cars}.suspected_since is not null
   or (${cars}.away_since is not null and ${cars}.id not in ${rentedCarIds}))`
 
-const carOverdue = (now: OrPlaceholder<Date>) =>
+export const carOverdue = (now: OrPlaceholder<Date>) =>
   sql`${cars}.id in (select ${bookings.carId} from ${bookings} where ${isOverdueSql(now)})`
 
 /**
  * For a query that is joined to a car and a station. By default it judges a confirmed booking's own car. The searches
  * put the same parts together as `carOnSale` and `carMissing`, in a form that a prepared statement plans well.
  */
-export const carProblemSql = (
-  now: Date,
-  { stationId, startAt }: { stationId: SQLWrapper; startAt: SQLWrapper | Date } = bookings,
-) => sql<CarProblem | null>`(case
+export const carProblemSql = (now: Date, stationId: SQLWrapper = bookings.stationId) => sql<CarProblem | null>`(case
   when not (${carOnSale}) or ${cars}.station_id <> ${stationId} then 'withdrawn'
-  when ${startAt}::timestamptz >= ${addMs(now, OVERDUE_BLOCK_MS)} then null
+  when ${bookings.startAt} >= ${addMs(now, OVERDUE_BLOCK_MS)} then null
+  when not ${papersCoverSql(bookings.endAt)} then 'withdrawn'
   when ${carAway} then 'away'
-  when ${carOverdue(now)} or (${startAt}::timestamptz <= ${now} and ${cars}.id in ${rentedCarIds}) then 'not_back'
+  when ${carOverdue(now)} or (${bookings.startAt} <= ${now} and ${cars}.id in ${rentedCarIds}) then 'not_back'
 end)`
 
 /**
@@ -80,11 +78,13 @@ const slotOverlaps = ({ startAt, endAt, userId, changing = null }: Given<CarSear
     select own.id from ${bookings} own where own.id = ${changing} and own.user_id = ${userId}
   )) is not true`
 
+const carFit = (search: Given<CarSearch>) => sql`not ${carMissing(search)} and ${papersCoverSql(search.endAt)}`
+
 /** Looks up each car's own slots, which suits one station. */
-export const carFree = (search: Given<CarSearch>) => sql`not ${carMissing(search)} and (
+export const carFree = (search: Given<CarSearch>) => sql`${carFit(search)} and (
   select ${slots.endAt} from ${slots} where ${slotOverlaps(search)} and ${slots.carId} = ${cars.id} limit 1
 ) is null`
 
 /** The same from one pass over the slots, which suits the whole fleet. */
-export const carFreeInFleet = (search: Given<CarSearch>) => sql`not ${carMissing(search)}
+export const carFreeInFleet = (search: Given<CarSearch>) => sql`${carFit(search)}
   and ${cars.id} not in (select ${slots.carId} from ${slots} where ${slotOverlaps(search)})`

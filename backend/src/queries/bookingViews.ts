@@ -11,7 +11,8 @@ import { ledger, ledgerOutcomes } from '../models/ledger'
 import { stations } from '../models/stations'
 import { found } from '../utils/rows'
 import { stationOpen } from './availability'
-import { carSummaryFields } from './cars'
+import { bookingCarFields } from './bookingCars'
+import { carSummaryFields, paperFields } from './cars'
 import { isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 import { stationFields } from './stations'
 
@@ -21,6 +22,7 @@ const carFactsFields = {
   inMaintenance: cars.inMaintenance,
   awaySince: cars.awaySince,
   suspectedSince: cars.suspectedSince,
+  ...paperFields,
   stationOpen,
   activeBooking: sql`(
     select json_build_object('id', id, 'status', status, 'endAt', end_at, 'actualEndAt', actual_end_at)
@@ -102,7 +104,7 @@ export const bookingFields = {
   carReplaced: bookings.carReplaced,
   returnsUndone: bookings.returnsUndone,
   odometerInDoubt: bookings.odometerInDoubt,
-  car: carSummaryFields,
+  car: { ...carSummaryFields, ...bookingCarFields },
   station: stationFields,
   carBack: sql<boolean>`(not ${isConfirmedSql} or ${isCarBackSql})`,
   keyHint: cars.keyHint,

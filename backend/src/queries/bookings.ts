@@ -1,5 +1,6 @@
-import { canBecome, type BookingStatus, type Quote } from '@rental/rules'
+import { canBecome, isOpen, type BookingStatus, type Quote } from '@rental/rules'
 import { and, desc, eq, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import type { Db, DbScope, TransactionScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
 import { prepared, type OrPlaceholder, type Placeholders } from '../db/prepared'
@@ -9,6 +10,7 @@ import { stations } from '../models/stations'
 import { conflict } from '../utils/refusal'
 import { first, found } from '../utils/rows'
 import { carProblemSql } from './availability'
+import { keptCarFields } from './bookingCars'
 import { hasTheCarSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 
 /** Enough to take a booking's row locks in order: its car's first, then its own. */
@@ -201,7 +203,7 @@ export const replaceBookingExtras = async (tx: TransactionScope, bookingId: stri
 
 export type BookingChanges = Partial<Omit<BookingRow, 'id' | 'status'>>
 
-const writeBooking = async ({ db }: TransactionScope, id: string, changes: Partial<BookingRow>) =>
+const writeBooking = async ({ db }: TransactionScope, id: string, changes: PgUpdateSetSource<typeof bookings>) =>
   found(await db.update(bookings).set(changes).where(eq(bookings.id, id)).returning())
 
 /** Takes a booking that was read for update, and answers it as changed. */
@@ -218,5 +220,5 @@ export const updateBookingStatus = (
   if (!canBecome(booking.status, status)) {
     throw conflict('wrong_state')
   }
-  return writeBooking(tx, booking.id, { ...changes, status })
+  return writeBooking(tx, booking.id, { ...changes, status, ...(!isOpen(status) && keptCarFields) })
 }

@@ -45,7 +45,8 @@ const surroundings = jsonObject({
     or exists (
       select from ${bookings}
       where ${bookings.id} = any(array(
-        select ${slots.bookingId} from ${slots} where ${slots.carId} = ${cars.id} order by ${slots.endAt} limit 3
+        select ${slots.bookingId} from ${slots} where ${slots.carId} = ${cars.id} and ${slots.bookingId} is not null
+        order by ${slots.endAt} limit 3
       )) and ${isConfirmedSql} and ${bookings.checkedInAt} is not null
     )
   )`,

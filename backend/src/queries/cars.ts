@@ -10,8 +10,9 @@ import type { PageRange } from '../utils/paging'
 import { found } from '../utils/rows'
 import { carMissing, carFree, carInService, stationOpen, type CarSearch } from './availability'
 import { archiveRecord, liveRecordsAfter } from './catalogRecords'
+import { papersCoverSql } from './rules'
 
-type NewCar = Omit<typeof cars.$inferInsert, 'id'>
+export type NewCar = Omit<typeof cars.$inferInsert, 'id'>
 
 export const carSummaryFields = {
   plate: cars.plate,
@@ -27,6 +28,12 @@ export const rateFields = {
   dailyRate: cars.dailyRate,
   kmPerDayIncluded: cars.kmPerDayIncluded,
   extraKmRate: cars.extraKmRate,
+}
+
+export const paperFields = {
+  insuranceExpiry: cars.insuranceExpiry,
+  fitnessExpiry: cars.fitnessExpiry,
+  revenueLicenseExpiry: cars.revenueLicenseExpiry,
 }
 
 // Without the order, the planner takes the exclusion constraint's index, which is several times slower to search.
@@ -52,8 +59,9 @@ export const carFields = {
   status: carStatus,
 }
 
-const adminFields = {
+export const adminFields = {
   ...carFields,
+  ...paperFields,
   deviceId: cars.deviceId,
   keyHint: cars.keyHint,
   lastLat: cars.lastLat,
@@ -81,16 +89,20 @@ export const listFreeCars = prepared('free_cars', (db, search: Placeholders<Stat
     .limit(limitFrom(search)),
 )
 
+const lengthOf = ({ startAt, endAt }: Placeholders<StationSearch>) =>
+  sql`(${endAt}::timestamptz - ${startAt}::timestamptz)`
+
 // A gap always opens at the end of some slot: the first end after which nothing begins too soon.
 const nextFreeAt = (search: Placeholders<StationSearch>) =>
   sql`case when not ${carMissing(search)} then (
     select gap.end_at from ${slots} gap
     where gap.car_id = ${cars}.id and gap.end_at > ${search.startAt}
+      and ${papersCoverSql(sql`(gap.end_at + ${lengthOf(search)})`)}
       and (gap.booking_id = ${search.changing}) is not true and not exists (
       select from ${slots} later
       where later.car_id = gap.car_id and later.end_at > gap.end_at
         and (later.booking_id = ${search.changing}) is not true
-        and later.start_at < gap.end_at + (${search.endAt}::timestamptz - ${search.startAt}::timestamptz)
+        and later.start_at < gap.end_at + ${lengthOf(search)}
     ) order by gap.end_at limit 1
   ) end`.mapWith(slots.endAt)
 
@@ -126,6 +138,9 @@ export const isDeviceStillBooked = async ({ db }: DbScope, deviceId: string) => 
     .limit(1)
   return booked.length > 0
 }
+
+export const getPapers = async ({ db }: DbScope, id: string) =>
+  found(await db.select(paperFields).from(cars).where(eq(cars.id, id)))
 
 export const carForUpdate = async ({ db }: TransactionScope, id: string) =>
   found(await db.select().from(cars).where(eq(cars.id, id)).for('no key update'))

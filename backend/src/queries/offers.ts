@@ -12,6 +12,7 @@ import { ownBookingsOf } from './bookings'
 import { carSummaryFields, rateFields } from './cars'
 import { extraFields } from './extras'
 import { planFields, planOnSale } from './protectionPlans'
+import { papersCoverSql } from './rules'
 import { stationFields } from './stations'
 
 interface OfferArgs extends AvailabilityArgs {
@@ -21,6 +22,8 @@ interface OfferArgs extends AvailabilityArgs {
   protectionPlanId: string
   extraIds: string[]
 }
+
+const onSaleFor = ({ endAt }: Placeholders<AvailabilityArgs>) => sql<boolean>`${carOnSale} and ${papersCoverSql(endAt)}`
 
 /** Everything that prices an order, in one row. There is none for an unknown car. */
 export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) => {
@@ -36,7 +39,7 @@ export const listOffers = prepared('offer', (db, args: Placeholders<OfferArgs>) 
       rates: rateFields,
       plan: { name, pricePerDay, deductible, deposit },
       extras: jsonArray(chosenExtras),
-      onSale: carOnSale,
+      onSale: onSaleFor(args),
       missing: carMissing(args),
       ownBookings: ownBookingsOf(db, args.userId),
     })
@@ -59,7 +62,7 @@ const selectPickUp = prepared('pick_up', (db, args: Placeholders<PickUpArgs>) =>
     })
     .from(cars)
     .innerJoin(stations, eq(stations.id, cars.stationId))
-    .where(and(eq(cars.id, args.carId), eq(stations.id, args.stationId), carOnSale, not(carMissing(args)))),
+    .where(and(eq(cars.id, args.carId), eq(stations.id, args.stationId), onSaleFor(args), not(carMissing(args)))),
 )
 
 /** Undefined if the car can no longer serve that time at that station. */

@@ -7,6 +7,7 @@ import { stations } from '../models/stations'
 import { found } from '../utils/rows'
 import { carProblemSql } from './availability'
 import { carFields, rateFields } from './cars'
+import { papersCoverSql } from './rules'
 import { stationFields } from './stations'
 
 // Each query here is of cars, joined to their own stations and to the one booking that might move.
@@ -14,7 +15,7 @@ import { stationFields } from './stations'
 const ownStation = eq(stations.id, cars.stationId)
 
 const canServe = (now: Date) => sql<boolean>`(
-  ${carProblemSql(now, { stationId: cars.stationId, startAt: bookings.startAt })} is null and not exists (
+  ${carProblemSql(now, cars.stationId)} is null and ${papersCoverSql(bookings.endAt)} and not exists (
     select from ${slots} taken
     where taken.car_id = ${cars.id} and taken.end_at > ${bookings.startAt} and taken.start_at < ${bookings.endAt}
       and taken.booking_id is distinct from ${bookings.id}

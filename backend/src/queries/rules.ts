@@ -1,5 +1,5 @@
-import { addMs, CAR_SILENT_MS, COMMAND_MS, OPEN_STATUSES } from '@rental/rules'
-import { gte, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import { addMs, CAR_SILENT_MS, COMMAND_MS, OPEN_STATUSES, type Instant } from '@rental/rules'
+import { gte, inArray, isNull, lt, lte, or, sql, type SQLWrapper } from 'drizzle-orm'
 import type { OrPlaceholder } from '../db/prepared'
 import { attempts } from '../models/attempts'
 import { bookings } from '../models/bookings'
@@ -31,6 +31,12 @@ export const isCarBackSql = sql<boolean>`((
 
 export const isSilentSql = (now: Date) =>
   sql`(${isNull(cars.reportedAt)} or ${lte(cars.reportedAt, addMs(now, -CAR_SILENT_MS))})`
+
+/** The last day of the car's first paper to expire. Null if none has a date. */
+export const firstExpiry = sql`least(${cars}.insurance_expiry, ${cars}.fitness_expiry, ${cars}.revenue_license_expiry)`
+
+export const papersCoverSql = (until: Instant | SQLWrapper) =>
+  sql<boolean>`(((${firstExpiry} + 1)::timestamp at time zone interval '-04:00' < ${until}::timestamptz) is not true)`
 
 export const hasTimedOutSql = (now: Date) =>
   or(lte(lockCommands.sentAt, addMs(now, -COMMAND_MS)), gte(lockCommands.sentAt, addMs(now, COMMAND_MS)))

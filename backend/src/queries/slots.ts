@@ -1,5 +1,5 @@
 import { timeOutside, type Period } from '@rental/rules'
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm'
+import { and, eq, gt, inArray, isNotNull, sql, type SQL } from 'drizzle-orm'
 import { brokenConstraint, type DbScope, type TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
 import { slots, type BookingRow } from '../models/bookings'
@@ -8,6 +8,7 @@ import { conflict } from '../utils/refusal'
 import { first, hasRows } from '../utils/rows'
 import { carInService, slotBlocks } from './availability'
 import { ownBookingsOf } from './bookings'
+import { paperFields } from './cars'
 
 interface Slot extends Period {
   id: string
@@ -77,16 +78,26 @@ export const moveSlots = async ({ db }: TransactionScope, bookingId: string, car
   }
 }
 
-/** When the booking's car is next taken after it, and the renter's bookings. Undefined for a car out of service. */
+/**
+ * When the booking's car is next taken after it and next blocked, its papers, and the renter's bookings. Undefined for
+ * a car out of service.
+ */
 export const findNextUse = async ({ db }: DbScope, { carId, endAt, userId }: BookingRow) => {
-  const nextStart = db
-    .select({ startAt: sql`min(${slots.startAt})` })
-    .from(slots)
-    .where(and(eq(slots.carId, carId), gt(slots.endAt, endAt), slotBlocks(userId)))
-  const startAt: SQL<Date | null> = sql`${nextStart}`.mapWith(slots.startAt)
+  const nextStartOf = (kind: SQL): SQL<Date | null> => {
+    const next = db
+      .select({ startAt: sql`min(${slots.startAt})` })
+      .from(slots)
+      .where(and(eq(slots.carId, carId), gt(slots.endAt, endAt), kind))
+    return sql`${next}`.mapWith(slots.startAt)
+  }
   return first(
     await db
-      .select({ startAt, ownBookings: ownBookingsOf(db, userId) })
+      .select({
+        startAt: nextStartOf(slotBlocks(userId)),
+        blockedAt: nextStartOf(isNotNull(slots.blockReason)),
+        ...paperFields,
+        ownBookings: ownBookingsOf(db, userId),
+      })
       .from(cars)
       .where(and(eq(cars.id, carId), carInService)),
   )

@@ -1,18 +1,20 @@
 import { isCarBack, isOverdue, type BookingState, type RentalState } from './bookingState'
 import { OVERDUE_BLOCK_MS } from './limits'
+import { papersCover, type Papers } from './papers'
 import { startedHours, type Rates, type Terms } from './pricing'
 import { freeCancellationUntil } from './settlement'
 import { addMs, isBefore, type Instant, type Period } from './time'
 
 /**
  * `withdrawn`: staff removed the car, put it in maintenance, moved it to another station or switched its station off.
+ * So is one whose papers end before the booking does, once the start is near: until then they may yet be renewed.
  * `away`: it left its station with no rental, or may be stolen. `not_back`: the previous renter still has it.
  */
 export const CAR_PROBLEMS = ['withdrawn', 'away', 'not_back'] as const
 
 export type CarProblem = (typeof CAR_PROBLEMS)[number]
 
-export interface CarFacts {
+export interface CarFacts extends Papers {
   stationId: string
   stationOpen: boolean
   archived: boolean
@@ -30,7 +32,7 @@ export const startsSoon = (startAt: Instant, now: Instant) => isBefore(startAt, 
 /** Why a car cannot serve an order or a confirmed booking, or null if it can. Its twin in SQL is `carProblemSql`. */
 export const carProblem = (
   car: CarFacts,
-  { stationId, startAt }: { stationId: string; startAt: Instant },
+  { stationId, startAt, endAt }: Period & { stationId: string },
   now: Instant,
 ): CarProblem | null => {
   if (car.archived || car.inMaintenance || !car.stationOpen || car.stationId !== stationId) {
@@ -39,6 +41,9 @@ export const carProblem = (
   if (!startsSoon(startAt, now)) {
     return null
   }
+  if (!papersCover(car, endAt)) {
+    return 'withdrawn'
+  }
   const { activeBooking } = car
   if (car.suspectedSince || (car.awaySince && !activeBooking)) {
     return 'away'
@@ -46,7 +51,7 @@ export const carProblem = (
   return activeBooking && (isOverdue(activeBooking, now) || !isBefore(now, startAt)) ? 'not_back' : null
 }
 
-type Waiting = Pick<BookingState, 'status' | 'startAt' | 'excused'> & { id: string; stationId: string }
+type Waiting = Pick<BookingState, 'status' | 'startAt' | 'endAt' | 'excused'> & { id: string; stationId: string }
 
 /** What its car means for a booking. A renter is excused for as long as the car cannot serve them. */
 export const standingWithCar = (booking: Waiting, car: CarFacts | null, now: Instant) => {

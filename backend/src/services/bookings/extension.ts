@@ -6,6 +6,8 @@ import {
   licenseEndsAt,
   MAX_RENTAL_MS,
   mayExtend,
+  papersCover,
+  papersEndAt,
   priceRental,
   ownBookingProblem,
   renterProblem,
@@ -15,6 +17,7 @@ import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
 import { setAttemptState, type Attempt } from '../../queries/attempts'
 import { bookingForUpdate, saveBookingExtras, updateBooking, type OwnBooking } from '../../queries/bookings'
+import { getPapers } from '../../queries/cars'
 import { assignReservation, findNextUse } from '../../queries/slots'
 import type { Account } from '../../queries/users'
 import { conflict, invalid } from '../../utils/refusal'
@@ -50,6 +53,7 @@ export const findExtensionLimit = async (context: Context, renter: Account, book
   }
   const ownLater = otherCars(nextUse.ownBookings, booking).filter((own) => isBefore(booking.endAt, own.endAt))
   const { at, limitedBy } = [
+    ...[nextUse.blockedAt, papersEndAt(nextUse)].flatMap((at) => (at ? [{ at, limitedBy: 'other' } as const] : [])),
     ...(nextUse.startAt ? [{ at: nextUse.startAt, limitedBy: 'next_booking' } as const] : []),
     ...ownLater.map((own) => ({ at: new Date(own.startAt), limitedBy: 'own_booking' }) as const),
     { at: licenseEndsAt(renter.licenseExpiry), limitedBy: 'license' } as const,
@@ -58,10 +62,10 @@ export const findExtensionLimit = async (context: Context, renter: Account, book
   return { latestEndAt: isBefore(booking.endAt, at) ? at : null, limitedBy }
 }
 
-/** The car must be in service, and the renter must have no other for the added time. */
+/** The car must be in service with its papers, and the renter must have no other for the added time. */
 const requireRoom = async (tx: Transaction, booking: BookingRow, endAt: Instant) => {
   const nextUse = await findNextUse(tx, booking)
-  if (!nextUse) {
+  if (!nextUse || !papersCover(nextUse, endAt)) {
     throw conflict('car_unavailable')
   }
   const added = { carId: booking.carId, startAt: booking.endAt, endAt }
@@ -92,6 +96,9 @@ export const confirmExtension = async (tx: Transaction, attempt: Attempt, bookin
     throw cannotExtend()
   }
   requireStillLicensed(attempt, endAt)
+  if (!papersCover(await getPapers(tx, booking.carId), endAt)) {
+    throw conflict('car_unavailable')
+  }
   const quote = priceRental(booking.terms, { startAt: booking.startAt, endAt })
   await updateBooking(tx, booking, { endAt: new Date(endAt), quotedTotal: quote.total })
   await saveBookingExtras(tx, bookingId, quote.extras)

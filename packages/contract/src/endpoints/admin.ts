@@ -15,6 +15,7 @@ import {
   price,
   wholeNumber,
 } from '../fields'
+import { t } from '../lang/i18n'
 import { car, CAR_STATUSES, extra, EXTRA_KINDS, FUELS, protectionPlan, station, TRANSMISSIONS } from './catalog'
 
 const optionalNote = (max: number) =>
@@ -27,11 +28,14 @@ export const stationForm = z.object({
   address: line(200),
   /** How to find the bays. */
   bayNote: optionalNote(300),
-  lat: latitude,
-  lng: longitude,
+  lat: latitude.refine((lat) => lat > 0, t('southOfEquator')),
+  lng: longitude.refine((lng) => lng < 0, t('eastOfGreenwich')),
   returnRadiusM: wholeNumber(10, 5000).optional(),
   active: z.boolean().optional(),
 })
+
+/** A rental costs the lower of its hours and its days, so either rate at 0 would give the car away. */
+const rate = price.refine((value) => value !== 0, t('zeroRate'))
 
 export const carForm = z.object({
   stationId: id,
@@ -41,13 +45,17 @@ export const carForm = z.object({
   transmission: oneOf(TRANSMISSIONS),
   fuel: oneOf(FUELS),
   photoKey: id.nullish(),
-  hourlyRate: price,
-  dailyRate: price,
+  hourlyRate: rate,
+  dailyRate: rate,
   kmPerDayIncluded: wholeNumber(0, 100_000),
   extraKmRate: wholeNumber(0, 10_000),
   deviceId: identifier(64),
   /** Where the key is. Without one, renters get the operator's. */
   keyHint: optionalNote(200),
+  /** The last day of each of the car's papers. It cannot be booked past one. */
+  insuranceExpiry: calendarDate.nullish(),
+  fitnessExpiry: calendarDate.nullish(),
+  revenueLicenseExpiry: calendarDate.nullish(),
   /** Only `maintenance` is set by hand. Any other status puts the car back in service. */
   status: oneOf(CAR_STATUSES).optional(),
 })
@@ -72,7 +80,14 @@ export const extraForm = z.object({
 
 export const holidayForm = z.object({ date: calendarDate, name: line(80) })
 
-const fleetCar = car.extend({
+export const papers = z.object({
+  insuranceExpiry: calendarDate.nullable(),
+  fitnessExpiry: calendarDate.nullable(),
+  revenueLicenseExpiry: calendarDate.nullable(),
+})
+
+export const fleetCar = car.extend({
+  ...papers.shape,
   plate: z.string(),
   deviceId: z.string(),
   keyHint: z.string().nullable(),

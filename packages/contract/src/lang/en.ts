@@ -11,6 +11,9 @@ export const en = {
   wholeNumber: 'Enter a whole number from %{min} to %{max}.',
   number: 'Enter a number from %{min} to %{max}.',
   oneOf: 'Choose one of: %{choices}.',
+  zeroRate: 'Enter a rate above 0. A rental costs the lower of its two rates, so 0 would make the car free.',
+  southOfEquator: 'A latitude in Guyana has no minus, such as 6.8013.',
+  eastOfGreenwich: 'A longitude in Guyana starts with a minus, such as -58.1551.',
   card: {
     number: 'Check the card number.',
     expiry: 'Enter the expiry as MM/YY.',
