@@ -1,6 +1,11 @@
 import type { ExpoConfig } from 'expo/config'
+import { existsSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { parseEnv } from 'node:util'
 
-const { env } = process
+// eas-cli ignores .env, and needs the project's id before it can fetch that project's variables.
+const ENV_FILE = join(__dirname, '.env')
+const env = { ...(existsSync(ENV_FILE) && parseEnv(readFileSync(ENV_FILE, 'utf8'))), ...process.env }
 
 // eslint-disable-next-line no-restricted-syntax -- Node reads this file, and cannot load the theme
 const BRAND = '#f37022'
@@ -10,19 +15,39 @@ const CAMERA_REASON =
   'The camera takes photos of your ID, licence and face at sign-up, and of the car before and after a rental.'
 const LOCATION_REASON =
   'Your location finds the nearest stations, and shows that you are at the car when you check in, unlock or return it.'
+// The App Store refuses an upload without this, because expo-location links CoreMotion. The app never asks.
+const MOTION_REASON = 'The part of the app that finds your location can read motion. The app does not use it.'
 
-// Without these a build would install, and then show no map, reach no server or get no push.
+// What the server or a library keeps of a person. docs/stores.md gives the same answers to the stores' forms.
+const LINKED_DATA = [
+  'Name',
+  'EmailAddress',
+  'PhoneNumber',
+  'PhysicalAddress',
+  'PhotosorVideos',
+  'PreciseLocation',
+  'PaymentInfo',
+  'PurchaseHistory',
+  'CustomerSupport',
+  'OtherUserContent',
+  'UserID',
+  'DeviceID',
+  'OtherDataTypes',
+]
+const UNLINKED_DATA = ['CrashData']
+
+// Without these a release build would install, and then show no map, reach no server or get no push.
 const NEEDED_TO_BUILD = {
   android: ['GOOGLE_MAPS_ANDROID_KEY', 'GOOGLE_SERVICES_JSON'],
   ios: ['GOOGLE_MAPS_IOS_KEY', 'GOOGLE_SERVICES_PLIST'],
 }
 
-if (env.EAS_BUILD_PLATFORM === 'android' || env.EAS_BUILD_PLATFORM === 'ios') {
-  const problems = ['APP_ID', 'EAS_PROJECT_ID', 'EXPO_PUBLIC_API_URL', ...NEEDED_TO_BUILD[env.EAS_BUILD_PLATFORM]]
+const platform = env.EAS_BUILD_PLATFORM
+if ((platform === 'android' || platform === 'ios') && env.EAS_BUILD_PROFILE !== 'development') {
+  const problems = ['APP_ID', 'EAS_PROJECT_ID', 'EXPO_PUBLIC_API_URL', ...NEEDED_TO_BUILD[platform]]
     .filter((name) => !env[name])
     .map((name) => `${name} is not set`)
-  const isInsecure = env.EXPO_PUBLIC_API_URL && !env.EXPO_PUBLIC_API_URL.startsWith('https://')
-  if (isInsecure && env.EAS_BUILD_PROFILE !== 'development') {
+  if (env.EXPO_PUBLIC_API_URL && !env.EXPO_PUBLIC_API_URL.startsWith('https://')) {
     problems.push('EXPO_PUBLIC_API_URL must start with https://')
   }
   if (problems.length > 0) {
@@ -30,7 +55,7 @@ if (env.EAS_BUILD_PLATFORM === 'android' || env.EAS_BUILD_PLATFORM === 'ios') {
   }
 }
 
-// These plugins fail without Firebase's files.
+// These plugins fail without Firebase's files. react-native.config.js then leaves its native code out too.
 const firebase =
   env.GOOGLE_SERVICES_JSON || env.GOOGLE_SERVICES_PLIST
     ? ([
@@ -50,6 +75,15 @@ export default {
     bundleIdentifier: APP_ID,
     googleServicesFile: env.GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: [...LINKED_DATA, ...UNLINKED_DATA].map((kind) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+        NSPrivacyCollectedDataTypeLinked: LINKED_DATA.includes(kind),
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: APP_ID,
@@ -88,7 +122,7 @@ export default {
         locationWhenInUsePermission: LOCATION_REASON,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: MOTION_REASON,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
@@ -98,7 +132,17 @@ export default {
       'react-native-maps',
       { androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY, iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY },
     ],
-    ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          useFrameworks: 'static',
+          forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+          // An app built with Xcode 27 crashes at launch without it.
+          enableSceneSupport: true,
+        },
+      },
+    ],
     'expo-localization',
     '@react-native-community/datetimepicker',
     ...firebase,

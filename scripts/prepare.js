@@ -9,7 +9,8 @@ const hooksPath = () => spawnSync('git', ['config', 'core.hooksPath'], { encodin
 
 const hasDevelopmentLibraries = existsSync(inProject('node_modules/husky'))
 
-if (hasDevelopmentLibraries) {
+// EAS installs the whole repository to build the phone app, which needs neither the hooks nor the server.
+if (hasDevelopmentLibraries && !process.env.EAS_BUILD) {
   // A developer's own `core.hooksPath` is left alone. Outside a checkout, husky does nothing.
   if (hooksPath() === HOOKS) {
     const { default: husky } = await import('husky')

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { getApps } from '@react-native-firebase/app'
 import { recordError } from '@react-native-firebase/crashlytics'
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import Constants from 'expo-constants'
 import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Linking, Platform, Text } from 'react-native'
@@ -17,6 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: (props) => require('react').createElement('Picker', { testID: 'picker', ...props }),
   DateTimePickerAndroid: { open: jest.fn() },
 }))
+jest.mock('expo-constants', () => ({ expoConfig: {} }))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
@@ -56,7 +57,7 @@ describe('in a release build with Firebase', () => {
   const sent = (error) => `${error.message} ${error.stack}`
 
   beforeEach(() => {
-    getApps.mockReturnValue([{}])
+    Constants.expoConfig[Platform.OS] = { googleServicesFile: './firebase' }
     globalThis.__DEV__ = false
   })
 
@@ -83,7 +84,14 @@ describe('in a release build with Firebase', () => {
     expect(screen.getByText('Mended')).toBeTruthy()
   })
 
-  test('so is an uncaught error', () => {
+  test('a build with no Firebase file starts no reports', () => {
+    Constants.expoConfig[Platform.OS] = {}
+    const install = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation()
+    startCrashReports()
+    expect(install).not.toHaveBeenCalled()
+  })
+
+  test('an uncaught error is reported without its message', () => {
     const crashlyticsHandler = jest.fn()
     jest.spyOn(ErrorUtils, 'getGlobalHandler').mockReturnValue(crashlyticsHandler)
     const install = jest.spyOn(ErrorUtils, 'setGlobalHandler').mockImplementation()

@@ -1,5 +1,6 @@
-import { getApps } from '@react-native-firebase/app'
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics'
+import type * as Crashlytics from '@react-native-firebase/crashlytics'
+import Constants from 'expo-constants'
+import { Platform } from 'react-native'
 
 /** A message can quote what someone typed, so only the kind of error and its stack leave the phone. */
 const withoutMessage = (thrown: unknown) => {
@@ -11,20 +12,22 @@ const withoutMessage = (thrown: unknown) => {
   return Object.assign(new Error(name), { stack: [name, ...frames].join('\n') })
 }
 
-// A development build may have no Firebase files.
-const isReporting = () => !__DEV__ && getApps().length > 0
+// A build with no Firebase file has none of its native code, and the library then throws as it loads.
+const loadCrashlytics = (): typeof Crashlytics | null => {
+  const hasFirebase = Constants.expoConfig?.[Platform.OS === 'ios' ? 'ios' : 'android']?.googleServicesFile
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would load it in every build
+  return !__DEV__ && hasFirebase ? require('@react-native-firebase/crashlytics') : null
+}
 
 export const startCrashReports = () => {
-  if (isReporting()) {
-    // This call installs Crashlytics' handler for uncaught errors, which is then wrapped to strip the message.
-    getCrashlytics()
+  // This call installs Crashlytics' handler for uncaught errors, which is then wrapped to strip the message.
+  if (loadCrashlytics()?.getCrashlytics()) {
     const report = ErrorUtils.getGlobalHandler()
     ErrorUtils.setGlobalHandler((thrown, isFatal) => report(withoutMessage(thrown), isFatal))
   }
 }
 
 export const reportCrash = (thrown: unknown) => {
-  if (isReporting()) {
-    recordError(getCrashlytics(), withoutMessage(thrown))
-  }
+  const crashlytics = loadCrashlytics()
+  crashlytics?.recordError(crashlytics.getCrashlytics(), withoutMessage(thrown))
 }

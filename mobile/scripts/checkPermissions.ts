@@ -5,6 +5,7 @@ import { join, resolve } from 'node:path'
 
 const APP = resolve(__dirname, '..')
 const APP_ID = 'com.example.check'
+const PROJECT_ID = '00000000-0000-4000-8000-000000000000'
 const MAPS_KEY = 'maps-key-for-the-check'
 
 const ANDROID_PERMISSIONS = ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'CAMERA', 'INTERNET', 'VIBRATE']
@@ -21,34 +22,60 @@ const IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
 ]
 
-const prebuild = (folder: string) => {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
-    cpSync(join(APP, name), join(folder, name), { recursive: true })
-  }
-  writeFileSync(join(folder, 'firebase.android.json'), '{}')
-  writeFileSync(join(folder, 'firebase.plist'), '<plist version="1.0"><dict/></plist>')
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    cwd: folder,
-    stdio: ['ignore', 'ignore', 'inherit'],
+const RELEASE_SETTINGS = `APP_ID=${APP_ID}
+EAS_PROJECT_ID=${PROJECT_ID}
+EXPO_PUBLIC_API_URL=https://rental.example.com
+GOOGLE_MAPS_ANDROID_KEY=${MAPS_KEY}
+GOOGLE_MAPS_IOS_KEY=${MAPS_KEY}
+GOOGLE_SERVICES_JSON=./firebase.android.json
+GOOGLE_SERVICES_PLIST=./firebase.plist
+`
+
+// Prebuild rewrites the project that it runs in, so it gets a copy. Placed here, the copy still finds node_modules.
+mkdirSync(join(APP, '.expo'), { recursive: true })
+const copy = mkdtempSync(join(APP, '.expo', 'prebuild-'))
+
+const read = (path: string) => readFileSync(join(copy, path), 'utf8')
+
+/** Runs one of Expo's commands as EAS does, which is with Expo's own reading of .env turned off. */
+const runExpo = (profile: string, command: 'cli' | 'autolinking', ...args: string[]) =>
+  execFileSync(process.execPath, [require.resolve(`expo/bin/${command}`), ...args], {
+    cwd: copy,
+    encoding: 'utf8',
+    stdio: 'pipe',
     env: {
       ...process.env,
       CI: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      APP_ID,
+      EXPO_NO_DOTENV: '1',
+      EAS_BUILD_PLATFORM: 'ios',
+      EAS_BUILD_PROFILE: profile,
       APP_NAME: 'Check',
-      GOOGLE_MAPS_ANDROID_KEY: MAPS_KEY,
-      GOOGLE_MAPS_IOS_KEY: MAPS_KEY,
-      GOOGLE_SERVICES_JSON: './firebase.android.json',
-      GOOGLE_SERVICES_PLIST: './firebase.plist',
     },
   })
-  return (path: string) => readFileSync(join(folder, path), 'utf8')
+
+const linksFirebase = (profile: string) =>
+  runExpo(profile, 'autolinking', 'react-native-config', '--json', '--platform', 'ios').includes('RNFBApp.podspec')
+
+const checkWithoutSettings = () => {
+  assert.throws(() => runExpo('production', 'cli', 'config'), /GOOGLE_MAPS_IOS_KEY is not set/)
+  assert.doesNotThrow(() => runExpo('development', 'cli', 'config'), 'A development build demands keys')
+  assert.ok(!linksFirebase('development'), 'Firebase is linked without its files, so pod install would stop')
 }
 
-const checkAndroid = (read: (path: string) => string) => {
+const checkWithSettings = () => {
+  writeFileSync(join(copy, '.env'), RELEASE_SETTINGS)
+  writeFileSync(join(copy, 'firebase.android.json'), '{}')
+  writeFileSync(join(copy, 'firebase.plist'), '<plist version="1.0"><dict/></plist>')
+  assert.ok(runExpo('production', 'cli', 'config').includes(PROJECT_ID), 'eas-cli would find no project id')
+  assert.ok(linksFirebase('production'), 'Firebase is not linked')
+}
+
+const checkAndroid = () => {
   const manifest = read('android/app/src/main/AndroidManifest.xml')
   const named = (struckOut: boolean) =>
     [...manifest.matchAll(/<uses-permission [^>]*?name="(?:android\.permission\.)?([\w.]+)"[^>]*>/g)]
@@ -69,7 +96,7 @@ const checkAndroid = (read: (path: string) => string) => {
   )
 }
 
-const checkIos = (read: (path: string) => string) => {
+const checkIos = () => {
   const plist = read('ios/Check/Info.plist')
   const appDelegate = read('ios/Check/AppDelegate.swift')
 
@@ -79,18 +106,22 @@ const checkIos = (read: (path: string) => string) => {
     'iOS asks for other permissions than expected',
   )
   assert.doesNotMatch(plist, /<string>(location|audio)<\/string>/, 'iOS has a background mode for location or audio')
+  assert.match(plist, /UIApplicationSceneManifest/, 'A build from Xcode 27 would crash at launch')
+  assert.match(read('ios/Check/PrivacyInfo.xcprivacy'), /PreciseLocation/, 'The privacy manifest declares no data')
   assert.ok(appDelegate.includes(MAPS_KEY), 'The Maps key did not reach the iOS app')
   assert.ok(appDelegate.includes('FirebaseApp.configure()'), 'Firebase is not started in the iOS app')
 }
 
-// Prebuild rewrites the project that it runs in, so it gets a copy. Placed here, the copy still finds node_modules.
-mkdirSync(join(APP, '.expo'), { recursive: true })
-const copy = mkdtempSync(join(APP, '.expo', 'prebuild-'))
 try {
-  const read = prebuild(copy)
-  checkAndroid(read)
-  checkIos(read)
-  console.log('The phone builds ask for no gallery, microphone or background location.')
+  for (const name of ['app.config.ts', 'react-native.config.js', 'package.json', 'assets']) {
+    cpSync(join(APP, name), join(copy, name), { recursive: true })
+  }
+  checkWithoutSettings()
+  checkWithSettings()
+  runExpo('production', 'cli', 'prebuild', '--no-install')
+  checkAndroid()
+  checkIos()
+  console.log('The phone builds take their settings, and ask for no gallery, microphone or background location.')
 } finally {
   rmSync(copy, { recursive: true })
 }
