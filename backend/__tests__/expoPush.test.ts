@@ -6,12 +6,18 @@ const { expoPusher } = await import('../src/gateways/expoPush')
 
 const pusher = expoPusher({ accessToken: 'project-token' })
 
-const pushTo = (name) => ({ to: `ExponentPushToken[${name}]`, title: 'Title', body: 'Body', data: { bookingId: 'b1' } })
+const pushTo = (name) => ({
+  to: `ExponentPushToken[${name}]`,
+  title: 'Title',
+  body: 'Body',
+  data: { bookingId: 'b1' },
+  ttl: 900,
+})
 
 afterEach(() => Object.assign(relay.faults, { down: false, silent: false }))
 afterAll(() => relay.stop())
 
-test('a push reaches the relay with its words, its booking and the access token', async () => {
+test('a push reaches the relay with its words, its booking, its lifetime and the access token', async () => {
   const ticket = await pusher.send(pushTo('live'))
   expect(relay.accepted.at(-1)).toMatchObject({
     ...pushTo('live'),

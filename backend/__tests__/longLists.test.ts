@@ -157,7 +157,7 @@ describe('with a long history', () => {
     expect(lines).toEqual(
       numbered(2500).map(
         (n) =>
-          `2027-01-01 00:00:00,charge,booking,${n},pending,,Test Crowd,PAZ ${100 + (n % CARS)},past${n},movement${n},`,
+          `2027-01-01 00:00:00,charge,booking,${n},pending,,Test Crowd,PAZ ${100 + (n % CARS)},past${n},movement${n},,`,
       ),
     )
   })

@@ -107,6 +107,14 @@ describe('no-shows', () => {
     }
   })
 
+  test('a reminder waits 15 minutes for a phone that is off, and the news of a no-show a day', async () => {
+    const rental = await addRental(world)
+    await world.setClock(rental.fromStart(-15))
+    expect(await rental.lastPush()).toMatchObject({ title: 'Check-in is open', ttl: 900 })
+    await world.setClock(rental.fromStart(30))
+    expect(await rental.lastPush()).toMatchObject({ ttl: 86_400 })
+  })
+
   test('several processes close it, and remind of it, once', async () => {
     const rental = await addRental(world)
     const runEverywhere = () => Promise.all([1, 2, 3].map(() => createJobRunner(world.deps).runDue()))

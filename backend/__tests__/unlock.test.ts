@@ -7,7 +7,7 @@ import { getBookingFileReply } from '../src/services/office/bookingFile'
 import { rentalForUpdate } from '../src/services/rentals/rental'
 import { addUser, positionNear } from './support/fixtures'
 import { moved } from './support/money'
-import { addRental, alertKinds, refusedAs } from './support/rentals'
+import { addRental, eventually, alertKinds, refusedAs } from './support/rentals'
 import { useWorld } from './support/world'
 
 const world = useWorld()
@@ -123,7 +123,7 @@ describe('one command in flight', () => {
     const sent = jest.spyOn(world.deps.cars, 'send')
     const commands = await Promise.all([1, 2, 3, 4, 5].map(() => rental.ask('unlock')))
     expect(new Set(commands.map(({ id }) => id)).size).toBe(1)
-    expect(sent).toHaveBeenCalledTimes(1)
+    await eventually(() => expect(sent.mock.calls.map(([, action]) => action)).toEqual(['unblock', 'unlock']))
   })
 
   test('the opposite command, and cancelling, must wait', async () => {

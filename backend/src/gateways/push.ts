@@ -5,6 +5,8 @@ export interface Push {
   data: { bookingId?: string; action?: string }
   /** Names the buttons that the app has registered for it. */
   categoryId?: string
+  /** For how many seconds it waits for a phone that is off. Without this it would wait four weeks. */
+  ttl: number
 }
 
 export interface Pusher {

@@ -1,4 +1,4 @@
-import { addMs, MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { addMs, DAY_MS, MINUTE_MS, SECOND_MS } from '@rental/rules'
 import pLimit from 'p-limit'
 import { Undeliverable } from '../gateways/mail'
 import {
@@ -22,6 +22,8 @@ const LONGEST_WAIT_MS = 10 * MINUTE_MS
 const LONGEST_ERROR = 300
 const RECEIPT_READY_MS = 15 * MINUTE_MS
 const TICKETS_A_ROUND = 300
+const PUSH_LIFE_MS = DAY_MS
+const REMINDER_LIFE_MS = 15 * MINUTE_MS
 
 interface Sender {
   channel: Channel
@@ -108,7 +110,15 @@ const pushDelivery = deliveryJob('deliver pushes', {
       return
     }
     const { title, body, bookingId, action } = push
-    const ticket = await deps.pusher.send({ to: token, title, body, data: { bookingId, action }, categoryId: action })
+    const ttl = (push.reminder ? REMINDER_LIFE_MS : PUSH_LIFE_MS) / SECOND_MS
+    const ticket = await deps.pusher.send({
+      to: token,
+      title,
+      body,
+      data: { bookingId, action },
+      categoryId: action,
+      ttl,
+    })
     if (ticket === null) {
       await deletePushTokens(deps, [token])
     } else {

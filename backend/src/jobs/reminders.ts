@@ -20,31 +20,32 @@ import { sweep, type Job } from './job'
 
 type Send = (tx: Transaction, booking: BookingRow, car: { model: string; plate: string }) => Promise<void>
 
+const remind: typeof pushToRenter = (tx, booking, push) => pushToRenter(tx, booking, { ...push, reminder: true })
+
 const sendCheckInOpen: Send = (tx, booking, car) => {
   const time = formatTime(addMs(booking.startAt, NO_SHOW_MS))
-  return pushToRenter(tx, booking, rentalPush('checkInOpen', { ...car, time }))
+  return remind(tx, booking, rentalPush('checkInOpen', { ...car, time }))
 }
 
-const sendEnding: Send = (tx, booking) =>
-  pushToRenter(tx, booking, rentalPush('ending', { time: formatTime(booking.endAt) }))
+const sendEnding: Send = (tx, booking) => remind(tx, booking, rentalPush('ending', { time: formatTime(booking.endAt) }))
 
 const sendNotArrived: Send = (tx, booking) => {
   const time = formatTime(addMs(booking.startAt, NO_SHOW_MS))
   const body = t('bookings.notArrived.body', { time, fee: formatMoney(oneHourFee(booking.terms.rates).total) })
   const push = { title: t('bookings.notArrived.title'), body }
   const withOffer = { ...push, body: `${body} ${t('bookings.notArrived.offer')}`, action: 'running_late' } as const
-  return pushToRenter(tx, booking, runningLate(booking, tx.clock.now()) ? withOffer : push)
+  return remind(tx, booking, runningLate(booking, tx.clock.now()) ? withOffer : push)
 }
 
 const sendLate: Send = async (tx, booking, car) => {
   const values = { ...car, time: formatTime(booking.endAt), fee: formatMoney(lateRateWithVat(booking.terms.rates)) }
   const push = rentalPush('late', values)
-  await pushToRenter(tx, booking, booking.waived ? { ...push, body: t('bookings.lateButFree', values) } : push)
+  await remind(tx, booking, booking.waived ? { ...push, body: t('bookings.lateButFree', values) } : push)
   await alertOverdue(tx, booking, car)
 }
 
 const sendUnfinishedReturn: Send = async (tx, booking, car) => {
-  await pushToRenter(tx, booking, rentalPush('unfinished', car))
+  await remind(tx, booking, rentalPush('unfinished', car))
   const message = t(`rentals.alerts.unfinished.${booking.checkedOutAt ? 'notLocked' : 'noInspection'}`, car)
   await alertStaff(tx, { kind: 'unfinished_return', subject: returnSubject(booking), message, bookingId: booking.id })
 }

@@ -32,6 +32,8 @@ export interface PushContent {
   bookingId?: string
   /** The button that the phone puts on the push. */
   action?: 'running_late'
+  /** A reminder is soon untrue, so it does not wait long for a phone that is off. */
+  reminder?: true
 }
 
 /** Messages still to be delivered. A row goes as soon as it is sent. */
