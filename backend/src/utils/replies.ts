@@ -12,3 +12,7 @@ export class FileReply {
     readonly headers: Record<string, string> = {},
   ) {}
 }
+
+/** A file that a browser saves. `name` is our own, and never what a user typed. */
+export const download = (name: string, content: FileReply['content']) =>
+  new FileReply(content, { 'Content-Disposition': `attachment; filename="${name}"` })
