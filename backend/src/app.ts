@@ -1,11 +1,11 @@
 import { SERVER_TIME_HEADER } from '@rental/contract'
-import { MINUTE_MS } from '@rental/rules'
 import compression from 'compression'
 import cors from 'cors'
 import express, { type RequestHandler } from 'express'
-import { rateLimit } from 'express-rate-limit'
 import helmet from 'helmet'
+import { createAdmission } from './middlewares/admission'
 import { handleErrors } from './middlewares/errors'
+import { createRateLimits } from './middlewares/rateLimits'
 import { logRequests } from './middlewares/requestLog'
 import { createAuthenticator } from './middlewares/session'
 import { routes } from './routes'
@@ -13,7 +13,7 @@ import { carReportRoutes } from './routes/carReports'
 import { challengePages } from './routes/challenges'
 import { deletionFormRoute } from './routes/pages'
 import type { Dependencies } from './services/dependencies'
-import { notFound, refuse } from './utils/refusal'
+import { notFound } from './utils/refusal'
 
 /** `pages` is whatever else the entry point serves from the same address. */
 export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
@@ -22,28 +22,20 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
 
   app.use(logRequests(deps.log), helmet(), compression())
   if (settings.webOrigins.length > 0) {
-    app.use(cors({ origin: settings.webOrigins, exposedHeaders: [SERVER_TIME_HEADER] }))
+    app.use(cors({ origin: settings.webOrigins, exposedHeaders: [SERVER_TIME_HEADER, 'Retry-After'] }))
   }
-  // A whole fleet reports from one address, so its reports come before the limit.
+  // A whole fleet reports from one address, so its reports are not counted.
   app.use('/car-reports', carReportRoutes(deps))
-  if (settings.requestsPerMinute !== null) {
-    app.use(
-      rateLimit({
-        windowMs: MINUTE_MS,
-        limit: settings.requestsPerMinute,
-        legacyHeaders: false,
-        validate: false,
-        handler: (_request, _response, next) => next(refuse(429, 'too_many', { details: { unread: true } })),
-      }),
-    )
-  }
 
-  const authenticate = createAuthenticator(deps)
+  const authenticator = createAuthenticator(deps)
+  const limits = createRateLimits(settings, authenticator)
+  const admit = createAdmission(deps, authenticator)
   for (const { endpoint, handler } of routes) {
-    app[endpoint.method](endpoint.path, handler(deps, authenticate))
+    const admitted = admit(endpoint, (ofRequest) => handler(ofRequest, authenticator))
+    app[endpoint.method](endpoint.path, limits.of(endpoint), admitted)
   }
 
-  app.use(challengePages(deps), deletionFormRoute(deps), ...pages)
+  app.use(challengePages(deps, limits.bankPages), limits.open, deletionFormRoute(deps), ...pages)
   app.use((_request, _response, next) => next(notFound()))
   app.use(handleErrors(deps.log))
   return app

@@ -1,6 +1,15 @@
 import { allEndpoints, refusal, refusalsOf, successStatus } from '@rental/contract'
 
-const ANY_ROUTE_CODES = ['invalid', 'signed_out', 'forbidden', 'not_found', 'too_large', 'too_many', 'server_error']
+const ANY_ROUTE_CODES = [
+  'invalid',
+  'signed_out',
+  'forbidden',
+  'not_found',
+  'too_large',
+  'too_many',
+  'server_error',
+  'busy',
+]
 
 const patterns = allEndpoints.map((endpoint) => ({
   endpoint,

@@ -56,7 +56,7 @@ export const show: Controller<typeof api.command> = async (deps, caller, { param
   const deadline = performance.now() + query.waitMs
   const current = await getCurrentCommand(deps, params.id)
   let { command } = caller.role === 'fleet' ? current : ownedBy(caller, current)
-  while (command.state === 'sent' && performance.now() < deadline) {
+  while (command.state === 'sent' && performance.now() < deadline && !deps.hangUp?.().aborted) {
     await sleep(Math.min(POLL_MS, deadline - performance.now()))
     command = (await getCurrentCommand(deps, params.id)).command
   }

@@ -13,8 +13,14 @@ export interface TransactionScope extends DbScope {
   inTransaction: true
 }
 
+/** Doors have connections of their own, so that no other load can keep a renter out of a car. */
+export type Share = 'general' | 'doors'
+
 export interface Database extends DbScope {
-  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result>
+  /** The doors' connections. The embedded database has one connection, and so no share of it. */
+  doorsDb?: Db
+  transaction<Result>(work: (db: Db) => Promise<Result>, share?: Share): Promise<Result>
+  connections?(): { share: Share; total: number; idle: number; waiting: number }[]
   migrate(): Promise<void>
   /** Takes what deleted rows left behind out of the database's files. A shared server cannot be stopped for that. */
   purge?(): Promise<void>

@@ -1,10 +1,16 @@
+import { MINUTE_MS } from '@rental/rules'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import { Socket } from 'node:net'
 import pg from 'pg'
 import { describeError, type Log } from '../utils/log'
-import { MIGRATIONS, NAMING, type Database, type Db } from './database'
+import { connectionConfig } from './connectionConfig'
+import { MIGRATIONS, NAMING, type Database, type Db, type Share } from './database'
+import { SESSION_TIMEOUTS, SILENCE_MS, timeoutOf } from './timeouts'
 
 const MIGRATION_LOCK = 592
+
+const CONNECTIONS: Record<Share, number> = { general: 10, doors: 6 }
 
 const inTransaction = async <Result>(client: pg.PoolClient, work: () => Promise<Result>) => {
   try {
@@ -20,50 +26,95 @@ const inTransaction = async <Result>(client: pg.PoolClient, work: () => Promise<
   } catch (error) {
     await client.query('rollback').then(
       () => client.release(),
-      () => client.release(true),
+      () => client.release(error instanceof Error ? error : true),
     )
     throw error
   }
 }
 
-export const connectPostgres = (connectionString: string, log: Log): Database => {
-  const pool = new pg.Pool({
-    connectionString,
-    pipeline: true,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 300_000,
-    async onConnect(client) {
-      // With no listener, a connection that PostgreSQL drops would end the process.
-      client.on('error', (error) => log.warn('A database connection was lost', describeError(error)))
-      // On a large table, PostgreSQL may spend seconds compiling a query that runs in milliseconds.
-      await client.query('set jit = off')
+/** After a failover every old connection is silent. Found out one by one, each would cost a request its whole wait. */
+const trackSockets = () => {
+  const openedAt = new Map<Socket, number>()
+  return {
+    open() {
+      const socket = new Socket()
+      openedAt.set(socket, performance.now())
+      return socket.once('close', () => openedAt.delete(socket))
     },
-  })
-  pool.on('error', () => undefined)
+    closeOlderThan(ms: number) {
+      for (const [socket, at] of openedAt) {
+        if (performance.now() - at >= ms) {
+          socket.destroy()
+        }
+      }
+    },
+  }
+}
+
+export const connectPostgres = (url: string, log: Log): Database => {
+  const sockets = trackSockets()
+  const config = {
+    ...connectionConfig(url),
+    connectionTimeoutMillis: SILENCE_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: SILENCE_MS,
+  }
+  // With no listener, a connection that PostgreSQL drops would end the process.
+  const logLoss = (error: Error) => log.warn('A database connection was lost', describeError(error))
+
+  const openPool = (share: Share) =>
+    new pg.Pool({
+      ...config,
+      max: CONNECTIONS[share],
+      pipeline: true,
+      stream: sockets.open,
+      query_timeout: SILENCE_MS,
+      idleTimeoutMillis: 5 * MINUTE_MS,
+      async onConnect(client) {
+        client.on('error', logLoss)
+        // On a large table, PostgreSQL may spend seconds compiling a query that runs in milliseconds.
+        await client.query(`set jit = off; ${SESSION_TIMEOUTS}`)
+      },
+    })
+      .on('error', () => undefined)
+      .on('release', (error) => timeoutOf(error) === 'silence' && sockets.closeOlderThan(SILENCE_MS))
+  const pools = { general: openPool('general'), doors: openPool('doors') }
 
   // Drizzle's own transaction makes a new instance each time, which would lose the prepared statements.
   const instances = new WeakMap<pg.PoolClient, Db>()
 
-  return {
-    db: drizzle({ client: pool, ...NAMING }),
+  const usageOf = (share: Share) => {
+    const { totalCount: total, idleCount: idle, waitingCount: waiting } = pools[share]
+    return { share, total, idle, waiting }
+  }
 
-    async transaction(work) {
-      const client = await pool.connect()
+  return {
+    db: drizzle({ client: pools.general, ...NAMING }),
+    doorsDb: drizzle({ client: pools.doors, ...NAMING }),
+
+    async transaction(work, share = 'general') {
+      const client = await pools[share].connect()
       const db = instances.get(client) ?? drizzle({ client, ...NAMING })
       instances.set(client, db)
       return inTransaction(client, () => work(db))
     },
 
+    connections: () => [usageOf('general'), usageOf('doors')],
+
+    /** On a connection with no time-outs, as an index of a large table takes minutes. */
     async migrate() {
-      const client = await pool.connect()
+      const client = new pg.Client(config).on('error', logLoss)
+      await client.connect()
       try {
         await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
         await migrate(drizzle(client), MIGRATIONS)
       } finally {
-        client.release(true)
+        await client.end()
       }
     },
 
-    close: () => pool.end(),
+    async close() {
+      await Promise.all([pools.general.end(), pools.doors.end()])
+    },
   }
 }

@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler } from 'express'
+import { timeoutOf } from '../db/timeouts'
 import { t } from '../lang/i18n'
 import { describeError, type Log } from '../utils/log'
 import { invalid, Refusal, refuse } from '../utils/refusal'
@@ -19,13 +20,18 @@ const asRefusal = (error: unknown) => {
   return status >= 400 && status < 500 ? invalid({ body: t('common.badRequest') }) : null
 }
 
+/** It is not `unread`, as an earlier transaction of the request may have committed. */
+const timedOut = () => refuse(503, 'busy', { retryAfterSeconds: 1 })
+
 /** The one place where an error becomes a response. */
 export const handleErrors =
   (log: Log): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
     const refusal = asRefusal(error)
+    const timeout = timeoutOf(error)
     if (!refusal) {
-      log.error('A request failed', {
+      // A held row is somebody else's doing, and passes.
+      log[timeout === 'lock' ? 'warn' : 'error']('A request failed', {
         method: request.method,
         route: request.route?.path,
         requestId: response.locals.requestId,
@@ -36,6 +42,9 @@ export const handleErrors =
       response.destroy()
       return
     }
-    const { status, body } = refusal ?? refuse(500, 'server_error')
+    const { status, body, retryAfterSeconds } = refusal ?? (timeout ? timedOut() : refuse(500, 'server_error'))
+    if (retryAfterSeconds) {
+      response.setHeader('Retry-After', retryAfterSeconds)
+    }
     response.status(status).type('json').json(body)
   }

@@ -1,6 +1,6 @@
 import type { Access } from '@rental/contract'
 import type { Request } from 'express'
-import type { Caller } from '../queries/sessions'
+import type { Caller, SessionRef } from '../queries/sessions'
 import { createTokenReader, findActiveCaller } from '../services/accounts/sessions'
 import { actsAsStaff } from '../services/accounts/users'
 import type { Context } from '../services/dependencies'
@@ -16,10 +16,23 @@ const mayCall = (caller: Caller, access: Access) => {
 /** Finds who is calling, and refuses those whom the endpoint does not allow. */
 export const createAuthenticator = (context: Context) => {
   const readToken = createTokenReader(context)
+  const ended = new WeakSet<SessionRef>()
 
   const sessionOf = async (request: Request) => {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
     return token ? readToken(token) : undefined
+  }
+
+  /** Whose limits a request counts against, with no query. A token that is found to have ended has no account. */
+  const accountOf = async (request: Request) => {
+    const session = await sessionOf(request)
+    return session && !ended.has(session) ? session.userId : undefined
+  }
+
+  const findCaller = async (session: SessionRef) => {
+    const caller = await findActiveCaller(context, session)
+    ended[caller ? 'delete' : 'add'](session)
+    return caller
   }
 
   const callerOf = async (request: Request, access: Access = 'signedIn') => {
@@ -27,7 +40,7 @@ export const createAuthenticator = (context: Context) => {
       return null
     }
     const session = await sessionOf(request)
-    const caller = session && (await findActiveCaller(context, session))
+    const caller = session && (await findCaller(session))
     if (!caller) {
       throw refuse(401, 'signed_out')
     }
@@ -37,7 +50,7 @@ export const createAuthenticator = (context: Context) => {
     return caller
   }
 
-  return { sessionOf, callerOf }
+  return { sessionOf, accountOf, callerOf }
 }
 
 export type Authenticator = ReturnType<typeof createAuthenticator>

@@ -36,11 +36,11 @@ const challengeOf = ({ params }: Request) => {
 }
 
 /** The pages that a browser passes through in 3-D Secure. */
-export const challengePages = (deps: Dependencies) =>
+export const challengePages = (deps: Dependencies, limit: RequestHandler[]) =>
   Router()
-    .get(PATH, asForeignPage, async (request, response) => {
+    .get(PATH, ...limit, asForeignPage, async (request, response) => {
       response.send(await challenges.show(deps, challengeOf(request)))
     })
-    .post(PATH, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
+    .post(PATH, ...limit, asForeignPage, express.json(), express.urlencoded(), async (request, response) => {
       response.send(await challenges.finish(deps, challengeOf(request), request.body ?? {}))
     })

@@ -1,11 +1,12 @@
 import type { Settings } from '../config/settings'
-import type { Database, Db, TransactionScope } from '../db/database'
+import type { Database, Db, Share, TransactionScope } from '../db/database'
 import type { CarGateway } from '../gateways/cars'
 import type { Clock } from '../gateways/clock'
 import type { Mailer } from '../gateways/mail'
 import type { PhotoStore } from '../gateways/photoStore'
 import type { Pusher } from '../gateways/push'
 import type { CardProcessor } from '../payment/processor'
+import type { Waiter } from '../utils/lanes'
 import type { Log } from '../utils/log'
 import { createMonitor, type Monitor } from './monitoring/monitor'
 import { monitoredGateways } from './monitoring/monitoredGateways'
@@ -29,10 +30,10 @@ export interface Gateways {
   photos: PhotoStore
 }
 
-export interface Dependencies extends Context, Gateways, Pick<Database, 'purge'> {
+export interface Dependencies extends Context, Gateways, Waiter, Pick<Database, 'purge' | 'doorsDb'> {
   monitor: Monitor
   /** Inside, query through `tx` only. The embedded database has one connection, so any other query waits for ever. */
-  transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>
+  transaction<Result>(work: (tx: Transaction) => Promise<Result>, share?: Share): Promise<Result>
 }
 
 export const createDependencies = (
@@ -45,6 +46,14 @@ export const createDependencies = (
   ...monitoredGateways(monitor, gateways),
   monitor,
   db: database.db,
+  doorsDb: database.doorsDb,
   purge: database.purge,
-  transaction: (work) => database.transaction((db) => work({ db, inTransaction: true, ...basics })),
+  transaction: (work, share) => database.transaction((db) => work({ db, inTransaction: true, ...basics }), share),
+})
+
+/** The same, on the connections that are kept for doors. */
+export const forDoors = (deps: Dependencies): Dependencies => ({
+  ...deps,
+  db: deps.doorsDb ?? deps.db,
+  transaction: (work) => deps.transaction(work, 'doors'),
 })

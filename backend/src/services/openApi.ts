@@ -64,7 +64,7 @@ const describeResponses = (endpoint: Endpoint): RouteConfig['responses'] => {
     ...(accepted && { 202: { description: 'The bank asks for 3-D Secure', content: asJson(accepted) } }),
     ...Object.fromEntries(ownRefusals),
     default: refused(
-      '400 `invalid`, 401 `signed_out`, 403 `forbidden`, 404 `not_found`, 413 `too_large`, 429 `too_many` or 500 `server_error`',
+      '400 `invalid`, 401 `signed_out`, 403 `forbidden`, 404 `not_found`, 413 `too_large`, 429 `too_many`, 500 `server_error` or 503 `busy`',
     ),
   }
 }

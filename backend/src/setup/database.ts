@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm'
 import { readMigrationFiles } from 'drizzle-orm/migrator'
 import { databaseEnvironment, readEnvironment, SetupError } from '../config/environment'
 import { MIGRATIONS, type Database } from '../db/database'
+import { sharesSessions } from '../db/pooler'
 import { connectPostgres } from '../db/postgres'
 import { createLog, describeError, type Log } from '../utils/log'
 
@@ -9,6 +10,15 @@ const UNDEFINED_TABLE = '42P01'
 
 const unusable = (error: unknown) =>
   new SetupError(`The database at DATABASE_URL cannot be used. ${describeError(error).error}`)
+
+const connect = async (url: string, log: Log) => {
+  if (await sharesSessions(url).catch((error: unknown) => Promise.reject(unusable(error)))) {
+    throw new SetupError(
+      'DATABASE_URL leads to a pooler in transaction mode, which cannot be used. Connect to PostgreSQL itself, or set pool_mode = session in PgBouncer.',
+    )
+  }
+  return connectPostgres(url, log)
+}
 
 const countApplied = async ({ db }: Database) => {
   try {
@@ -22,7 +32,7 @@ const countApplied = async ({ db }: Database) => {
 }
 
 export const openMigratedDatabase = async (url: string, log: Log) => {
-  const database = connectPostgres(url, log)
+  const database = await connect(url, log)
   const missing = readMigrationFiles(MIGRATIONS).length - (await countApplied(database))
   if (missing !== 0) {
     throw new SetupError(
@@ -35,7 +45,7 @@ export const openMigratedDatabase = async (url: string, log: Log) => {
 }
 
 export const migrate = async (environment: NodeJS.ProcessEnv) => {
-  const database = connectPostgres(readEnvironment(databaseEnvironment, environment).DATABASE_URL, createLog('warn'))
+  const database = await connect(readEnvironment(databaseEnvironment, environment).DATABASE_URL, createLog('warn'))
   await database
     .migrate()
     .catch((error: unknown) => Promise.reject(unusable(error)))

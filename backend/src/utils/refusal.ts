@@ -1,6 +1,6 @@
 import type { RefusalBody } from '@rental/contract'
 import type { TextValues } from '@rental/i18n'
-import { isBefore } from '@rental/rules'
+import { isBefore, SECOND_MS } from '@rental/rules'
 import type { en } from '../lang/en'
 import { t } from '../lang/i18n'
 
@@ -11,6 +11,7 @@ export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly body: RefusalBody,
+    readonly retryAfterSeconds?: number,
   ) {
     super(body.code)
   }
@@ -23,10 +24,14 @@ interface RefusalOptions {
   message?: string
   /** Further fields of the answer, such as `distanceM`. */
   details?: Record<string, unknown>
+  /** For `Retry-After`. The app sends the same request again by itself after this long. */
+  retryAfterSeconds?: number
 }
 
-export const refuse = (status: number, code: RefusalCode, { values, message, details }: RefusalOptions = {}) =>
-  new Refusal(status, { code, message: message ?? t(`refusals.${code}`, values), ...details })
+export const refuse = (status: number, code: RefusalCode, options: RefusalOptions = {}) => {
+  const { values, message = t(`refusals.${code}`, values), details, retryAfterSeconds } = options
+  return new Refusal(status, { code, message, ...details }, retryAfterSeconds)
+}
 
 export const conflict = (code: RefusalCode, particulars?: RefusalOptions) => refuse(409, code, particulars)
 

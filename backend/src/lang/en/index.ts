@@ -1,5 +1,6 @@
 import * as accounts from './accounts'
 import * as bookings from './bookings'
+import * as bounds from './bounds'
 import * as cars from './cars'
 import * as common from './common'
 import * as inspections from './inspections'
@@ -11,6 +12,7 @@ import * as rentals from './rentals'
 export const en = {
   refusals: {
     ...common.refusals,
+    ...bounds.refusals,
     ...accounts.refusals,
     ...bookings.refusals,
     ...payments.refusals,
@@ -20,6 +22,7 @@ export const en = {
     ...office.refusals,
   },
   common: common.texts,
+  bounds: bounds.texts,
   accounts: accounts.texts,
   bookings: bookings.texts,
   payments: payments.texts,

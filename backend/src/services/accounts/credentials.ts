@@ -25,7 +25,7 @@ const findMatch = async (deps: Dependencies, passwords: string[], hash: string |
     if (hash === undefined) {
       // An unknown address costs a hash too, so the time taken tells nothing.
       await hashPassword(deps, password)
-    } else if (await passwordMatches(password, hash)) {
+    } else if (await passwordMatches(deps, password, hash)) {
       return password
     }
   }
