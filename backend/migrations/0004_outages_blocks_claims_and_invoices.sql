@@ -1,3 +1,10 @@
+CREATE TABLE "document_looks" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "document_looks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" text NOT NULL,
+	"staff_id" text,
+	"looked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"user_id" text PRIMARY KEY NOT NULL,
 	"details" jsonb NOT NULL
@@ -34,8 +41,12 @@ ALTER TABLE "cars" ADD COLUMN "fitness_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "revenue_license_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "warned_expiries" date[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD COLUMN "command_id" text;--> statement-breakpoint
+ALTER TABLE "document_looks" ADD CONSTRAINT "document_looks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_looks" ADD CONSTRAINT "document_looks_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "document_looks_user_id_looked_at_index" ON "document_looks" USING btree ("user_id","looked_at");--> statement-breakpoint
+CREATE INDEX "document_looks_staff_id_index" ON "document_looks" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_issued_at_number_index" ON "invoices" USING btree ("issued_at","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_for_each_sale" ON "invoices" USING btree ("booking_id",coalesce("claim_id", '')) WHERE "invoices"."kind" = 'invoice';--> statement-breakpoint
@@ -47,6 +58,18 @@ UPDATE "bookings" SET "car_plate" = "cars"."plate", "car_model" = "cars"."model"
 WHERE "cars"."id" = "bookings"."car_id" AND "bookings"."status" NOT IN ('confirmed', 'active');--> statement-breakpoint
 UPDATE "alerts" SET "car_id" = "cars"."id" FROM "cars"
 WHERE "alerts"."kind" IN ('theft', 'opened_late') AND "cars"."id" = split_part("alerts"."subject", ':', 1);--> statement-breakpoint
+-- Text as searches compare it: without case, accents and apostrophes.
+CREATE EXTENSION IF NOT EXISTS unaccent WITH SCHEMA public;--> statement-breakpoint
+CREATE FUNCTION search_form(text) RETURNS text LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
+  SELECT lower(translate(public.unaccent('public.unaccent', replace($1, '´', '')), '''`', ''))
+$$;--> statement-breakpoint
+DROP INDEX "users_search";--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "search_text" text GENERATED ALWAYS AS (
+  search_form("first_name" || ' ' || "last_name" || ' ' || coalesce("validated_name", '') || ' ' || "email" || ' ' || "phone")
+) STORED;--> statement-breakpoint
+CREATE INDEX "users_search" ON "users" USING gin ("search_text" gin_trgm_ops) WITH (fastupdate = off);--> statement-breakpoint
+CREATE INDEX "identity_documents_search" ON "identity_documents" USING gin (upper(translate("license_number", ' -./_#', '')) gin_trgm_ops) WITH (fastupdate = off);--> statement-breakpoint
+CREATE INDEX "bookings_overlong" ON "bookings" ("actual_end_at") WHERE "actual_end_at" - "start_at" > interval '30 days';--> statement-breakpoint
 -- Each stored receipt becomes an invoice as it stands: one that was amended had been sent again under its own number.
 INSERT INTO "invoices" ("number", "kind", "booking_id", "issued_at", "operator", "renter_name", "car_model", "car_plate", "start_at", "end_at", "lines", "subtotal", "tax", "total")
 SELECT r."number", 'invoice', r."booking_id", r."issued_at", r."operator", r."renter_name", c."model", c."plate", b."start_at", b."end_at", r."lines", r."subtotal", r."tax", r."total"

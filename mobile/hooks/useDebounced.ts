@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react'
 
 const DELAY_MS = 300
 
-/** The text as it was at the last pause in typing. */
-export const useDebounced = (text: string) => {
+/** What was typed, as it was at the last pause in typing. */
+export const useDebounced = <Typed>(text: Typed) => {
   const [debounced, setDebounced] = useState(text)
 
   useEffect(() => {

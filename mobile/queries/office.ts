@@ -24,7 +24,7 @@ export const dismissAlert = async ({ id, message }: AttentionItem) => {
   void queryClient.invalidateQueries(attentionQuery)
 }
 
-type BookingSearch = Pick<OnWire<typeof api.searchBookings, 'query'>, 'q' | 'carId' | 'status'>
+export type BookingSearch = Omit<OnWire<typeof api.searchBookings, 'query'>, 'cursor' | 'limit'>
 
 export const useBookingSearch = (search: BookingSearch) =>
   useInfiniteQuery({

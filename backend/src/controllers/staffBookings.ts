@@ -21,9 +21,13 @@ import { conflict, invalid, refuseIfExpired } from '../utils/refusal'
 import type { Controller } from './controller'
 
 export const search: Controller<typeof api.searchBookings> = (deps, _caller, { query }) => {
-  const { q: text = '', carId, status } = query
+  const { q: text = '', status, ...filters } = query
+  if (filters.from && filters.to && filters.to < filters.from) {
+    throw invalid({ to: t('office.csv.backwards') })
+  }
+  const now = deps.clock.now()
   const statuses = status === 'open' ? OPEN_STATUSES : status && [status]
-  return pageBookings(deps, query, (range) => searchBookingViews(deps, { text, carId, statuses, ...range }))
+  return pageBookings(deps, query, (range) => searchBookingViews(deps, { ...filters, text, statuses, now, ...range }))
 }
 
 export const showFile = (deps: Dependencies, _caller: Caller, { params }: Pick<ActionInput, 'params'>) =>

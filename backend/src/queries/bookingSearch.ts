@@ -1,11 +1,13 @@
-import { barePlate, type BookingStatus } from '@rental/rules'
-import { and, eq, or, sql, type SQL } from 'drizzle-orm'
+import { addMs, CHECK_IN_OPENS_MS, MAX_RENTAL_MS, type BookingStatus } from '@rental/rules'
+import { and, eq, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { DbScope } from '../db/database'
 import { jsonObject } from '../db/json'
 import { bookings } from '../models/bookings'
-import { barePlateSql, cars } from '../models/cars'
+import { cars } from '../models/cars'
+import { invoices } from '../models/invoices'
 import { stations } from '../models/stations'
 import { users } from '../models/users'
+import { carHasHadPlate } from './bookingCars'
 import {
   bookingCar,
   bookingFields,
@@ -14,30 +16,26 @@ import {
   latestFirst,
   type BookingRange,
 } from './bookingViews'
+import { userHasWords, usersWithWords } from './personSearch'
+import { isActiveSql, isDrivingSql } from './rules'
 import { fullNameSql } from './users'
 
 export interface BookingSearch extends BookingRange {
   /** Words of a renter's name, email or phone, part of a plate, or a booking's id. */
   text: string
   carId?: string
+  userId?: string
   statuses?: BookingStatus[]
+  /** The number of an invoice or a credit note. */
+  invoice?: number
+  /** The booking must have had its car at some moment from one to the other. */
+  from?: Date
+  to?: Date
+  now: Date
 }
 
-const MOST_INDEXED_WORDS = 2
 const FEW_RENTERS = 1000
 const FEW_CARS = 5
-
-// The same expression as the trigram index that the first migration makes.
-const searchableUser = sql`(${fullNameSql} || ' ' || ${users.email} || ' ' || ${users.phone})`
-
-const isPhoneNumber = (text: string) => /^[\d\s()+.-]*\d[\d\s()+.-]*$/.test(text)
-
-const wordsOf = (text: string) => (isPhoneNumber(text) ? [text.replace(/\D/g, '')] : text.normalize().split(/\s+/))
-
-const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`
-
-/** Given a word with no three letters or digits in a row, the index would be read from end to end. */
-const hasTrigram = (word: string) => /[\p{L}\p{N}]{3}/u.test(word)
 
 const latest = (condition: SQL | undefined, take: number) => sql`(
   select ${bookings.id}, ${bookings.startAt} from ${bookings}
@@ -46,16 +44,12 @@ const latest = (condition: SQL | undefined, take: number) => sql`(
 
 /** If few renters and cars match, their bookings are looked up. If many do, the latest bookings soon fill a page. */
 const latestMatching = (text: string, filters: SQL | undefined, take: number) => {
-  const words = wordsOf(text)
-  const hasEveryWord = sql`${searchableUser} ilike all(${sql.param(words.map(containing))}::text[])`
-  const indexedWords = words.filter(hasTrigram).slice(0, MOST_INDEXED_WORDS)
-  const inIndex = indexedWords.map((word) => sql`${searchableUser} ilike ${containing(word)}`)
-  const renterMatches = sql`(select ${hasEveryWord} from ${users} where ${users.id} = ${bookings.userId})`
+  const renterMatches = sql`(select ${userHasWords(text)} from ${users} where ${users.id} = ${bookings.userId})`
   const latestWhere = (condition: SQL) => latest(and(condition, filters), take)
 
   return sql`(
-    with renter as (select id from ${users} where ${and(...inIndex, hasEveryWord)} limit ${FEW_RENTERS + 1}),
-      car as (select id from ${cars} where strpos(${barePlateSql(cars.plate)}, ${barePlate(text)}) > 0),
+    with renter as (select id from ${users} where ${usersWithWords(text)} limit ${FEW_RENTERS + 1}),
+      car as (select id from ${cars} where ${carHasHadPlate(text)}),
       few as (select from renter having count(*) <= ${FEW_RENTERS} and (select count(*) from car) <= ${FEW_CARS})
     select of_renter.* from renter, lateral ${latestWhere(sql`${bookings.userId} = renter.id`)} of_renter
       where exists (table few)
@@ -69,11 +63,33 @@ const latestMatching = (text: string, filters: SQL | undefined, take: number) =>
   )`
 }
 
+/** A renter can open the car a little before the start. */
+const beganBy = (to: Date) =>
+  and(lte(bookings.startAt, addMs(to, CHECK_IN_OPENS_MS)), or(lte(bookings.startAt, to), lte(bookings.unlockedAt, to)))
+
+// Longer than any rental is sold for. The condition of the index `bookings_overlong`.
+const keptOverlong = sql`${bookings.actualEndAt} - ${bookings.startAt} > interval '30 days'`
+
+/** Goes by when the car really came back. The bound on the start keeps the search from reading all history. */
+const lastedUntil = (from: Date, now: Date) => sql`(
+  coalesce(${bookings.actualEndAt}, ${bookings.endAt}) >= ${from} or (${isDrivingSql} and ${from <= now}::boolean)
+) and ${bookings.startAt} >= least(${addMs(from, -MAX_RENTAL_MS)}::timestamptz, (
+  select min(${bookings.startAt} + interval '0') from ${bookings}
+  where ${isActiveSql} or (${keptOverlong} and ${bookings.actualEndAt} >= ${from})
+))`
+
+const hasInvoice = (number: number) =>
+  sql`${bookings.id} = (select ${invoices.bookingId} from ${invoices} where ${invoices.number} = ${number})`
+
 export const searchBookingViews = ({ db }: DbScope, search: BookingSearch) => {
-  const { text, carId, statuses, take } = search
+  const { text, carId, userId, statuses, invoice, from, to, now, take } = search
   const filters = and(
     inBookingRange(search),
     carId === undefined ? undefined : eq(bookings.carId, carId),
+    userId === undefined ? undefined : eq(bookings.userId, userId),
+    invoice === undefined ? undefined : hasInvoice(invoice),
+    from && lastedUntil(from, now),
+    to && beganBy(to),
     statuses && or(...statuses.map((status) => eq(bookings.status, status))),
   )
   const page = text ? latestMatching(text, filters, take) : latest(filters, take)

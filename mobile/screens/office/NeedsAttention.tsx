@@ -15,6 +15,7 @@ import { t } from '@/lang/i18n'
 import { dismissAlert } from '@/queries/office'
 import { messageOf } from '@/services/apiError'
 import { toast } from '@/utils/toast'
+import { attentionTarget } from './today/attentionTarget'
 
 const SHOWN_AT_FIRST = 5
 
@@ -33,21 +34,11 @@ const NeedsAttention = ({ items }: NeedsAttentionProps) => {
   const isFleet = useMe().role === 'fleet'
   const [showsAll, setShowsAll] = useState(false)
 
-  const opener = ({ place, bookingId }: AttentionItem) => {
-    if (place === 'reviews' || place === 'undelivered') {
-      return () => navigation.navigate(place === 'reviews' ? 'ReviewQueue' : 'Undelivered')
-    }
-    if (place === 'booking') {
-      return isFleet && bookingId && (() => navigation.navigate('BookingFile', { bookingId }))
-    }
-    return isFleet && place !== 'account' && (() => navigation.navigate('AdminList', { resource: place }))
-  }
-
   return (
     <Card title={t('office.attention.title')}>
       <Notice tone="success" message={items.length === 0 && t('office.attention.none')} />
       {(showsAll ? items : items.slice(0, SHOWN_AT_FIRST)).map((item) => {
-        const open = opener(item)
+        const open = attentionTarget(item, navigation, isFleet)
         return (
           <View key={item.id} role="group" aria-label={item.message} style={styles.item}>
             <Divider />

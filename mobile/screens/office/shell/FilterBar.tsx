@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   bar: { gap: 10 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 10 },
   search: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
-  fixed: { width: 190 },
+  fixed: { width: 170 },
   shared: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 })
 

@@ -9,7 +9,19 @@ import {
 } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
-import { amount, calendarDate, id, instant, oneOf, pageOf, pageQuery, paragraph, reason, wholeNumber } from '../fields'
+import {
+  amount,
+  calendarDate,
+  id,
+  instant,
+  oneOf,
+  pageOf,
+  pageQuery,
+  paragraph,
+  queryNumber,
+  reason,
+  wholeNumber,
+} from '../fields'
 import { t } from '../lang/i18n'
 import { booking, receipt } from './bookings'
 import { helpReport } from './help'
@@ -122,6 +134,12 @@ export const officeApi = {
     query: pageQuery.extend({
       q: paragraph(100).optional(),
       carId: id.optional(),
+      userId: id.optional(),
+      /** The number of an invoice or a credit note. */
+      invoice: queryNumber(1, 999_999_999).optional(),
+      /** Bookings that had their car at some moment from one to the other, by when it really came back. */
+      from: instant.optional(),
+      to: instant.optional(),
       status: oneOf([...BOOKING_STATUSES, 'open']).optional(),
     }),
     reply: pageOf(staffBooking),
