@@ -55,6 +55,22 @@ test('an ack ends the wait at once, also after a poll was lost', async () => {
   })
 })
 
+describe('a command that a busy server turns away', () => {
+  const turnedAway = () => Promise.reject(new ApiError(503, { code: 'busy', message: 'Wait.', unread: true }, 2000))
+
+  test('is sent again when the server says, and the connection is not called lost', async () => {
+    expect(await run({ posts: [turnedAway, answering('acked')] })).toMatchObject({
+      outcome: 'acked',
+      ms: 2000,
+      saidLost: false,
+    })
+  })
+
+  test('is refused once it could no longer arrive in time', async () => {
+    expect(await run({ posts: [turnedAway] })).toMatchObject({ outcome: 'refused: busy', ms: 8000, saidLost: false })
+  })
+})
+
 test('a car is given 20 seconds, even by a server that never fails the command', async () => {
   expect(await run({ polls: [stillSent] })).toMatchObject({ outcome: 'timedOut', ms: 20_000, saidLost: false })
 })

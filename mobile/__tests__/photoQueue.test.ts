@@ -1,4 +1,4 @@
-import { dropConnection, network, reportSent, respond } from './support/nativeNetwork'
+import { dropConnection, network, reportSent, respond, turnAway } from './support/nativeNetwork'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { onlineManager } from '@tanstack/react-query'
 import { Directory, File, Paths } from 'expo-file-system'
@@ -194,6 +194,17 @@ describe('the photo queue', () => {
       reportSent(uploads()[0], tenth / 10)
     }
     expect(uploads()).toMatchObject([{ aborted: false }])
+  })
+
+  test.each([429, 503])('waits as long as a %i asks, however often, and counts no failure', async (status) => {
+    serverUploads((request) => (uploads().length <= 6 ? turnAway(request, status) : accept(request)))
+    await take('front')
+    await wait(59_000)
+    expect(uploads()).toHaveLength(6)
+    expect(queue.snapshot().front).toMatchObject({ state: 'waiting', failures: 0 })
+
+    await wait(2000)
+    expect(queue.snapshot().front.state).toBe('uploaded')
   })
 
   test.each([400, 413, 429])('asks for a retake at once on a %i, and goes on to the next photo', async (status) => {

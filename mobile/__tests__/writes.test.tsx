@@ -1,4 +1,4 @@
-import { dropConnection, network, respond } from './support/nativeNetwork'
+import { dropConnection, network, respond, turnAway } from './support/nativeNetwork'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { api } from '@rental/contract'
 import { MINUTE_MS, SECOND_MS } from '@rental/rules'
@@ -46,7 +46,7 @@ test.each([
   ['no answer', dropConnection],
   ["a proxy's error", answering(502, '<html>Bad gateway</html>')],
   ['a Wi-Fi login page', answering(200, '<html>Log in</html>')],
-  ['the rate limit', answering(429, { code: 'too_many', message: 'Wait.', unread: true })],
+  ['a limit that names no wait', answering(429, { code: 'too_many', message: 'Wait.', unread: true })],
 ])(
   'after %s, a write is not known, is named, and is sent again under its key until it is done',
   async (_name, answer) => {
@@ -63,6 +63,23 @@ test.each([
     expect(Toast.show.mock.calls).toMatchObject([[{ text1: `Done: ${NAME}` }]])
   },
 )
+
+test('a write that a busy server turns away waits its turn, and is unknown only once a try is lost', async () => {
+  network.answer = turnAway
+  const watched = watch(setPassword())
+  await pass(40 * SECOND_MS)
+  expect(network.requests).toHaveLength(4)
+  expect(writeNotices.get()).toEqual([{ key: keysSent()[0], name: NAME, waitsItsTurn: true }])
+
+  for (const answer of [dropConnection, turnAway]) {
+    network.answer = answer
+    await pass(20 * SECOND_MS)
+    expect(writeNotices.get()).toEqual([{ key: keysSent()[0], name: NAME }])
+  }
+  network.answer = answering(204)
+  await pass(20 * SECOND_MS)
+  expect([watched.outcome, keysSent().length, writeNotices.get()]).toEqual(['done', 1, []])
+})
 
 test('a prompt refusal is not sent again, and the next try has a new key', async () => {
   network.answer = answering(409, REFUSAL)

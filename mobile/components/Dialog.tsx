@@ -68,7 +68,7 @@ const Dialog = ({
                 {message ? <Text>{message}</Text> : null}
                 <RevealArea scroll={scroll}>
                   {children}
-                  {confirm?.busy && overdue.map(({ key, name }) => <UnknownOutcome key={key} name={name} />)}
+                  {confirm?.busy && overdue.map(({ key, ...write }) => <UnknownOutcome key={key} {...write} />)}
                 </RevealArea>
                 {confirm && (
                   <View style={styles.actions}>

@@ -3,7 +3,7 @@ import { t } from '@/lang/i18n'
 import Notice from './Notice'
 
 interface Overdue {
-  writes: { key: string; name: string }[]
+  writes: { key: string; name: string; waitsItsTurn?: boolean }[]
   /** Their dialog was closed before the answer. */
   onLeave?: () => void
 }
@@ -12,12 +12,12 @@ interface Overdue {
 export const OverdueWrites = createContext<Overdue>({ writes: [] })
 
 /** The one way to say that an outcome is not known yet. */
-const UnknownOutcome = ({ name }: { name: string }) => (
+const UnknownOutcome = ({ name, waitsItsTurn }: { name: string; waitsItsTurn?: boolean }) => (
   <Notice
     tone="warning"
     icon="sync"
-    title={t('common.write.unknown', { name })}
-    message={t('common.write.unknownAdvice')}
+    title={t(waitsItsTurn ? 'unsent.turnedAway.title' : 'common.write.unknown', { name })}
+    message={t(waitsItsTurn ? 'unsent.turnedAway.advice' : 'common.write.unknownAdvice')}
   />
 )
 

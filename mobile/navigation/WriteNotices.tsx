@@ -4,7 +4,7 @@ import { t } from '@/lang/i18n'
 import { dismissNotice, type WriteNotice } from '@/services/writeNotices'
 
 const WriteNotices = ({ notices }: { notices: WriteNotice[] }) =>
-  notices.map(({ key, name, refusal }) =>
+  notices.map(({ key, name, refusal, waitsItsTurn }) =>
     refusal ? (
       <Notice
         key={key}
@@ -14,7 +14,7 @@ const WriteNotices = ({ notices }: { notices: WriteNotice[] }) =>
         action={{ label: t('common.write.dismiss'), onPress: () => dismissNotice(key) }}
       />
     ) : (
-      <UnknownOutcome key={key} name={name} />
+      <UnknownOutcome key={key} name={name} waitsItsTurn={waitsItsTurn} />
     ),
   )
 

@@ -4,6 +4,7 @@ import {
   IDEMPOTENCY_HEADER,
   pathTo,
   refusal,
+  repeatSafety,
   SERVER_TIME_HEADER,
   type Endpoint,
   type OnWire,
@@ -58,10 +59,16 @@ export type Reply<E extends Endpoint> = E extends { reply: object }
 
 const http = axios.create({ baseURL: API_URL })
 
+const askedWaitMs = ({ response }: AxiosError) => (Number(response?.headers['retry-after']) || 0) * SECOND_MS
+
+const mayPass = (error: AxiosError) =>
+  !error.response || GATEWAY_FAILURES.includes(error.response.status) || askedWaitMs(error) > 0
+
 axiosRetry(http, {
+  // This waits for at least as long as `Retry-After` says.
   retryDelay: exponentialDelay,
   shouldResetTimeout: true,
-  retryCondition: (error) => !isCancel(error) && (!error.response || GATEWAY_FAILURES.includes(error.response.status)),
+  retryCondition: (error) => !isCancel(error) && mayPass(error),
 })
 
 const bearer = (token: string | undefined): Record<string, string> =>
@@ -77,7 +84,8 @@ const unreachableError = () => {
 
 export const signedOutError = () => new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })
 
-const toApiError = ({ response }: AxiosError, token: string | undefined) => {
+const toApiError = (error: AxiosError, token: string | undefined) => {
+  const { response } = error
   syncServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
   const body = refusal.safeParse(response?.data).data
   if (!response || !body) {
@@ -87,7 +95,7 @@ const toApiError = ({ response }: AxiosError, token: string | undefined) => {
     void endSession()
     toast(t('common.signedOut'), 'info')
   }
-  return new ApiError(response.status, body)
+  return new ApiError(response.status, body, askedWaitMs(error))
 }
 
 export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Arguments<E>): Promise<Reply<E>> => {
@@ -97,6 +105,8 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     body?: unknown
   }
   const token = input?.token ?? (endpoint.access === 'public' ? undefined : credentials.get()?.token)
+  // A public read needs no token, but with one it counts against the account and not the carrier's shared address.
+  const countedAs = repeatSafety(endpoint) === 'read' ? credentials.get()?.token : undefined
   const safeToRepeat = endpoint.method === 'get' || Boolean(idempotencyKey)
 
   const response = await http
@@ -106,7 +116,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
       params: query,
       data: body,
       headers: {
-        ...bearer(token),
+        ...bearer(token ?? countedAs),
         [APP_VERSION_HEADER]: APP_VERSION,
         [IDEMPOTENCY_HEADER]: idempotencyKey,
         ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),

@@ -3,8 +3,9 @@ import { addMs, COMMAND_MS, SECOND_MS } from '@rental/rules'
 import { randomUUID } from 'expo-crypto'
 import { clamp } from '@/utils/clamp'
 import { call } from './api'
-import { ApiError, hasRefusalCode, wasRefused } from './apiError'
+import { ApiError, hasRefusalCode, wasRefused, wasTurnedAway } from './apiError'
 import { askUntilKnown } from './askUntilKnown'
+import { sendWhenAdmitted, waitAsAsked } from './retryAfter'
 import { serverNow } from './serverTime'
 
 /** The server refuses a request that takes longer than this to reach it. */
@@ -17,7 +18,8 @@ const ANSWER_MS = 3 * SECOND_MS
 /** `timedOut`: the car has not answered. `notSent`: the request did not reach the server in time, and never will. */
 export type CommandOutcome = 'acked' | 'timedOut' | 'notSent'
 
-const unlessRefused = (error: unknown) => (wasRefused(error) ? Promise.reject(error) : undefined)
+const unlessRefused = (error: unknown) =>
+  wasRefused(error) ? Promise.reject(error) : waitAsAsked(error).then(() => undefined)
 
 const awaitCar = ({ id, state: firstState }: LockCommand, onConnectionLost: () => void) => {
   const deadline = Date.now() + COMMAND_MS
@@ -49,7 +51,11 @@ export const sendCarCommand = async (
   const key = randomUUID()
   const body = { ...request, validUntil: addMs(serverNow(), DELIVERY_MS).toISOString() }
   const oneTry = { retries: 0, timeoutMs: DELIVERY_MS + ANSWER_MS }
-  const send = () => call(api.sendCommand, { body, idempotencyKey: key, ...oneTry }).catch(unlessRefused)
+  const send = () => call(api.sendCommand, { body, idempotencyKey: key, ...oneTry })
+  const sendFirst = () =>
+    sendWhenAdmitted(send, DELIVERY_MS).catch((error) =>
+      wasTurnedAway(error) ? Promise.reject(error) : unlessRefused(error),
+    )
 
   // Settling the key shuts out a request that has not arrived. One that has is only answered again, not carried out.
   const recover = async () => {
@@ -58,11 +64,11 @@ export const sendCarCommand = async (
     if (settled?.refusal) {
       throw new ApiError(settled.status, settled.refusal)
     }
-    return settled && send()
+    return settled && send().catch(unlessRefused)
   }
 
   try {
-    return await awaitCar((await send()) ?? (await askUntilKnown(recover)), onConnectionLost)
+    return await awaitCar((await sendFirst()) ?? (await askUntilKnown(recover)), onConnectionLost)
   } catch (error) {
     if (hasRefusalCode(error, 'request_expired')) {
       return 'notSent'

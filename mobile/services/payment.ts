@@ -7,6 +7,7 @@ import { createStore } from '@/utils/store'
 import { call } from './api'
 import { ApiError, hasRefusalCode, wasRefused } from './apiError'
 import { askUntilKnown } from './askUntilKnown'
+import { waitAsAsked } from './retryAfter'
 import { serverNow } from './serverTime'
 import { wipeAtSignOut } from './session'
 
@@ -87,6 +88,7 @@ const sendOnce = async (payment: Payment, send: SendPayment): Promise<Progress> 
     const answer = await send(payment)
     return 'challengeUrl' in answer ? { step: 'challenge', url: answer.challengeUrl } : { step: 'paid', ...answer }
   } catch (error) {
+    await waitAsAsked(error)
     const stillRunning = hasRefusalCode(error, 'in_progress') && !error.body.otherPayment
     return wasRefused(error) && !stillRunning ? { step: 'refused', refusal: error.body } : CHECKING
   }
@@ -108,6 +110,7 @@ const lookUp = async (payment: Payment, send?: SendPayment): Promise<Progress | 
     return state === 'challenge' && challengeUrl ? { step: 'challenge', url: challengeUrl } : CHECKING
   } catch (error) {
     if (!(error instanceof ApiError) || error.status !== 404) {
+      await waitAsAsked(error)
       return null
     }
     if (expired) {

@@ -28,7 +28,6 @@ interface SavedList {
 
 const LIST_KEY = 'photoQueue'
 const RETRY_PAUSES_MS = [1000, 2000, 4000]
-const UNREACHABLE_PAUSE_MS = 5000
 
 const sleepUnlessAborted = (ms: number, signal: AbortSignal) =>
   new Promise<void>((resolve) => {
@@ -192,9 +191,9 @@ export class PhotoQueue {
         advice: result.advice,
       })
     }
-    if (result.outcome === 'unreachable') {
+    if (result.outcome === 'postponed') {
       await this.updatePhoto(id, { state: 'waiting', progress: 0 })
-      return sleepUnlessAborted(UNREACHABLE_PAUSE_MS, signal)
+      return sleepUnlessAborted(result.forMs, signal)
     }
     const retryIn = result.outcome === 'failed' ? RETRY_PAUSES_MS[failures] : undefined
     await this.updatePhoto(id, { state: retryIn ? 'waiting' : 'failed', progress: 0, failures: failures + 1 })

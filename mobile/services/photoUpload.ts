@@ -2,15 +2,17 @@ import { api, type PhotoAdvice } from '@rental/contract'
 import { MINUTE_MS, SECOND_MS } from '@rental/rules'
 import { photoFiles } from '@/device/photoFiles'
 import { call } from './api'
-import { ApiError } from './apiError'
+import { ApiError, retryAfterMs } from './apiError'
 
-/** `refused` would be refused again; `failed` may work next time; `unreachable` says nothing about this photo. */
+/** `refused` would be refused again; `failed` may work next time; `postponed` says nothing about this photo. */
 type UploadResult =
   | { outcome: 'stored'; imageKey: string; advice: PhotoAdvice | null }
-  | { outcome: 'refused' | 'failed' | 'unreachable' }
+  | { outcome: 'refused' | 'failed' }
+  | { outcome: 'postponed'; forMs: number }
 
 const STALL_MS = MINUTE_MS
 const PROBE_MS = 10 * SECOND_MS
+const UNREACHABLE_PAUSE_MS = 5 * SECOND_MS
 const REFUSALS = [400, 413, 429]
 
 // The phone reports a lost signal late, so the server is probed before a failure counts against the photo.
@@ -50,10 +52,15 @@ export const uploadPhoto = async (
     // A captive portal answers 200 too.
     return { outcome: 'stored', ...api.uploadPhoto.reply.parse(reply) }
   } catch (error) {
+    if (retryAfterMs(error) > 0) {
+      return { outcome: 'postponed', forMs: retryAfterMs(error) }
+    }
     if (error instanceof ApiError && error.status !== null) {
       return { outcome: REFUSALS.includes(error.status) ? 'refused' : 'failed' }
     }
-    return { outcome: (await isServerReachable(signal)) ? 'failed' : 'unreachable' }
+    return (await isServerReachable(signal))
+      ? { outcome: 'failed' }
+      : { outcome: 'postponed', forMs: UNREACHABLE_PAUSE_MS }
   } finally {
     clearTimeout(stall)
     // axios throttles its reports of progress, and may make one more after the answer.

@@ -6,7 +6,7 @@ import { writeSecret } from '@/device/secrets'
 import { t } from '@/lang/i18n'
 import { createStore } from '@/utils/store'
 import { toast } from '@/utils/toast'
-import { wasRefused } from './apiError'
+import { retryAfterMs, wasRefused, wasTurnedAway } from './apiError'
 import { serverNow } from './serverTime'
 import { credentials, restoreSession, wipeAtSignOut } from './session'
 import { waitsForEarlier, type QueuedWork, type QueueEntry, type Work } from './work'
@@ -125,18 +125,22 @@ export class WorkQueue {
         await this.update(isThis, { refusal: error.body })
         sender.onSettled({ ...work, refusal: error.body })
       } else if (this.sender) {
-        this.pause(work.id)
+        this.pause(work.id, retryAfterMs(error))
+        if (wasTurnedAway(error) && !work.tried) {
+          await this.update(isThis, { tried: false })
+        }
       }
     }
   }
 
-  private pause(id: string) {
+  private pause(id: string, atLeastMs: number) {
     const failures = (this.retries.get(id)?.failures ?? 0) + 1
     const resume = () => {
       this.retries.set(id, { failures })
       this.sendNext()
     }
-    const timer = setTimeout(resume, Math.min(2 ** (failures - 1) * SECOND_MS, LONGEST_PAUSE_MS))
+    const growingMs = Math.min(2 ** (failures - 1) * SECOND_MS, LONGEST_PAUSE_MS)
+    const timer = setTimeout(resume, Math.max(growingMs, atLeastMs))
     this.retries.set(id, { failures, timer })
   }
 

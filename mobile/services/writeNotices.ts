@@ -9,6 +9,8 @@ export interface WriteNotice {
   name: string
   /** Unset while the outcome is not known. */
   refusal?: ApiError
+  /** A busy server has turned every try away, so it is known that nothing has changed yet. */
+  waitsItsTurn?: boolean
 }
 
 /** The writes whose answer is overdue, and the refusals that came when their form was out of sight. */
@@ -46,8 +48,16 @@ export const announceRefusal = (error: unknown) => {
 /** Tells the user, by name, whatever they could otherwise miss of one write. */
 export const createTeller = (named: WriteNotice) => {
   const timesLeftBefore = timesLeft
+  const waiting = { ...named, waitsItsTurn: true }
+  const showInstead = (notice: WriteNotice) => {
+    if (!writeNotices.get().includes(notice)) {
+      dismissNotice(named.key)
+      show(notice)
+    }
+  }
   return {
-    unknown: () => show(named),
+    unknown: () => showInstead(named),
+    waitsItsTurn: () => showInstead(waiting),
     done: () => dismissNotice(named.key) && toast(t('common.write.done', { name: named.name })),
     refused(refusal: ApiError) {
       dismissNotice(named.key)

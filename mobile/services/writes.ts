@@ -5,9 +5,10 @@ import { randomUUID } from 'expo-crypto'
 import * as z from 'zod'
 import { t } from '@/lang/i18n'
 import { call, signedOutError, type Arguments, type Reply, type Request } from './api'
-import { ApiError, hasRefusalCode, wasRefused } from './apiError'
+import { ApiError, hasRefusalCode, wasRefused, wasTurnedAway } from './apiError'
 import { askUntilKnown } from './askUntilKnown'
 import { queryClient } from './queryClient'
+import { waitAsAsked } from './retryAfter'
 import { credentials, wipeAtSignOut } from './session'
 import { createTeller, dismissNotice, leaveWrites } from './writeNotices'
 
@@ -24,6 +25,12 @@ type NamedKey = z.infer<typeof namedKeys>[number]
 
 type Outcome<Answer> = { answer: Answer } | { refusal: ApiError }
 
+/** A try that brought no outcome. `untouched` says that no try so far can have changed anything. */
+interface Setback {
+  error: unknown
+  untouched: boolean
+}
+
 /** By key. Only these and their names are saved, as a request can hold a password. */
 const unanswered = new Map<string, NamedKey>()
 
@@ -33,32 +40,34 @@ const saveUnanswered = () =>
 /** Asks until the outcome is known, or until it is no longer this account's to know. */
 const follow = async <Answer>(
   named: NamedKey,
-  ask: () => Promise<Outcome<Answer> | undefined>,
+  ask: () => Promise<Outcome<Answer> | Setback>,
   patienceMs = PATIENCE_MS,
 ) => {
   const session = credentials.get()
   const isCurrent = () => credentials.get() === session
   const tell = createTeller(named)
   let overdue = false
-  const sayOverdue = () => {
+  const sayOverdue = (untouched = false) => {
     overdue = true
     if (isCurrent()) {
-      tell.unknown()
+      tell[untouched ? 'waitsItsTurn' : 'unknown']()
     }
   }
   if (session) {
     unanswered.set(named.key, named)
     saveUnanswered()
   }
-  const timer = setTimeout(sayOverdue, patienceMs)
-  const outcome = await askUntilKnown(async () => {
+  const outcome = await askUntilKnown<Outcome<Answer>>(async () => {
+    const timer = setTimeout(() => sayOverdue(), patienceMs)
     const found = isCurrent() ? await ask() : { refusal: signedOutError() }
-    if (!found) {
-      sayOverdue()
+    clearTimeout(timer)
+    if (!('error' in found)) {
+      return found
     }
-    return found
+    sayOverdue(found.untouched)
+    await waitAsAsked(found.error)
+    return undefined
   })
-  clearTimeout(timer)
   if (unanswered.delete(named.key)) {
     saveUnanswered()
   }
@@ -77,10 +86,11 @@ const follow = async <Answer>(
 }
 
 /** Learns an outcome from its key alone. A request that has not arrived by now never counts. */
-const settleKey = async (key: string): Promise<Outcome<null> | undefined> => {
-  const settled = await call(api.settleKey, { params: { key } }).catch(() => undefined)
-  return settled && (settled.refusal ? { refusal: new ApiError(settled.status, settled.refusal) } : { answer: null })
-}
+const settleKey = (key: string): Promise<Outcome<null> | Setback> =>
+  call(api.settleKey, { params: { key } }).then(
+    ({ status, refusal }) => (refusal ? { refusal: new ApiError(status, refusal) } : { answer: null }),
+    (error: unknown) => ({ error, untouched: false }),
+  )
 
 const isRefusalOf = ({ refusals }: Endpoint, error: unknown): error is ApiError =>
   hasRefusalCode(error, ...(refusals?.[503] ?? [])) || wasRefused(error)
@@ -88,23 +98,25 @@ const isRefusalOf = ({ refusals }: Endpoint, error: unknown): error is ApiError 
 const createSender = <E extends Endpoint>(endpoint: E, request: object, idempotencyKey: string) => {
   const sendUntil = Date.now() + RESEND_MS
   let serverFaults = 0
+  let untouched = true
 
-  return async (): Promise<Outcome<Reply<E>> | undefined> => {
+  return async (): Promise<Outcome<Reply<E>> | Setback> => {
     if (Date.now() > sendUntil || serverFaults >= MAX_SERVER_FAULTS) {
       // With no account there is nobody to ask as. Signing in tells whether a sign-up or a new password took.
       if (endpoint.access === 'public') {
         return { refusal: new ApiError(null, { code: 'unreachable', message: t('common.write.neverAnswered') }) }
       }
       const settled = await settleKey(idempotencyKey)
-      if (!settled || 'refusal' in settled) {
+      if (!('answer' in settled)) {
         return settled
       }
     }
     try {
       return { answer: await call(endpoint, ...([{ ...request, idempotencyKey, retries: 0 }] as Arguments<E>)) }
     } catch (error) {
-      serverFaults += Number(hasRefusalCode(error, 'server_error'))
-      return isRefusalOf(endpoint, error) ? { refusal: error } : undefined
+      untouched &&= wasTurnedAway(error)
+      serverFaults += Number(hasRefusalCode(error, 'server_error', 'busy') && !error.body.unread)
+      return isRefusalOf(endpoint, error) ? { refusal: error } : { error, untouched }
     }
   }
 }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@rental/rules'
 import { createTransport } from 'nodemailer'
+import { ServiceFault } from './serviceFault'
 
 export interface Mail {
   /** The same on every try, so that a mailbox can drop a second copy. */
@@ -34,35 +35,67 @@ export interface SmtpOptions {
   from: string
 }
 
-// A refused login or sender is the operator's to mend, and the message can go once it is mended.
-const refusedForGood = (error: { command?: string; responseCode?: number }) =>
-  error.command === 'RCPT TO' && [550, 551, 553].includes(error.responseCode ?? 0)
+interface SmtpError extends Error {
+  command?: string
+  responseCode?: number
+  response?: string
+}
 
-export const smtpMailer = ({ host, port, security, auth, from }: SmtpOptions): Mailer => {
-  const transport = createTransport({
-    host,
-    port,
-    auth,
-    secure: security === 'tls',
-    requireTLS: security === 'starttls',
-    ignoreTLS: security === 'none',
-    connectionTimeout: 10 * SECOND_MS,
-    greetingTimeout: 15 * SECOND_MS,
-    socketTimeout: 60 * SECOND_MS,
-    disableFileAccess: true,
-    disableUrlAccess: true,
-  })
+// Many servers put off their verdict on the sender until the recipient is named. In RFC 3463, 5.7 is policy, and 5.1.7
+// and 5.1.8 are the sender's address.
+const ABOUT_US = /\b5\.(7\.\d+|1\.[78])\b|sender|relay(?! recipient)|authenticat|rcpthosts/i
+
+const withoutAddresses = (response = '') => response.replace(/\S+@\S+/g, '(an address)')
+
+/** Whose fault it is that the server refused, or undefined if it may take the message later. */
+export const faultOf = ({ command = '', responseCode = 0, response }: SmtpError) => {
+  if (responseCode < 500) {
+    return undefined
+  }
+  if (/^(AUTH|MAIL FROM)/.test(command) || (command === 'RCPT TO' && ABOUT_US.test(withoutAddresses(response)))) {
+    return 'ours'
+  }
+  return command === 'RCPT TO' && [550, 551, 553].includes(responseCode) ? 'recipient' : undefined
+}
+
+const explain = (error: SmtpError) => {
+  const fault = faultOf(error)
+  if (fault === 'ours') {
+    const words = withoutAddresses(error.response)
+    return new ServiceFault(
+      `The mail server refuses our mail. Check MAIL_FROM, SMTP_USER and SMTP_PASSWORD. It said: ${words}`,
+    )
+  }
+  return fault === 'recipient' ? new Undeliverable(error.message) : error
+}
+
+export const smtpConnectionOptions = ({ host, port, security, auth }: SmtpOptions) => ({
+  host,
+  port,
+  auth,
+  secure: security === 'tls',
+  requireTLS: security === 'starttls',
+  ignoreTLS: security === 'none',
+  connectionTimeout: 10 * SECOND_MS,
+  greetingTimeout: 15 * SECOND_MS,
+  socketTimeout: 60 * SECOND_MS,
+  disableFileAccess: true,
+  disableUrlAccess: true,
+})
+
+export const smtpMailer = (options: SmtpOptions): Mailer => {
+  const transport = createTransport(smtpConnectionOptions(options))
 
   return {
     async send({ senderName, pictures, ...mail }) {
       await transport
         .sendMail({
           ...mail,
-          from: { name: senderName, address: from },
+          from: { name: senderName, address: options.from },
           attachments: pictures,
           headers: { 'Auto-Submitted': 'auto-generated' },
         })
-        .catch((error) => Promise.reject(refusedForGood(error) ? new Undeliverable(error.message) : error))
+        .catch((error: SmtpError) => Promise.reject(explain(error)))
     },
   }
 }

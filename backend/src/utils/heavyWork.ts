@@ -4,11 +4,11 @@ import { createLane, type Bound, type Waiter } from './lanes'
 
 // Node has four worker threads. Passwords and large photos share two, and the app's photos have a third. The last is
 // left for files, DNS and signatures, so that an unlock never waits for one.
-export const heavyWork = pLimit(2)
+const sharedThreads = pLimit(2)
 
 const onSharedThreads = (bound: Bound) => {
   const lane = createLane(bound)
-  return <Result>(work: () => Promise<Result>, waiter?: Waiter) => lane(() => heavyWork(work), waiter)
+  return <Result>(work: () => Promise<Result>, waiter?: Waiter) => lane(() => sharedThreads(work), waiter)
 }
 
 /** The wait ends before the app's own 20 seconds do. */

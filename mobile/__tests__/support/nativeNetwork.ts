@@ -37,11 +37,19 @@ export const network = mockNetwork
 
 export const reportSent = ({ id }, share) => DeviceEventEmitter.emit('didSendNetworkData', [id, share * 1000, 1000])
 
-export const respond = ({ id, url }, status, body) => {
-  DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, status, {}, url])
+export const respond = ({ id, url }, status, body, headers = {}) => {
+  DeviceEventEmitter.emit('didReceiveNetworkResponse', [id, status, headers, url])
   DeviceEventEmitter.emit('didReceiveNetworkData', [id, typeof body === 'string' ? body : JSON.stringify(body)])
   DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, '', false])
 }
+
+export const turnAway = (request, status = 503) =>
+  respond(
+    request,
+    status,
+    { code: status === 503 ? 'busy' : 'too_many', message: 'Wait.', unread: true },
+    { 'Retry-After': '10' },
+  )
 
 export const dropConnection = ({ id }) =>
   DeviceEventEmitter.emit('didCompleteNetworkResponse', [id, 'Connection reset', false])

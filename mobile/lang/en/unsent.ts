@@ -52,6 +52,10 @@ export const unsent = {
   dismiss: 'Dismiss',
   openDocuments: 'Open the documents',
   notSaved: 'This phone is too full to save that. Keep the app open until it has been sent.',
+  turnedAway: {
+    title: 'Waiting its turn: %{name}',
+    advice: 'We are very busy, and nothing has changed yet. We will try again in a moment.',
+  },
   signOut: {
     title: 'Sign out?',
     work: 'Signing out deletes what this phone has not sent yet.',

@@ -1,8 +1,8 @@
 import { MAX_PHOTO_PIXELS } from '@rental/rules'
-import pLimit from 'p-limit'
 import sharp, { type Metadata, type Sharp } from 'sharp'
 import { t } from '../../lang/i18n'
-import { heavyWork } from '../../utils/heavyWork'
+import { photoWork } from '../../utils/heavyWork'
+import type { Waiter } from '../../utils/lanes'
 import { invalid, refuse } from '../../utils/refusal'
 import { adviseOn } from './advice'
 
@@ -16,10 +16,10 @@ const THUMB_PIXELS = 640
 // Enough for a colour photo with the most pixels allowed, even a progressive one.
 const MAX_DECODING_BYTES = 220_000_000
 
-// One of each size at a time: that bounds the memory, and the app's photos never wait for a large one.
+// A photo past any of these is not one of the app's, and waits in the lane for large ones.
+const SMALL_FILE_BYTES = 2_000_000
 const SMALL_PIXELS = 8_000_000
 const SMALL_BYTES = 16_000_000
-const lanes = { small: pLimit(1), large: pLimit(1) }
 
 // About as many rows as libvips has in hand while it scales a picture down, however few the picture has.
 const WORKING_ROWS = 1000
@@ -64,7 +64,7 @@ const reencode = async (file: Buffer, encode: typeof asJpeg) => {
  * An upright JPEG with no metadata, its thumbnail and advice on it. One that is too large is refused from the header
  * alone. With `keepCutOut`, a picture with a transparent ground becomes a WebP, and so suits a dark screen too.
  */
-export const decodePhoto = async (file: Buffer, { keepCutOut = false } = {}) => {
+export const decodePhoto = async (file: Buffer, { keepCutOut, ...waiter }: Waiter & { keepCutOut?: boolean } = {}) => {
   if (!SIGNATURES.some((signature) => file.subarray(0, signature.length).equals(signature))) {
     unreadable()
   }
@@ -80,7 +80,6 @@ export const decodePhoto = async (file: Buffer, { keepCutOut = false } = {}) => 
     throw refuse(413, 'too_large', { message: t('accounts.photoTooCostly') })
   }
   const encode = keepCutOut && header.hasAlpha ? asWebp : asJpeg
-  return lanes[pixels > SMALL_PIXELS || bytes > SMALL_BYTES ? 'large' : 'small'](() =>
-    heavyWork(() => reencode(file, encode)),
-  )
+  const large = file.length > SMALL_FILE_BYTES || pixels > SMALL_PIXELS || bytes > SMALL_BYTES
+  return photoWork[large ? 'large' : 'small'](() => reencode(file, encode), waiter)
 }
