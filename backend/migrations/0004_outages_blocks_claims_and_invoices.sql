@@ -1,10 +1,3 @@
-CREATE TABLE "document_looks" (
-	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "document_looks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
-	"user_id" text NOT NULL,
-	"staff_id" text,
-	"looked_at" timestamp (3) with time zone NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "companies" (
 	"user_id" text PRIMARY KEY NOT NULL,
 	"details" jsonb NOT NULL
@@ -31,6 +24,25 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_add_up" CHECK ("invoices"."subtotal" + "invoices"."tax" = "invoices"."total")
 );
 --> statement-breakpoint
+CREATE TABLE "heartbeat" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"business_at" timestamp (3) with time zone NOT NULL,
+	"real_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outages" (
+	"cause" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"ongoing" boolean NOT NULL,
+	"restored_at" timestamp (3) with time zone,
+	CONSTRAINT "outages_cause_start_at_pk" PRIMARY KEY("cause","start_at")
+);
+--> statement-breakpoint
+CREATE TABLE "waiting_returns" (
+	"booking_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "car_id" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "car_plate" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "car_model" text;--> statement-breakpoint
@@ -41,15 +53,14 @@ ALTER TABLE "cars" ADD COLUMN "fitness_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "revenue_license_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "warned_expiries" date[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD COLUMN "command_id" text;--> statement-breakpoint
-ALTER TABLE "document_looks" ADD CONSTRAINT "document_looks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "document_looks" ADD CONSTRAINT "document_looks_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "document_looks_user_id_looked_at_index" ON "document_looks" USING btree ("user_id","looked_at");--> statement-breakpoint
-CREATE INDEX "document_looks_staff_id_index" ON "document_looks" USING btree ("staff_id");--> statement-breakpoint
+ALTER TABLE "waiting_returns" ADD CONSTRAINT "waiting_returns_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_issued_at_number_index" ON "invoices" USING btree ("issued_at","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_for_each_sale" ON "invoices" USING btree ("booking_id",coalesce("claim_id", '')) WHERE "invoices"."kind" = 'invoice';--> statement-breakpoint
+CREATE INDEX "outages_end_at_index" ON "outages" USING btree ("end_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "outages_one_pause" ON "outages" USING btree ("cause") WHERE "outages"."cause" = 'restore' and "outages"."ongoing";--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_command_id_lock_commands_id_fk" FOREIGN KEY ("command_id") REFERENCES "public"."lock_commands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "staff_actions_command_id_index" ON "staff_actions" USING btree ("command_id");--> statement-breakpoint

@@ -74,7 +74,7 @@ export const setUp = async ({ folder, command, postgres, findings }: RunSetup, s
   const context = {
     db: connectPostgres(postgres.url, log).db,
     log,
-    clock: { now: clock.now, steady: () => new Date() },
+    clock: { now: clock.now, steady: () => new Date(), real: () => new Date() },
     settings: { secret: fakes.settings.SECRET } as Settings,
   }
   return { servers, harness: { context, clock, fakes, findings, network: createNetwork(servers, findings) } }

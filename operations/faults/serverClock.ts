@@ -11,4 +11,5 @@ export const systemClock: Clock = {
     return new Date(Date.now() + (aheadMs[0] ?? 0))
   },
   steady: () => new Date(),
+  real: () => new Date(),
 }

@@ -5,6 +5,7 @@ import type { AttemptRow } from '../models/attempts'
 import { findAttempt, findAttemptForUpdate, setAttemptState } from '../queries/attempts'
 import { findMovementAtChallenge, leaseAfterChallenge } from '../queries/unsettled'
 import type { Context, Dependencies, Transaction } from '../services/dependencies'
+import { refuseIfPaused } from '../services/outages/pause'
 import { challengeUrlOf, lapseAttempt } from '../services/payments/attempts'
 import { leaseTimes } from '../services/payments/leases'
 import { processFollowUp } from '../services/payments/movements'
@@ -77,6 +78,7 @@ export const finish = async (deps: Dependencies, { id, step }: ChallengeRef, pos
       ? recordAnswer(tx, movement, { result: 'declined', message: t('payments.notAuthenticated') })
       : { written: [movement] }
   }
+  await refuseIfPaused(deps)
   await processFollowUp(deps, await deps.transaction(takeVerdict))
   return renderResult(deps, await awaitAttempt(deps, id))
 }

@@ -1,5 +1,5 @@
 import type { api } from '@rental/contract'
-import { commandStateProblem, hasTimedOut, lastPosition, reachProblem } from '@rental/rules'
+import { commandStateProblem, hasTimedOut, isLostDriversCommand, lastPosition, reachProblem } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { CommandRow } from '../models/commands'
 import { getCommand } from '../queries/commands'
@@ -7,6 +7,7 @@ import { ownedBy } from '../services/bookings/access'
 import { failTimedOutCommandOf } from '../services/cars/commandFailures'
 import { dispatchCommand, openCommand } from '../services/cars/commands'
 import type { Dependencies } from '../services/dependencies'
+import { takeDriversWord } from '../services/outages/lostRentals'
 import { withOwnRental } from '../services/rentals/access'
 import { refuseOtherCar } from '../services/rentals/inspections'
 import { refuseProblem } from '../services/rentals/refusals'
@@ -33,9 +34,11 @@ export const send: Controller<typeof api.sendCommand> = async (deps, caller, { b
     const booking = bookingAtCar(rental, now)
     refuseIfExpired(validUntil, now)
     refuseOtherCar(booking, carId)
-    refuseProblem(commandStateProblem(booking, action, now), booking, now)
+    const pickUpWasLost = isLostDriversCommand(booking, action, rental.car.awaySince !== null, now)
+    refuseProblem(pickUpWasLost ? null : commandStateProblem(booking, action, now), booking, now)
     refuseProblem(reachProblem(position, lastPosition(rental.car) ?? rental.station), booking, now)
-    return openCommand(tx, rental, { action, sentBy: caller.id, position })
+    const current = pickUpWasLost ? await takeDriversWord(tx, rental) : rental
+    return openCommand(tx, current, { action, sentBy: caller.id, position })
   })
   await dispatchCommand(deps, command)
   return toCommandReply(command)

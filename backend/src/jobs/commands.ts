@@ -11,6 +11,7 @@ import { sweep, type Job } from './job'
 
 export const failTimedOutCommands: Job = {
   name: 'fail timed-out commands',
+  whilePaused: true,
   everyMs: SECOND_MS / 2,
   async run(deps) {
     const due = await listCarsWithTimedOutCommand(deps, deps.clock.now())
@@ -26,6 +27,7 @@ const ASKS_A_ROUND = 50
 /** The gateway sends each reply once, so one that came during a restart, of ours or the database's, must be fetched. */
 export const fetchMissedReplies: Job = {
   name: 'fetch missed replies',
+  whilePaused: true,
   everyMs: SECOND_MS / 2,
   async run(deps) {
     const due = await takeCommandsToAsk(deps, deps.clock.steady(), ASKS_A_ROUND, ASK_SCHEDULE)
@@ -44,6 +46,7 @@ export const fetchMissedReplies: Job = {
 
 export const lockOpenCars: Job = {
   name: 'lock open cars',
+  whilePaused: true,
   everyMs: SECOND_MS / 2,
   async run(deps) {
     const owed = await listLocksDue(deps, deps.clock.steady())

@@ -85,6 +85,7 @@ const deliverBatch = async (deps: Dependencies, sender: Sender) => {
 
 const deliveryJob = (name: string, sender: Sender): Job => ({
   name,
+  whilePaused: true,
   everyMs: 200,
   rerunAfterRows: DELIVERY_BATCH,
   run: (deps) => deliverBatch(deps, sender),

@@ -7,6 +7,8 @@ export interface Job {
   everyMs: number
   /** It runs again at once after handling this many rows, as more may be due. Left out, after any. */
   rerunAfterRows?: number
+  /** It also runs in the pause after a restore. Only a job that closes nothing and moves no money may. */
+  whilePaused?: true
   /** Answers how many rows it handled. A row that it handled must not be due again at once. */
   run(deps: Dependencies): Promise<number>
 }

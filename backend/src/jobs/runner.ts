@@ -8,11 +8,12 @@ import { cleanUpJobs } from './cleanUp'
 import { deliveryJobs } from './delivery'
 import type { Job } from './job'
 import { remindOfLicenses } from './licenses'
+import { outageJobs } from './outages'
 import { paymentJobs } from './payments'
 import { rentalJobs } from './rentals'
 
 /** Causes before effects: a failed unlock excuses a no-show, a no-show refunds, and a refund is mailed. */
-export const JOBS: Job[] = [...rentalJobs, ...paymentJobs, remindOfLicenses, ...deliveryJobs, ...cleanUpJobs]
+export const JOBS: Job[] = [...outageJobs, ...rentalJobs, ...paymentJobs, remindOfLicenses, ...deliveryJobs, ...cleanUpJobs]
 
 const MAX_ROUNDS = 50
 
@@ -23,8 +24,9 @@ export const createJobRunner = (deps: Dependencies) => {
 
   const jobs = JOBS.map((job) => {
     const oneAtATime = pLimit(1)
+    const runUnlessPaused = async () => (!job.whilePaused && (await deps.uptime.isPaused()) ? 0 : job.run(deps))
     const run = () =>
-      oneAtATime(() => job.run(deps)).catch((error: unknown) => {
+      oneAtATime(runUnlessPaused).catch((error: unknown) => {
         deps.log.error('A job failed', { job: job.name, ...describeError(error) })
         return 0
       })

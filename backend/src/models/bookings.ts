@@ -1,4 +1,12 @@
-import { BOOKING_STATUSES, CAR_PROBLEMS, DEPOSIT_STATES, NO_ODOMETERS, type Odometers, type Terms } from '@rental/rules'
+import {
+  BOOKING_STATUSES,
+  CAR_PROBLEMS,
+  DEPOSIT_STATES,
+  NO_ODOMETERS,
+  type Odometers,
+  type OutageOnWire,
+  type Terms,
+} from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { boolean, check, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core'
 import { cars } from './cars'
@@ -128,4 +136,4 @@ export const slots = pgTable(
   (table) => [index().on(table.bookingId), index().on(table.carId, table.endAt, table.startAt)],
 )
 
-export type BookingRow = typeof bookings.$inferSelect
+export type BookingRow = typeof bookings.$inferSelect & { outages: OutageOnWire[] }

@@ -13,6 +13,7 @@ import { found } from '../utils/rows'
 import { stationOpen } from './availability'
 import { bookingCarFields } from './bookingCars'
 import { carSummaryFields, paperFields } from './cars'
+import { bookingOutages } from './outages'
 import { isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 import { stationFields } from './stations'
 
@@ -100,6 +101,7 @@ export const bookingFields = {
   kmEnd: bookings.kmEnd,
   odometers: bookings.odometers,
   excused: bookings.excused,
+  outages: bookingOutages,
   unlockFailed: bookings.unlockFailed,
   carReplaced: bookings.carReplaced,
   returnsUndone: bookings.returnsUndone,

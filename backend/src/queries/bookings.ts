@@ -1,5 +1,5 @@
 import { canBecome, isOpen, type BookingStatus, type Quote } from '@rental/rules'
-import { and, desc, eq, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import type { Db, DbScope, TransactionScope } from '../db/database'
 import { jsonArray, jsonObject } from '../db/json'
@@ -11,6 +11,7 @@ import { conflict } from '../utils/refusal'
 import { first, found } from '../utils/rows'
 import { carProblemSql } from './availability'
 import { keptCarFields } from './bookingCars'
+import { bookingOutages } from './outages'
 import { hasTheCarSql, isCarBackSql, isConfirmedSql, isOpenSql } from './rules'
 
 /** Enough to take a booking's row locks in order: its car's first, then its own. */
@@ -18,17 +19,20 @@ export type BookingRef = Pick<BookingRow, 'id' | 'carId'>
 
 const bookingRef = { id: bookings.id, carId: bookings.carId }
 
+/** A booking is always read with its outages, so that no rule judges a deadline without them. */
+export const bookingColumns = { ...getTableColumns(bookings), outages: bookingOutages }
+
 export const getBooking = async ({ db }: DbScope, id: string) =>
-  found(await db.select().from(bookings).where(eq(bookings.id, id)))
+  found(await db.select(bookingColumns).from(bookings).where(eq(bookings.id, id)))
 
 /** Every change to a booking starts here, so that two changes never interleave. */
 export const bookingForUpdate = async ({ db }: TransactionScope, id: string) =>
-  found(await db.select().from(bookings).where(eq(bookings.id, id)).for('no key update'))
+  found(await db.select(bookingColumns).from(bookings).where(eq(bookings.id, id)).for('no key update'))
 
 export const bookingWithStationForUpdate = async ({ db }: TransactionScope, id: string) =>
   found(
     await db
-      .select({ booking: bookings, station: stations })
+      .select({ booking: bookingColumns, station: stations })
       .from(bookings)
       // A left join keeps the row if the booking changed its station while this waited for it.
       .leftJoin(stations, eq(stations.id, bookings.stationId))
@@ -57,7 +61,7 @@ export const excuseWaitingRenters = async ({ db }: TransactionScope, carId: stri
 export const findActiveBooking = async ({ db }: DbScope, carId: string) =>
   first(
     await db
-      .select()
+      .select(bookingColumns)
       .from(bookings)
       .where(and(eq(bookings.carId, carId), hasTheCarSql)),
   ) ?? null
@@ -121,6 +125,8 @@ export const listWatchedBookings = ({ db }: DbScope, now: Date) =>
       endAt: bookings.endAt,
       checkInStartedAt: bookings.checkInStartedAt,
       excused: bookings.excused,
+      freeCancellationOver: bookings.freeCancellationOver,
+      outages: bookingOutages,
       toldProblem: bookings.toldProblem,
       carBack: isCarBackSql,
       carProblem: carProblemSql(now),
@@ -204,7 +210,7 @@ export const replaceBookingExtras = async (tx: TransactionScope, bookingId: stri
 export type BookingChanges = Partial<Omit<BookingRow, 'id' | 'status'>>
 
 const writeBooking = async ({ db }: TransactionScope, id: string, changes: PgUpdateSetSource<typeof bookings>) =>
-  found(await db.update(bookings).set(changes).where(eq(bookings.id, id)).returning())
+  found(await db.update(bookings).set(changes).where(eq(bookings.id, id)).returning(bookingColumns))
 
 /** Takes a booking that was read for update, and answers it as changed. */
 export const updateBooking = (tx: TransactionScope, booking: BookingRow, changes: BookingChanges) =>

@@ -7,6 +7,7 @@ import { reminders, type ReminderKind } from '../models/reminders'
 import { stations } from '../models/stations'
 import { hasRows } from '../utils/rows'
 import { carProblemSql } from './availability'
+import { bookingColumns } from './bookings'
 import { hasTheCarSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOverdueSql } from './rules'
 
 const ENDING_SOON_MS = 30 * MINUTE_MS
@@ -56,7 +57,7 @@ export const listRemindersDue = ({ db }: DbScope, kind: ReminderKind, now: Date)
     .from(reminders)
     .where(and(eq(reminders.bookingId, bookings.id), eq(reminders.kind, kind), eq(reminders.about, bookings[about])))
   return db
-    .select({ id: bookings.id, booking: bookings, car: { model: cars.model, plate: cars.plate } })
+    .select({ id: bookings.id, booking: bookingColumns, car: { model: cars.model, plate: cars.plate } })
     .from(bookings)
     .innerJoin(cars, eq(cars.id, bookings.carId))
     .innerJoin(stations, eq(stations.id, bookings.stationId))

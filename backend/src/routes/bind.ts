@@ -12,10 +12,12 @@ import type { Controller } from '../controllers/controller'
 import { readInput } from '../middlewares/input'
 import type { Authenticator } from '../middlewares/session'
 import type { Dependencies } from '../services/dependencies'
+import { refuseIfPaused } from '../services/outages/pause'
 import { findFirstOutcome, runOnce } from '../services/repeats/once'
 import type { Outcome } from '../services/repeats/outcomes'
 import { Refusal } from '../utils/refusal'
 import { Accepted, FileReply } from '../utils/replies'
+import { worksWhilePaused } from './whilePaused'
 
 export interface Route {
   endpoint: Endpoint
@@ -56,8 +58,15 @@ export const bind = <E extends Endpoint>(
     const answer = async () => {
       const caller = await authenticator.callerOf(request, endpoint.access)
       const input = await readInput(endpoint, request, response)
-      // The endpoint's own access and schemas produced both, which the compiler cannot follow through a generic.
-      const call = async (useCase: Controller<E>, on = deps) => useCase(on, caller as never, input as never)
+      const call = async (useCase: Controller<E>, on = deps) => {
+        if (!worksWhilePaused(endpoint)) {
+          await refuseIfPaused(deps)
+        } else if (caller) {
+          await deps.uptime.catchUp()
+        }
+        // The endpoint's own access and schemas produced both, which the compiler cannot follow through a generic.
+        return useCase(on, caller as never, input as never)
+      }
       if (input.idempotencyKey === undefined || repeatSafety(endpoint) === 'ownKey') {
         return outcomeOf(endpoint, await call(controller))
       }

@@ -10,6 +10,7 @@ import type { Waiter } from '../utils/lanes'
 import type { Log } from '../utils/log'
 import { createMonitor, type Monitor } from './monitoring/monitor'
 import { monitoredGateways } from './monitoring/monitoredGateways'
+import { createUptime, type Uptime } from './outages/uptime'
 
 /** What is at hand both inside and outside a transaction. */
 export interface Context {
@@ -32,6 +33,7 @@ export interface Gateways {
 
 export interface Dependencies extends Context, Gateways, Waiter, Pick<Database, 'purge' | 'doorsDb'> {
   monitor: Monitor
+  uptime: Uptime
   /** Inside, query through `tx` only. The embedded database has one connection, so any other query waits for ever. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>, share?: Share): Promise<Result>
 }
@@ -41,15 +43,22 @@ export const createDependencies = (
   gateways: Gateways,
   basics: Omit<Context, 'db'>,
   monitor = createMonitor(basics.clock),
-): Dependencies => ({
+): Dependencies => {
+  const transaction: Dependencies['transaction'] = (work, share) =>
+    database.transaction((db) => work({ db, inTransaction: true, ...basics }), share)
+  // On the doors' connections, as a door may have to wait for a heartbeat.
+  const uptime = createUptime({ ...basics, db: database.doorsDb ?? database.db, transaction, monitor })
+  return {
   ...basics,
   ...monitoredGateways(monitor, gateways),
   monitor,
   db: database.db,
   doorsDb: database.doorsDb,
   purge: database.purge,
-  transaction: (work, share) => database.transaction((db) => work({ db, inTransaction: true, ...basics }), share),
-})
+  uptime,
+  // Deadlines are acted on only in transactions, so none is before the outage that has just ended is recorded.
+  transaction: (work, share) => uptime.catchUp().then(() => transaction(work, share)),
+}}
 
 /** The same, on the connections that are kept for doors. */
 export const forDoors = (deps: Dependencies): Dependencies => ({

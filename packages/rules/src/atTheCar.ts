@@ -1,4 +1,4 @@
-import { checkInOpensAt, statusPastDeadline, type BookingState } from './bookingState'
+import { checkInOpensAt, mayHaveBegun, statusPastDeadline, type BookingState } from './bookingState'
 import type { CarProblem } from './carService'
 import type { LockAction } from './commands'
 import { isDepositReady, type DepositState } from './deposit'
@@ -72,6 +72,15 @@ const readinessProblem = ({ checkedInAt, depositState }: BookingAtTheCar) => {
   }
   return isDepositReady(depositState) ? null : ({ code: 'deposit_needed' } as const)
 }
+
+/**
+ * Whether a command that would be refused is taken as the word of a driver whose pick-up a restore lost. After the
+ * booking's end a car that stands at its station is only locked, as it may have been returned.
+ */
+export const isLostDriversCommand = (booking: BookingAtTheCar, action: LockAction, carAway: boolean, now: Instant) =>
+  mayHaveBegun(booking) &&
+  commandStateProblem(booking, action, now) !== null &&
+  (action === 'lock' || carAway || (isBefore(now, booking.endAt) && booking.carProblem !== 'withdrawn'))
 
 /** What stands in the way of a renter's command wherever they are. */
 export const commandStateProblem = (booking: BookingAtTheCar, action: LockAction, now: Instant) => {

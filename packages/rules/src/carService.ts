@@ -1,4 +1,4 @@
-import { isCarBack, isOverdue, type BookingState, type RentalState } from './bookingState'
+import { isCarBack, isExcusedByOutage, isOverdue, type BookingState, type RentalState } from './bookingState'
 import { OVERDUE_BLOCK_MS } from './limits'
 import { papersCover, type Papers } from './papers'
 import { startedHours, type Rates, type Terms } from './pricing'
@@ -51,7 +51,7 @@ export const carProblem = (
   return activeBooking && (isOverdue(activeBooking, now) || !isBefore(now, startAt)) ? 'not_back' : null
 }
 
-type Waiting = Pick<BookingState, 'status' | 'startAt' | 'endAt' | 'excused'> & { id: string; stationId: string }
+type Waiting = BookingState & { id: string; stationId: string }
 
 /** What its car means for a booking. A renter is excused for as long as the car cannot serve them. */
 export const standingWithCar = (booking: Waiting, car: CarFacts | null, now: Instant) => {
@@ -60,7 +60,7 @@ export const standingWithCar = (booking: Waiting, car: CarFacts | null, now: Ins
   return {
     carBack: isCarBack(booking, awaited?.activeBooking ?? null),
     carProblem: problem,
-    excused: booking.excused || problem !== null,
+    excused: booking.excused || problem !== null || isExcusedByOutage(booking),
   }
 }
 

@@ -1,6 +1,7 @@
 import { hasTheCar } from './atTheCar'
 import type { BookingStatus } from './bookingState'
 import { CAR_SILENT_MS, DAY_MS } from './limits'
+import type { WithOutages } from './outages'
 import type { Terms } from './pricing'
 import { returnCharge } from './settlement'
 import { isBefore, msBetween, type Instant, type Period } from './time'
@@ -61,7 +62,7 @@ export interface CarOdometer {
 export const freshOdometer = (car: CarOdometer | null, at: Instant) =>
   car?.odometerAt && Math.abs(msBetween(car.odometerAt, at)) < CAR_SILENT_MS ? car.odometer : null
 
-export interface MeasuredRental extends RentalTimes {
+export interface MeasuredRental extends RentalTimes, WithOutages {
   status: BookingStatus
   terms: Terms
   unlockedAt: Instant | null

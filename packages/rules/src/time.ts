@@ -22,6 +22,10 @@ export const msBetween = (from: Instant, to: Instant) => millis(to) - millis(fro
 
 export const isBefore = (instant: Instant, other: Instant) => millis(instant) < millis(other)
 
+export const earliest = (...instants: Instant[]) => new Date(Math.min(...instants.map(millis)))
+
+export const latest = (...instants: Instant[]) => new Date(Math.max(...instants.map(millis)))
+
 export const inGuyana = (instant: Instant) => moment.utc(millis(instant)).utcOffset(GUYANA_OFFSET_MINUTES)
 
 /** A Date whose UTC fields read as clocks in Guyana do. It is much quicker to print than a moment with an offset. */

@@ -5,6 +5,7 @@ import * as cars from './cars'
 import * as common from './common'
 import * as inspections from './inspections'
 import * as office from './office'
+import * as outages from './outages'
 import * as pages from './pages'
 import * as payments from './payments'
 import * as rentals from './rentals'
@@ -20,6 +21,7 @@ export const en = {
     ...inspections.refusals,
     ...rentals.refusals,
     ...office.refusals,
+    ...outages.refusals,
   },
   common: common.texts,
   bounds: bounds.texts,
@@ -30,5 +32,6 @@ export const en = {
   inspections: inspections.texts,
   rentals: rentals.texts,
   office: office.texts,
+  outages: outages.texts,
   pages: pages.texts,
 }

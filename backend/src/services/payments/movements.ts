@@ -2,6 +2,7 @@ import { addMs, attemptLapsed, isBefore, SECOND_MS } from '@rental/rules'
 import type { Intent } from '../../models/attempts'
 import { lacksCard, type Instruction, type Outcome, type TransientData } from '../../payment/processor'
 import { findAttempt } from '../../queries/attempts'
+import { predatesRestore } from '../../queries/restores'
 import { NO_LEASE, type Movement } from '../../queries/unsettled'
 import { describeError } from '../../utils/log'
 import type { Dependencies } from '../dependencies'
@@ -120,12 +121,16 @@ export const processFollowUp = async (deps: Dependencies, followUp: FollowUp, tr
   return paidFor
 }
 
+/** A booking that came from a backup may have been settled after it, which only a look-up can tell. */
+const isFirstSend = async (deps: Dependencies, { lease, instruction, bookingId }: Movement) =>
+  lease === FIRST_LEASE && !(instruction.original && (await predatesRestore(deps, bookingId)))
+
 /** Of one booking, or of any. Answers how many there were. */
 export const processDueMovements = async (deps: Dependencies, bookingId?: string) => {
-  const leased = await leaseMovementsDue(deps, bookingId)
+  const leased = (await deps.uptime.isPaused()) ? [] : await leaseMovementsDue(deps, bookingId)
   const processOrLog = async (movement: Movement) => {
     try {
-      await processMovement(deps, movement, movement.lease === FIRST_LEASE ? {} : undefined)
+      await processMovement(deps, movement, (await isFirstSend(deps, movement)) ? {} : undefined)
     } catch (error) {
       deps.log.error('A movement could not be settled', { id: movement.id, ...describeError(error) })
     }

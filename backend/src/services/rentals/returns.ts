@@ -13,6 +13,8 @@ import type { CarRow } from '../../models/cars'
 import { excuseWaitingRenters, updateBooking } from '../../queries/bookings'
 import { updateCar } from '../../queries/cars'
 import { voidCheckOuts } from '../../queries/inspections'
+import { findPause } from '../../queries/outages'
+import { insertWaitingReturn } from '../../queries/restores'
 import { deleteSlotsOfBooking } from '../../queries/slots'
 import { closeBooking } from '../bookings/closing'
 import { billedFigures, tellOfDispute, tellOfDoubt, withStart } from '../cars/odometer'
@@ -82,12 +84,17 @@ export const completeRental = async (tx: Transaction, booking: BookingRow, kmEnd
   await closeBooking(tx, measured, { status: 'completed' })
 }
 
-/** The booking stays open, with its deposit held, until staff settle it. Its car is free meanwhile. */
-const leaveWithStaff = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
-  await updateBooking(tx, booking, { odometerInDoubt: true })
+/** The booking stays open, with its deposit held, until it is settled. Its car is free meanwhile. */
+const leaveUnsettled = async (tx: Transaction, booking: BookingRow) => {
+  const unsettled = await updateBooking(tx, booking, { odometerInDoubt: true })
   await deleteSlotsOfBooking(tx, booking.id)
   await handCarBack(tx, booking)
-  await tellOfDoubt(tx, { car, booking })
+  return unsettled
+}
+
+export const completeAfterPause = async (tx: Transaction, booking: BookingRow) => {
+  await insertWaitingReturn(tx, booking.id)
+  return leaveUnsettled(tx, booking)
 }
 
 /** For a car that has just locked. Answers whether its booking is now completed. */
@@ -98,10 +105,15 @@ export const finishReturn = async (tx: Transaction, car: CarRow, returned: Booki
   const measured = mileage(returned, car, tx.clock.now())
   const booking = await updateBooking(tx, returned, billedFigures(measured))
   if (measured.doubt) {
-    await leaveWithStaff(tx, car, booking)
+    await leaveUnsettled(tx, booking)
+    await tellOfDoubt(tx, { car, booking })
     return false
   }
   await tellOfDispute(tx, { car, booking }, measured)
+  if (await findPause(tx)) {
+    await completeAfterPause(tx, booking)
+    return false
+  }
   await completeRental(tx, booking, measured.kmEnd)
   return true
 }

@@ -1,4 +1,4 @@
-import { BOOKING_STATUSES, CAR_PROBLEMS, COMMAND_SENDERS, DEPOSIT_STATES } from '@rental/rules'
+import { BOOKING_STATUSES, CAR_PROBLEMS, COMMAND_SENDERS, DEPOSIT_STATES, OUTAGE_CAUSES } from '@rental/rules'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
 import { allDifferent, amount, id, instant, oneOf, pageOf, pageQuery, point, wholeNumber } from '../fields'
@@ -76,6 +76,16 @@ export const booking = z.object({
   checkedOutAt: instant.nullable(),
   /** We let the renter down: never a no-show, and cancelling is free at any time. */
   excused: z.boolean(),
+  /** Times in which we were down, which may have moved this booking's deadlines. */
+  outages: z.array(
+    z.object({
+      cause: z.enum(OUTAGE_CAUSES),
+      startAt: instant,
+      endAt: instant,
+      ongoing: z.boolean(),
+      restoredAt: instant.nullable(),
+    }),
+  ),
   /** A first unlock of the present car has failed. */
   unlockFailed: z.boolean(),
   /** Staff moved the booking to this car, or the renter took it as a replacement. */
