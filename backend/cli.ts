@@ -2,17 +2,17 @@
 import { Command } from 'commander'
 import manifest from '../package.json'
 import { SetupError } from './src/config/environment'
+import { loadSettingsFile } from './src/config/settingsFile'
 
 // Each command loads only its own code, so that `serve` never holds a stand-in.
 const program = new Command('car-rental')
   .description(manifest.description)
   .version(manifest.version)
   .option('--settings <file>', 'read settings from a file of NAME=value lines; the environment wins over it')
-  .on('option:settings', (file: string) => {
-    try {
-      process.loadEnvFile(file)
-    } catch {
-      program.error(`The settings file ${file} cannot be read.`)
+  .hook('preAction', (command) => {
+    const { settings } = command.opts<{ settings?: string }>()
+    for (const warning of settings === undefined ? [] : loadSettingsFile(settings, process.env)) {
+      console.warn(warning)
     }
   })
 
@@ -25,6 +25,25 @@ program
   .command('migrate')
   .description("create the database's tables, or bring them up to date")
   .action(async () => console.log(await (await import('./src/setup/database')).migrate(process.env)))
+
+program
+  .command('check')
+  .description(
+    'try the database, Traccar, the photo store, the bank and the mail server. It moves no money and opens no car',
+  )
+  .action(async () => {
+    const { passed, report } = await (await import('./src/setup/check')).check(process.env)
+    console.log(report)
+    process.exitCode = passed ? 0 : 1
+  })
+
+program
+  .command('change-photo-key')
+  .description('encrypt every photo of OLD_PHOTO_KEY again with PHOTO_KEY. It can be stopped and run again')
+  .option('--abandon-unreadable', 'finish even if some photos open with none of the keys, as when a key is lost')
+  .action(async (options: { abandonUnreadable?: boolean }) =>
+    (await import('./src/setup/photoKey')).changePhotoKey(process.env, options),
+  )
 
 program
   .command('add-staff')
@@ -58,4 +77,4 @@ await program.parseAsync().catch((error: unknown) => {
   }
   program.error(error.message)
 })
-process.exit(0)
+process.exit()

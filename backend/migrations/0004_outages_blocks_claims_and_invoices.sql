@@ -24,6 +24,20 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_add_up" CHECK ("invoices"."subtotal" + "invoices"."tax" = "invoices"."total")
 );
 --> statement-breakpoint
+CREATE TABLE "server_processes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "server_processes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seen_at" timestamp (3) with time zone NOT NULL,
+	"failing" jsonb NOT NULL,
+	"photo_key_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "service_failures" (
+	"service" text PRIMARY KEY NOT NULL,
+	"cause" text NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "heartbeat" (
 	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"business_at" timestamp (3) with time zone NOT NULL,
@@ -41,6 +55,10 @@ CREATE TABLE "outages" (
 --> statement-breakpoint
 CREATE TABLE "waiting_returns" (
 	"booking_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photo_keys" (
+	"id" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "car_id" text;--> statement-breakpoint

@@ -10,10 +10,12 @@ import { systemClock } from './gateways/clock'
 import { createHttpServer } from './httpServer'
 import { createJobRunner } from './jobs/runner'
 import { createDependencies } from './services/dependencies'
+import { createWatch } from './services/monitoring/watch'
 import { publishPages } from './services/pages/texts'
 import { openMigratedDatabase } from './setup/database'
 import { realGateways } from './setup/gateways'
 import { readPageTexts } from './setup/pages'
+import { adoptPhotoKey } from './setup/photoKey'
 import { createLog, describeError } from './utils/log'
 
 const STOP_WITHIN_MS = 30 * SECOND_MS
@@ -34,10 +36,18 @@ export const settingsOf = (env: Environment): Settings => ({
   starterBlock: env.STARTER_BLOCK_COMMAND !== undefined,
   staffSecondStep: true,
   bcryptCost: BCRYPT_COST,
-  trustedProxies: env.TRUSTED_PROXIES,
+  trustedProxies: env.TRUSTED_PROXIES ?? 'loopback',
   requestsPerMinute: env.REQUESTS_PER_MINUTE,
   webOrigins: env.WEB_ORIGINS,
 })
+
+/** Answers the port. */
+const listen = async (server: Server, host: string, port: number, settingNames: string) => {
+  await once(server.listen(port, host), 'listening').catch((error: Error) => {
+    throw new SetupError(`The server cannot listen at ${settingNames}. ${error.message}`)
+  })
+  return (server.address() as AddressInfo).port
+}
 
 /** Takes no new connection, and lets each request under way be answered. */
 const drain = async (server: Server) => {
@@ -59,6 +69,7 @@ export const serve = async (environment: NodeJS.ProcessEnv, openGateways = realG
     log,
   })
 
+  await adoptPhotoKey(deps, env, deps.photos)
   await publishPages(deps)
 
   // Node's own report would print the whole error, with any request or query values that it holds.
@@ -70,18 +81,23 @@ export const serve = async (environment: NodeJS.ProcessEnv, openGateways = realG
 
   const { server, serveApp } = createHttpServer()
   serveApp(buildApp(deps))
-  await once(server.listen(env.PORT, env.HOST), 'listening').catch((error: Error) => {
-    throw new SetupError(`The server cannot listen at HOST and PORT. ${error.message}`)
-  })
+  let metricsPort: number | undefined
+  if (env.METRICS_PORT !== undefined) {
+    const metrics = (await import('./setup/metrics')).createMetricsServer(deps, database, server)
+    metricsPort = await listen(metrics, env.METRICS_HOST, env.METRICS_PORT, 'METRICS_HOST and METRICS_PORT')
+  }
+  const port = await listen(server, env.HOST, env.PORT, 'HOST and PORT')
+  const watch = createWatch(deps)
+  watch.start()
   const jobs = createJobRunner(deps)
   jobs.start()
-  log.info('Listening', { host: env.HOST, port: (server.address() as AddressInfo).port })
+  log.info('Listening', { host: env.HOST, port, metricsPort })
 
   await stopSignal
   log.info('Stopping')
   // Whatever is cut short here is picked up by the jobs of the next process.
   setTimeout(() => process.exit(1), STOP_WITHIN_MS)
-  await Promise.all([drain(server), jobs.stop()])
+  await Promise.all([drain(server), jobs.stop(), watch.stop()])
   await database.close()
   log.info('Stopped')
 }

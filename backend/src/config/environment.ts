@@ -27,6 +27,14 @@ const secureAddress = webAddress.refine(
 
 const secret = text.min(32, 'must have at least 32 characters. Make one with: openssl rand -hex 32')
 
+const photoKey = text.regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits. Make one with: openssl rand -hex 32')
+
+const listOf = (item: z.ZodType<string, string>) =>
+  text
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(item))
+    .default([])
+
 const pattern = text.transform((source, context) => {
   try {
     return new RegExp(source)
@@ -40,10 +48,16 @@ const as = <Schema extends z.ZodType<unknown, string>>(schema: Schema, message: 
   text.refine((value) => schema.safeParse(value).success, message).pipe(schema)
 
 export const databaseEnvironment = z.object({
-  DATABASE_URL: text.regex(
-    /^postgres(ql)?:\/\//,
-    'must be an address such as postgres://user:password@localhost/rental',
-  ),
+  DATABASE_URL: text
+    .regex(/^postgres(ql)?:\/\//, {
+      error: 'must be an address such as postgres://user:password@localhost/rental',
+      abort: true,
+    })
+    .refine(
+      // An address with a socket's folder in its query has no host.
+      (url) => !url.includes('#') && URL.canParse(url.replace('@/', '@localhost/')),
+      'cannot be read as an address. In its password, write # as %23, / as %2F and ? as %3F',
+    ),
 })
 
 const variables = databaseEnvironment.extend({
@@ -51,13 +65,12 @@ const variables = databaseEnvironment.extend({
   PUBLIC_URL: secureAddress,
   HOST: text.default('127.0.0.1'),
   PORT: whole(0, 65_535).default(4000),
-  TRUSTED_PROXIES: whole(0, 5).default(0),
+  TRUSTED_PROXIES: whole(0, 5).optional(),
+  METRICS_HOST: text.default('127.0.0.1'),
+  METRICS_PORT: whole(0, 65_535).optional(),
   // Many renters share one address of their carrier.
   REQUESTS_PER_MINUTE: whole(600, 1_000_000_000).default(3000),
-  WEB_ORIGINS: text
-    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array(secureAddress))
-    .default([]),
+  WEB_ORIGINS: listOf(secureAddress),
   MIN_APP_VERSION: text.regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.2.0').optional(),
   LOG_LEVEL: oneOf('error', 'warn', 'info', 'http').default('info'),
 
@@ -68,7 +81,8 @@ const variables = databaseEnvironment.extend({
   KEY_HINT: text,
   PAGES_DIR: text.optional(),
 
-  PHOTO_KEY: text.regex(/^[0-9a-f]{64}$/i, 'must be 64 hexadecimal digits. Make one with: openssl rand -hex 32'),
+  PHOTO_KEY: photoKey,
+  OLD_PHOTO_KEY: listOf(photoKey),
   PHOTO_DIR: text.optional(),
   S3_ENDPOINT: webAddress.optional(),
   S3_BUCKET: text.optional(),

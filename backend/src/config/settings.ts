@@ -24,8 +24,8 @@ export interface Settings {
   /** Staff sign in with a code from an authenticator app, and their sessions end after 30 days. */
   staffSecondStep: boolean
   bcryptCost: number
-  /** How many proxies of ours stand in front. With 0, forwarding headers are ignored. */
-  trustedProxies: number
+  /** How many proxies of ours stand in front, or `loopback` to believe only one on this machine. */
+  trustedProxies: number | 'loopback'
   /** For each address, or null for no limit. */
   requestsPerMinute: number | null
   /** Uploads that one user may have without attaching them. Left out, 200. */

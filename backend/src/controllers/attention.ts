@@ -3,6 +3,7 @@ import { formatInstant, formatMoney, inGuyana, type Instant } from '@rental/rule
 import { t } from '../lang/i18n'
 import { dismissAlertById } from '../queries/alerts'
 import { getAttention, type Attention } from '../queries/attention'
+import { failureNotice } from '../services/monitoring/notices'
 import type { Controller } from './controller'
 
 type Item = Omit<AttentionItem, 'since'> & { since: Instant | null }
@@ -28,6 +29,15 @@ const bookingItems = (attention: Attention, kind: BookingKind) =>
     const time = formatInstant(kind === 'car_overdue' ? endAt : startAt)
     const message = t(`office.attention.${kind}`, { plate, time, amount: formatMoney(balanceDue) })
     return stateItem(kind, 'booking', message, { id: `${kind}-${id}`, bookingId: id })
+  })
+
+/** Of these only mail has a screen. With the place `booking` and no booking, no version of the app offers to open one. */
+const serviceItems = ({ failingServices }: Attention) =>
+  failingServices.map((failure) => {
+    const { service, since } = failure
+    const { title, body } = failureNotice({ ...failure, since: new Date(since) }).push
+    const place = service === 'mail' ? 'undelivered' : 'booking'
+    return stateItem('service_failing', place, `${title}. ${body}`, { id: `service_failing-${service}`, since })
   })
 
 const openCarItems = ({ openCars }: Attention) =>
@@ -74,6 +84,7 @@ export const list: Controller<typeof api.attention> = async (deps) => {
   const now = deps.clock.now()
   const attention = await getAttention(deps, now)
   const mostUrgentFirst = [
+    ...serviceItems(attention),
     ...bookingItems(attention, 'renter_waiting'),
     ...openCarItems(attention),
     ...alertItems(attention),

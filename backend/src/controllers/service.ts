@@ -1,12 +1,6 @@
 import type { api } from '@rental/contract'
-import { pingDatabase } from '../queries/health'
 import { FileReply } from '../utils/replies'
 import type { Controller } from './controller'
-
-export const showHealth: Controller<typeof api.health> = async (deps) => {
-  await pingDatabase(deps)
-  return { ready: true }
-}
 
 export const showOperator: Controller<typeof api.operator> = async ({ settings: { operator, holdDays } }) => ({
   name: operator.name,

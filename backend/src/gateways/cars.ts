@@ -40,6 +40,11 @@ export type Delivery =
   /** `unknown` may still reach the car. `queued` will, at a time that nobody chose. */
   | { outcome: 'not_sent' | 'unknown' | 'queued'; why: string }
 
+export interface Tracker {
+  deviceId: string
+  plate: string
+}
+
 export interface CarGateway {
   /** Answers the routes, if any, at which cars report over HTTP. */
   listen(listener: CarListener): RequestHandler
@@ -47,4 +52,6 @@ export interface CarGateway {
   send(deviceId: string, action: CarAction, withinMs: number): Promise<Delivery>
   /** Oldest first. Finds the replies that were lost on their way to the listener. */
   repliesSince(deviceId: string, since: Date): Promise<CarReply[]>
+  /** Sends no command. Throws if none could be sent, and otherwise answers warnings for the operator. */
+  check?(trackers: Tracker[], now: Date): Promise<string[]>
 }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@rental/rules'
 import { createTransport } from 'nodemailer'
-import { ServiceFault } from './serviceFault'
+import { t } from '../lang/i18n'
+import { ServiceFault, withoutAddresses } from './serviceFault'
 
 export interface Mail {
   /** The same on every try, so that a mailbox can drop a second copy. */
@@ -20,6 +21,8 @@ export class Undeliverable extends Error {}
 export interface Mailer {
   /** Resolves once the mail server has taken the message. */
   send(mail: Mail): Promise<void>
+  /** Sends nothing. Throws if an email to `to` would not be taken, and otherwise answers warnings. */
+  check?(to?: string): Promise<string[]>
 }
 
 export interface SmtpOptions {
@@ -45,8 +48,6 @@ interface SmtpError extends Error {
 // and 5.1.8 are the sender's address.
 const ABOUT_US = /\b5\.(7\.\d+|1\.[78])\b|sender|relay(?! recipient)|authenticat|rcpthosts/i
 
-const withoutAddresses = (response = '') => response.replace(/\S+@\S+/g, '(an address)')
-
 /** Whose fault it is that the server refused, or undefined if it may take the message later. */
 export const faultOf = ({ command = '', responseCode = 0, response }: SmtpError) => {
   if (responseCode < 500) {
@@ -58,13 +59,10 @@ export const faultOf = ({ command = '', responseCode = 0, response }: SmtpError)
   return command === 'RCPT TO' && [550, 551, 553].includes(responseCode) ? 'recipient' : undefined
 }
 
-const explain = (error: SmtpError) => {
+export const explainSmtpError = (error: SmtpError) => {
   const fault = faultOf(error)
   if (fault === 'ours') {
-    const words = withoutAddresses(error.response)
-    return new ServiceFault(
-      `The mail server refuses our mail. Check MAIL_FROM, SMTP_USER and SMTP_PASSWORD. It said: ${words}`,
-    )
+    return new ServiceFault(t('monitoring.mail.refused', { words: withoutAddresses(error.response) }))
   }
   return fault === 'recipient' ? new Undeliverable(error.message) : error
 }
@@ -95,7 +93,7 @@ export const smtpMailer = (options: SmtpOptions): Mailer => {
           attachments: pictures,
           headers: { 'Auto-Submitted': 'auto-generated' },
         })
-        .catch((error: SmtpError) => Promise.reject(explain(error)))
+        .catch((error: SmtpError) => Promise.reject(explainSmtpError(error)))
     },
   }
 }

@@ -17,6 +17,7 @@ import {
 } from './powerTranzAnswers'
 import {
   connectPowerTranz,
+  credentialsRefused,
   DEFAULT_TIMEOUT_MS,
   readPosted,
   type Answer,
@@ -31,6 +32,8 @@ import {
   type TransientData,
 } from './processor'
 
+const STAGING_HOST = 'staging.ptranz.com'
+const AUTHENTICATION_FAILED = '89'
 const FULL_SCREEN = 5
 const LONGEST_NAME = 45
 const CHALLENGE = { noPreference: '01', notWanted: '02' }
@@ -167,6 +170,15 @@ export const powerTranz = (options: PowerTranzOptions): CardProcessor => {
 
   return {
     inFlightMs: 3 * timeoutMs,
+
+    // A look-up needs our credentials, which `/alive` is not known to. The id is one that the gateway has never seen.
+    async check() {
+      const answer = await gateway.transaction(randomUUID())
+      if (answer) {
+        throw answer.isoresponsecode === AUTHENTICATION_FAILED ? credentialsRefused() : unknown(answer)
+      }
+      return new URL(options.url).hostname === STAGING_HOST ? [t('monitoring.bank.staging')] : []
+    },
 
     async saveCard({ number, expiry, cvv, name }) {
       const id = randomUUID()

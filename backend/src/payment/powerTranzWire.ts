@@ -1,5 +1,7 @@
-import axios from 'axios'
+import axios, { isAxiosError } from 'axios'
 import * as z from 'zod'
+import { ServiceFault } from '../gateways/serviceFault'
+import { t } from '../lang/i18n'
 
 export interface PowerTranzOptions {
   /** `https://staging.ptranz.com`, or the production address that PowerTranz hands out. */
@@ -59,6 +61,10 @@ export const readPosted = (posted: Record<string, unknown>): Answer => {
   }
 }
 
+const NOT_SIGNED_IN = [401, 403]
+
+export const credentialsRefused = () => new ServiceFault(t('monitoring.bank.credentials'))
+
 /** The gateway's HTTP. A refusal may come with any status below 500, so it is the body that is read. */
 export const connectPowerTranz = ({
   url,
@@ -79,11 +85,14 @@ export const connectPowerTranz = ({
     responseType: 'text',
     maxRedirects: 0,
   })
+  http.interceptors.response.use(null, (error: unknown) => {
+    throw isAxiosError(error) && NOT_SIGNED_IN.includes(error.status ?? 0) ? credentialsRefused() : error
+  })
   const deadline = () => AbortSignal.timeout(timeoutMs)
 
   return {
     async post(path: string, body: unknown) {
-      const validateStatus = (status: number) => status < 500 && status !== 401 && status !== 403
+      const validateStatus = (status: number) => status < 500 && !NOT_SIGNED_IN.includes(status)
       return read((await http.post<string>(path, JSON.stringify(body), { signal: deadline(), validateStatus })).data)
     },
 

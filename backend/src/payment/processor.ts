@@ -75,4 +75,6 @@ export interface CardProcessor {
   readVerdict(posted: Record<string, unknown>, instruction: Instruction): Verdict
   /** `absent`: it has not been acted on. `stranded`: it waits for a challenge whose reference never reached us. */
   lookUp(instruction: Instruction): Promise<Outcome | 'absent' | 'stranded'>
+  /** Moves no money. Throws if the processor does not take our calls, and otherwise answers warnings. */
+  check?(): Promise<string[]>
 }

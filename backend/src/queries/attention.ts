@@ -22,6 +22,7 @@ import { alerts } from '../models/alerts'
 import { bookings } from '../models/bookings'
 import { cars } from '../models/cars'
 import { holidays } from '../models/holidays'
+import { serviceFailures } from '../models/monitoring'
 import { outbox } from '../models/outbox'
 import { stations } from '../models/stations'
 import { submissions } from '../models/submissions'
@@ -65,6 +66,14 @@ const openAlerts = (db: Db) => {
     .limit(MOST_OF_A_KIND)
 }
 
+const failingServices = (db: Db) => {
+  const { service, cause, since } = serviceFailures
+  return db
+    .select({ item: jsonObject({ service, cause, since }) })
+    .from(serviceFailures)
+    .orderBy(since, service)
+}
+
 const unlockedIdleCars = (db: Db) => {
   const rented = db.select({ id: bookings.carId }).from(bookings).where(hasTheCarSql)
   return db
@@ -103,6 +112,7 @@ export const getAttention = async ({ db }: DbScope, now: Date) => {
   const withoutCar = or(eq(bookings.unlockFailed, true), isNotNull(problem))
   const rows = await db
     .select({
+      failingServices: jsonArray(failingServices(db)),
       renter_waiting: jsonArray(bookingsWhere(db, and(isConfirmedSql, withoutCar, checkInOpen))),
       car_overdue: jsonArray(bookingsWhere(db, isOverdueSql(now))),
       car_withdrawn: jsonArray(bookingsWhere(db, and(isConfirmedSql, eq(problem, 'withdrawn')))),

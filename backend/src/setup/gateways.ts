@@ -1,14 +1,14 @@
 import { SECOND_MS } from '@rental/rules'
 import { SetupError, type Environment } from '../config/environment'
 import { expoPusher } from '../gateways/expoPush'
-import { smtpMailer } from '../gateways/mail'
-import { encryptedPhotoStore, folderPhotoStore } from '../gateways/photoStore'
+import { DiskFull, encryptedPhotoStore, folderPhotoStore } from '../gateways/photoStore'
 import { s3PhotoStore } from '../gateways/s3PhotoStore'
+import { ServiceFault } from '../gateways/serviceFault'
+import { checkedSmtpMailer } from '../gateways/smtpCheck'
 import { traccar } from '../gateways/traccar'
 import { powerTranz } from '../payment/powerTranz'
 import type { Gateways } from '../services/dependencies'
-import { newId } from '../utils/ids'
-import { describeError } from '../utils/log'
+import { causeOf, checkPhotoStore } from '../services/monitoring/checks'
 
 const plainPhotoStore = ({
   PHOTO_DIR,
@@ -28,28 +28,28 @@ const plainPhotoStore = ({
         secretAccessKey: S3_SECRET_ACCESS_KEY,
       })
 
-/** Writes and removes a file, so that the first renter is not the one to find that it cannot be done. */
-const openPhotoStore = async (env: Environment) => {
+export const photoKeysOf = ({ PHOTO_KEY, OLD_PHOTO_KEY }: Environment) => ({
+  key: Buffer.from(PHOTO_KEY, 'hex'),
+  oldKeys: OLD_PHOTO_KEY.map((key) => Buffer.from(key, 'hex')),
+})
+
+/** Stores a file, so that the first renter is not the one to find that it cannot be done. */
+export const openPhotoStore = async (env: Environment, mayGoOn = (_error: unknown) => false) => {
   try {
-    const store = encryptedPhotoStore(plainPhotoStore(env), { key: Buffer.from(env.PHOTO_KEY, 'hex') })
-    const name = `trial-${newId()}`
-    await store.put(name, Buffer.from(name))
-    await store.remove(name)
+    const store = encryptedPhotoStore(plainPhotoStore(env), photoKeysOf(env))
+    await checkPhotoStore(store).catch((error: unknown) => mayGoOn(error) || Promise.reject(error))
     return store
   } catch (error) {
-    throw new SetupError(
-      `Photos cannot be stored at ${env.PHOTO_DIR ? 'PHOTO_DIR' : 'S3_ENDPOINT'}. ${describeError(error).error}`,
-    )
+    const where = env.PHOTO_DIR ? 'PHOTO_DIR' : 'S3_ENDPOINT'
+    throw new SetupError(`Photos cannot be stored at ${where}. ${causeOf('photos', error)}`)
   }
 }
 
 const commandIfSet = (text?: string, reply?: RegExp) => (text && reply ? { text, reply } : undefined)
 
-/** Mail, the processor and the cars are not contacted here: with one of them down, the rest must still start. */
-export const realGateways = async (env: Environment): Promise<Gateways> => ({
-  photos: await openPhotoStore(env),
+export const outsideGateways = (env: Environment): Omit<Gateways, 'photos'> => ({
   pusher: expoPusher({ accessToken: env.EXPO_ACCESS_TOKEN }),
-  mailer: smtpMailer({
+  mailer: checkedSmtpMailer({
     host: env.SMTP_HOST,
     port: env.SMTP_PORT,
     security: env.SMTP_SECURITY,
@@ -75,4 +75,10 @@ export const realGateways = async (env: Environment): Promise<Gateways> => ({
       unblock: commandIfSet(env.STARTER_UNBLOCK_COMMAND, env.STARTER_UNBLOCK_REPLY),
     },
   }),
+})
+
+/** Only a mistake in the settings stops the start. With a service down or the photos' disk full, doors must work. */
+export const realGateways = async (env: Environment): Promise<Gateways> => ({
+  ...outsideGateways(env),
+  photos: await openPhotoStore(env, (error) => error instanceof DiskFull || !(error instanceof ServiceFault)),
 })

@@ -3,8 +3,9 @@ import axios, { isAxiosError } from 'axios'
 import * as z from 'zod'
 import { t } from '../../lang/i18n'
 import type { CarGateway, Delivery } from '../cars'
+import { checkTraccar } from './check'
 import { webhooks } from './webhooks'
-import { device, event, toReplies, type TrackerCommands } from './wire'
+import { device, event, honoursNoQueue, server, toReplies, type TrackerCommands } from './wire'
 
 export interface TraccarOptions {
   /** Of the server, without `/api`. */
@@ -21,14 +22,6 @@ export interface TraccarOptions {
 }
 
 const LOOK_UP_MS = 5 * SECOND_MS
-
-const server = z.object({ version: z.string().nullish() })
-
-/** Before 6.7, Traccar ignores `noQueue` and keeps an unlock until the car next connects. */
-const honoursNoQueue = (version: string) => {
-  const [major = 0, minor = 0] = version.split('.').map((part) => Number.parseInt(part))
-  return major > 6 || (major === 6 && minor >= 7)
-}
 
 // A refusal's body is a Java stack trace, so only its status and this one sentence are read.
 const whyItFailed = (error: unknown) => {
@@ -70,6 +63,8 @@ export const traccar = ({ url, token, reportSecret, commands }: TraccarOptions):
 
   return {
     listen: (listener) => webhooks(reportSecret, commands, listener),
+
+    check: (trackers, now) => checkTraccar(http, token, trackers, now),
 
     async send(deviceId, action, withinMs) {
       const command = commands[action]

@@ -12,6 +12,14 @@ interface TrackerCommand {
 
 export type TrackerCommands = Record<LockAction, TrackerCommand> & Partial<Record<StarterAction, TrackerCommand>>
 
+export const server = z.object({ version: z.string().nullish() })
+
+/** Before 6.7, Traccar ignores `noQueue` and keeps an unlock until the car next connects. */
+export const honoursNoQueue = (version: string) => {
+  const [major = 0, minor = 0] = version.split('.').map((part) => Number.parseInt(part))
+  return major > 6 || (major === 6 && minor >= 7)
+}
+
 export const device = z.object({ id: z.int(), uniqueId: z.string() })
 
 const percent = z.number().min(0).max(100).transform(Math.round).optional().catch(undefined)

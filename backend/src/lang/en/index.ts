@@ -4,6 +4,7 @@ import * as bounds from './bounds'
 import * as cars from './cars'
 import * as common from './common'
 import * as inspections from './inspections'
+import * as monitoring from './monitoring'
 import * as office from './office'
 import * as outages from './outages'
 import * as pages from './pages'
@@ -21,6 +22,7 @@ export const en = {
     ...inspections.refusals,
     ...rentals.refusals,
     ...office.refusals,
+    ...monitoring.refusals,
     ...outages.refusals,
   },
   common: common.texts,
@@ -33,5 +35,6 @@ export const en = {
   rentals: rentals.texts,
   office: office.texts,
   outages: outages.texts,
+  monitoring: monitoring.texts,
   pages: pages.texts,
 }

@@ -8,6 +8,9 @@ export const FAILED_CALLS_TO_ALERT = 5
 // Longer than the longest wait between two tries of an email.
 const FORGET_CALLS_MS = 15 * MINUTE_MS
 
+/** Their checks do all that a real call does. */
+const CHECKED_IN_FULL: Service[] = ['photos']
+
 /** Failures with no success between them, in steady time. `error` is the last. */
 interface Streak {
   since: Date
@@ -56,10 +59,11 @@ export const createMonitor = (clock: Clock) => {
       states[service].unchecked = true
     },
 
-    /** A check that never saw the fault cannot tell that it is over, so recent failed calls then still count. */
+    /** A check that never saw the fault may be blind to it, so recent failed calls then still count. */
     checkPassed(service: Service) {
       const { calls, checks } = states[service]
-      const stillCount = calls && !checks && msBetween(calls.lastAt, clock.steady()) < FORGET_CALLS_MS
+      const provesRecovery = checks !== undefined || CHECKED_IN_FULL.includes(service)
+      const stillCount = calls && !provesRecovery && msBetween(calls.lastAt, clock.steady()) < FORGET_CALLS_MS
       states[service] = stillCount ? { calls } : {}
     },
 

@@ -9,19 +9,22 @@ import {
 } from '../../queries/uploads'
 import { newId } from '../../utils/ids'
 import { describeError } from '../../utils/log'
+import { refuse } from '../../utils/refusal'
 import type { Dependencies, Transaction } from '../dependencies'
 import { decodePhoto } from './decoding'
 
-const SIZES = ['full', 'thumb'] as const
+export const PHOTO_SIZES = ['full', 'thumb'] as const
 
-export const photoFileName = (imageKey: string, size: (typeof SIZES)[number]) => `${imageKey}.${size}`
+type PhotoSize = (typeof PHOTO_SIZES)[number]
+
+export const photoFileName = (imageKey: string, size: PhotoSize) => `${imageKey}.${size}`
 
 /** Removes the files of photos that are marked as stray. What the store fails to remove is left for a later sweep. */
 export const removeStrayPhotos = async (deps: Dependencies, imageKeys: string[]) => {
   const removed: string[] = []
   for (const imageKey of await postponeStrays(deps, imageKeys, addMs(deps.clock.steady(), MINUTE_MS))) {
     try {
-      await Promise.all(SIZES.map((size) => deps.photos.remove(photoFileName(imageKey, size))))
+      await Promise.all(PHOTO_SIZES.map((size) => deps.photos.remove(photoFileName(imageKey, size))))
       removed.push(imageKey)
     } catch (error) {
       deps.log.error('A photo could not be removed', { imageKey, ...describeError(error) })
@@ -29,6 +32,18 @@ export const removeStrayPhotos = async (deps: Dependencies, imageKeys: string[])
   }
   if (removed.length > 0) {
     await deleteStrays(deps, removed)
+  }
+}
+
+/** Waits for every write, so that none is still under way when a failed photo's files are removed. */
+const writeFiles = async ({ photos, log }: Dependencies, imageKey: string, files: Record<PhotoSize, Buffer>) => {
+  const writes = await Promise.allSettled(
+    PHOTO_SIZES.map((size) => photos.put(photoFileName(imageKey, size), files[size])),
+  )
+  const failed = writes.find((write) => write.status === 'rejected')
+  if (failed) {
+    log.error('A photo could not be stored', describeError(failed.reason))
+    throw refuse(503, 'photos_unavailable', { retryAfterSeconds: 30 })
   }
 }
 
@@ -48,10 +63,10 @@ export const storePhoto = async (
   const imageKey = newId()
   const removeAt = addMs(deps.clock.steady(), HOUR_MS)
   await markAsStray(deps, [imageKey], removeAt)
-  await Promise.all(SIZES.map((size) => deps.photos.put(photoFileName(imageKey, size), files[size])))
 
   let recorded: UploadRow | undefined
   try {
+    await writeFiles(deps, imageKey, files)
     recorded = await deps.transaction(async (tx) => {
       const existing = await findExisting?.(tx)
       if (existing) {

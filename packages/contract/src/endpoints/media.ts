@@ -14,6 +14,7 @@ export const mediaApi = {
     upload: true,
     status: 201,
     reply: z.object({ imageKey: id, advice: z.enum(PHOTO_ADVICE).nullable() }),
+    refusals: { 503: ['photos_unavailable'] },
   }),
   photo: endpoint({
     method: 'get',

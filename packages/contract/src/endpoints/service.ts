@@ -14,8 +14,9 @@ export const serviceApi = {
     method: 'get',
     path: HEALTH_PATH,
     access: 'public',
-    summary: 'Answers once the server is ready',
+    summary: 'Answers while this process has its database and its photo store. HEAD asks only whether doors can work',
     reply: z.object({ ready: z.literal(true) }),
+    refusals: { 503: ['not_ready'] },
   }),
   operator: endpoint({
     method: 'get',
