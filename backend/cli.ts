@@ -61,6 +61,15 @@ program
   )
 
 program
+  .command('resume')
+  .description('after a restore: list the bookings in doubt, ask for the last invoice number sent, and end the pause')
+  .option('--last-invoice <number>', 'the last invoice or credit note number that was sent; nothing is then asked')
+  .option('--driving <ids...>', 'bookings whose renters have their cars now')
+  .option('--returned <ids...>', 'bookings that were driven and brought back')
+  .option('--unchanged <ids...>', 'bookings that stand as listed')
+  .action(async (options) => console.log(await (await import('./src/setup/resume')).resume(process.env, options)))
+
+program
   .command('pages')
   .description('write the default terms, privacy notice and other public pages to a folder, to be edited')
   .argument('<folder>')

@@ -8,6 +8,22 @@ x-server: &server
     DATABASE_URL: postgres://rental:${POSTGRES_PASSWORD:?}@database/rental
     PHOTO_DIR: /var/lib/car-rental/photos
 
+# The database has no port on the host, so the scripts run beside it, with its own version of pg_dump:
+#   docker compose run --rm backup /backups/$(date +%F)
+x-script: &script
+  image: postgres:17
+  profiles: [scripts]
+  environment:
+    DATABASE_URL: postgres://rental:${POSTGRES_PASSWORD:?}@database/rental
+    PHOTO_DIR: /photos
+  volumes:
+    - .:/deploy:ro
+    - /backups:/backups
+    - photos:/photos
+  depends_on:
+    database:
+      condition: service_healthy
+
 services:
   database:
     image: postgres:17
@@ -41,6 +57,14 @@ services:
     depends_on:
       migrate:
         condition: service_completed_successfully
+
+  backup:
+    <<: *script
+    entrypoint: [bash, /deploy/backup.sh]
+
+  restore:
+    <<: *script
+    entrypoint: [bash, /deploy/restore.sh]
 
 volumes:
   database:

@@ -1,10 +1,19 @@
 import { api, type Booking } from '@rental/contract'
-import { HOUR_MS } from '@rental/rules'
+import { HOUR_MS, MINUTE_MS } from '@rental/rules'
 import { useQuery } from '@tanstack/react-query'
 import { call } from '@/services/api'
 
-export const useOperator = () =>
-  useQuery({ queryKey: ['operator'], queryFn: () => call(api.operator), staleTime: HOUR_MS, meta: { persist: true } })
+const operatorQuery = { queryKey: ['operator'], queryFn: () => call(api.operator), meta: { persist: true } }
+
+export const useOperator = () => useQuery({ ...operatorQuery, staleTime: HOUR_MS })
+
+/** Whether the service is paused after a restore. It is polled only while it is. */
+export const usePaused = () =>
+  useQuery({
+    ...operatorQuery,
+    staleTime: MINUTE_MS,
+    refetchInterval: ({ state }) => Boolean(state.data?.paused) && MINUTE_MS / 2,
+  }).data?.paused === true
 
 /** Where the key is. Release 0.1.0 saved this with the operator, and an updated app may start with no signal. */
 export const useKeyHint = ({ keyHint }: Partial<Pick<Booking, 'keyHint'>>) => {

@@ -36,6 +36,7 @@ const upgradeBooking = (booking: Booking, keyHint: string | null): Booking => {
       waived: false,
       freeCancellationOver: false,
       timesLate: 0,
+      outages: [],
       unlockFailed: false,
       carReplaced: false,
       returnsUndone: 0,

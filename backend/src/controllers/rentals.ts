@@ -7,6 +7,7 @@ import {
   isDriving,
   knownPosition,
   lastPosition,
+  mayHaveBegun,
   millis,
   MINUTE_MS,
   returnProblem,
@@ -17,6 +18,7 @@ import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
 import { updateBooking } from '../queries/bookings'
 import { getBookingReply } from '../services/bookings/replies'
+import { takeDriversWord } from '../services/outages/lostRentals'
 import { withOwnRental } from '../services/rentals/access'
 import { refuseOtherCar } from '../services/rentals/inspections'
 import { refuseProblem, wrongStage } from '../services/rentals/refusals'
@@ -53,7 +55,8 @@ const endedAt = ({ car, booking }: Rental, at: Date, now: Date) => {
 }
 
 export const end: Controller<typeof api.endRental> = (deps, caller, { params, body }) =>
-  withOwnRental(deps, caller, params.id, async (tx, rental) => {
+  withOwnRental(deps, caller, params.id, async (tx, stored) => {
+    const rental = mayHaveBegun(stored.booking) ? await takeDriversWord(tx, stored) : stored
     const { car, booking, station } = rental
     const now = tx.clock.now()
     refuseOtherCar(booking, body.carId)

@@ -2,9 +2,10 @@ import type { api } from '@rental/contract'
 import { FileReply } from '../utils/replies'
 import type { Controller } from './controller'
 
-export const showOperator: Controller<typeof api.operator> = async ({ settings: { operator, holdDays } }) => ({
+export const showOperator: Controller<typeof api.operator> = async ({ uptime, settings: { operator, holdDays } }) => ({
   name: operator.name,
   supportPhone: operator.supportPhone,
+  paused: await uptime.isPaused(),
   holdDays,
 })
 

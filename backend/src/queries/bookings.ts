@@ -1,4 +1,4 @@
-import { canBecome, isOpen, type BookingStatus, type Quote } from '@rental/rules'
+import { addMs, canBecome, CHECK_IN_OPENS_MS, isOpen, type BookingStatus, type Quote } from '@rental/rules'
 import { and, desc, eq, getTableColumns, gt, isNotNull, isNull, lt, lte, or, sql } from 'drizzle-orm'
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core'
 import type { Db, DbScope, TransactionScope } from '../db/database'
@@ -56,6 +56,15 @@ export const excuseWaitingRenters = async ({ db }: TransactionScope, carId: stri
     .update(bookings)
     .set({ excused: true, toldProblem: sql`coalesce(${bookings.toldProblem}, 'not_back')` })
     .where(and(sql`${bookings.id} = any(array${openIds})`, isConfirmedSql, lt(bookings.startAt, now)))
+}
+
+/** Excuses a renter on each booking that they could be checking in for. */
+export const excuseRenterAtCar = async ({ db }: TransactionScope, userId: string, now: Date) => {
+  const checkInIsOpen = and(lte(bookings.startAt, addMs(now, CHECK_IN_OPENS_MS)), gt(bookings.endAt, now))
+  await db
+    .update(bookings)
+    .set({ excused: true })
+    .where(and(eq(bookings.userId, userId), isConfirmedSql, isNull(bookings.checkedInAt), checkInIsOpen))
 }
 
 export const findActiveBooking = async ({ db }: DbScope, carId: string) =>

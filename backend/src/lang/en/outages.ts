@@ -6,11 +6,8 @@ export const refusals = {
 export const texts = {
   alert:
     'The backup of %{time} was restored, and what happened after it is lost. Doors work. Nothing is sold, closed, refunded or invoiced until "car-rental resume" is run on the server.',
-  moved: {
-    title: 'You have more time',
-    body: 'We are sorry that our service was down. %{deadline}',
-    check_in: 'You can now start check-in until %{time}.',
-    unlock: 'You can now unlock the car until %{time}.',
-    return: 'There is now no late fee until %{time}.',
-  },
+  moreTime: 'You have more time',
+  pick_up_moved: 'We are sorry that our service was down. It works again, and you can pick the car up until %{time}.',
+  return_moved: 'We are sorry that our service was down. It works again, and there is no late fee until %{time}.',
+  needlessExtension: 'As our service was down, there is no late fee until %{time}. Choose an end after that.',
 }

@@ -1,15 +1,17 @@
 import {
   addMs,
+  dueBackAt,
+  formatInstant,
   isBefore,
   isDriving,
   lengthProblem,
   licenseEndsAt,
   MAX_RENTAL_MS,
   mayExtend,
+  ownBookingProblem,
   papersCover,
   papersEndAt,
   priceRental,
-  ownBookingProblem,
   renterProblem,
   type Instant,
 } from '@rental/rules'
@@ -36,6 +38,9 @@ export const priceExtension = ({ clock }: Context, booking: BookingRow, endAt: D
   }
   if (!isBefore(booking.endAt, endAt)) {
     throw invalid({ endAt: t('payments.endNotLater') })
+  }
+  if (!isBefore(dueBackAt(booking), dueBackAt({ ...booking, endAt }))) {
+    throw invalid({ endAt: t('outages.needlessExtension', { time: formatInstant(dueBackAt(booking)) }) })
   }
   const period = { startAt: booking.startAt, endAt }
   refusePeriod(lengthProblem(period))

@@ -7,6 +7,8 @@ const operator = z.object({
   supportPhone: z.string(),
   /** How long banks keep a hold. */
   holdDays: z.int(),
+  /** After a restore. Doors work, and most other writes are refused with 409 `paused`. */
+  paused: z.boolean(),
 })
 
 export const serviceApi = {
