@@ -1,3 +1,34 @@
+CREATE TABLE "claim_events" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "claim_events_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"claim_id" text NOT NULL,
+	"event" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"reason" text NOT NULL,
+	"by_id" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "claims_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"booking_id" text NOT NULL,
+	"user_id" text,
+	"kind" text NOT NULL,
+	"state" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"with_vat" boolean NOT NULL,
+	"photo_keys" text[] NOT NULL,
+	"answer_by" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claims_amount" CHECK ("claims"."amount" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "returns_to_inspect" (
+	"booking_id" text PRIMARY KEY NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "returns_to_inspect_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"findings" text[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"user_id" text PRIMARY KEY NOT NULL,
 	"details" jsonb NOT NULL
@@ -70,10 +101,24 @@ ALTER TABLE "cars" ADD COLUMN "insurance_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "fitness_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "revenue_license_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "warned_expiries" date[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "ledger" ADD COLUMN "claim_id" text;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD COLUMN "command_id" text;--> statement-breakpoint
+ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_by_id_users_id_fk" FOREIGN KEY ("by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns_to_inspect" ADD CONSTRAINT "returns_to_inspect_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_returns" ADD CONSTRAINT "waiting_returns_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claim_events_by_id_index" ON "claim_events" USING btree ("by_id");--> statement-breakpoint
+CREATE INDEX "claims_booking_id_index" ON "claims" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "claims_user_id_index" ON "claims" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "claims_seq_index" ON "claims" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "claims_state_seq_index" ON "claims" USING btree ("state","seq");--> statement-breakpoint
+CREATE INDEX "claims_unpaid" ON "claims" USING btree ("user_id") WHERE state in ('open', 'disputed', 'charging', 'due');--> statement-breakpoint
+CREATE INDEX "claims_unanswered" ON "claims" USING btree ("answer_by") WHERE "claims"."state" = 'open';--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_issued_at_number_index" ON "invoices" USING btree ("issued_at","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_for_each_sale" ON "invoices" USING btree ("booking_id",coalesce("claim_id", '')) WHERE "invoices"."kind" = 'invoice';--> statement-breakpoint
@@ -82,6 +127,8 @@ CREATE UNIQUE INDEX "outages_one_pause" ON "outages" USING btree ("cause") WHERE
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_command_id_lock_commands_id_fk" FOREIGN KEY ("command_id") REFERENCES "public"."lock_commands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "staff_actions_command_id_index" ON "staff_actions" USING btree ("command_id");--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_claims_spare_deposit" CHECK ("ledger"."claim_id" is null or "ledger"."kind" in ('charge', 'refund'));--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_damage_asked" CHECK ("ledger"."purpose" <> 'damage' or "ledger"."attempt_id" is not null);--> statement-breakpoint
 -- Closed bookings keep the plate and model that their car has today.
 UPDATE "bookings" SET "car_plate" = "cars"."plate", "car_model" = "cars"."model" FROM "cars"
 WHERE "cars"."id" = "bookings"."car_id" AND "bookings"."status" NOT IN ('confirmed', 'active');--> statement-breakpoint

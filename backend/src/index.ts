@@ -32,6 +32,8 @@ export const settingsOf = (env: Environment): Settings => ({
   },
   pageTexts: env.PAGES_DIR ? readPageTexts(env.PAGES_DIR) : {},
   holdDays: env.HOLD_DAYS,
+  claimPrices: { fuelPerPercent: env.FUEL_PRICE_PER_PERCENT, cleaning: env.CLEANING_FEE },
+  claimsWithVat: env.CLAIMS_WITH_VAT,
   minAppVersion: env.MIN_APP_VERSION,
   starterBlock: env.STARTER_BLOCK_COMMAND !== undefined,
   staffSecondStep: true,

@@ -9,7 +9,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client'
 const withDefaults = <Answer>(saved: Answer, defaults: Partial<Answer>): Answer => ({ ...defaults, ...saved })
 
 // `emailConfirmed` stays unset: either value could be untrue, and the screens then say nothing of it.
-const upgradeMe = (me: Me) => withDefaults(me, { pendingEmail: null })
+const upgradeMe = (me: Me) => withDefaults(me, { unpaidClaims: [], pendingEmail: null })
 
 const upgradeStation = (station: Station) => withDefaults(station, { bayNote: null })
 

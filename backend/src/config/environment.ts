@@ -1,6 +1,7 @@
 import { email, phone } from '@rental/contract'
+import { CLAIM_KINDS } from '@rental/rules'
 import * as z from 'zod'
-import { DEFAULT_HOLD_DAYS } from './settings'
+import { DEFAULT_CLAIM_PRICES, DEFAULT_CLAIMS_WITH_VAT, DEFAULT_HOLD_DAYS } from './settings'
 
 const NOT_SET = 'is not set'
 
@@ -105,6 +106,13 @@ const variables = databaseEnvironment.extend({
   POWERTRANZ_3DS: oneOf('on', 'off').default('on'),
   POWERTRANZ_TIMEOUT_SECONDS: whole(1, 120).optional(),
   HOLD_DAYS: whole(3, 60).default(DEFAULT_HOLD_DAYS),
+  FUEL_PRICE_PER_PERCENT: whole(0, 10_000).default(DEFAULT_CLAIM_PRICES.fuelPerPercent),
+  CLEANING_FEE: whole(0, 1_000_000).default(DEFAULT_CLAIM_PRICES.cleaning),
+  CLAIMS_WITH_VAT: text
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(oneOf(...CLAIM_KINDS, 'none')))
+    .transform((kinds) => kinds.filter((kind) => kind !== 'none'))
+    .default(DEFAULT_CLAIMS_WITH_VAT),
 
   TRACCAR_URL: webAddress,
   TRACCAR_TOKEN: text,

@@ -1,3 +1,5 @@
+import type { ClaimKind, ClaimPrices } from '@rental/rules'
+
 export const PAGE_NAMES = ['terms', 'privacy', 'support', 'delete-account'] as const
 
 export type PageName = (typeof PAGE_NAMES)[number]
@@ -17,6 +19,9 @@ export interface Settings {
   /** The operator's own Markdown, in place of a public page's default text. */
   pageTexts?: Partial<Record<PageName, string>>
   holdDays: number
+  /** For new bookings. Each booking keeps those that it was sold with. */
+  claimPrices: ClaimPrices
+  claimsWithVat: ClaimKind[]
   /** An older app is asked to update. */
   minAppVersion?: string
   /** Parked cars have their starters blocked. */
@@ -38,3 +43,9 @@ export const BCRYPT_COST = 11
 
 /** Under Visa's rules, a hold that the merchant places lasts this long. */
 export const DEFAULT_HOLD_DAYS = 5
+
+/** 150 and 4,000 before VAT. */
+export const DEFAULT_CLAIM_PRICES: ClaimPrices = { fuelPerPercent: 171, cleaning: 4560 }
+
+/** Fuel and cleaning are supplied to the renter. Damage makes good a loss, and a fine is only passed on. */
+export const DEFAULT_CLAIMS_WITH_VAT: ClaimKind[] = ['fuel', 'cleaning']

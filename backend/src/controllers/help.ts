@@ -1,7 +1,8 @@
 import { MOST_HELP_PHOTOS, type api } from '@rental/contract'
-import { isBefore } from '@rental/rules'
+import { isBefore, isOpen } from '@rental/rules'
 import { t } from '../lang/i18n'
 import { getHelpReport, insertHelpReport, listHelpReports, updateHelpPhotos } from '../queries/help'
+import { addFindings } from '../queries/returns'
 import { getOwnBooking } from '../services/bookings/access'
 import type { Transaction } from '../services/dependencies'
 import { alertStaff } from '../services/office/alerts'
@@ -46,6 +47,9 @@ export const create: Controller<typeof api.askForHelp> = (deps, caller, { params
     })
     const message = t(`inspections.help.alerts.${kind}`, { plate: car.plate })
     await alertStaff(tx, { kind: `help_${kind}`, subject: report.id, message, bookingId: booking.id })
+    if (!isOpen(booking.status)) {
+      await addFindings(tx, booking.id, ['help_report'])
+    }
     return report
   })
 

@@ -18,6 +18,7 @@ import { updateBooking } from '../queries/bookings'
 import { insertInspection, updateInspection } from '../queries/inspections'
 import { getOwnBooking } from '../services/bookings/access'
 import { endFigures, startFigures } from '../services/cars/odometer'
+import { listReturnBefore } from '../services/claims/findings'
 import type { Transaction } from '../services/dependencies'
 import { conditionEmail } from '../services/emails/conditionEmail'
 import { queueEmail } from '../services/emails/outbox'
@@ -125,6 +126,7 @@ const inspectAtCheckIn = async (
   const figures = startFigures(rental, correctedReadings(inspection).odometer, now)
   await updateBooking(tx, booking, { checkedInAt: booking.checkedInAt ?? now, ...figures })
   await emailConditionReport(tx, rental, inspection)
+  await listReturnBefore(tx, booking, form.damages)
   return inspection
 }
 
@@ -217,6 +219,7 @@ export const correct: Controller<typeof api.correctInspection> = (deps, caller, 
       await updateBooking(tx, booking, startFigures(rental, change.odometer, now))
     }
     await emailConditionReport(tx, rental, corrected)
+    await listReturnBefore(tx, booking, change.damages)
     return toInspection(corrected)
   })
 

@@ -1,6 +1,7 @@
 import type { api } from '@rental/contract'
 import { createHash } from 'node:crypto'
 import { t } from '../lang/i18n'
+import { isEvidenceAgainst } from '../queries/claims'
 import type { Caller } from '../queries/sessions'
 import { countUnattachedUploads, findUpload, findUploadByFingerprint, type UploadRow } from '../queries/uploads'
 import { userForUpdate } from '../queries/users'
@@ -46,8 +47,10 @@ export const upload: Controller<typeof api.uploadPhoto> = async (deps, caller, {
   return { imageKey, advice }
 }
 
-const maySee = (caller: Caller, { ownerId, usedAs }: UploadRow) =>
-  ownerId === caller.id || (usedAs !== null && actsAsStaff(caller))
+const maySee = async (context: Context, caller: Caller, { imageKey, ownerId, usedAs }: UploadRow) =>
+  ownerId === caller.id ||
+  (usedAs !== null && actsAsStaff(caller)) ||
+  (usedAs === 'claim' && isEvidenceAgainst(context, caller.id, imageKey))
 
 export const show: Controller<typeof api.photo> = async (deps, caller, { params: { imageKey }, query: { size } }) => {
   const photo = await findUpload(deps, imageKey)
@@ -55,7 +58,7 @@ export const show: Controller<typeof api.photo> = async (deps, caller, { params:
   if (!isPublic && !caller) {
     throw refuse(401, 'signed_out')
   }
-  const allowed = isPublic || (caller && photo && maySee(caller, photo))
+  const allowed = isPublic || (caller && photo && (await maySee(deps, caller, photo)))
   const bytes = allowed && (await deps.photos.get(photoFileName(imageKey, size)))
   if (!bytes) {
     throw notFound()

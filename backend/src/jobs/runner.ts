@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import pLimit from 'p-limit'
 import type { Dependencies } from '../services/dependencies'
 import { describeError } from '../utils/log'
+import { collectClaims } from './claims'
 import { cleanUpJobs } from './cleanUp'
 import { deliveryJobs } from './delivery'
 import type { Job } from './job'
@@ -13,7 +14,15 @@ import { paymentJobs } from './payments'
 import { rentalJobs } from './rentals'
 
 /** Causes before effects: a failed unlock excuses a no-show, a no-show refunds, and a refund is mailed. */
-export const JOBS: Job[] = [...outageJobs, ...rentalJobs, ...paymentJobs, remindOfLicenses, ...deliveryJobs, ...cleanUpJobs]
+export const JOBS: Job[] = [
+  ...outageJobs,
+  ...rentalJobs,
+  collectClaims,
+  ...paymentJobs,
+  remindOfLicenses,
+  ...deliveryJobs,
+  ...cleanUpJobs,
+]
 
 const MAX_ROUNDS = 50
 

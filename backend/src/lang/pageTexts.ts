@@ -32,8 +32,8 @@ you confirmed it.
 ## Your card and the deposit
 
 - By giving us a card you agree that we keep it on file with our payment processor, and may use it for the deposit and
-  the charges below without asking again. A change to that appears in these terms, and counts from your next booking.
-  You can replace the card at any time, and remove it when you have no open booking.
+  the charges below, other than damage, without asking again. A change to that appears in these terms, and counts from
+  your next booking. You can replace the card at any time, and remove it when you have no open booking.
 - Your protection plan names a deposit. It is held on your card, not charged, and is released when the booking ends.
 - A bank drops a hold after about {{holdDays}} days. So for a start that is far off we place it {{deferredHoldHours}}
   hours ahead, and in a long rental we renew it. The car does not open for the first time without it.
@@ -49,11 +49,27 @@ There are no others. The app shows your own rates before you confirm.
 - **A late return** costs the hourly rate plus {{lateSurchargePercent}}% for each started hour.
 - **Extra distance** costs the car's rate for each kilometre beyond your allowance. We go by the car's own odometer
   if it reported at both ends, and otherwise by the figures that you typed. Staff check a doubtful figure first.
-- **Damage** that happens during your rental is yours to pay, up to your plan's deductible. We show you the evidence and
-  ask you first. We never take it from the deposit.
+- **Fuel** costs {{fuelPricePerPercent}} for each percent of a tank that is missing at check-out, compared with check-in.
+  The first {{fuelTolerancePercent}}% is free.
+- **Cleaning** costs up to {{cleaningFee}}, if you leave the car dirtier than ordinary use does.
+- **Traffic and parking fines** from your rental are passed on with their notice, and with nothing added.
+- **Damage** that happens during your rental is yours to pay, up to your plan's deductible for all of it together.
 
 Late and distance charges come from the deposit first, and then from your card. If they cannot be taken, you owe a
 balance, and cannot book or delete your account until it is paid.
+
+## Claims
+
+Fuel, cleaning, fines and damage come as a claim, within {{claimDays}} days of the car's return, or {{fineDays}} days
+for a fine. We tell you by email and notification. The app shows our reason and photos beside your own, and there you
+pay the claim or dispute it. No claim is ever raised, or taken from the deposit.
+
+- If you do not answer a claim for fuel, cleaning or a fine in {{claimAnswerHours}} hours, we charge your saved card.
+- We never charge damage unless you approve the payment. If you do not answer in {{damageAnswerDays}} days, you owe it
+  as a balance.
+- While you dispute a claim, we charge nothing. We then uphold, lower or withdraw it, and tell you why. What stands is
+  charged to your saved card or, if it is damage, owed as a balance.
+- A charge that your bank refuses is owed as a balance too. You cannot delete your account while a claim is unsettled.
 
 ## When we let you down
 
@@ -76,8 +92,7 @@ put the car right in good time, or you change the booking yourself, the usual de
 
 ## Using the car
 
-- Carry your licence, obey the law and lock the car whenever you leave it. Traffic and parking fines for the time of
-  your rental are yours to settle.
+- Carry your licence, obey the law and lock the car whenever you leave it.
 - Do not drive after alcohol or drugs, race, tow, carry passengers or goods for pay, or take the car out of Guyana.
 - Do not interfere with the car's tracker, which tells us where the car is.
 - After an accident, stop, call 913 if anyone is hurt, and tell the police on 911. After an accident, a theft or a
@@ -108,7 +123,7 @@ request, call {{supportPhone}} or write to that address.
   to this when you submit them, and can withdraw by deleting your account.
 - **Your card's brand, last four digits and expiry**, and a token from our payment processor, to take payments. The
   card's number and security code pass through our server to the processor, and we store neither.
-- **Your bookings, payments and receipts**, and the photos, readings and notes of each check-in, check-out and
+- **Your bookings, payments, claims and receipts**, and the photos, readings and notes of each check-in, check-out and
   Help report, to carry out the rental, settle any dispute and keep our tax records.
 - **Your phone's position when you lock or unlock a car**, to show who opened it and from where. Your position also
   shows nearby stations, and is checked at check-in and return, and we do not store those. We never follow your phone in
@@ -137,8 +152,8 @@ We keep your account until you delete it. A photo that you upload and never use 
 
 Deletion removes your profile, document photos, saved card, recorded positions and unsent messages at once. These stay:
 
-- Bookings, payments, receipts and inspections, without your name, as our accounts and the cars' history. Your name,
-  email and phone number are also taken out of the notes and reasons on them.
+- Bookings, payments, claims, receipts and inspections, without your name, as our accounts and the cars' history. Your
+  name, email and phone number are also taken out of the notes and reasons on them.
 - If your account was suspended: a keyed digest of your licence number. The number cannot be read from it. It only tells
   our agents when the same licence is used to sign up again.
 - Backups, until newer ones replace them.
@@ -195,7 +210,7 @@ we look at it.
 ## A charge looks wrong
 
 Each receipt is under My rentals, and the [terms](terms) list every charge. A deposit is a hold and not a charge, though
-a bank may take some days to show its release. Call us with the receipt's number.
+a bank may take some days to show its release. Call us with the receipt's number. To dispute a claim, open it in the app.
 `
 
 const deleteAccount = `
@@ -205,8 +220,8 @@ Profile.
 - **Removed:** your profile, the photos of your documents, your selfie, your saved card and your recorded positions.
 - **Kept, without your name:** receipts and the cars' inspection reports. The [privacy notice](privacy) has the details.
 
-You must first finish or cancel any booking, and pay any balance. If you have forgotten your password and no longer have
-the app, call us on {{supportPhone}}.
+You must first finish or cancel any booking, and settle any balance or claim. If you have forgotten your password and no
+longer have the app, call us on {{supportPhone}}.
 `
 
 export const DEFAULT_PAGE_TEXTS: Record<PageName, string> = { terms, privacy, support, 'delete-account': deleteAccount }

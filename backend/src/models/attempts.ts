@@ -1,5 +1,5 @@
 import type { RefusalBody, SavedCard } from '@rental/contract'
-import { ATTEMPT_STATES, OPEN_ATTEMPT_STATES, type Terms } from '@rental/rules'
+import { ATTEMPT_STATES, OPEN_ATTEMPT_STATES, type ClaimKind, type Terms } from '@rental/rules'
 import { sql } from 'drizzle-orm'
 import { index, integer, jsonb, pgTable, text, unique } from 'drizzle-orm/pg-core'
 import { id, instant } from './columns'
@@ -38,6 +38,8 @@ export interface Step {
   kind: 'hold' | 'charge'
   amount: number
   bookingId: string
+  /** Left out, the step is for the rental itself. */
+  claim?: { id: string; kind: ClaimKind }
 }
 
 /** The SQL twin of `isAttemptOpen`. It is here because an index uses it. */

@@ -1,6 +1,6 @@
 import { MOVEMENT_KINDS, MOVEMENT_PURPOSES, VERDICTS, type MovementState } from '@rental/rules'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
+import { boolean, check, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, instant, money, sequence } from './columns'
 
 /** Every movement of money, written before the processor is called. A trigger refuses changes and deletions. */
@@ -17,9 +17,17 @@ export const ledger = pgTable(
     bookingId: text().notNull(),
     attemptId: text(),
     parentId: text(),
+    /** Null on the movements of the rental itself. */
+    claimId: text(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.bookingId), index().on(table.createdAt, table.seq)],
+  (table) => [
+    index().on(table.bookingId),
+    index().on(table.createdAt, table.seq),
+    // Card rules: no claim is taken from the deposit, and damage is charged only at the renter's own request.
+    check('ledger_claims_spare_deposit', sql`${table.claimId} is null or ${table.kind} in ('charge', 'refund')`),
+    check('ledger_damage_asked', sql`${table.purpose} <> 'damage' or ${table.attemptId} is not null`),
+  ],
 )
 
 /** What became of a movement, once that is certain. Append-only like the ledger. */

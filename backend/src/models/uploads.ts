@@ -10,7 +10,7 @@ export const uploads = pgTable(
     imageKey: text().primaryKey(),
     ownerId: text().references(() => users.id, { onDelete: 'set null' }),
     /** Null until the photo is attached. */
-    usedAs: text({ enum: ['document', 'inspection', 'help', 'car'] }),
+    usedAs: text({ enum: ['document', 'inspection', 'help', 'claim', 'car'] }),
     advice: text({ enum: PHOTO_ADVICE }),
     /** A digest of the owner, the idempotency key and the file, by which a retry finds its first try. */
     fingerprint: text().unique(),

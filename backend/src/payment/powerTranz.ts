@@ -36,7 +36,10 @@ const STAGING_HOST = 'staging.ptranz.com'
 const AUTHENTICATION_FAILED = '89'
 const FULL_SCREEN = 5
 const LONGEST_NAME = 45
-const CHALLENGE = { noPreference: '01', notWanted: '02' }
+const CHALLENGE = { noPreference: '01', notWanted: '02', wanted: '03' }
+
+const challengeFor = (purpose: Instruction['purpose'], justSeen = false) =>
+  purpose === 'damage' ? CHALLENGE.wanted : CHALLENGE[justSeen ? 'notWanted' : 'noPreference']
 
 const calledOff = (unclear: Declined['unclear']): Declined => ({
   result: 'declined',
@@ -45,7 +48,7 @@ const calledOff = (unclear: Declined['unclear']): Declined => ({
 })
 
 const openingRequest = (
-  { id, amount, token, cardholder, storesCard = false }: Instruction,
+  { id, purpose, amount, token, cardholder, storesCard = false }: Instruction,
   { cvv }: TransientData,
   challenged: boolean,
 ) => ({
@@ -64,7 +67,7 @@ const openingRequest = (
         MerchantResponseUrl: cardholder.returnUrl,
         ThreeDSecure: {
           ChallengeWindowSize: FULL_SCREEN,
-          ChallengeIndicator: cardholder.justSeen ? CHALLENGE.notWanted : CHALLENGE.noPreference,
+          ChallengeIndicator: challengeFor(purpose, cardholder.justSeen),
         },
       },
     }),

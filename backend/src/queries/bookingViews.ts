@@ -34,17 +34,17 @@ const carFactsFields = {
 // Only a renter who waits for the car can be let down by it.
 const carFacts = sql<CarFacts | null>`case when ${isConfirmedSql} then ${jsonObject(carFactsFields)} end`
 
-// What a refused attempt took and gave back is no part of the booking, so it counts in neither sum.
+// Claims, and what a refused attempt took and gave back, are no part of the rental, so they count in neither sum.
 const paidTotal = sql<number>`(
   select coalesce(sum(taken.amount), 0) from ${ledger} taken
-  where taken.booking_id = ${bookings}.id and taken.kind in ('charge', 'capture')
+  where taken.booking_id = ${bookings}.id and taken.claim_id is null and taken.kind in ('charge', 'capture')
     and (select succeeded from ${ledgerOutcomes} where movement_id = taken.id)
     and coalesce((select state = 'succeeded' from ${attempts} where id = taken.attempt_id), true)
 )`
 
 const refundedTotal = sql<number>`(
   select coalesce(sum(back.amount), 0) from ${ledger} back
-  where back.booking_id = ${bookings}.id and back.kind = 'refund' and back.attempt_id is null
+  where back.booking_id = ${bookings}.id and back.claim_id is null and back.kind = 'refund' and back.attempt_id is null
 )`
 
 const lastReport = jsonObject({

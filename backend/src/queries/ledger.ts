@@ -8,6 +8,7 @@ import { cars } from '../models/cars'
 import { ledger, ledgerOutcomes, movementState, unsettled } from '../models/ledger'
 import { receipts } from '../models/receipts'
 import { hasRows } from '../utils/rows'
+import { bookingCarFields } from './bookingCars'
 import type { Movement } from './unsettled'
 import { fullNameOf } from './users'
 
@@ -16,9 +17,11 @@ type NewMovement = Omit<typeof ledger.$inferSelect, 'seq'> & Movement
 /** The only writer of the ledger. The movement is unsettled until it has an outcome. */
 export const insertMovement = prepared('insert_movement', (db, movement: Placeholders<NewMovement>) => {
   const { id, bookingId, attemptId } = movement
-  const { kind, purpose, amount, parentId, createdAt } = movement
+  const { kind, purpose, amount, parentId, claimId, createdAt } = movement
   const { instruction, lease, dueAt, sentAt } = movement
-  const entry = db.insert(ledger).values({ id, bookingId, attemptId, kind, purpose, amount, parentId, createdAt })
+  const entry = db
+    .insert(ledger)
+    .values({ id, bookingId, attemptId, kind, purpose, amount, parentId, claimId, createdAt })
   return db
     .with(db.$with('entry').as(entry))
     .insert(unsettled)
@@ -56,6 +59,7 @@ export const listLedgerEntries = ({ db }: DbScope, bookingId: string) =>
       purpose: ledger.purpose,
       amount: ledger.amount,
       parentId: ledger.parentId,
+      claimId: ledger.claimId,
       attemptId: ledger.attemptId,
       state: movementState,
       /** An attempt's money counts towards the booking only once the attempt has succeeded. */
@@ -84,7 +88,7 @@ export const listLedgerForExport = ({ db }: DbScope, after: LedgerPosition, unti
       state: movementState,
       invoice: receipts.number,
       renter: sql<string | null>`coalesce(${receipts.renterName}, ${fullNameOf(bookings.userId)})`,
-      plate: cars.plate,
+      plate: bookingCarFields.plate,
       booking: bookings.id,
       movement: ledger.id,
       message: ledgerOutcomes.message,

@@ -63,6 +63,9 @@ export const deletePersonalUploads = (tx: TransactionScope, ownerId: string, rem
     removeAt,
   )
 
+export const deleteUploadsByKey = (tx: TransactionScope, imageKeys: string[], removeAt: Date) =>
+  deleteUploads(tx, inArray(uploads.imageKey, imageKeys), removeAt)
+
 export const deleteUnattachedUploads = (tx: TransactionScope, uploadedBy: Date, take: number, removeAt: Date) => {
   const old = tx.db
     .select({ imageKey: uploads.imageKey })

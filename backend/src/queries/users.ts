@@ -1,10 +1,11 @@
-import type { SavedCard } from '@rental/contract'
+import type { ClaimSummary, SavedCard } from '@rental/contract'
 import { isStaff, USER_ROLES } from '@rental/rules'
 import { eq, inArray, sql, type SQLWrapper } from 'drizzle-orm'
 import type { DbScope, TransactionScope } from '../db/database'
 import { jsonObject } from '../db/json'
 import { prepared, type Placeholders } from '../db/prepared'
 import { bookings } from '../models/bookings'
+import { claims, isUnpaidSql } from '../models/claims'
 import { users, type UserRow } from '../models/users'
 import { first, found, hasRows } from '../utils/rows'
 
@@ -34,6 +35,8 @@ export const profileFields = {
   createdAt: users.createdAt,
 }
 
+const unpaidClaims = sql`from ${claims} unpaid where unpaid.user_id = ${users}.id and ${isUnpaidSql}`
+
 export const accountFields = {
   ...profileFields,
   pendingEmail: users.pendingEmail,
@@ -42,7 +45,11 @@ export const accountFields = {
   balanceDue: sql<number>`(
     select coalesce(sum(owing.balance_due), 0) from ${bookings} owing
     where owing.user_id = ${users}.id and owing.balance_due > 0
-  )`,
+  ) + (select coalesce(sum(unpaid.amount) filter (where unpaid.state = 'due'), 0) ${unpaidClaims})`,
+  unpaidClaims: sql<ClaimSummary[]>`to_json(array(
+    select json_build_object('id', id, 'bookingId', booking_id, 'kind', kind, 'amount', amount, 'state', state)
+    ${unpaidClaims} order by seq
+  ))`,
 }
 
 // Every signed-in request reads an account, and one JSON value is read faster than a column for each field.
@@ -69,6 +76,8 @@ const selectForUpdate = prepared('user_for_update', (db, { id }: Placeholders<{ 
 
 /** Every change to an account starts here, so that two changes never interleave. */
 export const userForUpdate = async (tx: TransactionScope, id: string) => found(await selectForUpdate(tx, { id }))
+
+export const findUserForUpdate = async (tx: TransactionScope, id: string) => first(await selectForUpdate(tx, { id }))
 
 /** The processor's token for the user's saved card. */
 export const findCardToken = async ({ db }: DbScope, id: string) => {

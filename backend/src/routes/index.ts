@@ -3,6 +3,7 @@ import { authRoutes } from './auth'
 import { bookingRoutes } from './bookings'
 import { carRoutes } from './cars'
 import { changeRoutes } from './changes'
+import { claimRoutes } from './claims'
 import { commandRoutes } from './commands'
 import { emailAddressRoutes } from './emailAddresses'
 import { extraRoutes } from './extras'
@@ -44,6 +45,7 @@ export const routes = [
   ...reviewRoutes,
   ...attentionRoutes,
   ...staffBookingRoutes,
+  ...claimRoutes,
   ...outboxRoutes,
   ...ledgerRoutes,
   ...holidayRoutes,

@@ -4,6 +4,7 @@ import { adminApi } from './endpoints/admin'
 import { bookingsApi } from './endpoints/bookings'
 import { catalogApi } from './endpoints/catalog'
 import { changesApi } from './endpoints/changes'
+import { claimsApi } from './endpoints/claims'
 import { helpApi } from './endpoints/help'
 import { inspectionsApi } from './endpoints/inspections'
 import { mediaApi } from './endpoints/media'
@@ -20,6 +21,7 @@ export * from './endpoints/admin'
 export * from './endpoints/bookings'
 export * from './endpoints/catalog'
 export * from './endpoints/changes'
+export * from './endpoints/claims'
 export * from './endpoints/help'
 export * from './endpoints/inspections'
 export * from './endpoints/invoices'
@@ -44,6 +46,7 @@ export const api = {
   ...changesApi,
   ...helpApi,
   ...inspectionsApi,
+  ...claimsApi,
   ...officeApi,
 }
 

@@ -8,16 +8,17 @@ const entry = (id, kind, amount, more) => ({
   amount,
   purpose: 'booking',
   parentId: null,
+  claimId: null,
   state: 'succeeded',
   ...more,
 })
 
 const SOLD = [entry('hold', 'hold', 500), entry('charge', 'charge', 300)]
 
+const RENTAL = { claimId: null, keepHoldId: null, chargeCardFor: 'return' }
+
 const plan = (entries, total, more) =>
-  planMovements(entries, { total, keepHoldId: null, hasCard: true, ...more }).movements.map(
-    ({ kind, amount }) => `${kind} ${amount}`,
-  )
+  planMovements(entries, { ...RENTAL, total, ...more }).movements.map(({ kind, amount }) => `${kind} ${amount}`)
 
 test('an open booking keeps its one hold and releases the one before', () => {
   expect(plan(SOLD, 300, { keepHoldId: 'hold' })).toEqual([])
@@ -30,6 +31,15 @@ test('what is owed comes from the hold first, and then from the card', () => {
   expect(plan([...SOLD, entry('capture', 'capture', 500, { parentId: 'hold', state: 'failed' })], 1000)).toEqual([
     'charge 700',
     'release 500',
+  ])
+})
+
+test("a claim's money neither pays for the rental nor is refunded with it", () => {
+  const claimed = [...SOLD, entry('fuel', 'charge', 200, { claimId: 'claim' })]
+  expect([300, 400, 0].map((total) => plan(claimed, total))).toEqual([
+    ['release 500'],
+    ['capture 100'],
+    ['refund 300', 'release 500'],
   ])
 })
 
@@ -53,9 +63,9 @@ test('whatever is declined, and in whatever order answers come, it ends at the t
       amounts,
       amounts,
       fc.nat(40_000_000),
-      fc.boolean(),
+      fc.constantFrom('return', null),
       fc.infiniteStream(fc.nat(99)),
-      (holds, charges, total, hasCard, dice) => {
+      (holds, charges, total, chargeCardFor, dice) => {
         const entries = [
           ...holds.map((amount, index) => entry(`h${index}`, 'hold', amount)),
           ...charges.map((amount, index) => entry(`c${index}`, 'charge', amount)),
@@ -64,7 +74,7 @@ test('whatever is declined, and in whatever order answers come, it ends at the t
         const amountOf = (list) => sum(list.map(({ amount }) => amount))
 
         for (;;) {
-          const { movements, balanceDue } = planMovements(entries, { total, keepHoldId: null, hasCard })
+          const { movements, balanceDue } = planMovements(entries, { ...RENTAL, total, chargeCardFor })
           movements.forEach(({ kind, amount, purpose, parent }) =>
             entries.push(
               entry(`m${entries.length}`, kind, amount, { purpose, parentId: parent?.id, state: 'pending' }),

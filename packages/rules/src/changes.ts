@@ -50,6 +50,7 @@ export const changedTerms = (booking: SoldBooking, choice: Choice, today: Terms,
       qty: extra.qty,
     })),
     ...(laterRates && { laterRates }),
+    ...(sold.claimPrices && { claimPrices: sold.claimPrices }),
     ...(!hasFreeCancellation(booking, now) && { minSubtotal: priceRental(sold, booking).subtotal }),
   }
 }

@@ -16,6 +16,12 @@ export const taxed = (subtotal: number): Totals => {
   return { subtotal, tax, total: subtotal + tax }
 }
 
+/** For an amount that includes VAT. */
+export const splitVat = (total: number): Totals => {
+  const subtotal = Math.round((total * 100) / (100 + VAT_PERCENT))
+  return { subtotal, tax: total - subtotal, total }
+}
+
 /**
  * The price of one km, hour or day as a renter is shown it. Rounded up, so that no number of them bills for more than
  * it suggests.

@@ -2,7 +2,21 @@ import { sum } from './money'
 
 export const MOVEMENT_KINDS = ['hold', 'release', 'charge', 'capture', 'refund'] as const
 export const MOVEMENT_STATES = ['pending', 'succeeded', 'failed'] as const
-export const MOVEMENT_PURPOSES = ['booking', 'change', 'extension', 'deposit', 'return', 'balance', 'refund'] as const
+
+/** A claim's charge has the claim's kind as its purpose. */
+export const MOVEMENT_PURPOSES = [
+  'booking',
+  'change',
+  'extension',
+  'deposit',
+  'return',
+  'balance',
+  'refund',
+  'damage',
+  'fuel',
+  'cleaning',
+  'fine',
+] as const
 
 export type MovementKind = (typeof MOVEMENT_KINDS)[number]
 export type MovementState = (typeof MOVEMENT_STATES)[number]
@@ -15,15 +29,20 @@ export interface LedgerEntry {
   amount: number
   /** The hold that is released or captured, or the charge or capture that is refunded. */
   parentId: string | null
+  /** Null on the movements of the rental itself, which include every hold. */
+  claimId: string | null
   state: MovementState
 }
 
-interface SettlementTarget {
+/** One thing that was sold under a booking: the rental itself, or one claim. */
+interface Sale {
+  claimId: string | null
   /** What the renter should have paid in the end. */
   total: number
   /** The one hold that stays. */
   keepHoldId: string | null
-  hasCard: boolean
+  /** What a charge to the saved card would be for. Null if there is none, or it may not be charged unasked. */
+  chargeCardFor: Exclude<MovementPurpose, 'damage'> | null
 }
 
 export interface PlannedMovement<Entry> extends Pick<LedgerEntry, 'kind' | 'purpose' | 'amount'> {
@@ -36,18 +55,20 @@ const takesMoney = ({ kind }: LedgerEntry) => kind === 'charge' || kind === 'cap
 const amountOf = (entries: LedgerEntry[]) => sum(entries.map((entry) => entry.amount))
 
 /**
- * The movements that bring a ledger (oldest first) nearer to its target. Asked again after each outcome, it ends with
- * charges − refunds + balance due = total, and no hold but the one to keep.
+ * The movements that bring one sale nearer to its total, given its booking's ledger, oldest first. Asked again after
+ * each outcome, it ends with charges − refunds + balance due = total, and no hold but the one to keep. Each sale sees
+ * only its own entries, so no sale's money pays for another, and no claim can reach the deposit.
  */
-export const planMovements = <Entry extends LedgerEntry>(entries: Entry[], target: SettlementTarget) => {
+export const planMovements = <Entry extends LedgerEntry>(ledger: Entry[], sale: Sale) => {
+  const entries = ledger.filter((entry) => entry.claimId === sale.claimId)
   const live = entries.filter((entry) => entry.state !== 'failed')
   const childrenOf = (parent: Entry) => live.filter((entry) => entry.parentId === parent.id)
   const holds = live.filter((entry) => entry.kind === 'hold' && entry.state === 'succeeded')
-  const spareHolds = holds.filter((hold) => hold.id !== target.keepHoldId && childrenOf(hold).length === 0)
+  const spareHolds = holds.filter((hold) => hold.id !== sale.keepHoldId && childrenOf(hold).length === 0)
   const payments = live.filter(takesMoney)
   const refunded = amountOf(live.filter((entry) => entry.kind === 'refund'))
   const allKnown = payments.every((payment) => payment.state === 'succeeded')
-  const owed = allKnown ? target.total - amountOf(payments) + refunded : 0
+  const owed = allKnown ? sale.total - amountOf(payments) + refunded : 0
 
   const movements: PlannedMovement<Entry>[] = []
   let balanceDue = 0
@@ -55,10 +76,11 @@ export const planMovements = <Entry extends LedgerEntry>(entries: Entry[], targe
   // The hold and the card are each tried once.
   if (owed > 0) {
     const hold = entries.some((entry) => entry.kind === 'capture') ? undefined : spareHolds.pop()
+    const purpose = sale.chargeCardFor
     if (hold) {
       movements.push({ kind: 'capture', purpose: 'return', amount: Math.min(owed, hold.amount), parent: hold })
-    } else if (target.hasCard && !entries.some((entry) => entry.kind === 'charge' && entry.purpose === 'return')) {
-      movements.push({ kind: 'charge', purpose: 'return', amount: owed })
+    } else if (purpose && !entries.some((entry) => entry.kind === 'charge' && entry.purpose === purpose)) {
+      movements.push({ kind: 'charge', purpose, amount: owed })
     } else {
       balanceDue = owed
     }
@@ -78,5 +100,5 @@ export const planMovements = <Entry extends LedgerEntry>(entries: Entry[], targe
   movements.push(
     ...spareHolds.map((hold) => ({ kind: 'release', purpose: 'deposit', amount: hold.amount, parent: hold }) as const),
   )
-  return { movements, balanceDue }
+  return { movements, balanceDue, paid: allKnown && owed <= 0 }
 }

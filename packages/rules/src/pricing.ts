@@ -20,6 +20,13 @@ export interface ChosenExtra {
   kmPerUnit: number | null
 }
 
+/** As the renter pays them, any VAT included. */
+export interface ClaimPrices {
+  /** For each percent of a full tank. */
+  fuelPerPercent: number
+  cleaning: number
+}
+
 /** Everything that a price depends on but the times. A booking keeps the terms that it was sold with. */
 export interface Terms {
   rates: Rates
@@ -29,6 +36,8 @@ export interface Terms {
   laterRates?: { afterHours: number; rates: Rates }[]
   /** What had been paid, before VAT, at a change that came too late for a refund. The price never falls below it. */
   minSubtotal?: number
+  /** A booking that was sold without them can be claimed for damage only. */
+  claimPrices?: ClaimPrices
 }
 
 export interface Quote extends Totals {

@@ -2,6 +2,7 @@ import * as accounts from './accounts'
 import * as bookings from './bookings'
 import * as bounds from './bounds'
 import * as cars from './cars'
+import * as claims from './claims'
 import * as common from './common'
 import * as inspections from './inspections'
 import * as monitoring from './monitoring'
@@ -19,6 +20,7 @@ export const en = {
     ...bookings.refusals,
     ...payments.refusals,
     ...cars.refusals,
+    ...claims.refusals,
     ...inspections.refusals,
     ...rentals.refusals,
     ...office.refusals,
@@ -31,6 +33,7 @@ export const en = {
   bookings: bookings.texts,
   payments: payments.texts,
   cars: cars.texts,
+  claims: claims.texts,
   inspections: inspections.texts,
   rentals: rentals.texts,
   office: office.texts,

@@ -18,6 +18,7 @@ import { anonymiseReceipts } from '../../queries/receipts'
 import { deletePersonalUploads } from '../../queries/uploads'
 import { deleteUser, fleetManagersForUpdate, userForUpdate } from '../../queries/users'
 import { conflict } from '../../utils/refusal'
+import { deleteFineNotices, redactClaims, requireNoUnpaidClaim } from '../claims/deletion'
 import type { Dependencies, Transaction } from '../dependencies'
 import { endPaymentsOfUser } from '../payments/attempts'
 import { removeStrayPhotos } from '../photos/files'
@@ -38,6 +39,7 @@ const redactPerson = async (tx: Transaction, user: UserRow) => {
   for (const { id, reason, onOwnBooking } of await reasonsAboutUserForUpdate(tx, user.id, [...names, user.email])) {
     await updateReason(tx, id, onOwnBooking ? redactOwn(reason) : redactOthers(reason))
   }
+  await redactClaims(tx, user.id, redactOwn)
 
   const redactMarks = <Marked extends { damages: Damage[] }>(marked: Marked) => ({
     ...marked,
@@ -74,6 +76,7 @@ export const deleteAccountOf = async (deps: Dependencies, { id, role }: Pick<Use
     if (ownBookings.some(({ balanceDue }) => balanceDue > 0)) {
       throw conflict('balance_due')
     }
+    await requireNoUnpaidClaim(tx, id)
     await endPaymentsOfUser(tx, id)
     if (user.status === 'suspended') {
       await rememberSuspendedLicenses(tx, id)
@@ -82,7 +85,10 @@ export const deleteAccountOf = async (deps: Dependencies, { id, role }: Pick<Use
     await anonymiseReceipts(tx, id)
     await anonymiseInvoices(tx, id)
     await eraseOutcomesMentioning(tx, [id, ...(await listBookingIds(tx, id))])
-    const deletedKeys = await deletePersonalUploads(tx, id, tx.clock.steady())
+    const deletedKeys = [
+      ...(await deletePersonalUploads(tx, id, tx.clock.steady())),
+      ...(await deleteFineNotices(tx, id)),
+    ]
     // The count of codes stays, or deleting and signing up again would send a stranger any number of them.
     await clearThrottles(tx, user.email, ['signIn', 'codeGuess'])
     await deleteUser(tx, id)

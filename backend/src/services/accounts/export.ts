@@ -1,10 +1,12 @@
 import { t } from '../../lang/i18n'
 import { listCardConsents } from '../../queries/cardConsents'
+import { listClaimViews } from '../../queries/claims'
 import { countInstalls } from '../../queries/installs'
 import { listAcceptances } from '../../queries/pages'
 import { getAccountRecords, listBookingIds } from '../../queries/personalData'
 import { listDocuments, listSubmissions } from '../../queries/submissions'
 import type { Account } from '../../queries/users'
+import { toClaim } from '../claims/replies'
 import type { Context, Dependencies } from '../dependencies'
 import { getBookingFileReply } from '../office/bookingFile'
 import { photoFileName } from '../photos/files'
@@ -32,6 +34,7 @@ const exportBooking = async (context: Context, bookingId: string) => {
     ...file,
     commands: commands.map(({ sentBy: _sentBy, ...command }) => command),
     actions: actions.map(({ by: _by, ...action }) => action),
+    claims: (await listClaimViews(context, bookingId)).map(toClaim),
   }
 }
 

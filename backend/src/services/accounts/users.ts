@@ -29,6 +29,7 @@ export const toUser = (user: Profile) => ({
 export const toMe = (account: Account) => ({
   card: account.card,
   balanceDue: account.balanceDue,
+  unpaidClaims: account.unpaidClaims,
   pendingEmail: account.pendingEmail,
   ...toUser(account),
 })

@@ -6,6 +6,7 @@ import { updateBooking, updateBookingStatus } from '../../queries/bookings'
 import { findReceipt } from '../../queries/receipts'
 import { deleteSlotsOfBooking } from '../../queries/slots'
 import { conflict, invalid } from '../../utils/refusal'
+import { listReturnIfNotable } from '../claims/findings'
 import type { Transaction } from '../dependencies'
 import { completionEmail, invoiceEmail, refundEmail } from '../emails/bookingEmails'
 import { pushToRenter, queueEmail } from '../emails/outbox'
@@ -65,6 +66,7 @@ export const closeBooking = async (tx: Transaction, booking: BookingRow, closure
   await deleteSlotsOfBooking(tx, booking.id)
   await withdrawHoldAlert(tx, booking)
   await withdrawWaitingAlert(tx, booking)
+  await listReturnIfNotable(tx, closed)
   if (closure.status === 'no_show') {
     await pushToRenter(tx, booking, noShowPush(booking, finalTotal))
   }

@@ -34,6 +34,9 @@ import {
 
 // A booking is made in two halves, with the payment between them. The second may run in a job, after a crash.
 
+/** Release 0.1.0's app, which sends a time limit and no digest, names no charge for fuel, cleaning or fines. */
+const isFromFirstApp = ({ validUntil, termsDigest }: OnServer<typeof api.book, 'body'>) => validUntil && !termsDigest
+
 /** Checks and prices an order, and says what to reserve and take for it. */
 export const proposeBooking = async (
   tx: Transaction,
@@ -50,7 +53,7 @@ export const proposeBooking = async (
   if (offer.missing) {
     throw conflict('car_unavailable')
   }
-  const { terms } = offer
+  const terms = isFromFirstApp(order) ? { ...offer.terms, claimPrices: undefined } : offer.terms
   const quote = priceRental(terms, order)
   requireAsShown(order, quote, offer)
 

@@ -1,11 +1,17 @@
 import { formatPhone } from '@rental/contract'
 import {
   CHECK_IN_OPENS_MS,
+  CLAIM_ANSWER_MS,
+  CLAIM_WINDOW_MS,
   COMMAND_MS,
   CORRECTION_MS,
+  DAMAGE_ANSWER_MS,
   DAY_MS,
   DEFERRED_HOLD_LEAD_MS,
+  FINE_WINDOW_MS,
+  formatMoney,
   FREE_CANCELLATION_MS,
+  FUEL_TOLERANCE_PERCENT,
   HOUR_MS,
   LATE_SURCHARGE_PERCENT,
   LICENSE_REMINDER_DAYS,
@@ -36,7 +42,7 @@ const VERSION_DIGITS = 12
 const markdown = new MarkdownIt()
 
 /** What a page's text may name between double braces. */
-const figuresOf = ({ operator, holdDays }: Settings) => ({
+const figuresOf = ({ operator, holdDays, claimPrices }: Settings) => ({
   operatorName: operator.name,
   operatorAddress: operator.address,
   vatNumber: operator.vatNumber,
@@ -56,6 +62,13 @@ const figuresOf = ({ operator, holdDays }: Settings) => ({
   reachMetres: REACH_M,
   holdDays,
   deferredHoldHours: DEFERRED_HOLD_LEAD_MS / HOUR_MS,
+  fuelPricePerPercent: formatMoney(claimPrices.fuelPerPercent),
+  fuelTolerancePercent: FUEL_TOLERANCE_PERCENT,
+  cleaningFee: formatMoney(claimPrices.cleaning),
+  claimDays: CLAIM_WINDOW_MS / DAY_MS,
+  fineDays: FINE_WINDOW_MS / DAY_MS,
+  claimAnswerHours: CLAIM_ANSWER_MS / HOUR_MS,
+  damageAnswerDays: DAMAGE_ANSWER_MS / DAY_MS,
   unusedPhotoDays: UNATTACHED_PHOTO_MS / DAY_MS,
   licenceReminderDays: LICENSE_REMINDER_DAYS,
 })

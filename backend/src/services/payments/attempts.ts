@@ -40,8 +40,10 @@ export const undoAttempt = async (tx: Transaction, attempt: AttemptRow) => {
   const written: Movement[] = []
   for (const bookingId of bookingIdsOf(attempt)) {
     const entries = (await listLedgerEntries(tx, bookingId)).filter((entry) => entry.attemptId === attempt.id)
-    const { movements } = planMovements(entries, { total: 0, keepHoldId: null, hasCard: false })
-    written.push(...(await writePlannedMovements(tx, movements, { bookingId, attemptId: attempt.id })))
+    for (const claimId of new Set(entries.map((entry) => entry.claimId))) {
+      const { movements } = planMovements(entries, { claimId, total: 0, keepHoldId: null, chargeCardFor: null })
+      written.push(...(await writePlannedMovements(tx, movements, { bookingId, claimId, attemptId: attempt.id })))
+    }
   }
   return written
 }

@@ -10,18 +10,19 @@ interface Origin {
   bookingId: string
   attemptId?: string
   parentId?: string
+  claimId?: string | null
   /** The writer sends it straight after the commit, so it is written with its first lease. */
   leased?: boolean
 }
 
 export const writeMovement = async (tx: Transaction, instruction: Instruction, origin: Origin) => {
   const { id, kind, purpose, amount } = instruction
-  const { bookingId, attemptId = null, parentId = null } = origin
+  const { bookingId, attemptId = null, parentId = null, claimId = null } = origin
   const lease = origin.leased
     ? { lease: FIRST_LEASE, ...leaseTimes(tx) }
     : { lease: NO_LEASE, dueAt: tx.clock.steady(), sentAt: null }
   const movement: Movement = { id, bookingId, attemptId, instruction, ...lease }
-  await insertMovement(tx, { kind, purpose, amount, parentId, createdAt: tx.clock.now(), ...movement })
+  await insertMovement(tx, { kind, purpose, amount, parentId, claimId, createdAt: tx.clock.now(), ...movement })
   return movement
 }
 

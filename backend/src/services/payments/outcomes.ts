@@ -4,8 +4,10 @@ import { t } from '../../lang/i18n'
 import type { Challenge, Outcome } from '../../payment/processor'
 import { findAttemptForUpdate, setAttemptChallenged } from '../../queries/attempts'
 import { bookingForUpdate } from '../../queries/bookings'
+import { findClaimOfMovement } from '../../queries/claims'
 import { listLedgerEntries } from '../../queries/ledger'
 import { pauseForChallenge, type Movement } from '../../queries/unsettled'
+import { reconcileClaim } from '../claims/settling'
 import type { Transaction } from '../dependencies'
 import { alertStaff, withdrawAlert } from '../office/alerts'
 import { ABANDONED, stepIndexOf } from './attempts'
@@ -70,11 +72,15 @@ const startChallenge = async (tx: Transaction, movement: Movement, attemptId: st
 
 const NOTHING: FollowUp = { written: [] }
 
-/** For a movement that no renter is waiting on: a deferred hold, a check-out charge, a refund or a release. */
+/** For a movement that no renter is waiting on: a deferred hold, a later charge, a refund or a release. */
 const recordForBooking = async (tx: Transaction, movement: Movement, outcome: Outcome): Promise<FollowUp> => {
   let booking = await bookingForUpdate(tx, movement.bookingId)
   if (!(await recordOutcome(tx, movement, outcome))) {
     return NOTHING
+  }
+  const claim = booking.unlockedAt && (await findClaimOfMovement(tx, movement.id))
+  if (claim) {
+    return { written: await reconcileClaim(tx, { booking, claim }) }
   }
   if (movement.instruction.kind === 'hold' && awaitsHold(booking, movement.instruction.amount)) {
     const held = outcome.result === 'approved'

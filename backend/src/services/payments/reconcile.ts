@@ -23,6 +23,9 @@ export const warnRenter = async (tx: Transaction, booking: BookingRow, title: st
 export const savedTokenFor = async (tx: Transaction, { userId }: BookingRow) =>
   userId === null ? undefined : findCardToken(tx, userId)
 
+export const listCountedEntries = async (tx: Transaction, bookingId: string) =>
+  (await listLedgerEntries(tx, bookingId)).filter((entry) => entry.belongsToBooking)
+
 const closedDepositState = (entries: LedgerEntry[], planned: PlannedMovement<LedgerEntry>[]): DepositState => {
   const unfinished = [...planned, ...entries.filter((entry) => entry.state === 'pending')]
   if (unfinished.some(({ kind }) => kind !== 'charge' && kind !== 'refund')) {
@@ -34,12 +37,13 @@ const closedDepositState = (entries: LedgerEntry[], planned: PlannedMovement<Led
 /** Writes whatever movements a booking now calls for, and brings its balance and its deposit's state up to date. */
 export const reconcile = async (tx: Transaction, booking: BookingRow) => {
   const open = isOpen(booking.status)
-  const entries = (await listLedgerEntries(tx, booking.id)).filter((entry) => entry.belongsToBooking)
+  const entries = await listCountedEntries(tx, booking.id)
   const token = booking.status === 'completed' ? await savedTokenFor(tx, booking) : undefined
   const { movements, balanceDue } = planMovements(entries, {
+    claimId: null,
     total: booking.finalTotal ?? booking.quotedTotal,
     keepHoldId: open ? booking.depositHoldId : null,
-    hasCard: token !== undefined,
+    chargeCardFor: token === undefined ? null : 'return',
   })
   const written = await writePlannedMovements(tx, movements, { bookingId: booking.id }, token)
 

@@ -81,11 +81,12 @@ export const takeStep = async (
   if (!step) {
     return finishAttempt(tx, attempt, intent, payer)
   }
-  const { bookingId, ...movement } = step
-  const purpose = step.kind === 'hold' ? 'deposit' : intent.purpose
+  const { bookingId, claim, ...movement } = step
+  const purpose = step.kind === 'hold' ? 'deposit' : (claim?.kind ?? intent.purpose)
   const cardholder = payer.cardholder && { ...payer.cardholder, returnUrl: challengeUrlOf(tx, attempt.id, index) }
   const instruction: Instruction = { purpose, ...movement, ...payer, cardholder }
-  return { written: [await writeMovement(tx, instruction, { bookingId, attemptId: attempt.id, leased: true })] }
+  const origin = { bookingId, claimId: claim?.id, attemptId: attempt.id, leased: true }
+  return { written: [await writeMovement(tx, instruction, origin)] }
 }
 
 /** The renter is never told that nothing was charged while their bank may show that something was. */
@@ -117,8 +118,10 @@ export const advanceAttempt = async (
     return { written: await refuseAttempt(tx, attempt, refusalFor(attempt, index, outcome)) }
   }
   const { token, cardholder } = movement.instruction
+  // Card rules want damage authenticated by itself, whatever the bank has just approved.
+  const justSeen = attempt.steps[index + 1]?.claim?.kind !== 'damage'
   return takeStep(tx, attempt, intent, index + 1, {
     token,
-    cardholder: cardholder && { ...cardholder, justSeen: true },
+    cardholder: cardholder && { ...cardholder, justSeen },
   })
 }

@@ -18,6 +18,7 @@ import { insertWaitingReturn } from '../../queries/restores'
 import { deleteSlotsOfBooking } from '../../queries/slots'
 import { closeBooking } from '../bookings/closing'
 import { billedFigures, tellOfDispute, tellOfDoubt, withStart } from '../cars/odometer'
+import { alertIfNearlyEmpty } from '../claims/findings'
 import type { Transaction } from '../dependencies'
 import { pushToRenter, rentalPush } from '../emails/outbox'
 import { alertStaff, withdrawAlert } from '../office/alerts'
@@ -102,6 +103,7 @@ export const finishReturn = async (tx: Transaction, car: CarRow, returned: Booki
   if (!hasTheCar(returned) || !returned.checkedOutAt) {
     return false
   }
+  await alertIfNearlyEmpty(tx, car, returned)
   const measured = mileage(returned, car, tx.clock.now())
   const booking = await updateBooking(tx, returned, billedFigures(measured))
   if (measured.doubt) {

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, USER_ROLES, USER_STATUSES } from '@rental/rules'
+import { CLAIM_KINDS, CLAIM_STATES, MIN_PASSWORD_LENGTH, USER_ROLES, USER_STATUSES } from '@rental/rules'
 import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min'
 import * as z from 'zod'
 import { endpoint } from '../endpoint'
@@ -100,9 +100,20 @@ export const user = z.object({
 
 export const savedCard = z.object({ brand: z.string(), last4: z.string(), expiry: z.string() })
 
+export const claimSummary = z.object({
+  id,
+  bookingId: id,
+  kind: z.enum(CLAIM_KINDS),
+  /** What the renter pays, any VAT included. */
+  amount,
+  state: z.enum(CLAIM_STATES),
+})
+
 export const me = user.extend({
   card: savedCard.nullable(),
+  /** Of rentals, and of claims that are due. */
   balanceDue: amount,
+  unpaidClaims: z.array(claimSummary),
   /** A new address that waits for its code. The confirmed one stays in use until then. */
   pendingEmail: z.string().nullable(),
 })
@@ -111,6 +122,7 @@ const session = z.object({ token: z.string(), user: me })
 
 export type User = z.input<typeof user>
 export type Me = z.input<typeof me>
+export type ClaimSummary = z.input<typeof claimSummary>
 export type SavedCard = z.input<typeof savedCard>
 
 export const accountsApi = {

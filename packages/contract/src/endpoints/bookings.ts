@@ -8,6 +8,9 @@ import { expectedTotal, paying, payWith } from './payments'
 
 export const BOOKING_GROUPS = ['open', 'past'] as const
 
+/** As the renter pays them, any VAT included. Fuel is priced by the percent of a full tank. */
+export const claimPrices = z.object({ fuelPerPercent: amount, cleaning: amount })
+
 export const terms = z.object({
   rates,
   plan: z.object({ name: z.string(), pricePerDay: amount, deductible: amount, deposit: amount }),
@@ -25,6 +28,8 @@ export const terms = z.object({
   laterRates: z.array(z.object({ afterHours: z.int(), rates })).optional(),
   /** After a change that came too late for a refund: the subtotal never falls below this. */
   minSubtotal: amount.optional(),
+  /** A booking that was sold without them can be claimed for damage only. */
+  claimPrices: claimPrices.optional(),
 })
 
 export const extraLine = z.object({ extraId: id, qty: z.int(), lineTotal: amount })
@@ -151,7 +156,7 @@ export const quote = z.object({
   kmAllowed: z.int(),
 })
 
-export const orderQuote = quote.extend({ termsDigest: z.string() })
+export const orderQuote = quote.extend({ termsDigest: z.string(), claimPrices: claimPrices.optional() })
 
 export const purchase = order.extend({
   expectedTotal,
