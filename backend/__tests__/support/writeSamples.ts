@@ -1,6 +1,7 @@
 import { adminApi, api } from '@rental/contract'
 import { outbox } from '../../src/models/outbox'
 import { addApplicant, codeSentTo, documentsForm, signUp, signUpBody } from './accounts'
+import { claimSamples } from './claims'
 import { addCar, addStation, addUser, CARD, PASSWORD } from './fixtures'
 import { addRental, openAlerts } from './rentals'
 
@@ -136,6 +137,7 @@ export const writeSamples = (world) => {
     waiveRental: byStaff(whileDriving(() => ({}))),
     staffComplete: byStaff(whileDriving(() => ({ kmEnd: 20_000 }))),
     refundPart: byStaff(whileDriving((rental) => rental.finish().then(() => ({ amount: 3000 })))),
+    ...claimSamples(world),
     suspendUser: onUser('approved'),
     reinstateUser: onUser('suspended'),
   }
