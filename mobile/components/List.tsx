@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, sizes } from '@/config/theme'
 import PullToRefresh from './PullToRefresh'
@@ -50,6 +50,8 @@ const List = <Item extends object>({
       // A row added at the top, such as a new booking, must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A phone's keyboard lies over the last rows. A browser would take any scroll for a drag.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingTop: sizes.gutter, paddingBottom: bottom + 5 }}
     />
   )

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { themed } from '@/config/theme'
+import Entrance from '@/device/Entrance'
 import { t } from '@/lang/i18n'
 import Icon from './Icon'
 import Text from './Text'
@@ -28,7 +29,9 @@ const Steps = <Step extends string>({ steps, current, nameOf, onReturn }: StepsP
           onPress={() => onReturn?.(step)}
           style={styles.step}
         >
-          <View style={[styles.bar, index <= reached && styles.filled]} />
+          <View style={[styles.bar, index < reached && styles.filled]}>
+            {index === reached && <Entrance motion="fill" style={[styles.bar, styles.filled]} />}
+          </View>
           <View style={styles.name}>
             {index < reached && <Icon name="check" size={13} />}
             <Text

@@ -9,6 +9,12 @@ const UNKNOWN_ACCURACY_M = 10_000
 const isCachedFix = ({ timestamp }: Location.LocationObject) =>
   Platform.OS === 'ios' && Date.now() - timestamp > 15 * SECOND_MS
 
+// For "unknown", Android gives an accuracy of 0 and iOS a negative one.
+const accuracyOf = ({ coords: { accuracy } }: Location.LocationObject) =>
+  accuracy && accuracy > 0 ? accuracy : UNKNOWN_ACCURACY_M
+
+let mocked = false
+
 export const locator: Locator = {
   ask: () => Location.requestForegroundPermissionsAsync(),
 
@@ -19,6 +25,9 @@ export const locator: Locator = {
     const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync()
     if (!granted) {
       return status === 'undetermined' ? 'undecided' : 'denied'
+    }
+    if (mocked) {
+      return 'mocked'
     }
     return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : 'precise'
   },
@@ -32,11 +41,12 @@ export const locator: Locator = {
       mayShowUserSettingsDialog: false,
     }
     const subscription = await Location.watchPositionAsync(options, (fix) => {
-      if (!isCachedFix(fix)) {
+      mocked = fix.mocked === true
+      if (!mocked && !isCachedFix(fix)) {
         onFix({
           lat: fix.coords.latitude,
           lng: fix.coords.longitude,
-          accuracyM: fix.coords.accuracy ?? UNKNOWN_ACCURACY_M,
+          accuracyM: accuracyOf(fix),
         })
       }
     })

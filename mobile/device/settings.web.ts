@@ -3,3 +3,5 @@ import { toast } from '@/utils/toast'
 
 /** A page cannot open the browser's settings, so it says where they are. */
 export const openSettings = async () => toast(t('common.browserSettings'), 'info')
+
+export { openSettings as openDeveloperOptions, openSettings as openLocationSwitch }

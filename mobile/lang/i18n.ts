@@ -1,4 +1,5 @@
 import { createTranslator } from '@rental/i18n'
+import { languageTag } from '@/config/locale'
 import { account } from './en/account'
 import { booking } from './en/booking'
 import { common } from './en/common'
@@ -9,4 +10,7 @@ import { renter } from './en/renter'
 import { unsent } from './en/unsent'
 import { visitor } from './en/visitor'
 
-export const t = createTranslator({ common, account, booking, rental, renter, office, visitor, unsent, help })
+export const t = createTranslator(
+  { common, account, booking, rental, renter, office, visitor, unsent, help },
+  languageTag,
+)

@@ -2,6 +2,8 @@ import { distanceM, isAccurate, SECOND_MS, type Position } from '@rental/rules'
 import { AppState, type NativeEventSubscription } from 'react-native'
 import { locator } from '@/device/position'
 import type { LocationAccess } from '@/device/position.types'
+import { openDeveloperOptions, openLocationSwitch, openSettings } from '@/device/settings'
+import { t } from '@/lang/i18n'
 
 export interface LocationState {
   access: LocationAccess
@@ -24,6 +26,7 @@ let running: { timer: ReturnType<typeof setInterval>; appState: NativeEventSubsc
 let stopTimer: ReturnType<typeof setTimeout> | undefined
 let lastFixAt = 0
 let permissionAsked = false
+let wasAllowed = false
 
 const publish = (change: Partial<LocationState>) => {
   const next = { ...current, ...change }
@@ -56,15 +59,27 @@ const clearPosition = () => {
 
 const inUse = () => running && AppState.currentState !== 'background'
 
-const check = async () => {
+// Never awaited, because the user may not answer the prompt.
+const ask = () => {
+  permissionAsked = true
+  void locator.ask().then(check, check)
+}
+
+const check = async (): Promise<void> => {
   const access = await locator.access().catch((): LocationAccess => 'off')
   publish({ access })
-  const allowed = access === 'precise' || access === 'approximate'
+  const allowed = access !== 'undecided' && !isLocationRefused(access)
+  // When an iPhone's "Allow Once" lapses, the permission is undecided again while the app still runs.
+  wasAllowed ||= allowed
+  if (access === 'undecided' && wasAllowed && inUse()) {
+    wasAllowed = false
+    ask()
+  }
   if (!inUse() || !allowed) {
     return clearPosition()
   }
   const now = Date.now()
-  if (now - lastFixAt > STALE_MS) {
+  if (now - lastFixAt > STALE_MS || access === 'mocked') {
     publish({ position: null })
   }
   if (!watch || now - Math.max(lastFixAt, watch.since) > RESTART_WATCH_MS) {
@@ -86,9 +101,7 @@ const start = () => {
   }
   void check()
   if (!permissionAsked) {
-    permissionAsked = true
-    // Not awaited, because the user may never answer the prompt.
-    void locator.ask().then(check, check)
+    ask()
   }
 }
 
@@ -100,6 +113,17 @@ const stop = () => {
 }
 
 export const isLocationRefused = (access: LocationAccess) => access === 'denied' || access === 'off'
+
+/** The button that leads to whatever is holding the location back. */
+export const locationRemedy = (access: LocationAccess) => {
+  if (access === 'undecided') {
+    return { label: t('common.location.allow'), onPress: ask }
+  }
+  if (access === 'off') {
+    return { label: t('common.location.turnOn'), onPress: openLocationSwitch }
+  }
+  return { label: t('common.openSettings'), onPress: access === 'mocked' ? openDeveloperOptions : openSettings }
+}
 
 export const getLocation = () => current
 

@@ -1,9 +1,10 @@
 import type { Point } from '@rental/rules'
 import { Fragment, useEffect, useRef, useState } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps'
 import { useTheme } from '@/config/theme'
 import { fitView, zoomAtScale, type Size } from '@/utils/mercator'
+import { useReducedMotion } from '../motion'
 import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
 import { useMapKey } from './useMapKey'
 
@@ -24,6 +25,7 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
   const { colors, dark } = useTheme()
   const map = useRef<MapView>(null)
   const [size, setSize] = useState<Size>()
+  const reducedMotion = useReducedMotion()
   const mapKey = useMapKey()
   const [readyKey, setReadyKey] = useState<number>()
   const ready = readyKey === mapKey
@@ -34,12 +36,14 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
     if (ready && size && shownFrame.current !== frame) {
       shownFrame.current = frame
       const camera = cameraAt(fitView(frame, size))
-      void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
-        reduced ? map.current?.setCamera(camera) : map.current?.animateCamera(camera, { duration: ANIMATION_MS }),
-      )
+      if (reducedMotion) {
+        map.current?.setCamera(camera)
+      } else {
+        map.current?.animateCamera(camera, { duration: ANIMATION_MS })
+      }
       onScale?.(fitView(frame, size).scale)
     }
-  }, [frame, size, ready, onScale])
+  }, [frame, size, ready, reducedMotion, onScale])
 
   const onRegionChanged = ({ latitude, longitude, longitudeDelta }: Region, { isGesture }: Details) => {
     if (size && longitudeDelta > 0) {

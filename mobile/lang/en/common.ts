@@ -52,6 +52,11 @@ export const common = {
     waitForFirst: 'This was not sent, as we are still waiting for the answer to “%{name}”.',
     neverAnswered: 'No answer came, so we cannot tell whether that went through. Try again, or sign in.',
   },
+  location: {
+    allow: 'Allow location',
+    turnOn: 'Turn on location',
+    iosSwitch: 'Open Settings, then Privacy & Security, then Location Services, and turn it on.',
+  },
   update: {
     why: 'This app is too old to book. You can still finish a rental that you have.',
     action: 'Update',

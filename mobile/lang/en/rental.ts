@@ -102,6 +102,7 @@ export const rental = {
     denied: 'Allow location, so that we can tell that you are at the car.',
     off: 'Location is switched off. Turn it on, so that we can tell that you are at the car.',
     approximate: 'Turn on precise location, so that we can tell that you are at the car.',
+    mocked: "Another app is setting this phone's location. Turn off the mock location app in Developer options.",
     undecided: 'Allow location when your phone asks, so that we can tell that you are at the car.',
     searching: 'Finding where you are. It is quicker under open sky.',
     poorFix: 'Waiting for a better GPS fix. It is quicker under open sky.',

@@ -12,6 +12,7 @@ import Screen from '@/components/Screen'
 import StatusPill from '@/components/StatusPill'
 import Text from '@/components/Text'
 import type { ScreenProps } from '@/config/routes'
+import Entrance from '@/device/Entrance'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useRefetchOnReturn } from '@/hooks/useRefetchOnReturn'
 import { t } from '@/lang/i18n'
@@ -56,12 +57,11 @@ const Details = ({ booking, justPaid }: DetailsProps) => {
 
   return (
     <Screen footer={<NextStepButton booking={booking} />} onRefresh={() => refreshBooking(bookingId)}>
-      <Notice
-        tone="success"
-        message={
-          justPaid && booking.status === 'confirmed' && step.warnings.length === 0 && t('booking.payment.paid.booking')
-        }
-      />
+      {justPaid && booking.status === 'confirmed' && step.warnings.length === 0 && (
+        <Entrance motion="drop">
+          <Notice tone="success" message={t('booking.payment.paid.booking')} />
+        </Entrance>
+      )}
       <PaymentNotices only={isOwnPayment} />
       <UnsentWork bookingId={bookingId} />
       <StepWarnings booking={booking} warnings={step.warnings} mainAction={step.action} />

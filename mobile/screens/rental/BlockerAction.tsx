@@ -1,12 +1,9 @@
 import Button from '@/components/Button'
-import { openSettings } from '@/device/settings'
-import { t } from '@/lang/i18n'
+import { locationRemedy } from '@/services/location'
 import type { Blocker } from './blockers'
 
 /** The button that clears a blocker, if there is one. */
 const BlockerAction = ({ blocker }: { blocker: Blocker | null }) =>
-  blocker?.action === 'settings' && (
-    <Button variant="link" icon="settings" label={t('common.openSettings')} onPress={openSettings} />
-  )
+  blocker?.access && <Button variant="link" icon="settings" {...locationRemedy(blocker.access)} />
 
 export default BlockerAction

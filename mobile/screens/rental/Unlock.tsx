@@ -5,6 +5,7 @@ import IconBadge from '@/components/IconBadge'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { SHORT_SCREEN } from '@/config/theme'
+import Entrance from '@/device/Entrance'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
@@ -36,7 +37,9 @@ const Unlocked = ({ booking }: RentalScreenProps) => {
       }
     >
       <View role="alert" style={styles.stage}>
-        <IconBadge name="lock-open" tone="live" size={130} />
+        <Entrance motion="pop">
+          <IconBadge name="lock-open" tone="live" size={130} />
+        </Entrance>
         <View style={styles.textBlock}>
           <Text variant="title" center>
             {t('rental.unlock.open')}

@@ -8,7 +8,8 @@ import type { LiveStep } from './useNextStep'
 /** Why a button at the car is disabled, and what the renter can do about it. The server checks again. */
 export interface Blocker {
   message: string
-  action?: 'settings'
+  /** Set if a setting of the phone is the cause. */
+  access?: LocationState['access']
 }
 
 /** What a step that cannot be taken yet is waiting for. */
@@ -32,7 +33,7 @@ export const stepBlocker = (booking: Booking, { action, now }: LiveStep): Blocke
 
 export const locationBlocker = ({ access, position }: LocationState): Blocker | null => {
   if (access !== 'precise') {
-    return { message: t(`rental.blocker.${access}`), action: 'settings' }
+    return { message: t(`rental.blocker.${access}`), access }
   }
   if (!position) {
     return { message: t('rental.blocker.searching') }

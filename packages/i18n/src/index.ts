@@ -18,8 +18,9 @@ const PLACEHOLDER = /%\{(\w+)\}/g
 const fill = (sentence: string, values: TextValues) =>
   sentence.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder))
 
-export const createTranslator = <Texts extends object>(english: Texts) => {
-  const i18n = new I18n({ en: english })
+/** A locale with no texts of its own gets the English ones. */
+export const createTranslator = <Texts extends object>(english: Texts, locale = 'en') => {
+  const i18n = new I18n({ en: english }, { locale, enableFallback: true })
   i18n.interpolate = (_i18n, sentence, values) => fill(sentence, values)
 
   // Looking a sentence up takes far longer than filling it in, and only a count changes which one is found.

@@ -7,10 +7,9 @@ import Card from '@/components/Card'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
 import MapCanvas from '@/device/map/MapCanvas'
-import { openSettings } from '@/device/settings'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
-import { isLocationRefused, type LocationState } from '@/services/location'
+import { isLocationRefused, locationRemedy, type LocationState } from '@/services/location'
 import { formatDuration } from '@/utils/duration'
 import { squareAround } from '@/utils/mercator'
 import { Pin, positionMarkers } from '../MapMarkers'
@@ -34,6 +33,9 @@ const describeDistance = (metres: number, toCar: boolean) => {
 const whyNoDistance = ({ access, position }: LocationState) => {
   if (isLocationRefused(access)) {
     return t('booking.detail.noLocation')
+  }
+  if (access === 'mocked') {
+    return t('rental.blocker.mocked')
   }
   return t(position ? 'booking.detail.rough' : 'booking.detail.finding')
 }
@@ -90,7 +92,7 @@ const WayToCar = ({ booking, settingsOffered }: WayToCarProps) => {
             {t('booking.detail.carOut')}
           </Text>
         )}
-        {offerSettings && <Button small variant="secondary" label={t('common.openSettings')} onPress={openSettings} />}
+        {offerSettings && <Button small variant="secondary" {...locationRemedy(access)} />}
       </View>
     </Card>
   )

@@ -7,10 +7,9 @@ import List from '@/components/List'
 import Notice from '@/components/Notice'
 import Pill from '@/components/Pill'
 import Text from '@/components/Text'
-import { openSettings } from '@/device/settings'
 import { useLocation } from '@/hooks/useLocation'
 import { t } from '@/lang/i18n'
-import { isLocationRefused } from '@/services/location'
+import { isLocationRefused, locationRemedy } from '@/services/location'
 import { byDistance } from '@/utils/stationPins'
 
 interface StationListProps {
@@ -28,13 +27,7 @@ const StationList = ({ stations, onOpen, onRefresh }: StationListProps) => {
       items={byDistance(stations, position)}
       keyOf={({ place }) => place.id}
       header={
-        refused && (
-          <Notice
-            icon="location-off"
-            message={t('booking.home.noLocation')}
-            action={{ label: t('common.openSettings'), onPress: openSettings }}
-          />
-        )
+        refused && <Notice icon="location-off" message={t('booking.home.noLocation')} action={locationRemedy(access)} />
       }
       empty={<></>}
       onRefresh={onRefresh}

@@ -1,5 +1,6 @@
+import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
-import { Modal, View } from 'react-native'
+import { Modal, Platform, View } from 'react-native'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import EmptyState from '@/components/EmptyState'
 import Icon from '@/components/Icon'
@@ -9,6 +10,7 @@ import TapShield from '@/components/TapShield'
 import Text from '@/components/Text'
 import { sizes, themed } from '@/config/theme'
 import BankPage from '@/device/BankPage'
+import { KeyboardAvoidingView } from '@/device/keyboard'
 import { t } from '@/lang/i18n'
 
 interface BankCheckProps {
@@ -24,30 +26,35 @@ const BankCheck = ({ url, again, onClose }: BankCheckProps) => {
   const [problem, setProblem] = useState<'page' | 'app'>()
   const title = t('booking.payment.bankTitle')
   return (
-    <Modal aria-label={title} onRequestClose={onClose}>
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {/* The app's white clock and battery would vanish against this page. */}
+      <StatusBar style="auto" />
       <SafeAreaProvider>
-        <SafeAreaView style={styles.sheet}>
-          <View style={styles.bar}>
-            <Icon name="verified-user" color="money" />
-            <Text variant="strong" role="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} color="text" onPress={onClose} />
-          </View>
-          <Notice message={again && t('booking.payment.bankAgain')} />
-          <Notice tone="warning" message={problem === 'app' && t('booking.payment.noBankApp')} />
-          {problem === 'page' ? (
-            <EmptyState
-              icon="cloud-off"
-              tone="neutral"
-              title={t('booking.payment.bankPageFailed')}
-              message={t('booking.payment.bankPageAdvice')}
-              action={{ label: t('common.retry'), onPress: () => setProblem(undefined) }}
-            />
-          ) : (
-            <BankPage url={url} title={title} onProblem={setProblem} />
-          )}
-        </SafeAreaView>
+        {/* The keyboard library stops Android resizing a modal, which would hide the bank's code field. iOS scrolls to it. */}
+        <KeyboardAvoidingView behavior={Platform.OS === 'android' ? 'padding' : undefined} style={styles.sheet}>
+          <SafeAreaView style={styles.sheet}>
+            <View style={styles.bar}>
+              <Icon name="verified-user" color="money" />
+              <Text variant="strong" role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} color="text" onPress={onClose} />
+            </View>
+            <Notice message={again && t('booking.payment.bankAgain')} />
+            <Notice tone="warning" message={problem === 'app' && t('booking.payment.noBankApp')} />
+            {problem === 'page' ? (
+              <EmptyState
+                icon="cloud-off"
+                tone="neutral"
+                title={t('booking.payment.bankPageFailed')}
+                message={t('booking.payment.bankPageAdvice')}
+                action={{ label: t('common.retry'), onPress: () => setProblem(undefined) }}
+              />
+            ) : (
+              <BankPage url={url} title={title} onProblem={setProblem} />
+            )}
+          </SafeAreaView>
+        </KeyboardAvoidingView>
       </SafeAreaProvider>
       <TapShield />
     </Modal>
