@@ -38,6 +38,9 @@ test('the example and the manual name every setting', () => {
 test.each([
   ['SECRET', 'short'],
   ['PHOTO_KEY', 'g'.repeat(64)],
+  ['OLD_PHOTO_KEY', 'ab'.repeat(31)],
+  ['DATABASE_URL', 'postgres://rental:pa#ss@localhost/rental'],
+  ['DATABASE_URL', 'postgres://rental:pa/ss@localhost/rental'],
   ['DATABASE_URL', 'mysql://localhost/rental'],
   ['POWERTRANZ_URL', 'http://gateway.example.com'],
   ['POWERTRANZ_URL', 'http://localhost.example.com'],
@@ -84,7 +87,7 @@ test('values are read as people type them, and the defaults are the careful ones
     POWERTRANZ_3DS: 'on',
     PORT: 4000,
     HOST: '127.0.0.1',
-    TRUSTED_PROXIES: 0,
+    METRICS_HOST: '127.0.0.1',
     SMTP_SECURITY: 'starttls',
     WEB_ORIGINS: [],
   })

@@ -65,6 +65,18 @@ describe('an S3 server', () => {
     await expect(store.remove(name)).rejects.toThrow('503 SlowDown')
   })
 
+  test('has no unknown photo, whether or not the key may list, but a key that may not read is an error', async () => {
+    const own = await startFakeS3()
+    const store = s3PhotoStore(own.options)
+    const withDocumentedRights = await store.get(name)
+    own.rights.add('LIST')
+    expect([withDocumentedRights, await store.get(name)]).toEqual([null, null])
+
+    await store.put(name, photo)
+    own.rights.delete('GET')
+    await expect(store.get(name).finally(own.stop)).rejects.toThrow('S3 refused a GET with 403 AccessDenied')
+  })
+
   test.each([
     [{ secretAccessKey: 'wrong' }, 'SignatureDoesNotMatch'],
     [{ bucket: 'mistyped' }, 'NoSuchBucket'],

@@ -136,7 +136,7 @@ test('told to stop in the middle of a payment, it finishes the payment first', a
   expect((await paying).status).toBe(201)
 })
 
-test('forwarding headers are believed only when a proxy is configured', async () => {
+test('a proxy on this machine is believed with no setting, and none is with TRUSTED_PROXIES=0', async () => {
   const refusedOf601 = async () => {
     const statuses = []
     for (let sent = 0; sent < 601; sent += 1) {
@@ -146,10 +146,10 @@ test('forwarding headers are believed only when a proxy is configured', async ()
     }
     return statuses.includes(429)
   }
-  server = await deployServer({ ...settings, REQUESTS_PER_MINUTE: '600' })
+  server = await deployServer({ ...settings, REQUESTS_PER_MINUTE: '600', TRUSTED_PROXIES: '0' })
   expect(await refusedOf601()).toBe(true)
   await server.stop()
-  server = await deployServer({ ...settings, REQUESTS_PER_MINUTE: '600', TRUSTED_PROXIES: '1' })
+  server = await deployServer({ ...settings, REQUESTS_PER_MINUTE: '600' })
   expect(await refusedOf601()).toBe(false)
 })
 

@@ -19,10 +19,14 @@ const signatureFor = (request, endpoint) =>
     },
   }).authHeader()
 
-/** One bucket of an S3 server, on loopback. `faults.failNext` answers that many requests with 503. */
+/**
+ * One bucket of an S3 server, on loopback. `faults.failNext` answers that many requests with 503. `rights` are the key's:
+ * at first those that the manual asks for, which leave out LIST.
+ */
 export const startFakeS3 = async (port = 0) => {
   const objects = new Map()
   const faults = { failNext: 0 }
+  const rights = new Set(['PUT', 'GET', 'DELETE'])
 
   const server = express()
     .use(express.raw({ type: () => true, limit: '20mb' }))
@@ -39,6 +43,11 @@ export const startFakeS3 = async (port = 0) => {
       if (bucket !== ACCOUNT.bucket) {
         return fail(404, 'NoSuchBucket')
       }
+      // Amazon tells only a key that may list the bucket that an object is missing.
+      const revealsAbsence = request.method === 'GET' && !objects.has(name)
+      if (!rights.has(request.method) || (revealsAbsence && !rights.has('LIST'))) {
+        return fail(403, 'AccessDenied')
+      }
       if (request.method === 'PUT') {
         objects.set(name, request.body)
         return response.end()
@@ -53,5 +62,11 @@ export const startFakeS3 = async (port = 0) => {
   await once(server, 'listening')
   const endpoint = `http://127.0.0.1:${server.address().port}`
 
-  return { options: { endpoint, ...ACCOUNT }, objects, faults, stop: () => server.close().closeAllConnections() }
+  return {
+    options: { endpoint, ...ACCOUNT },
+    objects,
+    faults,
+    rights,
+    stop: () => server.close().closeAllConnections(),
+  }
 }

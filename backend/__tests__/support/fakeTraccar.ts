@@ -2,7 +2,7 @@ import express from 'express'
 import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 
-const TOKEN = 'a traccar token'
+const USER_ID = 7
 const REPORT_SECRET = 'a long secret that is shared with traccar'
 
 /** Relays on the tracker's two outputs, whose replies tell a lock from an unlock. */
@@ -29,6 +29,13 @@ const TRACKER_COMMANDS = {
 }
 
 const javaDate = (date) => date.toISOString().replace('Z', '+00:00')
+
+/** As Traccar makes it: the signature's length, the signature, and the token's id, user and expiry. */
+const tokenUntil = (expiry) => {
+  const signature = Buffer.alloc(71, 0xfb)
+  const data = Buffer.from(JSON.stringify({ i: 1, u: USER_ID, e: javaDate(expiry) }))
+  return Buffer.concat([Buffer.of(signature.length), signature, data]).toString('base64url')
+}
 
 const KMH_A_KNOT = 1.852
 
@@ -70,8 +77,16 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
   const trackers = new Map()
   const events = []
   const work = new Set()
+  const expiries = new Map()
+  const issueToken = (expiry) => {
+    expiries.set(`Bearer ${tokenUntil(expiry)}`, expiry)
+    return tokenUntil(expiry)
+  }
   const fake = {
     version: '6.14.5',
+    user: { id: USER_ID, administrator: false, limitCommands: false, disableReports: false },
+    serverRestrictions: { limitCommands: false, disableReports: false },
+    issueToken,
     forwardTo: null,
     queuesAnyway: false,
     sendStatus: 200,
@@ -85,8 +100,9 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
     return promise.finally(() => work.delete(promise))
   }
 
-  const toDevice = ({ id, uniqueId, model, online }) => ({
+  const toDevice = ({ id, uniqueId, model, online, disabled = false }) => ({
     id,
+    disabled,
     uniqueId,
     name: uniqueId,
     model,
@@ -155,14 +171,17 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
 
   const api = express
     .Router()
-    .get('/server', (_request, response) => response.json({ id: 1, version: fake.version }))
+    .get('/server', (_request, response) => response.json({ id: 1, version: fake.version, ...fake.serverRestrictions }))
     .use((request, response, next) =>
-      request.headers.authorization === `Bearer ${TOKEN}`
+      expiries.get(request.headers.authorization) >= now()
         ? next()
         : failWith(response, 401, 'WebApplicationException: HTTP 401 Unauthorized'),
     )
+    .get(`/users/${USER_ID}`, (_request, response) => response.json(fake.user))
     .get('/devices', ({ query }, response) =>
-      response.json(trackers.has(query.uniqueId) ? [toDevice(trackers.get(query.uniqueId))] : []),
+      response.json(
+        [...trackers.values()].filter(({ uniqueId }) => uniqueId === (query.uniqueId ?? uniqueId)).map(toDevice),
+      ),
     )
     .get('/reports/events', ({ query, headers }, response) =>
       headers.accept === 'application/json'
@@ -211,7 +230,7 @@ export const startFakeTraccar = async ({ port = 0, now = () => new Date() } = {}
     /** For `traccar()`. */
     options: {
       url: `http://127.0.0.1:${server.address().port}`,
-      token: TOKEN,
+      token: issueToken(new Date('2999-01-01')),
       reportSecret: REPORT_SECRET,
       commands: RELAYS,
     },

@@ -39,6 +39,10 @@ export const visitBank = async (page, password = CHALLENGE_PASSWORD) => {
  */
 export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {}) => {
   const switches = {
+    /** The merchant's password, as the gateway has it. */
+    password: MERCHANT.password,
+    /** Answers wrong credentials with 200 and the code 89, as one source has it, and not with 401. */
+    refusesInBody: false,
     delayMs: 0,
     /** The shares of calls, from 0 to 1, that are lost on the way there, and whose answers are lost. */
     loseCalls: 0,
@@ -69,11 +73,13 @@ export const startPowerTranzFake = async ({ port = 0, random = Math.random } = {
   }
 
   // GUESS: 401 for wrong credentials, and 200 for every refusal.
+  const refuseCredentials = (response) =>
+    switches.refusesInBody ? response.json({ Approved: false, IsoResponseCode: '89' }) : response.sendStatus(401)
   const signedIn = (request, response, next) =>
     request.get('PowerTranz-PowerTranzId') === MERCHANT.merchantId &&
-    request.get('PowerTranz-PowerTranzPassword') === MERCHANT.password
+    request.get('PowerTranz-PowerTranzPassword') === switches.password
       ? next()
-      : response.sendStatus(401)
+      : refuseCredentials(response)
 
   const call = (act) => async (request, response) => {
     if (switches.delayMs > 0) {

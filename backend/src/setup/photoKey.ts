@@ -109,7 +109,14 @@ const encryptAllAgain = async (scope: DbScope, photos: EncryptedPhotoStore, say:
   let done = 0
   for (let after: string | undefined = ''; after !== undefined;) {
     const batch: { imageKey: string }[] = await listUploadsAfter(scope, after, BATCH)
-    await pLimit(AT_ONCE).map(batch, encryptAgain)
+    // After a failure no further photo is begun, and those under way are finished.
+    const failures: unknown[] = []
+    await pLimit(AT_ONCE).map(batch, (upload) =>
+      failures.length === 0 ? encryptAgain(upload).catch((error: unknown) => failures.push(error)) : undefined,
+    )
+    if (failures.length > 0) {
+      throw failures[0]
+    }
     after = batch[BATCH - 1]?.imageKey
     done += batch.length
     say(`Photos gone through: ${done}`)
