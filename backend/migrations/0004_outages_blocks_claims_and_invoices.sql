@@ -29,6 +29,13 @@ CREATE TABLE "returns_to_inspect" (
 	"findings" text[] NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "document_looks" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "document_looks_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" text NOT NULL,
+	"staff_id" text,
+	"looked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"user_id" text PRIMARY KEY NOT NULL,
 	"details" jsonb NOT NULL
@@ -103,11 +110,14 @@ ALTER TABLE "cars" ADD COLUMN "revenue_license_expiry" date;--> statement-breakp
 ALTER TABLE "cars" ADD COLUMN "warned_expiries" date[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "ledger" ADD COLUMN "claim_id" text;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD COLUMN "command_id" text;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "email_set_by_staff" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_by_id_users_id_fk" FOREIGN KEY ("by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns_to_inspect" ADD CONSTRAINT "returns_to_inspect_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_looks" ADD CONSTRAINT "document_looks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_looks" ADD CONSTRAINT "document_looks_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_returns" ADD CONSTRAINT "waiting_returns_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -119,6 +129,8 @@ CREATE INDEX "claims_seq_index" ON "claims" USING btree ("seq");--> statement-br
 CREATE INDEX "claims_state_seq_index" ON "claims" USING btree ("state","seq");--> statement-breakpoint
 CREATE INDEX "claims_unpaid" ON "claims" USING btree ("user_id") WHERE state in ('open', 'disputed', 'charging', 'due');--> statement-breakpoint
 CREATE INDEX "claims_unanswered" ON "claims" USING btree ("answer_by") WHERE "claims"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "document_looks_user_id_looked_at_index" ON "document_looks" USING btree ("user_id","looked_at");--> statement-breakpoint
+CREATE INDEX "document_looks_staff_id_index" ON "document_looks" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "invoices_booking_id_index" ON "invoices" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "invoices_issued_at_number_index" ON "invoices" USING btree ("issued_at","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_one_for_each_sale" ON "invoices" USING btree ("booking_id",coalesce("claim_id", '')) WHERE "invoices"."kind" = 'invoice';--> statement-breakpoint
@@ -127,6 +139,7 @@ CREATE UNIQUE INDEX "outages_one_pause" ON "outages" USING btree ("cause") WHERE
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_car_id_cars_id_fk" FOREIGN KEY ("car_id") REFERENCES "public"."cars"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD CONSTRAINT "staff_actions_command_id_lock_commands_id_fk" FOREIGN KEY ("command_id") REFERENCES "public"."lock_commands"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "staff_actions_command_id_index" ON "staff_actions" USING btree ("command_id");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_claims_spare_deposit" CHECK ("ledger"."claim_id" is null or "ledger"."kind" in ('charge', 'refund'));--> statement-breakpoint
 ALTER TABLE "ledger" ADD CONSTRAINT "ledger_damage_asked" CHECK ("ledger"."purpose" <> 'damage' or "ledger"."attempt_id" is not null);--> statement-breakpoint
 -- Closed bookings keep the plate and model that their car has today.

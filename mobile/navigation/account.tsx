@@ -7,10 +7,7 @@ import ConfirmEmail from '@/screens/account/email/ConfirmEmail'
 import Pending from '@/screens/account/Pending'
 import Rejected from '@/screens/account/Rejected'
 import RenewLicense from '@/screens/account/RenewLicense'
-import ReviewDetail from '@/screens/account/review/ReviewDetail'
-import ReviewQueue from '@/screens/account/review/ReviewQueue'
-import Undelivered from '@/screens/account/review/Undelivered'
-import { SIGNED_IN, STAFF } from './userGroups'
+import { SIGNED_IN } from './userGroups'
 import { screen, type ScreenEntry } from './screen'
 
 export const accountScreens: ScreenEntry[] = [
@@ -22,7 +19,4 @@ export const accountScreens: ScreenEntry[] = [
   screen('ConfirmEmail', ConfirmEmail, SIGNED_IN, { title: t('account.email.title') }),
   screen('ChangeEmail', ChangeEmail, SIGNED_IN, { title: t('account.email.changeTitle') }),
   screen('ChangePassword', ChangePassword, SIGNED_IN, { title: t('account.password.title') }),
-  screen('ReviewQueue', ReviewQueue, STAFF, { title: t('account.review.queueTitle') }),
-  screen('ReviewDetail', ReviewDetail, STAFF, { title: t('account.review.title') }),
-  screen('Undelivered', Undelivered, STAFF, { title: t('account.review.undelivered.title') }),
 ]

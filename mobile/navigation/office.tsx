@@ -5,11 +5,23 @@ import BookingFile from '@/screens/office/bookings/BookingFile'
 import StaffBookings from '@/screens/office/bookings/StaffBookings'
 import Ledger from '@/screens/office/Ledger'
 import OfficeHome from '@/screens/office/OfficeHome'
+import AddStaff from '@/screens/office/people/AddStaff'
+import People from '@/screens/office/people/People'
+import Person from '@/screens/office/people/Person'
+import ReviewDetail from '@/screens/office/reviews/ReviewDetail'
+import ReviewQueue from '@/screens/office/reviews/ReviewQueue'
+import Undelivered from '@/screens/office/reviews/Undelivered'
 import { STAFF } from './userGroups'
 import { screen } from './screen'
 
 export const officeScreens = [
-  screen('OfficeHome', OfficeHome, STAFF, { title: t('office.title') }),
+  screen('OfficeHome', OfficeHome, STAFF, { title: t('office.today.title') }),
+  screen('ReviewQueue', ReviewQueue, STAFF, { title: t('office.review.queueTitle') }),
+  screen('ReviewDetail', ReviewDetail, STAFF, { title: t('office.review.title') }),
+  screen('Undelivered', Undelivered, STAFF, { title: t('office.review.undelivered.title') }),
+  screen('People', People, ['fleet'], { title: t('office.people.title') }),
+  screen('Person', Person, ['fleet'], { title: t('office.people.one') }),
+  screen('AddStaff', AddStaff, ['fleet'], { title: t('office.actions.addStaff.label') }),
   screen('AdminList', AdminList, ['fleet'], { title: t('office.admin') }),
   screen('AdminForm', AdminForm, ['fleet'], { title: t('office.admin') }),
   screen('StaffBookings', StaffBookings, ['fleet'], { title: t('office.bookings.title') }),

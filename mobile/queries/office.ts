@@ -5,23 +5,26 @@ import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { write } from '@/services/writes'
-import { pagedQuery } from './paging'
+import { fetchAllPages, pagedQuery } from './paging'
 
-const attentionQuery = queryOptions({
-  queryKey: ['office', 'attention'],
-  queryFn: () => call(api.attention),
+const todayQuery = queryOptions({
+  queryKey: ['office', 'today'],
+  async queryFn() {
+    const [today, { items }] = await Promise.all([call(api.today), call(api.attention)])
+    return { ...today, attention: items }
+  },
   refetchInterval: MINUTE_MS,
 })
 
-export const useAttention = () => useQuery(attentionQuery)
+export const useToday = () => useQuery(todayQuery)
 
 export const dismissAlert = async ({ id, message }: AttentionItem) => {
   await write(api.dismissAlert, { params: { id }, name: t('office.attention.dismissNamed', { message }) })
   queryClient.setQueryData(
-    attentionQuery.queryKey,
-    (list) => list && { ...list, items: list.items.filter((item) => item.id !== id) },
+    todayQuery.queryKey,
+    (today) => today && { ...today, attention: today.attention.filter((item) => item.id !== id) },
   )
-  void queryClient.invalidateQueries(attentionQuery)
+  void queryClient.invalidateQueries(todayQuery)
 }
 
 export type BookingSearch = Omit<OnWire<typeof api.searchBookings, 'query'>, 'cursor' | 'limit'>
@@ -44,6 +47,14 @@ export const useBookingFile = (id: string) =>
     queryKey: fileKey(id),
     queryFn: () => call(api.bookingFile, { params: { id } }),
     refetchInterval: ({ state }) => (hasPendingWork(state.data) ? 2 * SECOND_MS : false),
+  })
+
+/** Never from the cache, as a car that was free a minute ago may not be. */
+export const useMoveChoices = (id: string) =>
+  useQuery({
+    queryKey: ['office', 'free cars', id],
+    queryFn: () => fetchAllPages((query) => call(api.moveChoices, { params: { id }, query })),
+    gcTime: 0,
   })
 
 export const refreshOffice = () => queryClient.invalidateQueries({ queryKey: ['office'] })

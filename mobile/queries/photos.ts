@@ -29,3 +29,6 @@ export const usePrivatePhoto = (imageKey: string | null | undefined, size: Photo
 
 export const prefetchThumbnails = (imageKeys: string[]) =>
   imageKeys.forEach((imageKey) => void queryClient.prefetchQuery(photoQuery(imageKey, 'thumb')))
+
+export const forgetPhotos = (imageKeys: string[]) =>
+  imageKeys.forEach((imageKey) => queryClient.removeQueries({ queryKey: ['photo', imageKey] }))

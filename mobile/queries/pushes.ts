@@ -4,11 +4,16 @@ import { listenForPushes, pushToken } from '@/device/push'
 import { useOnline } from '@/hooks/useOnline'
 import { call } from '@/services/api'
 import { openScreen } from '@/services/navigationRef'
+import { queryClient } from '@/services/queryClient'
 import { refreshBookings } from './bookings'
 import { refreshMe } from './me'
 import { moveStartFromPush } from './runningLate'
 
-const refresh = (bookingId?: string) => void (bookingId ? refreshBookings() : refreshMe())
+const refresh = (bookingId?: string) => {
+  void (bookingId ? refreshBookings() : refreshMe())
+  // By its key, as a renter's script holds none of the office's queries.
+  void queryClient.invalidateQueries({ queryKey: ['office'] })
+}
 
 /** Registers the phone's push token in the background, and handles the pushes that arrive. */
 export const usePushes = ({ id, status }: Me) => {

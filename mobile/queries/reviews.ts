@@ -1,5 +1,5 @@
 import { api, type Review, type Undelivered } from '@rental/contract'
-import { fullName } from '@rental/rules'
+import { fullName, MINUTE_MS } from '@rental/rules'
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
@@ -9,7 +9,7 @@ import { write } from '@/services/writes'
 import { pagedQuery } from './paging'
 import { prefetchThumbnails } from './photos'
 
-const queueQuery = pagedQuery(['reviews', 'queue'], (query) => call(api.reviewQueue, { query }))
+const queueQuery = pagedQuery(['office', 'review queue'], (query) => call(api.reviewQueue, { query }))
 
 /** Null once the applicant has deleted their account. */
 const reviewQuery = (userId: string) =>
@@ -25,7 +25,7 @@ const reviewQuery = (userId: string) =>
       }),
   })
 
-export const useReviewQueue = () => useInfiniteQuery(queueQuery)
+export const useReviewQueue = () => useInfiniteQuery({ ...queueQuery, refetchInterval: MINUTE_MS })
 
 /** A copy read before `readSince` is not shown, as its photos may have been replaced. */
 export const useReview = (userId: string, readSince: number) => {
@@ -66,11 +66,11 @@ export const decideReview = async (review: Review, reason?: string) => {
   const submission = { submissionId: submissionId ?? undefined }
   try {
     await (reason === undefined
-      ? write(api.approve, { params, body: submission, name: t('account.review.writes.approve', applicant) })
+      ? write(api.approve, { params, body: submission, name: t('office.review.writes.approve', applicant) })
       : write(api.reject, {
           params,
           body: { ...submission, reason },
-          name: t('account.review.writes.reject', applicant),
+          name: t('office.review.writes.reject', applicant),
         }))
     removeFromQueue(userId)
     void queryClient.invalidateQueries({ ...reviewQuery(userId), refetchType: 'none' })
@@ -91,6 +91,6 @@ const DELIVERY_POLL_MS = 5000
 export const useUndelivered = () => useInfiniteQuery({ ...undeliveredQuery, refetchInterval: DELIVERY_POLL_MS })
 
 export const resendMessage = ({ id, subject }: Pick<Undelivered, 'id' | 'subject'>) =>
-  write(api.resend, { params: { id }, name: t('account.review.writes.resend', { subject }) }).finally(
+  write(api.resend, { params: { id }, name: t('office.review.writes.resend', { subject }) }).finally(
     () => void queryClient.invalidateQueries(undeliveredQuery),
   )

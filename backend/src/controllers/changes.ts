@@ -1,15 +1,13 @@
 import type { api } from '@rental/contract'
-import { distanceM, isOpen, mayReplace } from '@rental/rules'
-import * as z from 'zod'
+import { isOpen, mayReplace } from '@rental/rules'
 import { listReplacements } from '../queries/replacements'
 import { userForUpdate } from '../queries/users'
 import { getOwnBookingReply } from '../services/bookings/access'
 import { getChangeOffer, proposeChange } from '../services/bookings/changes'
 import { purchaseSubject, withDigest } from '../services/bookings/offers'
-import { moveToCar } from '../services/bookings/replacement'
+import { moveToCar, pageNearestFirst } from '../services/bookings/replacement'
 import { getBookingReply, type BookingReply } from '../services/bookings/replies'
 import { pay } from '../services/payments/pay'
-import { readCursor, toPage } from '../utils/paging'
 import type { Controller } from './controller'
 
 export const quote: Controller<typeof api.changeQuote> = async (deps, caller, { params, body }) => {
@@ -31,28 +29,11 @@ export const change: Controller<typeof api.change> = (deps, caller, { params, bo
     (bookingId) => getBookingReply(deps, bookingId),
   )
 
-const distanceKey = z.tuple([z.int(), z.int()])
-
-type DistanceKey = z.output<typeof distanceKey>
-
-const nearestFirst = ([metres, seq]: DistanceKey, [otherMetres, otherSeq]: DistanceKey) =>
-  metres - otherMetres || seq - otherSeq
-
 export const showReplacements: Controller<typeof api.replacements> = async (deps, caller, { params, query }) => {
-  const after = readCursor(query.cursor, distanceKey)
   const booking = await getOwnBookingReply(deps, caller, params.id)
   const now = deps.clock.now()
-  const cars = mayReplace(booking, now) ? await listReplacements(deps, booking.id, now) : []
-  const rows = cars
-    .map(({ seq, ...car }) => ({ car, key: [distanceM(booking.station, car.station), seq] satisfies DistanceKey }))
-    .filter(({ key }) => !after || nearestFirst(key, after) > 0)
-    .sort((one, other) => nearestFirst(one.key, other.key))
-  return toPage(
-    rows,
-    query.limit,
-    ({ key }) => key,
-    ({ car, key: [metres] }) => ({ ...car, distanceM: metres }),
-  )
+  const cars = mayReplace(booking, now) ? await listReplacements(deps, booking.id, now, 'renter') : []
+  return pageNearestFirst(cars, booking.station, query)
 }
 
 const hasTaken = (booking: BookingReply, carId: string, now: Date) =>

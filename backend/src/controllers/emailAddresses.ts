@@ -1,38 +1,17 @@
 import type { api } from '@rental/contract'
-import { brokenConstraint } from '../db/database'
-import { t } from '../lang/i18n'
 import type { UserRow } from '../models/users'
-import { deleteResetCode } from '../queries/codes'
 import { findUserByEmail, updateUser, userForUpdate } from '../queries/users'
-import { isEmailCode, sendEmailCode, wrongCode } from '../services/accounts/codes'
+import { emailTaken, proposeAddress, replaceAddress, requireCodeSent } from '../services/accounts/addresses'
+import { isEmailCode, wrongCode } from '../services/accounts/codes'
 import { ownPassword, withPassword } from '../services/accounts/credentials'
 import { clearThrottles, commitThenRefuse, enterThrottle } from '../services/accounts/throttles'
 import { getMe, toMe } from '../services/accounts/users'
-import type { Transaction } from '../services/dependencies'
 import { securityEmail } from '../services/emails/accountEmails'
 import { queueEmail } from '../services/emails/outbox'
-import { conflict } from '../utils/refusal'
 import type { Controller } from './controller'
-
-const emailTaken = () => conflict('email_taken', { message: t('accounts.emailOnOtherAccount') })
 
 /** Null when the account's address is confirmed and no other waits. */
 const addressToConfirm = ({ email, emailConfirmed, pendingEmail }: UserRow) => (emailConfirmed ? pendingEmail : email)
-
-const requireCodeSent = async (tx: Transaction, userId: string, address: string) => {
-  const refusal = await sendEmailCode(tx, userId, address)
-  if (refusal) {
-    throw refusal
-  }
-}
-
-/** A reset code that went to the old address must not open the account afterwards. */
-const replaceAddress = async (tx: Transaction, userId: string, email: string, emailConfirmed: boolean) => {
-  await deleteResetCode(tx, userId)
-  return updateUser(tx, userId, { email, emailConfirmed, pendingEmail: null }).catch((error: unknown) => {
-    throw brokenConstraint(error) === 'users_email_unique' ? emailTaken() : error
-  })
-}
 
 export const change: Controller<typeof api.changeEmail> = (deps, caller, { body: { email, password } }) =>
   withPassword(deps, ownPassword(caller, password), async (tx, user) => {
@@ -45,14 +24,7 @@ export const change: Controller<typeof api.changeEmail> = (deps, caller, { body:
     if (email !== user.email && (await findUserByEmail(tx, email))) {
       return emailTaken()
     }
-    await requireCodeSent(tx, user.id, email)
-    if (!user.emailConfirmed) {
-      return toMe(await replaceAddress(tx, user.id, email, false))
-    }
-    if (email !== user.pendingEmail) {
-      await queueEmail(tx, user.id, securityEmail('emailChangeAsked'), user.email)
-    }
-    return toMe(await updateUser(tx, user.id, { pendingEmail: email }))
+    return toMe(await proposeAddress(tx, user, email, 'owner'))
   })
 
 export const cancelChange: Controller<typeof api.cancelEmailChange> = (deps, caller) =>
@@ -85,5 +57,5 @@ export const confirm: Controller<typeof api.confirmEmail> = (deps, caller, { bod
     }
     // The codes so far went to someone who wanted them.
     await clearThrottles(tx, address, ['codeRequest'])
-    return toMe(await replaceAddress(tx, user.id, address, true))
+    return toMe(await replaceAddress(tx, user.id, { email: address, emailConfirmed: true, emailSetByStaff: false }))
   })

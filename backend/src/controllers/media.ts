@@ -2,6 +2,7 @@ import type { api } from '@rental/contract'
 import { createHash } from 'node:crypto'
 import { t } from '../lang/i18n'
 import { isEvidenceAgainst } from '../queries/claims'
+import { insertDocumentLook } from '../queries/documentLooks'
 import type { Caller } from '../queries/sessions'
 import { countUnattachedUploads, findUpload, findUploadByFingerprint, type UploadRow } from '../queries/uploads'
 import { userForUpdate } from '../queries/users'
@@ -62,6 +63,9 @@ export const show: Controller<typeof api.photo> = async (deps, caller, { params:
   const bytes = allowed && (await deps.photos.get(photoFileName(imageKey, size)))
   if (!bytes) {
     throw notFound()
+  }
+  if (caller && photo?.usedAs === 'document' && photo.ownerId !== caller.id) {
+    await insertDocumentLook(deps, photo.ownerId, caller.id, deps.clock.now())
   }
   return new FileReply(bytes, isPublic ? { ...PUBLIC_HEADERS, 'Content-Type': mediaTypeOf(bytes) } : {})
 }

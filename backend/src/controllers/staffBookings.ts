@@ -4,11 +4,13 @@ import { t } from '../lang/i18n'
 import type { BookingRow } from '../models/bookings'
 import { bookingForUpdate, getBooking, updateBooking } from '../queries/bookings'
 import { searchBookingViews } from '../queries/bookingSearch'
+import { getBookingView } from '../queries/bookingViews'
+import { listReplacements } from '../queries/replacements'
 import type { Caller } from '../queries/sessions'
 import { insertStaffAction } from '../queries/staffActions'
 import { refundPart } from '../services/bookings/closing'
 import { getReceiptReply } from '../services/bookings/receipts'
-import { moveToCar } from '../services/bookings/replacement'
+import { moveToCar, pageNearestFirst } from '../services/bookings/replacement'
 import { pageBookings } from '../services/bookings/replies'
 import { dispatchCommand, openCommand } from '../services/cars/commands'
 import type { Dependencies, Transaction } from '../services/dependencies'
@@ -97,6 +99,11 @@ export const sendCommand: Controller<typeof api.staffCommand> = async (deps, cal
   })
   await dispatchCommand(deps, command)
   return getBookingFileReply(deps, input.params.id)
+}
+
+export const showFreeCars: Controller<typeof api.moveChoices> = async (deps, _caller, { params, query }) => {
+  const { id, station } = await getBookingView(deps, params.id)
+  return pageNearestFirst(await listReplacements(deps, id, deps.clock.now(), 'staff'), station, query)
 }
 
 export const move: Controller<typeof api.moveBooking> = async (deps, caller, input) => {

@@ -1,4 +1,4 @@
-import { STAFF_ACTIONS } from '@rental/contract'
+import { RECORDED_ACTIONS } from '@rental/contract'
 import { USER_STATUSES } from '@rental/rules'
 import { index, pgTable, text } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings'
@@ -12,7 +12,7 @@ export const staffActions = pgTable(
   {
     id: id(),
     seq: sequence(),
-    action: text({ enum: STAFF_ACTIONS }).notNull(),
+    action: text({ enum: RECORDED_ACTIONS }).notNull(),
     reason: text().notNull(),
     staffId: text().references(() => users.id, { onDelete: 'set null' }),
     bookingId: text().references(() => bookings.id),

@@ -10,6 +10,8 @@ export const users = pgTable(
     email: text().notNull().unique(),
     /** The user has typed a code that went to `email`. Until then the address may be a stranger's. */
     emailConfirmed: boolean().notNull().default(false),
+    /** Staff typed `email`, and its owner has yet to confirm it. Until then it resets no password. */
+    emailSetByStaff: boolean().notNull().default(false),
     /** Replaces a confirmed `email` once it is confirmed itself. */
     pendingEmail: text(),
     passwordHash: text().notNull(),
@@ -41,7 +43,7 @@ export const users = pgTable(
     card: jsonb().$type<SavedCard>(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.role), index().on(table.licenseExpiry)],
+  (table) => [index().on(table.role), index().on(table.licenseExpiry), index().on(table.createdAt, table.id)],
 )
 
 export type UserRow = typeof users.$inferSelect

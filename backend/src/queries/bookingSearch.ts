@@ -24,6 +24,7 @@ export interface BookingSearch extends BookingRange {
   /** Words of a renter's name, email or phone, part of a plate, or a booking's id. */
   text: string
   carId?: string
+  stationId?: string
   userId?: string
   statuses?: BookingStatus[]
   /** The number of an invoice or a credit note. */
@@ -71,7 +72,7 @@ const beganBy = (to: Date) =>
 const keptOverlong = sql`${bookings.actualEndAt} - ${bookings.startAt} > interval '30 days'`
 
 /** Goes by when the car really came back. The bound on the start keeps the search from reading all history. */
-const lastedUntil = (from: Date, now: Date) => sql`(
+export const lastedUntil = (from: Date, now: Date) => sql`(
   coalesce(${bookings.actualEndAt}, ${bookings.endAt}) >= ${from} or (${isDrivingSql} and ${from <= now}::boolean)
 ) and ${bookings.startAt} >= least(${addMs(from, -MAX_RENTAL_MS)}::timestamptz, (
   select min(${bookings.startAt} + interval '0') from ${bookings}
@@ -82,10 +83,11 @@ const hasInvoice = (number: number) =>
   sql`${bookings.id} = (select ${invoices.bookingId} from ${invoices} where ${invoices.number} = ${number})`
 
 export const searchBookingViews = ({ db }: DbScope, search: BookingSearch) => {
-  const { text, carId, userId, statuses, invoice, from, to, now, take } = search
+  const { text, carId, stationId, userId, statuses, invoice, from, to, now, take } = search
   const filters = and(
     inBookingRange(search),
     carId === undefined ? undefined : eq(bookings.carId, carId),
+    stationId === undefined ? undefined : eq(bookings.stationId, stationId),
     userId === undefined ? undefined : eq(bookings.userId, userId),
     invoice === undefined ? undefined : hasInvoice(invoice),
     from && lastedUntil(from, now),

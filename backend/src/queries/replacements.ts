@@ -22,20 +22,22 @@ const canServe = (now: Date) => sql<boolean>`(
   )
 )`
 
+const isAnother = sql`(${cars.id}, ${cars.stationId}) <> (${bookings.carId}, ${bookings.stationId})`
+
 /** A renter is offered no smaller car than they chose, and none that has failed to open for them. */
 const suitsRenter = sql<boolean>`(
-  (${cars.id}, ${cars.stationId}) <> (${bookings.carId}, ${bookings.stationId})
+  ${isAnother}
   and ${cars.seats} >= coalesce(${bookings.seatsBooked}, (select seats from ${cars} own where id = ${bookings.carId}))
   and ${cars.id} not in (select car_id from ${lockCommands} where booking_id = ${bookings.id} and state = 'failed')
 )`
 
-export const listReplacements = ({ db }: DbScope, bookingId: string, now: Date) =>
+export const listReplacements = ({ db }: DbScope, bookingId: string, now: Date, by: 'staff' | 'renter') =>
   db
     .select({ ...carFields, seq: cars.seq, station: stationFields })
     .from(cars)
     .innerJoin(stations, ownStation)
     .innerJoin(bookings, eq(bookings.id, bookingId))
-    .where(and(suitsRenter, canServe(now)))
+    .where(and(by === 'renter' ? suitsRenter : isAnother, canServe(now)))
 
 export const getReplacement = async ({ db }: DbScope, bookingId: string, carId: string, now: Date) =>
   found(

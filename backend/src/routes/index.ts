@@ -15,12 +15,14 @@ import { mediaRoutes } from './media'
 import { outboxRoutes } from './outbox'
 import { pageRoutes } from './pages'
 import { paymentRoutes } from './payments'
+import { peopleRoutes } from './people'
 import { protectionPlanRoutes } from './protectionPlans'
 import { rentalRoutes } from './rentals'
 import { reviewRoutes } from './reviews'
 import { serviceRoutes } from './service'
 import { staffBookingRoutes } from './staffBookings'
 import { stationRoutes } from './stations'
+import { todayRoutes } from './today'
 import { userRoutes } from './users'
 
 /** Express tries routes in order, so the busiest come first. */
@@ -44,6 +46,8 @@ export const routes = [
   ...pageRoutes,
   ...reviewRoutes,
   ...attentionRoutes,
+  ...todayRoutes,
+  ...peopleRoutes,
   ...staffBookingRoutes,
   ...claimRoutes,
   ...outboxRoutes,

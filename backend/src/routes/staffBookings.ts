@@ -9,6 +9,7 @@ export const staffBookingRoutes = [
   bind(api.bookingFile, staffBookings.showFile),
   bind(api.staffReceipt, staffBookings.showReceipt),
   bind(api.staffCommand, staffBookings.sendCommand, SHOWS_FILE),
+  bind(api.moveChoices, staffBookings.showFreeCars),
   bind(api.moveBooking, staffBookings.move, SHOWS_FILE),
   bind(api.staffCancel, staffBookings.cancel, SHOWS_FILE),
   bind(api.waiveRental, staffBookings.waive, SHOWS_FILE),

@@ -39,7 +39,7 @@ export const addStaff = async (environment: NodeJS.ProcessEnv, options: unknown)
   const { role, passwordHash } = account
   // The operator vouches for a staff member's address.
   const emailConfirmed = isStaff(account) || undefined
-  const access = { role, passwordHash, emailConfirmed, totpSeed: null, totpLastStep: null }
+  const access = { role, passwordHash, emailConfirmed, emailSetByStaff: false, totpSeed: null, totpLastStep: null }
   try {
     await database.transaction(async (db) => {
       const tx = { db, inTransaction: true } as const

@@ -12,7 +12,4 @@ export type AccountRoutes = {
   /** `returnsToCode` when the screen underneath has the code field. */
   ChangeEmail: { returnsToCode: boolean } | undefined
   ChangePassword: undefined
-  ReviewQueue: undefined
-  ReviewDetail: { userId: string }
-  Undelivered: undefined
 }

@@ -1,9 +1,7 @@
 import { camera } from './camera'
-import { review } from './review'
 
 export const account = {
   camera,
-  review,
   pushChannel: 'Your account and rentals',
   welcome: {
     hours: '24/7',

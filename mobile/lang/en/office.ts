@@ -1,12 +1,16 @@
 import { admin } from './admin'
+import { people } from './people'
+import { review } from './review'
+import { today } from './today'
 
 export const office = {
+  people,
+  review,
+  today,
   ...admin,
   title: 'Office',
-  reviews: 'Review queue',
-  undelivered: 'Undelivered mail',
   admin: 'Admin',
-  menu: { work: 'Daily work', money: 'Money', today: 'Today' },
+  menu: { work: 'Daily work', money: 'Money' },
   table: {
     search: 'Search',
     range: 'Rows %{first} to %{last}',
@@ -94,8 +98,15 @@ export const office = {
     carAway: 'The car is %{distance} from %{station}',
     cancelStrands: 'If you cancel, it is locked where it is and the renter cannot open it again.',
     waiveInstead: 'Make it free instead',
-    findCar: 'Plate or model',
-    findCarHint: 'Type to find a car that is not shown below',
+    findCar: 'Plate, model or station',
+    findCarHint: {
+      one: '1 car is free for these times',
+      other: '%{count} cars are free for these times, nearest first',
+    },
+    freeCar: '%{plate} · %{model}, %{seats} seats',
+    sameStation: '%{station}, the same station',
+    otherStation: '%{station}, %{distance} away',
+    noFreeCar: 'No other car is free for these times. You can cancel with a full refund.',
     car: 'New car',
     done: 'Done.',
     sent: 'Sent. The answer of the car shows under Lock commands.',
@@ -115,10 +126,26 @@ export const office = {
         'The rental stays open until the car is back. Then everything is refunded, with no late fee or extra km.',
     },
     complete: { label: 'Complete', message: 'The rental closes, and any extra km and late fee are charged.' },
-    refund: { label: 'Refund a part', message: 'The money goes back to the card, and the receipt is corrected.' },
+    refund: {
+      label: 'Refund a part',
+      message: 'The rental costs this much less, and a credit note is issued.',
+      toCard: 'The money goes back to the card.',
+      debtFirst: 'The renter still owes %{owed}. That debt is lowered first.',
+      debtLowered: 'The debt is lowered from %{owed} to %{rest}. Nothing goes to the card.',
+      debtCleared: 'The debt of %{owed} is cleared, and %{rest} is refunded to the card.',
+    },
     suspend: {
       label: 'Suspend the renter',
       message: 'Their confirmed bookings are cancelled and refunded. They can finish an active rental.',
+    },
+    correctEmail: {
+      label: 'Correct the email',
+      message: 'A code goes to the new address. Until the renter types it in the app, that address resets no password.',
+    },
+    addStaff: { label: 'Add staff' },
+    removeStaff: {
+      label: 'Remove from the staff',
+      message: 'They are signed out everywhere, and their account becomes a renter’s. What they did keeps their name.',
     },
     reinstate: { label: 'Lift the suspension', message: 'The renter can book again.' },
   },

@@ -11,6 +11,7 @@ import { t } from '@/lang/i18n'
 import { fetchLedgerCsv } from '@/queries/office'
 import { serverNow } from '@/services/serverTime'
 import FormFooter from '../common/FormFooter'
+import FilterBar from './shell/FilterBar'
 
 // Excel reads the file as UTF-8 only with this mark, and the HTTP client drops the server's.
 const BYTE_ORDER_MARK = '\uFEFF'
@@ -39,6 +40,7 @@ const Ledger = () => {
 
   return (
     <Screen
+      wide
       footer={
         <FormFooter
           icon="download"
@@ -50,8 +52,10 @@ const Ledger = () => {
       }
     >
       <Text>{t('office.ledger.about')}</Text>
-      <FormField as={DateField} control={control} name="from" label={t('office.ledger.from')} />
-      <FormField as={DateField} control={control} name="to" label={t('office.ledger.to')} />
+      <FilterBar>
+        <FormField as={DateField} control={control} name="from" label={t('office.ledger.from')} />
+        <FormField as={DateField} control={control} name="to" label={t('office.ledger.to')} />
+      </FilterBar>
     </Screen>
   )
 }

@@ -11,9 +11,11 @@ import { mediaApi } from './endpoints/media'
 import { officeApi } from './endpoints/office'
 import { pagesApi } from './endpoints/pages'
 import { paymentsApi } from './endpoints/payments'
+import { peopleApi } from './endpoints/people'
 import { rentalsApi } from './endpoints/rentals'
 import { reviewsApi } from './endpoints/reviews'
 import { serviceApi } from './endpoints/service'
+import { todayApi } from './endpoints/today'
 
 export * from './endpoint'
 export * from './endpoints/accounts'
@@ -28,9 +30,11 @@ export * from './endpoints/invoices'
 export * from './endpoints/media'
 export * from './endpoints/office'
 export * from './endpoints/payments'
+export * from './endpoints/people'
 export * from './endpoints/rentals'
 export * from './endpoints/reviews'
 export * from './endpoints/service'
+export * from './endpoints/today'
 export * from './fields'
 
 export const api = {
@@ -48,6 +52,8 @@ export const api = {
   ...inspectionsApi,
   ...claimsApi,
   ...officeApi,
+  ...todayApi,
+  ...peopleApi,
 }
 
 export const allEndpoints: Endpoint[] = [

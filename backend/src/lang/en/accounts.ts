@@ -116,6 +116,16 @@ export const texts = {
     lead: 'Someone who has your password asked to move your account to another email address. This one stays in use until the new one is confirmed.',
     notYou: 'If that was not you, change your password in the app now, which cancels the move, and call us.',
   },
+  emailCorrectionAsked: {
+    subject: 'A new email address was asked for',
+    lead: 'Our staff were asked to move your account to another email address. This one stays in use until the new one is confirmed in the app, by someone who is signed in as you.',
+    notYou: 'If that was not you, cancel the change in the app, and call us.',
+  },
+  resetRefused: {
+    subject: 'This address cannot reset a password yet',
+    lead: 'Our staff entered this address, and it is not confirmed yet. Sign in with your password, or use a phone on which you are still signed in, and confirm it there.',
+    notYou: 'If you did not ask for this, ignore it.',
+  },
   emailChanged: {
     subject: 'Your email address was changed',
     lead: 'Your account now uses another email address, and nothing more will be sent to this one.',

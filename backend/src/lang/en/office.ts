@@ -28,6 +28,20 @@ export const texts = {
   alreadySuspended: 'This account is already suspended.',
   notSuspended: 'This account is not suspended.',
 
+  people: {
+    sameEmail: 'The account has this address already.',
+    staffChangeOwnEmail: 'Staff change their own email address, under Profile.',
+    emailHasAccount: 'An account has this email address already. Use another one for work.',
+    cannotRemoveSelf: 'You cannot remove yourself. Ask another fleet manager.',
+    notStaff: 'This person is not on the staff.',
+    addedAs: { agent: 'As an agent.', fleet: 'As a fleet manager.' },
+  },
+  reviewPush: {
+    signUp: 'A new sign-up to review',
+    renewal: 'A renewed licence to review',
+    body: 'An answer was promised by %{time}.',
+  },
+
   cancelled: {
     title: 'Your booking was cancelled',
     byStaff: 'We had to cancel your booking, and are refunding it in full. We are sorry.',

@@ -6,7 +6,7 @@ import { findEmailCode, findResetCode, saveEmailCode, saveResetCode } from '../.
 import { invalid } from '../../utils/refusal'
 import { keyedDigest } from '../../utils/secrets'
 import type { Context, Transaction } from '../dependencies'
-import { addressCodeEmail, resetCodeEmail } from '../emails/accountEmails'
+import { addressCodeEmail, resetCodeEmail, securityEmail } from '../emails/accountEmails'
 import { queueEmail } from '../emails/outbox'
 import { openThrottle } from './throttles'
 
@@ -19,7 +19,11 @@ const emailDigest = ({ settings }: Context, userId: string, address: string, cod
   keyedDigest(settings.secret, 'email', userId, address, code)
 
 /** A new code replaces the last. The caller counts it against the address's limit. */
-export const sendResetCode = async (tx: Transaction, { id: userId, email }: UserRow) => {
+export const sendResetCode = async (tx: Transaction, { id: userId, email, emailSetByStaff }: UserRow) => {
+  // Whoever talked staff into the address may know the phone number too.
+  if (emailSetByStaff) {
+    return queueEmail(tx, userId, securityEmail('resetRefused'), email)
+  }
   const code = newCode()
   const expiresAt = addMs(tx.clock.now(), RESET_CODE_MS)
   await saveResetCode(tx, { userId, digest: resetDigest(tx, userId, code), expiresAt })

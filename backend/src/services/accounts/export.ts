@@ -1,6 +1,7 @@
 import { t } from '../../lang/i18n'
 import { listCardConsents } from '../../queries/cardConsents'
 import { listClaimViews } from '../../queries/claims'
+import { listDocumentLooks } from '../../queries/documentLooks'
 import { countInstalls } from '../../queries/installs'
 import { listAcceptances } from '../../queries/pages'
 import { getAccountRecords, listBookingIds } from '../../queries/personalData'
@@ -52,6 +53,7 @@ export const exportPersonalData = async (deps: Dependencies, account: Account) =
     cardConsents: await listCardConsents(deps, account.id),
     rememberedPhones: await countInstalls(deps, account.id),
     ...(await getAccountRecords(deps, account.id)),
+    documentsSeenByStaffAt: (await listDocumentLooks(deps, account.id)).map(({ at }) => at),
     bookings,
     submissions: await exportSubmissions(deps, account.id),
   }

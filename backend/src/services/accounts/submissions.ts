@@ -8,6 +8,7 @@ import { conflict, invalid, refuse } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
 import { approvalNotice, rejectionNotice } from '../emails/accountEmails'
 import { queueEmail, queuePush } from '../emails/outbox'
+import { tellReviewers } from '../office/reviewers'
 import { recordAcceptance } from '../pages/texts'
 import { attachPhotos } from '../photos/attachments'
 import { findLicenseProblem } from './licenses'
@@ -56,6 +57,7 @@ export const submitForReview = async (tx: Transaction, userId: string, form: Doc
 
   const inReview = user.status === 'approved' ? { renewing: true } : { status: 'pending' as const, licenseExpiry }
   const reviewBy = reviewTarget(submittedAt, await getHolidayDates(tx))
+  await tellReviewers(tx, user.status === 'approved' ? 'renewal' : 'signUp', reviewBy)
   return updateUser(tx, userId, { submittedAt, reviewBy, rejectReason: null, ...inReview })
 }
 

@@ -1,15 +1,43 @@
-import { mayReplace, NO_ODOMETERS, replacementTerms } from '@rental/rules'
+import { distanceM, mayReplace, NO_ODOMETERS, replacementTerms, type Point } from '@rental/rules'
+import * as z from 'zod'
 import { t } from '../../lang/i18n'
 import { updateBooking, type BookingRef } from '../../queries/bookings'
 import { carsForUpdate } from '../../queries/cars'
 import { getReplacement, isCarKnown } from '../../queries/replacements'
 import { moveSlots } from '../../queries/slots'
+import { readCursor, toPage, type PageQuery } from '../../utils/paging'
 import { conflict, invalid } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
 import { replacementEmail } from '../emails/bookingEmails'
 import { pushToRenter, queueEmail } from '../emails/outbox'
 import { bookingAtCar, idleRentalForUpdate } from '../rentals/rental'
 import { withdrawWaitingAlert } from './carNews'
+
+const distanceKey = z.tuple([z.int(), z.int()])
+
+type DistanceKey = z.output<typeof distanceKey>
+
+const nearestFirst = ([metres, seq]: DistanceKey, [otherMetres, otherSeq]: DistanceKey) =>
+  metres - otherMetres || seq - otherSeq
+
+/** Pages cars by how far their stations are from `origin`. */
+export const pageNearestFirst = <Car extends { seq: number; station: Point }>(
+  cars: Car[],
+  origin: Point,
+  { cursor, limit }: PageQuery,
+) => {
+  const after = readCursor(cursor, distanceKey)
+  const rows = cars
+    .map(({ seq, ...car }) => ({ car, key: [distanceM(origin, car.station), seq] satisfies DistanceKey }))
+    .filter(({ key }) => !after || nearestFirst(key, after) > 0)
+    .sort((one, other) => nearestFirst(one.key, other.key))
+  return toPage(
+    rows,
+    limit,
+    ({ key }) => key,
+    ({ car, key: [metres] }) => ({ ...car, distanceM: metres }),
+  )
+}
 
 interface Move {
   /** A renter may move only when we have failed them, and only to a car that they were offered. */

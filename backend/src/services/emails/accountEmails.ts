@@ -103,8 +103,10 @@ export const newsEmail = (): EmailContent => ({
   paragraphs: [t('accounts.news.lead'), t('accounts.news.confirm')],
 })
 
+type SecurityNews = 'emailChangeAsked' | 'emailCorrectionAsked' | 'emailChanged' | 'passwordChanged' | 'resetRefused'
+
 /** Lets the owner notice a change that they did not make. It names no address, as it may go to a former one. */
-export const securityEmail = (change: 'emailChangeAsked' | 'emailChanged' | 'passwordChanged'): EmailContent => ({
+export const securityEmail = (change: SecurityNews): EmailContent => ({
   subject: t(`accounts.${change}.subject`),
   heading: t(`accounts.${change}.subject`),
   tone: 'warning',

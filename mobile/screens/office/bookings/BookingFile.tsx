@@ -19,7 +19,7 @@ import Inspections from './Inspections'
 import OdometerFigures from './OdometerFigures'
 import StaffActions from './StaffActions'
 
-const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
+const BookingFile = ({ navigation, route }: ScreenProps<'BookingFile'>) => {
   const query = useBookingFile(route.params.bookingId)
   const file = query.data
   if (!file) {
@@ -43,6 +43,7 @@ const BookingFile = ({ route }: ScreenProps<'BookingFile'>) => {
               icon="person"
               title={file.renterName ?? t('renter.receipt.noName')}
               end={renter && <StatusPill status={renter.status} />}
+              onPress={renter ? () => navigation.push('Person', { userId: renter.id }) : undefined}
             />
             {renter?.validatedName && renter.validatedName !== file.renterName && (
               <KeyValue label={t('office.file.validatedName')} value={renter.validatedName} />

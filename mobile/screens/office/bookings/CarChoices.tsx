@@ -1,11 +1,13 @@
-import type { Booking } from '@rental/contract'
+import type { Booking, Replacement } from '@rental/contract'
+import { formatDistance } from '@rental/rules'
 import { useState } from 'react'
 import { useWatch, type Control } from 'react-hook-form'
 import FormChoices from '@/components/FormChoices'
+import Notice from '@/components/Notice'
 import QueryState from '@/components/QueryState'
 import TextField from '@/components/TextField'
 import { t } from '@/lang/i18n'
-import { useRecords } from '@/queries/admin'
+import { useMoveChoices } from '@/queries/office'
 import type { StaffActionInput } from '@/queries/staffActions'
 import { matchesSearch } from '@/utils/matchesSearch'
 import type { FormValues } from '../admin/fields'
@@ -17,27 +19,32 @@ interface CarChoicesProps {
   booking: Booking
 }
 
-/** Offers the cars at the renter's station, and finds any other by its plate. */
+const describe = ({ plate = '', model, seats, station, distanceM }: Replacement, { stationId }: Booking) => {
+  const place = { station: station.name, distance: formatDistance(distanceM) }
+  const where = t(station.id === stationId ? 'office.actions.sameStation' : 'office.actions.otherStation', place)
+  return `${t('office.actions.freeCar', { plate, model, seats })}\n${where}`
+}
+
+/** Offers the nearest of the cars that are free for the booking's times, and finds any other of them. */
 const CarChoices = ({ control, booking }: CarChoicesProps) => {
-  const cars = useRecords('cars')
+  const cars = useMoveChoices(booking.id)
   const chosen = useWatch({ control, name: 'carId' })
   const [typed, setTyped] = useState('')
   if (!cars.data) {
     return <QueryState query={cars} />
   }
+  if (cars.data.length === 0) {
+    return <Notice tone="warning" message={t('office.actions.noFreeCar')} />
+  }
 
-  const options = cars.data
-    .filter(({ id, status }) => id !== booking.carId && status !== 'maintenance')
-    .map(({ id, plate, model, stationId }) => ({ value: id, label: `${plate} · ${model}`, stationId }))
-  const found = options
-    .filter(({ label, stationId }) => (typed.trim() ? matchesSearch(label, typed) : stationId === booking.stationId))
-    .slice(0, MOST_SHOWN)
+  const options = cars.data.map((car) => ({ value: car.id, label: describe(car, booking) }))
+  const found = options.filter(({ label }) => matchesSearch(label, typed)).slice(0, MOST_SHOWN)
 
   return (
     <>
       <TextField
         label={t('office.actions.findCar')}
-        hint={t('office.actions.findCarHint')}
+        hint={t('office.actions.findCarHint', { count: options.length })}
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}

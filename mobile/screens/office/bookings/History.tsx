@@ -5,11 +5,9 @@ import Pill from '@/components/Pill'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { t } from '@/lang/i18n'
+import ActionLog, { byWhom } from '../shell/ActionLog'
 
 const TONES = { sent: 'warning', pending: 'warning', acked: 'success', succeeded: 'success', failed: 'danger' } as const
-
-const byWhom = (at: string, name: string | null) =>
-  name ? t('office.file.byWhom', { time: formatInstant(at), name }) : formatInstant(at)
 
 interface HistoryProps {
   file: BookingFile
@@ -41,17 +39,7 @@ const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
           />
         ))}
       </Card>
-      {actions.length > 0 && (
-        <Card title={t('office.file.history')}>
-          {actions.map(({ action, reason, by, createdAt }, index) => (
-            <Row
-              key={index}
-              title={t(`office.actions.${action}.label`)}
-              detail={`${byWhom(createdAt, by)}\n${reason}`}
-            />
-          ))}
-        </Card>
-      )}
+      <ActionLog actions={actions} />
     </>
   )
 }

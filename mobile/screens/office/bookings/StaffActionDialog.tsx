@@ -8,10 +8,12 @@ import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 import { runStaffAction, type StaffAction } from '@/queries/staffActions'
 import { toast } from '@/utils/toast'
+import { REASON } from '../shell/reasonField'
 import { actionForm, EMPTY_ACTION_FORM } from './actionForm'
 import CancelWarning from './CancelWarning'
 import CarChoices from './CarChoices'
 import CompletionFields from './CompletionFields'
+import RefundFields from './RefundFields'
 
 interface StaffActionDialogProps {
   action: StaffAction
@@ -45,16 +47,8 @@ const StaffActionDialog = ({ action, file, onChoose }: StaffActionDialogProps) =
         <CancelWarning booking={file} onWaive={() => onChoose('waive')} />
       )}
       {action === 'complete' && <CompletionFields control={control} booking={file} now={now} />}
-      {action === 'refund' && (
-        <FormField control={control} name="amount" label={t('office.actions.amount')} inputMode="numeric" />
-      )}
-      <FormField
-        control={control}
-        name="reason"
-        label={t('office.actions.reason')}
-        hint={t('office.actions.reasonHint')}
-        multiline
-      />
+      {action === 'refund' && <RefundFields control={control} booking={file} />}
+      <FormField control={control} {...REASON} />
       <Notice tone="danger" message={refusal} />
     </Dialog>
   )

@@ -1,13 +1,8 @@
 import { STAFF_ACTIONS, type BookingFile } from '@rental/contract'
 import { canBecome } from '@rental/rules'
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Card from '@/components/Card'
-import Chip from '@/components/Chip'
-import Text from '@/components/Text'
-import { useOnline } from '@/hooks/useOnline'
-import { t } from '@/lang/i18n'
 import type { StaffAction } from '@/queries/staffActions'
+import ActionsCard from '../shell/ActionsCard'
 import StaffActionDialog from './StaffActionDialog'
 
 const allowedActions = ({ status, renter, finalTotal, waived }: BookingFile): Record<StaffAction, boolean> => ({
@@ -29,33 +24,14 @@ interface StaffActionsProps {
 
 const StaffActions = ({ file }: StaffActionsProps) => {
   const [chosen, setChosen] = useState<StaffAction | null>(null)
-  const online = useOnline()
   const actions = STAFF_ACTIONS.filter((action) => allowedActions(file)[action])
 
   return (
-    <Card title={t('office.actions.title')}>
-      <View style={styles.actions}>
-        {actions.map((action) => (
-          <Chip
-            key={action}
-            label={t(`office.actions.${action}.label`)}
-            disabled={!online}
-            onPress={() => setChosen(action)}
-          />
-        ))}
-      </View>
-      {!online && (
-        <Text variant="small" color="soft">
-          {t('common.needsConnection')}
-        </Text>
-      )}
+    <>
+      <ActionsCard actions={actions} onChoose={setChosen} />
       {chosen && <StaffActionDialog action={chosen} file={file} onChoose={setChosen} />}
-    </Card>
+    </>
   )
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-})
 
 export default StaffActions

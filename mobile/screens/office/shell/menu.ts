@@ -23,10 +23,11 @@ const SECTIONS = [
   {
     title: t('office.menu.work'),
     entries: [
-      entry('OfficeHome', 'today', t('office.menu.today'), { forAgents: true }),
-      entry('ReviewQueue', 'how-to-reg', t('office.reviews'), { forAgents: true }),
+      entry('OfficeHome', 'today', t('office.today.title'), { forAgents: true }),
+      entry('ReviewQueue', 'how-to-reg', t('office.review.queueTitle'), { forAgents: true }),
       entry('StaffBookings', 'event-note', t('office.bookings.title')),
-      entry('Undelivered', 'forward-to-inbox', t('office.undelivered'), { forAgents: true }),
+      entry('People', 'people', t('office.people.title')),
+      entry('Undelivered', 'forward-to-inbox', t('office.review.undelivered.title'), { forAgents: true }),
     ],
   },
   {
@@ -41,7 +42,7 @@ const SECTIONS = [
   },
 ]
 
-/** What this staff member may open. A wide window has it at the side, and a phone at the foot of Today. */
+/** What this staff member may open. A wide window has it at the side, and a phone at the top of Today. */
 export const useMenu = () => {
   const isFleet = useMe().role === 'fleet'
   return SECTIONS.map(({ title, entries }) => ({

@@ -24,6 +24,7 @@ import {
 } from '../fields'
 import { t } from '../lang/i18n'
 import { booking, receipt } from './bookings'
+import { changesApi } from './changes'
 import { helpReport } from './help'
 import { conditionReport, odometer } from './inspections'
 import { expectedTotal } from './payments'
@@ -40,6 +41,16 @@ export const STAFF_ACTIONS = [
   'suspend',
   'reinstate',
 ] as const
+
+/** With those that are taken on a person's page alone. */
+export const RECORDED_ACTIONS = [...STAFF_ACTIONS, 'correctEmail', 'addStaff', 'removeStaff'] as const
+
+export const recordedAction = z.object({
+  action: z.enum(RECORDED_ACTIONS),
+  reason: z.string(),
+  by: z.string().nullable(),
+  createdAt: instant,
+})
 
 const staffBooking = booking.extend({ renterName: z.string().nullable() })
 
@@ -67,9 +78,7 @@ const bookingFile = staffBooking.extend({
   commands: z.array(auditedCommand),
   ledger: z.array(ledgerEntry),
   receipt: receipt.nullable(),
-  actions: z.array(
-    z.object({ action: z.enum(STAFF_ACTIONS), reason: z.string(), by: z.string().nullable(), createdAt: instant }),
-  ),
+  actions: z.array(recordedAction),
 })
 
 const attentionItem = z.object({
@@ -79,6 +88,8 @@ const attentionItem = z.object({
   /** Where staff go to deal with it. */
   place: z.enum(['booking', 'account', 'reviews', 'undelivered', 'cars', 'holidays']),
   bookingId: id.nullable(),
+  carId: id.nullable().optional(),
+  userId: id.nullable().optional(),
   since: instant.nullable(),
   /** An event stays until someone dismisses it. A state of affairs goes when it is mended. */
   dismissible: z.boolean(),
@@ -134,6 +145,7 @@ export const officeApi = {
     query: pageQuery.extend({
       q: paragraph(100).optional(),
       carId: id.optional(),
+      stationId: id.optional(),
       userId: id.optional(),
       /** The number of an invoice or a credit note. */
       invoice: queryNumber(1, 999_999_999).optional(),
@@ -165,6 +177,14 @@ export const officeApi = {
     { action: oneOf(LOCK_ACTIONS), validUntil: instant.optional() },
     ['car_not_back'],
   ),
+  moveChoices: endpoint({
+    method: 'get',
+    path: '/admin/bookings/:id/free-cars',
+    access: 'fleet',
+    summary: "The cars that are free for a booking's times, nearest to its station first",
+    query: pageQuery,
+    reply: changesApi.replacements.reply,
+  }),
   moveBooking: bookingAction(
     'move',
     'Move a confirmed booking to another car, at the price that it was sold for',

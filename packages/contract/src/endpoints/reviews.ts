@@ -14,7 +14,7 @@ export const REVIEW_FLAGS = [
   'name_changed',
 ] as const
 
-const identityDocument = z.object({
+export const identityDocument = z.object({
   id,
   userId: id,
   kind: z.enum(DOCUMENT_KINDS),

@@ -13,9 +13,9 @@ const Deadline = ({ reviewBy, now }: DeadlineProps) => {
   const left = msBetween(now, reviewBy)
   const span = formatDuration(Math.abs(left))
   return left < 0 ? (
-    <Pill tone="danger" label={t('account.review.overdue', { span })} />
+    <Pill tone="danger" label={t('office.review.overdue', { span })} />
   ) : (
-    <Pill tone={left < HOUR_MS ? 'warning' : 'neutral'} label={t('account.review.timeLeft', { span })} />
+    <Pill tone={left < HOUR_MS ? 'warning' : 'neutral'} label={t('office.review.timeLeft', { span })} />
   )
 }
 

@@ -30,9 +30,9 @@ const RejectDialog = ({ visible, onReject, onRejected, onDismiss }: RejectDialog
   return (
     <Dialog
       visible={visible}
-      title={t('account.review.rejectTitle')}
+      title={t('office.review.rejectTitle')}
       confirm={{
-        label: t('account.review.reject'),
+        label: t('office.review.reject'),
         variant: 'danger',
         busy,
         onPress: submit(({ reason }) => onReject(reason), onRejected),
@@ -41,12 +41,12 @@ const RejectDialog = ({ visible, onReject, onRejected, onDismiss }: RejectDialog
     >
       <View style={styles.reasons}>
         {COMMON_REASONS.map((name) => {
-          const sentence = t(`account.review.reasons.${name}.text`)
+          const sentence = t(`office.review.reasons.${name}.text`)
           return (
             <Chip
               key={name}
               role="checkbox"
-              label={t(`account.review.reasons.${name}.label`)}
+              label={t(`office.review.reasons.${name}.label`)}
               selected={typed.includes(sentence)}
               onPress={() => toggle(sentence)}
             />
@@ -56,8 +56,8 @@ const RejectDialog = ({ visible, onReject, onRejected, onDismiss }: RejectDialog
       <FormField
         control={control}
         name="reason"
-        label={t('account.review.reason')}
-        hint={t('account.review.reasonHint')}
+        label={t('office.review.reason')}
+        hint={t('office.review.reasonHint')}
         multiline
         numberOfLines={4}
       />

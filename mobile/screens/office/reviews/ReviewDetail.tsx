@@ -48,7 +48,7 @@ const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
       }
       throw error
     })
-    toast(t(reason ? 'account.review.rejected' : 'account.review.approved', { name: fullName(review) }))
+    toast(t(reason ? 'office.review.rejected' : 'office.review.approved', { name: fullName(review) }))
   }
 
   const { run: approve, busy: approving } = useWrite(() => decide(), { onDone: onNext })
@@ -58,10 +58,10 @@ const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
     return onRefresh()
   }
 
-  const blockedReason = review.id === me.id ? t('account.review.ownAccount') : offlineReason
+  const blockedReason = review.id === me.id ? t('office.review.ownAccount') : offlineReason
   const photosLoaded = review.documents.every(({ imageKey }) => loadedKeys.includes(imageKey))
-  const loadingReason = !photosLoaded && t('account.review.photosLoading')
-  const expiredReason = review.flags.includes('license_expired') && t('account.review.cannotApproveExpired')
+  const loadingReason = !photosLoaded && t('office.review.photosLoading')
+  const expiredReason = review.flags.includes('license_expired') && t('office.review.cannotApproveExpired')
   const whyNoApproval = blockedReason || expiredReason || loadingReason
 
   const choices = (
@@ -69,13 +69,13 @@ const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
       <View style={styles.choices}>
         <Button
           variant="danger"
-          label={t('account.review.reject')}
+          label={t('office.review.reject')}
           disabled={Boolean(blockedReason) || approving}
           onPress={() => setRejecting(true)}
           style={styles.choice}
         />
         <Button
-          label={t('account.review.approve')}
+          label={t('office.review.approve')}
           disabled={Boolean(whyNoApproval)}
           busy={approving}
           onPress={approve}
@@ -87,19 +87,20 @@ const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
           {whyNoApproval}
         </Text>
       )}
+      {loadingReason && !offlineReason && <Button variant="link" label={t('office.review.reload')} onPress={reload} />}
     </>
   )
 
   const footer = (
     <>
       <Notice tone="danger" message={!rejecting && refusal} />
-      <Notice tone="neutral" message={!review.reviewBy && !refusal && !approving && t('account.review.notWaiting')} />
-      {review.reviewBy ? choices : <Button label={t('account.review.next')} onPress={onNext} />}
+      <Notice tone="neutral" message={!review.reviewBy && !refusal && !approving && t('office.review.notWaiting')} />
+      {review.reviewBy ? choices : <Button label={t('office.review.next')} onPress={onNext} />}
     </>
   )
 
   return (
-    <Screen footer={footer} onRefresh={reload}>
+    <Screen wide footer={footer} onRefresh={reload}>
       <ReviewDocuments
         key={reloads}
         review={review}
@@ -143,12 +144,12 @@ const ReviewDetail = ({ navigation, route }: ScreenProps<'ReviewDetail'>) => {
 
   if (query.data === null) {
     return (
-      <Screen footer={<Button label={t('account.review.next')} onPress={openNext} />}>
+      <Screen footer={<Button label={t('office.review.next')} onPress={openNext} />}>
         <EmptyState
           icon="person-off"
           tone="neutral"
-          title={t('account.review.goneTitle')}
-          message={t('account.review.goneAdvice')}
+          title={t('office.review.goneTitle')}
+          message={t('office.review.goneAdvice')}
         />
       </Screen>
     )

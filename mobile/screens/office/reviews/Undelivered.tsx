@@ -15,7 +15,7 @@ import { toast } from '@/utils/toast'
 
 const ResendButton = (message: Pick<Message, 'id' | 'subject'>) => {
   const { run, busy } = useWrite(() => resendMessage(message), {
-    onDone: () => toast(t('account.review.undelivered.resent'), 'info'),
+    onDone: () => toast(t('office.review.undelivered.resent'), 'info'),
     onRefused: (error) => toast(messageOf(error), 'danger'),
   })
   return (
@@ -23,7 +23,7 @@ const ResendButton = (message: Pick<Message, 'id' | 'subject'>) => {
       small
       variant="secondary"
       icon="send"
-      label={t('account.review.undelivered.resend')}
+      label={t('office.review.undelivered.resend')}
       busy={busy}
       disabledReason={useOfflineReason()}
       onPress={run}
@@ -41,18 +41,18 @@ const Undelivered = () => {
         empty={{
           icon: 'mark-email-read',
           tone: 'success',
-          title: t('account.review.undelivered.emptyTitle'),
-          message: t('account.review.undelivered.emptyAdvice'),
+          title: t('office.review.undelivered.emptyTitle'),
+          message: t('office.review.undelivered.emptyAdvice'),
         }}
         renderItem={({ id, channel, to, subject, attempts, lastError, createdAt }) => (
           <Card>
             <Row
               icon={channel === 'mail' ? 'mail-outline' : 'notifications-none'}
               title={subject}
-              detail={t(`account.review.undelivered.${channel}`, { to })}
+              detail={t(`office.review.undelivered.${channel}`, { to })}
             />
             <Text variant="small" color="soft">
-              {t('account.review.undelivered.tries', { time: formatInstant(createdAt), count: attempts })}
+              {t('office.review.undelivered.tries', { time: formatInstant(createdAt), count: attempts })}
             </Text>
             <Text variant="small" color="error" selectable>
               {lastError}
