@@ -12,7 +12,7 @@ const toUndelivered = ({
   attempts,
   lastError,
   createdAt,
-}: Omit<Message, 'firstName' | 'confirmed' | 'seq'>) => ({
+}: Omit<Message, 'firstName' | 'confirmed' | 'line' | 'seq'>) => ({
   id,
   channel: email ? ('mail' as const) : ('push' as const),
   to: email ? to : t('accounts.phoneOf', { email: to }),

@@ -77,7 +77,7 @@ export const connectPostgres = (url: string, log: Log): Database => {
       },
     })
       .on('error', () => undefined)
-      .on('release', (error) => timeoutOf(error) === 'silence' && sockets.closeOlderThan(SILENCE_MS))
+      .on('release', (error) => timeoutOf(error) === 'silence' && sockets.closeOlderThan(SILENCE_MS / 2))
   const pools = { general: openPool('general'), doors: openPool('doors') }
 
   // Drizzle's own transaction makes a new instance each time, which would lose the prepared statements.

@@ -1,4 +1,5 @@
 import { addMs, DAY_MS, MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { setTimeout as sleep } from 'node:timers/promises'
 import pLimit from 'p-limit'
 import { Undeliverable } from '../gateways/mail'
 import {
@@ -18,6 +19,9 @@ import type { Job } from './job'
 
 // Short, and renewed while a message is being sent, so that what a dead process held is soon free again.
 export const LEASE_MS = 15 * SECOND_MS
+const LOOK_EVERY_MS = 200
+/** No further batch is taken while this many people's messages are being sent. */
+const MOST_BUSY_LINES = 2 * DELIVERY_BATCH
 const LONGEST_WAIT_MS = 10 * MINUTE_MS
 const LONGEST_ERROR = 300
 const RECEIPT_READY_MS = 15 * MINUTE_MS
@@ -50,17 +54,15 @@ const deliver = async (deps: Dependencies, { send, maxAttempts }: Sender, messag
   }
 }
 
-const deliverBatch = async (deps: Dependencies, sender: Sender) => {
-  const leaseEnd = () => addMs(deps.clock.steady(), LEASE_MS)
-  const batch = await leaseDueMessages[sender.channel](deps, { now: deps.clock.steady(), leasedUntil: leaseEnd() })
-  if (batch.length === 0) {
-    return 0
-  }
+const leaseEnd = ({ clock }: Dependencies) => addMs(clock.steady(), LEASE_MS)
+
+/** Different people's messages go side by side, and one person's in the order written. Answers the end of each line. */
+const startBatch = (deps: Dependencies, sender: Sender, batch: Message[]) => {
   const logFailure = (error: unknown) => deps.log.error('The outbox could not be updated', describeError(error))
   // Two statements that each change several of these rows could deadlock.
   const oneAtATime = pLimit(1)
   const ids = batch.map(({ id }) => id)
-  const renewLeases = () => oneAtATime(() => renewMessageLeases(deps, ids, leaseEnd())).catch(logFailure)
+  const renewLeases = () => oneAtATime(() => renewMessageLeases(deps, ids, leaseEnd(deps))).catch(logFailure)
   const renewal = setInterval(renewLeases, LEASE_MS / 3)
 
   const sentIds: string[] = []
@@ -72,23 +74,51 @@ const deliverBatch = async (deps: Dependencies, sender: Sender) => {
     }
   }
 
-  // Different people's messages go side by side, and one person's in the order written.
-  const lastOfUser = new Map<string, Promise<unknown>>()
+  const lines = new Map<string, Promise<unknown>>()
   for (const message of batch.sort((one, other) => one.seq - other.seq)) {
-    const earlier = lastOfUser.get(message.userId) ?? Promise.resolve()
-    lastOfUser.set(message.userId, earlier.then(() => deliverAndDelete(message)).catch(logFailure))
+    const earlier = lines.get(message.line) ?? Promise.resolve()
+    lines.set(message.line, earlier.then(() => deliverAndDelete(message)).catch(logFailure))
   }
-  await Promise.all(lastOfUser.values())
-  clearInterval(renewal)
-  return batch.length
+  void Promise.all(lines.values()).then(() => clearInterval(renewal))
+  return lines
+}
+
+/** Goes on taking messages while any is slow, so that a recipient who stalls holds up nobody else. */
+const deliverDue = async (deps: Dependencies, sender: Sender, stopping?: AbortSignal) => {
+  const busy = new Map<string, Promise<unknown>>()
+  const allEnded = () => Promise.all(busy.values())
+  const takeMore = async () => {
+    const lease = { now: deps.clock.steady(), leasedUntil: leaseEnd(deps), busyLines: [...busy.keys()] }
+    const batch = await leaseDueMessages[sender.channel](deps, lease)
+    for (const [line, ended] of batch.length > 0 ? startBatch(deps, sender, batch) : []) {
+      busy.set(
+        line,
+        ended.then(() => busy.delete(line)),
+      )
+    }
+    return batch.length
+  }
+
+  let taken = await takeMore()
+  try {
+    while (busy.size > 0) {
+      await Promise.race([allEnded(), sleep(LOOK_EVERY_MS)])
+      if (busy.size > 0 && busy.size < MOST_BUSY_LINES && !stopping?.aborted) {
+        taken += await takeMore()
+      }
+    }
+  } finally {
+    await allEnded()
+  }
+  return taken
 }
 
 const deliveryJob = (name: string, sender: Sender): Job => ({
   name,
   whilePaused: true,
-  everyMs: 200,
+  everyMs: LOOK_EVERY_MS,
   rerunAfterRows: DELIVERY_BATCH,
-  run: (deps) => deliverBatch(deps, sender),
+  run: (deps, stopping) => deliverDue(deps, sender, stopping),
 })
 
 /** Tried for about three days. */

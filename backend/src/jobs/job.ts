@@ -10,7 +10,7 @@ export interface Job {
   /** It also runs in the pause after a restore. Only a job that closes nothing and moves no money may. */
   whilePaused?: true
   /** Answers how many rows it handled. A row that it handled must not be due again at once. */
-  run(deps: Dependencies): Promise<number>
+  run(deps: Dependencies, stopping?: AbortSignal): Promise<number>
 }
 
 /** Handles the rows one by one, and counts those for which `handle` does not answer false. A failure stops no other. */

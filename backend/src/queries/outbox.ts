@@ -52,12 +52,29 @@ export type Channel = 'email' | 'push'
 
 export const DELIVERY_BATCH = 10
 
+/** Messages with the same line go in the order written. A code for a new address does not wait for the old one. */
+const line = sql<string>`concat(${outbox}.user_id, ${outbox}.address)`
+
+interface Lease {
+  now: Date
+  leasedUntil: Date
+  /** Lines whose messages are left where they are. */
+  busyLines: string[]
+}
+
 const leaseStatement = (channel: Channel) =>
-  prepared(`lease_due_${channel}`, (db, { now, leasedUntil }: Placeholders<{ now: Date; leasedUntil: Date }>) => {
+  prepared(`lease_due_${channel}`, (db, { now, leasedUntil, busyLines }: Placeholders<Lease>) => {
     const due = db
       .select({ id: outbox.id })
       .from(outbox)
-      .where(and(isNotNull(outbox[channel]), lte(outbox.dueAt, now), lte(outbox.leasedUntil, now)))
+      .where(
+        and(
+          isNotNull(outbox[channel]),
+          lte(outbox.dueAt, now),
+          lte(outbox.leasedUntil, now),
+          sql`${line} <> all(${busyLines})`,
+        ),
+      )
       .orderBy(outbox.dueAt, outbox.seq)
       .limit(DELIVERY_BATCH)
       .for('no key update', { skipLocked: true })
@@ -68,6 +85,7 @@ const leaseStatement = (channel: Channel) =>
       .where(and(sql`${outbox.id} = any(array${due})`, eq(users.id, outbox.userId)))
       .returning({
         ...getTableColumns(outbox),
+        line,
         to: recipient,
         confirmed: toConfirmedAddress,
         firstName: users.firstName,

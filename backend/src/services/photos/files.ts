@@ -59,7 +59,7 @@ export const storePhoto = async (
   upload: NewUpload,
   findExisting?: (tx: Transaction) => Promise<UploadRow | undefined>,
 ) => {
-  const { advice, ...files } = await decodePhoto(file, { keepCutOut: upload.usedAs === 'car' })
+  const { advice, ...files } = await decodePhoto(file, { keepCutOut: upload.usedAs === 'car', hangUp: deps.hangUp })
   const imageKey = newId()
   const removeAt = addMs(deps.clock.steady(), HOUR_MS)
   await markAsStray(deps, [imageKey], removeAt)
