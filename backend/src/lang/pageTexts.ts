@@ -73,6 +73,9 @@ pay the claim or dispute it. No claim is ever raised, or taken from the deposit.
 
 ## When we let you down
 
+If our service is down for over a minute in the {{outageWindowMinutes}} minutes before your deadline for free
+cancellation, pick-up or return, or across it, the deadline moves by that time plus {{outageGraceMinutes}} minutes.
+
 If the car does not unlock, is not back by your start, or has been taken off the road, you are not charged for missing
 the booking. You can cancel at any time for a full refund, and we refund it ourselves if the rental never starts. We may
 move your booking to another car at the same price, and you may then cancel for free. If we cancel a booking, we refund

@@ -8,7 +8,9 @@ export const reminders = pgTable(
     bookingId: text()
       .notNull()
       .references(() => bookings.id),
-    kind: text({ enum: ['check_in_open', 'not_arrived', 'ending', 'late', 'unfinished_return'] }).notNull(),
+    kind: text({
+      enum: ['check_in_open', 'not_arrived', 'ending', 'late', 'unfinished_return', 'deadline_moved'],
+    }).notNull(),
     /** The start or end that it was about, so that an extended rental is reminded again. */
     about: instant().notNull(),
   },

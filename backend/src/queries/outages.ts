@@ -30,6 +30,8 @@ end`
 export const listOutagesSince = ({ db }: DbScope, since: Date) =>
   db.select().from(outages).where(gt(outages.endAt, since))
 
+export const outageEndedSince = (since: Date) => sql`exists (select from ${outages} where ${gt(outages.endAt, since)})`
+
 /** Several processes may record the same outage, and one may record it again as it goes on. */
 export const saveOutage = async ({ db }: DbScope, outage: typeof outages.$inferInsert) => {
   await db

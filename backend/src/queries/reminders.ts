@@ -1,4 +1,4 @@
-import { addMs, CHECK_IN_OPENS_MS, MINUTE_MS, NO_SHOW_MS, UNFINISHED_RETURN_MS } from '@rental/rules'
+import { addMs, CHECK_IN_OPENS_MS, MINUTE_MS, NO_SHOW_MS, OUTAGE_GRACE_MS, UNFINISHED_RETURN_MS } from '@rental/rules'
 import { and, eq, gt, gte, isNull, lte, not, notExists, type SQL } from 'drizzle-orm'
 import type { DbScope } from '../db/database'
 import { bookings, type BookingRow } from '../models/bookings'
@@ -8,7 +8,8 @@ import { stations } from '../models/stations'
 import { hasRows } from '../utils/rows'
 import { carProblemSql } from './availability'
 import { bookingColumns } from './bookings'
-import { hasTheCarSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOverdueSql } from './rules'
+import { outageEndedSince } from './outages'
+import { hasTheCarSql, isCarBackSql, isConfirmedSql, isDrivingSql, isOpenSql, isOverdueSql } from './rules'
 
 const ENDING_SOON_MS = 30 * MINUTE_MS
 const NOT_ARRIVED_MS = 10 * MINUTE_MS
@@ -19,6 +20,7 @@ const carAwaitsRenter = (now: Date) =>
 interface Schedule {
   /** The instant that the reminder is about. If that moves, the reminder is sent again. */
   about: 'startAt' | 'endAt' | 'actualEndAt'
+  /** By the booking's own times. The job then asks the rules whether an outage has changed that. */
   isDue(now: Date): SQL | undefined
 }
 
@@ -44,6 +46,10 @@ const SCHEDULES: Record<ReminderKind, Schedule> = {
     isDue: (now) => and(isDrivingSql, lte(bookings.endAt, addMs(now, ENDING_SOON_MS)), gt(bookings.endAt, now)),
   },
   late: { about: 'endAt', isDue: isOverdueSql },
+  deadline_moved: {
+    about: 'endAt',
+    isDue: (now) => and(outageEndedSince(addMs(now, -OUTAGE_GRACE_MS)), isOpenSql, lte(bookings.startAt, now)),
+  },
   unfinished_return: {
     about: 'actualEndAt',
     isDue: (now) => and(hasTheCarSql, lte(bookings.actualEndAt, addMs(now, -UNFINISHED_RETURN_MS))),

@@ -2,6 +2,7 @@ import { carPartNames } from '@rental/contract/carParts'
 import { inspection } from './inspection'
 
 const NO_SHOW_COST = 'After that, a no-show costs %{cost}.'
+const WE_WERE_DOWN = 'We are sorry that our service was down.'
 const WAYS_OUT = 'You can take another car at the same price, or cancel for a full refund.'
 
 export const rental = {
@@ -22,6 +23,7 @@ export const rental = {
     continue: 'Continue check-in',
     unlock: 'Go to unlock',
     drive: 'Open your rental',
+    haveTheCar: 'I have the car',
     checkOut: 'Continue check-out',
     returned: 'See your return',
     approveDeposit: 'Approve deposit',
@@ -35,6 +37,8 @@ export const rental = {
     missed: 'The time to pick up has passed',
     return: 'Due back in %{duration}',
     late_hour: 'Late by %{duration}',
+    show_pick_up: 'Do you have the car?',
+    receiptFollows: 'Returned. Your receipt will follow',
     bringBack: 'Bring the car back',
     check_out: 'Finish check-out',
     lock: 'Lock the car to finish',
@@ -47,7 +51,29 @@ export const rental = {
     return: { due: 'Return by %{time}', cost: 'After that, each hour that starts costs %{cost} with VAT.' },
     late_hour: { due: 'The next late hour starts at %{time}', cost: 'It adds %{cost} with VAT.' },
   },
+  freeForLonger: 'Our service was down, so cancelling stays free until %{time}.',
+  returnedInPause:
+    'The car is back and locked, and you can go. Payments are paused while we recover from a fault. We will email your receipt and release your deposit afterwards.',
   warning: {
+    pick_up_moved: { title: 'You have more time', message: `${WE_WERE_DOWN} Your deadline has moved to %{time}.` },
+    return_moved: {
+      title: 'Your return time has moved',
+      message: `${WE_WERE_DOWN} Late fees count only from %{time}.`,
+    },
+    time_lost: {
+      title: 'No no-show fee applies',
+      message: `${WE_WERE_DOWN} You can still pick the car up, or cancel for a full refund.`,
+    },
+    records_lost: {
+      title: 'We lost some recent records',
+      message:
+        'If you have the car, lock or unlock it once, and your rental goes on. If you have already returned it, there is nothing to do. No no-show fee applies.',
+    },
+    paused: {
+      title: 'Payments are paused',
+      message:
+        'We are recovering from a fault. Check-in, the doors and returns work. Changes and cancelling must wait, and no deadline passes meanwhile.',
+    },
     withdrawn: {
       title: 'Your %{model} was withdrawn',
       message: `Our staff took it out of service at %{station}, so it will not open. ${WAYS_OUT}`,
@@ -82,6 +108,11 @@ export const rental = {
       title: 'This rental is free',
       message: 'Everything is refunded once you have returned the car to %{station}.',
     },
+  },
+  paused: {
+    title: 'Booking is paused',
+    message:
+      'We are recovering from a fault. If you have a car and its rental is not shown, call us. We can lock and unlock it for you.',
   },
   anotherCar: {
     intro: 'Any of these is yours for the %{price} that you paid, at the same times. The nearest comes first.',

@@ -37,7 +37,7 @@ import BalanceNotice from './payment/BalanceNotice'
 import PaymentNotices from './payment/PaymentNotices'
 import TripTimes from './TripTimes'
 
-const NOWHERE_TO_GO: NextAction[] = ['choose_car', 'missed', 'wait_for_staff']
+const NOWHERE_TO_GO: NextAction[] = ['choose_car', 'missed', 'show_pick_up', 'wait_for_staff']
 
 interface DetailsProps {
   booking: Booking

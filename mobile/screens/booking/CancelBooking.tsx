@@ -5,6 +5,7 @@ import {
   formatMoney,
   formatTime,
   freeCancellationUntil,
+  isBefore,
   renterCanCancel,
 } from '@rental/rules'
 import { useState } from 'react'
@@ -42,6 +43,8 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
   }
 
   const tooLate = !renterCanCancel(booking, now) && t('booking.cancel.tooLate', { time: formatTime(booking.startAt) })
+  const freeUntil = freeCancellationUntil(booking.startAt, booking.outages)
+  const moved = isBefore(freeCancellationUntil(booking.startAt), freeUntil)
   const dialog = { visible: askedAt !== null, onDismiss: () => setAskedAt(null) }
   return (
     <View style={styles.block}>
@@ -54,7 +57,7 @@ const CancelBooking = ({ booking }: { booking: Booking }) => {
       />
       {kept === 0 && !booking.excused && (
         <Text variant="small" color="soft" center>
-          {t('booking.cancel.freeUntil', { time: formatInstant(freeCancellationUntil(booking.startAt)) })}
+          {t(moved ? 'rental.freeForLonger' : 'booking.cancel.freeUntil', { time: formatInstant(freeUntil) })}
         </Text>
       )}
       {tooLate && !cancel.busy ? (

@@ -51,7 +51,7 @@ const Links = ({ booking }: RentalScreenProps) => {
 }
 
 const Warnings = ({ booking }: RentalScreenProps) => (
-  <StepWarnings booking={booking} warnings={useNextStep(booking).warnings} />
+  <StepWarnings booking={booking} warnings={useNextStep(booking).warnings} mainAction="show_pick_up" />
 )
 
 const Drive = ({ booking }: RentalScreenProps) => (
@@ -60,7 +60,7 @@ const Drive = ({ booking }: RentalScreenProps) => (
     <Warnings booking={booking} />
     <CarSummary car={booking.car} />
     <LockControls booking={booking} />
-    <TripProgress booking={booking} />
+    {booking.status === 'active' && <TripProgress booking={booking} />}
     <CorrectionLink booking={booking} />
     <Links booking={booking} />
     <KeyHint booking={booking} />

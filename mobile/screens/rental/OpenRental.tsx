@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { formatInstant, SECOND_MS } from '@rental/rules'
+import { dueBackAt, formatInstant, SECOND_MS } from '@rental/rules'
 import { StyleSheet, View } from 'react-native'
 import BookingCard from '@/components/BookingCard'
 import Row from '@/components/Row'
@@ -25,8 +25,8 @@ const useOpenRental = (booking: Booking) => {
 /** On Home. A booking that is not the `next` one shows only while something is wrong with it. */
 export const OpenRentalRow = ({ booking, next }: { booking: Booking; next: boolean }) => {
   const { headline, stakes, warnings, icon, open } = useOpenRental(booking)
-  const { car, station, status, startAt, endAt } = booking
-  const detail = `${car.model} · ${station.name}\n${stakes ?? formatInstant(status === 'active' ? endAt : startAt)}`
+  const { car, station, status, startAt } = booking
+  const detail = `${car.model} · ${station.name}\n${stakes ?? formatInstant(status === 'active' ? dueBackAt(booking) : startAt)}`
   return (
     (next || warnings.length > 0) && (
       <>

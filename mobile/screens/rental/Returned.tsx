@@ -1,5 +1,5 @@
 import type { Booking } from '@rental/contract'
-import { formatInstant, formatMoney, returnCharge } from '@rental/rules'
+import { formatInstant, formatMoney, isPaused, returnCharge } from '@rental/rules'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import KeyValue from '@/components/KeyValue'
@@ -21,8 +21,8 @@ const Returned = ({ booking }: { booking: Booking }) => {
         <EmptyState
           icon="hourglass-top"
           tone="info"
-          title={t('rental.checkOut.doubtTitle')}
-          message={t('rental.checkOut.doubt')}
+          title={t(isPaused(booking) ? 'rental.headline.receiptFollows' : 'rental.checkOut.doubtTitle')}
+          message={t(isPaused(booking) ? 'rental.returnedInPause' : 'rental.checkOut.doubt')}
         >
           <Button
             variant="link"

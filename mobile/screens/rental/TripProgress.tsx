@@ -1,5 +1,14 @@
 import type { Booking } from '@rental/contract'
-import { DAY_MS, formatMoney, formatNumber, formatTime, mileage, msBetween, rateWithVat } from '@rental/rules'
+import {
+  DAY_MS,
+  dueBackAt,
+  formatMoney,
+  formatNumber,
+  formatTime,
+  mileage,
+  msBetween,
+  rateWithVat,
+} from '@rental/rules'
 import moment from 'moment'
 import { StyleSheet } from 'react-native'
 import Card from '@/components/Card'
@@ -18,11 +27,12 @@ const formatClock = (ms: number) => {
 }
 
 const Timer = ({ booking }: { booking: Booking }) => {
-  const { startAt, endAt, actualEndAt, endUnsent } = useWithUnsent(booking)
+  const { startAt, actualEndAt, endUnsent } = useWithUnsent(booking)
   const { deadline, now } = useNextStep(booking)
   const at = actualEndAt ?? now
-  const leftMs = msBetween(at, endAt)
-  // Unlike `isOverdue`, this stays true after a late return, when the clock has stopped.
+  const dueAt = dueBackAt(booking)
+  const leftMs = msBetween(at, dueAt)
+  // Unlike `isLate`, this stays true after a late return, when the clock has stopped.
   const late = leftMs < 0
   const words = deadline && deadlineWords(deadline, now)
   return (
@@ -33,7 +43,7 @@ const Timer = ({ booking }: { booking: Booking }) => {
       <Text role="timer" color={late ? 'error' : 'text'} maxFontSizeMultiplier={1.2} style={styles.clock}>
         {formatClock(Math.abs(leftMs))}
       </Text>
-      <ProgressBar label={t('rental.drive.timeUsed')} share={msBetween(startAt, at) / msBetween(startAt, endAt)} />
+      <ProgressBar label={t('rental.drive.timeUsed')} share={msBetween(startAt, at) / msBetween(startAt, dueAt)} />
       <Text variant="small" color="soft">
         {words
           ? `${words.due}. ${words.cost}`

@@ -15,6 +15,7 @@ export const STEP_BUTTONS = {
   wait_for_deposit: UNLOCK,
   unlock: UNLOCK,
   drive: { screen: 'Drive', label: 'drive', icon: 'directions-car' },
+  show_pick_up: { screen: 'Drive', label: 'haveTheCar', icon: 'directions-car' },
   check_out: { screen: 'CheckOut', label: 'checkOut', icon: 'photo-camera' },
   lock: { screen: 'CheckOut', label: 'checkOut', icon: 'lock' },
   wait_for_staff: { screen: 'CheckOut', label: 'returned', icon: 'schedule' },

@@ -1,11 +1,13 @@
 import type { Booking } from '@rental/contract'
 import {
   checkInOpensAt,
+  dueBackAt,
   formatInstant,
   formatMoney,
   formatTime,
   guyanaDate,
   isBefore,
+  isPaused,
   msBetween,
   type Deadline,
   type Instant,
@@ -37,16 +39,18 @@ export const stepWords = (booking: Booking, { action, deadline, now }: LiveStep)
   switch (action) {
     case 'choose_car':
     case 'missed':
+    case 'show_pick_up':
     case 'check_out':
     case 'lock':
-    case 'wait_for_staff':
       return { headline: t(`rental.headline.${action}`) }
+    case 'wait_for_staff':
+      return { headline: t(`rental.headline.${isPaused(booking) ? 'receiptFollows' : action}`) }
   }
   if (!deadline) {
     return { headline: t('rental.headline.bringBack') }
   }
   if (deadline.kind === 'return' || deadline.kind === 'late_hour') {
-    return { headline: t(`rental.headline.${deadline.kind}`, until(booking.endAt)) }
+    return { headline: t(`rental.headline.${deadline.kind}`, until(dueBackAt(booking))) }
   }
   if (isBefore(now, checkInOpensAt(booking.startAt))) {
     return { headline: t('rental.headline.startsIn', until(booking.startAt)) }

@@ -1,8 +1,11 @@
+import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
+import { usePaused } from '@/queries/operator'
 import { addressToConfirm } from '../account/email/addressToConfirm'
+import CallSupport from '../common/CallSupport'
 import UnsentWork from '../common/UnsentWork'
 import BookingBlockers from './BookingBlockers'
 import { useLicenseNews } from './useLicenseNews'
@@ -11,11 +14,14 @@ import { useLicenseNews } from './useLicenseNews'
 const AccountNotices = () => {
   const navigation = useAppNavigation()
   const address = addressToConfirm(useMe())
+  const paused = usePaused()
   const license = useLicenseNews()
 
   return (
     <>
       <UnsentWork />
+      <Notice tone="warning" title={t('rental.paused.title')} message={paused && t('rental.paused.message')} />
+      {paused && <CallSupport small />}
       <BookingBlockers />
       {address && (
         <Row

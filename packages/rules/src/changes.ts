@@ -2,6 +2,7 @@ import { isOverdue, statusPastDeadline, type BookingState, type RentalState } fr
 import { deferredHoldAt, type DepositState } from './deposit'
 import { lengthProblem, periodProblem } from './eligibility'
 import { DEFERRED_HOLD_LEAD_MS, HOUR_MS, NO_SHOW_MS } from './limits'
+import { movedDeadline, type WithOutages } from './outages'
 import { priceRental, type Terms } from './pricing'
 import { hasFreeCancellation } from './settlement'
 import { addMs, isBefore, msBetween, type Instant, type Period } from './time'
@@ -18,7 +19,7 @@ interface Choice {
 }
 
 /** A booking as it was sold, or last changed. */
-export interface SoldBooking extends Period, Choice {
+export interface SoldBooking extends Period, Choice, WithOutages {
   terms: Terms
   quotedTotal: number
   freeCancellationOver: boolean
@@ -28,8 +29,9 @@ export const mayChange = (booking: BookingState, now: Instant) =>
   booking.status === 'confirmed' && !booking.checkInStartedAt && !statusPastDeadline(booking, now)
 
 /** A start that is kept may be near or past, but not so long past that the renter, no longer excused, is a no-show. */
-export const changePeriodProblem = (booking: Period, times: Period, now: Instant) => {
-  if (msBetween(booking.startAt, times.startAt) !== 0 || !isBefore(now, addMs(times.startAt, NO_SHOW_MS))) {
+export const changePeriodProblem = (booking: Period & WithOutages, times: Period, now: Instant) => {
+  const noShow = movedDeadline(addMs(times.startAt, NO_SHOW_MS), booking.outages)
+  if (msBetween(booking.startAt, times.startAt) !== 0 || !isBefore(now, noShow)) {
     return periodProblem(times, now)
   }
   return lengthProblem(times) ?? (isBefore(now, times.endAt) ? null : ({ field: 'endAt', code: 'end_passed' } as const))

@@ -1,10 +1,21 @@
 import { checkInStateProblem, type BookingAtTheCar } from './atTheCar'
-import { checkInOpensAt, isOpen, isOverdue, noShowAt } from './bookingState'
+import {
+  checkInOpensAt,
+  isDriving,
+  isExcusedByOutage,
+  isLate,
+  isOpen,
+  mayHaveBegun,
+  movedPickUpAt,
+  noShowAt,
+  type BookingState,
+} from './bookingState'
 import type { CarProblem } from './carService'
 import { isDepositReady } from './deposit'
 import { HOUR_MS } from './limits'
+import { isPaused } from './outages'
 import type { Terms } from './pricing'
-import { oneHourFee, returnCharge } from './settlement'
+import { dueBackAt, oneHourFee, returnCharge } from './settlement'
 import { addMs, isBefore, type Instant } from './time'
 
 export type NextAction =
@@ -17,6 +28,7 @@ export type NextAction =
   | 'wait_for_deposit'
   | 'unlock'
   | 'drive'
+  | 'show_pick_up'
   | 'check_out'
   | 'lock'
   | 'wait_for_staff'
@@ -34,6 +46,8 @@ export interface Deadline {
 export type StepWarning =
   | { code: 'car_problem'; problem: CarProblem }
   | { code: 'overdue'; fee: number }
+  | { code: 'pick_up_moved' | 'return_moved'; to: Date }
+  | { code: 'time_lost' | 'records_lost' | 'paused' }
   | { code: 'car_out' | 'unlock_failed' | 'car_replaced' | 'deposit_refused' | 'waived' }
 
 export interface NextStep {
@@ -59,6 +73,28 @@ const present = (...warnings: (StepWarning | false | null)[]) => warnings.filter
 
 const depositWarning = ({ depositState }: BookingWithCar) =>
   depositState === 'needs_approval' && ({ code: 'deposit_refused' } as const)
+
+/** The deadline that an open booking is waiting for, if an outage has moved it. */
+export const deadlineMove = (booking: BookingState & Pick<BookingWithCar, 'actualEndAt' | 'waived'>) => {
+  if (booking.status === 'confirmed') {
+    const to = noShowAt(booking) && movedPickUpAt(booking)
+    return to && ({ code: 'pick_up_moved', to } as const)
+  }
+  const to = dueBackAt(booking)
+  return isDriving(booking) && !booking.waived && isBefore(booking.endAt, to)
+    ? ({ code: 'return_moved', to } as const)
+    : null
+}
+
+const outageWarning = (booking: BookingWithCar): StepWarning | null => {
+  if (mayHaveBegun(booking)) {
+    return { code: 'records_lost' }
+  }
+  if (isPaused(booking)) {
+    return { code: 'paused' }
+  }
+  return isExcusedByOutage(booking) ? { code: 'time_lost' } : deadlineMove(booking)
+}
 
 /** No car opens after the booking's end, which on a short rental comes before the no-show. */
 const pickUpDeadline = (booking: BookingWithCar): Deadline => {
@@ -109,10 +145,14 @@ const carWarning = (booking: BookingWithCar, now: Instant): StepWarning | null =
 
 const beforeUnlock = (booking: BookingWithCar, now: Instant): NextStep => {
   const deadline = pickUpDeadline(booking)
-  if (!isBefore(now, deadline.at)) {
+  const over = !isBefore(now, deadline.at)
+  if (mayHaveBegun(booking) && (over || booking.carProblem === 'away')) {
+    return { action: 'show_pick_up', deadline: null, warnings: [{ code: 'records_lost' }] }
+  }
+  if (over) {
     return { action: 'missed', deadline, warnings: [] }
   }
-  const warnings = present(carWarning(booking, now), depositWarning(booking))
+  const warnings = present(carWarning(booking, now), depositWarning(booking), outageWarning(booking))
   return { action: pickUpAction(booking, now), deadline, warnings }
 }
 
@@ -120,14 +160,14 @@ const onTheRoad = (booking: BookingWithCar, now: Instant): NextStep => {
   if (booking.waived) {
     return { action: 'drive', deadline: null, warnings: present({ code: 'waived' }, depositWarning(booking)) }
   }
-  const overdue = isOverdue(booking, now)
+  const overdue = isLate(booking, now)
   const { lateHours, total: fee } = returnCharge(booking, now, 0)
-  const at = addMs(booking.endAt, lateHours * HOUR_MS)
+  const at = addMs(dueBackAt(booking), lateHours * HOUR_MS)
   const cost = returnCharge(booking, addMs(at, 1), 0).total - fee
   return {
     action: 'drive',
     deadline: { kind: overdue ? 'late_hour' : 'return', at, cost },
-    warnings: present(depositWarning(booking), overdue && { code: 'overdue', fee }),
+    warnings: present(depositWarning(booking), overdue && { code: 'overdue', fee }, outageWarning(booking)),
   }
 }
 
