@@ -23,6 +23,15 @@ const csvRecords = (text) => {
   return rows.map((cells) => Object.fromEntries(cells.map((cell, index) => [`${index} ${headings[index]}`, cell])))
 }
 
+/** A release wrote a reference that the processor never had on each row that follows a hold or a charge. */
+const withTrueReferences = (csv, ledger) => {
+  const firstOf = (id) => {
+    const parentId = ledger.find((row) => row.id === id).parent_id
+    return parentId ? firstOf(parentId) : id
+  }
+  return ledger.reduce((text, { id }) => text.replace(id, firstOf(id)), csv)
+}
+
 const applyFirstMigrations = async ({ db }, count) => {
   const migrationsFolder = mkdtempSync(join(tmpdir(), 'rental-migrations-'))
   cpSync(MIGRATIONS.migrationsFolder, migrationsFolder, { recursive: true })
@@ -94,12 +103,24 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
     ])
   })
 
+  test('has an invoice for each receipt, as that stood, with a PDF', async () => {
+    const token = await startSession(demo.deps, tables.users.find(({ role }) => role === 'fleet').id)
+    const get = (path) => request(demo.app).get(path).auth(token, { type: 'bearer' }).expect(200)
+    expect(tables.receipts).not.toEqual([])
+    for (const { booking_id: id, number, tax, total } of tables.receipts) {
+      const { items } = (await get(`/bookings/${id}/invoices`)).body
+      expect(items).toMatchObject([{ kind: 'invoice', number, tax, total }])
+      expect((await get(items[0].pdfPath)).type).toBe('application/pdf')
+    }
+  })
+
   test.each(answers)('answers $path with all that it did', async ({ userId, path, answer }) => {
     const { body, text } = await request(demo.app)
       .get(path)
       .auth(await startSession(demo.deps, userId), { type: 'bearer' })
       .expect(200)
-    const [given, released] = typeof answer === 'string' ? [text, answer].map(csvRecords) : [body, answer]
+    const [given, released] =
+      typeof answer === 'string' ? [text, withTrueReferences(answer, tables.ledger)].map(csvRecords) : [body, answer]
     expect(given).toMatchObject(released)
   })
 })

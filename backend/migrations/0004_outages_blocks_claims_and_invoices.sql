@@ -109,6 +109,7 @@ ALTER TABLE "cars" ADD COLUMN "fitness_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "revenue_license_expiry" date;--> statement-breakpoint
 ALTER TABLE "cars" ADD COLUMN "warned_expiries" date[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "ledger" ADD COLUMN "claim_id" text;--> statement-breakpoint
+ALTER TABLE "receipts" ADD COLUMN "company" jsonb;--> statement-breakpoint
 ALTER TABLE "staff_actions" ADD COLUMN "command_id" text;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "email_set_by_staff" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

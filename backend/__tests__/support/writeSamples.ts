@@ -69,6 +69,7 @@ export const writeSamples = (world) => {
     settleKey: async () => ({ who: await addUser(world), params: { key: 'never sent' } }),
     signUp: () => ({ body: signUpBody() }),
     signIn: async () => ({ body: { email: (await addUser(world)).email, password: PASSWORD } }),
+    setCompany: asRenter({ company: { name: 'Timber Ltd', address: 'Linden' } }),
     signOut: asRenter(),
     requestResetCode: async () => ({ body: { email: (await addUser(world)).email } }),
     async resetPassword() {

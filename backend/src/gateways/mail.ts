@@ -13,6 +13,8 @@ export interface Mail {
   html: string
   /** JPEGs, which the HTML shows as `cid:` addresses. */
   pictures: { cid: string; filename: string; content: Buffer }[]
+  /** Attached for the reader to keep. */
+  files?: { filename: string; content: Buffer }[]
 }
 
 /** The receiver refused this message for good, so trying again cannot help. */
@@ -85,12 +87,12 @@ export const smtpMailer = (options: SmtpOptions): Mailer => {
   const transport = createTransport(smtpConnectionOptions(options))
 
   return {
-    async send({ senderName, pictures, ...mail }) {
+    async send({ senderName, pictures, files = [], ...mail }) {
       await transport
         .sendMail({
           ...mail,
           from: { name: senderName, address: options.from },
-          attachments: pictures,
+          attachments: [...pictures, ...files],
           headers: { 'Auto-Submitted': 'auto-generated' },
         })
         .catch((error: SmtpError) => Promise.reject(explainSmtpError(error)))

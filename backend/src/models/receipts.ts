@@ -1,4 +1,4 @@
-import type { Receipt } from '@rental/contract'
+import type { Company, Receipt } from '@rental/contract'
 import { integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { bookings } from './bookings'
 import { instant, money } from './columns'
@@ -11,14 +11,15 @@ export const receipts = pgTable('receipts', {
   number: integer().notNull().unique(),
   issuedAt: instant().notNull(),
   operator: jsonb().$type<Receipt['operator']>().notNull(),
-  /** As it was then. Null once the account is deleted. */
+  /** Both are as they were then, and null once the account is deleted. */
   renterName: text(),
+  company: jsonb().$type<Company>(),
   lines: jsonb().$type<Receipt['lines']>().notNull(),
   subtotal: money().notNull(),
   tax: money().notNull(),
   total: money().notNull(),
-  /** The refunds that staff made, each with its Idempotency-Key. */
-  refunds: jsonb().$type<{ key: string; amount: number }[]>().notNull().default([]),
+  /** The refunds that staff made, each with its Idempotency-Key. One with no credit note amended the invoice itself. */
+  refunds: jsonb().$type<{ key: string; amount: number; creditNote?: number }[]>().notNull().default([]),
 })
 
 /** A sequence would leave a gap wherever a transaction rolls back. This row rolls back with it. */

@@ -1,9 +1,9 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
-import type { DbScope, TransactionScope } from '../db/database'
+import { and, eq, inArray, isNull, sql, type SQLWrapper } from 'drizzle-orm'
+import type { Db, DbScope, TransactionScope } from '../db/database'
 import { bookings, type BookingRow } from '../models/bookings'
-import { cars } from '../models/cars'
 import { companies, invoices, type InvoiceRow } from '../models/invoices'
 import { serials } from '../models/receipts'
+import type { PageRange } from '../utils/paging'
 import { first, found } from '../utils/rows'
 import { fullNameOf } from './users'
 
@@ -35,7 +35,7 @@ type Contents = Pick<InvoiceRow, 'issuedAt' | 'operator' | 'lines' | 'subtotal' 
 
 export const insertInvoice = async (
   tx: TransactionScope,
-  { id, userId, carId, startAt, endAt }: BookingRow,
+  { id, userId, startAt, endAt }: BookingRow,
   contents: Contents & Pick<InvoiceRow, 'claimId'>,
 ) => {
   const row = {
@@ -45,8 +45,8 @@ export const insertInvoice = async (
     bookingId: id,
     renterName: fullNameOf(userId),
     company: sql`(select ${companies.details} from ${companies} where ${companies.userId} = ${userId})`,
-    carModel: sql`(select ${cars.model} from ${cars} where ${cars.id} = ${carId})`,
-    carPlate: sql`(select ${cars.plate} from ${cars} where ${cars.id} = ${carId})`,
+    carModel: sql`(select ${bookings.carModel} from ${bookings} where ${bookings.id} = ${id})`,
+    carPlate: sql`(select ${bookings.carPlate} from ${bookings} where ${bookings.id} = ${id})`,
     startAt,
     endAt,
   }
@@ -68,7 +68,39 @@ export const listInvoicesOfSale = ({ db }: DbScope, bookingId: string, claimId: 
     .where(and(eq(invoices.bookingId, bookingId), claimId ? eq(invoices.claimId, claimId) : isNull(invoices.claimId)))
     .orderBy(invoices.number)
 
+/** Written as the index `invoices_one_for_each_sale` is, so that a join uses it. */
+export const isInvoiceOfSale = ({ bookingId, claimId }: Record<'bookingId' | 'claimId', SQLWrapper>) =>
+  sql`${invoices.kind} = 'invoice' and ${invoices.bookingId} = ${bookingId}
+    and coalesce(${invoices.claimId}, '') = coalesce(${claimId}, '')`
+
+export const getInvoice = async ({ db }: DbScope, number: number) =>
+  found(await db.select().from(invoices).where(eq(invoices.number, number)))
+
+/** `number` is any text from a path. */
+export const getInvoiceOfBooking = async ({ db }: DbScope, bookingId: string, number: string) =>
+  found(
+    await db
+      .select()
+      .from(invoices)
+      .where(and(eq(invoices.bookingId, bookingId), sql`${invoices.number}::text = ${number}`)),
+  )
+
+export const listInvoices = ({ db }: DbScope, bookingId: string, { after, take }: PageRange) => {
+  const { kind, number, issuedAt, claimId, credits, subtotal, tax, total } = invoices
+  return db
+    .select({ seq: number, kind, number, issuedAt, claimId, credits, subtotal, tax, total })
+    .from(invoices)
+    .where(and(eq(invoices.bookingId, bookingId), sql`${number} > ${after}::bigint`))
+    .orderBy(number)
+    .limit(take)
+}
+
+const isOfUser = (db: Db, userId: string) =>
+  inArray(invoices.bookingId, db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId)))
+
+export const listInvoicesOfUser = ({ db }: DbScope, userId: string) =>
+  db.select().from(invoices).where(isOfUser(db, userId)).orderBy(invoices.number)
+
 export const anonymiseInvoices = async ({ db }: DbScope, userId: string) => {
-  const theirBookings = db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId))
-  await db.update(invoices).set({ renterName: null, company: null }).where(inArray(invoices.bookingId, theirBookings))
+  await db.update(invoices).set({ renterName: null, company: null }).where(isOfUser(db, userId))
 }

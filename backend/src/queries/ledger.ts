@@ -1,14 +1,16 @@
 import { GUYANA_OFFSET_MINUTES } from '@rental/rules'
 import { and, eq, lt, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/pg-core'
 import type { DbScope, TransactionScope } from '../db/database'
 import { prepared, type Placeholders } from '../db/prepared'
 import { attempts } from '../models/attempts'
 import { bookings } from '../models/bookings'
 import { cars } from '../models/cars'
+import { invoices } from '../models/invoices'
 import { ledger, ledgerOutcomes, movementState, unsettled } from '../models/ledger'
-import { receipts } from '../models/receipts'
 import { hasRows } from '../utils/rows'
 import { bookingCarFields } from './bookingCars'
+import { isInvoiceOfSale } from './invoices'
 import type { Movement } from './unsettled'
 import { fullNameOf } from './users'
 
@@ -74,6 +76,8 @@ export const listLedgerEntries = ({ db }: DbScope, bookingId: string) =>
 /** Where a batch of the export begins: after this instant and place in the ledger. */
 export type LedgerPosition = Pick<typeof ledger.$inferSelect, 'createdAt' | 'seq'>
 
+const parent = alias(ledger, 'parent')
+
 export const listLedgerForExport = ({ db }: DbScope, after: LedgerPosition, until: Date, take: number) =>
   db
     .select({
@@ -86,18 +90,20 @@ export const listLedgerForExport = ({ db }: DbScope, after: LedgerPosition, unti
       purpose: ledger.purpose,
       amount: ledger.amount,
       state: movementState,
-      invoice: receipts.number,
-      renter: sql<string | null>`coalesce(${receipts.renterName}, ${fullNameOf(bookings.userId)})`,
+      invoice: invoices.number,
+      renter: sql<string | null>`coalesce(${invoices.renterName}, ${fullNameOf(bookings.userId)})`,
       plate: bookingCarFields.plate,
       booking: bookings.id,
-      movement: ledger.id,
+      // The processor knows a release, a capture and a refund by the id of the hold or charge that they stem from.
+      movement: sql<string>`coalesce(${parent.parentId}, ${ledger.parentId}, ${ledger.id})`,
       message: ledgerOutcomes.message,
       verdict: ledgerOutcomes.verdict,
     })
     .from(ledger)
     .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, ledger.id))
     .leftJoin(bookings, eq(bookings.id, ledger.bookingId))
-    .leftJoin(receipts, eq(receipts.bookingId, ledger.bookingId))
+    .leftJoin(parent, eq(parent.id, ledger.parentId))
+    .leftJoin(invoices, isInvoiceOfSale(ledger))
     .leftJoin(cars, eq(cars.id, bookings.carId))
     .where(
       and(sql`(${ledger.createdAt}, ${ledger.seq}) > (${after.createdAt}, ${after.seq})`, lt(ledger.createdAt, until)),

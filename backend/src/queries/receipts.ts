@@ -16,5 +16,5 @@ export const updateReceipt = async ({ db }: TransactionScope, bookingId: string,
 
 export const anonymiseReceipts = async ({ db }: DbScope, userId: string) => {
   const theirBookings = db.select({ id: bookings.id }).from(bookings).where(eq(bookings.userId, userId))
-  await db.update(receipts).set({ renterName: null }).where(inArray(receipts.bookingId, theirBookings))
+  await db.update(receipts).set({ renterName: null, company: null }).where(inArray(receipts.bookingId, theirBookings))
 }

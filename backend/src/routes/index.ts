@@ -10,6 +10,7 @@ import { extraRoutes } from './extras'
 import { helpRoutes } from './help'
 import { holidayRoutes } from './holidays'
 import { inspectionRoutes } from './inspections'
+import { invoiceRoutes } from './invoices'
 import { ledgerRoutes } from './ledger'
 import { mediaRoutes } from './media'
 import { outboxRoutes } from './outbox'
@@ -18,6 +19,7 @@ import { paymentRoutes } from './payments'
 import { peopleRoutes } from './people'
 import { protectionPlanRoutes } from './protectionPlans'
 import { rentalRoutes } from './rentals'
+import { reportRoutes } from './reports'
 import { reviewRoutes } from './reviews'
 import { serviceRoutes } from './service'
 import { staffBookingRoutes } from './staffBookings'
@@ -51,6 +53,8 @@ export const routes = [
   ...staffBookingRoutes,
   ...claimRoutes,
   ...outboxRoutes,
+  ...invoiceRoutes,
   ...ledgerRoutes,
+  ...reportRoutes,
   ...holidayRoutes,
 ]

@@ -7,12 +7,14 @@ import { changesApi } from './endpoints/changes'
 import { claimsApi } from './endpoints/claims'
 import { helpApi } from './endpoints/help'
 import { inspectionsApi } from './endpoints/inspections'
+import { invoicesApi } from './endpoints/invoices'
 import { mediaApi } from './endpoints/media'
 import { officeApi } from './endpoints/office'
 import { pagesApi } from './endpoints/pages'
 import { paymentsApi } from './endpoints/payments'
 import { peopleApi } from './endpoints/people'
 import { rentalsApi } from './endpoints/rentals'
+import { reportsApi } from './endpoints/reports'
 import { reviewsApi } from './endpoints/reviews'
 import { serviceApi } from './endpoints/service'
 import { todayApi } from './endpoints/today'
@@ -32,6 +34,7 @@ export * from './endpoints/office'
 export * from './endpoints/payments'
 export * from './endpoints/people'
 export * from './endpoints/rentals'
+export * from './endpoints/reports'
 export * from './endpoints/reviews'
 export * from './endpoints/service'
 export * from './endpoints/today'
@@ -51,7 +54,9 @@ export const api = {
   ...helpApi,
   ...inspectionsApi,
   ...claimsApi,
+  ...invoicesApi,
   ...officeApi,
+  ...reportsApi,
   ...todayApi,
   ...peopleApi,
 }

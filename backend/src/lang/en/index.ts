@@ -6,11 +6,13 @@ import * as claims from './claims'
 import * as common from './common'
 import * as inspections from './inspections'
 import * as monitoring from './monitoring'
+import * as invoices from './invoices'
 import * as office from './office'
 import * as outages from './outages'
 import * as pages from './pages'
 import * as payments from './payments'
 import * as rentals from './rentals'
+import * as reports from './reports'
 
 export const en = {
   refusals: {
@@ -36,7 +38,9 @@ export const en = {
   claims: claims.texts,
   inspections: inspections.texts,
   rentals: rentals.texts,
+  invoices: invoices.texts,
   office: office.texts,
+  reports: reports.texts,
   outages: outages.texts,
   monitoring: monitoring.texts,
   pages: pages.texts,

@@ -54,11 +54,6 @@ export const texts = {
   station: '%{name}, %{address}',
   km: '%{km} km',
   invoice: {
-    title: 'Tax Invoice',
-    subject: 'Tax Invoice %{number}',
-    issued: 'Tax Invoice %{number}, issued on %{date}.',
-    seller: '%{name}, %{address}. VAT number %{vatNumber}.',
-    buyer: 'Issued to %{name}.',
     line: '%{label} × %{qty}',
     rental: 'Car rental (hours)',
     protection: '%{name} protection (days)',
@@ -68,7 +63,6 @@ export const texts = {
     no_show: 'No-show (hours)',
     refund: 'Refund',
     completed: 'Thank you for driving with us. Here is your invoice.',
-    amended: 'We have taken %{amount} off this rental. Here is your invoice as it now stands.',
   },
   confirmed: {
     subject: 'Booking confirmed: %{model}, %{start}',

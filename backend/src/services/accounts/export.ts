@@ -2,7 +2,9 @@ import { t } from '../../lang/i18n'
 import { listCardConsents } from '../../queries/cardConsents'
 import { listClaimViews } from '../../queries/claims'
 import { listDocumentLooks } from '../../queries/documentLooks'
+import { findCompany } from '../../queries/companies'
 import { countInstalls } from '../../queries/installs'
+import { listInvoicesOfUser } from '../../queries/invoices'
 import { listAcceptances } from '../../queries/pages'
 import { getAccountRecords, listBookingIds } from '../../queries/personalData'
 import { listDocuments, listSubmissions } from '../../queries/submissions'
@@ -49,12 +51,14 @@ export const exportPersonalData = async (deps: Dependencies, account: Account) =
     about: t('accounts.export.about', { operator: deps.settings.operator.name, url: deps.settings.publicUrl }),
     exportedAt: deps.clock.now(),
     profile: { ...toMe(account), validatedName: account.validatedName },
+    company: await findCompany(deps, account.id),
     acceptances: await listAcceptances(deps, account.id),
     cardConsents: await listCardConsents(deps, account.id),
     rememberedPhones: await countInstalls(deps, account.id),
     ...(await getAccountRecords(deps, account.id)),
     documentsSeenByStaffAt: (await listDocumentLooks(deps, account.id)).map(({ at }) => at),
     bookings,
+    invoices: await listInvoicesOfUser(deps, account.id),
     submissions: await exportSubmissions(deps, account.id),
   }
 }

@@ -94,7 +94,7 @@ export const refundPart = async (tx: Transaction, booking: BookingRow, amount: n
   }
   await reconcile(tx, await updateBooking(tx, booking, { finalTotal: receipt.total - amount }))
   const note = await creditRental(tx, booking, receipt, { key, amount })
-  const intro = t('payments.invoice.amended', { amount: formatMoney(amount) })
+  const intro = t('invoices.credited', { amount: formatMoney(amount), number: receipt.number })
   await queueEmail(tx, booking.userId, invoiceEmail(note, intro))
   return true
 }

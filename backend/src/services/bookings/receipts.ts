@@ -27,12 +27,13 @@ export const invoiceRental = async (tx: Transaction, booking: BookingRow, bill: 
 }
 
 export const toReceipt = (receipt: ReceiptRow) => ({
-  title: t('payments.invoice.title'),
+  title: t(`invoices.titles.${receipt.refunds.some(({ creditNote }) => creditNote) ? 'statement' : 'invoice'}`),
   number: receipt.number,
   bookingId: receipt.bookingId,
   issuedAt: receipt.issuedAt,
   operator: receipt.operator,
   renterName: receipt.renterName,
+  company: receipt.company ?? undefined,
   lines: receipt.lines,
   subtotal: receipt.subtotal,
   tax: receipt.tax,
@@ -59,7 +60,7 @@ export const creditRental = async (
   await updateReceipt(tx, receipt.bookingId, {
     lines: [...receipt.lines, { label, qty: 1, amount: -note.subtotal }],
     ...lessCredits([{ ...receipt, kind: 'invoice' }, note]),
-    refunds: [...receipt.refunds, refund],
+    refunds: [...receipt.refunds, { ...refund, creditNote: note.number }],
   })
   return note
 }

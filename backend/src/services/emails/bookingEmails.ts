@@ -1,16 +1,13 @@
 import {
   checkInOpensAt,
-  formatDate,
   formatInstant,
   formatMoney,
   formatNumber,
   freeCancellationUntil,
-  guyanaDate,
   hasFreeCancellation,
   lateReturnOf,
   oneHourFee,
   priceRental,
-  VAT_PERCENT,
   type Instant,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
@@ -19,8 +16,7 @@ import type { InvoiceRow } from '../../models/invoices'
 import type { EmailContent } from '../../models/outbox'
 import type { NewBooking } from '../../queries/bookings'
 import type { PickUp } from '../../queries/offers'
-
-const vatLabel = t('payments.vat', { percent: VAT_PERCENT })
+import { invoiceWords } from '../invoices/wording'
 
 const depositWords = ({ terms, depositState, depositDueAt }: NewBooking) => {
   const amount = formatMoney(terms.plan.deposit)
@@ -99,30 +95,32 @@ export const extensionEmail = (endAt: Instant, charged: number): EmailContent =>
   }
 }
 
-const invoiceParts = (invoice: InvoiceRow) => ({
-  invoice: invoice.number,
-  rows: [
-    ...invoice.lines.map(({ label, qty, amount }) => ({
-      label: t('payments.invoice.line', { label, qty: formatNumber(qty) }),
-      value: formatMoney(amount),
-    })),
-    { label: t('payments.fields.subtotal'), value: formatMoney(invoice.subtotal) },
-    { label: vatLabel, value: formatMoney(invoice.tax) },
-    { label: t('payments.fields.total'), value: formatMoney(invoice.total), strong: true },
-  ],
-  afterword: [
-    t('payments.invoice.issued', { number: invoice.number, date: formatDate(guyanaDate(invoice.issuedAt)) }),
-    t('payments.invoice.seller', invoice.operator),
-    ...(invoice.renterName ? [t('payments.invoice.buyer', { name: invoice.renterName })] : []),
-  ],
-})
+const invoiceParts = (invoice: InvoiceRow) => {
+  const { name, date, buyer, car, start, end, vat } = invoiceWords(invoice)
+  return {
+    invoice: invoice.number,
+    rows: [
+      ...invoice.lines.map(({ label, qty, amount }) => ({
+        label: t('payments.invoice.line', { label, qty: formatNumber(qty) }),
+        value: formatMoney(amount),
+      })),
+      { label: t('payments.fields.subtotal'), value: formatMoney(invoice.subtotal) },
+      { label: vat, value: formatMoney(invoice.tax) },
+      { label: t(`invoices.totals.${invoice.kind}`), value: formatMoney(invoice.total), strong: true },
+    ],
+    afterword: [
+      t('invoices.issued', { name, date }),
+      t('invoices.rental', { car, start, end }),
+      t('invoices.seller', invoice.operator),
+      ...(buyer.length > 0 ? [t('invoices.buyer', { name: buyer.join(', ') })] : []),
+    ],
+  }
+}
 
-export const invoiceEmail = (invoice: InvoiceRow, ...paragraphs: string[]): EmailContent => ({
-  subject: t('payments.invoice.subject', { number: invoice.number }),
-  heading: t('payments.invoice.title'),
-  paragraphs,
-  ...invoiceParts(invoice),
-})
+export const invoiceEmail = (invoice: InvoiceRow, ...paragraphs: string[]): EmailContent => {
+  const { name, title } = invoiceWords(invoice)
+  return { subject: name, heading: title, paragraphs, ...invoiceParts(invoice) }
+}
 
 export const completionEmail = (booking: BookingRow, invoice: InvoiceRow) => {
   if (booking.waived) {

@@ -1,10 +1,12 @@
-import { formatPhone } from '@rental/contract'
+import { formatPhone, invoiceFileName } from '@rental/contract'
 import Handlebars from 'handlebars'
 import { LRUCache } from 'lru-cache'
 import type { Mail } from '../../gateways/mail'
 import { t } from '../../lang/i18n'
 import type { EmailContent } from '../../models/outbox'
-import type { Dependencies } from '../dependencies'
+import { getInvoice } from '../../queries/invoices'
+import type { Context, Dependencies } from '../dependencies'
+import { invoicePdf } from '../invoices/pdf'
 import { photoFileName } from '../photos/files'
 import { newsEmail } from './accountEmails'
 import { HTML_TEMPLATE, TEXT_TEMPLATE } from './templates'
@@ -32,6 +34,11 @@ const loadPictures = async ({ photos }: Pick<Dependencies, 'photos'>, content: E
   return pictures.flat()
 }
 
+const invoiceFile = async (context: Context, number: number) => {
+  const invoice = await getInvoice(context, number)
+  return { filename: invoiceFileName(invoice), content: await invoicePdf(context, invoice) }
+}
+
 const inPairs = <Item>(items: Item[]) =>
   items.flatMap((_item, index) => (index % 2 === 0 ? [items.slice(index, index + 2)] : []))
 
@@ -44,7 +51,7 @@ interface Envelope {
 }
 
 export const composeEmail = async (
-  deps: Pick<Dependencies, 'photos' | 'settings'>,
+  deps: Context & Pick<Dependencies, 'photos'>,
   { id, to, confirmed, firstName }: Envelope,
   queued: EmailContent,
 ): Promise<Mail> => {
@@ -77,5 +84,6 @@ export const composeEmail = async (
     text: asText(view),
     html: asHtml(view),
     pictures,
+    files: content.invoice ? [await invoiceFile(deps, content.invoice)] : [],
   }
 }

@@ -9,6 +9,12 @@ const issuedNow = ({ clock, settings }: Transaction) => {
   return { issuedAt: clock.now(), operator: { name, address, vatNumber } }
 }
 
+/** After a restore, the log tells the operator which number was the last. */
+const logged = ({ log }: Transaction, invoice: InvoiceRow) => {
+  log.info('An invoice number was taken', { number: invoice.number })
+  return invoice
+}
+
 /** A label stays after its renter's account is deleted, so it holds no words that a person typed about them. */
 export interface Sale extends Totals {
   claimId?: string
@@ -16,8 +22,15 @@ export interface Sale extends Totals {
 }
 
 /** Hold the booking's row. Every other document waits for its number until this transaction ends, so call it late. */
-export const issueInvoice = (tx: Transaction, booking: BookingRow, { claimId, lines, subtotal, tax, total }: Sale) =>
-  insertInvoice(tx, booking, { ...issuedNow(tx), claimId: claimId ?? null, lines, subtotal, tax, total })
+export const issueInvoice = async (
+  tx: Transaction,
+  booking: BookingRow,
+  { claimId, lines, subtotal, tax, total }: Sale,
+) =>
+  logged(
+    tx,
+    await insertInvoice(tx, booking, { ...issuedNow(tx), claimId: claimId ?? null, lines, subtotal, tax, total }),
+  )
 
 interface Credit {
   claimId?: string
@@ -36,5 +49,5 @@ export const issueCreditNote = async (tx: Transaction, booking: BookingRow, { cl
   }
   const totals = creditOf(standing, amount)
   const lines = [{ label, qty: 1, amount: totals.subtotal }]
-  return insertCreditNote(tx, invoice, { ...issuedNow(tx), lines, ...totals })
+  return logged(tx, await insertCreditNote(tx, invoice, { ...issuedNow(tx), lines, ...totals }))
 }

@@ -4,6 +4,7 @@ import { endpoint } from '../endpoint'
 import { allDifferent, amount, id, instant, oneOf, pageOf, pageQuery, point, wholeNumber } from '../fields'
 import { t } from '../lang/i18n'
 import { carSummary, rates, station } from './catalog'
+import { company } from './invoices'
 import { expectedTotal, paying, payWith } from './payments'
 
 export const BOOKING_GROUPS = ['open', 'past'] as const
@@ -180,6 +181,7 @@ export const receipt = z.object({
   issuedAt: instant,
   operator: z.object({ name: z.string(), address: z.string(), vatNumber: z.string() }),
   renterName: z.string().nullable(),
+  company: company.optional(),
   /** When the car was due and when it came back, if that was charged for. */
   lateReturn: z.object({ dueAt: instant, returnedAt: instant }).optional(),
   lines: z.array(z.object({ label: z.string(), qty: z.int(), amount })),
@@ -273,7 +275,7 @@ export const bookingsApi = {
   receipt: endpoint({
     method: 'get',
     path: '/bookings/:id/receipt',
-    summary: 'The tax invoice of a closed booking',
+    summary: "A closed booking's running statement: its tax invoice, less any credit notes",
     reply: receipt,
     refusals: { 409: ['not_closed'] },
   }),

@@ -6,6 +6,7 @@ export const en = {
   passwordShort: 'Use at least %{min} characters.',
   phone: 'Enter a phone number such as 600 1234. A foreign number needs its country code, such as +1.',
   date: 'Enter a real date.',
+  month: 'Give a month such as 2027-01.',
   instant: 'Give a date and time with its offset, such as 2027-01-09T14:30:00-04:00.',
   id: 'This is not a known id.',
   wholeNumber: 'Enter a whole number from %{min} to %{max}.',
