@@ -285,7 +285,9 @@ describe('PowerTranz in particular', () => {
 
   test('silence ends at the time-out, and wrong credentials are not blamed on the card', async () => {
     const charge = await opening('charge', 500)
-    await expect(powerTranz({ url: rig.url, ...MERCHANT, password: 'wrong' }).send(charge)).rejects.toThrow('401')
+    await expect(powerTranz({ url: rig.url, ...MERCHANT, password: 'wrong' }).send(charge)).rejects.toThrow(
+      'POWERTRANZ_PASSWORD',
+    )
     Object.assign(rig.switches, { loseCalls: 1, silent: true })
     await expect(powerTranz({ url: rig.url, ...MERCHANT, timeoutMs: 50 }).send(charge)).rejects.toThrow()
   })

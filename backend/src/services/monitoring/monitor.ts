@@ -17,6 +17,8 @@ interface Streak {
   lastAt: Date
   count: number
   error: unknown
+  /** One of them was a ServiceFault. */
+  certain: boolean
 }
 
 interface State {
@@ -27,7 +29,7 @@ interface State {
 }
 
 const ifConclusive = (streak: Streak | undefined, enough: number) =>
-  streak && (streak.count >= enough || streak.error instanceof ServiceFault) ? streak : undefined
+  streak && (streak.count >= enough || streak.certain) ? streak : undefined
 
 /** What this process knows of each service, from its real calls and its checks. It is kept in memory only. */
 export const createMonitor = (clock: Clock) => {
@@ -35,7 +37,8 @@ export const createMonitor = (clock: Clock) => {
 
   const extend = (streak: Streak | undefined, error: unknown): Streak => {
     const now = clock.steady()
-    return { since: streak?.since ?? now, lastAt: now, count: (streak?.count ?? 0) + 1, error }
+    const certain = streak?.certain === true || error instanceof ServiceFault
+    return { since: streak?.since ?? now, lastAt: now, count: (streak?.count ?? 0) + 1, error, certain }
   }
 
   const failingSince = (service: Service) => {
