@@ -64,7 +64,6 @@ const expectAppForExpoGo = async (printed) => {
   )
   const native = [...folders].filter(isNative).map((folder) => folder.split('node_modules/').at(-1))
   const inExpoGo = JSON.parse(readFileSync(inProject('node_modules/expo/bundledNativeModules.json'), 'utf8'))
-  console.log(native)
   expect(native).toContain('expo-camera')
   expect(native.filter((name) => !(name in inExpoGo) || /notifications|maps|dev-/.test(name))).toEqual(['expo'])
 }

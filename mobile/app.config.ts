@@ -73,6 +73,7 @@ export default {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    appStoreUrl: env.APP_STORE_URL || undefined,
     googleServicesFile: env.GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
