@@ -30,8 +30,12 @@ const prepare = async (endpoint) => {
   if (!samples.has(endpoint)) {
     throw new Error('Add this write to support/writeSamples.ts')
   }
-  const { who, params, body } = await samples.get(endpoint)()
-  return (headers) => world[endpoint.method](pathTo(endpoint, params), who, endpoint.body && body, headers)
+  const { who, params, body, headers: own } = await samples.get(endpoint)()
+  return (headers) =>
+    world[endpoint.method](pathTo(endpoint, params), who, (endpoint.body ?? endpoint.upload) && body, {
+      ...own,
+      ...headers,
+    })
 }
 
 const answerOf = ({ status, body }) => ({ status, body })

@@ -20,6 +20,7 @@ import {
   isOverdue,
   isSilent,
   licenseExpiresSoon,
+  papersCover,
 } from '@rental/rules'
 import { eq, sql } from 'drizzle-orm'
 import { attempts, isAttemptOpenSql } from '../src/models/attempts'
@@ -39,6 +40,7 @@ import {
   isOpenSql,
   isOverdueSql,
   isSilentSql,
+  papersCoverSql,
 } from '../src/queries/rules'
 import { fullNameSql } from '../src/queries/users'
 import { newId } from '../src/utils/ids'
@@ -144,6 +146,17 @@ test('whether a car can serve a booking, and whether it is offered for the same 
       .orderBy(cars.seq)
     const fit = [...facts.values()].filter((car) => !carProblem(car, { stationId: car.stationId, startAt }, NOW))
     expect(offered.filter(({ id }) => facts.has(id))).toEqual(fit.map(({ id }) => ({ id })))
+  }
+})
+
+test('papers that cover a time', async () => {
+  const station = await addStation(world)
+  const dates = [null, '2027-01-11', '2027-01-12', '2027-01-13']
+  for (const papers of combinations({ insuranceExpiry: dates, fitnessExpiry: dates, revenueLicenseExpiry: dates })) {
+    await addCar(world, station, papers)
+  }
+  for (const until of ['2027-01-13T00:00:00.000-04:00', '2027-01-13T00:00:00.001-04:00']) {
+    await expectAgreement(cars, papersCoverSql(until), (car) => papersCover(car, until))
   }
 })
 

@@ -114,6 +114,17 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
     }
   })
 
+  test("has each closed booking keep its car's plate and model", async () => {
+    const { rows } = await database.engine.query(
+      `select distinct status in ('confirmed', 'active') as open, (car_plate, car_model) = (plate, model) as kept
+      from bookings join cars on cars.id = car_id order by 1`,
+    )
+    expect(rows).toEqual([
+      { open: false, kept: true },
+      { open: true, kept: null },
+    ])
+  })
+
   test.each(answers)('answers $path with all that it did', async ({ userId, path, answer }) => {
     const { body, text } = await request(demo.app)
       .get(path)

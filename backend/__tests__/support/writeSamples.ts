@@ -4,12 +4,13 @@ import { addApplicant, codeSentTo, documentsForm, signUp, signUpBody } from './a
 import { claimSamples } from './claims'
 import { addCar, addStation, addUser, CARD, PASSWORD } from './fixtures'
 import { addRental, openAlerts } from './rentals'
+import { asUpload } from './sheets'
 
 const reason = 'The renter rang'
 
 /**
- * For each write, how to bring the world to where it succeeds. A sample answers `{ who, params, body }`.
- * Payments and uploads have tests of their own.
+ * For each write, how to bring the world to where it succeeds. A sample answers `{ who, params, body, headers }`.
+ * Payments and photos have tests of their own.
  */
 export const writeSamples = (world) => {
   const asRenter = (body) => async () => ({ who: await addUser(world), body })
@@ -30,6 +31,11 @@ export const writeSamples = (world) => {
   }
   const onApplicant = byStaff(async () => ({ params: { userId: (await addApplicant(world)).id } }))
   const onUser = (status) => byStaff(async () => ({ params: { id: (await addUser(world, { status })).id } }))
+  const onCar = (prepare) => async () => {
+    const [who, car] = [await manager(), await addCar(world, await addStation(world))]
+    return { who, params: { id: car.id }, ...(await prepare(car, who)) }
+  }
+  const block = { startAt: '2027-02-01T08:00:00Z', endAt: '2027-02-01T12:00:00Z', reason }
   const otherCar = async ({ station }) => ({ carId: (await addCar(world, station)).id })
 
   const reportBreakdown = async () => {
@@ -139,6 +145,12 @@ export const writeSamples = (world) => {
     staffComplete: byStaff(whileDriving(() => ({ kmEnd: 20_000 }))),
     refundPart: byStaff(whileDriving((rental) => rental.finish().then(() => ({ amount: 3000 })))),
     ...claimSamples(world),
+    carCommand: onCar(() => ({ body: { action: 'lock', reason } })),
+    addBlock: onCar(() => ({ body: block })),
+    removeBlock: onCar(async ({ id }, who) => ({
+      params: { id, blockId: (await world.post(`/admin/cars/${id}/blocks`, who, block)).body.id },
+    })),
+    importCars: onCar(({ plate }) => asUpload(`Plate,Seats\n${plate},4`)),
     suspendUser: onUser('approved'),
     reinstateUser: onUser('suspended'),
   }

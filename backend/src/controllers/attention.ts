@@ -3,6 +3,7 @@ import { formatInstant, formatMoney, inGuyana, type Instant } from '@rental/rule
 import { t } from '../lang/i18n'
 import { dismissAlertById } from '../queries/alerts'
 import { getAttention, type Attention } from '../queries/attention'
+import { describeRenewals } from '../services/cars/papers'
 import { failureNotice } from '../services/monitoring/notices'
 import type { Controller } from './controller'
 
@@ -42,8 +43,14 @@ const serviceItems = ({ failingServices }: Attention) =>
 
 const openCarItems = ({ openCars }: Attention) =>
   openCars.map(({ id, plate }) =>
-    stateItem('car_open', 'cars', t('office.attention.car_open', { plate }), { id: `car_open-${id}` }),
+    stateItem('car_open', 'cars', t('office.attention.car_open', { plate }), { id: `car_open-${id}`, carId: id }),
   )
+
+const paperItems = ({ carsToRenew }: Attention, now: Date) =>
+  carsToRenew.map(({ id, bookingsPast: count, ...car }) => {
+    const advice = count > 0 ? t('fleet.papers.bookingsPast', { count }) : t('fleet.papers.offSale')
+    return stateItem('papers', 'cars', `${describeRenewals(car, now)} ${advice}`, { id: `papers-${id}`, carId: id })
+  })
 
 const alertItems = ({ alerts }: Attention) =>
   alerts.map(({ name, email, ...alert }): Item => {
@@ -92,6 +99,7 @@ export const list: Controller<typeof api.attention> = async (deps) => {
     ...bookingItems(attention, 'car_withdrawn'),
     ...bookingItems(attention, 'car_away'),
     ...silentCarItems(attention),
+    ...paperItems(attention, now),
     ...overdueReviewItems(attention),
     ...missingHolidayItems(attention, now),
     ...undeliveredItems(attention),

@@ -1,5 +1,6 @@
 import type { adminApi, api, OnServer } from '@rental/contract'
 import { t } from '../lang/i18n'
+import { deleteBlocksOfCar } from '../queries/blocks'
 import {
   archiveCar,
   carForUpdate,
@@ -9,6 +10,7 @@ import {
   listAllCars,
   listFreeCars,
   listTakenCars,
+  UNREPORTED,
   updateCar,
   type StationSearch,
 } from '../queries/cars'
@@ -84,25 +86,6 @@ export const create: Controller<Admin['create']> = (deps, caller, { body }) =>
     return insertCar(tx, toColumns(body)).catch(refuseDuplicate)
   })
 
-// What the old tracker reported says nothing of the new one.
-const UNREPORTED = {
-  reportedAt: null,
-  lastLat: null,
-  lastLng: null,
-  positionAt: null,
-  odometer: null,
-  odometerAt: null,
-  fuelPercent: null,
-  fuelAt: null,
-  ignition: null,
-  ignitionAt: null,
-  alarms: [],
-  parkedSince: null,
-  awaySince: null,
-  suspectedSince: null,
-  theftSigns: [],
-}
-
 export const edit: Controller<Admin['edit']> = (deps, caller, { params, body }) =>
   deps.transaction(async (tx) => {
     const before = await carForUpdate(tx, params.id)
@@ -112,8 +95,14 @@ export const edit: Controller<Admin['edit']> = (deps, caller, { params, body }) 
     await checkReferences(tx, body)
     await swapPhoto(tx, caller.id, before.photoKey, body.photoKey)
     const newTracker = body.deviceId !== undefined && body.deviceId !== before.deviceId
-    return updateCar(tx, params.id, { ...toColumns(body), ...(newTracker && UNREPORTED) }).catch(refuseDuplicate)
+    const { plate = before.plate } = body
+    const formerPlates = [...before.formerPlates, before.plate].filter((former) => former !== plate)
+    const changes = { ...toColumns(body), formerPlates, ...(newTracker && UNREPORTED) }
+    return updateCar(tx, params.id, changes).catch(refuseDuplicate)
   })
 
 export const remove: Controller<Admin['remove']> = (deps, _caller, { params }) =>
-  deps.transaction((tx) => archiveCar(tx, params.id))
+  deps.transaction(async (tx) => {
+    await archiveCar(tx, params.id)
+    await deleteBlocksOfCar(tx, params.id)
+  })

@@ -1,11 +1,10 @@
 import type { api } from '@rental/contract'
 import { commandStateProblem, hasTimedOut, isLostDriversCommand, lastPosition, reachProblem } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { CommandRow } from '../models/commands'
 import { getCommand } from '../queries/commands'
 import { ownedBy } from '../services/bookings/access'
 import { failTimedOutCommandOf } from '../services/cars/commandFailures'
-import { dispatchCommand, openCommand } from '../services/cars/commands'
+import { dispatchCommand, openCommand, toCommandReply } from '../services/cars/commands'
 import type { Dependencies } from '../services/dependencies'
 import { takeDriversWord } from '../services/outages/lostRentals'
 import { withOwnRental } from '../services/rentals/access'
@@ -17,15 +16,6 @@ import type { Controller } from './controller'
 
 // The ack may reach another process, so the database is where it is looked for.
 const POLL_MS = 100
-
-const toCommandReply = ({ id, bookingId, carId, action, state, sentAt }: CommandRow) => ({
-  id,
-  bookingId,
-  carId,
-  action,
-  state,
-  sentAt,
-})
 
 export const send: Controller<typeof api.sendCommand> = async (deps, caller, { body }) => {
   const { bookingId, carId, action, position, validUntil } = body

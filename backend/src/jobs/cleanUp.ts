@@ -1,4 +1,5 @@
 import { addMs, DAY_MS, MINUTE_MS, UNATTACHED_PHOTO_MS } from '@rental/rules'
+import { deleteBlocksEndedBy } from '../queries/blocks'
 import { deleteGivenUpMessages } from '../queries/outbox'
 import { deleteOutcomes } from '../queries/outcomes'
 import { deleteEndedStaffSessions } from '../queries/sessions'
@@ -10,6 +11,7 @@ import { KEY_KEPT_MS } from '../services/repeats/outcomes'
 import type { Job } from './job'
 
 const BATCH = 100
+const BLOCK_KEPT_MS = 90 * DAY_MS
 const UNDELIVERED_KEPT_MS = 30 * DAY_MS
 
 const discardUnattachedUploads: Job = {
@@ -38,6 +40,7 @@ const dropExpiredRecords: Job = {
   async run(deps) {
     await deleteExpiredThrottles(deps, deps.clock.steady())
     await deleteOutcomes(deps, addMs(deps.clock.steady(), -KEY_KEPT_MS))
+    await deleteBlocksEndedBy(deps, addMs(deps.clock.now(), -BLOCK_KEPT_MS))
     await deleteGivenUpMessages(deps, addMs(deps.clock.now(), -UNDELIVERED_KEPT_MS))
     if (deps.settings.staffSecondStep) {
       await deleteEndedStaffSessions(deps, staffSessionsEndedBy(deps))

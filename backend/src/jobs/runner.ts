@@ -10,6 +10,7 @@ import { deliveryJobs } from './delivery'
 import type { Job } from './job'
 import { remindOfLicenses } from './licenses'
 import { outageJobs } from './outages'
+import { warnOfPapers } from './papers'
 import { paymentJobs } from './payments'
 import { rentalJobs } from './rentals'
 
@@ -20,6 +21,7 @@ export const JOBS: Job[] = [
   collectClaims,
   ...paymentJobs,
   remindOfLicenses,
+  warnOfPapers,
   ...deliveryJobs,
   ...cleanUpJobs,
 ]

@@ -1,8 +1,10 @@
 import { APP_VERSION_HEADER, id, IDEMPOTENCY_HEADER, repeatSafety, type Endpoint } from '@rental/contract'
-import { MAX_PHOTO_BYTES } from '@rental/rules'
+import type { TextKey } from '@rental/i18n'
+import { MAX_PHOTO_BYTES, MAX_SHEET_BYTES } from '@rental/rules'
 import express, { type Request, type RequestHandler, type Response } from 'express'
 import multer, { MulterError } from 'multer'
 import type * as z from 'zod'
+import type { en } from '../lang/en'
 import { t } from '../lang/i18n'
 import { invalid, notFound, Refusal, refuse } from '../utils/refusal'
 
@@ -10,7 +12,6 @@ const MAX_BODY_KB = 64
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 const json = express.json({ limit: MAX_BODY_KB * 1024, type: () => true })
-const multipart = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1024 } }).single('file')
 
 /** Both parsers read all of an oversized body before they fail, so its length is watched here, declared or not. */
 const readUpTo = (
@@ -57,27 +58,33 @@ export const parse = <Schema extends z.ZodType>(schema: Schema, value: unknown) 
 
 export const bodyTooLarge = () =>
   refuse(413, 'too_large', { message: t('common.bodyTooLarge', { kilobytes: MAX_BODY_KB }) })
-const photoTooLarge = () =>
-  refuse(413, 'too_large', { message: t('common.photoTooLarge', { megabytes: MAX_PHOTO_BYTES / 2 ** 20 }) })
-const photoMissing = () => invalid({ file: t('common.photoMissing') })
 
 const readBody = async (schema: z.ZodType, request: Request, response: Response) => {
   await readUpTo(MAX_BODY_KB * 1024, bodyTooLarge, json, request, response)
   return parse(schema, request.body ?? {})
 }
 
-const readPhoto = async (request: Request, response: Response) => {
-  try {
-    await readUpTo(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, photoTooLarge, multipart, request, response)
-  } catch (error) {
-    const tooLarge = error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
-    throw tooLarge ? photoTooLarge() : photoMissing()
+const uploadReader = (maxBytes: number, messages: { tooLarge: TextKey<typeof en>; missing: TextKey<typeof en> }) => {
+  const multipart = multer({ limits: { fileSize: maxBytes, files: 1, fields: 5, fieldSize: 1024 } }).single('file')
+  const tooLarge = () => refuse(413, 'too_large', { message: t(messages.tooLarge, { megabytes: maxBytes / 2 ** 20 }) })
+  const missing = () => invalid({ file: t(messages.missing) })
+
+  return async (request: Request, response: Response) => {
+    try {
+      await readUpTo(maxBytes + MULTIPART_OVERHEAD_BYTES, tooLarge, multipart, request, response)
+    } catch (error) {
+      const pastLimit = error instanceof Refusal || (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
+      throw pastLimit ? tooLarge() : missing()
+    }
+    if (!request.file) {
+      throw missing()
+    }
+    return request.file.buffer
   }
-  if (!request.file) {
-    throw photoMissing()
-  }
-  return request.file.buffer
 }
+
+const readPhoto = uploadReader(MAX_PHOTO_BYTES, { tooLarge: 'common.photoTooLarge', missing: 'common.photoMissing' })
+const readSheet = uploadReader(MAX_SHEET_BYTES, { tooLarge: 'fleet.file.tooLarge', missing: 'fleet.file.missing' })
 
 const KEY_SHAPE = /^[ -~]{1,200}$/
 
@@ -108,5 +115,5 @@ export const readInput = async (endpoint: Endpoint, request: Request, response: 
   idempotencyKey: readKey(endpoint, request),
   ...(endpoint.needsCurrentApp && { appVersion: request.get(APP_VERSION_HEADER) }),
   body: endpoint.body && (await readBody(endpoint.body, request, response)),
-  file: endpoint.upload && (await readPhoto(request, response)),
+  file: endpoint.upload && (await (endpoint.spreadsheet ? readSheet : readPhoto)(request, response)),
 })

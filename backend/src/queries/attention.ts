@@ -29,8 +29,10 @@ import { submissions } from '../models/submissions'
 import { users } from '../models/users'
 import { found } from '../utils/rows'
 import { carInService, carProblemSql } from './availability'
+import { bookingCarFields } from './bookingCars'
 import { bookingCar, bookingStation } from './bookingViews'
 import { hasFailedDelivery } from './outbox'
+import { carsToRenew } from './papers'
 import { hasTheCarSql, isConfirmedSql, isOverdueSql, isSilentSql } from './rules'
 import { inReviewQueue } from './submissions'
 import { fullNameSql } from './users'
@@ -43,7 +45,7 @@ const bookingsWhere = (db: Db, condition: SQL | undefined) => {
   // A bare column in the order would tempt the planner to walk every booking by its start.
   const earliestFirst = sql`${startAt} + interval '0'`
   return db
-    .select({ item: jsonObject({ id, startAt, endAt, balanceDue, plate: cars.plate }) })
+    .select({ item: jsonObject({ id, startAt, endAt, balanceDue, plate: bookingCarFields.plate }) })
     .from(bookings)
     .innerJoin(cars, bookingCar)
     .innerJoin(stations, bookingStation)
@@ -54,10 +56,20 @@ const bookingsWhere = (db: Db, condition: SQL | undefined) => {
 
 /** An overdue car's alert is only for its push. The car itself is listed for as long as it is overdue. */
 const openAlerts = (db: Db) => {
-  const { id, kind, message, bookingId, createdAt } = alerts
+  const { id, kind, message, bookingId, carId, userId, createdAt } = alerts
   return db
     .select({
-      item: jsonObject({ id, kind, message, bookingId, since: createdAt, name: fullNameSql, email: users.email }),
+      item: jsonObject({
+        id,
+        kind,
+        message,
+        bookingId,
+        carId,
+        userId,
+        since: createdAt,
+        name: fullNameSql,
+        email: users.email,
+      }),
     })
     .from(alerts)
     .leftJoin(users, eq(users.id, alerts.userId))
@@ -120,6 +132,7 @@ export const getAttention = async ({ db }: DbScope, now: Date) => {
       balance_due: jsonArray(bookingsWhere(db, gt(bookings.balanceDue, 0))),
       alerts: jsonArray(openAlerts(db)),
       openCars: jsonArray(unlockedIdleCars(db)),
+      carsToRenew: jsonArray(carsToRenew(db, now).limit(MOST_OF_A_KIND)),
       silentCars: silentCars(db, now),
       overdueReviews: sql`${overdueReviews(db, now)}`.mapWith(Number),
       holidayDates: jsonArray(db.select({ item: holidays.date }).from(holidays)),

@@ -160,6 +160,25 @@ export const insertCar = async ({ db }: DbScope, car: NewCar) =>
       .returning(adminFields),
   )
 
+// What the old tracker reported says nothing of the new one.
+export const UNREPORTED = {
+  reportedAt: null,
+  lastLat: null,
+  lastLng: null,
+  positionAt: null,
+  odometer: null,
+  odometerAt: null,
+  fuelPercent: null,
+  fuelAt: null,
+  ignition: null,
+  ignitionAt: null,
+  alarms: [],
+  parkedSince: null,
+  awaySince: null,
+  suspectedSince: null,
+  theftSigns: [],
+}
+
 export const updateCar = async ({ db }: DbScope, id: string, changes: Partial<NewCar>) =>
   found(
     await db

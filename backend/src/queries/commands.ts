@@ -32,12 +32,17 @@ export const findCommandInFlight = async ({ db }: DbScope, carId: string) =>
 export const listRecentCommands = ({ db }: DbScope, carId: string, take: number) =>
   db.select().from(lockCommands).where(eq(lockCommands.carId, carId)).orderBy(desc(lockCommands.seq)).limit(take)
 
-/** The booking's commands to one car, newest first. */
-export const listCommandsOfBooking = ({ db }: DbScope, bookingId: string, carId: string) =>
+/** The booking's commands to one car, or the car's commands that had no booking, newest first. */
+export const listCommandsOfBooking = ({ db }: DbScope, bookingId: string | null, carId: string) =>
   db
     .select({ id: lockCommands.id, state: lockCommands.state })
     .from(lockCommands)
-    .where(and(eq(lockCommands.bookingId, bookingId), eq(lockCommands.carId, carId)))
+    .where(
+      and(
+        bookingId === null ? isNull(lockCommands.bookingId) : eq(lockCommands.bookingId, bookingId),
+        eq(lockCommands.carId, carId),
+      ),
+    )
     .orderBy(desc(lockCommands.seq))
 
 export const listCarsWithTimedOutCommand = ({ db }: DbScope, now: Date) =>

@@ -7,6 +7,7 @@ import { claimRoutes } from './claims'
 import { commandRoutes } from './commands'
 import { emailAddressRoutes } from './emailAddresses'
 import { extraRoutes } from './extras'
+import { fleetRoutes } from './fleet'
 import { helpRoutes } from './help'
 import { holidayRoutes } from './holidays'
 import { inspectionRoutes } from './inspections'
@@ -52,6 +53,7 @@ export const routes = [
   ...peopleRoutes,
   ...staffBookingRoutes,
   ...claimRoutes,
+  ...fleetRoutes,
   ...outboxRoutes,
   ...invoiceRoutes,
   ...ledgerRoutes,

@@ -1,20 +1,24 @@
-import { useState } from 'react'
+import { useState, type ReactNode } from 'react'
 import Button from '@/components/Button'
 import Dialog from '@/components/Dialog'
 import Notice from '@/components/Notice'
 import { useOfflineReason } from '@/hooks/useOnline'
 import { useWrite } from '@/hooks/useWrite'
 
-interface ConfirmedActionProps {
+export interface ConfirmedActionProps {
   label: string
   title: string
   message: string
   confirmLabel: string
   action: () => Promise<unknown>
+  /** More to read in the dialog. */
+  details?: (close: () => void) => ReactNode
+  /** The details have not come yet, so it cannot be confirmed. */
+  waiting?: boolean
 }
 
 /** A button for something that cannot be undone. It asks first, and shows a refusal in the same dialog. */
-const ConfirmedAction = ({ label, title, message, confirmLabel, action }: ConfirmedActionProps) => {
+const ConfirmedAction = ({ label, title, message, confirmLabel, action, details, waiting }: ConfirmedActionProps) => {
   const [asking, setAsking] = useState(false)
   const { run, clearRefusal, busy, refusal } = useWrite(action, { onDone: () => setAsking(false) })
 
@@ -31,8 +35,9 @@ const ConfirmedAction = ({ label, title, message, confirmLabel, action }: Confir
         title={title}
         message={message}
         onDismiss={() => setAsking(false)}
-        confirm={{ label: confirmLabel, variant: 'danger', busy, onPress: run }}
+        confirm={{ label: confirmLabel, variant: 'danger', busy, disabled: waiting && !busy, onPress: run }}
       >
+        {asking && details?.(() => setAsking(false))}
         <Notice tone="danger" message={refusal} />
       </Dialog>
     </>

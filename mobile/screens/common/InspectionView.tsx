@@ -18,7 +18,7 @@ interface InspectionViewProps {
 
 const marksIn = (entries: { damages: Damage[] }[]) => sum(entries.map(({ damages }) => damages.length))
 
-const closeUp = ({ photoKey }: Damage, label: string) =>
+export const closeUp = ({ photoKey }: Damage, label: string) =>
   photoKey && <EnlargeablePhoto imageKey={photoKey} label={label} contentFit="cover" style={CLOSE_UP_SIZE} />
 
 const Readings = ({ fuelPercent, odometer }: { fuelPercent: number | null; odometer: number | null }) => (

@@ -13,6 +13,8 @@ export interface Endpoint {
   body?: z.ZodType
   /** Takes one photo as the multipart field `file`. */
   upload?: true
+  /** The upload is a CSV or xlsx file instead. */
+  spreadsheet?: true
   /** Every write takes an `Idempotency-Key` header. This one is refused without it. */
   idempotency?: 'required'
   /** Left out, `repeatSafety` works it out. */
@@ -41,19 +43,19 @@ export const successStatus = ({ status, reply, file }: Endpoint) => status ?? (r
  * - `read`: it changes nothing.
  * - `key`: its key and its outcome are stored in the transaction that makes the change.
  * - `nature`: doing it twice leaves things as doing it once does. A key still gets the first outcome.
- * - `ownKey`: a payment or an upload, which keeps its key in its own table.
+ * - `ownKey`: a payment or a photo, which keeps its key in its own table.
  */
-export const repeatSafety = ({ method, repeat, accepted, upload }: Endpoint) => {
+export const repeatSafety = ({ method, repeat, accepted, upload, spreadsheet }: Endpoint) => {
   if (method === 'get') {
     return 'read'
   }
-  return repeat ?? (accepted || upload ? 'ownKey' : 'key')
+  return repeat ?? (accepted || (upload && !spreadsheet) ? 'ownKey' : 'key')
 }
 
 /** An endpoint's own refusal codes by status, with those that its key can bring. */
 export const refusalsOf = (endpoint: Endpoint): NonNullable<Endpoint['refusals']> => {
   const { refusals = {} } = endpoint
-  return repeatSafety(endpoint) === 'read' || endpoint.upload
+  return repeatSafety(endpoint) === 'read' || (endpoint.upload && !endpoint.spreadsheet)
     ? refusals
     : { ...refusals, 409: [...new Set([...(refusals[409] ?? []), 'key_reused', 'request_expired'])] }
 }

@@ -5,6 +5,7 @@ import { bookingsApi } from './endpoints/bookings'
 import { catalogApi } from './endpoints/catalog'
 import { changesApi } from './endpoints/changes'
 import { claimsApi } from './endpoints/claims'
+import { fleetApi } from './endpoints/fleet'
 import { helpApi } from './endpoints/help'
 import { inspectionsApi } from './endpoints/inspections'
 import { invoicesApi } from './endpoints/invoices'
@@ -26,6 +27,7 @@ export * from './endpoints/bookings'
 export * from './endpoints/catalog'
 export * from './endpoints/changes'
 export * from './endpoints/claims'
+export * from './endpoints/fleet'
 export * from './endpoints/help'
 export * from './endpoints/inspections'
 export * from './endpoints/invoices'
@@ -56,6 +58,7 @@ export const api = {
   ...claimsApi,
   ...invoicesApi,
   ...officeApi,
+  ...fleetApi,
   ...reportsApi,
   ...todayApi,
   ...peopleApi,

@@ -11,6 +11,9 @@ export interface Position extends Point {
 
 export const GEORGETOWN: Point = { lat: 6.80448, lng: -58.15527 }
 
+/** By a box around the country, which is enough to catch a mistyped figure. */
+export const isInGuyana = ({ lat, lng }: Point) => lat > 1 && lat < 8.7 && lng > -61.5 && lng < -56.4
+
 const EARTH_RADIUS_M = 6_371_000
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180

@@ -4,6 +4,7 @@ import * as bounds from './bounds'
 import * as cars from './cars'
 import * as claims from './claims'
 import * as common from './common'
+import * as fleet from './fleet'
 import * as inspections from './inspections'
 import * as monitoring from './monitoring'
 import * as invoices from './invoices'
@@ -35,6 +36,7 @@ export const en = {
   bookings: bookings.texts,
   payments: payments.texts,
   cars: cars.texts,
+  fleet: fleet.texts,
   claims: claims.texts,
   inspections: inspections.texts,
   rentals: rentals.texts,

@@ -14,7 +14,7 @@ const ALERT_KIND = 'unlock_failed'
 
 /** The first of the booking's commands to fail since the car last answered, once enough have failed to tell staff. */
 const firstOfRepeatedFailures = async (context: Context, { carId, bookingId }: CommandRow) => {
-  const newestFirst = bookingId === null ? [] : await listCommandsOfBooking(context, bookingId, carId)
+  const newestFirst = await listCommandsOfBooking(context, bookingId, carId)
   const lastAck = newestFirst.findIndex(({ state }) => state === 'acked')
   const sinceLastAck = lastAck < 0 ? newestFirst : newestFirst.slice(0, lastAck)
   const failures = sinceLastAck.filter(({ state }) => state === 'failed')
@@ -48,7 +48,13 @@ export const failTimedOutCommand = async (tx: Transaction, state: CarState): Pro
   if (firstFailure) {
     const why = command.outcome ?? t('rentals.alerts.noReply')
     const message = t(`rentals.alerts.failed.${command.action}`, { plate: car.plate, why })
-    await alertStaff(tx, { kind: ALERT_KIND, subject: firstFailure.id, message, bookingId: command.bookingId })
+    await alertStaff(tx, {
+      kind: ALERT_KIND,
+      subject: firstFailure.id,
+      message,
+      bookingId: command.bookingId,
+      carId: car.id,
+    })
   }
   return { ...state, commandInFlight: null }
 }

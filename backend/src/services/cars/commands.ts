@@ -1,6 +1,7 @@
 import { addMs, COMMAND_MS, isCarBack, msBetween, SECOND_MS, type LockAction, type Position } from '@rental/rules'
 import type { Delivery } from '../../gateways/cars'
 import { t } from '../../lang/i18n'
+import type { BookingRow } from '../../models/bookings'
 import type { CarRow } from '../../models/cars'
 import type { CommandRow } from '../../models/commands'
 import { insertCommand, insertCommandSender, updateCommand, updateUnansweredCommand } from '../../queries/commands'
@@ -8,7 +9,6 @@ import { newId } from '../../utils/ids'
 import { conflict } from '../../utils/refusal'
 import type { Dependencies, Transaction } from '../dependencies'
 import { alertStaff } from '../office/alerts'
-import type { Rental } from '../rentals/rental'
 import { recordStarterCommand } from './starter'
 import type { CarState } from './state'
 
@@ -23,6 +23,15 @@ export interface OpenCommand extends CommandRow {
   /** It was in flight already, so it is not sent again. */
   repeated: boolean
 }
+
+export const toCommandReply = ({ id, bookingId, carId, action, state, sentAt }: CommandRow) => ({
+  id,
+  bookingId,
+  carId,
+  action,
+  state,
+  sentAt,
+})
 
 interface CommandRequest {
   action: LockAction
@@ -44,13 +53,18 @@ export const recordCommand = async (
 }
 
 /** Records a person's command for `dispatchCommand` to send. While the same one is in flight, that one is answered. */
-export const openCommand = async (tx: Transaction, rental: Rental, request: CommandRequest): Promise<OpenCommand> => {
-  const { car, booking, activeBooking, commandInFlight } = rental
+export const openCommand = async (
+  tx: Transaction,
+  state: CarState & { booking: BookingRow | null },
+  request: CommandRequest,
+): Promise<OpenCommand> => {
+  const { car, booking, activeBooking, commandInFlight } = state
+  const bookingId = booking?.id ?? null
   const { action, sentBy, position } = request
-  if (!isCarBack(booking, activeBooking)) {
+  if (booking && !isCarBack(booking, activeBooking)) {
     throw conflict('car_not_back', { message: t('rentals.carRentedToAnother') })
   }
-  if (commandInFlight?.bookingId === booking.id && commandInFlight.action === action) {
+  if (commandInFlight?.bookingId === bookingId && commandInFlight.action === action) {
     return { ...commandInFlight, car, repeated: true }
   }
   if (commandInFlight) {
@@ -61,7 +75,7 @@ export const openCommand = async (tx: Transaction, rental: Rental, request: Comm
     await recordStarterCommand(tx, car.id, 'unblock')
   }
   const command = await recordCommand(tx, car, {
-    bookingId: booking.id,
+    bookingId,
     action,
     automatic: false,
     byStaff: position === null,
@@ -94,7 +108,13 @@ const recordFailedDelivery = async (
   await updateUnansweredCommand(tx, command.id, { outcome: why, ...neverLeft })
   if (outcome === 'queued') {
     const message = t('rentals.alerts.queued', { plate: command.car.plate, action: command.action })
-    await alertStaff(tx, { kind: 'command_queued', subject: command.id, message, bookingId: command.bookingId })
+    await alertStaff(tx, {
+      kind: 'command_queued',
+      subject: command.id,
+      message,
+      bookingId: command.bookingId,
+      carId: command.carId,
+    })
   }
 }
 

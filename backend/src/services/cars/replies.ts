@@ -89,7 +89,7 @@ const handleUnlocked = async (tx: Transaction, matched: MatchedReply): Promise<A
     await pushToRenter(tx, ownRental, rentalPush(lockAgain ? 'lockedAgain' : 'openedLate'))
   } else if (!ownRental && lockAgain) {
     const message = t('rentals.alerts.openedLate', { plate: car.plate })
-    await alertStaff(tx, { kind: 'opened_late', subject: `${car.id}:${reply.id}`, message, bookingId })
+    await alertStaff(tx, { kind: 'opened_late', subject: `${car.id}:${reply.id}`, message, bookingId, carId: car.id })
   }
   return { lockAgain, judgeAgain: car.starter !== 'free' }
 }

@@ -29,7 +29,7 @@ export const sendStarterCommand = async (deps: Dependencies, car: CarRow, action
   }
   if (delivery.outcome === 'queued') {
     const message = t('rentals.alerts.queued', { plate: car.plate, action })
-    await deps.transaction((tx) => alertStaff(tx, { kind: 'command_queued', subject: newId(), message }))
+    await deps.transaction((tx) => alertStaff(tx, { kind: 'command_queued', subject: newId(), message, carId: car.id }))
   }
 }
 

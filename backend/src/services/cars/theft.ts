@@ -21,6 +21,12 @@ export const alertOfTheft = async (tx: Transaction, situation: CarSituation, sig
   if (news.length > 0) {
     const what = news.map((sign) => t(`cars.theft.${sign}`, { plate: car.plate }))
     const message = [...what, ...describePlace(situation), t('cars.theft.offSale')].join(' ')
-    await alertStaff(tx, { kind: 'theft', subject: `${car.id}:${newId()}`, message, bookingId: rental?.id })
+    await alertStaff(tx, {
+      kind: 'theft',
+      subject: `${car.id}:${newId()}`,
+      message,
+      bookingId: rental?.id,
+      carId: car.id,
+    })
   }
 }

@@ -4,12 +4,16 @@ import { listStaff } from '../../queries/users'
 import type { Transaction } from '../dependencies'
 import { queuePush } from '../emails/outbox'
 
+export const pushToStaff = async (tx: Transaction, body: string) => {
+  for (const { id } of await listStaff(tx)) {
+    await queuePush(tx, id, { title: t('common.staffAlert'), body })
+  }
+}
+
 /** Lists the event under Needs attention and pushes it to staff, once for each kind and subject. */
 export const alertStaff = async (tx: Transaction, alert: Alert) => {
   if (await insertAlert(tx, alert, tx.clock.now())) {
-    for (const { id } of await listStaff(tx)) {
-      await queuePush(tx, id, { title: t('common.staffAlert'), body: alert.message })
-    }
+    await pushToStaff(tx, alert.message)
   }
 }
 

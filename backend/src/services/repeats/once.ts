@@ -1,4 +1,5 @@
 import { repeatSafety, successStatus, type Endpoint } from '@rental/contract'
+import { createHash } from 'node:crypto'
 import { findOutcomeForRequest } from '../../queries/outcomes'
 import { conflict, Refusal } from '../../utils/refusal'
 import type { Context, Dependencies } from '../dependencies'
@@ -13,7 +14,7 @@ interface KeyedWrite {
   sender: string
   key: string
   /** What a repeat must match. */
-  input: { params: unknown; query: unknown; body: unknown }
+  input: { params: unknown; query: unknown; body: unknown; file?: Buffer }
   run(deps: Dependencies): Promise<unknown>
   /** Makes the reply of a write that was committed without one. */
   answerRepeat?(): Promise<unknown>
@@ -40,7 +41,8 @@ const isFinal = ({ status }: Outcome) => status !== 429 && status < 500
 
 const identify = (context: Context, { endpoint, input, ...write }: Omit<KeyedWrite, 'run'>) => {
   const key = openKey(context, write.sender, write.key)
-  const request = [endpoint.method, endpoint.path, input.params, input.query, input.body]
+  const content = input.file ? createHash('sha256').update(input.file).digest('hex') : input.body
+  const request = [endpoint.method, endpoint.path, input.params, input.query, content]
   return { key, fingerprint: key.fingerprintOf(request) }
 }
 
