@@ -198,9 +198,9 @@ export const shortcutsFor = (url) => {
       return api.get(`/bookings/${booking.id}`, renter)
     },
 
-    async finishRental(renter, booking) {
+    async finishRental(renter, booking, changes = {}) {
       await api.post(`/bookings/${booking.id}/end`, renter, { position: positionNear(booking.station) })
-      await demo.inspect(renter, booking, 'check_out')
+      await demo.inspect(renter, booking, 'check_out', changes)
       await demo.command(renter, booking, 'lock')
       return api.get(`/bookings/${booking.id}`, renter)
     },

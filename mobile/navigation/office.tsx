@@ -3,6 +3,10 @@ import AdminForm from '@/screens/office/admin/AdminForm'
 import AdminList from '@/screens/office/admin/AdminList'
 import BookingFile from '@/screens/office/bookings/BookingFile'
 import StaffBookings from '@/screens/office/bookings/StaffBookings'
+import Claims from '@/screens/office/claims/Claims'
+import InspectReturn from '@/screens/office/claims/InspectReturn'
+import NewClaim from '@/screens/office/claims/NewClaim'
+import Returns from '@/screens/office/claims/Returns'
 import Ledger from '@/screens/office/Ledger'
 import OfficeHome from '@/screens/office/OfficeHome'
 import AddStaff from '@/screens/office/people/AddStaff'
@@ -26,5 +30,9 @@ export const officeScreens = [
   screen('AdminForm', AdminForm, ['fleet'], { title: t('office.admin') }),
   screen('StaffBookings', StaffBookings, ['fleet'], { title: t('office.bookings.title') }),
   screen('BookingFile', BookingFile, ['fleet'], { title: t('office.file.title') }),
+  screen('Returns', Returns, ['fleet'], { title: t('office.claims.returns.title') }),
+  screen('InspectReturn', InspectReturn, ['fleet'], { title: t('office.claims.inspect.title') }),
+  screen('Claims', Claims, ['fleet'], { title: t('renter.claims.listTitle') }),
+  screen('NewClaim', NewClaim, ['fleet'], { title: t('office.claims.open.title') }),
   screen('Ledger', Ledger, ['fleet'], { title: t('office.ledger.title') }),
 ]

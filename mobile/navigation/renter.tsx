@@ -1,4 +1,6 @@
 import { t } from '@/lang/i18n'
+import ClaimDetail from '@/screens/claims/ClaimDetail'
+import PayClaim from '@/screens/claims/PayClaim'
 import MyRentals from '@/screens/renter/MyRentals'
 import Profile from '@/screens/renter/Profile'
 import Receipt from '@/screens/renter/Receipt'
@@ -8,5 +10,7 @@ import { screen } from './screen'
 export const renterScreens = [
   screen('MyRentals', MyRentals, WITH_RENTALS, { title: t('common.tabs.MyRentals') }),
   screen('Profile', Profile, SIGNED_IN, { title: t('common.tabs.Profile') }),
+  screen('Claim', ClaimDetail, WITH_RENTALS, { title: t('renter.claims.title') }),
+  screen('PayClaim', PayClaim, WITH_RENTALS, { title: t('renter.claims.pay.title') }),
   screen('Receipt', Receipt, WITH_RENTALS, { title: t('renter.receipt.title') }),
 ]

@@ -1,4 +1,4 @@
-import { api, type Booking, type CardForm, type Me, type OnWire } from '@rental/contract'
+import { api, type Booking, type CardForm, type Claim, type Me, type OnWire } from '@rental/contract'
 import { formatInstant, formatMoney } from '@rental/rules'
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useSyncExternalStore } from 'react'
@@ -10,6 +10,7 @@ import { queryClient } from '@/services/queryClient'
 import { forgetChoice } from '@/services/savedChoice'
 import { write } from '@/services/writes'
 import { storeBooking } from './bookings'
+import { storeClaim } from './claims'
 import { storeMe } from './me'
 
 // These are not mutation hooks, because the query client would keep their variables, which include the card.
@@ -25,7 +26,7 @@ const applyOutcome = (outcome: PaymentOutcome | null) => {
   return outcome
 }
 
-type PaymentReply = Booking | Me | { challengeUrl: string }
+type PaymentReply = Booking | Claim | Me | { challengeUrl: string }
 
 const storeResult = (answer: PaymentReply) => {
   if ('challengeUrl' in answer) {
@@ -35,7 +36,11 @@ const storeResult = (answer: PaymentReply) => {
     storeBooking(answer)
     return { bookingId: answer.id }
   }
-  storeMe(answer)
+  if ('kind' in answer) {
+    storeClaim(answer)
+  } else {
+    storeMe(answer)
+  }
   return { bookingId: null }
 }
 
@@ -48,6 +53,7 @@ export const subjectOf = {
   extension: (bookingId: string) => `extension,${bookingId}`,
   deposit: (bookingId: string) => `deposit,${bookingId}`,
   balance: () => 'balance',
+  claim: (claimId: string) => `claim,${claimId}`,
 }
 
 interface NamedOrder {
@@ -89,6 +95,13 @@ export const payBalance = (expectedTotal: number, card?: CardForm) => {
   const name = t('booking.payment.balanceOf', { amount: formatMoney(expectedTotal) })
   return pay({ purpose: 'balance', subject: subjectOf.balance(), name }, ({ key, validUntil }) =>
     call(api.payBalance, { body: { expectedTotal, card, validUntil }, idempotencyKey: key }),
+  )
+}
+
+export const payClaim = ({ id, kind, amount }: Claim, card?: CardForm) => {
+  const name = t('renter.claims.named', { kind: t(`renter.claims.kinds.${kind}`), amount: formatMoney(amount) })
+  return pay({ purpose: 'claim', subject: subjectOf.claim(id), name }, ({ key, validUntil }) =>
+    call(api.payClaim, { params: { id }, body: { expectedTotal: amount, card, validUntil }, idempotencyKey: key }),
   )
 }
 

@@ -6,11 +6,11 @@ import { call } from '@/services/api'
 import { openScreen } from '@/services/navigationRef'
 import { queryClient } from '@/services/queryClient'
 import { refreshBookings } from './bookings'
-import { refreshMe } from './me'
+import { refreshClaims } from './claims'
 import { moveStartFromPush } from './runningLate'
 
 const refresh = (bookingId?: string) => {
-  void (bookingId ? refreshBookings() : refreshMe())
+  void Promise.all([refreshClaims(), bookingId && refreshBookings()])
   // By its key, as a renter's script holds none of the office's queries.
   void queryClient.invalidateQueries({ queryKey: ['office'] })
 }

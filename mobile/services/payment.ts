@@ -20,7 +20,7 @@ const RECORDING_MS = 5 * SECOND_MS
 
 /** What the phone saves of a payment. It has no card, so after a restart the outcome can only be looked up. */
 export interface Payment {
-  purpose: 'booking' | 'change' | 'extension' | 'deposit' | 'balance'
+  purpose: 'booking' | 'change' | 'extension' | 'deposit' | 'balance' | 'claim'
   /** Identifies what is paid for, so that a screen can tell its own payment from another. */
   subject: string
   /** The same in words, such as the car and its start. */

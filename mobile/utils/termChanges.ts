@@ -43,6 +43,14 @@ const mainFacts: Facts = (sale) => [
   [t('booking.extend.km'), t('common.km', { km: formatNumber(priceRental(sale.terms, sale).kmAllowed) })],
 ]
 
+const claimFacts = ({ claimPrices }: Sale['terms']): ReturnType<Facts> =>
+  claimPrices
+    ? [
+        [t('renter.claims.later.fuelPrice'), formatMoney(claimPrices.fuelPerPercent)],
+        [t('renter.claims.kinds.cleaning'), formatMoney(claimPrices.cleaning)],
+      ]
+    : []
+
 const smallPrint: Facts = ({ car, station, terms, ...times }) => [
   [t('booking.terms.address'), station.address],
   [t('booking.terms.seats'), formatNumber(car.seats)],
@@ -56,6 +64,7 @@ const smallPrint: Facts = ({ car, station, terms, ...times }) => [
     const price = t(perDay ? 'booking.configure.eachPerDay' : 'booking.configure.each', { amount: rate(unitPrice) })
     return [t('booking.terms.extraPrice', { label }), price] as const
   }),
+  ...claimFacts(terms),
   [t('common.total'), formatMoney(priceRental(terms, times).total)],
 ]
 

@@ -1,4 +1,5 @@
 import type { adminApi } from '@rental/contract'
+import type { ClaimKind } from '@rental/rules'
 
 export type ResourceName = keyof typeof adminApi
 
@@ -14,5 +15,9 @@ export type OfficeRoutes = {
   AdminForm: { resource: ResourceName; id?: string }
   StaffBookings: undefined
   BookingFile: { bookingId: string }
+  Returns: undefined
+  InspectReturn: { bookingId: string }
+  Claims: undefined
+  NewClaim: { bookingId: string; kind: ClaimKind }
   Ledger: undefined
 }

@@ -2,4 +2,6 @@ export type RenterRoutes = {
   MyRentals: undefined
   Profile: undefined
   Receipt: { bookingId: string }
+  Claim: { bookingId: string; claimId: string }
+  PayClaim: { bookingId: string; claimId: string }
 }

@@ -203,9 +203,9 @@ export const booking = {
     km: 'Extra distance',
     kmFee: '%{amount} for each km past %{km} km.',
     damage: 'Damage',
-    damageOwed: 'Up to your deductible of %{amount}. Our staff claim it outside the app.',
+    damageOwed: 'Up to your deductible of %{amount}. It is never taken from the deposit.',
     damageCovered: 'Nothing: your plan has no deductible.',
-    nothingElse: 'These include VAT. The app charges nothing else.',
+    nothingElse: 'These include any VAT. We charge nothing else.',
   },
   card: {
     title: 'Pay with',
@@ -237,6 +237,7 @@ export const booking = {
       extension: 'Your rental is extended.',
       deposit: 'The deposit is held.',
       balance: 'Your balance is paid.',
+      claim: 'The claim is paid.',
     },
     refused: {
       booking: 'Not booked',
@@ -244,6 +245,7 @@ export const booking = {
       extension: 'Not extended',
       deposit: 'Deposit not held',
       balance: 'Balance not paid',
+      claim: 'Claim not paid',
     },
     carFrom: '%{model} from %{time}',
     carUntil: '%{model} until %{time}',
@@ -296,6 +298,7 @@ export const booking = {
     due: 'Balance due',
     why: 'Your card did not cover the final charge of a rental. Its receipt is in My rentals.',
     confirm: 'Pay %{amount}',
+    claims: 'It includes these claims. By paying, you approve each of them.',
     noneTitle: 'Nothing is due',
   },
   savedCard: {

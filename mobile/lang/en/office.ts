@@ -2,12 +2,14 @@ import { admin } from './admin'
 import { people } from './people'
 import { review } from './review'
 import { today } from './today'
+import { staffClaims } from './staffClaims'
 
 export const office = {
   people,
   review,
   today,
   ...admin,
+  claims: staffClaims,
   title: 'Office',
   admin: 'Admin',
   menu: { work: 'Daily work', money: 'Money' },
@@ -55,8 +57,6 @@ export const office = {
     waived: 'This rental was made free. Everything is refunded once the car is back.',
     validatedName: 'Validated as',
     compare: 'Before and after',
-    check_in: '%{shot}, before',
-    check_out: '%{shot}, after',
     notYet: 'None yet.',
     commands: 'Lock commands',
     byWhom: '%{time}, by %{name}',

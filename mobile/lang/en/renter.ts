@@ -1,6 +1,8 @@
+import { claims } from './claims'
 import { myRentals } from './myRentals'
 
 export const renter = {
+  claims,
   ...myRentals,
   license: {
     expiresSoon: { title: 'Your licence expires on %{date}', advice: 'Renew it to book past that day.' },

@@ -20,6 +20,7 @@ import { refreshBooking, useBooking } from '@/queries/bookings'
 import { runningLateSubject } from '@/queries/runningLate'
 import { openPage } from '@/services/pages'
 import type { Payment } from '@/services/payment'
+import BookingClaims from '../claims/BookingClaims'
 import CallSupport from '../common/CallSupport'
 import UnsentWork from '../common/UnsentWork'
 import NextStepButton from '../rental/NextStepButton'
@@ -66,6 +67,7 @@ const Details = ({ booking, justPaid }: DetailsProps) => {
       <UnsentWork bookingId={bookingId} />
       <StepWarnings booking={booking} warnings={step.warnings} mainAction={step.action} />
       {booking.balanceDue > 0 && <BalanceNotice />}
+      <BookingClaims booking={booking} />
       <Card>
         <View style={styles.status}>
           <StatusPill status={booking.status} />

@@ -1,5 +1,13 @@
 import { newOffer, type Booking, type CardForm } from '@rental/contract'
-import { formatMoney, formatTime, hasFreeCancellation, msBetween, priceRental, termsDigest } from '@rental/rules'
+import {
+  formatMoney,
+  formatTime,
+  hasFreeCancellation,
+  msBetween,
+  priceRental,
+  termsDigest,
+  type ClaimPrices,
+} from '@rental/rules'
 import { useState } from 'react'
 import Card from '@/components/Card'
 import KeyValue from '@/components/KeyValue'
@@ -38,11 +46,22 @@ interface CheckoutProps {
   booking: Booking | undefined
 }
 
-const Checkout = ({ params, booking, offer, holdDays }: CheckoutProps & { offer: Offer; holdDays: number }) => {
+interface OnOffer {
+  offer: Offer
+  operator: { holdDays: number; claimPrices: ClaimPrices }
+}
+
+const Checkout = ({ params, booking, offer, operator: { holdDays, claimPrices } }: CheckoutProps & OnOffer) => {
   const navigation = useAppNavigation()
   const showBooking = useShowBooking()
   const now = useNow()
-  const [sale, setSale] = useState<Sale>({ ...offer, startAt: params.startAt, endAt: params.endAt })
+  const [sale, setSale] = useState<Sale>({
+    ...offer,
+    // A change keeps the claim prices that its booking was sold with.
+    terms: booking ? offer.terms : { ...offer.terms, claimPrices },
+    startAt: params.startAt,
+    endAt: params.endAt,
+  })
   const [paid, setPaid] = useState(booking?.quotedTotal ?? 0)
   const [newTerms, setNewTerms] = useState<Difference[]>([])
   const { terms, car, station } = sale
@@ -157,7 +176,7 @@ const FrozenOffer = ({ params, booking }: CheckoutProps) => {
     setFrozenOffer(offer)
   }
   return frozenOffer && operator.data ? (
-    <Checkout params={params} booking={booking} offer={frozenOffer} holdDays={operator.data.holdDays} />
+    <Checkout params={params} booking={booking} offer={frozenOffer} operator={operator.data} />
   ) : (
     <Screen>{fallback ?? <QueryState query={operator} />}</Screen>
   )

@@ -1,4 +1,4 @@
-import { formatMoney } from '@rental/rules'
+import { formatMoney, sum } from '@rental/rules'
 import Card from '@/components/Card'
 import EmptyState from '@/components/EmptyState'
 import Screen from '@/components/Screen'
@@ -6,11 +6,12 @@ import Text from '@/components/Text'
 import { useMe } from '@/context/SessionContext'
 import { t } from '@/lang/i18n'
 import { payBalance, subjectOf } from '@/queries/payments'
+import ClaimRow from '../claims/ClaimRow'
 import PaymentNotices from './payment/PaymentNotices'
 import PaymentScreen from './payment/PaymentScreen'
 
 const PayBalance = () => {
-  const { balanceDue } = useMe()
+  const { balanceDue, unpaidClaims } = useMe()
   if (balanceDue === 0) {
     return (
       <Screen>
@@ -21,12 +22,17 @@ const PayBalance = () => {
   }
 
   const amount = formatMoney(balanceDue)
+  const claims = unpaidClaims.filter(({ state }) => state === 'due')
   const summary = (
     <Card title={t('booking.balance.due')}>
       <Text variant="price" color="money">
         {amount}
       </Text>
-      <Text color="soft">{t('booking.balance.why')}</Text>
+      {balanceDue > sum(claims.map((claim) => claim.amount)) && <Text color="soft">{t('booking.balance.why')}</Text>}
+      {claims.length > 0 && <Text color="soft">{t('booking.balance.claims')}</Text>}
+      {claims.map((claim) => (
+        <ClaimRow key={claim.id} claim={claim} />
+      ))}
     </Card>
   )
   return (

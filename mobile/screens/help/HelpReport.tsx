@@ -1,3 +1,4 @@
+import { MOST_HELP_PHOTOS } from '@rental/contract'
 import Button from '@/components/Button'
 import Loading from '@/components/Loading'
 import Screen from '@/components/Screen'
@@ -8,7 +9,7 @@ import { useLocation } from '@/hooks/useLocation'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
 import EmergencyNumbers from './EmergencyNumbers'
-import HelpPhotos from './HelpPhotos'
+import PhotoList from '../common/PhotoList'
 import HelpSteps from './HelpSteps'
 import { useReportDraft } from './useReportDraft'
 
@@ -41,7 +42,7 @@ const HelpReport = ({ route, navigation }: ScreenProps<'HelpReport'>) => {
         hint={t(position ? 'help.form.withPosition' : 'help.form.noPosition')}
         {...report.noteField}
       />
-      <HelpPhotos {...report.photos} />
+      <PhotoList {...report.photos} most={MOST_HELP_PHOTOS} hint={t('help.form.photoHint')} why={t('help.form.why')} />
     </Screen>
   )
 }

@@ -9,6 +9,7 @@ import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useReceipt } from '@/queries/profile'
+import BookingClaims from '../claims/BookingClaims'
 import Settlement from '../rental/Settlement'
 import BookingBlockers from './BookingBlockers'
 
@@ -20,6 +21,7 @@ const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
     <Screen onRefresh={() => Promise.all([receipt.refetch(), refetch()])}>
       {Boolean(booking?.balanceDue) && <BookingBlockers />}
       {booking && <BookingCard booking={booking} />}
+      {booking && <BookingClaims booking={booking} />}
       {booking && <Settlement booking={booking} />}
       {receipt.data ? <Invoice receipt={receipt.data} /> : <QueryState query={receipt} />}
       {booking && (

@@ -15,6 +15,7 @@ import {
   type Instant,
   type ownBookingProblem,
   type Quote,
+  type Terms,
 } from '@rental/rules'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
@@ -83,7 +84,8 @@ export const getOffer = async (context: Context, order: OrderForm, userId: strin
   if (!offer.onSale) {
     throw conflict('car_unavailable')
   }
-  return { car, station, terms: termsOf(rates, plan, chosen), ownBookings, missing: offer.missing }
+  const terms: Terms = { ...termsOf(rates, plan, chosen), claimPrices: context.settings.claimPrices }
+  return { car, station, terms, ownBookings, missing: offer.missing }
 }
 
 export type Offer = Awaited<ReturnType<typeof getOffer>>
@@ -91,6 +93,7 @@ export type Offer = Awaited<ReturnType<typeof getOffer>>
 export const withDigest = <Priced extends Quote>(quote: Priced, offer: Offer) => ({
   ...quote,
   termsDigest: termsDigest(offer),
+  claimPrices: offer.terms.claimPrices,
 })
 
 /** One driver, one car. The refusal names the booking that is in the way. */

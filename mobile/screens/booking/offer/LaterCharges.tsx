@@ -1,8 +1,11 @@
 import {
+  CLAIM_ANSWER_MS,
   formatInstant,
   formatMoney,
   formatNumber,
   freeCancellationUntil,
+  FUEL_TOLERANCE_PERCENT,
+  HOUR_MS,
   isBefore,
   lateRateWithVat,
   oneHourFee,
@@ -25,7 +28,7 @@ interface LaterChargesProps {
 }
 
 const LaterCharges = ({ terms, times, now, freeCancellationOver }: LaterChargesProps) => {
-  const { rates, plan } = terms
+  const { rates, plan, claimPrices } = terms
   const amount = formatMoney(oneHourFee(rates).total)
   const freeUntil = freeCancellationUntil(times.startAt)
   const km = formatNumber(priceRental(terms, times).kmAllowed)
@@ -50,12 +53,33 @@ const LaterCharges = ({ terms, times, now, freeCancellationOver }: LaterChargesP
         title={t('booking.later.km')}
         detail={t('booking.later.kmFee', { amount: formatMoney(rateWithVat(rates.extraKmRate)), km })}
       />
+      {claimPrices && (
+        <>
+          <Row
+            title={t('renter.claims.kinds.fuel')}
+            detail={t('renter.claims.later.fuel', {
+              amount: formatMoney(claimPrices.fuelPerPercent),
+              percent: FUEL_TOLERANCE_PERCENT,
+            })}
+          />
+          <Row
+            title={t('renter.claims.kinds.cleaning')}
+            detail={t('renter.claims.later.cleaning', { amount: formatMoney(claimPrices.cleaning) })}
+          />
+          <Row title={t('renter.claims.kinds.fine')} detail={t('renter.claims.later.fine')} />
+        </>
+      )}
       <Row
         title={t('booking.later.damage')}
         detail={t(plan.deductible > 0 ? 'booking.later.damageOwed' : 'booking.later.damageCovered', {
           amount: formatMoney(plan.deductible),
         })}
       />
+      {claimPrices && (
+        <Text variant="small" color="soft">
+          {t('renter.claims.later.how', { hours: CLAIM_ANSWER_MS / HOUR_MS })}
+        </Text>
+      )}
       <Text variant="small" color="soft">
         {t('booking.later.nothingElse')}
       </Text>

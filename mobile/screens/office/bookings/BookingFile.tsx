@@ -13,6 +13,7 @@ import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBookingFile } from '@/queries/office'
 import HelpReportCard from '../../help/HelpReportCard'
+import ClaimsLink from '../claims/ClaimsLink'
 import Columns from '../shell/Columns'
 import History from './History'
 import Inspections from './Inspections'
@@ -59,6 +60,7 @@ const BookingFile = ({ navigation, route }: ScreenProps<'BookingFile'>) => {
             <KeyValue label={t('office.file.id')} value={file.id} />
           </Card>
           <StaffActions file={file} />
+          <ClaimsLink booking={file} />
         </>
         <>
           {file.helpReports.map((report) => (

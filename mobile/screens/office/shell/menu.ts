@@ -27,12 +27,16 @@ const SECTIONS = [
       entry('ReviewQueue', 'how-to-reg', t('office.review.queueTitle'), { forAgents: true }),
       entry('StaffBookings', 'event-note', t('office.bookings.title')),
       entry('People', 'people', t('office.people.title')),
+      entry('Returns', 'fact-check', t('office.claims.returns.title')),
       entry('Undelivered', 'forward-to-inbox', t('office.review.undelivered.title'), { forAgents: true }),
     ],
   },
   {
     title: t('office.menu.money'),
-    entries: [entry('Ledger', 'receipt-long', t('office.ledger.title'))],
+    entries: [
+      entry('Claims', 'gavel', t('renter.claims.listTitle')),
+      entry('Ledger', 'receipt-long', t('office.ledger.title')),
+    ],
   },
   {
     title: t('office.admin'),

@@ -1,12 +1,14 @@
 import * as z from 'zod'
 import { endpoint, HEALTH_PATH } from '../endpoint'
 import { refusal } from '../fields'
+import { claimPrices } from './bookings'
 
 const operator = z.object({
   name: z.string(),
   supportPhone: z.string(),
   /** How long banks keep a hold. */
   holdDays: z.int(),
+  claimPrices,
   /** After a restore. Doors work, and most other writes are refused with 409 `paused`. */
   paused: z.boolean(),
 })

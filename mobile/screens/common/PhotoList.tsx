@@ -1,4 +1,3 @@
-import { MOST_HELP_PHOTOS } from '@rental/contract'
 import { randomUUID } from 'expo-crypto'
 import { Fragment, useState } from 'react'
 import Button from '@/components/Button'
@@ -7,17 +6,19 @@ import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { slotIn } from '@/services/drafts'
 import { photoQueue } from '@/services/photoQueue'
-import PhotoSlot from '../common/PhotoSlot'
+import PhotoSlot from './PhotoSlot'
 
-const SHOT = { title: t('help.form.addPhoto'), hint: t('help.form.photoHint'), facing: 'back', aspect: 4 / 3 } as const
-
-interface HelpPhotosProps {
+interface PhotoListProps {
   draftName: string
   slots: string[]
   onChange: (slots: string[]) => void
+  most: number
+  /** What to photograph, and why the camera is needed. */
+  hint: string
+  why: string
 }
 
-const HelpPhotos = ({ draftName, slots, onChange }: HelpPhotosProps) => {
+const PhotoList = ({ draftName, slots, onChange, most, hint, why }: PhotoListProps) => {
   const photos = usePhotos()
   const [shooting, setShooting] = useState<string>()
 
@@ -49,7 +50,7 @@ const HelpPhotos = ({ draftName, slots, onChange }: HelpPhotosProps) => {
           />
         </Fragment>
       ))}
-      {slots.length < MOST_HELP_PHOTOS && (
+      {slots.length < most && (
         <Button
           small
           variant="secondary"
@@ -60,8 +61,8 @@ const HelpPhotos = ({ draftName, slots, onChange }: HelpPhotosProps) => {
       )}
       {shooting && (
         <Camera
-          shot={SHOT}
-          why={t('help.form.why')}
+          shot={{ title: t('help.form.addPhoto'), hint, facing: 'back', aspect: 4 / 3 }}
+          why={why}
           onPhoto={(uri) => accept(shooting, uri)}
           onClose={() => setShooting(undefined)}
         />
@@ -70,4 +71,4 @@ const HelpPhotos = ({ draftName, slots, onChange }: HelpPhotosProps) => {
   )
 }
 
-export default HelpPhotos
+export default PhotoList

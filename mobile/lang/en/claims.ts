@@ -1,0 +1,65 @@
+export const claims = {
+  kinds: { damage: 'Damage', fuel: 'Missing fuel', cleaning: 'Cleaning', fine: 'Traffic or parking fine' },
+  states: {
+    open: 'Open',
+    disputed: 'Disputed',
+    charging: 'Charging',
+    due: 'Due',
+    paid: 'Paid',
+    withdrawn: 'Withdrawn',
+  },
+  title: 'Claim',
+  listTitle: 'Claims',
+  named: '%{kind}: %{amount}',
+  gone: 'We could not find this claim',
+  notice: {
+    open: 'This claim waits for you to pay or dispute it.',
+    disputed: 'We are looking at your dispute.',
+    see: 'See the claim',
+  },
+  follows: {
+    open: 'Pay or dispute it by %{time}. With no answer, we charge your saved card then.',
+    openDamage:
+      'Pay or dispute it by %{time}. With no answer, it becomes a balance due. We never charge damage without your approval.',
+    disputed: 'We are looking at your dispute, and will tell you what we decide. Nothing is charged meanwhile.',
+    charging: 'We are charging it to your saved card.',
+    due: 'It is a balance due. You can book again as soon as it is paid.',
+    paid: 'It is settled. Its invoice is with the receipt of the rental.',
+    withdrawn: 'You owe nothing for it. Anything that you paid goes back to your card.',
+  },
+  evidence: 'Reasons and evidence',
+  events: {
+    opened: 'Claimed %{amount}',
+    disputed: 'Dispute',
+    upheld: 'Upheld at %{amount}',
+    lowered: 'Lowered to %{amount}',
+    withdrawn: 'Withdrawal',
+  },
+  photo: 'Evidence %{number}',
+  ownPhotos: 'Your own photos',
+  compare: {
+    side: 'Side of the car',
+    check_in: '%{shot}, before',
+    check_out: '%{shot}, after',
+    fuel: 'Fuel %{percent}%',
+  },
+  pay: {
+    title: 'Pay the claim',
+    confirm: 'Pay %{amount}',
+    damage: 'By paying, you approve this amount for this reason. Your bank may ask you to confirm.',
+  },
+  dispute: {
+    title: 'Dispute the claim',
+    message:
+      'We charge nothing until we have looked again. We then uphold, lower or withdraw the claim, and tell you why. You can dispute it once.',
+    reason: 'What is wrong with it?',
+    send: 'Send dispute',
+  },
+  later: {
+    fuel: '%{amount} for each 1% of a tank below the level at check-in. The first %{percent}% is free.',
+    fuelPrice: 'Fuel, for 1% of a tank',
+    cleaning: 'Up to %{amount}, if the car is dirtier than ordinary use leaves it.',
+    fine: 'Passed on with its notice, and nothing added.',
+    how: 'You see our evidence first, and can dispute it. Fuel, cleaning and fines go on your card if you do not answer in %{hours} hours. Damage never does.',
+  },
+}
