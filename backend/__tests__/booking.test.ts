@@ -26,6 +26,7 @@ test('a quote gives the worked figures', async () => {
     deposit: 50_000,
     kmAllowed: 450,
     termsDigest: expect.stringMatching(/^[0-9a-f]{32}$/),
+    claimPrices: { fuelPerPercent: 171, cleaning: 4560 },
     extras: [
       { extraId: shop.babySeat.id, qty: 1, lineTotal: 1000 },
       { extraId: shop.kmPack.id, qty: 1, lineTotal: 2500 },

@@ -27,7 +27,8 @@ test('the digest of what a visitor can browse is that of the quote, in any order
     plan,
     extras.toReversed().map((extra) => ({ ...extra, qty: 1 })),
   )
-  expect(termsDigest({ terms, car, station })).toBe(await quotedDigest())
+  const { claimPrices } = (await world.get('/operator')).body
+  expect(termsDigest({ terms: { ...terms, claimPrices }, car, station })).toBe(await quotedDigest())
 })
 
 test.each([

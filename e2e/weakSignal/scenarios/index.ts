@@ -1,6 +1,7 @@
 import { account } from './account'
 import { admin } from './admin'
 import { booking } from './booking'
+import { claims } from './claims'
 import { office } from './office'
 import { rental } from './rental'
 
@@ -21,6 +22,6 @@ import { rental } from './rental'
  * - `asksAbout` is for a write that a restarted app makes, and names the one whose answer it had lost.
  * - `core`: the short run always has it.
  */
-export const SCENARIOS = Object.entries({ ...account, ...booking, ...rental, ...office, ...admin }).map(
+export const SCENARIOS = Object.entries({ ...account, ...booking, ...rental, ...office, ...claims, ...admin }).map(
   ([name, scenario]) => ({ name, write: name.split(',')[0], ...scenario }),
 )
