@@ -14,6 +14,22 @@ x-server: &server
     # With METRICS_PORT set, other containers on this network can read the metrics. That port is not published.
     - METRICS_HOST=0.0.0.0
 
+# The database has no port on the host, so the scripts run beside it, with its own version of pg_dump:
+#   docker compose run --rm backup /backups/$(date +%F)
+x-script: &script
+  image: postgres:17
+  profiles: [scripts]
+  environment:
+    - DATABASE_URL=postgres://rental:${POSTGRES_PASSWORD:?}@database/rental
+    - ${S3_ENDPOINT:+UNUSED_}PHOTO_DIR=/photos
+  volumes:
+    - .:/deploy:ro
+    - /backups:/backups
+    - photos:/photos
+  depends_on:
+    database:
+      condition: service_healthy
+
 services:
   database:
     image: postgres:17

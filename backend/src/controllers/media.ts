@@ -1,6 +1,7 @@
 import type { api } from '@rental/contract'
 import { createHash } from 'node:crypto'
 import { t } from '../lang/i18n'
+import { excuseRenterAtCar } from '../queries/bookings'
 import { isEvidenceAgainst } from '../queries/claims'
 import { insertDocumentLook } from '../queries/documentLooks'
 import type { Caller } from '../queries/sessions'
@@ -10,7 +11,7 @@ import { actsAsStaff } from '../services/accounts/users'
 import type { Context, Transaction } from '../services/dependencies'
 import { mediaTypeOf } from '../services/photos/decoding'
 import { photoFileName, storePhoto } from '../services/photos/files'
-import { notFound, refuse } from '../utils/refusal'
+import { notFound, Refusal, refuse } from '../utils/refusal'
 import { FileReply } from '../utils/replies'
 import type { Controller } from './controller'
 
@@ -42,9 +43,17 @@ export const upload: Controller<typeof api.uploadPhoto> = async (deps, caller, {
     return checkUpload(tx)
   }
 
+  // No check-in can be finished without its photos.
+  const excuseIfOurFault = async (error: unknown) => {
+    if (error instanceof Refusal && error.body.code === 'photos_unavailable') {
+      await deps.transaction((tx) => excuseRenterAtCar(tx, caller.id, tx.clock.now()))
+    }
+    throw error
+  }
+
   const firstTry = await checkUpload(deps)
   const { imageKey, advice } =
-    firstTry ?? (await storePhoto(deps, file, { ownerId: caller.id, fingerprint }, checkAgain))
+    firstTry ?? (await storePhoto(deps, file, { ownerId: caller.id, fingerprint }, checkAgain).catch(excuseIfOurFault))
   return { imageKey, advice }
 }
 
