@@ -1,10 +1,15 @@
 import { build as bundle } from 'esbuild'
+import { readFileSync } from 'node:fs'
 import { cp, readdir, readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { inlineIconFont } from './iconFont.js'
 import { inProject, makeIfStale, runNode } from './steps.js'
+import { deferSharedScript } from './webScripts.js'
+
+// The package's own dependencies: those that load native code, WebAssembly or data from their own folders.
+const UNBUNDLED = Object.keys(JSON.parse(readFileSync(inProject('package.json'), 'utf8')).dependencies)
 
 const SHARED_INPUTS = ['package-lock.json', 'scripts/builds.js', 'packages']
 
@@ -31,8 +36,7 @@ export const buildServer = (
     minifyWhitespace: true,
     lineLimit: 200,
     legalComments: 'linked',
-    // These load native code, WebAssembly or their package.json from their own folders.
-    external: ['@electric-sql/pglite', 'bcrypt', 'expo-server-sdk', 'pg-native', 'sharp'],
+    external: [...UNBUNDLED, 'pg-native'],
     // Bundled CommonJS libraries expect these two.
     define: { __filename: 'import.meta.filename' },
     banner: {
@@ -83,10 +87,11 @@ const precompress = async (folder) => {
   )
 }
 
-/** @param {string} folder */
-const buildWebApp = async (folder) => {
-  await exportApp({ platform: 'web', folder, demo: true })
+/** @type {(demo: boolean) => (folder: string) => Promise<void>} */
+const buildWebApp = (demo) => async (folder) => {
+  await exportApp({ platform: 'web', folder, demo })
   await inlineIconFont(folder)
+  await deferSharedScript(folder)
   await precompress(folder)
 }
 
@@ -99,7 +104,9 @@ const buildDesk = async (outdir) => {
   await precompress(outdir)
 }
 
-const BUILDS = [
+const WEB_INPUTS = ['mobile', 'scripts/iconFont.js', 'scripts/webScripts.js']
+
+const DEMO_BUILDS = [
   {
     title: 'Building the server',
     inputs: ['package.json', 'backend/cli.ts', 'backend/src', 'backend/demo'],
@@ -108,9 +115,9 @@ const BUILDS = [
   },
   {
     title: 'Building the app for the web',
-    inputs: ['mobile', 'scripts/iconFont.js'],
-    output: 'backend/dist/web',
-    make: buildWebApp,
+    inputs: WEB_INPUTS,
+    output: 'backend/dist/demo-web',
+    make: buildWebApp(true),
   },
   {
     title: 'Building the desk',
@@ -120,8 +127,15 @@ const BUILDS = [
   },
 ]
 
-export const buildAll = async () => {
-  for (const { inputs, make, ...step } of BUILDS) {
+const PRODUCTION_WEB = {
+  title: 'Building the web app that production serves',
+  inputs: WEB_INPUTS,
+  output: 'backend/dist/web',
+  make: buildWebApp(false),
+}
+
+export const buildAll = async ({ demoOnly = false } = {}) => {
+  for (const { inputs, make, ...step } of demoOnly ? DEMO_BUILDS : [...DEMO_BUILDS, PRODUCTION_WEB]) {
     await makeIfStale({
       ...step,
       inputs: [...SHARED_INPUTS, ...inputs],

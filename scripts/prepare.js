@@ -18,5 +18,5 @@ if (hasDevelopmentLibraries && !process.env.EAS_BUILD) {
   }
   // A package installed from git has only what is built here.
   const { buildAll } = await import('./builds.js')
-  await runScript(buildAll)
+  await runScript(() => buildAll({ demoOnly: process.env.BUILD_DEMO_ONLY === '1' }))
 }

@@ -2,11 +2,11 @@ import { installIfNeeded } from './install.js'
 import { runScript } from './steps.js'
 
 /** Installs and builds whatever is missing or out of date. */
-export const installAndBuild = async () => {
+export const installAndBuild = async ({ demoOnly = false } = {}) => {
   await installIfNeeded()
   // Imported late, because it needs what has just been installed.
   const { buildAll } = await import('./builds.js')
-  await buildAll()
+  await buildAll({ demoOnly })
 }
 
 /** @param {{ forPhones: boolean }} options */
@@ -17,7 +17,7 @@ export const buildAndRunDemo = async (options) => {
     setInterval(() => process.ppid !== shell && process.kill(process.pid, 'SIGTERM'), 100).unref()
   }
 
-  await runScript(installAndBuild)
+  await runScript(() => installAndBuild({ demoOnly: true }))
   const { runDemo } = await import(new URL('../backend/dist/server/demo.js', import.meta.url).href)
   await runDemo(options)
 }

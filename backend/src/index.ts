@@ -9,6 +9,7 @@ import { BCRYPT_COST, type Settings } from './config/settings'
 import { systemClock } from './gateways/clock'
 import { createHttpServer } from './httpServer'
 import { createJobRunner } from './jobs/runner'
+import { webApp } from './routes/webApp'
 import { createDependencies } from './services/dependencies'
 import { createWatch } from './services/monitoring/watch'
 import { publishPages } from './services/pages/texts'
@@ -82,7 +83,7 @@ export const serve = async (environment: NodeJS.ProcessEnv, openGateways = realG
   const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve))
 
   const { server, serveApp } = createHttpServer()
-  serveApp(buildApp(deps))
+  serveApp(buildApp(deps, [webApp()]))
   let metricsPort: number | undefined
   if (env.METRICS_PORT !== undefined) {
     const metrics = (await import('./setup/metrics')).createMetricsServer(deps, database, server)

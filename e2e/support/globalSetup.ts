@@ -12,7 +12,7 @@ const seed = async (folder) => {
 }
 
 export default async () => {
-  await runNode([inProject('scripts/build.js')])
+  await runNode([inProject('scripts/build.js'), '--demo-only'])
   await makeIfStale({
     title: 'Seeding the data that each test starts from',
     inputs: ['backend/dist/server', 'backend/migrations'],

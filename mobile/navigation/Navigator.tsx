@@ -40,7 +40,7 @@ export interface FrameProps {
   children: ReactNode
 }
 
-interface NavigatorProps {
+export interface NavigatorProps {
   userGroup: UserGroup
   screens: ScreenEntry[]
   /** Surrounds all the screens, as the office's side menu does. */

@@ -11,13 +11,12 @@ import { accountScreens } from './account'
 import AccountEffects from './AccountEffects'
 import { STAFF, userGroupOf } from './userGroups'
 import { bookingScreens } from './booking'
+import { Office } from './lazyOffice'
 import Navigator from './Navigator'
-import { officeScreens } from './office'
-import OfficeFrame from './OfficeFrame'
 import { rentalScreens } from './rental'
 import { renterScreens } from './renter'
 
-const SCREENS = [...accountScreens, ...bookingScreens, ...rentalScreens, ...renterScreens, ...officeScreens]
+const SCREENS = [...accountScreens, ...bookingScreens, ...rentalScreens, ...renterScreens]
 
 const SignedIn = () => {
   const query = useQuery(meQuery)
@@ -33,15 +32,11 @@ const SignedIn = () => {
     )
   }
   const userGroup = userGroupOf(query.data)
+  const Screens = STAFF.includes(userGroup) ? Office : Navigator
   return (
     <SessionContext value={query.data}>
       <AccountEffects user={query.data} />
-      <Navigator
-        key={userGroup}
-        userGroup={userGroup}
-        screens={SCREENS}
-        Frame={STAFF.includes(userGroup) ? OfficeFrame : undefined}
-      />
+      <Screens key={userGroup} userGroup={userGroup} screens={SCREENS} />
     </SessionContext>
   )
 }

@@ -18,8 +18,11 @@ const PLACEHOLDER = /%\{(\w+)\}/g
 const fill = (sentence: string, values: TextValues) =>
   sentence.replace(PLACEHOLDER, (placeholder, name: string) => String(values[name] ?? placeholder))
 
-/** A locale with no texts of its own gets the English ones. */
-export const createTranslator = <Texts extends object>(english: Texts, locale = 'en') => {
+/** A locale with no texts of its own gets the English ones. `Later` are texts that `addTexts` will bring. */
+export const createTranslator = <Texts extends object, Later extends object = object>(
+  english: Texts,
+  locale = 'en',
+) => {
   const i18n = new I18n({ en: english }, { locale, enableFallback: true })
   i18n.interpolate = (_i18n, sentence, values) => fill(sentence, values)
 
@@ -31,10 +34,12 @@ export const createTranslator = <Texts extends object>(english: Texts, locale = 
     return sentence
   }
 
-  return (key: TextKey<Texts>, values?: TextValues): string => {
+  const translate = (key: TextKey<Texts & Later>, values?: TextValues): string => {
     if (!values) {
       return sentenceOf(key)
     }
     return 'count' in values ? i18n.t(key, values) : fill(sentenceOf(key), values)
   }
+
+  return Object.assign(translate, { addTexts: (more: Later) => i18n.store({ en: more }) })
 }
