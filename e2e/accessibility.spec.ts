@@ -5,6 +5,7 @@ import { auditScreen } from './tour/audit'
 import { booking } from './tour/booking'
 import { browsing } from './tour/browsing'
 import { answeringClaims, claiming } from './tour/claims'
+import { fleet } from './tour/fleet'
 import { joining } from './tour/joining'
 import { office } from './tour/office'
 import { renting } from './tour/renting'
@@ -29,7 +30,16 @@ test('every screen is accessible in light and dark, and fits a small phone and l
   const problems = []
 
   // Each part has a week of its own, so that none meets the bookings of another.
-  for (const [week, part] of [joining, booking, office, renting, claiming, answeringClaims, browsing].entries()) {
+  for (const [week, part] of [
+    joining,
+    booking,
+    office,
+    renting,
+    claiming,
+    answeringClaims,
+    browsing,
+    fleet,
+  ].entries()) {
     await test.step(part.name, async () => {
       const now = minutesOn(week * WEEK)
       await demo.setClock(now)

@@ -7,6 +7,10 @@ import Claims from '@/screens/office/claims/Claims'
 import InspectReturn from '@/screens/office/claims/InspectReturn'
 import NewClaim from '@/screens/office/claims/NewClaim'
 import Returns from '@/screens/office/claims/Returns'
+import Calendar from '@/screens/office/calendar/Calendar'
+import Car from '@/screens/office/fleet/Car'
+import Fleet from '@/screens/office/fleet/Fleet'
+import FleetSheet from '@/screens/office/fleet/FleetSheet'
 import Ledger from '@/screens/office/Ledger'
 import OfficeHome from '@/screens/office/OfficeHome'
 import AddStaff from '@/screens/office/people/AddStaff'
@@ -26,6 +30,10 @@ export const officeScreens = [
   screen('People', People, ['fleet'], { title: t('office.people.title') }),
   screen('Person', Person, ['fleet'], { title: t('office.people.one') }),
   screen('AddStaff', AddStaff, ['fleet'], { title: t('office.actions.addStaff.label') }),
+  screen('Fleet', Fleet, ['fleet'], { title: t('office.fleet.title') }),
+  screen('Car', Car, ['fleet'], { title: t('office.car.title') }),
+  screen('FleetSheet', FleetSheet, ['fleet'], { title: t('office.sheet.title') }),
+  screen('Calendar', Calendar, ['fleet'], { title: t('office.calendar.title') }),
   screen('AdminList', AdminList, ['fleet'], { title: t('office.admin') }),
   screen('AdminForm', AdminForm, ['fleet'], { title: t('office.admin') }),
   screen('StaffBookings', StaffBookings, ['fleet'], { title: t('office.bookings.title') }),

@@ -5,6 +5,8 @@ import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { write } from '@/services/writes'
+import { carFileQuery } from './fleet'
+import { refreshOffice } from './office'
 import { fetchAllPages, type Page } from './paging'
 
 export type AdminRecord<Name extends ResourceName = ResourceName> =
@@ -25,13 +27,19 @@ const recordsQuery = <Name extends ResourceName>(name: Name) =>
 
 export const useRecords = <Name extends ResourceName>(name: Name) => useQuery(recordsQuery(name))
 
-export const getCachedRecord = (name: ResourceName, id?: string) =>
-  queryClient.getQueryData(recordsQuery(name).queryKey)?.find((record) => record.id === id)
+/** A car may have been opened from its own page, with the list never read or read long ago. */
+export const getCachedRecord = (name: ResourceName, id = ''): AdminRecord | undefined => {
+  const list = queryClient.getQueryState(recordsQuery(name).queryKey)
+  const listed = list?.data?.find((record) => record.id === id)
+  const page = queryClient.getQueryState(carFileQuery(id).queryKey)
+  return page?.data && (!list || !listed || page.dataUpdatedAt > list.dataUpdatedAt) ? page.data : listed
+}
 
 const updateList = (name: ResourceName, change: (records: AdminRecord[]) => AdminRecord[]) => {
   const query = recordsQuery(name)
   queryClient.setQueryData(query.queryKey, (records) => records && change(records))
   void queryClient.invalidateQueries(query)
+  void refreshOffice()
 }
 
 /** `values` has passed the resource's own schema. The cast is needed as one form serves all five resources. */

@@ -2,6 +2,7 @@ import { account } from './account'
 import { admin } from './admin'
 import { booking } from './booking'
 import { claims } from './claims'
+import { fleet } from './fleet'
 import { office } from './office'
 import { rental } from './rental'
 
@@ -22,6 +23,12 @@ import { rental } from './rental'
  * - `asksAbout` is for a write that a restarted app makes, and names the one whose answer it had lost.
  * - `core`: the short run always has it.
  */
-export const SCENARIOS = Object.entries({ ...account, ...booking, ...rental, ...office, ...claims, ...admin }).map(
-  ([name, scenario]) => ({ name, write: name.split(',')[0], ...scenario }),
-)
+export const SCENARIOS = Object.entries({
+  ...account,
+  ...booking,
+  ...rental,
+  ...office,
+  ...claims,
+  ...admin,
+  ...fleet,
+}).map(([name, scenario]) => ({ name, write: name.split(',')[0], ...scenario }))

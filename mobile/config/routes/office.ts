@@ -1,4 +1,5 @@
 import type { adminApi } from '@rental/contract'
+import type { FleetGroup } from '@rental/rules'
 import type { ClaimKind } from '@rental/rules'
 
 export type ResourceName = keyof typeof adminApi
@@ -11,6 +12,10 @@ export type OfficeRoutes = {
   People: undefined
   Person: { userId: string }
   AddStaff: undefined
+  Fleet: { group?: FleetGroup } | undefined
+  Car: { carId: string }
+  FleetSheet: undefined
+  Calendar: undefined
   AdminList: { resource: ResourceName }
   AdminForm: { resource: ResourceName; id?: string }
   StaffBookings: undefined

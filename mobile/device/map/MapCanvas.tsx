@@ -21,7 +21,17 @@ const cameraAt = ({ centre, scale }: MapViewpoint) => ({
   pitch: 0,
 })
 
-const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale, onUserMove }: MapCanvasProps) => {
+const MapCanvas = ({
+  label,
+  frame,
+  markers,
+  line,
+  circle,
+  still = false,
+  onScale,
+  onUserMove,
+  onPick,
+}: MapCanvasProps) => {
   const { colors, dark } = useTheme()
   const map = useRef<MapView>(null)
   const [size, setSize] = useState<Size>()
@@ -79,6 +89,9 @@ const MapCanvas = ({ label, frame, markers, line, circle, still = false, onScale
           pitchEnabled={false}
           toolbarEnabled={false}
           moveOnMarkerPress={false}
+          onPress={({ nativeEvent: { coordinate } }) =>
+            onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude })
+          }
           onMapReady={() => setReadyKey(mapKey)}
           onRegionChangeComplete={onRegionChanged}
         >

@@ -38,7 +38,7 @@ const Marker = ({ marker: { anchor, label, view, onPress }, x, y }: { marker: Ma
 
 /** A map that needs no key and no network, drawn from bundled outlines. */
 const MapCanvas = (props: MapCanvasProps) => {
-  const { label, markers, line, circle, still } = props
+  const { label, markers, line, circle, still, onPick } = props
   const { colors } = useTheme()
   const styles = useStyles()
   const { surface, size, view, measure, zoomBy } = usePanZoom(props)
@@ -57,11 +57,15 @@ const MapCanvas = (props: MapCanvasProps) => {
     <View style={styles.map} role="group" aria-label={label} onLayout={measure}>
       <div
         ref={surface}
+        onClick={({ clientX, clientY, currentTarget }) => {
+          const { left, top } = currentTarget.getBoundingClientRect()
+          onPick?.(unproject({ x: view.invertX(clientX - left), y: view.invertY(clientY - top) }))
+        }}
         style={{
           position: 'absolute',
           inset: 0,
           overflow: 'clip',
-          cursor: still ? undefined : 'grab',
+          cursor: still ? undefined : onPick ? 'crosshair' : 'grab',
           touchAction: still ? undefined : 'none',
         }}
       >

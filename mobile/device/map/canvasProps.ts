@@ -25,5 +25,7 @@ export interface MapCanvasProps {
   /** A still map ignores gestures, so that the page around it can scroll. */
   still?: boolean
   onScale?: (scale: number) => void
+  /** A tap on the map itself. */
+  onPick?: (point: Point) => void
   onUserMove?: () => void
 }

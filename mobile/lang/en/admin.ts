@@ -1,4 +1,7 @@
+import { fleet } from './fleet'
+
 export const admin = {
+  ...fleet,
   resources: {
     stations: { title: 'Stations', add: 'Add station', edit: 'Edit station' },
     cars: { title: 'Cars', add: 'Add car', edit: 'Edit car' },
@@ -28,6 +31,9 @@ export const admin = {
     extraKmRate: 'Price of an extra km',
     deviceId: 'Tracker id',
     keyHint: 'Where the key is',
+    insuranceExpiry: 'Last day of insurance',
+    fitnessExpiry: 'Last day of fitness',
+    revenueLicenseExpiry: 'Last day of revenue licence',
     deductible: 'Deductible',
     pricePerDay: 'Price a day',
     deposit: 'Deposit',
@@ -53,6 +59,12 @@ export const admin = {
     depositHint: 'Left empty, it is the same as the deductible',
     bayNoteHint: 'Optional. Renters read it on their way to the car',
     keyHintHint: 'Left empty, renters get the usual hint for your fleet',
+    expiryHint: 'Optional, day first. It cannot be booked past this day',
+    stationMap: 'Map for placing the station',
+    stationMapHint: 'Tap the map to place the station, or type its degrees.',
+    abroad: 'That place is outside Guyana. Are both numbers right?',
+    photoFromFile: 'Choose a photo file',
+    removeCarMessage: 'It leaves every list and cannot be booked again. Past bookings keep it.',
     noStations: 'Add a station first.',
     replacePhoto: 'Take a new photo',
     removePhoto: 'Remove photo',
@@ -64,10 +76,10 @@ export const admin = {
     removeMessage: 'It leaves every list. Bookings that already use it are not changed.',
     saved: '%{title} is saved.',
     removed: '%{title} is deleted.',
-    affected: 'Open bookings of this car',
+    affected: { car: 'Open bookings of this car', station: 'Open bookings at this station' },
     affectedAdvice:
-      'Once you save, their renters are told, and can take another car or cancel for free. Open one to move or cancel it yourself.',
-    noneAffected: 'This car has no open bookings.',
+      'If you go ahead, renters who have not started are told, and can take another car or cancel for free. Open one to move or cancel it yourself.',
+    noneAffected: { car: 'This car has no open bookings.', station: 'This station has no open bookings.' },
     showMore: 'Show more',
   },
   list: {

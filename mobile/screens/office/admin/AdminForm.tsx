@@ -13,10 +13,13 @@ import { editedValues } from '@/utils/editedValues'
 import { toast } from '@/utils/toast'
 import ConfirmedAction from '../../common/ConfirmedAction'
 import FormFooter from '../../common/FormFooter'
+import Columns from '../shell/Columns'
 import AffectedBookings from './AffectedBookings'
 import FieldInput from './FieldInput'
-import { toRequestBody, shownFields, toFormValues, type FormValues } from './fields'
+import { toRequestBody, shownFields, toFormValues, type Field, type FormValues } from './fields'
+import RemoveCar from './RemoveCar'
 import { getResource } from './resources'
+import StationPlace from './StationPlace'
 
 const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
   const { resource, id } = route.params
@@ -55,9 +58,43 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
   })
 
   const affectsBookings = values.status === 'maintenance' || values.stationId !== initial.stationId
+  const switchesStationOff = resource === 'stations' && values.active === 'false'
+
+  const setDegrees = (degrees: { lat: string; lng: string }) =>
+    Object.entries(degrees).forEach(([name, text]) =>
+      form.setValue(name, text, { shouldDirty: true, shouldValidate: true }),
+    )
+
+  const inputs = (part: Field[]) =>
+    part.length > 0 && (
+      <>
+        {shownFields(part, values).map((field) => (
+          <Fragment key={field.name}>
+            {field.name === 'lat' && <StationPlace values={values} onPick={setDegrees} />}
+            <FieldInput field={field} control={control} onUploading={setUploading} />
+            {field.name === 'status' && id && affectsBookings && <AffectedBookings of={{ carId: id }} />}
+            {field.name === 'active' && id && switchesStationOff && <AffectedBookings of={{ stationId: id }} />}
+          </Fragment>
+        ))}
+      </>
+    )
+  const secondColumn = fields.findIndex(({ startsColumn }) => startsColumn)
+  const split = secondColumn < 0 ? fields.length : secondColumn
+
+  const removeButton = (recordId: string, title: string) => {
+    const removal = {
+      label: t('office.form.remove'),
+      title: t('office.form.removeTitle', { name: title }),
+      message: t('office.form.removeMessage'),
+      confirmLabel: t('office.form.remove'),
+      action: () => removeRecord(resource, recordId, title).then(() => finish(t('office.form.removed', { title }))),
+    }
+    return resource === 'cars' ? <RemoveCar carId={recordId} {...removal} /> : <ConfirmedAction {...removal} />
+  }
 
   return (
     <Screen
+      wide={split < fields.length}
       footer={
         <FormFooter
           label={t('common.save')}
@@ -68,25 +105,11 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
         />
       }
     >
-      {shownFields(fields, values).map((field) => (
-        <Fragment key={field.name}>
-          <FieldInput field={field} control={control} onUploading={setUploading} />
-          {field.name === 'status' && id && affectsBookings && <AffectedBookings carId={id} />}
-        </Fragment>
-      ))}
-      {record && (
-        <ConfirmedAction
-          label={t('office.form.remove')}
-          title={t('office.form.removeTitle', { name: summary(record).title })}
-          message={t('office.form.removeMessage')}
-          confirmLabel={t('office.form.remove')}
-          action={() =>
-            removeRecord(resource, record.id, summary(record).title).then(() =>
-              finish(t('office.form.removed', { title: summary(record).title })),
-            )
-          }
-        />
-      )}
+      <Columns>
+        {inputs(fields.slice(0, split))}
+        {inputs(fields.slice(split))}
+      </Columns>
+      {record && removeButton(record.id, summary(record).title)}
       <DiscardGuard when={isDirty && !busy && !finished} />
     </Screen>
   )

@@ -7,29 +7,35 @@ import { t } from '@/lang/i18n'
 import { useBookingSearch } from '@/queries/office'
 
 interface AffectedBookingsProps {
-  carId: string
+  of: { carId: string } | { stationId: string }
+  /** Called before a booking is opened. */
+  onLeave?: () => void
 }
 
-const AffectedBookings = ({ carId }: AffectedBookingsProps) => {
+const AffectedBookings = ({ of, onLeave }: AffectedBookingsProps) => {
   const navigation = useAppNavigation()
-  const search = useBookingSearch({ carId, status: 'open' })
+  const search = useBookingSearch({ ...of, status: 'open' })
+  const whose = 'carId' in of ? 'car' : 'station'
   const bookings = search.data?.pages.flatMap((page) => page.items)
 
   if (!bookings) {
     return <QueryState query={search} />
   }
   if (bookings.length === 0) {
-    return <Notice tone="success" message={t('office.form.noneAffected')} />
+    return <Notice tone="success" message={t(`office.form.noneAffected.${whose}`)} />
   }
   return (
     <>
-      <Notice tone="warning" title={t('office.form.affected')} message={t('office.form.affectedAdvice')} />
+      <Notice tone="warning" title={t(`office.form.affected.${whose}`)} message={t('office.form.affectedAdvice')} />
       {bookings.map((booking) => (
         <BookingCard
           key={booking.id}
           booking={booking}
           renterName={booking.renterName}
-          onPress={() => navigation.navigate('BookingFile', { bookingId: booking.id })}
+          onPress={() => {
+            onLeave?.()
+            navigation.navigate('BookingFile', { bookingId: booking.id })
+          }}
         />
       ))}
       {search.hasNextPage && (

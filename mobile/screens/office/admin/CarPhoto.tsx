@@ -5,6 +5,7 @@ import Camera from '@/components/Camera'
 import Card from '@/components/Card'
 import Notice from '@/components/Notice'
 import CarImage from '@/components/CarImage'
+import { pickFile, PICKS_PHOTOS } from '@/device/pickFile'
 import { usePhotos } from '@/hooks/usePhotos'
 import { t } from '@/lang/i18n'
 import { photoQueue } from '@/services/photoQueue'
@@ -46,6 +47,13 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
     setShooting(false)
   }
 
+  const choose = async () => {
+    const file = await pickFile(['.jpg', '.jpeg', '.png'])
+    if (file) {
+      await keep(file.uri)
+    }
+  }
+
   const remove = () => {
     removeQueuedPhoto()
     onChange('')
@@ -66,6 +74,15 @@ const CarPhoto = ({ label, imageKey, error, onChange, onUploading }: CarPhotoPro
         </Card>
       ) : (
         <PhotoSlot slot={SLOT} photo={photo} label={label} onTake={() => setShooting(true)} />
+      )}
+      {PICKS_PHOTOS && (
+        <Button
+          small
+          variant="secondary"
+          icon="upload-file"
+          label={t('office.form.photoFromFile')}
+          onPress={() => void choose()}
+        />
       )}
       {Boolean(photo ?? imageKey) && <Button variant="link" label={t('office.form.removePhoto')} onPress={remove} />}
       <Notice tone="danger" message={error} />

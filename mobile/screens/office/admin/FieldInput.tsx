@@ -70,7 +70,7 @@ const FieldInput = ({ field: { name, kind, options = YES_NO, hint }, control, on
     case 'yesNo':
       return <FormChoices {...controlProps} options={options} />
     case 'date':
-      return <FormField {...controlProps} as={DateField} />
+      return <FormField {...controlProps} as={DateField} hint={hint} />
     case 'price':
       return <FormField {...controlProps} inputMode="numeric" hint={priceHint(readWholeNumber(value))} />
     case 'whole':

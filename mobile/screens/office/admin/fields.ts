@@ -14,6 +14,10 @@ export interface Field {
   initial?: string
   /** Left empty, it is sent as null. */
   optional?: boolean
+  /** Its share of the width of the wide table. Left out, it is not a column. */
+  listed?: number
+  /** On a wide window, the form's second column begins with it. */
+  startsColumn?: boolean
   shownWhen?: (values: Partial<FormValues>) => boolean
 }
 

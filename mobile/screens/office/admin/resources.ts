@@ -1,5 +1,5 @@
 import { EXTRA_KINDS, FUELS, TRANSMISSIONS } from '@rental/contract'
-import { formatDate, formatMoney } from '@rental/rules'
+import { formatDate, formatMoney, PAPERS } from '@rental/rules'
 import type { IconName } from '@/components/Icon'
 import type { ResourceName } from '@/config/routes/office'
 import type { Tone } from '@/config/theme'
@@ -24,13 +24,13 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
     icon: 'place',
     summary: ({ name, address, active }) => ({ title: name, detail: address, pill: hiddenPill(active) }),
     fields: [
-      { name: 'name', kind: 'text' },
-      { name: 'address', kind: 'text' },
+      { name: 'name', kind: 'text', listed: 2 },
+      { name: 'address', kind: 'text', listed: 3 },
       { name: 'bayNote', kind: 'paragraph', optional: true, hint: t('office.form.bayNoteHint') },
-      { name: 'lat', kind: 'degrees', hint: t('office.form.latHint') },
-      { name: 'lng', kind: 'degrees', hint: t('office.form.lngHint') },
-      { name: 'returnRadiusM', kind: 'whole', initial: '100' },
       activeField,
+      { name: 'lat', kind: 'degrees', startsColumn: true, hint: t('office.form.latHint') },
+      { name: 'lng', kind: 'degrees', hint: t('office.form.lngHint') },
+      { name: 'returnRadiusM', kind: 'whole', initial: '100', listed: 1.5 },
     ],
   },
   cars: {
@@ -46,8 +46,8 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
     editable: (car) => ({ ...car, status: car.status === 'maintenance' ? car.status : 'available' }),
     fields: [
       { name: 'photoKey', kind: 'photo', optional: true },
-      { name: 'model', kind: 'text' },
-      { name: 'plate', kind: 'text' },
+      { name: 'plate', kind: 'text', listed: 1 },
+      { name: 'model', kind: 'text', listed: 2 },
       { name: 'stationId', kind: 'station' },
       {
         name: 'status',
@@ -58,7 +58,7 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
           { value: 'maintenance', label: t('office.list.maintenance') },
         ],
       },
-      { name: 'seats', kind: 'whole', initial: '5' },
+      { name: 'seats', kind: 'whole', initial: '5', listed: 0.5 },
       {
         name: 'transmission',
         kind: 'choice',
@@ -71,12 +71,13 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
         initial: 'petrol',
         options: FUELS.map((value) => ({ value, label: t(`common.fuel.${value}`) })),
       },
-      { name: 'hourlyRate', kind: 'price' },
-      { name: 'dailyRate', kind: 'price' },
-      { name: 'kmPerDayIncluded', kind: 'whole' },
-      { name: 'extraKmRate', kind: 'price' },
+      { name: 'hourlyRate', kind: 'price', listed: 1, startsColumn: true },
+      { name: 'dailyRate', kind: 'price', listed: 1 },
+      { name: 'kmPerDayIncluded', kind: 'whole', listed: 1.4 },
+      { name: 'extraKmRate', kind: 'price', listed: 1.4 },
       { name: 'deviceId', kind: 'text' },
       { name: 'keyHint', kind: 'text', optional: true, hint: t('office.form.keyHintHint') },
+      ...PAPERS.map((name): Field => ({ name, kind: 'date', optional: true, hint: t('office.form.expiryHint') })),
     ],
   },
   protectionPlans: {
@@ -88,9 +89,9 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
     }),
     editable: (plan) => ({ ...plan, deposit: plan.depositFollowsDeductible ? null : plan.deposit }),
     fields: [
-      { name: 'name', kind: 'text' },
-      { name: 'pricePerDay', kind: 'price' },
-      { name: 'deductible', kind: 'whole' },
+      { name: 'name', kind: 'text', listed: 2 },
+      { name: 'pricePerDay', kind: 'price', listed: 1 },
+      { name: 'deductible', kind: 'whole', listed: 1 },
       { name: 'deposit', kind: 'whole', optional: true, hint: t('office.form.depositHint') },
       activeField,
     ],
@@ -111,19 +112,19 @@ const RESOURCES: { [Name in ResourceName]: Resource<AdminRecord<Name>> } = {
         initial: 'baby_seat',
         options: EXTRA_KINDS.map((value) => ({ value, label: t(`office.form.${value}`) })),
       },
-      { name: 'label', kind: 'text' },
+      { name: 'label', kind: 'text', listed: 2 },
       { name: 'kmPerUnit', kind: 'whole', shownWhen: ({ kind }) => kind === 'km_pack' },
-      { name: 'unitPrice', kind: 'price' },
-      { name: 'perDay', kind: 'yesNo', initial: 'false' },
-      { name: 'maxQty', kind: 'whole', initial: '2' },
+      { name: 'unitPrice', kind: 'price', listed: 1 },
+      { name: 'perDay', kind: 'yesNo', initial: 'false', listed: 1 },
+      { name: 'maxQty', kind: 'whole', initial: '2', listed: 1 },
     ],
   },
   holidays: {
     icon: 'event',
     summary: ({ name, date }) => ({ title: name, detail: formatDate(date) }),
     fields: [
-      { name: 'name', kind: 'text' },
-      { name: 'date', kind: 'date' },
+      { name: 'name', kind: 'text', listed: 2 },
+      { name: 'date', kind: 'date', listed: 3 },
     ],
   },
 }

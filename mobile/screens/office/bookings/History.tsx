@@ -1,4 +1,4 @@
-import type { BookingFile } from '@rental/contract'
+import type { BookingFile, LockCommand } from '@rental/contract'
 import { formatInstant, formatMoney } from '@rental/rules'
 import Card from '@/components/Card'
 import Pill from '@/components/Pill'
@@ -8,6 +8,16 @@ import { t } from '@/lang/i18n'
 import ActionLog, { byWhom } from '../shell/ActionLog'
 
 const TONES = { sent: 'warning', pending: 'warning', acked: 'success', succeeded: 'success', failed: 'danger' } as const
+
+type CommandRowProps = LockCommand & { sentBy: string | null; reason?: string | null }
+
+export const CommandRow = ({ action, state, sentAt, sentBy, reason }: CommandRowProps) => (
+  <Row
+    title={t(`office.actions.${action}.label`)}
+    detail={[byWhom(sentAt, sentBy), reason].filter(Boolean).join('\n')}
+    end={<Pill label={t(`office.file.commandState.${state}`)} tone={TONES[state]} />}
+  />
+)
 
 interface HistoryProps {
   file: BookingFile
@@ -19,13 +29,8 @@ const History = ({ file: { commands, ledger, actions } }: HistoryProps) => {
     <>
       <Card title={t('office.file.commands')}>
         {commands.length === 0 && none}
-        {commands.map(({ id, action, state, sentAt, sentBy }) => (
-          <Row
-            key={id}
-            title={t(`office.actions.${action}.label`)}
-            detail={byWhom(sentAt, sentBy)}
-            end={<Pill label={t(`office.file.commandState.${state}`)} tone={TONES[state]} />}
-          />
+        {commands.map((command) => (
+          <CommandRow key={command.id} {...command} />
         ))}
       </Card>
       <Card title={t('office.file.ledger')}>

@@ -25,6 +25,8 @@ const SECTIONS = [
     entries: [
       entry('OfficeHome', 'today', t('office.today.title'), { forAgents: true }),
       entry('ReviewQueue', 'how-to-reg', t('office.review.queueTitle'), { forAgents: true }),
+      entry('Fleet', 'map', t('office.fleet.title')),
+      entry('Calendar', 'view-timeline', t('office.calendar.title')),
       entry('StaffBookings', 'event-note', t('office.bookings.title')),
       entry('People', 'people', t('office.people.title')),
       entry('Returns', 'fact-check', t('office.claims.returns.title')),

@@ -50,7 +50,7 @@ const Figures = ({ today: { reviews, cars }, now }: FiguresProps) => {
           key={group}
           count={cars[group]}
           label={t(`office.today.cars.${group}`, { count: cars[group] })}
-          onPress={isFleet ? () => navigation.navigate('AdminList', { resource: 'cars' }) : undefined}
+          onPress={isFleet ? () => navigation.navigate('Fleet', { group }) : undefined}
         />
       ))}
     </View>

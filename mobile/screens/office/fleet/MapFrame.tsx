@@ -1,0 +1,26 @@
+import { View } from 'react-native'
+import { sizes, themed } from '@/config/theme'
+import type { MapCanvasProps } from '@/device/map/canvasProps'
+import MapCanvas from '@/device/map/MapCanvas'
+
+/** A map as one card of a page. */
+const MapFrame = (map: MapCanvasProps) => {
+  const styles = useStyles()
+  return (
+    <View style={styles.frame}>
+      <MapCanvas {...map} />
+    </View>
+  )
+}
+
+const useStyles = themed(({ colors }) => ({
+  frame: {
+    height: 260,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: sizes.cardRadius,
+  },
+}))
+
+export default MapFrame
