@@ -16,8 +16,6 @@ export const texts = {
   kmPackNeedsKm: 'Say how many kilometres one pack adds.',
   onlyKmPacksHaveKm: 'Only a km pack adds kilometres. Leave this empty.',
 
-  chooseAnotherCar: 'Choose another car from the list.',
-  onlyConfirmedMoves: 'Only a booking that has not begun can be moved.',
   notUnderWay: 'This is only for a rental that is under way. Cancel one that has not begun.',
   changedMeanwhile: 'The booking has changed since you opened it, so nothing was done. Look at it again.',
   chargeChanged: 'The charge is now %{amount}, so nothing was done. Check it and confirm again.',
