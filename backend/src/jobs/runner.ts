@@ -35,7 +35,8 @@ export const createJobRunner = (deps: Dependencies) => {
 
   const jobs = JOBS.map((job) => {
     const oneAtATime = pLimit(1)
-    const runUnlessPaused = async () => (!job.whilePaused && (await deps.uptime.isPaused()) ? 0 : job.run(deps))
+    const runUnlessPaused = async () =>
+      !job.whilePaused && (await deps.uptime.isPaused()) ? 0 : job.run(deps, stopping.signal)
     const run = () =>
       oneAtATime(runUnlessPaused).catch((error: unknown) => {
         deps.log.error('A job failed', { job: job.name, ...describeError(error) })

@@ -76,7 +76,7 @@ export const createAdmission = (deps: Dependencies, { accountOf, callerOf }: Aut
       return serve()
     }
     const joinAll = async () => {
-      const caller = await callerOf(request, endpoint.access)
+      const caller = await callerOf(deps, request, endpoint.access)
       const approved = caller && (caller.status === 'approved' || actsAsStaff(caller))
       return allUploads[approved ? 'approved' : 'others'][size](serveUnlessStalled, arrival)
     }

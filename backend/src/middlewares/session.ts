@@ -29,18 +29,19 @@ export const createAuthenticator = (context: Context) => {
     return session && !ended.has(session) ? session.userId : undefined
   }
 
-  const findCaller = async (session: SessionRef) => {
-    const caller = await findActiveCaller(context, session)
+  const findCaller = async (on: Context, session: SessionRef) => {
+    const caller = await findActiveCaller(on, session)
     ended[caller ? 'delete' : 'add'](session)
     return caller
   }
 
-  const callerOf = async (request: Request, access: Access = 'signedIn') => {
+  /** `on` is the request's own context, so that a door's session is read on the doors' connections. */
+  const callerOf = async (on: Context, request: Request, access: Access = 'signedIn') => {
     if (access === 'public' || (access === 'anyone' && !request.headers.authorization)) {
       return null
     }
     const session = await sessionOf(request)
-    const caller = session && (await findCaller(session))
+    const caller = session && (await findCaller(on, session))
     if (!caller) {
       throw refuse(401, 'signed_out')
     }

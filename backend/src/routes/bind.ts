@@ -56,7 +56,7 @@ export const bind = <E extends Endpoint>(
       response.setHeader(MIN_APP_VERSION_HEADER, deps.settings.minAppVersion)
     }
     const answer = async () => {
-      const caller = await authenticator.callerOf(request, endpoint.access)
+      const caller = await authenticator.callerOf(deps, request, endpoint.access)
       const input = await readInput(endpoint, request, response)
       const call = async (useCase: Controller<E>, on = deps) => {
         if (!worksWhilePaused(endpoint)) {

@@ -22,16 +22,18 @@ export const serverBusy = () => refuse(503, 'busy', COME_BACK)
 
 const tooManyAtOnce = () => refuse(429, 'too_many', { ...COME_BACK, message: t('bounds.tooManyAtOnce') })
 
-const takeTurn = async <Result>(
-  queue: PQueue,
-  { mayWait, waitMs, refusal }: Bound & { refusal: () => Refusal },
-  work: () => Promise<Result>,
-  { hangUp }: Waiter = {},
-) => {
-  if (queue.pending < queue.concurrency) {
-    return queue.add(work)
-  }
-  const hungUp = hangUp?.()
+/**
+ * Resolves to the function that gives the place back. The work itself is kept out of p-queue, which holds on to its
+ * last hundred tasks, and so would to their uploads.
+ */
+const takePlace = (queue: PQueue, signal?: AbortSignal) =>
+  new Promise<() => void>((resolve, reject) => {
+    queue.add(() => new Promise<void>(resolve), { signal }).catch(reject)
+  })
+
+type Rules = Bound & { refusal: () => Refusal }
+
+const waitForPlace = (queue: PQueue, { mayWait, waitMs, refusal }: Rules, hungUp?: AbortSignal) => {
   if (queue.size >= mayWait || hungUp?.aborted) {
     throw refusal()
   }
@@ -40,15 +42,20 @@ const takeTurn = async <Result>(
   const leave = () => waiting.abort(refusal())
   const timer = setTimeout(leave, waitMs)
   hungUp?.addEventListener('abort', leave)
-  const stopWaiting = () => {
+  return takePlace(queue, waiting.signal).finally(() => {
     clearTimeout(timer)
     hungUp?.removeEventListener('abort', leave)
+  })
+}
+
+const takeTurn = async <Result>(queue: PQueue, rules: Rules, work: () => Promise<Result>, waiter?: Waiter) => {
+  const hasRoom = queue.pending < queue.concurrency
+  const giveBack = await (hasRoom ? takePlace(queue) : waitForPlace(queue, rules, waiter?.hangUp?.()))
+  try {
+    return await work()
+  } finally {
+    giveBack()
   }
-  const start = () => {
-    stopWaiting()
-    return work()
-  }
-  return queue.add(start, { signal: waiting.signal }).finally(stopWaiting)
 }
 
 /** A queue that everyone shares. Past its bound the answer is 503. */
