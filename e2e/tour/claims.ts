@@ -55,7 +55,7 @@ export const answeringClaims = async ({ page, checkScreen }, demo, now) => {
     photoKeys,
   })
   await openApp(page, renter)
-  await checkScreen('Home', 'claim', 'waits for you to pay or dispute')
+  await checkScreen('Home', 'claim', 'Pay or dispute this claim')
   await button(page, 'See the claim').click()
   await checkScreen('Claim', 'open', 'Front, after')
   await button(page, 'Dispute the claim').click()

@@ -13,7 +13,7 @@ export const claims = {
   named: '%{kind}: %{amount}',
   gone: 'We could not find this claim',
   notice: {
-    open: 'This claim waits for you to pay or dispute it.',
+    open: 'Pay or dispute this claim.',
     disputed: 'We are looking at your dispute.',
     see: 'See the claim',
   },
@@ -36,6 +36,7 @@ export const claims = {
     withdrawn: 'Withdrawal',
   },
   photo: 'Evidence %{number}',
+  unreadablePhoto: 'That file could not be read as a photo. Choose another.',
   ownPhotos: 'Your own photos',
   compare: {
     side: 'Side of the car',

@@ -47,6 +47,7 @@ export const staffClaims = {
     amount: 'Amount that the renter pays',
     photoHint: 'Show the damage, the dirt or the whole notice.',
     whyCamera: 'Photos are the evidence that the renter is shown.',
+    chooseFile: 'Choose a JPEG or PNG file',
     noticeNeeded: 'Add a photo of the notice first.',
     uploading: 'Wait for the photos to upload.',
     send: 'Send to the renter',

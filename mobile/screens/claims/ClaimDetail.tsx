@@ -54,7 +54,7 @@ const ClaimDetail = ({ claim }: { claim: Claim }) => {
   const navigation = useAppNavigation()
   const offlineReason = useOfflineReason()
   const booking = useBooking(bookingId).data
-  const [disputing, setDisputing] = useState(false)
+  const [dispute, setDispute] = useState({ shown: false, typed: '' })
 
   const footer = mayPayClaim(claim) && (
     <>
@@ -70,7 +70,7 @@ const ClaimDetail = ({ claim }: { claim: Claim }) => {
           variant="secondary"
           label={t('renter.claims.dispute.title')}
           disabled={Boolean(offlineReason)}
-          onPress={() => setDisputing(true)}
+          onPress={() => setDispute({ ...dispute, shown: true })}
         />
       )}
     </>
@@ -92,7 +92,9 @@ const ClaimDetail = ({ claim }: { claim: Claim }) => {
         <BookingCard booking={booking} onPress={() => navigation.navigate('Receipt', { bookingId }, { pop: true })} />
       )}
       <CallSupport variant="link" />
-      {disputing && <DisputeDialog claim={claim} onClose={() => setDisputing(false)} />}
+      {dispute.shown && (
+        <DisputeDialog claim={claim} typed={dispute.typed} onClose={(typed) => setDispute({ shown: false, typed })} />
+      )}
     </Screen>
   )
 }

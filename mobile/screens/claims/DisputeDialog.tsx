@@ -7,10 +7,18 @@ import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 import { disputeClaim } from '@/queries/claims'
 
-const DisputeDialog = ({ claim, onClose }: { claim: Claim; onClose: () => void }) => {
+interface DisputeDialogProps {
+  claim: Claim
+  /** What had been typed when the dialog was last closed, as a tap beside it closes it. */
+  typed: string
+  onClose: (typed: string) => void
+}
+
+const DisputeDialog = ({ claim, typed, onClose }: DisputeDialogProps) => {
   const disabledReason = useOfflineReason()
-  const { control, submit, busy, refusal } = useValidatedForm(reasonForm, { reason: '' })
-  const onPress = submit(({ reason }) => disputeClaim(claim, reason), onClose)
+  const { form, control, submit, busy, refusal } = useValidatedForm(reasonForm, { reason: typed })
+  const close = () => onClose(form.getValues().reason)
+  const onPress = submit(({ reason }) => disputeClaim(claim, reason), close)
 
   return (
     <Dialog
@@ -18,7 +26,7 @@ const DisputeDialog = ({ claim, onClose }: { claim: Claim; onClose: () => void }
       message={t('renter.claims.dispute.message')}
       confirm={{ label: t('renter.claims.dispute.send'), busy, disabledReason, onPress }}
       dismissLabel={t('common.close')}
-      onDismiss={onClose}
+      onDismiss={close}
     >
       <FormField control={control} name="reason" label={t('renter.claims.dispute.reason')} multiline />
       <Notice tone="danger" message={refusal} />

@@ -2,7 +2,10 @@ import { randomUUID } from 'expo-crypto'
 import { Fragment, useState } from 'react'
 import Button from '@/components/Button'
 import Camera from '@/components/Camera'
+import Notice from '@/components/Notice'
+import { pickFile, PICKS_PHOTOS } from '@/device/pickFile'
 import { usePhotos } from '@/hooks/usePhotos'
+import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { slotIn } from '@/services/drafts'
 import { photoQueue } from '@/services/photoQueue'
@@ -16,9 +19,11 @@ interface PhotoListProps {
   /** What to photograph, and why the camera is needed. */
   hint: string
   why: string
+  /** Given, a computer also offers its files, under this label. */
+  fileLabel?: string
 }
 
-const PhotoList = ({ draftName, slots, onChange, most, hint, why }: PhotoListProps) => {
+const PhotoList = ({ draftName, slots, onChange, most, hint, why, fileLabel }: PhotoListProps) => {
   const photos = usePhotos()
   const [shooting, setShooting] = useState<string>()
 
@@ -27,6 +32,13 @@ const PhotoList = ({ draftName, slots, onChange, most, hint, why }: PhotoListPro
     onChange(slots.includes(slot) ? slots : [...slots, slot])
     setShooting(undefined)
   }
+
+  const chooseFile = useWrite(async () => {
+    const file = await pickFile(['.jpg', '.jpeg', '.png'])
+    if (file) {
+      await accept(slotIn(draftName, randomUUID()), file.uri)
+    }
+  })
 
   const remove = (slot: string) => {
     onChange(slots.filter((other) => other !== slot))
@@ -59,6 +71,10 @@ const PhotoList = ({ draftName, slots, onChange, most, hint, why }: PhotoListPro
           onPress={() => setShooting(slotIn(draftName, randomUUID()))}
         />
       )}
+      {slots.length < most && PICKS_PHOTOS && fileLabel && (
+        <Button small variant="secondary" icon="upload-file" label={fileLabel} onPress={chooseFile.run} />
+      )}
+      <Notice tone="danger" message={chooseFile.refusal && t('renter.claims.unreadablePhoto')} />
       {shooting && (
         <Camera
           shot={{ title: t('help.form.addPhoto'), hint, facing: 'back', aspect: 4 / 3 }}

@@ -84,6 +84,7 @@ const ClaimForm = ({ bookingId, kind, allowances }: Routes['NewClaim'] & Pick<Bo
         most={MOST_CLAIM_PHOTOS}
         hint={t('office.claims.open.photoHint')}
         why={t('office.claims.open.whyCamera')}
+        fileLabel={t('office.claims.open.chooseFile')}
       />
     </Screen>
   )
