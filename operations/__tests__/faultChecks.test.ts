@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { inProject } from '../../scripts/steps.js'
 import { checkDoors, checkOverlaps, checkStarter } from '../faults/checks/cars'
+import { checkDeadlines } from '../faults/checks/deadlines'
 import { checkErrors } from '../faults/checks/errors'
 import { checkFees } from '../faults/checks/fees'
 import { checkMail } from '../faults/checks/mail'
@@ -225,4 +226,23 @@ test.each([
 test.each(Object.entries(GUARDS))('the guard %s can still be removed', (name, { file }) => {
   const source = readFileSync(inProject(file), 'utf8')
   expect(withoutGuards([name], file, source)).not.toBe(source)
+})
+
+test.each([
+  ['a no-show', { status: 'no_show', startAt: at(0), endAt: at(300) }, 'closedAt'],
+  ['a late cancellation', { status: 'cancelled', startAt: at(90), endAt: at(300) }, 'closedAt'],
+  ['a late return', { status: 'completed', startAt: at(-30), endAt: at(30) }, 'actualEndAt'],
+])('a fee for %s is noticed until 15 minutes after an outage across its deadline', (_name, booking, when) => {
+  const terms = {
+    rates: { hourlyRate: 2000, dailyRate: 12_000, kmPerDayIncluded: 200, extraKmRate: 60 },
+    plan: { pricePerDay: 0 },
+    extras: [],
+  }
+  const violationsAt = (minutes) => {
+    const findings = createFindings()
+    const charged = { ...booking, terms, createdAt: at(-99), quotedTotal: 0, finalTotal: 2280, [when]: at(minutes) }
+    checkDeadlines(findings, { bookings: new Map([['one', charged]]) }, [{ from: at(20), to: at(40) }])
+    return findings.violations.length
+  }
+  expect([violationsAt(54), violationsAt(56)]).toEqual([1, 0])
 })

@@ -1,9 +1,10 @@
 import { COMMAND_MS, HOUR_MS, msBetween, SECOND_MS } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { ScratchPostgres } from '../scratchPostgres'
+import { BAD_NIGHTS, createBadNights } from './badNights'
 import { seededRandom, type Random } from './random'
 import type { Servers } from './servers'
-import type { Harness } from './simulation'
+import type { Harness, Simulation } from './simulation'
 import type { CarEvent, Tracker } from './testSupport'
 
 export const PROCESSOR_TIMEOUT_SECONDS = 3
@@ -14,11 +15,23 @@ export interface Outage {
   to: number
 }
 
+/** What the run deploys. */
+export interface Machines {
+  servers: Servers
+  postgres: ScratchPostgres
+  /** Between the servers and their database. */
+  proxy: { failOver(): void }
+  folder: string
+  /** Runs an operator's command with the servers' settings, and rejects if it fails. */
+  operate(command: string[]): Promise<void>
+}
+
 const CAR_ANSWERS = { prompt: 88, late: 3, twice: 5, never: 2, offline: 2 }
 const REPLY_COUNTS = { prompt: 1, late: 1, twice: 2, never: 0, offline: 1 }
 const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
 const BOOKINGS_BETWEEN_CRASHES = 40
+const CRASHES_FOR_EACH_BAD_NIGHT = 2
 // In business time. The cycle does not divide a day, so deferred and renewed holds meet both kinds of account.
 const DEMANDS_3DS = { forMs: 3 * HOUR_MS, everyMs: 15 * HOUR_MS }
 
@@ -54,13 +67,16 @@ const injectCarFaults = ({ fakes, clock, findings }: Harness, random: Random, st
 }
 
 /** Machine, mail and processor faults are injected in parallel, so that they also overlap. */
-export const startChaos = (harness: Harness, servers: Servers, postgres: ScratchPostgres, seed: number) => {
+export const startChaos = (simulation: Simulation, deployed: Machines, seed: number) => {
+  const { servers } = deployed
   const {
     clock,
     findings,
     fakes: { bank, smtp },
-  } = harness
+  } = simulation
   const outages: Outage[] = []
+  const longFaults: Outage[] = []
+  const badNights = createBadNights(simulation, deployed, outages)
   const stopped = new AbortController()
 
   const repeat = async <Name extends string>(
@@ -82,21 +98,32 @@ export const startChaos = (harness: Harness, servers: Servers, postgres: Scratch
     }
   }
 
+  /** Each kind comes once before any comes again, and from then on they are rarer. */
+  const perhapsBadNight = async (random: Random) => {
+    const fewest = Math.min(...BAD_NIGHTS.map((name) => findings.counts[name]))
+    const name = random.pick(BAD_NIGHTS.filter((each) => findings.counts[each] === fewest))
+    if (name && !stopped.signal.aborted && (fewest === 0 || random.oneIn(CRASHES_FOR_EACH_BAD_NIGHT))) {
+      const lasted = { from: Date.now(), to: Infinity }
+      longFaults.push(lasted)
+      await badNights.faults[name](random)
+      lasted.to = Date.now()
+      findings.count(name)
+    }
+  }
+
   let dueAtBookings = 0
   const machines = repeat('machines', { killOne: 3, killBoth: 1, immediate: 1, fast: 1 }, 7, async (fault, random) => {
     // A slow machine would otherwise spend the run starting servers.
     while (findings.counts.bookings < dueAtBookings && !stopped.signal.aborted) {
       await sleep(100)
     }
+    if (dueAtBookings > 0) {
+      await perhapsBadNight(random)
+    }
     if (fault === 'killOne' || fault === 'killBoth') {
       await servers.kill(fault === 'killOne' ? 1 : 2)
     } else {
-      const outage = { from: Date.now(), to: Infinity }
-      outages.push(outage)
-      await postgres.stop(fault)
-      await seconds(random, 0, 1)
-      await postgres.start()
-      outage.to = Date.now()
+      await badNights.whileDatabaseStopped(fault, () => seconds(random, 0, 1))
       findings.count('database restarts')
     }
     await servers.allListening()
@@ -136,7 +163,8 @@ export const startChaos = (harness: Harness, servers: Servers, postgres: Scratch
 
   return {
     outages,
-    commandsReceived: injectCarFaults(harness, seededRandom(`${seed} cars`), stopped.signal),
+    longFaults,
+    commandsReceived: injectCarFaults(simulation, seededRandom(`${seed} cars`), stopped.signal),
     /** Rejects if a fault could not be undone. */
     running: Promise.all([machines, mail, processor, switchAccountKinds()]),
     stop: () => stopped.abort(),

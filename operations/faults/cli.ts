@@ -76,11 +76,11 @@ try {
       : postgres.remove(),
   )
 
-  const setup = { folder, command, postgres, findings }
-  const parts = await setUp(setup, options.seed)
-  cleanUps.push(() => writeFile(join(folder, 'servers.log'), parts.servers.lines().join('\n')), parts.servers.stop)
+  const parts = await setUp({ folder, command, postgres, findings }, options.seed)
+  const { servers } = parts.machines
+  cleanUps.push(() => writeFile(join(folder, 'servers.log'), servers.lines().join('\n')), servers.stop)
   setInterval(() => console.log(`${elapsed()}: ${formatNumber(findings.counts.bookings)} bookings`), 30 * SECOND_MS)
-  await Promise.race([run(setup, parts, options.seed, options.rentals, cutShort.signal), interrupted])
+  await Promise.race([run(parts, options.seed, options.rentals, cutShort.signal), interrupted])
   process.exitCode = report(findings) ? 0 : 1
 } catch (error) {
   console.error(error)

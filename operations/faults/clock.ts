@@ -18,6 +18,7 @@ export const createJumpingClock = (path: string, stragglers: number) => {
   const file = openSync(path, 'w')
   const jumps: { from: number; ms: number }[] = []
   let aheadMs = 0
+  let lostMs = 0
   let sleepers: { at: number; wake: () => void }[] = []
   let busy = 0
   let jumpBlockers = 0
@@ -25,7 +26,7 @@ export const createJumpingClock = (path: string, stragglers: number) => {
   let roundBegan = Date.now()
 
   const now = () => new Date(Date.now() + aheadMs)
-  const publish = () => writeSync(file, Float64Array.of(aheadMs), 0, Float64Array.BYTES_PER_ELEMENT, 0)
+  const publish = () => writeSync(file, Float64Array.of(aheadMs, lostMs), 0, 2 * Float64Array.BYTES_PER_ELEMENT, 0)
   publish()
 
   const jumpIfDue = () => {
@@ -34,9 +35,12 @@ export const createJumpingClock = (path: string, stragglers: number) => {
     if (!jumpIsDue || jumpBlockers > 0) {
       return
     }
+    const toNextSleeper = Math.min(...sleepers.map(({ at }) => at)) - millis(now())
+    jump(busy === 0 ? Math.min(Math.max(JUMP_MS, toNextSleeper), LONGEST_JUMP_MS) : JUMP_MS)
+  }
+
+  const jump = (ms: number) => {
     const from = millis(now())
-    const toNextSleeper = Math.min(...sleepers.map(({ at }) => at)) - from
-    const ms = busy === 0 ? Math.min(Math.max(JUMP_MS, toNextSleeper), LONGEST_JUMP_MS) : JUMP_MS
     jumps.push({ from, ms })
     aheadMs += ms
     publish()
@@ -57,6 +61,12 @@ export const createJumpingClock = (path: string, stragglers: number) => {
 
   return {
     now,
+    jump,
+    /** A jump that the servers take for time that has really passed. */
+    lose(ms: number) {
+      lostMs += ms
+      jump(ms)
+    },
     /** Runs steps that a jump waits for. Only they may call `until`, `nextJump` and `inBackground`. */
     actor<Result>(steps: () => Promise<Result>) {
       busy += 1

@@ -31,7 +31,7 @@ const besideCar = ({ simulation }: Renter, { id, lastSeen }: BookingRecord) => {
 }
 
 /** Sends one command and polls it. Returns its last state, or undefined if it was refused or got no answer. */
-const tap = async (renter: Renter, record: BookingRecord, action: LockAction) => {
+export const tap = async (renter: Renter, record: BookingRecord, action: LockAction) => {
   const {
     call,
     simulation: { clock },
@@ -149,7 +149,7 @@ const settleOdometer = async ({ simulation }: Renter, record: BookingRecord, kmE
   simulation.findings.count('odometers settled by staff')
 }
 
-const returnCar = async (renter: Renter, record: BookingRecord, km: number, trackerCase: TrackerCase) => {
+export const returnCar = async (renter: Renter, record: BookingRecord, km: number, trackerCase: TrackerCase) => {
   const endRental = () => retryUntilAnswered(() => renter.call(api.endRental, besideCar(renter, record)))
   const kmEnd = dashboardKm(renter, record)
   await endRental()

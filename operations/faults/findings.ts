@@ -8,6 +8,8 @@ export const INVARIANTS = [
   'no unlock outside a rental',
   'no car left open',
   'no fee for a failure of ours',
+  'no deadline passed in an outage',
+  'a restore loses no money and repeats no invoice',
   'no block on a moving or rented car',
   'no unexplained error',
   'nothing stuck',
@@ -51,6 +53,11 @@ export const REQUIRED = [
   'pushes received',
   'servers killed',
   'database restarts',
+  'outages of both servers',
+  'outages of the database',
+  'database failovers',
+  'times that the photo store was full',
+  'restores',
   'emails that met no mail server',
   'processor calls lost before acting',
   'processor answers lost after acting',
@@ -70,6 +77,10 @@ const ALSO_COUNTED = [
   'renters who gave up at the car',
   'cars that opened outside a rental and were locked again',
   'emails received twice under one Message-ID',
+  'deadlines that an outage touched',
+  'photos that the full store refused',
+  'seconds that the slowest failover took',
+  'answers that the server was busy',
   'requests that got no answer',
   'answers of 500 while the database was down',
 ] as const
@@ -83,6 +94,8 @@ export const createFindings = () => {
     counts,
     violations,
     count: (name: Counted, times = 1) => void (counts[name] += times),
+    /** Keeps the highest figure. */
+    record: (name: Counted, figure: number) => void (counts[name] = Math.max(counts[name], figure)),
     violate: (invariant: Invariant, detail: string) => void violations.push({ invariant, detail }),
   }
 }

@@ -56,6 +56,23 @@ export const GUARDS = {
     text: '&& !car.motion && !car.speedKmh',
     replacement: '',
   },
+  // A gap in the heartbeat is not recorded as an outage.
+  outage: {
+    file: 'backend/src/services/outages/uptime.ts',
+    text: 'gapMs > GAP_MS',
+    replacement: 'false',
+  },
+  // A server takes no notice of a restore.
+  pause: {
+    file: 'backend/src/services/outages/uptime.ts',
+    text: 'await hasRestoreMark(deps)',
+    replacement: 'false',
+  },
+  'invoice-numbers': {
+    file: 'backend/src/services/outages/resuming.ts',
+    text: 'await skipInvoiceNumbersTo(tx, lastInvoice)',
+    replacement: '',
+  },
 } satisfies Record<string, Guard>
 
 export type GuardName = keyof typeof GUARDS

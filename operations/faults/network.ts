@@ -27,7 +27,7 @@ export class Refused extends Error {
   }
 }
 
-/** No answer, or a 500: the request may or may not have taken effect. */
+/** No answer, a 500, or one that says to try again: the request may or may not have taken effect. */
 export class NoAnswer extends Error {}
 
 export const nullIfNoAnswer = (error: unknown) => (error instanceof NoAnswer ? null : Promise.reject(error))
@@ -53,6 +53,12 @@ export const writeOnce = <Result>(send: (key: string) => Promise<Result>) => {
 /** Repeats a query of the run's own until the database is back. */
 export const despiteOutage = <Result>(query: () => Promise<Result>) =>
   retryUntilAnswered(() => query().catch(() => Promise.reject(new NoAnswer())))
+
+export const waitUntil = async (isSo: () => Promise<boolean> | boolean) => {
+  while (!(await isSo())) {
+    await sleep(TAP_AGAIN_MS)
+  }
+}
 
 /** In real time. */
 export interface ServerError {
@@ -82,7 +88,11 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
     const answer =
       url &&
       (await request(`${url}${path}`, { ...options, headersTimeout: TIMEOUT_MS })
-        .then(async ({ statusCode, body }) => ({ status: statusCode, text: await body.text() }))
+        .then(async ({ statusCode, headers, body }) => ({
+          status: statusCode,
+          busy: 'retry-after' in headers,
+          text: await body.text(),
+        }))
         .catch(() => null))
     if (!answer) {
       findings.count('requests that got no answer')
@@ -90,6 +100,10 @@ export const createNetwork = (servers: Servers, findings: Findings) => {
     }
     if (answer.status === 500) {
       serverErrors.push({ route: `${options.method} ${path}`, from, to: Date.now() })
+      throw new NoAnswer()
+    }
+    if (answer.busy && !answer.text.includes('photos_unavailable')) {
+      findings.count('answers that the server was busy')
       throw new NoAnswer()
     }
     if (answer.status >= 400) {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { MINUTE_MS, SECOND_MS, sum, type Instant } from '@rental/rules'
 import { isNotNull } from 'drizzle-orm'
 import { join } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
@@ -10,9 +10,12 @@ import { owedLocks } from '../../backend/src/models/commands'
 import { unsettled } from '../../backend/src/models/ledger'
 import { outbox } from '../../backend/src/models/outbox'
 import { createLog } from '../../backend/src/utils/log'
+import { startFailoverProxy } from '../failoverProxy'
 import type { ScratchPostgres } from '../scratchPostgres'
+import { BAD_NIGHTS } from './badNights'
 import { PROCESSOR_TIMEOUT_SECONDS, startChaos, type Chaos } from './chaos'
 import { checkDoors, checkOverlaps, checkStarter } from './checks/cars'
+import { checkDeadlines } from './checks/deadlines'
 import { checkErrors } from './checks/errors'
 import { checkFees } from './checks/fees'
 import { checkMail } from './checks/mail'
@@ -20,9 +23,10 @@ import { checkMoney } from './checks/money'
 import { readStoredData, type StoredData } from './checks/storedData'
 import { createJumpingClock } from './clock'
 import { createFindings, unmetIn, type Counted, type Findings } from './findings'
-import { createNetwork, despiteOutage } from './network'
+import { createNetwork, despiteOutage, waitUntil } from './network'
 import { seededRandom } from './random'
 import { createRounds, HOLD_DAYS } from './renters'
+import { restoreFromBackup } from './restoring'
 import { superviseServers, type Servers } from './servers'
 import { addPerson, createSimulation, type Person, type Simulation } from './simulation'
 import { runToEnd, STARTER_RELAY, startFakes } from './testSupport'
@@ -36,7 +40,7 @@ const FURTHER_ROUNDS = 10
 const FURTHER_BOOKINGS = 100
 
 /** These come by the wall clock, so however fast the machine, a round goes on until each has happened. */
-const INFREQUENT_FAULTS: Counted[] = ['servers killed', 'database restarts']
+const INFREQUENT_FAULTS: Counted[] = ['servers killed', 'database restarts', ...BAD_NIGHTS]
 
 export interface RunSetup {
   folder: string
@@ -50,6 +54,7 @@ export const setUp = async ({ folder, command, postgres, findings }: RunSetup, s
   const CLOCK_FILE = join(folder, 'clock')
   const clock = createJumpingClock(CLOCK_FILE, STRAGGLERS)
   const fakes = await startFakes({ now: clock.now, random: seededRandom(`${seed} bank`).fraction })
+  const proxy = await startFailoverProxy(postgres.url)
   const settings = {
     ...fakes.settings,
     CLOCK_FILE,
@@ -63,11 +68,14 @@ export const setUp = async ({ folder, command, postgres, findings }: RunSetup, s
     STARTER_UNBLOCK_COMMAND: STARTER_RELAY.unblock.text,
     STARTER_UNBLOCK_REPLY: STARTER_RELAY.unblock.reply.source,
   }
-  const migration = await runToEnd([...command, 'migrate'], settings)
-  if (migration.code !== 0) {
-    throw new Error(migration.output)
+  const operate = async (program: string[]) => {
+    const { code, output } = await runToEnd(program, settings)
+    if (code !== 0) {
+      throw new Error(output)
+    }
   }
-  const servers = superviseServers(command, settings, findings)
+  await operate([...command, 'migrate'])
+  const servers = superviseServers(command, { ...settings, DATABASE_URL: proxy.url }, findings)
   fakes.traccar.forwardTo = servers.nextUrl
 
   const log = createLog('error')
@@ -77,7 +85,10 @@ export const setUp = async ({ folder, command, postgres, findings }: RunSetup, s
     clock: { now: clock.now, steady: () => new Date(), real: () => new Date() },
     settings: { secret: fakes.settings.SECRET } as Settings,
   }
-  return { servers, harness: { context, clock, fakes, findings, network: createNetwork(servers, findings) } }
+  return {
+    machines: { servers, postgres, proxy, folder, operate },
+    harness: { context, clock, fakes, findings, network: createNetwork(servers, findings) },
+  }
 }
 
 /** Resolves once `progress` has stood still for too long. */
@@ -116,7 +127,7 @@ const drain = async ({ context: { db }, clock, fakes, findings }: Simulation) =>
 }
 
 const checkInvariants = (
-  { findings, fakes, network, clock, cars, records }: Simulation,
+  { findings, fakes, network, clock, cars, records, unserved }: Simulation,
   stored: StoredData,
   people: Person[],
   servers: Servers,
@@ -130,6 +141,12 @@ const checkInvariants = (
     people.map(({ email }) => email),
     records,
   )
+  checkDeadlines(findings, stored, unserved)
+  // No lock can be sent while the servers are kept from working.
+  const workingMs = (instant: Instant) => {
+    const real = clock.realMs(instant)
+    return real - sum(chaos.longFaults.map(({ from, to }) => Math.max(0, Math.min(to, real) - from)))
+  }
   checkErrors(findings, chaos.outages, network.serverErrors, servers.lines())
   for (const { id, tracker, withdrawn, moving } of cars.values()) {
     const history = {
@@ -142,7 +159,7 @@ const checkInvariants = (
       records: records.filter(({ sold }) => sold.some(({ carId }) => carId === id)),
     }
     checkOverlaps(findings, stored, history)
-    checkDoors(findings, stored, history, clock.realMs)
+    checkDoors(findings, stored, history, workingMs)
     checkStarter(findings, stored, history)
     checkFees(findings, stored, history)
   }
@@ -155,19 +172,24 @@ const checkInvariants = (
 }
 
 export const run = async (
-  { postgres, findings }: RunSetup,
-  { servers, harness }: Awaited<ReturnType<typeof setUp>>,
+  { machines, harness }: Awaited<ReturnType<typeof setUp>>,
   seed: number,
   rentals: number,
   cutShort: AbortSignal,
 ) => {
+  const { servers } = machines
+  const {
+    findings,
+    context: { db },
+    fakes: { bank },
+  } = harness
   await servers.allListening()
   const simulation = await createSimulation(harness)
   const people = await Promise.all(
     Array.from({ length: RENTERS }, (_, index) => addPerson(harness, `renter${index}`, 'renter')),
   )
 
-  const chaos = startChaos(harness, servers, postgres, seed)
+  const chaos = startChaos(simulation, machines, seed)
   const fewerThan = (target: number) => !cutShort.aborted && findings.counts.bookings < target
   const faultsAwaited = () =>
     INFREQUENT_FAULTS.some((name) => findings.counts[name] === 0) ||
@@ -180,7 +202,7 @@ export const run = async (
       const soFar = createFindings()
       const stored = await despiteOutage(() => readStoredData(harness.context.db))
       checkInvariants({ ...simulation, findings: soFar }, stored, people, servers, chaos)
-      const unmet = unmetIn(findings, soFar)
+      const unmet = unmetIn(findings, soFar).filter((name) => name !== 'restores')
       if (unmet.length === 0 || cutShort.aborted) {
         return
       }
@@ -191,13 +213,27 @@ export const run = async (
   }
   const progress = () =>
     simulation.records.length + simulation.records.filter(({ lastSeen }) => lastSeen.finalTotal !== null).length
-  await Promise.race([
-    playUntilAllMet(),
-    standstill(progress).then(() => findings.violate('nothing stuck', 'no booking was made or closed for minutes')),
-    chaos.running,
-  ])
+  const unlessStuck = async (...work: Promise<unknown>[]) => {
+    if ((await Promise.race([...work, standstill(progress).then(() => 'stuck')])) === 'stuck') {
+      findings.violate('nothing stuck', 'no booking was made or closed for minutes')
+    }
+  }
+  await unlessStuck(playUntilAllMet(), chaos.running)
   chaos.stop()
-  await chaos.running
+  await unlessStuck(chaos.running)
   await drain(simulation)
-  checkInvariants(simulation, await readStoredData(harness.context.db), people, servers, chaos)
+  checkInvariants(simulation, await readStoredData(db), people, servers, chaos)
+
+  // A restore loses records on purpose, so it comes after the checks that need them all.
+  const restoreAndCheck = async () => {
+    Object.assign(bank.switches, { demand3ds: false, loseLookUps: 0 })
+    await restoreFromBackup(simulation, machines, people, () =>
+      waitUntil(async () => (await db.$count(unsettled)) === 0),
+    )
+    await drain(simulation)
+    checkMoney({ ...findings, count: () => undefined }, await readStoredData(db), bank.statement(), simulation.records)
+  }
+  if (findings.violations.length === 0) {
+    await unlessStuck(restoreAndCheck())
+  }
 }

@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Findings } from './findings'
-import { launch, type Launched, type Settings } from './testSupport'
+import { launch, runToEnd, type Launched, type Settings } from './testSupport'
 
 const RESTART_MS = 300
+const MOST_FAILED_STARTS = 8
 
 /** What a server prints when it is started while the database is down. */
 const NO_DATABASE = 'The database at DATABASE_URL cannot be used'
@@ -13,6 +14,7 @@ export const superviseServers = (command: string[], settings: Settings, findings
   const launched: Launched[] = []
   let stopping = false
   let requestCount = 0
+  let keptDown = false
 
   const keepRunning = async () => {
     while (!stopping) {
@@ -27,17 +29,33 @@ export const superviseServers = (command: string[], settings: Settings, findings
       if (code !== null && !server.lines.some((line) => line.includes(NO_DATABASE))) {
         findings.violate('no unexplained error', `a server ended by itself: ${server.lines.slice(-3).join(' ')}`)
       }
-      await sleep(RESTART_MS)
+      do {
+        await sleep(RESTART_MS)
+      } while (keptDown && !stopping)
     }
   }
   const supervisors = [keepRunning(), keepRunning()]
 
-  return {
+  const limitFileSize = async (bytes: string) => {
+    for (const { child } of listening.keys()) {
+      const { code, output } = await runToEnd(['prlimit', `--pid=${child.pid}`, `--fsize=${bytes}:`], {})
+      if (code !== 0) {
+        throw new Error(output)
+      }
+    }
+  }
+
+  const servers = {
+    command,
     nextUrl: () => [...listening.values()][requestCount++ % listening.size],
     lines: () => launched.flatMap(({ lines }) => lines),
 
     async allListening() {
+      const launchedBefore = launched.length
       while (listening.size < supervisors.length) {
+        if (launched.length > launchedBefore + MOST_FAILED_STARTS) {
+          throw new Error(`The server does not start:\n${launched.at(launchedBefore)?.lines.join('\n')}`)
+        }
         await sleep(50)
       }
     },
@@ -52,11 +70,28 @@ export const superviseServers = (command: string[], settings: Settings, findings
         }),
       ),
 
+    async whileDown(meanwhile: () => Promise<void>) {
+      await servers.allListening()
+      keptDown = true
+      await servers.kill(supervisors.length)
+      await meanwhile()
+      keptDown = false
+      await servers.allListening()
+    },
+
+    /** The servers can read files, and every write to one fails. */
+    async whileDiskFull(meanwhile: () => Promise<void>) {
+      await limitFileSize('0')
+      await meanwhile()
+      await limitFileSize('unlimited')
+    },
+
     async stop() {
       stopping = true
       await Promise.all([...launched.map((server) => server.stop('SIGKILL')), ...supervisors])
     },
   }
+  return servers
 }
 
 export type Servers = ReturnType<typeof superviseServers>

@@ -9,7 +9,7 @@ import type { Context } from '../../backend/src/services/dependencies'
 import { newId } from '../../backend/src/utils/ids'
 import type { JumpingClock } from './clock'
 import type { Findings } from './findings'
-import { despiteOutage, Refused, retryUntilAnswered, type ApiClient, type Network } from './network'
+import { despiteOutage, Refused, retryUntilAnswered, writeOnce, type ApiClient, type Network } from './network'
 import type { Random } from './random'
 import { anyPhoto, type Fakes, type Tracker } from './testSupport'
 
@@ -99,6 +99,9 @@ export interface Simulation extends Harness {
   cars: Map<string, SimulatedCar>
   planIds: string[]
   records: BookingRecord[]
+  photoStore: { full: boolean }
+  /** When the run kept the servers from serving anyone for minutes. */
+  unserved: Required<Spell>[]
 }
 
 export interface Renter extends Person {
@@ -159,19 +162,47 @@ export const createSimulation = async (harness: Harness): Promise<Simulation> =>
   const plans = await Promise.all(
     PROTECTION_PLANS.map((body) => manager.call(adminApi.protectionPlans.create, { body })),
   )
-  return { ...harness, manager, cars, planIds: plans.map(({ id }) => id), records: [] }
+  return {
+    ...harness,
+    manager,
+    cars,
+    planIds: plans.map(({ id }) => id),
+    records: [],
+    photoStore: { full: false },
+    unserved: [],
+  }
+}
+
+/** Null if the photo store is failing. */
+export const tryToUpload = async ({ call }: Person) => {
+  const body = new FormData()
+  body.set('file', new Blob([new Uint8Array(await anyPhoto())]), 'photo.jpg')
+  return writeOnce((key) => call(api.uploadPhoto, { body, key })).catch((error: unknown) =>
+    error instanceof Refused && error.body.code === 'photos_unavailable' ? null : Promise.reject(error),
+  )
 }
 
 /** Decoding every photo would be most of the run's work, so most sets are only recorded as uploaded. */
-export const takePhotos = async ({ id, simulation: { context }, random, call }: Renter, howMany: number) => {
-  const keys = Array.from({ length: howMany }, newId)
-  if (random.oneIn(20)) {
-    const body = new FormData()
-    body.set('file', new Blob([new Uint8Array(await anyPhoto())]), 'photo.jpg')
-    return Promise.all(
-      keys.map(async (key) => (await retryUntilAnswered(() => call(api.uploadPhoto, { body, key }))).imageKey),
-    )
+export const takePhotos = async (renter: Renter, howMany: number) => {
+  const {
+    id,
+    simulation: { context, clock, findings, photoStore },
+    random,
+  } = renter
+  if (random.oneIn(20) || photoStore.full) {
+    const uploaded: string[] = []
+    while (uploaded.length < howMany) {
+      const photo = await tryToUpload(renter)
+      if (photo) {
+        uploaded.push(photo.imageKey)
+      } else {
+        findings.count('photos that the full store refused')
+        await clock.nextJump()
+      }
+    }
+    return uploaded
   }
+  const keys = Array.from({ length: howMany }, newId)
   const rows = keys.map((imageKey) => ({ imageKey, ownerId: id, createdAt: context.clock.now() }))
   await despiteOutage(() => context.db.insert(uploads).values(rows).onConflictDoNothing())
   return keys

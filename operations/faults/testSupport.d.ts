@@ -83,6 +83,7 @@ export interface Fakes {
 export function startFakes(options: { now: () => Date; random: () => number }): Promise<Fakes>
 
 export interface Launched {
+  child: { pid: number }
   lines: string[]
   /** Null when a signal ended it. */
   exited: Promise<number | null>

@@ -21,6 +21,7 @@ const WRITES_THAT_GO_ON = new Set<Endpoint>([
   api.askForHelp,
   api.addHelpPhotos,
   api.staffCommand,
+  api.carCommand,
 ])
 
 /** After a restore, a write is refused unless it is listed here. So a new one waits without being told to. */

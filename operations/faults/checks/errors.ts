@@ -7,7 +7,7 @@ import type { ServerError } from '../network'
 const NOTICED_WITHIN_MS = 10 * SECOND_MS
 
 const DATABASE_DOWN =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is/
+  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is|Query read timeout|timeout exceeded when trying to connect|canceling statement due to/
 
 interface LogLine {
   level: string
@@ -15,7 +15,13 @@ interface LogLine {
   timestamp: string
   code?: string
   error?: string
+  service?: string
 }
+
+/** The run makes each outside service fail, and a server that says so is doing its job. */
+const reportsOurFault = ({ message, code, service }: LogLine) =>
+  (message === 'A service is failing' && service !== 'database') ||
+  (message === 'A photo could not be stored' && code === 'EFBIG')
 
 /** Only a database outage explains a 500 or a logged error. The server must handle every other fault. */
 export const checkErrors = (
@@ -37,10 +43,13 @@ export const checkErrors = (
 
   // A process that is killed may leave half a line.
   for (const line of printed.filter((each) => each.startsWith('{') && each.endsWith('}'))) {
-    const { level, message, timestamp, code, error = '' }: LogLine = JSON.parse(line)
+    const logged: LogLine = JSON.parse(line)
+    const { level, message, timestamp, code, service, error = '' } = logged
     count('emails that met no mail server', Number(message === 'A message was not delivered' && code === 'EPROTOCOL'))
     const loggedAt = Date.parse(timestamp)
-    const isExplained = DATABASE_DOWN.test(error) && duringOutage(loggedAt, loggedAt)
+    const isExplained =
+      reportsOurFault(logged) ||
+      ((DATABASE_DOWN.test(error) || service === 'database') && duringOutage(loggedAt, loggedAt))
     if (level === 'error' && !isExplained) {
       violate('no unexplained error', line)
     }
