@@ -104,6 +104,7 @@ test('a file as people really save it gives the same result as a clean one', asy
         }),
       ]),
     ],
+    ['headings again, and sums', `${CLEAN}${HEADINGS}\nTotal,,,5`],
     ['columns in another order', stringify([HEADINGS.toReversed(), carRow().toReversed()])],
     [
       'the second sheet of a workbook',

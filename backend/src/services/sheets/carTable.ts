@@ -89,11 +89,15 @@ export const readCarTable = async (file: Buffer): Promise<CarTable> => {
   const written = (all[head.index] ?? []).map((cell) => String(trimmed(cell)))
   const columns = written.map(columnOf)
   const width = written.findLastIndex((heading) => heading !== '') + 1
-  const repeatsHeadings = (cells: Cell[]) => columnOf(cells[columns.indexOf('plate')] ?? '') === 'plate'
+  // A printed list repeats its headings, and may end with sums.
+  const isNoCar = (cells: Cell[]) => {
+    const plate = cells[columns.indexOf('plate')] ?? ''
+    return columnOf(plate) === 'plate' || /^totals?$/.test(bareWord(plate))
+  }
   const filled = all
     .map((cells: Cell[], index) => ({ row: index + 1, cells: cells.map(trimmed) }))
     .slice(head.index + 1)
-    .filter(({ cells }) => cells.some((cell) => cell !== '') && !repeatsHeadings(cells))
+    .filter(({ cells }) => cells.some((cell) => cell !== '') && !isNoCar(cells))
   if (filled.length > MAX_SHEET_ROWS) {
     throw refuseAsTooLarge(t('fleet.file.tooManyRows', { max: formatNumber(MAX_SHEET_ROWS) }))
   }
