@@ -28,7 +28,7 @@ export const fleet = async ({ page, checkScreen, openThroughFailures }, demo, no
   await back()
 
   await openThroughFailures('Fleet', () => entry(page, 'Fleet').click())
-  await field(page, 'Search').fill('Toyota A')
+  await field(page, 'Search').fill('Axio')
   await checkScreen('Fleet', 'cars', PLATE)
   await entry(page, `${PLATE} ·`).click()
   await checkScreen('Car', 'rented', 'Scratch')

@@ -1,10 +1,12 @@
 import { adminApi } from '@rental/contract'
 import { Fragment, useEffect, useState } from 'react'
 import { useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 import * as z from 'zod'
 import DiscardGuard from '@/components/DiscardGuard'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
+import { sizes } from '@/config/theme'
 import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { useTitle } from '@/hooks/useTitle'
 import { t } from '@/lang/i18n'
@@ -109,10 +111,14 @@ const AdminForm = ({ navigation, route }: ScreenProps<'AdminForm'>) => {
         {inputs(fields.slice(0, split))}
         {inputs(fields.slice(split))}
       </Columns>
-      {record && removeButton(record.id, summary(record).title)}
+      {record && <View style={styles.remove}>{removeButton(record.id, summary(record).title)}</View>}
       <DiscardGuard when={isDirty && !busy && !finished} />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  remove: { maxWidth: sizes.column },
+})
 
 export default AdminForm

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Button from '@/components/Button'
 import EmptyState from '@/components/EmptyState'
 import IconButton from '@/components/IconButton'
-import Pill from '@/components/Pill'
 import QueryState from '@/components/QueryState'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
+import { useTheme } from '@/config/theme'
 import { useNow } from '@/hooks/useNow'
 import { t } from '@/lang/i18n'
 import { useCalendar } from '@/queries/fleet'
@@ -24,6 +24,7 @@ const WEEK_FITS_FROM = 345
 const KEY = ['confirmed', 'active', 'overdue', 'completed', 'block'] as const
 
 const Calendar = () => {
+  const { colors, tones } = useTheme()
   const [from, setFrom] = useState<string>()
   const [typed, setTyped] = useState('')
   const [shown, setShown] = useState(CARS_AT_A_TIME)
@@ -70,7 +71,12 @@ const Calendar = () => {
         </View>
         <View style={styles.key}>
           {KEY.map((kind) => (
-            <Pill key={kind} label={t(`office.calendar.kinds.${kind}`)} tone={ENTRY_TONES[kind]} />
+            <View key={kind} style={styles.keyItem}>
+              <View
+                style={[styles.swatch, { backgroundColor: tones[ENTRY_TONES[kind]].fill, borderColor: colors.outline }]}
+              />
+              <Text variant="caption">{t(`office.calendar.kinds.${kind}`)}</Text>
+            </View>
           ))}
         </View>
       </View>
@@ -108,7 +114,9 @@ const styles = StyleSheet.create({
   tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 10 },
   weeks: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   range: { flexShrink: 1, marginLeft: 10 },
-  key: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
+  key: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  keyItem: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  swatch: { width: 12, height: 12, borderWidth: 1, borderRadius: 3 },
 })
 
 export default Calendar

@@ -1,11 +1,12 @@
 import type { LiveCar } from '@rental/contract'
 import { GEORGETOWN, lastPosition, type Point } from '@rental/rules'
 import { useState } from 'react'
+import { useWide } from '@/components/useWide'
 import type { MapMarker } from '@/device/map/canvasProps'
 import { t } from '@/lang/i18n'
 import { midpoint, scaleAtZoom, squareAround } from '@/utils/mercator'
 import { groupPins } from '@/utils/stationPins'
-import { Pin } from '../../booking/MapMarkers'
+import { nameMarker, Pin } from '../../booking/MapMarkers'
 import MapFrame from './MapFrame'
 
 const LEAST_VIEW_RADIUS_M = 100
@@ -27,6 +28,7 @@ interface FleetMapProps {
 }
 
 const FleetMap = ({ cars, filter, onOpen, onPickCars }: FleetMapProps) => {
+  const wide = useWide()
   const placed = cars.flatMap((car) => {
     const position = lastPosition(car)
     return position ? [{ ...position, car }] : []
@@ -42,25 +44,26 @@ const FleetMap = ({ cars, filter, onOpen, onPickCars }: FleetMapProps) => {
       ? setView({ filter, frame: frameAround(cluster) })
       : onPickCars(cluster.map(({ car }) => car.id))
 
-  const markers = groupPins(placed, scale).map(({ point, places }): MapMarker => {
+  const pins = groupPins(placed, scale).map(({ point, places, nameSide }) => {
     const only = places.length === 1 ? places[0]?.car : undefined
-    return {
+    const pin: MapMarker = {
       id: `${places[0]?.car.id} ${places.length}`,
       point,
       anchor: 'bottom',
-      view: <Pin icon="directions-car" text={only?.plate ?? places.length} />,
+      view: <Pin icon="directions-car" text={only ? undefined : places.length} />,
       label: only?.plate ?? t('office.fleet.cluster', { count: places.length }),
       onPress: () => (only ? onOpen(only) : split(places)),
     }
+    return { pin, names: only && nameSide ? [nameMarker(pin, only.plate, { side: nameSide, inward: 'right' })] : [] }
   })
 
-  // A plate makes a pin twice as wide as `groupPins` allows for, so it is given half the scale.
   return (
     <MapFrame
+      height={wide ? 360 : 300}
       label={t('office.fleet.map')}
       frame={view.frame}
-      markers={markers}
-      onScale={(next) => setScale(next / 2)}
+      markers={[...pins.flatMap(({ names }) => names), ...pins.map(({ pin }) => pin)]}
+      onScale={setScale}
     />
   )
 }

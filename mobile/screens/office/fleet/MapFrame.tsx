@@ -4,10 +4,10 @@ import type { MapCanvasProps } from '@/device/map/canvasProps'
 import MapCanvas from '@/device/map/MapCanvas'
 
 /** A map as one card of a page. */
-const MapFrame = (map: MapCanvasProps) => {
+const MapFrame = ({ height = 260, ...map }: MapCanvasProps & { height?: number }) => {
   const styles = useStyles()
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height }]}>
       <MapCanvas {...map} />
     </View>
   )
@@ -15,7 +15,6 @@ const MapFrame = (map: MapCanvasProps) => {
 
 const useStyles = themed(({ colors }) => ({
   frame: {
-    height: 260,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.hairline,
