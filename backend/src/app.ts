@@ -29,13 +29,13 @@ export const buildApp = (deps: Dependencies, pages: RequestHandler[] = []) => {
 
   const authenticator = createAuthenticator(deps)
   const limits = createRateLimits(settings, authenticator)
-  const admit = createAdmission(deps, authenticator)
+  const { giveWayToDoors, admitted } = createAdmission(deps, authenticator)
   for (const { endpoint, handler } of routes) {
-    const admitted = admit(endpoint, (ofRequest) => handler(ofRequest, authenticator))
-    app[endpoint.method](endpoint.path, limits.of(endpoint), admitted)
+    const serve = admitted(endpoint, (ofRequest) => handler(ofRequest, authenticator))
+    app[endpoint.method](endpoint.path, giveWayToDoors(endpoint), limits.of(endpoint), serve)
   }
 
-  app.use(challengePages(deps, limits.bankPages), limits.open, deletionFormRoute(deps), ...pages)
+  app.use(giveWayToDoors(), challengePages(deps, limits.bankPages), limits.open, deletionFormRoute(deps), ...pages)
   app.use((_request, _response, next) => next(notFound()))
   app.use(handleErrors(deps.log))
   return app

@@ -1,6 +1,8 @@
 import { api, type Endpoint } from '@rental/contract'
 import { MINUTE_MS, SECOND_MS } from '@rental/rules'
 import type { Request, RequestHandler, Response } from 'express'
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import pLimit from 'p-limit'
 import { actsAsStaff } from '../services/accounts/users'
 import { forDoors, type Dependencies } from '../services/dependencies'
 import { createLane, createLaneForEach, type Waiter } from '../utils/lanes'
@@ -19,6 +21,9 @@ const DOOR_ENDPOINTS = new Set<Endpoint>([
 ])
 
 export const isForDoors = (endpoint: Endpoint) => DOOR_ENDPOINTS.has(endpoint)
+
+const isLongPoll = (endpoint: Endpoint, request: Request) =>
+  endpoint === api.command && Number(request.query.waitMs) > 0
 
 /** Over twice the app's largest photo. */
 const SMALL_UPLOAD_BYTES = 2 ** 20
@@ -60,10 +65,35 @@ export const createAdmission = (deps: Dependencies, { accountOf, callerOf }: Aut
   // Anyone can make accounts, so those that staff have not approved cannot take the room of a check-in's photos.
   const allUploads = { approved: createUploadLanes(), others: createUploadLanes() }
 
-  const admitToDoors: Admit = (arrival, serve) =>
-    arrival.endpoint === api.command && Number(arrival.request.query.waitMs) > 0
-      ? ownPolls(arrival.account, () => allPolls(serve))
-      : ownDoors(arrival.account, serve, arrival)
+  let doorsUnderWay = 0
+  const oneATurn = pLimit(1)
+
+  const admitToDoors: Admit = (arrival, serve) => {
+    if (isLongPoll(arrival.endpoint, arrival.request)) {
+      return ownPolls(arrival.account, () => allPolls(serve))
+    }
+    const serveFirst = () => {
+      doorsUnderWay += 1
+      return serve().finally(() => (doorsUnderWay -= 1))
+    }
+    return ownDoors(arrival.account, serveFirst, arrival)
+  }
+
+  /**
+   * An unlock takes a dozen turns of the event loop, and each would wait for all the requests that came meanwhile. So
+   * while one is under way, other requests go on at one a turn.
+   */
+  const giveWayToDoors =
+    (endpoint?: Endpoint): RequestHandler =>
+    async (request, _response, next) => {
+      if (doorsUnderWay > 0) {
+        const atDoors = endpoint && isForDoors(endpoint) && !isLongPoll(endpoint, request)
+        if (!atDoors || !(await accountOf(request))) {
+          await oneATurn(nextTurn)
+        }
+      }
+      next()
+    }
 
   /** An upload is held in memory, so none of it is read before its turn. One of unknown length counts as large. */
   const admitUpload: Admit = (arrival, serve) => {
@@ -83,7 +113,7 @@ export const createAdmission = (deps: Dependencies, { accountOf, callerOf }: Aut
     return ownUploads[size](account, joinAll, arrival)
   }
 
-  return (endpoint: Endpoint, handlerWith: (deps: Dependencies) => RequestHandler): RequestHandler => {
+  const admitted = (endpoint: Endpoint, handlerWith: (deps: Dependencies) => RequestHandler): RequestHandler => {
     const atDoors = isForDoors(endpoint)
     const admit = (endpoint.upload && admitUpload) || (atDoors && endpoint !== api.health && admitToDoors)
     return async (request, response, next) => {
@@ -94,4 +124,6 @@ export const createAdmission = (deps: Dependencies, { accountOf, callerOf }: Aut
       await (account ? admit({ endpoint, request, account, hangUp }, serve) : serve())
     }
   }
+
+  return { giveWayToDoors, admitted }
 }

@@ -1,4 +1,5 @@
 import type { PhotoAdvice } from '@rental/contract'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 
 /** One byte of brightness for each pixel, row by row. */
 interface GreyPicture {
@@ -24,9 +25,15 @@ interface Region {
 
 /**
  * The brightness that `share` of a region's pixels stay under or, with a `step`, its change to the pixel that many
- * bytes on. It runs on the thread that answers unlocks, so the loop calls nothing.
+ * bytes on. It runs on the thread that answers unlocks, so it lets them go first, and the loop calls nothing.
  */
-const levelAt = (share: number, { pixels, width }: GreyPicture, { left, top, right, bottom }: Region, step = 0) => {
+const levelAt = async (
+  share: number,
+  { pixels, width }: GreyPicture,
+  { left, top, right, bottom }: Region,
+  step = 0,
+) => {
+  await nextTurn()
   const counts = new Uint32Array(256)
   for (let y = top; y < bottom; y += 1) {
     for (let index = y * width + left; index < y * width + right; index += 1) {
@@ -41,7 +48,7 @@ const levelAt = (share: number, { pixels, width }: GreyPicture, { left, top, rig
 /**
  * Judges by the extremes and not the average, so that a lit card on a black table, or print on a white page, passes.
  */
-export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
+export const adviseOn = async (picture: GreyPicture): Promise<PhotoAdvice | null> => {
   const { width, height } = picture
   const regionOf = (columns: number, rows: number, left = 0, top = 0) => ({
     left,
@@ -50,11 +57,11 @@ export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
     bottom: top + rows,
   })
 
-  if (levelAt(0.98, picture, regionOf(width, height)) < DARK_BELOW) {
+  if ((await levelAt(0.98, picture, regionOf(width, height))) < DARK_BELOW) {
     return 'too_dark'
   }
   // The middle half only: a flash can wipe out the card and leave the table dark.
-  if (levelAt(0.01, picture, regionOf(width >> 1, height >> 1, width >> 2, height >> 2)) > BLOWN_ABOVE) {
+  if ((await levelAt(0.01, picture, regionOf(width >> 1, height >> 1, width >> 2, height >> 2))) > BLOWN_ABOVE) {
     return 'too_bright'
   }
 
@@ -63,9 +70,9 @@ export const adviseOn = (picture: GreyPicture): PhotoAdvice | null => {
     levelAt(1 - (dx + dy) / 2000, picture, regionOf(width - dx, height - dy), dy * width + dx)
   // A sharp edge does most of its climb in two pixels, whatever the light. Shake smears one direction only, so both are
   // tried.
-  const smeared = (dx: number, dy: number) => {
-    const whole = climb(dx * FAR_PIXELS, dy * FAR_PIXELS)
-    return whole < FLAT_BELOW || climb(dx * NEAR_PIXELS, dy * NEAR_PIXELS) < SHARP_FROM * whole
+  const smeared = async (dx: number, dy: number) => {
+    const whole = await climb(dx * FAR_PIXELS, dy * FAR_PIXELS)
+    return whole < FLAT_BELOW || (await climb(dx * NEAR_PIXELS, dy * NEAR_PIXELS)) < SHARP_FROM * whole
   }
-  return smeared(1, 0) || smeared(0, 1) ? 'blurred' : null
+  return (await smeared(1, 0)) || (await smeared(0, 1)) ? 'blurred' : null
 }

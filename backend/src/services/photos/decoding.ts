@@ -57,7 +57,7 @@ const reencode = async (file: Buffer, encode: typeof asJpeg) => {
   const full = await encode(upright.resize(fitting(FULL_PIXELS)), 80).catch(unreadable)
   const thumb = await encode(sharp(full).resize(fitting(THUMB_PIXELS)), 72)
   const { data, info } = await sharp(thumb).greyscale().raw().toBuffer({ resolveWithObject: true })
-  return { full, thumb, advice: adviseOn({ pixels: data, width: info.width, height: info.height }) }
+  return { full, thumb, advice: await adviseOn({ pixels: data, width: info.width, height: info.height }) }
 }
 
 /**
