@@ -3,6 +3,7 @@ import { inProject } from '../scripts/steps.js'
 import { expect, minutesOn, test } from './support/test'
 import { auditScreen } from './tour/audit'
 import { booking } from './tour/booking'
+import { invoices, monthEnd } from './tour/books'
 import { browsing } from './tour/browsing'
 import { answeringClaims, claiming } from './tour/claims'
 import { fleet } from './tour/fleet'
@@ -39,6 +40,9 @@ test('every screen is accessible in light and dark, and fits a small phone and l
     answeringClaims,
     browsing,
     fleet,
+    ,
+    invoices,
+    monthEnd,
   ].entries()) {
     await test.step(part.name, async () => {
       const now = minutesOn(week * WEEK)

@@ -8,25 +8,32 @@ import KeyValue from './KeyValue'
 import PriceLines from './PriceLines'
 import Text from './Text'
 
+const Party = ({ name, address, vatNumber }: NonNullable<Receipt['company']>) => (
+  <View>
+    <Text>{name}</Text>
+    <Text variant="small" color="soft">
+      {address}
+    </Text>
+    {vatNumber ? (
+      <Text variant="small" color="soft">
+        {t('renter.receipt.vatNumber', { number: vatNumber })}
+      </Text>
+    ) : null}
+  </View>
+)
+
 interface InvoiceProps {
   receipt: Receipt
 }
 
 const Invoice = ({ receipt }: InvoiceProps) => (
   <Card title={receipt.title}>
-    <View>
-      <Text>{receipt.operator.name}</Text>
-      <Text variant="small" color="soft">
-        {receipt.operator.address}
-      </Text>
-      <Text variant="small" color="soft">
-        {t('renter.receipt.vatNumber', { number: receipt.operator.vatNumber })}
-      </Text>
-    </View>
+    <Party {...receipt.operator} />
     <Divider />
     <KeyValue label={t('renter.receipt.number')} value={String(receipt.number)} />
     <KeyValue label={t('renter.receipt.date')} value={formatDate(guyanaDate(receipt.issuedAt))} />
     <KeyValue label={t('renter.receipt.billedTo')} value={receipt.renterName ?? t('renter.receipt.noName')} />
+    {receipt.company && <Party {...receipt.company} />}
     {receipt.lateReturn && (
       <>
         <KeyValue label={t('renter.receipt.dueBack')} value={formatInstant(receipt.lateReturn.dueAt)} />

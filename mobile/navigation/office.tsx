@@ -12,6 +12,7 @@ import Car from '@/screens/office/fleet/Car'
 import Fleet from '@/screens/office/fleet/Fleet'
 import FleetSheet from '@/screens/office/fleet/FleetSheet'
 import Ledger from '@/screens/office/Ledger'
+import MonthEnd from '@/screens/office/monthEnd/MonthEnd'
 import OfficeHome from '@/screens/office/OfficeHome'
 import AddStaff from '@/screens/office/people/AddStaff'
 import People from '@/screens/office/people/People'
@@ -42,5 +43,6 @@ export const officeScreens = [
   screen('InspectReturn', InspectReturn, ['fleet'], { title: t('office.claims.inspect.title') }),
   screen('Claims', Claims, ['fleet'], { title: t('renter.claims.listTitle') }),
   screen('NewClaim', NewClaim, ['fleet'], { title: t('office.claims.open.title') }),
+  screen('MonthEnd', MonthEnd, ['fleet'], { title: t('office.monthEnd.title') }),
   screen('Ledger', Ledger, ['fleet'], { title: t('office.ledger.title') }),
 ]

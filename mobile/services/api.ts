@@ -49,7 +49,7 @@ type Input<E extends Endpoint> = Transport &
 
 export type Arguments<E extends Endpoint> = Transport extends Input<E> ? [input?: Input<E>] : [input: Input<E>]
 
-type FileBody<Type> = Type extends `image/${string}` ? ArrayBuffer : string
+type FileBody<Type> = Type extends `image/${string}` | 'application/pdf' ? ArrayBuffer : string
 
 export type Reply<E extends Endpoint> = E extends { reply: object }
   ? OnWire<E, 'reply'> | OnWire<E, 'accepted'>
@@ -84,10 +84,19 @@ const unreachableError = () => {
 
 export const signedOutError = () => new ApiError(401, { code: 'signed_out', message: t('common.signedOut') })
 
+/** A request for bytes gets its refusal as bytes too. */
+const asJson = (data: unknown): unknown => {
+  try {
+    return data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data
+  } catch {
+    return undefined
+  }
+}
+
 const toApiError = (error: AxiosError, token: string | undefined) => {
   const { response } = error
   syncServerTime(response?.headers[SERVER_TIME_HEADER.toLowerCase()])
-  const body = refusal.safeParse(response?.data).data
+  const body = refusal.safeParse(asJson(response?.data)).data
   if (!response || !body) {
     return unreachableError()
   }
@@ -121,7 +130,7 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
         [IDEMPOTENCY_HEADER]: idempotencyKey,
         ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
       },
-      responseType: endpoint.file?.startsWith('image/') ? 'arraybuffer' : undefined,
+      responseType: /^image\/|pdf$/.test(endpoint.file ?? '') ? 'arraybuffer' : undefined,
       timeout: timeoutMs ?? TIMEOUT_MS,
       signal,
       onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
@@ -132,7 +141,8 @@ export const call = async <E extends Endpoint>(endpoint: E, ...[input]: Argument
     })
   syncServerTime(response.headers[SERVER_TIME_HEADER.toLowerCase()])
   const isOurAnswer = endpoint.reply ? typeof response.data === 'object' : endpoint.file || !response.data
-  if (!isOurAnswer) {
+  const isLoginPage = endpoint.file && String(response.headers['content-type']).startsWith('text/html')
+  if (!isOurAnswer || isLoginPage) {
     throw unreachableError()
   }
   // A reply that arrives after sign-out must not reach the next account's cache.

@@ -3,6 +3,7 @@ import { admin } from './admin'
 import { booking } from './booking'
 import { claims } from './claims'
 import { fleet } from './fleet'
+import { invoices } from './invoices'
 import { office } from './office'
 import { rental } from './rental'
 
@@ -27,6 +28,7 @@ export const SCENARIOS = Object.entries({
   ...account,
   ...booking,
   ...rental,
+  ...invoices,
   ...office,
   ...claims,
   ...admin,

@@ -24,5 +24,6 @@ export type OfficeRoutes = {
   InspectReturn: { bookingId: string }
   Claims: undefined
   NewClaim: { bookingId: string; kind: ClaimKind }
+  MonthEnd: undefined
   Ledger: undefined
 }

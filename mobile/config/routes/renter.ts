@@ -1,5 +1,6 @@
 export type RenterRoutes = {
   MyRentals: undefined
+  Company: undefined
   Profile: undefined
   Receipt: { bookingId: string }
   Claim: { bookingId: string; claimId: string }

@@ -3,6 +3,7 @@ import { people } from './people'
 import { review } from './review'
 import { today } from './today'
 import { staffClaims } from './staffClaims'
+import { monthEnd } from './monthEnd'
 
 export const office = {
   people,
@@ -10,6 +11,7 @@ export const office = {
   today,
   ...admin,
   claims: staffClaims,
+  monthEnd,
   title: 'Office',
   admin: 'Admin',
   menu: { work: 'Daily work', money: 'Money' },

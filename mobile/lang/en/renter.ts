@@ -1,9 +1,11 @@
 import { claims } from './claims'
+import { invoices } from './invoices'
 import { myRentals } from './myRentals'
 
 export const renter = {
   claims,
   ...myRentals,
+  ...invoices,
   license: {
     expiresSoon: { title: 'Your licence expires on %{date}', advice: 'Renew it to book past that day.' },
     expired: { title: 'Your licence has expired', advice: 'Send the renewed one to book again.' },

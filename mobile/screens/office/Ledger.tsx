@@ -5,16 +5,13 @@ import DateField from '@/components/DateField'
 import FormField from '@/components/FormField'
 import Screen from '@/components/Screen'
 import Text from '@/components/Text'
-import { shareFile } from '@/device/shareFile'
 import { useValidatedForm } from '@/hooks/useValidatedForm'
 import { t } from '@/lang/i18n'
 import { fetchLedgerCsv } from '@/queries/office'
 import { serverNow } from '@/services/serverTime'
+import { shareCsv } from '@/services/shareCsv'
 import FormFooter from '../common/FormFooter'
 import FilterBar from './shell/FilterBar'
-
-// Excel reads the file as UTF-8 only with this mark, and the HTTP client drops the server's.
-const BYTE_ORDER_MARK = '\uFEFF'
 
 const dateOrNone = z
   .string()
@@ -35,7 +32,7 @@ const Ledger = () => {
 
   const exportCsv = submit(async (period) => {
     const name = ['ledger', period.from, period.to].filter(Boolean).join('_')
-    await shareFile(`${name}.csv`, BYTE_ORDER_MARK + (await fetchLedgerCsv(period)), 'text/csv')
+    await shareCsv(name, await fetchLedgerCsv(period))
   })
 
   return (

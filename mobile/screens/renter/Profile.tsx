@@ -1,6 +1,7 @@
 import { isStaff } from '@rental/rules'
 import { useEffect } from 'react'
 import Card from '@/components/Card'
+import Divider from '@/components/Divider'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import type { ScreenProps } from '@/config/routes'
@@ -39,6 +40,13 @@ const Profile = ({ navigation }: ScreenProps<'Profile'>) => {
             title={card ? t('booking.card.saved', card) : t('renter.profile.noCard')}
             detail={card ? t('renter.profile.cardExpiry', card) : t('renter.profile.noCardAdvice')}
             onPress={() => navigation.navigate('SavedCard')}
+          />
+          <Divider />
+          <Row
+            icon="business"
+            title={t('renter.company.title')}
+            detail={t('renter.company.row')}
+            onPress={() => navigation.navigate('Company')}
           />
         </Card>
       )}

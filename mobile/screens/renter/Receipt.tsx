@@ -10,6 +10,7 @@ import { t } from '@/lang/i18n'
 import { useBooking } from '@/queries/bookings'
 import { useReceipt } from '@/queries/profile'
 import BookingClaims from '../claims/BookingClaims'
+import InvoiceList from '../common/InvoiceList'
 import Settlement from '../rental/Settlement'
 import BookingBlockers from './BookingBlockers'
 
@@ -24,6 +25,7 @@ const Receipt = ({ navigation, route: { params } }: ScreenProps<'Receipt'>) => {
       {booking && <BookingClaims booking={booking} />}
       {booking && <Settlement booking={booking} />}
       {receipt.data ? <Invoice receipt={receipt.data} /> : <QueryState query={receipt} />}
+      {booking && receipt.data && <InvoiceList booking={booking} />}
       {booking && (
         <Card>
           <Row

@@ -3,8 +3,12 @@ import { create, type Font } from 'fontkit'
 import { readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
 
-const openFont = (name: string) =>
-  create(readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`))) as Font
+const openFont = (name: string) => {
+  const font = create(readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`))) as Font
+  // The first layout reads the font's tables in one long step, which is better taken before any request waits.
+  font.layout('Invoice 1')
+  return font
+}
 
 // Every document shares them, as reading a font's tables is most of the work.
 const FONTS = { regular: openFont('DejaVuSans'), bold: openFont('DejaVuSans-Bold') }

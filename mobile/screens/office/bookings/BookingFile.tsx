@@ -12,6 +12,7 @@ import StatusPill from '@/components/StatusPill'
 import type { ScreenProps } from '@/config/routes'
 import { t } from '@/lang/i18n'
 import { useBookingFile } from '@/queries/office'
+import InvoiceList from '../../common/InvoiceList'
 import HelpReportCard from '../../help/HelpReportCard'
 import ClaimsLink from '../claims/ClaimsLink'
 import Columns from '../shell/Columns'
@@ -77,6 +78,7 @@ const BookingFile = ({ navigation, route }: ScreenProps<'BookingFile'>) => {
           <Inspections condition={file.condition} />
           <History file={file} />
           {file.receipt && <Invoice receipt={file.receipt} />}
+          {file.receipt && <InvoiceList booking={file} />}
         </>
       </Columns>
     </Screen>

@@ -12,7 +12,7 @@ import { useWrite } from '@/hooks/useWrite'
 import { t } from '@/lang/i18n'
 import { fetchCarsCsv, importSheet, previewImport, type ChosenSheet } from '@/queries/fleet'
 import { ApiError } from '@/services/apiError'
-import { shareFile } from '@/device/shareFile'
+import { shareCsv } from '@/services/shareCsv'
 import FormFooter from '../../common/FormFooter'
 import Columns from '../shell/Columns'
 import { SheetChanges, SheetProblems } from './SheetTables'
@@ -25,7 +25,7 @@ const describeCounts = ({ created, updated, unchanged }: ImportResult) =>
 const FleetSheet = () => {
   const [sheet, setSheet] = useState<ChosenSheet>()
   const [result, setResult] = useState<ImportResult & { stored: boolean }>()
-  const exporting = useWrite(async () => shareFile('cars.csv', `\uFEFF${await fetchCarsCsv()}`, 'text/csv'))
+  const exporting = useWrite(async () => shareCsv('cars', await fetchCarsCsv()))
   const importing = useWrite(importSheet, {
     onDone: (done) => setResult({ ...done, stored: true }),
   })

@@ -37,6 +37,7 @@ const SECTIONS = [
     title: t('office.menu.money'),
     entries: [
       entry('Claims', 'gavel', t('renter.claims.listTitle')),
+      entry('MonthEnd', 'bar-chart', t('office.monthEnd.title')),
       entry('Ledger', 'receipt-long', t('office.ledger.title')),
     ],
   },
