@@ -8,7 +8,7 @@ const onPlatform = (platform) => ({
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|i18n-js|make-plural|react-error-boundary))',
   ],
-  setupFiles: ['<rootDir>/__tests__/support/nativeMocks.js'],
+  setupFiles: ['<rootDir>/__tests__/support/phone/index.ts'],
 })
 
 module.exports = { testTimeout: 60_000, maxWorkers: '100%', projects: ['ios', 'android'].map(onPlatform) }

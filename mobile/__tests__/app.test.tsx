@@ -2,14 +2,8 @@ import { network, respond } from './support/nativeNetwork'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '../App'
 import { beginSession, credentials, endSession } from '@/services/session'
+import { connection } from './support/phone'
 
-jest.mock('react-native-maps', () => {
-  const { View } = require('react-native')
-  return { __esModule: true, default: View, Marker: View, Polyline: View }
-})
-jest.mock('react-native-webview', () => ({ WebView: () => null }))
-jest.mock('@react-native-community/datetimepicker', () => () => null)
-jest.mock('@/components/Icon', () => () => null)
 jest.mock('@/navigation/AccountEffects', () => () => null)
 // The real watch runs on for some seconds after its last screen, which would outlast the tests.
 jest.mock('@/hooks/useLocation', () => ({ useLocation: () => ({ access: 'denied', position: null }) }))
@@ -30,8 +24,11 @@ const someone = {
 
 const openAs = async (changes) => {
   const answers = { '/me': { ...someone, ...changes }, '/operator': { supportPhone: '+592 600 0000' } }
-  network.answer = (request) =>
-    respond(request, 200, answers[new URL(request.url).pathname] ?? { items: [], next: null })
+  network.answer = (request) => {
+    const { pathname } = new URL(request.url)
+    // The office's figures are no list, and are left loading.
+    return pathname.endsWith('/today') || respond(request, 200, answers[pathname] ?? { items: [], next: null })
+  }
   await beginSession({ token: 'token', userId: 'one' }, () => {})
   credentials.set(null)
   render(<App />)
@@ -39,7 +36,12 @@ const openAs = async (changes) => {
 
 jest.setTimeout(120_000)
 
+connection.answer = async () => ({ status: 200, headers: { 'X-Server-Time': new Date().toISOString() } })
+
+beforeAll(() => connection.change({ connected: true }))
 afterEach(() => act(endSession))
+// With no network, the app stops asking whether the server is there.
+afterAll(() => connection.change({ connected: false }))
 
 test('a new phone opens on Welcome', async () => {
   render(<App />)

@@ -1,19 +1,15 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native'
-import { notificationAsync } from 'expo-haptics'
 import DamageOutline from '@/components/DamageOutline'
 import { useCarCommand } from '@/screens/rental/useCarCommand'
 import { call } from '@/services/api'
 import { sendCarCommand } from '@/services/carCommand'
 import { queryClient } from '@/services/queryClient'
+import * as phone from './support/phone'
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }))
 jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
 jest.mock('@/services/carCommand', () => ({ sendCarCommand: jest.fn() }))
-jest.mock('expo-haptics', () => ({
-  NotificationFeedbackType: { Success: 'success', Error: 'error' },
-  notificationAsync: jest.fn(async () => {}),
-}))
 
 const HERE = { lat: 6.8, lng: -58.16, accuracyM: 8 }
 const WAITING = { id: 'booking', status: 'confirmed', carState: { locked: true } }
@@ -27,7 +23,7 @@ const sendFromHook = async (booking, action, outcome) => {
   return hook
 }
 
-const haptics = () => notificationAsync.mock.calls.flat()
+const haptics = () => phone.haptics.notificationAsync.mock.calls.flat()
 
 beforeEach(() => {
   jest.useFakeTimers()

@@ -1,6 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Linking, NativeModules } from 'react-native'
+import { Linking, Modal } from 'react-native'
 import BankCheck from '@/screens/booking/payment/BankCheck'
+import { InApp } from './support/InApp'
+import { webView as webViewModule } from './support/phone'
+
+const onClose = jest.fn()
 
 const webView = () => screen.UNSAFE_getByType('RNCWebView').props
 
@@ -12,7 +16,7 @@ beforeEach(() => {
   // Both systems deny any scheme that the app has not declared, though they would open it.
   jest.spyOn(Linking, 'canOpenURL').mockResolvedValue(false)
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
-  render(<BankCheck url="https://api.example.test/challenge" again={false} onClose={() => {}} />)
+  render(<BankCheck url="https://api.example.test/challenge" again={false} onClose={onClose} />, { wrapper: InApp })
 })
 
 test.each([
@@ -26,7 +30,7 @@ test.each([
   ['intent:///photos/id.jpg#Intent;scheme=file;end', false, []],
 ])('%s loads in the page: %p, and opens %j', async (url, loads, opened) => {
   await navigate(url)
-  expect(NativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier.mock.calls).toEqual([[loads, 1]])
+  expect(webViewModule.shouldStartLoadWithLockIdentifier.mock.calls).toEqual([[loads, 1]])
   expect(Linking.openURL.mock.calls.flat()).toEqual(opened)
 })
 
@@ -49,4 +53,9 @@ test('a page that does not load can be loaded again', () => {
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }))
   expect(screen.UNSAFE_queryByType('RNCWebView')).not.toBeNull()
+})
+
+test("Android's Back closes the page", () => {
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose())
+  expect(onClose).toHaveBeenCalledTimes(1)
 })

@@ -1,32 +1,19 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
-import { AppState, Linking } from 'react-native'
+import { Paths } from 'expo-file-system'
+import { AppState, Linking, Modal } from 'react-native'
 import Camera from '@/components/Camera'
-import { photoFiles } from '@/device/photoFiles'
+import { camera } from './support/phone'
 
 // The first render compiles much of React Native.
 jest.setTimeout(120_000)
 
-const mockCamera = { granted: true, props: null, takePictureAsync: jest.fn() }
+const SLOW = { timeout: 30_000 }
 
-jest.mock('expo-camera', () => {
-  const { useImperativeHandle } = require('react')
-  const permission = async () => ({ granted: mockCamera.granted })
-  return {
-    useCameraPermissions: require('expo').createPermissionHook({ getMethod: permission, requestMethod: permission }),
-    CameraView: ({ ref, ...props }) => {
-      useImperativeHandle(ref, () => {
-        mockCamera.props = props
-        return mockCamera
-      })
-      return null
-    },
-  }
-})
-jest.mock('@/device/shrinkPhoto', () => ({ shrinkPhoto: async (uri) => `${uri}.small` }))
-jest.mock('@/device/photoFiles', () => ({ photoFiles: { discard: jest.fn() } }))
+const view = () => screen.UNSAFE_getByType('ViewManagerAdapter_ExpoCamera').props
+const pictures = () => Paths.cache.list().map(({ uri }) => uri)
 
 const press = async (name) => {
-  const control = await screen.findByRole('button', { name, disabled: false })
+  const control = await screen.findByRole('button', { name, disabled: false }, SLOW)
   await act(async () => fireEvent.press(control))
 }
 
@@ -36,19 +23,17 @@ const open = async (onPhoto = jest.fn(async () => {})) => {
       shot={{ title: 'ID card', hint: 'Fit it in.', facing: 'back' }}
       why="To know who you are."
       onPhoto={onPhoto}
-      onClose={() => {}}
+      onClose={() => screen.unmount()}
     />,
   )
   await act(async () => {})
-  await act(async () => mockCamera.props?.onCameraReady())
   return onPhoto
 }
 
 beforeEach(() => {
   jest.clearAllMocks()
-  Object.assign(mockCamera, { granted: true, props: null })
-  let pictures = 0
-  mockCamera.takePictureAsync.mockImplementation(async () => ({ uri: `picture-${++pictures}` }))
+  camera.status = 'undetermined'
+  Paths.cache.list().forEach((file) => file.delete())
 })
 
 describe('the camera on a phone', () => {
@@ -58,33 +43,42 @@ describe('the camera on a phone', () => {
       await press(name)
     }
 
-    expect(onPhoto.mock.calls).toEqual([['picture-2.small']])
-    expect(photoFiles.discard.mock.calls).toEqual([['picture-1.small']])
+    expect(onPhoto.mock.calls).toEqual([pictures()])
+  })
+
+  test("Android's Back closes it, and deletes the photo that was not accepted", async () => {
+    await open()
+    await press('Take photo')
+    await screen.findByText('Retake', {}, SLOW)
+    expect(pictures()).toHaveLength(1)
+
+    screen.UNSAFE_getByType(Modal).props.onRequestClose()
+    expect(pictures()).toEqual([])
   })
 
   test('lights the torch for the live view only', async () => {
     await open()
     await press('Turn the torch on')
-    expect(mockCamera.props.enableTorch).toBe(true)
+    expect(view().enableTorch).toBe(true)
 
     await press('Take photo')
-    expect(mockCamera.props.enableTorch).toBe(false)
+    await waitFor(() => expect(view().enableTorch).toBe(false), SLOW)
   })
 
   test("when denied, opens the phone's settings and recovers on return", async () => {
-    mockCamera.granted = false
+    camera.status = 'denied'
     await open()
     expect(screen.getByText(/To know who you are/)).toBeOnTheScreen()
     await press('Open settings')
     expect(Linking.openSettings).toHaveBeenCalled()
 
-    mockCamera.granted = true
+    camera.status = 'granted'
     await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')))
     await waitFor(() => expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen())
   })
 
   test('says so when a capture fails, the phone is full or the camera will not start', async () => {
-    mockCamera.takePictureAsync.mockRejectedValueOnce(new Error('Capture failed'))
+    camera.failsOnce = true
     await open(jest.fn(() => Promise.reject(new Error('No space left'))))
     await press('Take photo')
     expect(screen.getByText(/did not come out/)).toBeOnTheScreen()
@@ -93,7 +87,7 @@ describe('the camera on a phone', () => {
     await press('Use photo')
     expect(screen.getByText(/Free some space/)).toBeOnTheScreen()
 
-    act(() => mockCamera.props.onMountError())
+    act(() => view().onMountError({ nativeEvent: { message: 'Camera component could not be rendered' } }))
     expect(screen.getByText('The camera did not start')).toBeOnTheScreen()
   })
 })

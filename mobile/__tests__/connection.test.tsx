@@ -2,48 +2,41 @@ import { NavigationContainer } from '@react-navigation/native'
 import { MINUTE_MS, SECOND_MS } from '@rental/rules'
 import { onlineManager } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { Linking, NativeModules, Platform, Text } from 'react-native'
+import { Linking, Platform, Text } from 'react-native'
 import ScreenFrame from '@/navigation/ScreenFrame'
-import { recheckConnection, watchConnection } from '@/services/connection'
+import { watchConnection } from '@/services/connection'
+import { InApp } from './support/InApp'
+import { connection } from './support/phone'
 
-jest.mock('expo-constants', () => ({
-  expoConfig: {
-    version: '1.9.0',
-    ios: { appStoreUrl: 'https://apps.apple.com/app/id1' },
-    android: { package: 'gy.cars' },
-  },
-}))
-jest.mock('@/components/Icon', () => () => null)
 jest.useFakeTimers()
 
-const answerWith = (headers) => (globalThis.fetch = jest.fn(async () => ({ ok: true, headers: new Map(headers) })))
+const answerWith = (headers) =>
+  (connection.answer = jest.fn(async () => ({ status: 200, headers: Object.fromEntries(headers) })))
 const TIME = ['X-Server-Time', '2031-03-04T12:00:00.000Z']
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 const isOnlineOn = async (network) => {
-  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'cellular', isConnected: true, ...network })
-  recheckConnection()
+  connection.change({ connected: true, validated: true, ...network })
   await pass(0)
   return onlineManager.isOnline()
 }
 
-beforeAll(() => {
-  NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'none', isConnected: false })
-  watchConnection()
-})
+beforeAll(watchConnection)
 
 test('a network that Android has not validated is online if our server answers, and nobody else is asked', async () => {
   answerWith([TIME])
-  expect(await isOnlineOn({ isConnected: false })).toBe(false)
+  await pass(0)
+  expect(await isOnlineOn({ connected: false })).toBe(false)
 
-  expect(await isOnlineOn({ isInternetReachable: false })).toBe(true)
-  expect(await isOnlineOn({})).toBe(true)
-  expect(new Set(fetch.mock.calls.map(([url]) => url))).toEqual(new Set(['https://api.example.test/health']))
+  expect(await isOnlineOn({ validated: false })).toBe(true)
+  expect(new Set(connection.answer.mock.calls.map(([{ url }]) => url))).toEqual(
+    new Set(['https://api.example.test/health']),
+  )
 })
 
 test('a Wi-Fi login page is offline, until our server answers', async () => {
   answerWith([])
-  expect(await isOnlineOn({ type: 'wifi', isInternetReachable: true })).toBe(false)
+  expect(await isOnlineOn({})).toBe(false)
 
   answerWith([TIME])
   await pass(2 * SECOND_MS)
@@ -53,7 +46,7 @@ test('a Wi-Fi login page is offline, until our server answers', async () => {
 test('a connection that has died unnoticed is found out', async () => {
   answerWith([TIME])
   await isOnlineOn({})
-  globalThis.fetch = (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject))
+  connection.answer = () => new Promise(() => {})
 
   await pass(MINUTE_MS + 15 * SECOND_MS)
   expect(onlineManager.isOnline()).toBe(false)
@@ -69,6 +62,7 @@ test('an app below the minimum says Update, and leaves the screen in use', async
         <Text>Unlock</Text>
       </ScreenFrame>
     </NavigationContainer>,
+    { wrapper: InApp },
   )
   expect(screen.queryByText('Update')).toBeNull()
 
@@ -78,6 +72,8 @@ test('an app below the minimum says Update, and leaves the screen in use', async
 
   expect(screen.getByText('Unlock')).toBeVisible()
   expect(open).toHaveBeenCalledWith(
-    Platform.OS === 'ios' ? 'https://apps.apple.com/app/id1' : 'https://play.google.com/store/apps/details?id=gy.cars',
+    Platform.OS === 'ios'
+      ? 'https://apps.apple.com/app/id1'
+      : 'https://play.google.com/store/apps/details?id=gy.example.rental',
   )
 })

@@ -5,12 +5,12 @@ import CorrectionLink from '@/screens/rental/CorrectionLink'
 import CorrectReport from '@/screens/rental/CorrectReport'
 import { queryClient } from '@/services/queryClient'
 import { workQueue } from '@/services/workQueue'
+import { InApp } from './support/InApp'
 
 jest.mock('@react-navigation/native', () => ({
   useIsFocused: () => true,
   useNavigation: () => ({ goBack: jest.fn() }),
 }))
-jest.mock('@/components/Icon', () => () => null)
 jest.mock('@/screens/common/InspectionView', () => () => null)
 jest.mock('@/services/api', () => ({ call: jest.fn(() => new Promise(() => {})) }))
 
@@ -35,7 +35,7 @@ const DRIVING = { ...CHECKED_IN, status: 'active', unlockedAt: '2027-01-12T15:00
 const show = (element, booking) => {
   queryClient.setQueryData(['bookings', 'one', 'booking'], booking)
   queryClient.setQueryData(['condition', 'booking'], { checkIn: booking.checkedInAt && CHECK_IN, earlierDamages: [] })
-  render(<QueryClientProvider client={queryClient}>{element}</QueryClientProvider>)
+  render(<QueryClientProvider client={queryClient}>{element}</QueryClientProvider>, { wrapper: InApp })
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }))

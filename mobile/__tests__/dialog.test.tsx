@@ -1,11 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 import { Modal } from 'react-native'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import Dialog from '@/components/Dialog'
 import { OverdueWrites } from '@/components/UnknownOutcome'
+import { InApp } from './support/InApp'
 
-jest.unmock('react-native-safe-area-context')
-jest.mock('@/components/Icon', () => () => null)
 jest.useFakeTimers()
 
 const UNDER_A_HEADER = { top: 0, bottom: 0, left: 0, right: 0 }
@@ -17,6 +16,7 @@ const open = (props, writes = []) =>
         <Dialog title="Cancel?" {...props} />
       </OverdueWrites>
     </SafeAreaInsetsContext>,
+    { wrapper: InApp },
   )
 
 test.each([
@@ -34,9 +34,5 @@ test.each([
 
 test("a dialog keeps clear of the status bar and the home bar, which its screen's header and tabs do not", () => {
   open({})
-  const insets = { top: 47, bottom: 34, left: 0, right: 0 }
-
-  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', { nativeEvent: { insets } })
-
   expect(screen.getByTestId('modal-wrapper')).toHaveStyle({ marginTop: 47, marginBottom: 34 })
 })

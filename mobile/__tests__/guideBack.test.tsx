@@ -5,9 +5,9 @@ import InspectionGuide from '@/screens/rental/guide/InspectionGuide'
 import { readDraft, writeDraft } from '@/services/drafts'
 import { NEW_DRAFT } from '@/services/inspectionDraft'
 import { queryClient } from '@/services/queryClient'
+import { InApp } from './support/InApp'
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true, useNavigation: () => ({}) }))
-jest.mock('@/components/Icon', () => () => null)
 jest.mock('@/services/api', () => ({ call: () => new Promise(() => {}) }))
 
 const BOOKING = { id: 'b1', carId: 'c1', returnsUndone: 0, car: { fuel: 'petrol' }, carState: null }
@@ -28,6 +28,7 @@ test('Android’s Back goes through the steps with what was typed kept, and leav
     <QueryClientProvider client={queryClient}>
       <InspectionGuide booking={BOOKING} phase="check_in" />
     </QueryClientProvider>,
+    { wrapper: InApp },
   )
   await screen.findByText('Does this look right?')
 

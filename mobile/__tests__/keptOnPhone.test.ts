@@ -6,9 +6,6 @@ import { readSecret, writeSecret } from '@/device/secrets'
 import { beginSession, credentials, endSession } from '@/services/session'
 import { restoreSessionAndWork, workQueue } from '@/services/workQueue'
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
-jest.mock('expo-constants', () => ({ expoConfig: { ios: { bundleIdentifier: 'gy.example.rental' } } }))
-
 const SESSION = { token: 'token-a', userId: 'renter-a' }
 const onIos = Platform.OS === 'ios'
 

@@ -1,23 +1,15 @@
-import { act, render, screen } from '@testing-library/react-native'
-import { AccessibilityInfo } from 'react-native'
-import Toasts from '@/components/Toasts'
+import { ENTRANCES } from '@/config/motion'
+import { AT_REST, framesOf, howTheMapMoves } from './support/motions'
 
-jest.mock(
-  'react-native-toast-message',
-  () => (props) => require('react').createElement('Toast', { testID: 'toast', ...props }),
-)
-jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ top: 0 }) }))
-jest.mock('@/components/Icon', () => () => null)
+jest.useFakeTimers()
 
-test('a toast slides in only while the phone allows motion', async () => {
-  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(true)
-  const listening = jest.spyOn(AccessibilityInfo, 'addEventListener').mockReturnValue({ remove: jest.fn() })
-  render(<Toasts />)
+test.each(Object.keys(ENTRANCES))('the %s entrance moves, and comes to rest', (motion) => {
+  const frames = framesOf(motion)
 
-  await act(async () => {})
-  expect(screen.getByTestId('toast').props.animationConfig).toEqual({ type: 'timing', duration: 0 })
+  expect(new Set(frames.map((frame) => JSON.stringify(frame))).size).toBe(3)
+  expect(frames.at(-1)).toEqual(AT_REST)
+})
 
-  const [, changeSetting] = listening.mock.calls.find(([event]) => event === 'reduceMotionChanged')
-  act(() => changeSetting(false))
-  expect(screen.getByTestId('toast').props.animationConfig).toBeUndefined()
+test('the map glides', () => {
+  expect(howTheMapMoves()).toEqual(['animateCamera'])
 })

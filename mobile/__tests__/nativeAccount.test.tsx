@@ -1,12 +1,8 @@
 import { act, render } from '@testing-library/react-native'
-import { getItemAsync, setItemAsync } from 'expo-secure-store'
 import { View } from 'react-native'
-import { KeyboardController } from 'react-native-keyboard-controller'
 import Notice from '@/components/Notice'
 import RevealArea from '@/components/RevealArea'
-
-jest.mock('@/components/Icon', () => () => null)
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+import { keyboard, keychain } from './support/phone'
 
 describe('the install id', () => {
   const startApp = () => {
@@ -27,8 +23,8 @@ describe('the install id', () => {
   })
 
   test('is left out on a phone whose keystore fails', async () => {
-    getItemAsync.mockRejectedValueOnce(new Error('No key'))
-    setItemAsync.mockRejectedValueOnce(new Error('No key'))
+    jest.spyOn(keychain, 'getValueWithKeyAsync').mockRejectedValueOnce(new Error('No key'))
+    jest.spyOn(keychain, 'setValueWithKeyAsync').mockRejectedValueOnce(new Error('No key'))
 
     expect(await startApp().getInstallId()).toBeUndefined()
   })
@@ -53,10 +49,7 @@ describe('a warning at 600 to 660, on a page that shows 100 to 700 and is scroll
     return scrollTo.mock.calls.map(([{ y }]) => y)
   }
 
-  beforeEach(() => {
-    KeyboardController.isVisible.mockReturnValue(true)
-    KeyboardController.state.mockReturnValue({ height: 300 })
-  })
+  beforeEach(() => keyboard.show(300))
 
   test('is scrolled clear of the keyboard when it appears', async () => {
     expect(await scrollsAfter(null, 'Too far')).toEqual([320])

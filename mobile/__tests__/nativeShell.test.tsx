@@ -1,9 +1,7 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { recordError } from '@react-native-firebase/crashlytics'
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import Constants from 'expo-constants'
 import { File } from 'expo-file-system'
-import { shareAsync } from 'expo-sharing'
 import { Linking, Platform, Text } from 'react-native'
 import CrashBoundary from '@/components/CrashBoundary'
 import DateTimeField from '@/components/DateTimeField'
@@ -11,41 +9,34 @@ import { themes } from '@/config/theme'
 import { startCrashReports } from '@/device/crashReports'
 import { openSettings } from '@/device/settings'
 import { shareFile } from '@/device/shareFile'
+import { InApp } from './support/InApp'
+import { pickers, shareSheet } from './support/phone'
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: (props) => require('react').createElement('Picker', { testID: 'picker', ...props }),
-  DateTimePickerAndroid: { open: jest.fn() },
-}))
-jest.mock('expo-constants', () => ({ expoConfig: {} }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  Directory: jest.fn((parent, name) => ({ uri: `${parent}/${name}`, create: jest.fn() })),
-  File: jest.fn((folder, name) => ({ uri: `${folder.uri}/${name}`, write: jest.fn() })),
-}))
-jest.mock('@/components/Icon', () => () => null)
+jest.mock('@react-native-firebase/crashlytics', () => ({ getCrashlytics: () => ({}), recordError: jest.fn() }))
 
 afterEach(() => {
   jest.restoreAllMocks()
   globalThis.__DEV__ = true
 })
 
-test("a date and time are picked in Guyana's zone, and taken only once confirmed", () => {
+test("a date and time are picked in Guyana's zone, and taken only once confirmed", async () => {
   const [day, picked] = [new Date('2027-01-10T18:30:00Z'), new Date('2027-01-10T20:00:00Z')]
   const onChange = jest.fn()
-  render(<DateTimeField label="Start" value="2027-01-09T18:30:00Z" onChange={onChange} />)
+  pickers.Date.open.mockResolvedValue({ action: 'dateSetAction', timestamp: day.getTime(), utcOffset: -240 })
+  pickers.Time.open.mockResolvedValue({ action: 'timeSetAction', timestamp: picked.getTime(), utcOffset: -240 })
+  render(<DateTimeField label="Start" value="2027-01-09T18:30:00Z" onChange={onChange} />, { wrapper: InApp })
 
   fireEvent.press(screen.getByRole('button', { name: 'Start', value: { text: 'Sat 9 Jan, 2:30 PM' } }))
   if (Platform.OS === 'android') {
-    const opened = () => DateTimePickerAndroid.open.mock.calls.at(-1)[0]
-    expect(opened()).toMatchObject({ mode: 'date', timeZoneName: 'America/Guyana' })
-    opened().onValueChange({}, day)
-    expect(opened()).toMatchObject({ mode: 'time', timeZoneName: 'America/Guyana', value: day })
-    opened().onValueChange({}, picked)
+    await act(async () => {})
+    expect([...pickers.Date.open.mock.calls, ...pickers.Time.open.mock.calls].flat()).toMatchObject([
+      { timeZoneName: 'America/Guyana' },
+      { timeZoneName: 'America/Guyana', value: day.getTime() },
+    ])
   } else {
-    expect(screen.getByTestId('picker').props.timeZoneName).toBe('America/Guyana')
-    fireEvent(screen.getByTestId('picker'), 'valueChange', {}, picked)
+    const wheel = screen.UNSAFE_getByType('RNDateTimePicker').props
+    expect(wheel.timeZoneName).toBe('America/Guyana')
+    act(() => wheel.onChange({ nativeEvent: { timestamp: picked.getTime(), utcOffset: -240 } }))
     fireEvent.press(screen.getByRole('button', { name: 'Done' }))
   }
 
@@ -74,6 +65,7 @@ describe('in a release build with Firebase', () => {
       <CrashBoundary>
         <Fragile />
       </CrashBoundary>,
+      { wrapper: InApp },
     )
 
     const [, report] = recordError.mock.calls[0]
@@ -108,11 +100,8 @@ describe('in a release build with Firebase', () => {
 test('the ledger is written to a file and handed to the share sheet', async () => {
   await shareFile('ledger.csv', 'a,b', 'text/csv')
 
-  expect(File.mock.results[0].value.write).toHaveBeenCalledWith('a,b')
-  expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/shared/ledger.csv',
-    expect.objectContaining({ mimeType: 'text/csv' }),
-  )
+  const [[uri, { mimeType }]] = shareSheet.shareAsync.mock.calls
+  expect([new File(uri).name, new File(uri).textSync(), mimeType]).toEqual(['ledger.csv', 'a,b', 'text/csv'])
 })
 
 test("the settings link opens the app's own settings", async () => {

@@ -3,9 +3,9 @@ import { call } from '@/services/api'
 import { ApiError } from '@/services/apiError'
 import { closeChallenge, dismissOutcomes, payments, resumePayments, startPayment } from '@/services/payment'
 import { endSession } from '@/services/session'
+import { storage } from './support/phone'
 
 jest.mock('@/services/api', () => ({ call: jest.fn() }))
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 
 const STORAGE_KEY = 'payment-under-way'
 const AXIO = { purpose: 'booking', subject: 'axio', name: 'Toyota Axio' }
@@ -69,7 +69,7 @@ test('a payment that the previous release left under way is looked up', async ()
 })
 
 test('nothing is sent when the key cannot be stored', async () => {
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'))
+  storage.failsOnce = true
   const send = jest.fn(paid)
 
   expect(await startPayment(AXIO, send)).toMatchObject({ step: 'refused', refusal: { code: 'not_stored' } })

@@ -5,8 +5,6 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { PhotoQueue, photoQueue } from '@/services/photoQueue'
 import { credentials, endSession } from '@/services/session'
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
-
 let queue
 let storedByKey
 let pictures = 0

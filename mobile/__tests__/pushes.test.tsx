@@ -1,31 +1,14 @@
 import { network, respond } from './support/nativeNetwork'
 import { onlineManager } from '@tanstack/react-query'
 import { act, renderHook, waitFor } from '@testing-library/react-native'
-import * as Notifications from 'expo-notifications'
 import { usePushes } from '@/queries/pushes'
 import { openScreen } from '@/services/navigationRef'
 import { credentials } from '@/services/session'
+import { connection, notifications } from './support/phone'
 
 jest.mock('@/services/navigationRef', () => ({ openScreen: jest.fn() }))
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationCategoryAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getExpoPushTokenAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationReceivedListener: jest.fn(() => ({ remove: () => {} })),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: () => {} })),
-}))
 
-const GRANTED = { status: 'granted', granted: true, canAskAgain: true }
-// What Android 13 answers before it has ever asked.
-const NEVER_ASKED = { status: 'denied', granted: false, canAskAgain: true }
-const TOKEN = 'ExponentPushToken[phone]'
+const TOKEN = notifications.token
 
 const signedInAs = (status) => renderHook((user) => usePushes(user), { initialProps: { id: 'renter', status } })
 
@@ -34,32 +17,28 @@ const registered = () =>
 
 const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)))
 
-const tapOn = (data) => ({ notification: { request: { content: { data } } } })
-
 beforeEach(() => {
   jest.clearAllMocks()
   network.requests = []
   network.answer = (request) => respond(request, 204, '')
   onlineManager.setOnline(true)
   credentials.set({ token: 'token', userId: 'renter' })
-  Notifications.getPermissionsAsync.mockResolvedValue(NEVER_ASKED)
-  Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED)
-  Notifications.getExpoPushTokenAsync.mockResolvedValue({ data: TOKEN })
-  Notifications.getLastNotificationResponse.mockReturnValue(null)
+  notifications.reset()
+  connection.answer = jest.fn(async () => notifications.relay.answer)
 })
 
 describe('push registration', () => {
   test('asks for permission once the documents are in, and not before', async () => {
     const { rerender } = signedInAs('draft')
     await settle()
-    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
+    expect(notifications.prompts).toBe(0)
 
     rerender({ id: 'renter', status: 'pending' })
     await waitFor(() => expect(registered()).toEqual([TOKEN]))
   })
 
   test('does not ask again after a refusal, however often the phone reconnects', async () => {
-    Notifications.requestPermissionsAsync.mockResolvedValue(NEVER_ASKED)
+    notifications.answer = 'denied'
     signedInAs('approved')
     for (const online of [false, true]) {
       await settle()
@@ -67,16 +46,17 @@ describe('push registration', () => {
     }
     await settle()
 
-    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1)
+    expect(notifications.prompts).toBe(1)
     expect(registered()).toEqual([])
   })
 
   test('a token request that never returns holds nothing up, and is made again with the next signal', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED)
-    Notifications.getExpoPushTokenAsync.mockReturnValueOnce(new Promise(() => {}))
+    notifications.status = 'granted'
+    connection.answer.mockReturnValueOnce(new Promise(() => {}))
     signedInAs('approved')
     await settle()
-    expect(Notifications.addNotificationResponseReceivedListener).toHaveBeenCalled()
+    notifications.tap({ bookingId: 'booking-1' })
+    expect(openScreen).toHaveBeenCalledTimes(1)
     expect(registered()).toEqual([])
 
     act(() => onlineManager.setOnline(false))
@@ -86,11 +66,11 @@ describe('push registration', () => {
 
   test('a token that comes after sign-out is not sent', async () => {
     let answer
-    Notifications.getExpoPushTokenAsync.mockReturnValue(new Promise((resolve) => (answer = resolve)))
+    connection.answer.mockReturnValue(new Promise((resolve) => (answer = resolve)))
     const { unmount } = signedInAs('approved')
     await settle()
     unmount()
-    answer({ data: TOKEN })
+    answer(notifications.relay.answer)
     await settle()
 
     expect(registered()).toEqual([])
@@ -99,20 +79,19 @@ describe('push registration', () => {
 
 describe('a tap on a push', () => {
   test('opens its booking once, when it started the app', async () => {
-    Notifications.getLastNotificationResponse.mockReturnValue(tapOn({ bookingId: 'booking-1' }))
+    notifications.tap({ bookingId: 'booking-1' })
     signedInAs('approved')
     await settle()
 
     expect(openScreen.mock.calls).toEqual([['BookingDetail', { bookingId: 'booking-1' }]])
-    expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled()
+    expect(notifications.lastTap).toBeNull()
   })
 
   test('opens its booking while the app runs, and nothing when it names none', async () => {
     signedInAs('approved')
     await settle()
-    const [[onResponse]] = Notifications.addNotificationResponseReceivedListener.mock.calls
-    onResponse(tapOn(undefined))
-    onResponse(tapOn({ bookingId: 'booking-2' }))
+    notifications.tap(undefined)
+    notifications.tap({ bookingId: 'booking-2' })
 
     expect(openScreen.mock.calls).toEqual([['BookingDetail', { bookingId: 'booking-2' }]])
   })
@@ -127,11 +106,12 @@ describe('the push before the no-show deadline', () => {
     const booking = { id: 'late', carId: 'axio', status: 'confirmed', startAt, endAt: minutesOn(600), terms }
     network.answer = (request) =>
       respond(request, 200, JSON.stringify({ ...booking, car: { model: 'Axio' }, quotedTotal: 14_820, timesLate: 0 }))
-    Notifications.getLastNotificationResponse.mockReturnValue({ ...tapOn({ bookingId: 'late' }), actionIdentifier })
-    signedInAs('approved')
+    notifications.tap({ bookingId: 'late' }, actionIdentifier)
+    const { unmount } = signedInAs('approved')
     for (let turn = 0; turn < 20; turn += 1) {
       await settle()
     }
+    unmount()
     return network.requests
       .filter(({ url }) => url.endsWith('/bookings/late/change'))
       .map(({ body }) => (Date.parse(JSON.parse(body.string).startAt) - Date.parse(startAt)) / 60_000)

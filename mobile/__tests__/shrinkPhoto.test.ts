@@ -2,39 +2,7 @@ import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 import sharp from 'sharp'
 import { shrinkPhoto } from '@/device/shrinkPhoto'
-
-// The phone's image module, played by a real JPEG encoder so that sizes are real.
-jest.mock('expo-image-manipulator', () => {
-  const sharp = require('sharp')
-  const { File, Paths } = require('expo-file-system')
-  let saved = 0
-  const manipulate = (source) => {
-    const pipeline = typeof source === 'string' ? sharp(Buffer.from(new File(source).bytesSync())) : source.open()
-    return {
-      crop: ({ originX, originY, width, height }) => pipeline.extract({ left: originX, top: originY, width, height }),
-      resize: (size) => pipeline.resize(size),
-      release: () => {},
-      renderAsync: async () => {
-        const {
-          data,
-          info: { width, height, channels },
-        } = await pipeline.raw().toBuffer({ resolveWithObject: true })
-        const open = () => sharp(data, { raw: { width, height, channels } })
-        const saveAsync = async ({ compress }) => {
-          const file = new File(Paths.cache, `saved-${++saved}.jpg`)
-          file.write(
-            await open()
-              .jpeg({ quality: compress * 100 })
-              .toBuffer(),
-          )
-          return { uri: file.uri }
-        }
-        return { width, height, open, saveAsync, release: () => {} }
-      },
-    }
-  }
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } }
-})
+import { camera } from './support/phone'
 
 // Through a 4:3 window. Android gives the whole sensor, and CameraPhotoCapture.swift only what the window showed.
 const FROM_CAMERA = Platform.select({
@@ -43,14 +11,7 @@ const FROM_CAMERA = Platform.select({
 })
 
 const shrunk = async ({ width, height, grain, aspect }) => {
-  const picture = new File(Paths.cache, 'camera.jpg')
-  picture.write(
-    await sharp({
-      create: { width, height, channels: 3, background: 'grey', noise: { type: 'gaussian', mean: 128, sigma: grain } },
-    })
-      .jpeg({ quality: 90 })
-      .toBuffer(),
-  )
+  const picture = await camera.expose({ width, height, grain })
   const result = new File(await shrinkPhoto(picture.uri, aspect))
   const bytes = Buffer.from(result.bytesSync())
   result.delete()

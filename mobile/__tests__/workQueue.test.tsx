@@ -15,8 +15,8 @@ import { credentials, endSession } from '@/services/session'
 import { unsentFor } from '@/services/work'
 import { WorkQueue, workQueue } from '@/services/workQueue'
 import { toast } from '@/utils/toast'
+import { storage } from './support/phone'
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
 jest.mock('@/utils/toast')
 
 const NOW = '2027-01-12T15:00:00.000Z'
@@ -123,7 +123,7 @@ describe('confirmed work', () => {
   })
 
   test('is still sent from a full phone, which says that it could not be saved', async () => {
-    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'))
+    storage.failsOnce = true
     await queueEndRental(BOOKING, HERE)
     await setOnline(true)
 

@@ -9,8 +9,6 @@ import { credentials, endSession } from '@/services/session'
 import { leaveWrites, writeNotices } from '@/services/writeNotices'
 import { resumeWrites, write } from '@/services/writes'
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
-
 const NAME = 'Set your new password'
 const REFUSAL = { code: 'wrong_state', message: 'Not now.' }
 

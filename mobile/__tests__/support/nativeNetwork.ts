@@ -12,8 +12,16 @@ jest.mock('react-native/Libraries/Network/RCTNetworking', () => {
     __esModule: true,
     default: {
       addListener: (name, listener) => events.addListener(name, listener),
-      sendRequest: (method, _name, url, headers, data, _type, _incremental, _timeout, onCreated) => {
-        const request = { id: ++lastId, method, url, headers, body: convertRequestBody(data), aborted: false }
+      sendRequest: (method, _name, url, headers, data, responseType, _incremental, _timeout, onCreated) => {
+        const request = {
+          id: ++lastId,
+          method,
+          url,
+          headers,
+          body: convertRequestBody(data),
+          responseType,
+          aborted: false,
+        }
         mockNetwork.requests.push(request)
         onCreated(request.id)
         void Promise.resolve().then(() => mockNetwork.answer(request))

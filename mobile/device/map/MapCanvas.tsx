@@ -1,6 +1,6 @@
 import type { Point } from '@rental/rules'
 import { Fragment, useEffect, useRef, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, UIManager, View } from 'react-native'
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE, type Details, type Region } from 'react-native-maps'
 import { useTheme } from '@/config/theme'
 import { fitView, zoomAtScale, type Size } from '@/utils/mercator'
@@ -9,6 +9,9 @@ import { ANCHOR_Y, type MapCanvasProps } from './canvasProps'
 import { useMapKey } from './useMapKey'
 
 const ANIMATION_MS = 400
+
+// An iOS build with no Maps key has no Google SDK, and the library then crashes at the first pin.
+const hasGoogleMaps = () => Platform.OS !== 'ios' || UIManager.hasViewManagerConfig('AIRGoogleMap')
 
 const toLatLng = ({ lat, lng }: Point) => ({ latitude: lat, longitude: lng })
 
@@ -81,7 +84,7 @@ const MapCanvas = ({
         <MapView
           key={mapKey}
           ref={map}
-          provider={PROVIDER_GOOGLE}
+          provider={hasGoogleMaps() ? PROVIDER_GOOGLE : undefined}
           style={styles.fill}
           initialCamera={cameraAt(lastView ?? fitView(frame, size))}
           userInterfaceStyle={dark ? 'dark' : 'light'}
