@@ -81,6 +81,22 @@ test('Welcome needs under 320 KB, and the rest of the app outlasts a lost signal
   await expect(page.getByText('Create your account')).toBeVisible()
 })
 
+test("a renter downloads none of the office's screens, queries or words", async ({ page, demo, newPhone }) => {
+  const scriptsOf = async (phone, role, landmark) => {
+    await openApp(phone, await demo.signIn(role))
+    await phone.getByText(landmark).first().waitFor()
+    const urls = (await loadedResources(phone)).map(({ name }) => name).filter((url) => url.endsWith('.js'))
+    return (await Promise.all(urls.map(async (url) => (await fetch(url)).text()))).join()
+  }
+  // Every office screen and write names a text under `office`.
+  const traces = (code) => [...new Set(code.match(/["'`]office\.[a-z]\w+|Needs attention/g))]
+
+  expect(traces(await scriptsOf(page, 'renter', 'My rentals'))).toEqual([])
+  expect(traces(await scriptsOf(await newPhone(), 'agent', 'Review queue')).join()).toMatch(
+    /(?=.*office\.people)(?=.*Needs attention)/,
+  )
+})
+
 test('a renter whose second script keeps failing is told, and gets in by trying again', async ({ page, demo }) => {
   await page.route(SECOND_SCRIPT, (route) => route.fulfill({ status: 404 }))
   await openApp(page, await demo.signIn('renter'))

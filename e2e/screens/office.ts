@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { PASSWORD } from '../support/shortcuts'
 import { button, field } from './account'
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click()
@@ -14,6 +15,16 @@ export const fillFields = async (page, values) => {
     await field(page, label).fill(String(value))
   }
 }
+
+export const fillStaffForm = (page) =>
+  fillFields(page, {
+    'First name': 'New',
+    'Last name': 'Colleague',
+    Email: 'colleague@example.test',
+    Phone: '600 1234',
+    'Date of birth': '26/05/1990',
+    'Your own password': PASSWORD,
+  })
 
 export const choose = (page, group, name) =>
   page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click()

@@ -1,21 +1,22 @@
-import { mkdirSync } from 'node:fs'
+import { mkdirSync, rmSync } from 'node:fs'
 import sharp from 'sharp'
 import { inProject } from '../../scripts/steps.js'
 import { enterLicense, signUp, takeDocuments, uploadsFinished } from '../screens/account'
 import { chooseCar, openStation, pay, pickOptions } from '../screens/booking'
 import { button, markDamage, press, takeCarPhotos } from '../screens/rental'
+import { scratchFolder, spawnDemo } from '../support/demoProcess'
 import { DESKTOP, openDesk } from '../support/desk'
-import { expect, test } from '../support/test'
+import { shortcutsFor } from '../support/shortcuts'
+import { expect, openApp, test } from '../support/test'
 
 const SETTLE_MS = 1500
 
 test.use(DESKTOP)
 
-test('the pictures of the README, taken along one rental at the desk', async ({ page }) => {
-  mkdirSync(inProject('docs/screenshots'), { recursive: true })
-  const { app, step, card } = await openDesk(page)
-
-  const save = async (name, subject, style = '') => {
+const saverFor =
+  (page) =>
+  async (name, subject, style = '') => {
+    mkdirSync(inProject('docs/screenshots'), { recursive: true })
     await page.mouse.move(0, 0)
     await page.evaluate(() => scrollTo(0, 0))
     await page.waitForTimeout(SETTLE_MS)
@@ -23,6 +24,26 @@ test('the pictures of the README, taken along one rental at the desk', async ({ 
       .webp({ quality: 80, smartSubsample: true })
       .toFile(inProject(`docs/screenshots/${name}.webp`))
   }
+
+test("the office, with the demo's sample month", async ({ browser }) => {
+  const folder = scratchFolder()
+  const server = spawnDemo({ DATA_DIR: folder, SAMPLE_HISTORY: 'on' })
+  try {
+    const url = await server.ready
+    const page = await browser.newPage({ baseURL: url })
+    await openApp(page, await shortcutsFor(url).signIn('fleet'))
+    await expect(page.getByText('Needs attention')).toBeVisible()
+    await saverFor(page)('office', page)
+  } finally {
+    await server.stop('SIGINT')
+    rmSync(folder, { recursive: true })
+  }
+})
+
+test('the pictures of the README, taken along one rental at the desk', async ({ page }) => {
+  const { app, step, card } = await openDesk(page)
+
+  const save = saverFor(page)
   const savePhone = (name) =>
     save(
       name,

@@ -9,7 +9,7 @@ export const LENGTH = 500
 /** Copies the rows of `table` that meet `where` until there are LENGTH. `changes` may use the copy's number, `n`. */
 const duplicateRows = async (engine, table, where, changes) => {
   const { fields } = await engine.query(`select * from ${table} limit 0`)
-  const columns = fields.map(({ name }) => name).filter((name) => name !== 'seq')
+  const columns = fields.map(({ name }) => name).filter((name) => !['seq', 'search_text'].includes(name))
   await engine.query(`
     with originals as (
       select *, row_number() over () - 1 as place, count(*) over () as total from ${table} where ${where}

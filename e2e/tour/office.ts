@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 import { button, field } from '../screens/account'
-import { entry } from '../screens/office'
+import { entry, fillStaffForm } from '../screens/office'
 import { openApp } from '../support/phone'
 import { minutesOn } from '../support/shortcuts'
 
@@ -8,6 +8,7 @@ export const office = async ({ page, checkScreen, openThroughFailures }, demo, n
   const back = () => button(page, 'Back').click()
   const renter = await demo.addRenter({ firstName: 'Returned' })
   await demo.finishRental(renter, await demo.startRental(renter, { startAt: minutesOn(120, now) }))
+  await demo.book(await demo.addRenter({ firstName: 'Expected' }), { startAt: minutesOn(600, now) })
   await demo.addRenter({ status: 'pending', firstName: 'Waiting' })
   await demo.sendDocuments(renter, '2032-02-01')
   await demo.patch('/demo/mail', null, { down: true })
@@ -43,8 +44,27 @@ export const office = async ({ page, checkScreen, openThroughFailures }, demo, n
   await checkScreen('BookingFile', 'refunding', 'The money goes back')
   await button(page, 'Close').click()
   await back()
+  await page.getByRole('button', { name: /Expected Renter/ }).click()
+  await button(page, 'Move to another car').click()
+  await checkScreen('BookingFile', 'moving', 'the same station')
+  await button(page, 'Close').click()
+  await back()
   await field(page, 'Search').fill('nobody')
   await checkScreen('StaffBookings', 'empty', 'No bookings found')
+  await back()
+
+  await openThroughFailures('People', () => entry(page, 'People').click())
+  await checkScreen('People', 'all', 'Returned Renter')
+  await entry(page, 'Returned Renter').click()
+  await button(page, 'Show the documents').click()
+  await checkScreen('Person', 'documents', page.getByText('When', { exact: true }))
+  await back()
+  await button(page, 'Add staff').click()
+  await fillStaffForm(page)
+  await checkScreen('AddStaff', 'form', 'An agent reviews')
+  await button(page, 'Add staff').click()
+  await checkScreen('AddStaff', 'added', 'is on the staff')
+  await button(page, 'Done').click()
   await back()
 
   await entry(page, 'Ledger').click()

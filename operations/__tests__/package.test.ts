@@ -55,6 +55,7 @@ test.each(Object.keys(SOURCES))(
     cleanUps.push(storage.remove, fakes.stop)
     const server = await deployServer({ ...fakes.settings, ...storage.settings, POWERTRANZ_3DS: 'off' }, command)
     cleanUps.push(server.stop)
+    expect(await (await fetch(server.url)).text()).toContain('<script')
     expect((await rentACar(server, fakes)).tracker.locked).toBe(false)
   },
   900_000,

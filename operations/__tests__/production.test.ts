@@ -98,6 +98,27 @@ test('the built server can send a push', async () => {
   await eventually(() => expect(fakes.expo.accepted).toMatchObject([{ to: 'ExponentPushToken[phone]' }]))
 })
 
+test("it serves the web app, compressed and without the demo's twins", async () => {
+  server = await deployServer(settings)
+  const page = await fetch(server.url)
+  expect(page.headers.get('Content-Security-Policy')).toContain("default-src 'self'")
+
+  // Each script names the ones that it loads.
+  const scripts = new Map()
+  const follow = async (text) => {
+    for (const path of new Set(text.match(/\/_expo\/static\/js\/web\/[\w-]+\.js/g))) {
+      const answer = await fetch(new URL(path, server.url), { headers: { 'Accept-Encoding': 'br' } })
+      expect([path, answer.status, answer.headers.get('Content-Encoding')]).toEqual([path, 200, 'br'])
+      scripts.set(path, await answer.text())
+      await follow(scripts.get(path))
+    }
+  }
+  await follow(await page.text())
+
+  const code = [...scripts.values()].join()
+  expect(['Needs attention', 'demo-stand-ins'].filter((text) => code.includes(text))).toEqual(['Needs attention'])
+})
+
 test("it has none of the demo's routes or accounts", async () => {
   server = await deployServer(settings)
   expect((await server.put('/demo/clock', null, { now: '2030-01-01T00:00:00Z' })).status).toBe(404)

@@ -151,6 +151,12 @@ export const writeSamples = (world) => {
       params: { id, blockId: (await world.post(`/admin/cars/${id}/blocks`, who, block)).body.id },
     })),
     importCars: onCar(({ plate }) => asUpload(`Plate,Seats\n${plate},4`)),
+    correctEmail: byStaff(async () => ({
+      params: { id: (await signUp(world)).id },
+      body: { email: 'right@example.test' },
+    })),
+    addStaff: async () => ({ who: await manager(), body: signUpBody({ role: 'agent' }) }),
+    removeStaff: byStaff(async () => ({ params: { id: (await manager()).id } })),
     suspendUser: onUser('approved'),
     reinstateUser: onUser('suspended'),
   }

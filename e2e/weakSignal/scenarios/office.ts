@@ -1,5 +1,5 @@
 import { button, row } from '../../screens/account'
-import { entry, fillFields } from '../../screens/office'
+import { entry, fillFields, fillStaffForm } from '../../screens/office'
 import { minutesOn } from '../../support/test'
 import { askedFirst, asStaff, booked, depositRefused, driving, showsWithout } from './steps'
 
@@ -32,6 +32,20 @@ const staffAction = (label, prepare, { fill = null, ...rest } = {}) => ({
   done: new RegExp(`What staff did.*${REASON}`, 's'),
   ...rest,
 })
+
+/** The same on the page of the person whom a search for `words` finds. */
+const personAction = (label, words, more) =>
+  staffAction(label, null, {
+    async open({ page }) {
+      await entry(page, 'People').click()
+      await row(page, words).click()
+    },
+    async count({ demo, user }) {
+      const [{ id }] = await demo.list(`/admin/users?q=${words}`, user)
+      return (await demo.get(`/admin/users/${id}`, user)).actions.length
+    },
+    ...more,
+  })
 
 const ALL_BACK = ['refund 29640', 'release 50000']
 
@@ -94,6 +108,21 @@ export const office = {
     fill: (page) => fillFields(page, { 'Amount in GY$, with VAT': 1140 }),
     bank: ['refund 1140'],
   }),
+  correctEmail: personAction('Correct the email', 'Test Renter', {
+    fill: (page) => fillFields(page, { Email: 'right@example.test' }),
+  }),
+  removeStaff: personAction('Remove from the staff', 'agent@demo.test'),
+  addStaff: {
+    given: asStaff(),
+    open: ({ page }) => entry(page, 'People').click(),
+    async reach({ page }) {
+      await button(page, 'Add staff').click()
+      await fillStaffForm(page)
+      return button(page, 'Add staff')
+    },
+    count: async ({ demo, user }) => (await demo.list('/admin/users?q=colleague', user)).length,
+    done: /colleague@example\.test/,
+  },
   suspendUser: staffAction('Suspend the renter', booked, { bank: ALL_BACK }),
   reinstateUser: staffAction('Lift the suspension', suspended),
 }
