@@ -109,7 +109,7 @@ const LITERAL_TEXT = [
 ].map((selector) => ({ selector, message: 'Text lives in lang/, and is read with t().' }))
 
 const LATE_IMPORT = {
-  selector: "ImportExpression[source.value!='./lazyScreens']",
+  selector: "ImportExpression[source.value!='./lazyScreens'][source.value!='./officeScript']",
   message: 'A further script could be missing at the car, with no signal to fetch it.',
 }
 

@@ -9,6 +9,7 @@ import { openEmbeddedDatabase } from '../demo/embeddedDatabase'
 import { demoSettings } from '../demo/settings'
 import { inBackend } from '../src/config/paths'
 import { MIGRATIONS } from '../src/db/database'
+import { searchPeople } from '../src/queries/people'
 import { startSession } from '../src/services/accounts/sessions'
 import { createLog } from '../src/utils/log'
 
@@ -123,6 +124,13 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
       { open: false, kept: true },
       { open: true, kept: null },
     ])
+  })
+
+  test('finds each stored person by name', async () => {
+    for (const { id, first_name, last_name } of tables.users) {
+      const found = await searchPeople(demo.deps, { text: `${last_name} ${first_name}`, before: null, take: 200 })
+      expect(found.map(({ account }) => account.id)).toContain(id)
+    }
   })
 
   test.each(answers)('answers $path with all that it did', async ({ userId, path, answer }) => {
