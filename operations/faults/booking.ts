@@ -28,9 +28,10 @@ export const saleOf = (
 
 const payBalance = async (renter: Renter) => {
   const { balanceDue } = await retryUntilAnswered(() => renter.call(api.me))
-  const { paid } = await pay(renter, 'frictionless', (key, payWith) =>
-    renter.call(api.payBalance, { key, body: { ...payWith, expectedTotal: balanceDue } }),
-  )
+  const { paid } = await pay(renter, 'frictionless', (key, payWith) => {
+    renter.simulation.debtPaymentKeys.add(key)
+    return renter.call(api.payBalance, { key, body: { ...payWith, expectedTotal: balanceDue } })
+  })
   renter.simulation.findings.count('balances paid', Number(paid))
 }
 

@@ -70,7 +70,7 @@ const inspect = async (renter: Renter, { id }: BookingRecord, phase: InspectionP
   const body = {
     phase,
     photoKeys: await takePhotos(renter, INSPECTION_SHOTS.length),
-    fuelPercent: 80,
+    fuelPercent: phase === 'check_in' ? 80 : 60,
     odometer,
     odometerConfirmed: true,
   }

@@ -1,6 +1,7 @@
 import { addMs, DAY_MS, MINUTE_MS, NO_SHOW_MS, RUNNING_LATE_MS } from '@rental/rules'
 import { awaitClosing, book, cancel } from './booking'
 import { change, runLate } from './changing'
+import { createClaiming } from './claiming'
 import { drive, TRACKER_CASES } from './driving'
 import { PAYMENT_CASES, usesSavedCard } from './paying'
 import { seededRandom } from './random'
@@ -59,6 +60,9 @@ export const createRounds = (simulation: Simulation, people: Person[], seed: num
       .actor(steps)
       .catch((error: Error) => findings.violate('no unexplained error', `a renter could not go on: ${error.stack}`))
 
+  const unansweredClaims: Promise<void>[] = []
+  const perhapsClaim = createClaiming(seededRandom(`${seed} claims`), (steps) => unansweredClaims.push(runActor(steps)))
+
   const followPlan = async (renter: Renter, record: BookingRecord, plan: Plan) => {
     if (plan === 'changeEarly' || plan === 'changeLate') {
       await change(renter, record, nextPaymentCase())
@@ -106,12 +110,13 @@ export const createRounds = (simulation: Simulation, people: Person[], seed: num
         longBookings.add(running)
       } else {
         await followPlan(renter, record, plan)
+        await perhapsClaim(renter, record)
       }
     }
   }
 
   return async (shouldContinue: () => boolean) => {
     await Promise.all(renters.map((renter) => runActor(() => runRenter(renter, shouldContinue))))
-    await Promise.all(longBookings)
+    await Promise.all([...longBookings, ...unansweredClaims])
   }
 }

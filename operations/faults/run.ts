@@ -15,6 +15,7 @@ import type { ScratchPostgres } from '../scratchPostgres'
 import { BAD_NIGHTS } from './badNights'
 import { PROCESSOR_TIMEOUT_SECONDS, startChaos, type Chaos } from './chaos'
 import { checkDoors, checkOverlaps, checkStarter } from './checks/cars'
+import { checkBooks, checkClaims } from './checks/claims'
 import { checkDeadlines } from './checks/deadlines'
 import { checkErrors } from './checks/errors'
 import { checkFees } from './checks/fees'
@@ -127,13 +128,15 @@ const drain = async ({ context: { db }, clock, fakes, findings }: Simulation) =>
 }
 
 const checkInvariants = (
-  { findings, fakes, network, clock, cars, records, unserved }: Simulation,
+  { findings, fakes, network, clock, cars, records, debtPaymentKeys, unserved }: Simulation,
   stored: StoredData,
   people: Person[],
   servers: Servers,
   chaos: Chaos,
 ) => {
   checkMoney(findings, stored, fakes.bank.statement(), records)
+  checkClaims(findings, stored, fakes.bank.statement(), debtPaymentKeys)
+  checkBooks(findings, stored, fakes.bank.statement())
   checkMail(
     findings,
     stored,

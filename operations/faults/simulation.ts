@@ -98,6 +98,8 @@ export interface Simulation extends Harness {
   manager: Person
   cars: Map<string, SimulatedCar>
   planIds: string[]
+  /** The keys under which renters asked to pay a claim or their balance. */
+  debtPaymentKeys: Set<string>
   records: BookingRecord[]
   photoStore: { full: boolean }
   /** When the run kept the servers from serving anyone for minutes. */
@@ -168,6 +170,7 @@ export const createSimulation = async (harness: Harness): Promise<Simulation> =>
     cars,
     planIds: plans.map(({ id }) => id),
     records: [],
+    debtPaymentKeys: new Set(),
     photoStore: { full: false },
     unserved: [],
   }

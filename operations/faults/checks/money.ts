@@ -4,7 +4,7 @@ import type { BookingRecord } from '../simulation'
 import type { BankEntry } from '../testSupport'
 import { groupBy, type StoredData } from './storedData'
 
-const totalOf = <Kind>(entries: { kind: Kind; amount: number }[], ...kinds: Kind[]) =>
+export const totalOf = <Kind>(entries: { kind: Kind; amount: number }[], ...kinds: Kind[]) =>
   sum(entries.filter(({ kind }) => kinds.includes(kind)).map(({ amount }) => amount))
 
 /**
@@ -17,9 +17,9 @@ export const checkMoney = (
   statement: BankEntry[],
   records: BookingRecord[],
 ) => {
-  const bookingIdOf = new Map(stored.movements.map(({ id, bookingId }) => [id, bookingId]))
-  const atBank = groupBy(statement, ({ id }) => bookingIdOf.get(id) ?? `unknown movement ${id}`)
-  const inLedger = groupBy(stored.movements, ({ bookingId }) => bookingId)
+  const saleIdOf = new Map(stored.movements.map(({ id, bookingId, claimId }) => [id, claimId ?? bookingId]))
+  const atBank = groupBy(statement, ({ id }) => saleIdOf.get(id) ?? `unknown movement ${id}`)
+  const inLedger = groupBy(stored.movements, ({ bookingId, claimId }) => claimId ?? bookingId)
   const recordById = new Map(records.map((record) => [record.id, record]))
 
   for (const id of new Set([...atBank.keys(), ...inLedger.keys(), ...stored.bookings.keys(), ...recordById.keys()])) {
@@ -43,6 +43,10 @@ export const checkMoney = (
       (each) => !each.succeeded && entries.some((entry) => entry.id === each.id && entry.amount === each.amount),
     )
     count('payments voided after an unclear answer', voided.length)
+    // What a claim should have cost is for `checkClaims`.
+    if (movements[0]?.claimId) {
+      continue
+    }
     if (!booking || !record) {
       const holdFailed = movements.some(({ kind, succeeded }) => kind === 'hold' && !succeeded)
       count('prices given back as the deposit was not held', Number(charged > 0 && holdFailed))

@@ -1,6 +1,9 @@
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import type { Db } from '../../../backend/src/db/database'
+import { attempts } from '../../../backend/src/models/attempts'
 import { bookings } from '../../../backend/src/models/bookings'
+import { claimEvents, claims } from '../../../backend/src/models/claims'
+import { invoices } from '../../../backend/src/models/invoices'
 import { ledger, ledgerOutcomes } from '../../../backend/src/models/ledger'
 import { receipts } from '../../../backend/src/models/receipts'
 
@@ -14,20 +17,44 @@ export const groupBy = <Item, Key>(items: Item[], keyOf: (item: Item) => Key) =>
   return groups
 }
 
-/** What the server stored, which the checks compare with the records of the renters, the bank and the cars. */
-export const readStoredData = async (db: Db) => {
+const readTables = async (db: Db) => {
   const rows = await db
     .select({ booking: bookings, closedAt: receipts.issuedAt, invoice: receipts.number })
     .from(bookings)
     .leftJoin(receipts, eq(receipts.bookingId, bookings.id))
-  const { id, kind, amount, bookingId, attemptId, purpose } = ledger
+  const { id, kind, amount, bookingId, claimId, attemptId, purpose } = ledger
   return {
     bookings: new Map(rows.map(({ booking, ...closing }) => [booking.id, { ...booking, ...closing }])),
     movements: await db
-      .select({ id, kind, amount, bookingId, attemptId, purpose, succeeded: ledgerOutcomes.succeeded })
+      .select({
+        id,
+        kind,
+        amount,
+        bookingId,
+        claimId,
+        attemptId,
+        attemptKey: attempts.key,
+        purpose,
+        succeeded: ledgerOutcomes.succeeded,
+      })
       .from(ledger)
-      .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, id)),
+      .leftJoin(ledgerOutcomes, eq(ledgerOutcomes.movementId, id))
+      .leftJoin(attempts, eq(attempts.id, attemptId)),
+    claims: await db
+      .select({
+        id: claims.id,
+        kind: claims.kind,
+        state: claims.state,
+        amount: claims.amount,
+        disputed: claimEvents.seq,
+      })
+      .from(claims)
+      .leftJoin(claimEvents, and(eq(claimEvents.claimId, claims.id), eq(claimEvents.event, 'disputed'))),
+    invoices: await db.select().from(invoices),
   }
 }
+
+/** What the server stored, as of one moment. The checks compare it with the records of the renters, bank and cars. */
+export const readStoredData = (db: Db) => db.transaction(readTables, { isolationLevel: 'repeatable read' })
 
 export type StoredData = Awaited<ReturnType<typeof readStoredData>>
