@@ -227,6 +227,23 @@ describe('with no answer', () => {
     expect([await statesOf(rental), await documents(rental)]).toEqual([['paid'], ['invoice 4560 560']])
   })
 
+  test('a restore may have lost the answer, so the claim goes to staff and not to the card', async () => {
+    const rental = await addReturn(world)
+    await rental.open('cleaning', 4560)
+    await saveOutage(world.deps, {
+      cause: 'restore',
+      startAt: secondsOn(HOUR),
+      endAt: secondsOn(9 * HOUR),
+      ongoing: false,
+    })
+    await letPass(world, 72 * HOUR)
+    expect([await statesOf(rental), await movedSince(), await alertKinds(world)]).toEqual([
+      ['disputed'],
+      [],
+      ['claim_disputed'],
+    ])
+  })
+
   test('an outage across the deadline gives the renter that time back', async () => {
     const rental = await addReturn(world)
     await rental.open('cleaning', 4560)

@@ -92,3 +92,9 @@ test('values are read as people type them, and the defaults are the careful ones
     WEB_ORIGINS: [],
   })
 })
+
+test('the claims that bear VAT are a list, or none', () => {
+  const kinds = (CLAIMS_WITH_VAT) => read({ CLAIMS_WITH_VAT }).CLAIMS_WITH_VAT
+  expect(['', 'Damage, fine', 'none'].map(kinds)).toEqual([['fuel', 'cleaning'], ['damage', 'fine'], []])
+  expect(() => kinds('fuel,tolls')).toThrow('CLAIMS_WITH_VAT must be one of')
+})

@@ -230,3 +230,22 @@ test('a start whose answer is lost is refused soon, so that the renter can try a
   expect((await confirming()()).status).toBe(503)
   expect([fake.statement(), await world.db.$count(slots)]).toEqual([[], 0])
 })
+
+test('the bank is asked to challenge for damage, and unanswered cleaning is charged as a card on file', async () => {
+  const booking = (await pass(confirming('frictionless'), 2)).body
+  await driveOff(world, booking)
+  await handBack(world, booking, { at: minutesOn(0), km: 0 })
+  const manager = await addUser(world, { role: 'fleet' })
+  const open = (kind, amount) =>
+    world.post(`/admin/bookings/${booking.id}/claims`, manager, { kind, amount, reason: 'Seen' }, keyed())
+  await open('cleaning', 4560)
+  const damage = (await open('damage', 20_000)).body
+
+  expect((await pass(posting(`/claims/${damage.id}/pay`, {}), 1)).body.state).toBe('paid')
+  await letPass(world, 72 * 3600)
+  expect(fake.requests().slice(-2)).toMatchObject([
+    { TotalAmount: 20_000, ThreeDSecure: true, ExtendedData: { ThreeDSecure: { ChallengeIndicator: '03' } } },
+    { TotalAmount: 4560, ThreeDSecure: false, CardOnFile: true },
+  ])
+  expect(standing(world, fake)).toEqual({ paid: 58_190, held: 0 })
+})

@@ -30,6 +30,7 @@ export const texts = {
   beingPaid: 'A payment of this claim is going through. Try again in a moment.',
   changedMeanwhile:
     'The claim changed while your bank was asked, so this payment was called off. Anything that your bank took is being given back.',
+  answerMayBeLost: 'We restored our records from a backup, and may have lost your answer. Our staff will check first.',
   blocksDeletion: 'You have a claim that is not settled. Open it under My rentals first.',
 
   news: {
@@ -65,6 +66,8 @@ export const texts = {
   },
   alerts: {
     disputed: 'A renter disputes a claim of %{amount} for %{what}. Uphold, lower or withdraw it.',
+    restored:
+      'A claim of %{amount} for %{what} was open at a restore, and was not collected. If the merchant portal shows it as paid, withdraw it. Otherwise ask the renter, and decide it.',
     nearlyEmpty: '%{plate} came back nearly empty, with %{percent}% fuel. Fill it before its next rental.',
   },
 }

@@ -47,10 +47,10 @@ const recordDeed = async (tx: Transaction, claim: ClaimRow, deed: Deed<Exclude<C
 }
 
 /** Taken for as long as the claim is open, even past its deadline. */
-export const disputeClaim = async (tx: Transaction, { claim }: HeldClaim, reason: string, byId: string) => {
+export const disputeClaim = async (tx: Transaction, { claim }: HeldClaim, reason: string, byId: Deed['byId']) => {
   await updateClaim(tx, claim.id, { state: await recordDeed(tx, claim, { event: 'disputed', reason, byId }) })
   const values = { what: t(`claims.what.${claim.kind}`), amount: formatMoney(claim.amount) }
-  const message = t('claims.alerts.disputed', values)
+  const message = t(byId ? 'claims.alerts.disputed' : 'claims.alerts.restored', values)
   await alertStaff(tx, { ...disputeAlert(claim), bookingId: claim.bookingId, message })
 }
 
@@ -72,11 +72,12 @@ export const collectUnanswered = async (tx: Transaction, id: string) => {
   if (claim.state !== 'open' || (await listOpenPayments(tx, claim)).length > 0) {
     return false
   }
-  const answerBy = movedDeadline(
-    answerDeadline(claim.kind, claim.createdAt),
-    await listOutagesSince(tx, claim.createdAt),
-  )
-  if (isBefore(tx.clock.now(), answerBy)) {
+  const outages = await listOutagesSince(tx, claim.createdAt)
+  const answerBy = movedDeadline(answerDeadline(claim.kind, claim.createdAt), outages)
+  if (outages.some(({ cause }) => cause === 'restore')) {
+    // The renter may have paid or disputed it in the time that the restore lost.
+    await disputeClaim(tx, held, t('claims.answerMayBeLost'), null)
+  } else if (isBefore(tx.clock.now(), answerBy)) {
     await updateClaim(tx, id, { answerBy })
   } else {
     await reconcileClaim(tx, held, { state: standingState(claim.kind) })

@@ -11,7 +11,8 @@ import type { HeldClaim } from './access'
 export interface Deed<Event = ClaimEvent> {
   event: Event
   reason: string
-  byId: string
+  /** Null when we dispute a claim on its renter's behalf. */
+  byId: string | null
 }
 
 const whatFollows = ({ kind, state }: ClaimRow) =>
