@@ -31,7 +31,7 @@ export interface Settings {
   bcryptCost: number
   /** How many proxies of ours stand in front, or `loopback` to believe only one on this machine. */
   trustedProxies: number | 'loopback'
-  /** For each address, or null for no limit. */
+  /** For each account, or each address with no session. Null for no limit. */
   requestsPerMinute: number | null
   /** Uploads that one user may have without attaching them. Left out, 200. */
   maxUnusedPhotos?: number
