@@ -57,6 +57,7 @@ const upgradesWith = (keyHint: string | null): Record<string, (saved: never) => 
   const upgradeStations = (stations: Station[]) => stations.map(upgradeStation)
   return {
     me: upgradeMe,
+    operator: (operator: object) => withDefaults(operator, { paused: false }),
     'bookings/one': (booking: Booking) => upgradeBooking(booking, keyHint),
     'bookings/open': upgradeBookings,
     'bookings/past': (list: InfiniteData<{ items: Booking[] }>) => ({

@@ -34,6 +34,7 @@ export const createBadNights = (
       await postgres.stop(mode)
       await meanwhile()
       await postgres.start()
+      findings.count('database restarts')
     })
 
   /** The servers must find out by themselves how long they were away. */

@@ -124,7 +124,6 @@ export const startChaos = (simulation: Simulation, deployed: Machines, seed: num
       await servers.kill(fault === 'killOne' ? 1 : 2)
     } else {
       await badNights.whileDatabaseStopped(fault, () => seconds(random, 0, 1))
-      findings.count('database restarts')
     }
     await servers.allListening()
     dueAtBookings = findings.counts.bookings + BOOKINGS_BETWEEN_CRASHES

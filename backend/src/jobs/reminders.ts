@@ -1,4 +1,5 @@
 import {
+  BRIEF_OUTAGE_MS,
   deadlineMove,
   dueBackAt,
   formatInstant,
@@ -7,6 +8,7 @@ import {
   isBefore,
   isLate,
   lateRateWithVat,
+  msBetween,
   noShowAt,
   oneHourFee,
   runningLate,
@@ -61,9 +63,10 @@ const sendUnfinishedReturn: Send = async (tx, booking, car) => {
   await alertStaff(tx, { kind: 'unfinished_return', subject: returnSubject(booking), message, bookingId: booking.id })
 }
 
-/** Once the outage is over, as only then is the new deadline known. */
+/** Once the outage is over, as only then is the new deadline known. A process that was killed never says so. */
 const hasMoreTime = (booking: BookingRow, now: Date) =>
-  isBefore(now, deadlineMove(booking)?.to ?? now) && !booking.outages.some(({ ongoing }) => ongoing)
+  isBefore(now, deadlineMove(booking)?.to ?? now) &&
+  !booking.outages.some(({ ongoing, endAt }) => ongoing && msBetween(endAt, now) < BRIEF_OUTAGE_MS)
 
 const sendDeadlineMoved: Send = async (tx, booking) => {
   const move = deadlineMove(booking)

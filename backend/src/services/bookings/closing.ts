@@ -62,7 +62,12 @@ const noShowPush = ({ quotedTotal }: BookingRow, fee: number) => {
 export const closeBooking = async (tx: Transaction, booking: BookingRow, closure: Closure) => {
   const bill = billFor(booking, closure, tx.clock.now())
   const finalTotal = totalsOf(bill).total
-  const closed = await updateBookingStatus(tx, booking, closure.status, { finalTotal, depositDueAt: null })
+  const closed = await updateBookingStatus(tx, booking, closure.status, {
+    finalTotal,
+    depositDueAt: null,
+    // Cleared any sooner, it would give the car two rentals if its next renter has it.
+    odometerInDoubt: false,
+  })
   await deleteSlotsOfBooking(tx, booking.id)
   await withdrawHoldAlert(tx, booking)
   await withdrawWaitingAlert(tx, booking)

@@ -81,7 +81,7 @@ export const completeRental = async (tx: Transaction, booking: BookingRow, kmEnd
   await (booking.odometerInDoubt
     ? withdrawAlert(tx, { kind: 'odometer_in_doubt', subject: booking.id })
     : handCarBack(tx, booking))
-  const measured = await updateBooking(tx, booking, { kmEnd, odometerInDoubt: false })
+  const measured = await updateBooking(tx, booking, { kmEnd })
   await closeBooking(tx, measured, { status: 'completed' })
 }
 
