@@ -7,7 +7,10 @@ export const exactText = (page, text) => page.getByText(text, { exact: true }).f
 
 export const openStation = async (page, name = 'Stabroek Market') => {
   await page.getByRole('button', { name: 'List', exact: true }).click()
-  await button(page, name).first().click()
+  // Home's card for a booking names its station too, but does not begin with it.
+  await button(page, new RegExp(`^${name}`))
+    .first()
+    .click()
 }
 
 /** `start` and `end` are Guyana's wall clock, such as 2027-01-12T11:00. `quick` is a quick choice's label. */

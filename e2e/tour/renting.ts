@@ -32,10 +32,10 @@ const checkingIn = async ({ page, checkScreen }) => {
   await press(page, 'Confirm')
 }
 
-const driving = async ({ page, checkScreen, offline, openThroughFailures }) => {
+const driving = async ({ page, checkScreen, offline }) => {
   await checkScreen('Drive', 'on time', 'Time left')
   await offline(() => checkScreen('Drive', 'offline', 'only with a connection'))
-  await openThroughFailures('Extend', () => entry(page, 'Extend').click())
+  await entry(page, 'Extend').click()
   await checkScreen('Extend', 'priced', 'To pay now')
   await press(page, 'Back')
   await entry(page, 'Condition report').click()
