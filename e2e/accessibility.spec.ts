@@ -12,49 +12,31 @@ import { office } from './tour/office'
 import { renting } from './tour/renting'
 import { tourTools } from './tour/tools'
 
-const WEEK = 7 * 24 * 60
+const PARTS = [joining, booking, renting, office, fleet, browsing, claiming, answeringClaims, invoices, monthEnd]
 
-const navigatorRoutes = () =>
-  readdirSync(inProject('mobile/navigation'))
-    .flatMap((file) => [
-      ...readFileSync(inProject(`mobile/navigation/${file}`), 'utf8').matchAll(/\bscreen\(\s*'(\w+)'/g),
-    ])
-    .map(([, route]) => route)
+/** The routes that a folder's files give to one function. */
+const routesIn = (folder, call) => {
+  const code = readdirSync(inProject(folder)).map((file) => readFileSync(inProject(`${folder}/${file}`), 'utf8'))
+  return [...new Set(code.join('').match(new RegExp(`(?<=\\b${call}\\(\\s*')\\w+`, 'g')))].sort()
+}
 
-// The longest test. Files start in alphabetical order, so this file's name keeps it from holding up the end of a run.
-test('every screen is accessible in light and dark, and fits a small phone and large text', async ({
-  newPhone,
-  demo,
-}) => {
-  test.setTimeout(20 * 60_000)
-  const visitedRoutes = new Set()
-  const problems = []
+// The longest tests. Files start in alphabetical order, so this file's name keeps them from holding up the end of a run.
+for (const part of PARTS) {
+  test(`${part.name}: each screen is accessible in light and dark, and fits a small phone and large text`, async ({
+    page,
+    demo,
+  }) => {
+    test.setTimeout(10 * 60_000)
+    const problems = []
+    await part(tourTools(page, problems), demo, minutesOn(0))
+    expect(problems).toEqual([])
+  })
+}
 
-  // Each part has a week of its own, so that none meets the bookings of another.
-  for (const [week, part] of [
-    joining,
-    booking,
-    office,
-    renting,
-    claiming,
-    answeringClaims,
-    browsing,
-    fleet,
-    ,
-    invoices,
-    monthEnd,
-  ].entries()) {
-    await test.step(part.name, async () => {
-      const now = minutesOn(week * WEEK)
-      await demo.setClock(now)
-      const page = await newPhone()
-      await part(tourTools(page, visitedRoutes, problems), demo, now)
-      await page.close()
-    })
-  }
-
-  expect(problems).toEqual([])
-  expect([...visitedRoutes].sort()).toEqual(navigatorRoutes().sort())
+test('the tour checks every screen that the navigator has', () => {
+  const routes = routesIn('mobile/navigation', 'screen')
+  expect(routes).toContain('Pay')
+  expect(routesIn('e2e/tour', 'checkScreen')).toEqual(routes)
 })
 
 test('the audit notices each kind of fault', async ({ browser }) => {

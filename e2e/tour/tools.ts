@@ -7,8 +7,8 @@ const REFUSAL = { status: 400, json: { code: 'invalid', message: 'The server tur
 const isScreenData = (request) =>
   request.method() === 'GET' && request.resourceType() === 'xhr' && !/\/(health|me|media)\b/.test(request.url())
 
-/** The helpers for one part of the tour. They add to `visitedRoutes` and `problems`. */
-export const tourTools = (page, visitedRoutes, problems) => {
+/** The helpers for one part of the tour. They add to `problems`. */
+export const tourTools = (page, problems) => {
   const screenOf = (route) => page.getByTestId(route).filter({ visible: true })
 
   /** Waits for `landmark`, a text or a locator, on the screen of `route`, and audits it. Staff's are audited wide too. */
@@ -16,7 +16,6 @@ export const tourTools = (page, visitedRoutes, problems) => {
     await expect(screenOf(route)).toBeVisible()
     const locator = typeof landmark === 'string' ? page.getByText(landmark) : landmark
     await expect(locator.filter({ visible: true }).first()).toBeVisible(PAST_COMMAND_TIMEOUT)
-    visitedRoutes.add(route)
     const onLaptop = (await page.getByTestId('Office').count()) > 0
     problems.push(...(await auditScreen(page, `${route} ${state}`, { onLaptop })))
   }
