@@ -39,7 +39,10 @@ export const createJobRunner = (deps: Dependencies) => {
       !job.whilePaused && (await deps.uptime.isPaused()) ? 0 : job.run(deps, stopping.signal)
     const run = () =>
       oneAtATime(runUnlessPaused).catch((error: unknown) => {
-        deps.log.error('A job failed', { job: job.name, ...describeError(error) })
+        // Without its database every job fails, some five times a second, which would bury the one line that says why.
+        if (!deps.monitor.confirmedFailure('database')) {
+          deps.log.error('A job failed', { job: job.name, ...describeError(error) })
+        }
         return 0
       })
     return { ...job, run }
