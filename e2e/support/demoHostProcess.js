@@ -6,7 +6,7 @@ let errors
 
 const start = async (dataFolder) => {
   const logged = (errors = [])
-  demo = await startDemo({ PORT: '0', DATA_DIR: dataFolder })
+  demo = await startDemo({ PORT: '0', DATA_DIR: dataFolder, SAMPLE_HISTORY: 'off' })
   demo.log.on('data', (line) => line.level === 'error' && logged.push(JSON.stringify(line)))
   return demo.url
 }

@@ -19,7 +19,7 @@ export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'rental-demo-'))
 export const spawnDemo = (settings, [program, ...args] = [process.execPath, SKIP_WASM_OPTIMISER, ...RUN_BUNDLE]) => {
   const child = spawn(program, args, {
     cwd: inProject('.'),
-    env: { ...process.env, PORT: '0', DATABASE_URL: '', ...settings },
+    env: { ...process.env, PORT: '0', DATABASE_URL: '', SAMPLE_HISTORY: 'off', ...settings },
   })
   const printed = { stdout: '', stderr: '' }
   child.stdout.on('data', (text) => (printed.stdout += text))
