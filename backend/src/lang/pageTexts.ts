@@ -126,6 +126,8 @@ request, call {{supportPhone}} or write to that address.
   to this when you submit them, and can withdraw by deleting your account.
 - **Your card's brand, last four digits and expiry**, and a token from our payment processor, to take payments. The
   card's number and security code pass through our server to the processor, and we store neither.
+- **A company's name, address and VAT number**, if you add one, for your invoices. Deleting your account takes it off
+  them.
 - **Your bookings, payments, claims and receipts**, and the photos, readings and notes of each check-in, check-out and
   Help report, to carry out the rental, settle any dispute and keep our tax records.
 - **Your phone's position when you lock or unlock a car**, to show who opened it and from where. Your position also
