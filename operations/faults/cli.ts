@@ -1,4 +1,4 @@
-import { formatNumber, SECOND_MS } from '@rental/rules'
+import { formatInstant, formatNumber, SECOND_MS } from '@rental/rules'
 import { Command, InvalidArgumentError, Option } from 'commander'
 import { mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
@@ -79,7 +79,9 @@ try {
   const parts = await setUp({ folder, command, postgres, findings }, options.seed)
   const { servers } = parts.machines
   cleanUps.push(() => writeFile(join(folder, 'servers.log'), servers.lines().join('\n')), servers.stop)
-  setInterval(() => console.log(`${elapsed()}: ${formatNumber(findings.counts.bookings)} bookings`), 30 * SECOND_MS)
+  const progress = () =>
+    `${formatNumber(findings.counts.bookings)} bookings by ${formatInstant(parts.harness.clock.now())}`
+  setInterval(() => console.log(`${elapsed()}: ${progress()}`), 30 * SECOND_MS)
   await Promise.race([run(parts, options.seed, options.rentals, cutShort.signal), interrupted])
   process.exitCode = report(findings) ? 0 : 1
 } catch (error) {

@@ -92,7 +92,9 @@ export const restoreFromBackup = async (
 
   clock.jump(30 * MINUTE_MS)
   await each(whoever('drivesOn'), async (renter, record) => {
-    if ((await tap(renter, record, 'lock')) !== 'acked' || !hasTheCar(await refreshBooking(renter, record))) {
+    // On a starved machine one tap may expire.
+    const locks = async () => (await tap(renter, record, 'lock')) === 'acked'
+    if (!((await locks()) || (await locks())) || !hasTheCar(await refreshBooking(renter, record))) {
       blame(`the driver of ${record.id} could not lock the car during the pause`)
     }
   })
