@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@rental/rules'
+import { SECOND_MS } from '@rental/rules/limits'
 import { useLayoutEffect, useSyncExternalStore } from 'react'
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native'
 import { createStore } from '@/utils/store'

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo'
 import { HEALTH_PATH, MIN_APP_VERSION_HEADER, SERVER_TIME_HEADER } from '@rental/contract/endpoint'
-import { MINUTE_MS, SECOND_MS } from '@rental/rules'
+import { MINUTE_MS, SECOND_MS } from '@rental/rules/limits'
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { AppState } from 'react-native'
 import { API_URL } from '@/config/env'

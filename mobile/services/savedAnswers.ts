@@ -1,5 +1,6 @@
 import type { Booking, Inspection, Me, Station } from '@rental/contract'
-import { isOpen, NO_ODOMETERS } from '@rental/rules'
+import { isOpen } from '@rental/rules/bookingState'
+import { NO_ODOMETERS } from '@rental/rules/odometer'
 import type { InfiniteData } from '@tanstack/react-query'
 import type { PersistedClient } from '@tanstack/react-query-persist-client'
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { SECOND_MS } from '@rental/rules'
+import { SECOND_MS } from '@rental/rules/limits'
 import { createStore } from '@/utils/store'
 
 const STORAGE_KEY = 'clock-offset'

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { SECOND_MS } from '@rental/rules'
+import { SECOND_MS } from '@rental/rules/limits'
 import { onlineManager } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { writeSecret } from '@/device/secrets'

@@ -37,6 +37,7 @@ export const office = {
     title: 'Bookings',
     searchHint: 'A name, email, phone, plate or booking id',
     date: 'Date',
+    dateHint: 'Day first',
     time: 'Time',
     timeExample: '3:10 PM',
     timeNeedsDate: 'Give a date too.',

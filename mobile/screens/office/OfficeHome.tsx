@@ -25,10 +25,11 @@ const OfficeHome = () => {
       {!wide && <MenuGrid />}
       {today ? (
         <>
-          <Figures today={today} now={now} />
+          {wide && <Figures today={today} now={now} />}
           <Columns shares={[2, 3]}>
             <NeedsAttention items={today.attention} />
             <>
+              {!wide && <Figures today={today} now={now} />}
               <DueBookings kind="pickUps" today={today} now={now} />
               <DueBookings kind="returns" today={today} now={now} />
             </>

@@ -1,18 +1,23 @@
 import type { Booking, Replacement } from '@rental/contract'
 import { formatDistance } from '@rental/rules'
 import { useState } from 'react'
-import { useWatch, type Control } from 'react-hook-form'
-import FormChoices from '@/components/FormChoices'
+import { useController, type Control } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+import Card from '@/components/Card'
+import Icon from '@/components/Icon'
 import Notice from '@/components/Notice'
 import QueryState from '@/components/QueryState'
+import Row from '@/components/Row'
+import Text from '@/components/Text'
 import TextField from '@/components/TextField'
+import { useAnswerOverdue } from '@/components/useAnswerOverdue'
 import { t } from '@/lang/i18n'
 import { useMoveChoices } from '@/queries/office'
 import type { StaffActionInput } from '@/queries/staffActions'
 import { matchesSearch } from '@/utils/matchesSearch'
 import type { FormValues } from '../admin/fields'
 
-const MOST_SHOWN = 6
+const MOST_SHOWN = 5
 
 interface CarChoicesProps {
   control: Control<FormValues, unknown, StaffActionInput>
@@ -22,13 +27,14 @@ interface CarChoicesProps {
 const describe = ({ plate = '', model, seats, station, distanceM }: Replacement, { stationId }: Booking) => {
   const place = { station: station.name, distance: formatDistance(distanceM) }
   const where = t(station.id === stationId ? 'office.actions.sameStation' : 'office.actions.otherStation', place)
-  return `${t('office.actions.freeCar', { plate, model, seats })}\n${where}`
+  return { title: t('office.actions.freeCar', { plate, model, seats }), detail: where }
 }
 
 /** Offers the nearest of the cars that are free for the booking's times, and finds any other of them. */
 const CarChoices = ({ control, booking }: CarChoicesProps) => {
   const cars = useMoveChoices(booking.id)
-  const chosen = useWatch({ control, name: 'carId' })
+  const { field, fieldState } = useController({ control, name: 'carId' })
+  const locked = useAnswerOverdue(control)
   const [typed, setTyped] = useState('')
   if (!cars.data) {
     return <QueryState query={cars} />
@@ -37,8 +43,8 @@ const CarChoices = ({ control, booking }: CarChoicesProps) => {
     return <Notice tone="warning" message={t('office.actions.noFreeCar')} />
   }
 
-  const options = cars.data.map((car) => ({ value: car.id, label: describe(car, booking) }))
-  const found = options.filter(({ label }) => matchesSearch(label, typed)).slice(0, MOST_SHOWN)
+  const options = cars.data.map((car) => ({ id: car.id, ...describe(car, booking) }))
+  const found = options.filter(({ title, detail }) => matchesSearch(`${title} ${detail}`, typed)).slice(0, MOST_SHOWN)
 
   return (
     <>
@@ -49,14 +55,32 @@ const CarChoices = ({ control, booking }: CarChoicesProps) => {
         onChangeText={setTyped}
         autoCorrect={false}
       />
-      <FormChoices
-        control={control}
-        name="carId"
-        label={t('office.actions.car')}
-        options={options.filter((car) => found.includes(car) || car.value === chosen)}
-      />
+      <View role="radiogroup" aria-label={t('office.actions.car')} style={styles.cars}>
+        {options
+          .filter((car) => found.includes(car) || car.id === field.value)
+          .map(({ id, ...words }) => (
+            <Card
+              key={id}
+              selected={id === field.value}
+              onPress={() => !locked && field.onChange(id)}
+              style={styles.car}
+            >
+              <Row {...words} end={id === field.value && <Icon name="check" color="primary" />} />
+            </Card>
+          ))}
+      </View>
+      {fieldState.error && (
+        <Text role="alert" variant="small" color="error">
+          {fieldState.error.message}
+        </Text>
+      )}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  cars: { gap: 5 },
+  car: { paddingVertical: 8 },
+})
 
 export default CarChoices

@@ -40,7 +40,7 @@ const StaffBookings = () => {
         search={{ value: words, onChange: setWords, hint: t('office.bookings.searchHint') }}
         choices={<Choices label={t('office.columns.status')} options={STATUSES} value={status} onChange={setStatus} />}
       >
-        <DateField {...field('date')} />
+        <DateField {...field('date')} hint={t('office.bookings.dateHint')} />
         <TextField {...field('time')} placeholder={t('office.bookings.timeExample')} autoCorrect={false} />
         <DateField {...field('lastDate')} hint={t('office.bookings.lastDateHint')} />
         <TextField {...field('invoice')} inputMode="numeric" />

@@ -35,9 +35,9 @@ const MenuGrid = () => {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, paddingVertical: 5 },
+  card: { paddingHorizontal: 2, paddingVertical: 5 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  entry: { width: '25%', alignItems: 'center', gap: 2, paddingVertical: 8 },
+  entry: { width: '25%', alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: 8 },
 })
 
 export default MenuGrid
