@@ -67,7 +67,7 @@ const connectPhone = (demoUrl, { answered, strays }) => {
     )
 }
 
-/** Starts a freshly seeded demo on loopback. Once it is `ready`, `call` runs one of e2e/support/shortcuts.ts by name. */
+/** Starts a fresh demo on loopback. Once it is `ready`, `call` runs one of e2e/support/shortcuts.ts by name. */
 export const startDemo = () => {
   const folder = mkdtempSync(join(tmpdir(), 'rental-demo-'))
   const child = fork(join(__dirname, 'demoProcess.mjs'), [folder], {

@@ -37,7 +37,7 @@ const emitter = expoModule('ExpoNotificationsEmitter', {
 })
 
 const current = Platform.select({
-  // NotificationPermissionsModule.kt says "denied" on Android 13 before it has ever asked, and one refusal is not final.
+  // NotificationPermissionsModule.kt says "denied" on Android 13 before it has ever asked. One refusal is not final.
   android: () => ({ ...permission(notifications.status === 'granted' ? 'granted' : 'denied'), canAskAgain: true }),
   ios: () => permission(notifications.status),
 })

@@ -30,7 +30,7 @@ const BankCheck = ({ url, again, onClose }: BankCheckProps) => {
       {/* The app's white clock and battery would vanish against this page. */}
       <StatusBar style="auto" />
       <SafeAreaProvider>
-        {/* The keyboard library stops Android resizing a modal, which would hide the bank's code field. iOS scrolls to it. */}
+        {/* The keyboard library stops Android resizing a modal, which would hide the bank's code field. */}
         <KeyboardAvoidingView behavior={Platform.OS === 'android' ? 'padding' : undefined} style={styles.sheet}>
           <SafeAreaView style={styles.sheet}>
             <View style={styles.bar}>
