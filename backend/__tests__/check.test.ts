@@ -98,6 +98,7 @@ describe('the mail server', () => {
     ['refuses our login', {}, { ...LOGIN, SMTP_PASSWORD: 'pa' }, failed('The mail server: .*SMTP_PASSWORD.*535')],
     ['wants a login', {}, {}, failed('The mail server: .*SMTP_USER.*530')],
     ['has no TLS', {}, { ...LOGIN, SMTP_SECURITY: 'starttls' }, failed('The mail server: .*SMTP_SECURITY')],
+    ['has no TLS on that port', {}, { SMTP_SECURITY: 'tls' }, failed('The mail server: It does not speak TLS')],
     ['will not relay', { onRcptTo: refusing(550, 'Relaying denied') }, LOGIN, failed('The mail server: .*Relaying')],
     ['rejects our sender', { onRcptTo: refusing(553, 'Sender address rejected') }, LOGIN, failed('.*MAIL_FROM')],
     ['greylists', { onRcptTo: refusing(450, 'Try again later') }, LOGIN, CLEAN],

@@ -103,6 +103,14 @@ test('while all works nobody is told anything, and the checks leave nothing behi
   expect([services.bank.requests(), world.inboxes.mail.list(), readdirSync(services.folder)]).toEqual([[], [], []])
 })
 
+test('fleet managers are emailed when the last of their phones is signed out', async () => {
+  const inProduction = createWatch({ ...world.deps, settings: { ...world.deps.settings, staffSecondStep: true } })
+  await inProduction.round()
+  await world.post('/me/signout', manager)
+  await rounds(2, inProduction)
+  expect(await mailTo(world, manager)).toMatchObject([{ text: expect.stringContaining('would wake nobody') }])
+})
+
 describe('the bank', () => {
   const card = { ...CARD, number: GATEWAY_CARDS.frictionless }
 
@@ -215,6 +223,21 @@ describe('the mail server', () => {
     await mailTo(world, await signUp(world))
     await watch.round()
     expect(await heard()).toEqual({ ...failure('The mail server', 'mail', /Relaying denied/), emails: [] })
+  })
+
+  test('takes envelopes and refuses the text: that is told once several people are missing mail', async () => {
+    jest.spyOn(gateways.mailer, 'send').mockRejectedValue(new Error('454 Daily message quota exceeded'))
+    const failToMail = async (to) => {
+      for (let tries = 0; tries < FAILED_CALLS_TO_ALERT; tries += 1) {
+        await expect(world.deps.mailer.send({ to })).rejects.toThrow()
+      }
+      await watch.round()
+    }
+    await failToMail('first@example.test')
+    await failToMail('second@example.test')
+    expect(await heard()).toEqual(NOTHING)
+    await failToMail('third@example.test')
+    expect(await heard()).toEqual({ ...failure('The mail server', 'mail', /quota/), emails: [] })
   })
 
   test("is not blamed for renters' mistyped addresses", async () => {

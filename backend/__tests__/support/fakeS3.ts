@@ -20,8 +20,8 @@ const signatureFor = (request, endpoint) =>
   }).authHeader()
 
 /**
- * One bucket of an S3 server, on loopback. `faults.failNext` answers that many requests with 503. `rights` are the key's:
- * at first those that the manual asks for, which leave out LIST.
+ * One bucket of an S3 server, on loopback. `faults.failNext` answers that many requests with 503.
+ * `rights` are the key's: at first those that the manual asks for, which leave out LIST.
  */
 export const startFakeS3 = async (port = 0) => {
   const objects = new Map()

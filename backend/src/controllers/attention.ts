@@ -32,7 +32,7 @@ const bookingItems = (attention: Attention, kind: BookingKind) =>
     return stateItem(kind, 'booking', message, { id: `${kind}-${id}`, bookingId: id })
   })
 
-/** Of these only mail has a screen. With the place `booking` and no booking, no version of the app offers to open one. */
+/** Only mail has a screen. With the place `booking` and no booking, no version of the app offers to open one. */
 const serviceItems = ({ failingServices }: Attention) =>
   failingServices.map((failure) => {
     const { service, since } = failure

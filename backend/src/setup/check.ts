@@ -4,7 +4,7 @@ import { systemClock } from '../gateways/clock'
 import { t } from '../lang/i18n'
 import { isReadOnly } from '../queries/health'
 import { listFleetManagers } from '../queries/monitoring'
-import { causeOf, outsideChecks } from '../services/monitoring/checks'
+import { anyHasPhone, causeOf, outsideChecks } from '../services/monitoring/checks'
 import { createLog } from '../utils/log'
 import { openMigratedDatabase } from './database'
 import { openPhotoStore, outsideGateways } from './gateways'
@@ -30,7 +30,7 @@ export const check = async (environment: NodeJS.ProcessEnv, openDatabase = openM
       if (managers.length === 0) {
         return ['There is no fleet manager, so alerts reach nobody. Run: car-rental add-staff']
       }
-      return managers.some(({ pushTokens }) => pushTokens.length > 0)
+      return anyHasPhone(managers)
         ? []
         : [
             'No fleet manager is signed in on a phone with notifications on, so a failing mail server would wake nobody.',

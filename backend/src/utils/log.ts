@@ -1,3 +1,4 @@
+import { isNativeError } from 'node:util/types'
 import winston from 'winston'
 
 export type Log = winston.Logger
@@ -14,7 +15,7 @@ export const createLog = (level: string): Log =>
  * so either could carry a name or a card number.
  */
 export const describeError = (error: unknown): { error: string; code?: string; stack?: string } => {
-  if (!(error instanceof Error)) {
+  if (!(error instanceof Error || isNativeError(error))) {
     return { error: 'A value that is not an Error was thrown' }
   }
   const root = error.cause instanceof Error ? error.cause : error

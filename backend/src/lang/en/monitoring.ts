@@ -31,11 +31,14 @@ export const texts = {
   recovered: '%{name} works again',
   recoveredSubject: 'Recovered: %{heading}',
   wasFailing: '%{name} was failing from %{from} to %{to}.',
+  noPhone:
+    'Since %{date} no fleet manager is signed in on a phone, so an alert would wake nobody. Sign in to the app again.',
   lookAt: '%{problem} Look at the service, and at %{settings}.',
   problems: {
     refused: 'Nothing is listening at its address.',
     unknownHost: 'Its host name was not found.',
     timedOut: 'It did not answer in time.',
+    notTls: 'It does not speak TLS on that port.',
     certificate: 'Its certificate was not accepted (%{detail}).',
     other: 'It answered with an error (%{detail}).',
   },

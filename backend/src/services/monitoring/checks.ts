@@ -7,7 +7,7 @@ import type { PhotoStore } from '../../gateways/photoStore'
 import { ServiceFault, withoutAddresses } from '../../gateways/serviceFault'
 import { t } from '../../lang/i18n'
 import { pingDatabase } from '../../queries/health'
-import { listFleetManagers, listTrackers } from '../../queries/monitoring'
+import { listFleetManagers, listTrackers, type FleetManager } from '../../queries/monitoring'
 import { within } from '../../utils/deadline'
 import { newId } from '../../utils/ids'
 import { describeError } from '../../utils/log'
@@ -62,11 +62,14 @@ export const outsideChecks = (
   }
 }
 
+export const anyHasPhone = (managers: FleetManager[]) => managers.some(({ pushTokens }) => pushTokens.length > 0)
+
 const PROBLEMS = [
-  ['refused', /^ECONNREFUSED$/],
-  ['unknownHost', /^(ENOTFOUND|EAI_AGAIN)$/],
-  ['timedOut', /^(ETIMEDOUT|ERR_CANCELED)$/],
-  ['certificate', /CERT|UNABLE_TO_VERIFY/],
+  ['refused', /ECONNREFUSED/],
+  ['unknownHost', /ENOTFOUND|EAI_AGAIN/],
+  ['timedOut', /ETIMEDOUT|ERR_CANCELED/],
+  ['notTls', /wrong version number|packet length too long/],
+  ['certificate', /certificate/],
 ] as const
 
 /** What is wrong and where to look, in words for the operator. */
@@ -75,8 +78,7 @@ export const causeOf = (service: Service, error: unknown) => {
     return error.message
   }
   const { error: words, code = '' } = describeError(error)
-  const clues = [code, ...words.split(' ')]
-  const [problem = 'other'] = PROBLEMS.find(([, pattern]) => clues.some((clue) => pattern.test(clue))) ?? []
+  const [problem = 'other'] = PROBLEMS.find(([, pattern]) => pattern.test(`${code} ${words}`)) ?? []
   return t('monitoring.lookAt', {
     problem: t(`monitoring.problems.${problem}`, { detail: withoutAddresses(words.replace(/^\w*Error: /i, '')) }),
     settings: t(`monitoring.settings.${service}`),

@@ -1,7 +1,10 @@
 import type { Service } from '../../config/services'
+import { Undeliverable, type Mail } from '../../gateways/mail'
 import { ServiceFault } from '../../gateways/serviceFault'
 import type { Gateways } from '../dependencies'
 import type { Monitor } from './monitor'
+
+const UNREACHED_TO_BLAME_SERVER = 3
 
 /** The same gateways, which now tell the monitor how their calls went. */
 export const monitoredGateways = (monitor: Monitor, gateways: Gateways): Gateways => {
@@ -29,6 +32,18 @@ export const monitoredGateways = (monitor: Monitor, gateways: Gateways): Gateway
       throw error
     })
 
+  /** Whose mail has failed since the last one went. One full mailbox says nothing of the server, but several do. */
+  const unreached = new Set<string>()
+  const isMailServersFault = ({ to }: Mail, error: unknown) => {
+    if (error instanceof Undeliverable) {
+      return false
+    }
+    if (unreached.size < UNREACHED_TO_BLAME_SERVER) {
+      unreached.add(to)
+    }
+    return error instanceof ServiceFault || unreached.size === UNREACHED_TO_BLAME_SERVER
+  }
+
   return {
     pusher,
     processor: {
@@ -39,7 +54,10 @@ export const monitoredGateways = (monitor: Monitor, gateways: Gateways): Gateway
     },
     mailer: {
       ...mailer,
-      send: (...args) => reported('mail', mailer.send(...args), (error) => error instanceof ServiceFault),
+      send: async (mail) => {
+        await reported('mail', mailer.send(mail), (error) => isMailServersFault(mail, error))
+        unreached.clear()
+      },
     },
     photos: {
       ...photos,

@@ -1,6 +1,7 @@
-import { addMs, HOUR_MS, MINUTE_MS, msBetween, SECOND_MS } from '@rental/rules'
+import { addMs, HOUR_MS, inGuyana, MINUTE_MS, msBetween, SECOND_MS } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { SERVICES, type Service } from '../../config/services'
+import { t } from '../../lang/i18n'
 import {
   countAlertsOfKind,
   deleteProcess,
@@ -20,7 +21,7 @@ import {
   announceWarning,
   DATABASE_WAS_DOWN,
 } from './announcements'
-import { causeOf, checkDatabase, checkPhotoStore, outsideChecks, PING_MS } from './checks'
+import { anyHasPhone, causeOf, checkDatabase, checkPhotoStore, outsideChecks, PING_MS } from './checks'
 import { createDirectAlert, type Contacts } from './directAlert'
 
 const ROUND_MS = 5 * SECOND_MS
@@ -118,13 +119,18 @@ export const createWatch = (given: Dependencies) => {
         announced.push(service)
       }
     }
+    const managers = await listFleetManagers(deps)
+    // A staff session ends by itself after 30 days, and its phone's pushes stop with it.
+    if (deps.settings.staffSecondStep && contacts && anyHasPhone(contacts.managers) && !anyHasPhone(managers)) {
+      warnings.add(t('monitoring.noPhone', { date: inGuyana(clock.now()).format('D MMMM YYYY') }))
+    }
     for (const warning of warnings) {
       await deps.transaction((tx) => announceWarning(tx, warning))
       warnings.delete(warning)
     }
 
     contacts = {
-      managers: await listFleetManagers(deps),
+      managers,
       serial: (await countAlertsOfKind(deps, DATABASE_WAS_DOWN)) + 1,
       isOldestProcess: processes[0]?.id === processId,
     }
