@@ -50,7 +50,7 @@ export const answerDeadline = (kind: ClaimKind, openedAt: Instant) =>
 /** The state of a claim that stands: unanswered in time, or decided. Card rules forbid charging damage unasked. */
 export const standingState = (kind: ClaimKind): ClaimState => (kind === 'damage' ? 'due' : 'charging')
 
-/** Null if the claim's state forbids the event. Only a dispute can be upheld, so staff cannot cut a renter's time short. */
+/** Null if its state forbids the event. Only a dispute can be upheld, so staff cannot cut a renter's time short. */
 export const stateAfter = (
   { kind, state }: Pick<ClaimStanding, 'kind' | 'state'>,
   event: Exclude<ClaimEvent, 'opened'>,

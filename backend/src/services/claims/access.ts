@@ -9,7 +9,7 @@ import type { Transaction } from '../dependencies'
 export const wrongClaimState = ({ state }: ClaimRow) =>
   conflict('wrong_state', { message: t(`claims.states.${state}`) })
 
-/** Takes the renter's row first, as their payments and their deletion do, so that none of them interleaves with this. */
+/** Takes the renter's row first, as their payments and their deletion do, so that none interleaves with this. */
 export const bookingWithRenterForUpdate = async (tx: Transaction, bookingId: string) => {
   const { userId } = await getBooking(tx, bookingId)
   if (userId) {
