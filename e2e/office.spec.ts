@@ -90,7 +90,7 @@ test('staff see the figures and the charge before Complete, and are warned befor
   await button(dialog, 'Close').click()
 
   await button(page, 'Cancel with a full refund').click()
-  await expect(dialog).toContainText('The car is 25 km from')
+  await expect(dialog).toContainText('The car is 25.0 km from')
   await button(dialog, 'Make it free instead').click()
   await fillFields(page, { Reason: 'The air conditioning failed' })
   await confirmDialog(page, 'Make it free')
@@ -131,7 +131,7 @@ test('both inspections are shown side by side', async ({ page, demo }) => {
   await openOffice(page, demo)
   await openBookingFile(page)
 
-  await choose(page, 'Before and after', 'Rear')
+  await choose(page, 'Side of the car', 'Rear')
   const [before, after] = ['Enlarge: Rear, before', 'Enlarge: Rear, after'].map((name) => button(page, name))
   for (const side of [before, after]) {
     await expect

@@ -161,7 +161,7 @@ test('Help works with no signal, and its report reaches staff with its photo onc
   await expect(button(page, 'End rental')).toBeVisible()
   await page.context().setOffline(true)
   await page.getByRole('button', { name: /^Help/ }).click()
-  for (const name of ['Call Police, 911', 'Call Fire, 912', 'Call Ambulance, 913', 'Call support']) {
+  for (const name of ['Call 911, Police', 'Call 912, Fire', 'Call 913, Ambulance', 'Call support']) {
     await expect(button(page, name)).toBeVisible()
   }
   await page.getByRole('button', { name: /^Breakdown/ }).click()

@@ -5,7 +5,7 @@ export const help = {
     police: 'Police',
     fire: 'Fire',
     ambulance: 'Ambulance',
-    call: 'Call %{service}, %{number}',
+    call: 'Call %{number}, %{service}',
   },
   choose: 'What has happened?',
   kinds: { breakdown: 'Breakdown', accident: 'Accident', other: 'Something else', left_item: 'Left in the car' },
