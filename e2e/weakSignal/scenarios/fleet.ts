@@ -2,7 +2,7 @@ import { button } from '../../screens/account'
 import { chooseSheet, findCar, openCar, PLATE } from '../../screens/fleet'
 import { entry, fillFields } from '../../screens/office'
 import { minutesOn, openApp } from '../../support/test'
-import { askedFirst, showsWithout } from './steps'
+import { askedFirst } from './steps'
 
 const REASON = 'Taken to the wash'
 
@@ -45,7 +45,7 @@ export const fleet = {
     ...onCar(addBlock),
     reach: ({ page }) => entry(page, 'Remove the block'),
     count: async ({ readCar }) => -(await readCar()).blocks.length,
-    done: showsWithout(/Papers/, new RegExp(REASON)),
+    done: /A block takes the car off sale/,
   },
   importCars: {
     ...onCar(null),
