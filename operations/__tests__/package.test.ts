@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { pathToFileURL } from 'node:url'
+import { clientOf } from '../../backend/__tests__/support/world'
 import { inProject } from '../../scripts/steps.js'
 import { deployServer, rentACar } from './support/deployment'
 import { launch, makeStorage, runToEnd, startFakes } from './support/production'
@@ -50,6 +51,15 @@ test.each(Object.keys(SOURCES))(
     for (const path of [script, '/demo', '/openapi.json']) {
       expect([path, (await fetch(new URL(path, url))).status]).toEqual([path, 200])
     }
+    const client = clientOf(url)
+    const { body: manager } = await client.post('/auth/signin', null, {
+      email: 'fleet@demo.test',
+      password: 'demo-password',
+    })
+    const firstOf = async (path) => (await client.get(path, manager)).body.items[0]
+    const { id } = await firstOf('/admin/bookings?status=completed')
+    const { pdfPath } = await firstOf(`/bookings/${id}/invoices`)
+    expect(String((await client.get(pdfPath, manager)).body)).toMatch(/^%PDF.*DejaVuSans/s)
 
     const [storage, fakes] = await Promise.all([makeStorage(), startFakes()])
     cleanUps.push(storage.remove, fakes.stop)
