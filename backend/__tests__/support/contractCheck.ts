@@ -7,7 +7,8 @@ const ANY_ROUTE_CODES = [
   'not_found',
   'too_large',
   'too_many',
-  'server_error', 'paused',
+  'server_error',
+  'paused',
   'busy',
 ]
 

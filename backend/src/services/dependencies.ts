@@ -49,16 +49,17 @@ export const createDependencies = (
   // On the doors' connections, as a door may have to wait for a heartbeat.
   const uptime = createUptime({ ...basics, db: database.doorsDb ?? database.db, transaction, monitor })
   return {
-  ...basics,
-  ...monitoredGateways(monitor, gateways),
-  monitor,
-  db: database.db,
-  doorsDb: database.doorsDb,
-  purge: database.purge,
-  uptime,
-  // Deadlines are acted on only in transactions, so none is before the outage that has just ended is recorded.
-  transaction: (work, share) => uptime.catchUp().then(() => transaction(work, share)),
-}}
+    ...basics,
+    ...monitoredGateways(monitor, gateways),
+    monitor,
+    db: database.db,
+    doorsDb: database.doorsDb,
+    purge: database.purge,
+    uptime,
+    // Deadlines are acted on only in transactions, so none is before the outage that has just ended is recorded.
+    transaction: (work, share) => uptime.catchUp().then(() => transaction(work, share)),
+  }
+}
 
 /** The same, on the connections that are kept for doors. */
 export const forDoors = (deps: Dependencies): Dependencies => ({

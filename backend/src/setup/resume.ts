@@ -7,7 +7,14 @@ import { getLastInvoiceNumber } from '../queries/invoices'
 import { findPause } from '../queries/outages'
 import type { Context, Dependencies } from '../services/dependencies'
 import { beginPause } from '../services/outages/pause'
-import { endPause, FATES, listBookingsAfterRestore, type BookingAfterRestore, type Decision, type Fate } from '../services/outages/resuming'
+import {
+  endPause,
+  FATES,
+  listBookingsAfterRestore,
+  type BookingAfterRestore,
+  type Decision,
+  type Fate,
+} from '../services/outages/resuming'
 import { createLog } from '../utils/log'
 import { openMigratedDatabase } from './database'
 
@@ -29,9 +36,10 @@ const describeCar = ({ reportedAt, awaySince }: BookingAfterRestore['car']) =>
 
 const describeBooking = ({ booking, car, renter, inDoubt, likely }: BookingAfterRestore) => {
   const period = `${formatInstant(booking.startAt)} to ${formatInstant(booking.endAt)}`
+  const paid = formatMoney(booking.quotedTotal)
   return [
     `${booking.id}  ${booking.status}  ${car.plate}  ${period}`,
-    `${renter.name}, ${renter.phone}. Paid ${formatMoney(booking.quotedTotal)}, payment ${booking.paymentId ?? 'none'}.`,
+    `${renter.name}, ${renter.phone}. Paid ${paid}, payment ${booking.paymentId ?? 'none'}.`,
     ...(inDoubt ? [`The car was ${describeCar(car)}. Unless you say otherwise: ${likely}.`] : []),
   ].join('\n    ')
 }
@@ -74,7 +82,9 @@ const askFate = async (terminal: Terminal, { booking, car, likely }: BookingAfte
 
 const readInvoiceNumber = (text: string | undefined, lastKept: number) => {
   if (!text?.trim()) {
-    throw new SetupError('Still paused. Give the last invoice or credit note number that was sent, with --last-invoice.')
+    throw new SetupError(
+      'Still paused. Give the last invoice or credit note number that was sent, with --last-invoice.',
+    )
   }
   const digits = /^(?:#|no\.?)?\s*(\d+|\d{1,3}(?:[, ]\d{3})+)$/i.exec(text.trim())?.[1]
   if (digits === undefined) {
@@ -82,16 +92,24 @@ const readInvoiceNumber = (text: string | undefined, lastKept: number) => {
   }
   const number = Number(digits.replace(/\D/g, ''))
   if (number < lastKept) {
-    throw new SetupError(`Still paused. The backup itself goes up to invoice ${lastKept}, so ${number} is not the last.`)
+    throw new SetupError(
+      `Still paused. The backup itself goes up to invoice ${lastKept}, so ${number} is not the last.`,
+    )
   }
   if (number > lastKept + MOST_SKIPPED) {
-    throw new SetupError(`Still paused. ${digits} is over ${formatNumber(MOST_SKIPPED)} past the backup's last, ${lastKept}.`)
+    throw new SetupError(
+      `Still paused. ${digits} is over ${formatNumber(MOST_SKIPPED)} past the backup's last, ${lastKept}.`,
+    )
   }
   return number
 }
 
 /** Shows what a restore left in doubt, takes the operator's word on it, and ends the pause. */
-export const resumeWith = async (deps: Context & Pick<Dependencies, 'transaction'>, options: ResumeOptions, terminal: Terminal) => {
+export const resumeWith = async (
+  deps: Context & Pick<Dependencies, 'transaction'>,
+  options: ResumeOptions,
+  terminal: Terminal,
+) => {
   // No server may have started since the restore.
   await deps.transaction(beginPause)
   const pause = await findPause(deps)
@@ -101,8 +119,15 @@ export const resumeWith = async (deps: Context & Pick<Dependencies, 'transaction
   const open = await listBookingsAfterRestore(deps)
   const inDoubt = open.filter((row) => row.inDoubt)
   const lastKept = await getLastInvoiceNumber(deps)
-  terminal.say(`The backup is of ${formatInstant(pause.startAt)}. Bookings and payments made after it are known only to the bank.`)
-  terminal.say(section('Other open bookings, which may have been changed or cancelled', open.filter((row) => !row.inDoubt)))
+  terminal.say(
+    `The backup is of ${formatInstant(pause.startAt)}. Later bookings and payments are known only to the bank.`,
+  )
+  terminal.say(
+    section(
+      'Other open bookings, which may have been changed or cancelled',
+      open.filter((row) => !row.inDoubt),
+    ),
+  )
   terminal.say(section('Bookings in doubt, which may have been picked up or returned', inDoubt))
   terminal.say(FATES_EXPLAINED)
 
@@ -135,7 +160,11 @@ export const resume = async (environment: NodeJS.ProcessEnv, options: ResumeOpti
   }
   try {
     return await resumeWith(
-      { ...basics, db: database.db, transaction: (work) => database.transaction((db) => work({ ...basics, db, inTransaction: true })) },
+      {
+        ...basics,
+        db: database.db,
+        transaction: (work) => database.transaction((db) => work({ ...basics, db, inTransaction: true })),
+      },
       options,
       { say: console.log, ask, attended: process.stdin.isTTY },
     )

@@ -1,9 +1,11 @@
+import { mayHaveBegun } from '@rental/rules'
 import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import { useMe } from '@/context/SessionContext'
 import { useAppNavigation } from '@/hooks/useAppNavigation'
 import { t } from '@/lang/i18n'
 import { usePaused } from '@/queries/operator'
+import { useCachedOpenBookings } from '@/queries/rentals'
 import { addressToConfirm } from '../account/email/addressToConfirm'
 import CallSupport from '../common/CallSupport'
 import UnsentWork from '../common/UnsentWork'
@@ -14,7 +16,9 @@ import { useLicenseNews } from './useLicenseNews'
 const AccountNotices = () => {
   const navigation = useAppNavigation()
   const address = addressToConfirm(useMe())
-  const paused = usePaused()
+  // A driver's own warning leads to the doors, and must not be pushed out of sight.
+  const mayBeDriving = useCachedOpenBookings()?.some(mayHaveBegun)
+  const paused = usePaused() && !mayBeDriving
   const license = useLicenseNews()
 
   return (

@@ -19,7 +19,7 @@ type Booking = NonNullable<ReturnType<StoredData['bookings']['get']>>
 
 /**
  * Goes by when the run itself kept renters from being served, and not by the server's record or its rule. A deadline
- * that fell in such a time, or soon after, must have moved by over 15 minutes, and to 15 minutes after its end or later.
+ * that fell in such a time, or soon after, must have moved to at least 15 minutes after both it and that time.
  */
 export const checkDeadlines = ({ violate, count }: Findings, stored: StoredData, unserved: Simulation['unserved']) => {
   const earliestFair = (deadline: Date, { createdAt }: Booking) => {

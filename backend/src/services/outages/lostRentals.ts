@@ -10,7 +10,10 @@ import { completeAfterPause } from '../rentals/returns'
 
 /** The rental has no odometer figure for its start unless its check-in was kept, and then no distance is billed. */
 export const recordLostPickUp = (tx: Transaction, booking: BookingRow) =>
-  updateBookingStatus(tx, booking, 'active', { unlockedAt: earliest(booking.startAt, tx.clock.now()), toldProblem: null })
+  updateBookingStatus(tx, booking, 'active', {
+    unlockedAt: earliest(booking.startAt, tx.clock.now()),
+    toldProblem: null,
+  })
 
 /** It is taken to have been on time. */
 export const recordLostReturn = async (tx: Transaction, booking: BookingRow) => {
@@ -26,7 +29,9 @@ export const recordLostReturn = async (tx: Transaction, booking: BookingRow) => 
 const seemsReturned = async (tx: Transaction, booking: BookingRow) => {
   const restoredAt = restoreThatLost(booking)?.restoredAt
   const [newest] = await listRecentCommands(tx, booking.carId, 1)
-  return restoredAt && [booking.actualEndAt ?? booking.endAt, newest?.sentAt].every((at) => !at || isBefore(at, restoredAt))
+  return (
+    restoredAt && [booking.actualEndAt ?? booking.endAt, newest?.sentAt].every((at) => !at || isBefore(at, restoredAt))
+  )
 }
 
 /** For a renter who stands at the car and works its doors as its driver. Answers the rental as it then is. */
