@@ -32,7 +32,10 @@ test('staff move a booking, then cancel it, and each needs a reason that is kept
   await openOffice(page, demo)
   await openBookingFile(page)
 
-  await runStaffAction(page, 'Move to another car', {})
+  await button(page, 'Move to another car').click()
+  await expect(page.getByRole('radio').first()).toContainText('Stabroek Market, the same station')
+  await expect(page.getByRole('radio').last()).toContainText(/, [\d.]+ km away/)
+  await confirmDialog(page, 'Move to another car')
   await expect(page.getByRole('alert')).toHaveText(['This is required.', 'This is required.'])
   await page.getByRole('radio').first().click()
   await fillFields(page, { Reason: 'Flat tyre' })

@@ -11,7 +11,7 @@ const isScreenData = (request) =>
 export const tourTools = (page, problems) => {
   const screenOf = (route) => page.getByTestId(route).filter({ visible: true })
 
-  /** Waits for `landmark`, a text or a locator, on the screen of `route`, and audits it. Staff's are audited wide too. */
+  /** Waits for `landmark`, a text or a locator, on the screen of `route`, and audits it: staff's on a laptop too. */
   const checkScreen = async (route, state, landmark) => {
     await expect(screenOf(route)).toBeVisible()
     const locator = typeof landmark === 'string' ? page.getByText(landmark) : landmark

@@ -1,10 +1,12 @@
 import type { Me } from '@rental/contract'
+import { isStaff } from '@rental/rules'
 import { useEffect, useRef } from 'react'
 import { useOnline } from '@/hooks/useOnline'
 import { t } from '@/lang/i18n'
 import { addInstall } from '@/queries/account'
 import { useAccountDrafts } from '@/queries/drafts'
 import { usePushes } from '@/queries/pushes'
+import { prefetchToday } from '@/queries/today'
 import { toast } from '@/utils/toast'
 
 interface AccountEffectsProps {
@@ -15,6 +17,14 @@ interface AccountEffectsProps {
 const AccountEffects = ({ user }: AccountEffectsProps) => {
   usePushes(user)
   useAccountDrafts(user)
+
+  const opensOffice = isStaff(user)
+
+  useEffect(() => {
+    if (opensOffice) {
+      void prefetchToday()
+    }
+  }, [opensOffice])
 
   const online = useOnline()
   const installAdded = useRef(false)

@@ -6,17 +6,7 @@ import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'
 import { write } from '@/services/writes'
 import { fetchAllPages, pagedQuery } from './paging'
-
-const todayQuery = queryOptions({
-  queryKey: ['office', 'today'],
-  async queryFn() {
-    const [today, { items }] = await Promise.all([call(api.today), call(api.attention)])
-    return { ...today, attention: items }
-  },
-  refetchInterval: MINUTE_MS,
-})
-
-export const useToday = () => useQuery(todayQuery)
+import { todayQuery } from './today'
 
 export const dismissAlert = async ({ id, message }: AttentionItem) => {
   await write(api.dismissAlert, { params: { id }, name: t('office.attention.dismissNamed', { message }) })

@@ -87,7 +87,6 @@ const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
           {whyNoApproval}
         </Text>
       )}
-      {loadingReason && !offlineReason && <Button variant="link" label={t('office.review.reload')} onPress={reload} />}
     </>
   )
 
@@ -106,6 +105,7 @@ const Decision = ({ review, onRefresh, onDeciding, onNext }: DecisionProps) => {
         review={review}
         onPhotoShown={(imageKey) => setLoadedKeys((keys) => [...keys, imageKey])}
       />
+      {loadingReason && !offlineReason && <Button variant="link" label={t('office.review.reload')} onPress={reload} />}
       <RejectDialog visible={rejecting} onReject={decide} onRejected={onNext} onDismiss={() => setRejecting(false)} />
     </Screen>
   )
