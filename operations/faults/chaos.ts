@@ -31,9 +31,10 @@ const REPLY_COUNTS = { prompt: 1, late: 1, twice: 2, never: 0, offline: 1 }
 const IN_ORDER_MS = 50
 const WIDEST_GAP = 4
 const BOOKINGS_BETWEEN_CRASHES = 40
-const CRASHES_FOR_EACH_BAD_NIGHT = 2
+const CRASHES_FOR_EACH_BAD_NIGHT = 3
 // In business time. The cycle does not divide a day, so deferred and renewed holds meet both kinds of account.
-const DEMANDS_3DS = { forMs: 3 * HOUR_MS, everyMs: 15 * HOUR_MS }
+// A short run's claims fall due 72 to 85 hours in, when a saved card can be charged.
+const DEMANDS_3DS = { forMs: 3 * HOUR_MS, everyMs: 17 * HOUR_MS }
 
 const seconds = (random: Random, least: number, most: number) =>
   sleep(random.between(least * SECOND_MS, most * SECOND_MS))

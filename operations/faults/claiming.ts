@@ -6,8 +6,8 @@ import { pay, type PaymentCase } from './paying'
 import type { Random } from './random'
 import { takePhotos, type BookingRecord, type Renter } from './simulation'
 
-const KINDS = { none: 6, damage: 2, fuel: 1, cleaning: 1, fine: 1 }
-const ANSWERS = { pays: 2, paysAsItIsLowered: 1, paysAndItIsWithdrawn: 1, disputes: 3, ignores: 2 }
+const KINDS = { none: 6, damage: 2, fuel: 1, cleaning: 1, fine: 2 }
+const ANSWERS = { pays: 2, paysAsItIsLowered: 1, paysAndItIsWithdrawn: 1, disputes: 3, ignores: 4 }
 const DECISIONS = { uphold: 2, lower: 1, withdraw: 1 }
 const PAYMENT_CASES = { saved: 5, challenged: 3, losesSignal: 1, walksAway: 1, declined: 1 }
 

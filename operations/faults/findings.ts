@@ -88,6 +88,7 @@ const ALSO_COUNTED = [
   'photos that the full store refused',
   'seconds that the slowest failover took',
   'answers that the server was busy',
+  'waits for the database that ran out',
   'requests that got no answer',
   'answers of 500 while the database was down',
 ] as const

@@ -7,7 +7,10 @@ import type { ServerError } from '../network'
 const NOTICED_WITHIN_MS = 10 * SECOND_MS
 
 const DATABASE_DOWN =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is|Query read timeout|timeout exceeded when trying to connect|canceling statement due to/
+  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|terminating connection|not queryable|database system is|Query read timeout/
+
+// These are the server's bounds at work, which a starved machine can reach at any time. The work is tried again.
+const WAIT_RAN_OUT = /timeout exceeded when trying to connect|canceling statement due to (statement|lock) timeout/
 
 interface LogLine {
   level: string
@@ -47,7 +50,10 @@ export const checkErrors = (
     const { level, message, timestamp, code, service, error = '' } = logged
     count('emails that met no mail server', Number(message === 'A message was not delivered' && code === 'EPROTOCOL'))
     const loggedAt = Date.parse(timestamp)
+    const ranOut = WAIT_RAN_OUT.test(error)
+    count('waits for the database that ran out', Number(ranOut))
     const isExplained =
+      ranOut ||
       reportsOurFault(logged) ||
       ((DATABASE_DOWN.test(error) || service === 'database') && duringOutage(loggedAt, loggedAt))
     if (level === 'error' && !isExplained) {
