@@ -157,8 +157,9 @@ test('a token revoked elsewhere signs the app out and wipes what it saved', asyn
   await openApp(page, renter)
   await expect.poll(() => stored(page)).toContain(renter.email)
 
+  await page.goto('/health')
   await demo.post('/me/signout', renter)
-  await page.reload()
+  await page.goto('/')
 
   await expect(visibleText(page, 'You were signed out')).toBeVisible()
   await expect(button(page, 'Sign up')).toBeVisible()
