@@ -19,6 +19,7 @@ const someone = {
   role: 'renter',
   status: 'approved',
   balanceDue: 0,
+  unpaidClaims: [],
   card: null,
 }
 
