@@ -41,12 +41,12 @@ test('the samples hold the three accounts, records that Admin would accept, and 
 
 test('a database that holds anything is left as it is', async () => {
   await addUser(world)
-  await seedOnce(world.deps)
+  expect(await seedOnce(world.deps)).toBe(false)
   expect([await world.db.$count(users), await world.db.$count(stations)]).toEqual([1, 0])
 })
 
 test('two demos that start together on one database seed it once', async () => {
-  await Promise.all([seedOnce(world.deps), seedOnce(world.deps)])
+  expect((await Promise.all([seedOnce(world.deps), seedOnce(world.deps)])).sort()).toEqual([false, true])
   expect(await world.db.$count(cars)).toBe(24)
 })
 

@@ -1,11 +1,11 @@
 export const invoices = {
   invoices: {
     title: 'Invoices as PDF',
-    invoice: 'Tax Invoice %{number}',
+    invoice: 'Invoice %{number}',
     credit_note: 'Credit Note %{number}',
-    ofRental: '%{date}, for the rental',
-    ofClaim: '%{date}, for a claim',
-    lowers: '%{date}, on invoice %{number}',
+    ofRental: 'For the rental\n%{date}',
+    ofClaim: 'For a claim\n%{date}',
+    lowers: 'On invoice %{number}\n%{date}',
   },
   company: {
     title: 'Company on invoices',

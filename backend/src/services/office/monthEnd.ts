@@ -19,14 +19,18 @@ export const reportVat = async (context: Context, month: Month) => {
 
 const IDLE = { rentals: 0, outMs: 0, revenue: 0, claims: 0 }
 
-/** Highest revenue first. A station's cars are those that stand there now, and those that worked from it in the month. */
+/** Highest revenue first. A station's cars are those that stand there now, or worked from it in the month. */
 export const reportFleet = async (context: Context, month: Month) => {
   const now = context.clock.now()
-  const { cars, stations } = await listCarsAndStations(context)
+  const [{ cars, stations }, revenue, timeOut] = await Promise.all([
+    listCarsAndStations(context),
+    listRevenue(context, month),
+    listTimeOut(context, month, now),
+  ])
   const activity = [
     ...cars.filter((car) => !car.archived).map(({ id, stationId }) => ({ carId: id, stationId })),
-    ...(await listRevenue(context, month)),
-    ...(await listTimeOut(context, month, now)),
+    ...revenue,
+    ...timeOut,
   ].map((row) => ({ ...IDLE, ...row }))
 
   const withTotals = <Row extends { id: string; archived: boolean }>(records: Row[], key: 'carId' | 'stationId') => {
