@@ -5,7 +5,7 @@ import { describeRenewals } from '../services/cars/papers'
 import { pushToStaff } from '../services/office/alerts'
 import type { Job } from './job'
 
-/** One push for all that are due, as a fleet is often insured on one day. Needs attention lists each until it is renewed. */
+/** One push for all that are due, as a fleet is often insured on one day. */
 export const warnOfPapers: Job = {
   name: 'warn of expiring papers',
   everyMs: 10 * MINUTE_MS,

@@ -17,6 +17,7 @@ export const keptCarFields = {
   carModel: sql`(select model from ${cars} where id = ${bookings}.car_id)`,
 }
 
+const everyPlate = sql`array_to_string(${cars}.former_plates || ${cars}.plate, chr(10))`
+
 /** Whether the text is part of a car's plate, or of one that it had. It narrows a search before any booking is read. */
-export const carHasHadPlate = (text: string) =>
-  sql`strpos(${barePlateSql(sql`array_to_string(${cars}.former_plates || ${cars}.plate, chr(10))`)}, ${barePlate(text)}) > 0`
+export const carHasHadPlate = (text: string) => sql`strpos(${barePlateSql(everyPlate)}, ${barePlate(text)}) > 0`

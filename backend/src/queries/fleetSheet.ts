@@ -50,7 +50,7 @@ export const holdForImport = async ({ db }: TransactionScope, carIds: string[]) 
   await db.select({ id: stations.id }).from(stations).for('share')
 }
 
-/** Two cars may swap trackers in one file, and the unique index is checked row by row. So each lets go of its own first. */
+/** Two cars may swap trackers in one file, and the unique index is checked row by row. So each lets go first. */
 export const releaseTrackers = async ({ db }: TransactionScope, carIds: string[]) => {
   await db
     .update(cars)

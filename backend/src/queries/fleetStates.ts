@@ -8,7 +8,8 @@ import { carAway, carOverdue, rentedCarIds, stationOpen } from './availability'
 import { papersCoverSql } from './rules'
 
 const hasSlotNow = (now: Date, column: typeof slots.blockReason | typeof slots.bookingId) => sql`${cars.id} in (
-  select ${slots.carId} from ${slots} where ${column} is not null and ${slots.startAt} <= ${now} and ${slots.endAt} > ${now}
+  select ${slots.carId} from ${slots}
+  where ${column} is not null and ${slots.startAt} <= ${now} and ${slots.endAt} > ${now}
 )`
 
 /** For a query of cars that is joined to their stations. */

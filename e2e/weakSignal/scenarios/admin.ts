@@ -4,7 +4,6 @@ import { choose, entry, fillFields } from '../../screens/office'
 import { expect, openApp } from '../../support/test'
 import { askedFirst, showsWithout } from './steps'
 
-// It sorts first, so it is on screen in a long list too.
 const NAME = 'AAA 1'
 
 /** `named` is the label and the field of what a list shows first. `form` has whatever else a new record needs. */
@@ -47,6 +46,10 @@ const scenariosFor = ([resource, { list, add, named: [label, key] = ['Name', 'na
       // This answer moves the lists when it arrives.
       await expect(page.getByText(/Nothing needs attention|^Open$/).first()).toBeVisible()
       await entry(page, list).click()
+      // A new record comes last, which in a long list is off the screen.
+      if (resource === 'cars') {
+        await fillFields(page, { Filter: 'AAA' })
+      }
     },
   }
 

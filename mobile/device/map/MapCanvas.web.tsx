@@ -51,6 +51,7 @@ const MapCanvas = (props: MapCanvasProps) => {
   const pixelM = middle ? metresPerPixel(middle.lat, view.k) : 0
   const linePoints = line?.map(place).map(({ x, y }) => `${x} ${y}`)
   const path = linePoints && `M${linePoints.join('L')}`
+  const cursor = onPick ? 'crosshair' : 'grab'
   const ring = circle && { ...place(circle.centre), radius: circle.radiusM / pixelM }
 
   return (
@@ -65,7 +66,7 @@ const MapCanvas = (props: MapCanvasProps) => {
           position: 'absolute',
           inset: 0,
           overflow: 'clip',
-          cursor: still ? undefined : onPick ? 'crosshair' : 'grab',
+          cursor: still ? undefined : cursor,
           touchAction: still ? undefined : 'none',
         }}
       >

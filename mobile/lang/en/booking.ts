@@ -284,7 +284,7 @@ export const booking = {
     confirmFree: 'Extend at no charge',
     closedTitle: 'This rental cannot be extended',
     closedAdvice:
-      'It ends %{time}. An extension needs a rental that is under way and not yet due, a valid licence, and no booking straight after it.',
+      'It ends %{time}. An extension needs a rental that is under way and not yet due, a valid licence, and a car that is free straight after it.',
   },
   approveDeposit: {
     title: 'Approve deposit',
