@@ -35,12 +35,16 @@ export const showMonthEnd: Controller<typeof api.monthEnd> = async (deps, _calle
   }
 }
 
+// Looked up once, as a month can have many thousands of rows.
+const TITLES = { invoice: t('invoices.titles.invoice'), credit_note: t('invoices.titles.credit_note') }
+const SALES = { rental: t('reports.sales.rental'), claim: t('reports.sales.claim') }
+
 const documentsOf = (context: Context, { startAt, endAt }: Month) =>
   inBatches({ issuedAt: startAt, number: 0 }, async (after, take) =>
     (await listInvoicesForExport(context, after, endAt, take)).map((row) => ({
       ...row,
-      kind: t(`invoices.titles.${row.kind}`),
-      sale: t(`reports.sales.${row.claimId ? 'claim' : 'rental'}`),
+      kind: TITLES[row.kind],
+      sale: row.claimId ? SALES.claim : SALES.rental,
     })),
   )
 
