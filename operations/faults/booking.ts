@@ -54,9 +54,9 @@ const tryToBook = async (renter: Renter, paymentCase: PaymentCase, leadMs: numbe
     return null
   }
   const order = { ...period, carId: car.id, protectionPlanId: random.pick(simulation.planIds) ?? '' }
-  const { total } = await retryUntilAnswered(() => call(api.quote, { body: order }))
+  const { total, termsDigest } = await retryUntilAnswered(() => call(api.quote, { body: order }))
   const outcome = await pay(renter, paymentCase, (key, payWith) =>
-    call(api.book, { key, body: { ...order, ...payWith, expectedTotal: total } }),
+    call(api.book, { key, body: { ...order, ...payWith, expectedTotal: total, termsDigest } }),
   )
   if (!outcome.paid) {
     simulation.findings.count(

@@ -21,7 +21,7 @@ const raise = async (renter: Renter, { id }: BookingRecord, kind: ClaimKind) => 
   const { manager } = renter.simulation
   const photoKeys = await takePhotos({ ...renter, ...manager }, 1)
   const body = { kind, amount: renter.random.between(LEAST, MOST), reason, photoKeys }
-  return writeOnce((key) => manager.call(api.openClaim, { params: { id }, key, body })).catch(nullIfRefused)
+  return writeOnce((key) => manager.call(api.openClaim, { params: { id }, key, body }))
 }
 
 const payClaim = (renter: Renter, { id }: Claim, paymentCase: PaymentCase) =>

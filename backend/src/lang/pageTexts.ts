@@ -49,8 +49,8 @@ There are no others. The app shows your own rates before you confirm.
 - **A late return** costs the hourly rate plus {{lateSurchargePercent}}% for each started hour.
 - **Extra distance** costs the car's rate for each kilometre beyond your allowance. We go by the car's own odometer
   if it reported at both ends, and otherwise by the figures that you typed. Staff check a doubtful figure first.
-- **Fuel** costs {{fuelPricePerPercent}} for each percent of a tank that is missing at check-out, compared with check-in.
-  The first {{fuelTolerancePercent}}% is free.
+- **Fuel** costs {{fuelPricePerPercent}} for each percent of a tank that is missing at check-out, compared with
+  check-in. The first {{fuelTolerancePercent}}% is free.
 - **Cleaning** costs up to {{cleaningFee}}, if you leave the car dirtier than ordinary use does.
 - **Traffic and parking fines** from your rental are passed on with their notice, and with nothing added.
 - **Damage** that happens during your rental is yours to pay, up to your plan's deductible for all of it together.
