@@ -215,7 +215,8 @@ we look at it.
 ## A charge looks wrong
 
 Each receipt is under My rentals, and the [terms](terms) list every charge. A deposit is a hold and not a charge, though
-a bank may take some days to show its release. Call us with the receipt's number. To dispute a claim, open it in the app.
+a bank may take some days to show its release. Call us with the receipt's number. To dispute a claim, open it in
+the app.
 `
 
 const deleteAccount = `
