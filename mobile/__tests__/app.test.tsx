@@ -39,10 +39,7 @@ jest.setTimeout(120_000)
 
 connection.answer = async () => ({ status: 200, headers: { 'X-Server-Time': new Date().toISOString() } })
 
-beforeAll(() => connection.change({ connected: true }))
 afterEach(() => act(endSession))
-// With no network, the app stops asking whether the server is there.
-afterAll(() => connection.change({ connected: false }))
 
 test('a new phone opens on Welcome', async () => {
   render(<App />)

@@ -26,9 +26,14 @@ const serverAnswers = async (signal: AbortSignal) => {
 let latestProbe: AbortController | undefined
 let timer: ReturnType<typeof setTimeout> | undefined
 
-const probe = async (connected: boolean) => {
+const stopProbing = () => {
   clearTimeout(timer)
   latestProbe?.abort()
+  latestProbe = undefined
+}
+
+const probe = async (connected: boolean) => {
+  stopProbing()
   const own = new AbortController()
   latestProbe = own
   if (!connected) {
@@ -49,7 +54,13 @@ const probe = async (connected: boolean) => {
  */
 export const watchConnection = () => {
   NetInfo.configure({ reachabilityShouldRun: () => false })
-  onlineManager.setEventListener(() => NetInfo.addEventListener(({ isConnected }) => void probe(isConnected !== false)))
+  onlineManager.setEventListener(() => {
+    const stopListening = NetInfo.addEventListener(({ isConnected }) => void probe(isConnected !== false))
+    return () => {
+      stopListening()
+      stopProbing()
+    }
+  })
   AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active')
     if (state === 'active') {
