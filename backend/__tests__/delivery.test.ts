@@ -203,7 +203,7 @@ describe('a push', () => {
     await world.setClock(minutesOn(1))
     expect(await counts()).toEqual([1, 1])
     expect(await pushesTo(world, PHONE)).toEqual([
-      { to: PHONE, title: 'A title', body: 'A body', data: { bookingId: 'b1' } },
+      { to: PHONE, title: 'A title', body: 'A body', data: { bookingId: 'b1' }, ttl: 86_400 },
     ])
   })
 

@@ -86,13 +86,17 @@ describe('with a long history', () => {
         addCar(world, fleet.station, { id: `car${number - 1}`, plate: `PAZ ${99 + number}` }),
       ),
     )
-    const copies = (table, original, count, changes) =>
-      world.db.execute(
+    const copies = async (table, original, count, changes) => {
+      const { fields } = await world.db.execute(sql.raw(`select * from ${table} limit 0`))
+      const columns = fields.map(({ name }) => `"${name}"`).filter((name) => name !== '"search_text"')
+      await world.db.execute(
         sql.raw(`
-      insert into ${table} select copy.* from ${table} original, generate_series(1, ${count}) n,
+      insert into ${table} (${columns}) select ${columns.map((name) => `copy.${name}`)}
+      from ${table} original, generate_series(1, ${count}) n,
         jsonb_populate_record(original, jsonb_build_object(${changes})) copy
       where original.id = '${original}'`),
       )
+    }
     await copies(
       'users',
       manager.id,
@@ -104,7 +108,7 @@ describe('with a long history', () => {
       id,
       BOOKINGS,
       `'id', 'past' || n, 'user_id', 'user' || n % ${RENTERS}, 'car_id', 'car' || n % ${CARS}, 'deposit_due_at', null,
-      'start_at', timestamptz '${minutesOn(0)}' - n * interval '1 hour',
+      'car_plate', 'PAZ ' || 100 + n % ${CARS}, 'start_at', timestamptz '${minutesOn(0)}' - n * interval '1 hour',
       'status', case n % 100 when 0 then 'no_show' else 'completed' end`,
     )
     await world.db.execute(sql`analyze`)
