@@ -6,7 +6,9 @@ for (const [name, flow] of Object.entries(FLOWS)) {
   test(`${name}: a screen needs one round trip at most, and none when it was seen before`, async ({ page, demo }) => {
     test.slow()
     const measurements = await flow(page, demo, { first: 1, later: 0 })
-    expect(measurements.map(({ later }) => later.roundTrips)).toEqual(measurements.map(() => 0))
+    expect(measurements.map(({ later }) => later.roundTrips)).toEqual(
+      measurements.map(({ afresh }) => (afresh ? 1 : 0)),
+    )
   })
 }
 

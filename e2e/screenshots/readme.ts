@@ -32,7 +32,7 @@ test("the office, with the demo's sample month", async ({ browser }) => {
     const url = await server.ready
     const page = await browser.newPage({ baseURL: url })
     await openApp(page, await shortcutsFor(url).signIn('fleet'))
-    await expect(page.getByText('Needs attention')).toBeVisible()
+    await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible()
     await saverFor(page)('office', page)
   } finally {
     await server.stop('SIGINT')
