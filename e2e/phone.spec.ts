@@ -8,7 +8,7 @@ import { DESKTOP, openDesk } from './support/desk'
 import { shortcutsFor } from './support/shortcuts'
 import { test as base, expect } from './support/test'
 
-const TORONTO = { latitude: 43.6532, longitude: -79.3832, accuracy: 10 }
+const SYDNEY = { latitude: -33.8688, longitude: 151.2093, accuracy: 10 }
 
 const test = base.extend({
   /** Runs the command on loopback. Answers a function that waits for it to print a match, and gives that. */
@@ -25,7 +25,7 @@ const test = base.extend({
 
 const expectRentalInBrowser = async (browser, printed) => {
   const baseURL = await printed(/(?<=App alone +)http\S+/)
-  const phone = await browser.newPage({ ignoreHTTPSErrors: true, geolocation: TORONTO, permissions: ['geolocation'] })
+  const phone = await browser.newPage({ ignoreHTTPSErrors: true, geolocation: SYDNEY, permissions: ['geolocation'] })
   await phone.goto(await printed(/https:\/\/127\S+/))
   await signIn(phone, 'renter@demo.test')
   await reachPay(phone, { start: '2027-01-12T11:00', end: '2027-01-12T13:00' })
@@ -40,7 +40,7 @@ const expectRentalInBrowser = async (browser, printed) => {
   await expect(phone.getByText(/Check-in is open\s+Your/)).toBeVisible()
   await expect(button(phone, 'Start check-in')).toBeEnabled()
   expect(await shortcutsFor(baseURL).list('/stations')).toContainEqual(
-    expect.objectContaining({ lat: TORONTO.latitude }),
+    expect.objectContaining({ lat: SYDNEY.latitude }),
   )
   // Only the desk's own address gives out the phone's sign-in and position.
   expect(await phone.evaluate(async () => (await fetch('/demo/phone')).status)).toBe(404)
