@@ -20,7 +20,7 @@ const routesIn = (folder, call) => {
   return [...new Set(code.join('').match(new RegExp(`(?<=\\b${call}\\(\\s*')\\w+`, 'g')))].sort()
 }
 
-// The longest tests. Files start in alphabetical order, so this file's name keeps them from holding up the end of a run.
+// The longest tests. Files start in alphabetical order, so these do not hold up the end of a run.
 for (const part of PARTS) {
   test(`${part.name}: each screen is accessible in light and dark, and fits a small phone and large text`, async ({
     page,
