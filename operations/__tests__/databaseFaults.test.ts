@@ -109,8 +109,8 @@ describe('PgBouncer', () => {
   beforeAll(async () => {
     folder = mkdtempSync(join(tmpdir(), 'rental-pooler-'))
     port = await freePort()
-    const behind = new URL(world.database.url)
-    const target = `host=${behind.hostname} port=${behind.port} dbname=${behind.pathname.slice(1)} user=${behind.username}`
+    const url = new URL(world.database.url)
+    const target = `host=${url.hostname} port=${url.port} dbname=${url.pathname.slice(1)} user=${url.username}`
     const lines = [
       '[databases]',
       ...['session', 'transaction'].map((mode) => `${mode} = ${target} pool_mode=${mode}`),

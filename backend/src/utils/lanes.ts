@@ -68,7 +68,7 @@ export const createLane = (bound: Bound) => {
 /** With this many in all their queues together, an owner is served only if there is no wait. */
 const MOST_OF_ALL_OWNERS = 1000
 
-/** A queue for each account or car, so that one of them cannot take what all share. Past its bound the answer is 429. */
+/** A queue for each account or car, so that none can take what all share. Past its bound the answer is 429. */
 export const createLaneForEach = (bound: Bound) => {
   const queues = new Map<string, PQueue>()
   let entered = 0

@@ -1,6 +1,6 @@
 import type { RefusalBody } from '@rental/contract'
 import type { TextValues } from '@rental/i18n'
-import { isBefore, SECOND_MS } from '@rental/rules'
+import { isBefore } from '@rental/rules'
 import type { en } from '../lang/en'
 import { t } from '../lang/i18n'
 
