@@ -126,6 +126,18 @@ describe.each(readdirSync(RELEASED))('the data in %s, once migrated', (file) => 
     ])
   })
 
+  test("dates each car's figures by its last report, and has each rental's odometer figures", async () => {
+    const query = async (text) => (await database.engine.query(text)).rows
+    expect(
+      await query('select distinct reported_at = all (array[position_at, odometer_at, fuel_at]) as dated from cars'),
+    ).toEqual([{ dated: true }])
+    const atStart = { carStart: 20_000, typedStart: 20_000 }
+    expect(await query('select status, odometers from bookings where km_start is not null order by 1')).toMatchObject([
+      { status: 'active', odometers: atStart },
+      { status: 'completed', odometers: { ...atStart, carEnd: 20_000, typedEnd: 20_000 } },
+    ])
+  })
+
   test('finds each stored person by name', async () => {
     for (const { id, first_name, last_name } of tables.users) {
       const found = await searchPeople(demo.deps, { text: `${last_name} ${first_name}`, before: null, take: 200 })

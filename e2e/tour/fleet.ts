@@ -8,7 +8,7 @@ export const fleet = async ({ page, checkScreen, openThroughFailures }, demo, no
   const back = () => button(page, 'Back').click()
   const hoursOn = (hours) => minutesOn(hours * 60, now)
   const manager = await demo.signIn('fleet')
-  const renter = await demo.addRenter({ firstName: 'Anjali', lastName: 'Persaud' })
+  const renter = await demo.addRenter({ firstName: 'Driving' })
   const booking = await demo.book(renter, { startAt: hoursOn(2) })
   await demo.checkIn(renter, booking, { damages: [{ x: 0.3, y: 0.1, note: 'Scratch' }] })
   await demo.command(renter, booking, 'unlock')
