@@ -52,7 +52,8 @@ export const change = async (renter: Renter, record: BookingRecord, paymentCase:
   const start = addMs(booking.startAt, random.oneIn(2) ? 0 : random.between(-30, 30) * MINUTE_MS)
   const period = {
     startAt: start.toISOString(),
-    endAt: addMs(start, random.between(45, 130) * MINUTE_MS).toISOString(),
+    // Bookings last whole minutes, so this is never the same order, for which no email is sent.
+    endAt: addMs(start, (random.between(45, 130) + 0.5) * MINUTE_MS).toISOString(),
   }
   const otherCar = random.oneIn(2) ? await chooseCar(renter, period) : undefined
   const order = {
