@@ -17,7 +17,7 @@ afterAll(wipeCache)
 
 test.each([
   ['the account', { reply: api.me.reply.omit({ emailConfirmed: true }) }, () => saved('me')],
-  ["the operator's details", api.operator, () => saved('operator')],
+  ["the operator's details", { reply: api.operator.reply.omit({ claimPrices: true }) }, () => saved('operator')],
   ['each booking', api.booking, () => saved('bookings', 'one')],
   ['the open bookings', api.bookings, () => saved('bookings', 'open').map(asPage)],
   ['the past bookings', api.bookings, () => saved('bookings', 'past')[0].pages],

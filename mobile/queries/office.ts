@@ -1,6 +1,6 @@
 import { api, type AttentionItem, type BookingFile, type OnWire } from '@rental/contract'
 import { MINUTE_MS, SECOND_MS } from '@rental/rules'
-import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { t } from '@/lang/i18n'
 import { call } from '@/services/api'
 import { queryClient } from '@/services/queryClient'

@@ -1,4 +1,4 @@
-import { api, type Booking } from '@rental/contract'
+import { api } from '@rental/contract'
 import { HOUR_MS, MINUTE_MS } from '@rental/rules'
 import { useQuery } from '@tanstack/react-query'
 import { call } from '@/services/api'
@@ -14,9 +14,3 @@ export const usePaused = () =>
     staleTime: MINUTE_MS,
     refetchInterval: ({ state }) => Boolean(state.data?.paused) && MINUTE_MS / 2,
   }).data?.paused === true
-
-/** Where the key is. Release 0.1.0 saved this with the operator, and an updated app may start with no signal. */
-export const useKeyHint = ({ keyHint }: Partial<Pick<Booking, 'keyHint'>>) => {
-  const operator: { name: string; keyHint?: string } | undefined = useOperator().data
-  return keyHint === undefined ? operator?.keyHint : keyHint
-}

@@ -58,6 +58,7 @@ const upgradesWith = (keyHint: string | null): Record<string, (saved: never) => 
   const upgradeStations = (stations: Station[]) => stations.map(upgradeStation)
   return {
     me: upgradeMe,
+    // `claimPrices` stays unset. An order made without them is refused, and Pay then shows them as new terms.
     operator: (operator: object) => withDefaults(operator, { paused: false }),
     'bookings/one': (booking: Booking) => upgradeBooking(booking, keyHint),
     'bookings/open': upgradeBookings,

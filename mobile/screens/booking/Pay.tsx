@@ -48,7 +48,7 @@ interface CheckoutProps {
 
 interface OnOffer {
   offer: Offer
-  operator: { holdDays: number; claimPrices: ClaimPrices }
+  operator: { holdDays: number; claimPrices?: ClaimPrices }
 }
 
 const Checkout = ({ params, booking, offer, operator: { holdDays, claimPrices } }: CheckoutProps & OnOffer) => {

@@ -6,7 +6,6 @@ import Notice from '@/components/Notice'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import { t } from '@/lang/i18n'
-import { useKeyHint } from '@/queries/operator'
 import CallSupport from '../common/CallSupport'
 import UnsentWork from '../common/UnsentWork'
 import BlockerAction from './BlockerAction'
@@ -17,7 +16,7 @@ import { useDoors } from './useDoors'
 
 /** The lock that completes the rental. A renter who locked the car before End rental can open it to leave the key. */
 const FinalLock = ({ booking }: { booking: Booking }) => {
-  const keyHint = useKeyHint(booking)
+  const keyHint = booking.keyHint
   const { attempt, failed, locked, waitingFor, blocker, operate } = useDoors(booking)
 
   return (

@@ -1,11 +1,10 @@
 import type { Booking } from '@rental/contract'
 import Card from '@/components/Card'
 import Row from '@/components/Row'
-import { useKeyHint } from '@/queries/operator'
 
 /** The operator's text on where to find the key. */
 const KeyHint = ({ booking }: { booking: Booking }) => {
-  const hint = useKeyHint(booking)
+  const hint = booking.keyHint
   return hint ? (
     <Card>
       <Row icon="key" title={hint} />
