@@ -1,5 +1,5 @@
 import { GUYANA_OFFSET_MINUTES } from '@rental/rules'
-import { and, count, eq, gt, gte, isNotNull, isNull, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, count, eq, gt, gte, isNotNull, isNull, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { bookings } from '../models/bookings'
 import { cars } from '../models/cars'
@@ -8,6 +8,7 @@ import { invoices, type InvoiceRow } from '../models/invoices'
 import { stations } from '../models/stations'
 import { users } from '../models/users'
 import { found } from '../utils/rows'
+import { lastedUntil } from './bookingSearch'
 import { isInvoiceOfSale } from './invoices'
 import { fullNameSql } from './users'
 
@@ -70,7 +71,7 @@ export const listTimeOut = ({ db }: DbScope, { startAt, endAt }: Month, now: Dat
       outMs: sumOf(sql`greatest(0, 1000 * extract(epoch from ${inMonth}))`),
     })
     .from(bookings)
-    .where(and(lt(unlockedAt, endAt), or(gte(actualEndAt, startAt), eq(bookings.status, 'active'))))
+    .where(and(lt(unlockedAt, endAt), lastedUntil(startAt, now)))
     .groupBy(place.carId, place.stationId)
 }
 
