@@ -95,6 +95,15 @@ export const createAdmission = (deps: Dependencies, { accountOf, callerOf }: Aut
       next()
     }
 
+  /** From a fast sender, Node would read 2 MB in each turn. */
+  const readSlowlyBesideDoors = (request: Request) =>
+    request.on('data', () => {
+      if (doorsUnderWay > 0) {
+        request.pause()
+        setImmediate(() => request.resume())
+      }
+    })
+
   /** An upload is held in memory, so none of it is read before its turn. One of unknown length counts as large. */
   const admitUpload: Admit = (arrival, serve) => {
     const { endpoint, request, account } = arrival
@@ -103,6 +112,8 @@ export const createAdmission = (deps: Dependencies, { accountOf, callerOf }: Aut
       const { socket } = request
       socket.setTimeout(UPLOAD_STALL_MS)
       request.once('end', () => socket.setTimeout(0))
+      // Not before the parser listens, as a listener starts the flow.
+      request.once('resume', () => readSlowlyBesideDoors(request))
       return serve()
     }
     const joinAll = async () => {
