@@ -182,6 +182,8 @@ describe('the profile', () => {
 
   test('of an approved renter costs one query', async () => {
     const renter = await addUser(world)
+    // A running server always has a recent heartbeat.
+    await world.deps.uptime.beat()
     const query = jest.spyOn(world.db.$client, 'query')
     expect([await statusOf(renter), query.mock.calls.length]).toEqual([200, 1])
     query.mockRestore()
