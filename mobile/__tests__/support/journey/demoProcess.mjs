@@ -2,7 +2,7 @@
 import { startDemo } from '../../../../backend/demo/index.ts'
 import { NOW, shortcutsFor } from '../../../../e2e/support/shortcuts.ts'
 
-const { demo, url, log } = await startDemo({ PORT: '0', DATA_DIR: process.argv[2] })
+const { demo, url, log } = await startDemo({ PORT: '0', DATA_DIR: process.argv[2], SAMPLE_HISTORY: 'off' })
 const errors = []
 log.on('data', (line) => line.level === 'error' && errors.push(line))
 
