@@ -1,5 +1,6 @@
 import type { api } from '@rental/contract'
 import { createHash } from 'node:crypto'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import { t } from '../lang/i18n'
 import { excuseRenterAtCar } from '../queries/bookings'
 import { isEvidenceAgainst } from '../queries/claims'
@@ -23,10 +24,21 @@ const PUBLIC_HEADERS = {
   'Cross-Origin-Resource-Policy': 'cross-origin',
 }
 
+const HASH_BYTES_A_TURN = 2 ** 17
+
+/** In pieces, as this thread also answers unlocks. */
+const fingerprintOf = async ({ id }: Caller, key: string, file: Buffer) => {
+  const hash = createHash('sha256').update(`${id}\n${key}\n`)
+  for (let at = 0; at < file.length; at += HASH_BYTES_A_TURN) {
+    hash.update(file.subarray(at, at + HASH_BYTES_A_TURN))
+    await nextTurn()
+  }
+  return hash.digest('hex')
+}
+
 export const upload: Controller<typeof api.uploadPhoto> = async (deps, caller, { file, idempotencyKey }) => {
   const { maxUnusedPhotos = MAX_UNUSED_PHOTOS } = deps.settings
-  const fingerprint =
-    idempotencyKey && createHash('sha256').update(`${caller.id}\n${idempotencyKey}\n`).update(file).digest('hex')
+  const fingerprint = idempotencyKey && (await fingerprintOf(caller, idempotencyKey, file))
 
   /** Answers the first try of a repeated upload, and refuses a new one past the limit. */
   const checkUpload = async (context: Context) => {

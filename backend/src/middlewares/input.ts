@@ -2,7 +2,7 @@ import { APP_VERSION_HEADER, id, IDEMPOTENCY_HEADER, repeatSafety, type Endpoint
 import type { TextKey } from '@rental/i18n'
 import { MAX_PHOTO_BYTES, MAX_SHEET_BYTES } from '@rental/rules'
 import express, { type Request, type RequestHandler, type Response } from 'express'
-import multer, { MulterError } from 'multer'
+import multer, { MulterError, type StorageEngine } from 'multer'
 import type * as z from 'zod'
 import type { en } from '../lang/en'
 import { t } from '../lang/i18n'
@@ -64,8 +64,20 @@ const readBody = async (schema: z.ZodType, request: Request, response: Response)
   return parse(schema, request.body ?? {})
 }
 
+/** Multer's own joins the pieces at the end, which holds up an unlock, and needs the memory twice. */
+const inOneBuffer = (maxBytes: number): StorageEngine => ({
+  _handleFile(request, { stream }, done) {
+    const room = Buffer.allocUnsafe(Math.min(maxBytes, Number(request.headers['content-length'] ?? maxBytes)))
+    let size = 0
+    stream.on('data', (piece: Buffer) => (size += piece.copy(room, size)))
+    stream.on('end', () => done(null, { buffer: room.subarray(0, size), size }))
+  },
+  _removeFile: (_request, _file, done) => done(null),
+})
+
 const uploadReader = (maxBytes: number, messages: { tooLarge: TextKey<typeof en>; missing: TextKey<typeof en> }) => {
-  const multipart = multer({ limits: { fileSize: maxBytes, files: 1, fields: 5, fieldSize: 1024 } }).single('file')
+  const limits = { fileSize: maxBytes, files: 1, fields: 5, fieldSize: 1024 }
+  const multipart = multer({ limits, storage: inOneBuffer(maxBytes) }).single('file')
   const tooLarge = () => refuse(413, 'too_large', { message: t(messages.tooLarge, { megabytes: maxBytes / 2 ** 20 }) })
   const missing = () => invalid({ file: t(messages.missing) })
 

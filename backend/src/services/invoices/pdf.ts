@@ -1,6 +1,6 @@
 import { formatMoney, formatNumber, lessCredits } from '@rental/rules'
 import { buffer } from 'node:stream/consumers'
-import { setImmediate } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 import PdfDocument from 'pdfkit'
 import { t } from '../../lang/i18n'
 import type { InvoiceRow } from '../../models/invoices'
@@ -132,8 +132,8 @@ const draw = async (invoice: InvoiceRow, sale: InvoiceRow[]) => {
           lines[0].drawAt(at)
           at += lines[0].height
           y = Math.max(y, at)
-          // This thread also answers unlocks.
-          await setImmediate()
+          // This thread also answers unlocks. With no pause, each of their many turns would wait for a line.
+          await sleep(1)
         }
       }
       columns = columns.filter((lines) => lines.length > 0)
