@@ -159,5 +159,5 @@ test('only a car that stands switched off at its station, wanted by nobody, is b
 test('a late reply does not settle a starter that awaits the opposite', () => {
   const after = (action) => STARTER_STATES.map((state) => starterAfterReply(state, [action]))
   expect(after('block')).toEqual(['blocked', 'blocked', 'blocked', 'unblocking'])
-  expect(after('unblock')).toEqual(['free', 'blocking', 'free', 'free'])
+  expect(after('unblock')).toEqual(['free', 'blocking', 'blocking', 'free'])
 })

@@ -60,5 +60,6 @@ export const starterAfterReply = (state: StarterState, fits: readonly string[]):
   if (fits.includes('block')) {
     return 'blocked'
   }
-  return state === 'blocking' ? state : 'free'
+  // Replies can reach us out of order, so word of a lift that is not awaited may be older than the block.
+  return state === 'free' ? state : 'blocking'
 }
