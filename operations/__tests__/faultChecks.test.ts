@@ -96,7 +96,7 @@ const brokenInvariants = (tamper) => {
   tamper(sample)
   const { records, booking, others, movements, statement, mail, serverErrors, printed } = sample
   const car = { ...sample, id: 'car' }
-  const stored = { bookings: new Map([['rental', booking], ...others]), movements }
+  const stored = { bookings: new Map([['rental', booking], ...others]), checkIns: new Map(), movements }
   const findings = createFindings()
   checkMoney(findings, stored, statement, records)
   checkMail(findings, stored, mail, [EMAIL], records)

@@ -3,6 +3,7 @@ import { addMs, isBefore, MINUTE_MS, SECOND_MS } from '@rental/rules'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { outages } from '../../backend/src/models/outages'
 import { findHeartbeat } from '../../backend/src/queries/outages'
+import { HEARTBEAT_MS } from '../../backend/src/services/outages/uptime'
 import type { Machines, Outage } from './chaos'
 import { despiteOutage, retryUntilAnswered, waitUntil } from './network'
 import type { Random } from './random'
@@ -13,6 +14,7 @@ const RECOVER_WITHIN_MS = 40 * SECOND_MS
 const SILENCE_NOTICED_MS = 15 * SECOND_MS
 // More than the servers have connections, so that every one of them is tried.
 const PROBES = 40
+const UPLOADS_TO_MEET_BOTH = 12
 
 /** The longer faults. Each adds the time in which renters could not be served to `simulation.unserved`. */
 export const createBadNights = (
@@ -69,7 +71,13 @@ export const createBadNights = (
   }
 
   const fillPhotoStore = async () => {
-    await waitUntil(async () => (await tryToUpload(manager)) === null)
+    // A server that has not met the fault goes by the other's record, which a jump would leave 20 minutes behind.
+    await clock.withoutJump(async () => {
+      for (let refused = 0; refused < UPLOADS_TO_MEET_BOTH; refused += 1) {
+        await waitUntil(async () => (await tryToUpload(manager)) === null)
+      }
+      await sleep(HEARTBEAT_MS)
+    })
     simulation.photoStore.full = true
     const from = clock.now()
     await clock.actor(() => clock.until(addMs(from, 30 * MINUTE_MS)))

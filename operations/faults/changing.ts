@@ -13,7 +13,7 @@ interface Order {
 }
 
 const recordInstead = async (renter: Renter, record: BookingRecord, askedAt: Date, sale: Sale) => {
-  const givenUp = { askedAt, toldAt: sale.toldAt, checkedIn: record.lastSeen.checkedInAt !== null }
+  const givenUp = { askedAt, toldAt: sale.toldAt }
   record.sold.forEach((earlier) => (earlier.givenUp ??= givenUp))
   record.sold.push(sale)
   await refreshBooking(renter, record)

@@ -47,7 +47,7 @@ export interface Sale extends Period {
   toldAt: Date
   unlockTaps: number
   /** A change or a replacement ended it, at some instant between these two. */
-  givenUp?: { askedAt: Date; toldAt: Date; checkedIn: boolean }
+  givenUp?: { askedAt: Date; toldAt: Date }
 }
 
 /** What a renter was told of one booking, and did with it. */

@@ -1,4 +1,4 @@
-import { checkInOpensAt, isOpen } from '@rental/rules'
+import { checkInOpensAt, isOpen, SECOND_MS } from '@rental/rules'
 import { cancel, refreshBooking } from './booking'
 import { whileInMaintenance, whileTowed } from './cars'
 import { takeAnotherCar } from './changing'
@@ -7,6 +7,8 @@ import { carOf, type BookingRecord, type Renter } from './simulation'
 
 /** What a renter does whose car is withdrawn, with the weight of each case. */
 export const REACTIONS = { cancels: 1, staysHome: 1, triesTheCar: 1, takesAnother: 1 }
+
+const BLOCK_FOLLOWS_MS = 15 * SECOND_MS
 
 type Reaction = keyof typeof REACTIONS
 
@@ -36,7 +38,10 @@ export const withdrawCar = async (renter: Renter, record: BookingRecord, reactio
   const hasOthers = simulation.records.some(
     ({ id, lastSeen }) => id !== record.id && lastSeen.carId === car.id && isOpen(lastSeen.status),
   )
-  const whileWithdrawn = !hasOthers && random.oneIn(2) ? whileTowed : whileInMaintenance
+  // The block that follows a last lock may be on its way already, and no server could know of the tow.
+  const { now, realMs } = simulation.clock
+  const justLocked = car.tracker.moves.some(({ at }) => realMs(now()) - realMs(at) < BLOCK_FOLLOWS_MS)
+  const whileWithdrawn = !hasOthers && !justLocked && random.oneIn(2) ? whileTowed : whileInMaintenance
   car.spokenFor = true
   await whileWithdrawn(simulation, car, () => react(renter, record, reaction))
   car.spokenFor = false

@@ -26,10 +26,8 @@ const wordsOf = ({ kind, plate, startAt, endAt }: Sale) =>
     : [plate, `Start: ${formatInstant(startAt)}`, `End: ${formatInstant(endAt)}`]
 
 const expectedEmails = ({ id, sold }: BookingRecord, stored: StoredData): Expected[] => {
-  const { invoice, finalTotal, checkedInAt } = stored.bookings.get(id) ?? {}
-  const inspected = sold.filter(
-    ({ kind, givenUp }) => kind !== 'extension' && (givenUp ? givenUp.checkedIn : checkedInAt),
-  )
+  const { invoice, finalTotal } = stored.bookings.get(id) ?? {}
+  const inspected = stored.checkIns.get(id) ?? []
   return [
     ...sold.map((sale) => ({ subject: SUBJECTS[sale.kind], words: wordsOf(sale) })),
     ...inspected.map(({ plate }) => ({ subject: SUBJECTS.condition, words: [plate] })),

@@ -2,7 +2,9 @@ import { and, eq } from 'drizzle-orm'
 import type { Db } from '../../../backend/src/db/database'
 import { attempts } from '../../../backend/src/models/attempts'
 import { bookings } from '../../../backend/src/models/bookings'
+import { cars } from '../../../backend/src/models/cars'
 import { claimEvents, claims } from '../../../backend/src/models/claims'
+import { inspections } from '../../../backend/src/models/inspections'
 import { invoices } from '../../../backend/src/models/invoices'
 import { ledger, ledgerOutcomes } from '../../../backend/src/models/ledger'
 import { receipts } from '../../../backend/src/models/receipts'
@@ -22,9 +24,15 @@ const readTables = async (db: Db) => {
     .select({ booking: bookings, closedAt: receipts.issuedAt, invoice: receipts.number })
     .from(bookings)
     .leftJoin(receipts, eq(receipts.bookingId, bookings.id))
+  const checkIns = await db
+    .select({ bookingId: inspections.bookingId, plate: cars.plate })
+    .from(inspections)
+    .innerJoin(cars, eq(cars.id, inspections.carId))
+    .where(eq(inspections.phase, 'check_in'))
   const { id, kind, amount, bookingId, claimId, attemptId, purpose } = ledger
   return {
     bookings: new Map(rows.map(({ booking, ...closing }) => [booking.id, { ...booking, ...closing }])),
+    checkIns: groupBy(checkIns, ({ bookingId }) => bookingId),
     movements: await db
       .select({
         id,

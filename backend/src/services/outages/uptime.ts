@@ -9,13 +9,15 @@ export const HEARTBEAT_MS = 2 * SECOND_MS
 /** A longer gap between heartbeats is recorded. It is well under the rule's minute, as gaps in a row add up. */
 const GAP_MS = 15 * SECOND_MS
 
+const isRecent = (at: Date, now: Date) => Math.abs(msBetween(at, now)) <= GAP_MS
+
 /**
  * Records outages. Every process writes one shared heartbeat, so a gap in it is a time in which no process could use
  * the database, whichever of them was down.
  */
 export const createUptime = (deps: Context & Pick<Dependencies, 'transaction' | 'monitor'>) => {
   const { clock, log, monitor } = deps
-  let lastBeatAt: Date | null = null
+  let lastBeat: { businessAt: Date; realAt: Date } | null = null
   let wasPaused = false
   let photosDownSince: Date | null = null
   let running: Promise<void> | null = null
@@ -49,14 +51,18 @@ export const createUptime = (deps: Context & Pick<Dependencies, 'transaction' | 
     await saveHeartbeat(deps, { businessAt, realAt })
     await recordPhotoStore(businessAt)
     wasPaused = (await updatePause(deps, { endAt: businessAt, ongoing: true })) !== undefined
-    lastBeatAt = realAt
+    lastBeat = { businessAt, realAt }
   }
 
   const beat = () => (running ??= record().finally(() => (running = null)))
 
   const isUpToDate = () => {
     const photosChanged = (monitor.failingSince('photos') === null) !== (photosDownSince === null)
-    return lastBeatAt !== null && !photosChanged && Math.abs(msBetween(lastBeatAt, clock.real())) <= GAP_MS
+    if (!lastBeat || photosChanged) {
+      return false
+    }
+    // An outage that goes on is recorded in business time, so its record falls behind when that clock jumps.
+    return isRecent(lastBeat.realAt, clock.real()) && (!photosDownSince || isRecent(lastBeat.businessAt, clock.now()))
   }
 
   /** Resolves once every outage until now is recorded. While the heartbeat is recent, that costs nothing. */
