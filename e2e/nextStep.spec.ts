@@ -1,4 +1,4 @@
-import { button, checkIn, press, shown } from './screens/rental'
+import { button, checkIn, inspectCar, press, shown } from './screens/rental'
 import { activeRental, arrive, openBooking, reachUnlock } from './support/atTheCar'
 import { expect, minutesOn, openApp, standAt, test } from './support/test'
 
@@ -107,6 +107,26 @@ test('a booking that staff move after check-in says so, and is checked in afresh
   await expect(button(page, 'Start driving')).toBeVisible()
   expect(await read()).toMatchObject({ status: 'active', carId: other.id })
   expect((await demo.car(booking.carId)).locked).toBe(true)
+})
+
+test('a check-in that another renter drives away from starts again with no photos', async ({ page, demo }) => {
+  const [late, renter] = [await demo.addRenter(), await demo.addRenter()]
+  const before = await demo.book(late, { startAt: minutesOn(120), endAt: minutesOn(180) })
+  const booking = await demo.book(renter, { startAt: before.endAt })
+  await demo.checkIn(late, before)
+  await demo.setClock(minutesOn(-15, booking.startAt))
+  await standAt(page, booking.station)
+  await openBooking(page, renter)
+  await press(page, 'Start check-in')
+  await inspectCar(page)
+
+  await demo.command(late, before, 'unlock')
+  await openBooking(page, renter)
+  await expect(shown(page, 'The previous renter still has the car')).toBeVisible()
+  await demo.finishRental(late, before)
+
+  await openBooking(page, renter)
+  await checkIn(page)
 })
 
 test('with bookings back to back, one renter is told why there is no Extend and the other who has the car', async ({

@@ -1,7 +1,7 @@
 import { createJobRunner } from '../src/jobs/runner'
 import { moved } from './support/money'
 import { addRental, alertKinds, refusedAs } from './support/rentals'
-import { useWorld } from './support/world'
+import { minutesOn, useWorld } from './support/world'
 
 const world = useWorld()
 
@@ -126,6 +126,36 @@ describe('no-shows', () => {
     expect((await moved(world)).filter((payment) => payment.startsWith('refund'))).toEqual(['refund 31350'])
   })
 })
+
+test.each(['late', 'early'])(
+  'of two who checked in at one car, the %s one drives, and the other checks in afresh',
+  async (who) => {
+    const late = await addRental(world, { startAt: minutesOn(60), endAt: minutesOn(120) })
+    const early = await addRental(world, { fleet: late.fleet, startAt: minutesOn(120), endAt: minutesOn(240) })
+    const [driver, waiting] = who === 'late' ? [late, early] : [early, late]
+    await late.atStart(20)
+    await late.checkIn()
+    await early.atStart(-15)
+    await early.checkIn()
+
+    await driver.operate('unlock')
+    await world.jobs.runDue()
+    expect(await waiting.pushes()).toContain('Another renter has your car for now')
+    expect(await waiting.read()).toMatchObject({ checkedInAt: null, kmStart: null, excused: true })
+    expect((await waiting.condition()).checkIn).toBeNull()
+    expect(await waiting.inspect('check_in')).toMatchObject(refusedAs('wrong_state'))
+    await driver.setCar({ odometer: 20_400 })
+    await driver.finish({ odometer: 20_400 })
+
+    expect(await waiting.send('unlock')).toMatchObject(refusedAs('check_in_incomplete'))
+    await waiting.checkIn({ odometer: 20_400 })
+    await waiting.operate('unlock')
+    expect(await waiting.finish({ odometer: 20_400 })).toMatchObject({
+      kmStart: 20_400,
+      finalTotal: waiting.booking.quotedTotal,
+    })
+  },
+)
 
 describe('the previous renter still has the car', () => {
   const twoInARow = async (gapMinutes) => {

@@ -22,7 +22,15 @@ jest.mock('@/utils/toast')
 const NOW = '2027-01-12T15:00:00.000Z'
 const ME = { id: 'renter-a', submittedAt: null }
 const HERE = { lat: 6.8, lng: -58.16, accuracyM: 10 }
-const BOOKING = { id: 'b1', carId: 'c1', status: 'active', startAt: NOW, returnsUndone: 0, actualEndAt: null }
+const BOOKING = {
+  id: 'b1',
+  carId: 'c1',
+  status: 'active',
+  startAt: NOW,
+  carBack: true,
+  returnsUndone: 0,
+  actualEndAt: null,
+}
 const CRACK = { x: 0.5, y: 0.3, note: 'Crack' }
 
 let stopSending

@@ -31,6 +31,10 @@ const isOver = async (name: string, documentsDraft: string, openBookings: Bookin
     return !booking
   }
   const names = draftNamesOf(booking, workQueue.snapshot())
+  // Another renter has the car, so these photos will not show how it is found.
+  if (name === names.check_in && !booking.carBack) {
+    return true
+  }
   const recorded =
     (name === names.check_in && booking.checkedInAt) || (name === names.check_out && booking.checkedOutAt)
   return recorded ? !(await readDraft<InspectionDraft>(name))?.reopened : !Object.values(names).includes(name)

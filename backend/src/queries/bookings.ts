@@ -48,14 +48,27 @@ export const bookingsOfUserForUpdate = ({ db }: TransactionScope, userId: string
     .orderBy(bookings.id)
     .for('no key update')
 
-/** Excuses those of the car's renters whose start has passed, as the job may not have seen them wait. */
-export const excuseWaitingRenters = async ({ db }: TransactionScope, carId: string, now: Date) => {
+const isConfirmedFor = (db: Db, carId: string) => {
   // A car has few slots, while its bookings are its whole history.
   const openIds = db.select({ id: slots.bookingId }).from(slots).where(eq(slots.carId, carId))
+  return and(sql`${bookings.id} = any(array${openIds})`, isConfirmedSql)
+}
+
+/** The car's confirmed bookings whose check-in has begun. */
+export const checkInsForUpdate = ({ db }: TransactionScope, carId: string) =>
+  db
+    .select(bookingColumns)
+    .from(bookings)
+    .where(and(isConfirmedFor(db, carId), isNotNull(bookings.checkInStartedAt)))
+    .orderBy(bookings.id)
+    .for('no key update')
+
+/** Excuses those of the car's renters whose start has passed, as the job may not have seen them wait. */
+export const excuseWaitingRenters = async ({ db }: TransactionScope, carId: string, now: Date) => {
   await db
     .update(bookings)
     .set({ excused: true, toldProblem: sql`coalesce(${bookings.toldProblem}, 'not_back')` })
-    .where(and(sql`${bookings.id} = any(array${openIds})`, isConfirmedSql, lt(bookings.startAt, now)))
+    .where(and(isConfirmedFor(db, carId), lt(bookings.startAt, now)))
 }
 
 /** Excuses a renter on each booking that they could be checking in for. */

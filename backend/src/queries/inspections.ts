@@ -27,11 +27,11 @@ export const updateInspection = async (
   changes: Partial<Pick<InspectionRow, 'damages' | 'corrections' | 'voided'>>,
 ) => found(await db.update(inspections).set(changes).where(eq(inspections.id, id)).returning())
 
-export const voidCheckOuts = async ({ db }: DbScope, bookingId: string) => {
+export const voidInspections = async ({ db }: DbScope, bookingId: string, phase: InspectionRow['phase']) => {
   await db
     .update(inspections)
     .set({ voided: true })
-    .where(and(eq(inspections.bookingId, bookingId), eq(inspections.phase, 'check_out')))
+    .where(and(eq(inspections.bookingId, bookingId), eq(inspections.phase, phase)))
 }
 
 const ownInspections = (db: Db) => {

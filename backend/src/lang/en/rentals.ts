@@ -52,6 +52,10 @@ export const texts = {
       title: 'The car is unlocked',
       body: 'It answered late, and is open now. If you have walked away, go back and lock it, or call support.',
     },
+    checkInAgain: {
+      title: 'Another renter has your car for now',
+      body: 'Check in again once it is back, so that nothing of theirs is put down to you. Or cancel for a full refund.',
+    },
     lockedAgain: {
       title: 'We are locking the car again',
       body: 'An earlier unlock reached it after it was asked to lock.',

@@ -1,4 +1,4 @@
-import { distanceM, mayReplace, NO_ODOMETERS, replacementTerms, type Point } from '@rental/rules'
+import { distanceM, mayReplace, replacementTerms, type Point } from '@rental/rules'
 import * as z from 'zod'
 import { t } from '../../lang/i18n'
 import { updateBooking, type BookingRef } from '../../queries/bookings'
@@ -10,6 +10,7 @@ import { conflict, invalid } from '../../utils/refusal'
 import type { Transaction } from '../dependencies'
 import { replacementEmail } from '../emails/bookingEmails'
 import { pushToRenter, queueEmail } from '../emails/outbox'
+import { CHECK_IN_AFRESH } from '../rentals/pickUp'
 import { bookingAtCar, idleRentalForUpdate } from '../rentals/rental'
 import { withdrawWaitingAlert } from './carNews'
 
@@ -48,16 +49,7 @@ interface Move {
 }
 
 /** The renter checks in afresh, and stays excused: the new car may be far away, and is not the one that they chose. */
-const AT_NEW_CAR = {
-  checkInStartedAt: null,
-  checkedInAt: null,
-  kmStart: null,
-  odometers: NO_ODOMETERS,
-  excused: true,
-  carReplaced: true,
-  unlockFailed: false,
-  toldProblem: null,
-}
+const AT_NEW_CAR = { ...CHECK_IN_AFRESH, carReplaced: true, unlockFailed: false, toldProblem: null }
 
 /** The one way in which a booking gets another car at the price that was paid. */
 export const moveToCar = async (tx: Transaction, ref: BookingRef, { by, carId, stationId }: Move) => {

@@ -2,9 +2,8 @@ import { findAnsweredCommand, hasTheCar, mustLockAgain } from '@rental/rules'
 import type { CarReply } from '../../gateways/cars'
 import { t } from '../../lang/i18n'
 import type { BookingRow } from '../../models/bookings'
-import type { CarRow } from '../../models/cars'
 import type { CommandRow } from '../../models/commands'
-import { bookingForUpdate, updateBookingStatus } from '../../queries/bookings'
+import { bookingForUpdate } from '../../queries/bookings'
 import { doorsMovedBetween, findCarOfDevice, insertCarReply } from '../../queries/carReports'
 import { updateCar } from '../../queries/cars'
 import { listRecentCommands, updateCommand } from '../../queries/commands'
@@ -14,10 +13,10 @@ import { pushToRenter, rentalPush } from '../emails/outbox'
 import { alertStaff } from '../office/alerts'
 import { settleBooking } from '../payments/movements'
 import { applyDeadlines } from '../rentals/deadlines'
+import { startRental } from '../rentals/pickUp'
 import { finishReturn } from '../rentals/returns'
 import { failTimedOutCommand, withdrawFailureAlert } from './commandFailures'
 import { dispatchCommand, releaseUnlock, type OpenCommand } from './commands'
-import { startFigures } from './odometer'
 import { sendOwedLock } from './owedLocks'
 import { actOnReports, notAfter } from './reports'
 import { isStarterReply, recordStarterReply } from './starter'
@@ -43,12 +42,6 @@ interface MatchedReply extends CarState {
   booking: BookingRow | null
   /** The doors have moved again since, so this reply does not tell how they are now. */
   outdated: boolean
-}
-
-const startRental = async (tx: Transaction, car: CarRow, booking: BookingRow) => {
-  const now = tx.clock.now()
-  const figures = startFigures({ car, booking }, booking.odometers.typedStart, now)
-  return updateBookingStatus(tx, booking, 'active', { unlockedAt: now, ...figures })
 }
 
 /** An unlock starts a confirmed booking, unless its deadline has closed it or another booking has the car. */

@@ -12,7 +12,7 @@ import type { BookingRow } from '../../models/bookings'
 import type { CarRow } from '../../models/cars'
 import { excuseWaitingRenters, updateBooking } from '../../queries/bookings'
 import { updateCar } from '../../queries/cars'
-import { voidCheckOuts } from '../../queries/inspections'
+import { voidInspections } from '../../queries/inspections'
 import { findPause } from '../../queries/outages'
 import { insertWaitingReturn } from '../../queries/restores'
 import { deleteSlotsOfBooking } from '../../queries/slots'
@@ -52,7 +52,7 @@ export const assumeParkedAtStation = async (tx: Transaction, car: CarRow, bookin
 
 /** Undoes End rental and its inspection. */
 export const undoReturn = async (tx: Transaction, booking: BookingRow) => {
-  await voidCheckOuts(tx, booking.id)
+  await voidInspections(tx, booking.id, 'check_out')
   await withdrawUnfinishedAlert(tx, booking)
   await withdrawAlert(tx, { kind: 'silent_return', subject: returnSubject(booking) })
   return updateBooking(tx, booking, {
