@@ -121,7 +121,7 @@ test('a check-in that another renter drives away from starts again with no photo
   await inspectCar(page)
 
   await demo.command(late, before, 'unlock')
-  await openBooking(page, renter)
+  await expect(button(page, 'Start check-in')).toBeDisabled()
   await expect(shown(page, 'The previous renter still has the car')).toBeVisible()
   await demo.finishRental(late, before)
 

@@ -33,6 +33,10 @@ const CheckIn = ({ booking }: RentalScreenProps) => {
     }
   }, [booking, startFrom])
 
+  if (!booking.carBack) {
+    return <Redirect to="BookingDetail" bookingId={booking.id} />
+  }
+
   const notice = (
     <>
       <StepNotices booking={booking} />
