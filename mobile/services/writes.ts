@@ -41,7 +41,7 @@ const saveUnanswered = () =>
 const follow = async <Answer>(
   named: NamedKey,
   ask: () => Promise<Outcome<Answer> | Setback>,
-  patienceMs = PATIENCE_MS,
+  { resumed = false } = {},
 ) => {
   const session = credentials.get()
   const isCurrent = () => credentials.get() === session
@@ -53,12 +53,15 @@ const follow = async <Answer>(
       tell[untouched ? 'waitsItsTurn' : 'unknown']()
     }
   }
+  if (resumed) {
+    sayOverdue()
+  }
   if (session) {
     unanswered.set(named.key, named)
     saveUnanswered()
   }
   const outcome = await askUntilKnown<Outcome<Answer>>(async () => {
-    const timer = setTimeout(() => sayOverdue(), patienceMs)
+    const timer = setTimeout(() => sayOverdue(), PATIENCE_MS)
     const found = isCurrent() ? await ask() : { refusal: signedOutError() }
     clearTimeout(timer)
     if (!('error' in found)) {
@@ -178,7 +181,7 @@ export const resumeWrites = async () => {
     .then((text) => namedKeys.parse(JSON.parse(text ?? '[]')))
     .catch(() => [])
   for (const named of saved.filter(({ key }) => !unanswered.has(key))) {
-    void follow(named, () => settleKey(named.key), 0)
+    void follow(named, () => settleKey(named.key), { resumed: true })
   }
   // Their forms went when the app was closed.
   leaveWrites()

@@ -79,7 +79,7 @@ export const createClaiming = (random: Random, inBackground: (steps: () => Promi
       case 'ignores':
         break
     }
-    // A failed payment leaves a claim open too. Damage has 20 days, which only a long run outlasts.
+    // A failed payment leaves a claim open too. Damage has 20 days, which no run outlasts.
     if (kind !== 'damage') {
       inBackground(() => awaitCollection(renter, claim))
     }
