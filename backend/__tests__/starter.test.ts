@@ -126,6 +126,33 @@ test('lifted too late for one unlock, it stays lifted for the retry', async () =
   expect(sent).toEqual(['block', 'unblock', 'unlock'])
 })
 
+test("an old lift's reply does not open a car whose newest lift never left", async () => {
+  const { rental, tracker } = await parked()
+  await rental.checkIn()
+  // The link stalled with a lift and a block in it, and then dropped.
+  Object.assign(tracker, { online: false, waiting: [STARTER_RELAY.unblock.text, STARTER_RELAY.block.text] })
+  await rental.ask('unlock')
+  await link.fake.resume(tracker)
+  expect(tracker).toMatchObject({ locked: true, starterBlocked: true })
+
+  await rental.wait(20)
+  await rental.operate('unlock')
+  expect(tracker).toMatchObject({ locked: false, starterBlocked: false })
+})
+
+test('a lift that could not be sent to a rented car is sent on its next record', async () => {
+  const { rental, tracker, report } = await parked({ stalled: true })
+  tracker.stalled = false
+  await rental.begin()
+  link.fake.onCommand = () => (tracker.online = false)
+  await link.fake.resume(tracker)
+  expect(tracker.starterBlocked).toBe(true)
+
+  link.fake.onCommand = null
+  await report({ online: true })
+  expect(tracker.starterBlocked).toBe(false)
+})
+
 test('the unlock goes on when the reply to the lifting has to be fetched', async () => {
   const { rental } = await parked()
   await rental.checkIn()

@@ -9,7 +9,7 @@ import { newId } from '../../utils/ids'
 import { conflict } from '../../utils/refusal'
 import type { Dependencies, Transaction } from '../dependencies'
 import { alertStaff } from '../office/alerts'
-import { recordStarterCommand } from './starter'
+import { recordStarterCommand, stopAwaitingLift } from './starter'
 import type { CarState } from './state'
 
 /** How long after a command is sent the gateway is first asked for a reply that we missed. */
@@ -105,6 +105,9 @@ const recordFailedDelivery = async (
   { outcome, why }: Extract<Delivery, { why: string }>,
 ) => {
   const neverLeft = outcome === 'not_sent' && { mayArrive: false, askAt: null }
+  if (neverLeft && command.awaitsStarter) {
+    await stopAwaitingLift(tx, command.carId)
+  }
   await updateUnansweredCommand(tx, command.id, { outcome: why, ...neverLeft })
   if (outcome === 'queued') {
     const message = t('rentals.alerts.queued', { plate: command.car.plate, action: command.action })

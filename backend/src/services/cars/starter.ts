@@ -9,7 +9,7 @@ import {
 import type { CarReply } from '../../gateways/cars'
 import { t } from '../../lang/i18n'
 import type { CarRow } from '../../models/cars'
-import { updateCar } from '../../queries/cars'
+import { carForUpdate, updateCar } from '../../queries/cars'
 import { newId } from '../../utils/ids'
 import type { Dependencies, Transaction } from '../dependencies'
 import { alertStaff } from '../office/alerts'
@@ -21,11 +21,22 @@ const SEND_WITHIN_MS = 3 * SECOND_MS
 export const recordStarterCommand = (tx: Transaction, carId: string, action: StarterAction) =>
   updateCar(tx, carId, { starter: STARTER_AWAITS[action], starterSentAt: tx.clock.now() })
 
+/** A lift that never left has no reply to come, so an older one's must not pass for it: a block may follow that. */
+export const stopAwaitingLift = async (tx: Transaction, carId: string) => {
+  const { starter } = await carForUpdate(tx, carId)
+  if (starter === 'unblocking') {
+    await updateCar(tx, carId, { starter: 'blocking' })
+  }
+}
+
 /** After the commit. One that fails is not kept: a later report decides afresh. */
 export const sendStarterCommand = async (deps: Dependencies, car: CarRow, action: StarterAction) => {
   const delivery = await deps.cars.send(car.deviceId, action, SEND_WITHIN_MS)
   if (delivery.outcome !== 'sent') {
     deps.log.warn('A starter command was not handed to its car', { carId: car.id, action, ...delivery })
+  }
+  if (delivery.outcome === 'not_sent' && action === 'unblock') {
+    await deps.transaction((tx) => stopAwaitingLift(tx, car.id))
   }
   if (delivery.outcome === 'queued') {
     const message = t('rentals.alerts.queued', { plate: car.plate, action })
