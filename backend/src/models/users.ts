@@ -43,7 +43,12 @@ export const users = pgTable(
     card: jsonb().$type<SavedCard>(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.role), index().on(table.licenseExpiry), index().on(table.createdAt, table.id)],
+  (table) => [
+    index().on(table.role),
+    index().on(table.licenseExpiry),
+    index().on(table.createdAt, table.id),
+    index().on(table.status),
+  ],
 )
 
 export type UserRow = typeof users.$inferSelect
