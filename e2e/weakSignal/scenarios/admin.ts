@@ -5,6 +5,8 @@ import { expect, openApp } from '../../support/test'
 import { askedFirst, showsWithout } from './steps'
 
 const NAME = 'AAA 1'
+/** A notice such as "Not done: Save AAA 2" names the record too. */
+const listed = (name) => new RegExp(`(?<!Save )${name}`)
 
 /** `named` is the label and the field of what a list shows first. `form` has whatever else a new record needs. */
 const RESOURCES = {
@@ -68,7 +70,7 @@ const scenariosFor = ([resource, { list, add, named: [label, key] = ['Name', 'na
   }
 
   return Object.entries({
-    create: { reach: fillNew, count: (world) => withName(world, NAME), done: new RegExp(NAME) },
+    create: { reach: fillNew, count: (world) => withName(world, NAME), done: listed(NAME) },
     edit: {
       async reach({ page }) {
         await openNew({ page })
@@ -76,7 +78,7 @@ const scenariosFor = ([resource, { list, add, named: [label, key] = ['Name', 'na
         return button(page, 'Save')
       },
       count: (world) => withName(world, 'AAA 2'),
-      done: /AAA 2/,
+      done: listed('AAA 2'),
     },
     remove: {
       reach: ({ page }) => openNew({ page }).then(() => askedFirst(page, 'Delete')),
