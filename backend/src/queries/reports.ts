@@ -1,4 +1,4 @@
-import { addMs, GUYANA_OFFSET_MINUTES, MAX_RENTAL_MS } from '@rental/rules'
+import { addMs, GUYANA_OFFSET_MINUTES, MAX_LEAD_MS } from '@rental/rules'
 import { and, count, eq, gt, gte, isNotNull, isNull, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Db, DbScope } from '../db/database'
 import { bookings } from '../models/bookings'
@@ -64,8 +64,8 @@ export const listRevenue = ({ db }: DbScope, month: Month) =>
 export const listTimeOut = ({ db }: DbScope, { startAt, endAt }: Month, now: Date) => {
   const { unlockedAt, actualEndAt } = bookings
   const inMonth = sql`least(coalesce(${actualEndAt}, ${now}), ${endAt}) - greatest(${unlockedAt}, ${startAt})`
-  // No car opens that long before its booking. With no upper bound on the start, PostgreSQL reads every booking.
-  const startsInReach = lt(bookings.startAt, addMs(endAt, MAX_RENTAL_MS))
+  // Nothing is booked further ahead than this. With no upper bound on the start, PostgreSQL reads every booking.
+  const startsInReach = lt(bookings.startAt, addMs(endAt, MAX_LEAD_MS))
   return db
     .select({
       ...place,

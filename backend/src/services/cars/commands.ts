@@ -9,7 +9,7 @@ import { newId } from '../../utils/ids'
 import { conflict } from '../../utils/refusal'
 import type { Dependencies, Transaction } from '../dependencies'
 import { alertStaff } from '../office/alerts'
-import { recordStarterCommand, stopAwaitingLift } from './starter'
+import { recordStarterCommand, stopAwaitingUnblock } from './starter'
 import type { CarState } from './state'
 
 /** How long after a command is sent the gateway is first asked for a reply that we missed. */
@@ -106,7 +106,7 @@ const recordFailedDelivery = async (
 ) => {
   const neverLeft = outcome === 'not_sent' && { mayArrive: false, askAt: null }
   if (neverLeft && command.awaitsStarter) {
-    await stopAwaitingLift(tx, command.carId)
+    await stopAwaitingUnblock(tx, command.carId)
   }
   await updateUnansweredCommand(tx, command.id, { outcome: why, ...neverLeft })
   if (outcome === 'queued') {

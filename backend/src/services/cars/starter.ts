@@ -22,7 +22,7 @@ export const recordStarterCommand = (tx: Transaction, carId: string, action: Sta
   updateCar(tx, carId, { starter: STARTER_AWAITS[action], starterSentAt: tx.clock.now() })
 
 /** A lift that never left has no reply to come, so an older one's must not pass for it: a block may follow that. */
-export const stopAwaitingLift = async (tx: Transaction, carId: string) => {
+export const stopAwaitingUnblock = async (tx: Transaction, carId: string) => {
   const { starter } = await carForUpdate(tx, carId)
   if (starter === 'unblocking') {
     await updateCar(tx, carId, { starter: 'blocking' })
@@ -36,7 +36,7 @@ export const sendStarterCommand = async (deps: Dependencies, car: CarRow, action
     deps.log.warn('A starter command was not handed to its car', { carId: car.id, action, ...delivery })
   }
   if (delivery.outcome === 'not_sent' && action === 'unblock') {
-    await deps.transaction((tx) => stopAwaitingLift(tx, car.id))
+    await deps.transaction((tx) => stopAwaitingUnblock(tx, car.id))
   }
   if (delivery.outcome === 'queued') {
     const message = t('rentals.alerts.queued', { plate: car.plate, action })
